@@ -1,0 +1,120 @@
+const NATIVE_LIBRARIES = {
+  group: [
+    '@react-native-async-storage/*',
+    '@react-native-community/*',
+    '@rnw-community/*',
+    'react-native-ble-plx',
+    'react-native-haptic-feedback',
+    'react-native-image-picker',
+    'react-native-keychain',
+    'react-native-maps',
+    'react-native-notify-kit',
+    'react-native-permissions',
+    'react-native-vision-camera*',
+    'react-native-webview',
+  ],
+  message: 'Only src/services/native/ imports a native-only library.',
+};
+const FIREBASE = {
+  group: ['firebase/*', '@firebase/*'],
+  message: 'Only src/redux/api/ and src/config/firebase* import firebase.',
+};
+const ICON_BARREL = {
+  name: 'lucide-react-native',
+  allowTypeImports: true,
+  message: 'Import lucide-react-native/icons/<name>; the barrel adds 1.9 MB.',
+};
+
+// Each layer may import only the layers after it.
+const APP_LAYERS = ['navigators', 'screens', 'hooks', 'redux', 'services'];
+const LAYER_ZONES = APP_LAYERS.slice(1).map((layer, index) => ({
+  target: `./src/${layer}`,
+  from: APP_LAYERS.slice(0, index + 1).map(name => `./src/${name}`),
+}));
+const TEST_FILES = ['tests/**', '**/*.test.ts', '**/*.test.tsx'];
+
+function restrictImports(...patterns) {
+  return {
+    '@typescript-eslint/no-restricted-imports': [
+      'error',
+      {paths: [ICON_BARREL], patterns},
+    ],
+  };
+}
+
+module.exports = {
+  root: true,
+  extends: '@react-native',
+  plugins: ['import'],
+  ignorePatterns: ['functions/lib/', 'build/', 'vendor/', 'ios/', 'android/'],
+  settings: {'import/resolver': {node: {extensions: ['.ts', '.tsx', '.js']}}},
+  rules: {curly: 'error'},
+  overrides: [
+    {
+      files: ['*.ts', '*.mts', '*.tsx'],
+      parser: '@typescript-eslint/parser',
+      plugins: ['@typescript-eslint'],
+      rules: {
+        '@typescript-eslint/ban-ts-comment': 'error',
+        '@typescript-eslint/no-explicit-any': 'error',
+      },
+    },
+    {
+      files: ['index.js', 'src/**', 'domain/**', 'functions/src/**', 'dev/**'],
+      excludedFiles: TEST_FILES,
+      rules: {
+        'import/no-restricted-paths': [
+          'error',
+          {
+            basePath: __dirname,
+            zones: [
+              ...LAYER_ZONES,
+              {
+                target: './src/components',
+                from: APP_LAYERS.map(name => `./src/${name}`),
+              },
+              {target: './domain', from: ['./src', './functions']},
+              {target: './src', from: './functions'},
+              {target: './functions', from: './src'},
+              {
+                target: ['./index.js', './src', './domain', './functions'],
+                from: ['./dev', './tests', './benchmarks'],
+              },
+              {target: './dev', from: ['./tests', './benchmarks']},
+            ],
+          },
+        ],
+      },
+    },
+    {
+      files: ['src/**/*.{ts,tsx}', 'domain/**/*.ts'],
+      excludedFiles: TEST_FILES,
+      rules: {
+        ...restrictImports(NATIVE_LIBRARIES, FIREBASE),
+        'no-console': ['error', {allow: ['warn', 'error']}],
+        // Node has these globals; Hermes lacks them or implements them in part.
+        'no-restricted-globals': ['error', 'Buffer', 'TextDecoder', 'URL'],
+      },
+    },
+    {
+      files: ['src/services/native/**/*.{ts,tsx}'],
+      excludedFiles: TEST_FILES,
+      rules: restrictImports(FIREBASE),
+    },
+    {
+      files: ['src/redux/api/**/*.ts', 'src/config/firebase*.ts'],
+      excludedFiles: TEST_FILES,
+      rules: restrictImports(NATIVE_LIBRARIES),
+    },
+    {
+      files: TEST_FILES,
+      env: {jest: true, node: true},
+      rules: {
+        'jest/expect-expect': [
+          'error',
+          {assertFunctionNames: ['expect*', 'assert*', 'fc.assert']},
+        ],
+      },
+    },
+  ],
+};
