@@ -1,0 +1,3 @@
+export const authCallables = {};
+
+export type AuthRefusalReason = never;

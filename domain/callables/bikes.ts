@@ -1,0 +1,3 @@
+export const bikeCallables = {};
+
+export type BikeRefusalReason = never;

@@ -1,0 +1,3 @@
+export const bookingCallables = {};
+
+export type BookingRefusalReason = never;

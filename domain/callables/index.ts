@@ -1,0 +1,43 @@
+import type {z} from 'zod';
+import {accountCallables} from './account';
+import {authCallables} from './auth';
+import {bikeCallables} from './bikes';
+import {bookingCallables} from './bookings';
+import {locationShareCallables} from './locationShares';
+import {paymentCallables} from './payments';
+import {photoCallables} from './photos';
+import {reservationCallables} from './reservations';
+import {rideCallables} from './rides';
+import {supportCallables} from './support';
+
+/** The input and output schema of every callable, by function name. */
+export const callables = {
+  ...accountCallables,
+  ...authCallables,
+  ...bikeCallables,
+  ...bookingCallables,
+  ...locationShareCallables,
+  ...paymentCallables,
+  ...photoCallables,
+  ...reservationCallables,
+  ...rideCallables,
+  ...supportCallables,
+} satisfies Record<string, {input: z.ZodType; output: z.ZodType}>;
+
+type Callables = typeof callables;
+
+export type CallableName = keyof Callables;
+
+/** What the app sends. */
+export type CallableRequest<Name extends CallableName> = z.input<
+  Callables[Name]['input']
+>;
+
+/** What the handler receives: the request after validation. */
+export type CallableInput<Name extends CallableName> = z.output<
+  Callables[Name]['input']
+>;
+
+export type CallableOutput<Name extends CallableName> = z.output<
+  Callables[Name]['output']
+>;

@@ -1,0 +1,3 @@
+export const locationShareCallables = {};
+
+export type LocationShareRefusalReason = never;

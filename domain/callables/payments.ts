@@ -1,0 +1,3 @@
+export const paymentCallables = {};
+
+export type PaymentRefusalReason = never;

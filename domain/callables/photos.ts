@@ -1,0 +1,3 @@
+export const photoCallables = {};
+
+export type PhotoRefusalReason = never;

@@ -1,0 +1,3 @@
+export const reservationCallables = {};
+
+export type ReservationRefusalReason = never;

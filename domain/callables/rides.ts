@@ -1,0 +1,3 @@
+export const rideCallables = {};
+
+export type RideRefusalReason = never;

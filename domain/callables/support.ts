@@ -1,0 +1,3 @@
+export const supportCallables = {};
+
+export type SupportRefusalReason = never;

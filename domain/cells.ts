@@ -1,0 +1,26 @@
+import ngeohash from 'ngeohash';
+import {
+  expandBounds,
+  GEOFENCE_TOLERANCE_METERS,
+  getGeofenceBounds,
+} from './geofence';
+import type {Bounds, Position} from './schemas/common';
+import type {Geofence} from './schemas/fleet';
+
+/** A cell is a 6-character geohash: about 1.2 × 0.6 km at the equator. */
+const CELL_PRECISION = 6;
+
+export function encodeCell({lat, lng}: Position): string {
+  return ngeohash.encode(lat, lng, CELL_PRECISION);
+}
+
+export function getCellsInBounds({south, west, north, east}: Bounds): string[] {
+  return ngeohash.bboxes(south, west, north, east, CELL_PRECISION);
+}
+
+/** Includes every cell in which a position counts as inside `polygon`. */
+export function getParkingAreaCells(polygon: Geofence): string[] {
+  return getCellsInBounds(
+    expandBounds(getGeofenceBounds(polygon), GEOFENCE_TOLERANCE_METERS),
+  );
+}

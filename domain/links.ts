@@ -1,0 +1,34 @@
+import {z} from 'zod';
+import {idSchema} from './schemas/common';
+
+/** What a link, an alert or a reminder opens. */
+export const linkTargetSchema = z.union([
+  z.object({
+    kind: z.enum(['receipt', 'booking', 'invite', 'share', 'ticket', 'report']),
+    id: idSchema,
+  }),
+  z.object({kind: z.enum(['map', 'ride', 'wallet', 'promotions', 'id-check'])}),
+]);
+export type LinkTarget = z.infer<typeof linkTargetSchema>;
+
+export function formatLinkPath(target: LinkTarget): string {
+  return 'id' in target ? `${target.kind}/${target.id}` : target.kind;
+}
+
+export function formatAppUrl(target: LinkTarget): string {
+  return `anyspoke://${formatLinkPath(target)}`;
+}
+
+/** Reads the target from the last path segments of an app or https URL. */
+export function parseLink(url: string): LinkTarget | null {
+  const segments = url
+    .replace(/[?#].*$/, '')
+    .split('/')
+    .filter(segment => segment !== '');
+  return (
+    linkTargetSchema.safeParse({kind: segments.at(-2), id: segments.at(-1)})
+      .data ??
+    linkTargetSchema.safeParse({kind: segments.at(-1)}).data ??
+    null
+  );
+}

@@ -1,0 +1,47 @@
+import {z} from 'zod';
+import {centsSchema, defaultToNull, idSchema, instantSchema} from './common';
+
+export const notificationCategorySchema = z.enum([
+  'ride',
+  'booking',
+  'promotions',
+  'support',
+]);
+export type NotificationCategory = z.infer<typeof notificationCategorySchema>;
+
+/** `users/{userId}` */
+export const userSchema = z.object({
+  id: idSchema,
+  email: z.string(),
+  /** Empty until the contact step of onboarding is complete. */
+  name: z.string(),
+  /** E.164. */
+  phone: defaultToNull(z.string()),
+  idStatus: z.enum(['none', 'pending', 'verified', 'rejected']),
+  agreementVersion: defaultToNull(z.string()),
+  agreementSignedAt: defaultToNull(instantSchema),
+  agreementSignedName: defaultToNull(z.string()),
+  safetyCompletedAt: defaultToNull(instantSchema),
+  /** Equals the sum of the user's ledger entries whose source is `wallet`. */
+  walletBalanceCents: centsSchema,
+  /** Ride payments that were declined. A positive value blocks the next start. */
+  outstandingBalanceCents: centsSchema,
+  defaultPaymentMethodId: defaultToNull(idSchema),
+  /** ISO 4217 code. */
+  currency: z.string(),
+  notifPrefs: z.record(notificationCategorySchema, z.boolean()),
+  createdAt: instantSchema,
+});
+export type User = z.infer<typeof userSchema>;
+export type NotificationPreferences = User['notifPrefs'];
+
+/** `userEmails/{SHA-256 of the email}`: the server's mapping to a user id. */
+export const userEmailSchema = z.object({userId: idSchema});
+
+/** `users/{userId}/fleetAccess/{fleetId}` */
+export const fleetAccessSchema = z.object({
+  userId: idSchema,
+  fleetId: idSchema,
+  grantedAt: instantSchema,
+});
+export type FleetAccess = z.infer<typeof fleetAccessSchema>;

@@ -1,0 +1,5 @@
+export type HapticKind = 'success' | 'error' | 'selection';
+
+export interface HapticsService {
+  triggerFeedback(kind: HapticKind): void;
+}

@@ -1,0 +1,46 @@
+import type {Ref} from 'react';
+import type {StyleProp, ViewStyle} from 'react-native';
+import type {Bounds, Position} from '../../domain/schemas/common';
+import type {BikeType, Geofence} from '../../domain/schemas/fleet';
+
+/** `stale` is the grey pin of a stored bike. */
+export type PinTone = 'available' | 'reserved' | 'unavailable' | 'stale';
+
+export type MapMarkerAppearance =
+  | {kind: 'bike'; bikeType: BikeType; tone: PinTone; isPrivate: boolean}
+  | {kind: 'cluster'; bikeCount: number; isStale: boolean}
+  | {kind: 'fleet'; name: string; bikeCount: number | null; isPrivate: boolean}
+  | {kind: 'rider'};
+
+export interface MapMarker {
+  id: string;
+  position: Position;
+  accessibilityLabel: string;
+  appearance: MapMarkerAppearance;
+}
+
+export interface MapArea {
+  id: string;
+  kind: 'boundary' | 'parking';
+  geofence: Geofence;
+}
+
+export interface MapViewHandle {
+  /** Animates the camera to the smallest view that contains `bounds`. */
+  showBounds(bounds: Bounds): void;
+}
+
+export interface MapViewProps {
+  ref?: Ref<MapViewHandle>;
+  initialBounds: Bounds;
+  /** A marker re-renders only when its object identity changes. */
+  markers: MapMarker[];
+  areas: MapArea[];
+  showsUserLocation: boolean;
+  /** False disables panning and zooming. */
+  isInteractive: boolean;
+  style?: StyleProp<ViewStyle>;
+  /** Called once the map is laid out, and after each pan or zoom. */
+  onBoundsChange?(bounds: Bounds): void;
+  onMarkerPress?(markerId: string): void;
+}
