@@ -35,7 +35,7 @@ export const userSchema = z.object({
 export type User = z.infer<typeof userSchema>;
 export type NotificationPreferences = User['notifPrefs'];
 
-/** `userEmails/{SHA-256 of the email}`: the server's mapping to a user id. */
+/** `userEmails/{hash of the email}`: the server's mapping to a user id. */
 export const userEmailSchema = z.object({userId: idSchema});
 
 /** `users/{userId}/fleetAccess/{fleetId}` */

@@ -1,0 +1,3 @@
+export const bookingFunctions = {};
+
+export const bookingJobs = {};

@@ -1,0 +1,5 @@
+export type LockGateway = ReturnType<typeof createLockGateway>;
+
+export function createLockGateway() {
+  return {};
+}

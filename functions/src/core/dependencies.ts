@@ -1,0 +1,47 @@
+import {type App, initializeApp} from 'firebase-admin/app';
+import {type Auth, getAuth} from 'firebase-admin/auth';
+import {type Firestore, getFirestore} from 'firebase-admin/firestore';
+import {
+  type CardProcessor,
+  createCardProcessor,
+} from '../clients/cardProcessor';
+import {createLockGateway, type LockGateway} from '../clients/lockGateway';
+import {createMailer, type Mailer} from '../clients/mailer';
+import {type Configuration, parseConfiguration} from './configuration';
+
+/** The first parameter of every handler. */
+export interface Dependencies {
+  configuration: Configuration;
+  auth: Auth;
+  firestore: Firestore;
+  cardProcessor: CardProcessor;
+  lockGateway: LockGateway;
+  mailer: Mailer;
+  getCurrentTimeMs: () => number;
+}
+
+export function createDependencies(
+  app: App,
+  configuration: Configuration,
+): Dependencies {
+  return {
+    configuration,
+    auth: getAuth(app),
+    firestore: getFirestore(app),
+    cardProcessor: createCardProcessor(configuration),
+    lockGateway: createLockGateway(),
+    mailer: createMailer(configuration),
+    getCurrentTimeMs: Date.now,
+  };
+}
+
+let runtimeDependencies: Dependencies | undefined;
+
+/** Lazy, because secrets are absent while deployment loads this module. */
+export function getRuntimeDependencies(): Dependencies {
+  runtimeDependencies ??= createDependencies(
+    initializeApp(),
+    parseConfiguration(process.env),
+  );
+  return runtimeDependencies;
+}

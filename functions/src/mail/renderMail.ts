@@ -1,0 +1,69 @@
+import escapeHtml from 'escape-html';
+import type {MailMessage} from '../../../domain/schemas/mail';
+
+type MailContent = Omit<MailMessage, 'to' | 'subject'>;
+
+// Mail clients drop style sheets, so every style is inline.
+const STYLES = {
+  body: 'margin:0;padding:20px;background:#081041;font:16px/1.5 Helvetica,Arial,sans-serif',
+  brand:
+    'max-width:520px;margin:0 auto 15px;color:#FED428;font-size:22px;font-weight:bold',
+  panel:
+    'max-width:460px;margin:0 auto;padding:30px;border-radius:20px;background:#FFFFFF;color:#081041;overflow-wrap:anywhere',
+  heading: 'margin:0 0 15px;font-size:22px',
+  table: 'width:100%;border-collapse:collapse;color:#081041',
+  emphasizedRow: 'border-top:1px dashed #6B7280;font-weight:bold',
+  link: 'display:inline-block;padding:15px 30px;border-radius:15px;background:#FED428;color:#081041;font-weight:bold;text-decoration:none',
+};
+
+export function renderMailText({
+  heading,
+  paragraphs,
+  rows = [],
+  link,
+}: MailContent): string {
+  return [
+    heading,
+    ...paragraphs,
+    rows.map(({label, value}) => `${label}: ${value}`).join('\n'),
+    link ? `${link.label}: ${link.url}` : '',
+  ]
+    .filter(block => block !== '')
+    .join('\n\n');
+}
+
+export function renderMailHtml({
+  heading,
+  paragraphs,
+  rows = [],
+  link,
+}: MailContent): string {
+  const paragraphElements = paragraphs.map(
+    text => `<p>${escapeHtml(text).replace(/\r?\n/g, '<br>')}</p>`,
+  );
+  const rowElements = rows.map(
+    ({label, value, isEmphasized}) =>
+      `<tr style="${isEmphasized ? STYLES.emphasizedRow : ''}">` +
+      `<td>${escapeHtml(label)}</td><td align="right">${escapeHtml(value)}</td></tr>`,
+  );
+  const linkElement = link
+    ? `<p><a href="${escapeHtml(link.url)}" style="${STYLES.link}">${escapeHtml(link.label)}</a></p>`
+    : '';
+  return `<!doctype html>
+<html lang="en">
+<head>
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<title>${escapeHtml(heading)}</title>
+</head>
+<body style="${STYLES.body}">
+<div style="${STYLES.brand}">Anyspoke</div>
+<div style="${STYLES.panel}">
+<h1 style="${STYLES.heading}">${escapeHtml(heading)}</h1>
+${paragraphElements.join('\n')}
+<table role="presentation" cellpadding="5" style="${STYLES.table}">${rowElements.join('')}</table>
+${linkElement}
+</div>
+</body>
+</html>`;
+}

@@ -1,0 +1,3 @@
+export const paymentFunctions = {};
+
+export const paymentJobs = {};

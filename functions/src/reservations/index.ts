@@ -1,0 +1,3 @@
+export const reservationFunctions = {};
+
+export const reservationJobs = {};

@@ -1,0 +1,3 @@
+export const rideFunctions = {};
+
+export const rideJobs = {};

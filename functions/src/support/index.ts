@@ -1,0 +1,3 @@
+export const supportFunctions = {};
+
+export const supportJobs = {};
