@@ -1,0 +1,26 @@
+import {initializeApp} from 'firebase-admin/app';
+import {parseConfiguration} from '../../functions/src/core/configuration';
+import {
+  createDependencies,
+  type Dependencies,
+} from '../../functions/src/core/dependencies';
+import type {BackendAddresses} from './addresses';
+import {
+  DEVELOPMENT_SECRETS,
+  getEmulatorEnvironment,
+  getServerEnvironment,
+} from './serverEnvironment';
+
+/** The server's dependencies, for calling handlers outside the Functions emulator. */
+export function createLocalDependencies(
+  addresses: BackendAddresses,
+): Dependencies {
+  Object.assign(process.env, getEmulatorEnvironment(addresses));
+  return createDependencies(
+    initializeApp({projectId: addresses.projectId}, addresses.projectId),
+    parseConfiguration({
+      ...getServerEnvironment(addresses),
+      ...DEVELOPMENT_SECRETS,
+    }),
+  );
+}

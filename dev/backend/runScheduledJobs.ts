@@ -1,0 +1,18 @@
+import {setInterval} from 'node:timers/promises';
+import type {Dependencies} from '../../functions/src/core/dependencies';
+import {scheduledJobs} from '../../functions/src/scheduledJobs';
+
+const SCHEDULE_INTERVAL_MS = 15_000;
+
+/** Stands in for Cloud Scheduler: the emulator never fires onSchedule. */
+export async function runScheduledJobs(
+  dependencies: Dependencies,
+): Promise<void> {
+  for await (const jobs of setInterval(SCHEDULE_INTERVAL_MS, scheduledJobs)) {
+    for (const [name, runJob] of Object.entries(jobs)) {
+      await runJob(dependencies).catch(error =>
+        console.error(`Scheduled job ${name} failed:`, error),
+      );
+    }
+  }
+}

@@ -1,0 +1,10 @@
+import {exitOnSignal} from './processes';
+
+/** Runs a command-line entry point, and reports its failure in one line. */
+export function runScript(main: () => Promise<void>): void {
+  exitOnSignal();
+  main().catch((error: Error) => {
+    console.error(error.message);
+    process.exit(1);
+  });
+}

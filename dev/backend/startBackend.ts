@@ -1,0 +1,67 @@
+import path from 'node:path';
+import type {BackendAddresses} from './addresses';
+import {assertPortsFree, assertPrerequisites} from './prerequisites';
+import {
+  combineProcesses,
+  PROJECT_DIRECTORY,
+  type RunningProcess,
+  startProcess,
+} from './processes';
+import {DEVELOPMENT_SECRETS, SMTP_USER} from './serverEnvironment';
+import {startEmulators} from './startEmulators';
+
+/** Starts the emulators and the local servers, with an empty database. */
+export async function startBackend(
+  addresses: BackendAddresses,
+): Promise<RunningProcess> {
+  assertPrerequisites();
+  await assertPortsFree(addresses.host, addresses.ports);
+  const functionsBuild = await startFunctionsBuild(addresses);
+  const servers = await Promise.all([
+    startEmulators(addresses),
+    startMailServer(addresses),
+    startLocalServers(addresses),
+  ]);
+  return combineProcesses([functionsBuild, ...servers]);
+}
+
+function startFunctionsBuild({basePort}: BackendAddresses) {
+  return startProcess({
+    name: `functions-build-${basePort}`,
+    command: process.execPath,
+    args: ['build.js', '--watch'],
+    readyPattern: /build finished/,
+    cwd: path.join(PROJECT_DIRECTORY, 'functions'),
+  });
+}
+
+function startMailServer({basePort, host, ports}: BackendAddresses) {
+  return startProcess({
+    name: `mail-${basePort}`,
+    command: process.execPath,
+    args: [
+      'node_modules/.bin/maildev',
+      `--ip=${host}`,
+      `--smtp=${ports.smtp}`,
+      `--web=${ports.inbox}`,
+      `--incoming-user=${SMTP_USER}`,
+      `--incoming-pass=${DEVELOPMENT_SECRETS.SMTP_PASSWORD}`,
+      '--hide-extensions=STARTTLS',
+    ],
+    readyPattern: /SMTP Server running/,
+  });
+}
+
+function startLocalServers({basePort}: BackendAddresses) {
+  return startProcess({
+    name: `local-servers-${basePort}`,
+    command: process.execPath,
+    args: [
+      'node_modules/.bin/tsx',
+      'watch',
+      'dev/backend/runLocalServers.ts',
+      String(basePort),
+    ],
+    readyPattern: /Local servers are listening/,
+  });
+}

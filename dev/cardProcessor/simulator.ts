@@ -1,0 +1,5 @@
+import express from 'express';
+
+export function createCardProcessorSimulator() {
+  return {app: express()};
+}

@@ -1,0 +1,5 @@
+import express from 'express';
+
+export function createLockGatewaySimulator(getCurrentTimeMs: () => number) {
+  return {app: express(), getCurrentTimeMs};
+}

@@ -1,0 +1,3 @@
+import type {OperatorSection} from '../operatorSection';
+
+export const accountSections: OperatorSection[] = [];
