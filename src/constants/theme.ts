@@ -79,7 +79,7 @@ export const sizes = {
   tabBar: 70,
   tabBarDisc: 60,
   /** Height by which the centre disc rises above the tab bar. */
-  tabBarDiscOverhang: 20,
+  tabBarDiscOverhang: 22,
   iconSmall: 16,
   icon: 20,
   iconLarge: 24,

@@ -1,0 +1,51 @@
+import {StyleSheet, View} from 'react-native';
+import {spacing, type ColorName} from '../constants/theme';
+import {Text} from './Text';
+
+interface DetailRowProps {
+  label: string;
+  value: string;
+  valueColor?: ColorName;
+  /** Larger text, for a total. */
+  isEmphasized?: boolean;
+  /** Dark text, for a white background. */
+  isOnPanel?: boolean;
+}
+
+export function DetailRow({
+  label,
+  value,
+  valueColor,
+  isEmphasized = false,
+  isOnPanel = false,
+}: DetailRowProps) {
+  const textColor = isOnPanel ? 'panelText' : 'text';
+  const secondaryColor = isOnPanel ? 'panelTextSecondary' : 'textSecondary';
+
+  return (
+    <View accessible style={styles.row}>
+      <Text
+        variant={isEmphasized ? 'rowTitle' : 'body'}
+        color={isEmphasized ? textColor : secondaryColor}>
+        {label}
+      </Text>
+      <Text
+        variant={isEmphasized ? 'heading' : 'bodyStrong'}
+        color={valueColor ?? textColor}
+        align="right"
+        style={styles.value}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  value: {flexGrow: 1, flexShrink: 1},
+});

@@ -1,0 +1,33 @@
+import {StyleSheet} from 'react-native';
+import {spacing} from '../constants/theme';
+import {Button, type ButtonAction} from './Button';
+import {CenteredMessage} from './CenteredMessage';
+import {Illustration, type IllustrationName} from './Illustration';
+
+interface EmptyStateProps {
+  illustration: IllustrationName;
+  title: string;
+  message?: string;
+  action?: ButtonAction;
+}
+
+export function EmptyState({
+  illustration,
+  title,
+  message,
+  action,
+}: EmptyStateProps) {
+  return (
+    <CenteredMessage
+      artwork={<Illustration name={illustration} />}
+      title={title}
+      titleVariant="heading"
+      message={message}>
+      {action && <Button size="compact" style={styles.action} {...action} />}
+    </CenteredMessage>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: {paddingHorizontal: spacing.xl},
+});

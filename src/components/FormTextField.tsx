@@ -1,0 +1,38 @@
+import {
+  useController,
+  type Control,
+  type FieldPath,
+  type FieldValues,
+} from 'react-hook-form';
+import {TextField, type TextFieldProps} from './TextField';
+
+interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
+  TextFieldProps,
+  'ref' | 'value' | 'error' | 'onChangeText' | 'onBlur'
+> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+  /** Rewrites the text on each change, for example to group digits. */
+  formatText?(text: string): string;
+}
+
+/** The form owns the input's ref: move focus with the form's `setFocus(name)`. */
+export function FormTextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  formatText,
+  ...textFieldProps
+}: FormTextFieldProps<Values, Output>) {
+  const {field, fieldState} = useController({control, name});
+
+  return (
+    <TextField
+      {...textFieldProps}
+      ref={field.ref}
+      value={field.value ?? ''}
+      error={fieldState.error?.message}
+      onChangeText={text => field.onChange(formatText?.(text) ?? text)}
+      onBlur={field.onBlur}
+    />
+  );
+}

@@ -1,0 +1,81 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {colors, sizes, spacing, type ColorName} from '../constants/theme';
+import {Badge, type BadgeProps} from './Badge';
+import {Card} from './Card';
+import {IconDisc} from './IconDisc';
+import {Text} from './Text';
+import type {IconComponent} from './types';
+
+interface ListRowProps {
+  icon?: IconComponent;
+  iconColor?: ColorName;
+  title: string;
+  subtitle?: string | null;
+  value?: string;
+  valueColor?: ColorName;
+  badge?: BadgeProps | null;
+  /** Replaces the chevron. A control here is reachable only if the row has no `onPress`. */
+  trailing?: ReactNode;
+  accessibilityLabel?: string;
+  onPress?(): void;
+}
+
+export function ListRow({
+  icon,
+  iconColor,
+  title,
+  subtitle,
+  value,
+  valueColor,
+  badge,
+  trailing,
+  accessibilityLabel,
+  onPress,
+}: ListRowProps) {
+  const hasChevron = onPress !== undefined && !value && !trailing;
+
+  return (
+    <Card
+      accessibilityLabel={accessibilityLabel}
+      onPress={onPress}
+      style={styles.row}>
+      {icon && <IconDisc icon={icon} color={iconColor} />}
+      <View style={styles.fill}>
+        <View style={styles.titleLine}>
+          <Text variant="rowTitle" style={styles.fill}>
+            {title}
+          </Text>
+          {value ? (
+            <Text
+              variant="rowTitle"
+              color={valueColor}
+              maxFontSizeMultiplier={1.4}>
+              {value}
+            </Text>
+          ) : null}
+        </View>
+        {subtitle ? (
+          <Text variant="caption" color="textSecondary">
+            {subtitle}
+          </Text>
+        ) : null}
+        {badge && (
+          <View style={styles.badge}>
+            <Badge {...badge} />
+          </View>
+        )}
+      </View>
+      {trailing}
+      {hasChevron && <ChevronRight color={colors.primary} size={sizes.icon} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', padding: spacing.md},
+  fill: {flex: 1},
+  titleLine: {flexDirection: 'row', gap: spacing.sm},
+  badge: {marginTop: spacing.xs},
+});

@@ -1,0 +1,68 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import {StyleSheet, View} from 'react-native';
+import {colors, sizes, spacing} from '../constants/theme';
+import {Badge, type BadgeProps} from './Badge';
+import {IconDisc} from './IconDisc';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+import type {IconComponent} from './types';
+
+interface MenuRowProps {
+  icon: IconComponent;
+  label: string;
+  description?: string;
+  badge?: BadgeProps | null;
+  isDestructive?: boolean;
+  onPress(): void;
+}
+
+export function MenuRow({
+  icon,
+  label,
+  description,
+  badge,
+  isDestructive = false,
+  onPress,
+}: MenuRowProps) {
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      <IconDisc
+        icon={icon}
+        size={40}
+        color={isDestructive ? 'error' : 'panelText'}
+        backgroundColor={isDestructive ? 'errorSurface' : 'panel'}
+      />
+      <View style={styles.text}>
+        <View style={styles.labelLine}>
+          <Text variant="rowTitle" color={isDestructive ? 'error' : 'text'}>
+            {label}
+          </Text>
+          {badge && <Badge {...badge} />}
+        </View>
+        {description ? (
+          <Text variant="caption" color="textSecondary">
+            {description}
+          </Text>
+        ) : null}
+      </View>
+      <ChevronRight color={colors.primary} size={sizes.icon} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
+  text: {flex: 1, marginLeft: spacing.sm},
+  labelLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+});

@@ -1,0 +1,41 @@
+import {StyleSheet, View} from 'react-native';
+import {colors, radii, type ColorName} from '../constants/theme';
+
+interface ProgressBarProps {
+  /** The accessible name. */
+  label: string;
+  /** Clamped to the range 0 to 1. */
+  progress: number;
+  color?: ColorName;
+}
+
+export function ProgressBar({
+  label,
+  progress,
+  color = 'primary',
+}: ProgressBarProps) {
+  const percent = Math.round(Math.min(1, Math.max(0, progress)) * 100);
+
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}>
+      <View
+        style={[
+          styles.bar,
+          {width: `${percent}%`, backgroundColor: colors[color]},
+        ]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {borderRadius: radii.full, backgroundColor: colors.surfaceRaised},
+  bar: {height: 8, borderRadius: radii.full},
+});

@@ -1,0 +1,62 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '../constants/theme';
+import {IconButton} from './IconButton';
+import {RowText} from './RowText';
+import {Text} from './Text';
+
+interface StepperProps {
+  label: string;
+  description?: string;
+  value: number;
+  min: number;
+  max: number;
+  step?: number;
+  formatValue?(value: number): string;
+  onChange(value: number): void;
+}
+
+export function Stepper({
+  label,
+  description,
+  value,
+  min,
+  max,
+  step = 1,
+  formatValue = String,
+  onChange,
+}: StepperProps) {
+  return (
+    <View style={styles.row}>
+      <RowText title={label} description={description} />
+      <IconButton
+        icon={Minus}
+        label={`Decrease ${label}`}
+        variant="filled"
+        isDisabled={value <= min}
+        onPress={() => onChange(Math.max(min, value - step))}
+      />
+      <Text
+        aria-live="polite"
+        variant="heading"
+        align="center"
+        maxFontSizeMultiplier={1.4}
+        style={styles.value}>
+        {formatValue(value)}
+      </Text>
+      <IconButton
+        icon={Plus}
+        label={`Increase ${label}`}
+        variant="filled"
+        isDisabled={value >= max}
+        onPress={() => onChange(Math.min(max, value + step))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+  value: {minWidth: 36},
+});

@@ -1,0 +1,112 @@
+import {useState, type ReactNode, type Ref} from 'react';
+import {
+  StyleSheet,
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
+import {
+  colors,
+  fonts,
+  radii,
+  sizes,
+  spacing,
+  typography,
+} from '../constants/theme';
+import {FieldError} from './FieldError';
+import {Text} from './Text';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  ref?: Ref<TextInput>;
+  label: string;
+  /** Shown below the input while there is no `error`. */
+  hint?: string;
+  error?: string | null;
+  /** Rendered beside the input, such as a submit button. */
+  trailing?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function TextField({
+  label,
+  hint,
+  error,
+  trailing,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <View style={[styles.field, style]}>
+      <Text variant="bodyStrong">{label}</Text>
+      <View style={styles.row}>
+        <TextInput
+          aria-label={label}
+          accessibilityHint={error ?? hint}
+          keyboardAppearance="dark"
+          placeholderTextColor={colors.textSecondary}
+          cursorColor={colors.primary}
+          onFocus={event => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            inputProps.readOnly && styles.readOnly,
+            isFocused && styles.focused,
+            Boolean(error) && styles.invalid,
+          ]}
+          {...inputProps}
+        />
+        {trailing}
+      </View>
+      <FieldError message={error} />
+      {hint && !error ? (
+        <Text variant="caption" color="textSecondary">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {gap: spacing.xs},
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.control,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderWidth: 1.5,
+    borderColor: colors.border,
+    borderRadius: radii.md,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+    backgroundColor: colors.surface,
+    color: colors.text,
+    fontFamily: fonts.regular,
+    fontSize: typography.rowTitle.fontSize,
+    includeFontPadding: false,
+  },
+  multiline: {
+    minHeight: 110,
+    maxHeight: 200,
+    paddingTop: spacing.md,
+    textAlignVertical: 'top',
+  },
+  readOnly: {borderColor: colors.surface, color: colors.textSecondary},
+  focused: {borderColor: colors.primary},
+  invalid: {borderColor: colors.error},
+});

@@ -1,0 +1,30 @@
+import {AccessibilityInfo} from 'react-native';
+import Toast, {
+  type ToastConfig,
+  type ToastConfigParams,
+} from 'react-native-toast-message';
+import {ToastMessage} from '../components/ToastMessage';
+import type {Tone} from '../components/tones';
+import {spacing} from '../constants/theme';
+
+interface ToastOptions {
+  tone: Tone;
+  message: string;
+}
+
+export const toastConfig: ToastConfig = {
+  // The library keeps a hidden toast mounted, where a screen reader would still reach it.
+  message: ({isVisible, props}: ToastConfigParams<ToastOptions>) =>
+    isVisible && <ToastMessage {...props} />,
+};
+
+/** A toast renders beneath an open modal, so sheets and dialogs show their errors inline. */
+export function showToast(options: ToastOptions) {
+  Toast.show({
+    type: 'message',
+    props: options,
+    topOffset: spacing.sm,
+    swipeable: false,
+  });
+  AccessibilityInfo.announceForAccessibility(options.message);
+}
