@@ -1,0 +1,57 @@
+import type {KeychainService, StorageService} from '../../src/services/storage';
+import type {BackendAddresses} from '../backend/addresses';
+import {createFakeBluetoothLock} from './fakeBluetoothLock';
+import {createFakeCamera} from './fakeCamera';
+import {createFakeClock} from './fakeClock';
+import {createFakeHaptics} from './fakeHaptics';
+import {createFakeLinks} from './fakeLinks';
+import {createFakeLocation} from './fakeLocation';
+import {createFakeMap} from './fakeMap';
+import {createFakeNetwork} from './fakeNetwork';
+import {createFakePermissions} from './fakePermissions';
+import {createFakePlatformPay} from './fakePlatformPay';
+import {createFakePush} from './fakePush';
+import {createFakeReminders} from './fakeReminders';
+import {createFakeRideNotification} from './fakeRideNotification';
+import {createFakeScanner} from './fakeScanner';
+import {createMemoryStorage} from './memoryStorage';
+
+interface FakeDeviceSettings {
+  addresses: BackendAddresses;
+  storage?: StorageService;
+  keychain?: KeychainService;
+}
+
+export type FakeDevice = ReturnType<typeof createFakeDevice>;
+
+/** Every service except `firebase` and the components, with its controls. */
+export function createFakeDevice({
+  addresses,
+  storage = createMemoryStorage(),
+  keychain = createMemoryStorage(),
+}: FakeDeviceSettings) {
+  const clock = createFakeClock();
+  const network = createFakeNetwork([
+    addresses.authUrl,
+    addresses.functionsUrl,
+  ]);
+  return {
+    bluetoothLock: createFakeBluetoothLock(addresses.lockGatewayUrl),
+    camera: createFakeCamera(),
+    clock,
+    connectivity: network,
+    haptics: createFakeHaptics(),
+    keychain,
+    links: createFakeLinks(),
+    location: createFakeLocation(clock),
+    map: createFakeMap(),
+    network,
+    permissions: createFakePermissions(),
+    platformPay: createFakePlatformPay(),
+    push: createFakePush(),
+    reminders: createFakeReminders(clock),
+    rideNotification: createFakeRideNotification(),
+    scanner: createFakeScanner(),
+    storage,
+  };
+}

@@ -1,0 +1,22 @@
+import type {
+  RideNotificationContent,
+  RideNotificationService,
+} from '../../src/services/rideNotification';
+
+interface FakeRideNotification extends RideNotificationService {
+  /** Null while the notification is hidden. */
+  getContent(): RideNotificationContent | null;
+}
+
+export function createFakeRideNotification(): FakeRideNotification {
+  let currentContent: RideNotificationContent | null = null;
+  return {
+    async showNotification(content) {
+      currentContent = content;
+    },
+    async hideNotification() {
+      currentContent = null;
+    },
+    getContent: () => currentContent,
+  };
+}
