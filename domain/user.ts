@@ -26,3 +26,16 @@ export function createUserDocument(
     notifPrefs: {ride: true, booking: true, promotions: false, support: true},
   };
 }
+
+export type OnboardingStep = 'contact_info' | 'agreement' | 'safety';
+
+/** The first step that `user` has not completed, or null after the last. */
+export function getOnboardingStep(user: User): OnboardingStep | null {
+  if (user.name === '') {
+    return 'contact_info';
+  }
+  if (!hasSignedCurrentAgreement(user)) {
+    return 'agreement';
+  }
+  return user.safetyCompletedAt === null ? 'safety' : null;
+}

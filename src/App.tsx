@@ -1,0 +1,45 @@
+import {useState} from 'react';
+import {StatusBar, StyleSheet} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import {Provider} from 'react-redux';
+import {PersistGate} from 'redux-persist/integration/react';
+import {ErrorBoundary} from './components/ErrorBoundary';
+import {toastConfig} from './config/toast';
+import {colors} from './constants/theme';
+import {RootNavigator} from './navigators/RootNavigator';
+import {createAppStore} from './redux/store';
+import type {Services} from './services';
+import {ServicesContext} from './services/ServicesContext';
+
+interface AppProps {
+  services: Services;
+}
+
+export function App({services}: AppProps) {
+  const [{store, persistor}] = useState(() => createAppStore(services));
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        <StatusBar barStyle="light-content" />
+        <ServicesContext value={services}>
+          <Provider store={store}>
+            <PersistGate persistor={persistor}>
+              {/* Inside the store's provider, so that a render error keeps the ride. */}
+              <ErrorBoundary>
+                <RootNavigator />
+              </ErrorBoundary>
+            </PersistGate>
+          </Provider>
+        </ServicesContext>
+        <Toast config={toastConfig} />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: {flex: 1, backgroundColor: colors.background},
+});

@@ -1,0 +1,52 @@
+import {formatCount} from '../../../domain/format';
+import {
+  convertToRequestFailure,
+  type RequestFailure,
+} from '../../redux/api/requestFailure';
+import {accountMessages} from './account';
+import {authMessages} from './auth';
+import {bikeMessages} from './bikes';
+import {bookingMessages} from './bookings';
+import {locationShareMessages} from './locationShares';
+import type {MessageTable} from './messageTable';
+import {paymentMessages} from './payments';
+import {photoMessages} from './photos';
+import {reservationMessages} from './reservations';
+import {rideMessages} from './rides';
+import {supportMessages} from './support';
+
+const MESSAGES: MessageTable<RequestFailure['reason']> = {
+  no_connection: 'You’re offline. Check your connection and try again.',
+  no_reply: 'We couldn’t reach Anyspoke. Try again.',
+  unexpected: 'Something went wrong. Try again.',
+  unauthenticated: 'We couldn’t confirm that it’s you. Try again.',
+  invalid_input: 'Something you entered isn’t valid. Check it and try again.',
+  rate_limited: ({retryAfterSeconds = 60}) =>
+    `Too many tries. Try again in ${formatDelay(retryAfterSeconds)}.`,
+  account_not_found: 'This account no longer exists.',
+  fleet_not_found: 'This fleet isn’t available to you.',
+  ...accountMessages,
+  ...authMessages,
+  ...bikeMessages,
+  ...bookingMessages,
+  ...locationShareMessages,
+  ...paymentMessages,
+  ...photoMessages,
+  ...reservationMessages,
+  ...rideMessages,
+  ...supportMessages,
+};
+
+/** The rider's text for the error of any request. */
+export function getFailureMessage(error: unknown): string {
+  const failure = convertToRequestFailure(error);
+  // A newer server can return a reason that this release does not know.
+  const message = MESSAGES[failure.reason] ?? MESSAGES.unexpected;
+  return typeof message === 'string' ? message : message(failure);
+}
+
+function formatDelay(seconds: number): string {
+  return seconds < 60
+    ? formatCount(seconds, 'second')
+    : formatCount(Math.ceil(seconds / 60), 'minute');
+}

@@ -1,0 +1,5 @@
+import type {LocationShareRefusalReason} from '../../../domain/callables/locationShares';
+import type {MessageTable} from './messageTable';
+
+export const locationShareMessages: MessageTable<LocationShareRefusalReason> =
+  {};

@@ -1,0 +1,4 @@
+import type {PhotoRefusalReason} from '../../../domain/callables/photos';
+import type {MessageTable} from './messageTable';
+
+export const photoMessages: MessageTable<PhotoRefusalReason> = {};

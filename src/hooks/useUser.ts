@@ -1,0 +1,14 @@
+import {createContext, useContext} from 'react';
+import type {User} from '../../domain/schemas/user';
+
+/** Provided by the navigator, so a screen never renders without its user during sign-out. */
+export const UserContext = createContext<User | null>(null);
+
+/** The signed-in user's live document, or its stored copy while offline. */
+export function useUser(): User {
+  const user = useContext(UserContext);
+  if (!user) {
+    throw new Error('useUser was called outside UserContext');
+  }
+  return user;
+}

@@ -1,0 +1,13 @@
+import {useBookingReminders} from '../hooks/bookings/useBookingReminders';
+import {useRideBackgroundTasks} from '../hooks/ride/useRideBackgroundTasks';
+import {useRideSync} from '../hooks/ride/useRideSync';
+import {usePushMessages} from '../hooks/support/usePushMessages';
+
+/** Work that runs on every screen. A leaf, so that its updates re-render no screen. */
+export function BackgroundTasks() {
+  useRideSync();
+  useRideBackgroundTasks();
+  useBookingReminders();
+  usePushMessages();
+  return null;
+}

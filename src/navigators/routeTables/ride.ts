@@ -1,0 +1,3 @@
+import type {RouteTable} from '../routeTable';
+
+export const rideRoutes: RouteTable = [];

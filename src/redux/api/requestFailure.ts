@@ -1,0 +1,51 @@
+import {FirebaseError} from 'firebase/app';
+import {FunctionsError} from 'firebase/functions';
+import type {Refusal, RefusalValues} from '../../../domain/refusals';
+
+/** Failures that the app detects without an answer from the server. */
+export type TransportFailureReason =
+  'no_connection' | 'no_reply' | 'unexpected';
+
+/** The error of every request: a server refusal or a transport failure. */
+export interface RequestFailure extends RefusalValues {
+  reason: Refusal['reason'] | TransportFailureReason;
+}
+
+// The Functions SDK reports a network failure as `internal`.
+const NO_REPLY_CODES = [
+  'auth/network-request-failed',
+  'functions/deadline-exceeded',
+  'functions/internal',
+  'functions/unavailable',
+  'unavailable',
+];
+
+export function convertToRequestFailure(error: unknown): RequestFailure {
+  const details = error instanceof FunctionsError ? error.details : error;
+  if (isRequestFailure(details)) {
+    return details;
+  }
+  if (error instanceof FirebaseError && NO_REPLY_CODES.includes(error.code)) {
+    return {reason: 'no_reply'};
+  }
+  console.warn('Request failed with an unexpected error:', error);
+  return {reason: 'unexpected'};
+}
+
+/**
+ * True when the server has not judged the request, which may or may not have
+ * been applied: repeat it with the same id. A call whose token refresh failed is
+ * sent without a token, so `unauthenticated` is transient too.
+ */
+export function isTransientFailure({reason}: RequestFailure): boolean {
+  return [
+    'no_connection',
+    'no_reply',
+    'unexpected',
+    'unauthenticated',
+  ].includes(reason);
+}
+
+function isRequestFailure(value: unknown): value is RequestFailure {
+  return typeof value === 'object' && value !== null && 'reason' in value;
+}

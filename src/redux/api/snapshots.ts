@@ -1,0 +1,70 @@
+import {
+  type DocumentReference,
+  onSnapshot,
+  type Query,
+  type QueryDocumentSnapshot,
+} from 'firebase/firestore';
+import type {z} from 'zod';
+import type {Unsubscribe} from '../../services/subscription';
+
+export interface SnapshotObserver<Value> {
+  /** Receives only values that the server has confirmed. */
+  onValue(value: Value): void;
+  /** The listener has stopped. */
+  onError(): void;
+}
+
+/** Omits a document that `schema` rejects, so that one bad document hides no others. */
+export function parseDocuments<Model>(
+  documents: QueryDocumentSnapshot[],
+  schema: z.ZodType<Model>,
+): Model[] {
+  return documents.flatMap(document => {
+    const result = schema.safeParse(document.data());
+    if (!result.success) {
+      console.warn(`Invalid document ${document.ref.path}:`, result.error);
+    }
+    return result.success ? [result.data] : [];
+  });
+}
+
+export function watchQuery<Model>(
+  firestoreQuery: Query,
+  schema: z.ZodType<Model>,
+  {onValue, onError}: SnapshotObserver<Model[]>,
+): Unsubscribe {
+  return onSnapshot(
+    firestoreQuery,
+    {includeMetadataChanges: true},
+    snapshot => {
+      // Offline, Firestore emits an empty snapshot with fromCache=true, which would clear stored data.
+      if (!snapshot.metadata.fromCache) {
+        onValue(parseDocuments(snapshot.docs, schema));
+      }
+    },
+    onError,
+  );
+}
+
+/**
+ * The value is null when the document does not exist or the user may not read it.
+ * In the second case the listener has stopped. A rule that checks the owner also
+ * denies a missing document, so await one that does not exist yet with a query.
+ */
+export function watchDocument<Model>(
+  reference: DocumentReference,
+  schema: z.ZodType<Model>,
+  {onValue, onError}: SnapshotObserver<Model | null>,
+): Unsubscribe {
+  return onSnapshot(
+    reference,
+    {includeMetadataChanges: true},
+    snapshot => {
+      if (!snapshot.metadata.fromCache) {
+        const documents = snapshot.exists() ? [snapshot] : [];
+        onValue(parseDocuments(documents, schema)[0] ?? null);
+      }
+    },
+    error => (error.code === 'permission-denied' ? onValue(null) : onError()),
+  );
+}

@@ -1,0 +1,57 @@
+export enum ScreenName {
+  // Onboarding
+  SignIn = 'SignIn',
+  SignInCode = 'SignInCode',
+  ContactInfo = 'ContactInfo',
+  Agreement = 'Agreement',
+  SafetyWalkthrough = 'SafetyWalkthrough',
+
+  // Tabs
+  Tabs = 'Tabs',
+  Map = 'Map',
+  Trips = 'Trips',
+  Scan = 'Scan',
+  Wallet = 'Wallet',
+  Profile = 'Profile',
+
+  // Map
+  NearbyBikes = 'NearbyBikes',
+
+  // Ride
+  StartRide = 'StartRide',
+  ActiveRide = 'ActiveRide',
+  EndRide = 'EndRide',
+  Feedback = 'Feedback',
+  ShareLocation = 'ShareLocation',
+  SharedRide = 'SharedRide',
+
+  // Bookings
+  NewBooking = 'NewBooking',
+  ConfirmBooking = 'ConfirmBooking',
+  BookingDetail = 'BookingDetail',
+  Invite = 'Invite',
+
+  // History and wallet
+  Receipt = 'Receipt',
+  PaymentMethods = 'PaymentMethods',
+  AddPaymentMethod = 'AddPaymentMethod',
+  AddCard = 'AddCard',
+
+  // Profile
+  EditProfile = 'EditProfile',
+  ChangeEmail = 'ChangeEmail',
+  IdVerification = 'IdVerification',
+  NotificationSettings = 'NotificationSettings',
+  SignedAgreement = 'SignedAgreement',
+  SafetyTips = 'SafetyTips',
+  Privacy = 'Privacy',
+  DeleteAccount = 'DeleteAccount',
+
+  // Support
+  Alerts = 'Alerts',
+  Tickets = 'Tickets',
+  NewTicket = 'NewTicket',
+  TicketThread = 'TicketThread',
+  ReportProblem = 'ReportProblem',
+  ProblemReport = 'ProblemReport',
+}

@@ -1,0 +1,3 @@
+export function BookingList() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ActiveRideCard() {
+  return null;
+}

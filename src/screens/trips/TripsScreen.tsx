@@ -1,0 +1,27 @@
+import {Screen} from '../../components/Screen';
+import {TextTabs} from '../../components/TextTabs';
+import {useRouteParams, useTabNavigation} from '../../hooks/useAppNavigation';
+import {ScreenName} from '../../routes/screenName';
+import {BookingList} from '../bookings/BookingList';
+import {HistoryList} from '../history/HistoryList';
+
+const SECTIONS = [
+  {value: 'bookings', label: 'Bookings'},
+  {value: 'history', label: 'History'},
+] as const;
+
+export function TripsScreen() {
+  const openTab = useTabNavigation();
+  const section = useRouteParams<ScreenName.Trips>()?.section ?? 'bookings';
+
+  return (
+    <Screen title="Trips" isScrollable={false}>
+      <TextTabs
+        tabs={SECTIONS}
+        value={section}
+        onChange={value => openTab(ScreenName.Trips, {section: value})}
+      />
+      {section === 'bookings' ? <BookingList /> : <HistoryList />}
+    </Screen>
+  );
+}
