@@ -1,0 +1,4 @@
+import {renderPage} from '../renderPage';
+import {PreviewPage} from './PreviewPage';
+
+renderPage(<PreviewPage />);

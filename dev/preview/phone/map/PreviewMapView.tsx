@@ -1,0 +1,83 @@
+import {useMemo, useState} from 'react';
+import {type LayoutChangeEvent, View} from 'react-native';
+import {mapColors} from '../../../../src/constants/theme';
+import type {MapViewProps} from '../../../../src/services/mapView';
+import type {FakeDevice} from '../../../fakes/fakeDevice';
+import {useFakeMap} from '../../../fakes/useFakeMap';
+import {AreaPolygon} from './AreaPolygon';
+import {MarkerButton} from './MarkerButton';
+import {StreetGrid} from './StreetGrid';
+import {useMapGestures} from './useMapGestures';
+import {UserLocationDot} from './UserLocationDot';
+import {
+  fitViewport,
+  getViewportBounds,
+  panViewport,
+  type Size,
+} from './viewport';
+
+interface PreviewMapViewProps extends MapViewProps {
+  device: Pick<FakeDevice, 'location' | 'map'>;
+}
+
+export function PreviewMapView({device, ...props}: PreviewMapViewProps) {
+  const [requestedBounds, setRequestedBounds] = useState(props.initialBounds);
+  const [size, setSize] = useState<Size | null>(null);
+  const settledViewport = useMemo(
+    () => fitViewport(requestedBounds, size ?? {width: 1, height: 1}),
+    [requestedBounds, size],
+  );
+  const bounds = useMemo(
+    () => getViewportBounds(settledViewport),
+    [settledViewport],
+  );
+  useFakeMap(
+    device.map,
+    {...props, onBoundsChange: size ? props.onBoundsChange : undefined},
+    bounds,
+    setRequestedBounds,
+  );
+
+  const {dragOffset, gestureProps} = useMapGestures({
+    viewport: settledViewport,
+    onViewportChange: changed => setRequestedBounds(getViewportBounds(changed)),
+    onPositionPick: device.location.setPosition,
+  });
+  const viewport = panViewport(settledViewport, dragOffset);
+  const {origin, metersPerPixel} = viewport;
+
+  function handleLayout({nativeEvent: {layout}}: LayoutChangeEvent) {
+    // A screen that the navigator hides measures 0 by 0.
+    if (layout.width > 0 && layout.height > 0) {
+      setSize(layout);
+    }
+  }
+
+  return (
+    <View testID="map-view" style={props.style} onLayout={handleLayout}>
+      <div className="fill map" {...(props.isInteractive && gestureProps)}>
+        <svg aria-hidden className="fill">
+          <rect width="100%" height="100%" fill={mapColors.ground} />
+          <g
+            transform={`scale(${1 / metersPerPixel}) translate(${-origin.x} ${-origin.y})`}>
+            <StreetGrid metersPerPixel={metersPerPixel} />
+            {props.areas.map(area => (
+              <AreaPolygon key={`${area.kind}-${area.id}`} area={area} />
+            ))}
+          </g>
+          {props.showsUserLocation && (
+            <UserLocationDot location={device.location} viewport={viewport} />
+          )}
+        </svg>
+        {props.markers.map(marker => (
+          <MarkerButton
+            key={marker.id}
+            marker={marker}
+            viewport={viewport}
+            onPress={props.onMarkerPress}
+          />
+        ))}
+      </div>
+    </View>
+  );
+}

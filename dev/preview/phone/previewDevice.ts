@@ -1,0 +1,56 @@
+import type {StorageService} from '../../../src/services/storage';
+import type {BackendAddresses} from '../../backend/addresses';
+import {createFakeDevice, type FakeDevice} from '../../fakes/fakeDevice';
+import {PERMISSIONS} from '../../fakes/fakePermissions';
+
+const CONTROLS_KEY = 'deviceControls';
+
+type DeviceControls = ReturnType<typeof readControls>;
+
+/** A fake device whose data and controls survive a reload, as a phone's survive an app restart. */
+export function createPreviewDevice(addresses: BackendAddresses): FakeDevice {
+  const device = createFakeDevice({
+    addresses,
+    storage: createLocalStorage('storage:'),
+    keychain: createLocalStorage('keychain:'),
+  });
+  const savedControls = sessionStorage.getItem(CONTROLS_KEY);
+  if (savedControls !== null) {
+    applyControls(device, JSON.parse(savedControls));
+  }
+  window.addEventListener('pagehide', () =>
+    sessionStorage.setItem(CONTROLS_KEY, JSON.stringify(readControls(device))),
+  );
+  return device;
+}
+
+function createLocalStorage(keyPrefix: string): StorageService {
+  return {
+    getItem: async key => localStorage.getItem(keyPrefix + key),
+    setItem: async (key, value) => localStorage.setItem(keyPrefix + key, value),
+    removeItem: async key => localStorage.removeItem(keyPrefix + key),
+  };
+}
+
+function readControls(device: FakeDevice) {
+  return {
+    bluetoothFailure: device.bluetoothLock.getFailure(),
+    clockOffsetMs: device.clock.getOffset(),
+    networkMode: device.network.getMode(),
+    position: device.location.getPosition(),
+    permissions: PERMISSIONS.map(permission => ({
+      permission,
+      status: device.permissions.getStatus(permission),
+    })),
+  };
+}
+
+function applyControls(device: FakeDevice, controls: DeviceControls) {
+  device.bluetoothLock.setFailure(controls.bluetoothFailure);
+  device.clock.setOffset(controls.clockOffsetMs);
+  device.network.setMode(controls.networkMode);
+  device.location.setPosition(controls.position);
+  for (const {permission, status} of controls.permissions) {
+    device.permissions.setStatus(permission, status);
+  }
+}
