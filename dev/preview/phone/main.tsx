@@ -1,0 +1,34 @@
+import {browserLocalPersistence} from 'firebase/auth';
+import {App} from '../../../src/App';
+import {createFirebaseClient} from '../../../src/config/firebase';
+import type {Services} from '../../../src/services';
+import {
+  connectEmulators,
+  DEVELOPMENT_FIREBASE_OPTIONS,
+} from '../../backend/connectEmulators';
+import {addresses} from '../backendAddresses';
+import {renderPage} from '../renderPage';
+import {PreviewMapView} from './map/PreviewMapView';
+import {PreviewCardEntryPage} from './PreviewCardEntryPage';
+import {createPreviewDevice} from './previewDevice';
+import {PreviewQrScanner} from './PreviewQrScanner';
+
+const device = createPreviewDevice(addresses);
+window.fakeDevice = device;
+window.fetch = device.network.wrapFetch(window.fetch);
+
+const firebase = createFirebaseClient({
+  options: DEVELOPMENT_FIREBASE_OPTIONS,
+  persistence: browserLocalPersistence,
+});
+connectEmulators(firebase, addresses);
+
+const services: Services = {
+  ...device,
+  firebase,
+  CardEntryPage: PreviewCardEntryPage,
+  MapView: props => <PreviewMapView {...props} device={device} />,
+  QrScanner: props => <PreviewQrScanner {...props} scanner={device.scanner} />,
+};
+
+renderPage(<App services={services} />);
