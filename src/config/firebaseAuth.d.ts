@@ -1,0 +1,8 @@
+import type {Persistence, ReactNativeAsyncStorage} from 'firebase/auth';
+
+// Only the React Native build exports this function, and the package's typings omit it.
+declare module 'firebase/auth' {
+  export function getReactNativePersistence(
+    storage: ReactNativeAsyncStorage,
+  ): Persistence;
+}

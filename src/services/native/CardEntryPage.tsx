@@ -1,0 +1,60 @@
+import {ActivityIndicator, StyleSheet} from 'react-native';
+import {WebView} from 'react-native-webview';
+import {colors} from '../../constants/theme';
+import type {CardEntryPageProps} from '../cardEntryPage';
+
+// The library passes a URL outside this list to Linking, without asking onShouldStartLoadWithRequest.
+const ORIGIN_ALLOWLIST = ['*'];
+
+export function CardEntryPage({
+  url,
+  returnUrl,
+  onReturn,
+  onLoadError,
+}: CardEntryPageProps) {
+  function handleRequest(request: {url: string}): boolean {
+    const isReturn = request.url.startsWith(returnUrl);
+    if (isReturn) {
+      onReturn(request.url);
+    }
+    return !isReturn;
+  }
+
+  function handleError({nativeEvent}: {nativeEvent: {url: string}}): void {
+    // Android loads returnUrl regardless when handleRequest does not answer in time.
+    if (!nativeEvent.url.startsWith(returnUrl)) {
+      onLoadError();
+    }
+  }
+
+  return (
+    <WebView
+      source={{uri: url}}
+      style={styles.page}
+      incognito
+      originWhitelist={ORIGIN_ALLOWLIST}
+      startInLoadingState
+      renderLoading={renderLoadingIndicator}
+      onShouldStartLoadWithRequest={handleRequest}
+      onError={handleError}
+      onHttpError={handleError}
+      onContentProcessDidTerminate={() => onLoadError()}
+      onRenderProcessGone={() => onLoadError()}
+    />
+  );
+}
+
+function renderLoadingIndicator() {
+  return (
+    <ActivityIndicator
+      accessibilityLabel="Loading the card form"
+      color={colors.primary}
+      size="large"
+      style={[StyleSheet.absoluteFill, styles.page]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  page: {backgroundColor: colors.background},
+});

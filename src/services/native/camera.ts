@@ -1,0 +1,32 @@
+import {launchCamera} from 'react-native-image-picker';
+import {MAX_PHOTO_BYTES} from '../../../domain/limits';
+import type {CameraService} from '../camera';
+
+const MAX_EDGE_PIXELS = 1280;
+const JPEG_QUALITY = 0.6;
+const MAX_BASE64_LENGTH = Math.floor(MAX_PHOTO_BYTES / 3) * 4;
+
+export function createNativeCamera(): CameraService {
+  return {
+    async capturePhoto(lens) {
+      const {didCancel, assets} = await launchCamera({
+        mediaType: 'photo',
+        cameraType: lens,
+        maxWidth: MAX_EDGE_PIXELS,
+        maxHeight: MAX_EDGE_PIXELS,
+        quality: JPEG_QUALITY,
+        // The file is in a cache directory that the system may clear at any time.
+        includeBase64: true,
+        presentationStyle: 'fullScreen',
+      });
+      if (didCancel) {
+        return {kind: 'cancelled'};
+      }
+      const jpegBase64 = assets?.[0]?.base64;
+      // When resizing fails, Android returns the full-size original without an error.
+      return jpegBase64 && jpegBase64.length <= MAX_BASE64_LENGTH
+        ? {kind: 'captured', jpegBase64}
+        : {kind: 'failed'};
+    },
+  };
+}

@@ -1,0 +1,12 @@
+import {trigger} from 'react-native-haptic-feedback';
+import type {HapticsService} from '../haptics';
+
+const FEEDBACK_TYPES = {
+  success: 'notificationSuccess',
+  error: 'notificationError',
+  selection: 'selection',
+} as const;
+
+export function createNativeHaptics(): HapticsService {
+  return {triggerFeedback: kind => trigger(FEEDBACK_TYPES[kind])};
+}

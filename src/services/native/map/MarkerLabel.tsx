@@ -1,0 +1,91 @@
+import Lock from 'lucide-react-native/icons/lock';
+import {StyleSheet, Text, View} from 'react-native';
+import {formatCount} from '../../../../domain/format';
+import {
+  colors,
+  mapColors,
+  radii,
+  sizes,
+  spacing,
+  typography,
+} from '../../../constants/theme';
+import type {MapMarkerAppearance} from '../../mapView';
+
+interface MarkerLabelProps {
+  appearance: Extract<MapMarkerAppearance, {kind: 'cluster' | 'fleet'}>;
+}
+
+const MAX_CLUSTER_COUNT = 99;
+
+/**
+ * The map draws this view into a bitmap, which is cropped unless the view has
+ * a fixed size and is not collapsed. Its text therefore does not scale.
+ */
+export function MarkerLabel({appearance}: MarkerLabelProps) {
+  if (appearance.kind === 'cluster') {
+    const {bikeCount, isStale} = appearance;
+    return (
+      <View
+        collapsable={false}
+        style={[styles.cluster, isStale && styles.staleCluster]}>
+        <Text allowFontScaling={false} style={styles.clusterCount}>
+          {bikeCount > MAX_CLUSTER_COUNT ? `${MAX_CLUSTER_COUNT}+` : bikeCount}
+        </Text>
+      </View>
+    );
+  }
+  return (
+    <View collapsable={false} style={styles.fleet}>
+      <View style={styles.fleetTitle}>
+        {appearance.isPrivate && (
+          <Lock color={colors.primary} size={sizes.iconSmall} />
+        )}
+        <Text
+          allowFontScaling={false}
+          numberOfLines={1}
+          style={styles.fleetName}>
+          {appearance.name}
+        </Text>
+      </View>
+      {appearance.bikeCount !== null && (
+        <Text allowFontScaling={false} style={styles.fleetCount}>
+          {formatCount(appearance.bikeCount, 'bike')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cluster: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    borderWidth: 3,
+    borderColor: colors.onPrimary,
+    backgroundColor: mapColors.pin.available,
+  },
+  staleCluster: {borderStyle: 'dashed', backgroundColor: mapColors.pin.stale},
+  clusterCount: {...typography.rowTitle, color: colors.onPrimary},
+  fleet: {
+    width: 160,
+    height: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.md,
+    borderWidth: 2,
+    borderColor: colors.primary,
+    backgroundColor: colors.background,
+  },
+  fleetTitle: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: '100%',
+    gap: spacing.xs,
+  },
+  fleetName: {...typography.bodyStrong, flexShrink: 1, color: colors.text},
+  fleetCount: {...typography.captionStrong, color: colors.primary},
+});

@@ -1,0 +1,120 @@
+import {AppState, Platform} from 'react-native';
+import notifee, {
+  AndroidCategory,
+  AndroidForegroundServiceType,
+  AndroidVisibility,
+  type Notification,
+} from 'react-native-notify-kit';
+import {formatInstant} from '../../../../domain/format';
+import {MINUTE_MS} from '../../../../domain/time';
+import type {PermissionService} from '../../permissions';
+import type {
+  RideNotificationContent,
+  RideNotificationService,
+} from '../../rideNotification';
+import {prepareNotification} from './notificationContent';
+import {createTaskQueue} from './taskQueue';
+
+const NOTIFICATION_ID = 'ongoing-ride';
+
+export function createNativeRideNotification(
+  permissions: Pick<PermissionService, 'getPermissionStatus'>,
+): RideNotificationService {
+  // Without the queue, an update in progress could repost a hidden notification.
+  const enqueueTask = createTaskQueue();
+  let isServiceRunning = false;
+  let finishServiceTask = () => {};
+
+  // Android runs JavaScript timers in the background only while this task is pending.
+  notifee.registerForegroundService(async () => {
+    if (isServiceRunning) {
+      await new Promise<void>(resolve => {
+        finishServiceTask = resolve;
+      });
+    }
+  });
+
+  /** Android kills an app that starts a location service in any other state. */
+  async function canStartService(): Promise<boolean> {
+    return (
+      Platform.OS === 'android' &&
+      (await permissions.getPermissionStatus('location')) === 'granted' &&
+      AppState.currentState === 'active'
+    );
+  }
+
+  return {
+    showNotification: content =>
+      enqueueTask(async () => {
+        const notification = await prepareRideNotification(content);
+        isServiceRunning ||= await canStartService();
+        await notifee.displayNotification(
+          isServiceRunning
+            ? attachForegroundService(notification)
+            : notification,
+        );
+      }),
+    hideNotification: () =>
+      enqueueTask(async () => {
+        // stopForegroundService first starts the service if it is not running.
+        if (isServiceRunning) {
+          isServiceRunning = false;
+          await notifee.stopForegroundService();
+          finishServiceTask();
+        }
+        await notifee.cancelNotification(NOTIFICATION_ID);
+      }),
+  };
+}
+
+async function prepareRideNotification({
+  bikeLabel,
+  isPaused,
+  riddenMs,
+  formattedCost,
+}: RideNotificationContent): Promise<Notification> {
+  const nowMs = Date.now();
+  const riddenMinutes = Math.floor(riddenMs / MINUTE_MS);
+  const notification = await prepareNotification('ongoing-ride', {
+    id: NOTIFICATION_ID,
+    title: `${isPaused ? 'Ride paused' : 'Riding'} · ${bikeLabel}`,
+    // The text stops updating when the system suspends the app, so it states its time.
+    body: `${riddenMinutes} min · cost as of ${formatInstant(nowMs, 'time')}: ${formattedCost}`,
+    target: {kind: 'ride'},
+  });
+  return {
+    ...notification,
+    android: {
+      ...notification.android,
+      category: AndroidCategory.STATUS,
+      visibility: AndroidVisibility.PUBLIC,
+      ongoing: true,
+      autoCancel: false,
+      onlyAlertOnce: true,
+      showChronometer: !isPaused,
+      timestamp: Math.round(nowMs - riddenMs),
+    },
+    ios: {
+      interruptionLevel: 'passive',
+      foregroundPresentationOptions: {
+        list: true,
+        banner: false,
+        sound: false,
+        badge: false,
+      },
+    },
+  };
+}
+
+function attachForegroundService(notification: Notification): Notification {
+  return {
+    ...notification,
+    android: {
+      ...notification.android,
+      asForegroundService: true,
+      foregroundServiceTypes: [
+        AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_LOCATION,
+      ],
+    },
+  };
+}

@@ -1,0 +1,96 @@
+import {
+  EnvironmentEnum,
+  PaymentComplete,
+  PaymentMethodNameEnum,
+  PaymentRequest,
+  SupportedNetworkEnum,
+} from '@rnw-community/react-native-payments';
+import {Platform} from 'react-native';
+import {z} from 'zod';
+import type {PlatformPaySettings} from '../../config/appSettings';
+import type {PlatformPayService} from '../platformPay';
+
+const SUPPORTED_NETWORKS = [
+  SupportedNetworkEnum.Visa,
+  SupportedNetworkEnum.Mastercard,
+  SupportedNetworkEnum.Amex,
+  SupportedNetworkEnum.Discover,
+];
+
+// PaymentRequest rejects a total of zero. The token is only saved; this amount is not charged.
+const NOMINAL_AMOUNT = '0.01';
+
+// PaymentRequest requires a currency, which the availability check does not use.
+const AVAILABILITY_CHECK_CURRENCY = 'USD';
+
+/** iOS uses the code `payment_error` only for a dismissed sheet. */
+const cancellationSchema = z.object({
+  code: z.enum(['payment_error', 'E_CANCELLED_BY_USER']),
+});
+
+export function createNativePlatformPay(
+  settings: PlatformPaySettings,
+): PlatformPayService {
+  const provider = Platform.OS === 'ios' ? 'apple_pay' : 'google_pay';
+  return {
+    async getAvailableProvider() {
+      const request = createPaymentRequest(
+        settings,
+        AVAILABILITY_CHECK_CURRENCY,
+      );
+      // Without Google Play services, Android rejects instead of resolving with false.
+      const isAvailable = await request.canMakePayment().catch(() => false);
+      return isAvailable ? provider : null;
+    },
+    async requestPaymentToken(currency) {
+      try {
+        const response = await createPaymentRequest(settings, currency).show();
+        // The Apple Pay sheet stays open until the response is completed.
+        await response.complete(PaymentComplete.SUCCESS);
+        return provider === 'apple_pay'
+          ? JSON.stringify(response.details.applePayToken)
+          : response.details.androidPayToken.rawToken;
+      } catch (error) {
+        if (cancellationSchema.safeParse(error).success) {
+          return null;
+        }
+        throw error;
+      }
+    },
+  };
+}
+
+function createPaymentRequest(
+  settings: PlatformPaySettings,
+  currency: string,
+): PaymentRequest {
+  const commonData = {
+    countryCode: settings.countryCode,
+    currencyCode: currency,
+    supportedNetworks: SUPPORTED_NETWORKS,
+  };
+  const amount = {currency, value: NOMINAL_AMOUNT};
+  return new PaymentRequest(
+    [
+      {
+        supportedMethods: PaymentMethodNameEnum.ApplePay,
+        data: {...commonData, merchantIdentifier: settings.applePayMerchantId},
+      },
+      {
+        supportedMethods: PaymentMethodNameEnum.AndroidPay,
+        data: {
+          ...commonData,
+          environment: EnvironmentEnum[settings.googlePayEnvironment],
+          gatewayConfig: {
+            gateway: settings.googlePayGateway,
+            gatewayMerchantId: settings.googlePayGatewayMerchantId,
+          },
+        },
+      },
+    ],
+    {
+      displayItems: [{label: 'Card check, not charged', amount}],
+      total: {label: 'Anyspoke', amount},
+    },
+  );
+}
