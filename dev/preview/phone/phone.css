@@ -43,25 +43,13 @@
 .marker {
   position: absolute;
   display: grid;
-  place-items: center;
-  min-width: 44px;
-  min-height: 44px;
   padding: 0;
   border: 0;
   background: none;
-  font: 14px Poppins-SemiBold;
-  white-space: nowrap;
+  translate: -50% -50%;
   cursor: pointer;
 }
 
 .marker.pin {
   translate: -50% -100%;
-}
-
-.marker.bubble {
-  translate: -50% -50%;
-  padding: 0 10px;
-  border: 3px solid var(--background);
-  border-radius: 22px;
-  color: var(--onPrimary);
 }

@@ -3,11 +3,8 @@ import {
   PIN_SIZE,
   type PinAppearance,
 } from '../../../../src/assets/markers/pinVariant';
-import {colors, mapColors} from '../../../../src/constants/theme';
-import type {
-  MapMarker,
-  MapMarkerAppearance,
-} from '../../../../src/services/mapView';
+import type {MapMarker} from '../../../../src/services/mapView';
+import {MarkerLabel} from '../../../../src/services/native/map/MarkerLabel';
 import {convertPositionToPixel, type Viewport} from './viewport';
 
 interface MarkerButtonProps {
@@ -22,50 +19,26 @@ export function MarkerButton({marker, viewport, onPress}: MarkerButtonProps) {
   if (x < 0 || x > viewport.width || y < 0 || y > viewport.height) {
     return null;
   }
-  const {className, style, text} = getPresentation(marker.appearance);
+  const {appearance} = marker;
+  const isPin = appearance.kind === 'bike' || appearance.kind === 'rider';
   return (
     <button
       aria-label={marker.accessibilityLabel}
-      className={`marker ${className}`}
-      style={{...style, left: x, top: y}}
+      className={isPin ? 'marker pin' : 'marker'}
+      style={{left: x, top: y}}
       onClick={() => onPress?.(marker.id)}>
-      {text}
+      {isPin ? (
+        <img
+          alt=""
+          draggable={false}
+          src={getPinImageUrl(appearance).href}
+          {...PIN_SIZE}
+        />
+      ) : (
+        <MarkerLabel appearance={appearance} />
+      )}
     </button>
   );
-}
-
-function getPresentation(appearance: MapMarkerAppearance) {
-  switch (appearance.kind) {
-    case 'bike':
-    case 'rider':
-      return {
-        className: 'pin',
-        style: {
-          ...PIN_SIZE,
-          background: `center / contain url("${getPinImageUrl(appearance)}")`,
-        },
-      };
-    case 'cluster':
-      return {
-        className: 'bubble',
-        style: {
-          background: mapColors.pin[appearance.isStale ? 'stale' : 'available'],
-        },
-        text: appearance.bikeCount,
-      };
-    case 'fleet':
-      return {
-        className: 'bubble',
-        style: {background: colors.panel},
-        text: [
-          appearance.name,
-          appearance.isPrivate ? 'Private' : null,
-          appearance.bikeCount,
-        ]
-          .filter(part => part !== null)
-          .join(' · '),
-      };
-  }
 }
 
 function getPinImageUrl(appearance: PinAppearance): URL {
