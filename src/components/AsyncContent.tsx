@@ -37,7 +37,7 @@ export function AsyncContent({
           <Banner
             tone="warning"
             icon={WifiOff}
-            message="Offline. This may be out of date."
+            message="Offline. May be out of date."
           />
         )}
         {status === 'error' && (

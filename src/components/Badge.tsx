@@ -28,7 +28,7 @@ export function Badge({label, tone = 'neutral', icon: Icon}: BadgeProps) {
 
 const styles = StyleSheet.create({
   // Keeps the badge at its content width in a column without overriding a row's alignment.
-  container: {flexDirection: 'row'},
+  container: {flexDirection: 'row', alignItems: 'center'},
   badge: {
     flexShrink: 1,
     flexDirection: 'row',

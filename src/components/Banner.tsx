@@ -42,7 +42,7 @@ export function Banner({
     <View
       style={[
         styles.banner,
-        {backgroundColor: colors[`${tone}Surface`]},
+        {backgroundColor: colors[`${tone}Surface`], borderColor: colors[tone]},
         style,
       ]}>
       <View style={styles.row}>
@@ -81,6 +81,7 @@ const styles = StyleSheet.create({
   banner: {
     paddingHorizontal: spacing.md,
     paddingVertical: 2,
+    borderWidth: 1,
     borderRadius: radii.md,
   },
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},

@@ -38,9 +38,9 @@ const PALETTES = {
 
 // Translucent yellow on navy renders as olive, so a disabled primary button is grey.
 const DISABLED_PRIMARY_PALETTE: ButtonPalette = {
-  fill: 'border',
-  border: 'border',
-  label: 'text',
+  fill: 'surfaceRaised',
+  border: 'surfaceRaised',
+  label: 'textSecondary',
 };
 
 /** A button that another component renders, such as the action of an empty state. */
@@ -93,7 +93,7 @@ export function Button({
           borderColor: colors[palette.border],
         },
         variant === 'link' && styles.link,
-        isDisabled && styles.disabled,
+        isDisabled && variant !== 'primary' && styles.disabled,
         style,
       ]}>
       {isBusy && (

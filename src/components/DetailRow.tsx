@@ -26,7 +26,8 @@ export function DetailRow({
     <View accessible style={styles.row}>
       <Text
         variant={isEmphasized ? 'rowTitle' : 'body'}
-        color={isEmphasized ? textColor : secondaryColor}>
+        color={isEmphasized ? textColor : secondaryColor}
+        style={styles.label}>
         {label}
       </Text>
       <Text
@@ -41,11 +42,7 @@ export function DetailRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.md,
-  },
-  value: {flexGrow: 1, flexShrink: 1},
+  row: {flexDirection: 'row', gap: spacing.md},
+  label: {flex: 1},
+  value: {maxWidth: '65%'},
 });

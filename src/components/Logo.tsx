@@ -4,41 +4,40 @@ import {colors, spacing} from '../constants/theme';
 import {Text} from './Text';
 
 interface LogoProps {
-  /** Diameter of the mark. */
+  /** Height of the mark. */
   size?: number;
   hasWordmark?: boolean;
 }
 
-/** A wheel whose spokes form the letter A. The app icon, assets/logo.svg, has the same geometry. */
+/** A spoked wheel in a map pin. The app icon, assets/logo.svg, has the same geometry. */
 export function Logo({size = 48, hasWordmark = false}: LogoProps) {
   return (
     <View accessible role="img" aria-label="Anyspoke" style={styles.row}>
-      <Svg
-        width={size}
-        height={size}
-        viewBox="0 0 100 100"
-        fill="none"
-        strokeLinecap="round"
-        strokeLinejoin="round">
+      <Svg width={size} height={size} viewBox="0 0 100 100" fill="none">
         <Path
-          d="M50 42V9M50 42 17 26M50 42 83 26M50 42 10 58M50 42 90 58"
-          stroke={colors.text}
-          strokeWidth={2.5}
+          d="M50 98C36 86 9 68 9 43a41 41 0 0 1 82 0c0 25-27 43-41 55z"
+          fill={colors.primary}
         />
         <Circle
           cx={50}
-          cy={50}
-          r={43}
-          stroke={colors.primary}
-          strokeWidth={9}
+          cy={43}
+          r={27}
+          stroke={colors.onPrimary}
+          strokeWidth={7}
         />
         <Path
-          d="M28 85 50 42 72 85M36 71H64"
-          stroke={colors.primary}
-          strokeWidth={8}
+          d="M76 50 24 36M69 62 31 24M57 69 43 17M43 69 57 17M31 62 69 24M24 50 76 36"
+          stroke={colors.onPrimary}
+          strokeWidth={2}
         />
-        <Circle cx={50} cy={42} r={9} fill={colors.primary} />
-        <Circle cx={50} cy={42} r={3.5} fill={colors.background} />
+        <Circle
+          cx={50}
+          cy={43}
+          r={5}
+          fill={colors.primary}
+          stroke={colors.onPrimary}
+          strokeWidth={4}
+        />
       </Svg>
       {hasWordmark && (
         <Text variant="largeTitle" allowFontScaling={false}>

@@ -29,6 +29,8 @@ export function PagedList<Item extends {id: string}>({
 }: PagedListProps<Item>) {
   const {items, status, hasMore, isLoadingMore, loadMore, retry} = list;
   const hasItems = items.length > 0;
+  const hasHeaderContent =
+    Boolean(header) || status === 'offline' || status === 'error';
   const canLoadMore = hasMore && !isLoadingMore && status === 'ready';
 
   return (
@@ -44,7 +46,7 @@ export function PagedList<Item extends {id: string}>({
       onEndReachedThreshold={0.5}
       ListHeaderComponentStyle={!hasItems && styles.fill}
       ListHeaderComponent={
-        <View style={[styles.header, Boolean(header) && styles.item]}>
+        <View style={[styles.header, hasHeaderContent && styles.item]}>
           {header}
           <AsyncContent status={status} hasContent={hasItems} onRetry={retry}>
             {!hasItems && empty}

@@ -7,14 +7,18 @@ import {TONE_ICONS, type Tone} from './tones';
 interface ToastMessageProps {
   tone: Tone;
   message: string;
+  /** A dismissed toast stays mounted off screen, where a screen reader would still reach it. */
+  isVisible: boolean;
 }
 
-export function ToastMessage({tone, message}: ToastMessageProps) {
+export function ToastMessage({tone, message, isVisible}: ToastMessageProps) {
   const insets = useSafeAreaInsets();
   const Icon = TONE_ICONS[tone];
 
   return (
-    <View style={[styles.container, {paddingTop: insets.top}]}>
+    <View
+      aria-hidden={!isVisible}
+      style={[styles.container, {paddingTop: insets.top}]}>
       <View accessible role="status" style={styles.toast}>
         <View style={[styles.bar, {backgroundColor: colors[tone]}]} />
         <Icon color={colors.panelText} size={sizes.icon} />

@@ -13,9 +13,9 @@ interface ToastOptions {
 }
 
 export const toastConfig: ToastConfig = {
-  // The library keeps a hidden toast mounted, where a screen reader would still reach it.
-  message: ({isVisible, props}: ToastConfigParams<ToastOptions>) =>
-    isVisible && <ToastMessage {...props} />,
+  message: ({isVisible, props}: ToastConfigParams<ToastOptions>) => (
+    <ToastMessage isVisible={isVisible} {...props} />
+  ),
 };
 
 /** A toast renders beneath an open modal, so sheets and dialogs show their errors inline. */

@@ -10,7 +10,7 @@ export const colors = {
   /** Outline of inputs and controls. */
   border: '#7A80AD',
   divider: '#3D4475',
-  overlay: 'rgba(2, 5, 26, 0.72)',
+  overlay: 'rgba(2, 5, 26, 0.6)',
   transparent: 'transparent',
 
   primary: '#FED428',
@@ -33,8 +33,8 @@ export const colors = {
   error: '#F87171',
   infoSurface: '#1B2C6B',
   successSurface: '#123A4A',
-  warningSurface: '#3B3438',
-  errorSurface: '#3C1F48',
+  warningSurface: '#2B2940',
+  errorSurface: '#321C47',
 } as const;
 
 export type ColorName = keyof typeof colors;
@@ -79,7 +79,7 @@ export const sizes = {
   tabBar: 70,
   tabBarDisc: 60,
   /** Height by which the centre disc rises above the tab bar. */
-  tabBarDiscOverhang: 22,
+  tabBarDiscOverhang: 24,
   iconSmall: 16,
   icon: 20,
   iconLarge: 24,
