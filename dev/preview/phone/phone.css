@@ -53,3 +53,8 @@
 .marker.pin {
   translate: -50% -100%;
 }
+
+/* react-native-web ignores thumbColor on a checked Switch. */
+div:has(> input[role='switch']) > div:nth-child(2) {
+  background-color: var(--text) !important;
+}
