@@ -15,11 +15,11 @@ export interface Listener<Value> {
 }
 
 /** Takes the result of a listener endpoint's query hook. */
-export function useListener<Value>({
+export function useListener<
+  Result extends {currentData?: ListenerState<unknown>},
+>({
   currentData,
-}: {
-  currentData?: ListenerState<Value>;
-}): Listener<Value> {
+}: Result): Listener<Required<NonNullable<Result['currentData']>>['value']> {
   const dispatch = useAppDispatch();
   const value = currentData?.value;
   const status = useLoadStatus({

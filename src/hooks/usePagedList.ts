@@ -2,8 +2,8 @@ import {useMemo} from 'react';
 import type {Page} from '../redux/api/pagedLists';
 import {useLoadStatus} from './useLoadStatus';
 
-interface InfiniteQueryResult<Item> {
-  currentData?: {pages: Page<Item>[]};
+interface InfiniteQueryResult {
+  currentData?: {pages: Page<unknown>[]};
   isError: boolean;
   hasNextPage: boolean;
   isFetchingNextPage: boolean;
@@ -12,9 +12,12 @@ interface InfiniteQueryResult<Item> {
 }
 
 /** Converts the result of a paged list endpoint's hook to the `list` prop of <PagedList>. */
-export function usePagedList<Item>(result: InfiniteQueryResult<Item>) {
+export function usePagedList<Result extends InfiniteQueryResult>(
+  result: Result,
+) {
+  type Items = NonNullable<Result['currentData']>['pages'][number]['items'];
   const {currentData} = result;
-  const items = useMemo(
+  const items = useMemo<Items>(
     () => currentData?.pages.flatMap(page => page.items) ?? [],
     [currentData],
   );

@@ -8,8 +8,8 @@ import type {
   Transaction,
   WithFieldValue,
 } from 'firebase-admin/firestore';
-import * as logger from 'firebase-functions/logger';
 import type {z} from 'zod';
+import {logger} from './logger';
 
 /** A Transaction or a WriteBatch. */
 export interface Writer {

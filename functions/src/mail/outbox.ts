@@ -1,5 +1,4 @@
 import {type Firestore, Timestamp} from 'firebase-admin/firestore';
-import * as logger from 'firebase-functions/logger';
 import {z} from 'zod';
 import {idSchema, instantSchema} from '../../../domain/schemas/common';
 import {
@@ -13,6 +12,7 @@ import {
   processEachDocument,
   type Writer,
 } from '../core/firestore';
+import {logger} from '../core/logger';
 
 /** Also the lease on an attempt, so it exceeds the SMTP timeouts. */
 const RETRY_DELAY_MS = MINUTE_MS;
