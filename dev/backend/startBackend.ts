@@ -16,6 +16,7 @@ export async function startBackend(
 ): Promise<RunningProcess> {
   assertPrerequisites();
   await assertPortsFree(addresses.host, addresses.ports);
+  console.info('Starting the emulators and the local servers…');
   const functionsBuild = await startFunctionsBuild(addresses);
   const servers = await Promise.all([
     startEmulators(addresses),
