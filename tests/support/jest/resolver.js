@@ -1,7 +1,8 @@
 const resolveForReactNative = require('@react-native/jest-preset/jest/resolver');
 
-// The React Native builds of these packages need XMLHttpRequest, which Node lacks.
-const NODE_BUILD_PATTERN = /^@firebase\/(firestore|util)$/;
+// Firestore's React Native build needs XMLHttpRequest, which Node lacks, and
+// firebase-admin's copies of uuid have a CommonJS build only for Node.
+const NODE_BUILD_PATTERN = /^(@firebase\/(firestore|util)|uuid)$/;
 
 module.exports = function resolveModule(request, options) {
   return resolveForReactNative(

@@ -1,0 +1,32 @@
+import type {TestBackend} from './backend';
+import {waitUntil} from './waitUntil';
+
+export interface ReceivedMail {
+  to: {address: string}[];
+  subject: string;
+  text: string;
+  html: string;
+}
+
+/** Oldest first. */
+export async function readInbox(
+  {addresses}: TestBackend,
+  recipient: string,
+): Promise<ReceivedMail[]> {
+  const response = await fetch(`${addresses.inboxUrl}/email`);
+  const messages: ReceivedMail[] = await response.json();
+  return messages.filter(({to}) => to[0]?.address === recipient);
+}
+
+/** The newest message to `recipient` whose subject matches. */
+export function waitForMail(
+  backend: TestBackend,
+  recipient: string,
+  subjectPattern = /./,
+): Promise<ReceivedMail> {
+  return waitUntil(async () =>
+    (await readInbox(backend, recipient)).findLast(({subject}) =>
+      subjectPattern.test(subject),
+    ),
+  );
+}

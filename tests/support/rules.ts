@@ -1,0 +1,53 @@
+import {
+  initializeTestEnvironment,
+  type RulesTestEnvironment,
+} from '@firebase/rules-unit-testing';
+import {setLogLevel} from 'firebase/firestore';
+import {randomUUID} from 'node:crypto';
+import {readFileSync} from 'node:fs';
+import {testAddresses} from './testAddresses';
+
+/** Gives each test an empty database that enforces firestore.rules. */
+export function setUpRules() {
+  let environment: RulesTestEnvironment;
+
+  beforeAll(async () => {
+    // The SDK logs every denied write.
+    setLogLevel('silent');
+    environment = await initializeTestEnvironment({
+      projectId: `demo-${randomUUID().slice(0, 8)}`,
+      firestore: {
+        host: testAddresses.host,
+        port: testAddresses.ports.firestore,
+        rules: readFileSync('firestore.rules', 'utf8'),
+      },
+    });
+  });
+  afterEach(() => environment.clearFirestore());
+  afterAll(() => environment.cleanup());
+
+  return {
+    /** A null `userId` is a signed-out client. */
+    connectAs(
+      userId: string | null,
+      provider: 'custom' | 'password' = 'custom',
+    ) {
+      const context = userId
+        ? environment.authenticatedContext(userId, {
+            firebase: {sign_in_provider: provider},
+          })
+        : environment.unauthenticatedContext();
+      return context.firestore();
+    },
+    seedDocuments(documentsByPath: Record<string, object>) {
+      return environment.withSecurityRulesDisabled(async context => {
+        const firestore = context.firestore();
+        const batch = firestore.batch();
+        for (const [path, data] of Object.entries(documentsByPath)) {
+          batch.set(firestore.doc(path), data);
+        }
+        await batch.commit();
+      });
+    },
+  };
+}
