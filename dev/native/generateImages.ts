@@ -8,7 +8,7 @@ import {
   type PinAppearance,
 } from '../../src/assets/markers/pinVariant';
 import type {PinTone} from '../../src/services/mapView';
-import {drawIcon} from './iconArtwork';
+import {drawIcon, drawMonochromeIcon} from './iconArtwork';
 import {drawPin} from './pinArtwork';
 
 // Renders the map pins, app icons and launch images. Run from the repository root.
@@ -36,10 +36,16 @@ const ANDROID_IMAGES = [
     svg: drawIcon('none', 0.5),
   },
   {
+    type: 'mipmap',
+    name: 'ic_launcher_monochrome',
+    widthDp: 108,
+    svg: drawMonochromeIcon(0.5),
+  },
+  {
     type: 'drawable',
     name: 'ic_notification',
     widthDp: 24,
-    svg: drawIcon('none', 0.96),
+    svg: drawMonochromeIcon(0.96),
   },
   // Android 12 masks the launch image to a circle of 192 dp.
   {

@@ -8,20 +8,19 @@ import type {PinTone} from '../../src/services/mapView';
 
 const OUTLINE_PATH = 'M26 54.5 19.5 44.9A19 19 0 1 1 32.5 44.9Z';
 
-// Glyphs are drawn around the origin, in `currentColor`.
-const BICYCLE_GLYPH = `
-  <circle cx="-8" cy="4" r="4.8"/><circle cx="8" cy="4" r="4.8"/>
-  <path d="M-8 4-3.8-3H5.4L-1 4ZM-1 4-4.9-5.8M-7-5.8H-3M8 4 4-7H7"/>`;
-
+/** The shapes of BikeTypeIcon, on its 30 × 24 grid. */
 const BIKE_TYPE_GLYPHS: Record<BikeType, string> = {
-  bike: BICYCLE_GLYPH,
+  bike: `
+    <circle cx="6" cy="16" r="5"/><circle cx="24" cy="16" r="5"/>
+    <path d="M6 16h8l7.5-8M14 16 10 6M8 6h4.5M24 16 20 3h3.5"/>`,
   ebike: `
-    <g transform="translate(0 4.5) scale(0.84)">${BICYCLE_GLYPH}</g>
-    <path d="M0.5-15.5-6-7.5H-1.8L-2.6-2.5 4-10.5H-0.3Z" fill="currentColor" stroke-width="0.6"/>`,
+    <circle cx="5.5" cy="17" r="4.5"/><circle cx="24.5" cy="17" r="4.5"/>
+    <path d="M24.5 17 22.5 5H26"/>
+    <path d="M16 1.5 9.5 10H14l-.5 7L20 7.5h-4.5z" fill="currentColor" stroke-width="1.2"/>`,
   cargo: `
-    <circle cx="-9.5" cy="4.5" r="4.4"/><circle cx="10" cy="5.8" r="3.1"/>
-    <path d="M-9.5 4.5-7-2M-4 4.5-8.2-5M-10.3-5H-6.5M-9.5 4.5H6.5M-1.5 4.5V-8H-4"/>
-    <path d="M1.5-6H13L10.5 1.5H1.5Z" fill="currentColor" stroke-width="1"/>`,
+    <circle cx="5.5" cy="16.5" r="4.5"/><circle cx="25.5" cy="18" r="3"/>
+    <path d="M5.5 16.5H19M11.5 16.5 8 7M6 7h4M15 8V3h-3"/>
+    <path d="M15 8h13l-2.5 4.5H16z" fill="currentColor"/>`,
 };
 
 /** A badge repeats the tone, so that colour is not its only signal. */
@@ -37,8 +36,8 @@ const PRIVATE_BADGE_GLYPH = `
   <rect x="-3.5" y="-1" width="7" height="5.2" rx="1" fill="currentColor" stroke="none"/>`;
 
 const RIDER_GLYPH = `
-  <circle cy="-5" r="5" fill="currentColor" stroke="none"/>
-  <path d="M-8 9A8 7 0 0 1 8 9Z" fill="currentColor"/>`;
+  <circle cx="15" cy="7" r="5.5" fill="currentColor" stroke="none"/>
+  <path d="M6 23a9 8 0 0 1 18 0Z" fill="currentColor"/>`;
 
 export function drawPin(appearance: PinAppearance): string {
   if (appearance.kind === 'rider') {
@@ -65,7 +64,7 @@ function drawBody(fillColor: string, glyph: string): string {
   return `
     <g color="${colors.onPrimary}" stroke="currentColor">
       <path d="${OUTLINE_PATH}" fill="${fillColor}" stroke-width="2"/>
-      <g transform="translate(26 26)">${glyph}</g>
+      <g transform="translate(12.5 15) scale(0.9)">${glyph}</g>
     </g>`;
 }
 
