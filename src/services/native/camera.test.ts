@@ -1,0 +1,53 @@
+import {
+  type ImagePickerResponse,
+  launchCamera,
+} from 'react-native-image-picker';
+import {createNativeCamera} from './camera';
+
+jest.mock('react-native-image-picker', () => ({launchCamera: jest.fn()}));
+
+function captureWithResponse(response: ImagePickerResponse) {
+  jest.mocked(launchCamera).mockResolvedValue(response);
+  return createNativeCamera().capturePhoto('front');
+}
+
+it('requests the bytes of a resized photo from the given lens', async () => {
+  await captureWithResponse({didCancel: true});
+
+  expect(launchCamera).toHaveBeenLastCalledWith(
+    expect.objectContaining({
+      cameraType: 'front',
+      maxWidth: 1280,
+      maxHeight: 1280,
+      quality: 0.6,
+      includeBase64: true,
+    }),
+  );
+});
+
+it('returns the captured bytes', async () => {
+  expect(await captureWithResponse({assets: [{base64: '/9j/'}]})).toEqual({
+    kind: 'captured',
+    jpegBase64: '/9j/',
+  });
+});
+
+it('reports a cancelled capture', async () => {
+  expect(await captureWithResponse({didCancel: true})).toEqual({
+    kind: 'cancelled',
+  });
+});
+
+it('fails when the library returns an error code', async () => {
+  expect(await captureWithResponse({errorCode: 'camera_unavailable'})).toEqual({
+    kind: 'failed',
+  });
+});
+
+it('fails for a photo above the upload limit', async () => {
+  const base64 = Buffer.alloc(700_001).toString('base64');
+
+  expect(await captureWithResponse({assets: [{base64}]})).toEqual({
+    kind: 'failed',
+  });
+});
