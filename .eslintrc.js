@@ -24,6 +24,10 @@ const ICON_BARREL = {
   allowTypeImports: true,
   message: 'Import lucide-react-native/icons/<name>; the barrel adds 1.9 MB.',
 };
+const FULL_TIME_ZONE_DATA = {
+  name: 'moment-timezone',
+  message: 'Import domain/moment; the full data set adds 680 KB.',
+};
 
 // Each layer may import only the layers after it.
 const APP_LAYERS = ['navigators', 'screens', 'hooks', 'redux', 'services'];
@@ -37,7 +41,7 @@ function restrictImports(...patterns) {
   return {
     '@typescript-eslint/no-restricted-imports': [
       'error',
-      {paths: [ICON_BARREL], patterns},
+      {paths: [ICON_BARREL, FULL_TIME_ZONE_DATA], patterns},
     ],
   };
 }

@@ -1,4 +1,5 @@
-import moment from 'moment-timezone';
+import type {Moment} from 'moment';
+import {moment} from './moment';
 import type {Fleet, HoursEntry} from './schemas/fleet';
 
 export interface OpeningStatus {
@@ -39,7 +40,7 @@ export function getOpeningStatus(
 
 function getOpenInterval(
   {open, close}: HoursEntry,
-  date: moment.Moment,
+  date: Moment,
   timezone: string,
 ) {
   const closeDate = close <= open ? date.clone().add(1, 'day') : date;
@@ -49,7 +50,7 @@ function getOpenInterval(
   };
 }
 
-function getInstant(date: moment.Moment, clockTime: string, timezone: string) {
+function getInstant(date: Moment, clockTime: string, timezone: string) {
   return moment
     .tz(`${date.format('YYYY-MM-DD')}T${clockTime}`, timezone)
     .valueOf();

@@ -1,4 +1,4 @@
-import moment from 'moment-timezone';
+import {moment} from './moment';
 import type {BikeType} from './schemas/fleet';
 
 // Rider-facing formats, shared by screens, receipts and mail.

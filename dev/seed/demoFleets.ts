@@ -1,4 +1,4 @@
-import moment from 'moment-timezone';
+import {moment} from '../../domain/moment';
 import type {
   BikeType,
   Fleet,
