@@ -1,0 +1,67 @@
+import type {Firestore} from 'firebase-admin/firestore';
+import {
+  type AttachedRide,
+  attachedRideSchema,
+  type TicketMessage,
+  ticketMessageSchema,
+  ticketSchema,
+} from '../../../domain/schemas/support';
+import type {Dependencies} from '../core/dependencies';
+import {getTypedCollection, type Writer} from '../core/firestore';
+
+interface NewTicket {
+  /** Unique to the ticket's cause. */
+  id: string;
+  userId: string;
+  subject: string;
+  /** The first message, shown as the rider's. */
+  body: string;
+  ride: AttachedRide | null;
+}
+
+export function getTicketsRef(firestore: Firestore) {
+  return getTypedCollection(firestore, 'tickets', ticketSchema);
+}
+
+export function getTicketMessagesRef(firestore: Firestore, ticketId: string) {
+  return getTypedCollection(
+    firestore,
+    `tickets/${ticketId}/messages`,
+    ticketMessageSchema,
+  );
+}
+
+export function queueTicket(
+  writer: Writer,
+  dependencies: Dependencies,
+  {id, userId, subject, body, ride}: NewTicket,
+): void {
+  const nowMs = dependencies.getCurrentTimeMs();
+  writer.set(getTicketsRef(dependencies.firestore).doc(id), {
+    id,
+    userId,
+    subject,
+    state: 'open',
+    // Parsing drops the other fields of a whole ride document.
+    ride: attachedRideSchema.nullable().parse(ride),
+    createdAt: nowMs,
+    updatedAt: nowMs,
+  });
+  queueTicketMessage(writer, dependencies, {
+    id,
+    ticketId: id,
+    from: 'user',
+    body,
+  });
+}
+
+export function queueTicketMessage(
+  writer: Writer,
+  {firestore, getCurrentTimeMs}: Dependencies,
+  message: Omit<TicketMessage, 'createdAt' | 'notifiedAt'>,
+): void {
+  writer.set(
+    getTicketMessagesRef(firestore, message.ticketId).doc(message.id),
+    {...message, createdAt: getCurrentTimeMs(), notifiedAt: null},
+  );
+}
