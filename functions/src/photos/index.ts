@@ -1,1 +1,6 @@
-export const photoFunctions = {};
+import {defineCallable} from '../core/callable';
+import {uploadPhoto} from './uploadPhoto';
+
+export const photoFunctions = {
+  uploadPhoto: defineCallable('uploadPhoto', uploadPhoto),
+};

@@ -1,0 +1,34 @@
+import type {CallableInput} from '../../../domain/callables';
+import type {Dependencies} from '../core/dependencies';
+import {consumeRateLimit} from '../core/rateLimit';
+import {loadUser} from '../core/users';
+import {findPhotoKind, getPhotoRef} from './photoReferences';
+import {sanitizeJpeg} from './sanitizeJpeg';
+
+export async function uploadPhoto(
+  dependencies: Dependencies,
+  userId: string,
+  {photoId, kind, jpegBase64}: CallableInput<'uploadPhoto'>,
+): Promise<void> {
+  const {firestore, getCurrentTimeMs} = dependencies;
+  if (await findPhotoKind(firestore, userId, photoId)) {
+    return;
+  }
+  // Counted before decoding, so that invalid photos use up the limit too.
+  await consumeRateLimit(dependencies, 'photos', userId);
+  const jpeg = await sanitizeJpeg(Buffer.from(jpegBase64, 'base64'));
+
+  const photoRef = getPhotoRef(firestore, userId, photoId);
+  await firestore.runTransaction(async transaction => {
+    // An upload that outlives its account would never be erased.
+    await loadUser(firestore, userId, transaction);
+    if (!(await transaction.get(photoRef)).exists) {
+      transaction.create(photoRef, {
+        userId,
+        kind,
+        jpeg,
+        createdAt: getCurrentTimeMs(),
+      });
+    }
+  });
+}

@@ -1,0 +1,50 @@
+import {useState} from 'react';
+import {v4 as createUuid} from 'uuid';
+import {
+  type CapturedPhoto,
+  MAX_PHOTO_BASE64_LENGTH,
+} from '../../domain/schemas/photo';
+import type {PhotoCapture} from '../components/PhotoField';
+import {getFailureMessage} from '../constants/refusalMessages';
+import type {CameraLens} from '../services/camera';
+import {usePermission} from './usePermission';
+import {useServices} from './useServices';
+
+/** A retake that fails or is cancelled keeps the earlier photo. */
+export function usePhotoCapture(lens: CameraLens): PhotoCapture {
+  const {camera, permissions} = useServices();
+  const {status, requestPermission} = usePermission('camera');
+  const [photo, setPhoto] = useState<CapturedPhoto | null>(null);
+  const [error, setError] = useState<string | null>(null);
+
+  async function takePhoto() {
+    setError(null);
+    const newStatus = await requestPermission();
+    if (newStatus === 'requestable') {
+      setError('Allow camera access to take this photo.');
+    }
+    if (newStatus !== 'granted') {
+      return;
+    }
+    const result = await camera.capturePhoto(lens);
+    if (result.kind === 'cancelled') {
+      return;
+    }
+    if (result.kind === 'failed') {
+      setError('The camera couldn’t take the photo. Try again.');
+    } else if (result.jpegBase64.length > MAX_PHOTO_BASE64_LENGTH) {
+      setError(getFailureMessage({reason: 'photo_too_large'}));
+    } else {
+      setPhoto({photoId: createUuid(), jpegBase64: result.jpegBase64});
+    }
+  }
+
+  return {
+    photo,
+    error,
+    isCameraBlocked: status === 'blocked',
+    takePhoto,
+    removePhoto: () => setPhoto(null),
+    openSettings: () => permissions.openSettings(),
+  };
+}
