@@ -116,7 +116,7 @@ module.exports = {
       rules: {
         'jest/expect-expect': [
           'error',
-          {assertFunctionNames: ['expect*', 'assert*', 'fc.assert']},
+          {assertFunctionNames: ['expect*', 'assert*', '*.assert*']},
         ],
       },
     },

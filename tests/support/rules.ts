@@ -1,4 +1,5 @@
 import {
+  assertFails,
   initializeTestEnvironment,
   type RulesTestEnvironment,
 } from '@firebase/rules-unit-testing';
@@ -26,28 +27,41 @@ export function setUpRules() {
   afterEach(() => environment.clearFirestore());
   afterAll(() => environment.cleanup());
 
-  return {
-    /** A null `userId` is a signed-out client. */
-    connectAs(
-      userId: string | null,
-      provider: 'custom' | 'password' = 'custom',
-    ) {
-      const context = userId
-        ? environment.authenticatedContext(userId, {
-            firebase: {sign_in_provider: provider},
-          })
-        : environment.unauthenticatedContext();
-      return context.firestore();
-    },
-    seedDocuments(documentsByPath: Record<string, object>) {
-      return environment.withSecurityRulesDisabled(async context => {
-        const firestore = context.firestore();
-        const batch = firestore.batch();
-        for (const [path, data] of Object.entries(documentsByPath)) {
-          batch.set(firestore.doc(path), data);
-        }
-        await batch.commit();
-      });
-    },
-  };
+  /** A null `userId` is a signed-out client. */
+  function connectAs(
+    userId: string | null,
+    provider: 'custom' | 'password' = 'custom',
+  ) {
+    const context = userId
+      ? environment.authenticatedContext(userId, {
+          firebase: {sign_in_provider: provider},
+        })
+      : environment.unauthenticatedContext();
+    return context.firestore();
+  }
+
+  function seedDocuments(documentsByPath: Record<string, object>) {
+    return environment.withSecurityRulesDisabled(async context => {
+      const firestore = context.firestore();
+      const batch = firestore.batch();
+      for (const [path, data] of Object.entries(documentsByPath)) {
+        batch.set(firestore.doc(path), data);
+      }
+      await batch.commit();
+    });
+  }
+
+  /** Tries to update and delete the document at `path`, and to create one beside it. */
+  async function assertWritesDenied(
+    userId: string | null,
+    path: string,
+    data: object,
+  ) {
+    const document = connectAs(userId).doc(path);
+    await assertFails(document.update(data));
+    await assertFails(document.delete());
+    await assertFails(document.parent.doc('new-document').set(data));
+  }
+
+  return {connectAs, seedDocuments, assertWritesDenied};
 }

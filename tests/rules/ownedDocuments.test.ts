@@ -1,0 +1,78 @@
+import {assertFails, assertSucceeds} from '@firebase/rules-unit-testing';
+import {setUpRules} from '../support/rules';
+
+const rules = setUpRules();
+
+const OWNED_COLLECTIONS = [
+  'rides',
+  'receipts',
+  'feedback',
+  'problemReports',
+  'idChecks',
+  'tickets',
+];
+const USER_SUBCOLLECTIONS = [
+  'ledger',
+  'coupons',
+  'paymentMethods',
+  'fleetAccess',
+  'notifications',
+];
+
+describe.each([
+  ...OWNED_COLLECTIONS.map(name => `${name}/document-1`),
+  ...USER_SUBCOLLECTIONS.map(name => `users/owner/${name}/document-1`),
+  'tickets/ticket-1/messages/message-1',
+  'reservations/owner',
+  'photos/photo-1',
+])('%s', path => {
+  const data = {userId: 'owner', kind: 'ride_start'};
+
+  beforeEach(() =>
+    rules.seedDocuments({'tickets/ticket-1': data, [path]: data}),
+  );
+
+  it('allows a read by the owner', () =>
+    assertSucceeds(rules.connectAs('owner').doc(path).get()));
+
+  it('denies a read by another user', () =>
+    assertFails(rules.connectAs('other').doc(path).get()));
+
+  it('denies a read by a signed-out client', () =>
+    assertFails(rules.connectAs(null).doc(path).get()));
+
+  it("denies a read by the owner's id from another Auth provider", () =>
+    assertFails(rules.connectAs('owner', 'password').doc(path).get()));
+
+  it.each(['owner', 'other', null])('denies every write by %s', userId =>
+    rules.assertWritesDenied(userId, path, data),
+  );
+});
+
+describe.each(OWNED_COLLECTIONS)('a query on %s', name => {
+  function queryByOwner(userId: string) {
+    return rules
+      .connectAs(userId)
+      .collection(name)
+      .where('userId', '==', 'owner')
+      .get();
+  }
+
+  it("is allowed with the caller's userId as filter", () =>
+    assertSucceeds(queryByOwner('owner')));
+
+  it("is denied with another user's userId as filter", () =>
+    assertFails(queryByOwner('other')));
+
+  it('is denied without a filter', () =>
+    assertFails(rules.connectAs('owner').collection(name).get()));
+});
+
+it.each(['id_front', 'id_selfie'])(
+  'denies the owner a photo of kind %s',
+  async kind => {
+    await rules.seedDocuments({'photos/photo-1': {userId: 'owner', kind}});
+
+    await assertFails(rules.connectAs('owner').doc('photos/photo-1').get());
+  },
+);

@@ -1,0 +1,29 @@
+import {assertFails} from '@firebase/rules-unit-testing';
+import {setUpRules} from '../support/rules';
+
+const rules = setUpRules();
+
+describe.each([
+  'coupons',
+  'operatorSettings',
+  'outgoingMail',
+  'payments',
+  'rateLimits',
+  'signInCodes',
+  'userEmails',
+  'unlistedCollection',
+  'users/owner/unlistedCollection',
+])('%s', collectionPath => {
+  const path = `${collectionPath}/owner`;
+  const data = {userId: 'owner'};
+
+  beforeEach(() => rules.seedDocuments({[path]: data}));
+
+  it.each(['owner', 'other', null])('denies a read by %s', userId =>
+    assertFails(rules.connectAs(userId).doc(path).get()),
+  );
+
+  it.each(['owner', 'other', null])('denies every write by %s', userId =>
+    rules.assertWritesDenied(userId, path, data),
+  );
+});
