@@ -1,7 +1,23 @@
 import {z} from 'zod';
-import {centsSchema, defaultToNull, idSchema, instantSchema} from './common';
-import {bikeTypeSchema, operatorSchema, pricingSchema} from './fleet';
-import {lockTransportSchema} from './lock';
+import {
+  centsSchema,
+  defaultToNull,
+  idSchema,
+  instantSchema,
+  positionSchema,
+} from './common';
+import {
+  bikeTypeSchema,
+  geofenceSchema,
+  operatorSchema,
+  parkingAreaSchema,
+  pricingSchema,
+} from './fleet';
+import {
+  lockAcknowledgementSchema,
+  lockTransportSchema,
+  sequenceNumberSchema,
+} from './lock';
 
 const pauseSchema = z.object({
   startedAt: instantSchema,
@@ -9,31 +25,114 @@ const pauseSchema = z.object({
   endedAt: defaultToNull(instantSchema),
 });
 
+const failureReasonSchema = z.enum([
+  'cancelled',
+  'lock_did_not_open',
+  'token_expired',
+]);
+
+const reviewReasonSchema = z.enum([
+  'opened_after_failure',
+  'pause_timeout',
+  'unverified_end_time',
+  'no_end_position',
+  'position_mismatch',
+  'outside_boundary',
+  'out_of_area_fee_unconfirmed',
+  'lock_used_after_end',
+]);
+export type ReviewReason = z.infer<typeof reviewReasonSchema>;
+
 /** `rides/{rideId}` */
 export const rideSchema = z.object({
   id: idSchema,
   userId: idSchema,
+  /** The rider, or the organizer of the ride's booking. */
+  payerUserId: idSchema,
   fleetId: idSchema,
   fleetName: z.string(),
   bikeId: idSchema,
   bikeCode: z.string(),
   bikeType: bikeTypeSchema,
+  bleId: z.string(),
   bookingId: defaultToNull(idSchema),
-  /** `operator` and `pricing` are copies taken at the start. */
+  bookingWindowEnd: defaultToNull(instantSchema),
+  /** These four are copies taken at the start. */
   operator: operatorSchema,
   pricing: pricingSchema,
+  outOfAreaFeeCents: centsSchema,
+  requiresPhotos: z.boolean(),
+  /** `ending`: the meter has stopped and the ride is not settled yet. */
   state: z.enum(['unlocking', 'active', 'paused', 'ending', 'ended', 'failed']),
+  /** Counts changes, so that the app can order a reply and a snapshot. */
+  revision: z.number().int().nonnegative(),
   /** The number of lock acknowledgements applied. */
-  sequenceNumber: z.number().int().nonnegative(),
+  sequenceNumber: sequenceNumberSchema,
+  /** True once the lock has acknowledged `end` or `cancel`. */
+  isLockReleased: z.boolean(),
   createdAt: instantSchema,
+  unlockTokenExpiresAt: instantSchema,
   startedAt: defaultToNull(instantSchema),
   endedAt: defaultToNull(instantSchema),
   pauses: z.array(pauseSchema),
   pausedSeconds: z.number().int().nonnegative(),
+  /** True after the warning that the current pause will end the ride. */
+  hasPauseWarning: z.boolean(),
+  unlockMethod: defaultToNull(lockTransportSchema),
   startPhotoUrl: defaultToNull(z.string()),
   endPhotoUrl: defaultToNull(z.string()),
+  startPosition: defaultToNull(positionSchema),
+  endPosition: defaultToNull(positionSchema),
   endParkingAreaId: defaultToNull(idSchema),
+  endReason: defaultToNull(z.enum(['locked', 'stuck_lock', 'pause_timeout'])),
+  failureReason: defaultToNull(failureReasonSchema),
+  /** The ticket opened for a lock that did not close. */
+  ticketId: defaultToNull(idSchema),
+  /** The out-of-area fee that applies to this ride. */
+  chargedFeeCents: centsSchema,
+  /** The receipt's total; 0 until the ride is settled. */
   totalCents: centsSchema,
-  unlockMethod: defaultToNull(lockTransportSchema),
+  reviewReasons: z.array(reviewReasonSchema),
+  /** Set with each new review reason. The operator clears it. */
+  needsReview: z.boolean(),
+  /** True while settlement waits for the review. The operator clears it. */
+  isSettlementHeld: z.boolean(),
+  /** When `reconcileRides` next processes the ride; null when nothing is pending. */
+  reconcileAt: defaultToNull(instantSchema),
 });
 export type Ride = z.infer<typeof rideSchema>;
+
+/** What the phone knows about the end of a ride. */
+export const endDetailsSchema = z.object({
+  /** Null without a usable fix; see `getUsablePosition`. */
+  position: defaultToNull(positionSchema),
+  /** The out-of-area fee that the rider accepted; 0 when none was shown. */
+  confirmedFeeCents: centsSchema,
+  endPhotoId: defaultToNull(idSchema),
+});
+export type EndDetails = z.infer<typeof endDetailsSchema>;
+
+/** Something that has happened already, so the app can queue it offline. */
+export const rideEventSchema = z.discriminatedUnion('kind', [
+  z.object({
+    kind: z.literal('acknowledgement'),
+    acknowledgement: lockAcknowledgementSchema,
+    endDetails: defaultToNull(endDetailsSchema),
+  }),
+  z.object({kind: z.literal('cancellation'), reason: failureReasonSchema}),
+  z.object({
+    kind: z.literal('stuck_lock'),
+    /** The phone's estimate of the lock's time. */
+    reportedAt: instantSchema,
+    endDetails: endDetailsSchema,
+  }),
+]);
+export type RideEvent = z.infer<typeof rideEventSchema>;
+
+export const rideGeometrySchema = z.object({
+  boundary: geofenceSchema,
+  parkingAreas: z.array(parkingAreaSchema),
+  /** The cells whose parking areas are included; null for the whole fleet. */
+  cells: z.array(z.string()).nullable(),
+});
+export type RideGeometry = z.infer<typeof rideGeometrySchema>;

@@ -1,0 +1,36 @@
+// Messages are ASCII JSON. A frame is a binary string: one character for each byte.
+
+const LENGTH_PREFIX_BYTES = 2;
+const ATT_HEADER_BYTES = 3;
+const MIN_FRAME_BYTES = 20;
+const MAX_FRAME_BYTES = 512;
+
+/** Prefixes `message` with its big-endian 16-bit length and splits it to fit `mtu`. */
+export function encodeFrames(message: string, mtu: number): string[] {
+  const frameBytes = Math.min(
+    MAX_FRAME_BYTES,
+    Math.max(MIN_FRAME_BYTES, mtu - ATT_HEADER_BYTES),
+  );
+  const bytes =
+    String.fromCharCode(
+      Math.floor(message.length / 256),
+      message.length % 256,
+    ) + message;
+  return Array.from(
+    {length: Math.ceil(bytes.length / frameBytes)},
+    (_, index) => bytes.slice(index * frameBytes, (index + 1) * frameBytes),
+  );
+}
+
+/** The message that `frames` carry, or null while frames are missing. */
+export function decodeFrames(frames: string[]): string | null {
+  const bytes = frames.join('');
+  if (bytes.length < LENGTH_PREFIX_BYTES) {
+    return null;
+  }
+  const endIndex =
+    LENGTH_PREFIX_BYTES + bytes.charCodeAt(0) * 256 + bytes.charCodeAt(1);
+  return bytes.length < endIndex
+    ? null
+    : bytes.slice(LENGTH_PREFIX_BYTES, endIndex);
+}

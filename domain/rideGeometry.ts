@@ -1,0 +1,18 @@
+import ngeohash from 'ngeohash';
+import {encodeCell} from './cells';
+import type {Position} from './schemas/common';
+import type {RideGeometry} from './schemas/ride';
+
+/** The cell of `position` and its eight neighbours. */
+export function getSurroundingCells(position: Position): string[] {
+  const cell = encodeCell(position);
+  return [cell, ...ngeohash.neighbors(cell)];
+}
+
+/** False when the fleet may have a parking area at `position` that `geometry` lacks. */
+export function coversPosition(
+  {cells}: Pick<RideGeometry, 'cells'>,
+  position: Position,
+): boolean {
+  return cells === null || cells.includes(encodeCell(position));
+}

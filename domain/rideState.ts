@@ -1,0 +1,145 @@
+import {getPausedMs} from './rideCost';
+import type {LockAcknowledgement, RideAction} from './schemas/lock';
+import type {ReviewReason, Ride, RideEvent} from './schemas/ride';
+import {DAY_MS, SECOND_MS} from './time';
+
+const MAX_PAUSE_MS = DAY_MS;
+
+const ACTIONS_BY_STATE: Record<Ride['state'], RideAction[]> = {
+  unlocking: ['unlock', 'cancel'],
+  active: ['pause', 'end'],
+  paused: ['resume', 'end'],
+  ending: [],
+  ended: [],
+  failed: [],
+};
+
+export function canPerformAction(ride: Ride, action: RideAction): boolean {
+  return ACTIONS_BY_STATE[ride.state].includes(action);
+}
+
+export function isRideOpen(ride: Pick<Ride, 'state'>): boolean {
+  return ACTIONS_BY_STATE[ride.state].length > 0;
+}
+
+export function getEventAction(event: RideEvent): RideAction {
+  switch (event.kind) {
+    case 'acknowledgement':
+      return event.acknowledgement.action;
+    case 'cancellation':
+      return 'cancel';
+    case 'stuck_lock':
+      return 'end';
+  }
+}
+
+/** Returns `ride` itself when `event` is a duplicate or does not apply to it. */
+export function applyRideEvent(ride: Ride, event: RideEvent): Ride {
+  if (event.kind === 'acknowledgement') {
+    return applyAcknowledgement(ride, event.acknowledgement);
+  }
+  if (!canPerformAction(ride, getEventAction(event))) {
+    return ride;
+  }
+  return event.kind === 'cancellation'
+    ? {...ride, state: 'failed', failureReason: event.reason}
+    : stopMeter(ride, event.reportedAt, 'stuck_lock');
+}
+
+/** The meter never stops before the last time that the lock acknowledged. */
+export function stopMeter(
+  ride: Ride,
+  instantMs: number,
+  endReason: Ride['endReason'],
+): Ride {
+  const lastPause = ride.pauses.at(-1);
+  const lastLockTimeMs =
+    lastPause?.endedAt ?? lastPause?.startedAt ?? ride.startedAt ?? instantMs;
+  const endedAt = Math.max(instantMs, lastLockTimeMs);
+  return {...endPause(ride, endedAt), state: 'ending', endedAt, endReason};
+}
+
+export function markForReview(ride: Ride, ...reasons: ReviewReason[]): Ride {
+  const newReasons = reasons.filter(
+    reason => !ride.reviewReasons.includes(reason),
+  );
+  return {
+    ...ride,
+    reviewReasons: [...ride.reviewReasons, ...newReasons],
+    needsReview: ride.needsReview || newReasons.length > 0,
+  };
+}
+
+/** When the current pause ends the ride. A booked bike may stay paused for its whole window. */
+export function getPauseDeadline(ride: Ride): number | null {
+  const pause = ride.pauses.at(-1);
+  if (ride.state !== 'paused' || !pause) {
+    return null;
+  }
+  return Math.max(pause.startedAt, ride.bookingWindowEnd ?? 0) + MAX_PAUSE_MS;
+}
+
+function applyAcknowledgement(
+  ride: Ride,
+  acknowledgement: LockAcknowledgement,
+): Ride {
+  const {rideId, action, sequenceNumber} = acknowledgement;
+  if (rideId !== ride.id || sequenceNumber !== ride.sequenceNumber + 1) {
+    return ride;
+  }
+  const isLockReleased = action === 'end' || action === 'cancel';
+  const acknowledgedRide = {...ride, sequenceNumber, isLockReleased};
+  if (canPerformAction(ride, action)) {
+    return applyLockAction(acknowledgedRide, acknowledgement);
+  }
+  // The ride closed without its lock, and its bill does not change.
+  if (isLockReleased) {
+    return acknowledgedRide;
+  }
+  return markForReview(
+    acknowledgedRide,
+    ride.state === 'failed' ? 'opened_after_failure' : 'lock_used_after_end',
+  );
+}
+
+function applyLockAction(
+  ride: Ride,
+  {action, lockTimeMs, transport}: LockAcknowledgement,
+): Ride {
+  switch (action) {
+    case 'unlock':
+      return {
+        ...ride,
+        state: 'active',
+        startedAt: lockTimeMs,
+        unlockMethod: transport,
+      };
+    case 'pause':
+      return {
+        ...ride,
+        state: 'paused',
+        pauses: [...ride.pauses, {startedAt: lockTimeMs, endedAt: null}],
+      };
+    case 'resume':
+      return {...endPause(ride, lockTimeMs), state: 'active'};
+    case 'end':
+      return stopMeter(ride, lockTimeMs, 'locked');
+    case 'cancel':
+      // The server cancels a ride that is still unlocking only after its token expires.
+      return {...ride, state: 'failed', failureReason: 'token_expired'};
+  }
+}
+
+function endPause(ride: Ride, endedAt: number): Ride {
+  const pauses = ride.pauses.map(pause => ({
+    ...pause,
+    endedAt: pause.endedAt ?? endedAt,
+  }));
+  const pausedMs = getPausedMs({startedAt: 0, endedAt, pauses});
+  return {
+    ...ride,
+    pauses,
+    pausedSeconds: Math.round(pausedMs / SECOND_MS),
+    hasPauseWarning: false,
+  };
+}

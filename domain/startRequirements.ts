@@ -1,0 +1,52 @@
+import {getBikeStatus} from './bikeStatus';
+import {getOpeningStatus} from './fleetHours';
+import type {Bike, Fleet} from './schemas/fleet';
+import type {User} from './schemas/user';
+import {hasSignedCurrentAgreement} from './user';
+
+/** Each value is also the reason of the server's refusal. */
+export type StartBlocker =
+  | 'bike_unavailable'
+  | 'fleet_closed'
+  | 'agreement_required'
+  | 'id_required'
+  | 'balance_outstanding'
+  | 'payment_method_required';
+
+export interface StartConditions {
+  user: User;
+  fleet: Pick<Fleet, 'hours' | 'timezone' | 'requiresId'>;
+  bike: Pick<Bike, 'status' | 'reservedUntil'>;
+  /** The organizer pays for a booked ride, so its rider needs no payment method. */
+  isBooked: boolean;
+  nowMs: number;
+}
+
+/** The first unmet requirement. Those that the rider cannot resolve come first. */
+export function getStartBlocker({
+  user,
+  fleet,
+  bike,
+  isBooked,
+  nowMs,
+}: StartConditions): StartBlocker | null {
+  if (getBikeStatus(bike, nowMs) !== 'available') {
+    return 'bike_unavailable';
+  }
+  if (!getOpeningStatus(fleet, nowMs).isOpen) {
+    return 'fleet_closed';
+  }
+  if (!hasSignedCurrentAgreement(user)) {
+    return 'agreement_required';
+  }
+  if (fleet.requiresId && user.idStatus !== 'verified') {
+    return 'id_required';
+  }
+  if (user.outstandingBalanceCents > 0) {
+    return 'balance_outstanding';
+  }
+  if (!isBooked && user.defaultPaymentMethodId === null) {
+    return 'payment_method_required';
+  }
+  return null;
+}
