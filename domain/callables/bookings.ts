@@ -1,3 +1,26 @@
 export const bookingCallables = {};
 
-export type BookingRefusalReason = never;
+export type BookingRefusalReason =
+  | 'bike_needed_for_booking'
+  | 'booking_bike_mismatch'
+  | 'booking_bikes_in_use'
+  | 'booking_cancelled'
+  | 'booking_capacity_exceeded'
+  | 'booking_day_count_invalid'
+  | 'booking_ended'
+  | 'booking_in_past'
+  | 'booking_not_cancellable'
+  | 'booking_not_found'
+  | 'booking_not_started'
+  | 'booking_outside_hours'
+  | 'booking_payment_pending'
+  | 'booking_too_far_ahead'
+  | 'booking_total_changed'
+  | 'booking_type_not_offered'
+  | 'invite_for_other_account'
+  | 'invite_limit_reached'
+  | 'invite_not_found'
+  | 'invitee_is_organizer'
+  | 'invitee_without_access'
+  | 'organizer_payment_failed'
+  | 'unpaid_booking_limit_reached';

@@ -1,0 +1,105 @@
+import {z} from 'zod';
+import {MAX_BOOKING_QUANTITY} from '../limits';
+import {centsSchema, defaultToNull, idSchema, instantSchema} from './common';
+import {bikeTypeSchema, operatorSchema} from './fleet';
+
+const bookingKindSchema = z.enum(['half_day', 'full_day', 'multi_day']);
+export type BookingKind = z.infer<typeof bookingKindSchema>;
+
+export const payModeSchema = z.enum(['prepaid', 'at_unlock']);
+export type PayMode = z.infer<typeof payModeSchema>;
+
+export const quantitySchema = z.number().int().min(1).max(MAX_BOOKING_QUANTITY);
+
+/** The dates and the time that the rider chose, in fleet time. */
+export const bookingPeriodSchema = z.discriminatedUnion('kind', [
+  z.object({
+    kind: z.literal('half_day'),
+    startDate: z.iso.date('Choose a day.'),
+    startTime: z
+      .string()
+      .regex(/^([01]\d|2[0-3]):[03]0$/, 'Choose a start time.'),
+  }),
+  z.object({
+    kind: z.literal('full_day'),
+    startDate: z.iso.date('Choose a day.'),
+  }),
+  z.object({
+    kind: z.literal('multi_day'),
+    startDate: z.iso.date('Choose the first day.'),
+    /** Inclusive. */
+    endDate: z.iso.date('Choose the last day.'),
+  }),
+]);
+export type BookingPeriod = z.infer<typeof bookingPeriodSchema>;
+
+/** `windowStart` is inclusive and `windowEnd` exclusive. */
+export const bookingWindowSchema = z.object({
+  windowStart: instantSchema,
+  windowEnd: instantSchema,
+});
+export type BookingWindow = z.infer<typeof bookingWindowSchema>;
+
+/** The states in which a booking holds capacity. */
+export const OPEN_BOOKING_STATES = [
+  'pending_payment',
+  'confirmed',
+  'active',
+] as const;
+
+export const CLOSED_BOOKING_STATES = ['completed', 'cancelled'] as const;
+
+/** `bookings/{bookingId}`. Its receipt and its payment have the same id. */
+export const bookingSchema = bookingWindowSchema.extend({
+  id: idSchema,
+  organizerId: idSchema,
+  organizerName: z.string(),
+  fleetId: idSchema,
+  fleetName: z.string(),
+  timezone: z.string(),
+  /** A copy taken at booking, so that a later charge uses the quoted tax rate. */
+  operator: operatorSchema,
+  bikeType: bikeTypeSchema,
+  quantity: quantitySchema,
+  kind: bookingKindSchema,
+  dayCount: z.number().int().positive(),
+  payMode: payModeSchema,
+  /** `active` while a ride is open, and from the end of the first ride. */
+  state: z.enum([...OPEN_BOOKING_STATES, ...CLOSED_BOOKING_STATES]),
+  /** Before coupons and tax. */
+  priceCents: centsSchema,
+  isPaid: z.boolean(),
+  /** The organizer, and each invitee with an account who has not declined. */
+  riderUserIds: z.array(idSchema),
+  /** The subset of `riderUserIds` that has not answered the invite. */
+  pendingUserIds: z.array(idSchema),
+  openRideIds: z.array(idSchema),
+  endedRideCount: z.number().int().nonnegative(),
+  hasFailedUnlock: z.boolean(),
+  createdAt: instantSchema,
+  /** When the booking was completed or cancelled. */
+  closedAt: defaultToNull(instantSchema),
+});
+export type Booking = z.infer<typeof bookingSchema>;
+export type BookingState = Booking['state'];
+
+/** What a ride copies from its booking at the start. */
+export const bookedRideTermsSchema = bookingSchema.pick({
+  organizerId: true,
+  windowEnd: true,
+});
+export type BookedRideTerms = z.infer<typeof bookedRideTermsSchema>;
+
+/** `bookings/{bookingId}/riders/{inviteId}` */
+export const bookingRiderSchema = z.object({
+  id: idSchema,
+  bookingId: idSchema,
+  email: z.string(),
+  /** Null until an account with `email` has been found. */
+  userId: defaultToNull(idSchema),
+  inviteState: z.enum(['sent', 'accepted', 'declined']),
+  invitedAt: instantSchema,
+  /** A copy that bounds the query for an address's invites. */
+  windowEnd: instantSchema,
+});
+export type BookingRider = z.infer<typeof bookingRiderSchema>;

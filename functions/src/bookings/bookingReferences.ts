@@ -1,0 +1,52 @@
+import type {Firestore, Transaction} from 'firebase-admin/firestore';
+import {
+  type Booking,
+  bookingRiderSchema,
+  bookingSchema,
+} from '../../../domain/schemas/booking';
+import {deriveDocumentId, getTypedCollection} from '../core/firestore';
+import {createRequestError} from '../core/requestError';
+
+export function getBookingsRef(firestore: Firestore) {
+  return getTypedCollection(firestore, 'bookings', bookingSchema);
+}
+
+export function getBookingRef(firestore: Firestore, bookingId: string) {
+  return getBookingsRef(firestore).doc(bookingId);
+}
+
+export function getRidersRef(firestore: Firestore, bookingId: string) {
+  return getTypedCollection(
+    firestore,
+    `bookings/${bookingId}/riders`,
+    bookingRiderSchema,
+  );
+}
+
+/** Starts with `bookingId`, so that a link needs only this id. */
+export function deriveInviteId(bookingId: string, email: string): string {
+  return `${bookingId}_${deriveDocumentId('invite', bookingId, email)}`;
+}
+
+export function getRiderRef(firestore: Firestore, inviteId: string) {
+  const bookingId = inviteId.replace(/_[^_]*$/, '');
+  return getRidersRef(firestore, bookingId).doc(inviteId);
+}
+
+/** A booking for which `isAuthorized` is false gets the same refusal as a missing one. */
+export async function loadAuthorizedBooking(
+  transaction: Transaction,
+  firestore: Firestore,
+  bookingId: string,
+  isAuthorized: (booking: Booking) => boolean,
+): Promise<Booking> {
+  const bookingRef = getBookingRef(firestore, bookingId);
+  const booking = (await transaction.get(bookingRef)).data();
+  if (!booking || !isAuthorized(booking)) {
+    throw createRequestError(
+      'booking_not_found',
+      `No booking ${bookingId} for the caller`,
+    );
+  }
+  return booking;
+}

@@ -1,0 +1,124 @@
+import type {Transaction} from 'firebase-admin/firestore';
+import type {Booking, BookedRideTerms} from '../../../domain/schemas/booking';
+import type {Bike} from '../../../domain/schemas/fleet';
+import {HOUR_MS} from '../../../domain/time';
+import type {Dependencies} from '../core/dependencies';
+import {loadRequiredDocument} from '../core/firestore';
+import {createRequestError} from '../core/requestError';
+import {authorizeBookedStart, type BookedStart} from './authorizeBookedStart';
+import {getBookingRef} from './bookingReferences';
+import {
+  adjustBookedCapacity,
+  countAvailableBikes,
+  countNeededBikes,
+} from './capacity';
+
+/** How long before its window a booking's bikes are withheld from on-demand riders. */
+const BIKE_HOLD_LEAD_MS = HOUR_MS;
+
+/** The read phase of a booked ride's claim. Call `recordOpenRide` after the last read. */
+export async function prepareBookedStart(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  userId: string,
+  start: BookedStart,
+) {
+  const booking = await authorizeBookedStart(
+    transaction,
+    dependencies,
+    userId,
+    start,
+  );
+  const terms: BookedRideTerms = {
+    organizerId: booking.organizerId,
+    windowEnd: booking.windowEnd,
+  };
+
+  function recordOpenRide(rideId: string): void {
+    updateRides(transaction, dependencies, booking, {
+      ...booking,
+      openRideIds: [...booking.openRideIds, rideId],
+    });
+  }
+
+  return {terms, recordOpenRide};
+}
+
+/**
+ * The read phase of closing a booked ride. Call the result after the last read;
+ * `cancelled` means that the rider gave up before any unlock attempt.
+ */
+export async function prepareBookedRideClose(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  {bookingId, rideId}: {bookingId: string; rideId: string},
+) {
+  const booking = await loadRequiredDocument(
+    getBookingRef(dependencies.firestore, bookingId),
+    transaction,
+  );
+
+  return function recordClosedRide(outcome: 'ended' | 'failed' | 'cancelled') {
+    if (booking.openRideIds.includes(rideId)) {
+      updateRides(transaction, dependencies, booking, {
+        openRideIds: booking.openRideIds.filter(id => id !== rideId),
+        endedRideCount: booking.endedRideCount + (outcome === 'ended' ? 1 : 0),
+        hasFailedUnlock: booking.hasFailedUnlock || outcome === 'failed',
+      });
+    }
+  };
+}
+
+/** Throws `bike_needed_for_booking` when taking `bike` would leave too few for bookings. */
+export async function assertBikeNotNeededByBookings(
+  transaction: Transaction,
+  {firestore, getCurrentTimeMs}: Dependencies,
+  bike: Bike,
+): Promise<void> {
+  const nowMs = getCurrentTimeMs();
+  const pool = {fleetId: bike.fleetId, bikeType: bike.type};
+  const neededCount = await countNeededBikes(transaction, firestore, {
+    ...pool,
+    windowStart: nowMs,
+    // windowEnd is exclusive, and a window exactly one lead time away counts.
+    windowEnd: nowMs + BIKE_HOLD_LEAD_MS + 1,
+  });
+  if (neededCount === 0) {
+    return;
+  }
+  // A bike whose reservation has expired can be taken, but is not stored as available.
+  const requiredCount = neededCount + (bike.status === 'available' ? 1 : 0);
+  const availableCount = await countAvailableBikes(
+    transaction,
+    firestore,
+    pool,
+    requiredCount,
+  );
+  if (availableCount < requiredCount) {
+    throw createRequestError(
+      'bike_needed_for_booking',
+      `Bookings need every available bike of type ${bike.type} in fleet ${bike.fleetId}`,
+    );
+  }
+}
+
+function updateRides(
+  transaction: Transaction,
+  {firestore}: Dependencies,
+  booking: Booking,
+  {
+    openRideIds,
+    endedRideCount,
+    hasFailedUnlock,
+  }: Pick<Booking, 'openRideIds' | 'endedRideCount' | 'hasFailedUnlock'>,
+): void {
+  transaction.update(getBookingRef(firestore, booking.id), {
+    openRideIds,
+    endedRideCount,
+    hasFailedUnlock,
+    state: openRideIds.length + endedRideCount > 0 ? 'active' : 'confirmed',
+  });
+  adjustBookedCapacity(transaction, firestore, booking, {
+    openRideCountDelta: openRideIds.length - booking.openRideIds.length,
+  });
+}

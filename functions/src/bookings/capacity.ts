@@ -1,0 +1,169 @@
+import {
+  FieldValue,
+  type Firestore,
+  Timestamp,
+  type Transaction,
+} from 'firebase-admin/firestore';
+import {z} from 'zod';
+import {getPeakBookedQuantity} from '../../../domain/booking';
+import {MAX_BOOKING_QUANTITY} from '../../../domain/limits';
+import {
+  type Booking,
+  type BookingWindow,
+  bookingWindowSchema,
+} from '../../../domain/schemas/booking';
+import type {BikeStatus} from '../../../domain/schemas/fleet';
+import {DAY_MS} from '../../../domain/time';
+import type {Dependencies} from '../core/dependencies';
+import {getTypedCollection} from '../core/firestore';
+import {getBikesRef} from '../core/fleets';
+
+const WEEK_MS = 7 * DAY_MS;
+const SERVICEABLE_STATUSES: BikeStatus[] = ['available', 'reserved', 'in_use'];
+
+/**
+ * `fleets/{fleetId}/bookedWeeks/{bikeType}_{weekIndex}`: the totals of each distinct
+ * window that touches the week. Windows start on a half-hour grid, so a document's
+ * size is bounded however many bookings it sums.
+ */
+const bookedWeekSchema = z.object({
+  windows: z.record(
+    z.string(),
+    bookingWindowSchema.extend({
+      quantity: z.number(),
+      openRideCount: z.number(),
+    }),
+  ),
+  /** TTL field. */
+  deleteAt: z.custom<Timestamp>(),
+});
+
+type BikePool = Pick<Booking, 'fleetId' | 'bikeType'>;
+type PoolWindow = BikePool & BookingWindow;
+
+/** Needs no read, so it fits the write phase of any transaction. */
+export function adjustBookedCapacity(
+  transaction: Transaction,
+  firestore: Firestore,
+  booking: PoolWindow,
+  {quantityDelta = 0, openRideCountDelta = 0},
+): void {
+  const {windowStart, windowEnd} = booking;
+  const totals = {
+    windowStart,
+    windowEnd,
+    quantity: FieldValue.increment(quantityDelta),
+    openRideCount: FieldValue.increment(openRideCountDelta),
+  };
+  for (const weekIndex of getWeekIndexes(booking)) {
+    transaction.set(
+      getBookedWeekRef(firestore, booking, weekIndex),
+      {
+        windows: {[`${windowStart}_${windowEnd}`]: totals},
+        deleteAt: Timestamp.fromMillis((weekIndex + 2) * WEEK_MS),
+      },
+      {merge: true},
+    );
+  }
+}
+
+/** How many bikes can still be booked for the rest of the window, up to `MAX_BOOKING_QUANTITY`. */
+export async function countBookableBikes(
+  {firestore, getCurrentTimeMs}: Dependencies,
+  poolWindow: PoolWindow,
+  transaction?: Transaction,
+): Promise<number> {
+  const remainingWindow = {
+    ...poolWindow,
+    windowStart: Math.max(poolWindow.windowStart, getCurrentTimeMs()),
+  };
+  const bookedQuantity = getPeakBookedQuantity(
+    await loadBookedWindows(firestore, remainingWindow, transaction),
+    remainingWindow,
+  );
+  // Outside the transaction, which would otherwise lock these bikes against every ride.
+  const serviceableBikes = await getBikesQuery(
+    firestore,
+    poolWindow,
+    SERVICEABLE_STATUSES,
+  )
+    .limit(bookedQuantity + MAX_BOOKING_QUANTITY)
+    .count()
+    .get();
+  return Math.max(0, serviceableBikes.data().count - bookedQuantity);
+}
+
+/** The booked bikes in the window that no booked ride has taken yet. */
+export async function countNeededBikes(
+  transaction: Transaction,
+  firestore: Firestore,
+  poolWindow: PoolWindow,
+): Promise<number> {
+  const windows = await loadBookedWindows(firestore, poolWindow, transaction);
+  return getPeakBookedQuantity(
+    windows.map(totals => ({
+      ...totals,
+      quantity: totals.quantity - totals.openRideCount,
+    })),
+    poolWindow,
+  );
+}
+
+/** Stops counting at `maxCount`, which also bounds the bikes that `transaction` locks. */
+export async function countAvailableBikes(
+  transaction: Transaction,
+  firestore: Firestore,
+  pool: BikePool,
+  maxCount: number,
+): Promise<number> {
+  const availableBikes = await transaction.get(
+    getBikesQuery(firestore, pool, ['available']).limit(maxCount).count(),
+  );
+  return availableBikes.data().count;
+}
+
+async function loadBookedWindows(
+  firestore: Firestore,
+  poolWindow: PoolWindow,
+  transaction?: Transaction,
+) {
+  const weeks = await Promise.all(
+    getWeekIndexes(poolWindow)
+      .map(weekIndex => getBookedWeekRef(firestore, poolWindow, weekIndex))
+      .map(weekRef => transaction?.get(weekRef) ?? weekRef.get()),
+  );
+  // A window that touches several weeks has the same entry in each.
+  const windowsByKey = new Map(
+    weeks.flatMap(week => Object.entries(week.data()?.windows ?? {})),
+  );
+  return [...windowsByKey.values()];
+}
+
+/** Weeks since the epoch. */
+function getWeekIndexes({windowStart, windowEnd}: BookingWindow): number[] {
+  const firstIndex = Math.floor(windowStart / WEEK_MS);
+  const weekCount = Math.ceil(windowEnd / WEEK_MS) - firstIndex;
+  return Array.from({length: weekCount}, (_, offset) => firstIndex + offset);
+}
+
+function getBookedWeekRef(
+  firestore: Firestore,
+  {fleetId, bikeType}: BikePool,
+  weekIndex: number,
+) {
+  return getTypedCollection(
+    firestore,
+    `fleets/${fleetId}/bookedWeeks`,
+    bookedWeekSchema,
+  ).doc(`${bikeType}_${weekIndex}`);
+}
+
+function getBikesQuery(
+  firestore: Firestore,
+  {fleetId, bikeType}: BikePool,
+  statuses: BikeStatus[],
+) {
+  return getBikesRef(firestore, fleetId)
+    .where('type', '==', bikeType)
+    .where('status', 'in', statuses);
+}

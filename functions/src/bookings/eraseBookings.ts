@@ -1,0 +1,49 @@
+import {Filter} from 'firebase-admin/firestore';
+import {bookingRiderSchema} from '../../../domain/schemas/booking';
+import type {Dependencies} from '../core/dependencies';
+import {loadRequiredDocument} from '../core/firestore';
+import {getUserRef} from '../core/users';
+import {getBookingRef, getBookingsRef, getRidersRef} from './bookingReferences';
+import {loadRoster} from './roster';
+
+/** Keeps the user's bookings as financial records, without a name or invitees. */
+export async function eraseBookings(
+  dependencies: Dependencies,
+  userId: string,
+): Promise<void> {
+  const {firestore} = dependencies;
+  await eraseInvites(dependencies, userId);
+  const organizedBookings = await getBookingsRef(firestore)
+    .where('organizerId', '==', userId)
+    .get();
+  for (const {id, ref} of organizedBookings.docs) {
+    await firestore.recursiveDelete(getRidersRef(firestore, id));
+    await ref.update({organizerName: '', riderUserIds: [], pendingUserIds: []});
+  }
+}
+
+async function eraseInvites(
+  {firestore}: Dependencies,
+  userId: string,
+): Promise<void> {
+  const user = (await getUserRef(firestore, userId).get()).data();
+  const invites = await firestore
+    .collectionGroup('riders')
+    .where(
+      Filter.or(
+        Filter.where('userId', '==', userId),
+        ...(user ? [Filter.where('email', '==', user.email)] : []),
+      ),
+    )
+    .get();
+  for (const document of invites.docs) {
+    const {id, bookingId} = bookingRiderSchema.parse(document.data());
+    await firestore.runTransaction(async transaction => {
+      const booking = await loadRequiredDocument(
+        getBookingRef(firestore, bookingId),
+        transaction,
+      );
+      (await loadRoster(transaction, firestore, booking)).deleteRider(id);
+    });
+  }
+}
