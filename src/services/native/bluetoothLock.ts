@@ -7,6 +7,10 @@ import type {
 } from '../bluetoothLock';
 import type {Unsubscribe} from '../subscription';
 
+// Hermes provides these globals, and React Native's types omit them.
+declare function atob(base64: string): string;
+declare function btoa(bytes: string): string;
+
 const SERVICE_UUID = '7a5e0001-3c1b-4f6d-9e28-a11c5b0ce001';
 const REQUEST_CHARACTERISTIC_UUID = '7a5e0002-3c1b-4f6d-9e28-a11c5b0ce001';
 const REPLY_CHARACTERISTIC_UUID = '7a5e0003-3c1b-4f6d-9e28-a11c5b0ce001';
