@@ -1,10 +1,8 @@
 import {launchCamera} from 'react-native-image-picker';
-import {MAX_PHOTO_BYTES} from '../../../domain/limits';
 import type {CameraService} from '../camera';
 
 const MAX_EDGE_PIXELS = 1280;
 const JPEG_QUALITY = 0.6;
-const MAX_BASE64_LENGTH = Math.floor(MAX_PHOTO_BYTES / 3) * 4;
 
 export function createNativeCamera(): CameraService {
   return {
@@ -23,10 +21,7 @@ export function createNativeCamera(): CameraService {
         return {kind: 'cancelled'};
       }
       const jpegBase64 = assets?.[0]?.base64;
-      // When resizing fails, Android returns the full-size original without an error.
-      return jpegBase64 && jpegBase64.length <= MAX_BASE64_LENGTH
-        ? {kind: 'captured', jpegBase64}
-        : {kind: 'failed'};
+      return jpegBase64 ? {kind: 'captured', jpegBase64} : {kind: 'failed'};
     },
   };
 }
