@@ -9,9 +9,24 @@ import type {Geofence} from './schemas/fleet';
 
 /** A cell is a 6-character geohash: about 1.2 × 0.6 km at the equator. */
 const CELL_PRECISION = 6;
+const CELL_WIDTH_DEGREES = 360 / 2 ** 15;
+const CELL_HEIGHT_DEGREES = 180 / 2 ** 15;
 
 export function encodeCell({lat, lng}: Position): string {
   return ngeohash.encode(lat, lng, CELL_PRECISION);
+}
+
+export function getCellCenter(cell: string): Position {
+  const {latitude, longitude} = ngeohash.decode(cell);
+  return {lat: latitude, lng: longitude};
+}
+
+/** Unlike the number of cells that `bounds` touches, this is constant during a pan. */
+export function getAreaInCells({south, west, north, east}: Bounds): number {
+  return (
+    ((east - west) / CELL_WIDTH_DEGREES) *
+    ((north - south) / CELL_HEIGHT_DEGREES)
+  );
 }
 
 export function getCellsInBounds({south, west, north, east}: Bounds): string[] {

@@ -1,1 +1,6 @@
-export const bikeFunctions = {};
+import {defineCallable} from '../core/callable';
+import {findBikeByCode} from './findBikeByCode';
+
+export const bikeFunctions = {
+  findBikeByCode: defineCallable('findBikeByCode', findBikeByCode),
+};

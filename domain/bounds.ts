@@ -1,0 +1,41 @@
+import {getDistance} from 'geolib';
+import {expandBounds} from './geofence';
+import type {Bounds, Position} from './schemas/common';
+
+/** The square whose sides are `radiusMeters` from `center`. */
+export function createBounds(
+  {lat, lng}: Position,
+  radiusMeters: number,
+): Bounds {
+  return expandBounds(
+    {south: lat, west: lng, north: lat, east: lng},
+    radiusMeters,
+  );
+}
+
+/** Null when `first` and `second` do not overlap. */
+export function intersectBounds(first: Bounds, second: Bounds): Bounds | null {
+  const south = Math.max(first.south, second.south);
+  const west = Math.max(first.west, second.west);
+  const north = Math.min(first.north, second.north);
+  const east = Math.min(first.east, second.east);
+  return south <= north && west <= east ? {south, west, north, east} : null;
+}
+
+/** 0 inside `bounds`. */
+export function getBoundsDistanceMeters(
+  position: Position,
+  {south, west, north, east}: Bounds,
+): number {
+  return getDistance(position, {
+    lat: Math.min(Math.max(position.lat, south), north),
+    lng: Math.min(Math.max(position.lng, west), east),
+  });
+}
+
+export function getBoundsDiagonalMeters(bounds: Bounds): number {
+  return getDistance(
+    {lat: bounds.south, lng: bounds.west},
+    {lat: bounds.north, lng: bounds.east},
+  );
+}

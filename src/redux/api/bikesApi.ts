@@ -1,0 +1,66 @@
+import {
+  collection,
+  doc,
+  type Firestore,
+  getCountFromServer,
+  query,
+  where,
+} from 'firebase/firestore';
+import type {FleetCell} from '../../../domain/fleetListing';
+import {
+  type BikeKey,
+  bikeSchema,
+  type BikeType,
+} from '../../../domain/schemas/fleet';
+import {baseApi} from './baseApi';
+import {defineDocumentListener, defineQueryListener} from './listeners';
+import {defineCallableEndpoint, defineRequestEndpoint} from './requests';
+
+interface BikeCountRequest {
+  fleetId: string;
+  /** Null counts every type. */
+  bikeType: BikeType | null;
+}
+
+export const bikesApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    watchBike: build.query({
+      ...defineDocumentListener(
+        bikeSchema,
+        (firestore, {fleetId, bikeId}: BikeKey) =>
+          doc(getBikesRef(firestore, fleetId), bikeId),
+      ),
+      // Revoking access stops the listener, so a new grant must not reuse it.
+      keepUnusedDataFor: 0,
+    }),
+    watchCellBikes: build.query(
+      defineQueryListener(bikeSchema, (firestore, {fleetId, cell}: FleetCell) =>
+        query(getBikesRef(firestore, fleetId), where('geohash', '==', cell)),
+      ),
+    ),
+    countAvailableBikes: build.query(
+      defineRequestEndpoint(({firebase}, request: BikeCountRequest) =>
+        countAvailableBikes(firebase.firestore, request),
+      ),
+    ),
+    findBikeByCode: build.mutation(defineCallableEndpoint('findBikeByCode')),
+  }),
+});
+
+export const {useWatchBikeQuery, useFindBikeByCodeMutation} = bikesApi;
+
+function getBikesRef(firestore: Firestore, fleetId: string) {
+  return collection(firestore, 'fleets', fleetId, 'bikes');
+}
+
+async function countAvailableBikes(
+  firestore: Firestore,
+  {fleetId, bikeType}: BikeCountRequest,
+): Promise<number> {
+  const availableBikes = query(
+    getBikesRef(firestore, fleetId),
+    where('status', '==', 'available'),
+    ...(bikeType ? [where('type', '==', bikeType)] : []),
+  );
+  return (await getCountFromServer(availableBikes)).data().count;
+}
