@@ -1,3 +1,4 @@
+import type Sharp from 'sharp';
 import {MAX_PHOTO_BYTES} from '../../../domain/limits';
 import {createRequestError} from '../core/requestError';
 
@@ -19,7 +20,7 @@ export async function sanitizeJpeg(jpeg: Buffer): Promise<Buffer> {
   }
 
   // All functions share one bundle, so a static import would load libvips at each one's cold start.
-  const {default: sharp} = await import('sharp');
+  const sharp: typeof Sharp = require('sharp');
   const image = sharp(jpeg, {limitInputPixels: MAX_INPUT_PIXELS})
     .autoOrient()
     .resize(MAX_EDGE_PIXELS, MAX_EDGE_PIXELS, {
