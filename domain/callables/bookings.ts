@@ -1,4 +1,46 @@
-export const bookingCallables = {};
+import {z} from 'zod';
+import {MAX_BOOKING_QUANTITY} from '../limits';
+import {
+  bookingPeriodSchema,
+  payModeSchema,
+  quantitySchema,
+} from '../schemas/booking';
+import {emailSchema, emptySchema, idSchema} from '../schemas/common';
+import {bikeTypeSchema} from '../schemas/fleet';
+
+/** What the rider chooses, before any price is known. */
+export const bookingDraftSchema = z.object({
+  fleetId: idSchema,
+  bikeType: bikeTypeSchema,
+  quantity: quantitySchema,
+  period: bookingPeriodSchema,
+  payMode: payModeSchema,
+  riderEmails: z
+    .array(emailSchema)
+    .max(MAX_BOOKING_QUANTITY)
+    .transform(emails => [...new Set(emails)]),
+});
+export type BookingDraft = z.infer<typeof bookingDraftSchema>;
+
+export const bookingCallables = {
+  inviteRider: {
+    input: z.object({
+      requestId: idSchema,
+      bookingId: idSchema,
+      email: emailSchema,
+    }),
+    output: z.void(),
+  },
+  removeRider: {input: z.object({inviteId: idSchema}), output: z.void()},
+  respondToInvite: {
+    input: z.object({
+      inviteId: idSchema,
+      response: z.enum(['accepted', 'declined']),
+    }),
+    output: z.object({bookingId: idSchema}),
+  },
+  claimInvites: {input: emptySchema, output: z.void()},
+};
 
 export type BookingRefusalReason =
   | 'bike_needed_for_booking'

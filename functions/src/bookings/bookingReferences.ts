@@ -28,9 +28,12 @@ export function deriveInviteId(bookingId: string, email: string): string {
   return `${bookingId}_${deriveDocumentId('invite', bookingId, email)}`;
 }
 
+export function getInviteBookingId(inviteId: string): string {
+  return inviteId.replace(/_[^_]*$/, '');
+}
+
 export function getRiderRef(firestore: Firestore, inviteId: string) {
-  const bookingId = inviteId.replace(/_[^_]*$/, '');
-  return getRidersRef(firestore, bookingId).doc(inviteId);
+  return getRidersRef(firestore, getInviteBookingId(inviteId)).doc(inviteId);
 }
 
 /** A booking for which `isAuthorized` is false gets the same refusal as a missing one. */
@@ -49,4 +52,18 @@ export async function loadAuthorizedBooking(
     );
   }
   return booking;
+}
+
+export function loadOrganizedBooking(
+  transaction: Transaction,
+  firestore: Firestore,
+  userId: string,
+  bookingId: string,
+): Promise<Booking> {
+  return loadAuthorizedBooking(
+    transaction,
+    firestore,
+    bookingId,
+    booking => booking.organizerId === userId,
+  );
 }

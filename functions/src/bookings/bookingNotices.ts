@@ -1,0 +1,130 @@
+import type {Firestore} from 'firebase-admin/firestore';
+import {
+  formatBookedBikes,
+  formatBookingWindow,
+} from '../../../domain/bookingFormat';
+import {formatLinkPath} from '../../../domain/links';
+import type {Booking, BookingRider} from '../../../domain/schemas/booking';
+import type {User} from '../../../domain/schemas/user';
+import type {Dependencies} from '../core/dependencies';
+import {deriveDocumentId, type Writer} from '../core/firestore';
+import {getUserRef} from '../core/users';
+import {queueMail} from '../mail/outbox';
+import {queueNotification} from '../notifications/queueNotification';
+
+/** `user` is null while no account has the rider's address. */
+export interface Invitee {
+  rider: BookingRider;
+  user: User | null;
+}
+
+interface Notice {
+  /** Unique to its cause. */
+  id: string;
+  email: string;
+  user: User | null;
+  title: string;
+  body: string;
+  /** Adds the invite's link. */
+  inviteId?: string;
+}
+
+export async function loadInvitee(
+  firestore: Firestore,
+  rider: BookingRider,
+): Promise<Invitee> {
+  const user = rider.userId
+    ? (await getUserRef(firestore, rider.userId).get()).data()
+    : null;
+  return {rider, user: user ?? null};
+}
+
+export function createInviteNotice(
+  id: string,
+  {organizerName}: Booking,
+  {rider, user}: Invitee,
+): Notice {
+  return {
+    id,
+    email: rider.email,
+    user,
+    title: 'You’re invited to a group ride',
+    body: `${organizerName} booked a bike for you on Anyspoke and is paying for it.`,
+    inviteId: rider.id,
+  };
+}
+
+export function createCancellationNotice(
+  booking: Booking,
+  {rider, user}: Invitee,
+): Notice {
+  return {
+    id: deriveDocumentId('cancellation', rider.id, String(rider.invitedAt)),
+    email: user?.email ?? rider.email,
+    user,
+    title: 'Your group ride was cancelled',
+    body: `${booking.organizerName} cancelled the bike booked for you for ${formatBookingWindow(booking)}.`,
+  };
+}
+
+export function createDeclineNotice(
+  id: string,
+  {payMode}: Booking,
+  organizer: User,
+  declineReason: string,
+): Notice {
+  const consequence =
+    payMode === 'prepaid'
+      ? 'The bikes were not booked and nothing was charged.'
+      : 'Nobody can unlock a booked bike until you choose another card in your Wallet.';
+  return {
+    id,
+    email: organizer.email,
+    user: organizer,
+    title: 'Your booking payment was declined',
+    body: `${declineReason} ${consequence}`,
+  };
+}
+
+/** Sends an email, and an alert too when the recipient has an account. */
+export function queueBookingNotice(
+  writer: Writer,
+  dependencies: Dependencies,
+  booking: Booking,
+  {id, email, user, title, body, inviteId}: Notice,
+): void {
+  const target = inviteId
+    ? ({kind: 'invite', id: inviteId} as const)
+    : ({kind: 'booking', id: booking.id} as const);
+  queueMail(writer, dependencies, {
+    id,
+    userId: booking.organizerId,
+    message: {
+      to: email,
+      subject: title,
+      heading: title,
+      paragraphs: [body],
+      rows: [
+        {label: 'When', value: formatBookingWindow(booking)},
+        {label: 'Fleet', value: booking.fleetName},
+        {label: 'Bikes', value: formatBookedBikes(booking)},
+      ],
+      ...(inviteId && {
+        paragraphs: [body, `Sign in to the app as ${email} to join.`],
+        link: {
+          label: 'Open the invite',
+          url: `${dependencies.configuration.LINK_BASE_URL}/${formatLinkPath(target)}`,
+        },
+      }),
+    },
+  });
+  if (user) {
+    queueNotification(writer, dependencies, user, {
+      id,
+      category: 'booking',
+      title,
+      body,
+      target,
+    });
+  }
+}

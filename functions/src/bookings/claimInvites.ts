@@ -1,0 +1,50 @@
+import {getInviteBlocker} from '../../../domain/booking';
+import type {Dependencies} from '../core/dependencies';
+import {loadRequiredDocument} from '../core/firestore';
+import {loadUser} from '../core/users';
+import {getBookingRef, getRiderRef} from './bookingReferences';
+import {loadRoster} from './roster';
+
+const CLAIM_BATCH_SIZE = 20;
+
+/** Adds to the user's bookings the invites that were sent before their address had an account. */
+export async function claimInvites(
+  dependencies: Dependencies,
+  userId: string,
+): Promise<void> {
+  const {firestore, getCurrentTimeMs} = dependencies;
+  const {email} = await loadUser(firestore, userId);
+  const {docs} = await firestore
+    .collectionGroup('riders')
+    .where('email', '==', email)
+    .where('userId', '==', null)
+    .where('windowEnd', '>', getCurrentTimeMs())
+    .limit(CLAIM_BATCH_SIZE)
+    .get();
+  await Promise.all(docs.map(({id}) => claimInvite(dependencies, userId, id)));
+}
+
+function claimInvite(
+  {firestore, getCurrentTimeMs}: Dependencies,
+  userId: string,
+  inviteId: string,
+): Promise<void> {
+  const riderRef = getRiderRef(firestore, inviteId);
+  return firestore.runTransaction(async transaction => {
+    const rider = (await transaction.get(riderRef)).data();
+    if (!rider) {
+      return;
+    }
+    const booking = await loadRequiredDocument(
+      getBookingRef(firestore, rider.bookingId),
+      transaction,
+    );
+    if (getInviteBlocker(booking, getCurrentTimeMs())) {
+      // The booking stays hidden from the invitee unless its payment confirms it.
+      transaction.update(riderRef, {userId});
+      return;
+    }
+    const roster = await loadRoster(transaction, firestore, booking);
+    roster.saveRider({...rider, userId});
+  });
+}

@@ -1,0 +1,53 @@
+import type {Firestore} from 'firebase-admin/firestore';
+import type {Booking, BookingRider} from '../../../domain/schemas/booking';
+import type {Fleet} from '../../../domain/schemas/fleet';
+import {canAccessFleet} from '../core/fleets';
+import {createRequestError} from '../core/requestError';
+import {findUserIdByEmail} from '../core/users';
+import {deriveInviteId} from './bookingReferences';
+
+type InviteeAddress = Pick<BookingRider, 'email' | 'userId'>;
+
+/** Throws unless the owner of `email` can be invited to a booking at `fleet`. */
+export async function findInvitee(
+  firestore: Firestore,
+  organizerId: string,
+  fleet: Fleet,
+  email: string,
+): Promise<InviteeAddress> {
+  const userId = await findUserIdByEmail(firestore, email);
+  if (userId === organizerId) {
+    throw createRequestError(
+      'invitee_is_organizer',
+      `Email ${email} is the organizer's`,
+      {email},
+    );
+  }
+  const hasAccess = userId
+    ? await canAccessFleet(firestore, userId, fleet)
+    : !fleet.private;
+  if (!hasAccess) {
+    throw createRequestError(
+      'invitee_without_access',
+      `Email ${email} has no FleetAccess to fleet ${fleet.id}`,
+      {email},
+    );
+  }
+  return {email, userId};
+}
+
+export function createRiderDocument(
+  booking: Pick<Booking, 'id' | 'windowEnd'>,
+  {email, userId}: InviteeAddress,
+  nowMs: number,
+): BookingRider {
+  return {
+    id: deriveInviteId(booking.id, email),
+    bookingId: booking.id,
+    email,
+    userId,
+    inviteState: 'sent',
+    invitedAt: nowMs,
+    windowEnd: booking.windowEnd,
+  };
+}

@@ -1,0 +1,37 @@
+import type {CallableInput} from '../../../domain/callables';
+import type {Dependencies} from '../core/dependencies';
+import {
+  createCancellationNotice,
+  loadInvitee,
+  queueBookingNotice,
+} from './bookingNotices';
+import {getInviteBookingId, loadOrganizedBooking} from './bookingReferences';
+import {assertAcceptsRiders, loadRoster} from './roster';
+
+/** A ride that the rider has open continues under the booking. */
+export function removeRider(
+  dependencies: Dependencies,
+  userId: string,
+  {inviteId}: CallableInput<'removeRider'>,
+): Promise<void> {
+  const {firestore, getCurrentTimeMs} = dependencies;
+
+  return firestore.runTransaction(async transaction => {
+    const booking = await loadOrganizedBooking(
+      transaction,
+      firestore,
+      userId,
+      getInviteBookingId(inviteId),
+    );
+    assertAcceptsRiders(booking, getCurrentTimeMs());
+    const roster = await loadRoster(transaction, firestore, booking);
+    const rider = roster.riders.find(({id}) => id === inviteId);
+    const invitee = rider && (await loadInvitee(firestore, rider));
+
+    roster.deleteRider(inviteId);
+    if (invitee) {
+      const notice = createCancellationNotice(booking, invitee);
+      queueBookingNotice(transaction, dependencies, booking, notice);
+    }
+  });
+}
