@@ -1,3 +1,58 @@
-export const supportCallables = {};
+import {z} from 'zod';
+import {defaultToNull, idSchema, textSchema} from '../schemas/common';
+import {bikeKeySchema} from '../schemas/fleet';
+import {feedbackSchema, problemCategorySchema} from '../schemas/support';
 
-export type SupportRefusalReason = never;
+const MAX_SUBJECT_LENGTH = 100;
+
+export const feedbackFormSchema = feedbackSchema
+  .pick({stars: true, tags: true})
+  .extend({note: textSchema});
+
+export const problemFormSchema = z
+  .object({category: problemCategorySchema, text: textSchema})
+  .refine(({category, text}) => category !== 'other' || text !== '', {
+    path: ['text'],
+    message: 'Tell us what’s wrong.',
+  });
+
+export const messageFormSchema = z.object({
+  body: textSchema.min(1, 'Write a message.'),
+});
+
+export const ticketFormSchema = z.object({
+  subject: z
+    .string()
+    .overwrite(subject => subject.replace(/\s+/g, ' ').trim())
+    .min(1, 'Enter a subject.')
+    .max(MAX_SUBJECT_LENGTH, 'Use at most 100 characters.'),
+  ...messageFormSchema.shape,
+});
+
+export const supportCallables = {
+  submitFeedback: {
+    input: feedbackFormSchema.extend({rideId: idSchema}),
+    output: z.void(),
+  },
+  reportProblem: {
+    input: problemFormSchema.safeExtend({
+      ...bikeKeySchema.shape,
+      requestId: idSchema,
+      photoId: defaultToNull(idSchema),
+    }),
+    output: z.object({reportId: idSchema}),
+  },
+  createTicket: {
+    input: ticketFormSchema.extend({
+      requestId: idSchema,
+      rideId: defaultToNull(idSchema),
+    }),
+    output: z.object({ticketId: idSchema}),
+  },
+  addTicketMessage: {
+    input: messageFormSchema.extend({requestId: idSchema, ticketId: idSchema}),
+    output: z.void(),
+  },
+};
+
+export type SupportRefusalReason = 'ticket_not_found' | 'ride_not_ended';

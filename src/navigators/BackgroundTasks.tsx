@@ -1,6 +1,7 @@
 import {useBookingReminders} from '../hooks/bookings/useBookingReminders';
 import {useRideBackgroundTasks} from '../hooks/ride/useRideBackgroundTasks';
 import {useRideSync} from '../hooks/ride/useRideSync';
+import {useFeedbackSync} from '../hooks/support/useFeedbackSync';
 import {usePushMessages} from '../hooks/support/usePushMessages';
 
 /** Work that runs on every screen. A leaf, so that its updates re-render no screen. */
@@ -8,6 +9,7 @@ export function BackgroundTasks() {
   useRideSync();
   useRideBackgroundTasks();
   useBookingReminders();
+  useFeedbackSync();
   usePushMessages();
   return null;
 }

@@ -15,6 +15,7 @@ import {createMapReducers} from './features/map/reducers';
 import {createPhotoReducers} from './features/photos/reducers';
 import {createRideReducers} from './features/ride/reducers';
 import {sessionSlice} from './features/sessionSlice';
+import {createSupportReducers} from './features/support/reducers';
 import {createPersistence, type PersistSlice} from './persistence';
 import type {ThunkExtra} from './thunkExtra';
 
@@ -27,6 +28,7 @@ function createRootReducer(persistSlice: PersistSlice) {
     ...createMapReducers(persistSlice),
     ...createPhotoReducers(persistSlice),
     ...createRideReducers(persistSlice),
+    ...createSupportReducers(persistSlice),
   });
 }
 

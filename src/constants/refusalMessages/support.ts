@@ -1,4 +1,7 @@
 import type {SupportRefusalReason} from '../../../domain/callables/support';
 import type {MessageTable} from './messageTable';
 
-export const supportMessages: MessageTable<SupportRefusalReason> = {};
+export const supportMessages: MessageTable<SupportRefusalReason> = {
+  ticket_not_found: 'We couldn’t find this ticket.',
+  ride_not_ended: 'You can rate this ride once it has ended.',
+};

@@ -1,0 +1,37 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useRef} from 'react';
+import {useForm} from 'react-hook-form';
+import type {ScrollView} from 'react-native';
+import {feedbackFormSchema} from '../../../domain/callables/support';
+import {feedbackQueued} from '../../redux/features/support/pendingFeedbackSlice';
+import {ScreenName} from '../../routes/screenName';
+import {useAppNavigation, useRouteParams} from '../useAppNavigation';
+import {useAppDispatch} from '../useStore';
+
+export function useFeedbackForm() {
+  const {rideId} = useRouteParams<ScreenName.Feedback>();
+  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const scrollRef = useRef<ScrollView>(null);
+  const {control, handleSubmit} = useForm({
+    resolver: zodResolver(feedbackFormSchema),
+    defaultValues: {stars: 0, tags: [], note: ''},
+  });
+
+  function openReceipt() {
+    navigation.replace(ScreenName.Receipt, {receiptId: rideId});
+  }
+
+  return {
+    control,
+    scrollRef,
+    openReceipt,
+    submitForm: handleSubmit(
+      values => {
+        dispatch(feedbackQueued({...values, rideId}));
+        openReceipt();
+      },
+      errors => errors.stars && scrollRef.current?.scrollTo({y: 0}),
+    ),
+  };
+}

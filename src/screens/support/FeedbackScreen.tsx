@@ -1,0 +1,52 @@
+import {Controller} from 'react-hook-form';
+import {Button} from '../../components/Button';
+import {Divider} from '../../components/Divider';
+import {FormTextField} from '../../components/FormTextField';
+import {Screen} from '../../components/Screen';
+import {Text} from '../../components/Text';
+import {useFeedbackForm} from '../../hooks/support/useFeedbackForm';
+import {FeedbackTags} from './FeedbackTags';
+import {StarRating} from './StarRating';
+
+export function FeedbackScreen() {
+  const {control, scrollRef, openReceipt, submitForm} = useFeedbackForm();
+
+  return (
+    <Screen
+      title=""
+      onBack={null}
+      scrollRef={scrollRef}
+      headerRight={<Button variant="link" label="Skip" onPress={openReceipt} />}
+      footer={<Button label="Send feedback" onPress={submitForm} />}>
+      <Text role="heading" variant="largeTitle" align="center">
+        How was your ride?
+      </Text>
+      <Controller
+        control={control}
+        name="stars"
+        render={({field, fieldState}) => (
+          <StarRating
+            value={field.value}
+            error={fieldState.error?.message}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <Divider />
+      <Controller
+        control={control}
+        name="tags"
+        render={({field}) => (
+          <FeedbackTags tags={field.value} onChange={field.onChange} />
+        )}
+      />
+      <FormTextField
+        control={control}
+        name="note"
+        label="Note (optional)"
+        placeholder="Tell us more"
+        multiline
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import {StyleSheet, View} from 'react-native';
+import type {ProblemCategory} from '../../../domain/schemas/support';
+import {ProblemCategoryChips} from '../../components/ProblemCategoryChips';
+import {Text} from '../../components/Text';
+import {spacing} from '../../constants/theme';
+
+interface FeedbackTagsProps {
+  tags: ProblemCategory[];
+  onChange(tags: ProblemCategory[]): void;
+}
+
+export function FeedbackTags({tags, onChange}: FeedbackTagsProps) {
+  function toggleTag(tag: ProblemCategory) {
+    onChange(
+      tags.includes(tag) ? tags.filter(other => other !== tag) : [...tags, tag],
+    );
+  }
+
+  return (
+    <View style={styles.field}>
+      <View>
+        <Text variant="bodyStrong">Anything wrong with the bike?</Text>
+        <Text variant="caption" color="textSecondary">
+          We’ll tell the operator, so it gets fixed.
+        </Text>
+      </View>
+      <ProblemCategoryChips
+        isSelected={tag => tags.includes(tag)}
+        onPress={toggleTag}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {gap: spacing.sm},
+});
