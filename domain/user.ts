@@ -27,7 +27,12 @@ export function createUserDocument(
   };
 }
 
-export type OnboardingStep = 'contact_info' | 'agreement' | 'safety';
+export const ONBOARDING_STEPS = [
+  'contact_info',
+  'agreement',
+  'safety',
+] as const;
+export type OnboardingStep = (typeof ONBOARDING_STEPS)[number];
 
 /** The first step that `user` has not completed, or null after the last. */
 export function getOnboardingStep(user: User): OnboardingStep | null {

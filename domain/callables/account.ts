@@ -1,18 +1,17 @@
 import {z} from 'zod';
-import {MAX_NAME_LENGTH} from '../limits';
+import {emptySchema} from '../schemas/common';
+import {createNameSchema} from '../schemas/user';
+
+export const signatureSchema = z.object({
+  signedName: createNameSchema('Type your full name to sign.'),
+});
 
 export const accountCallables = {
   signAgreement: {
-    input: z.object({
-      version: z.string().max(20),
-      signedName: z
-        .string()
-        .trim()
-        .min(1, 'Type your full name to sign.')
-        .max(MAX_NAME_LENGTH, 'Use at most 100 characters.'),
-    }),
+    input: signatureSchema.extend({version: z.string().max(20)}),
     output: z.void(),
   },
+  completeSafetyWalkthrough: {input: emptySchema, output: z.void()},
 };
 
 export type AccountRefusalReason = 'agreement_outdated';

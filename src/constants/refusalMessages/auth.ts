@@ -1,4 +1,16 @@
 import type {AuthRefusalReason} from '../../../domain/callables/auth';
+import {formatCount} from '../../../domain/format';
 import type {MessageTable} from './messageTable';
 
-export const authMessages: MessageTable<AuthRefusalReason> = {};
+export const authMessages: MessageTable<AuthRefusalReason> = {
+  code_not_sent:
+    'We couldn’t send the email. Check the address and try again in 30 seconds.',
+  code_incorrect: ({remainingCount = 1}) =>
+    `That code isn’t right. ${formatCount(remainingCount, 'attempt')} left.`,
+  code_expired: 'That code has expired. Ask for a new one.',
+  code_used: 'That code has already been used. Ask for a new one.',
+  code_void: 'Too many wrong attempts. Ask for a new code.',
+  email_unchanged: 'That’s already your email address.',
+  email_in_use:
+    'Another Anyspoke account uses that address. Choose a different one.',
+};

@@ -1,8 +1,12 @@
 import {baseApi} from './baseApi';
 import {defineCallableEndpoint} from './requests';
 
-export const {useSignAgreementMutation} = baseApi.injectEndpoints({
-  endpoints: build => ({
-    signAgreement: build.mutation(defineCallableEndpoint('signAgreement')),
-  }),
-});
+export const {useSignAgreementMutation, useCompleteSafetyWalkthroughMutation} =
+  baseApi.injectEndpoints({
+    endpoints: build => ({
+      signAgreement: build.mutation(defineCallableEndpoint('signAgreement')),
+      completeSafetyWalkthrough: build.mutation(
+        defineCallableEndpoint('completeSafetyWalkthrough'),
+      ),
+    }),
+  });

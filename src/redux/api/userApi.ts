@@ -1,14 +1,35 @@
-import {doc} from 'firebase/firestore';
-import {userSchema} from '../../../domain/schemas/user';
+import {doc, runTransaction} from 'firebase/firestore';
+import {type User, userSchema} from '../../../domain/schemas/user';
 import {baseApi} from './baseApi';
 import {defineDocumentListener} from './listeners';
+import {defineRequestEndpoint} from './requests';
 
-export const {useWatchUserQuery} = baseApi.injectEndpoints({
-  endpoints: build => ({
-    watchUser: build.query(
-      defineDocumentListener(userSchema, (firestore, userId: string) =>
-        doc(firestore, 'users', userId),
+interface UserUpdate {
+  userId: string;
+  changes: Partial<Pick<User, 'name' | 'phone' | 'notifPrefs'>>;
+}
+
+export const {useWatchUserQuery, useUpdateUserMutation} =
+  baseApi.injectEndpoints({
+    endpoints: build => ({
+      watchUser: build.query(
+        defineDocumentListener(userSchema, (firestore, userId: string) =>
+          doc(firestore, 'users', userId),
+        ),
       ),
-    ),
-  }),
-});
+      updateUser: build.mutation(
+        defineRequestEndpoint(
+          ({firebase: {firestore}}, {userId, changes}: UserUpdate) =>
+            // Without a connection updateDoc stays pending; a transaction rejects.
+            runTransaction(
+              firestore,
+              async transaction => {
+                transaction.update(doc(firestore, 'users', userId), changes);
+                return null;
+              },
+              {maxAttempts: 1},
+            ),
+        ),
+      ),
+    }),
+  });

@@ -1,3 +1,64 @@
+import {StyleSheet, View} from 'react-native';
+import {Button} from '../../components/Button';
+import {Illustration} from '../../components/Illustration';
+import {Logo} from '../../components/Logo';
+import {Screen} from '../../components/Screen';
+import {Text} from '../../components/Text';
+import {spacing} from '../../constants/theme';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useRequestSignInCodeMutation} from '../../redux/api/authApi';
+import {ScreenName} from '../../routes/screenName';
+import {CodeRequestForm} from './CodeRequestForm';
+import {useIllustrationWidth} from './useIllustrationWidth';
+
 export function SignInScreen() {
-  return null;
+  const navigation = useAppNavigation();
+  const illustrationWidth = useIllustrationWidth();
+  const [requestSignInCode] = useRequestSignInCodeMutation();
+
+  return (
+    <Screen
+      footer={
+        <CodeRequestForm
+          label="Email"
+          hint="New or returning, we’ll email you a code. No password needed."
+          requestCode={email => requestSignInCode({email}).unwrap()}
+          openCodeEntry={email =>
+            navigation.navigate(ScreenName.SignInCode, {email})
+          }
+        />
+      }>
+      <View style={styles.topBar}>
+        <Logo size={40} hasWordmark />
+        <Button
+          variant="link"
+          label="Privacy"
+          onPress={() => navigation.navigate(ScreenName.Privacy)}
+        />
+      </View>
+      <View style={styles.hero}>
+        <Illustration name="bike" width={illustrationWidth} />
+        <Text role="heading" variant="largeTitle" align="center">
+          Every bike in town.{'\n'}
+          <Text variant="largeTitle" color="primary">
+            One account.
+          </Text>
+        </Text>
+      </View>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  topBar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  hero: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+  },
+});

@@ -1,0 +1,14 @@
+import type {Dependencies} from '../core/dependencies';
+import {getUserRef, loadUser} from '../core/users';
+
+export async function completeSafetyWalkthrough(
+  {firestore, getCurrentTimeMs}: Dependencies,
+  userId: string,
+): Promise<void> {
+  const user = await loadUser(firestore, userId);
+  if (user.safetyCompletedAt === null) {
+    await getUserRef(firestore, userId).update({
+      safetyCompletedAt: getCurrentTimeMs(),
+    });
+  }
+}

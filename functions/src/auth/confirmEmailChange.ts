@@ -1,0 +1,54 @@
+import type {CallableInput} from '../../../domain/callables';
+import type {MailMessage} from '../../../domain/schemas/mail';
+import type {User} from '../../../domain/schemas/user';
+import type {Dependencies} from '../core/dependencies';
+import {deriveDocumentId} from '../core/firestore';
+import {createRequestError} from '../core/requestError';
+import {getUserEmailRef, getUserRef, loadUser} from '../core/users';
+import {queueMail} from '../mail/outbox';
+import {redeemEmailCode} from './redeemEmailCode';
+
+export async function confirmEmailChange(
+  dependencies: Dependencies,
+  userId: string,
+  submission: CallableInput<'confirmEmailChange'>,
+): Promise<void> {
+  const {firestore} = dependencies;
+  const {email, requestId} = submission;
+  const emailRef = getUserEmailRef(firestore, email);
+  await redeemEmailCode(dependencies, {email, userId}, submission);
+
+  await firestore.runTransaction(async transaction => {
+    const user = await loadUser(firestore, userId, transaction);
+    if (user.email === email) {
+      return;
+    }
+    if ((await transaction.get(emailRef)).exists) {
+      throw createRequestError(
+        'email_in_use',
+        `Email ${email} belongs to another user`,
+      );
+    }
+    transaction.delete(getUserEmailRef(firestore, user.email));
+    transaction.create(emailRef, {userId});
+    transaction.update(getUserRef(firestore, userId), {email});
+    queueMail(transaction, dependencies, {
+      id: deriveDocumentId('emailChange', userId, requestId),
+      userId,
+      message: createChangeNotice(user, email),
+    });
+  });
+}
+
+function createChangeNotice(user: User, newEmail: string): MailMessage {
+  return {
+    to: user.email,
+    subject: 'Your Anyspoke email address was changed',
+    heading: 'Your email address was changed',
+    paragraphs: [
+      `Hi ${user.name},`,
+      `Your Anyspoke account now uses ${newEmail}. Sign-in codes and receipts go there from now on.`,
+      'If this wasn’t you, open the app on a phone where you are still signed in, change the address back under Profile, and tell us under Help and support.',
+    ],
+  };
+}

@@ -1,0 +1,23 @@
+import type {CallableInput} from '../../../domain/callables';
+import type {Dependencies} from '../core/dependencies';
+import {consumeRateLimit} from '../core/rateLimit';
+import {createRequestError} from '../core/requestError';
+import {loadUser} from '../core/users';
+import {sendEmailCode} from './sendEmailCode';
+
+/** Whether `email` has an account is revealed only to a caller who enters its code. */
+export async function requestEmailChange(
+  dependencies: Dependencies,
+  userId: string,
+  {email}: CallableInput<'requestEmailChange'>,
+): Promise<void> {
+  const user = await loadUser(dependencies.firestore, userId);
+  if (user.email === email) {
+    throw createRequestError(
+      'email_unchanged',
+      `User ${userId} already has email ${email}`,
+    );
+  }
+  await consumeRateLimit(dependencies, 'emails', userId);
+  await sendEmailCode(dependencies, {email, userId});
+}

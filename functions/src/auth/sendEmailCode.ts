@@ -1,0 +1,113 @@
+import {randomInt} from 'node:crypto';
+import {Timestamp} from 'firebase-admin/firestore';
+import {
+  CODE_DIGIT_COUNT,
+  CODE_LIFETIME_MINUTES,
+} from '../../../domain/emailCode';
+import type {MailMessage} from '../../../domain/schemas/mail';
+import {HOUR_MS, MINUTE_MS} from '../../../domain/time';
+import type {Dependencies} from '../core/dependencies';
+import {logger} from '../core/logger';
+import {checkRateLimit} from '../core/rateLimit';
+import {createRequestError} from '../core/requestError';
+import {type CodeScope, getCodeRecordRef, hashCode} from './emailCodes';
+
+/**
+ * The new code replaces the previous one, resets the attempts and counts against
+ * the hourly limit only once SMTP has accepted it. An outage therefore neither
+ * locks the rider out nor grants more guesses.
+ */
+export async function sendEmailCode(
+  dependencies: Dependencies,
+  scope: CodeScope,
+): Promise<void> {
+  const {configuration, firestore, getCurrentTimeMs} = dependencies;
+  const {email} = scope;
+  const recordRef = getCodeRecordRef(firestore, scope);
+  const code = generateCode();
+  const storedCode = {
+    hash: hashCode(configuration, scope, code),
+    expiresAt: getCurrentTimeMs() + CODE_LIFETIME_MINUTES * MINUTE_MS,
+    redeemedByRequestId: null,
+  };
+  const deleteAt = Timestamp.fromMillis(getCurrentTimeMs() + HOUR_MS);
+
+  await firestore.runTransaction(async transaction => {
+    await checkRateLimit(
+      transaction,
+      dependencies,
+      'signInCodesPerEmail',
+      email,
+    );
+    const recordResend = await checkRateLimit(
+      transaction,
+      dependencies,
+      'signInCodeResendPerEmail',
+      email,
+    );
+    const record = (await transaction.get(recordRef)).data();
+    recordResend();
+    transaction.set(recordRef, {
+      codes: [...(record?.codes.slice(0, 1) ?? []), storedCode],
+      failedAttemptCount: record?.failedAttemptCount ?? 0,
+      deleteAt,
+    });
+  });
+
+  await sendCodeMail(dependencies, createCodeMessage(scope, code));
+
+  await firestore.runTransaction(async transaction => {
+    const recordSentCode = await checkRateLimit(
+      transaction,
+      dependencies,
+      'signInCodesPerEmail',
+      email,
+    );
+    recordSentCode();
+    transaction.set(recordRef, {
+      codes: [storedCode],
+      failedAttemptCount: 0,
+      deleteAt,
+    });
+  });
+}
+
+function generateCode(): string {
+  return String(randomInt(10 ** CODE_DIGIT_COUNT)).padStart(
+    CODE_DIGIT_COUNT,
+    '0',
+  );
+}
+
+/** Bypasses the outbox, which would store the plain code. */
+async function sendCodeMail(
+  {mailer}: Dependencies,
+  message: MailMessage,
+): Promise<void> {
+  try {
+    await mailer.sendMail(message);
+  } catch (error) {
+    logger.warn('SMTP delivery of an email code failed', error);
+    throw createRequestError(
+      'code_not_sent',
+      `SMTP delivery to ${message.to} failed`,
+    );
+  }
+}
+
+function createCodeMessage(
+  {email, userId}: CodeScope,
+  code: string,
+): MailMessage {
+  const purpose =
+    userId === null ? 'sign in' : 'confirm your new email address';
+  return {
+    to: email,
+    subject: `${code} is your Anyspoke code`,
+    heading: `Your code is ${code}`,
+    paragraphs: [
+      `Enter it in the Anyspoke app to ${purpose}. It works once and expires in ${CODE_LIFETIME_MINUTES} minutes.`,
+      'We will never ask you to share this code. If you didn’t ask for it, you can ignore this email.',
+    ],
+  };
+}

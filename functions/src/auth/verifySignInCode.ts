@@ -1,0 +1,41 @@
+import type {CallableInput, CallableOutput} from '../../../domain/callables';
+import {createUserDocument} from '../../../domain/user';
+import type {Dependencies} from '../core/dependencies';
+import {getUserEmailRef, getUsersRef} from '../core/users';
+import {redeemEmailCode} from './redeemEmailCode';
+
+export async function verifySignInCode(
+  dependencies: Dependencies,
+  _ipAddress: string,
+  submission: CallableInput<'verifySignInCode'>,
+): Promise<CallableOutput<'verifySignInCode'>> {
+  const {email} = submission;
+  await redeemEmailCode(dependencies, {email, userId: null}, submission);
+  const userId = await findOrCreateUser(dependencies, email);
+  return {customToken: await dependencies.auth.createCustomToken(userId)};
+}
+
+function findOrCreateUser(
+  {configuration, firestore, getCurrentTimeMs}: Dependencies,
+  email: string,
+): Promise<string> {
+  const emailRef = getUserEmailRef(firestore, email);
+  return firestore.runTransaction(async transaction => {
+    const mapping = (await transaction.get(emailRef)).data();
+    if (mapping) {
+      return mapping.userId;
+    }
+    const userRef = getUsersRef(firestore).doc();
+    transaction.create(emailRef, {userId: userRef.id});
+    transaction.create(
+      userRef,
+      createUserDocument({
+        id: userRef.id,
+        email,
+        currency: configuration.CURRENCY,
+        createdAt: getCurrentTimeMs(),
+      }),
+    );
+    return userRef.id;
+  });
+}

@@ -1,0 +1,32 @@
+import {useCallback} from 'react';
+import {showToast} from '../../config/toast';
+import {getFailureMessage} from '../../constants/refusalMessages';
+import {endSession} from '../../redux/api/endSession';
+import {selectHasUnfinishedRide} from '../../redux/features/ride/selectors';
+import {useAppDispatch, useAppSelector} from '../useStore';
+
+const UNFINISHED_RIDE_MESSAGE =
+  'You can sign out once your ride has ended and this phone has been online to send it.';
+
+/** `signOut` shows a refusal or failure as a toast, and resolves with whether it succeeded. */
+export function useSignOut() {
+  const dispatch = useAppDispatch();
+  const hasUnfinishedRide = useAppSelector(selectHasUnfinishedRide);
+  const refusalMessage = hasUnfinishedRide ? UNFINISHED_RIDE_MESSAGE : null;
+
+  const signOut = useCallback(async (): Promise<boolean> => {
+    if (refusalMessage) {
+      showToast({tone: 'warning', message: refusalMessage});
+      return false;
+    }
+    try {
+      await dispatch(endSession());
+      return true;
+    } catch (error) {
+      showToast({tone: 'error', message: getFailureMessage(error)});
+      return false;
+    }
+  }, [dispatch, refusalMessage]);
+
+  return {signOut, refusalMessage};
+}

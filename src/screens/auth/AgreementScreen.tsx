@@ -1,0 +1,55 @@
+import {useRef} from 'react';
+import type {ScrollView} from 'react-native';
+import {AGREEMENT} from '../../../domain/legal/agreement';
+import {CURRENT_AGREEMENT_VERSION} from '../../../domain/user';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {Checkbox} from '../../components/Checkbox';
+import {Divider} from '../../components/Divider';
+import {FieldError} from '../../components/FieldError';
+import {FormTextField} from '../../components/FormTextField';
+import {useAgreementForm} from '../../hooks/auth/useAgreementForm';
+import {LegalSections} from '../profile/LegalSections';
+import {AgreementSummary} from './AgreementSummary';
+import {OnboardingScreen} from './OnboardingScreen';
+
+export function AgreementScreen() {
+  const scrollRef = useRef<ScrollView>(null);
+  const form = useAgreementForm(() => scrollRef.current?.scrollToEnd());
+  const {field, fieldState} = form.acceptance;
+
+  return (
+    <OnboardingScreen
+      step="agreement"
+      title={AGREEMENT.title}
+      description={`Version ${CURRENT_AGREEMENT_VERSION}. Read it, then sign at the end.`}
+      errorMessage={form.errorMessage}
+      scrollRef={scrollRef}
+      footer={
+        <Button label="Sign and continue" onPress={form.submitSignature} />
+      }>
+      {form.hasSignedEarlierVersion && (
+        <Banner message="We’ve updated the agreement. Sign the new version to keep riding." />
+      )}
+      <AgreementSummary />
+      <LegalSections {...AGREEMENT} />
+      <Divider />
+      <FormTextField
+        control={form.control}
+        name="signedName"
+        label="Signature"
+        hint="Typing your full name counts as your signature."
+        autoComplete="name"
+        autoCapitalize="words"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+      <Checkbox
+        label="I have read and agree to the terms and rental agreement."
+        isChecked={field.value}
+        onChange={field.onChange}
+      />
+      <FieldError message={fieldState.error?.message} />
+    </OnboardingScreen>
+  );
+}

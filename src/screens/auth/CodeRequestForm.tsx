@@ -1,0 +1,54 @@
+import {StyleSheet, View} from 'react-native';
+import {Button} from '../../components/Button';
+import {FormTextField} from '../../components/FormTextField';
+import {usePendingPress} from '../../components/usePendingPress';
+import {spacing} from '../../constants/theme';
+import {
+  type CodeRequestActions,
+  useCodeRequestForm,
+} from '../../hooks/auth/useCodeRequestForm';
+
+interface CodeRequestFormProps extends CodeRequestActions {
+  label: string;
+  hint: string;
+}
+
+export function CodeRequestForm({
+  label,
+  hint,
+  ...actions
+}: CodeRequestFormProps) {
+  const form = useCodeRequestForm(actions);
+  // One guard for the return key and the button.
+  const {isPending, handlePress} = usePendingPress(form.submitEmail);
+
+  return (
+    <View style={styles.form}>
+      <FormTextField
+        control={form.control}
+        name="email"
+        label={label}
+        hint={hint}
+        placeholder="name@example.com"
+        keyboardType="email-address"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="send"
+        onSubmitEditing={handlePress}
+      />
+      <Button label="Send code" isLoading={isPending} onPress={handlePress} />
+      {form.mayHaveCode && (
+        <Button
+          variant="link"
+          label="I already have a code"
+          onPress={form.skipCodeRequest}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: {gap: spacing.md},
+});

@@ -1,0 +1,63 @@
+import type {ReactNode, Ref} from 'react';
+import {type ScrollView, StyleSheet, View} from 'react-native';
+import {ONBOARDING_STEPS, type OnboardingStep} from '../../../domain/user';
+import {Banner} from '../../components/Banner';
+import {ProgressBar} from '../../components/ProgressBar';
+import {Screen} from '../../components/Screen';
+import {Text} from '../../components/Text';
+import {spacing} from '../../constants/theme';
+import {useUser} from '../../hooks/useUser';
+import {SignOutButton} from './SignOutButton';
+
+interface OnboardingScreenProps {
+  step: OnboardingStep;
+  title: string;
+  description?: string;
+  errorMessage?: string;
+  footer: ReactNode;
+  scrollRef?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
+export function OnboardingScreen({
+  step,
+  title,
+  description,
+  errorMessage,
+  footer,
+  scrollRef,
+  children,
+}: OnboardingScreenProps) {
+  // A rider who only signs a new agreement version has no other steps.
+  const isNewRider = useUser().safetyCompletedAt === null;
+  const stepNumber = ONBOARDING_STEPS.indexOf(step) + 1;
+  const stepCount = ONBOARDING_STEPS.length;
+
+  return (
+    <Screen
+      title={isNewRider ? `Step ${stepNumber} of ${stepCount}` : ''}
+      headerRight={<SignOutButton />}
+      scrollRef={scrollRef}
+      footer={
+        <>
+          {errorMessage && <Banner tone="error" message={errorMessage} />}
+          {footer}
+        </>
+      }>
+      {isNewRider && (
+        <ProgressBar label="Account setup" progress={stepNumber / stepCount} />
+      )}
+      <View style={styles.introduction}>
+        <Text role="heading" variant="largeTitle">
+          {title}
+        </Text>
+        {description && <Text color="textSecondary">{description}</Text>}
+      </View>
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: {gap: spacing.xs, marginVertical: spacing.xs},
+});

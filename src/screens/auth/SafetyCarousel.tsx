@@ -1,0 +1,58 @@
+import {useEffect, useRef} from 'react';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {CenteredMessage} from '../../components/CenteredMessage';
+import {Illustration} from '../../components/Illustration';
+import {PageDots} from '../../components/PageDots';
+import {useAnnouncement} from '../../components/useAnnouncement';
+import {spacing} from '../../constants/theme';
+import {SAFETY_CARDS} from './safetyCards';
+import {useIllustrationWidth} from './useIllustrationWidth';
+
+interface SafetyCarouselProps {
+  cardIndex: number;
+  /** Called when a swipe has ended. */
+  onChange(cardIndex: number): void;
+}
+
+/** Spans the window's width inside a padded screen. */
+export function SafetyCarousel({cardIndex, onChange}: SafetyCarouselProps) {
+  const {width} = useWindowDimensions();
+  const illustrationWidth = useIllustrationWidth();
+  const scrollRef = useRef<ScrollView>(null);
+
+  useAnnouncement(SAFETY_CARDS[cardIndex]?.title);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({x: cardIndex * width});
+  }, [cardIndex, width]);
+
+  return (
+    <View style={styles.carousel}>
+      <ScrollView
+        ref={scrollRef}
+        horizontal
+        pagingEnabled
+        showsHorizontalScrollIndicator={false}
+        onMomentumScrollEnd={({nativeEvent}) =>
+          onChange(Math.round(nativeEvent.contentOffset.x / width))
+        }>
+        {SAFETY_CARDS.map(({illustration, title, message}, index) => (
+          <View key={title} aria-hidden={index !== cardIndex} style={{width}}>
+            <CenteredMessage
+              artwork={
+                <Illustration name={illustration} width={illustrationWidth} />
+              }
+              title={title}
+              titleVariant="title"
+              message={message}
+            />
+          </View>
+        ))}
+      </ScrollView>
+      <PageDots count={SAFETY_CARDS.length} activeIndex={cardIndex} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  carousel: {flexGrow: 1, marginHorizontal: -spacing.gutter},
+});

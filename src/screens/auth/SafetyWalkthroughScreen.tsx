@@ -1,0 +1,24 @@
+import {Button} from '../../components/Button';
+import {getFailureMessage} from '../../constants/refusalMessages';
+import {useCompleteSafetyWalkthroughMutation} from '../../redux/api/accountApi';
+import {OnboardingScreen} from './OnboardingScreen';
+import {SafetyCarousel} from './SafetyCarousel';
+import {useSafetyCarousel} from './useSafetyCarousel';
+
+export function SafetyWalkthroughScreen() {
+  const [completeWalkthrough, {error}] = useCompleteSafetyWalkthroughMutation();
+  const {cardIndex, setCardIndex, action} = useSafetyCarousel({
+    label: 'Start riding',
+    onPress: () => completeWalkthrough({}),
+  });
+
+  return (
+    <OnboardingScreen
+      step="safety"
+      title="Ride safely"
+      errorMessage={error && getFailureMessage(error)}
+      footer={<Button {...action} />}>
+      <SafetyCarousel cardIndex={cardIndex} onChange={setCardIndex} />
+    </OnboardingScreen>
+  );
+}
