@@ -1,3 +1,68 @@
-export const paymentCallables = {};
+import {z} from 'zod';
+import {normalizeCouponCode} from '../coupon';
+import {emptySchema, idSchema} from '../schemas/common';
+import {paymentMethodKindSchema} from '../schemas/payment';
 
-export type PaymentRefusalReason = never;
+/** An Apple Pay token holds a signature of about 4 KB. */
+const MAX_TOKEN_LENGTH = 20_000;
+
+const requestSchema = z.object({requestId: idSchema});
+const paymentMethodKeySchema = z.object({paymentMethodId: idSchema});
+
+export const couponFormSchema = z.object({
+  code: z
+    .string()
+    .transform(normalizeCouponCode)
+    .pipe(
+      z
+        .string()
+        .min(1, 'Enter a promo code.')
+        .regex(/^[A-Z0-9]{0,32}$/, 'A code has up to 32 letters and digits.'),
+    ),
+});
+
+export const paymentCallables = {
+  getCardProcessorName: {
+    input: emptySchema,
+    output: z.object({name: z.string()}),
+  },
+  createCardSession: {
+    input: requestSchema,
+    output: z.object({url: z.string(), returnUrl: z.string()}),
+  },
+  savePaymentMethod: {
+    input: requestSchema.extend({
+      kind: paymentMethodKindSchema,
+      /** From the card page's return URL, or from the Apple Pay or Google Pay sheet. */
+      token: z.string().min(1).max(MAX_TOKEN_LENGTH),
+    }),
+    output: paymentMethodKeySchema,
+  },
+  setDefaultPaymentMethod: {input: paymentMethodKeySchema, output: z.void()},
+  removePaymentMethod: {input: paymentMethodKeySchema, output: z.void()},
+  payOutstandingBalance: {input: emptySchema, output: z.void()},
+  saveCoupon: {
+    input: requestSchema.extend(couponFormSchema.shape),
+    output: z.void(),
+  },
+  emailReceipt: {
+    input: requestSchema.extend({receiptId: idSchema}),
+    output: z.void(),
+  },
+};
+
+export type PaymentRefusalReason =
+  | 'payment_method_required'
+  | 'balance_outstanding'
+  | 'card_declined'
+  | 'processor_timeout'
+  | 'card_token_invalid'
+  | 'payment_method_not_found'
+  | 'payment_method_in_use'
+  | 'payment_method_limit_reached'
+  | 'coupon_not_found'
+  | 'coupon_expired'
+  | 'coupon_already_saved'
+  | 'coupon_already_used'
+  | 'coupon_limit_reached'
+  | 'receipt_not_found';

@@ -1,3 +1,32 @@
-export const paymentFunctions = {};
+import {defineCallable} from '../core/callable';
+import {defineCreationTrigger} from '../core/triggers';
+import {chargePayment} from './chargePayment';
+import {createCardSession} from './createCardSession';
+import {payOutstandingBalance} from './payOutstandingBalance';
+import {reconcilePayments} from './reconcilePayments';
+import {sendCardRefund} from './refunds';
+import {saveCoupon} from './saveCoupon';
+import {savePaymentMethod} from './savePaymentMethod';
+import {setDefaultPaymentMethod} from './setDefaultPaymentMethod';
 
-export const paymentJobs = {};
+export const paymentFunctions = {
+  getCardProcessorName: defineCallable(
+    'getCardProcessorName',
+    async ({configuration}) => ({name: configuration.CARD_PROCESSOR_NAME}),
+  ),
+  createCardSession: defineCallable('createCardSession', createCardSession),
+  savePaymentMethod: defineCallable('savePaymentMethod', savePaymentMethod),
+  setDefaultPaymentMethod: defineCallable(
+    'setDefaultPaymentMethod',
+    setDefaultPaymentMethod,
+  ),
+  payOutstandingBalance: defineCallable(
+    'payOutstandingBalance',
+    payOutstandingBalance,
+  ),
+  saveCoupon: defineCallable('saveCoupon', saveCoupon),
+  chargePayment: defineCreationTrigger('payments', chargePayment),
+  sendCardRefund: defineCreationTrigger('cardRefunds', sendCardRefund),
+};
+
+export const paymentJobs = {reconcilePayments};

@@ -1,0 +1,57 @@
+import type {LedgerEntry} from '../../../domain/schemas/payment';
+import {formatMoney} from '../../../domain/format';
+import type {Dependencies} from '../core/dependencies';
+import {deriveDocumentId} from '../core/firestore';
+import {loadUser} from '../core/users';
+import {queueNotification} from '../notifications/queueNotification';
+import {writeLedgerEntry} from './ledger';
+import {getLedgerRef} from './references';
+
+interface CreditRequest extends Pick<
+  LedgerEntry,
+  'userId' | 'amountCents' | 'description' | 'operatorId'
+> {
+  requestId: string;
+  type: 'promo_credit' | 'goodwill';
+}
+
+/** For operator tools. Adds to the wallet once for each `requestId`. */
+export async function grantCredit(
+  dependencies: Dependencies,
+  {requestId, ...credit}: CreditRequest,
+): Promise<void> {
+  const {firestore} = dependencies;
+  const {userId, type, amountCents} = credit;
+  if (!Number.isSafeInteger(amountCents) || amountCents <= 0) {
+    throw new Error(
+      `Expected a positive integer amountCents, received ${amountCents}`,
+    );
+  }
+  const id = deriveDocumentId('credit', userId, requestId);
+
+  await firestore.runTransaction(async transaction => {
+    const user = await loadUser(firestore, userId, transaction);
+    const entry = await transaction.get(
+      getLedgerRef(firestore, userId).doc(id),
+    );
+    if (entry.exists) {
+      return;
+    }
+    writeLedgerEntry(transaction, dependencies, {
+      ...credit,
+      id,
+      source: 'wallet',
+      sourceLabel: null,
+      receiptId: null,
+      rideId: null,
+      bookingId: null,
+    });
+    queueNotification(transaction, dependencies, user, {
+      id,
+      category: type === 'goodwill' ? 'support' : 'promotions',
+      title: `${formatMoney(amountCents, user.currency)} added to your wallet`,
+      body: 'It goes towards your next ride or booking.',
+      target: {kind: 'wallet'},
+    });
+  });
+}

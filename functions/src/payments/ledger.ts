@@ -1,0 +1,46 @@
+import {FieldValue, type Transaction} from 'firebase-admin/firestore';
+import type {LedgerEntry} from '../../../domain/schemas/payment';
+import type {Receipt} from '../../../domain/schemas/receipt';
+import type {Dependencies} from '../core/dependencies';
+import {getUserRef} from '../core/users';
+import {getLedgerRef} from './references';
+
+/** The only writer of `walletBalanceCents`, which therefore equals the sum of the wallet entries. */
+export function writeLedgerEntry(
+  transaction: Transaction,
+  {firestore, getCurrentTimeMs}: Dependencies,
+  entry: Omit<LedgerEntry, 'createdAt'>,
+): void {
+  transaction.create(getLedgerRef(firestore, entry.userId).doc(entry.id), {
+    ...entry,
+    createdAt: getCurrentTimeMs(),
+  });
+  if (entry.source === 'wallet') {
+    transaction.update(getUserRef(firestore, entry.userId), {
+      walletBalanceCents: FieldValue.increment(entry.amountCents),
+    });
+  }
+}
+
+/** Writes an entry that links to `receipt`, unless `amountCents` is 0. */
+export function writeReceiptEntry(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  receipt: Receipt,
+  entry: Pick<LedgerEntry, 'type' | 'source' | 'sourceLabel' | 'amountCents'>,
+): void {
+  if (entry.amountCents === 0) {
+    return;
+  }
+  const {userId, rideId, bookingId, operatorId} = receipt;
+  writeLedgerEntry(transaction, dependencies, {
+    ...entry,
+    id: getLedgerRef(dependencies.firestore, userId).doc().id,
+    userId,
+    description: receipt.trip.fleetName,
+    receiptId: receipt.id,
+    rideId,
+    bookingId,
+    operatorId,
+  });
+}

@@ -1,0 +1,86 @@
+import {FieldValue, type Transaction} from 'firebase-admin/firestore';
+import {formatMoney} from '../../../domain/format';
+import {formatLinkPath} from '../../../domain/links';
+import type {Receipt} from '../../../domain/schemas/receipt';
+import type {User} from '../../../domain/schemas/user';
+import type {Dependencies} from '../core/dependencies';
+import {deriveDocumentId} from '../core/firestore';
+import {getUserRef} from '../core/users';
+import {queueMail} from '../mail/outbox';
+import {queueNotification} from '../notifications/queueNotification';
+import {getReceiptRef} from './references';
+
+/** Counts the receipt and tells the user once, however many attempts are declined. */
+export function addToOutstandingBalance(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  user: User,
+  receipt: Receipt,
+): void {
+  if (!receipt.isOutstanding) {
+    writeOutstandingState(transaction, dependencies, receipt, true);
+    queueDeclineNotices(transaction, dependencies, user, receipt);
+  }
+}
+
+export function removeFromOutstandingBalance(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  receipt: Receipt,
+): void {
+  if (receipt.isOutstanding) {
+    writeOutstandingState(transaction, dependencies, receipt, false);
+  }
+}
+
+function writeOutstandingState(
+  transaction: Transaction,
+  {firestore}: Dependencies,
+  {id, userId, cardCents}: Receipt,
+  isOutstanding: boolean,
+): void {
+  transaction.update(getReceiptRef(firestore, id), {isOutstanding});
+  transaction.update(getUserRef(firestore, userId), {
+    outstandingBalanceCents: FieldValue.increment(
+      isOutstanding ? cardCents : -cardCents,
+    ),
+  });
+}
+
+function queueDeclineNotices(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  user: User,
+  receipt: Receipt,
+): void {
+  const id = deriveDocumentId('paymentDeclined', receipt.id);
+  const target = {kind: 'wallet'} as const;
+  const title = 'Your payment was declined';
+  const amount = formatMoney(receipt.cardCents, receipt.currency);
+  const body = `We couldn’t charge ${amount} for a ride with ${receipt.trip.fleetName}. ${receipt.declineReason}`;
+
+  queueNotification(transaction, dependencies, user, {
+    id,
+    category: 'ride',
+    title,
+    body,
+    target,
+  });
+  queueMail(transaction, dependencies, {
+    id,
+    userId: user.id,
+    message: {
+      to: user.email,
+      subject: title,
+      heading: title,
+      paragraphs: [
+        body,
+        'Pay the balance in Wallet, with this card or another, before your next ride.',
+      ],
+      link: {
+        label: 'Open Wallet',
+        url: `${dependencies.configuration.LINK_BASE_URL}/${formatLinkPath(target)}`,
+      },
+    },
+  });
+}

@@ -1,0 +1,53 @@
+import {randomUUID} from 'node:crypto';
+import type {Firestore, Transaction} from 'firebase-admin/firestore';
+import {formatPaymentMethod} from '../../../domain/paymentMethod';
+import type {Payment} from '../../../domain/schemas/payment';
+import type {User} from '../../../domain/schemas/user';
+import type {Dependencies} from '../core/dependencies';
+import {createRequestError} from '../core/requestError';
+import {createProcessorRefusal} from './processorRefusal';
+import {getPaymentMethodsRef} from './references';
+
+export async function loadDefaultPaymentMethod(
+  firestore: Firestore,
+  {id, defaultPaymentMethodId}: User,
+  transaction?: Transaction,
+): Promise<Payment['method']> {
+  if (defaultPaymentMethodId === null) {
+    return null;
+  }
+  const methodRef = getPaymentMethodsRef(firestore, id).doc(
+    defaultPaymentMethodId,
+  );
+  const method = (
+    await (transaction?.get(methodRef) ?? methodRef.get())
+  ).data();
+  return method
+    ? {token: method.token, label: formatPaymentMethod(method)}
+    : null;
+}
+
+/**
+ * Asks the processor for a zero-amount authorization. Throws
+ * `payment_method_required`, `card_declined` or `processor_timeout`.
+ */
+export async function verifyDefaultPaymentMethod(
+  {firestore, cardProcessor}: Dependencies,
+  user: User,
+): Promise<void> {
+  const method = await loadDefaultPaymentMethod(firestore, user);
+  if (!method) {
+    throw createRequestError(
+      'payment_method_required',
+      `No default payment method for userId ${user.id}`,
+    );
+  }
+  // A reused key would repeat an earlier decline, and a verification moves no money.
+  const response = await cardProcessor.verifyMethod(randomUUID(), {
+    customerId: user.id,
+    token: method.token,
+  });
+  if (response.status !== 'approved') {
+    throw createProcessorRefusal(response);
+  }
+}

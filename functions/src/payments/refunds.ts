@@ -1,0 +1,105 @@
+import type {Transaction} from 'firebase-admin/firestore';
+import type {Receipt, ReceiptRefund} from '../../../domain/schemas/receipt';
+import type {Dependencies} from '../core/dependencies';
+import {loadRequiredDocument} from '../core/firestore';
+import {logger} from '../core/logger';
+import {writeReceiptEntry} from './ledger';
+import {getReconciliationTime} from './reconciliationDelay';
+import {getCardRefundsRef, getReceiptRef} from './references';
+
+interface RefundRequest extends Pick<
+  ReceiptRefund,
+  'id' | 'walletCents' | 'cardCents'
+> {
+  /** Null when the card has not been charged, which leaves only `walletCents` to refund. */
+  chargeId: string | null;
+}
+
+/** Credits the wallet at once. The card amount is sent after `transaction` commits. */
+export function writeRefund(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  receipt: Receipt,
+  request: RefundRequest,
+): void {
+  const {firestore, getCurrentTimeMs} = dependencies;
+  const {id, chargeId, walletCents} = request;
+  const cardCents = chargeId === null ? 0 : request.cardCents;
+  if (walletCents + cardCents === 0) {
+    return;
+  }
+  const createdAt = getCurrentTimeMs();
+  const isPending = chargeId !== null && cardCents > 0;
+
+  transaction.update(getReceiptRef(firestore, receipt.id), {
+    refunds: [
+      ...receipt.refunds,
+      {id, walletCents, cardCents, isPending, createdAt},
+    ],
+  });
+  writeReceiptEntry(transaction, dependencies, receipt, {
+    type: 'refund',
+    source: 'wallet',
+    sourceLabel: null,
+    amountCents: walletCents,
+  });
+  if (isPending) {
+    transaction.create(getCardRefundsRef(firestore).doc(id), {
+      id,
+      userId: receipt.userId,
+      receiptId: receipt.id,
+      chargeId,
+      amountCents: cardCents,
+      reconcileAt: getReconciliationTime(createdAt),
+      createdAt,
+    });
+  }
+}
+
+/** Idempotent. A refund stays pending, and is repeated, until the processor approves it. */
+export async function sendCardRefund(
+  dependencies: Dependencies,
+  refundId: string,
+): Promise<void> {
+  const {firestore, cardProcessor, getCurrentTimeMs} = dependencies;
+  const refundRef = getCardRefundsRef(firestore).doc(refundId);
+  const {receiptId, chargeId, amountCents, reconcileAt, createdAt} =
+    await loadRequiredDocument(refundRef);
+  if (reconcileAt === null) {
+    return;
+  }
+  const response = await cardProcessor.createRefund(refundId, {
+    chargeId,
+    amountCents,
+  });
+  if (response.status === 'declined') {
+    logger.error(`Refund ${refundId} was declined: ${response.declineReason}`);
+  }
+
+  await firestore.runTransaction(async transaction => {
+    const refund = await loadRequiredDocument(refundRef, transaction);
+    if (refund.reconcileAt === null) {
+      return;
+    }
+    if (response.status !== 'approved') {
+      transaction.update(refundRef, {
+        reconcileAt: getReconciliationTime(getCurrentTimeMs(), createdAt),
+      });
+      return;
+    }
+    const receiptRef = getReceiptRef(firestore, receiptId);
+    const receipt = await loadRequiredDocument(receiptRef, transaction);
+    transaction.update(refundRef, {reconcileAt: null});
+    transaction.update(receiptRef, {
+      refunds: receipt.refunds.map(entry =>
+        entry.id === refundId ? {...entry, isPending: false} : entry,
+      ),
+    });
+    writeReceiptEntry(transaction, dependencies, receipt, {
+      type: 'refund',
+      source: 'card',
+      sourceLabel: receipt.paymentMethodLabel,
+      amountCents,
+    });
+  });
+}

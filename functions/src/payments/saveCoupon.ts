@@ -1,0 +1,100 @@
+import type {Firestore, Transaction} from 'firebase-admin/firestore';
+import type {CallableInput} from '../../../domain/callables';
+import type {PaymentRefusalReason} from '../../../domain/callables/payments';
+import {isCouponExpired, MAX_SAVED_COUPON_COUNT} from '../../../domain/coupon';
+import type {Dependencies} from '../core/dependencies';
+import {loadRequiredDocument} from '../core/firestore';
+import {getOperatorRef} from '../core/fleets';
+import {checkRateLimit} from '../core/rateLimit';
+import {createRequestError} from '../core/requestError';
+import {loadUser} from '../core/users';
+import {
+  getCouponRef,
+  getUsableCouponsQuery,
+  getUserCouponsRef,
+} from './references';
+
+export async function saveCoupon(
+  dependencies: Dependencies,
+  userId: string,
+  input: CallableInput<'saveCoupon'>,
+): Promise<void> {
+  // Throwing inside the transaction would roll back the count of rejected codes.
+  const refusalReason = await dependencies.firestore.runTransaction(
+    async transaction => {
+      const recordRejection = await checkRateLimit(
+        transaction,
+        dependencies,
+        'rejectedCouponCodes',
+        userId,
+      );
+      const reason = await copyCoupon(transaction, dependencies, userId, input);
+      if (reason) {
+        recordRejection();
+      }
+      return reason;
+    },
+  );
+  if (refusalReason) {
+    throw createRequestError(
+      refusalReason,
+      `Cannot save code ${input.code} for userId ${userId}`,
+    );
+  }
+}
+
+/** Returns the reason for a refusal, or null when the user now holds the coupon. */
+async function copyCoupon(
+  transaction: Transaction,
+  {firestore, getCurrentTimeMs}: Dependencies,
+  userId: string,
+  {requestId, code}: CallableInput<'saveCoupon'>,
+): Promise<PaymentRefusalReason | null> {
+  const nowMs = getCurrentTimeMs();
+  await loadUser(firestore, userId, transaction);
+  const userCouponRef = getUserCouponsRef(firestore, userId).doc(code);
+  const userCoupon = (await transaction.get(userCouponRef)).data();
+  const coupon = (await transaction.get(getCouponRef(firestore, code))).data();
+
+  if (userCoupon?.requestId === requestId) {
+    return null;
+  }
+  if (userCoupon?.state === 'used') {
+    return 'coupon_already_used';
+  }
+  if (coupon && isCouponExpired(coupon, nowMs)) {
+    return 'coupon_expired';
+  }
+  if (userCoupon) {
+    return 'coupon_already_saved';
+  }
+  if (!coupon) {
+    return 'coupon_not_found';
+  }
+  const usableCoupons = await transaction.get(
+    getUsableCouponsQuery(firestore, userId, nowMs),
+  );
+  if (usableCoupons.size >= MAX_SAVED_COUPON_COUNT) {
+    return 'coupon_limit_reached';
+  }
+
+  transaction.create(userCouponRef, {
+    ...coupon,
+    userId,
+    requestId,
+    operatorName: await loadOperatorName(firestore, coupon.operatorId),
+    state: 'saved',
+    savedAt: nowMs,
+    receiptId: null,
+  });
+  return null;
+}
+
+async function loadOperatorName(
+  firestore: Firestore,
+  operatorId: string | null,
+): Promise<string | null> {
+  return operatorId === null
+    ? null
+    : (await loadRequiredDocument(getOperatorRef(firestore, operatorId))).name;
+}

@@ -1,0 +1,170 @@
+import type {Transaction} from 'firebase-admin/firestore';
+import {calculateCheckout, type CheckoutInput} from '../../../domain/checkout';
+import {sumCents} from '../../../domain/money';
+import type {Operator} from '../../../domain/schemas/fleet';
+import type {Payment} from '../../../domain/schemas/payment';
+import {
+  type Checkout,
+  checkoutSchema,
+  type Receipt,
+} from '../../../domain/schemas/receipt';
+import type {User} from '../../../domain/schemas/user';
+import type {Dependencies} from '../core/dependencies';
+import {loadUser} from '../core/users';
+import {writeReceiptEntry} from './ledger';
+import {loadDefaultPaymentMethod} from './paymentMethods';
+import {getReconciliationTime} from './reconciliationDelay';
+import {
+  getPaymentsRef,
+  getReceiptRef,
+  getUsableCouponsQuery,
+  getUserCouponsRef,
+} from './references';
+
+export interface SettlementRequest extends Pick<
+  Receipt,
+  'userId' | 'rideId' | 'bookingId' | 'trip' | 'lines'
+> {
+  receiptId: string;
+  operator: Operator;
+  /** The instant at which coupon expiry is judged: for a ride, its `endedAt`. */
+  couponTimeMs: number;
+}
+
+/** What a settlement of `subtotalCents` would charge now. Writes nothing. */
+export async function quoteCheckout(
+  dependencies: Dependencies,
+  userId: string,
+  order: Pick<CheckoutInput, 'subtotalCents' | 'operator'>,
+): Promise<Checkout> {
+  const user = await loadUser(dependencies.firestore, userId);
+  const nowMs = dependencies.getCurrentTimeMs();
+  return loadCheckout(dependencies, user, {...order, nowMs});
+}
+
+/**
+ * Performs the reads of a settlement. Call `writeSettlement` after the
+ * transaction's last read; it writes nothing when the receipt already exists.
+ */
+export async function prepareSettlement(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  request: SettlementRequest,
+): Promise<{checkout: Checkout; writeSettlement(): void}> {
+  const {firestore, getCurrentTimeMs} = dependencies;
+  const {receiptId, userId, operator, lines} = request;
+  const receiptRef = getReceiptRef(firestore, receiptId);
+  const storedReceipt = (await transaction.get(receiptRef)).data();
+  if (storedReceipt) {
+    return {
+      checkout: checkoutSchema.parse(storedReceipt),
+      writeSettlement() {},
+    };
+  }
+
+  const user = await loadUser(firestore, userId, transaction);
+  const subtotalCents = sumCents(lines.map(line => line.cents));
+  const checkout = await loadCheckout(
+    dependencies,
+    user,
+    {subtotalCents, operator, nowMs: request.couponTimeMs},
+    transaction,
+  );
+  const needsCard = checkout.cardCents > 0;
+  const method = needsCard
+    ? await loadDefaultPaymentMethod(firestore, user, transaction)
+    : null;
+
+  const receipt: Receipt = {
+    ...checkout,
+    id: receiptId,
+    userId,
+    rideId: request.rideId,
+    bookingId: request.bookingId,
+    operatorId: operator.id,
+    operatorName: operator.name,
+    trip: request.trip,
+    lines,
+    taxLabel: operator.taxLabel,
+    taxRatePct: operator.taxRatePct,
+    currency: user.currency,
+    paymentState: needsCard ? 'pending' : 'paid',
+    paymentMethodLabel: method?.label ?? null,
+    declineReason: null,
+    isOutstanding: false,
+    isInHistory: request.rideId !== null || !needsCard,
+    refunds: [],
+    reversedAt: null,
+    emailedAt: null,
+    createdAt: getCurrentTimeMs(),
+  };
+
+  return {
+    checkout,
+    writeSettlement() {
+      transaction.create(receiptRef, receipt);
+      consumeCouponsAndWallet(transaction, dependencies, receipt);
+      if (needsCard) {
+        queuePayment(transaction, dependencies, receipt, method);
+      }
+    },
+  };
+}
+
+async function loadCheckout(
+  {firestore}: Dependencies,
+  {id, walletBalanceCents}: User,
+  order: Pick<CheckoutInput, 'subtotalCents' | 'operator' | 'nowMs'>,
+  transaction?: Transaction,
+): Promise<Checkout> {
+  const query = getUsableCouponsQuery(firestore, id, order.nowMs);
+  const {docs} = await (transaction?.get(query) ?? query.get());
+  const coupons = docs.map(coupon => coupon.data());
+  return calculateCheckout({...order, coupons, walletBalanceCents});
+}
+
+function consumeCouponsAndWallet(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  receipt: Receipt,
+): void {
+  const couponsRef = getUserCouponsRef(dependencies.firestore, receipt.userId);
+  for (const {code, discountCents} of receipt.appliedCoupons) {
+    transaction.update(couponsRef.doc(code), {
+      state: 'used',
+      receiptId: receipt.id,
+    });
+    writeReceiptEntry(transaction, dependencies, receipt, {
+      type: 'coupon',
+      source: 'coupon',
+      sourceLabel: code,
+      amountCents: discountCents,
+    });
+  }
+  writeReceiptEntry(transaction, dependencies, receipt, {
+    type: 'charge',
+    source: 'wallet',
+    sourceLabel: null,
+    amountCents: -receipt.walletCents,
+  });
+}
+
+function queuePayment(
+  transaction: Transaction,
+  {firestore}: Dependencies,
+  {id, userId, cardCents, currency, createdAt}: Receipt,
+  method: Payment['method'],
+): void {
+  transaction.create(getPaymentsRef(firestore).doc(id), {
+    id,
+    userId,
+    amountCents: cardCents,
+    currency,
+    state: 'pending',
+    attemptNumber: 1,
+    method,
+    chargeId: null,
+    reconcileAt: getReconciliationTime(createdAt),
+    createdAt,
+  });
+}

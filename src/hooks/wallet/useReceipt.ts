@@ -1,0 +1,11 @@
+import type {Receipt} from '../../../domain/schemas/receipt';
+import {useWatchReceiptQuery} from '../../redux/api/receiptsApi';
+import {type Listener, useListener} from '../useListener';
+import {useUser} from '../useUser';
+
+/** The value is null until the user has a receipt with this id. */
+export function useReceipt(receiptId: string): Listener<Receipt | null> {
+  const userId = useUser().id;
+  const receipts = useListener(useWatchReceiptQuery({userId, receiptId}));
+  return {...receipts, value: receipts.value && (receipts.value[0] ?? null)};
+}

@@ -1,0 +1,58 @@
+import type {Coupon} from '../../../domain/schemas/coupon';
+import type {Receipt} from '../../../domain/schemas/receipt';
+
+const STARTED_AT = Date.parse('2027-05-10T07:00:00Z');
+const ENDED_AT = Date.parse('2027-05-10T07:10:00Z');
+
+/** Valid at every operator, with no minimum spend, until 2099. Set one of the two values. */
+export function buildCoupon(overrides: Partial<Coupon> = {}): Coupon {
+  return {
+    code: 'SPRING10',
+    operatorId: null,
+    percentOff: null,
+    amountOffCents: null,
+    validUntil: Date.parse('2099-06-15T12:00:00Z'),
+    minSpendCents: null,
+    ...overrides,
+  };
+}
+
+/** A ride of 400 without tax, paid by card. */
+export function buildReceipt(overrides: Partial<Receipt> = {}): Receipt {
+  return {
+    id: 'ride-1',
+    userId: 'rider',
+    rideId: 'ride-1',
+    bookingId: null,
+    operatorId: 'operator-1',
+    operatorName: 'Test Operator',
+    trip: {
+      fleetName: 'Test Fleet',
+      timezone: 'UTC',
+      bikeType: 'ebike',
+      bikeCode: '04217',
+      startedAt: STARTED_AT,
+      endedAt: ENDED_AT,
+    },
+    lines: [{label: 'Ride time', cents: 400}],
+    appliedCoupons: [],
+    discountCents: 0,
+    taxLabel: 'Sales tax',
+    taxRatePct: 0,
+    taxCents: 0,
+    totalCents: 400,
+    walletCents: 0,
+    cardCents: 400,
+    currency: 'USD',
+    paymentState: 'paid',
+    paymentMethodLabel: 'Visa •••• 4242',
+    declineReason: null,
+    isOutstanding: false,
+    isInHistory: true,
+    refunds: [],
+    reversedAt: null,
+    emailedAt: null,
+    createdAt: ENDED_AT,
+    ...overrides,
+  };
+}
