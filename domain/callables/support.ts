@@ -55,4 +55,5 @@ export const supportCallables = {
   },
 };
 
-export type SupportRefusalReason = 'ticket_not_found' | 'ride_not_ended';
+export type SupportRefusalReason =
+  'bike_not_found' | 'ticket_not_found' | 'ride_not_ended';

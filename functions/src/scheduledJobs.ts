@@ -5,7 +5,6 @@ import {mailJobs} from './mail';
 import {paymentJobs} from './payments';
 import {reservationJobs} from './reservations';
 import {rideJobs} from './rides';
-import {supportJobs} from './support';
 
 /** Each runs once a minute and finishes work that is still pending. */
 export const scheduledJobs: Record<string, ScheduledJob> = {
@@ -14,6 +13,5 @@ export const scheduledJobs: Record<string, ScheduledJob> = {
   ...paymentJobs,
   ...bookingJobs,
   ...accountJobs,
-  ...supportJobs,
   ...mailJobs,
 };

@@ -7,7 +7,7 @@ const SMTP_TIMEOUT_MS = 8000;
 
 export interface Mailer {
   /** Resolves once the SMTP server has accepted the message. */
-  sendMail(message: MailMessage): Promise<void>;
+  sendMail(message: MailMessage, attachedJpegs?: Uint8Array[]): Promise<void>;
 }
 
 export function createMailer({
@@ -27,13 +27,17 @@ export function createMailer({
   const transport = createTransport(url.href);
 
   return {
-    async sendMail(message) {
+    async sendMail(message, attachedJpegs = []) {
       await transport.sendMail({
         from: MAIL_FROM,
         to: {name: '', address: message.to},
         subject: message.subject.replace(/\s+/g, ' '),
         text: renderMailText(message),
         html: renderMailHtml(message),
+        attachments: attachedJpegs.map(jpeg => ({
+          filename: 'photo.jpg',
+          content: Buffer.from(jpeg),
+        })),
       });
     },
   };

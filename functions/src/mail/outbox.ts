@@ -1,6 +1,10 @@
 import {type Firestore, Timestamp} from 'firebase-admin/firestore';
 import {z} from 'zod';
-import {idSchema, instantSchema} from '../../../domain/schemas/common';
+import {
+  defaultToNull,
+  idSchema,
+  instantSchema,
+} from '../../../domain/schemas/common';
 import {
   type MailMessage,
   mailMessageSchema,
@@ -13,6 +17,8 @@ import {
   type Writer,
 } from '../core/firestore';
 import {logger} from '../core/logger';
+import {markReportForwarded} from '../support/problemReports';
+import {loadAttachedJpegs} from './loadAttachedJpegs';
 
 /** Also the lease on an attempt, so it exceeds the SMTP timeouts. */
 const RETRY_DELAY_MS = MINUTE_MS;
@@ -25,10 +31,22 @@ const outgoingMailSchema = z.object({
   /** The user whose action caused the message. */
   userId: idSchema,
   message: mailMessageSchema.nullable(),
+  attachedPhotoUrl: defaultToNull(z.string()),
+  /** The report that is forwarded once the SMTP server accepts the message. */
+  problemReportId: defaultToNull(idSchema),
   nextAttemptAt: instantSchema.nullable(),
   /** TTL field. */
   deleteAt: z.custom<Timestamp>().nullable(),
 });
+type OutgoingMail = z.infer<typeof outgoingMailSchema>;
+
+interface NewMail {
+  id: string;
+  userId: string;
+  message: MailMessage;
+  attachedPhotoUrl?: string | null;
+  problemReportId?: string;
+}
 
 const recipientRejectionSchema = z.object({
   command: z.literal('RCPT TO'),
@@ -43,9 +61,11 @@ export function getOutgoingMailRef(firestore: Firestore) {
 export function queueMail(
   writer: Writer,
   {firestore, getCurrentTimeMs}: Dependencies,
-  mail: {id: string; userId: string; message: MailMessage},
+  mail: NewMail,
 ): void {
   writer.set(getOutgoingMailRef(firestore).doc(mail.id), {
+    attachedPhotoUrl: null,
+    problemReportId: null,
     ...mail,
     // In the past, so that clock skew between instances cannot delay the first attempt.
     nextAttemptAt: getCurrentTimeMs() - RETRY_DELAY_MS,
@@ -58,25 +78,35 @@ export async function deliverMail(
   mailId: string,
 ): Promise<void> {
   const {firestore, mailer, getCurrentTimeMs} = dependencies;
-  const message = await claimAttempt(dependencies, mailId);
-  if (!message) {
+  const mail = await claimAttempt(dependencies, mailId);
+  if (!mail?.message) {
     return;
   }
+  const jpegs = await loadAttachedJpegs(firestore, mail.attachedPhotoUrl);
+  let isAccepted = true;
   try {
-    await mailer.sendMail(message);
+    await mailer.sendMail(mail.message, jpegs);
   } catch (error) {
     logger.warn(`SMTP delivery of mail ${mailId} failed`, error);
     if (!recipientRejectionSchema.safeParse(error).success) {
       return;
     }
+    isAccepted = false;
   }
-  await getOutgoingMailRef(firestore)
-    .doc(mailId)
-    .update({
+  await firestore.runTransaction(async transaction => {
+    if (isAccepted && mail.problemReportId) {
+      await markReportForwarded(
+        transaction,
+        dependencies,
+        mail.problemReportId,
+      );
+    }
+    transaction.update(getOutgoingMailRef(firestore).doc(mailId), {
       message: null,
       nextAttemptAt: null,
       deleteAt: Timestamp.fromMillis(getCurrentTimeMs() + RETENTION_MS),
     });
+  });
 }
 
 export function retryPendingMail(dependencies: Dependencies): Promise<void> {
@@ -92,7 +122,7 @@ export function retryPendingMail(dependencies: Dependencies): Promise<void> {
 function claimAttempt(
   {firestore, getCurrentTimeMs}: Dependencies,
   mailId: string,
-): Promise<MailMessage | null> {
+): Promise<OutgoingMail | null> {
   const mailRef = getOutgoingMailRef(firestore).doc(mailId);
   return firestore.runTransaction(async transaction => {
     const mail = (await transaction.get(mailRef)).data();
@@ -101,6 +131,6 @@ function claimAttempt(
       return null;
     }
     transaction.update(mailRef, {nextAttemptAt: nowMs + RETRY_DELAY_MS});
-    return mail.message;
+    return mail;
   });
 }

@@ -1,3 +1,4 @@
+import type {Firestore} from 'firebase-admin/firestore';
 import {
   type UserNotification,
   userNotificationSchema,
@@ -5,6 +6,14 @@ import {
 import type {User} from '../../../domain/schemas/user';
 import type {Dependencies} from '../core/dependencies';
 import {getTypedCollection, type Writer} from '../core/firestore';
+
+export function getNotificationsRef(firestore: Firestore, userId: string) {
+  return getTypedCollection(
+    firestore,
+    `users/${userId}/notifications`,
+    userNotificationSchema,
+  );
+}
 
 /** Writes an alert unless `user` has turned its category off. `id` is unique to its cause. */
 export function queueNotification(
@@ -16,12 +25,7 @@ export function queueNotification(
   if (!user.notifPrefs[notification.category]) {
     return;
   }
-  const notificationsRef = getTypedCollection(
-    firestore,
-    `users/${user.id}/notifications`,
-    userNotificationSchema,
-  );
-  writer.set(notificationsRef.doc(notification.id), {
+  writer.set(getNotificationsRef(firestore, user.id).doc(notification.id), {
     ...notification,
     createdAt: getCurrentTimeMs(),
     readAt: null,

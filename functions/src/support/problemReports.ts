@@ -1,4 +1,4 @@
-import type {Firestore} from 'firebase-admin/firestore';
+import type {Firestore, Transaction} from 'firebase-admin/firestore';
 import type {Ride} from '../../../domain/schemas/ride';
 import {
   type ProblemReport,
@@ -49,4 +49,20 @@ export function queueRideProblemReport(
     rideId: ride.id,
     photoUrl: null,
   });
+}
+
+/** Reads before it writes, so it precedes every other write of `transaction`. */
+export async function markReportForwarded(
+  transaction: Transaction,
+  {firestore, getCurrentTimeMs}: Dependencies,
+  reportId: string,
+): Promise<void> {
+  const reportRef = getProblemReportsRef(firestore).doc(reportId);
+  const report = (await transaction.get(reportRef)).data();
+  if (report?.state === 'sent') {
+    transaction.update(reportRef, {
+      state: 'forwarded',
+      forwardedAt: getCurrentTimeMs(),
+    });
+  }
 }

@@ -1,0 +1,52 @@
+import type {CallableInput} from '../../../domain/callables';
+import type {Dependencies} from '../core/dependencies';
+import {deriveDocumentId} from '../core/firestore';
+import {checkRateLimit} from '../core/rateLimit';
+import {createRequestError} from '../core/requestError';
+import {
+  getTicketMessagesRef,
+  getTicketsRef,
+  queueTicketMessage,
+} from './tickets';
+
+/** A rider's message opens the ticket again, whether it was answered or closed. */
+export async function addTicketMessage(
+  dependencies: Dependencies,
+  userId: string,
+  {requestId, ticketId, body}: CallableInput<'addTicketMessage'>,
+): Promise<void> {
+  const {firestore, getCurrentTimeMs} = dependencies;
+  const ticketRef = getTicketsRef(firestore).doc(ticketId);
+  const messageRef = getTicketMessagesRef(firestore, ticketId).doc(
+    deriveDocumentId('ticketMessage', userId, requestId),
+  );
+  await firestore.runTransaction(async transaction => {
+    const ticket = (await transaction.get(ticketRef)).data();
+    if (ticket?.userId !== userId) {
+      throw createRequestError(
+        'ticket_not_found',
+        `No ticket ${ticketId} for userId ${userId}`,
+      );
+    }
+    if ((await transaction.get(messageRef)).exists) {
+      return;
+    }
+    const recordUse = await checkRateLimit(
+      transaction,
+      dependencies,
+      'ticketMessages',
+      userId,
+    );
+    recordUse();
+    queueTicketMessage(transaction, dependencies, {
+      id: messageRef.id,
+      ticketId,
+      from: 'user',
+      body,
+    });
+    transaction.update(ticketRef, {
+      state: 'open',
+      updatedAt: getCurrentTimeMs(),
+    });
+  });
+}

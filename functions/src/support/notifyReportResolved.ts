@@ -1,0 +1,32 @@
+import type {Dependencies} from '../core/dependencies';
+import {deriveDocumentId} from '../core/firestore';
+import {getUserRef} from '../core/users';
+import {queueNotification} from '../notifications/queueNotification';
+import {getProblemReportsRef} from './problemReports';
+
+export async function notifyReportResolved(
+  dependencies: Dependencies,
+  reportId: string,
+): Promise<void> {
+  const {firestore, getCurrentTimeMs} = dependencies;
+  const reportRef = getProblemReportsRef(firestore).doc(reportId);
+  await firestore.runTransaction(async transaction => {
+    const report = (await transaction.get(reportRef)).data();
+    if (report?.state !== 'resolved' || report.resolvedAt !== null) {
+      return;
+    }
+    const userRef = getUserRef(firestore, report.userId);
+    const user = (await transaction.get(userRef)).data();
+    if (!user) {
+      return;
+    }
+    transaction.update(reportRef, {resolvedAt: getCurrentTimeMs()});
+    queueNotification(transaction, dependencies, user, {
+      id: deriveDocumentId('reportResolved', reportId),
+      category: 'support',
+      title: 'Your report is resolved',
+      body: `The problem with bike ${report.bikeCode} has been dealt with.`,
+      target: {kind: 'report', id: reportId},
+    });
+  });
+}

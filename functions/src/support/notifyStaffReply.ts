@@ -1,0 +1,74 @@
+import {idSchema} from '../../../domain/schemas/common';
+import type {MailMessage} from '../../../domain/schemas/mail';
+import type {Ticket, TicketMessage} from '../../../domain/schemas/support';
+import type {User} from '../../../domain/schemas/user';
+import type {Dependencies} from '../core/dependencies';
+import {deriveDocumentId} from '../core/firestore';
+import {getUserRef} from '../core/users';
+import {queueMail} from '../mail/outbox';
+import {queueNotification} from '../notifications/queueNotification';
+import {getTicketMessagesRef, getTicketsRef} from './tickets';
+
+/** Marks the ticket as answered, and alerts and emails its rider. */
+export async function notifyStaffReply(
+  dependencies: Dependencies,
+  messageId: string,
+  pathParameters: Record<string, string>,
+): Promise<void> {
+  const {firestore, getCurrentTimeMs} = dependencies;
+  const ticketId = idSchema.parse(pathParameters.ticketId);
+  const ticketRef = getTicketsRef(firestore).doc(ticketId);
+  const replyRef = getTicketMessagesRef(firestore, ticketId).doc(messageId);
+  await firestore.runTransaction(async transaction => {
+    const reply = (await transaction.get(replyRef)).data();
+    if (reply?.from !== 'staff' || reply.notifiedAt !== null) {
+      return;
+    }
+    const ticket = (await transaction.get(ticketRef)).data();
+    const user =
+      ticket &&
+      (await transaction.get(getUserRef(firestore, ticket.userId))).data();
+    if (!user) {
+      return;
+    }
+
+    transaction.update(replyRef, {notifiedAt: getCurrentTimeMs()});
+    // Triggers are unordered: the rider may have written again, or staff closed the ticket.
+    if (ticket.state !== 'closed' && reply.createdAt >= ticket.updatedAt) {
+      transaction.update(ticketRef, {
+        state: 'answered',
+        updatedAt: reply.createdAt,
+      });
+    }
+    const id = deriveDocumentId('staffReply', ticketId, messageId);
+    queueNotification(transaction, dependencies, user, {
+      id,
+      category: 'support',
+      title: 'Support replied',
+      body: ticket.subject,
+      target: {kind: 'ticket', id: ticketId},
+    });
+    queueMail(transaction, dependencies, {
+      id,
+      userId: user.id,
+      message: createReplyMessage(user, ticket, reply),
+    });
+  });
+}
+
+function createReplyMessage(
+  user: User,
+  ticket: Ticket,
+  reply: TicketMessage,
+): MailMessage {
+  return {
+    to: user.email,
+    subject: `Support replied: ${ticket.subject}`,
+    heading: ticket.subject,
+    paragraphs: [
+      `Hi ${user.name},`,
+      reply.body,
+      'To answer, open the Anyspoke app and go to Profile, then Support.',
+    ],
+  };
+}

@@ -1,0 +1,59 @@
+import type {CallableInput, CallableOutput} from '../../../domain/callables';
+import type {Dependencies} from '../core/dependencies';
+import {deriveDocumentId} from '../core/firestore';
+import {getBikeRef, loadAccessibleFleet} from '../core/fleets';
+import {checkRateLimit} from '../core/rateLimit';
+import {createRequestError} from '../core/requestError';
+import {loadUser} from '../core/users';
+import {loadUploadedPhotoPath} from '../photos/photoReferences';
+import {getProblemReportsRef, queueProblemReport} from './problemReports';
+
+export async function reportProblem(
+  dependencies: Dependencies,
+  userId: string,
+  input: CallableInput<'reportProblem'>,
+): Promise<CallableOutput<'reportProblem'>> {
+  const {firestore} = dependencies;
+  const {requestId, fleetId, bikeId, category, text, photoId} = input;
+  await loadUser(firestore, userId);
+  const fleet = await loadAccessibleFleet(firestore, userId, fleetId);
+  const bike = (await getBikeRef(firestore, input).get()).data();
+  if (!bike) {
+    throw createRequestError(
+      'bike_not_found',
+      `No bike ${bikeId} in fleet ${fleetId}`,
+    );
+  }
+  const photoUrl =
+    photoId &&
+    (await loadUploadedPhotoPath(firestore, userId, photoId, 'problem'));
+
+  const reportId = deriveDocumentId('problemReport', userId, requestId);
+  const reportRef = getProblemReportsRef(firestore).doc(reportId);
+  await firestore.runTransaction(async transaction => {
+    if ((await transaction.get(reportRef)).exists) {
+      return;
+    }
+    const recordUse = await checkRateLimit(
+      transaction,
+      dependencies,
+      'ticketsAndReports',
+      userId,
+    );
+    recordUse();
+    queueProblemReport(transaction, dependencies, {
+      id: reportId,
+      userId,
+      operatorId: fleet.operatorId,
+      fleetId,
+      fleetName: fleet.name,
+      bikeId,
+      bikeCode: bike.qrCode,
+      rideId: null,
+      category,
+      text,
+      photoUrl,
+    });
+  });
+  return {reportId};
+}

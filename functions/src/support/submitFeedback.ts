@@ -1,0 +1,59 @@
+import type {CallableInput} from '../../../domain/callables';
+import {formatProblemCategory} from '../../../domain/problemCategory';
+import {isRideOpen} from '../../../domain/rideState';
+import type {Feedback} from '../../../domain/schemas/support';
+import type {Dependencies} from '../core/dependencies';
+import {deriveDocumentId} from '../core/firestore';
+import {createRequestError} from '../core/requestError';
+import {loadUser} from '../core/users';
+import {loadOwnRide} from '../rides/references';
+import {getFeedbackRef} from './feedback';
+import {queueRideProblemReport} from './problemReports';
+
+/** A ride has one feedback document: a repeat leaves the first unchanged. */
+export async function submitFeedback(
+  dependencies: Dependencies,
+  userId: string,
+  {rideId, stars, tags, note}: CallableInput<'submitFeedback'>,
+): Promise<void> {
+  const {firestore, getCurrentTimeMs} = dependencies;
+  await loadUser(firestore, userId);
+  const ride = await loadOwnRide(firestore, userId, rideId);
+  if (isRideOpen(ride)) {
+    throw createRequestError(
+      'ride_not_ended',
+      `Ride ${rideId} is in state ${ride.state}`,
+    );
+  }
+  const feedback: Feedback = {
+    rideId,
+    userId,
+    fleetId: ride.fleetId,
+    bikeId: ride.bikeId,
+    stars,
+    tags: [...new Set(tags)],
+    note,
+    createdAt: getCurrentTimeMs(),
+  };
+
+  const feedbackRef = getFeedbackRef(firestore).doc(rideId);
+  await firestore.runTransaction(async transaction => {
+    if ((await transaction.get(feedbackRef)).exists) {
+      return;
+    }
+    transaction.set(feedbackRef, feedback);
+    const [category] = feedback.tags;
+    if (category) {
+      queueRideProblemReport(transaction, dependencies, ride, {
+        id: deriveDocumentId('feedbackReport', rideId),
+        category,
+        text: formatReportText(feedback),
+      });
+    }
+  });
+}
+
+function formatReportText({stars, tags, note}: Feedback): string {
+  const issues = tags.map(formatProblemCategory).join(', ');
+  return `Flagged after a ride rated ${stars} of 5: ${issues}.\n\n${note}`.trim();
+}
