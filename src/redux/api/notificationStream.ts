@@ -1,15 +1,10 @@
-import {
-  collection,
-  type Firestore,
-  limit,
-  orderBy,
-  query,
-} from 'firebase/firestore';
+import {type Firestore, limit, orderBy, query} from 'firebase/firestore';
 import {
   type UserNotification,
   userNotificationSchema,
 } from '../../../domain/schemas/notification';
 import type {Unsubscribe} from '../../services/subscription';
+import {getNotificationsRef} from './notificationsApi';
 import {watchQuery} from './snapshots';
 
 /** Bounds the burst that a phone receives when it reconnects. */
@@ -22,7 +17,7 @@ export function watchNewNotifications(
   listener: (notification: UserNotification) => void,
 ): Unsubscribe {
   const newestNotifications = query(
-    collection(firestore, 'users', userId, 'notifications'),
+    getNotificationsRef(firestore, userId),
     orderBy('createdAt', 'desc'),
     limit(MAX_BURST_SIZE),
   );

@@ -1,18 +1,116 @@
-import {collection} from 'firebase/firestore';
+import {
+  collection,
+  doc,
+  type Firestore,
+  getDocsFromServer,
+  limit,
+  query,
+  updateDoc,
+  where,
+  writeBatch,
+} from 'firebase/firestore';
 import {userNotificationSchema} from '../../../domain/schemas/notification';
+import type {NotificationCategory} from '../../../domain/schemas/user';
+import type {ThunkExtra} from '../thunkExtra';
 import {baseApi} from './baseApi';
+import {defineQueryListener} from './listeners';
 import {definePagedListEndpoint} from './pagedLists';
+import {defineRequestEndpoint} from './requests';
 
-export const {useListNotificationsInfiniteQuery} = baseApi.injectEndpoints({
+/** The badge shows "9+" for any larger count. */
+const MAX_UNREAD_COUNT = 10;
+const WRITE_BATCH_SIZE = 200;
+const LIST_TAGS = [{type: 'PagedList', id: 'notifications'}] as const;
+
+interface ReadRequest {
+  userId: string;
+  notificationIds: string[];
+}
+
+interface PreferenceChange {
+  userId: string;
+  category: NotificationCategory;
+  isEnabled: boolean;
+}
+
+export const {
+  useListNotificationsInfiniteQuery,
+  useMarkAllNotificationsReadMutation,
+  useMarkNotificationsReadMutation,
+  useSetNotificationPreferenceMutation,
+  useWatchUnreadNotificationsQuery,
+} = baseApi.injectEndpoints({
   endpoints: build => ({
     listNotifications: build.infiniteQuery(
       definePagedListEndpoint({
         name: 'notifications',
         schema: userNotificationSchema,
         orderField: 'createdAt',
-        getQuery: (firestore, userId) =>
-          collection(firestore, 'users', userId, 'notifications'),
+        getQuery: getNotificationsRef,
       }),
+    ),
+    watchUnreadNotifications: build.query(
+      defineQueryListener(userNotificationSchema, (firestore, userId: string) =>
+        getUnreadQuery(firestore, userId, MAX_UNREAD_COUNT),
+      ),
+    ),
+    markNotificationsRead: build.mutation({
+      ...defineRequestEndpoint(markNotificationsRead),
+      invalidatesTags: LIST_TAGS,
+    }),
+    markAllNotificationsRead: build.mutation({
+      ...defineRequestEndpoint(markAllNotificationsRead),
+      invalidatesTags: LIST_TAGS,
+    }),
+    setNotificationPreference: build.mutation(
+      defineRequestEndpoint(
+        ({firebase}, {userId, category, isEnabled}: PreferenceChange) =>
+          updateDoc(doc(firebase.firestore, 'users', userId), {
+            [`notifPrefs.${category}`]: isEnabled,
+          }),
+      ),
     ),
   }),
 });
+
+export function getNotificationsRef(firestore: Firestore, userId: string) {
+  return collection(firestore, 'users', userId, 'notifications');
+}
+
+function getUnreadQuery(
+  firestore: Firestore,
+  userId: string,
+  maxCount: number,
+) {
+  return query(
+    getNotificationsRef(firestore, userId),
+    where('readAt', '==', null),
+    limit(maxCount),
+  );
+}
+
+function markNotificationsRead(
+  {firebase: {firestore}, clock}: ThunkExtra,
+  {userId, notificationIds}: ReadRequest,
+): Promise<void> {
+  const batch = writeBatch(firestore);
+  const readAt = clock.getCurrentTimeMs();
+  for (const id of notificationIds) {
+    batch.update(doc(getNotificationsRef(firestore, userId), id), {readAt});
+  }
+  return batch.commit();
+}
+
+async function markAllNotificationsRead(
+  services: ThunkExtra,
+  userId: string,
+): Promise<void> {
+  const {docs} = await getDocsFromServer(
+    getUnreadQuery(services.firebase.firestore, userId, WRITE_BATCH_SIZE),
+  );
+  const notificationIds = docs.map(({id}) => id);
+  await markNotificationsRead(services, {userId, notificationIds});
+  if (docs.length === WRITE_BATCH_SIZE) {
+    await markAllNotificationsRead(services, userId);
+  }
+}

@@ -1,0 +1,62 @@
+import Bike from 'lucide-react-native/icons/bike';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Tag from 'lucide-react-native/icons/tag';
+import {StyleSheet, View} from 'react-native';
+import {formatAge} from '../../../domain/format';
+import type {UserNotification} from '../../../domain/schemas/notification';
+import type {NotificationCategory} from '../../../domain/schemas/user';
+import {Badge} from '../../components/Badge';
+import {Card} from '../../components/Card';
+import {IconDisc} from '../../components/IconDisc';
+import {Text} from '../../components/Text';
+import type {IconComponent} from '../../components/types';
+import {spacing} from '../../constants/theme';
+
+const CATEGORY_ICONS: Record<NotificationCategory, IconComponent> = {
+  ride: Bike,
+  booking: CalendarDays,
+  promotions: Tag,
+  support: MessageCircle,
+};
+
+interface AlertRowProps {
+  alert: UserNotification;
+  nowMs: number;
+  onPress(): void;
+}
+
+export function AlertRow({alert, nowMs, onPress}: AlertRowProps) {
+  const isUnread = alert.readAt === null;
+
+  return (
+    <Card onPress={onPress} style={styles.row}>
+      <IconDisc
+        icon={CATEGORY_ICONS[alert.category]}
+        color={isUnread ? 'primary' : 'textSecondary'}
+      />
+      <View style={styles.content}>
+        <Text variant="rowTitle">{alert.title}</Text>
+        <Text color={isUnread ? 'text' : 'textSecondary'}>{alert.body}</Text>
+        <View style={styles.footer}>
+          <Text variant="caption" color="textSecondary">
+            {formatAge(alert.createdAt, nowMs)}
+          </Text>
+          {isUnread && <Badge label="New" tone="primary" />}
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', padding: spacing.md},
+  content: {flex: 1},
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginTop: spacing.xs,
+  },
+});

@@ -1,0 +1,45 @@
+import {StyleSheet, View} from 'react-native';
+import {formatInstant} from '../../../domain/format';
+import type {TicketMessage} from '../../../domain/schemas/support';
+import {Text} from '../../components/Text';
+import {colors, radii, spacing} from '../../constants/theme';
+
+interface MessageBubbleProps {
+  message: TicketMessage;
+}
+
+export function MessageBubble({message}: MessageBubbleProps) {
+  const isFromUser = message.from === 'user';
+
+  return (
+    <View style={isFromUser ? styles.userMessage : styles.staffMessage}>
+      <View
+        style={[
+          styles.bubble,
+          isFromUser ? styles.userBubble : styles.staffBubble,
+        ]}>
+        <Text selectable color={isFromUser ? 'onPrimary' : 'text'}>
+          {message.body}
+        </Text>
+      </View>
+      <Text variant="caption" color="textSecondary">
+        {isFromUser ? 'You' : 'Support'} ·{' '}
+        {formatInstant(message.createdAt, 'dayTime')}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  userMessage: {alignItems: 'flex-end', paddingTop: spacing.md},
+  staffMessage: {alignItems: 'flex-start', paddingTop: spacing.md},
+  bubble: {
+    maxWidth: '85%',
+    marginBottom: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.lg,
+  },
+  userBubble: {borderBottomRightRadius: 0, backgroundColor: colors.primary},
+  staffBubble: {borderBottomLeftRadius: 0, backgroundColor: colors.surface},
+});

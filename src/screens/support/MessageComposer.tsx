@@ -1,0 +1,76 @@
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import {StyleSheet, TextInput, View} from 'react-native';
+import type {Ticket} from '../../../domain/schemas/support';
+import {DiscardDialog} from '../../components/DiscardDialog';
+import {FieldError} from '../../components/FieldError';
+import {IconButton} from '../../components/IconButton';
+import {Text} from '../../components/Text';
+import {colors, radii, spacing, typography} from '../../constants/theme';
+import {useMessageForm} from '../../hooks/support/useMessageForm';
+
+const MAX_INPUT_HEIGHT = 120;
+
+interface MessageComposerProps {
+  ticket: Ticket;
+}
+
+export function MessageComposer({ticket}: MessageComposerProps) {
+  const {body, hasDraft, discardGuard, errorMessage, changeBody, submitForm} =
+    useMessageForm(ticket.id);
+
+  return (
+    <>
+      {ticket.state === 'closed' && (
+        <Text variant="caption" color="textSecondary" align="center">
+          This ticket is closed. A new message reopens it.
+        </Text>
+      )}
+      <FieldError message={errorMessage} />
+      <View style={styles.composer}>
+        <TextInput
+          multiline
+          aria-label="Message"
+          placeholder="Write a message"
+          placeholderTextColor={colors.textSecondary}
+          cursorColor={colors.primary}
+          keyboardAppearance="dark"
+          value={body}
+          onChangeText={changeBody}
+          style={styles.input}
+        />
+        <IconButton
+          variant="primary"
+          icon={SendHorizontal}
+          label="Send message"
+          isDisabled={!hasDraft}
+          onPress={submitForm}
+        />
+      </View>
+      <DiscardDialog guard={discardGuard} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  composer: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    padding: spacing.xs,
+    borderWidth: 1.5,
+    borderColor: colors.border,
+    borderRadius: radii.xl,
+    backgroundColor: colors.surface,
+  },
+  input: {
+    ...typography.body,
+    flex: 1,
+    alignSelf: 'center',
+    maxHeight: MAX_INPUT_HEIGHT,
+    paddingHorizontal: spacing.md,
+    paddingTop: 0,
+    paddingBottom: 0,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+    color: colors.text,
+  },
+});

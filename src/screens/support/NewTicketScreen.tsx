@@ -1,0 +1,50 @@
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {DiscardDialog} from '../../components/DiscardDialog';
+import {FormTextField} from '../../components/FormTextField';
+import {Screen} from '../../components/Screen';
+import {useTicketForm} from '../../hooks/support/useTicketForm';
+
+export function NewTicketScreen() {
+  const {
+    control,
+    hasAttachedRide,
+    discardGuard,
+    errorMessage,
+    focusBody,
+    submitForm,
+  } = useTicketForm();
+
+  return (
+    <Screen
+      title="New ticket"
+      footer={
+        <>
+          {errorMessage && <Banner tone="error" message={errorMessage} />}
+          <Button label="Send ticket" onPress={submitForm} />
+        </>
+      }>
+      {hasAttachedRide && (
+        <Banner icon={Paperclip} message="Your ride’s details are attached." />
+      )}
+      <FormTextField
+        control={control}
+        name="subject"
+        label="Subject"
+        placeholder="What’s it about?"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={focusBody}
+      />
+      <FormTextField
+        control={control}
+        name="body"
+        label="How can we help?"
+        hint="We reply here and by email. Never send your card number."
+        multiline
+      />
+      <DiscardDialog guard={discardGuard} />
+    </Screen>
+  );
+}

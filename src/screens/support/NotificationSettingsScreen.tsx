@@ -1,0 +1,55 @@
+import {Fragment} from 'react';
+import {
+  type NotificationCategory,
+  notificationCategorySchema,
+} from '../../../domain/schemas/user';
+import {Banner} from '../../components/Banner';
+import {Card} from '../../components/Card';
+import {Divider} from '../../components/Divider';
+import {Screen} from '../../components/Screen';
+import {SwitchRow} from '../../components/SwitchRow';
+import {Text} from '../../components/Text';
+import {useNotificationSettings} from '../../hooks/support/useNotificationSettings';
+import {NotificationPermissionBanner} from './NotificationPermissionBanner';
+
+const CATEGORY_TEXTS: Record<
+  NotificationCategory,
+  {label: string; description: string}
+> = {
+  ride: {label: 'Rides', description: 'Receipts, reminders and shared rides'},
+  booking: {label: 'Bookings', description: 'Invites, changes and reminders'},
+  promotions: {label: 'Promotions', description: 'Offers and coupon codes'},
+  support: {label: 'Support', description: 'Replies and report updates'},
+};
+
+export function NotificationSettingsScreen() {
+  const {preferences, errorMessage, setPreference} = useNotificationSettings();
+
+  return (
+    <Screen
+      title="Notifications"
+      footer={
+        errorMessage && (
+          <Banner tone="error" title="Not saved" message={errorMessage} />
+        )
+      }>
+      <NotificationPermissionBanner />
+      <Card>
+        {notificationCategorySchema.options.map((category, index) => (
+          <Fragment key={category}>
+            {index > 0 && <Divider />}
+            <SwitchRow
+              {...CATEGORY_TEXTS[category]}
+              value={preferences[category]}
+              onChange={isEnabled => setPreference(category, isEnabled)}
+            />
+          </Fragment>
+        ))}
+      </Card>
+      <Text variant="caption" color="textSecondary">
+        During a ride, the notification with your timer and cost always shows.
+        Support replies and declined payments always reach you by email too.
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import {formatProblemCategory} from '../../../domain/problemCategory';
+import type {ProblemReport} from '../../../domain/schemas/support';
+import {AsyncContent} from '../../components/AsyncContent';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {Confirmation} from '../../components/Confirmation';
+import {Divider} from '../../components/Divider';
+import {EmptyState} from '../../components/EmptyState';
+import {Screen} from '../../components/Screen';
+import {Text} from '../../components/Text';
+import {useProblemReport} from '../../hooks/support/useProblemReport';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {ReportProgress} from './ReportProgress';
+
+const STATE_TEXTS: Record<
+  ProblemReport['state'],
+  {title: string; message: string}
+> = {
+  sent: {
+    title: 'Report sent',
+    message: 'Thank you. We’re passing it on to the operator.',
+  },
+  forwarded: {
+    title: 'Report forwarded',
+    message: 'Thank you. The operator has your report.',
+  },
+  resolved: {
+    title: 'Problem resolved',
+    message: 'The operator has dealt with it. Thanks for telling us.',
+  },
+};
+
+export function ProblemReportScreen() {
+  const {value: report, status, retry} = useProblemReport();
+  const navigation = useAppNavigation();
+
+  return (
+    <Screen
+      title="Your report"
+      footer={<Button label="Done" onPress={navigation.goBack} />}>
+      <AsyncContent
+        status={status}
+        hasContent={Boolean(report)}
+        onRetry={retry}>
+        {report ? (
+          <Confirmation {...STATE_TEXTS[report.state]}>
+            <Card>
+              <ReportProgress report={report} />
+              <Divider />
+              <Text variant="bodyStrong">
+                {formatProblemCategory(report.category)} · Bike{' '}
+                {report.bikeCode}
+              </Text>
+              {report.text !== '' && (
+                <Text color="textSecondary">{report.text}</Text>
+              )}
+            </Card>
+          </Confirmation>
+        ) : (
+          <EmptyState
+            illustration="error"
+            title="We couldn’t find this report"
+            message="It may belong to another account."
+          />
+        )}
+      </AsyncContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import Check from 'lucide-react-native/icons/check';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import {StyleSheet, View} from 'react-native';
+import {formatInstant} from '../../../domain/format';
+import type {ProblemReport} from '../../../domain/schemas/support';
+import {IconDisc} from '../../components/IconDisc';
+import {Text} from '../../components/Text';
+import {spacing} from '../../constants/theme';
+
+const MARK_SIZE = 28;
+
+interface ReportProgressProps {
+  report: ProblemReport;
+}
+
+export function ReportProgress({report}: ReportProgressProps) {
+  const steps = [
+    {state: 'sent', label: 'Sent', reachedAt: report.createdAt},
+    {state: 'forwarded', label: 'Forwarded', reachedAt: report.forwardedAt},
+    {state: 'resolved', label: 'Resolved', reachedAt: report.resolvedAt},
+  ];
+  const currentIndex = steps.findIndex(({state}) => state === report.state);
+
+  return steps.map(({state, label, reachedAt}, index) => {
+    const isDone = index <= currentIndex;
+    return (
+      <View
+        key={state}
+        accessible
+        aria-label={`${label}: ${isDone ? 'done' : 'not yet'}`}
+        style={styles.step}>
+        <IconDisc
+          icon={isDone ? Check : Ellipsis}
+          size={MARK_SIZE}
+          color={isDone ? 'onPrimary' : 'textSecondary'}
+          backgroundColor={isDone ? 'success' : 'surfaceRaised'}
+        />
+        <Text
+          variant="bodyStrong"
+          color={isDone ? 'text' : 'textSecondary'}
+          style={styles.label}>
+          {label}
+        </Text>
+        {reachedAt !== null && (
+          <Text variant="caption" color="textSecondary">
+            {formatInstant(reachedAt, 'dayTime')}
+          </Text>
+        )}
+      </View>
+    );
+  });
+}
+
+const styles = StyleSheet.create({
+  step: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  label: {flexGrow: 1},
+});

@@ -1,0 +1,50 @@
+import {StyleSheet} from 'react-native';
+import {AsyncContent} from '../../components/AsyncContent';
+import {EmptyState} from '../../components/EmptyState';
+import {Screen} from '../../components/Screen';
+import {Text} from '../../components/Text';
+import {spacing} from '../../constants/theme';
+import {useTicketThread} from '../../hooks/support/useTicketThread';
+import {MessageComposer} from './MessageComposer';
+import {MessageList} from './MessageList';
+import {TicketStateBadge} from './TicketStateBadge';
+
+export function TicketThreadScreen() {
+  const {ticket, messages, status, retry} = useTicketThread();
+
+  if (ticket === null) {
+    return (
+      <Screen title="Ticket">
+        <EmptyState
+          illustration="error"
+          title="We couldn’t find this ticket"
+          message="It may belong to another account."
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title="Ticket"
+      isScrollable={false}
+      contentStyle={styles.content}
+      headerRight={ticket && <TicketStateBadge state={ticket.state} />}
+      footer={ticket && <MessageComposer key={ticket.id} ticket={ticket} />}>
+      {ticket && (
+        <Text role="heading" variant="rowTitle" numberOfLines={2}>
+          {ticket.subject}
+        </Text>
+      )}
+      <AsyncContent
+        status={status}
+        hasContent={messages.items.length > 0}
+        onRetry={retry}>
+        <MessageList messages={messages} ride={ticket?.ride ?? null} />
+      </AsyncContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {gap: spacing.sm, paddingHorizontal: spacing.gutter},
+});

@@ -1,0 +1,46 @@
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import {PagedList} from '../../components/PagedList';
+import {Screen} from '../../components/Screen';
+import {useTickets} from '../../hooks/support/useTickets';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {ScreenName} from '../../routes/screenName';
+import {TicketCard} from './TicketCard';
+
+export function TicketsScreen() {
+  const tickets = useTickets();
+  const navigation = useAppNavigation();
+
+  return (
+    <Screen
+      title="Support"
+      isScrollable={false}
+      footer={
+        <Button
+          label="New ticket"
+          onPress={() => navigation.navigate(ScreenName.NewTicket)}
+        />
+      }>
+      <PagedList
+        list={tickets}
+        renderItem={ticket => (
+          <TicketCard
+            ticket={ticket}
+            onPress={() =>
+              navigation.navigate(ScreenName.TicketThread, {
+                ticketId: ticket.id,
+              })
+            }
+          />
+        )}
+        empty={
+          <EmptyState
+            illustration="support"
+            title="No tickets yet"
+            message="Need help with a ride, a charge or your account? Write to us."
+          />
+        }
+      />
+    </Screen>
+  );
+}
