@@ -1,6 +1,9 @@
 import {z} from 'zod';
 import {defaultToNull, idSchema, instantSchema, positionSchema} from './common';
 
+/** The most viewers that one ride has at a time. */
+export const MAX_SHARE_VIEWER_COUNT = 5;
+
 /** `locationShares/{shareId}` */
 export const locationShareSchema = z.object({
   id: idSchema,

@@ -19,6 +19,8 @@ export const photoSchema = z.object({
   kind: photoKindSchema,
   jpeg: z.custom<Uint8Array>(),
   createdAt: instantSchema,
+  /** TTL field; set on an ID photo until an ID check names it. */
+  deleteAt: z.custom<{toMillis(): number}>().nullable(),
 });
 
 /** A photo on the phone. Its id makes the upload idempotent. */

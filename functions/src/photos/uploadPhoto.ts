@@ -1,9 +1,13 @@
+import {Timestamp} from 'firebase-admin/firestore';
 import type {CallableInput} from '../../../domain/callables';
+import {DAY_MS} from '../../../domain/time';
 import type {Dependencies} from '../core/dependencies';
 import {consumeRateLimit} from '../core/rateLimit';
 import {loadUser} from '../core/users';
 import {findPhotoKind, getPhotoRef} from './photoReferences';
 import {sanitizeJpeg} from './sanitizeJpeg';
+
+const UNSUBMITTED_ID_PHOTO_RETENTION_MS = DAY_MS;
 
 export async function uploadPhoto(
   dependencies: Dependencies,
@@ -19,16 +23,16 @@ export async function uploadPhoto(
   const jpeg = await sanitizeJpeg(Buffer.from(jpegBase64, 'base64'));
 
   const photoRef = getPhotoRef(firestore, userId, photoId);
+  const createdAt = getCurrentTimeMs();
+  const deleteAt =
+    kind === 'id_front' || kind === 'id_selfie'
+      ? Timestamp.fromMillis(createdAt + UNSUBMITTED_ID_PHOTO_RETENTION_MS)
+      : null;
   await firestore.runTransaction(async transaction => {
     // An upload that outlives its account would never be erased.
     await loadUser(firestore, userId, transaction);
     if (!(await transaction.get(photoRef)).exists) {
-      transaction.create(photoRef, {
-        userId,
-        kind,
-        jpeg,
-        createdAt: getCurrentTimeMs(),
-      });
+      transaction.create(photoRef, {userId, kind, jpeg, createdAt, deleteAt});
     }
   });
 }

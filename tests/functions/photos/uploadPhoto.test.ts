@@ -194,6 +194,15 @@ describe('photoId', () => {
   });
 });
 
+it.each([
+  ['id_front', Date.parse('2027-05-11T08:00:00Z')],
+  ['ride_end', undefined],
+] as const)('sets deleteAt of a %s photo to %s', async (kind, expectedMs) => {
+  await uploadBytes(await createJpeg(), {kind});
+
+  expect((await loadStoredPhoto())?.deleteAt?.toMillis()).toBe(expectedMs);
+});
+
 it('erases the photos of one user only', async () => {
   await uploadBytes(await createJpeg(), {kind: 'id_front'});
   await uploadBytes(await createJpeg(), {userId: 'other'});

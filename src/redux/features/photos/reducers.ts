@@ -1,5 +1,6 @@
 import type {PersistSlice} from '../../persistence';
+import {photoQueueSlice} from './photoQueueSlice';
 
-export function createPhotoReducers(_persistSlice: PersistSlice) {
-  return {};
+export function createPhotoReducers(persistSlice: PersistSlice) {
+  return {photoQueue: persistSlice(photoQueueSlice, {version: 1})};
 }

@@ -1,0 +1,64 @@
+import {
+  collection,
+  doc,
+  limit,
+  query,
+  updateDoc,
+  where,
+} from 'firebase/firestore';
+import {
+  type LocationShare,
+  locationShareSchema,
+  MAX_SHARE_VIEWER_COUNT,
+} from '../../../domain/schemas/locationShare';
+import {baseApi} from './baseApi';
+import {defineDocumentListener, defineQueryListener} from './listeners';
+import {defineCallableEndpoint, defineRequestEndpoint} from './requests';
+
+type RideKey = Pick<LocationShare, 'userId' | 'rideId'>;
+type PositionUpdate = Pick<
+  LocationShare,
+  'id' | 'lastLat' | 'lastLng' | 'updatedAt'
+>;
+
+export const {
+  useCreateLocationShareMutation,
+  useRevokeLocationShareMutation,
+  useUpdateSharePositionMutation,
+  useWatchActiveSharesQuery,
+  useWatchLocationShareQuery,
+} = baseApi.injectEndpoints({
+  endpoints: build => ({
+    createLocationShare: build.mutation(
+      defineCallableEndpoint('createLocationShare'),
+    ),
+    revokeLocationShare: build.mutation(
+      defineCallableEndpoint('revokeLocationShare'),
+    ),
+    updateSharePosition: build.mutation(
+      defineRequestEndpoint(({firebase}, {id, ...fields}: PositionUpdate) =>
+        updateDoc(doc(firebase.firestore, 'locationShares', id), fields),
+      ),
+    ),
+    watchActiveShares: build.query(
+      defineQueryListener(
+        locationShareSchema,
+        (firestore, {userId, rideId}: RideKey) =>
+          query(
+            collection(firestore, 'locationShares'),
+            where('userId', '==', userId),
+            where('rideId', '==', rideId),
+            where('active', '==', true),
+            limit(MAX_SHARE_VIEWER_COUNT),
+          ),
+      ),
+    ),
+    watchLocationShare: build.query(
+      defineDocumentListener(
+        locationShareSchema,
+        (firestore, shareId: string) =>
+          doc(firestore, 'locationShares', shareId),
+      ),
+    ),
+  }),
+});
