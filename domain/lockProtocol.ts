@@ -3,6 +3,7 @@ import type {
   LockError,
   LockRequest,
   LockTokens,
+  RideAction,
 } from './schemas/lock';
 import type {Ride} from './schemas/ride';
 import {MINUTE_MS, SECOND_MS} from './time';
@@ -25,18 +26,19 @@ export function createLockRequest(
   };
 }
 
-/** Null when an `unlock` that was answered with `error` can still succeed. */
+const UNLOCK_FAILURE_REASONS: Partial<Record<LockError, Ride['failureReason']>> = {
+  token_expired: 'token_expired',
+  invalid_token: 'lock_did_not_open',
+  invalid_state: 'lock_did_not_open',
+  mechanism_fault: 'lock_did_not_open',
+};
+
+/** Null unless `action` is an `unlock` that can no longer succeed after `error`. */
 export function getUnlockFailureReason(
+  action: RideAction,
   error: LockError | null,
 ): Ride['failureReason'] {
-  switch (error) {
-    case 'token_expired':
-      return 'token_expired';
-    case 'invalid_token':
-    case 'invalid_state':
-    case 'mechanism_fault':
-      return 'lock_did_not_open';
-    default:
-      return null;
-  }
+  return action === 'unlock' && error !== null
+    ? (UNLOCK_FAILURE_REASONS[error] ?? null)
+    : null;
 }

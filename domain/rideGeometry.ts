@@ -3,9 +3,8 @@ import {encodeCell} from './cells';
 import type {Position} from './schemas/common';
 import type {RideGeometry} from './schemas/ride';
 
-/** The cell of `position` and its eight neighbours. */
-export function getSurroundingCells(position: Position): string[] {
-  const cell = encodeCell(position);
+/** `cell` and its eight neighbours. */
+export function getSurroundingCells(cell: string): string[] {
   return [cell, ...ngeohash.neighbors(cell)];
 }
 

@@ -46,16 +46,19 @@ export function applyRideEvent(ride: Ride, event: RideEvent): Ride {
     : stopMeter(ride, event.reportedAt, 'stuck_lock');
 }
 
+/** The time of the lock's last acknowledgement of an open ride; 0 before the first. */
+export function getLastLockTimeMs({startedAt, pauses}: Ride): number {
+  const lastPause = pauses.at(-1);
+  return lastPause?.endedAt ?? lastPause?.startedAt ?? startedAt ?? 0;
+}
+
 /** The meter never stops before the last time that the lock acknowledged. */
 export function stopMeter(
   ride: Ride,
   instantMs: number,
   endReason: Ride['endReason'],
 ): Ride {
-  const lastPause = ride.pauses.at(-1);
-  const lastLockTimeMs =
-    lastPause?.endedAt ?? lastPause?.startedAt ?? ride.startedAt ?? instantMs;
-  const endedAt = Math.max(instantMs, lastLockTimeMs);
+  const endedAt = Math.max(instantMs, getLastLockTimeMs(ride));
   return {...endPause(ride, endedAt), state: 'ending', endedAt, endReason};
 }
 

@@ -1,1 +1,101 @@
-export function useRideSync(): void {}
+import {useCallback, useEffect} from 'react';
+import {encodeCell} from '../../../domain/cells';
+import {SECOND_MS} from '../../../domain/time';
+import {useWatchLatestRideQuery} from '../../redux/api/ridesApi';
+import {selectIsOnline} from '../../redux/features/deviceSlice';
+import {syncRideEvents} from '../../redux/features/ride/rideQueue';
+import {recoverRideSession} from '../../redux/features/ride/rideSession';
+import {rideReceived} from '../../redux/features/ride/rideSlice';
+import {selectQueuedEvents} from '../../redux/features/ride/selectors';
+import {updateRideGeometry} from '../../redux/features/ride/updateRideGeometry';
+import {useAppForeground} from '../useAppForeground';
+import {useListener} from '../useListener';
+import {usePermission} from '../usePermission';
+import {useServices} from '../useServices';
+import {useAppDispatch, useAppSelector} from '../useStore';
+import {useUser} from '../useUser';
+import {useOpenRide} from './useOpenRide';
+import {useRideGeometry} from './useRideGeometry';
+
+const SYNC_RETRY_INTERVAL_MS = 5 * SECOND_MS;
+const RECOVERY_INTERVAL_MS = 3 * SECOND_MS;
+
+/** Keeps the stored ride and the server's ride in step, on every screen. */
+export function useRideSync(): void {
+  const isOnline = useAppSelector(selectIsOnline);
+  useRideListener();
+  useQueueReplay(isOnline);
+  useSessionRecovery(isOnline);
+  useGeometryUpdates(isOnline);
+}
+
+function useRideListener() {
+  const dispatch = useAppDispatch();
+  const ride = useListener(useWatchLatestRideQuery(useUser().id)).value?.[0];
+
+  useEffect(() => {
+    if (ride) {
+      dispatch(rideReceived(ride));
+    }
+  }, [dispatch, ride]);
+}
+
+function useQueueReplay(isOnline: boolean) {
+  const dispatch = useAppDispatch();
+  const hasQueuedEvents = useAppSelector(selectQueuedEvents).length > 0;
+  const syncEvents = useCallback(() => dispatch(syncRideEvents()), [dispatch]);
+
+  useEffect(() => {
+    if (!isOnline || !hasQueuedEvents) {
+      return;
+    }
+    syncEvents();
+    const timer = setInterval(syncEvents, SYNC_RETRY_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [hasQueuedEvents, isOnline, syncEvents]);
+  useAppForeground(syncEvents);
+}
+
+function useSessionRecovery(isOnline: boolean) {
+  const dispatch = useAppDispatch();
+  const rideId = useOpenRide()?.id;
+
+  useEffect(() => {
+    if (!isOnline || !rideId) {
+      return;
+    }
+    // The first try waits too: a new ride's snapshot can arrive before the reply with its tokens.
+    const timer = setInterval(() => {
+      dispatch(recoverRideSession()).then(
+        () => clearInterval(timer),
+        error => console.warn(`Recovering ride ${rideId} failed:`, error),
+      );
+    }, RECOVERY_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [dispatch, isOnline, rideId]);
+}
+
+function useGeometryUpdates(isOnline: boolean) {
+  const dispatch = useAppDispatch();
+  const {location} = useServices();
+  const hasOpenRide = useOpenRide() !== null;
+  const isGeometryPartial = Boolean(useRideGeometry()?.cells);
+  const isPermitted = usePermission('location').status === 'granted';
+  const isEnabled = isOnline && hasOpenRide && isGeometryPartial && isPermitted;
+
+  useEffect(() => {
+    if (!isEnabled) {
+      return;
+    }
+    let requestedCell: string | null = null;
+    return location.watchPosition(fix => {
+      const cell = encodeCell(fix);
+      if (cell !== requestedCell) {
+        requestedCell = cell;
+        dispatch(updateRideGeometry(cell)).catch(() => {
+          requestedCell = null;
+        });
+      }
+    });
+  }, [dispatch, isEnabled, location]);
+}

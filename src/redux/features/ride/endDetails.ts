@@ -1,0 +1,16 @@
+import {getUsablePosition} from '../../../../domain/rideEnd';
+import type {EndDetails} from '../../../../domain/schemas/ride';
+import type {AppThunk} from '../../store';
+
+/** Adds the phone's position, which is a usable fix or null and never a guess. */
+export function collectEndDetails({
+  confirmedFeeCents,
+  endPhotoId,
+}: Omit<EndDetails, 'position'>): AppThunk<Promise<EndDetails>> {
+  return async (_dispatch, _getState, {clock, location, permissions}) => {
+    const status = await permissions.getPermissionStatus('location');
+    const fix = status === 'granted' ? await location.getCurrentFix() : null;
+    const position = getUsablePosition(fix, clock.getCurrentTimeMs());
+    return {position, confirmedFeeCents, endPhotoId};
+  };
+}

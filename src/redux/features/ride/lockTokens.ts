@@ -1,0 +1,33 @@
+import {idSchema} from '../../../../domain/schemas/common';
+import {
+  type LockTokens,
+  lockTokensSchema,
+} from '../../../../domain/schemas/lock';
+import type {AppThunk} from '../../store';
+
+const KEYCHAIN_KEY = 'lockTokens';
+
+const storedTokensSchema = lockTokensSchema.extend({rideId: idSchema});
+
+export function storeLockTokens(
+  rideId: string,
+  tokens: LockTokens,
+): AppThunk<Promise<void>> {
+  return (_dispatch, _getState, {keychain}) =>
+    keychain.setItem(KEYCHAIN_KEY, JSON.stringify({rideId, ...tokens}));
+}
+
+export function loadLockTokens(
+  rideId: string,
+): AppThunk<Promise<LockTokens | null>> {
+  return async (_dispatch, _getState, {keychain}) => {
+    const json = await keychain.getItem(KEYCHAIN_KEY);
+    const tokens = json ? storedTokensSchema.parse(JSON.parse(json)) : null;
+    return tokens?.rideId === rideId ? tokens : null;
+  };
+}
+
+export function removeLockTokens(): AppThunk<Promise<void>> {
+  return (_dispatch, _getState, {keychain}) =>
+    keychain.removeItem(KEYCHAIN_KEY);
+}

@@ -1,0 +1,109 @@
+import {v4 as createUuid} from 'uuid';
+import {canPerformAction, getEventAction} from '../../../../domain/rideState';
+import type {RideEvent} from '../../../../domain/schemas/ride';
+import {
+  convertToRequestFailure,
+  isTransientFailure,
+  type RequestFailure,
+} from '../../api/requestFailure';
+import {callFunction} from '../../api/requests';
+import type {AppThunk} from '../../store';
+import type {ThunkExtra} from '../../thunkExtra';
+import {selectIsOnline} from '../deviceSlice';
+import {collectEndDetails} from './endDetails';
+import {estimateLockTime} from './lockClock';
+import {
+  rideEventQueued,
+  rideEventRejected,
+  rideEventSynced,
+  rideReceived,
+} from './rideSlice';
+import {selectOpenRide, selectQueuedEvents} from './selectors';
+
+type SyncResult = Promise<RequestFailure | null>;
+
+// Keyed by the store's services, because a promise does not belong in its state.
+const pendingSyncs = new WeakMap<ThunkExtra, SyncResult>();
+
+export function queueRideEvent(
+  rideId: string,
+  event: RideEvent,
+): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, {flushStorage}) => {
+    const action = getEventAction(event);
+    dispatch(rideEventQueued({id: createUuid(), rideId, action, event}));
+    // The event has happened either way, and it still syncs from memory.
+    await flushStorage().catch(error =>
+      console.warn(`Storing the ${action} event failed:`, error),
+    );
+  };
+}
+
+export function cancelRide(): AppThunk<Promise<void>> {
+  return queueClosingEvent({kind: 'cancellation', reason: 'cancelled'});
+}
+
+export function reportStuckLock(
+  endPhotoId: string | null,
+): AppThunk<Promise<void>> {
+  return async dispatch => {
+    const reportedAt = dispatch(estimateLockTime());
+    const endDetails = await dispatch(
+      collectEndDetails({confirmedFeeCents: 0, endPhotoId}),
+    );
+    await dispatch(
+      queueClosingEvent({kind: 'stuck_lock', reportedAt, endDetails}),
+    );
+  };
+}
+
+function queueClosingEvent(event: RideEvent): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const ride = selectOpenRide(getState());
+    if (ride && canPerformAction(ride, getEventAction(event))) {
+      await dispatch(queueRideEvent(ride.id, event));
+    }
+  };
+}
+
+/**
+ * Sends the queue in order; concurrent calls share one run. Resolves with null when
+ * the phone is online and the queue is empty, otherwise with the failure that stopped it.
+ */
+export function syncRideEvents(): AppThunk<SyncResult> {
+  return async (dispatch, getState, services) => {
+    if (!selectIsOnline(getState())) {
+      return {reason: 'no_connection'};
+    }
+    const sync =
+      pendingSyncs.get(services) ??
+      dispatch(sendQueuedEvents()).finally(() => pendingSyncs.delete(services));
+    pendingSyncs.set(services, sync);
+    return sync;
+  };
+}
+
+function sendQueuedEvents(): AppThunk<SyncResult> {
+  return async (dispatch, getState, {firebase}) => {
+    const [queuedEvent] = selectQueuedEvents(getState());
+    if (!queuedEvent) {
+      return null;
+    }
+    const {id, rideId, action, event} = queuedEvent;
+    try {
+      const {ride} = await callFunction(firebase, 'submitRideEvent', {
+        rideId,
+        event,
+      });
+      dispatch(rideReceived(ride));
+      dispatch(rideEventSynced(id));
+    } catch (error) {
+      const failure = convertToRequestFailure(error);
+      if (isTransientFailure(failure)) {
+        return failure;
+      }
+      dispatch(rideEventRejected({id, action, failure}));
+    }
+    return dispatch(sendQueuedEvents());
+  };
+}

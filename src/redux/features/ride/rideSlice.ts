@@ -1,0 +1,85 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {RideAction} from '../../../../domain/schemas/lock';
+import type {Ride, RideEvent} from '../../../../domain/schemas/ride';
+import type {RequestFailure} from '../../api/requestFailure';
+
+export interface QueuedRideEvent {
+  id: string;
+  rideId: string;
+  action: RideAction;
+  event: RideEvent;
+}
+
+export interface RejectedRideEvent {
+  id: string;
+  action: RideAction;
+  failure: RequestFailure;
+}
+
+interface RideState {
+  /** The newest ride as the server last reported it. */
+  serverRide: Ride | null;
+  /** Oldest first. */
+  queuedEvents: QueuedRideEvent[];
+  rejectedEvents: RejectedRideEvent[];
+  /** The lock's time less the phone's, measured at the last reply. */
+  lockClockOffsetMs: number;
+}
+
+const initialState: RideState = {
+  serverRide: null,
+  queuedEvents: [],
+  rejectedEvents: [],
+  lockClockOffsetMs: 0,
+};
+
+export const rideSlice = createSlice({
+  name: 'ride',
+  initialState,
+  reducers: {
+    rideReceived(state, {payload: ride}: PayloadAction<Ride>) {
+      if (!state.serverRide || isNewerRide(ride, state.serverRide)) {
+        state.serverRide = ride;
+      }
+    },
+    lockClockMeasured(state, {payload: offsetMs}: PayloadAction<number>) {
+      state.lockClockOffsetMs = offsetMs;
+    },
+    rideEventQueued(state, {payload}: PayloadAction<QueuedRideEvent>) {
+      state.queuedEvents.push(payload);
+    },
+    rideEventSynced(state, {payload: eventId}: PayloadAction<string>) {
+      state.queuedEvents = omitEvent(state.queuedEvents, eventId);
+    },
+    rideEventRejected(state, {payload}: PayloadAction<RejectedRideEvent>) {
+      state.queuedEvents = omitEvent(state.queuedEvents, payload.id);
+      state.rejectedEvents.push(payload);
+    },
+    rejectedEventDismissed(state, {payload: eventId}: PayloadAction<string>) {
+      state.rejectedEvents = omitEvent(state.rejectedEvents, eventId);
+    },
+  },
+});
+
+/** Replies and snapshots arrive in any order. */
+function isNewerRide(ride: Ride, storedRide: Ride): boolean {
+  return ride.id === storedRide.id
+    ? ride.revision > storedRide.revision
+    : ride.createdAt >= storedRide.createdAt;
+}
+
+function omitEvent<Event extends {id: string}>(
+  events: Event[],
+  eventId: string,
+): Event[] {
+  return events.filter(({id}) => id !== eventId);
+}
+
+export const {
+  rideReceived,
+  lockClockMeasured,
+  rideEventQueued,
+  rideEventSynced,
+  rideEventRejected,
+  rejectedEventDismissed,
+} = rideSlice.actions;
