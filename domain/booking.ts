@@ -1,5 +1,11 @@
-import type {Booking, BookingState, BookingWindow} from './schemas/booking';
+import type {
+  Booking,
+  BookingState,
+  BookingTerms,
+  BookingWindow,
+} from './schemas/booking';
 import type {Pricing} from './schemas/fleet';
+import type {User} from './schemas/user';
 
 export function calculateBookingPrice(
   pricing: Pick<Pricing, 'halfDayCents' | 'fullDayCents' | 'perExtraDayCents'>,
@@ -38,6 +44,31 @@ export function getPeakBookedQuantity(
     peakQuantity = Math.max(peakQuantity, bookedQuantity);
   }
   return peakQuantity;
+}
+
+/** A booking before its payment and its invites. */
+export function createBookingDocument(
+  id: string,
+  terms: BookingTerms,
+  organizer: Pick<User, 'id' | 'name'>,
+  nowMs: number,
+): Booking {
+  return {
+    ...terms,
+    id,
+    organizerId: organizer.id,
+    organizerName: organizer.name,
+    state: terms.payMode === 'prepaid' ? 'pending_payment' : 'confirmed',
+    declineReason: null,
+    isPaid: false,
+    riderUserIds: [organizer.id],
+    pendingUserIds: [],
+    openRideIds: [],
+    endedRideCount: 0,
+    hasFailedUnlock: false,
+    createdAt: nowMs,
+    closedAt: null,
+  };
 }
 
 /** The stored state, except that a finished booking is `completed` before the scheduled job says so. */
@@ -100,13 +131,15 @@ export function getCancellationRule(
   if (state === 'cancelled' || hasRideBegun) {
     return 'refused';
   }
-  if (booking.isPaid && booking.hasFailedUnlock) {
-    return 'allowed';
-  }
   if (state === 'completed') {
-    return 'refused';
+    // An at-unlock booking without a ride is refunded when it completes.
+    const isRefundDue =
+      booking.payMode === 'prepaid' && booking.hasFailedUnlock;
+    return isRefundDue ? 'allowed' : 'refused';
   }
-  return nowMs < booking.windowStart || !booking.isPaid
+  return nowMs < booking.windowStart ||
+    !booking.isPaid ||
+    booking.hasFailedUnlock
     ? 'allowed'
     : 'if_no_bike_available';
 }

@@ -1,5 +1,6 @@
 import {formatBikeType, formatCount, formatInstant} from './format';
-import type {Booking} from './schemas/booking';
+import type {Booking, BookingTerms} from './schemas/booking';
+import type {ReceiptLine} from './schemas/receipt';
 
 /** In fleet time: "Sat 15 May, 13:00–17:00", "Sat 15 May, all day" or "Sat 15 May – Mon 17 May". */
 export function formatBookingWindow({
@@ -48,4 +49,12 @@ export function formatBookedBikes({
   bikeType,
 }: Pick<Booking, 'quantity' | 'bikeType'>): string {
   return `${quantity} × ${formatBikeType(bikeType)}`;
+}
+
+export function getBookingLine(terms: BookingTerms): ReceiptLine {
+  return {
+    label: `Booking, ${formatBookingLength(terms).toLowerCase()}`,
+    detail: formatBookedBikes(terms),
+    cents: terms.priceCents,
+  };
 }

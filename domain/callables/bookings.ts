@@ -2,11 +2,18 @@ import {z} from 'zod';
 import {MAX_BOOKING_QUANTITY} from '../limits';
 import {
   bookingPeriodSchema,
+  bookingTermsSchema,
   payModeSchema,
   quantitySchema,
 } from '../schemas/booking';
-import {emailSchema, emptySchema, idSchema} from '../schemas/common';
-import {bikeTypeSchema} from '../schemas/fleet';
+import {
+  centsSchema,
+  emailSchema,
+  emptySchema,
+  idSchema,
+} from '../schemas/common';
+import {bikeTypeSchema, pricingSchema} from '../schemas/fleet';
+import {checkoutSchema} from '../schemas/receipt';
 
 /** What the rider chooses, before any price is known. */
 export const bookingDraftSchema = z.object({
@@ -22,7 +29,28 @@ export const bookingDraftSchema = z.object({
 });
 export type BookingDraft = z.infer<typeof bookingDraftSchema>;
 
+const bookingQuoteSchema = z.object({
+  terms: bookingTermsSchema,
+  checkout: checkoutSchema,
+  /** The bikes that can still be booked, counted up to `MAX_BOOKING_QUANTITY`. */
+  remainingCount: z.number(),
+  /** The rates of late time. */
+  pricing: pricingSchema,
+  outOfAreaFeeCents: centsSchema,
+});
+export type BookingQuote = z.infer<typeof bookingQuoteSchema>;
+
 export const bookingCallables = {
+  getBookingQuote: {input: bookingDraftSchema, output: bookingQuoteSchema},
+  createBooking: {
+    input: bookingDraftSchema.extend({
+      requestId: idSchema,
+      expectedTotalCents: centsSchema,
+      expectedCardCents: centsSchema,
+    }),
+    output: z.object({bookingId: idSchema}),
+  },
+  cancelBooking: {input: z.object({bookingId: idSchema}), output: z.void()},
   inviteRider: {
     input: z.object({
       requestId: idSchema,
@@ -65,4 +93,5 @@ export type BookingRefusalReason =
   | 'invitee_is_organizer'
   | 'invitee_without_access'
   | 'organizer_payment_failed'
+  | 'pending_booking_limit_reached'
   | 'unpaid_booking_limit_reached';

@@ -49,25 +49,32 @@ export const OPEN_BOOKING_STATES = [
 
 export const CLOSED_BOOKING_STATES = ['completed', 'cancelled'] as const;
 
-/** `bookings/{bookingId}`. Its receipt and its payment have the same id. */
-export const bookingSchema = bookingWindowSchema.extend({
-  id: idSchema,
-  organizerId: idSchema,
-  organizerName: z.string(),
+/** What is booked and at what price, as a quote states it. */
+export const bookingTermsSchema = bookingWindowSchema.extend({
   fleetId: idSchema,
   fleetName: z.string(),
   timezone: z.string(),
-  /** A copy taken at booking, so that a later charge uses the quoted tax rate. */
+  /** A copy, so that a charge at unlock uses the quoted tax rate. */
   operator: operatorSchema,
   bikeType: bikeTypeSchema,
   quantity: quantitySchema,
   kind: bookingKindSchema,
   dayCount: z.number().int().positive(),
   payMode: payModeSchema,
-  /** `active` while a ride is open, and from the end of the first ride. */
-  state: z.enum([...OPEN_BOOKING_STATES, ...CLOSED_BOOKING_STATES]),
   /** Before coupons and tax. */
   priceCents: centsSchema,
+});
+export type BookingTerms = z.infer<typeof bookingTermsSchema>;
+
+/** `bookings/{bookingId}`. Its receipt and its payment have the same id. */
+export const bookingSchema = bookingTermsSchema.extend({
+  id: idSchema,
+  organizerId: idSchema,
+  organizerName: z.string(),
+  /** `active` while a ride is open, and from the end of the first ride. */
+  state: z.enum([...OPEN_BOOKING_STATES, ...CLOSED_BOOKING_STATES]),
+  /** Set when a declined prepayment cancelled the booking, which no invitee can read. */
+  declineReason: defaultToNull(z.string()),
   isPaid: z.boolean(),
   /** The organizer, and each invitee with an account who has not declined. */
   riderUserIds: z.array(idSchema),

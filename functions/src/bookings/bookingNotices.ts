@@ -13,7 +13,7 @@ import {queueMail} from '../mail/outbox';
 import {queueNotification} from '../notifications/queueNotification';
 
 /** `user` is null while no account has the rider's address. */
-export interface Invitee {
+interface Invitee {
   rider: BookingRider;
   user: User | null;
 }
@@ -37,6 +37,21 @@ export async function loadInvitee(
     ? (await getUserRef(firestore, rider.userId).get()).data()
     : null;
   return {rider, user: user ?? null};
+}
+
+export function loadInvitees(
+  firestore: Firestore,
+  riders: BookingRider[],
+): Promise<Invitee[]> {
+  return Promise.all(riders.map(rider => loadInvitee(firestore, rider)));
+}
+
+export function getBookingRows(booking: Booking) {
+  return [
+    {label: 'When', value: formatBookingWindow(booking)},
+    {label: 'Fleet', value: booking.fleetName},
+    {label: 'Bikes', value: formatBookedBikes(booking)},
+  ];
 }
 
 export function createInviteNotice(
@@ -104,11 +119,7 @@ export function queueBookingNotice(
       subject: title,
       heading: title,
       paragraphs: [body],
-      rows: [
-        {label: 'When', value: formatBookingWindow(booking)},
-        {label: 'Fleet', value: booking.fleetName},
-        {label: 'Bikes', value: formatBookedBikes(booking)},
-      ],
+      rows: getBookingRows(booking),
       ...(inviteId && {
         paragraphs: [body, `Sign in to the app as ${email} to join.`],
         link: {
@@ -126,5 +137,18 @@ export function queueBookingNotice(
       body,
       target,
     });
+  }
+}
+
+/** The invites of a booking that has just been confirmed. */
+export function queueFirstInvites(
+  writer: Writer,
+  dependencies: Dependencies,
+  booking: Booking,
+  invitees: Invitee[],
+): void {
+  for (const invitee of invitees) {
+    const notice = createInviteNotice(invitee.rider.id, booking, invitee);
+    queueBookingNotice(writer, dependencies, booking, notice);
   }
 }

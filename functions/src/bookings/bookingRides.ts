@@ -29,6 +29,12 @@ export async function prepareBookedStart(
     userId,
     start,
   );
+  if (!booking.isPaid) {
+    throw createRequestError(
+      'booking_payment_pending',
+      `Booking ${booking.id} is not paid`,
+    );
+  }
   const terms: BookedRideTerms = {
     organizerId: booking.organizerId,
     windowEnd: booking.windowEnd,

@@ -2,7 +2,6 @@ import {Filter} from 'firebase-admin/firestore';
 import {bookingRiderSchema} from '../../../domain/schemas/booking';
 import type {Dependencies} from '../core/dependencies';
 import {loadRequiredDocument} from '../core/firestore';
-import {getUserRef} from '../core/users';
 import {getBookingRef, getBookingsRef, getRidersRef} from './bookingReferences';
 import {loadRoster} from './roster';
 
@@ -10,9 +9,10 @@ import {loadRoster} from './roster';
 export async function eraseBookings(
   dependencies: Dependencies,
   userId: string,
+  email: string,
 ): Promise<void> {
   const {firestore} = dependencies;
-  await eraseInvites(dependencies, userId);
+  await eraseInvites(dependencies, userId, email);
   const organizedBookings = await getBookingsRef(firestore)
     .where('organizerId', '==', userId)
     .get();
@@ -25,14 +25,14 @@ export async function eraseBookings(
 async function eraseInvites(
   {firestore}: Dependencies,
   userId: string,
+  email: string,
 ): Promise<void> {
-  const user = (await getUserRef(firestore, userId).get()).data();
   const invites = await firestore
     .collectionGroup('riders')
     .where(
       Filter.or(
         Filter.where('userId', '==', userId),
-        ...(user ? [Filter.where('email', '==', user.email)] : []),
+        Filter.where('email', '==', email),
       ),
     )
     .get();

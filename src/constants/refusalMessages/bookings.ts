@@ -46,5 +46,7 @@ export const bookingMessages: MessageTable<BookingRefusalReason> = {
     ]
       .filter(Boolean)
       .join(' '),
+  pending_booking_limit_reached:
+    'We’re still confirming the payments for your last bookings. Try again in a few minutes.',
   unpaid_booking_limit_reached: `You already have ${MAX_UNPAID_BOOKING_COUNT} bookings that aren’t paid yet. Pay for this one now, or cancel one of them.`,
 };

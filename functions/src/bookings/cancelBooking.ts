@@ -1,0 +1,71 @@
+import type {Transaction} from 'firebase-admin/firestore';
+import {getCancellationRule, getInviteBlocker} from '../../../domain/booking';
+import type {CallableInput} from '../../../domain/callables';
+import type {Booking} from '../../../domain/schemas/booking';
+import type {Dependencies} from '../core/dependencies';
+import {createRequestError} from '../core/requestError';
+import {
+  createCancellationNotice,
+  loadInvitees,
+  queueBookingNotice,
+} from './bookingNotices';
+import {loadOrganizedBooking} from './bookingReferences';
+import {prepareCancellation} from './bookingSettlement';
+import {countAvailableBikes} from './capacity';
+import {loadRoster} from './roster';
+
+export function cancelBooking(
+  dependencies: Dependencies,
+  userId: string,
+  {bookingId}: CallableInput<'cancelBooking'>,
+): Promise<void> {
+  const {firestore, getCurrentTimeMs} = dependencies;
+
+  return firestore.runTransaction(async transaction => {
+    const booking = await loadOrganizedBooking(
+      transaction,
+      firestore,
+      userId,
+      bookingId,
+    );
+    if (booking.state === 'cancelled') {
+      return;
+    }
+    await assertCancellable(transaction, dependencies, booking);
+    const {riders} = await loadRoster(transaction, firestore, booking);
+    const areInvitesValid = !getInviteBlocker(booking, getCurrentTimeMs());
+    const invitees = await loadInvitees(
+      firestore,
+      areInvitesValid ? riders : [],
+    );
+    const writeCancellation = await prepareCancellation(
+      transaction,
+      dependencies,
+      booking,
+    );
+
+    writeCancellation();
+    for (const invitee of invitees) {
+      const notice = createCancellationNotice(booking, invitee);
+      queueBookingNotice(transaction, dependencies, booking, notice);
+    }
+  });
+}
+
+async function assertCancellable(
+  transaction: Transaction,
+  {firestore, getCurrentTimeMs}: Dependencies,
+  booking: Booking,
+): Promise<void> {
+  const rule = getCancellationRule(booking, getCurrentTimeMs());
+  const isCancellable =
+    rule === 'if_no_bike_available'
+      ? (await countAvailableBikes(transaction, firestore, booking, 1)) === 0
+      : rule === 'allowed';
+  if (!isCancellable) {
+    throw createRequestError(
+      'booking_not_cancellable',
+      `The cancellation rule of booking ${booking.id} is ${rule}`,
+    );
+  }
+}

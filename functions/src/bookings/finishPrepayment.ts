@@ -1,0 +1,96 @@
+import type {Transaction} from 'firebase-admin/firestore';
+import type {Booking} from '../../../domain/schemas/booking';
+import type {Dependencies} from '../core/dependencies';
+import {deriveDocumentId, loadRequiredDocument} from '../core/firestore';
+import {loadUser} from '../core/users';
+import {chargePayment} from '../payments/chargePayment';
+import {
+  createDeclineNotice,
+  loadInvitees,
+  queueBookingNotice,
+  queueFirstInvites,
+} from './bookingNotices';
+import {getBookingRef} from './bookingReferences';
+import {prepareCancellation} from './bookingSettlement';
+import {getRiderIdFields, loadRoster} from './roster';
+
+/** Charges a `pending_payment` booking and applies the outcome. Idempotent; returns the stored booking. */
+export async function finishPrepayment(
+  dependencies: Dependencies,
+  bookingId: string,
+): Promise<Booking> {
+  const {firestore, getCurrentTimeMs} = dependencies;
+  const bookingRef = getBookingRef(firestore, bookingId);
+  const storedBooking = await loadRequiredDocument(bookingRef);
+  if (storedBooking.state !== 'pending_payment') {
+    return storedBooking;
+  }
+
+  const outcome = await chargePayment(dependencies, bookingId);
+  await firestore.runTransaction(async transaction => {
+    const booking = await loadRequiredDocument(bookingRef, transaction);
+    if (booking.state !== 'pending_payment') {
+      return;
+    }
+    if (outcome.state === 'declined') {
+      await cancelDeclinedBooking(
+        transaction,
+        dependencies,
+        booking,
+        outcome.declineReason,
+      );
+    } else if (booking.windowEnd <= getCurrentTimeMs()) {
+      const writeCancellation = await prepareCancellation(
+        transaction,
+        dependencies,
+        booking,
+      );
+      writeCancellation();
+    } else if (outcome.state === 'paid') {
+      await confirmBooking(transaction, dependencies, booking);
+    }
+  });
+  return loadRequiredDocument(bookingRef);
+}
+
+async function confirmBooking(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  booking: Booking,
+): Promise<void> {
+  const {firestore} = dependencies;
+  const {riders} = await loadRoster(transaction, firestore, booking);
+  const invitees = await loadInvitees(firestore, riders);
+
+  transaction.update(getBookingRef(firestore, booking.id), {
+    ...getRiderIdFields(booking.organizerId, riders),
+    state: 'confirmed',
+    isPaid: true,
+  });
+  queueFirstInvites(transaction, dependencies, booking, invitees);
+}
+
+async function cancelDeclinedBooking(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  booking: Booking,
+  declineReason: string,
+): Promise<void> {
+  const organizer = await loadUser(dependencies.firestore, booking.organizerId);
+  const writeCancellation = await prepareCancellation(
+    transaction,
+    dependencies,
+    booking,
+  );
+
+  // Without riderUserIds, a booking that never took effect is in nobody's list.
+  writeCancellation({declineReason, riderUserIds: []});
+  const noticeId = deriveDocumentId('decline', booking.id);
+  const notice = createDeclineNotice(
+    noticeId,
+    booking,
+    organizer,
+    declineReason,
+  );
+  queueBookingNotice(transaction, dependencies, booking, notice);
+}

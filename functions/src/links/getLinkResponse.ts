@@ -1,0 +1,90 @@
+import {ACCOUNT_DELETION} from '../../../domain/legal/accountDeletion';
+import type {LegalDocument} from '../../../domain/legal/legalDocument';
+import {PRIVACY_POLICY} from '../../../domain/legal/privacyPolicy';
+import {formatAppUrl, parseLink} from '../../../domain/links';
+import type {Dependencies} from '../core/dependencies';
+import {renderMailHtml} from '../mail/renderMail';
+import {getAndroidAssociation, getAppleAssociation} from './appAssociations';
+import {loadInvitePage, type PageContent} from './loadInvitePage';
+
+interface LinkResponse {
+  status: number;
+  contentType: 'application/json' | 'text/html';
+  body: string;
+}
+
+const NOT_FOUND_PAGE = {
+  heading: 'This link doesn’t work',
+  paragraphs: [
+    'It may be incomplete. If it was an invite, the organizer may have withdrawn it.',
+  ],
+};
+
+/** The return address of the processor's card page, which the app intercepts. */
+const CARD_ENTRY_PAGE = {
+  heading: 'Almost done',
+  paragraphs: ['Return to the Anyspoke app to finish adding your card.'],
+};
+
+export async function getLinkResponse(
+  dependencies: Dependencies,
+  path: string,
+): Promise<LinkResponse> {
+  const {configuration} = dependencies;
+  switch (path.replace(/\/$/, '')) {
+    case '/.well-known/apple-app-site-association':
+      return createJsonResponse(getAppleAssociation(configuration));
+    case '/.well-known/assetlinks.json':
+      return createJsonResponse(getAndroidAssociation(configuration));
+    case '/privacy':
+      return createLegalResponse(PRIVACY_POLICY);
+    case '/delete-account':
+      return createLegalResponse(ACCOUNT_DELETION);
+    case '/card-entry':
+      return createPageResponse(200, CARD_ENTRY_PAGE);
+  }
+  const page = await loadTargetPage(dependencies, path);
+  return page
+    ? createPageResponse(200, page)
+    : createPageResponse(404, NOT_FOUND_PAGE);
+}
+
+async function loadTargetPage(
+  dependencies: Dependencies,
+  path: string,
+): Promise<PageContent | null> {
+  const target = parseLink(path);
+  if (target?.kind === 'invite') {
+    return loadInvitePage(dependencies, target.id);
+  }
+  return (
+    target && {
+      heading: 'Continue in the app',
+      paragraphs: [
+        'Open this page on your phone to continue in the Anyspoke app.',
+      ],
+      link: {label: 'Open in Anyspoke', url: formatAppUrl(target)},
+    }
+  );
+}
+
+function createJsonResponse(value: unknown): LinkResponse {
+  return {
+    status: 200,
+    contentType: 'application/json',
+    body: JSON.stringify(value),
+  };
+}
+
+function createLegalResponse({
+  title,
+  introduction,
+  sections,
+}: LegalDocument): LinkResponse {
+  const page = {heading: title, paragraphs: [introduction], sections};
+  return createPageResponse(200, page);
+}
+
+function createPageResponse(status: number, page: PageContent): LinkResponse {
+  return {status, contentType: 'text/html', body: renderMailHtml(page)};
+}

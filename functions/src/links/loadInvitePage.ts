@@ -1,0 +1,50 @@
+import {getInviteBlocker} from '../../../domain/booking';
+import {formatAppUrl} from '../../../domain/links';
+import {getBookingRows} from '../bookings/bookingNotices';
+import {getBookingRef, getRiderRef} from '../bookings/bookingReferences';
+import type {Dependencies} from '../core/dependencies';
+import {loadRequiredDocument} from '../core/firestore';
+import type {renderMailHtml} from '../mail/renderMail';
+
+export type PageContent = Parameters<typeof renderMailHtml>[0];
+
+/** What a browser shows when the app did not take the link. Null for an unknown invite. */
+export async function loadInvitePage(
+  {firestore, getCurrentTimeMs}: Dependencies,
+  inviteId: string,
+): Promise<PageContent | null> {
+  const rider = (await getRiderRef(firestore, inviteId).get()).data();
+  if (!rider) {
+    return null;
+  }
+  const booking = await loadRequiredDocument(
+    getBookingRef(firestore, rider.bookingId),
+  );
+  switch (getInviteBlocker(booking, getCurrentTimeMs())) {
+    case 'booking_payment_pending':
+      return null;
+    case 'booking_cancelled':
+      return {
+        heading: 'This ride was cancelled',
+        paragraphs: ['The organizer cancelled the booking.'],
+      };
+    case 'booking_ended':
+      return {
+        heading: 'This ride has ended',
+        paragraphs: ['The time of the booking has passed.'],
+      };
+    case null:
+      return {
+        heading: `${booking.organizerName} invited you to ride`,
+        paragraphs: [
+          'Open this page on your phone to join in the Anyspoke app.',
+          'No app yet? Install Anyspoke and sign in with the address that got the invite. It will be waiting under Trips.',
+        ],
+        rows: getBookingRows(booking),
+        link: {
+          label: 'Open in Anyspoke',
+          url: formatAppUrl({kind: 'invite', id: inviteId}),
+        },
+      };
+  }
+}
