@@ -61,3 +61,8 @@ export function formatCount(count: number, singularNoun: string): string {
 export function formatBikeType(bikeType: BikeType): string {
   return BIKE_TYPE_LABELS[bikeType];
 }
+
+/** ('ebike', '04217') → "E-bike 04217". */
+export function formatBikeName(bikeType: BikeType, bikeCode: string): string {
+  return `${formatBikeType(bikeType)} ${bikeCode}`;
+}
