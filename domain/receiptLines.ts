@@ -1,15 +1,12 @@
 import {formatMoney} from './format';
+import type {RideCost} from './rideCost';
 import type {Pricing} from './schemas/fleet';
 import type {ReceiptLine} from './schemas/receipt';
 
 /** The lines sum to `costCents`. */
 export function getRideCostLines(
   {unlockFeeCents, perMinuteCents}: Pricing,
-  {
-    billableMinutes,
-    uncappedCents,
-    costCents,
-  }: {billableMinutes: number; uncappedCents: number; costCents: number},
+  {billableMinutes, uncappedCents, costCents}: RideCost,
   currency: string,
   timeLabel = 'Ride time',
 ): ReceiptLine[] {

@@ -58,7 +58,6 @@ export type PaymentRefusalReason =
   | 'processor_timeout'
   | 'card_token_invalid'
   | 'payment_method_not_found'
-  | 'payment_method_in_use'
   | 'payment_method_limit_reached'
   | 'coupon_not_found'
   | 'coupon_expired'

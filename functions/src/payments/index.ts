@@ -2,9 +2,11 @@ import {defineCallable} from '../core/callable';
 import {defineCreationTrigger} from '../core/triggers';
 import {chargePayment} from './chargePayment';
 import {createCardSession} from './createCardSession';
+import {emailReceipt} from './emailReceipt';
 import {payOutstandingBalance} from './payOutstandingBalance';
 import {reconcilePayments} from './reconcilePayments';
 import {sendCardRefund} from './refunds';
+import {removePaymentMethod} from './removePaymentMethod';
 import {saveCoupon} from './saveCoupon';
 import {savePaymentMethod} from './savePaymentMethod';
 import {setDefaultPaymentMethod} from './setDefaultPaymentMethod';
@@ -20,11 +22,16 @@ export const paymentFunctions = {
     'setDefaultPaymentMethod',
     setDefaultPaymentMethod,
   ),
+  removePaymentMethod: defineCallable(
+    'removePaymentMethod',
+    removePaymentMethod,
+  ),
   payOutstandingBalance: defineCallable(
     'payOutstandingBalance',
     payOutstandingBalance,
   ),
   saveCoupon: defineCallable('saveCoupon', saveCoupon),
+  emailReceipt: defineCallable('emailReceipt', emailReceipt),
   chargePayment: defineCreationTrigger('payments', chargePayment),
   sendCardRefund: defineCreationTrigger('cardRefunds', sendCardRefund),
 };

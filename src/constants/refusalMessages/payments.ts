@@ -11,8 +11,6 @@ export const paymentMessages: MessageTable<PaymentRefusalReason> = {
   processor_timeout: 'The card processor didn’t answer. Try again.',
   card_token_invalid: 'We couldn’t save that card. Enter it again.',
   payment_method_not_found: 'This payment method is no longer saved.',
-  payment_method_in_use:
-    'Your ride needs a payment method. Add another one, or remove this one after the ride.',
   payment_method_limit_reached: `You can save up to ${MAX_PAYMENT_METHOD_COUNT} payment methods. Remove one first.`,
   coupon_not_found: 'We don’t know that code. Check it and try again.',
   coupon_expired: 'This code has expired.',

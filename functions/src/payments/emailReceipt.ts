@@ -1,0 +1,96 @@
+import type {CallableInput} from '../../../domain/callables';
+import {formatInstant, formatMoney} from '../../../domain/format';
+import {formatLinkPath} from '../../../domain/links';
+import {
+  formatTripKind,
+  formatTripPeriod,
+  getReceiptStatus,
+  RECEIPT_STATUS_LABELS,
+} from '../../../domain/receipt';
+import {getCheckoutRows} from '../../../domain/receiptRows';
+import type {MailMessage} from '../../../domain/schemas/mail';
+import type {Receipt} from '../../../domain/schemas/receipt';
+import type {Dependencies} from '../core/dependencies';
+import {deriveDocumentId} from '../core/firestore';
+import {checkRateLimit} from '../core/rateLimit';
+import {createRequestError} from '../core/requestError';
+import {loadUser} from '../core/users';
+import {getOutgoingMailRef, queueMail} from '../mail/outbox';
+import {getReceiptRef} from './references';
+
+export function emailReceipt(
+  dependencies: Dependencies,
+  userId: string,
+  {requestId, receiptId}: CallableInput<'emailReceipt'>,
+): Promise<void> {
+  const {firestore, configuration, getCurrentTimeMs} = dependencies;
+  const receiptRef = getReceiptRef(firestore, receiptId);
+  const mailId = deriveDocumentId('receiptMail', userId, requestId);
+
+  return firestore.runTransaction(async transaction => {
+    const receipt = (await transaction.get(receiptRef)).data();
+    if (receipt?.userId !== userId) {
+      throw createRequestError(
+        'receipt_not_found',
+        `No receipt ${receiptId} for userId ${userId}`,
+      );
+    }
+    const mail = await transaction.get(
+      getOutgoingMailRef(firestore).doc(mailId),
+    );
+    if (mail.exists) {
+      return;
+    }
+    const {email} = await loadUser(firestore, userId, transaction);
+    const recordEmail = await checkRateLimit(
+      transaction,
+      dependencies,
+      'emails',
+      userId,
+    );
+
+    recordEmail();
+    transaction.update(receiptRef, {emailedAt: getCurrentTimeMs()});
+    queueMail(transaction, dependencies, {
+      id: mailId,
+      userId,
+      message: createReceiptMessage(
+        receipt,
+        email,
+        configuration.LINK_BASE_URL,
+      ),
+    });
+  });
+}
+
+function createReceiptMessage(
+  receipt: Receipt,
+  to: string,
+  linkBaseUrl: string,
+): MailMessage {
+  const {id, trip, currency} = receipt;
+  const {charges, total, payments} = getCheckoutRows(receipt);
+  const date = formatInstant(trip.startedAt, 'date', trip.timezone);
+  return {
+    to,
+    subject: `Your receipt from ${receipt.operatorName}, ${date}`,
+    heading: 'Your receipt',
+    paragraphs: [
+      [
+        `${trip.fleetName}, operated by ${receipt.operatorName}`,
+        formatTripKind(receipt),
+        formatTripPeriod(trip),
+      ].join('\n'),
+      `Status: ${RECEIPT_STATUS_LABELS[getReceiptStatus(receipt)]}`,
+    ],
+    rows: [...charges, total, ...payments].map(row => ({
+      label: row.detail ? `${row.label} · ${row.detail}` : row.label,
+      value: formatMoney(row.cents, currency),
+      isEmphasized: row === total,
+    })),
+    link: {
+      label: 'Open in Anyspoke',
+      url: `${linkBaseUrl}/${formatLinkPath({kind: 'receipt', id})}`,
+    },
+  };
+}

@@ -1,0 +1,30 @@
+import type {CallableInput} from '../../../domain/callables';
+import type {Dependencies} from '../core/dependencies';
+import {getUserRef, loadUser} from '../core/users';
+import {assertNoOpenRide} from '../rides/assertNoOpenRide';
+import {getPaymentMethodsRef} from './references';
+
+/** Removing the default makes the newest remaining method the default. */
+export function removePaymentMethod(
+  {firestore}: Dependencies,
+  userId: string,
+  {paymentMethodId}: CallableInput<'removePaymentMethod'>,
+): Promise<void> {
+  const methodsRef = getPaymentMethodsRef(firestore, userId);
+  return firestore.runTransaction(async transaction => {
+    const user = await loadUser(firestore, userId, transaction);
+    if (user.defaultPaymentMethodId === paymentMethodId) {
+      const {docs} = await transaction.get(
+        methodsRef.orderBy('createdAt', 'desc').limit(2),
+      );
+      const nextDefault = docs.find(method => method.id !== paymentMethodId);
+      if (!nextDefault) {
+        await assertNoOpenRide(transaction, firestore, userId);
+      }
+      transaction.update(getUserRef(firestore, userId), {
+        defaultPaymentMethodId: nextDefault?.id ?? null,
+      });
+    }
+    transaction.delete(methodsRef.doc(paymentMethodId));
+  });
+}

@@ -1,0 +1,40 @@
+import {StyleSheet, View} from 'react-native';
+import {formatMoney} from '../../domain/format';
+import type {ReceiptLine} from '../../domain/schemas/receipt';
+import {spacing} from '../constants/theme';
+import {Text} from './Text';
+
+interface CheckoutRowProps {
+  row: ReceiptLine;
+  currency: string;
+}
+
+export function CheckoutRow({
+  row: {label, detail, cents},
+  currency,
+}: CheckoutRowProps) {
+  return (
+    <View accessible role="listitem">
+      <View style={styles.line}>
+        <Text color="panelText" style={styles.label}>
+          {label}
+        </Text>
+        <Text
+          variant="bodyStrong"
+          color={cents < 0 ? 'panelSuccess' : 'panelText'}>
+          {formatMoney(cents, currency)}
+        </Text>
+      </View>
+      {detail ? (
+        <Text variant="caption" color="panelTextSecondary">
+          {detail}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {flexDirection: 'row', gap: spacing.md},
+  label: {flex: 1},
+});
