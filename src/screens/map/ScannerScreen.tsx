@@ -1,3 +1,62 @@
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {FormTextField} from '../../components/FormTextField';
+import {Screen} from '../../components/Screen';
+import {useScanner} from '../../hooks/map/useScanner';
+import {BikeChoiceSheet} from './BikeChoiceSheet';
+import {Viewfinder} from './Viewfinder';
+
 export function ScannerScreen() {
-  return null;
+  const scanner = useScanner();
+  const {camera} = scanner;
+
+  return (
+    <Screen title="Scan to ride">
+      {camera.isUsable && (
+        <Viewfinder camera={camera} onCodeScanned={scanner.handleCodeScanned} />
+      )}
+      {camera.isDenied && (
+        <Banner
+          icon={CameraOff}
+          message="Allow the camera to scan a bike’s QR code, or type its code."
+          action={{label: 'Allow', onPress: camera.enablePermission}}
+        />
+      )}
+      {camera.isUnavailable && (
+        <Banner
+          icon={CameraOff}
+          message="The camera isn’t available. Type the bike’s code."
+          action={{label: 'Try again', onPress: camera.retryCamera}}
+        />
+      )}
+      <FormTextField
+        control={scanner.control}
+        name="code"
+        label="Bike code"
+        hint="Printed under the QR code"
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="search"
+        onSubmitEditing={() => scanner.submitCode()}
+        trailing={
+          <Button
+            label="Find bike"
+            isLoading={scanner.isLoading}
+            onPress={scanner.submitCode}
+          />
+        }
+      />
+      {scanner.bikeChoices && (
+        <BikeChoiceSheet
+          bikes={scanner.bikeChoices}
+          title="Which bike is it?"
+          subtitle="Several fleets use this code"
+          onChoose={scanner.openBike}
+          onHidden={scanner.clearBikeChoices}
+        />
+      )}
+    </Screen>
+  );
 }

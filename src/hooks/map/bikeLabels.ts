@@ -1,0 +1,29 @@
+import {getOpeningStatus} from '../../../domain/fleetHours';
+import {formatBikeType, formatInstant} from '../../../domain/format';
+import type {Bike, Fleet} from '../../../domain/schemas/fleet';
+import type {Availability} from './mapBikes';
+
+export const AVAILABILITY_LABELS: Record<Availability, string> = {
+  available: 'Available',
+  reserved: 'Reserved',
+  in_use: 'In use',
+  maintenance: 'In repair',
+  closed: 'Fleet closed',
+};
+
+/** "E-bike 04217" */
+export function formatBikeName({type, qrCode}: Bike): string {
+  return `${formatBikeType(type)} ${qrCode}`;
+}
+
+export function formatFleetName(fleet: Fleet): string {
+  return fleet.private ? `${fleet.name} (private)` : fleet.name;
+}
+
+/** "Closed · next open Tue 07:00" in fleet time; null while `fleet` is open. */
+export function formatClosure(fleet: Fleet, nowMs: number): string | null {
+  const {nextOpenAt} = getOpeningStatus(fleet, nowMs);
+  return nextOpenAt === null
+    ? null
+    : `Closed · next open ${formatInstant(nextOpenAt, 'weekdayTime', fleet.timezone)}`;
+}

@@ -1,0 +1,123 @@
+import {useState} from 'react';
+import type {Bike, Fleet} from '../../../domain/schemas/fleet';
+import {
+  getStartBlocker,
+  type StartBlocker,
+} from '../../../domain/startRequirements';
+import type {ButtonAction} from '../../components/Button';
+import {getFailureMessage} from '../../constants/refusalMessages';
+import {selectIsOnline} from '../../redux/features/deviceSlice';
+import {ScreenName} from '../../routes/screenName';
+import {useUnlockableBooking} from '../bookings/useUnlockableBooking';
+import {useOpenRide} from '../ride/useOpenRide';
+import {useAppNavigation, useTabNavigation} from '../useAppNavigation';
+import {useAppSelector} from '../useStore';
+import {useUser} from '../useUser';
+import {formatClosure} from './bikeLabels';
+import {getBikeKey} from './mapBikes';
+
+type Blocker = StartBlocker | 'ride_in_progress' | 'no_connection';
+
+export interface BikeActionsInput {
+  bike: Bike;
+  fleet: Fleet;
+  /** Start asks for confirmation first. */
+  isFarAway: boolean;
+  nowMs: number;
+}
+
+export function useBikeActions({
+  bike,
+  fleet,
+  isFarAway,
+  nowMs,
+}: BikeActionsInput) {
+  const navigation = useAppNavigation();
+  const showTab = useTabNavigation();
+  const user = useUser();
+  const hasOpenRide = useOpenRide() !== null;
+  const isOnline = useAppSelector(selectIsOnline);
+  const booking = useUnlockableBooking({
+    fleetId: fleet.id,
+    bikeType: bike.type,
+  });
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function getBlocker(): Blocker | null {
+    if (hasOpenRide) {
+      return 'ride_in_progress';
+    }
+    const isBooked = booking !== null;
+    return isOnline
+      ? getStartBlocker({user, fleet, bike, isBooked, nowMs})
+      : 'no_connection';
+  }
+  const blocker = getBlocker();
+
+  function openIdVerification() {
+    navigation.navigate(ScreenName.IdVerification, {isForRide: true});
+  }
+
+  function startRide() {
+    setIsConfirming(false);
+    navigation.navigate(ScreenName.StartRide, {
+      ...getBikeKey(bike),
+      bookingId: booking?.id ?? null,
+    });
+  }
+
+  function requestStart() {
+    if (blocker === 'id_required') {
+      openIdVerification();
+    } else if (isFarAway) {
+      setIsConfirming(true);
+    } else {
+      startRide();
+    }
+  }
+
+  const isIdPending = user.idStatus === 'pending';
+  const messages: Partial<Record<Blocker, string | null>> = {
+    fleet_closed: formatClosure(fleet, nowMs),
+    id_required: isIdPending ? 'Your ID is still being checked.' : null,
+    no_connection: 'You need a connection to start a ride.',
+  };
+  const fixes: Partial<Record<Blocker, ButtonAction>> = {
+    ride_in_progress: {
+      label: 'Open ride',
+      onPress: () => navigation.navigate(ScreenName.ActiveRide),
+    },
+    id_required: {
+      label: isIdPending ? 'Status' : 'Verify ID',
+      onPress: openIdVerification,
+    },
+    balance_outstanding: {
+      label: 'Pay now',
+      onPress: () => showTab(ScreenName.Wallet, {section: 'wallet'}),
+    },
+    payment_method_required: {
+      label: 'Add',
+      onPress: () => navigation.navigate(ScreenName.AddPaymentMethod),
+    },
+  };
+
+  return {
+    booking,
+    blocker: blocker && {
+      message: messages[blocker] ?? getFailureMessage({reason: blocker}),
+      action: fixes[blocker],
+    },
+    isStartDisabled: blocker !== null && blocker !== 'id_required',
+    isConfirming: isConfirming && blocker === null,
+    requestStart,
+    confirmStart: startRide,
+    cancelStart: () => setIsConfirming(false),
+    openBooking: () =>
+      navigation.navigate(ScreenName.NewBooking, {
+        fleetId: fleet.id,
+        bikeType: bike.type,
+      }),
+    openProblemReport: () =>
+      navigation.navigate(ScreenName.ReportProblem, getBikeKey(bike)),
+  };
+}

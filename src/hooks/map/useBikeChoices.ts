@@ -1,0 +1,30 @@
+import {getDistance} from 'geolib';
+import {getBikeStatus} from '../../../domain/bikeStatus';
+import type {Bike} from '../../../domain/schemas/fleet';
+import {sortByNumber} from '../../../domain/sortByNumber';
+import {useCurrentTime} from '../useCurrentTime';
+import {usePositionFix} from '../usePositionFix';
+import {AVAILABILITY_INTERVAL_MS, getBikePosition} from './mapBikes';
+import {useFleets} from './useFleets';
+
+/** `bikes` with their fleet and distance: available ones first, then nearest first. */
+export function useBikeChoices(bikes: Bike[]) {
+  const {fleets} = useFleets();
+  const fix = usePositionFix();
+  const nowMs = useCurrentTime(AVAILABILITY_INTERVAL_MS);
+
+  const choices = bikes.flatMap(bike => {
+    const fleet = fleets.find(({id}) => id === bike.fleetId);
+    const position = getBikePosition(bike);
+    const distanceMeters = fix && position && getDistance(fix, position);
+    const availability = getBikeStatus(bike, nowMs);
+    return fleet ? [{bike, fleet, availability, distanceMeters}] : [];
+  });
+  // Distances are compared in steps of 100 m, so that GPS noise does not reorder the rows.
+  const nearestFirst = sortByNumber(choices, ({distanceMeters}) =>
+    Math.round((distanceMeters ?? 0) / 100),
+  );
+  return sortByNumber(nearestFirst, ({availability}) =>
+    availability === 'available' ? 0 : 1,
+  );
+}

@@ -1,0 +1,129 @@
+import {useIsFocused} from '@react-navigation/native';
+import {getBounds} from 'geolib';
+import {useEffect, useEffectEvent, useState} from 'react';
+import {
+  createBounds,
+  getBoundsDiagonalMeters,
+  getBoundsDistanceMeters,
+} from '../../../domain/bounds';
+import type {FleetListing} from '../../../domain/fleetListing';
+import {expandBounds, getBoundsCenter} from '../../../domain/geofence';
+import type {Bounds} from '../../../domain/schemas/common';
+import type {Bike, BikeType} from '../../../domain/schemas/fleet';
+import {
+  fleetChosen,
+  selectViewBounds,
+} from '../../redux/features/map/mapViewSlice';
+import {ScreenName} from '../../routes/screenName';
+import {useAppNavigation, useRouteParams} from '../useAppNavigation';
+import {useCurrentTime} from '../useCurrentTime';
+import {useAppDispatch, useAppSelector} from '../useStore';
+import type {BikeCluster} from './bikeClusters';
+import {AVAILABILITY_INTERVAL_MS} from './mapBikes';
+import {useMapCamera} from './useMapCamera';
+import {type MapFilter, useMapFeed} from './useMapFeed';
+import {useMapSelection} from './useMapSelection';
+
+const BIKE_VIEW_RADIUS_METERS = 120;
+const CLUSTER_VIEW_MARGIN_METERS = 50;
+/** Zooming in would not separate bikes that are closer together. */
+const MIN_CLUSTER_DIAGONAL_METERS = 80;
+
+export function useMapScreen() {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const params = useRouteParams<ScreenName.Map>();
+  const isFocused = useIsFocused();
+  const nowMs = useCurrentTime(AVAILABILITY_INTERVAL_MS);
+  const viewBounds = useAppSelector(selectViewBounds);
+  const [filter, setFilter] = useState<MapFilter>({
+    fleetId: null,
+    bikeType: null,
+  });
+  const [bikeChoices, setBikeChoices] = useState<Bike[] | null>(null);
+  const feed = useMapFeed({viewBounds, filter, nowMs, isActive: isFocused});
+  const camera = useMapCamera(feed.fleets);
+  const selection = useMapSelection();
+
+  function selectFleet(fleet: FleetListing | null) {
+    setFilter(current => ({...current, fleetId: fleet?.id ?? null}));
+    if (fleet) {
+      dispatch(fleetChosen(fleet.id));
+      if (!viewBounds || !isCenterInFleet(viewBounds, fleet)) {
+        camera.showFleet(fleet);
+      }
+    }
+  }
+
+  function selectBikeType(bikeType: BikeType | null) {
+    setFilter(current => ({...current, bikeType}));
+  }
+
+  function openCluster(cluster: BikeCluster) {
+    const bounds = getClusterBounds(cluster);
+    if (cluster.bikes.length === 1) {
+      selection.selectBike(cluster.bikes[0].bike);
+    } else if (getBoundsDiagonalMeters(bounds) < MIN_CLUSTER_DIAGONAL_METERS) {
+      setBikeChoices(cluster.bikes.map(({bike}) => bike));
+    } else {
+      camera.showBounds(expandBounds(bounds, CLUSTER_VIEW_MARGIN_METERS));
+    }
+  }
+
+  function handleMarkerPress(markerId: string) {
+    const cluster = feed.clusters.find(({id}) => id === markerId);
+    const fleet = feed.fleets.find(({id}) => id === markerId);
+    if (cluster) {
+      openCluster(cluster);
+    } else if (fleet) {
+      camera.showFleet(fleet);
+    }
+  }
+
+  const applyFilterParam = useEffectEvent(({fleetId, bikeType}: MapFilter) => {
+    selectFleet(feed.fleets.find(({id}) => id === fleetId) ?? null);
+    selectBikeType(bikeType);
+  });
+  useEffect(() => {
+    if (params?.filter) {
+      applyFilterParam(params.filter);
+    }
+  }, [params?.filter]);
+
+  const showBounds = useEffectEvent(camera.showBounds);
+  useEffect(() => {
+    if (params?.center) {
+      applyFilterParam({fleetId: null, bikeType: null});
+      showBounds(createBounds(params.center, BIKE_VIEW_RADIUS_METERS));
+    }
+  }, [params?.center]);
+
+  return {
+    isFocused,
+    nowMs,
+    viewBounds,
+    feed,
+    camera,
+    selection,
+    bikeType: filter.bikeType,
+    bikeChoices,
+    selectFleet,
+    selectBikeType,
+    handleMarkerPress,
+    clearBikeChoices: () => setBikeChoices(null),
+    openNearbyBikes: () => navigation.navigate(ScreenName.NearbyBikes),
+  };
+}
+
+function isCenterInFleet(viewBounds: Bounds, fleet: FleetListing): boolean {
+  return (
+    getBoundsDistanceMeters(getBoundsCenter(viewBounds), fleet.bounds) === 0
+  );
+}
+
+function getClusterBounds({bikes}: BikeCluster): Bounds {
+  const {minLat, minLng, maxLat, maxLng} = getBounds(
+    bikes.map(({position}) => position),
+  );
+  return {south: minLat, west: minLng, north: maxLat, east: maxLng};
+}

@@ -1,0 +1,37 @@
+import type {BottomTabNavigationProp} from '@react-navigation/bottom-tabs';
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
+import type {Bike} from '../../../domain/schemas/fleet';
+import type {TabParamList} from '../../routes/routeParams';
+import type {ScreenName} from '../../routes/screenName';
+import {useOpenRide} from '../ride/useOpenRide';
+import {useRouteParams} from '../useAppNavigation';
+import {getBikeKey} from './mapBikes';
+
+/** The bike in the Bike Sheet. It is a route parameter, so it outlasts a visit to another screen. */
+export function useMapSelection() {
+  const navigation =
+    useNavigation<BottomTabNavigationProp<TabParamList, ScreenName.Map>>();
+  const selectedBikeKey = useRouteParams<ScreenName.Map>()?.bike;
+  const openRideId = useOpenRide()?.id;
+
+  // The sheet keeps its bike until its closing animation has ended.
+  const [sheetBikeKey, setSheetBikeKey] = useState(selectedBikeKey);
+  if (selectedBikeKey && selectedBikeKey !== sheetBikeKey) {
+    setSheetBikeKey(selectedBikeKey);
+  }
+
+  useEffect(() => {
+    if (openRideId) {
+      navigation.setParams({bike: undefined});
+    }
+  }, [navigation, openRideId]);
+
+  return {
+    sheetBikeKey,
+    isBikeSelected: selectedBikeKey !== undefined,
+    selectBike: (bike: Bike) => navigation.setParams({bike: getBikeKey(bike)}),
+    clearSelection: () => navigation.setParams({bike: undefined}),
+    handleSheetHidden: () => setSheetBikeKey(selectedBikeKey),
+  };
+}

@@ -1,0 +1,112 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useRef, useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {Keyboard} from 'react-native';
+import {parseBikeCode} from '../../../domain/bikeCode';
+import {bikeCallables} from '../../../domain/callables/bikes';
+import type {Bike} from '../../../domain/schemas/fleet';
+import {SECOND_MS} from '../../../domain/time';
+import {getFailureMessage} from '../../constants/refusalMessages';
+import {useFindBikeByCodeMutation} from '../../redux/api/bikesApi';
+import {ScreenName} from '../../routes/screenName';
+import {useOpenRide} from '../ride/useOpenRide';
+import {useAppNavigation, useTabNavigation} from '../useAppNavigation';
+import {useServices} from '../useServices';
+import {getBikeKey} from './mapBikes';
+import {useScannerCamera} from './useScannerCamera';
+
+/** A QR code counts as a new scan once it has been out of view for this long. */
+const RESCAN_DELAY_MS = 2 * SECOND_MS;
+
+export function useScanner() {
+  const {clock, haptics} = useServices();
+  const navigation = useAppNavigation();
+  const showTab = useTabNavigation();
+  const openRide = useOpenRide();
+  const camera = useScannerCamera();
+  const [findBikeByCode, {isLoading}] = useFindBikeByCodeMutation();
+  const [bikeChoices, setBikeChoices] = useState<Bike[] | null>(null);
+  const isBusyRef = useRef(false);
+  const lastSeenAtByValueRef = useRef(new Map<string, number>());
+  const form = useForm({
+    resolver: zodResolver(bikeCallables.findBikeByCode.input),
+    defaultValues: {code: ''},
+  });
+  const {clearErrors} = form;
+
+  useFocusEffect(
+    useCallback(() => {
+      lastSeenAtByValueRef.current.clear();
+      clearErrors();
+    }, [clearErrors]),
+  );
+
+  function openBike(bike: Bike) {
+    form.reset();
+    showTab(ScreenName.Map, {bike: getBikeKey(bike)});
+  }
+
+  function showError(message: string) {
+    haptics.triggerFeedback('error');
+    form.setError('code', {message});
+  }
+
+  async function openCode(code: string) {
+    if (code === openRide?.bikeCode) {
+      form.reset();
+      navigation.navigate(ScreenName.ActiveRide);
+      return;
+    }
+    isBusyRef.current = true;
+    const {data, error} = await findBikeByCode({code});
+    isBusyRef.current = false;
+    if (!navigation.isFocused()) {
+      return;
+    }
+    if (!data) {
+      showError(getFailureMessage(error));
+      return;
+    }
+    haptics.triggerFeedback('success');
+    Keyboard.dismiss();
+    const [firstBike, secondBike] = data.bikes;
+    if (firstBike && !secondBike) {
+      openBike(firstBike);
+    } else {
+      setBikeChoices(data.bikes);
+    }
+  }
+
+  function handleCodeScanned(value: string) {
+    const lastSeenAt = lastSeenAtByValueRef.current.get(value);
+    const isBusy = isBusyRef.current || bikeChoices !== null;
+    if (isBusy && lastSeenAt === undefined) {
+      return;
+    }
+    const nowMs = clock.getCurrentTimeMs();
+    lastSeenAtByValueRef.current.set(value, nowMs);
+    if (isBusy || nowMs - (lastSeenAt ?? 0) < RESCAN_DELAY_MS) {
+      return;
+    }
+    const code = parseBikeCode(value);
+    if (code === null) {
+      showError('That QR code isn’t a bike’s code.');
+      return;
+    }
+    // After a failed look-up, the field's button repeats it.
+    form.reset({code}, {keepDefaultValues: true});
+    openCode(code);
+  }
+
+  return {
+    camera,
+    control: form.control,
+    isLoading,
+    bikeChoices,
+    handleCodeScanned,
+    submitCode: form.handleSubmit(({code}) => openCode(code)),
+    openBike,
+    clearBikeChoices: () => setBikeChoices(null),
+  };
+}

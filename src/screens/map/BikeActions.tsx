@@ -1,0 +1,78 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import {StyleSheet, View} from 'react-native';
+import {formatDistance, formatInstant} from '../../../domain/format';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {spacing} from '../../constants/theme';
+import {
+  type BikeActionsInput,
+  useBikeActions,
+} from '../../hooks/map/useBikeActions';
+
+interface BikeActionsProps extends BikeActionsInput {
+  distanceMeters: number | null;
+}
+
+export function BikeActions({distanceMeters, ...input}: BikeActionsProps) {
+  const actions = useBikeActions(input);
+  const {blocker, booking} = actions;
+
+  if (actions.isConfirming && distanceMeters !== null) {
+    // "Not yet" takes the position of Start, so a double tap does not confirm.
+    return (
+      <>
+        <Banner
+          tone="warning"
+          title={`This bike is ${formatDistance(distanceMeters)} away`}
+          message="It unlocks straight away and you pay from then."
+        />
+        <Button label="Not yet" onPress={actions.cancelStart} />
+        <Button
+          label="Start anyway"
+          variant="secondary"
+          size="compact"
+          onPress={actions.confirmStart}
+        />
+      </>
+    );
+  }
+
+  return (
+    <>
+      {blocker && <Banner tone="warning" {...blocker} />}
+      {!blocker && booking && (
+        <Banner
+          tone="success"
+          icon={CalendarCheck}
+          message={`Included in your booking until ${formatInstant(booking.windowEnd, 'dayTime', input.fleet.timezone)}`}
+        />
+      )}
+      <Button
+        label="Start ride"
+        isDisabled={actions.isStartDisabled}
+        onPress={actions.requestStart}
+      />
+      <View style={styles.secondaryActions}>
+        <Button
+          label="Book"
+          variant="secondary"
+          size="compact"
+          style={styles.secondaryAction}
+          onPress={actions.openBooking}
+        />
+        <Button
+          label="Report problem"
+          variant="secondary"
+          size="compact"
+          style={styles.secondaryAction}
+          onPress={actions.openProblemReport}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  secondaryActions: {flexDirection: 'row', gap: spacing.sm},
+  secondaryAction: {flexGrow: 1, flexShrink: 1},
+});

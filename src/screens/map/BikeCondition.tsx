@@ -1,0 +1,78 @@
+import BatteryFull from 'lucide-react-native/icons/battery-full';
+import BatteryLow from 'lucide-react-native/icons/battery-low';
+import BatteryMedium from 'lucide-react-native/icons/battery-medium';
+import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import Wrench from 'lucide-react-native/icons/wrench';
+import {StyleSheet, View} from 'react-native';
+import {
+  formatServiceAge,
+  type Freshness,
+  getFreshness,
+} from '../../../domain/freshness';
+import type {Bike} from '../../../domain/schemas/fleet';
+import {type ColorName, spacing} from '../../constants/theme';
+import {BikeFact} from './BikeFact';
+
+const LOW_BATTERY_PCT = 20;
+const MEDIUM_BATTERY_PCT = 50;
+
+const FRESHNESS_COLORS: Record<Freshness, ColorName> = {
+  green: 'success',
+  amber: 'warning',
+  red: 'error',
+};
+
+const LOCK_STATE_LABELS: Record<Bike['lockState'], string> = {
+  locked: 'Locked',
+  unlocked: 'Unlocked',
+  unknown: 'Lock state unknown',
+};
+
+interface BikeConditionProps {
+  bike: Bike;
+  nowMs: number;
+}
+
+export function BikeCondition({bike, nowMs}: BikeConditionProps) {
+  const {batteryPct, lockBatteryPct, lockState, lastServicedAt} = bike;
+
+  return (
+    <View style={styles.facts}>
+      {batteryPct !== null && (
+        <BikeFact
+          {...getBatteryAppearance(batteryPct)}
+          text={`Battery ${Math.round(batteryPct)}%`}
+        />
+      )}
+      <BikeFact
+        icon={Wrench}
+        color={FRESHNESS_COLORS[getFreshness(lastServicedAt, nowMs)]}
+        text={formatServiceAge(lastServicedAt, nowMs)}
+      />
+      <BikeFact
+        icon={lockState === 'unlocked' ? LockOpen : Lock}
+        text={LOCK_STATE_LABELS[lockState]}
+      />
+      {lockBatteryPct !== null && (
+        <BikeFact
+          {...getBatteryAppearance(lockBatteryPct)}
+          text={`Lock battery ${Math.round(lockBatteryPct)}%`}
+        />
+      )}
+    </View>
+  );
+}
+
+function getBatteryAppearance(chargePct: number) {
+  if (chargePct < LOW_BATTERY_PCT) {
+    return {icon: BatteryLow, color: 'error'} as const;
+  }
+  return chargePct < MEDIUM_BATTERY_PCT
+    ? ({icon: BatteryMedium, color: 'warning'} as const)
+    : ({icon: BatteryFull, color: 'success'} as const);
+}
+
+const styles = StyleSheet.create({
+  facts: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+});

@@ -1,0 +1,37 @@
+import {StyleSheet, View} from 'react-native';
+import {Text} from '../../components/Text';
+import type {IconComponent} from '../../components/types';
+import {type ColorName, colors, sizes, spacing} from '../../constants/theme';
+
+interface BikeFactProps {
+  icon: IconComponent;
+  color?: ColorName;
+  text: string;
+  caption?: string;
+}
+
+export function BikeFact({
+  icon: Icon,
+  color = 'textSecondary',
+  text,
+  caption,
+}: BikeFactProps) {
+  return (
+    <View accessible style={styles.fact}>
+      <Icon color={colors[color]} size={sizes.icon} />
+      <View style={styles.text}>
+        <Text>{text}</Text>
+        {caption ? (
+          <Text variant="caption" color="textSecondary">
+            {caption}
+          </Text>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fact: {flexShrink: 1, minWidth: '42%', flexDirection: 'row', gap: spacing.sm},
+  text: {flexShrink: 1},
+});

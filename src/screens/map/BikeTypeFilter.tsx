@@ -1,0 +1,67 @@
+import {StyleSheet, View} from 'react-native';
+import {formatBikeType} from '../../../domain/format';
+import {type BikeType, bikeTypeSchema} from '../../../domain/schemas/fleet';
+import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+import {colors, radii, shadows, spacing} from '../../constants/theme';
+
+const OPTIONS = [null, ...bikeTypeSchema.options];
+
+interface BikeTypeFilterProps {
+  /** Null selects every type. */
+  value: BikeType | null;
+  onChange(value: BikeType | null): void;
+}
+
+export function BikeTypeFilter({value, onChange}: BikeTypeFilterProps) {
+  return (
+    <View role="radiogroup" aria-label="Bike type" style={styles.group}>
+      {OPTIONS.map(option => {
+        const label = option ? formatBikeType(option) : 'All types';
+        const isSelected = option === value;
+        return (
+          <Touchable
+            key={label}
+            role="radio"
+            aria-label={label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option)}
+            style={[styles.option, isSelected && styles.selected]}>
+            <Text
+              variant="captionStrong"
+              color={isSelected ? 'onPrimary' : 'text'}
+              maxFontSizeMultiplier={1.2}
+              numberOfLines={1}>
+              {getFirstWord(label)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+// Four whole labels and the alerts button do not fit a 320-point screen.
+function getFirstWord(label: string) {
+  return label.split(' ')[0];
+}
+
+const styles = StyleSheet.create({
+  group: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.full,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+  option: {
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.full,
+  },
+  selected: {backgroundColor: colors.panel},
+});

@@ -1,0 +1,79 @@
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {
+  type FleetListing,
+  sortFleetsByDistance,
+} from '../../../domain/fleetListing';
+import {getBoundsCenter} from '../../../domain/geofence';
+import type {Bounds} from '../../../domain/schemas/common';
+import {Button} from '../../components/Button';
+import {Text} from '../../components/Text';
+import {colors, radii, shadows, spacing} from '../../constants/theme';
+import type {MapFeed} from '../../hooks/map/useMapFeed';
+
+interface MapHintProps {
+  feed: MapFeed;
+  viewBounds: Bounds | null;
+  onShowFleet(fleet: FleetListing): void;
+}
+
+/** Says why the view has no pins. */
+export function MapHint({feed, viewBounds, onShowFleet}: MapHintProps) {
+  const hint = getHint(feed);
+  if (hint === null) {
+    return null;
+  }
+  const suggestedFleet =
+    viewBounds &&
+    feed.status === 'ready' &&
+    feed.fleetsInView.length === 0 &&
+    (feed.selectedFleet ??
+      sortFleetsByDistance(feed.fleets, getBoundsCenter(viewBounds))[0]);
+
+  return (
+    <View style={styles.hint}>
+      {feed.status === 'loading' && (
+        <ActivityIndicator aria-hidden color={colors.primary} />
+      )}
+      <Text role="status" style={styles.text}>
+        {hint}
+      </Text>
+      {suggestedFleet && (
+        <Button
+          variant="link"
+          label="Show nearest"
+          onPress={() => onShowFleet(suggestedFleet)}
+        />
+      )}
+    </View>
+  );
+}
+
+function getHint({status, clusters, fleetsInView, isZoomedOut}: MapFeed) {
+  if (clusters.length > 0 || status === 'offline' || status === 'error') {
+    return null;
+  }
+  if (status === 'loading') {
+    return 'Finding bikes…';
+  }
+  if (fleetsInView.length === 0) {
+    return 'No fleets here';
+  }
+  return isZoomedOut
+    ? 'Zoom in to see bikes'
+    : 'No bikes here. Try moving the map.';
+}
+
+const styles = StyleSheet.create({
+  hint: {
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginHorizontal: spacing.gutter,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.full,
+    backgroundColor: colors.background,
+    boxShadow: shadows.floating,
+  },
+  text: {flexShrink: 1, paddingVertical: spacing.sm},
+});

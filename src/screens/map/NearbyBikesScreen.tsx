@@ -1,0 +1,85 @@
+import {ScrollView, StyleSheet} from 'react-native';
+import {formatDistance} from '../../../domain/format';
+import {AsyncContent} from '../../components/AsyncContent';
+import {Chip} from '../../components/Chip';
+import {ChipGroup} from '../../components/ChipGroup';
+import {EmptyState} from '../../components/EmptyState';
+import {Screen} from '../../components/Screen';
+import {Text} from '../../components/Text';
+import {TextTabs} from '../../components/TextTabs';
+import {spacing} from '../../constants/theme';
+import {useNearbyBikes} from '../../hooks/map/useNearbyBikes';
+import {useMoneyFormat} from '../../hooks/useMoneyFormat';
+import {BikeRow} from './BikeRow';
+
+const DURATIONS_IN_MINUTES = [15, 30, 60];
+const SORT_TABS = [
+  {value: 'nearest', label: 'Nearest'},
+  {value: 'cheapest', label: 'Cheapest'},
+] as const;
+
+export function NearbyBikesScreen() {
+  const formatCents = useMoneyFormat();
+  const nearby = useNearbyBikes();
+  const {offers} = nearby;
+
+  return (
+    <Screen title="Nearby bikes" isScrollable={false}>
+      <TextTabs
+        tabs={SORT_TABS}
+        value={nearby.sortOrder}
+        onChange={nearby.setSortOrder}
+      />
+      <ScrollView contentContainerStyle={styles.content}>
+        <ChipGroup>
+          {DURATIONS_IN_MINUTES.map(minutes => (
+            <Chip
+              key={minutes}
+              label={`${minutes} min`}
+              isSelected={minutes === nearby.durationMinutes}
+              onPress={() => nearby.setDurationMinutes(minutes)}
+            />
+          ))}
+        </ChipGroup>
+        <Text variant="caption" color="textSecondary">
+          Prices are for {nearby.durationMinutes} minutes, after tax and your
+          coupons.
+          {nearby.isOriginMapCenter &&
+            ' Distances are from the centre of the map.'}
+        </Text>
+        <AsyncContent
+          status={nearby.status}
+          hasContent={offers.length > 0}
+          onRetry={nearby.retry}>
+          {offers.map(offer => (
+            <BikeRow
+              key={offer.id}
+              {...offer}
+              price={formatCents(offer.quote.totalCents)}
+              couponCodes={offer.quote.appliedCoupons.map(({code}) => code)}
+              onPress={() => nearby.openBike(offer)}
+            />
+          ))}
+          {offers.length === 0 && (
+            <EmptyState
+              illustration="map"
+              title="No bikes nearby"
+              message={`None is available within ${formatDistance(nearby.radiusMeters)} right now.`}
+              action={{label: 'Back to the map', onPress: nearby.openMap}}
+            />
+          )}
+        </AsyncContent>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xl,
+  },
+});
