@@ -1,9 +1,9 @@
 import type {CallableInput, CallableOutput} from '../../../domain/callables';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
-import {checkRateLimit} from '../core/rateLimit';
 import {loadUser} from '../core/users';
 import {loadOwnRide} from '../rides/references';
+import {createSupportRequest} from './createSupportRequest';
 import {getTicketsRef, queueTicket} from './tickets';
 
 export async function createTicket(
@@ -16,17 +16,8 @@ export async function createTicket(
   const ride = rideId ? await loadOwnRide(firestore, userId, rideId) : null;
 
   const id = deriveDocumentId('ticket', userId, requestId);
-  await firestore.runTransaction(async transaction => {
-    if ((await transaction.get(getTicketsRef(firestore).doc(id))).exists) {
-      return;
-    }
-    const recordUse = await checkRateLimit(
-      transaction,
-      dependencies,
-      'ticketsAndReports',
-      userId,
-    );
-    recordUse();
+  const ticketRef = getTicketsRef(firestore).doc(id);
+  await createSupportRequest(dependencies, userId, ticketRef, transaction => {
     queueTicket(transaction, dependencies, {id, userId, subject, body, ride});
   });
   return {ticketId: id};

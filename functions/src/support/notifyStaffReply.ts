@@ -1,3 +1,4 @@
+import {formatLinkPath, type LinkTarget} from '../../../domain/links';
 import {idSchema} from '../../../domain/schemas/common';
 import type {MailMessage} from '../../../domain/schemas/mail';
 import type {Ticket, TicketMessage} from '../../../domain/schemas/support';
@@ -15,7 +16,7 @@ export async function notifyStaffReply(
   messageId: string,
   pathParameters: Record<string, string>,
 ): Promise<void> {
-  const {firestore, getCurrentTimeMs} = dependencies;
+  const {configuration, firestore, getCurrentTimeMs} = dependencies;
   const ticketId = idSchema.parse(pathParameters.ticketId);
   const ticketRef = getTicketsRef(firestore).doc(ticketId);
   const replyRef = getTicketMessagesRef(firestore, ticketId).doc(messageId);
@@ -41,17 +42,19 @@ export async function notifyStaffReply(
       });
     }
     const id = deriveDocumentId('staffReply', ticketId, messageId);
+    const target: LinkTarget = {kind: 'ticket', id: ticketId};
     queueNotification(transaction, dependencies, user, {
       id,
       category: 'support',
       title: 'Support replied',
       body: ticket.subject,
-      target: {kind: 'ticket', id: ticketId},
+      target,
     });
+    const url = `${configuration.LINK_BASE_URL}/${formatLinkPath(target)}`;
     queueMail(transaction, dependencies, {
       id,
       userId: user.id,
-      message: createReplyMessage(user, ticket, reply),
+      message: createReplyMessage(user, ticket, reply, url),
     });
   });
 }
@@ -60,15 +63,13 @@ function createReplyMessage(
   user: User,
   ticket: Ticket,
   reply: TicketMessage,
+  url: string,
 ): MailMessage {
   return {
     to: user.email,
     subject: `Support replied: ${ticket.subject}`,
     heading: ticket.subject,
-    paragraphs: [
-      `Hi ${user.name},`,
-      reply.body,
-      'To answer, open the Anyspoke app and go to Profile, then Support.',
-    ],
+    paragraphs: [`Hi ${user.name},`, reply.body],
+    link: {label: 'Answer in the app', url},
   };
 }

@@ -2,10 +2,10 @@ import type {CallableInput, CallableOutput} from '../../../domain/callables';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
 import {getBikeRef, loadAccessibleFleet} from '../core/fleets';
-import {checkRateLimit} from '../core/rateLimit';
 import {createRequestError} from '../core/requestError';
 import {loadUser} from '../core/users';
 import {loadUploadedPhotoPath} from '../photos/photoReferences';
+import {createSupportRequest} from './createSupportRequest';
 import {getProblemReportsRef, queueProblemReport} from './problemReports';
 
 export async function reportProblem(
@@ -30,17 +30,7 @@ export async function reportProblem(
 
   const reportId = deriveDocumentId('problemReport', userId, requestId);
   const reportRef = getProblemReportsRef(firestore).doc(reportId);
-  await firestore.runTransaction(async transaction => {
-    if ((await transaction.get(reportRef)).exists) {
-      return;
-    }
-    const recordUse = await checkRateLimit(
-      transaction,
-      dependencies,
-      'ticketsAndReports',
-      userId,
-    );
-    recordUse();
+  await createSupportRequest(dependencies, userId, reportRef, transaction => {
     queueProblemReport(transaction, dependencies, {
       id: reportId,
       userId,

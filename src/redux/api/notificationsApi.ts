@@ -5,12 +5,10 @@ import {
   getDocsFromServer,
   limit,
   query,
-  updateDoc,
   where,
   writeBatch,
 } from 'firebase/firestore';
 import {userNotificationSchema} from '../../../domain/schemas/notification';
-import type {NotificationCategory} from '../../../domain/schemas/user';
 import type {ThunkExtra} from '../thunkExtra';
 import {baseApi} from './baseApi';
 import {defineQueryListener} from './listeners';
@@ -27,17 +25,10 @@ interface ReadRequest {
   notificationIds: string[];
 }
 
-interface PreferenceChange {
-  userId: string;
-  category: NotificationCategory;
-  isEnabled: boolean;
-}
-
 export const {
   useListNotificationsInfiniteQuery,
   useMarkAllNotificationsReadMutation,
   useMarkNotificationsReadMutation,
-  useSetNotificationPreferenceMutation,
   useWatchUnreadNotificationsQuery,
 } = baseApi.injectEndpoints({
   endpoints: build => ({
@@ -62,14 +53,6 @@ export const {
       ...defineRequestEndpoint(markAllNotificationsRead),
       invalidatesTags: LIST_TAGS,
     }),
-    setNotificationPreference: build.mutation(
-      defineRequestEndpoint(
-        ({firebase}, {userId, category, isEnabled}: PreferenceChange) =>
-          updateDoc(doc(firebase.firestore, 'users', userId), {
-            [`notifPrefs.${category}`]: isEnabled,
-          }),
-      ),
-    ),
   }),
 });
 

@@ -23,7 +23,8 @@ const CATEGORY_TEXTS: Record<
 };
 
 export function NotificationSettingsScreen() {
-  const {preferences, errorMessage, setPreference} = useNotificationSettings();
+  const {errorMessage, getPreference, setPreference} =
+    useNotificationSettings();
 
   return (
     <Screen
@@ -40,7 +41,7 @@ export function NotificationSettingsScreen() {
             {index > 0 && <Divider />}
             <SwitchRow
               {...CATEGORY_TEXTS[category]}
-              value={preferences[category]}
+              value={getPreference(category)}
               onChange={isEnabled => setPreference(category, isEnabled)}
             />
           </Fragment>

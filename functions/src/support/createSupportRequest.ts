@@ -1,0 +1,28 @@
+import type {DocumentReference, Transaction} from 'firebase-admin/firestore';
+import type {Dependencies} from '../core/dependencies';
+import {checkRateLimit} from '../core/rateLimit';
+
+/**
+ * Writes a ticket or a report within their shared rate limit. When `reference`
+ * exists the request is a repeat, which is neither written nor counted.
+ */
+export function createSupportRequest(
+  dependencies: Dependencies,
+  userId: string,
+  reference: DocumentReference<unknown>,
+  queueWrites: (transaction: Transaction) => void,
+): Promise<void> {
+  return dependencies.firestore.runTransaction(async transaction => {
+    if ((await transaction.get(reference)).exists) {
+      return;
+    }
+    const recordUse = await checkRateLimit(
+      transaction,
+      dependencies,
+      'ticketsAndReports',
+      userId,
+    );
+    recordUse();
+    queueWrites(transaction);
+  });
+}
