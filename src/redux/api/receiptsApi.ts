@@ -9,7 +9,6 @@ import {MAX_OUTSTANDING_RECEIPT_COUNT} from '../../../domain/receipt';
 import {receiptSchema} from '../../../domain/schemas/receipt';
 import {baseApi} from './baseApi';
 import {defineQueryListener} from './listeners';
-import {definePagedListEndpoint} from './pagedLists';
 import {defineCallableEndpoint} from './requests';
 
 interface ReceiptKey {
@@ -17,7 +16,7 @@ interface ReceiptKey {
   receiptId: string;
 }
 
-function getReceiptsQuery(firestore: Firestore, userId: string) {
+export function getReceiptsQuery(firestore: Firestore, userId: string) {
   return query(
     collection(firestore, 'receipts'),
     where('userId', '==', userId),
@@ -25,24 +24,11 @@ function getReceiptsQuery(firestore: Firestore, userId: string) {
 }
 
 export const {
-  useListReceiptsInfiniteQuery,
   useWatchReceiptQuery,
   useWatchOutstandingReceiptsQuery,
   useEmailReceiptMutation,
 } = baseApi.injectEndpoints({
   endpoints: build => ({
-    listReceipts: build.infiniteQuery(
-      definePagedListEndpoint({
-        name: 'receipts',
-        schema: receiptSchema,
-        orderField: 'createdAt',
-        getQuery: (firestore, userId) =>
-          query(
-            getReceiptsQuery(firestore, userId),
-            where('isInHistory', '==', true),
-          ),
-      }),
-    ),
     // A query, because the rules deny a listener on a document that does not exist yet.
     watchReceipt: build.query(
       defineQueryListener(

@@ -1,0 +1,76 @@
+import {randomUUID} from 'node:crypto';
+import {z} from 'zod';
+import {MAX_NAME_LENGTH} from '../../../domain/limits';
+import {idSchema} from '../../../domain/schemas/common';
+import {grantCredit} from '../../../functions/src/payments/grantCredit';
+import {amountFieldSchema} from '../amountField';
+import {loadRiderField} from '../loadRiderField';
+import type {OperatorSection} from '../operatorSection';
+
+const fieldsSchema = z
+  .object({
+    requestId: idSchema,
+    userId: idSchema,
+    operatorId: z.string(),
+    amount: amountFieldSchema,
+    description: z.string().trim().min(1, 'Enter a note.').max(MAX_NAME_LENGTH),
+  })
+  .transform(({amount, operatorId, ...fields}) => ({
+    ...fields,
+    amountCents: amount,
+    operatorId: operatorId || null,
+  }));
+
+export const creditSection: OperatorSection = {
+  id: 'credit',
+  title: 'Wallet credit',
+
+  async loadForms({firestore}) {
+    const {docs: operators} = await firestore.collection('operators').get();
+    return [
+      {
+        title: 'Add credit to a wallet',
+        fields: [
+          {kind: 'hidden', name: 'requestId', value: randomUUID()},
+          await loadRiderField(firestore),
+          {
+            kind: 'select',
+            name: 'operatorId',
+            label: 'From',
+            options: [
+              {value: '', label: 'Anyspoke'},
+              ...operators.map(operator => ({
+                value: operator.id,
+                label: operator.get('name'),
+              })),
+            ],
+          },
+          {kind: 'text', name: 'amount', label: 'Amount', value: '5.00'},
+          {
+            kind: 'text',
+            name: 'description',
+            label: 'Note for the rider',
+            value: 'Thanks for riding',
+          },
+        ],
+        buttons: [
+          {action: 'grantPromoCredit', label: 'Grant promo credit'},
+          {action: 'grantGoodwill', label: 'Grant goodwill'},
+        ],
+      },
+    ];
+  },
+
+  actions: {
+    grantPromoCredit: (dependencies, fields) =>
+      grantCredit(dependencies, {
+        ...fieldsSchema.parse(fields),
+        type: 'promo_credit',
+      }),
+    grantGoodwill: (dependencies, fields) =>
+      grantCredit(dependencies, {
+        ...fieldsSchema.parse(fields),
+        type: 'goodwill',
+      }),
+  },
+};

@@ -1,0 +1,88 @@
+import {randomUUID} from 'node:crypto';
+import type {Firestore} from 'firebase-admin/firestore';
+import {z} from 'zod';
+import {formatMoney} from '../../../domain/format';
+import {
+  formatTripKind,
+  formatTripPeriod,
+  getReceiptStatus,
+  getRefundableAmounts,
+  RECEIPT_STATUS_LABELS,
+} from '../../../domain/receipt';
+import {idSchema} from '../../../domain/schemas/common';
+import type {Receipt} from '../../../domain/schemas/receipt';
+import {getUserRef} from '../../../functions/src/core/users';
+import {getReceiptsRef} from '../../../functions/src/payments/references';
+import {
+  refundReceiptInFull,
+  refundReceiptInPart,
+} from '../../../functions/src/payments/refundReceipt';
+import {amountFieldSchema} from '../amountField';
+import type {OperatorForm, OperatorSection} from '../operatorSection';
+
+const MAX_RECEIPT_COUNT = 20;
+
+const fullRefundSchema = z.object({receiptId: idSchema});
+const partialRefundSchema = fullRefundSchema.extend({
+  requestId: idSchema,
+  amount: amountFieldSchema,
+});
+
+export const refundSection: OperatorSection = {
+  id: 'refunds',
+  title: 'Refunds',
+
+  async loadForms({firestore}) {
+    const {docs} = await getReceiptsRef(firestore)
+      .orderBy('createdAt', 'desc')
+      .limit(MAX_RECEIPT_COUNT)
+      .get();
+    return Promise.all(
+      docs
+        .map(receipt => receipt.data())
+        .filter(receipt => receipt.reversedAt === null)
+        .map(receipt => loadRefundForm(firestore, receipt)),
+    );
+  },
+
+  actions: {
+    refundInPart(dependencies, fields) {
+      const {amount, ...request} = partialRefundSchema.parse(fields);
+      return refundReceiptInPart(dependencies, {
+        ...request,
+        amountCents: amount,
+      });
+    },
+    refundInFull: (dependencies, fields) =>
+      refundReceiptInFull(
+        dependencies,
+        fullRefundSchema.parse(fields).receiptId,
+      ),
+  },
+};
+
+async function loadRefundForm(
+  firestore: Firestore,
+  receipt: Receipt,
+): Promise<OperatorForm> {
+  const {currency, totalCents, trip} = receipt;
+  const user = (await getUserRef(firestore, receipt.userId).get()).data();
+  const {walletCents, cardCents} = getRefundableAmounts(receipt);
+  const status = RECEIPT_STATUS_LABELS[getReceiptStatus(receipt)];
+  return {
+    title: `${user?.email ?? 'Deleted account'}: ${formatTripKind(receipt)}`,
+    details: [
+      `${trip.fleetName}, ${formatTripPeriod(trip)}`,
+      `${status}. Total ${formatMoney(totalCents, currency)}, of which ${formatMoney(walletCents + cardCents, currency)} is not refunded.`,
+    ],
+    fields: [
+      {kind: 'hidden', name: 'receiptId', value: receipt.id},
+      {kind: 'hidden', name: 'requestId', value: randomUUID()},
+      {kind: 'text', name: 'amount', label: 'Amount'},
+    ],
+    buttons: [
+      {action: 'refundInPart', label: 'Refund this amount'},
+      {action: 'refundInFull', label: 'Refund everything'},
+    ],
+  };
+}

@@ -1,0 +1,30 @@
+import {skipToken} from '@reduxjs/toolkit/query';
+import {useWatchRideQuery} from '../../redux/api/historyApi';
+import {combineStatuses} from '../map/combineStatuses';
+import {useLatestRide} from '../ride/useLatestRide';
+import {useListener} from '../useListener';
+import {useReceipt} from '../wallet/useReceipt';
+
+/** The receipt or, until it exists, the ride that has the same id. */
+export function useReceiptOrRide(receiptId: string) {
+  const receipt = useReceipt(receiptId);
+  const latestRide = useLatestRide();
+  const isLatestRide = latestRide?.id === receiptId;
+  const needsServerRide = receipt.value === null && !isLatestRide;
+  const serverRide = useListener(
+    useWatchRideQuery(needsServerRide ? receiptId : skipToken),
+  );
+  const ride = isLatestRide ? latestRide : serverRide.value;
+  // A settled ride has a receipt, which only remains to be loaded.
+  const isReceiptUnloaded =
+    receipt.value === undefined && ride?.state === 'ended';
+
+  return {
+    receipt: receipt.value,
+    ride: isReceiptUnloaded ? undefined : ride,
+    status: needsServerRide
+      ? combineStatuses(receipt.status, serverRide.status)
+      : receipt.status,
+    retry: receipt.retry,
+  };
+}

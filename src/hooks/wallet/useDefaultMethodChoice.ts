@@ -1,0 +1,26 @@
+import {showToast} from '../../config/toast';
+import {getFailureMessage} from '../../constants/refusalMessages';
+import {useSetDefaultPaymentMethodMutation} from '../../redux/api/paymentMethodsApi';
+import {useUser} from '../useUser';
+
+export function useDefaultMethodChoice() {
+  const {defaultPaymentMethodId} = useUser();
+  const [setDefaultPaymentMethod, {isLoading, originalArgs}] =
+    useSetDefaultPaymentMethodMutation();
+
+  return {
+    /** Follows the rider's choice while it is being saved. */
+    defaultMethodId: isLoading
+      ? originalArgs?.paymentMethodId
+      : defaultPaymentMethodId,
+    async chooseDefaultMethod(paymentMethodId: string) {
+      if (isLoading || paymentMethodId === defaultPaymentMethodId) {
+        return;
+      }
+      const {error} = await setDefaultPaymentMethod({paymentMethodId});
+      if (error) {
+        showToast({tone: 'error', message: getFailureMessage(error)});
+      }
+    },
+  };
+}

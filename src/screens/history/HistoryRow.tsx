@@ -1,0 +1,57 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import {formatInstant, formatMoney} from '../../../domain/format';
+import {formatTripKind, getReceiptStatus} from '../../../domain/receipt';
+import type {Receipt} from '../../../domain/schemas/receipt';
+import {BIKE_TYPE_ICONS} from '../../components/BikeTypeIcon';
+import {ListRow} from '../../components/ListRow';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {ScreenName} from '../../routes/screenName';
+import {getReceiptBadge} from './receiptBadge';
+
+interface HistoryRowProps {
+  receipt: Receipt;
+}
+
+export function HistoryRow({receipt}: HistoryRowProps) {
+  const navigation = useAppNavigation();
+  const {id: receiptId, trip} = receipt;
+  const status = getReceiptStatus(receipt);
+  const subtitleLines = [
+    formatInstant(trip.startedAt, 'dateTime', trip.timezone),
+    formatTripKind(receipt),
+    formatPaymentSplit(receipt),
+  ];
+
+  return (
+    <ListRow
+      icon={receipt.rideId ? BIKE_TYPE_ICONS[trip.bikeType] : CalendarCheck}
+      title={trip.fleetName}
+      subtitle={subtitleLines.join('\n').trim()}
+      value={formatMoney(receipt.totalCents, receipt.currency)}
+      badge={
+        status === 'paid' || status === 'free' ? null : getReceiptBadge(status)
+      }
+      onPress={() => navigation.navigate(ScreenName.Receipt, {receiptId})}
+    />
+  );
+}
+
+/** "Coupon −$2.00 · Wallet $1.00 · Card $3.53"; empty when the card pays everything. */
+function formatPaymentSplit({
+  discountCents,
+  walletCents,
+  cardCents,
+  currency,
+}: Receipt): string {
+  if (discountCents === 0 && walletCents === 0) {
+    return '';
+  }
+  return Object.entries({
+    Coupon: -discountCents,
+    Wallet: walletCents,
+    Card: cardCents,
+  })
+    .filter(([, cents]) => cents !== 0)
+    .map(([label, cents]) => `${label}\u00A0${formatMoney(cents, currency)}`)
+    .join(' · ');
+}

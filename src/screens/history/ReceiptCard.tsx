@@ -1,0 +1,54 @@
+import {StyleSheet, View} from 'react-native';
+import {
+  formatTripKind,
+  formatTripPeriod,
+  getReceiptStatus,
+} from '../../../domain/receipt';
+import {getCheckoutRows} from '../../../domain/receiptRows';
+import type {Receipt} from '../../../domain/schemas/receipt';
+import {Badge} from '../../components/Badge';
+import {Card} from '../../components/Card';
+import {CheckoutPanel} from '../../components/CheckoutPanel';
+import {Text} from '../../components/Text';
+import {spacing} from '../../constants/theme';
+import {getReceiptBadge} from './receiptBadge';
+
+interface ReceiptCardProps {
+  receipt: Receipt;
+}
+
+export function ReceiptCard({receipt}: ReceiptCardProps) {
+  return (
+    <Card style={styles.card}>
+      <View>
+        <View style={styles.titleLine}>
+          <Text role="heading" variant="heading" style={styles.title}>
+            {receipt.trip.fleetName}
+          </Text>
+          <Badge {...getReceiptBadge(getReceiptStatus(receipt))} />
+        </View>
+        <Text>{formatTripKind(receipt)}</Text>
+        <Text color="textSecondary">{formatTripPeriod(receipt.trip)}</Text>
+      </View>
+      <CheckoutPanel
+        rows={getCheckoutRows(receipt)}
+        currency={receipt.currency}
+      />
+      <Text variant="caption" color="textSecondary" align="center">
+        Operated by {receipt.operatorName}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {padding: spacing.md},
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+    marginBottom: spacing.xs,
+  },
+  title: {flexShrink: 1},
+});

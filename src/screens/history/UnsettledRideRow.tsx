@@ -1,0 +1,29 @@
+import {formatInstant} from '../../../domain/format';
+import type {Ride} from '../../../domain/schemas/ride';
+import {BIKE_TYPE_ICONS} from '../../components/BikeTypeIcon';
+import {ListRow} from '../../components/ListRow';
+import {useMissingReceiptReason} from '../../hooks/history/useMissingReceiptReason';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {ScreenName} from '../../routes/screenName';
+import {MISSING_RECEIPT_TEXTS} from './missingReceiptTexts';
+
+interface UnsettledRideRowProps {
+  ride: Ride;
+}
+
+export function UnsettledRideRow({ride}: UnsettledRideRowProps) {
+  const navigation = useAppNavigation();
+  const {title, tone} = MISSING_RECEIPT_TEXTS[useMissingReceiptReason(ride)];
+
+  return (
+    <ListRow
+      icon={BIKE_TYPE_ICONS[ride.bikeType]}
+      title={ride.fleetName}
+      subtitle={formatInstant(ride.startedAt ?? ride.createdAt, 'dateTime')}
+      badge={{label: title, tone}}
+      onPress={() =>
+        navigation.navigate(ScreenName.Receipt, {receiptId: ride.id})
+      }
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import {AsyncContent} from '../../components/AsyncContent';
+import {EmptyState} from '../../components/EmptyState';
+import {Screen} from '../../components/Screen';
+import {Spinner} from '../../components/Spinner';
+import {useServices} from '../../hooks/useServices';
+import {useCardEntry} from '../../hooks/wallet/useCardEntry';
+
+const TITLE = 'Add card';
+
+export function AddCardScreen() {
+  const {CardEntryPage} = useServices();
+  const entry = useCardEntry();
+
+  if (entry.isSaving) {
+    return (
+      <Screen title={TITLE}>
+        <Spinner />
+      </Screen>
+    );
+  }
+  if (entry.saveFailure) {
+    return (
+      <Screen title={TITLE}>
+        <EmptyState
+          illustration="error"
+          title="Card not added"
+          {...entry.saveFailure}
+        />
+      </Screen>
+    );
+  }
+  if (!entry.session) {
+    return (
+      <Screen title={TITLE}>
+        <AsyncContent
+          status={entry.status}
+          hasContent={false}
+          onRetry={entry.restartSession}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen title={TITLE} isScrollable={false}>
+      <CardEntryPage
+        {...entry.session}
+        onReturn={entry.handleReturn}
+        onLoadError={entry.handleLoadError}
+      />
+    </Screen>
+  );
+}

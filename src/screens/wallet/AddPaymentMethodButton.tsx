@@ -1,0 +1,13 @@
+import {Button} from '../../components/Button';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {ScreenName} from '../../routes/screenName';
+
+export function AddPaymentMethodButton() {
+  const navigation = useAppNavigation();
+  return (
+    <Button
+      label="Add payment method"
+      onPress={() => navigation.navigate(ScreenName.AddPaymentMethod)}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import {Banner} from '../../components/Banner';
+import {ListRow} from '../../components/ListRow';
+import {Screen} from '../../components/Screen';
+import {Text} from '../../components/Text';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {usePlatformPay} from '../../hooks/wallet/usePlatformPay';
+import {ScreenName} from '../../routes/screenName';
+import {PlatformPayRow} from './PlatformPayRow';
+import {ProcessorNote} from './ProcessorNote';
+
+export function AddPaymentMethodScreen() {
+  const navigation = useAppNavigation();
+  const {provider, errorMessage, addProvider} = usePlatformPay();
+
+  return (
+    <Screen title="Add payment method">
+      <Text color="textSecondary">
+        Nothing is charged now. The method you add becomes your default and
+        works at every operator.
+      </Text>
+      <ListRow
+        icon={CreditCard}
+        title="Credit or debit card"
+        subtitle="Enter it on a secure page."
+        onPress={() => navigation.navigate(ScreenName.AddCard)}
+      />
+      {provider && (
+        <PlatformPayRow
+          provider={provider}
+          onPress={() => addProvider(provider)}
+        />
+      )}
+      {errorMessage && <Banner tone="error" message={errorMessage} />}
+      <ProcessorNote />
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import Wallet from 'lucide-react-native/icons/wallet';
+import {StyleSheet, View} from 'react-native';
+import {Card} from '../../components/Card';
+import {IconDisc} from '../../components/IconDisc';
+import {Text} from '../../components/Text';
+import {colors} from '../../constants/theme';
+import {useMoneyFormat} from '../../hooks/useMoneyFormat';
+import {useUser} from '../../hooks/useUser';
+
+export function BalanceCard() {
+  const {walletBalanceCents} = useUser();
+  const formatAmount = useMoneyFormat();
+
+  return (
+    <Card style={styles.card}>
+      <View accessible role="summary" style={styles.text}>
+        <Text color="panelTextSecondary">Wallet balance</Text>
+        <Text variant="largeTitle" color="panelText">
+          {formatAmount(walletBalanceCents)}
+        </Text>
+        <Text variant="caption" color="panelTextSecondary">
+          Used before your card, at every operator.
+        </Text>
+      </View>
+      <IconDisc icon={Wallet} color="onPrimary" backgroundColor="primary" />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {flexDirection: 'row', backgroundColor: colors.panel},
+  text: {flex: 1},
+});

@@ -1,0 +1,51 @@
+import TicketPercent from 'lucide-react-native/icons/ticket-percent';
+import {formatInstant} from '../../../domain/format';
+import type {UserCoupon} from '../../../domain/schemas/coupon';
+import {ListRow} from '../../components/ListRow';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useMoneyFormat} from '../../hooks/useMoneyFormat';
+import {ScreenName} from '../../routes/screenName';
+
+interface CouponRowProps {
+  coupon: UserCoupon;
+}
+
+export function CouponRow({coupon}: CouponRowProps) {
+  const navigation = useAppNavigation();
+  const formatAmount = useMoneyFormat();
+  const {amountOffCents, minSpendCents, operatorName, receiptId} = coupon;
+  const color = coupon.state === 'saved' ? 'primary' : 'textSecondary';
+  const discount =
+    amountOffCents === null
+      ? `${coupon.percentOff}%`
+      : formatAmount(amountOffCents);
+  const operatorTerm = operatorName ? `${operatorName} only` : 'Any operator';
+  const spendTerm = minSpendCents
+    ? ` · Spend ${formatAmount(minSpendCents)} or more`
+    : '';
+
+  return (
+    <ListRow
+      icon={TicketPercent}
+      iconColor={color}
+      title={coupon.code}
+      subtitle={`${operatorTerm}${spendTerm}\n${formatValidity(coupon)}`}
+      value={`${discount} off`}
+      valueColor={color}
+      onPress={
+        receiptId
+          ? () => navigation.navigate(ScreenName.Receipt, {receiptId})
+          : undefined
+      }
+    />
+  );
+}
+
+function formatValidity({state, validUntil}: UserCoupon): string {
+  const date = formatInstant(validUntil, 'date');
+  return {
+    saved: `Valid until ${date}`,
+    used: 'Used · View receipt',
+    expired: `Expired ${date}`,
+  }[state];
+}

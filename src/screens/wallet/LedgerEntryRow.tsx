@@ -1,0 +1,59 @@
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Gift from 'lucide-react-native/icons/gift';
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import TicketPercent from 'lucide-react-native/icons/ticket-percent';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import Wallet from 'lucide-react-native/icons/wallet';
+import {formatInstant} from '../../../domain/format';
+import type {LedgerEntry} from '../../../domain/schemas/payment';
+import {ListRow} from '../../components/ListRow';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useMoneyFormat} from '../../hooks/useMoneyFormat';
+import {ScreenName} from '../../routes/screenName';
+
+interface LedgerEntryRowProps {
+  entry: LedgerEntry;
+}
+
+export function LedgerEntryRow({entry}: LedgerEntryRowProps) {
+  const navigation = useAppNavigation();
+  const formatAmount = useMoneyFormat();
+  const {amountCents, receiptId, description, sourceLabel} = entry;
+  const isCredit = amountCents > 0;
+  const date = formatInstant(entry.createdAt, 'date');
+
+  return (
+    <ListRow
+      {...getIconAndTitle(entry)}
+      subtitle={`${description}\n${date} · ${sourceLabel ?? 'Wallet'}`}
+      value={`${isCredit ? '+' : ''}${formatAmount(amountCents)}`}
+      valueColor={isCredit ? 'success' : 'text'}
+      onPress={
+        receiptId
+          ? () => navigation.navigate(ScreenName.Receipt, {receiptId})
+          : undefined
+      }
+    />
+  );
+}
+
+function getIconAndTitle({type, source, amountCents, rideId}: LedgerEntry) {
+  switch (type) {
+    case 'charge':
+      return {
+        icon: source === 'card' ? CreditCard : Wallet,
+        title: rideId ? 'Ride' : 'Booking',
+      };
+    case 'refund':
+      return {icon: Undo2, title: 'Refund'};
+    case 'promo_credit':
+      return {icon: Gift, title: 'Promo credit'};
+    case 'goodwill':
+      return {icon: HeartHandshake, title: 'Goodwill credit'};
+    case 'coupon':
+      return {
+        icon: TicketPercent,
+        title: amountCents > 0 ? 'Coupon used' : 'Coupon returned',
+      };
+  }
+}

@@ -1,0 +1,80 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import {StyleSheet} from 'react-native';
+import {
+  formatPaymentMethod,
+  isCardExpired,
+} from '../../../domain/paymentMethod';
+import type {PaymentMethod} from '../../../domain/schemas/payment';
+import {HOUR_MS} from '../../../domain/time';
+import {Card} from '../../components/Card';
+import {IconButton} from '../../components/IconButton';
+import {RowText} from '../../components/RowText';
+import {SelectionMark} from '../../components/SelectionMark';
+import {Touchable} from '../../components/Touchable';
+import {colors, spacing} from '../../constants/theme';
+import {useCurrentTime} from '../../hooks/useCurrentTime';
+
+interface PaymentMethodRowProps {
+  method: PaymentMethod;
+  isDefault: boolean;
+  onChoose(): void;
+  onRemove(): void;
+}
+
+export function PaymentMethodRow({
+  method,
+  isDefault,
+  onChoose,
+  onRemove,
+}: PaymentMethodRowProps) {
+  const label = formatPaymentMethod(method);
+  const expiry = formatExpiry(method, useCurrentTime(HOUR_MS));
+
+  return (
+    <Card style={[styles.card, isDefault && styles.defaultCard]}>
+      <Touchable
+        role="radio"
+        aria-checked={isDefault}
+        onPress={onChoose}
+        style={styles.choice}>
+        <SelectionMark shape="radio" isSelected={isDefault} />
+        <RowText
+          title={label}
+          description={isDefault ? `Default · ${expiry}` : expiry}
+        />
+      </Touchable>
+      <IconButton
+        icon={Trash2}
+        color="textSecondary"
+        label={`Remove ${label}`}
+        onPress={onRemove}
+      />
+    </Card>
+  );
+}
+
+function formatExpiry(method: PaymentMethod, nowMs: number): string {
+  const month = String(method.expiryMonth).padStart(2, '0');
+  const year = String(method.expiryYear).slice(-2);
+  return `${isCardExpired(method, nowMs) ? 'Expired' : 'Expires'} ${month}/${year}`;
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 0,
+    padding: spacing.xs,
+    borderWidth: 1.5,
+    borderColor: colors.surface,
+  },
+  defaultCard: {borderColor: colors.primary},
+  choice: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+    paddingLeft: spacing.sm,
+  },
+});

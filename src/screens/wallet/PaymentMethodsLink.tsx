@@ -1,0 +1,26 @@
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import {formatPaymentMethod} from '../../../domain/paymentMethod';
+import {ListRow} from '../../components/ListRow';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useUser} from '../../hooks/useUser';
+import {usePaymentMethods} from '../../hooks/wallet/usePaymentMethods';
+import {ScreenName} from '../../routes/screenName';
+import {AddPaymentMethodButton} from './AddPaymentMethodButton';
+
+export function PaymentMethodsLink() {
+  const navigation = useAppNavigation();
+  const {defaultPaymentMethodId} = useUser();
+  const {defaultMethod} = usePaymentMethods();
+
+  if (defaultPaymentMethodId === null) {
+    return <AddPaymentMethodButton />;
+  }
+  return (
+    <ListRow
+      icon={CreditCard}
+      title="Payment methods"
+      subtitle={defaultMethod && formatPaymentMethod(defaultMethod)}
+      onPress={() => navigation.navigate(ScreenName.PaymentMethods)}
+    />
+  );
+}

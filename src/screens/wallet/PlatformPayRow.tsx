@@ -1,0 +1,35 @@
+import SmartphoneNfc from 'lucide-react-native/icons/smartphone-nfc';
+import {ActivityIndicator} from 'react-native';
+import {PAYMENT_METHOD_KIND_LABELS} from '../../../domain/paymentMethod';
+import {ListRow} from '../../components/ListRow';
+import {usePendingPress} from '../../components/usePendingPress';
+import {colors} from '../../constants/theme';
+import {useMoneyFormat} from '../../hooks/useMoneyFormat';
+import type {PlatformPayProvider} from '../../services/platformPay';
+
+/** The total on the native sheet, which cannot show zero. */
+const SHEET_TOTAL_CENTS = 1;
+
+interface PlatformPayRowProps {
+  provider: PlatformPayProvider;
+  onPress(): Promise<void>;
+}
+
+export function PlatformPayRow({provider, onPress}: PlatformPayRowProps) {
+  const formatAmount = useMoneyFormat();
+  const {isPending, handlePress} = usePendingPress(onPress);
+
+  return (
+    <ListRow
+      icon={SmartphoneNfc}
+      title={PAYMENT_METHOD_KIND_LABELS[provider]}
+      subtitle={`It shows ${formatAmount(SHEET_TOTAL_CENTS)} to check your card. You aren’t charged.`}
+      trailing={
+        isPending && (
+          <ActivityIndicator aria-label="Adding" color={colors.primary} />
+        )
+      }
+      onPress={handlePress}
+    />
+  );
+}

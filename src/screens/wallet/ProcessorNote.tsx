@@ -1,0 +1,24 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import {StyleSheet, View} from 'react-native';
+import {Text} from '../../components/Text';
+import {colors, sizes, spacing} from '../../constants/theme';
+import {useCardProcessorName} from '../../hooks/wallet/useCardProcessorName';
+
+export function ProcessorNote() {
+  const processorName = useCardProcessorName() ?? 'our card processor';
+
+  return (
+    <View style={styles.note}>
+      <ShieldCheck color={colors.textSecondary} size={sizes.icon} />
+      <Text variant="caption" color="textSecondary" style={styles.text}>
+        Payments are processed by {processorName}. Anyspoke never sees your card
+        number.
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: {flexDirection: 'row', gap: spacing.sm},
+  text: {flex: 1},
+});
