@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {emptySchema} from '../schemas/common';
+import {emptySchema, idSchema} from '../schemas/common';
 import {createNameSchema} from '../schemas/user';
 
 export const signatureSchema = z.object({
@@ -12,6 +12,21 @@ export const accountCallables = {
     output: z.void(),
   },
   completeSafetyWalkthrough: {input: emptySchema, output: z.void()},
+  submitIdCheck: {
+    input: z.object({
+      requestId: idSchema,
+      frontPhotoId: idSchema,
+      selfiePhotoId: idSchema,
+    }),
+    output: z.void(),
+  },
+  deleteAccount: {input: emptySchema, output: z.void()},
 };
 
-export type AccountRefusalReason = 'agreement_outdated';
+export type AccountRefusalReason =
+  | 'agreement_outdated'
+  | 'id_check_pending'
+  | 'id_already_verified'
+  | 'deletion_booking_open'
+  | 'deletion_balance_unpaid'
+  | 'deletion_payment_pending';

@@ -5,7 +5,7 @@ export const DELETION_EFFECTS: LegalSection[] = [
     heading: 'What we remove',
     paragraphs: [
       'Your name, email address, phone number and signature, your ID verification and all your photos.',
-      'Your saved payment methods, coupons, alerts, support conversations, shared locations and access to private fleets. Unused wallet credit is lost.',
+      'Your saved payment methods, coupons, alerts, invites, feedback, problem reports, support conversations, shared locations and access to private fleets. Unused wallet credit is lost.',
     ],
   },
   {
@@ -17,7 +17,7 @@ export const DELETION_EFFECTS: LegalSection[] = [
   {
     heading: 'Before you can delete',
     paragraphs: [
-      'End your ride, cancel or leave any upcoming booking and pay any unpaid balance. Payments and refunds in progress have to finish first.',
+      'End your ride, cancel any upcoming booking that you organize and pay any unpaid balance. Payments and refunds in progress have to finish first.',
     ],
   },
 ];

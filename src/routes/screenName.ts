@@ -40,6 +40,7 @@ export enum ScreenName {
   // Profile
   EditProfile = 'EditProfile',
   ChangeEmail = 'ChangeEmail',
+  ChangeEmailCode = 'ChangeEmailCode',
   IdVerification = 'IdVerification',
   NotificationSettings = 'NotificationSettings',
   SignedAgreement = 'SignedAgreement',

@@ -4,6 +4,7 @@ import {setUpRules} from '../support/rules';
 const rules = setUpRules();
 
 describe.each([
+  'accountDeletions',
   'cardRefunds',
   'coupons',
   'operatorSettings',

@@ -48,7 +48,7 @@ function createChangeNotice(user: User, newEmail: string): MailMessage {
     paragraphs: [
       `Hi ${user.name},`,
       `Your Anyspoke account now uses ${newEmail}. Sign-in codes and receipts go there from now on.`,
-      'If this wasn’t you, open the app on a phone where you are still signed in, change the address back under Profile, and tell us under Help and support.',
+      'If this wasn’t you, open the app on a phone where you are still signed in, change the address back under Profile, and tell us under Support.',
     ],
   };
 }

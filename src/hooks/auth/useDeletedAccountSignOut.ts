@@ -1,4 +1,5 @@
 import {useEffect} from 'react';
+import {showToast} from '../../config/toast';
 import {endSession} from '../../redux/api/endSession';
 import {useAppDispatch} from '../useStore';
 
@@ -8,6 +9,7 @@ export function useDeletedAccountSignOut(isAccountDeleted: boolean): void {
 
   useEffect(() => {
     if (isAccountDeleted) {
+      showToast({tone: 'info', message: 'Your account has been deleted.'});
       dispatch(endSession()).catch(error =>
         console.warn('Ending the session of a deleted account failed:', error),
       );

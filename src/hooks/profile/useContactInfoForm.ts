@@ -14,9 +14,9 @@ const contactInfoSchema = createContactInfoSchema(
 
 export type ContactInfoForm = ReturnType<typeof useContactInfoForm>;
 
-export function useContactInfoForm() {
+export function useContactInfoForm(onSaved?: () => void) {
   const user = useUser();
-  const [updateUser, {error, isLoading, isSuccess}] = useUpdateUserMutation();
+  const [updateUser, {error, isLoading}] = useUpdateUserMutation();
   const {control, formState, handleSubmit, setFocus} = useForm({
     resolver: zodResolver(contactInfoSchema),
     defaultValues: {
@@ -29,11 +29,13 @@ export function useContactInfoForm() {
     control,
     setFocus,
     isSaving: isLoading,
-    isSaved: isSuccess,
-    hasUnsavedChanges: formState.isDirty && !isSuccess,
+    hasUnsavedChanges: formState.isDirty,
     errorMessage: error && getFailureMessage(error),
-    saveContactInfo: handleSubmit(changes =>
-      updateUser({userId: user.id, changes}),
-    ),
+    saveContactInfo: handleSubmit(async changes => {
+      const result = await updateUser({userId: user.id, changes});
+      if (!result.error) {
+        onSaved?.();
+      }
+    }),
   };
 }

@@ -1,4 +1,5 @@
 import {signOut} from 'firebase/auth';
+import {removeLockTokens} from '../features/ride/lockTokens';
 import {selectHasUnfinishedRide} from '../features/ride/selectors';
 import {userDataCleared} from '../persistence';
 import type {AppThunk} from '../store';
@@ -14,6 +15,7 @@ export function endSession(): AppThunk<Promise<void>> {
     dispatch(userDataCleared());
     await Promise.all([
       flushStorage(),
+      dispatch(removeLockTokens()),
       reminders.replaceReminders('ride', []),
       reminders.replaceReminders('booking', []),
     ]);

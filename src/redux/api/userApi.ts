@@ -1,12 +1,19 @@
 import {doc, runTransaction} from 'firebase/firestore';
-import {type User, userSchema} from '../../../domain/schemas/user';
+import {
+  type NotificationCategory,
+  type User,
+  userSchema,
+} from '../../../domain/schemas/user';
 import {baseApi} from './baseApi';
 import {defineDocumentListener} from './listeners';
 import {defineRequestEndpoint} from './requests';
 
 interface UserUpdate {
   userId: string;
-  changes: Partial<Pick<User, 'name' | 'phone' | 'notifPrefs'>>;
+  changes: Partial<
+    Pick<User, 'name' | 'phone'> &
+      Record<`notifPrefs.${NotificationCategory}`, boolean>
+  >;
 }
 
 export const {useWatchUserQuery, useUpdateUserMutation} =

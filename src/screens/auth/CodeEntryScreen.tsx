@@ -12,12 +12,10 @@ import {
 
 interface CodeEntryScreenProps extends CodeEntryOptions {
   submitLabel: string;
-  onBack?(): void;
 }
 
 export function CodeEntryScreen({
   submitLabel,
-  onBack,
   ...options
 }: CodeEntryScreenProps) {
   const entry = useCodeEntry(options);
@@ -25,7 +23,6 @@ export function CodeEntryScreen({
   return (
     <Screen
       title=""
-      onBack={onBack}
       footer={
         <Button
           label={entry.canRetry ? 'Try again' : submitLabel}

@@ -1,0 +1,75 @@
+import type {Dependencies} from '../core/dependencies';
+import {deriveDocumentId, processEachDocument} from '../core/firestore';
+import {getUserRef} from '../core/users';
+import {queueNotification} from '../notifications/queueNotification';
+import {getPhotosRef} from '../photos/photoReferences';
+import {getIdChecksRef} from './idChecks';
+
+const JOB_BATCH_SIZE = 50;
+
+const RESULT_ALERTS = {
+  verified: {
+    title: 'Your ID is verified',
+    body: 'You can now ride with every fleet that asks for ID.',
+  },
+  rejected: {
+    title: 'We couldn’t verify your ID',
+    body: 'See why, and try again with new photos.',
+  },
+};
+
+/** Completes the review that an operator tool wrote to `idChecks/{userId}`. */
+export async function applyIdReview(
+  dependencies: Dependencies,
+  userId: string,
+): Promise<void> {
+  const {firestore, getCurrentTimeMs} = dependencies;
+  const checkRef = getIdChecksRef(firestore).doc(userId);
+  const userRef = getUserRef(firestore, userId);
+
+  await firestore.runTransaction(async transaction => {
+    const user = (await transaction.get(userRef)).data();
+    const check = (await transaction.get(checkRef)).data();
+    if (
+      !user ||
+      !check ||
+      check.state === 'pending' ||
+      check.state === check.appliedState
+    ) {
+      return;
+    }
+    const idPhotos = await transaction.get(
+      getPhotosRef(firestore)
+        .where('userId', '==', userId)
+        .where('kind', 'in', ['id_front', 'id_selfie'])
+        .select(),
+    );
+
+    idPhotos.forEach(({ref}) => transaction.delete(ref));
+    transaction.update(checkRef, {
+      frontUrl: null,
+      selfieUrl: null,
+      reviewedAt: getCurrentTimeMs(),
+      appliedState: check.state,
+    });
+    transaction.update(userRef, {idStatus: check.state});
+    queueNotification(transaction, dependencies, user, {
+      id: deriveDocumentId('idReview', check.requestId, check.state),
+      category: 'support',
+      target: {kind: 'id-check'},
+      ...RESULT_ALERTS[check.state],
+    });
+  });
+}
+
+export function applyPendingIdReviews(
+  dependencies: Dependencies,
+): Promise<void> {
+  const reviewedChecks = getIdChecksRef(dependencies.firestore)
+    .where('appliedState', '==', 'pending')
+    .where('state', 'in', ['verified', 'rejected'])
+    .limit(JOB_BATCH_SIZE);
+  return processEachDocument(reviewedChecks, userId =>
+    applyIdReview(dependencies, userId),
+  );
+}

@@ -1,0 +1,60 @@
+import type {Transaction} from 'firebase-admin/firestore';
+import type {User} from '../../../domain/schemas/user';
+import {getCodeRecordRef} from '../auth/emailCodes';
+import {hasUpcomingBooking} from '../bookings/hasUpcomingBooking';
+import type {Dependencies} from '../core/dependencies';
+import {createRequestError} from '../core/requestError';
+import {getUserEmailRef, getUserRef} from '../core/users';
+import {hasOpenPayment} from '../payments/hasOpenPayment';
+import {assertNoOpenRide} from '../rides/assertNoOpenRide';
+import {getAccountDeletionsRef} from './eraseAccount';
+
+/** Closes the account atomically. `eraseAccount` then removes its other data. */
+export async function deleteAccount(
+  dependencies: Dependencies,
+  userId: string,
+): Promise<void> {
+  const {firestore} = dependencies;
+  const userRef = getUserRef(firestore, userId);
+
+  await firestore.runTransaction(async transaction => {
+    const user = (await transaction.get(userRef)).data();
+    if (!user) {
+      return;
+    }
+    await assertAccountIsSettled(transaction, dependencies, user);
+
+    const {email} = user;
+    transaction.delete(userRef);
+    transaction.delete(getUserEmailRef(firestore, email));
+    transaction.delete(getCodeRecordRef(firestore, {email, userId: null}));
+    transaction.set(getAccountDeletionsRef(firestore).doc(userId), {email});
+  });
+}
+
+async function assertAccountIsSettled(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  {id: userId, outstandingBalanceCents}: User,
+): Promise<void> {
+  const {firestore} = dependencies;
+  await assertNoOpenRide(transaction, firestore, userId);
+  if (await hasUpcomingBooking(dependencies, userId)) {
+    throw createRequestError(
+      'deletion_booking_open',
+      `userId ${userId} organizes an open booking`,
+    );
+  }
+  if (outstandingBalanceCents > 0) {
+    throw createRequestError(
+      'deletion_balance_unpaid',
+      `userId ${userId} has outstandingBalanceCents ${outstandingBalanceCents}`,
+    );
+  }
+  if (await hasOpenPayment(transaction, firestore, userId)) {
+    throw createRequestError(
+      'deletion_payment_pending',
+      `userId ${userId} has a pending charge or refund`,
+    );
+  }
+}

@@ -1,0 +1,92 @@
+import {FirebaseAuthError} from 'firebase-admin/auth';
+import type {Firestore} from 'firebase-admin/firestore';
+import {z} from 'zod';
+import {eraseBookings} from '../bookings/eraseBookings';
+import type {Dependencies} from '../core/dependencies';
+import {getTypedCollection, processEachDocument} from '../core/firestore';
+import {eraseLocationShares} from '../locationShares/eraseLocationShares';
+import {erasePayments} from '../payments/erasePayments';
+import {erasePhotos} from '../photos/erasePhotos';
+import {eraseSupportData} from '../support/eraseSupportData';
+import {getIdChecksRef} from './idChecks';
+
+const JOB_BATCH_SIZE = 20;
+
+/** Idempotent, and runs after the user document has been deleted. */
+type EraseStep = (
+  dependencies: Dependencies,
+  userId: string,
+  email: string,
+) => Promise<void>;
+
+// eraseSupportData is last because it also deletes the mail and alerts that other steps queue.
+const ERASE_STEPS: EraseStep[] = [
+  deleteAuthUser,
+  eraseEntitlements,
+  erasePhotos,
+  eraseLocationShares,
+  eraseBookings,
+  erasePayments,
+  eraseSupportData,
+];
+
+/** `accountDeletions/{userId}` exists until every step has succeeded. */
+export function getAccountDeletionsRef(firestore: Firestore) {
+  return getTypedCollection(
+    firestore,
+    'accountDeletions',
+    z.object({email: z.string()}),
+  );
+}
+
+export async function eraseAccount(
+  dependencies: Dependencies,
+  userId: string,
+): Promise<void> {
+  const deletionRef = getAccountDeletionsRef(dependencies.firestore).doc(
+    userId,
+  );
+  const deletion = (await deletionRef.get()).data();
+  if (!deletion) {
+    return;
+  }
+  for (const runStep of ERASE_STEPS) {
+    await runStep(dependencies, userId, deletion.email);
+  }
+  await deletionRef.delete();
+}
+
+export function retryAccountDeletions(
+  dependencies: Dependencies,
+): Promise<void> {
+  return processEachDocument(
+    getAccountDeletionsRef(dependencies.firestore).limit(JOB_BATCH_SIZE),
+    userId => eraseAccount(dependencies, userId),
+  );
+}
+
+async function deleteAuthUser(
+  {auth}: Dependencies,
+  userId: string,
+): Promise<void> {
+  try {
+    await auth.deleteUser(userId);
+  } catch (error) {
+    const isAlreadyDeleted =
+      error instanceof FirebaseAuthError &&
+      error.code === 'auth/user-not-found';
+    if (!isAlreadyDeleted) {
+      throw error;
+    }
+  }
+}
+
+async function eraseEntitlements(
+  {firestore}: Dependencies,
+  userId: string,
+): Promise<void> {
+  await getIdChecksRef(firestore).doc(userId).delete();
+  await firestore.recursiveDelete(
+    firestore.collection(`users/${userId}/fleetAccess`),
+  );
+}

@@ -1,0 +1,55 @@
+import {DELETION_EFFECTS} from '../../../domain/legal/accountDeletion';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {Dialog} from '../../components/Dialog';
+import {Screen} from '../../components/Screen';
+import {useAccountDeletion} from '../../hooks/profile/useAccountDeletion';
+import {useMoneyFormat} from '../../hooks/useMoneyFormat';
+import {useUser} from '../../hooks/useUser';
+import {LegalSections} from './LegalSections';
+
+export function DeleteAccountScreen() {
+  const {email, walletBalanceCents} = useUser();
+  const formatCents = useMoneyFormat();
+  const deletion = useAccountDeletion();
+
+  return (
+    <Screen
+      title="Delete account"
+      footer={
+        <>
+          {deletion.refusalMessage && (
+            <Banner tone="warning" message={deletion.refusalMessage} />
+          )}
+          <Button
+            variant="destructive"
+            label="Delete my account"
+            isDisabled={deletion.refusalMessage !== null}
+            onPress={deletion.openConfirmation}
+          />
+        </>
+      }>
+      {walletBalanceCents > 0 && (
+        <Banner
+          tone="warning"
+          message={`You’ll lose the ${formatCents(walletBalanceCents)} in your wallet.`}
+        />
+      )}
+      <LegalSections
+        introduction="This closes your account with every operator, and it can’t be undone."
+        sections={DELETION_EFFECTS}
+      />
+      <Dialog
+        isVisible={deletion.isConfirming}
+        isDestructive
+        title="Delete your account?"
+        message={`The account for ${email} will be deleted for good.`}
+        confirmLabel="Yes, delete it"
+        cancelLabel="Keep my account"
+        error={deletion.errorMessage}
+        onConfirm={deletion.deleteAccount}
+        onCancel={deletion.closeConfirmation}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {DiscardDialog} from '../../components/DiscardDialog';
+import {PhotoField} from '../../components/PhotoField';
+import {Screen} from '../../components/Screen';
+import {Text} from '../../components/Text';
+import {useIdCheckForm} from '../../hooks/profile/useIdCheckForm';
+import {useDiscardGuard} from '../../hooks/useDiscardGuard';
+import {IdRejectionBanner} from './IdRejectionBanner';
+import {IdUploadProgress} from './IdUploadProgress';
+
+interface IdCheckFormScreenProps {
+  isForRide: boolean;
+  isRetry: boolean;
+}
+
+export function IdCheckFormScreen({
+  isForRide,
+  isRetry,
+}: IdCheckFormScreenProps) {
+  const form = useIdCheckForm();
+  const guard = useDiscardGuard(form.hasAnyPhoto);
+
+  return (
+    <Screen
+      title="ID verification"
+      footer={
+        <>
+          {form.errorMessage && (
+            <Banner tone="error" message={form.errorMessage} />
+          )}
+          {form.uploadStep && <IdUploadProgress step={form.uploadStep} />}
+          <Button
+            label="Submit for review"
+            isDisabled={!form.hasBothPhotos}
+            isLoading={form.uploadStep !== null}
+            onPress={form.submitPhotos}
+          />
+        </>
+      }>
+      {isRetry && <IdRejectionBanner />}
+      {isForRide && !isRetry && (
+        <Banner message="This fleet asks for ID before your first ride." />
+      )}
+      <Text color="textSecondary">
+        One check works with every fleet. Only the reviewer sees these two
+        photos, and we delete them afterwards.
+      </Text>
+      <PhotoField
+        label="Front of your ID"
+        hint="Driver’s license, ID card or passport. Show all four corners, without glare."
+        capture={form.frontCapture}
+      />
+      <PhotoField
+        label="Selfie"
+        hint="Face the camera in good light, without sunglasses or a helmet."
+        capture={form.selfieCapture}
+      />
+      <DiscardDialog guard={guard} />
+    </Screen>
+  );
+}

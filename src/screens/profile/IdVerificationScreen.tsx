@@ -1,0 +1,51 @@
+import {Button} from '../../components/Button';
+import {Confirmation} from '../../components/Confirmation';
+import {EmptyState} from '../../components/EmptyState';
+import {Screen} from '../../components/Screen';
+import {useAppNavigation, useRouteParams} from '../../hooks/useAppNavigation';
+import {useUser} from '../../hooks/useUser';
+import type {ScreenName} from '../../routes/screenName';
+import {IdCheckFormScreen} from './IdCheckFormScreen';
+
+export function IdVerificationScreen() {
+  const {idStatus} = useUser();
+  const navigation = useAppNavigation();
+  const isForRide =
+    useRouteParams<ScreenName.IdVerification>()?.isForRide ?? false;
+
+  if (idStatus === 'none' || idStatus === 'rejected') {
+    return (
+      <IdCheckFormScreen
+        key={idStatus}
+        isForRide={isForRide}
+        isRetry={idStatus === 'rejected'}
+      />
+    );
+  }
+
+  const isVerified = idStatus === 'verified';
+  return (
+    <Screen
+      title="ID verification"
+      footer={
+        <Button
+          label={isForRide ? 'Back to the bike' : 'Done'}
+          variant={isVerified ? 'primary' : 'secondary'}
+          onPress={() => navigation.goBack()}
+        />
+      }>
+      {isVerified ? (
+        <Confirmation
+          title="You’re verified"
+          message="This counts at every fleet that asks for ID. Your photos have been deleted."
+        />
+      ) : (
+        <EmptyState
+          illustration="idCard"
+          title="We’re reviewing your ID"
+          message="The result appears here as soon as it’s ready. Meanwhile you can ride with fleets that don’t ask for ID."
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import {MINUTE_MS} from '../../../domain/time';
+import {CURRENT_AGREEMENT_VERSION} from '../../../domain/user';
+import {completeSafetyWalkthrough} from '../../../functions/src/account/completeSafetyWalkthrough';
+import {signAgreement} from '../../../functions/src/account/signAgreement';
+import {loadUser} from '../../../functions/src/core/users';
+import {expectRefusal} from '../../support/expectRefusal';
+import {seedUser} from '../../support/seed';
+import {INITIAL_TIME_MS, setUpServer} from '../../support/server';
+
+const server = setUpServer();
+
+beforeEach(() =>
+  seedUser(server, {
+    id: 'rider',
+    agreementVersion: '2026-01',
+    safetyCompletedAt: null,
+  }),
+);
+
+function submitSignature(
+  signedName: string,
+  version = CURRENT_AGREEMENT_VERSION,
+) {
+  return signAgreement(server.dependencies, 'rider', {version, signedName});
+}
+
+it('keeps the name and the time of the first signature of a version', async () => {
+  await submitSignature('First Signature');
+  server.clock.advanceTime(MINUTE_MS);
+  await submitSignature('Second Signature');
+
+  expect(await loadUser(server.firestore, 'rider')).toMatchObject({
+    agreementVersion: CURRENT_AGREEMENT_VERSION,
+    agreementSignedName: 'First Signature',
+    agreementSignedAt: INITIAL_TIME_MS,
+  });
+});
+
+it('refuses a signature of another version', async () => {
+  await expectRefusal(
+    submitSignature('Test Rider', '2026-06'),
+    'agreement_outdated',
+  );
+});
+
+it('keeps the time at which the safety walkthrough was first completed', async () => {
+  await completeSafetyWalkthrough(server.dependencies, 'rider');
+  server.clock.advanceTime(MINUTE_MS);
+  await completeSafetyWalkthrough(server.dependencies, 'rider');
+
+  const user = await loadUser(server.firestore, 'rider');
+  expect(user.safetyCompletedAt).toBe(INITIAL_TIME_MS);
+});

@@ -1,0 +1,35 @@
+import {randomUUID} from 'node:crypto';
+import {requestSignInCode} from '../../../functions/src/auth/requestSignInCode';
+import {verifySignInCode} from '../../../functions/src/auth/verifySignInCode';
+import {parseEmailCode} from '../../support/emailCode';
+import type {TestServer} from '../../support/server';
+
+const DEFAULT_EMAIL = 'rider@example.com';
+const DEFAULT_IP_ADDRESS = '192.0.2.1';
+
+export function getLastCode(server: TestServer): string {
+  return parseEmailCode(server.smtp.messages.at(-1)?.subject);
+}
+
+export async function requestCode(
+  server: TestServer,
+  {email = DEFAULT_EMAIL, ipAddress = DEFAULT_IP_ADDRESS} = {},
+): Promise<string> {
+  await requestSignInCode(server.dependencies, ipAddress, {email});
+  return getLastCode(server);
+}
+
+/** Resolves with the user id in the custom token. */
+export async function submitCode(
+  server: TestServer,
+  code: string,
+  {email = DEFAULT_EMAIL, requestId = String(randomUUID())} = {},
+): Promise<string> {
+  const {customToken} = await verifySignInCode(
+    server.dependencies,
+    DEFAULT_IP_ADDRESS,
+    {email, code, requestId},
+  );
+  const payload = Buffer.from(customToken.split('.')[1], 'base64url');
+  return JSON.parse(payload.toString()).uid;
+}
