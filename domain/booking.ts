@@ -1,3 +1,4 @@
+import {calculatePercentage} from './money';
 import type {
   Booking,
   BookingState,
@@ -17,6 +18,14 @@ export function calculateBookingPrice(
     multi_day: pricing.fullDayCents + pricing.perExtraDayCents * (dayCount - 1),
   };
   return centsPerBike[kind] * quantity;
+}
+
+/** The total with tax and without coupons. */
+export function calculateMaxBookingTotal({
+  priceCents,
+  operator,
+}: BookingTerms): number {
+  return priceCents + calculatePercentage(priceCents, operator.taxRatePct);
 }
 
 /** The largest quantity that `bookings` hold at one instant of the window. */

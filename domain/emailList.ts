@@ -1,4 +1,4 @@
-import {emailSchema} from './schemas/common';
+import {emailSchema, textSchema} from './schemas/common';
 
 /** A quoted display name, which may contain separators, before its address. */
 const QUOTED_NAME_PATTERN = /"[^"<>]*"\s*(?=<)/g;
@@ -31,6 +31,15 @@ export function parseEmailList(text: string): EmailList {
   }
   return {emails: [...emails], invalidEntries};
 }
+
+/** A form field that holds a list of addresses. */
+export const emailListSchema = textSchema.transform((text, context) => {
+  const {emails, invalidEntries} = parseEmailList(text);
+  if (invalidEntries.length > 0) {
+    context.addIssue(`“${invalidEntries[0]}” isn’t an email address.`);
+  }
+  return emails;
+});
 
 /** Of the text before "<address>", keeps the words that are addresses themselves. */
 function removeDisplayName(_match: string, prefix: string, address: string) {

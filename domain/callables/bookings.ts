@@ -37,6 +37,7 @@ const bookingQuoteSchema = z.object({
   /** The rates of late time. */
   pricing: pricingSchema,
   outOfAreaFeeCents: centsSchema,
+  requiresId: z.boolean(),
 });
 export type BookingQuote = z.infer<typeof bookingQuoteSchema>;
 

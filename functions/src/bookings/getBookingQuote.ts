@@ -30,5 +30,6 @@ export async function getBookingQuote(
     remainingCount,
     pricing,
     outOfAreaFeeCents: fleet.outOfAreaFeeCents,
+    requiresId: fleet.requiresId,
   };
 }

@@ -3,9 +3,9 @@ import type {LegalDocument} from '../../../domain/legal/legalDocument';
 import {PRIVACY_POLICY} from '../../../domain/legal/privacyPolicy';
 import {formatAppUrl, parseLink} from '../../../domain/links';
 import type {Dependencies} from '../core/dependencies';
-import {renderMailHtml} from '../mail/renderMail';
+import {type PageContent, renderMailHtml} from '../mail/renderMail';
 import {getAndroidAssociation, getAppleAssociation} from './appAssociations';
-import {loadInvitePage, type PageContent} from './loadInvitePage';
+import {loadInvitePage} from './loadInvitePage';
 
 interface LinkResponse {
   status: number;

@@ -4,9 +4,7 @@ import {getBookingRows} from '../bookings/bookingNotices';
 import {getBookingRef, getRiderRef} from '../bookings/bookingReferences';
 import type {Dependencies} from '../core/dependencies';
 import {loadRequiredDocument} from '../core/firestore';
-import type {renderMailHtml} from '../mail/renderMail';
-
-export type PageContent = Parameters<typeof renderMailHtml>[0];
+import type {PageContent} from '../mail/renderMail';
 
 /** What a browser shows when the app did not take the link. Null for an unknown invite. */
 export async function loadInvitePage(

@@ -3,6 +3,11 @@ import type {MailMessage} from '../../../domain/schemas/mail';
 
 type MailContent = Omit<MailMessage, 'to' | 'subject'>;
 
+/** A public web page, which shares the frame of a mail. */
+export interface PageContent extends MailContent {
+  sections?: {heading: string; paragraphs: string[]}[];
+}
+
 // Mail clients drop style sheets, so every style is inline.
 const STYLES = {
   body: 'margin:0;padding:20px;background:#081041;font:16px/1.5 Helvetica,Arial,sans-serif',
@@ -11,6 +16,7 @@ const STYLES = {
   panel:
     'max-width:460px;margin:0 auto;padding:30px;border-radius:20px;background:#FFFFFF;color:#081041;overflow-wrap:anywhere',
   heading: 'margin:0 0 15px;font-size:22px',
+  sectionHeading: 'margin:30px 0 0;font-size:18px',
   table: 'width:100%;border-collapse:collapse;color:#081041',
   emphasizedRow: 'border-top:1px dashed #6B7280;font-weight:bold',
   link: 'display:inline-block;padding:15px 30px;border-radius:15px;background:#FED428;color:#081041;font-weight:bold;text-decoration:none',
@@ -35,12 +41,17 @@ export function renderMailText({
 export function renderMailHtml({
   heading,
   paragraphs,
+  sections = [],
   rows = [],
   link,
-}: MailContent): string {
-  const paragraphElements = paragraphs.map(
-    text => `<p>${escapeHtml(text).replace(/\r?\n/g, '<br>')}</p>`,
-  );
+}: PageContent): string {
+  const textElements = [
+    ...paragraphs.map(renderParagraph),
+    ...sections.flatMap(section => [
+      `<h2 style="${STYLES.sectionHeading}">${escapeHtml(section.heading)}</h2>`,
+      ...section.paragraphs.map(renderParagraph),
+    ]),
+  ];
   const rowElements = rows.map(
     ({label, value, isEmphasized}) =>
       `<tr style="${isEmphasized ? STYLES.emphasizedRow : ''}">` +
@@ -60,10 +71,14 @@ export function renderMailHtml({
 <div style="${STYLES.brand}">Anyspoke</div>
 <div style="${STYLES.panel}">
 <h1 style="${STYLES.heading}">${escapeHtml(heading)}</h1>
-${paragraphElements.join('\n')}
+${textElements.join('\n')}
 <table role="presentation" cellpadding="5" style="${STYLES.table}">${rowElements.join('')}</table>
 ${linkElement}
 </div>
 </body>
 </html>`;
+}
+
+function renderParagraph(text: string): string {
+  return `<p>${escapeHtml(text).replace(/\r?\n/g, '<br>')}</p>`;
 }

@@ -17,6 +17,7 @@ import {
 import {baseApi} from './baseApi';
 import {defineDocumentListener, defineQueryListener} from './listeners';
 import {definePagedListEndpoint} from './pagedLists';
+import {defineCallableEndpoint} from './requests';
 
 const MAX_LISTENED_DOCUMENT_COUNT = 100;
 
@@ -37,6 +38,13 @@ export const {
   useListClosedBookingsInfiniteQuery,
   useWatchBookingQuery,
   useWatchRidersQuery,
+  useGetBookingQuoteQuery,
+  useClaimInvitesQuery,
+  useCreateBookingMutation,
+  useCancelBookingMutation,
+  useInviteRiderMutation,
+  useRemoveRiderMutation,
+  useRespondToInviteMutation,
 } = baseApi.injectEndpoints({
   endpoints: build => ({
     watchOpenBookings: build.query(
@@ -57,11 +65,13 @@ export const {
           getBookingsQuery(firestore, userId, CLOSED_BOOKING_STATES),
       }),
     ),
-    watchBooking: build.query(
-      defineDocumentListener(bookingSchema, (firestore, bookingId: string) =>
+    watchBooking: build.query({
+      ...defineDocumentListener(bookingSchema, (firestore, bookingId: string) =>
         doc(firestore, 'bookings', bookingId),
       ),
-    ),
+      // Declining stops the listener, so accepting afterwards needs a new one.
+      keepUnusedDataFor: 0,
+    }),
     /** Only the organizer may read every rider; an invitee passes `inviteeId`. */
     watchRiders: build.query(
       defineQueryListener(
@@ -77,5 +87,15 @@ export const {
           ),
       ),
     ),
+    getBookingQuote: build.query({
+      ...defineCallableEndpoint('getBookingQuote'),
+      keepUnusedDataFor: 0,
+    }),
+    claimInvites: build.query(defineCallableEndpoint('claimInvites')),
+    createBooking: build.mutation(defineCallableEndpoint('createBooking')),
+    cancelBooking: build.mutation(defineCallableEndpoint('cancelBooking')),
+    inviteRider: build.mutation(defineCallableEndpoint('inviteRider')),
+    removeRider: build.mutation(defineCallableEndpoint('removeRider')),
+    respondToInvite: build.mutation(defineCallableEndpoint('respondToInvite')),
   }),
 });

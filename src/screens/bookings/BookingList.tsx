@@ -1,3 +1,77 @@
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import {StyleSheet, View} from 'react-native';
+import {
+  formatBookedBikes,
+  formatBookingWindow,
+} from '../../../domain/bookingFormat';
+import type {Booking} from '../../../domain/schemas/booking';
+import {BIKE_TYPE_ICONS} from '../../components/BikeTypeIcon';
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import {ListRow} from '../../components/ListRow';
+import {PagedList} from '../../components/PagedList';
+import {SectionTitle} from '../../components/SectionTitle';
+import {spacing} from '../../constants/theme';
+import {useBookingList} from '../../hooks/bookings/useBookingList';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {ScreenName} from '../../routes/screenName';
+import {getBookingBadge} from './getBookingBadge';
+
 export function BookingList() {
-  return null;
+  const navigation = useAppNavigation();
+  const {list, upcomingCount, userId, nowMs} = useBookingList();
+  const bookAction = {
+    label: 'Book a bike',
+    onPress: () => navigation.navigate(ScreenName.NewBooking),
+  };
+
+  function renderBooking(booking: Booking, index: number) {
+    return (
+      <View style={styles.item}>
+        {(index === 0 || index === upcomingCount) && (
+          <SectionTitle title={index < upcomingCount ? 'Upcoming' : 'Past'} />
+        )}
+        <ListRow
+          icon={BIKE_TYPE_ICONS[booking.bikeType]}
+          title={formatBookingWindow(booking)}
+          subtitle={`${formatBookedBikes(booking)} · ${booking.fleetName}`}
+          badge={getBookingBadge(booking, userId, nowMs)}
+          onPress={() =>
+            navigation.navigate(ScreenName.BookingDetail, {
+              bookingId: booking.id,
+            })
+          }
+        />
+      </View>
+    );
+  }
+
+  return (
+    <PagedList
+      list={list}
+      renderItem={renderBooking}
+      header={
+        list.items.length > 0 && (
+          <Button
+            icon={CalendarPlus}
+            style={styles.bookButton}
+            {...bookAction}
+          />
+        )
+      }
+      empty={
+        <EmptyState
+          illustration="calendar"
+          title="No bookings yet"
+          message="Book ahead for yourself or a group, and your bikes will be waiting."
+          action={bookAction}
+        />
+      }
+    />
+  );
 }
+
+const styles = StyleSheet.create({
+  item: {gap: spacing.sm},
+  bookButton: {marginTop: spacing.xs},
+});

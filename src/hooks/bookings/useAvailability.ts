@@ -1,0 +1,91 @@
+import {skipToken} from '@reduxjs/toolkit/query';
+import {calculateBookingPrice} from '../../../domain/booking';
+import {formatBookingWindow} from '../../../domain/bookingFormat';
+import {
+  getBookingWindow,
+  getDayCount,
+  getPeriodBlocker,
+} from '../../../domain/bookingWindow';
+import {
+  type BookingPeriod,
+  bookingPeriodSchema,
+} from '../../../domain/schemas/booking';
+import type {Fleet, Pricing} from '../../../domain/schemas/fleet';
+import {getFailureMessage} from '../../constants/refusalMessages';
+import {useGetBookingQuoteQuery} from '../../redux/api/bookingsApi';
+
+interface Selection {
+  fleet: Fleet | undefined;
+  pricing: Pricing | undefined;
+  period: BookingPeriod;
+  quantity: number;
+  nowMs: number;
+}
+
+export type Availability = {remainingCount?: number} & (
+  | {kind: 'incomplete' | 'refused'; message: string}
+  | {kind: 'bookable'; windowLabel: string; priceCents: number}
+);
+
+/** Judges the form as it is filled in. `remainingCount` is absent until the server has answered. */
+export function useAvailability(selection: Selection): Availability {
+  const {pricing, period, quantity} = selection;
+  const availability = checkSelection(selection);
+  const {currentData: quote} = useGetBookingQuoteQuery(
+    pricing && availability.kind === 'bookable'
+      ? {
+          fleetId: pricing.fleetId,
+          bikeType: pricing.bikeType,
+          period,
+          // Constant, because remainingCount does not depend on these.
+          quantity: 1,
+          payMode: 'prepaid',
+          riderEmails: [],
+        }
+      : skipToken,
+  );
+  const remainingCount = quote?.remainingCount;
+  if (remainingCount !== undefined && quantity > remainingCount) {
+    const message = getFailureMessage({
+      reason: 'booking_capacity_exceeded',
+      remainingCount,
+    });
+    return {kind: 'refused', message, remainingCount};
+  }
+  return {...availability, remainingCount};
+}
+
+function checkSelection({
+  fleet,
+  pricing,
+  period,
+  quantity,
+  nowMs,
+}: Selection): Availability {
+  if (!fleet || !pricing) {
+    return {kind: 'incomplete', message: 'Choose a fleet and a bike type.'};
+  }
+  const issue = bookingPeriodSchema.safeParse(period).error?.issues[0];
+  if (issue) {
+    return {kind: 'incomplete', message: issue.message};
+  }
+  const reason = getPeriodBlocker(period, fleet, nowMs);
+  if (reason) {
+    return {kind: 'refused', message: getFailureMessage({reason})};
+  }
+  const {kind} = period;
+  const {timezone} = fleet;
+  return {
+    kind: 'bookable',
+    windowLabel: formatBookingWindow({
+      ...getBookingWindow(period, timezone),
+      kind,
+      timezone,
+    }),
+    priceCents: calculateBookingPrice(pricing, {
+      kind,
+      dayCount: getDayCount(period),
+      quantity,
+    }),
+  };
+}

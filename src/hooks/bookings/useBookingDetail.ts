@@ -1,0 +1,25 @@
+import {useWatchBookingQuery} from '../../redux/api/bookingsApi';
+import type {ScreenName} from '../../routes/screenName';
+import {useRouteParams} from '../useAppNavigation';
+import {useListener} from '../useListener';
+import {useUser} from '../useUser';
+import {useReceipt} from '../wallet/useReceipt';
+import {useBookingTime} from './useBookingTime';
+
+export function useBookingDetail() {
+  const {bookingId} = useRouteParams<ScreenName.BookingDetail>();
+  const {
+    value: booking,
+    status,
+    retry,
+  } = useListener(useWatchBookingQuery(bookingId));
+  return {
+    booking,
+    status,
+    retry,
+    /** Null for an invitee, and until an at-unlock booking is settled. */
+    receipt: useReceipt(bookingId).value,
+    userId: useUser().id,
+    nowMs: useBookingTime(),
+  };
+}

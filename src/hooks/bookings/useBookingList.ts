@@ -1,0 +1,41 @@
+import {
+  useClaimInvitesQuery,
+  useListClosedBookingsInfiniteQuery,
+} from '../../redux/api/bookingsApi';
+import {combineStatuses} from '../map/combineStatuses';
+import {usePagedList} from '../usePagedList';
+import {useUser} from '../useUser';
+import {useBookingTime} from './useBookingTime';
+import {useOpenBookings} from './useOpenBookings';
+
+export function useBookingList() {
+  const userId = useUser().id;
+  const openBookings = useOpenBookings();
+  const closedBookings = usePagedList(
+    useListClosedBookingsInfiniteQuery(userId),
+  );
+  // Invites that predate the account then arrive through the listener.
+  useClaimInvitesQuery(
+    {},
+    {skip: openBookings.status === 'offline', refetchOnMountOrArgChange: true},
+  );
+  // A booking that has just closed can be in both results for a moment.
+  const upcomingBookings = (openBookings.value ?? []).filter(
+    booking => !closedBookings.items.some(({id}) => id === booking.id),
+  );
+
+  return {
+    userId,
+    nowMs: useBookingTime(),
+    upcomingCount: upcomingBookings.length,
+    list: {
+      ...closedBookings,
+      items: [...upcomingBookings, ...closedBookings.items],
+      status: combineStatuses(openBookings.status, closedBookings.status),
+      retry() {
+        openBookings.retry();
+        closedBookings.retry();
+      },
+    },
+  };
+}

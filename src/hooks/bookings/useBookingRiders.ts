@@ -1,0 +1,40 @@
+import {getMaxInviteCount} from '../../../domain/booking';
+import type {Booking, BookingRider} from '../../../domain/schemas/booking';
+import {
+  useInviteRiderMutation,
+  useRemoveRiderMutation,
+  useWatchRidersQuery,
+} from '../../redux/api/bookingsApi';
+import {useListener} from '../useListener';
+import {useRequestId} from '../useRequestId';
+import {showOutcome} from './showOutcome';
+
+/** The organizer's view of the invitees. */
+export function useBookingRiders(booking: Booking) {
+  const bookingId = booking.id;
+  const {value: riders} = useListener(
+    useWatchRidersQuery({bookingId, inviteeId: null}),
+  );
+  const {requestId, renewRequestId} = useRequestId();
+  const [inviteRider] = useInviteRiderMutation();
+  const [sendRemoval] = useRemoveRiderMutation();
+
+  return {
+    riders: riders ?? [],
+    freeBikeCount: riders
+      ? getMaxInviteCount(booking) -
+        riders.filter(({inviteState}) => inviteState !== 'declined').length
+      : 0,
+    async resendInvite({email}: BookingRider) {
+      const {error} = await inviteRider({requestId, bookingId, email});
+      if (!error) {
+        renewRequestId();
+      }
+      showOutcome(error, `Invite sent to ${email}.`);
+    },
+    async removeRider({id, email}: BookingRider) {
+      const {error} = await sendRemoval({inviteId: id});
+      showOutcome(error, `Removed ${email}.`);
+    },
+  };
+}

@@ -1,0 +1,82 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect} from 'react';
+import {useForm, useWatch} from 'react-hook-form';
+import {createBookingFormSchema} from '../../../domain/bookingForms';
+import {sortByNumber} from '../../../domain/sortByNumber';
+import {MINUTE_MS} from '../../../domain/time';
+import {ScreenName} from '../../routes/screenName';
+import {useFleet} from '../map/useFleet';
+import {useFleets} from '../map/useFleets';
+import {useAppNavigation, useRouteParams} from '../useAppNavigation';
+import {useCurrentTime} from '../useCurrentTime';
+import {useDiscardGuard} from '../useDiscardGuard';
+import {useUser} from '../useUser';
+import {useAvailability} from './useAvailability';
+
+export function useNewBooking() {
+  const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
+  const preselection = useRouteParams<ScreenName.NewBooking>();
+  const nowMs = useCurrentTime(MINUTE_MS);
+  const {control, handleSubmit, setValue} = useForm({
+    resolver: zodResolver(createBookingFormSchema(useUser().email)),
+    defaultValues: {
+      fleetId: preselection?.fleetId ?? '',
+      bikeType: preselection?.bikeType ?? 'ebike',
+      quantity: 1,
+      period: {kind: 'full_day', startDate: ''},
+      payMode: 'prepaid',
+      riderEmails: '',
+    },
+  });
+  const [fleetId, bikeType, quantity, period, riderEmails] = useWatch({
+    control,
+    name: ['fleetId', 'bikeType', 'quantity', 'period', 'riderEmails'],
+  });
+  const {fleets} = useFleets();
+  const {fleet, pricing: fleetPricing, status, retry} = useFleet(fleetId);
+  const pricing = fleetPricing.find(entry => entry.bikeType === bikeType);
+
+  const fallbackFleetId = fleet ? undefined : fleets[0]?.id;
+  const fallbackBikeType = pricing ? undefined : fleetPricing[0]?.bikeType;
+  useEffect(() => {
+    if (fallbackFleetId) {
+      setValue('fleetId', fallbackFleetId);
+    }
+    if (fallbackBikeType) {
+      setValue('bikeType', fallbackBikeType);
+    }
+  }, [fallbackBikeType, fallbackFleetId, setValue]);
+
+  const availability = useAvailability({
+    fleet,
+    pricing,
+    period,
+    quantity,
+    nowMs,
+  });
+
+  return {
+    control,
+    // The preselected chip comes first, so that it is visible without scrolling.
+    fleets: sortByNumber(fleets, ({id}) =>
+      id === preselection?.fleetId ? 0 : 1,
+    ),
+    fleet,
+    bikeTypes: fleetPricing.map(entry => entry.bikeType),
+    pricing,
+    status,
+    retry,
+    nowMs,
+    availability,
+    hasRiders: quantity > 1 || riderEmails !== '',
+    // Confirming removes this screen from beneath, while it is not focused.
+    discardGuard: useDiscardGuard(isFocused && riderEmails.trim() !== ''),
+    reviewBooking: handleSubmit(draft =>
+      navigation.navigate(ScreenName.ConfirmBooking, {draft}),
+    ),
+  };
+}
+
+export type BookingFormControl = ReturnType<typeof useNewBooking>['control'];

@@ -1,0 +1,56 @@
+import {StyleSheet, View} from 'react-native';
+import {
+  formatBookedBikes,
+  formatBookingLength,
+  formatBookingWindow,
+} from '../../../domain/bookingFormat';
+import type {BookingTerms} from '../../../domain/schemas/booking';
+import {Badge, type BadgeProps} from '../../components/Badge';
+import {BIKE_TYPE_ICONS} from '../../components/BikeTypeIcon';
+import {Card} from '../../components/Card';
+import {DetailRow} from '../../components/DetailRow';
+import {Divider} from '../../components/Divider';
+import {IconDisc} from '../../components/IconDisc';
+import {Text} from '../../components/Text';
+
+interface BookingSummaryProps {
+  terms: BookingTerms;
+  badge?: BadgeProps;
+  organizerName?: string;
+}
+
+export function BookingSummary({
+  terms,
+  badge,
+  organizerName,
+}: BookingSummaryProps) {
+  return (
+    <Card>
+      {badge && (
+        <View style={styles.header}>
+          <IconDisc icon={BIKE_TYPE_ICONS[terms.bikeType]} />
+          <Badge {...badge} />
+        </View>
+      )}
+      <View>
+        <Text role="heading" variant="heading">
+          {formatBookingWindow(terms)}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {formatBookingLength(terms)}, in the fleet’s local time
+        </Text>
+      </View>
+      <Divider />
+      <DetailRow label="Bikes" value={formatBookedBikes(terms)} />
+      <DetailRow label="Fleet" value={terms.fleetName} />
+      <DetailRow label="Operator" value={terms.operator.name} />
+      {organizerName ? (
+        <DetailRow label="Booked by" value={organizerName} />
+      ) : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {flexDirection: 'row', justifyContent: 'space-between'},
+});

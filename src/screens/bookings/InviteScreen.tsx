@@ -1,0 +1,64 @@
+import type {ComponentProps} from 'react';
+import {EmptyState} from '../../components/EmptyState';
+import {Screen} from '../../components/Screen';
+import {Spinner} from '../../components/Spinner';
+import {getFailureMessage} from '../../constants/refusalMessages';
+import {useInviteLink} from '../../hooks/bookings/useInviteLink';
+import {useTabNavigation} from '../../hooks/useAppNavigation';
+import {useUser} from '../../hooks/useUser';
+import {ScreenName} from '../../routes/screenName';
+
+/** The refusals that trying again cannot change. */
+const FINAL_REFUSAL_TITLES: Partial<Record<string, string>> = {
+  booking_cancelled: 'This ride is off',
+  booking_ended: 'This ride is over',
+  invite_limit_reached: 'This ride is full',
+  invite_not_found: 'We can’t find this invite',
+};
+
+export function InviteScreen() {
+  const {email} = useUser();
+  const openTab = useTabNavigation();
+  const {failure, acceptInvite, switchAccount} = useInviteLink();
+
+  function getFailureContent(
+    reason: string,
+  ): ComponentProps<typeof EmptyState> {
+    const message = getFailureMessage(failure);
+    if (reason === 'invite_for_other_account') {
+      return {
+        illustration: 'mail',
+        title: 'This invite is for another account',
+        message: `You’re signed in as ${email}. Sign in with the address that got the invite.`,
+        action: {label: 'Use another account', onPress: switchAccount},
+      };
+    }
+    const title = FINAL_REFUSAL_TITLES[reason];
+    return title
+      ? {
+          illustration: 'calendar',
+          title,
+          message,
+          action: {
+            label: 'Find a bike',
+            onPress: () => openTab(ScreenName.Map),
+          },
+        }
+      : {
+          illustration: reason === 'no_connection' ? 'offline' : 'error',
+          title: 'We couldn’t open this invite',
+          message,
+          action: {label: 'Try again', onPress: acceptInvite},
+        };
+  }
+
+  return (
+    <Screen title="Invite">
+      {failure ? (
+        <EmptyState {...getFailureContent(failure.reason)} />
+      ) : (
+        <Spinner />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import {calculateMaxBookingTotal} from '../../../domain/booking';
+import type {BookingTerms} from '../../../domain/schemas/booking';
+import {Banner} from '../../components/Banner';
+import {useMoneyFormat} from '../../hooks/useMoneyFormat';
+
+interface PayAtUnlockNoteProps {
+  terms: BookingTerms;
+}
+
+export function PayAtUnlockNote({terms}: PayAtUnlockNoteProps) {
+  const formatMoney = useMoneyFormat();
+
+  return (
+    <Banner
+      title="You pay at the first unlock"
+      message={`The total is ${formatMoney(calculateMaxBookingTotal(terms))} at most, less the coupons and credit you have then. If nobody rides, you pay nothing.`}
+    />
+  );
+}

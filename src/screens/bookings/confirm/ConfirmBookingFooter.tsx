@@ -1,0 +1,67 @@
+import type {BookingQuote} from '../../../../domain/callables/bookings';
+import {Banner} from '../../../components/Banner';
+import {Button} from '../../../components/Button';
+import {getFailureMessage} from '../../../constants/refusalMessages';
+import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {useMoneyFormat} from '../../../hooks/useMoneyFormat';
+import {ScreenName} from '../../../routes/screenName';
+
+interface ConfirmBookingFooterProps {
+  quote: BookingQuote;
+  isQuoteLoading: boolean;
+  isCardMissing: boolean;
+  error: unknown;
+  onConfirm(): unknown;
+}
+
+export function ConfirmBookingFooter({
+  quote: {terms, checkout, remainingCount},
+  isQuoteLoading,
+  isCardMissing,
+  error,
+  onConfirm,
+}: ConfirmBookingFooterProps) {
+  const navigation = useAppNavigation();
+  const formatMoney = useMoneyFormat();
+
+  if (terms.quantity > remainingCount) {
+    return (
+      <>
+        <Banner
+          tone="error"
+          message={getFailureMessage({
+            reason: 'booking_capacity_exceeded',
+            remainingCount,
+          })}
+        />
+        <Button label="Change booking" onPress={navigation.goBack} />
+      </>
+    );
+  }
+  if (isCardMissing) {
+    return (
+      <Button
+        label="Add payment method"
+        onPress={() => navigation.navigate(ScreenName.AddPaymentMethod)}
+      />
+    );
+  }
+  const isCardChargedNow =
+    terms.payMode === 'prepaid' && checkout.cardCents > 0;
+  return (
+    <>
+      {error !== undefined && (
+        <Banner tone="error" message={getFailureMessage(error)} />
+      )}
+      <Button
+        label={
+          isCardChargedNow
+            ? `Book and pay ${formatMoney(checkout.cardCents)}`
+            : 'Confirm booking'
+        }
+        isDisabled={isQuoteLoading}
+        onPress={onConfirm}
+      />
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Users from 'lucide-react-native/icons/users';
+import {formatCount} from '../../../../domain/format';
+import {formatPaymentMethod} from '../../../../domain/paymentMethod';
+import {EmptyState} from '../../../components/EmptyState';
+import {ListRow} from '../../../components/ListRow';
+import {Screen} from '../../../components/Screen';
+import {Spinner} from '../../../components/Spinner';
+import {getFailureMessage} from '../../../constants/refusalMessages';
+import {useConfirmBooking} from '../../../hooks/bookings/useConfirmBooking';
+import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {ScreenName} from '../../../routes/screenName';
+import {BookingSummary} from '../BookingSummary';
+import {BookingConditions} from './BookingConditions';
+import {ConfirmBookingFooter} from './ConfirmBookingFooter';
+import {QuotePanel} from './QuotePanel';
+
+const TITLE = 'Confirm booking';
+
+export function ConfirmBookingScreen() {
+  const navigation = useAppNavigation();
+  const confirmation = useConfirmBooking();
+  const {quote, quoteError, riderEmails, paymentMethod} = confirmation;
+
+  if (quoteError) {
+    return (
+      <Screen title={TITLE}>
+        <EmptyState
+          illustration="error"
+          title="We can’t book this yet"
+          message={getFailureMessage(quoteError)}
+          action={
+            confirmation.isQuoteRefused
+              ? {label: 'Change booking', onPress: navigation.goBack}
+              : {label: 'Try again', onPress: confirmation.reloadQuote}
+          }
+        />
+      </Screen>
+    );
+  }
+  if (!quote) {
+    return (
+      <Screen title={TITLE}>
+        <Spinner />
+      </Screen>
+    );
+  }
+
+  const paymentMethodLabel = paymentMethod
+    ? formatPaymentMethod(paymentMethod)
+    : null;
+  return (
+    <Screen
+      title={TITLE}
+      footer={
+        <ConfirmBookingFooter
+          quote={quote}
+          isQuoteLoading={confirmation.isQuoteLoading}
+          isCardMissing={confirmation.isCardMissing}
+          error={confirmation.bookingError}
+          onConfirm={() => confirmation.confirmBooking(quote.checkout)}
+        />
+      }>
+      <BookingSummary terms={quote.terms} />
+      {riderEmails.length > 0 && (
+        <ListRow
+          icon={Users}
+          title={`${formatCount(riderEmails.length, 'rider')} to invite`}
+          subtitle={riderEmails.join('\n')}
+        />
+      )}
+      <QuotePanel quote={quote} paymentMethodLabel={paymentMethodLabel} />
+      {confirmation.needsCard && paymentMethodLabel !== null && (
+        <ListRow
+          icon={CreditCard}
+          title={paymentMethodLabel}
+          subtitle="Change payment method"
+          onPress={() => navigation.navigate(ScreenName.PaymentMethods)}
+        />
+      )}
+      <BookingConditions quote={quote} />
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import {getBookingLine} from '../../../../domain/bookingFormat';
+import type {BookingQuote} from '../../../../domain/callables/bookings';
+import {getCheckoutRows} from '../../../../domain/receiptRows';
+import {CheckoutPanel} from '../../../components/CheckoutPanel';
+import {useUser} from '../../../hooks/useUser';
+import {PayAtUnlockNote} from '../PayAtUnlockNote';
+
+interface QuotePanelProps {
+  quote: BookingQuote;
+  paymentMethodLabel: string | null;
+}
+
+export function QuotePanel({
+  quote: {terms, checkout},
+  paymentMethodLabel,
+}: QuotePanelProps) {
+  const {currency} = useUser();
+  const rows = getCheckoutRows({
+    ...checkout,
+    lines: [getBookingLine(terms)],
+    taxLabel: terms.operator.taxLabel,
+    taxRatePct: terms.operator.taxRatePct,
+    paymentMethodLabel,
+  });
+
+  return (
+    <>
+      <CheckoutPanel rows={rows} currency={currency} />
+      {terms.payMode === 'at_unlock' && <PayAtUnlockNote terms={terms} />}
+    </>
+  );
+}

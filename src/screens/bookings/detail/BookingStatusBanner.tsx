@@ -1,0 +1,85 @@
+import {getUnlockBlocker} from '../../../../domain/booking';
+import {formatWindowEnd} from '../../../../domain/bookingFormat';
+import type {Booking} from '../../../../domain/schemas/booking';
+import type {Receipt} from '../../../../domain/schemas/receipt';
+import {Banner} from '../../../components/Banner';
+import {getFailureMessage} from '../../../constants/refusalMessages';
+import {useReminderPermission} from '../../../hooks/bookings/useReminderPermission';
+import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {ScreenName} from '../../../routes/screenName';
+
+interface BookingStatusBannerProps {
+  booking: Booking;
+  receipt: Receipt | null | undefined;
+  nowMs: number;
+}
+
+/** Says what the rider can do now, or what the booking is waiting for. */
+export function BookingStatusBanner({
+  booking,
+  receipt,
+  nowMs,
+}: BookingStatusBannerProps) {
+  const navigation = useAppNavigation();
+  const reminderPermission = useReminderPermission();
+  const blocker = getUnlockBlocker(booking, nowMs);
+
+  switch (blocker) {
+    case 'booking_cancelled':
+      return booking.declineReason === null ? null : (
+        <Banner
+          tone="error"
+          title="Your card was declined"
+          message={`${booking.declineReason} Nothing was charged.`}
+        />
+      );
+    case 'booking_ended':
+      return booking.openRideIds.length === 0 ? null : (
+        <Banner
+          tone="warning"
+          message="The booking is over and a bike is still out. Late time is charged by the minute."
+        />
+      );
+    case 'booking_payment_pending':
+      return (
+        <Banner
+          tone="warning"
+          title="Your bikes are held"
+          message="We’re waiting for the card processor. There’s no need to book again."
+        />
+      );
+    case 'booking_not_started':
+      return (
+        <Banner
+          message="Unlock appears here when the booking starts."
+          action={
+            reminderPermission.isMissing
+              ? {
+                  label: 'Remind me',
+                  onPress: reminderPermission.enablePermission,
+                }
+              : undefined
+          }
+        />
+      );
+    case 'booking_bikes_in_use':
+      return <Banner message={getFailureMessage({reason: blocker})} />;
+    case null:
+      return receipt?.paymentState === 'declined' ? (
+        <Banner
+          tone="error"
+          title="Your card was declined"
+          message={`${receipt.declineReason} Choose another card, then unlock again.`}
+          action={{
+            label: 'Change card',
+            onPress: () => navigation.navigate(ScreenName.PaymentMethods),
+          }}
+        />
+      ) : (
+        <Banner
+          tone="success"
+          message={`Ride as often as you like until ${formatWindowEnd(booking)}.`}
+        />
+      );
+  }
+}

@@ -1,0 +1,53 @@
+import {getCancellationRule} from '../../../../domain/booking';
+import type {Booking} from '../../../../domain/schemas/booking';
+import type {Receipt} from '../../../../domain/schemas/receipt';
+import {Button} from '../../../components/Button';
+import {Dialog} from '../../../components/Dialog';
+import {useCancelBooking} from '../../../hooks/bookings/useCancelBooking';
+import {RefundRows} from './RefundRows';
+
+interface CancelBookingButtonProps {
+  booking: Booking;
+  receipt: Receipt | null;
+  nowMs: number;
+}
+
+export function CancelBookingButton({
+  booking,
+  receipt,
+  nowMs,
+}: CancelBookingButtonProps) {
+  const cancellation = useCancelBooking(booking.id);
+  const rule = getCancellationRule(booking, nowMs);
+  const refundMessage = receipt
+    ? 'You get back everything you paid.'
+    : 'Nothing has been charged, and nothing will be.';
+
+  return (
+    <>
+      {rule !== 'refused' && (
+        <Button
+          variant="destructive"
+          label="Cancel booking"
+          onPress={cancellation.showPrompt}
+        />
+      )}
+      <Dialog
+        isVisible={cancellation.isPromptVisible}
+        isDestructive
+        title="Cancel this booking?"
+        message={
+          rule === 'if_no_bike_available'
+            ? `It has started, so you can cancel only if no bike is available. ${refundMessage}`
+            : refundMessage
+        }
+        error={cancellation.errorMessage}
+        confirmLabel="Yes, cancel it"
+        cancelLabel="Keep booking"
+        onConfirm={cancellation.cancelBooking}
+        onCancel={cancellation.hidePrompt}>
+        {receipt && <RefundRows receipt={receipt} />}
+      </Dialog>
+    </>
+  );
+}

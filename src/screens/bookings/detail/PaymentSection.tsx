@@ -1,0 +1,45 @@
+import {getInviteBlocker} from '../../../../domain/booking';
+import {getCheckoutRows} from '../../../../domain/receiptRows';
+import type {Booking} from '../../../../domain/schemas/booking';
+import type {Receipt} from '../../../../domain/schemas/receipt';
+import {Banner} from '../../../components/Banner';
+import {CheckoutPanel} from '../../../components/CheckoutPanel';
+import {SectionTitle} from '../../../components/SectionTitle';
+import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {ScreenName} from '../../../routes/screenName';
+import {PayAtUnlockNote} from '../PayAtUnlockNote';
+
+interface PaymentSectionProps {
+  booking: Booking;
+  receipt: Receipt | null;
+  nowMs: number;
+}
+
+export function PaymentSection({booking, receipt, nowMs}: PaymentSectionProps) {
+  const navigation = useAppNavigation();
+
+  if (!receipt) {
+    const isClosed = getInviteBlocker(booking, nowMs) !== null;
+    return isClosed ? (
+      <Banner message="Nothing was charged for this booking." />
+    ) : (
+      <PayAtUnlockNote terms={booking} />
+    );
+  }
+  return (
+    <>
+      <SectionTitle
+        title="Payment"
+        action={{
+          label: 'Receipt',
+          onPress: () =>
+            navigation.navigate(ScreenName.Receipt, {receiptId: receipt.id}),
+        }}
+      />
+      <CheckoutPanel
+        rows={getCheckoutRows(receipt)}
+        currency={receipt.currency}
+      />
+    </>
+  );
+}

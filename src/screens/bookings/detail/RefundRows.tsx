@@ -1,0 +1,41 @@
+import {getRefundableAmounts} from '../../../../domain/receipt';
+import type {Receipt} from '../../../../domain/schemas/receipt';
+import {DetailRow} from '../../../components/DetailRow';
+import {useMoneyFormat} from '../../../hooks/useMoneyFormat';
+
+interface RefundRowsProps {
+  receipt: Receipt;
+}
+
+/** What a cancellation would return to each source. */
+export function RefundRows({receipt}: RefundRowsProps) {
+  const formatMoney = useMoneyFormat();
+  const {cardCents, walletCents} = getRefundableAmounts(receipt);
+
+  return (
+    <>
+      {receipt.paymentState === 'paid' && cardCents > 0 && (
+        <DetailRow
+          isOnPanel
+          label={`To ${receipt.paymentMethodLabel}`}
+          value={formatMoney(cardCents)}
+        />
+      )}
+      {walletCents > 0 && (
+        <DetailRow
+          isOnPanel
+          label="To your wallet"
+          value={formatMoney(walletCents)}
+        />
+      )}
+      {receipt.appliedCoupons.map(({code}) => (
+        <DetailRow
+          key={code}
+          isOnPanel
+          label="To your promotions"
+          value={code}
+        />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import {StyleSheet, View} from 'react-native';
+import type {BookingRider} from '../../../../domain/schemas/booking';
+import {Badge, type BadgeProps} from '../../../components/Badge';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {Text} from '../../../components/Text';
+import {spacing} from '../../../constants/theme';
+
+const BADGES: Record<BookingRider['inviteState'], BadgeProps> = {
+  sent: {label: 'No answer yet', tone: 'neutral'},
+  accepted: {label: 'Accepted', tone: 'success'},
+  declined: {label: 'Declined', tone: 'error'},
+};
+
+interface RiderRowProps {
+  rider: BookingRider;
+  isEditable: boolean;
+  onResend(): unknown;
+  onRemove(): void;
+}
+
+export function RiderRow({
+  rider: {email, inviteState},
+  isEditable,
+  onResend,
+  onRemove,
+}: RiderRowProps) {
+  return (
+    <Card style={[styles.card, isEditable && styles.editableCard]}>
+      <View style={[styles.line, styles.titleLine]}>
+        <Text variant="bodyStrong" style={styles.email}>
+          {email}
+        </Text>
+        <Badge {...BADGES[inviteState]} />
+      </View>
+      {isEditable && (
+        <View style={styles.line}>
+          {inviteState !== 'accepted' && (
+            <Button
+              variant="link"
+              label="Invite again"
+              accessibilityLabel={`Invite again: ${email}`}
+              onPress={onResend}
+            />
+          )}
+          <Button
+            variant="link"
+            label="Remove"
+            accessibilityLabel={`Remove ${email}`}
+            onPress={onRemove}
+          />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: 0, paddingVertical: spacing.md},
+  editableCard: {paddingBottom: spacing.xs},
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.lg,
+    rowGap: spacing.xs,
+  },
+  titleLine: {alignItems: 'center', justifyContent: 'space-between'},
+  email: {flexShrink: 1},
+});

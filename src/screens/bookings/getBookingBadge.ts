@@ -1,0 +1,23 @@
+import {getBookingState} from '../../../domain/booking';
+import type {Booking, BookingState} from '../../../domain/schemas/booking';
+import type {BadgeProps} from '../../components/Badge';
+
+const BADGES: Record<BookingState, BadgeProps> = {
+  pending_payment: {label: 'Confirming payment', tone: 'warning'},
+  confirmed: {label: 'Confirmed', tone: 'success'},
+  active: {label: 'In progress', tone: 'success'},
+  completed: {label: 'Completed', tone: 'neutral'},
+  cancelled: {label: 'Cancelled', tone: 'error'},
+};
+
+export function getBookingBadge(
+  booking: Booking,
+  userId: string,
+  nowMs: number,
+): BadgeProps {
+  const state = getBookingState(booking, nowMs);
+  const isInvited =
+    booking.pendingUserIds.includes(userId) &&
+    (state === 'confirmed' || state === 'active');
+  return isInvited ? {label: 'Invited', tone: 'primary'} : BADGES[state];
+}

@@ -1,0 +1,51 @@
+import Lock from 'lucide-react-native/icons/lock';
+import {useController} from 'react-hook-form';
+import {formatBikeType} from '../../../../domain/format';
+import type {BikeType, Fleet} from '../../../../domain/schemas/fleet';
+import {BIKE_TYPE_ICONS} from '../../../components/BikeTypeIcon';
+import {Chip} from '../../../components/Chip';
+import {SectionTitle} from '../../../components/SectionTitle';
+import type {BookingFormControl} from '../../../hooks/bookings/useNewBooking';
+import {ChipRow} from './ChipRow';
+
+interface BikeFieldsProps {
+  control: BookingFormControl;
+  fleets: Fleet[];
+  bikeTypes: BikeType[];
+}
+
+export function BikeFields({control, fleets, bikeTypes}: BikeFieldsProps) {
+  const {field: fleetField} = useController({control, name: 'fleetId'});
+  const {field: typeField} = useController({control, name: 'bikeType'});
+
+  return (
+    <>
+      <SectionTitle title="Fleet and bike" />
+      <ChipRow>
+        {fleets.map(fleet => (
+          <Chip
+            key={fleet.id}
+            label={fleet.name}
+            icon={fleet.private ? Lock : undefined}
+            accessibilityLabel={
+              fleet.private ? `${fleet.name}, private fleet` : fleet.name
+            }
+            isSelected={fleet.id === fleetField.value}
+            onPress={() => fleetField.onChange(fleet.id)}
+          />
+        ))}
+      </ChipRow>
+      <ChipRow>
+        {bikeTypes.map(bikeType => (
+          <Chip
+            key={bikeType}
+            label={formatBikeType(bikeType)}
+            icon={BIKE_TYPE_ICONS[bikeType]}
+            isSelected={bikeType === typeField.value}
+            onPress={() => typeField.onChange(bikeType)}
+          />
+        ))}
+      </ChipRow>
+    </>
+  );
+}

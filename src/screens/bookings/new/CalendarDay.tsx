@@ -1,0 +1,52 @@
+import type {ComponentProps} from 'react';
+import {StyleSheet} from 'react-native';
+import type {CalendarProps} from 'react-native-calendars';
+import {formatInstant} from '../../../../domain/format';
+import {Text} from '../../../components/Text';
+import {Touchable} from '../../../components/Touchable';
+import {colors, opacities, radii} from '../../../constants/theme';
+
+type CalendarDayProps = ComponentProps<
+  NonNullable<CalendarProps['dayComponent']>
+>;
+
+/** Replaces the library's day, whose 32-point target is too small for a thumb. */
+export function CalendarDay({date, state, marking, onPress}: CalendarDayProps) {
+  const isDisabled = state === 'disabled';
+  const isSelected = marking?.selected ?? false;
+
+  return (
+    <Touchable
+      aria-label={date && formatInstant(date.timestamp, 'day', 'UTC')}
+      aria-selected={isSelected}
+      disabled={isDisabled}
+      onPress={() => onPress?.(date)}
+      style={[
+        styles.day,
+        isDisabled && styles.disabled,
+        isSelected && styles.selected,
+        marking?.startingDay && styles.firstDay,
+        marking?.endingDay && styles.lastDay,
+      ]}>
+      <Text
+        variant="bodyStrong"
+        color={isSelected ? 'onPrimary' : 'text'}
+        maxFontSizeMultiplier={1.5}>
+        {date?.day}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: 0,
+  },
+  disabled: {opacity: opacities.disabled},
+  selected: {backgroundColor: colors.primary},
+  firstDay: {borderTopLeftRadius: radii.md, borderBottomLeftRadius: radii.md},
+  lastDay: {borderTopRightRadius: radii.md, borderBottomRightRadius: radii.md},
+});

@@ -1,0 +1,69 @@
+import {Fragment, useMemo} from 'react';
+import {getHalfDayStartTimes} from '../../../../domain/bookingWindow';
+import type {Fleet} from '../../../../domain/schemas/fleet';
+import {Banner} from '../../../components/Banner';
+import {Chip} from '../../../components/Chip';
+import {SectionTitle} from '../../../components/SectionTitle';
+import {Text} from '../../../components/Text';
+import {ChipRow} from './ChipRow';
+
+const DAY_PARTS = [
+  {label: 'Early morning', from: '00:00', until: '08:00'},
+  {label: 'Morning', from: '08:00', until: '12:00'},
+  {label: 'Afternoon', from: '12:00', until: '17:00'},
+  {label: 'Evening', from: '17:00', until: '24:00'},
+];
+
+interface StartTimePickerProps {
+  fleet: Fleet;
+  date: string;
+  nowMs: number;
+  value: string;
+  onChange(startTime: string): void;
+}
+
+export function StartTimePicker({
+  fleet,
+  date,
+  nowMs,
+  value,
+  onChange,
+}: StartTimePickerProps) {
+  const startTimes = useMemo(
+    () => getHalfDayStartTimes(date, fleet, nowMs),
+    [date, fleet, nowMs],
+  );
+  const groups = DAY_PARTS.map(({label, from, until}) => ({
+    label,
+    times: startTimes.filter(time => from <= time && time < until),
+  })).filter(({times}) => times.length > 0);
+
+  return (
+    <>
+      <SectionTitle title="Start time" />
+      {groups.length === 0 && (
+        <Banner
+          tone="warning"
+          message="No start time is open that day. Choose another day."
+        />
+      )}
+      {groups.map(({label, times}) => (
+        <Fragment key={label}>
+          <Text variant="caption" color="textSecondary">
+            {label}
+          </Text>
+          <ChipRow>
+            {times.map(time => (
+              <Chip
+                key={time}
+                label={time}
+                isSelected={time === value}
+                onPress={() => onChange(time)}
+              />
+            ))}
+          </ChipRow>
+        </Fragment>
+      ))}
+    </>
+  );
+}
