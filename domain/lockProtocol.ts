@@ -26,7 +26,9 @@ export function createLockRequest(
   };
 }
 
-const UNLOCK_FAILURE_REASONS: Partial<Record<LockError, Ride['failureReason']>> = {
+const UNLOCK_FAILURE_REASONS: Partial<
+  Record<LockError, Ride['failureReason']>
+> = {
   token_expired: 'token_expired',
   invalid_token: 'lock_did_not_open',
   invalid_state: 'lock_did_not_open',

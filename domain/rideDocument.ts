@@ -24,6 +24,7 @@ export function createRideDocument({
     payerUserId: fields.userId,
     fleetId: fleet.id,
     fleetName: fleet.name,
+    timezone: fleet.timezone,
     bikeId: bike.id,
     bikeCode: bike.qrCode,
     bikeType: bike.type,

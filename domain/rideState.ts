@@ -86,12 +86,13 @@ function applyAcknowledgement(
   ride: Ride,
   acknowledgement: LockAcknowledgement,
 ): Ride {
-  const {rideId, action, sequenceNumber} = acknowledgement;
+  const {rideId, action, sequenceNumber, position} = acknowledgement;
   if (rideId !== ride.id || sequenceNumber !== ride.sequenceNumber + 1) {
     return ride;
   }
   const isLockReleased = action === 'end' || action === 'cancel';
-  const acknowledgedRide = {...ride, sequenceNumber, isLockReleased};
+  const endPosition = (action === 'end' && position) || ride.endPosition;
+  const acknowledgedRide = {...ride, sequenceNumber, isLockReleased, endPosition};
   if (canPerformAction(ride, action)) {
     return applyLockAction(acknowledgedRide, acknowledgement);
   }

@@ -30,6 +30,7 @@ const failureReasonSchema = z.enum([
   'lock_did_not_open',
   'token_expired',
 ]);
+export type FailureReason = z.infer<typeof failureReasonSchema>;
 
 const reviewReasonSchema = z.enum([
   'opened_after_failure',
@@ -51,6 +52,7 @@ export const rideSchema = z.object({
   payerUserId: idSchema,
   fleetId: idSchema,
   fleetName: z.string(),
+  timezone: z.string(),
   bikeId: idSchema,
   bikeCode: z.string(),
   bikeType: bikeTypeSchema,
@@ -84,7 +86,7 @@ export const rideSchema = z.object({
   startPosition: defaultToNull(positionSchema),
   endPosition: defaultToNull(positionSchema),
   endParkingAreaId: defaultToNull(idSchema),
-  endReason: defaultToNull(z.enum(['locked', 'stuck_lock', 'pause_timeout'])),
+  endReason: defaultToNull(z.enum(['locked', 'stuck_lock', 'pause_timeout', 'cancelled'])),
   failureReason: defaultToNull(failureReasonSchema),
   /** The ticket opened for a lock that did not close. */
   ticketId: defaultToNull(idSchema),
@@ -101,6 +103,13 @@ export const rideSchema = z.object({
   reconcileAt: defaultToNull(instantSchema),
 });
 export type Ride = z.infer<typeof rideSchema>;
+
+/** A ride in state `ending` or `ended`. */
+export const finishedRideSchema = rideSchema.extend({
+  startedAt: instantSchema,
+  endedAt: instantSchema,
+});
+export type FinishedRide = z.infer<typeof finishedRideSchema>;
 
 /** What the phone knows about the end of a ride. */
 export const endDetailsSchema = z.object({

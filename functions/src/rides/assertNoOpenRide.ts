@@ -1,8 +1,8 @@
-import type {Firestore, Transaction} from 'firebase-admin/firestore';
+import {Filter, type Firestore, type Transaction} from 'firebase-admin/firestore';
 import {createRequestError} from '../core/requestError';
 import {getOpenRideRef, getRidesRef} from './references';
 
-/** Throws while the user has an open ride, or must pay for one that is not settled. */
+/** Throws while the user has an open ride, or is the rider or the payer of an unsettled one. */
 export async function assertNoOpenRide(
   transaction: Transaction,
   firestore: Firestore,
@@ -16,14 +16,14 @@ export async function assertNoOpenRide(
   }
   const unsettledRides = await transaction.get(
     getRidesRef(firestore)
-      .where('payerUserId', '==', userId)
+      .where(Filter.or(Filter.where('userId', '==', userId), Filter.where('payerUserId', '==', userId)))
       .where('state', 'in', ['unlocking', 'active', 'paused', 'ending'])
       .limit(1),
   );
   if (!unsettledRides.empty) {
     throw createRequestError(
       'ride_unsettled',
-      `userId ${userId} is the payer of an unsettled ride`,
+      `userId ${userId} has an unsettled ride`,
     );
   }
 }

@@ -9,7 +9,7 @@ export const rideMessages: MessageTable<RideRefusalReason> = {
   start_photo_required: 'Take a photo of the bike before you start.',
   ride_in_progress: 'Finish your current ride first.',
   ride_unsettled:
-    'A ride that you pay for hasn’t been billed yet. Try again once its receipt arrives.',
+    'A ride on your account hasn’t been billed yet. Try again once its receipt arrives.',
   ride_not_found: 'We couldn’t find this ride.',
   ride_event_invalid:
     'We couldn’t verify this step. Your ride is billed from the lock’s own record.',

@@ -1,6 +1,9 @@
 import type {LockError, RideAction} from '../../../../domain/schemas/lock';
 import type {BluetoothFailureReason} from '../../../services/bluetoothLock';
-import {convertToRequestFailure, type RequestFailure} from '../../api/requestFailure';
+import {
+  convertToRequestFailure,
+  type RequestFailure,
+} from '../../api/requestFailure';
 
 /** Failures of the lock or of the Bluetooth link, not of a request to the server. */
 export type LockFailureReason =

@@ -1,0 +1,49 @@
+import {
+  type DocumentSnapshot,
+  type Firestore,
+  GrpcStatus,
+  type Transaction,
+} from 'firebase-admin/firestore';
+import {z} from 'zod';
+import type {Bike} from '../../../domain/schemas/fleet';
+
+interface BikeClaim {
+  /** The bike as it was when it was found available. */
+  bikeSnapshot: DocumentSnapshot<Bike, Bike>;
+  /** Null holds the bike until it is released. */
+  reservedUntil: number | null;
+}
+
+const conflictErrorSchema = z.object({
+  code: z.literal([GrpcStatus.FAILED_PRECONDITION, GrpcStatus.ALREADY_EXISTS]),
+});
+
+/**
+ * Reserves the bike and commits the writes of `writeHolder` atomically. Resolves with
+ * null when the bike has changed, or a document that `writeHolder` creates exists.
+ *
+ * The transaction does not read the bike: competing readers would deadlock on the
+ * write for seconds, whereas a failed precondition rejects each loser at once.
+ */
+export async function claimBike<Holder>(
+  firestore: Firestore,
+  {bikeSnapshot, reservedUntil}: BikeClaim,
+  writeHolder: (transaction: Transaction) => Promise<Holder>,
+): Promise<Holder | null> {
+  try {
+    return await firestore.runTransaction(async transaction => {
+      const holder = await writeHolder(transaction);
+      transaction.update(
+        bikeSnapshot.ref,
+        {status: 'reserved', reservedUntil},
+        {lastUpdateTime: bikeSnapshot.updateTime},
+      );
+      return holder;
+    });
+  } catch (error) {
+    if (conflictErrorSchema.safeParse(error).success) {
+      return null;
+    }
+    throw error;
+  }
+}

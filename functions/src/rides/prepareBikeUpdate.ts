@@ -1,0 +1,26 @@
+import type {Firestore, Transaction} from 'firebase-admin/firestore';
+import {isDeepStrictEqual} from 'node:util';
+import {getRideBikeState} from '../../../domain/rideBikeState';
+import type {Ride} from '../../../domain/schemas/ride';
+import {getBikeRef} from '../core/fleets';
+
+/** Returns the write that brings the bike in line with `nextRide`, or null when none is needed. */
+export async function prepareBikeUpdate(
+  transaction: Transaction,
+  firestore: Firestore,
+  previousRide: Ride,
+  nextRide: Ride,
+): Promise<(() => void) | null> {
+  const bikeState = getRideBikeState(nextRide);
+  if (isDeepStrictEqual(bikeState, getRideBikeState(previousRide))) {
+    return null;
+  }
+  const bikeRef = getBikeRef(firestore, nextRide);
+  const bike = (await transaction.get(bikeRef)).data();
+  // An operator can remove a bike, or take it out of service, during a ride.
+  if (!bike) {
+    return null;
+  }
+  const status = bike.status === 'maintenance' ? bike.status : bikeState.status;
+  return () => transaction.update(bikeRef, {...bikeState, status});
+}

@@ -1,0 +1,40 @@
+import {decideRideEnd} from '../../../domain/rideEnd';
+import {isRideOpen, markForReview} from '../../../domain/rideState';
+import type {Position} from '../../../domain/schemas/common';
+import type {EndDetails, Ride} from '../../../domain/schemas/ride';
+import type {Dependencies} from '../core/dependencies';
+import {getPhotoRef} from '../photos/photoReferences';
+import {loadEndLocation} from './rideGeometry';
+
+/** Returns the function that adds position, fee, photo and review marks to a ride that ends. */
+export async function prepareRideEnd(
+  {firestore}: Dependencies,
+  {fleetId, userId, outOfAreaFeeCents}: Ride,
+  endDetails: EndDetails | null,
+  lockPosition: Position | null,
+) {
+  const phonePosition = endDetails?.position ?? null;
+  const endPosition = phonePosition ?? lockPosition;
+  const {reviewReasons, ...decision} = decideRideEnd({
+    phonePosition,
+    lockPosition,
+    location: await loadEndLocation(firestore, fleetId, endPosition),
+    outOfAreaFeeCents,
+    confirmedFeeCents: endDetails?.confirmedFeeCents ?? 0,
+  });
+  const endPhotoUrl = endDetails?.endPhotoId
+    ? getPhotoRef(firestore, userId, endDetails.endPhotoId).path
+    : null;
+
+  return function completeEnd(previousRide: Ride, nextRide: Ride): Ride {
+    if (isRideOpen(previousRide) && nextRide.state === 'ending') {
+      return markForReview(
+        {...nextRide, ...decision, endPosition, endPhotoUrl},
+        ...reviewReasons,
+      );
+    }
+    // A phone that reports after the lock's log was billed adds only its photo.
+    const isLatePhoto = endPhotoUrl !== null && nextRide.endPhotoUrl === null;
+    return isLatePhoto ? {...nextRide, endPhotoUrl} : nextRide;
+  };
+}

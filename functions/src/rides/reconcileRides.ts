@@ -1,0 +1,43 @@
+import type {Ride} from '../../../domain/schemas/ride';
+import type {Dependencies} from '../core/dependencies';
+import {loadRequiredDocument, processEachDocument} from '../core/firestore';
+import {enforcePauseLimit} from './enforcePauseLimit';
+import {recordAcknowledgements} from './recordAcknowledgements';
+import {getRideRef, getRidesRef} from './references';
+import {releaseLock} from './releaseLock';
+import {loadRideLock} from './rideLock';
+import {settleRide} from './settleRide';
+import {isAwaitingLock} from './updateRide';
+
+const BATCH_SIZE = 500;
+
+/** Finishes whatever a phone, a lock or an earlier request has left undone. */
+export function reconcileRides(dependencies: Dependencies): Promise<void> {
+  return processEachDocument(
+    getRidesRef(dependencies.firestore)
+      .where('reconcileAt', '<=', dependencies.getCurrentTimeMs())
+      .orderBy('reconcileAt')
+      .limit(BATCH_SIZE),
+    rideId => reconcileRide(dependencies, rideId),
+  );
+}
+
+export async function reconcileRide(
+  dependencies: Dependencies,
+  rideId: string,
+): Promise<Ride> {
+  let ride = await loadRequiredDocument(
+    getRideRef(dependencies.firestore, rideId),
+  );
+  const lock = await loadRideLock(dependencies, ride);
+  const status = isAwaitingLock(ride)
+    ? await lock.getLockEvents(ride.sequenceNumber)
+    : null;
+  const acknowledgements = status?.acknowledgements ?? [];
+  ride = await recordAcknowledgements(dependencies, ride, acknowledgements);
+  ride = await enforcePauseLimit(dependencies, ride);
+  if (status) {
+    ride = await releaseLock(dependencies, ride, lock);
+  }
+  return settleRide(dependencies, ride);
+}

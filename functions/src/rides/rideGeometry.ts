@@ -1,0 +1,66 @@
+import type {Firestore} from 'firebase-admin/firestore';
+import {encodeCell} from '../../../domain/cells';
+import {classifyEndLocation, type EndLocation} from '../../../domain/geofence';
+import {getSurroundingCells} from '../../../domain/rideGeometry';
+import type {Position} from '../../../domain/schemas/common';
+import type {Ride, RideGeometry} from '../../../domain/schemas/ride';
+import {loadRequiredDocument} from '../core/firestore';
+import {getFleetsRef, getParkingAreasRef} from '../core/fleets';
+
+/** A fleet with more parking areas sends only those around the bike. */
+const MAX_WHOLE_FLEET_AREA_COUNT = 50;
+
+export async function loadRideGeometry(
+  firestore: Firestore,
+  {fleetId, startPosition}: Ride,
+): Promise<RideGeometry> {
+  const areasRef = getParkingAreasRef(firestore, fleetId);
+  const [boundary, areaCount] = await Promise.all([
+    loadBoundary(firestore, fleetId),
+    areasRef
+      .limit(MAX_WHOLE_FLEET_AREA_COUNT + 1)
+      .count()
+      .get(),
+  ]);
+  if (areaCount.data().count <= MAX_WHOLE_FLEET_AREA_COUNT) {
+    const {docs} = await areasRef.get();
+    return {boundary, parkingAreas: docs.map(area => area.data()), cells: null};
+  }
+  if (!startPosition) {
+    return {boundary, parkingAreas: [], cells: []};
+  }
+  const cells = getSurroundingCells(encodeCell(startPosition));
+  const parkingAreas = await loadParkingAreas(firestore, fleetId, cells);
+  return {boundary, parkingAreas, cells};
+}
+
+export async function loadEndLocation(
+  firestore: Firestore,
+  fleetId: string,
+  position: Position | null,
+): Promise<EndLocation | null> {
+  if (!position) {
+    return null;
+  }
+  const [boundary, parkingAreas] = await Promise.all([
+    loadBoundary(firestore, fleetId),
+    loadParkingAreas(firestore, fleetId, [encodeCell(position)]),
+  ]);
+  return classifyEndLocation(position, boundary, parkingAreas);
+}
+
+async function loadBoundary(firestore: Firestore, fleetId: string) {
+  const fleet = await loadRequiredDocument(getFleetsRef(firestore).doc(fleetId));
+  return fleet.boundary;
+}
+
+async function loadParkingAreas(
+  firestore: Firestore,
+  fleetId: string,
+  cells: string[],
+) {
+  const {docs} = await getParkingAreasRef(firestore, fleetId)
+    .where('cells', 'array-contains-any', cells)
+    .get();
+  return docs.map(area => area.data());
+}

@@ -1,0 +1,90 @@
+import type {Transaction} from 'firebase-admin/firestore';
+import {formatMoney} from '../../../domain/format';
+import {getRideBills, type RideBill} from '../../../domain/rideBills';
+import {
+  type FinishedRide,
+  finishedRideSchema,
+  type Ride,
+} from '../../../domain/schemas/ride';
+import type {Dependencies} from '../core/dependencies';
+import {deriveDocumentId, loadRequiredDocument} from '../core/firestore';
+import {loadUser} from '../core/users';
+import {queueNotification} from '../notifications/queueNotification';
+import {prepareSettlement} from '../payments/settlement';
+import {getRideRef} from './references';
+import {createRevision, isSettlementDue} from './updateRide';
+
+/** Writes the receipt of a ride whose meter has stopped, once. A trigger then charges the card. */
+export async function settleRide(
+  dependencies: Dependencies,
+  knownRide: Ride,
+): Promise<Ride> {
+  if (!isSettlementDue(knownRide)) {
+    return knownRide;
+  }
+  const {configuration, firestore, getCurrentTimeMs} = dependencies;
+  const rideRef = getRideRef(firestore, knownRide.id);
+  return firestore.runTransaction(async transaction => {
+    const storedRide = await loadRequiredDocument(rideRef, transaction);
+    if (!isSettlementDue(storedRide)) {
+      return storedRide;
+    }
+    const ride = finishedRideSchema.parse(storedRide);
+    const {riderBill, organizerBill} = getRideBills(
+      ride,
+      configuration.CURRENCY,
+    );
+    const [riderSettlement, organizerSettlement] = await Promise.all([
+      prepareBill(transaction, dependencies, ride, riderBill),
+      organizerBill &&
+        prepareBill(transaction, dependencies, ride, organizerBill),
+    ]);
+
+    riderSettlement.writeBill();
+    organizerSettlement?.writeBill();
+    const endedRide = createRevision(
+      {...ride, state: 'ended', totalCents: riderSettlement.totalCents},
+      getCurrentTimeMs(),
+    );
+    transaction.set(rideRef, endedRide);
+    return endedRide;
+  });
+}
+
+async function prepareBill(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  ride: FinishedRide,
+  bill: RideBill,
+) {
+  const {fleetName, timezone, bikeType, bikeCode, startedAt, endedAt} = ride;
+  const [user, {checkout, writeSettlement}] = await Promise.all([
+    loadUser(dependencies.firestore, bill.userId, transaction),
+    prepareSettlement(transaction, dependencies, {
+      ...bill,
+      rideId: ride.id,
+      bookingId: ride.bookingId,
+      operator: ride.operator,
+      couponTimeMs: endedAt,
+      trip: {fleetName, timezone, bikeType, bikeCode, startedAt, endedAt},
+    }),
+  ]);
+  const total = formatMoney(checkout.totalCents, user.currency);
+
+  return {
+    totalCents: checkout.totalCents,
+    writeBill() {
+      writeSettlement();
+      queueNotification(transaction, dependencies, user, {
+        id: deriveDocumentId('rideReceipt', bill.receiptId),
+        category: 'ride',
+        title:
+          user.id === ride.userId
+            ? 'Your receipt is ready'
+            : 'Extra charge on your booking',
+        body: `${fleetName}, bike ${bikeCode}: ${total}.`,
+        target: {kind: 'receipt', id: bill.receiptId},
+      });
+    },
+  };
+}

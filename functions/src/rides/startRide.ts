@@ -1,0 +1,58 @@
+import type {CallableInput} from '../../../domain/callables';
+import type {RideSession} from '../../../domain/callables/rides';
+import {isRideOpen} from '../../../domain/rideState';
+import type {BikeKey} from '../../../domain/schemas/fleet';
+import type {Ride} from '../../../domain/schemas/ride';
+import type {Dependencies} from '../core/dependencies';
+import {deriveDocumentId} from '../core/firestore';
+import {createRequestError} from '../core/requestError';
+import {createRide} from './createRide';
+import {loadRideSession} from './getRideSession';
+import {reconcileRide} from './reconcileRides';
+import {getOpenRideRef, getRideRef} from './references';
+
+/** A lost claim is tried again, so that the checks name its cause or a battery update is ignored. */
+const MAX_CLAIM_COUNT = 3;
+
+export async function startRide(
+  dependencies: Dependencies,
+  userId: string,
+  input: CallableInput<'startRide'>,
+): Promise<RideSession> {
+  const rideId = deriveDocumentId('ride', userId, input.requestId);
+  for (let claimCount = 0; claimCount < MAX_CLAIM_COUNT; claimCount += 1) {
+    const ride =
+      (await getRideRef(dependencies.firestore, rideId).get()).data() ??
+      (await findOpenRideOnBike(dependencies, userId, input)) ??
+      (await createRide(dependencies, userId, rideId, input));
+    if (ride) {
+      return loadRideSession(dependencies, ride);
+    }
+  }
+  throw createRequestError(
+    'bike_unavailable',
+    `Bike ${input.bikeId} changed during each of ${MAX_CLAIM_COUNT} claims`,
+  );
+}
+
+/** Throws `ride_in_progress` when the user's open ride is on another bike. */
+async function findOpenRideOnBike(
+  dependencies: Dependencies,
+  userId: string,
+  {fleetId, bikeId}: BikeKey,
+): Promise<Ride | null> {
+  const openRideRef = getOpenRideRef(dependencies.firestore, userId);
+  const rideId = (await openRideRef.get()).data()?.rideId;
+  // The lock may have ended that ride without the server hearing of it.
+  const ride = rideId ? await reconcileRide(dependencies, rideId) : null;
+  if (!ride || !isRideOpen(ride)) {
+    return null;
+  }
+  if (ride.fleetId !== fleetId || ride.bikeId !== bikeId) {
+    throw createRequestError(
+      'ride_in_progress',
+      `userId ${userId} has the open ride ${ride.id}`,
+    );
+  }
+  return ride;
+}

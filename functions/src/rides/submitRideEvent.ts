@@ -1,0 +1,81 @@
+import type {CallableInput, CallableOutput} from '../../../domain/callables';
+import type {Ride, RideEvent} from '../../../domain/schemas/ride';
+import type {Dependencies} from '../core/dependencies';
+import {logger} from '../core/logger';
+import {createRequestError} from '../core/requestError';
+import {cancelRide} from './cancelRide';
+import {recordAcknowledgements} from './recordAcknowledgements';
+import {loadOwnRide} from './references';
+import {reportStuckLock} from './reportStuckLock';
+import {loadRideLock, type RideLock} from './rideLock';
+import {sendRideCommand} from './sendRideCommand';
+import {settleRide} from './settleRide';
+
+/** Idempotent: an event is identified by its ride and its position in the lock's log. */
+export async function submitRideEvent(
+  dependencies: Dependencies,
+  userId: string,
+  {rideId, event}: CallableInput<'submitRideEvent'>,
+): Promise<CallableOutput<'submitRideEvent'>> {
+  const storedRide = await loadOwnRide(dependencies.firestore, userId, rideId);
+  const lock = await loadRideLock(dependencies, storedRide);
+
+  const {ride, lockResult} =
+    event.kind === 'command'
+      ? await sendRideCommand(dependencies, storedRide, lock, event)
+      : {
+          ride: await recordEvent(dependencies, storedRide, lock, event),
+          lockResult: null,
+        };
+
+  // The event is stored, so it succeeds even if `reconcileRides` has to settle later.
+  const settledRide = await settleRide(dependencies, ride).catch(error => {
+    logger.error(`Settling ride ${rideId} failed`, error);
+    return ride;
+  });
+  return {ride: settledRide, lockResult};
+}
+
+function recordEvent(
+  dependencies: Dependencies,
+  ride: Ride,
+  lock: RideLock,
+  event: RideEvent,
+): Promise<Ride> {
+  switch (event.kind) {
+    case 'acknowledgement':
+      return recordBluetoothEvent(dependencies, ride, lock, event);
+    case 'cancellation':
+      return cancelRide(dependencies, ride, lock, event.reason);
+    case 'stuck_lock':
+      return reportStuckLock(dependencies, ride, lock, event);
+  }
+}
+
+async function recordBluetoothEvent(
+  dependencies: Dependencies,
+  ride: Ride,
+  lock: RideLock,
+  {acknowledgement, endDetails}: Extract<RideEvent, {kind: 'acknowledgement'}>,
+): Promise<Ride> {
+  const {sequenceNumber} = acknowledgement;
+  if (!lock.isAuthentic(acknowledgement)) {
+    throw createRequestError(
+      'ride_event_invalid',
+      `Acknowledgement ${sequenceNumber} of ride ${ride.id} has an invalid signature`,
+    );
+  }
+  const hasGap = sequenceNumber > ride.sequenceNumber + 1;
+  const log = hasGap
+    ? (await lock.getLockEvents(ride.sequenceNumber))?.acknowledgements
+    : [acknowledgement];
+  if (!log) {
+    throw createRequestError(
+      'ride_event_invalid',
+      `Acknowledgement ${sequenceNumber} does not follow ${ride.sequenceNumber}, and the lock's log is unreachable`,
+    );
+  }
+  // Later entries are left to the events that carry their `endDetails`.
+  const entries = log.filter(entry => entry.sequenceNumber <= sequenceNumber);
+  return recordAcknowledgements(dependencies, ride, entries, endDetails);
+}

@@ -1,0 +1,73 @@
+import {isRideOpen} from '../../../domain/rideState';
+import type {Ride} from '../../../domain/schemas/ride';
+import {MINUTE_MS} from '../../../domain/time';
+import type {Dependencies} from '../core/dependencies';
+import {loadRequiredDocument} from '../core/firestore';
+import {prepareBikeUpdate} from './prepareBikeUpdate';
+import {prepareRideClose} from './prepareRideClose';
+import {getRideRef} from './references';
+
+const OPEN_RIDE_INTERVAL_MS = 5 * MINUTE_MS;
+const RETRY_INTERVAL_MS = MINUTE_MS;
+
+/**
+ * Stores `getNextRide(ride)`, with every write that follows from the change, in one
+ * transaction. An unchanged ride is written only to reschedule it when it is due.
+ */
+export function updateRide(
+  dependencies: Dependencies,
+  rideId: string,
+  getNextRide: (ride: Ride) => Ride,
+): Promise<Ride> {
+  const {firestore, getCurrentTimeMs} = dependencies;
+  const rideRef = getRideRef(firestore, rideId);
+  return firestore.runTransaction(async transaction => {
+    const ride = await loadRequiredDocument(rideRef, transaction);
+    const changedRide = getNextRide(ride);
+    const nowMs = getCurrentTimeMs();
+    const isDue = ride.reconcileAt !== null && ride.reconcileAt <= nowMs;
+    if (changedRide === ride && !isDue) {
+      return ride;
+    }
+
+    const nextRide = createRevision(changedRide, nowMs);
+    const isClosing = isRideOpen(ride) && !isRideOpen(nextRide);
+    const [writeBike, writeClose] = await Promise.all([
+      prepareBikeUpdate(transaction, firestore, ride, nextRide),
+      isClosing ? prepareRideClose(transaction, dependencies, nextRide) : null,
+    ]);
+    writeBike?.();
+    writeClose?.();
+    transaction.set(rideRef, nextRide);
+    return nextRide;
+  });
+}
+
+/** `ride` as it is stored after a change at `nowMs`. */
+export function createRevision(ride: Ride, nowMs: number): Ride {
+  return {
+    ...ride,
+    revision: ride.revision + 1,
+    reconcileAt: getReconcileTime(ride, nowMs),
+  };
+}
+
+/** A stuck lock is left to the operator, who has its bike in maintenance. */
+export function isAwaitingLock(ride: Ride): boolean {
+  return !ride.isLockReleased && ride.endReason !== 'stuck_lock';
+}
+
+export function isSettlementDue(ride: Ride): boolean {
+  return ride.state === 'ending' && !ride.isSettlementHeld;
+}
+
+function getReconcileTime(ride: Ride, nowMs: number): number | null {
+  if (ride.state === 'unlocking' && nowMs < ride.unlockTokenExpiresAt) {
+    return ride.unlockTokenExpiresAt;
+  }
+  if (ride.state === 'active' || ride.state === 'paused') {
+    return nowMs + OPEN_RIDE_INTERVAL_MS;
+  }
+  const hasPendingWork = isAwaitingLock(ride) || isSettlementDue(ride);
+  return hasPendingWork ? nowMs + RETRY_INTERVAL_MS : null;
+}
