@@ -39,10 +39,7 @@ export function getRideBills(
   };
 }
 
-function getTimeLines(
-  ride: FinishedRide,
-  currency: string,
-): ReceiptLine[] {
+function getTimeLines(ride: FinishedRide, currency: string): ReceiptLine[] {
   const cost = getRideMeter(ride, ride.endedAt);
   if (ride.bookingId === null) {
     return getRideCostLines(ride.pricing, cost, currency);

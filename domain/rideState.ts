@@ -92,7 +92,12 @@ function applyAcknowledgement(
   }
   const isLockReleased = action === 'end' || action === 'cancel';
   const endPosition = (action === 'end' && position) || ride.endPosition;
-  const acknowledgedRide = {...ride, sequenceNumber, isLockReleased, endPosition};
+  const acknowledgedRide = {
+    ...ride,
+    sequenceNumber,
+    isLockReleased,
+    endPosition,
+  };
   if (canPerformAction(ride, action)) {
     return applyLockAction(acknowledgedRide, acknowledgement);
   }

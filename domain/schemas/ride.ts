@@ -86,7 +86,9 @@ export const rideSchema = z.object({
   startPosition: defaultToNull(positionSchema),
   endPosition: defaultToNull(positionSchema),
   endParkingAreaId: defaultToNull(idSchema),
-  endReason: defaultToNull(z.enum(['locked', 'stuck_lock', 'pause_timeout', 'cancelled'])),
+  endReason: defaultToNull(
+    z.enum(['locked', 'stuck_lock', 'pause_timeout', 'cancelled']),
+  ),
   failureReason: defaultToNull(failureReasonSchema),
   /** The ticket opened for a lock that did not close. */
   ticketId: defaultToNull(idSchema),

@@ -1,4 +1,8 @@
-import {Filter, type Firestore, type Transaction} from 'firebase-admin/firestore';
+import {
+  Filter,
+  type Firestore,
+  type Transaction,
+} from 'firebase-admin/firestore';
 import {createRequestError} from '../core/requestError';
 import {getOpenRideRef, getRidesRef} from './references';
 
@@ -16,7 +20,12 @@ export async function assertNoOpenRide(
   }
   const unsettledRides = await transaction.get(
     getRidesRef(firestore)
-      .where(Filter.or(Filter.where('userId', '==', userId), Filter.where('payerUserId', '==', userId)))
+      .where(
+        Filter.or(
+          Filter.where('userId', '==', userId),
+          Filter.where('payerUserId', '==', userId),
+        ),
+      )
       .where('state', 'in', ['unlocking', 'active', 'paused', 'ending'])
       .limit(1),
   );

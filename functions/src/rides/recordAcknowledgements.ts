@@ -28,4 +28,3 @@ export async function recordAcknowledgements(
     return completeEnd?.(storedRide, nextRide) ?? nextRide;
   });
 }
-

@@ -20,7 +20,10 @@ export async function releaseLock(
     return ride;
   }
   const expiresAt = status.lockTimeMs + COMMAND_LIFETIME_MS;
-  const reply = await lock.sendCommand(ride.sequenceNumber, {action, expiresAt});
+  const reply = await lock.sendCommand(ride.sequenceNumber, {
+    action,
+    expiresAt,
+  });
   const {acknowledgements} = reply ?? status;
   return recordAcknowledgements(dependencies, ride, acknowledgements);
 }
@@ -28,7 +31,8 @@ export async function releaseLock(
 /** Never an action that closes an open lock, because its bike may be moving. */
 function getReleaseAction(ride: Ride, nowMs: number): RideAction | null {
   if (ride.sequenceNumber === 0) {
-    const isOver = ride.state === 'failed' || nowMs >= ride.unlockTokenExpiresAt;
+    const isOver =
+      ride.state === 'failed' || nowMs >= ride.unlockTokenExpiresAt;
     return isOver ? 'cancel' : null;
   }
   const isLockPaused =

@@ -26,7 +26,12 @@ export async function reportStuckLock(
   // The lock may have paused or closed without the phone hearing of it.
   const status = await lock.getLockEvents(ride.sequenceNumber);
   const acknowledgements = status?.acknowledgements ?? [];
-  await recordAcknowledgements(dependencies, ride, acknowledgements, endDetails);
+  await recordAcknowledgements(
+    dependencies,
+    ride,
+    acknowledgements,
+    endDetails,
+  );
 
   const nowMs = status?.lockTimeMs ?? receivedAt;
   const reportedAt = Math.min(event.reportedAt, nowMs);

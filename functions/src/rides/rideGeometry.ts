@@ -50,7 +50,9 @@ export async function loadEndLocation(
 }
 
 async function loadBoundary(firestore: Firestore, fleetId: string) {
-  const fleet = await loadRequiredDocument(getFleetsRef(firestore).doc(fleetId));
+  const fleet = await loadRequiredDocument(
+    getFleetsRef(firestore).doc(fleetId),
+  );
   return fleet.boundary;
 }
 

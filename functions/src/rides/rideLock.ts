@@ -51,7 +51,9 @@ export async function loadRideLock(
     const request = createLockRequest({id, sequenceNumber}, tokens, command);
     const reply = await lockGateway.exchangeMessage(settings, bleId, request);
     if (reply && !reply.acknowledgements.every(isAuthentic)) {
-      logger.error(`Lock ${bleId} returned an invalid signature for ride ${id}`);
+      logger.error(
+        `Lock ${bleId} returned an invalid signature for ride ${id}`,
+      );
       return null;
     }
     return reply;

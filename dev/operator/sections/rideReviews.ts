@@ -1,0 +1,97 @@
+import {z} from 'zod';
+import {formatInstant, formatMoney} from '../../../domain/format';
+import {getRideMeter} from '../../../domain/rideMeter';
+import {stopMeter} from '../../../domain/rideState';
+import {idSchema} from '../../../domain/schemas/common';
+import type {ReviewReason, Ride} from '../../../domain/schemas/ride';
+import {getRidesRef} from '../../../functions/src/rides/references';
+import {settleRide} from '../../../functions/src/rides/settleRide';
+import {updateRide} from '../../../functions/src/rides/updateRide';
+import type {FormField, OperatorForm, OperatorSection} from '../operatorSection';
+import {MINUTE_MS} from '../../../domain/time';
+
+const MAX_LISTED_RIDE_COUNT = 50;
+
+const REASON_TEXTS: Record<ReviewReason, string> = {
+  opened_after_failure: 'The lock opened although the ride was cancelled.',
+  pause_timeout: 'The ride stayed paused for 24 hours.',
+  unverified_end_time: 'Only the phone recorded when the lock stuck.',
+  no_end_position: 'Neither the phone nor the lock had a position.',
+  position_mismatch: 'The phone and the lock were far apart.',
+  outside_boundary: 'The ride ended outside the fleet boundary.',
+  out_of_area_fee_unconfirmed:
+    'The ride ended outside a parking area, with no fee confirmed.',
+  lock_used_after_end: 'The lock was used after the ride ended.',
+};
+
+const DURATION_FIELD: FormField = {
+  kind: 'text',
+  name: 'durationMinutes',
+  label: 'Corrected length in minutes (optional)',
+};
+
+const fieldsSchema = z.object({
+  rideId: idSchema,
+  durationMinutes: z
+    .string()
+    .trim()
+    .regex(/^\d{0,5}$/, 'Enter whole minutes.')
+    .default(''),
+});
+
+export const rideReviewSection: OperatorSection = {
+  id: 'ride-reviews',
+  title: 'Ride reviews',
+
+  async loadForms({firestore, configuration}) {
+    const {docs} = await getRidesRef(firestore)
+      .where('needsReview', '==', true)
+      .limit(MAX_LISTED_RIDE_COUNT)
+      .get();
+    return docs.map(ride => createForm(ride.data(), configuration.CURRENCY));
+  },
+
+  actions: {
+    async finishReview(dependencies, fields) {
+      const {rideId, durationMinutes} = fieldsSchema.parse(fields);
+      const reviewedRide = await updateRide(dependencies, rideId, ride => ({
+        ...(durationMinutes
+          ? correctDuration(ride, Number(durationMinutes))
+          : ride),
+        needsReview: false,
+        isSettlementHeld: false,
+      }));
+      await settleRide(dependencies, reviewedRide);
+    },
+  },
+};
+
+function correctDuration(ride: Ride, durationMinutes: number): Ride {
+  if (!ride.isSettlementHeld || ride.startedAt === null) {
+    throw new Error(`Ride ${ride.id} is not awaiting settlement`);
+  }
+  const endedAt = ride.startedAt + durationMinutes * MINUTE_MS;
+  return stopMeter(ride, endedAt, ride.endReason);
+}
+
+function createForm(ride: Ride, currency: string): OperatorForm {
+  const {billableMinutes, costCents} = getRideMeter(ride, ride.createdAt);
+  const startTime = formatInstant(ride.createdAt, 'dateTime', ride.timezone);
+  return {
+    title: `${ride.fleetName}, bike ${ride.bikeCode}`,
+    details: [
+      `${startTime} · ${billableMinutes} min · ${formatMoney(costCents, currency)}`,
+      ...ride.reviewReasons.map(reason => REASON_TEXTS[reason]),
+    ],
+    fields: [
+      {kind: 'hidden', name: 'rideId', value: ride.id},
+      ...(ride.isSettlementHeld ? [DURATION_FIELD] : []),
+    ],
+    buttons: [
+      {
+        action: 'finishReview',
+        label: ride.isSettlementHeld ? 'Settle ride' : 'Mark reviewed',
+      },
+    ],
+  };
+}
