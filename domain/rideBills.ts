@@ -1,6 +1,6 @@
 import {getRideCostLines} from './receiptLines';
 import {getRideMeter} from './rideMeter';
-import type {ReceiptLine} from './schemas/payment';
+import type {ReceiptLine} from './schemas/receipt';
 import type {FinishedRide} from './schemas/ride';
 
 export interface RideBill {

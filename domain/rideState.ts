@@ -22,6 +22,15 @@ export function isRideOpen(ride: Pick<Ride, 'state'>): boolean {
   return ACTIONS_BY_STATE[ride.state].length > 0;
 }
 
+/** A ride holds its bike until the lock is idle, or until a stuck lock hands it to the operator. */
+export function isHoldingBike(ride: Ride): boolean {
+  return !ride.isLockReleased && ride.endReason !== 'stuck_lock';
+}
+
+export function isSettlementDue(ride: Ride): boolean {
+  return ride.state === 'ending' && !ride.isSettlementHeld;
+}
+
 export function getEventAction(event: RideEvent): RideAction {
   switch (event.kind) {
     case 'acknowledgement':

@@ -4,11 +4,15 @@ import {getRideMeter} from '../../../domain/rideMeter';
 import {stopMeter} from '../../../domain/rideState';
 import {idSchema} from '../../../domain/schemas/common';
 import type {ReviewReason, Ride} from '../../../domain/schemas/ride';
+import {MINUTE_MS} from '../../../domain/time';
 import {getRidesRef} from '../../../functions/src/rides/references';
 import {settleRide} from '../../../functions/src/rides/settleRide';
 import {updateRide} from '../../../functions/src/rides/updateRide';
-import type {FormField, OperatorForm, OperatorSection} from '../operatorSection';
-import {MINUTE_MS} from '../../../domain/time';
+import type {
+  FormField,
+  OperatorForm,
+  OperatorSection,
+} from '../operatorSection';
 
 const MAX_LISTED_RIDE_COUNT = 50;
 

@@ -68,11 +68,15 @@ function sendPauseWarning(
       target: {kind: 'ride'},
     });
     // An alert does not reach a closed app.
-    queueMail(transaction, dependencies, id, {
-      to: user.email,
-      subject: title,
-      heading: title,
-      paragraphs: [body],
+    queueMail(transaction, dependencies, {
+      id,
+      userId: user.id,
+      message: {
+        to: user.email,
+        subject: title,
+        heading: title,
+        paragraphs: [body],
+      },
     });
     const warnedRide = createRevision(
       {...ride, hasPauseWarning: true},

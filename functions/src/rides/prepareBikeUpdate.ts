@@ -1,6 +1,7 @@
 import type {Firestore, Transaction} from 'firebase-admin/firestore';
 import {isDeepStrictEqual} from 'node:util';
 import {getRideBikeState} from '../../../domain/rideBikeState';
+import {isHoldingBike} from '../../../domain/rideState';
 import type {Ride} from '../../../domain/schemas/ride';
 import {getBikeRef} from '../core/fleets';
 
@@ -21,6 +22,15 @@ export async function prepareBikeUpdate(
   if (!bike) {
     return null;
   }
-  const status = bike.status === 'maintenance' ? bike.status : bikeState.status;
-  return () => transaction.update(bikeRef, {...bikeState, status});
+  if (isHoldingBike(previousRide)) {
+    const status =
+      bike.status === 'maintenance' ? bike.status : bikeState.status;
+    return () => transaction.update(bikeRef, {...bikeState, status});
+  }
+  // A position that is reported late locates the bike, unless its next ride has begun.
+  const {lat, lng, geohash} = bikeState;
+  const isUnlocated = bike.status === 'available' && bike.geohash === null;
+  return isUnlocated
+    ? () => transaction.update(bikeRef, {lat, lng, geohash})
+    : null;
 }

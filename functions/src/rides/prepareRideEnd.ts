@@ -33,8 +33,11 @@ export async function prepareRideEnd(
         ...reviewReasons,
       );
     }
-    // A phone that reports after the lock's log was billed adds only its photo.
-    const isLatePhoto = endPhotoUrl !== null && nextRide.endPhotoUrl === null;
-    return isLatePhoto ? {...nextRide, endPhotoUrl} : nextRide;
+    // A phone that reports after the lock's log was billed fills gaps, and adds no fee.
+    return {
+      ...nextRide,
+      endPosition: nextRide.endPosition ?? endPosition,
+      endPhotoUrl: nextRide.endPhotoUrl ?? endPhotoUrl,
+    };
   };
 }

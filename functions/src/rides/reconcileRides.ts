@@ -1,3 +1,4 @@
+import {isHoldingBike} from '../../../domain/rideState';
 import type {Ride} from '../../../domain/schemas/ride';
 import type {Dependencies} from '../core/dependencies';
 import {loadRequiredDocument, processEachDocument} from '../core/firestore';
@@ -7,7 +8,6 @@ import {getRideRef, getRidesRef} from './references';
 import {releaseLock} from './releaseLock';
 import {loadRideLock} from './rideLock';
 import {settleRide} from './settleRide';
-import {isAwaitingLock} from './updateRide';
 
 const BATCH_SIZE = 500;
 
@@ -30,7 +30,7 @@ export async function reconcileRide(
     getRideRef(dependencies.firestore, rideId),
   );
   const lock = await loadRideLock(dependencies, ride);
-  const status = isAwaitingLock(ride)
+  const status = isHoldingBike(ride)
     ? await lock.getLockEvents(ride.sequenceNumber)
     : null;
   const acknowledgements = status?.acknowledgements ?? [];

@@ -1,6 +1,7 @@
 import type {Transaction} from 'firebase-admin/firestore';
 import {formatMoney} from '../../../domain/format';
 import {getRideBills, type RideBill} from '../../../domain/rideBills';
+import {isSettlementDue} from '../../../domain/rideState';
 import {
   type FinishedRide,
   finishedRideSchema,
@@ -12,7 +13,7 @@ import {loadUser} from '../core/users';
 import {queueNotification} from '../notifications/queueNotification';
 import {prepareSettlement} from '../payments/settlement';
 import {getRideRef} from './references';
-import {createRevision, isSettlementDue} from './updateRide';
+import {createRevision} from './updateRide';
 
 /** Writes the receipt of a ride whose meter has stopped, once. A trigger then charges the card. */
 export async function settleRide(

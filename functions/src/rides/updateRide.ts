@@ -1,4 +1,9 @@
-import {isRideOpen} from '../../../domain/rideState';
+import {isDeepStrictEqual} from 'node:util';
+import {
+  isHoldingBike,
+  isRideOpen,
+  isSettlementDue,
+} from '../../../domain/rideState';
 import type {Ride} from '../../../domain/schemas/ride';
 import {MINUTE_MS} from '../../../domain/time';
 import type {Dependencies} from '../core/dependencies';
@@ -26,7 +31,7 @@ export function updateRide(
     const changedRide = getNextRide(ride);
     const nowMs = getCurrentTimeMs();
     const isDue = ride.reconcileAt !== null && ride.reconcileAt <= nowMs;
-    if (changedRide === ride && !isDue) {
+    if (isDeepStrictEqual(changedRide, ride) && !isDue) {
       return ride;
     }
 
@@ -52,15 +57,6 @@ export function createRevision(ride: Ride, nowMs: number): Ride {
   };
 }
 
-/** A stuck lock is left to the operator, who has its bike in maintenance. */
-export function isAwaitingLock(ride: Ride): boolean {
-  return !ride.isLockReleased && ride.endReason !== 'stuck_lock';
-}
-
-export function isSettlementDue(ride: Ride): boolean {
-  return ride.state === 'ending' && !ride.isSettlementHeld;
-}
-
 function getReconcileTime(ride: Ride, nowMs: number): number | null {
   if (ride.state === 'unlocking' && nowMs < ride.unlockTokenExpiresAt) {
     return ride.unlockTokenExpiresAt;
@@ -68,6 +64,6 @@ function getReconcileTime(ride: Ride, nowMs: number): number | null {
   if (ride.state === 'active' || ride.state === 'paused') {
     return nowMs + OPEN_RIDE_INTERVAL_MS;
   }
-  const hasPendingWork = isAwaitingLock(ride) || isSettlementDue(ride);
+  const hasPendingWork = isHoldingBike(ride) || isSettlementDue(ride);
   return hasPendingWork ? nowMs + RETRY_INTERVAL_MS : null;
 }

@@ -5,20 +5,22 @@ import {
   type RequestFailure,
 } from '../../redux/api/requestFailure';
 import {performRideAction} from '../../redux/features/ride/performRideAction';
+import {startingChanged} from '../../redux/features/ride/rideAttemptSlice';
 import {
   startRide,
   type StartRideRequest,
 } from '../../redux/features/ride/rideSession';
-import {useAppDispatch} from '../useStore';
+import {selectIsStartingRide} from '../../redux/features/ride/selectors';
+import {useAppDispatch, useAppSelector} from '../useStore';
 
 export function useStartRide() {
   const dispatch = useAppDispatch();
   const pendingStart = useRef<Promise<Ride | null> | null>(null);
-  const [isStarting, setIsStarting] = useState(false);
+  const isStarting = useAppSelector(selectIsStartingRide);
   const [failure, setFailure] = useState<RequestFailure | null>(null);
 
   async function startAndUnlock(request: StartRideRequest) {
-    setIsStarting(true);
+    dispatch(startingChanged(true));
     setFailure(null);
     try {
       const ride = await dispatch(startRide(request));
@@ -29,7 +31,7 @@ export function useStartRide() {
       return null;
     } finally {
       pendingStart.current = null;
-      setIsStarting(false);
+      dispatch(startingChanged(false));
     }
   }
 

@@ -17,12 +17,20 @@ export interface RideAttempt {
   failure: RideActionFailure | null;
 }
 
-const initialState: {attempt: RideAttempt | null} = {attempt: null};
+interface RideAttemptState {
+  isStarting: boolean;
+  attempt: RideAttempt | null;
+}
+
+const initialState: RideAttemptState = {isStarting: false, attempt: null};
 
 export const rideAttemptSlice = createSlice({
   name: 'rideAttempt',
   initialState,
   reducers: {
+    startingChanged(state, {payload: isStarting}: PayloadAction<boolean>) {
+      state.isStarting = isStarting;
+    },
     attemptStarted(
       state,
       {
@@ -53,9 +61,16 @@ export const rideAttemptSlice = createSlice({
         attempt.failure = failure;
       }
     },
-    attemptCleared: () => initialState,
+    attemptCleared(state) {
+      state.attempt = null;
+    },
   },
 });
 
-export const {attemptStarted, bluetoothOffered, attemptFailed, attemptCleared} =
-  rideAttemptSlice.actions;
+export const {
+  startingChanged,
+  attemptStarted,
+  bluetoothOffered,
+  attemptFailed,
+  attemptCleared,
+} = rideAttemptSlice.actions;

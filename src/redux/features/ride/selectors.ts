@@ -51,3 +51,15 @@ export function selectRideAttempt(state: RootState): RideAttempt | null {
     canPerformAction(ride, attempt.request.action);
   return isCurrent ? attempt : null;
 }
+
+export const selectIsStartingRide = (state: RootState) =>
+  state.rideAttempt.isStarting;
+
+/** True while an upload would compete with a lock command for a weak connection. */
+export function selectIsLockTrafficPending(state: RootState): boolean {
+  return (
+    selectIsStartingRide(state) ||
+    selectRideAttempt(state)?.isPending === true ||
+    selectQueuedEvents(state).length > 0
+  );
+}

@@ -1,0 +1,142 @@
+import {DEMO_CITY_CENTER} from '../../../dev/seed/demoCityCenter';
+import {HOUR_MS} from '../../../domain/time';
+import {getPhotoRef} from '../../../functions/src/photos/photoReferences';
+import {reconcileRides} from '../../../functions/src/rides/reconcileRides';
+import {expectRefusal} from '../../support/expectRefusal';
+import {
+  requestRide,
+  sendCommand,
+  startActiveRide,
+  submitEvent,
+} from '../../support/rides';
+import {
+  collectChargedCents,
+  loadDefaultBike,
+  operateOverBluetooth,
+  seedRiderWithCard,
+  seedRideScenario,
+  setMinute,
+} from '../../support/rideScenario';
+import {INITIAL_TIME_MS, setUpServer} from '../../support/server';
+
+const server = setUpServer();
+
+beforeEach(() => seedRideScenario(server));
+
+it('ends at 08:10 a ride that ended offline then and syncs at 11:00', async () => {
+  const session = await requestRide(server);
+  await sendCommand(server, session.ride, 'unlock');
+  setMinute(server, 10);
+  const endEvent = operateOverBluetooth(server, session, 'end');
+  setMinute(server, 180);
+
+  const {ride} = await submitEvent(server, session.ride, endEvent);
+
+  expect(ride.endedAt).toBe(Date.parse('2027-05-10T08:10:00Z'));
+  expect(await collectChargedCents(server)).toEqual([400]);
+});
+
+it('bills 10 minutes once when an offline queue with a pause replays twice', async () => {
+  const session = await requestRide(server);
+  const steps = [
+    [0, 'unlock'],
+    [5, 'pause'],
+    [25, 'resume'],
+    [30, 'end'],
+  ] as const;
+  const events = steps.map(([minute, action]) => {
+    setMinute(server, minute);
+    return operateOverBluetooth(server, session, action);
+  });
+
+  for (const event of [...events, ...events]) {
+    await submitEvent(server, session.ride, event);
+  }
+
+  expect(await collectChargedCents(server)).toEqual([400]);
+});
+
+it('accepts an unlock that syncs after its token has expired', async () => {
+  const session = await requestRide(server);
+  const event = operateOverBluetooth(server, session, 'unlock');
+  setMinute(server, 60);
+
+  const {ride} = await submitEvent(server, session.ride, event);
+
+  expect(ride).toMatchObject({state: 'active', unlockMethod: 'ble'});
+});
+
+it('refuses an acknowledgement whose time was altered', async () => {
+  const session = await requestRide(server);
+  const event = operateOverBluetooth(server, session, 'unlock');
+  const acknowledgement = {
+    ...event.acknowledgement,
+    lockTimeMs: INITIAL_TIME_MS + HOUR_MS,
+  };
+
+  await expectRefusal(
+    submitEvent(server, session.ride, {...event, acknowledgement}),
+    'ride_event_invalid',
+  );
+});
+
+it('refuses an acknowledgement of an earlier ride on the same bike', async () => {
+  const firstSession = await requestRide(server);
+  await sendCommand(server, firstSession.ride, 'unlock');
+  const endEvent = operateOverBluetooth(server, firstSession, 'end');
+  await submitEvent(server, firstSession.ride, endEvent);
+  const secondRide = await startActiveRide(server);
+
+  await expectRefusal(
+    submitEvent(server, secondRide, endEvent),
+    'ride_event_invalid',
+  );
+});
+
+it('reads missing earlier events from the lock', async () => {
+  const session = await requestRide(server);
+  operateOverBluetooth(server, session, 'unlock');
+  setMinute(server, 10);
+  const endEvent = operateOverBluetooth(server, session, 'end');
+
+  const {ride} = await submitEvent(server, session.ride, endEvent);
+
+  expect(ride).toMatchObject({state: 'ended', totalCents: 400});
+});
+
+describe('an end that syncs after the ride was billed from the lock', () => {
+  async function endUnreported() {
+    const session = await requestRide(server);
+    operateOverBluetooth(server, session, 'unlock');
+    setMinute(server, 10);
+    const event = operateOverBluetooth(server, session, 'end', {
+      endPhotoId: 'photo-2',
+    });
+    await reconcileRides(server.dependencies);
+    return () => submitEvent(server, session.ride, event);
+  }
+
+  it('adds the photo and locates the bike', async () => {
+    const syncEnd = await endUnreported();
+
+    const {ride} = await syncEnd();
+
+    expect(ride.endPhotoUrl).toBe(
+      getPhotoRef(server.firestore, 'rider', 'photo-2').path,
+    );
+    expect(await loadDefaultBike(server)).toMatchObject(DEMO_CITY_CENTER);
+  });
+
+  it('leaves the bike alone when its next ride has begun', async () => {
+    const syncEnd = await endUnreported();
+    await seedRiderWithCard(server, 'other');
+    await startActiveRide(server, 'other');
+
+    await syncEnd();
+
+    expect(await loadDefaultBike(server)).toMatchObject({
+      status: 'in_use',
+      lat: null,
+    });
+  });
+});

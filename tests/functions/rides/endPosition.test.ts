@@ -1,0 +1,141 @@
+import {expectRefusal} from '../../support/expectRefusal';
+import {
+  endRide,
+  requestRide,
+  sendCommand,
+  startActiveRide,
+  submitEvent,
+} from '../../support/rides';
+import {
+  getDefaultLock,
+  getPositionEast,
+  loadRideReceipt,
+  operateOverBluetooth,
+  seedRideScenario,
+  setMinute,
+} from '../../support/rideScenario';
+import {setUpServer} from '../../support/server';
+
+const server = setUpServer();
+
+const OUT_OF_AREA = getPositionEast(70);
+const OUTSIDE_BOUNDARY = getPositionEast(2100);
+
+async function rideTenMinutes(overrides = {}) {
+  await seedRideScenario(server, overrides);
+  const ride = await startActiveRide(server);
+  setMinute(server, 10);
+  return ride;
+}
+
+it('charges no fee 8 m outside a parking area, even when one was confirmed', async () => {
+  const ride = await endRide(server, await rideTenMinutes(), {
+    position: getPositionEast(18),
+    confirmedFeeCents: 500,
+  });
+
+  expect(ride).toMatchObject({
+    totalCents: 400,
+    endParkingAreaId: 'area-1',
+    needsReview: false,
+  });
+});
+
+it('leaves the lock open 60 m outside a parking area until the fee is confirmed', async () => {
+  const ride = await rideTenMinutes();
+
+  await expectRefusal(
+    endRide(server, ride, {position: OUT_OF_AREA}),
+    'out_of_area_fee_unconfirmed',
+  );
+
+  expect(getDefaultLock(server).getState()).toBe('open');
+});
+
+it('adds a confirmed fee outside the daily cap', async () => {
+  const ride = await rideTenMinutes();
+  setMinute(server, 90);
+
+  await endRide(server, ride, {position: OUT_OF_AREA, confirmedFeeCents: 500});
+
+  const receipt = await loadRideReceipt(server, ride.id);
+  expect(receipt.lines.at(-1)).toMatchObject({
+    label: 'Out-of-area fee',
+    cents: 500,
+  });
+  expect(receipt.totalCents).toBe(2000);
+});
+
+it('refuses to end outside the boundary', async () => {
+  await expectRefusal(
+    endRide(server, await rideTenMinutes(), {
+      position: OUTSIDE_BOUNDARY,
+      confirmedFeeCents: 500,
+    }),
+    'outside_boundary',
+  );
+});
+
+it('ends inside the boundary of a fleet that has no parking areas', async () => {
+  const ride = await rideTenMinutes({parkingAreas: []});
+  await expectRefusal(endRide(server, ride), 'out_of_area_fee_unconfirmed');
+
+  const endedRide = await endRide(server, ride, {confirmedFeeCents: 500});
+
+  expect(endedRide).toMatchObject({state: 'ended', totalCents: 900});
+});
+
+it('asks for no confirmation when the fee is 0', async () => {
+  const ride = await rideTenMinutes({fleet: {outOfAreaFeeCents: 0}});
+
+  const endedRide = await endRide(server, ride, {position: OUT_OF_AREA});
+
+  expect(endedRide).toMatchObject({totalCents: 400, needsReview: false});
+});
+
+it('checks the position of the lock when the phone has none', async () => {
+  const ride = await rideTenMinutes();
+  getDefaultLock(server).configure({position: OUT_OF_AREA});
+
+  await expectRefusal(
+    endRide(server, ride, {position: null}),
+    'out_of_area_fee_unconfirmed',
+  );
+});
+
+it('ends without a fee and marks the ride when there is no position at all', async () => {
+  const ride = await endRide(server, await rideTenMinutes(), {position: null});
+
+  expect(ride).toMatchObject({
+    totalCents: 400,
+    endPosition: null,
+    reviewReasons: ['no_end_position'],
+  });
+});
+
+it('marks the ride when the lock is far from the phone', async () => {
+  const ride = await rideTenMinutes();
+  getDefaultLock(server).configure({position: getPositionEast(900)});
+
+  expect(await endRide(server, ride)).toMatchObject({
+    totalCents: 400,
+    reviewReasons: ['position_mismatch'],
+  });
+});
+
+it('accepts a signed end from outside the boundary, with no fee and a mark', async () => {
+  await seedRideScenario(server);
+  const session = await requestRide(server);
+  await sendCommand(server, session.ride, 'unlock');
+  setMinute(server, 10);
+  const event = operateOverBluetooth(server, session, 'end', {
+    position: OUTSIDE_BOUNDARY,
+  });
+
+  const {ride} = await submitEvent(server, session.ride, event);
+
+  expect(ride).toMatchObject({
+    totalCents: 400,
+    reviewReasons: ['outside_boundary'],
+  });
+});

@@ -1,0 +1,94 @@
+import {createRectangle} from '../../../dev/seed/createGeofence';
+import {DEMO_CITY_CENTER} from '../../../dev/seed/demoCityCenter';
+import {
+  offsetPosition,
+  convertGeoJsonToGeofence,
+} from '../../../domain/geofence';
+import {getRideSession} from '../../../functions/src/rides/getRideSession';
+import {expectRefusal} from '../../support/expectRefusal';
+import {requestRide} from '../../support/rides';
+import {
+  getPositionEast,
+  seedRideScenario,
+  setMinute,
+} from '../../support/rideScenario';
+import {setUpServer} from '../../support/server';
+
+const server = setUpServer();
+
+function createDistantAreas(areaCount: number) {
+  return Array.from({length: areaCount}, (_, index) => ({
+    id: `distant-${index}`,
+    polygon: createRectangle(getPositionEast(5000 + 50 * index), 10),
+  }));
+}
+
+function createRing(positionCount: number, radiusMeters: number) {
+  return Array.from({length: positionCount}, (_, index) => {
+    const angle =
+      (2 * Math.PI * (index % (positionCount - 1))) / (positionCount - 1);
+    const {lat, lng} = offsetPosition(DEMO_CITY_CENTER, {
+      eastMeters: radiusMeters * Math.cos(angle),
+      northMeters: radiusMeters * Math.sin(angle),
+    });
+    return [lng, lat];
+  });
+}
+
+it('returns every parking area of a small fleet', async () => {
+  await seedRideScenario(server, {
+    parkingAreas: [{}, ...createDistantAreas(2)],
+  });
+
+  const {geometry} = await requestRide(server);
+
+  expect(geometry.cells).toBeNull();
+  expect(geometry.parkingAreas).toHaveLength(3);
+});
+
+it('returns only the parking areas around the bike for a large fleet', async () => {
+  await seedRideScenario(server, {
+    parkingAreas: [{}, ...createDistantAreas(200)],
+  });
+
+  const {geometry} = await requestRide(server);
+
+  expect(geometry.cells).toHaveLength(9);
+  expect(geometry.parkingAreas.map(({id}) => id)).toEqual(['area-1']);
+});
+
+it('keeps both rings of a boundary with a hole through Firestore', async () => {
+  const boundary = convertGeoJsonToGeofence({
+    type: 'MultiPolygon',
+    coordinates: [[createRing(103, 2000), createRing(88, 300)]],
+  });
+  await seedRideScenario(server, {fleet: {boundary}});
+
+  const {geometry} = await requestRide(server);
+
+  const rings = geometry.boundary.polygons[0]?.rings;
+  expect(rings?.map(({points}) => points.length)).toEqual([103, 88]);
+  expect(geometry.boundary).toEqual(boundary);
+});
+
+it('restores the same tokens and geometry later', async () => {
+  await seedRideScenario(server);
+  const {ride, tokens, geometry} = await requestRide(server);
+  setMinute(server, 3);
+
+  const session = await getRideSession(server.dependencies, 'rider', {
+    rideId: ride.id,
+  });
+
+  expect(session).toMatchObject({tokens, geometry});
+});
+
+it('gives no tokens to another user', async () => {
+  await seedRideScenario(server);
+  const {ride} = await requestRide(server);
+
+  await expectRefusal(
+    getRideSession(server.dependencies, 'other', {rideId: ride.id}),
+    'ride_not_found',
+  );
+});

@@ -1,0 +1,137 @@
+import {
+  getOperatorRef,
+  getPricingRef,
+} from '../../../functions/src/core/fleets';
+import {eraseRides} from '../../../functions/src/rides/eraseRides';
+import {expectRefusal} from '../../support/expectRefusal';
+import {
+  expectMoneyInvariants,
+  finishPendingPayments,
+  seedCard,
+  seedCoupon,
+  seedWalletCredit,
+  TEST_CARDS,
+} from '../../support/payments';
+import {
+  endRide,
+  loadRide,
+  requestRide,
+  sendCommand,
+  startActiveRide,
+  submitEvent,
+} from '../../support/rides';
+import {
+  collectChargedCents,
+  loadRideReceipt,
+  operateOverBluetooth,
+  seedRideScenario,
+  setMinute,
+} from '../../support/rideScenario';
+import {seedFleet} from '../../support/seed';
+import {setUpServer} from '../../support/server';
+
+const server = setUpServer();
+
+beforeEach(() => seedRideScenario(server));
+
+async function rideTenMinutes() {
+  const ride = await startActiveRide(server);
+  setMinute(server, 10);
+  return endRide(server, ride);
+}
+
+it('caps a 90-minute ride with 10 minutes paused from 2,500 to 1,500', async () => {
+  const ride = await startActiveRide(server);
+  setMinute(server, 30);
+  await sendCommand(server, ride, 'pause');
+  setMinute(server, 40);
+  await sendCommand(server, ride, 'resume');
+  setMinute(server, 90);
+
+  const endedRide = await endRide(server, ride);
+
+  expect(endedRide).toMatchObject({pausedSeconds: 600, totalCents: 1500});
+  expect((await loadRideReceipt(server, ride.id)).lines).toMatchObject([
+    {label: 'Unlock fee', cents: 100},
+    {label: 'Ride time', cents: 2400},
+    {label: 'Daily cap', cents: -1000},
+  ]);
+});
+
+it('applies the coupon, then tax, then the wallet, then the card', async () => {
+  await seedFleet(server, {operator: {taxRatePct: 8.875}});
+  await seedCoupon(server, 'rider', {amountOffCents: 100, percentOff: null});
+  await seedWalletCredit(server, 'rider', 200);
+
+  const ride = await rideTenMinutes();
+
+  expect(ride.totalCents).toBe(327);
+  expect(await collectChargedCents(server)).toEqual([127]);
+  await expectMoneyInvariants(server);
+});
+
+it('bills the pricing and tax of the start when they change during the ride', async () => {
+  const ride = await startActiveRide(server);
+  const {firestore} = server;
+  await getPricingRef(firestore, 'fleet-1', 'ebike').update({
+    perMinuteCents: 99,
+  });
+  await getOperatorRef(firestore, 'operator-1').update({taxRatePct: 20});
+  setMinute(server, 10);
+
+  expect((await endRide(server, ride)).totalCents).toBe(400);
+});
+
+it('applies a coupon that was valid at endedAt and has expired by the sync', async () => {
+  await seedCoupon(server, 'rider', {
+    amountOffCents: 100,
+    percentOff: null,
+    validUntil: Date.parse('2027-05-10T09:00:00Z'),
+  });
+  const session = await requestRide(server);
+  await sendCommand(server, session.ride, 'unlock');
+  setMinute(server, 10);
+  const endEvent = operateOverBluetooth(server, session, 'end');
+  setMinute(server, 180);
+
+  const {ride} = await submitEvent(server, session.ride, endEvent);
+
+  expect(ride.totalCents).toBe(300);
+});
+
+it('ends the ride when the card is declined, and blocks the next start', async () => {
+  await seedCard(server, 'rider', TEST_CARDS.insufficientFunds);
+
+  const ride = await rideTenMinutes();
+  await finishPendingPayments(server);
+
+  expect(ride.state).toBe('ended');
+  await expectRefusal(requestRide(server), 'balance_outstanding');
+});
+
+it('alerts the rider with the total and a link to the receipt', async () => {
+  const ride = await rideTenMinutes();
+
+  const {docs} = await server.firestore
+    .collection('users/rider/notifications')
+    .get();
+
+  expect(docs.map(alert => alert.data())).toMatchObject([
+    {
+      body: 'Test Fleet, bike 04217: $4.00.',
+      target: {kind: 'receipt', id: ride.id},
+    },
+  ]);
+});
+
+it('keeps the bill and removes the positions when the account is erased', async () => {
+  const ride = await rideTenMinutes();
+
+  await eraseRides(server.dependencies, 'rider');
+
+  expect(await loadRide(server, ride.id)).toMatchObject({
+    totalCents: 400,
+    startPosition: null,
+    endPosition: null,
+  });
+});

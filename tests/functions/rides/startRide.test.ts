@@ -1,0 +1,163 @@
+import {getUserRef} from '../../../functions/src/core/users';
+import {getPhotoRef} from '../../../functions/src/photos/photoReferences';
+import {getRidesRef} from '../../../functions/src/rides/references';
+import {expectRefusal} from '../../support/expectRefusal';
+import {seedCard, setProcessorFault, TEST_CARDS} from '../../support/payments';
+import {
+  endRide,
+  requestRide,
+  sendCommand,
+  startActiveRide,
+} from '../../support/rides';
+import {
+  collectChargedCents,
+  loadDefaultBike,
+  operateOverBluetooth,
+  SECOND_BIKE,
+  seedRiderWithCard,
+  seedRideScenario,
+  setMinute,
+} from '../../support/rideScenario';
+import {setUpServer} from '../../support/server';
+
+const server = setUpServer();
+
+it('returns an unlocking ride whose token lasts 5 minutes, and reserves the bike', async () => {
+  await seedRideScenario(server);
+
+  const {ride} = await requestRide(server);
+
+  expect(ride).toMatchObject({
+    state: 'unlocking',
+    startedAt: null,
+    unlockTokenExpiresAt: Date.parse('2027-05-10T08:05:00Z'),
+  });
+  expect((await loadDefaultBike(server)).status).toBe('reserved');
+});
+
+it.each([
+  ['agreement_required', {agreementVersion: '2020-01'}],
+  ['balance_outstanding', {outstandingBalanceCents: 400}],
+  ['payment_method_required', {defaultPaymentMethodId: null}],
+] as const)('refuses with %s for the user %j', async (reason, user) => {
+  await seedRideScenario(server);
+  await getUserRef(server.firestore, 'rider').update(user);
+
+  await expectRefusal(requestRide(server), reason);
+});
+
+it.each([
+  {reason: 'id_required' as const, fleet: {requiresId: true}},
+  {reason: 'fleet_not_found' as const, fleet: {private: true}},
+  {reason: 'start_photo_required' as const, fleet: {requiresPhotos: true}},
+  {
+    reason: 'fleet_closed' as const,
+    fleet: {hours: [{weekday: 2, open: '07:00', close: '22:00'}]},
+  },
+])('refuses with $reason for the fleet $fleet', async ({reason, fleet}) => {
+  await seedRideScenario(server, {fleet});
+
+  await expectRefusal(requestRide(server), reason);
+});
+
+it.each(['reserved', 'in_use', 'maintenance'] as const)(
+  'refuses a bike whose status is %s',
+  async status => {
+    await seedRideScenario(server, {bikes: [{status}]});
+
+    await expectRefusal(requestRide(server), 'bike_unavailable');
+  },
+);
+
+it('refuses a bike that does not exist', async () => {
+  await seedRideScenario(server);
+
+  await expectRefusal(
+    requestRide(server, 'rider', {bikeId: 'missing'}),
+    'bike_unavailable',
+  );
+});
+
+it('leaves the bike available when the card is declined', async () => {
+  await seedRideScenario(server);
+  await seedCard(server, 'rider', TEST_CARDS.frozen);
+
+  await expectRefusal(requestRide(server), 'card_declined');
+
+  expect((await loadDefaultBike(server)).status).toBe('available');
+});
+
+it('creates no ride when the processor does not answer', async () => {
+  await seedRideScenario(server);
+  await setProcessorFault(server, {operation: 'verify', kind: 'server_error'});
+
+  await expectRefusal(requestRide(server), 'processor_timeout');
+
+  expect((await getRidesRef(server.firestore).get()).size).toBe(0);
+});
+
+it('names the start photo before it is uploaded', async () => {
+  await seedRideScenario(server, {fleet: {requiresPhotos: true}});
+
+  const {ride} = await requestRide(server, 'rider', {startPhotoId: 'photo-1'});
+
+  expect(ride.startPhotoUrl).toBe(
+    getPhotoRef(server.firestore, 'rider', 'photo-1').path,
+  );
+});
+
+it('returns the first ride for a repeated request id, also after it has ended', async () => {
+  await seedRideScenario(server);
+  const request = {requestId: 'request-1'};
+  const ride = await startActiveRide(server, 'rider', request);
+  await endRide(server, ride);
+
+  const repeat = await requestRide(server, 'rider', request);
+
+  expect(repeat.ride).toMatchObject({id: ride.id, state: 'ended'});
+});
+
+it('reveals nothing to another user who repeats a request id', async () => {
+  await seedRideScenario(server);
+  await seedRiderWithCard(server, 'other');
+  await requestRide(server, 'rider', {requestId: 'request-1'});
+
+  await expectRefusal(
+    requestRide(server, 'other', {requestId: 'request-1'}),
+    'bike_unavailable',
+  );
+});
+
+it('returns the paused ride to a rider who starts their own bike, with no second unlock fee', async () => {
+  await seedRideScenario(server);
+  const ride = await startActiveRide(server);
+  setMinute(server, 10);
+  await sendCommand(server, ride, 'pause');
+
+  const repeat = await requestRide(server);
+  await endRide(server, repeat.ride);
+
+  expect(repeat.ride).toMatchObject({id: ride.id, state: 'paused'});
+  expect(await collectChargedCents(server)).toEqual([400]);
+});
+
+it('refuses a second bike during a ride', async () => {
+  await seedRideScenario(server);
+  await startActiveRide(server);
+
+  await expectRefusal(
+    requestRide(server, 'rider', SECOND_BIKE),
+    'ride_in_progress',
+  );
+});
+
+it('starts a second bike when the first lock has ended its ride unreported', async () => {
+  await seedRideScenario(server);
+  const session = await requestRide(server);
+  operateOverBluetooth(server, session, 'unlock');
+  operateOverBluetooth(server, session, 'end');
+
+  const {ride} = await requestRide(server, 'rider', SECOND_BIKE);
+
+  expect(ride).toMatchObject({bikeCode: '00002', state: 'unlocking'});
+});
