@@ -1,5 +1,5 @@
-import {useRef} from 'react';
-import type {ScrollView} from 'react-native';
+import {useCallback, useEffect, useRef} from 'react';
+import {Keyboard, type ScrollView} from 'react-native';
 import {AGREEMENT} from '../../../domain/legal/agreement';
 import {CURRENT_AGREEMENT_VERSION} from '../../../domain/user';
 import {Banner} from '../../components/Banner';
@@ -15,8 +15,20 @@ import {OnboardingScreen} from './OnboardingScreen';
 
 export function AgreementScreen() {
   const scrollRef = useRef<ScrollView>(null);
-  const form = useAgreementForm(() => scrollRef.current?.scrollToEnd());
+  const scrollToSignature = useCallback(
+    () => scrollRef.current?.scrollToEnd(),
+    [],
+  );
+  const form = useAgreementForm(scrollToSignature);
   const {field, fieldState} = form.acceptance;
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener(
+      'keyboardDidShow',
+      scrollToSignature,
+    );
+    return () => subscription.remove();
+  }, [scrollToSignature]);
 
   return (
     <OnboardingScreen

@@ -31,6 +31,7 @@ export function SafetyCarousel({cardIndex, onChange}: SafetyCarouselProps) {
         ref={scrollRef}
         horizontal
         pagingEnabled
+        contentContainerStyle={styles.cards}
         showsHorizontalScrollIndicator={false}
         onMomentumScrollEnd={({nativeEvent}) =>
           onChange(Math.round(nativeEvent.contentOffset.x / width))
@@ -54,5 +55,6 @@ export function SafetyCarousel({cardIndex, onChange}: SafetyCarouselProps) {
 }
 
 const styles = StyleSheet.create({
+  cards: {alignItems: 'center'},
   carousel: {flexGrow: 1, marginHorizontal: -spacing.gutter},
 });

@@ -21,7 +21,7 @@ export function SignInScreen() {
       footer={
         <CodeRequestForm
           label="Email"
-          hint="New or returning, we’ll email you a code. No password needed."
+          hint="New or returning, we’ll email you a code."
           requestCode={email => requestSignInCode({email}).unwrap()}
           openCodeEntry={email =>
             navigation.navigate(ScreenName.SignInCode, {email})
@@ -39,7 +39,7 @@ export function SignInScreen() {
       <View style={styles.hero}>
         <Illustration name="bike" width={illustrationWidth} />
         <Text role="heading" variant="largeTitle" align="center">
-          Every bike in town.{'\n'}
+          Bikes all over town.{'\n'}
           <Text variant="largeTitle" color="primary">
             One account.
           </Text>

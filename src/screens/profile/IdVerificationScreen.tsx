@@ -1,6 +1,8 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import {Button} from '../../components/Button';
+import {CenteredMessage} from '../../components/CenteredMessage';
 import {Confirmation} from '../../components/Confirmation';
-import {EmptyState} from '../../components/EmptyState';
+import {IconDisc} from '../../components/IconDisc';
 import {Screen} from '../../components/Screen';
 import {useAppNavigation, useRouteParams} from '../../hooks/useAppNavigation';
 import {useUser} from '../../hooks/useUser';
@@ -40,8 +42,9 @@ export function IdVerificationScreen() {
           message="This counts at every fleet that asks for ID. Your photos have been deleted."
         />
       ) : (
-        <EmptyState
-          illustration="idCard"
+        <CenteredMessage
+          artwork={<IconDisc icon={Hourglass} size={120} />}
+          titleVariant="title"
           title="We’re reviewing your ID"
           message="The result appears here as soon as it’s ready. Meanwhile you can ride with fleets that don’t ask for ID."
         />

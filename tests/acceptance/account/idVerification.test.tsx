@@ -1,0 +1,72 @@
+import {screen} from '@testing-library/react-native';
+import {launchApp, pressButton, pressTab} from '../../support/app';
+import {setUpBackend} from '../../support/backend';
+import {submitIdPhotos} from '../../support/idCheck';
+import {submitOperatorAction} from '../../support/operatorPage';
+import {seedCard} from '../../support/payments';
+import {seedFleet, seedUser} from '../../support/seed';
+
+const backend = setUpBackend();
+const userId = 'rider';
+
+beforeEach(() => seedUser(backend, {id: userId}));
+
+async function openFromProfile() {
+  const device = await launchApp(backend, {userId});
+  await pressTab('Profile');
+  await pressButton(/ID verification/);
+  return device;
+}
+
+async function submitBothPhotos() {
+  await pressButton('Take photo: Front of your ID');
+  await pressButton('Take photo: Selfie');
+  await pressButton('Submit for review');
+}
+
+it('routes Start to ID verification at a fleet that requires ID, and back to the bike', async () => {
+  await seedFleet(backend, {fleet: {requiresId: true}});
+  await seedCard(backend, userId);
+  await launchApp(backend, {userId});
+  await pressButton(/^E-bike 04217/);
+
+  await pressButton('Start ride');
+  await submitBothPhotos();
+  await screen.findByText('We’re reviewing your ID');
+  await submitOperatorAction(backend, 'id-checks/verifyId', {userId});
+  await screen.findByText('You’re verified');
+  await pressButton('Back to the bike');
+
+  expect(await screen.findByRole('button', {name: 'Start ride'})).toBeEnabled();
+  expect(
+    screen.queryByRole('button', {name: 'Verify ID'}),
+  ).not.toBeOnTheScreen();
+});
+
+it('shows the reason for a rejection and accepts new photos', async () => {
+  await submitIdPhotos(backend, userId);
+  await openFromProfile();
+
+  await submitOperatorAction(backend, 'id-checks/rejectId', {
+    userId,
+    rejectionReason: 'The photo is blurred.',
+  });
+  await screen.findByText('The photo is blurred.');
+  await submitBothPhotos();
+
+  expect(await screen.findByText('We’re reviewing your ID')).toBeOnTheScreen();
+});
+
+it('keeps both photos for a retry when the upload has no connection', async () => {
+  const device = await openFromProfile();
+  device.network.setMode('offline');
+  await submitBothPhotos();
+  await screen.findByText(
+    'You’re offline. Check your connection and try again.',
+  );
+
+  device.network.setMode('online');
+  await pressButton('Submit for review');
+
+  expect(await screen.findByText('We’re reviewing your ID')).toBeOnTheScreen();
+});
