@@ -7,6 +7,7 @@ import {getTypedCollection, processEachDocument} from '../core/firestore';
 import {eraseLocationShares} from '../locationShares/eraseLocationShares';
 import {erasePayments} from '../payments/erasePayments';
 import {erasePhotos} from '../photos/erasePhotos';
+import {eraseRides} from '../rides/eraseRides';
 import {eraseSupportData} from '../support/eraseSupportData';
 import {getIdChecksRef} from './idChecks';
 
@@ -25,6 +26,7 @@ const ERASE_STEPS: EraseStep[] = [
   eraseEntitlements,
   erasePhotos,
   eraseLocationShares,
+  eraseRides,
   eraseBookings,
   erasePayments,
   eraseSupportData,
