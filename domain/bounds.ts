@@ -1,4 +1,4 @@
-import {getDistance} from 'geolib';
+import {getBounds, getDistance} from 'geolib';
 import {expandBounds} from './geofence';
 import type {Bounds, Position} from './schemas/common';
 
@@ -11,6 +11,11 @@ export function createBounds(
     {south: lat, west: lng, north: lat, east: lng},
     radiusMeters,
   );
+}
+
+export function getEnclosingBounds(positions: Position[]): Bounds {
+  const {minLat, minLng, maxLat, maxLng} = getBounds(positions);
+  return {south: minLat, west: minLng, north: maxLat, east: maxLng};
 }
 
 /** Null when `first` and `second` do not overlap. */

@@ -70,7 +70,7 @@ export function getDemoFleetPlans(nowMs: number): FleetPlan[] {
         createPricing('sunwheel-city', 'bike', 16, RIDER_BENEFITS),
       ],
       bikeCount: 130,
-      parkingAreaCount: 64,
+      parkingAreaCount: 110,
       firstBikeCode: 1001,
     },
     {
@@ -94,7 +94,7 @@ export function getDemoFleetPlans(nowMs: number): FleetPlan[] {
         }),
       ],
       bikeCount: 70,
-      parkingAreaCount: 32,
+      parkingAreaCount: 58,
       firstBikeCode: 2001,
     },
     {
@@ -131,7 +131,7 @@ export function getDemoFleetPlans(nowMs: number): FleetPlan[] {
         }),
       ],
       bikeCount: 30,
-      parkingAreaCount: 20,
+      parkingAreaCount: 28,
       firstBikeCode: 4001,
     },
     {

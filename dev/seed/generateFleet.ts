@@ -25,6 +25,10 @@ const STREET_NAMES = [
   'Hazel',
   'Juniper',
   'Maple',
+  'Oak',
+  'Poplar',
+  'Spruce',
+  'Willow',
 ];
 const SITE_NAMES = [
   'Square',
@@ -57,7 +61,7 @@ export function generateFleet(
   );
 
   const parkingAreas = centers.map((center, index): ParkingArea => {
-    const polygon = createRectangle(center, 90, 50);
+    const polygon = createRectangle(center, 60, 40);
     return {
       id: `${fleet.id}-area-${index + 1}`,
       fleetId: fleet.id,
@@ -71,9 +75,14 @@ export function generateFleet(
     const qrCode = String(firstBikeCode + index).padStart(5, '0');
     const type = getCyclicItem(pricing, index % 5).bikeType;
     const status = getInitialStatus(index);
-    const position = offsetPosition(getCyclicItem(centers, index), {
-      eastMeters: (getRandom() - 0.5) * 80,
-      northMeters: (getRandom() - 0.5) * 40,
+    // The first bike has its area to itself, so that it has a pin of its own.
+    const center = getCyclicItem(
+      index === 0 ? centers : centers.slice(1),
+      index,
+    );
+    const position = offsetPosition(center, {
+      eastMeters: (getRandom() - 0.5) * 50,
+      northMeters: (getRandom() - 0.5) * 30,
     });
     return {
       id: `bike-${qrCode}`,

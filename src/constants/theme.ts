@@ -47,7 +47,8 @@ export const mapColors = {
   park: '#123B4A',
   label: '#A0A3BD',
   boundaryStroke: '#FED428',
-  boundaryFill: 'rgba(254, 212, 40, 0.05)',
+  /** Blue, because overlapping yellow fills turn the navy ground grey. */
+  boundaryFill: 'rgba(76, 141, 255, 0.04)',
   parkingStroke: '#4ADE80',
   parkingFill: 'rgba(74, 222, 128, 0.25)',
   rider: '#4C8DFF',

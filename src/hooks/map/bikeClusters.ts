@@ -1,5 +1,8 @@
 import Supercluster, {type PointFeature} from 'supercluster';
-import {getBoundsDiagonalMeters} from '../../../domain/bounds';
+import {
+  getBoundsDiagonalMeters,
+  getEnclosingBounds,
+} from '../../../domain/bounds';
 import {expandBounds} from '../../../domain/geofence';
 import type {Bounds, Position} from '../../../domain/schemas/common';
 import type {MapBike} from './mapBikes';
@@ -14,26 +17,32 @@ const NOMINAL_VIEW_WIDTH = 390;
 /** Keeps a pin mounted while part of it is in view. */
 const VIEW_MARGIN_RATIO = 0.05;
 
+export interface ClusterPoint {
+  position: Position;
+  /** Null once the bike has left `position`. */
+  bike: MapBike | null;
+}
+
 /** One or more bikes that share a marker. */
 export interface BikeCluster {
   /** The id of its first bike. */
   id: string;
-  position: Position;
+  bounds: Bounds;
   bikes: [MapBike, ...MapBike[]];
 }
 
 /** The clusters in `viewBounds`; never more than `MAX_CLUSTER_COUNT`. */
 export function createBikeClusters(
-  bikes: MapBike[],
+  points: ClusterPoint[],
   viewBounds: Bounds,
   zoom = getZoom(viewBounds),
 ): BikeCluster[] {
-  const index = new Supercluster<MapBike>({
+  const index = new Supercluster<ClusterPoint>({
     minZoom: zoom,
     maxZoom: zoom,
     radius: CLUSTER_RADIUS,
     extent: TILE_WIDTH,
-  }).load(sortById(bikes).map(createFeature));
+  }).load(points.map(createFeature));
 
   const {south, west, north, east} = expandBounds(
     viewBounds,
@@ -41,29 +50,32 @@ export function createBikeClusters(
   );
   const features = index.getClusters([west, south, east, north], zoom);
   if (features.length > MAX_CLUSTER_COUNT) {
-    return createBikeClusters(bikes, viewBounds, zoom - 1);
+    return createBikeClusters(points, viewBounds, zoom - 1);
   }
 
-  return features.flatMap(({geometry, properties}): BikeCluster[] => {
-    const [firstBike, ...otherBikes] =
-      'cluster' in properties
-        ? sortById(
-            index
+  return features.flatMap(
+    ({properties}) =>
+      createCluster(
+        'cluster' in properties
+          ? index
               .getLeaves(properties.cluster_id, Infinity)
-              .map(leaf => leaf.properties),
-          )
-        : [properties];
-    const [lng = 0, lat = 0] = geometry.coordinates;
-    return firstBike
-      ? [
-          {
-            id: firstBike.id,
-            position: {lat, lng},
-            bikes: [firstBike, ...otherBikes],
-          },
-        ]
-      : [];
-  });
+              .map(leaf => leaf.properties)
+          : [properties],
+      ) ?? [],
+  );
+}
+
+function createCluster(points: ClusterPoint[]): BikeCluster | null {
+  const bikes = points.flatMap(({bike}) => bike ?? []);
+  const [firstBike, ...otherBikes] = sortById(bikes);
+  if (!firstBike) {
+    return null;
+  }
+  return {
+    id: firstBike.id,
+    bounds: getEnclosingBounds(bikes.map(({position}) => position)),
+    bikes: [firstBike, ...otherBikes],
+  };
 }
 
 function getZoom({west, east}: Bounds): number {
@@ -71,11 +83,11 @@ function getZoom({west, east}: Bounds): number {
   return Math.min(Math.round(Math.log2(worldWidth / TILE_WIDTH)), MAX_ZOOM);
 }
 
-function createFeature(bike: MapBike): PointFeature<MapBike> {
-  const {lat, lng} = bike.position;
+function createFeature(point: ClusterPoint): PointFeature<ClusterPoint> {
+  const {lat, lng} = point.position;
   return {
     type: 'Feature',
     geometry: {type: 'Point', coordinates: [lng, lat]},
-    properties: bike,
+    properties: point,
   };
 }

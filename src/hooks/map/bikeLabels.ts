@@ -1,6 +1,6 @@
 import {getOpeningStatus} from '../../../domain/fleetHours';
-import {formatBikeType, formatInstant} from '../../../domain/format';
-import type {Bike, Fleet} from '../../../domain/schemas/fleet';
+import {formatInstant} from '../../../domain/format';
+import type {Fleet} from '../../../domain/schemas/fleet';
 import type {Availability} from './mapBikes';
 
 export const AVAILABILITY_LABELS: Record<Availability, string> = {
@@ -10,11 +10,6 @@ export const AVAILABILITY_LABELS: Record<Availability, string> = {
   maintenance: 'In repair',
   closed: 'Fleet closed',
 };
-
-/** "E-bike 04217" */
-export function formatBikeName({type, qrCode}: Bike): string {
-  return `${formatBikeType(type)} ${qrCode}`;
-}
 
 export function formatFleetName(fleet: Fleet): string {
   return fleet.private ? `${fleet.name} (private)` : fleet.name;

@@ -1,15 +1,11 @@
 import {intersectBounds} from '../../../domain/bounds';
 import type {FleetListing} from '../../../domain/fleetListing';
-import {formatCount} from '../../../domain/format';
+import {formatBikeName, formatCount} from '../../../domain/format';
 import {getBoundsCenter} from '../../../domain/geofence';
 import type {Bounds, Position} from '../../../domain/schemas/common';
 import type {MapMarker, PinTone} from '../../services/mapView';
 import type {BikeCluster} from './bikeClusters';
-import {
-  AVAILABILITY_LABELS,
-  formatBikeName,
-  formatFleetName,
-} from './bikeLabels';
+import {AVAILABILITY_LABELS, formatFleetName} from './bikeLabels';
 import type {Availability, MapBike} from './mapBikes';
 
 const PIN_TONES: Record<Availability, PinTone> = {
@@ -21,12 +17,17 @@ const PIN_TONES: Record<Availability, PinTone> = {
 };
 
 // The part of the view that one fleet label covers on a small phone.
-const LABEL_WIDTH_RATIO = 0.5;
-const LABEL_HEIGHT_RATIO = 0.11;
+const LABEL_WIDTH_RATIO = 0.58;
+const LABEL_HEIGHT_RATIO = 0.1;
+/** In label heights: 0, ±0.35, ±0.7 and so on. */
+const LABEL_OFFSETS = Array.from(
+  {length: 15},
+  (_, index) => index * 0.35,
+).flatMap(offset => [-offset, offset]);
 
 export function createClusterMarker({
   id,
-  position,
+  bounds,
   bikes,
 }: BikeCluster): MapMarker {
   if (bikes.length === 1) {
@@ -37,7 +38,7 @@ export function createClusterMarker({
   ).length;
   return {
     id,
-    position,
+    position: getBoundsCenter(bounds),
     accessibilityLabel: `${bikes.length} bikes, ${availableCount} available`,
     appearance: {
       kind: 'cluster',
@@ -59,7 +60,7 @@ function createBikeMarker({
     id,
     position,
     accessibilityLabel: [
-      formatBikeName(bike),
+      formatBikeName(bike.type, bike.qrCode),
       formatFleetName(fleet),
       isStale ? 'May be stale' : AVAILABILITY_LABELS[availability],
     ].join(', '),
@@ -102,7 +103,7 @@ export function createFleetMarkers(
   return markers;
 }
 
-/** Fleets of one city share a centre, so their labels alternate below and above it. */
+/** The nearest position above or below `center` that is in view and overlaps none of `markers`. */
 function findLabelPosition(
   center: Position,
   markers: MapMarker[],
@@ -110,16 +111,14 @@ function findLabelPosition(
 ): Position {
   const labelWidth = (east - west) * LABEL_WIDTH_RATIO;
   const labelHeight = (north - south) * LABEL_HEIGHT_RATIO;
-  const occupiedLatitudes = markers
-    .filter(({position}) => Math.abs(position.lng - center.lng) < labelWidth)
-    .map(({position}) => position.lat);
-  if (
-    occupiedLatitudes.every(lat => Math.abs(lat - center.lat) >= labelHeight)
-  ) {
-    return center;
-  }
-  const latBelow = Math.min(...occupiedLatitudes) - labelHeight;
-  const latAbove = Math.max(...occupiedLatitudes) + labelHeight;
-  const isBelowNearer = center.lat - latBelow <= latAbove - center.lat;
-  return {lat: isBelowNearer ? latBelow : latAbove, lng: center.lng};
+  const isFree = (lat: number) =>
+    markers.every(
+      ({position}) =>
+        Math.abs(position.lng - center.lng) >= labelWidth ||
+        Math.abs(position.lat - lat) >= labelHeight,
+    );
+  const freeLat = LABEL_OFFSETS.map(offset => center.lat + offset * labelHeight)
+    .filter(lat => lat > south && lat < north)
+    .find(isFree);
+  return {lat: freeLat ?? center.lat, lng: center.lng};
 }

@@ -4,13 +4,13 @@ import {
   getStartBlocker,
   type StartBlocker,
 } from '../../../domain/startRequirements';
-import type {ButtonAction} from '../../components/Button';
 import {getFailureMessage} from '../../constants/refusalMessages';
 import {selectIsOnline} from '../../redux/features/deviceSlice';
 import {ScreenName} from '../../routes/screenName';
 import {useUnlockableBooking} from '../bookings/useUnlockableBooking';
 import {useOpenRide} from '../ride/useOpenRide';
-import {useAppNavigation, useTabNavigation} from '../useAppNavigation';
+import {useStartFixes} from '../ride/useStartFixes';
+import {useAppNavigation} from '../useAppNavigation';
 import {useAppSelector} from '../useStore';
 import {useUser} from '../useUser';
 import {formatClosure} from './bikeLabels';
@@ -33,7 +33,7 @@ export function useBikeActions({
   nowMs,
 }: BikeActionsInput) {
   const navigation = useAppNavigation();
-  const showTab = useTabNavigation();
+  const fixes = useStartFixes();
   const user = useUser();
   const hasOpenRide = useOpenRide() !== null;
   const isOnline = useAppSelector(selectIsOnline);
@@ -54,10 +54,6 @@ export function useBikeActions({
   }
   const blocker = getBlocker();
 
-  function openIdVerification() {
-    navigation.navigate(ScreenName.IdVerification, {isForRide: true});
-  }
-
   function startRide() {
     setIsConfirming(false);
     navigation.navigate(ScreenName.StartRide, {
@@ -68,7 +64,7 @@ export function useBikeActions({
 
   function requestStart() {
     if (blocker === 'id_required') {
-      openIdVerification();
+      fixes.id_required?.onPress();
     } else if (isFarAway) {
       setIsConfirming(true);
     } else {
@@ -81,24 +77,6 @@ export function useBikeActions({
     fleet_closed: formatClosure(fleet, nowMs),
     id_required: isIdPending ? 'Your ID is still being checked.' : null,
     no_connection: 'You need a connection to start a ride.',
-  };
-  const fixes: Partial<Record<Blocker, ButtonAction>> = {
-    ride_in_progress: {
-      label: 'Open ride',
-      onPress: () => navigation.navigate(ScreenName.ActiveRide),
-    },
-    id_required: {
-      label: isIdPending ? 'Status' : 'Verify ID',
-      onPress: openIdVerification,
-    },
-    balance_outstanding: {
-      label: 'Pay now',
-      onPress: () => showTab(ScreenName.Wallet, {section: 'wallet'}),
-    },
-    payment_method_required: {
-      label: 'Add',
-      onPress: () => navigation.navigate(ScreenName.AddPaymentMethod),
-    },
   };
 
   return {

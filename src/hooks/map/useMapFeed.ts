@@ -7,10 +7,10 @@ import type {BikeType, ParkingArea} from '../../../domain/schemas/fleet';
 import {MINUTE_MS} from '../../../domain/time';
 import {bikesApi} from '../../redux/api/bikesApi';
 import type {MapArea, MapMarker} from '../../services/mapView';
-import {createBikeClusters} from './bikeClusters';
 import {combineStatuses} from './combineStatuses';
 import {createClusterMarker, createFleetMarkers} from './mapMarkers';
 import {sortById} from './sortById';
+import {useBikeClusters} from './useBikeClusters';
 import {useBikesInBounds} from './useBikesInBounds';
 import {PARKING_AREA_SOURCE, useFleetDocuments} from './useFleetDocuments';
 import {useFleets} from './useFleets';
@@ -57,12 +57,14 @@ export function useMapFeed(request: MapFeedRequest) {
     isActive,
   );
 
-  const clusters = useMemo(() => {
-    const bikes = view.bikes.filter(
-      ({bike}) => filter.bikeType === null || bike.type === filter.bikeType,
-    );
-    return viewBounds ? createBikeClusters(bikes, viewBounds) : [];
-  }, [filter.bikeType, view.bikes, viewBounds]);
+  const bikes = useMemo(
+    () =>
+      view.bikes.filter(
+        ({bike}) => filter.bikeType === null || bike.type === filter.bikeType,
+      ),
+    [filter.bikeType, view.bikes],
+  );
+  const clusters = useBikeClusters(bikes, viewBounds);
   const fleetMarkers = useFleetMarkers(
     view.isAreaTooLarge ? view.fleets : null,
     request,

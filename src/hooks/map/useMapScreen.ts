@@ -1,5 +1,4 @@
 import {useIsFocused} from '@react-navigation/native';
-import {getBounds} from 'geolib';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {
   createBounds,
@@ -19,15 +18,21 @@ import {useAppNavigation, useRouteParams} from '../useAppNavigation';
 import {useCurrentTime} from '../useCurrentTime';
 import {useAppDispatch, useAppSelector} from '../useStore';
 import type {BikeCluster} from './bikeClusters';
+import {formatClosure} from './bikeLabels';
 import {AVAILABILITY_INTERVAL_MS} from './mapBikes';
 import {useMapCamera} from './useMapCamera';
-import {type MapFilter, useMapFeed} from './useMapFeed';
+import {type MapFeed, type MapFilter, useMapFeed} from './useMapFeed';
 import {useMapSelection} from './useMapSelection';
 
 const BIKE_VIEW_RADIUS_METERS = 120;
 const CLUSTER_VIEW_MARGIN_METERS = 50;
 /** Zooming in would not separate bikes that are closer together. */
 const MIN_CLUSTER_DIAGONAL_METERS = 80;
+
+export interface Closure {
+  title?: string;
+  message: string;
+}
 
 export function useMapScreen() {
   const dispatch = useAppDispatch();
@@ -59,12 +64,11 @@ export function useMapScreen() {
     setFilter(current => ({...current, bikeType}));
   }
 
-  function openCluster(cluster: BikeCluster) {
-    const bounds = getClusterBounds(cluster);
-    if (cluster.bikes.length === 1) {
-      selection.selectBike(cluster.bikes[0].bike);
+  function openCluster({bikes, bounds}: BikeCluster) {
+    if (bikes.length === 1) {
+      selection.selectBike(bikes[0].bike);
     } else if (getBoundsDiagonalMeters(bounds) < MIN_CLUSTER_DIAGONAL_METERS) {
-      setBikeChoices(cluster.bikes.map(({bike}) => bike));
+      setBikeChoices(bikes.map(({bike}) => bike));
     } else {
       camera.showBounds(expandBounds(bounds, CLUSTER_VIEW_MARGIN_METERS));
     }
@@ -100,8 +104,8 @@ export function useMapScreen() {
 
   return {
     isFocused,
-    nowMs,
     viewBounds,
+    closure: viewBounds && getClosure(feed, viewBounds, nowMs),
     feed,
     camera,
     selection,
@@ -115,15 +119,26 @@ export function useMapScreen() {
   };
 }
 
+/** Describes the chosen fleet; without one, a closed fleet unless it is only at the edge of the view. */
+function getClosure(
+  {selectedFleet, closedFleets, fleetsInView}: MapFeed,
+  viewBounds: Bounds,
+  nowMs: number,
+): Closure | null {
+  const areAllClosed = closedFleets.length === fleetsInView.length;
+  const fleet =
+    selectedFleet ??
+    closedFleets.find(
+      entry => areAllClosed || isCenterInFleet(viewBounds, entry),
+    );
+  const message = fleet && formatClosure(fleet, nowMs);
+  return message
+    ? {title: selectedFleet ? undefined : fleet.name, message}
+    : null;
+}
+
 function isCenterInFleet(viewBounds: Bounds, fleet: FleetListing): boolean {
   return (
     getBoundsDistanceMeters(getBoundsCenter(viewBounds), fleet.bounds) === 0
   );
-}
-
-function getClusterBounds({bikes}: BikeCluster): Bounds {
-  const {minLat, minLng, maxLat, maxLng} = getBounds(
-    bikes.map(({position}) => position),
-  );
-  return {south: minLat, west: minLng, north: maxLat, east: maxLng};
 }

@@ -4,6 +4,7 @@ import BatteryMedium from 'lucide-react-native/icons/battery-medium';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import Wrench from 'lucide-react-native/icons/wrench';
+import ZapOff from 'lucide-react-native/icons/zap-off';
 import {StyleSheet, View} from 'react-native';
 import {
   formatServiceAge,
@@ -39,7 +40,12 @@ export function BikeCondition({bike, nowMs}: BikeConditionProps) {
 
   return (
     <View style={styles.facts}>
-      {batteryPct !== null && (
+      {batteryPct === null ? (
+        <BikeFact
+          icon={ZapOff}
+          text={bike.type === 'bike' ? 'Pedal only' : 'No battery data'}
+        />
+      ) : (
         <BikeFact
           {...getBatteryAppearance(batteryPct)}
           text={`Battery ${Math.round(batteryPct)}%`}

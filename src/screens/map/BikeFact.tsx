@@ -32,6 +32,6 @@ export function BikeFact({
 }
 
 const styles = StyleSheet.create({
-  fact: {flexShrink: 1, minWidth: '42%', flexDirection: 'row', gap: spacing.sm},
+  fact: {flexShrink: 1, minWidth: '40%', flexDirection: 'row', gap: spacing.xs},
   text: {flexShrink: 1},
 });

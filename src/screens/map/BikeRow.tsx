@@ -1,13 +1,9 @@
-import {formatDistance} from '../../../domain/format';
+import {formatBikeName, formatDistance} from '../../../domain/format';
 import type {Bike, Fleet} from '../../../domain/schemas/fleet';
 import type {BadgeProps} from '../../components/Badge';
 import {BIKE_TYPE_ICONS} from '../../components/BikeTypeIcon';
 import {ListRow} from '../../components/ListRow';
-import {
-  AVAILABILITY_LABELS,
-  formatBikeName,
-  formatFleetName,
-} from '../../hooks/map/bikeLabels';
+import {AVAILABILITY_LABELS, formatFleetName} from '../../hooks/map/bikeLabels';
 import type {Availability} from '../../hooks/map/mapBikes';
 
 interface BikeRowProps {
@@ -41,7 +37,7 @@ export function BikeRow({
     <ListRow
       icon={BIKE_TYPE_ICONS[bike.type]}
       iconColor={availability === 'available' ? 'primary' : 'textSecondary'}
-      title={formatBikeName(bike)}
+      title={formatBikeName(bike.type, bike.qrCode)}
       subtitle={[details, formatFleetName(fleet)].filter(Boolean).join('\n')}
       value={price}
       valueColor="primary"

@@ -1,11 +1,11 @@
-import {formatDistance} from '../../../domain/format';
+import {formatBikeName, formatDistance} from '../../../domain/format';
 import type {BikeKey, Fleet} from '../../../domain/schemas/fleet';
 import {AsyncContent} from '../../components/AsyncContent';
 import {BIKE_TYPE_ICONS} from '../../components/BikeTypeIcon';
 import {EmptyState} from '../../components/EmptyState';
 import {IconDisc} from '../../components/IconDisc';
 import {Sheet} from '../../components/Sheet';
-import {formatBikeName, formatFleetName} from '../../hooks/map/bikeLabels';
+import {formatFleetName} from '../../hooks/map/bikeLabels';
 import {useBikeSheet} from '../../hooks/map/useBikeSheet';
 import {BikeActions} from './BikeActions';
 import {BikeCondition} from './BikeCondition';
@@ -48,7 +48,7 @@ export function BikeSheet({bikeKey, ...sheetProps}: BikeSheetProps) {
   return (
     <Sheet
       {...sheetProps}
-      title={formatBikeName(bike)}
+      title={formatBikeName(bike.type, bike.qrCode)}
       subtitle={formatSubtitle(fleet, distanceMeters)}
       leading={<IconDisc icon={BIKE_TYPE_ICONS[bike.type]} />}
       footer={

@@ -4,26 +4,23 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {StyleSheet, View} from 'react-native';
 import {Banner} from '../../components/Banner';
 import {spacing} from '../../constants/theme';
-import {formatClosure} from '../../hooks/map/bikeLabels';
 import type {MapFeed} from '../../hooks/map/useMapFeed';
+import type {Closure} from '../../hooks/map/useMapScreen';
 
 interface MapBannersProps {
   feed: MapFeed;
-  nowMs: number;
+  closure: Closure | null;
   isLocationDenied: boolean;
   onEnableLocation(): unknown;
 }
 
 export function MapBanners({
   feed,
-  nowMs,
+  closure,
   isLocationDenied,
   onEnableLocation,
 }: MapBannersProps) {
-  const {selectedFleet, closedFleets, isZoomedOut, status} = feed;
-  // Without a chosen fleet, the banner explains the nearest closed fleet's pins.
-  const fleet = selectedFleet ?? (isZoomedOut ? undefined : closedFleets[0]);
-  const closure = fleet && formatClosure(fleet, nowMs);
+  const {status} = feed;
 
   return (
     <View style={styles.banners}>
@@ -41,13 +38,7 @@ export function MapBanners({
           action={{label: 'Try again', onPress: feed.retry}}
         />
       )}
-      {fleet && closure ? (
-        <Banner
-          icon={Clock}
-          title={selectedFleet ? undefined : fleet.name}
-          message={closure}
-        />
-      ) : null}
+      {closure && <Banner icon={Clock} {...closure} />}
       {isLocationDenied && (
         <Banner
           icon={MapPinOff}

@@ -13,6 +13,7 @@ import {BikeTypeFilter} from './BikeTypeFilter';
 import {FleetChips} from './FleetChips';
 import {MapBanners} from './MapBanners';
 import {MapHint} from './MapHint';
+import {MapScrim} from './MapScrim';
 
 export function MapScreen() {
   const {MapView} = useServices();
@@ -36,6 +37,7 @@ export function MapScreen() {
         />
       )}
 
+      <MapScrim />
       <View style={[styles.top, {paddingTop: insets.top + spacing.xs}]}>
         <FleetChips
           fleets={feed.fleets}
@@ -49,7 +51,7 @@ export function MapScreen() {
         </View>
         <MapBanners
           feed={feed}
-          nowMs={map.nowMs}
+          closure={map.closure}
           isLocationDenied={camera.isLocationDenied}
           onEnableLocation={camera.locateRider}
         />

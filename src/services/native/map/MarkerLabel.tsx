@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
   staleCluster: {borderStyle: 'dashed', backgroundColor: mapColors.pin.stale},
   clusterCount: {...typography.rowTitle, color: colors.onPrimary},
   fleet: {
-    width: 160,
+    width: 184,
     height: 52,
     alignItems: 'center',
     justifyContent: 'center',
