@@ -60,6 +60,8 @@ export const cardRefundSchema = z.object({
   receiptId: idSchema,
   chargeId: z.string(),
   amountCents: centsSchema,
+  /** The processor's idempotency key is `id:attemptNumber`. */
+  attemptNumber: z.number().int().positive(),
   /** When reconciliation repeats the request. Null once the processor has confirmed it. */
   reconcileAt: defaultToNull(instantSchema),
   createdAt: instantSchema,

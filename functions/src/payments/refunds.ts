@@ -50,6 +50,7 @@ export function writeRefund(
       receiptId: receipt.id,
       chargeId,
       amountCents: cardCents,
+      attemptNumber: 1,
       reconcileAt: getReconciliationTime(createdAt),
       createdAt,
     });
@@ -63,27 +64,35 @@ export async function sendCardRefund(
 ): Promise<void> {
   const {firestore, cardProcessor, getCurrentTimeMs} = dependencies;
   const refundRef = getCardRefundsRef(firestore).doc(refundId);
-  const {receiptId, chargeId, amountCents, reconcileAt, createdAt} =
+  const {receiptId, chargeId, amountCents, attemptNumber, reconcileAt} =
     await loadRequiredDocument(refundRef);
   if (reconcileAt === null) {
     return;
   }
-  const response = await cardProcessor.createRefund(refundId, {
-    chargeId,
-    amountCents,
-  });
+  const response = await cardProcessor.createRefund(
+    `${refundId}:${attemptNumber}`,
+    {
+      chargeId,
+      amountCents,
+    },
+  );
   if (response.status === 'declined') {
-    logger.error(`Refund ${refundId} was declined: ${response.declineReason}`);
+    logger.warn(`Refund ${refundId} was declined: ${response.declineReason}`);
   }
 
   await firestore.runTransaction(async transaction => {
     const refund = await loadRequiredDocument(refundRef, transaction);
-    if (refund.reconcileAt === null) {
+    if (refund.reconcileAt === null || refund.attemptNumber !== attemptNumber) {
       return;
     }
     if (response.status !== 'approved') {
       transaction.update(refundRef, {
-        reconcileAt: getReconciliationTime(getCurrentTimeMs(), createdAt),
+        // The same key would only repeat the decline.
+        attemptNumber: attemptNumber + (response.status === 'declined' ? 1 : 0),
+        reconcileAt: getReconciliationTime(
+          getCurrentTimeMs(),
+          refund.createdAt,
+        ),
       });
       return;
     }

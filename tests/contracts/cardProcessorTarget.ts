@@ -1,0 +1,43 @@
+import {once} from 'node:events';
+import type {AddressInfo} from 'node:net';
+import path from 'node:path';
+import {DEVELOPMENT_SECRETS} from '../../dev/backend/serverEnvironment';
+import {createCardProcessorSimulator} from '../../dev/cardProcessor/simulator';
+import {submitCardForm} from '../../dev/cardProcessor/submitCardForm';
+import {TEST_CARDS} from '../../dev/cardProcessor/testCards';
+import {PLATFORM_PAY_TEST_TOKEN} from '../../dev/fakes/fakePlatformPay';
+
+/** A processor in test mode, and the test data that it accepts. */
+export interface CardProcessorTarget {
+  url: string;
+  apiKey: string;
+  approvedCardNumber: string;
+  /** Can be saved; each charge is declined. */
+  declinedCardNumber: string;
+  googlePayToken: string;
+  /** Completes the hosted page and returns the URL that it redirects to. */
+  submitCardForm(pageUrl: string, cardNumber: string): Promise<string>;
+  stop?(): unknown;
+}
+
+/** The default export of the module at CARD_PROCESSOR_TARGET, or else the local processor. */
+export async function loadCardProcessorTarget(): Promise<CardProcessorTarget> {
+  const modulePath = process.env.CARD_PROCESSOR_TARGET;
+  return modulePath
+    ? require(path.resolve(modulePath)).default
+    : startLocalProcessor();
+}
+
+async function startLocalProcessor(): Promise<CardProcessorTarget> {
+  const server = createCardProcessorSimulator().app.listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  return {
+    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    apiKey: DEVELOPMENT_SECRETS.CARD_PROCESSOR_KEY,
+    approvedCardNumber: TEST_CARDS.visa,
+    declinedCardNumber: TEST_CARDS.insufficientFunds,
+    googlePayToken: PLATFORM_PAY_TEST_TOKEN,
+    submitCardForm,
+    stop: () => server.close().closeAllConnections(),
+  };
+}

@@ -1,0 +1,193 @@
+import {PLATFORM_PAY_TEST_TOKEN} from '../../../dev/fakes/fakePlatformPay';
+import {enterTestCard} from '../../../dev/seed/addTestCard';
+import {loadRequiredDocument} from '../../../functions/src/core/firestore';
+import {loadUser} from '../../../functions/src/core/users';
+import {erasePayments} from '../../../functions/src/payments/erasePayments';
+import {verifyDefaultPaymentMethod} from '../../../functions/src/payments/paymentMethods';
+import {
+  getPaymentMethodsRef,
+  getPaymentsRef,
+} from '../../../functions/src/payments/references';
+import {removePaymentMethod} from '../../../functions/src/payments/removePaymentMethod';
+import {savePaymentMethod} from '../../../functions/src/payments/savePaymentMethod';
+import {setDefaultPaymentMethod} from '../../../functions/src/payments/setDefaultPaymentMethod';
+import {getOpenRideRef} from '../../../functions/src/rides/references';
+import {expectRefusal} from '../../support/expectRefusal';
+import {seedCard, TEST_CARDS} from '../../support/payments';
+import {seedUser} from '../../support/seed';
+import {setUpServer} from '../../support/server';
+import {settleAndChargeOrder} from '../../support/settlement';
+
+const server = setUpServer();
+
+beforeEach(() => seedUser(server));
+
+async function readMethods() {
+  const {docs} = await getPaymentMethodsRef(server.firestore, 'rider').get();
+  return docs.map(method => method.data());
+}
+
+async function readDefaultMethodId() {
+  return (await loadUser(server.firestore, 'rider')).defaultPaymentMethodId;
+}
+
+function removeMethod(paymentMethodId: string) {
+  return removePaymentMethod(server.dependencies, 'rider', {paymentMethodId});
+}
+
+async function verifyMethod() {
+  await verifyDefaultPaymentMethod(
+    server.dependencies,
+    await loadUser(server.firestore, 'rider'),
+  );
+}
+
+describe('savePaymentMethod', () => {
+  it('stores the brand and last four digits, and no card number', async () => {
+    const id = await seedCard(server, 'rider', TEST_CARDS.mastercard);
+
+    const document = (
+      await server.firestore.doc(`users/rider/paymentMethods/${id}`).get()
+    ).data();
+    expect(document).toMatchObject({brand: 'Mastercard', last4: '4444'});
+    expect(JSON.stringify(document)).not.toMatch(/5555\W?5555\W?5555/);
+  });
+
+  it('makes the new method the default', async () => {
+    await seedCard(server, 'rider');
+    const secondId = await seedCard(server, 'rider', TEST_CARDS.mastercard);
+
+    expect(await readDefaultMethodId()).toBe(secondId);
+  });
+
+  it('keeps one entry for a card that is added twice', async () => {
+    await seedCard(server, 'rider', '4242424242424242');
+    await seedCard(server, 'rider', '4242-4242-4242-4242');
+
+    expect(await readMethods()).toHaveLength(1);
+  });
+
+  it('saves a Google Pay token as a method that can be charged later', async () => {
+    await savePaymentMethod(server.dependencies, 'rider', {
+      requestId: 'request-1',
+      kind: 'google_pay',
+      token: PLATFORM_PAY_TEST_TOKEN,
+    });
+
+    expect(await settleAndChargeOrder(server)).toEqual({state: 'paid'});
+  });
+
+  it('refuses a declined card with its reason', () =>
+    expectRefusal(
+      seedCard(server, 'rider', TEST_CARDS.reportedLost),
+      'card_declined',
+      {declineReason: 'It was reported lost.'},
+    ));
+
+  it("refuses another user's token", async () => {
+    const token = await enterTestCard(
+      server.dependencies,
+      'other',
+      TEST_CARDS.visa,
+    );
+
+    await expectRefusal(
+      savePaymentMethod(server.dependencies, 'rider', {
+        requestId: 'request-1',
+        kind: 'card',
+        token,
+      }),
+      'card_token_invalid',
+    );
+  });
+
+  it('refuses an eleventh method', async () => {
+    const methodsRef = getPaymentMethodsRef(server.firestore, 'rider');
+    const method = await loadRequiredDocument(
+      methodsRef.doc(await seedCard(server, 'rider')),
+    );
+    await Promise.all(Array.from({length: 9}, () => methodsRef.add(method)));
+
+    await expectRefusal(
+      seedCard(server, 'rider', TEST_CARDS.mastercard),
+      'payment_method_limit_reached',
+    );
+  });
+});
+
+it("refuses another user's method as the default", async () => {
+  await seedUser(server, {id: 'other'});
+  const paymentMethodId = await seedCard(server, 'other');
+
+  await expectRefusal(
+    setDefaultPaymentMethod(server.dependencies, 'rider', {paymentMethodId}),
+    'payment_method_not_found',
+  );
+});
+
+describe('removePaymentMethod', () => {
+  it('clears the default with the last method, and can be repeated', async () => {
+    const paymentMethodId = await seedCard(server, 'rider');
+
+    await removeMethod(paymentMethodId);
+    await removeMethod(paymentMethodId);
+
+    expect(await readDefaultMethodId()).toBeNull();
+    expect(await readMethods()).toEqual([]);
+  });
+
+  describe('during a ride', () => {
+    beforeEach(() =>
+      getOpenRideRef(server.firestore, 'rider').set({rideId: 'ride-1'}),
+    );
+
+    it('refuses the last method', async () => {
+      await expectRefusal(
+        removeMethod(await seedCard(server, 'rider')),
+        'ride_in_progress',
+      );
+    });
+
+    it('passes the default to a remaining method', async () => {
+      const firstId = await seedCard(server, 'rider');
+
+      await removeMethod(
+        await seedCard(server, 'rider', TEST_CARDS.mastercard),
+      );
+
+      expect(await readDefaultMethodId()).toBe(firstId);
+    });
+  });
+});
+
+describe('verifyDefaultPaymentMethod', () => {
+  it('requires a method', () =>
+    expectRefusal(verifyMethod(), 'payment_method_required'));
+
+  it('reports a decline with its reason', async () => {
+    await seedCard(server, 'rider', TEST_CARDS.frozen);
+
+    await expectRefusal(verifyMethod(), 'card_declined', {
+      declineReason: 'The bank has frozen it.',
+    });
+  });
+
+  it('reports a processor that gives no valid answer', async () => {
+    await seedCard(server, 'rider');
+    server.cardProcessor.setFault({operation: 'verify', kind: 'server_error'});
+
+    await expectRefusal(verifyMethod(), 'processor_timeout');
+  });
+});
+
+it('erases every card token of a deleted account and keeps its payments', async () => {
+  await seedCard(server, 'rider');
+  await settleAndChargeOrder(server);
+
+  await erasePayments(server.dependencies, 'rider');
+
+  expect(await readMethods()).toEqual([]);
+  expect(
+    await loadRequiredDocument(getPaymentsRef(server.firestore).doc('ride-1')),
+  ).toMatchObject({amountCents: 400, method: null});
+});

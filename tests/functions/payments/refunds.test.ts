@@ -1,0 +1,206 @@
+import {loadUser} from '../../../functions/src/core/users';
+import {grantCredit} from '../../../functions/src/payments/grantCredit';
+import {
+  refundReceiptInFull,
+  refundReceiptInPart,
+} from '../../../functions/src/payments/refundReceipt';
+import {sendPendingRefunds} from '../../../functions/src/payments/refunds';
+import {
+  expectMoneyInvariants,
+  finishPendingPayments,
+  seedCard,
+  seedCoupon,
+  seedWalletCredit,
+} from '../../support/payments';
+import {seedUser} from '../../support/seed';
+import {setUpServer} from '../../support/server';
+import {
+  readLedgerSummary,
+  readReceipt,
+  settleAndChargeOrder,
+  settleOrder,
+} from '../../support/settlement';
+
+const server = setUpServer();
+
+// The order of 400 is paid by a coupon of 50, a wallet of 100 and a card amount of 250.
+beforeEach(async () => {
+  await seedUser(server);
+  await seedCard(server, 'rider');
+  await seedCoupon(server, 'rider', {amountOffCents: 50});
+  await seedWalletCredit(server, 'rider', 100);
+});
+
+function reverseOrder() {
+  return refundReceiptInFull(server.dependencies, 'ride-1');
+}
+
+function refundAmount(amountCents: number, requestId = 'request-1') {
+  return refundReceiptInPart(server.dependencies, {
+    requestId,
+    receiptId: 'ride-1',
+    amountCents,
+  });
+}
+
+function getRefundedAmounts() {
+  return server.cardProcessor
+    .getReport()
+    .refunds.map(refund => refund.amountCents);
+}
+
+describe('a reversal', () => {
+  it('returns card, wallet and coupon once, however often it is sent', async () => {
+    await settleAndChargeOrder(server);
+
+    await Promise.all([reverseOrder(), reverseOrder()]);
+    await finishPendingPayments(server);
+    await reverseOrder();
+
+    expect(await readLedgerSummary(server)).toEqual([
+      'charge card -250',
+      'charge wallet -100',
+      'coupon coupon -50',
+      'coupon coupon 50',
+      'promo_credit wallet 100',
+      'refund card 250',
+      'refund wallet 100',
+    ]);
+    await expectMoneyInvariants(server);
+  });
+
+  it('lets the next checkout use the coupon', async () => {
+    await settleAndChargeOrder(server);
+    await reverseOrder();
+
+    expect(
+      (await settleOrder(server, {receiptId: 'ride-2'})).discountCents,
+    ).toBe(50);
+  });
+
+  it('refunds a charge that is confirmed afterwards', async () => {
+    server.cardProcessor.setFault({
+      operation: 'charge',
+      kind: 'lost_reply',
+      count: 1,
+    });
+    await settleAndChargeOrder(server);
+
+    await reverseOrder();
+    await finishPendingPayments(server);
+
+    expect(getRefundedAmounts()).toEqual([250]);
+    await expectMoneyInvariants(server);
+  });
+
+  it('leaves no debt when the charge is declined afterwards', async () => {
+    server.cardProcessor.setFault({operation: 'charge', kind: 'decline'});
+    await settleOrder(server);
+
+    await reverseOrder();
+    await finishPendingPayments(server);
+
+    expect(await readReceipt(server)).toMatchObject({
+      paymentState: 'cancelled',
+      isOutstanding: false,
+    });
+  });
+
+  it('cancels an unpaid balance', async () => {
+    server.cardProcessor.setFault({operation: 'charge', kind: 'decline'});
+    await settleAndChargeOrder(server);
+
+    await reverseOrder();
+
+    expect(await loadUser(server.firestore, 'rider')).toMatchObject({
+      outstandingBalanceCents: 0,
+      walletBalanceCents: 100,
+    });
+  });
+
+  it('refunds the card once when the reply to the refund is lost', async () => {
+    await settleAndChargeOrder(server);
+    server.cardProcessor.setFault({
+      operation: 'refund',
+      kind: 'lost_reply',
+      count: 1,
+    });
+    await reverseOrder();
+    await sendPendingRefunds(server.dependencies, 'ride-1');
+
+    await finishPendingPayments(server);
+
+    expect(getRefundedAmounts()).toEqual([250]);
+    await expectMoneyInvariants(server);
+  });
+
+  it('makes a new attempt after the processor declines the refund', async () => {
+    await settleAndChargeOrder(server);
+    server.cardProcessor.setFault({
+      operation: 'refund',
+      kind: 'decline',
+      count: 1,
+    });
+    await reverseOrder();
+    await sendPendingRefunds(server.dependencies, 'ride-1');
+
+    await finishPendingPayments(server);
+
+    expect(getRefundedAmounts()).toEqual([250]);
+  });
+});
+
+describe('a partial refund', () => {
+  beforeEach(() => settleAndChargeOrder(server));
+
+  it('goes to the card first and then to the wallet', async () => {
+    await refundAmount(280);
+
+    expect((await readReceipt(server)).refunds).toMatchObject([
+      {cardCents: 250, walletCents: 30},
+    ]);
+  });
+
+  it('is applied once for a repeated request id', async () => {
+    await refundAmount(100);
+    await refundAmount(100);
+    await finishPendingPayments(server);
+
+    expect(getRefundedAmounts()).toEqual([100]);
+  });
+
+  it('cannot exceed what remains', async () => {
+    await refundAmount(300);
+
+    await expect(refundAmount(51, 'request-2')).rejects.toThrow('at most 50');
+  });
+
+  it('is deducted from a later reversal', async () => {
+    await refundAmount(100);
+    await finishPendingPayments(server);
+
+    await reverseOrder();
+    await finishPendingPayments(server);
+
+    expect(getRefundedAmounts()).toEqual([100, 150]);
+    await expectMoneyInvariants(server);
+  });
+});
+
+it('grants goodwill once for a repeated request id', async () => {
+  const request = {
+    requestId: 'request-1',
+    userId: 'rider',
+    type: 'goodwill',
+    amountCents: 300,
+    description: 'Flat tyre',
+    operatorId: null,
+  } as const;
+
+  await grantCredit(server.dependencies, request);
+  await grantCredit(server.dependencies, request);
+
+  expect((await loadUser(server.firestore, 'rider')).walletBalanceCents).toBe(
+    400,
+  );
+});

@@ -1,0 +1,83 @@
+import {randomUUID} from 'node:crypto';
+import {HOUR_MS} from '../../../domain/time';
+import {parseCallableInput} from '../../../functions/src/core/callable';
+import {getUserCouponsRef} from '../../../functions/src/payments/references';
+import {saveCoupon} from '../../../functions/src/payments/saveCoupon';
+import {expectRefusal} from '../../support/expectRefusal';
+import {publishCoupon, seedCoupon} from '../../support/payments';
+import {seedUser} from '../../support/seed';
+import {INITIAL_TIME_MS, setUpServer} from '../../support/server';
+import {settleOrder} from '../../support/settlement';
+
+const server = setUpServer();
+
+beforeEach(async () => {
+  await seedUser(server);
+  await publishCoupon(server, {code: 'SPRING10', percentOff: 10});
+});
+
+function saveCode(code: string, requestId: string = randomUUID()) {
+  return saveCoupon(
+    server.dependencies,
+    'rider',
+    parseCallableInput('saveCoupon', {requestId, code}),
+  );
+}
+
+async function readSavedCodes() {
+  const {docs} = await getUserCouponsRef(server.firestore, 'rider').get();
+  return docs.map(coupon => coupon.id);
+}
+
+it('saves " spring10 " and then refuses "SPRING10" as a duplicate', async () => {
+  await saveCode(' spring10 ');
+
+  await expectRefusal(saveCode('SPRING10'), 'coupon_already_saved');
+  expect(await readSavedCodes()).toEqual(['SPRING10']);
+});
+
+it('accepts a repeated request id', async () => {
+  await saveCode('SPRING10', 'request-1');
+
+  await expect(saveCode('SPRING10', 'request-1')).resolves.toBeUndefined();
+});
+
+it('refuses an unknown code', () =>
+  expectRefusal(saveCode('UNKNOWN'), 'coupon_not_found'));
+
+it('refuses an expired code', async () => {
+  await publishCoupon(server, {
+    code: 'OLD',
+    percentOff: 10,
+    validUntil: INITIAL_TIME_MS - 1,
+  });
+
+  await expectRefusal(saveCode('OLD'), 'coupon_expired');
+});
+
+it('refuses a code that the user has used', async () => {
+  await saveCode('SPRING10');
+  await settleOrder(server);
+
+  await expectRefusal(saveCode('SPRING10'), 'coupon_already_used');
+});
+
+it('refuses a 26th unused code', async () => {
+  for (let index = 0; index < 25; index += 1) {
+    await seedCoupon(server, 'rider', {code: `CODE${index}`, percentOff: 5});
+  }
+
+  await expectRefusal(saveCode('SPRING10'), 'coupon_limit_reached');
+});
+
+it('refuses even a valid code for an hour after 20 rejected ones', async () => {
+  for (let index = 0; index < 20; index += 1) {
+    await expectRefusal(saveCode(`WRONG${index}`), 'coupon_not_found');
+  }
+  await expectRefusal(saveCode('SPRING10'), 'rate_limited');
+
+  server.clock.advanceTime(HOUR_MS);
+  await saveCode('SPRING10');
+
+  expect(await readSavedCodes()).toEqual(['SPRING10']);
+});
