@@ -1,0 +1,103 @@
+import {screen} from '@testing-library/react-native';
+import {createFakeDevice} from '../../../dev/fakes/fakeDevice';
+import {
+  launchApp,
+  pressButton,
+  pressControl,
+  pressTab,
+} from '../../support/app';
+import {setUpBackend} from '../../support/backend';
+import {submitOperatorAction} from '../../support/operatorPage';
+import {seedUser} from '../../support/seed';
+import {readAlerts, seedAlert} from '../../support/supportRequests';
+import {waitUntil} from '../../support/waitUntil';
+
+const backend = setUpBackend();
+
+beforeEach(() =>
+  seedUser(backend, {
+    notifPrefs: {ride: true, booking: true, promotions: true, support: true},
+  }),
+);
+
+function sendPromotion() {
+  return submitOperatorAction(backend, 'promotion-alerts/sendAlert', {
+    userId: 'rider',
+    title: 'Spring offer',
+    body: 'Ten percent off.',
+  });
+}
+
+async function openSettings(device = createFakeDevice(backend)) {
+  await launchApp(backend, {userId: 'rider', device});
+  await pressTab('Profile');
+  await pressButton(/^Notifications/);
+  return device;
+}
+
+it("opens an alert's subject and clears the unread mark", async () => {
+  await launchApp(backend, {userId: 'rider'});
+  await sendPromotion();
+
+  await pressButton('Alerts, unread');
+  await pressButton(/Spring offer/);
+
+  expect(
+    await screen.findByRole('tab', {name: 'Promotions', selected: true}),
+  ).toBeOnTheScreen();
+  await pressTab('Map');
+  expect(await screen.findByRole('button', {name: 'Alerts'})).toBeOnTheScreen();
+});
+
+it('marks all alerts as read, beyond the first page too', async () => {
+  await Promise.all(
+    Array.from({length: 25}, (_, index) =>
+      seedAlert(backend, {id: `alert-${index}`, createdAt: index}),
+    ),
+  );
+  await launchApp(backend, {userId: 'rider'});
+  await pressButton('Alerts, unread');
+  await screen.findAllByText('New');
+
+  await pressButton('Mark all as read');
+
+  await waitUntil(() => screen.queryAllByText('New').length === 0);
+  const alerts = await readAlerts(backend);
+  expect(alerts.filter(({readAt}) => readAt === null)).toEqual([]);
+});
+
+it('registers the signed-in user with the push service', async () => {
+  const {push} = await launchApp(backend, {userId: 'rider'});
+
+  expect(await waitUntil(push.getRegisteredUserId)).toBe('rider');
+});
+
+it('writes no alert of a category that the rider turned off', async () => {
+  const {push} = await openSettings();
+  await pressControl('switch', 'Promotions');
+  await waitUntil(() => push.getCategoryPreferences()?.promotions === false);
+
+  await sendPromotion();
+
+  expect(await readAlerts(backend)).toEqual([]);
+});
+
+it('reverts a toggle whose save failed, and says so', async () => {
+  const {network} = await openSettings();
+  network.setMode('offline');
+
+  await pressControl('switch', 'Rides');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/Not saved/);
+  expect(screen.getByRole('switch', {name: 'Rides'})).toBeChecked();
+});
+
+it('leads to the system settings when notifications are blocked', async () => {
+  const device = createFakeDevice(backend);
+  device.permissions.setStatus('notifications', 'blocked');
+  await openSettings(device);
+
+  await pressButton('Open Settings');
+
+  expect(device.permissions.getOpenSettingsCount()).toBe(1);
+});

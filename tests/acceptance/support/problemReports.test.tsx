@@ -1,0 +1,80 @@
+import {screen} from '@testing-library/react-native';
+import {getOperatorSettingsRef} from '../../../functions/src/core/fleets';
+import {forwardProblemReport} from '../../../functions/src/support/forwardProblemReport';
+import {fillField, launchApp, pressButton} from '../../support/app';
+import {setUpBackend} from '../../support/backend';
+import {waitForMail} from '../../support/inbox';
+import {submitOperatorAction} from '../../support/operatorPage';
+import {seedFleet, seedUser} from '../../support/seed';
+import {
+  OPERATOR_EMAIL,
+  readReports,
+  sendReport,
+} from '../../support/supportRequests';
+
+const backend = setUpBackend();
+
+beforeEach(() => Promise.all([seedUser(backend), seedFleet(backend)]));
+
+async function fillReportForm() {
+  const device = await launchApp(backend, {userId: 'rider'});
+  await pressButton(/^E-bike 04217/);
+  await pressButton('Report problem');
+  await pressButton('Brakes');
+  await fillField('Details', 'The rear brake slips.');
+  return device;
+}
+
+it('shows a report from the Bike Sheet as sent, then as forwarded', async () => {
+  // Without the operator's address the trigger fails, which holds the report in its first state.
+  await getOperatorSettingsRef(backend.firestore, 'operator-1').delete();
+  await fillReportForm();
+
+  await pressButton('Send report');
+  expect(await screen.findByText('Report sent')).toBeOnTheScreen();
+
+  await seedFleet(backend);
+  const [report] = await readReports(backend);
+  await forwardProblemReport(backend.dependencies, report.id);
+  expect(await screen.findByText('Report forwarded')).toBeOnTheScreen();
+});
+
+it("delivers the text and the photo to the operator's inbox", async () => {
+  await fillReportForm();
+  await pressButton('Take photo: Photo');
+  await screen.findByRole('img', {name: 'Photo'});
+
+  await pressButton('Send report');
+
+  expect(await waitForMail(backend, OPERATOR_EMAIL)).toMatchObject({
+    text: expect.stringContaining('The rear brake slips.'),
+    attachments: [{contentType: 'image/jpeg'}],
+  });
+  expect(await screen.findByText('Report forwarded')).toBeOnTheScreen();
+});
+
+it('keeps the form after a lost reply and files one report on retry', async () => {
+  const device = await fillReportForm();
+  device.network.setMode('losing_replies');
+  await pressButton('Send report');
+  await screen.findByText('We couldn’t reach Anyspoke. Try again.');
+
+  device.network.setMode('online');
+  await pressButton('Send report');
+
+  await screen.findByText('Report forwarded');
+  expect(await readReports(backend)).toHaveLength(1);
+});
+
+it('opens a resolved report from its alert', async () => {
+  const reportId = await sendReport(backend);
+  await launchApp(backend, {userId: 'rider'});
+
+  await submitOperatorAction(backend, 'problem-reports/resolveReport', {
+    reportId,
+  });
+  await pressButton('Alerts, unread');
+  await pressButton(/Your report is resolved/);
+
+  expect(await screen.findByText('Problem resolved')).toBeOnTheScreen();
+});
