@@ -3,12 +3,12 @@ import type {ProblemCategory} from './schemas/support';
 const PROBLEM_CATEGORY_LABELS: Record<ProblemCategory, string> = {
   brakes: 'Brakes',
   tires: 'Tires',
-  gears: 'Chain or gears',
-  battery: 'Battery or motor',
+  gears: 'Gears',
+  battery: 'Battery',
   lock: 'Lock',
   lights: 'Lights',
   seat: 'Seat',
-  other: 'Something else',
+  other: 'Other',
 };
 
 export function formatProblemCategory(category: ProblemCategory): string {

@@ -20,7 +20,9 @@ export const promotionAlertSection: OperatorSection = {
     return [
       {
         title: 'Send a promotion alert',
-        details: ['A rider who has turned Promotions off receives nothing.'],
+        details: [
+          'Only a rider who has turned on Promotions under Notifications receives it.',
+        ],
         fields: [
           await loadRiderField(firestore),
           {kind: 'text', name: 'title', label: 'Title'},

@@ -58,3 +58,8 @@
 div:has(> input[role='switch']) > div:nth-child(2) {
   background-color: var(--text) !important;
 }
+
+/* On a phone, a multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}

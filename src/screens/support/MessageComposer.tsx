@@ -5,10 +5,11 @@ import {DiscardDialog} from '../../components/DiscardDialog';
 import {FieldError} from '../../components/FieldError';
 import {IconButton} from '../../components/IconButton';
 import {Text} from '../../components/Text';
-import {colors, radii, spacing, typography} from '../../constants/theme';
+import {colors, radii, sizes, spacing, typography} from '../../constants/theme';
 import {useMessageForm} from '../../hooks/support/useMessageForm';
 
 const MAX_INPUT_HEIGHT = 120;
+const INPUT_PADDING = (sizes.touchTarget - typography.body.lineHeight) / 2;
 
 interface MessageComposerProps {
   ticket: Ticket;
@@ -22,7 +23,7 @@ export function MessageComposer({ticket}: MessageComposerProps) {
     <>
       {ticket.state === 'closed' && (
         <Text variant="caption" color="textSecondary" align="center">
-          This ticket is closed. A new message reopens it.
+          Closed. A new message reopens it.
         </Text>
       )}
       <FieldError message={errorMessage} />
@@ -39,7 +40,7 @@ export function MessageComposer({ticket}: MessageComposerProps) {
           style={styles.input}
         />
         <IconButton
-          variant="primary"
+          variant={hasDraft ? 'primary' : 'filled'}
           icon={SendHorizontal}
           label="Send message"
           isDisabled={!hasDraft}
@@ -64,11 +65,11 @@ const styles = StyleSheet.create({
   input: {
     ...typography.body,
     flex: 1,
-    alignSelf: 'center',
+    minHeight: sizes.touchTarget,
     maxHeight: MAX_INPUT_HEIGHT,
     paddingHorizontal: spacing.md,
-    paddingTop: 0,
-    paddingBottom: 0,
+    paddingTop: INPUT_PADDING,
+    paddingBottom: INPUT_PADDING,
     outlineWidth: 0,
     outlineStyle: 'solid',
     color: colors.text,

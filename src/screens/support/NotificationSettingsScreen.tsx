@@ -16,10 +16,10 @@ const CATEGORY_TEXTS: Record<
   NotificationCategory,
   {label: string; description: string}
 > = {
-  ride: {label: 'Rides', description: 'Receipts, reminders and shared rides'},
+  ride: {label: 'Rides', description: 'Payments, reminders and shared rides'},
   booking: {label: 'Bookings', description: 'Invites, changes and reminders'},
   promotions: {label: 'Promotions', description: 'Offers and coupon codes'},
-  support: {label: 'Support', description: 'Replies and report updates'},
+  support: {label: 'Support', description: 'Replies, reports and ID checks'},
 };
 
 export function NotificationSettingsScreen() {
