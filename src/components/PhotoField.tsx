@@ -18,6 +18,8 @@ export interface PhotoCapture {
   /** Why the last capture gave no photo. */
   error: string | null;
   isCameraBlocked: boolean;
+  /** True when the last capture was permitted and still gave no photo. */
+  hasCameraFailed: boolean;
   takePhoto(): Promise<void>;
   removePhoto(): void;
   openSettings(): Promise<void>;

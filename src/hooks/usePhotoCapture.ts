@@ -43,6 +43,7 @@ export function usePhotoCapture(lens: CameraLens): PhotoCapture {
     photo,
     error,
     isCameraBlocked: status === 'blocked',
+    hasCameraFailed: status === 'granted' && error !== null,
     takePhoto,
     removePhoto: () => setPhoto(null),
     openSettings: () => permissions.openSettings(),

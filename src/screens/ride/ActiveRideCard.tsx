@@ -1,3 +1,110 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Pause from 'lucide-react-native/icons/pause';
+import {StyleSheet, View} from 'react-native';
+import {formatBikeName} from '../../../domain/format';
+import {isRideUnderway} from '../../../domain/rideProgress';
+import {isRideOpen} from '../../../domain/rideState';
+import type {Ride} from '../../../domain/schemas/ride';
+import {BIKE_TYPE_ICONS} from '../../components/BikeTypeIcon';
+import {IconDisc} from '../../components/IconDisc';
+import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+import {colors, radii, shadows, sizes, spacing} from '../../constants/theme';
+import {useLatestRide} from '../../hooks/ride/useLatestRide';
+import {useRideQueue} from '../../hooks/ride/useRideQueue';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {ScreenName} from '../../routes/screenName';
+import {RideCost} from './RideCost';
+import {RideTimer} from './RideTimer';
+
+const TITLES: Record<Ride['state'], string> = {
+  unlocking: 'Unlock pending',
+  active: 'Ride in progress',
+  paused: 'Ride paused',
+  ending: 'Last ride',
+  ended: 'Last ride',
+  failed: 'Last ride',
+};
+
+/** Takes its own space above the tab bar, so that it covers no tab's content. */
 export function ActiveRideCard() {
-  return null;
+  const navigation = useAppNavigation();
+  const ride = useLatestRide();
+  const syncStatus = describeSyncStatus(useRideQueue());
+  if (!ride || (!isRideOpen(ride) && !syncStatus)) {
+    return null;
+  }
+  const {icon, text} = syncStatus ?? {
+    icon: ride.state === 'paused' ? Pause : BIKE_TYPE_ICONS[ride.bikeType],
+    text: formatBikeName(ride.bikeType, ride.bikeCode),
+  };
+
+  return (
+    <View style={styles.container}>
+      <Touchable
+        accessibilityHint="Opens your ride"
+        onPress={() => navigation.navigate(ScreenName.ActiveRide)}
+        style={styles.card}>
+        <IconDisc icon={icon} backgroundColor="background" size={40} />
+        <View style={styles.labels}>
+          <Text
+            variant="bodyStrong"
+            color="onPrimary"
+            maxFontSizeMultiplier={1.3}>
+            {TITLES[ride.state]}
+          </Text>
+          <Text
+            variant="caption"
+            color="onPrimary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}>
+            {text}
+          </Text>
+        </View>
+        {isRideUnderway(ride) ? (
+          <View style={styles.meter}>
+            <RideTimer ride={ride} variant="heading" color="onPrimary" />
+            <RideCost ride={ride} variant="captionStrong" color="onPrimary" />
+          </View>
+        ) : (
+          <ChevronRight color={colors.onPrimary} size={sizes.icon} />
+        )}
+      </Touchable>
+    </View>
+  );
 }
+
+function describeSyncStatus({
+  queuedEvents,
+  rejectedEvents,
+}: ReturnType<typeof useRideQueue>) {
+  if (rejectedEvents.length > 0) {
+    return {icon: CircleAlert, text: 'A step wasn’t recorded'};
+  }
+  return queuedEvents.length > 0
+    ? {icon: CloudOff, text: 'Waiting to sync'}
+    : null;
+}
+
+const styles = StyleSheet.create({
+  container: {
+    paddingHorizontal: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingBottom: sizes.tabBarDiscOverhang + spacing.xs,
+    backgroundColor: colors.background,
+  },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.sm,
+    paddingRight: spacing.md,
+    borderRadius: radii.lg,
+    backgroundColor: colors.primary,
+    boxShadow: shadows.floating,
+  },
+  labels: {flex: 1},
+  meter: {alignItems: 'flex-end'},
+});

@@ -1,0 +1,79 @@
+import {useState} from 'react';
+import {type EndBlocker, getEndBlocker} from '../../../domain/rideEnd';
+import type {Ride} from '../../../domain/schemas/ride';
+import {queuePhoto} from '../../redux/features/photos/photoQueue';
+import {useAppNavigation} from '../useAppNavigation';
+import {usePhotoCapture} from '../usePhotoCapture';
+import {useAppDispatch} from '../useStore';
+import {useLockAttempt} from './useLockAttempt';
+import {useParkingStatus} from './useParkingStatus';
+
+type EndStep = EndBlocker | 'photo' | 'locking';
+
+/** The steps of ending a ride: the location, then the photo, then the lock. */
+export function useEndRide(ride: Ride) {
+  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const parking = useParkingStatus();
+  const capture = usePhotoCapture('back');
+  const lock = useLockAttempt();
+  const [confirmedFeeCents, setConfirmedFeeCents] = useState(0);
+  const request = lock.attempt?.request;
+  const endRequest = request?.action === 'end' ? request : null;
+
+  function getStep(): EndStep {
+    if (!endRequest) {
+      const {outOfAreaFeeCents} = ride;
+      return (
+        getEndBlocker(parking.location, {
+          outOfAreaFeeCents,
+          confirmedFeeCents,
+        }) ?? 'photo'
+      );
+    }
+    // The attempt checks the location again, with a newer fix or with the lock's position.
+    const reason = lock.attempt?.failure?.reason;
+    return reason === 'outside_boundary' ||
+      reason === 'out_of_area_fee_unconfirmed'
+      ? reason
+      : 'locking';
+  }
+
+  function confirmFee() {
+    setConfirmedFeeCents(ride.outOfAreaFeeCents);
+    if (endRequest) {
+      lock.performAction({
+        ...endRequest,
+        confirmedFeeCents: ride.outOfAreaFeeCents,
+      });
+    }
+  }
+
+  function endRide() {
+    const {photo} = capture;
+    lock.performAction({
+      action: 'end',
+      confirmedFeeCents,
+      endPhotoId: photo?.photoId ?? null,
+    });
+    if (photo) {
+      dispatch(queuePhoto('ride_end', photo));
+    }
+  }
+
+  function keepRiding() {
+    lock.dismissAttempt();
+    navigation.goBack();
+  }
+
+  return {
+    step: getStep(),
+    parking,
+    capture,
+    lock,
+    confirmFee,
+    endRide,
+    keepRiding,
+    reportStuckLock: () => lock.reportStuckLock(endRequest?.endPhotoId ?? null),
+  };
+}

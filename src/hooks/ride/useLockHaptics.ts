@@ -1,0 +1,33 @@
+import {useEffect, useRef} from 'react';
+import {isRideOpen} from '../../../domain/rideState';
+import {useServices} from '../useServices';
+import {useLatestRide} from './useLatestRide';
+import {useRideAction} from './useRideAction';
+
+/** Vibrates when the lock confirms a step, and when an attempt fails. */
+export function useLockHaptics(): void {
+  const {haptics} = useServices();
+  const ride = useLatestRide();
+  const failure = useRideAction().attempt?.failure;
+  const previousRideRef = useRef(ride);
+
+  useEffect(() => {
+    const previousRide = previousRideRef.current;
+    previousRideRef.current = ride;
+    if (
+      ride &&
+      previousRide?.id === ride.id &&
+      isRideOpen(previousRide) &&
+      ride.state !== 'failed' &&
+      ride.sequenceNumber > previousRide.sequenceNumber
+    ) {
+      haptics.triggerFeedback('success');
+    }
+  }, [haptics, ride]);
+
+  useEffect(() => {
+    if (failure) {
+      haptics.triggerFeedback('error');
+    }
+  }, [failure, haptics]);
+}

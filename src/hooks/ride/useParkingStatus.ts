@@ -1,0 +1,50 @@
+import {useMemo} from 'react';
+import {
+  classifyEndLocation,
+  findNearestParkingArea,
+} from '../../../domain/geofence';
+import {getUsablePosition} from '../../../domain/rideEnd';
+import {coversPosition} from '../../../domain/rideGeometry';
+import {SECOND_MS} from '../../../domain/time';
+import {useCurrentTime} from '../useCurrentTime';
+import {usePositionFix} from '../usePositionFix';
+import {useRideGeometry} from './useRideGeometry';
+
+const FIX_AGE_CHECK_INTERVAL_MS = 10 * SECOND_MS;
+
+export type ParkingStatus = ReturnType<typeof useParkingStatus>;
+
+/** Where the rider is relative to the fleet's areas. `position` is null without a usable fix. */
+export function useParkingStatus() {
+  const geometry = useRideGeometry();
+  const fix = usePositionFix();
+  const checkedAt = useCurrentTime(FIX_AGE_CHECK_INTERVAL_MS);
+  const position =
+    fix && getUsablePosition(fix, Math.max(checkedAt, fix.measuredAt))
+      ? fix
+      : null;
+
+  return useMemo(() => {
+    if (!position || !geometry) {
+      return {
+        geometry,
+        position,
+        location: null,
+        nearest: null,
+        isCovered: false,
+      };
+    }
+    const nearest = findNearestParkingArea(position, geometry.parkingAreas);
+    return {
+      geometry,
+      position,
+      location: classifyEndLocation(
+        position,
+        geometry.boundary,
+        nearest ? [nearest.parkingArea] : [],
+      ),
+      nearest,
+      isCovered: coversPosition(geometry, position),
+    };
+  }, [geometry, position]);
+}

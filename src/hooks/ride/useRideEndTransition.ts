@@ -1,0 +1,33 @@
+import {CommonActions} from '@react-navigation/native';
+import {useEffect} from 'react';
+import type {Ride} from '../../../domain/schemas/ride';
+import {showToast} from '../../config/toast';
+import {RIDE_END_MESSAGES} from '../../constants/rideEndMessages';
+import {ScreenName} from '../../routes/screenName';
+import {useAppNavigation} from '../useAppNavigation';
+
+/** Once the meter has stopped, replaces every screen above the tabs with Feedback. */
+export function useRideEndTransition(ride: Ride | null): void {
+  const navigation = useAppNavigation();
+  const rideId = ride?.id;
+  const endReason = ride?.endReason;
+
+  useEffect(() => {
+    if (!rideId || !endReason) {
+      return;
+    }
+    showToast({
+      tone: endReason === 'locked' ? 'success' : 'info',
+      message: RIDE_END_MESSAGES[endReason],
+    });
+    const name = ScreenName.Feedback;
+    const feedbackRoute = {key: `${name}-${rideId}`, name, params: {rideId}};
+    navigation.dispatch(state =>
+      CommonActions.reset({
+        ...state,
+        index: 1,
+        routes: [...state.routes.slice(0, 1), feedbackRoute],
+      }),
+    );
+  }, [endReason, navigation, rideId]);
+}

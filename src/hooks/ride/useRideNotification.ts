@@ -1,0 +1,74 @@
+import {useEffect} from 'react';
+import {formatBikeName} from '../../../domain/format';
+import {getRideMeter} from '../../../domain/rideMeter';
+import {isRideUnderway} from '../../../domain/rideProgress';
+import {MINUTE_MS, SECOND_MS} from '../../../domain/time';
+import {selectLockClockOffsetMs} from '../../redux/features/ride/selectors';
+import {useMoneyFormat} from '../useMoneyFormat';
+import {usePermission} from '../usePermission';
+import {useServices} from '../useServices';
+import {useAppSelector} from '../useStore';
+import {useOpenRide} from './useOpenRide';
+
+const SAMPLE_INTERVAL_MS = 2 * SECOND_MS;
+
+/** Keeps the ongoing system notification equal to the meter. No preference turns it off. */
+export function useRideNotification(): void {
+  const {clock, rideNotification} = useServices();
+  const formatMoney = useMoneyFormat();
+  const offsetMs = useAppSelector(selectLockClockOffsetMs);
+  const {status: permissionStatus, requestPermission} =
+    usePermission('notifications');
+  const ride = useOpenRide();
+  const isUnderway = isRideUnderway(ride);
+
+  // Asked once the lock is open, so that the prompt never delays the ride.
+  useEffect(() => {
+    if (isUnderway) {
+      requestPermission();
+    }
+  }, [isUnderway, requestPermission]);
+
+  // Depends on permissionStatus, because the system drops a notification posted before the grant.
+  useEffect(() => {
+    if (!ride || !isUnderway) {
+      rideNotification.hideNotification().catch(logFailure);
+      return;
+    }
+    let shownKey = '';
+    const updateNotification = () => {
+      const {ridingMs, costCents} = getRideMeter(
+        ride,
+        clock.getCurrentTimeMs() + offsetMs,
+      );
+      const key = `${Math.floor(ridingMs / MINUTE_MS)}:${costCents}`;
+      if (key === shownKey) {
+        return;
+      }
+      shownKey = key;
+      rideNotification
+        .showNotification({
+          bikeLabel: formatBikeName(ride.bikeType, ride.bikeCode),
+          isPaused: ride.state === 'paused',
+          riddenMs: ridingMs,
+          formattedCost: formatMoney(costCents),
+        })
+        .catch(logFailure);
+    };
+    updateNotification();
+    const timer = setInterval(updateNotification, SAMPLE_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [
+    clock,
+    formatMoney,
+    isUnderway,
+    offsetMs,
+    permissionStatus,
+    ride,
+    rideNotification,
+  ]);
+}
+
+function logFailure(error: unknown): void {
+  console.warn('Updating the ride notification failed:', error);
+}

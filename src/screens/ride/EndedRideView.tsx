@@ -1,0 +1,40 @@
+import {formatBikeName} from '../../../domain/format';
+import type {Ride} from '../../../domain/schemas/ride';
+import {Button} from '../../components/Button';
+import {Confirmation} from '../../components/Confirmation';
+import {Screen} from '../../components/Screen';
+import {RIDE_END_MESSAGES} from '../../constants/rideEndMessages';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {ScreenName} from '../../routes/screenName';
+import {SyncNotices} from './SyncNotices';
+
+interface EndedRideViewProps {
+  ride: Ride;
+}
+
+export function EndedRideView({ride}: EndedRideViewProps) {
+  const navigation = useAppNavigation();
+  const footer =
+    ride.state === 'ended' ? (
+      <Button
+        label="View receipt"
+        onPress={() =>
+          navigation.replace(ScreenName.Receipt, {receiptId: ride.id})
+        }
+      />
+    ) : (
+      <Button label="Done" onPress={navigation.goBack} />
+    );
+
+  return (
+    <Screen
+      title={formatBikeName(ride.bikeType, ride.bikeCode)}
+      footer={footer}>
+      <SyncNotices />
+      <Confirmation
+        title="Ride ended"
+        message={ride.endReason ? RIDE_END_MESSAGES[ride.endReason] : undefined}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import {formatBikeName} from '../../../domain/format';
+import type {Ride} from '../../../domain/schemas/ride';
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import {Screen} from '../../components/Screen';
+import {useAppNavigation, useTabNavigation} from '../../hooks/useAppNavigation';
+import {ScreenName} from '../../routes/screenName';
+import {SyncNotices} from './SyncNotices';
+
+interface FailedUnlockViewProps {
+  ride: Ride;
+}
+
+export function FailedUnlockView({ride}: FailedUnlockViewProps) {
+  const navigation = useAppNavigation();
+  const openTab = useTabNavigation();
+  const {fleetId, bikeId} = ride;
+  const isCancelled = ride.failureReason === 'cancelled';
+
+  return (
+    <Screen
+      title={formatBikeName(ride.bikeType, ride.bikeCode)}
+      footer={
+        <>
+          <Button
+            icon={ScanLine}
+            label="Scan another bike"
+            onPress={() => openTab(ScreenName.Scan)}
+          />
+          <Button
+            variant="link"
+            label="Report a problem"
+            onPress={() =>
+              navigation.navigate(ScreenName.ReportProblem, {fleetId, bikeId})
+            }
+          />
+        </>
+      }>
+      <SyncNotices />
+      <EmptyState
+        illustration={isCancelled ? 'bike' : 'error'}
+        title={isCancelled ? 'Ride cancelled' : 'The bike didn’t unlock'}
+        message={
+          ride.bookingId
+            ? 'Your booking still stands. You can unlock another bike right away.'
+            : 'You haven’t been charged. You can start another bike right away.'
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,23 @@
+import {Banner} from '../../components/Banner';
+import {usePermission} from '../../hooks/usePermission';
+
+interface LocationPermissionBannerProps {
+  /** What the rider gains by allowing it. */
+  message: string;
+}
+
+export function LocationPermissionBanner({
+  message,
+}: LocationPermissionBannerProps) {
+  const {status, enablePermission} = usePermission('location');
+  if (status === undefined || status === 'granted') {
+    return null;
+  }
+  return (
+    <Banner
+      tone="warning"
+      message={message}
+      action={{label: 'Allow', onPress: enablePermission}}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import Bluetooth from 'lucide-react-native/icons/bluetooth';
+import {Button, type ButtonAction} from '../../components/Button';
+import type {LockAttemptControls} from '../../hooks/ride/useLockAttempt';
+import {ButtonRow} from './ButtonRow';
+import {LOCK_ACTION_TEXTS} from './lockActionTexts';
+
+interface LockAttemptButtonsProps {
+  lock: LockAttemptControls;
+  /** Abandons the attempt. Shown once the attempt is slow or has failed. */
+  exitAction: ButtonAction;
+}
+
+export function LockAttemptButtons({
+  lock,
+  exitAction,
+}: LockAttemptButtonsProps) {
+  const {attempt} = lock;
+  if (!attempt) {
+    return null;
+  }
+  const {isPending, isBluetoothOffered} = attempt;
+  const {verb, progress} = LOCK_ACTION_TEXTS[attempt.request.action];
+
+  if (isPending && (!isBluetoothOffered || attempt.transport === 'ble')) {
+    return (
+      <Button label={progress} isLoading onPress={lock.retryOverNetwork} />
+    );
+  }
+  return (
+    <>
+      {isBluetoothOffered ? (
+        <Button
+          icon={Bluetooth}
+          label={`${verb} via Bluetooth`}
+          onPress={lock.tryBluetooth}
+        />
+      ) : (
+        <Button label="Try again" onPress={lock.retryOverNetwork} />
+      )}
+      <ButtonRow>
+        {isBluetoothOffered && !isPending && (
+          <Button
+            variant="secondary"
+            size="compact"
+            label="Try again"
+            onPress={lock.retryOverNetwork}
+          />
+        )}
+        <Button variant="secondary" size="compact" {...exitAction} />
+      </ButtonRow>
+    </>
+  );
+}

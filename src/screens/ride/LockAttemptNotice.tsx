@@ -1,0 +1,44 @@
+import Bluetooth from 'lucide-react-native/icons/bluetooth';
+import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
+import {Banner} from '../../components/Banner';
+import {getRideFailureMessage} from '../../constants/refusalMessages/rideActions';
+import type {LockAttemptControls} from '../../hooks/ride/useLockAttempt';
+
+const BLUETOOTH_OFFER =
+  'Stand next to the bike and use Bluetooth. It works without signal.';
+
+interface LockAttemptNoticeProps {
+  lock: LockAttemptControls;
+}
+
+/** Why the lock has not answered, and what the rider can do. */
+export function LockAttemptNotice({lock}: LockAttemptNoticeProps) {
+  const {attempt} = lock;
+  if (!attempt || (attempt.isPending && attempt.transport === 'ble')) {
+    return null;
+  }
+  const {failure, isBluetoothOffered} = attempt;
+  if (isBluetoothOffered && lock.isBluetoothDenied) {
+    return (
+      <Banner
+        tone="warning"
+        icon={BluetoothOff}
+        title="Bluetooth access is off"
+        message="Anyspoke uses Bluetooth only to reach the lock when the signal is weak. Allow it, or keep trying over the network."
+        action={{label: 'Open Settings', onPress: lock.openSettings}}
+      />
+    );
+  }
+  if (failure && failure.reason !== 'no_connection') {
+    return <Banner tone="error" message={getRideFailureMessage(failure)} />;
+  }
+  return (
+    isBluetoothOffered && (
+      <Banner
+        icon={Bluetooth}
+        title={failure ? 'You’re offline' : 'This is taking a while'}
+        message={BLUETOOTH_OFFER}
+      />
+    )
+  );
+}

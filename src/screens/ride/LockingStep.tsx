@@ -1,0 +1,51 @@
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import {useState} from 'react';
+import {Dialog} from '../../components/Dialog';
+import {Screen} from '../../components/Screen';
+import type {LockAttemptControls} from '../../hooks/ride/useLockAttempt';
+import {LockAttemptButtons} from './LockAttemptButtons';
+import {LockAttemptNotice} from './LockAttemptNotice';
+import {LockProgress} from './LockProgress';
+
+interface LockingStepProps {
+  lock: LockAttemptControls;
+  onReportStuckLock(): unknown;
+}
+
+export function LockingStep({lock, onReportStuckLock}: LockingStepProps) {
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
+
+  return (
+    <Screen
+      title="End ride"
+      footer={
+        <LockAttemptButtons
+          lock={lock}
+          exitAction={{
+            label: 'Lock won’t close',
+            onPress: () => setIsDialogVisible(true),
+          }}
+        />
+      }>
+      <LockAttemptNotice lock={lock} />
+      <LockProgress
+        icon={LockOpen}
+        title={
+          lock.attempt?.isPending
+            ? 'Locking your bike'
+            : 'Your ride hasn’t ended'
+        }
+        message="Stay with the bike until the lock confirms."
+      />
+      <Dialog
+        isVisible={isDialogVisible}
+        icon={LockOpen}
+        title="End with the lock open?"
+        message="We’ll stop the meter now and open a ticket so the operator collects the bike. Leave it somewhere safe."
+        confirmLabel="End and report"
+        onConfirm={onReportStuckLock}
+        onCancel={() => setIsDialogVisible(false)}
+      />
+    </Screen>
+  );
+}

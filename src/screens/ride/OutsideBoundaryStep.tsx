@@ -1,0 +1,25 @@
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {Screen} from '../../components/Screen';
+import {getFailureMessage} from '../../constants/refusalMessages';
+import {ParkingCard} from './ParkingCard';
+
+interface OutsideBoundaryStepProps {
+  onKeepRiding(): void;
+}
+
+export function OutsideBoundaryStep({onKeepRiding}: OutsideBoundaryStepProps) {
+  return (
+    <Screen
+      title="End ride"
+      footer={<Button label="Keep riding" onPress={onKeepRiding} />}
+      onBack={onKeepRiding}>
+      <Banner
+        tone="error"
+        title="You can’t end your ride here"
+        message={getFailureMessage({reason: 'outside_boundary'})}
+      />
+      <ParkingCard />
+    </Screen>
+  );
+}

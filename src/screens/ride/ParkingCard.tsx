@@ -1,0 +1,36 @@
+import {StyleSheet, View} from 'react-native';
+import {ListRow} from '../../components/ListRow';
+import {colors, radii} from '../../constants/theme';
+import {useParkingStatus} from '../../hooks/ride/useParkingStatus';
+import {describeParking} from './describeParking';
+import {ParkingMap} from './ParkingMap';
+
+/** The nearest parking area and its distance. Position updates re-render only this card. */
+export function ParkingCard() {
+  const parking = useParkingStatus();
+  const {geometry, position, nearest} = parking;
+  const summary = <ListRow {...describeParking(parking)} />;
+
+  if (!geometry || !position) {
+    return summary;
+  }
+  return (
+    <View style={styles.card}>
+      {summary}
+      <ParkingMap
+        geometry={geometry}
+        center={position}
+        distanceMeters={nearest?.distanceMeters ?? 0}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexGrow: 1,
+    overflow: 'hidden',
+    borderRadius: radii.lg,
+    backgroundColor: colors.surface,
+  },
+});

@@ -1,0 +1,76 @@
+import {useEffect, useMemo, useRef} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {createBounds, intersectBounds} from '../../../domain/bounds';
+import {expandBounds, getGeofenceBounds} from '../../../domain/geofence';
+import type {Position} from '../../../domain/schemas/common';
+import type {RideGeometry} from '../../../domain/schemas/ride';
+import {useServices} from '../../hooks/useServices';
+import type {MapArea, MapViewHandle} from '../../services/mapView';
+
+const MIN_RADIUS_METERS = 80;
+const RADIUS_TO_DISTANCE_RATIO = 1.4;
+/** The map is wider than the square that it is asked to show. */
+const DRAWING_MARGIN_METERS = 500;
+
+interface ParkingMapProps {
+  geometry: RideGeometry;
+  center: Position;
+  /** The view includes everything within this distance of `center`. */
+  distanceMeters: number;
+}
+
+export function ParkingMap({
+  geometry,
+  center,
+  distanceMeters,
+}: ParkingMapProps) {
+  const {MapView} = useServices();
+  const mapRef = useRef<MapViewHandle>(null);
+  const bounds = useMemo(
+    () =>
+      createBounds(
+        center,
+        Math.max(MIN_RADIUS_METERS, distanceMeters * RADIUS_TO_DISTANCE_RATIO),
+      ),
+    [center, distanceMeters],
+  );
+  const areas = useMemo(() => {
+    const drawnBounds = expandBounds(bounds, DRAWING_MARGIN_METERS);
+    const boundary: MapArea = {
+      id: 'boundary',
+      kind: 'boundary',
+      geofence: geometry.boundary,
+    };
+    const parkingAreas = geometry.parkingAreas
+      .filter(({polygon}) =>
+        intersectBounds(getGeofenceBounds(polygon), drawnBounds),
+      )
+      .map(({id, polygon}): MapArea => ({
+        id: `parking:${id}`,
+        kind: 'parking',
+        geofence: polygon,
+      }));
+    return [boundary, ...parkingAreas];
+  }, [bounds, geometry]);
+
+  useEffect(() => mapRef.current?.showBounds(bounds), [bounds]);
+
+  // The card's text says the same, so screen readers skip the map.
+  return (
+    <View aria-hidden style={styles.frame}>
+      <MapView
+        ref={mapRef}
+        initialBounds={bounds}
+        markers={[]}
+        areas={areas}
+        showsUserLocation
+        isInteractive={false}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {flexGrow: 1, minHeight: 130, pointerEvents: 'none'},
+});

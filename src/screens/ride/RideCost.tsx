@@ -1,0 +1,26 @@
+import type {RideMeter} from '../../../domain/rideMeter';
+import type {Ride} from '../../../domain/schemas/ride';
+import {Text} from '../../components/Text';
+import type {ColorName, TextVariant} from '../../constants/theme';
+import {useRideMeterValue} from '../../hooks/ride/useRideMeterValue';
+import {useMoneyFormat} from '../../hooks/useMoneyFormat';
+
+interface RideCostProps {
+  ride: Ride;
+  variant: TextVariant;
+  color: ColorName;
+}
+
+export function RideCost({ride, ...textProps}: RideCostProps) {
+  const formatMoney = useMoneyFormat();
+  const costCents = useRideMeterValue(ride, selectCostCents);
+  return (
+    <Text maxFontSizeMultiplier={1.4} {...textProps}>
+      {formatMoney(costCents)}
+    </Text>
+  );
+}
+
+function selectCostCents({costCents}: RideMeter): number {
+  return costCents;
+}

@@ -1,0 +1,36 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import {Banner} from '../../components/Banner';
+import {getFailureMessage} from '../../constants/refusalMessages';
+import {useRideQueue} from '../../hooks/ride/useRideQueue';
+import {LOCK_ACTION_TEXTS} from './lockActionTexts';
+
+/** The ride events that wait to sync, and those that the server rejected. */
+export function SyncNotices() {
+  const {queuedEvents, rejectedEvents, dismissRejectedEvent, syncNow} =
+    useRideQueue();
+  const queuedNouns = queuedEvents.map(
+    ({action}) => LOCK_ACTION_TEXTS[action].noun,
+  );
+
+  return (
+    <>
+      {rejectedEvents.map(({id, action, failure}) => (
+        <Banner
+          key={id}
+          tone="error"
+          title={`We couldn’t record your ${LOCK_ACTION_TEXTS[action].noun}`}
+          message={getFailureMessage(failure)}
+          onDismiss={() => dismissRejectedEvent(id)}
+        />
+      ))}
+      {queuedEvents.length > 0 && (
+        <Banner
+          icon={CloudOff}
+          title="Waiting to sync"
+          message={`Saved on this phone: ${queuedNouns.join(', ')}. The wait doesn’t change what you pay.`}
+          action={{label: 'Sync now', onPress: syncNow}}
+        />
+      )}
+    </>
+  );
+}

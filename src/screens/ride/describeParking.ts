@@ -1,0 +1,64 @@
+import LocateOff from 'lucide-react-native/icons/locate-off';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import SquareParking from 'lucide-react-native/icons/square-parking';
+import {formatDistance} from '../../../domain/format';
+import type {IconComponent} from '../../components/types';
+import type {ColorName} from '../../constants/theme';
+import type {ParkingStatus} from '../../hooks/ride/useParkingStatus';
+
+interface ParkingDescription {
+  icon: IconComponent;
+  iconColor: ColorName;
+  title: string;
+  subtitle: string;
+  value?: string;
+}
+
+export function describeParking({
+  location,
+  nearest,
+}: ParkingStatus): ParkingDescription {
+  if (!location) {
+    return {
+      icon: LocateOff,
+      iconColor: 'textSecondary',
+      title: 'Location unknown',
+      subtitle:
+        'You can still end your ride. Leave the bike in a parking area.',
+    };
+  }
+  const distance = nearest && formatDistance(nearest.distanceMeters);
+  if (location.kind === 'outside_boundary') {
+    return {
+      icon: MapPinOff,
+      iconColor: 'error',
+      title: 'Outside the fleet’s area',
+      subtitle: nearest
+        ? `Nearest parking: ${nearest.parkingArea.name}, ${distance}`
+        : 'Ride back inside to end your ride.',
+    };
+  }
+  if (!nearest || !distance) {
+    return {
+      icon: SquareParking,
+      iconColor: 'textSecondary',
+      title: 'No parking area nearby',
+      subtitle: 'You’ll see any fee before you end your ride.',
+    };
+  }
+  const title = nearest.parkingArea.name;
+  return location.kind === 'parking_area'
+    ? {
+        icon: SquareParking,
+        iconColor: 'success',
+        title,
+        subtitle: 'You’re in a parking area',
+      }
+    : {
+        icon: SquareParking,
+        iconColor: 'primary',
+        title,
+        subtitle: 'Nearest parking area',
+        value: distance,
+      };
+}
