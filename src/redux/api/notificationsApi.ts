@@ -72,28 +72,30 @@ function getUnreadQuery(
   );
 }
 
-function markNotificationsRead(
+/** Resolves with null, because RTK Query rejects an undefined result. */
+async function markNotificationsRead(
   {firebase: {firestore}, clock}: ThunkExtra,
   {userId, notificationIds}: ReadRequest,
-): Promise<void> {
+): Promise<null> {
   const batch = writeBatch(firestore);
   const readAt = clock.getCurrentTimeMs();
   for (const id of notificationIds) {
     batch.update(doc(getNotificationsRef(firestore, userId), id), {readAt});
   }
-  return batch.commit();
+  await batch.commit();
+  return null;
 }
 
 async function markAllNotificationsRead(
   services: ThunkExtra,
   userId: string,
-): Promise<void> {
+): Promise<null> {
   const {docs} = await getDocsFromServer(
     getUnreadQuery(services.firebase.firestore, userId, WRITE_BATCH_SIZE),
   );
   const notificationIds = docs.map(({id}) => id);
   await markNotificationsRead(services, {userId, notificationIds});
-  if (docs.length === WRITE_BATCH_SIZE) {
-    await markAllNotificationsRead(services, userId);
-  }
+  return docs.length === WRITE_BATCH_SIZE
+    ? markAllNotificationsRead(services, userId)
+    : null;
 }
