@@ -12,7 +12,7 @@ interface EmailList {
 }
 
 /** Reads addresses as people type them or paste them from a mail client. */
-export function parseEmailList(text: string): EmailList {
+function parseEmailList(text: string): EmailList {
   const entries = text
     .replace(QUOTED_NAME_PATTERN, '')
     .replace(/([^<>;\n]*)<([^<>]*)>/g, removeDisplayName)

@@ -1,0 +1,103 @@
+import {cancelBooking} from '../../../functions/src/bookings/cancelBooking';
+import {
+  bookBikes,
+  bookForGroup,
+  buildBikeList,
+  quoteBooking,
+  readBooking,
+  readMoneyState,
+  readQueuedSubjects,
+  seedBookingFixture,
+  seedCouponAndCredit,
+} from '../../support/bookings';
+import {expectRefusal} from '../../support/expectRefusal';
+import {
+  expectMoneyInvariants,
+  finishPendingPayments,
+  setProcessorFault,
+} from '../../support/payments';
+import {seedFleet} from '../../support/seed';
+import {setUpServer} from '../../support/server';
+
+const WINDOW_START = Date.parse('2027-05-15T00:00:00Z');
+const server = setUpServer();
+
+beforeEach(() => seedBookingFixture(server));
+
+async function cancelAndRefund(bookingId: string, userId = 'organizer') {
+  await cancelBooking(server.dependencies, userId, {bookingId});
+  await finishPendingPayments(server);
+}
+
+it('returns card, wallet, coupon and capacity once, however often it is sent', async () => {
+  await seedCouponAndCredit(server);
+  const bookingId = await bookBikes(server);
+  await bookBikes(server, {payMode: 'at_unlock'});
+
+  await Promise.all([cancelAndRefund(bookingId), cancelAndRefund(bookingId)]);
+  await cancelAndRefund(bookingId);
+
+  expect(await readMoneyState(server)).toEqual({
+    charges: [1700],
+    refunds: [1700],
+    walletBalanceCents: 300,
+    savedCoupons: ['SAVE5'],
+  });
+  expect(await quoteBooking(server)).toMatchObject({remainingCount: 3});
+  await expectMoneyInvariants(server);
+});
+
+it('refunds a charge that lands after the cancellation', async () => {
+  await setProcessorFault(server, {
+    operation: 'charge',
+    kind: 'lost_reply',
+    count: 1,
+  });
+  const bookingId = await bookBikes(server);
+
+  await cancelAndRefund(bookingId);
+
+  expect(await readBooking(server, bookingId)).toMatchObject({
+    state: 'cancelled',
+  });
+  expect(await readMoneyState(server)).toMatchObject({
+    charges: [2500],
+    refunds: [2500],
+  });
+});
+
+it('tells the invitees', async () => {
+  await cancelAndRefund(await bookForGroup(server));
+
+  expect(await readQueuedSubjects(server, 'invitee@example.com')).toContain(
+    'Your group ride was cancelled',
+  );
+});
+
+it('refuses an invitee', async () => {
+  const bookingId = await bookForGroup(server);
+
+  await expectRefusal(
+    cancelAndRefund(bookingId, 'invitee'),
+    'booking_not_found',
+  );
+});
+
+it('refuses from windowStart while a bike is available', async () => {
+  const bookingId = await bookBikes(server);
+  server.clock.setTime(WINDOW_START);
+
+  await expectRefusal(cancelAndRefund(bookingId), 'booking_not_cancellable');
+});
+
+it('refunds inside the window when no bike is available', async () => {
+  const bookingId = await bookBikes(server);
+  server.clock.setTime(WINDOW_START);
+  await seedFleet(server, {
+    bikes: buildBikeList(4).map(bike => ({...bike, status: 'in_use'})),
+  });
+
+  await cancelAndRefund(bookingId);
+
+  expect(await readMoneyState(server)).toMatchObject({refunds: [2500]});
+});

@@ -1,0 +1,101 @@
+import type {BookingPeriod} from '../../../domain/schemas/booking';
+import {
+  bookBikes,
+  buildBikeList,
+  quoteBooking,
+  readMoneyState,
+  seedBookingFixture,
+} from '../../support/bookings';
+import {expectRefusal} from '../../support/expectRefusal';
+import {seedCard} from '../../support/payments';
+import {setUpServer} from '../../support/server';
+
+const server = setUpServer();
+
+function buildHalfDay(startTime: string): BookingPeriod {
+  return {kind: 'half_day', startDate: '2027-05-15', startTime};
+}
+
+it('refuses before payment a window that contains a booked half-day', async () => {
+  await seedBookingFixture(server, {bikes: buildBikeList(1)});
+  await bookBikes(server, {period: buildHalfDay('13:00')});
+
+  await expectRefusal(
+    bookBikes(server, {
+      period: {
+        kind: 'multi_day',
+        startDate: '2027-05-15',
+        endDate: '2027-05-17',
+      },
+    }),
+    'booking_capacity_exceeded',
+    {remainingCount: 0},
+  );
+  expect(await readMoneyState(server)).toMatchObject({charges: [1200]});
+});
+
+it('confirms and charges one of two simultaneous bookings of 3 out of 4 bikes', async () => {
+  await seedBookingFixture(server);
+  await seedCard(server, 'invitee');
+
+  const results = await Promise.allSettled([
+    bookBikes(server, {quantity: 3}, 'organizer'),
+    bookBikes(server, {quantity: 3}, 'invitee'),
+  ]);
+
+  expect(results.filter(({status}) => status === 'rejected')).toMatchObject([
+    {
+      reason: {
+        details: {reason: 'booking_capacity_exceeded', remainingCount: 1},
+      },
+    },
+  ]);
+  expect(await readMoneyState(server)).toMatchObject({charges: [7500]});
+});
+
+it('lets adjacent windows share the same bikes', async () => {
+  await seedBookingFixture(server);
+  await bookBikes(server, {quantity: 3, period: buildHalfDay('09:00')});
+  await bookBikes(server, {quantity: 3, period: buildHalfDay('13:00')});
+
+  expect(await quoteBooking(server)).toMatchObject({remainingCount: 1});
+});
+
+it('counts a booking that spans several weeks once, on each of its days', async () => {
+  await seedBookingFixture(server);
+  const period = {
+    kind: 'multi_day',
+    startDate: '2027-06-01',
+    endDate: '2027-06-30',
+  } as const;
+  await bookBikes(server, {period});
+
+  const quotes = await Promise.all([
+    quoteBooking(server, {period}),
+    quoteBooking(server, {period: {kind: 'full_day', startDate: '2027-06-30'}}),
+    quoteBooking(server, {period: {kind: 'full_day', startDate: '2027-07-01'}}),
+  ]);
+
+  expect(quotes.map(quote => quote.remainingCount)).toEqual([3, 3, 4]);
+});
+
+it('counts bikes in use, but not bikes in maintenance or of another type', async () => {
+  await seedBookingFixture(server, {
+    bikes: [
+      {qrCode: '1'},
+      {qrCode: '2', status: 'in_use'},
+      {qrCode: '3', status: 'maintenance'},
+      {qrCode: '4', type: 'cargo'},
+    ],
+  });
+
+  expect(await quoteBooking(server)).toMatchObject({remainingCount: 2});
+});
+
+it('ignores a half-day that has ended when the current day is booked', async () => {
+  await seedBookingFixture(server);
+  await bookBikes(server, {quantity: 4, period: buildHalfDay('09:00')});
+  server.clock.setTime(Date.parse('2027-05-15T13:00:00Z'));
+
+  expect(await quoteBooking(server)).toMatchObject({remainingCount: 4});
+});

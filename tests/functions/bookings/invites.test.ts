@@ -1,0 +1,243 @@
+import {randomUUID} from 'node:crypto';
+import {cancelBooking} from '../../../functions/src/bookings/cancelBooking';
+import {claimInvites} from '../../../functions/src/bookings/claimInvites';
+import {eraseBookings} from '../../../functions/src/bookings/eraseBookings';
+import {inviteRider} from '../../../functions/src/bookings/inviteRider';
+import {removeRider} from '../../../functions/src/bookings/removeRider';
+import {respondToInvite} from '../../../functions/src/bookings/respondToInvite';
+import {
+  answerInvite,
+  bookForGroup,
+  getInviteId,
+  readBooking,
+  readInvite,
+  readMoneyState,
+  readQueuedSubjects,
+  seedBookingFixture,
+} from '../../support/bookings';
+import {expectRefusal} from '../../support/expectRefusal';
+import {seedFleet, seedFleetAccess, seedUser} from '../../support/seed';
+import {setUpServer} from '../../support/server';
+
+const server = setUpServer();
+let bookingId: string;
+
+beforeEach(async () => {
+  await seedBookingFixture(server);
+  bookingId = await bookForGroup(server);
+});
+
+function sendInvite(
+  email: string,
+  userId = 'organizer',
+  requestId: string = randomUUID(),
+) {
+  return inviteRider(server.dependencies, userId, {
+    requestId,
+    bookingId,
+    email,
+  });
+}
+
+function removeInvitee(userId = 'organizer') {
+  return removeRider(server.dependencies, userId, {
+    inviteId: getInviteId(bookingId),
+  });
+}
+
+describe('finding an invite without its link', () => {
+  it('lists an existing account as pending at once', async () => {
+    expect(await readBooking(server, bookingId)).toMatchObject({
+      riderUserIds: ['organizer', 'invitee'],
+      pendingUserIds: ['invitee'],
+    });
+  });
+
+  it('lists an account created later as pending after claimInvites', async () => {
+    const laterBookingId = await bookForGroup(server, {
+      riderEmails: ['newcomer@example.com'],
+    });
+    await seedUser(server, {id: 'newcomer'});
+
+    await claimInvites(server.dependencies, 'newcomer');
+
+    expect(await readBooking(server, laterBookingId)).toMatchObject({
+      riderUserIds: ['organizer', 'newcomer'],
+      pendingUserIds: ['newcomer'],
+    });
+  });
+});
+
+describe('respondToInvite', () => {
+  it('makes a rider who accepts a member', async () => {
+    await answerInvite(server, bookingId, 'accepted');
+
+    expect(await readInvite(server, bookingId)).toMatchObject({
+      inviteState: 'accepted',
+      userId: 'invitee',
+    });
+    expect(await readBooking(server, bookingId)).toMatchObject({
+      riderUserIds: ['organizer', 'invitee'],
+      pendingUserIds: [],
+    });
+  });
+
+  it('revokes the access of a rider who declines after accepting', async () => {
+    await answerInvite(server, bookingId, 'accepted');
+
+    await answerInvite(server, bookingId, 'declined');
+
+    expect(await readBooking(server, bookingId)).toMatchObject({
+      riderUserIds: ['organizer'],
+    });
+  });
+
+  it('refuses a rider who declined once another has their bike', async () => {
+    await answerInvite(server, bookingId, 'declined');
+    await sendInvite('other@example.com');
+
+    await expectRefusal(
+      answerInvite(server, bookingId, 'accepted'),
+      'invite_limit_reached',
+    );
+  });
+
+  it('refuses an account with another email', () =>
+    expectRefusal(
+      respondToInvite(server.dependencies, 'organizer', {
+        inviteId: getInviteId(bookingId),
+        response: 'accepted',
+      }),
+      'invite_for_other_account',
+    ));
+
+  it('refuses a cancelled booking', async () => {
+    await cancelBooking(server.dependencies, 'organizer', {bookingId});
+
+    await expectRefusal(
+      answerInvite(server, bookingId, 'accepted'),
+      'booking_cancelled',
+    );
+  });
+
+  it('refuses a past window before the booking is completed', async () => {
+    server.clock.setTime(Date.parse('2027-05-16T00:00:00Z'));
+
+    await expectRefusal(
+      answerInvite(server, bookingId, 'accepted'),
+      'booking_ended',
+    );
+  });
+});
+
+describe('inviteRider', () => {
+  it('invites a rider who declined again', async () => {
+    await answerInvite(server, bookingId, 'declined');
+
+    await sendInvite('invitee@example.com');
+
+    expect(await readInvite(server, bookingId)).toMatchObject({
+      inviteState: 'sent',
+    });
+  });
+
+  it('sends one more email for a repeated requestId', async () => {
+    await sendInvite('invitee@example.com', 'organizer', 'request-1');
+    await answerInvite(server, bookingId, 'declined');
+
+    await sendInvite('invitee@example.com', 'organizer', 'request-1');
+
+    expect(
+      await readQueuedSubjects(server, 'invitee@example.com'),
+    ).toHaveLength(2);
+    expect(await readInvite(server, bookingId)).toMatchObject({
+      inviteState: 'declined',
+    });
+  });
+
+  it('leaves an accepted invite accepted', async () => {
+    await answerInvite(server, bookingId, 'accepted');
+
+    await sendInvite('invitee@example.com');
+
+    expect(await readInvite(server, bookingId)).toMatchObject({
+      inviteState: 'accepted',
+    });
+  });
+
+  it('refuses more riders than bikes', () =>
+    expectRefusal(sendInvite('other@example.com'), 'invite_limit_reached'));
+
+  it('refuses the organizer’s own email', () =>
+    expectRefusal(sendInvite('organizer@example.com'), 'invitee_is_organizer'));
+
+  it('refuses a caller who is not the organizer', () =>
+    expectRefusal(
+      sendInvite('other@example.com', 'invitee'),
+      'booking_not_found',
+    ));
+});
+
+describe('removeRider', () => {
+  it('revokes the rider’s access and link', async () => {
+    await answerInvite(server, bookingId, 'accepted');
+
+    await removeInvitee();
+
+    expect(await readBooking(server, bookingId)).toMatchObject({
+      riderUserIds: ['organizer'],
+    });
+    await expectRefusal(
+      answerInvite(server, bookingId, 'accepted'),
+      'invite_not_found',
+    );
+  });
+
+  it('refuses a caller who is not the organizer', () =>
+    expectRefusal(removeInvitee('invitee'), 'booking_not_found'));
+});
+
+describe('at a private fleet', () => {
+  beforeEach(() => seedFleet(server, {fleet: {private: true}}));
+
+  it('refuses an organizer without FleetAccess', () =>
+    expectRefusal(bookForGroup(server), 'fleet_not_found'));
+
+  it('refuses an invitee without FleetAccess before payment', async () => {
+    await seedFleetAccess(server, 'organizer', 'fleet-1');
+
+    await expectRefusal(bookForGroup(server), 'invitee_without_access', {
+      email: 'invitee@example.com',
+    });
+    expect(await readMoneyState(server)).toMatchObject({charges: [5000]});
+  });
+});
+
+describe('eraseBookings', () => {
+  it('removes an invitee from the booking', async () => {
+    await eraseBookings(server.dependencies, 'invitee', 'invitee@example.com');
+
+    expect(await readBooking(server, bookingId)).toMatchObject({
+      riderUserIds: ['organizer'],
+    });
+    await expect(readInvite(server, bookingId)).rejects.toThrow(
+      'does not exist',
+    );
+  });
+
+  it('keeps an organizer’s booking without its name and invitees', async () => {
+    await eraseBookings(
+      server.dependencies,
+      'organizer',
+      'organizer@example.com',
+    );
+
+    expect(await readBooking(server, bookingId)).toMatchObject({
+      organizerName: '',
+      priceCents: 5000,
+    });
+    await expect(readInvite(server, bookingId)).rejects.toThrow(
+      'does not exist',
+    );
+  });
+});
