@@ -55,7 +55,7 @@ export function renderMailHtml({
   const rowElements = rows.map(
     ({label, value, isEmphasized}) =>
       `<tr style="${isEmphasized ? STYLES.emphasizedRow : ''}">` +
-      `<td>${escapeHtml(label)}</td><td align="right">${escapeHtml(value)}</td></tr>`,
+      `<td>${escapeHtml(label)}</td><td align="right" valign="top" style="overflow-wrap:normal">${escapeHtml(value)}</td></tr>`,
   );
   const linkElement = link
     ? `<p><a href="${escapeHtml(link.url)}" style="${STYLES.link}">${escapeHtml(link.label)}</a></p>`
