@@ -1,5 +1,5 @@
-import {rideMessages} from '../../../src/constants/refusalMessages/rides';
 import {getBikesRef} from '../../../functions/src/core/fleets';
+import {rideMessages} from '../../../src/constants/refusalMessages/rides';
 import {requestRide} from '../../support/rides';
 import {seedRiderWithCard, seedRideScenario} from '../../support/rideScenario';
 import {seedFleet} from '../../support/seed';
@@ -23,7 +23,9 @@ async function countOutcomes(requests: Promise<unknown>[]) {
 it('gives one bike to exactly one of 50 simultaneous riders', async () => {
   await seedFleet(server);
   const userIds = Array.from({length: 50}, (_, index) => `rider-${index}`);
-  await Promise.all(userIds.map(userId => seedRiderWithCard(server, userId)));
+  for (const userId of userIds) {
+    await seedRiderWithCard(server, userId);
+  }
 
   const counts = await countOutcomes(
     userIds.map(userId => requestRide(server, userId)),

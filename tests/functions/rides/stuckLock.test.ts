@@ -1,6 +1,6 @@
-import type {Ride} from '../../../domain/schemas/ride';
 import {rideReviewSection} from '../../../dev/operator/sections/rideReviews';
 import {simulatedLockSection} from '../../../dev/operator/sections/simulatedLocks';
+import type {Ride} from '../../../domain/schemas/ride';
 import {MINUTE_MS} from '../../../domain/time';
 import {assertNoOpenRide} from '../../../functions/src/rides/assertNoOpenRide';
 import {reconcileRides} from '../../../functions/src/rides/reconcileRides';

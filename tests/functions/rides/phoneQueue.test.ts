@@ -1,0 +1,147 @@
+import type {Ride} from '../../../domain/schemas/ride';
+import {MINUTE_MS, SECOND_MS} from '../../../domain/time';
+import {performRideAction} from '../../../src/redux/features/ride/performRideAction';
+import {
+  cancelRide,
+  queueRideEvent,
+  reportStuckLock,
+  syncRideEvents,
+} from '../../../src/redux/features/ride/rideQueue';
+import {startRide} from '../../../src/redux/features/ride/rideSession';
+import {rideReceived} from '../../../src/redux/features/ride/rideSlice';
+import {
+  selectHasUnfinishedRide,
+  selectQueuedEvents,
+  selectRejectedEvents,
+} from '../../../src/redux/features/ride/selectors';
+import {buildAcknowledgement} from '../../support/builders/ride';
+import {
+  createRidePhone,
+  END_REQUEST,
+  type RidePhone,
+} from '../../support/ridePhone';
+import {DEFAULT_BIKE_KEY} from '../../support/rides';
+import {SECOND_BIKE, seedRideScenario} from '../../support/rideScenario';
+import {setUpServer} from '../../support/server';
+
+const server = setUpServer();
+
+let phone: RidePhone;
+let unlockingRide: Ride;
+
+beforeEach(async () => {
+  await seedRideScenario(server);
+  phone = await createRidePhone(server);
+  unlockingRide = await phone.dispatch(startRide(DEFAULT_BIKE_KEY));
+  phone.network.setMode('offline');
+});
+afterEach(() => phone.closeApp());
+
+async function rideTenMinutesOffline() {
+  await phone.dispatch(performRideAction({action: 'unlock'}, 'ble'));
+  phone.advanceTime(10 * MINUTE_MS);
+  await phone.dispatch(performRideAction(END_REQUEST, 'ble'));
+}
+
+function syncOnline() {
+  phone.network.setMode('online');
+  return phone.dispatch(syncRideEvents());
+}
+
+function getQueuedActions() {
+  return phone.select(selectQueuedEvents).map(({action}) => action);
+}
+
+it('keeps an unlocking ride when the app is killed', async () => {
+  await phone.restartApp();
+
+  expect(phone.getRide()).toEqual(unlockingRide);
+});
+
+it('keeps the queue when the app is killed, and counts the ride as unfinished', async () => {
+  await rideTenMinutesOffline();
+
+  await phone.restartApp();
+
+  expect(getQueuedActions()).toEqual(['unlock', 'end']);
+  expect(phone.getRide()?.state).toBe('ending');
+  expect(phone.select(selectHasUnfinishedRide)).toBe(true);
+});
+
+it('sends each event once when two syncs overlap', async () => {
+  await rideTenMinutesOffline();
+
+  await Promise.all([syncOnline(), syncOnline()]);
+
+  expect(phone.sentRequests.map(({name}) => name)).toEqual([
+    'startRide',
+    'submitRideEvent',
+    'submitRideEvent',
+  ]);
+  expect(phone.getRide()).toMatchObject({state: 'ended', totalCents: 400});
+  expect(phone.select(selectHasUnfinishedRide)).toBe(false);
+});
+
+it('keeps an event queued when its reply is lost', async () => {
+  await rideTenMinutesOffline();
+  phone.network.setMode('losing_replies');
+
+  await phone.dispatch(syncRideEvents());
+
+  expect(getQueuedActions()).toEqual(['unlock', 'end']);
+});
+
+it('sets an invalid event aside and syncs the events behind it', async () => {
+  await phone.dispatch(
+    queueRideEvent(unlockingRide.id, {
+      kind: 'acknowledgement',
+      acknowledgement: buildAcknowledgement({action: 'pause'}),
+      endDetails: null,
+    }),
+  );
+  await rideTenMinutesOffline();
+
+  await syncOnline();
+
+  expect(phone.select(selectRejectedEvents)).toMatchObject([
+    {action: 'pause', failure: {reason: 'ride_event_invalid'}},
+  ]);
+  expect(phone.getRide()?.state).toBe('ended');
+});
+
+it('ignores an older snapshot of the ride', async () => {
+  await rideTenMinutesOffline();
+  await syncOnline();
+
+  phone.dispatch(rideReceived(unlockingRide));
+
+  expect(phone.getRide()?.state).toBe('ended');
+});
+
+it('syncs an offline cancellation before it starts the next bike', async () => {
+  await phone.dispatch(cancelRide());
+  phone.advanceTime(5 * SECOND_MS);
+  phone.network.setMode('online');
+
+  await phone.dispatch(startRide({...DEFAULT_BIKE_KEY, ...SECOND_BIKE}));
+
+  expect(phone.getRide()).toMatchObject({
+    bikeCode: '00002',
+    state: 'unlocking',
+  });
+});
+
+it('queues one report for a double tap on a stuck lock, and stops the meter', async () => {
+  await phone.dispatch(performRideAction({action: 'unlock'}, 'ble'));
+
+  await Promise.all([
+    phone.dispatch(reportStuckLock(null)),
+    phone.dispatch(reportStuckLock(null)),
+  ]);
+
+  expect(getQueuedActions()).toEqual(['unlock', 'end']);
+  expect(phone.getRide()).toMatchObject({
+    state: 'ending',
+    endReason: 'stuck_lock',
+  });
+});
