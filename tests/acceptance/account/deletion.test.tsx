@@ -1,0 +1,62 @@
+import {screen} from '@testing-library/react-native';
+import {deleteAccount} from '../../../functions/src/account/deleteAccount';
+import {getAccountDeletionsRef} from '../../../functions/src/account/eraseAccount';
+import {launchApp, pressButton, pressTab} from '../../support/app';
+import {setUpBackend} from '../../support/backend';
+import {findDocumentPaths} from '../../support/findDocumentPaths';
+import {seedUser} from '../../support/seed';
+import {waitUntil} from '../../support/waitUntil';
+
+const backend = setUpBackend();
+// Not "rider": a late trigger would delete the Auth user of another test.
+const userId = 'departing';
+
+async function confirmDeletion() {
+  await launchApp(backend, {userId});
+  await pressTab('Profile');
+  await pressButton('Delete account');
+  await screen.findByText('What we keep');
+  await pressButton('Delete my account');
+  await pressButton('Yes, delete it');
+}
+
+function waitForErasure() {
+  return waitUntil(
+    async () => (await getAccountDeletionsRef(backend.firestore).get()).empty,
+  );
+}
+
+it('deletes the account and returns to Sign in', async () => {
+  await seedUser(backend, {id: userId});
+
+  await confirmDeletion();
+
+  expect(
+    await screen.findByRole('button', {name: 'Send code'}),
+  ).toBeOnTheScreen();
+  await waitForErasure();
+  expect(await findDocumentPaths(backend, /departing/)).toEqual([]);
+});
+
+it('gives the reason when a balance is unpaid', async () => {
+  await seedUser(backend, {id: userId, outstandingBalanceCents: 400});
+
+  await confirmDeletion();
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    'You have an unpaid balance. Pay it under Wallet first.',
+  );
+});
+
+it('signs the phone out when the account is deleted on another phone', async () => {
+  await seedUser(backend, {id: userId});
+  await launchApp(backend, {userId});
+  await screen.findByRole('tab', {name: 'Map'});
+
+  await deleteAccount(backend.dependencies, userId);
+  await waitForErasure();
+
+  expect(
+    await screen.findByRole('button', {name: 'Send code'}),
+  ).toBeOnTheScreen();
+});

@@ -1,0 +1,77 @@
+import {deleteAccount} from '../../../functions/src/account/deleteAccount';
+import {cancelBooking} from '../../../functions/src/bookings/cancelBooking';
+import {findUserIdByEmail, loadUser} from '../../../functions/src/core/users';
+import {bookBikes} from '../../support/bookings';
+import {expectRefusal} from '../../support/expectRefusal';
+import {
+  finishPendingPayments,
+  seedCard,
+  TEST_CARDS,
+} from '../../support/payments';
+import {endRide, startActiveRide} from '../../support/rides';
+import {seedRideScenario} from '../../support/rideScenario';
+import {setUpServer} from '../../support/server';
+
+const server = setUpServer();
+
+beforeEach(() => seedRideScenario(server));
+
+function requestDeletion() {
+  return deleteAccount(server.dependencies, 'rider');
+}
+
+it('closes the account and frees its address, also when repeated', async () => {
+  await requestDeletion();
+  await requestDeletion();
+
+  await expectRefusal(loadUser(server.firestore, 'rider'), 'account_not_found');
+  expect(
+    await findUserIdByEmail(server.firestore, 'rider@example.com'),
+  ).toBeNull();
+});
+
+it('is refused during a ride', async () => {
+  await startActiveRide(server);
+
+  await expectRefusal(requestDeletion(), 'ride_in_progress');
+});
+
+it('is refused with an upcoming booking', async () => {
+  await bookBikes(server, {}, 'rider');
+
+  await expectRefusal(requestDeletion(), 'deletion_booking_open');
+});
+
+it('is refused while a charge is pending', async () => {
+  await endRide(server, await startActiveRide(server));
+
+  await expectRefusal(requestDeletion(), 'deletion_payment_pending');
+});
+
+it('is refused while a refund is pending', async () => {
+  const bookingId = await bookBikes(server, {payMode: 'prepaid'}, 'rider');
+  server.cardProcessor.setFault({operation: 'refund', kind: 'timeout'});
+  await cancelBooking(server.dependencies, 'rider', {bookingId});
+
+  await expectRefusal(requestDeletion(), 'deletion_payment_pending');
+});
+
+it('is refused after a declined charge', async () => {
+  await seedCard(server, 'rider', TEST_CARDS.insufficientFunds);
+  await endRide(server, await startActiveRide(server));
+  await finishPendingPayments(server);
+
+  await expectRefusal(requestDeletion(), 'deletion_balance_unpaid');
+});
+
+it('lets only one of a deletion and a simultaneous start succeed', async () => {
+  const results = await Promise.allSettled([
+    requestDeletion(),
+    startActiveRide(server),
+  ]);
+
+  expect(results.map(({status}) => status).sort()).toEqual([
+    'fulfilled',
+    'rejected',
+  ]);
+});
