@@ -10,6 +10,8 @@ export const userNotificationSchema = z.object({
   title: z.string(),
   body: z.string(),
   target: linkTargetSchema,
+  /** Another user whose name or address is in the text. Their account deletion removes the alert. */
+  mentionedUserId: idSchema.optional(),
   createdAt: instantSchema,
   readAt: defaultToNull(instantSchema),
 });

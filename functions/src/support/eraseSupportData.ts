@@ -6,28 +6,33 @@ import {getFeedbackRef} from './feedback';
 import {getProblemReportsRef} from './problemReports';
 import {getTicketMessagesRef, getTicketsRef} from './tickets';
 
-/** Deletes the user's tickets, reports, feedback, outgoing mail and alerts. */
+/** Deletes the user's tickets, reports and feedback, and the mail and alerts that name the user. */
 export async function eraseSupportData(
   {firestore}: Dependencies,
   userId: string,
+  email: string,
 ): Promise<void> {
-  async function findOwnedRefs(query: Query<unknown>) {
-    const {docs} = await query.where('userId', '==', userId).select().get();
-    return docs.map(({ref}) => ref);
-  }
-
-  for (const ticketRef of await findOwnedRefs(getTicketsRef(firestore))) {
+  const tickets = getTicketsRef(firestore).where('userId', '==', userId);
+  for (const {id, ref} of (await tickets.select().get()).docs) {
     // Messages are found only through their ticket, so a repeat needs them deleted first.
-    await firestore.recursiveDelete(
-      getTicketMessagesRef(firestore, ticketRef.id),
-    );
-    await ticketRef.delete();
+    await firestore.recursiveDelete(getTicketMessagesRef(firestore, id));
+    await ref.delete();
   }
-  const references = await Promise.all([
-    findOwnedRefs(getProblemReportsRef(firestore)),
-    findOwnedRefs(getFeedbackRef(firestore)),
-    findOwnedRefs(getOutgoingMailRef(firestore)),
-  ]);
-  await Promise.all(references.flat().map(reference => reference.delete()));
-  await firestore.recursiveDelete(getNotificationsRef(firestore, userId));
+  await Promise.all(
+    [
+      getProblemReportsRef(firestore).where('userId', '==', userId),
+      getFeedbackRef(firestore).where('userId', '==', userId),
+      getOutgoingMailRef(firestore).where('userId', '==', userId),
+      getOutgoingMailRef(firestore).where('message.to', '==', email),
+      getNotificationsRef(firestore, userId),
+      firestore
+        .collectionGroup('notifications')
+        .where('mentionedUserId', '==', userId),
+    ].map(deleteDocuments),
+  );
+}
+
+async function deleteDocuments(query: Query<unknown>): Promise<void> {
+  const {docs} = await query.select().get();
+  await Promise.all(docs.map(({ref}) => ref.delete()));
 }

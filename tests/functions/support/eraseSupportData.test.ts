@@ -1,4 +1,7 @@
-import {getOutgoingMailRef} from '../../../functions/src/mail/outbox';
+import {
+  getOutgoingMailRef,
+  queueMail,
+} from '../../../functions/src/mail/outbox';
 import {eraseSupportData} from '../../../functions/src/support/eraseSupportData';
 import {forwardProblemReport} from '../../../functions/src/support/forwardProblemReport';
 import {submitFeedback} from '../../../functions/src/support/submitFeedback';
@@ -35,7 +38,7 @@ it("deletes the user's tickets, reports, feedback, mail and alerts", async () =>
     note: '',
   });
 
-  await eraseSupportData(dependencies, 'rider');
+  await eraseSupportData(dependencies, 'rider', 'rider@example.com');
 
   expect(await readTickets(server)).toEqual([]);
   expect(await readMessages(server, ticketId)).toEqual([]);
@@ -49,7 +52,36 @@ it("keeps another user's ticket", async () => {
   await seedUser(server, {id: 'other'});
   await sendTicket(server, {}, 'other');
 
-  await eraseSupportData(server.dependencies, 'rider');
+  await eraseSupportData(server.dependencies, 'rider', 'rider@example.com');
 
   expect(await readTickets(server)).toMatchObject([{userId: 'other'}]);
+});
+
+it("deletes only those of another user's alerts that mention the user", async () => {
+  await seedAlert(server, {id: 'mentioning', mentionedUserId: 'other'});
+  await seedAlert(server, {id: 'unrelated'});
+
+  await eraseSupportData(server.dependencies, 'other', 'other@example.com');
+
+  expect(await readAlerts(server)).toMatchObject([{id: 'unrelated'}]);
+});
+
+it('deletes undelivered mail that another user addressed to the user', async () => {
+  const {dependencies, firestore} = server;
+  const batch = firestore.batch();
+  queueMail(batch, dependencies, {
+    id: 'mail-1',
+    userId: 'other',
+    message: {
+      to: 'rider@example.com',
+      subject: '',
+      heading: '',
+      paragraphs: [],
+    },
+  });
+  await batch.commit();
+
+  await eraseSupportData(dependencies, 'rider', 'rider@example.com');
+
+  expect((await getOutgoingMailRef(firestore).get()).size).toBe(0);
 });
