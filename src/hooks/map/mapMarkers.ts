@@ -19,6 +19,8 @@ const PIN_TONES: Record<Availability, PinTone> = {
 // The part of the view that one fleet label covers on a small phone.
 const LABEL_WIDTH_RATIO = 0.58;
 const LABEL_HEIGHT_RATIO = 0.1;
+/** The part of the view beneath the filters. */
+const CONTROLS_HEIGHT_RATIO = 0.28;
 /** In label heights: 0, ±0.35, ±0.7 and so on. */
 const LABEL_OFFSETS = Array.from(
   {length: 15},
@@ -118,7 +120,10 @@ function findLabelPosition(
         Math.abs(position.lat - lat) >= labelHeight,
     );
   const freeLat = LABEL_OFFSETS.map(offset => center.lat + offset * labelHeight)
-    .filter(lat => lat > south && lat < north)
+    .filter(
+      lat =>
+        lat > south && lat < north - (north - south) * CONTROLS_HEIGHT_RATIO,
+    )
     .find(isFree);
   return {lat: freeLat ?? center.lat, lng: center.lng};
 }

@@ -18,7 +18,9 @@ export function BikeFact({
 }: BikeFactProps) {
   return (
     <View accessible style={styles.fact}>
-      <Icon color={colors[color]} size={sizes.icon} />
+      <View>
+        <Icon color={colors[color]} size={sizes.icon} />
+      </View>
       <View style={styles.text}>
         <Text>{text}</Text>
         {caption ? (

@@ -16,7 +16,7 @@ interface MapHintProps {
   onShowFleet(fleet: FleetListing): void;
 }
 
-/** Says why the view has no pins. */
+/** Says why the view has no markers. */
 export function MapHint({feed, viewBounds, onShowFleet}: MapHintProps) {
   const hint = getHint(feed);
   if (hint === null) {
@@ -48,8 +48,8 @@ export function MapHint({feed, viewBounds, onShowFleet}: MapHintProps) {
   );
 }
 
-function getHint({status, clusters, fleetsInView, isZoomedOut}: MapFeed) {
-  if (clusters.length > 0 || status === 'offline' || status === 'error') {
+function getHint({status, markers, fleetsInView}: MapFeed) {
+  if (markers.length > 0 || status === 'offline' || status === 'error') {
     return null;
   }
   if (status === 'loading') {
@@ -58,9 +58,7 @@ function getHint({status, clusters, fleetsInView, isZoomedOut}: MapFeed) {
   if (fleetsInView.length === 0) {
     return 'No fleets here';
   }
-  return isZoomedOut
-    ? 'Zoom in to see bikes'
-    : 'No bikes here. Try moving the map.';
+  return 'No bikes here. Try moving the map.';
 }
 
 const styles = StyleSheet.create({

@@ -24,7 +24,7 @@ export function MarkerButton({marker, viewport, onPress}: MarkerButtonProps) {
   return (
     <button
       aria-label={marker.accessibilityLabel}
-      className={isPin ? 'marker pin' : 'marker'}
+      className={appearance.kind === 'fleet' ? 'marker' : 'marker pin'}
       style={{left: x, top: y}}
       onClick={() => onPress?.(marker.id)}>
       {isPin ? (

@@ -30,7 +30,8 @@ export const MarkerView = memo(
           // The map captures the label once, so a changed label needs a new marker.
           key={JSON.stringify(appearance)}
           {...commonProps}
-          anchor={CENTER_ANCHOR}
+          // A centred cluster would lie under the head of a pin just south of it.
+          anchor={appearance.kind === 'fleet' ? CENTER_ANCHOR : TIP_ANCHOR}
           zIndex={1}
           // Android stops tracking after the label is drawn; iOS would redraw it every frame.
           tracksViewChanges={Platform.OS === 'android'}>

@@ -1,0 +1,130 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import {DAY_MS} from '../../../domain/time';
+import {launchApp, pressButton, pressTab} from '../../support/app';
+import {setUpBackend} from '../../support/backend';
+import {getPositionEast} from '../../support/map';
+import {seedCard, seedCoupon} from '../../support/payments';
+import {startActiveRide} from '../../support/rides';
+import {seedFleet, seedUser} from '../../support/seed';
+
+const backend = setUpBackend();
+
+beforeEach(() => seedUser(backend));
+
+async function openBikeSheet() {
+  await launchApp(backend, {userId: 'rider'});
+  await pressButton('E-bike 04217, Test Fleet, Available');
+  return screen.findByRole('button', {name: 'Start ride'});
+}
+
+it('shows the rate, the condition and the parking area', async () => {
+  await seedFleet(backend, {
+    bikes: [{lastServicedAt: Date.now() - 3 * DAY_MS}],
+  });
+
+  await openBikeSheet();
+
+  for (const label of [
+    'Unlock: $1.00',
+    'Per minute: $0.30',
+    'Daily cap: $15.00',
+  ]) {
+    expect(screen.getByLabelText(label)).toBeOnTheScreen();
+  }
+  for (const text of [
+    'Battery 80%',
+    'Locked',
+    'Lock battery 90%',
+    'Serviced 3 days ago',
+    'Return to Test Square',
+  ]) {
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+  }
+});
+
+it('hides the lock battery when the bike does not report it', async () => {
+  await seedFleet(backend, {bikes: [{lockBatteryPct: null}]});
+
+  await openBikeSheet();
+
+  expect(screen.queryByText(/Lock battery/)).not.toBeOnTheScreen();
+});
+
+it('lets the rider choose among bikes at one coordinate', async () => {
+  await seedFleet(backend, {bikes: [{}, {qrCode: '04218', batteryPct: 35}]});
+  await launchApp(backend, {userId: 'rider'});
+
+  await pressButton('2 bikes, 2 available');
+  await pressButton(/E-bike 04218/);
+
+  expect(await screen.findByText('Battery 35%')).toBeOnTheScreen();
+});
+
+it('links a blocked Start to its fix, and is back when the rider returns', async () => {
+  await seedFleet(backend);
+  expect(await openBikeSheet()).toBeDisabled();
+  expect(screen.getByText('Add a payment method first.')).toBeOnTheScreen();
+
+  await pressButton('Add');
+  await screen.findByText('Credit or debit card');
+  await seedCard(backend, 'rider');
+  await pressButton('Back');
+
+  expect(
+    await screen.findByRole('button', {name: 'Start ride', disabled: false}),
+  ).toBeOnTheScreen();
+});
+
+it('closes once a ride has started', async () => {
+  await seedFleet(backend);
+  await seedCard(backend, 'rider');
+  const startButton = await openBikeSheet();
+
+  await startActiveRide(backend);
+
+  await waitFor(() => expect(startButton).not.toBeOnTheScreen());
+});
+
+describe('nearby list', () => {
+  function getRows() {
+    return screen.getAllByRole('button', {name: /^E-bike \d+$/});
+  }
+
+  beforeEach(async () => {
+    await seedFleet(backend, {bikes: [getPositionEast(50)]});
+    await seedFleet(backend, {
+      operator: {id: 'operator-2', taxRatePct: 10},
+      fleet: {id: 'fleet-2'},
+      bikes: [
+        {qrCode: '20001', ...getPositionEast(900)},
+        {qrCode: '20002', status: 'maintenance'},
+      ],
+    });
+    await seedCoupon(backend, 'rider', {
+      operatorId: 'operator-2',
+      amountOffCents: 200,
+    });
+    await launchApp(backend, {userId: 'rider'});
+    await pressButton('Nearby bikes');
+    await screen.findByText('$3.85');
+  });
+
+  it('sorts available bikes of all operators by distance, or by price after coupons and tax', async () => {
+    expect(getRows()).toHaveLength(2);
+    expect(getRows()[0]).toHaveTextContent(/04217\$5\.5050 m · 80% battery/);
+
+    await pressButton('30 min');
+    await pressTab('Cheapest');
+
+    expect(getRows()[0]).toHaveTextContent(/20001\$8\.80.*With SPRING10/s);
+    expect(getRows()[1]).toHaveTextContent(/04217\$10\.00/);
+  });
+
+  it('opens the Bike Sheet of a row', async () => {
+    await pressButton('E-bike 20001');
+
+    expect(
+      await screen.findByText('Test Fleet · 900 m away'),
+    ).toBeOnTheScreen();
+  });
+});

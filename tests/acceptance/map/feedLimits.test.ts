@@ -1,0 +1,114 @@
+import {createGeofence, type Offset} from '../../../dev/seed/createGeofence';
+import {DEMO_CITY_CENTER} from '../../../dev/seed/demoCityCenter';
+import {encodeCell, getCellCenter} from '../../../domain/cells';
+import {offsetPosition} from '../../../domain/geofence';
+import {getBikeRef} from '../../../functions/src/core/fleets';
+import {setUpBackend} from '../../support/backend';
+import {buildCity} from '../../support/builders/city';
+import {
+  createView,
+  type MountedMapFeed,
+  mountMapFeed,
+} from '../../support/mapFeed';
+import {seedFleet} from '../../support/seed';
+
+// A cell here is 860 m wide and 610 m high.
+const CELL_CENTER = getCellCenter(encodeCell(DEMO_CITY_CENTER));
+
+const backend = setUpBackend();
+let feed: MountedMapFeed;
+
+beforeEach(async () => {
+  feed = await mountMapFeed(backend);
+});
+afterEach(() => feed.unmount());
+
+function createCircle(pointCount: number, center = DEMO_CITY_CENTER) {
+  return createGeofence(
+    center,
+    Array.from({length: pointCount}, (_, index): Offset => {
+      const angle = (2 * Math.PI * index) / pointCount;
+      return [2000 * Math.cos(angle), 2000 * Math.sin(angle)];
+    }),
+  );
+}
+
+it('reads only the new cell after a pan', async () => {
+  const nextCellCenter = offsetPosition(CELL_CENTER, {eastMeters: 860});
+  await seedFleet(backend, {
+    parkingAreas: [],
+    bikes: [
+      ...['1', '2', '3', '4', '5'].map(qrCode => ({qrCode, ...CELL_CENTER})),
+      ...['6', '7'].map(qrCode => ({qrCode, ...nextCellCenter})),
+    ],
+  });
+  await feed.showView(createView(CELL_CENTER, 200));
+
+  const {readCount} = await feed.showView(
+    createView(offsetPosition(CELL_CENTER, {eastMeters: 430}), 200),
+  );
+
+  // Two bikes and one empty parking query.
+  expect(readCount).toBe(3);
+});
+
+it('reads no bikes or pricing of a fleet outside the view', async () => {
+  await seedFleet(backend, buildCity(100, 1000));
+
+  const {readCount} = await feed.showView(
+    createView(offsetPosition(DEMO_CITY_CENTER, {eastMeters: 5000}), 1000),
+  );
+
+  // The operator, the fleet and the empty FleetAccess query.
+  expect(readCount).toBe(3);
+});
+
+it('counts the available bikes instead of reading them when zoomed out', async () => {
+  await seedFleet(backend, {
+    bikes: [{qrCode: '1'}, {qrCode: '2'}, {qrCode: '3', status: 'maintenance'}],
+  });
+
+  const {markers, readCount} = await feed.showView(
+    createView(DEMO_CITY_CENTER, 8000),
+  );
+
+  expect(markers.map(marker => marker.accessibilityLabel)).toEqual([
+    'Test Fleet, 2 bikes',
+  ]);
+  expect(readCount).toBe(4);
+});
+
+it('changes one marker for each update of a bike', async () => {
+  await seedFleet(backend, buildCity(200, 800));
+  await feed.showView(createView(DEMO_CITY_CENTER, 1000));
+  const bikeRef = getBikeRef(backend.firestore, {
+    fleetId: 'fleet-1',
+    bikeId: 'bike-00000',
+  });
+
+  expect(
+    await feed.countMarkersChangedBy(() =>
+      bikeRef.update({status: 'reserved'}),
+    ),
+  ).toBe(1);
+  expect(
+    await feed.countMarkersChangedBy(() => bikeRef.update({geohash: null})),
+  ).toBe(1);
+});
+
+it('stores less than 1 MB of 3,000 bikes and 1.4 MB of boundaries', async () => {
+  await seedFleet(backend, buildCity(3000, 2000));
+  const boundary = createCircle(2000, {lat: 48.85, lng: 2.35});
+  for (let index = 0; index < 14; index += 1) {
+    await seedFleet(backend, {
+      fleet: {id: `distant-${index}`, boundary},
+      bikes: [],
+    });
+  }
+
+  await feed.showView(createView(DEMO_CITY_CENTER, 2200));
+  await feed.showView(createView(DEMO_CITY_CENTER, 1500));
+
+  expect(await feed.getStoredByteCount()).toBeLessThan(1_000_000);
+  expect(await feed.getStoredByteCount()).toBeGreaterThan(500_000);
+});

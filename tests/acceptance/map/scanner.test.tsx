@@ -1,0 +1,120 @@
+import {screen} from '@testing-library/react-native';
+import {createFakeDevice} from '../../../dev/fakes/fakeDevice';
+import {fillField, launchApp, pressButton, pressTab} from '../../support/app';
+import {setUpBackend} from '../../support/backend';
+import {getPositionEast} from '../../support/map';
+import {seedCard} from '../../support/payments';
+import {sendCommand, startActiveRide} from '../../support/rides';
+import {seedFleet, seedUser} from '../../support/seed';
+
+const backend = setUpBackend();
+
+beforeEach(async () => {
+  await seedUser(backend);
+  await seedCard(backend, 'rider');
+});
+
+async function openScanner() {
+  const device = await launchApp(backend, {userId: 'rider'});
+  await pressTab('Scan');
+  // The torch responds only once the camera is running.
+  await pressButton('Turn torch on');
+  await screen.findByTestId('qr-scanner-torch');
+  return device;
+}
+
+async function typeCode(code: string) {
+  await fillField('Bike code', code);
+  await pressButton('Find bike');
+}
+
+async function countLookups() {
+  const {docs} = await backend.firestore.collection('rateLimits').get();
+  return docs.flatMap(document => document.get('usedAt')).length;
+}
+
+it('looks up a code once when ten frames contain it', async () => {
+  await seedFleet(backend);
+  const device = await openScanner();
+
+  for (let index = 0; index < 10; index += 1) {
+    device.scanner.scanCode('https://bikes.example/04217');
+  }
+
+  expect(
+    await screen.findAllByRole('heading', {name: 'E-bike 04217'}),
+  ).toHaveLength(1);
+  expect(await countLookups()).toBe(1);
+});
+
+it('shows "Bike unavailable." for the URL of a bike in use', async () => {
+  await seedFleet(backend, {bikes: [{status: 'in_use', lat: null, lng: null}]});
+  const device = await openScanner();
+
+  device.scanner.scanCode('https://bikes.example/04217');
+
+  expect(
+    await screen.findByRole('button', {name: 'Start ride'}),
+  ).toBeDisabled();
+  expect(screen.getByRole('heading', {name: 'E-bike 04217'})).toBeOnTheScreen();
+  expect(screen.getByText('Bike unavailable.')).toBeOnTheScreen();
+});
+
+it('shows the distance of a bike 2 km away and asks before it starts', async () => {
+  await seedFleet(backend, {bikes: [getPositionEast(2000)]});
+  await openScanner();
+  await typeCode(' 04 217 ');
+  expect(await screen.findByText('Test Fleet · 2.0 km away')).toBeOnTheScreen();
+
+  await pressButton('Start ride');
+  expect(await screen.findByText('This bike is 2.0 km away')).toBeOnTheScreen();
+
+  await pressButton('Start anyway');
+  expect(await screen.findByRole('button', {name: 'Back'})).toBeOnTheScreen();
+});
+
+it('asks which bike it is when two operators use the code', async () => {
+  await seedFleet(backend);
+  await seedFleet(backend, {
+    operator: {id: 'operator-2'},
+    fleet: {id: 'fleet-2', name: 'Other Fleet'},
+    pricing: {perMinuteCents: 12},
+  });
+  await openScanner();
+  await typeCode('04217');
+  await screen.findByText('Which bike is it?');
+
+  await pressButton(/battery\sOther Fleet/);
+
+  expect(await screen.findByLabelText('Per minute: $0.12')).toBeOnTheScreen();
+});
+
+it('shows only the manual field when the camera is denied, and keeps an unknown code', async () => {
+  const device = createFakeDevice(backend);
+  device.permissions.setStatus('camera', 'requestable');
+  device.permissions.setRequestResult('camera', 'blocked');
+  await launchApp(backend, {userId: 'rider', device});
+  await pressTab('Scan');
+
+  await typeCode('99999');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    'No bike has this code. Check it and try again.',
+  );
+  expect(screen.getByLabelText('Bike code')).toHaveDisplayValue('99999');
+  expect(screen.queryByTestId('qr-scanner')).not.toBeOnTheScreen();
+});
+
+it('opens the paused ride when the rider scans their own bike offline', async () => {
+  await seedFleet(backend);
+  await sendCommand(backend, await startActiveRide(backend), 'pause');
+  const device = await openScanner();
+  await screen.findByText(/Paused/);
+  device.network.setMode('offline');
+
+  device.scanner.scanCode('https://bikes.example/04217');
+
+  expect(
+    await screen.findByRole('button', {name: /^Resume/}),
+  ).toBeOnTheScreen();
+});
