@@ -109,7 +109,7 @@ it('opens the paused ride when the rider scans their own bike offline', async ()
   await seedFleet(backend);
   await sendCommand(backend, await startActiveRide(backend), 'pause');
   const device = await openScanner();
-  await screen.findByText(/Paused/);
+  await screen.findByText('Ride paused');
   device.network.setMode('offline');
 
   device.scanner.scanCode('https://bikes.example/04217');
