@@ -11,6 +11,7 @@ import {runScript} from './backend/runScript';
 import {startBackend} from './backend/startBackend';
 import {startPreview} from './preview/startPreview';
 import {DEMO_RIDER_EMAIL, NEW_RIDER_EMAIL} from './seed/demoRiders';
+import {formatDemoPaymentData} from './seed/formatDemoPaymentData';
 import {seedDemoCity} from './seed/seedDemoCity';
 
 const METRO_PORT = 8081;
@@ -43,6 +44,8 @@ Test logins (the sign-in code arrives in the mail inbox):
 
   ${NEW_RIDER_EMAIL}    a new rider
   ${DEMO_RIDER_EMAIL}   a rider with a card, history and a private fleet
+
+${formatDemoPaymentData()}
 
 Bike 01001 is parked where the preview starts.
 `);

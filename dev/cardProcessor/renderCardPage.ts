@@ -5,7 +5,7 @@ const STYLE_SHEET = `
 * { box-sizing: border-box; }
 body { max-width: 440px; margin: 0 auto; padding: 20px; background: #f5f6fa; color: #14183a; font: 15px/1.4 system-ui, sans-serif; }
 header { display: flex; align-items: center; justify-content: space-between; margin-bottom: 15px; }
-h1 { margin: 0; font-size: 18px; }
+h1 { margin: 0; font-size: 16px; }
 h2 { margin: 25px 0 10px; font-size: 15px; }
 mark { padding: 3px 10px; border-radius: 10px; background: #ffe9a8; font-size: 12px; font-weight: 600; }
 label { display: block; flex: 1; margin-bottom: 15px; font-weight: 600; }

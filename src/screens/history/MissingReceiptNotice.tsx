@@ -1,11 +1,9 @@
-import {formatBikeType, formatInstant} from '../../../domain/format';
-import type {Ride} from '../../../domain/schemas/ride';
-import {Card} from '../../components/Card';
-import {DetailRow} from '../../components/DetailRow';
+import {finishedRideSchema, type Ride} from '../../../domain/schemas/ride';
 import {EmptyState} from '../../components/EmptyState';
 import {useMissingReceiptReason} from '../../hooks/history/useMissingReceiptReason';
 import {GetHelpButton} from './GetHelpButton';
 import {MISSING_RECEIPT_TEXTS} from './missingReceiptTexts';
+import {UnsettledRideCard} from './UnsettledRideCard';
 
 interface MissingReceiptNoticeProps {
   ride: Ride;
@@ -14,26 +12,13 @@ interface MissingReceiptNoticeProps {
 export function MissingReceiptNotice({ride}: MissingReceiptNoticeProps) {
   const {illustration, title, message} =
     MISSING_RECEIPT_TEXTS[useMissingReceiptReason(ride)];
-  const {startedAt, endedAt} = ride;
+  const finishedRide = finishedRideSchema.safeParse(ride).data;
 
   return (
     <>
       <EmptyState illustration={illustration} title={title} message={message} />
-      {startedAt !== null && endedAt !== null && (
-        <Card>
-          <DetailRow
-            label={formatBikeType(ride.bikeType)}
-            value={ride.bikeCode}
-          />
-          <DetailRow
-            label="Started"
-            value={formatInstant(startedAt, 'weekdayTime')}
-          />
-          <DetailRow
-            label="Ended"
-            value={formatInstant(endedAt, 'weekdayTime')}
-          />
-        </Card>
+      {finishedRide?.state === 'ending' && (
+        <UnsettledRideCard ride={finishedRide} />
       )}
       <GetHelpButton rideId={ride.id} />
     </>

@@ -19,7 +19,11 @@ export function UnsettledRideRow({ride}: UnsettledRideRowProps) {
     <ListRow
       icon={BIKE_TYPE_ICONS[ride.bikeType]}
       title={ride.fleetName}
-      subtitle={formatInstant(ride.startedAt ?? ride.createdAt, 'dateTime')}
+      subtitle={formatInstant(
+        ride.startedAt ?? ride.createdAt,
+        'dateTime',
+        ride.timezone,
+      )}
       badge={{label: title, tone}}
       onPress={() =>
         navigation.navigate(ScreenName.Receipt, {receiptId: ride.id})

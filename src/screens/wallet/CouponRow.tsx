@@ -21,7 +21,7 @@ export function CouponRow({coupon}: CouponRowProps) {
       : formatAmount(amountOffCents);
   const operatorTerm = operatorName ? `${operatorName} only` : 'Any operator';
   const spendTerm = minSpendCents
-    ? ` · Spend ${formatAmount(minSpendCents)} or more`
+    ? `\nMinimum spend ${formatAmount(minSpendCents)}`
     : '';
 
   return (

@@ -26,16 +26,15 @@ export function RemovePaymentMethodDialog({
       />
     );
   }
+  const consequence = target.isLast
+    ? 'You’ll need another before your next ride.'
+    : 'You can add it again at any time.';
   return (
     <Dialog
       isVisible={isConfirming}
       isDestructive
-      title={`Remove ${formatPaymentMethod(target.method)}?`}
-      message={
-        target.isLast
-          ? 'You’ll need to add a payment method before your next ride.'
-          : 'You can add it again at any time.'
-      }
+      title="Remove this card?"
+      message={`${formatPaymentMethod(target.method)}\n${consequence}`}
       error={removal.errorMessage}
       confirmLabel="Remove"
       onConfirm={() => removal.removeMethod(target.method)}

@@ -1,4 +1,5 @@
 import type {Coupon} from '../../../domain/schemas/coupon';
+import type {LedgerEntry} from '../../../domain/schemas/payment';
 import type {Receipt} from '../../../domain/schemas/receipt';
 
 const STARTED_AT = Date.parse('2027-05-10T07:00:00Z');
@@ -52,6 +53,27 @@ export function buildReceipt(overrides: Partial<Receipt> = {}): Receipt {
     refunds: [],
     reversedAt: null,
     emailedAt: null,
+    createdAt: ENDED_AT,
+    ...overrides,
+  };
+}
+
+/** The card entry of the default receipt. */
+export function buildLedgerEntry(
+  overrides: Partial<LedgerEntry> = {},
+): LedgerEntry {
+  return {
+    id: 'entry-1',
+    userId: 'rider',
+    type: 'charge',
+    source: 'card',
+    sourceLabel: 'Visa •••• 4242',
+    amountCents: -400,
+    description: 'Test Fleet',
+    receiptId: 'ride-1',
+    rideId: 'ride-1',
+    bookingId: null,
+    operatorId: 'operator-1',
     createdAt: ENDED_AT,
     ...overrides,
   };

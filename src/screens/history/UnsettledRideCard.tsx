@@ -1,0 +1,40 @@
+import {
+  formatBikeType,
+  formatInstant,
+  formatMoney,
+} from '../../../domain/format';
+import {sumCents} from '../../../domain/money';
+import {getRideBills} from '../../../domain/rideBills';
+import type {FinishedRide} from '../../../domain/schemas/ride';
+import {Card} from '../../components/Card';
+import {DetailRow} from '../../components/DetailRow';
+import {useUser} from '../../hooks/useUser';
+
+interface UnsettledRideCardProps {
+  ride: FinishedRide;
+}
+
+export function UnsettledRideCard({ride}: UnsettledRideCardProps) {
+  const {currency} = useUser();
+  const {startedAt, endedAt, timezone} = ride;
+  const {lines} = getRideBills(ride, currency).riderBill;
+  const subtotalCents = sumCents(lines.map(line => line.cents));
+
+  return (
+    <Card>
+      <DetailRow
+        label="Before coupons and tax"
+        value={formatMoney(subtotalCents, currency)}
+      />
+      <DetailRow
+        label="Started"
+        value={formatInstant(startedAt, 'weekdayTime', timezone)}
+      />
+      <DetailRow
+        label="Ended"
+        value={formatInstant(endedAt, 'weekdayTime', timezone)}
+      />
+      <DetailRow label={formatBikeType(ride.bikeType)} value={ride.bikeCode} />
+    </Card>
+  );
+}

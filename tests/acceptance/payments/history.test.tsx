@@ -1,0 +1,76 @@
+import {screen} from '@testing-library/react-native';
+import {MINUTE_MS} from '../../../domain/time';
+import {getRideRef} from '../../../functions/src/rides/references';
+import {settleRide} from '../../../functions/src/rides/settleRide';
+import {pressButton} from '../../support/app';
+import {setUpBackend} from '../../support/backend';
+import {buildRide, RIDE_STARTED_AT} from '../../support/builders/ride';
+import {waitForMail} from '../../support/inbox';
+import {submitOperatorAction} from '../../support/operatorPage';
+import {seedRiderWithCard} from '../../support/rideScenario';
+import {settleAndChargeOrder} from '../../support/settlement';
+import {expectText, launchAtTabs} from '../../support/walletScreens';
+
+const backend = setUpBackend();
+
+beforeEach(() => seedRiderWithCard(backend, 'rider'));
+
+it('shows a new rider an empty History whose "Find a bike" button opens the map', async () => {
+  await launchAtTabs(backend, 'Trips', 'History');
+  await expectText('No rides yet');
+
+  await pressButton('Find a bike');
+
+  expect(
+    await screen.findByRole('tab', {name: 'Map', selected: true}),
+  ).toBeOnTheScreen();
+});
+
+it('opens a receipt from the ledger and emails it', async () => {
+  await settleAndChargeOrder(backend);
+  await launchAtTabs(backend, 'Wallet');
+  await pressButton(/Test Fleet/);
+
+  await pressButton('Email receipt');
+
+  const mail = await waitForMail(backend, 'rider@example.com', /Your receipt/);
+  expect(mail.text).toContain('Total: $4.00');
+});
+
+it('shows a refund of an older ride while History is open', async () => {
+  await settleAndChargeOrder(backend, {receiptId: 'ride-1'});
+  await settleAndChargeOrder(backend, {
+    receiptId: 'ride-2',
+    subtotalCents: 700,
+  });
+  await launchAtTabs(backend, 'Trips', 'History');
+  await expectText('$4.00');
+
+  await submitOperatorAction(backend, 'refunds/refundInPart', {
+    requestId: 'request-1',
+    receiptId: 'ride-1',
+    amount: '1.50',
+  });
+  await pressButton(/Partly refunded/);
+
+  expect(
+    await screen.findByRole('listitem', {name: /Refund to/}),
+  ).toHaveTextContent('Refund to Visa •••• 4242−$1.50');
+});
+
+it('shows a ride that awaits review, and its receipt once it is settled', async () => {
+  const ride = buildRide({
+    state: 'ending',
+    endedAt: RIDE_STARTED_AT + 10 * MINUTE_MS,
+  });
+  const rideRef = getRideRef(backend.firestore, ride.id);
+  await rideRef.set({...ride, isSettlementHeld: true});
+  await launchAtTabs(backend, 'Trips', 'History');
+  await pressButton(/Under review/);
+  await expectText(/checks this ride before anything is charged/);
+
+  await rideRef.set(ride);
+  await settleRide(backend.dependencies, ride);
+
+  await expectText('10 min × $0.30');
+});

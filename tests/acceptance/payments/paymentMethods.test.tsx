@@ -1,0 +1,95 @@
+import {waitFor} from '@testing-library/react-native';
+import {loadUser} from '../../../functions/src/core/users';
+import {pressButton, pressControl} from '../../support/app';
+import {setUpBackend} from '../../support/backend';
+import {seedCard, setProcessorFault, TEST_CARDS} from '../../support/payments';
+import {startActiveRide} from '../../support/rides';
+import {seedFleet, seedUser} from '../../support/seed';
+import {enterCard, expectText, launchAtTabs} from '../../support/walletScreens';
+
+const backend = setUpBackend();
+
+beforeEach(() => seedUser(backend));
+
+async function openAddPaymentMethod() {
+  await launchAtTabs(backend, 'Wallet');
+  await pressButton('Add payment method');
+}
+
+it("adds a card on the named processor's page and returns to the screen that asked", async () => {
+  await openAddPaymentMethod();
+  await expectText(/processed by Sandbox Payments/);
+
+  await enterCard(TEST_CARDS.visa);
+
+  await expectText('Visa •••• 4242');
+  await expectText('Wallet balance');
+});
+
+it('shows why a card was declined', async () => {
+  await openAddPaymentMethod();
+
+  await enterCard(TEST_CARDS.reportedLost);
+
+  await expectText('The card was declined. It was reported lost.');
+});
+
+it('saves the card without retyping after the reply is lost', async () => {
+  await setProcessorFault(backend, {
+    operation: 'save',
+    kind: 'lost_reply',
+    count: 1,
+  });
+  await openAddPaymentMethod();
+  await enterCard(TEST_CARDS.visa);
+
+  await pressButton('Try again');
+
+  await expectText('Visa •••• 4242');
+});
+
+it('adds Apple Pay', async () => {
+  await openAddPaymentMethod();
+
+  await pressButton(/Apple Pay/);
+
+  await expectText('Apple Pay •••• 4242');
+});
+
+it('changes the default method', async () => {
+  const visaId = await seedCard(backend, 'rider');
+  await seedCard(backend, 'rider', TEST_CARDS.mastercard);
+  await launchAtTabs(backend, 'Wallet');
+  await pressButton(/Payment methods/);
+
+  await pressControl('radio', /Visa/);
+
+  await waitFor(async () =>
+    expect(
+      (await loadUser(backend.firestore, 'rider')).defaultPaymentMethodId,
+    ).toBe(visaId),
+  );
+});
+
+it('removes a method after asking', async () => {
+  await seedCard(backend, 'rider');
+  await launchAtTabs(backend, 'Wallet');
+  await pressButton(/Payment methods/);
+
+  await pressButton('Remove Visa •••• 4242');
+  await pressButton('Remove');
+
+  await expectText('No payment method yet');
+});
+
+it('refuses to remove the last method during a ride', async () => {
+  await seedFleet(backend);
+  await seedCard(backend, 'rider');
+  await startActiveRide(backend);
+  await launchAtTabs(backend, 'Wallet');
+  await pressButton(/Payment methods/);
+
+  await pressButton('Remove Visa •••• 4242');
+
+  await expectText('Your ride needs this card');
+});
