@@ -12,8 +12,7 @@ export function getRideBikeState(ride: Ride): BikeState {
     return createBikeState('maintenance', 'unknown', endPosition);
   }
   if (ride.isLockReleased) {
-    // A log of one entry is a `cancel`: the lock never opened.
-    const position = ride.sequenceNumber === 1 ? startPosition : endPosition;
+    const position = endPosition ?? (state === 'failed' ? startPosition : null);
     return createBikeState('available', 'locked', position);
   }
   if (ride.sequenceNumber === 0) {

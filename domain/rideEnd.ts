@@ -1,7 +1,8 @@
 import {getDistance} from 'geolib';
 import type {EndLocation} from './geofence';
 import type {Position, PositionFix} from './schemas/common';
-import type {ReviewReason} from './schemas/ride';
+import type {LockReply} from './schemas/lock';
+import type {EndDetails, ReviewReason} from './schemas/ride';
 import {SECOND_MS} from './time';
 
 const MAX_FIX_AGE_MS = 30 * SECOND_MS;
@@ -39,6 +40,20 @@ export function getUsablePosition(
     Math.abs(nowMs - fix.measuredAt) <= MAX_FIX_AGE_MS &&
     fix.accuracyMeters <= MAX_FIX_ERROR_METERS;
   return isUsable ? {lat: fix.lat, lng: fix.lng} : null;
+}
+
+/** A rider who repeats an `end` after its reply was lost may have walked away from the bike. */
+export function omitOutdatedPosition(
+  endDetails: EndDetails | null,
+  {acknowledgements, lockTimeMs}: LockReply,
+): EndDetails | null {
+  const hasEndedEarlier = acknowledgements.some(
+    entry =>
+      entry.action === 'end' && lockTimeMs - entry.lockTimeMs > MAX_FIX_AGE_MS,
+  );
+  return endDetails && hasEndedEarlier
+    ? {...endDetails, position: null}
+    : endDetails;
 }
 
 /** Checked before the `end` command is sent. */

@@ -1,11 +1,14 @@
 import {z} from 'zod';
 import {formatInstant, formatMoney} from '../../../domain/format';
 import {getRideMeter} from '../../../domain/rideMeter';
-import {stopMeter} from '../../../domain/rideState';
+import {isHoldingBike, stopMeter} from '../../../domain/rideState';
 import {idSchema} from '../../../domain/schemas/common';
 import type {ReviewReason, Ride} from '../../../domain/schemas/ride';
 import {MINUTE_MS} from '../../../domain/time';
-import {getRidesRef} from '../../../functions/src/rides/references';
+import {loadRequiredDocument} from '../../../functions/src/core/firestore';
+import {getRideRef, getRidesRef} from '../../../functions/src/rides/references';
+import {sendReleaseCommand} from '../../../functions/src/rides/releaseLock';
+import {loadRideLock} from '../../../functions/src/rides/rideLock';
 import {settleRide} from '../../../functions/src/rides/settleRide';
 import {updateRide} from '../../../functions/src/rides/updateRide';
 import type {
@@ -56,6 +59,18 @@ export const rideReviewSection: OperatorSection = {
   },
 
   actions: {
+    async closeLock(dependencies, fields) {
+      const {rideId} = fieldsSchema.parse(fields);
+      const ride = await loadRequiredDocument(
+        getRideRef(dependencies.firestore, rideId),
+      );
+      const lock = await loadRideLock(dependencies, ride);
+      if (
+        isHoldingBike(await sendReleaseCommand(dependencies, ride, lock, 'end'))
+      ) {
+        throw new Error(`Lock ${ride.bleId} did not confirm that it is closed`);
+      }
+    },
     async finishReview(dependencies, fields) {
       const {rideId, durationMinutes} = fieldsSchema.parse(fields);
       const reviewedRide = await updateRide(dependencies, rideId, ride => ({
@@ -92,6 +107,9 @@ function createForm(ride: Ride, currency: string): OperatorForm {
       ...(ride.isSettlementHeld ? [DURATION_FIELD] : []),
     ],
     buttons: [
+      ...(isHoldingBike(ride)
+        ? [{action: 'closeLock', label: 'Close lock'}]
+        : []),
       {
         action: 'finishReview',
         label: ride.isSettlementHeld ? 'Settle ride' : 'Mark reviewed',

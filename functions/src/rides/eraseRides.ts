@@ -1,3 +1,4 @@
+import {isHoldingBike} from '../../../domain/rideState';
 import type {Dependencies} from '../core/dependencies';
 import {getRidesRef} from './references';
 
@@ -12,9 +13,10 @@ export async function eraseRides(
   await Promise.all(
     docs.map(ride =>
       ride.ref.update({
-        // A bike that is still reserved returns to this position; the rider never left it.
-        startPosition:
-          ride.data().sequenceNumber === 0 ? ride.data().startPosition : null,
+        // The bike of a failed ride returns to this position when its lock is idle.
+        startPosition: isHoldingBike(ride.data())
+          ? ride.data().startPosition
+          : null,
         endPosition: null,
         endParkingAreaId: null,
         startPhotoUrl: null,

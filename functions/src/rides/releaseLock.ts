@@ -5,6 +5,8 @@ import type {Dependencies} from '../core/dependencies';
 import {recordAcknowledgements} from './recordAcknowledgements';
 import type {RideLock} from './rideLock';
 
+type ReleaseAction = Extract<RideAction, 'cancel' | 'end'>;
+
 /**
  * Asks the lock of a ride that is over to confirm that it is idle. That voids the
  * ride's tokens and makes the bike available. Any other ride is returned as it is.
@@ -15,8 +17,18 @@ export async function releaseLock(
   lock: RideLock,
 ): Promise<Ride> {
   const action = getReleaseAction(ride, dependencies.getCurrentTimeMs());
-  const status = action && (await lock.getLockEvents(ride.sequenceNumber));
-  if (!action || !status) {
+  return action ? sendReleaseCommand(dependencies, ride, lock, action) : ride;
+}
+
+/** Returns `ride` unchanged when the lock cannot be reached. */
+export async function sendReleaseCommand(
+  dependencies: Dependencies,
+  ride: Ride,
+  lock: RideLock,
+  action: ReleaseAction,
+): Promise<Ride> {
+  const status = await lock.getLockEvents(ride.sequenceNumber);
+  if (!status) {
     return ride;
   }
   const expiresAt = status.lockTimeMs + COMMAND_LIFETIME_MS;
@@ -29,7 +41,7 @@ export async function releaseLock(
 }
 
 /** Never an action that closes an open lock, because its bike may be moving. */
-function getReleaseAction(ride: Ride, nowMs: number): RideAction | null {
+function getReleaseAction(ride: Ride, nowMs: number): ReleaseAction | null {
   if (ride.sequenceNumber === 0) {
     const isOver =
       ride.state === 'failed' || nowMs >= ride.unlockTokenExpiresAt;

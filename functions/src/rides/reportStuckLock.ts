@@ -1,3 +1,4 @@
+import {omitOutdatedPosition} from '../../../domain/rideEnd';
 import {
   applyRideEvent,
   canPerformAction,
@@ -25,13 +26,14 @@ export async function reportStuckLock(
   const receivedAt = dependencies.getCurrentTimeMs();
   // The lock may have paused or closed without the phone hearing of it.
   const status = await lock.getLockEvents(ride.sequenceNumber);
-  const acknowledgements = status?.acknowledgements ?? [];
-  await recordAcknowledgements(
-    dependencies,
-    ride,
-    acknowledgements,
-    endDetails,
-  );
+  if (status) {
+    await recordAcknowledgements(
+      dependencies,
+      ride,
+      status.acknowledgements,
+      omitOutdatedPosition(endDetails, status),
+    );
+  }
 
   const nowMs = status?.lockTimeMs ?? receivedAt;
   const reportedAt = Math.min(event.reportedAt, nowMs);

@@ -1,7 +1,7 @@
 import type {CallableOutput} from '../../../domain/callables';
 import type {CommandEvent} from '../../../domain/callables/rides';
 import {getUnlockFailureReason} from '../../../domain/lockProtocol';
-import {getEndBlocker} from '../../../domain/rideEnd';
+import {getEndBlocker, omitOutdatedPosition} from '../../../domain/rideEnd';
 import {isRideOpen} from '../../../domain/rideState';
 import type {EndDetails, Ride} from '../../../domain/schemas/ride';
 import type {Dependencies} from '../core/dependencies';
@@ -40,7 +40,7 @@ export async function sendRideCommand(
     dependencies,
     ride,
     acknowledgements,
-    endDetails,
+    omitOutdatedPosition(endDetails, reply),
   );
   const failureReason = getUnlockFailureReason(action, error);
   return {
@@ -67,7 +67,12 @@ async function assertCanEnd(
     outOfAreaFeeCents: ride.outOfAreaFeeCents,
     confirmedFeeCents: endDetails?.confirmedFeeCents ?? 0,
   });
-  if (blocker) {
+  if (blocker && !(await hasLockEnded(ride, lock))) {
     throw createRequestError(blocker, `Ride ${ride.id} cannot end: ${blocker}`);
   }
+}
+
+async function hasLockEnded(ride: Ride, lock: RideLock): Promise<boolean> {
+  const status = await lock.getLockEvents(ride.sequenceNumber);
+  return status?.acknowledgements.at(-1)?.action === 'end';
 }

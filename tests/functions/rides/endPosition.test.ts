@@ -139,3 +139,21 @@ it('accepts a signed end from outside the boundary, with no fee and a mark', asy
     reviewReasons: ['outside_boundary'],
   });
 });
+
+it.each([
+  {position: OUT_OF_AREA, confirmedFeeCents: 500},
+  {position: OUTSIDE_BOUNDARY, confirmedFeeCents: 0},
+])(
+  'does not judge an end by where the rider repeats it after a lost reply: %j',
+  async endDetails => {
+    const ride = await rideTenMinutes();
+    getDefaultLock(server).configure({fault: 'lost_reply'});
+    await expectRefusal(endRide(server, ride), 'lock_unreachable');
+    getDefaultLock(server).configure({fault: null});
+    setMinute(server, 13);
+
+    const endedRide = await endRide(server, ride, endDetails);
+
+    expect(endedRide).toMatchObject({state: 'ended', totalCents: 400});
+  },
+);

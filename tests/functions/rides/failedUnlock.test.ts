@@ -1,3 +1,4 @@
+import {rideReviewSection} from '../../../dev/operator/sections/rideReviews';
 import {SECOND_MS} from '../../../domain/time';
 import {getUserCouponsRef} from '../../../functions/src/payments/references';
 import {reconcileRides} from '../../../functions/src/rides/reconcileRides';
@@ -109,6 +110,17 @@ it('fails and marks a ride that is cancelled because the reply to its unlock was
   const {ride} = await submitEvent(server, activeRide, CANCELLATION);
 
   expect(ride).toMatchObject({state: 'failed', needsReview: true});
+});
+
+it('frees the bike of a failed ride when the operator closes its lock', async () => {
+  const activeRide = await startActiveRide(server);
+  await submitEvent(server, activeRide, CANCELLATION);
+
+  await rideReviewSection.actions.closeLock?.(server.dependencies, {
+    rideId: activeRide.id,
+  });
+
+  expect(await loadDefaultBike(server)).toEqual(buildBike());
 });
 
 it('leaves the price to the operator when an opened ride is cancelled after its token expired', async () => {

@@ -1,5 +1,6 @@
 import type {Ride} from '../../../domain/schemas/ride';
 import {MINUTE_MS, SECOND_MS} from '../../../domain/time';
+import {getRideRef} from '../../../functions/src/rides/references';
 import {performRideAction} from '../../../src/redux/features/ride/performRideAction';
 import {
   cancelRide,
@@ -107,6 +108,15 @@ it('sets an invalid event aside and syncs the events behind it', async () => {
     {action: 'pause', failure: {reason: 'ride_event_invalid'}},
   ]);
   expect(phone.getRide()?.state).toBe('ended');
+});
+
+it('forgets a ride that the server no longer has', async () => {
+  await getRideRef(server.firestore, unlockingRide.id).delete();
+  await phone.dispatch(cancelRide());
+
+  await syncOnline();
+
+  expect(phone.select(selectHasUnfinishedRide)).toBe(false);
 });
 
 it('ignores an older snapshot of the ride', async () => {

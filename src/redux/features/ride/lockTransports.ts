@@ -5,7 +5,11 @@ import {
   createLockRequest,
   getUnlockFailureReason,
 } from '../../../../domain/lockProtocol';
-import {type EndBlocker, getEndBlocker} from '../../../../domain/rideEnd';
+import {
+  type EndBlocker,
+  getEndBlocker,
+  omitOutdatedPosition,
+} from '../../../../domain/rideEnd';
 import {
   type LockCommand,
   type LockError,
@@ -13,14 +17,13 @@ import {
   lockReplySchema,
 } from '../../../../domain/schemas/lock';
 import type {EndDetails, Ride} from '../../../../domain/schemas/ride';
-import {callFunction} from '../../api/requests';
 import type {AppThunk} from '../../store';
 import {estimateLockTime, recordLockTime} from './lockClock';
 import {loadLockTokens} from './lockTokens';
 import {RideActionError} from './rideActionFailure';
 import {queueRideEvent, syncRideEvents} from './rideQueue';
-import {rideReceived} from './rideSlice';
 import {selectRideGeometry} from './selectors';
+import {submitRideEvent} from './submitRideEvent';
 
 type RideCommand = Pick<CommandEvent, 'action' | 'endDetails'>;
 
@@ -31,25 +34,18 @@ export function sendNetworkCommand(
   ride: Ride,
   command: RideCommand,
 ): CommandThunk {
-  return async (dispatch, _getState, {firebase}) => {
+  return async dispatch => {
     const syncFailure = await dispatch(syncRideEvents());
     if (syncFailure) {
       throw new RideActionError(syncFailure.reason);
     }
-    const reply = await callFunction(firebase, 'submitRideEvent', {
-      rideId: ride.id,
-      event: {
-        ...command,
-        kind: 'command',
-        expectedSequenceNumber: ride.sequenceNumber,
-        expiresAt: dispatch(estimateLockTime()) + COMMAND_LIFETIME_MS,
-      },
-    });
-    if (reply.lockResult) {
-      dispatch(recordLockTime(reply.lockResult.lockTimeMs));
-    }
-    dispatch(rideReceived(reply.ride));
-    return reply.lockResult?.error ?? null;
+    const event: CommandEvent = {
+      ...command,
+      kind: 'command',
+      expectedSequenceNumber: ride.sequenceNumber,
+      expiresAt: dispatch(estimateLockTime()) + COMMAND_LIFETIME_MS,
+    };
+    return dispatch(submitRideEvent({rideId: ride.id, event}));
   };
 }
 
@@ -70,7 +66,10 @@ export function sendBluetoothCommand(
         queueRideEvent(ride.id, {
           kind: 'acknowledgement',
           acknowledgement,
-          endDetails: acknowledgement.action === 'end' ? endDetails : null,
+          endDetails:
+            acknowledgement.action === 'end'
+              ? omitOutdatedPosition(endDetails, reply)
+              : null,
         }),
       );
     }

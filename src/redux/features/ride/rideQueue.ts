@@ -6,19 +6,14 @@ import {
   isTransientFailure,
   type RequestFailure,
 } from '../../api/requestFailure';
-import {callFunction} from '../../api/requests';
 import type {AppThunk} from '../../store';
 import type {ThunkExtra} from '../../thunkExtra';
 import {selectIsOnline} from '../deviceSlice';
 import {collectEndDetails} from './endDetails';
 import {estimateLockTime} from './lockClock';
-import {
-  rideEventQueued,
-  rideEventRejected,
-  rideEventSynced,
-  rideReceived,
-} from './rideSlice';
+import {rideEventQueued, rideEventRejected, rideEventSynced} from './rideSlice';
 import {selectOpenRide, selectQueuedEvents} from './selectors';
+import {submitRideEvent} from './submitRideEvent';
 
 type SyncResult = Promise<RequestFailure | null>;
 
@@ -84,18 +79,14 @@ export function syncRideEvents(): AppThunk<SyncResult> {
 }
 
 function sendQueuedEvents(): AppThunk<SyncResult> {
-  return async (dispatch, getState, {firebase}) => {
+  return async (dispatch, getState) => {
     const [queuedEvent] = selectQueuedEvents(getState());
     if (!queuedEvent) {
       return null;
     }
     const {id, rideId, action, event} = queuedEvent;
     try {
-      const {ride} = await callFunction(firebase, 'submitRideEvent', {
-        rideId,
-        event,
-      });
-      dispatch(rideReceived(ride));
+      await dispatch(submitRideEvent({rideId, event}));
       dispatch(rideEventSynced(id));
     } catch (error) {
       const failure = convertToRequestFailure(error);

@@ -42,6 +42,12 @@ export const rideSlice = createSlice({
         state.serverRide = ride;
       }
     },
+    /** Without this, a ride that the server has deleted would stay open on the phone. */
+    rideNotFound(state, {payload: rideId}: PayloadAction<string>) {
+      if (state.serverRide?.id === rideId) {
+        state.serverRide = null;
+      }
+    },
     lockClockMeasured(state, {payload: offsetMs}: PayloadAction<number>) {
       state.lockClockOffsetMs = offsetMs;
     },
@@ -77,6 +83,7 @@ function omitEvent<Event extends {id: string}>(
 
 export const {
   rideReceived,
+  rideNotFound,
   lockClockMeasured,
   rideEventQueued,
   rideEventSynced,
