@@ -7,6 +7,7 @@ describe.each([
   'accountDeletions',
   'cardRefunds',
   'coupons',
+  'openRides',
   'operatorSettings',
   'outgoingMail',
   'payments',

@@ -1,3 +1,4 @@
+import {createRectangle} from '../../dev/seed/createGeofence';
 import {DEMO_CITY_CENTER} from '../../dev/seed/demoCityCenter';
 import type {RideSession} from '../../domain/callables/rides';
 import {offsetPosition} from '../../domain/geofence';
@@ -45,6 +46,14 @@ export function setMinute({clock}: TestServer, minute: number): void {
 /** The default parking area ends 10 m east of the centre, and the boundary 2,000 m. */
 export function getPositionEast(eastMeters: number) {
   return offsetPosition(DEMO_CITY_CENTER, {eastMeters});
+}
+
+/** Parking areas from 5 km east of the centre onwards. */
+export function createDistantAreas(areaCount: number) {
+  return Array.from({length: areaCount}, (_, index) => ({
+    id: `distant-${index}`,
+    polygon: createRectangle(getPositionEast(5000 + 50 * index), 10),
+  }));
 }
 
 export function getDefaultLock({lockGateway}: TestServer) {

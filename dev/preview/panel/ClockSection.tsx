@@ -1,5 +1,7 @@
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '../../../domain/time';
 import type {FakeClock} from '../../fakes/fakeClock';
+import {createLockControlClient} from '../../lockGateway/controlClient';
+import {addresses} from '../backendAddresses';
 import {OptionGroup} from './OptionGroup';
 
 interface ClockSectionProps {
@@ -13,7 +15,14 @@ const DURATION_OPTIONS = {
   '1 day': DAY_MS,
 };
 
+const locks = createLockControlClient(addresses.lockGatewayUrl);
+
 export function ClockSection({clock}: ClockSectionProps) {
+  async function advanceRideTime(durationMs: number) {
+    await locks.advanceRideTime(durationMs);
+    clock.advanceTime(durationMs);
+  }
+
   return (
     <section>
       <h2>
@@ -25,7 +34,12 @@ export function ClockSection({clock}: ClockSectionProps) {
         options={{...DURATION_OPTIONS, Reset: -clock.getOffset()}}
         onSelect={clock.advanceTime}
       />
-      <p>Rides are billed by the lock's clock, which this does not change.</p>
+      <OptionGroup
+        label="With lock"
+        options={{'+5 min': 5 * MINUTE_MS, '+30 min': 30 * MINUTE_MS}}
+        onSelect={advanceRideTime}
+      />
+      <p>A ride is billed by its lock's clock, not by the phone's.</p>
     </section>
   );
 }

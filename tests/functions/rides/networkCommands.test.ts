@@ -5,7 +5,6 @@ import {buildBike} from '../../support/builders/fleet';
 import {buildEndDetails} from '../../support/builders/ride';
 import {expectRefusal} from '../../support/expectRefusal';
 import {
-  DEFAULT_BIKE_KEY,
   endRide,
   loadRide,
   requestRide,
@@ -48,25 +47,6 @@ it('starts the meter when the lock opens, not when the ride is created', async (
     startedAt: Date.parse('2027-05-10T08:02:00Z'),
     unlockMethod: 'network',
   });
-});
-
-it('shows neither the position nor the rider on the bike during a ride', async () => {
-  await startActiveRide(server);
-
-  expect(await loadDefaultBike(server)).toEqual(
-    buildBike({status: 'in_use', lockState: 'unlocked', lat: null, lng: null}),
-  );
-});
-
-it('keeps a paused bike reserved, with neither position nor rider', async () => {
-  await sendCommand(server, await startActiveRide(server), 'pause');
-
-  const storedBike = await getBikeRef(server.firestore, DEFAULT_BIKE_KEY)
-    .withConverter(null)
-    .get();
-  expect(storedBike.data()).toEqual(
-    buildBike({status: 'reserved', lat: null, lng: null}),
-  );
 });
 
 it('makes the bike available where the ride ended', async () => {

@@ -1,4 +1,3 @@
-import {createRectangle} from '../../../dev/seed/createGeofence';
 import {DEMO_CITY_CENTER} from '../../../dev/seed/demoCityCenter';
 import {
   offsetPosition,
@@ -8,20 +7,13 @@ import {getRideSession} from '../../../functions/src/rides/getRideSession';
 import {expectRefusal} from '../../support/expectRefusal';
 import {requestRide} from '../../support/rides';
 import {
-  getPositionEast,
+  createDistantAreas,
   seedRideScenario,
   setMinute,
 } from '../../support/rideScenario';
 import {setUpServer} from '../../support/server';
 
 const server = setUpServer();
-
-function createDistantAreas(areaCount: number) {
-  return Array.from({length: areaCount}, (_, index) => ({
-    id: `distant-${index}`,
-    polygon: createRectangle(getPositionEast(5000 + 50 * index), 10),
-  }));
-}
 
 function createRing(positionCount: number, radiusMeters: number) {
   return Array.from({length: positionCount}, (_, index) => {

@@ -2,6 +2,8 @@ import {
   getOperatorRef,
   getPricingRef,
 } from '../../../functions/src/core/fleets';
+import {createLocationShare} from '../../../functions/src/locationShares/createLocationShare';
+import {getLocationSharesRef} from '../../../functions/src/locationShares/locationShares';
 import {eraseRides} from '../../../functions/src/rides/eraseRides';
 import {expectRefusal} from '../../support/expectRefusal';
 import {
@@ -27,7 +29,7 @@ import {
   seedRideScenario,
   setMinute,
 } from '../../support/rideScenario';
-import {seedFleet} from '../../support/seed';
+import {seedFleet, seedUser} from '../../support/seed';
 import {setUpServer} from '../../support/server';
 
 const server = setUpServer();
@@ -122,6 +124,21 @@ it('alerts the rider with the total and a link to the receipt', async () => {
       target: {kind: 'receipt', id: ride.id},
     },
   ]);
+});
+
+it('ends the location shares of the ride', async () => {
+  await seedUser(server, {id: 'viewer'});
+  const ride = await startActiveRide(server);
+  await createLocationShare(server.dependencies, 'rider', {
+    requestId: 'request-1',
+    rideId: ride.id,
+    email: 'viewer@example.com',
+  });
+
+  await endRide(server, ride);
+
+  const {docs} = await getLocationSharesRef(server.firestore).get();
+  expect(docs.map(share => share.data().active)).toEqual([false]);
 });
 
 it('keeps the bill and removes the positions when the account is erased', async () => {
