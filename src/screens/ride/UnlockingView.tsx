@@ -7,6 +7,7 @@ import {useLockAttempt} from '../../hooks/ride/useLockAttempt';
 import {LockAttemptButtons} from './LockAttemptButtons';
 import {LockAttemptNotice} from './LockAttemptNotice';
 import {LockProgress} from './LockProgress';
+import {SyncNotices} from './SyncNotices';
 
 interface UnlockingViewProps {
   ride: Ride;
@@ -34,6 +35,7 @@ export function UnlockingView({ride}: UnlockingViewProps) {
       title={formatBikeName(ride.bikeType, ride.bikeCode)}
       footer={footer}>
       <LockAttemptNotice lock={lock} />
+      <SyncNotices />
       <LockProgress
         icon={Lock}
         title={

@@ -1,0 +1,106 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import type {NetworkMode} from '../../../dev/fakes/fakeNetwork';
+import {pressButton, restartApp} from '../../support/app';
+import {setUpBackend} from '../../support/backend';
+import {
+  advanceMinutes,
+  createObservedDevice,
+  launchRiderApp,
+  openStartScreen,
+  unlockBike,
+  waitForChargedCents,
+  waitForRideState,
+} from '../../support/rideScreens';
+import {waitUntil} from '../../support/waitUntil';
+
+const backend = setUpBackend();
+
+/** The network changes to `mode` after the ride has started and before its unlock is sent. */
+async function startRideAndLoseNetwork(mode: NetworkMode) {
+  const device = createObservedDevice(backend, event => {
+    if (event === 'startRide reply') {
+      device.network.setMode(mode);
+    }
+  });
+  await launchRiderApp(backend, {}, device);
+  await openStartScreen();
+  await pressButton('Unlock bike');
+  return device;
+}
+
+it('unlocks over Bluetooth in airplane mode and syncs after reconnecting', async () => {
+  const device = await startRideAndLoseNetwork('offline');
+
+  await pressButton('Unlock via Bluetooth');
+  await screen.findByText('Riding');
+  expect(screen.getByText('Waiting to sync')).toBeOnTheScreen();
+
+  device.network.setMode('online');
+  expect((await waitForRideState(backend, 'active')).unlockMethod).toBe('ble');
+  await waitFor(() => expect(screen.queryByText('Waiting to sync')).toBeNull());
+});
+
+it('offers Bluetooth only after the network has not replied for 10 s', async () => {
+  await startRideAndLoseNetwork('unresponsive');
+
+  await screen.findByText('Unlocking your bike');
+  expect(screen.queryByText('Unlock via Bluetooth')).toBeNull();
+
+  await pressButton('Unlock via Bluetooth');
+  expect(await screen.findByText('Riding')).toBeOnTheScreen();
+});
+
+it('explains a denied Bluetooth permission and keeps the network path', async () => {
+  const device = await startRideAndLoseNetwork('offline');
+  device.permissions.setStatus('bluetooth', 'blocked');
+
+  await pressButton('Unlock via Bluetooth');
+  await screen.findByText(/uses Bluetooth only to reach the lock/);
+  device.network.setMode('online');
+  await pressButton('Try again');
+
+  expect((await waitForRideState(backend, 'active')).unlockMethod).toBe(
+    'network',
+  );
+});
+
+it('shows an offline end as waiting after a restart, and bills the time of the lock', async () => {
+  const device = await launchRiderApp(backend);
+  await unlockBike();
+  await advanceMinutes(backend, device, 9);
+  device.network.setMode('offline');
+  await pressButton('End ride');
+  await pressButton('Lock and end ride');
+  await pressButton('Lock via Bluetooth');
+  await screen.findByText('How was your ride?');
+
+  await advanceMinutes(backend, device, 170);
+  await restartApp(backend, device);
+  await pressButton(/Waiting to sync/);
+  await screen.findByText(/Saved on this phone: end of ride/);
+  device.network.setMode('online');
+
+  expect(await screen.findByText('View receipt')).toBeOnTheScreen();
+  expect(await waitForChargedCents(backend)).toEqual([400]);
+});
+
+it('explains an event that the server rejects, until the rider dismisses it', async () => {
+  const device = await startRideAndLoseNetwork('offline');
+  await pressButton('Unlock via Bluetooth');
+  await screen.findByText('Waiting to sync');
+  const storedRide = await waitUntil(async () => {
+    const row = await device.storage.getItem('persist:ride');
+    return row?.includes('lockTimeMs') ? row : null;
+  });
+  // Changing the acknowledged time invalidates the lock's signature.
+  const corruptedRide = storedRide.replace(/(?<=lockTimeMs\\":)\d+/, '1');
+  await device.storage.setItem('persist:ride', corruptedRide);
+
+  await restartApp(backend, device);
+  device.network.setMode('online');
+  await pressButton(/A step wasn’t recorded/);
+  await screen.findByText('We couldn’t record your unlock');
+  await pressButton('Dismiss');
+
+  expect(screen.queryByText('We couldn’t record your unlock')).toBeNull();
+});

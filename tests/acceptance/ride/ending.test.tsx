@@ -1,0 +1,114 @@
+import {screen} from '@testing-library/react-native';
+import {pressButton} from '../../support/app';
+import {setUpBackend} from '../../support/backend';
+import {configureLock} from '../../support/lockSimulator';
+import {DEFAULT_BLE_ID, getPositionEast} from '../../support/rideScenario';
+import {
+  advanceMinutes,
+  endRide,
+  launchRiderApp,
+  moveFromParkingArea,
+  unlockBike,
+  waitForChargedCents,
+  waitForRideState,
+} from '../../support/rideScreens';
+
+const backend = setUpBackend();
+
+const FEE_PROMPT = 'Ending here adds a $5.00 out-of-area fee.';
+
+it('shows the nearest area and the fee 60 m outside parking, and confirming adds the fee line', async () => {
+  const device = await launchRiderApp(backend);
+  await unlockBike();
+  moveFromParkingArea(device, 60);
+
+  await pressButton('End ride');
+  await screen.findByText(FEE_PROMPT);
+  expect(await screen.findByText('Test Square')).toBeOnTheScreen();
+  expect(screen.getByText('60 m')).toBeOnTheScreen();
+
+  await pressButton('Accept $5.00 fee');
+  await pressButton('Lock and end ride');
+  await pressButton('Skip');
+  expect(await screen.findByText('Out-of-area fee')).toBeOnTheScreen();
+  expect(await waitForChargedCents(backend)).toEqual([630]);
+});
+
+it('charges no fee 8 m outside a parking area', async () => {
+  const device = await launchRiderApp(backend);
+  await unlockBike();
+  moveFromParkingArea(device, 8);
+
+  await endRide();
+
+  expect(await waitForChargedCents(backend)).toEqual([130]);
+});
+
+it('blocks ending outside the boundary until the rider is back inside', async () => {
+  const device = await launchRiderApp(backend);
+  await unlockBike();
+  moveFromParkingArea(device, 3000);
+
+  await pressButton('End ride');
+  await screen.findByText('You can’t end your ride here');
+  expect(screen.queryByText('Lock and end ride')).toBeNull();
+
+  moveFromParkingArea(device, 0);
+  expect(await screen.findByText('Lock and end ride')).toBeOnTheScreen();
+});
+
+it('submits no position and charges no fee without a GPS fix', async () => {
+  const device = await launchRiderApp(backend, {parkingAreas: []});
+  await configureLock(backend, DEFAULT_BLE_ID, {position: null});
+  device.location.setPosition(null);
+  await unlockBike();
+
+  await endRide();
+
+  expect(await waitForRideState(backend, 'ended')).toMatchObject({
+    endPosition: null,
+    totalCents: 130,
+    reviewReasons: ['no_end_position'],
+  });
+});
+
+it("asks for the fee when only the lock's position is outside parking", async () => {
+  const device = await launchRiderApp(backend);
+  device.location.setPosition(null);
+  await unlockBike();
+  await configureLock(backend, DEFAULT_BLE_ID, {
+    position: getPositionEast(500),
+  });
+
+  await pressButton('End ride');
+  await pressButton('Lock and end ride');
+  await screen.findByText(FEE_PROMPT);
+  await pressButton('Accept $5.00 fee');
+
+  expect(await waitForChargedCents(backend)).toEqual([630]);
+});
+
+it('stops the meter and never says "locked" when the lock stays open', async () => {
+  const device = await launchRiderApp(backend);
+  await unlockBike();
+  await advanceMinutes(backend, device, 9);
+  await configureLock(backend, DEFAULT_BLE_ID, {fault: 'will_not_close'});
+
+  await pressButton('End ride');
+  await pressButton('Lock and end ride');
+  await pressButton('Lock won’t close');
+  await pressButton('End and report');
+  await screen.findByText('How was your ride?');
+
+  expect(screen.getByText(/The meter has stopped/)).toBeOnTheScreen();
+  expect(screen.queryByText(/\blocked/i)).toBeNull();
+  expect(await waitForChargedCents(backend)).toEqual([400]);
+  const {ticketId} = await waitForRideState(backend, 'ended');
+  const {firestore} = backend;
+  const [bike, ticket] = await firestore.getAll(
+    firestore.doc('fleets/fleet-1/bikes/bike-04217'),
+    firestore.doc(`tickets/${ticketId}`),
+  );
+  expect(bike?.get('status')).toBe('maintenance');
+  expect(ticket?.get('state')).toBe('open');
+});

@@ -1,0 +1,118 @@
+import {screen} from '@testing-library/react-native';
+import {pressButton, pressTab} from '../../support/app';
+import {setUpBackend} from '../../support/backend';
+import {
+  advanceMinutes,
+  endRide,
+  enterBikeCode,
+  launchRiderApp,
+  unlockBike,
+  waitForChargedCents,
+} from '../../support/rideScreens';
+import {waitUntil} from '../../support/waitUntil';
+
+const backend = setUpBackend();
+
+async function pauseRide() {
+  await pressButton('Pause');
+  await screen.findByText('Paused');
+}
+
+async function resumeRide() {
+  await pressButton('Resume');
+  await screen.findByText('Riding');
+}
+
+it('caps a 90-minute ride with 10 minutes paused at $15.00, from $25.00', async () => {
+  const device = await launchRiderApp(backend);
+  await unlockBike();
+  await advanceMinutes(backend, device, 79);
+  await pauseRide();
+  await advanceMinutes(backend, device, 10);
+  await resumeRide();
+
+  await endRide();
+  await pressButton('Skip');
+
+  expect(
+    await screen.findByText('$15.00 (capped from $25.00)'),
+  ).toBeOnTheScreen();
+  expect(await waitForChargedCents(backend)).toEqual([1500]);
+});
+
+it('freezes the cost during a pause and restarts it on Resume', async () => {
+  const device = await launchRiderApp(backend);
+  await unlockBike();
+  await advanceMinutes(backend, device, 4);
+  await screen.findByText('$2.50');
+
+  await pauseRide();
+  await advanceMinutes(backend, device, 2);
+  await resumeRide();
+  expect(screen.getByText('$2.50')).toBeOnTheScreen();
+
+  await advanceMinutes(backend, device, 1);
+  expect(await screen.findByText('$2.80')).toBeOnTheScreen();
+});
+
+it('opens the ride with Resume when the rider scans their own paused bike', async () => {
+  await launchRiderApp(backend);
+  await unlockBike();
+  await pauseRide();
+  await pressButton('Back');
+
+  await enterBikeCode();
+  await resumeRide();
+  await endRide();
+
+  expect(await waitForChargedCents(backend)).toEqual([130]);
+});
+
+it('shows the active-ride card on every tab, and opens the ride from it', async () => {
+  await launchRiderApp(backend);
+  await unlockBike();
+  await pressButton('Back');
+
+  for (const tabName of ['Map', 'Trips', 'Scan', 'Wallet', 'Profile']) {
+    await pressTab(tabName);
+    expect(screen.getByText('Ride in progress')).toBeOnTheScreen();
+  }
+  await pressButton(/Ride in progress/);
+
+  expect(await screen.findByText('End ride')).toBeOnTheScreen();
+});
+
+it('keeps the system notification and a reminder only while the ride lasts', async () => {
+  const device = await launchRiderApp(backend);
+  const {rideNotification, reminders} = device;
+  await unlockBike();
+
+  await advanceMinutes(backend, device, 9);
+  await waitUntil(
+    () => rideNotification.getContent()?.formattedCost === '$4.00',
+  );
+  expect(reminders.getReminders('ride')).toMatchObject([
+    {title: 'Still riding?'},
+  ]);
+
+  await endRide();
+  expect(rideNotification.getContent()).toBeNull();
+  expect(reminders.getReminders('ride')).toEqual([]);
+});
+
+it('rides on, with haptics, when the notification permission is refused', async () => {
+  const {haptics, permissions} = await launchRiderApp(backend);
+  permissions.setStatus('notifications', 'requestable');
+  permissions.setRequestResult('notifications', 'blocked');
+
+  await unlockBike();
+  await endRide();
+
+  expect(permissions.getStatus('notifications')).toBe('blocked');
+  // The scanner gives the first; the unlock and the lock give the others.
+  expect(haptics.getTriggeredKinds()).toEqual([
+    'success',
+    'success',
+    'success',
+  ]);
+});

@@ -1,0 +1,97 @@
+import {screen} from '@testing-library/react-native';
+import {createLocationShare} from '../../../functions/src/locationShares/createLocationShare';
+import {getLocationSharesRef} from '../../../functions/src/locationShares/locationShares';
+import {revokeLocationShare} from '../../../functions/src/locationShares/revokeLocationShare';
+import {getRideRef} from '../../../functions/src/rides/references';
+import {fillField, launchApp, pressButton} from '../../support/app';
+import {setUpBackend} from '../../support/backend';
+import {buildRide} from '../../support/builders/ride';
+import {endRide, launchRiderApp, unlockBike} from '../../support/rideScreens';
+import {seedUser} from '../../support/seed';
+import {waitUntil} from '../../support/waitUntil';
+
+const backend = setUpBackend();
+
+beforeEach(() => seedUser(backend, {id: 'viewer'}));
+
+async function loadShare() {
+  return (await getLocationSharesRef(backend.firestore).get()).docs[0]?.data();
+}
+
+async function startSharedRide() {
+  const device = await launchRiderApp(backend);
+  await unlockBike();
+  await pressButton(/Share location/);
+  await fillField('Their email', 'Viewer@example.com ');
+  await pressButton('Start sharing');
+  await waitUntil(async () => (await loadShare())?.lastLat);
+  return device;
+}
+
+describe('the rider', () => {
+  it('writes a position at most every 10 s, with background updates on', async () => {
+    const {clock, location} = await startSharedRide();
+    const writtenLatitudes: unknown[] = [];
+    const unsubscribe = getLocationSharesRef(backend.firestore).onSnapshot(
+      ({docs}) => writtenLatitudes.push(docs[0]?.data().lastLat),
+    );
+    await waitUntil(() => writtenLatitudes.length);
+
+    location.setPosition({lat: 1, lng: 1});
+    location.setPosition({lat: 2, lng: 2});
+    await waitUntil(() => {
+      clock.advanceTime(10_000);
+      return writtenLatitudes.includes(2);
+    });
+    unsubscribe();
+
+    expect(writtenLatitudes).not.toContain(1);
+    expect(location.areBackgroundUpdatesEnabled()).toBe(true);
+  });
+
+  it('stops sharing with a viewer', async () => {
+    const {location} = await startSharedRide();
+
+    await pressButton('Stop sharing with viewer@example.com');
+
+    await waitUntil(() => !location.areBackgroundUpdatesEnabled());
+    expect(await loadShare()).toMatchObject({active: false, lastLat: null});
+  });
+
+  it('stops sharing by ending the ride', async () => {
+    const {location} = await startSharedRide();
+    await pressButton('Back');
+
+    await endRide();
+
+    expect(await loadShare()).toMatchObject({active: false, lastLat: null});
+    expect(location.areBackgroundUpdatesEnabled()).toBe(false);
+  });
+});
+
+describe('the viewer', () => {
+  it("opens the live map from an alert, and sees the position's age until sharing ends", async () => {
+    const {dependencies, firestore} = backend;
+    await seedUser(backend, {id: 'rider'});
+    await getRideRef(firestore, 'ride-1').set(buildRide());
+    const {shareId} = await createLocationShare(dependencies, 'rider', {
+      requestId: 'request-1',
+      rideId: 'ride-1',
+      email: 'viewer@example.com',
+    });
+    await launchApp(backend, {userId: 'viewer'});
+
+    await pressButton(/^Alerts/);
+    await pressButton(/Test Rider is sharing a ride with you/);
+    await screen.findByText('Waiting for Test Rider');
+    await getLocationSharesRef(firestore)
+      .doc(shareId)
+      .update({lastLat: 1, lastLng: 1, updatedAt: Date.now() - 180_000});
+    await screen.findByLabelText('Location of Test Rider');
+    expect(screen.getByText('Updated 3 minutes ago')).toBeOnTheScreen();
+
+    await revokeLocationShare(dependencies, 'rider', {shareId});
+    await screen.findByText('Sharing has ended');
+    expect(screen.queryByLabelText('Location of Test Rider')).toBeNull();
+  });
+});
