@@ -146,9 +146,11 @@ export function getCancellationRule(
       booking.payMode === 'prepaid' && booking.hasFailedUnlock;
     return isRefundDue ? 'allowed' : 'refused';
   }
-  return nowMs < booking.windowStart ||
+  const isRefundable =
+    booking.payMode === 'at_unlock' ||
     !booking.isPaid ||
-    booking.hasFailedUnlock
+    booking.hasFailedUnlock;
+  return isRefundable || nowMs < booking.windowStart
     ? 'allowed'
     : 'if_no_bike_available';
 }

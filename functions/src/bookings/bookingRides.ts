@@ -50,10 +50,7 @@ export async function prepareBookedStart(
   return {terms, recordOpenRide};
 }
 
-/**
- * The read phase of closing a booked ride. Call the result after the last read;
- * `cancelled` means that the rider gave up before any unlock attempt.
- */
+/** The read phase of closing a booked ride. Call the result after the last read. */
 export async function prepareBookedRideClose(
   transaction: Transaction,
   dependencies: Dependencies,
@@ -64,7 +61,7 @@ export async function prepareBookedRideClose(
     transaction,
   );
 
-  return function recordClosedRide(outcome: 'ended' | 'failed' | 'cancelled') {
+  return function recordClosedRide(outcome: 'ended' | 'failed') {
     if (booking.openRideIds.includes(rideId)) {
       updateRides(transaction, dependencies, booking, {
         openRideIds: booking.openRideIds.filter(id => id !== rideId),

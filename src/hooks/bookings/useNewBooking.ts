@@ -3,16 +3,15 @@ import {useIsFocused} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {createBookingFormSchema} from '../../../domain/bookingForms';
-import {sortByNumber} from '../../../domain/sortByNumber';
 import {MINUTE_MS} from '../../../domain/time';
 import {ScreenName} from '../../routes/screenName';
 import {useFleet} from '../map/useFleet';
-import {useFleets} from '../map/useFleets';
 import {useAppNavigation, useRouteParams} from '../useAppNavigation';
 import {useCurrentTime} from '../useCurrentTime';
 import {useDiscardGuard} from '../useDiscardGuard';
 import {useUser} from '../useUser';
 import {useAvailability} from './useAvailability';
+import {useFleetChoices} from './useFleetChoices';
 
 export function useNewBooking() {
   const navigation = useAppNavigation();
@@ -34,7 +33,7 @@ export function useNewBooking() {
     control,
     name: ['fleetId', 'bikeType', 'quantity', 'period', 'riderEmails'],
   });
-  const {fleets} = useFleets();
+  const fleets = useFleetChoices(preselection?.fleetId);
   const {fleet, pricing: fleetPricing, status, retry} = useFleet(fleetId);
   const pricing = fleetPricing.find(entry => entry.bikeType === bikeType);
 
@@ -59,10 +58,7 @@ export function useNewBooking() {
 
   return {
     control,
-    // The preselected chip comes first, so that it is visible without scrolling.
-    fleets: sortByNumber(fleets, ({id}) =>
-      id === preselection?.fleetId ? 0 : 1,
-    ),
+    fleets,
     fleet,
     bikeTypes: fleetPricing.map(entry => entry.bikeType),
     pricing,

@@ -1,4 +1,5 @@
 import type {BookingPeriod} from '../../../domain/schemas/booking';
+import {getBookingsRef} from '../../../functions/src/bookings/bookingReferences';
 import {
   bookBikes,
   buildBikeList,
@@ -98,4 +99,17 @@ it('ignores a half-day that has ended when the current day is booked', async () 
   server.clock.setTime(Date.parse('2027-05-15T13:00:00Z'));
 
   expect(await quoteBooking(server)).toMatchObject({remainingCount: 4});
+});
+
+it('reads one total instead of the bookings of a window', async () => {
+  const {firestore} = server;
+  await seedBookingFixture(server);
+  for (let index = 0; index < 3; index += 1) {
+    await bookBikes(server);
+  }
+
+  await firestore.recursiveDelete(getBookingsRef(firestore));
+
+  expect(await quoteBooking(server)).toMatchObject({remainingCount: 1});
+  expect((await firestore.collectionGroup('bookedWeeks').get()).size).toBe(1);
 });

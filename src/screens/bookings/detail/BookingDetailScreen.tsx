@@ -31,11 +31,13 @@ export function BookingDetailScreen() {
         onRetry={retry}>
         {booking ? (
           <>
-            <BookingStatusBanner
-              booking={booking}
-              receipt={receipt}
-              nowMs={nowMs}
-            />
+            {isBookingMember(booking, userId) && (
+              <BookingStatusBanner
+                booking={booking}
+                receipt={receipt}
+                nowMs={nowMs}
+              />
+            )}
             <BookingSummary
               terms={booking}
               badge={getBookingBadge(booking, userId, nowMs)}

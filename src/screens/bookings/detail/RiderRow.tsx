@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
   },
   titleLine: {alignItems: 'center', justifyContent: 'space-between'},
-  email: {flexShrink: 1},
+  email: {maxWidth: '100%'},
 });

@@ -1,0 +1,23 @@
+import {getBoundsCenter} from '../../../domain/geofence';
+import {sortFleetsByDistance} from '../../../domain/fleetListing';
+import {sortByNumber} from '../../../domain/sortByNumber';
+import {
+  selectLastChosenFleetId,
+  selectViewBounds,
+} from '../../redux/features/map/mapViewSlice';
+import {useFleets} from '../map/useFleets';
+import {useAppSelector} from '../useStore';
+
+/** The preselected or last chosen fleet first, then the others by distance from the map's view. */
+export function useFleetChoices(preselectedFleetId: string | undefined) {
+  const {fleets} = useFleets();
+  const viewBounds = useAppSelector(selectViewBounds);
+  const lastChosenFleetId = useAppSelector(selectLastChosenFleetId);
+  const firstFleetId = preselectedFleetId ?? lastChosenFleetId;
+  return sortByNumber(
+    viewBounds
+      ? sortFleetsByDistance(fleets, getBoundsCenter(viewBounds))
+      : fleets,
+    ({id}) => (id === firstFleetId ? 0 : 1),
+  );
+}

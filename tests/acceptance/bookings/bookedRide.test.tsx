@@ -1,0 +1,35 @@
+import {screen} from '@testing-library/react-native';
+import {HOUR_MS} from '../../../domain/time';
+import {launchApp, pressButton, pressTab} from '../../support/app';
+import {setUpBackend} from '../../support/backend';
+import {buildFullDay, NOON_TIMEZONE} from '../../support/bookingDates';
+import {bookBikes, seedBookingFixture} from '../../support/bookings';
+import {advanceLockClocks} from '../../support/lockSimulator';
+import {collectChargedCents} from '../../support/rideScenario';
+
+const backend = setUpBackend();
+
+it('charges a booking at Unlock, and bills capped late time as its own line', async () => {
+  await seedBookingFixture(backend, {
+    fleet: {timezone: NOON_TIMEZONE},
+    bikes: [{}],
+  });
+  await bookBikes(backend, {period: buildFullDay(0), payMode: 'at_unlock'});
+  await launchApp(backend, {userId: 'organizer'});
+  await pressTab('Trips');
+  await pressButton(/all day/);
+
+  await pressButton('Unlock');
+  await pressButton(/^E-bike 04217/);
+  await screen.findByText(/Included in your booking/);
+  await pressButton('Start ride');
+  await pressButton('Unlock bike');
+  await screen.findByRole('button', {name: 'Pause'});
+  await advanceLockClocks(backend, 14 * HOUR_MS);
+  await pressButton('End ride');
+  await pressButton('Lock and end ride');
+  await pressButton('Skip');
+
+  expect(await screen.findByText('Late time')).toBeOnTheScreen();
+  expect(await collectChargedCents(backend)).toEqual([2500, 1500]);
+});

@@ -1,0 +1,119 @@
+import {screen} from '@testing-library/react-native';
+import {createFakeDevice} from '../../../dev/fakes/fakeDevice';
+import {getBookingRef} from '../../../functions/src/bookings/bookingReferences';
+import {cancelBooking} from '../../../functions/src/bookings/cancelBooking';
+import {launchApp, pressButton, pressTab} from '../../support/app';
+import {setUpBackend} from '../../support/backend';
+import {buildFullDay, NOON_TIMEZONE} from '../../support/bookingDates';
+import {
+  bookForGroup,
+  readInvite,
+  seedBookingFixture,
+} from '../../support/bookings';
+import {waitForMail} from '../../support/inbox';
+import {completeOnboarding, signInWithEmail} from '../../support/onboarding';
+import {seedUser} from '../../support/seed';
+
+const backend = setUpBackend();
+
+beforeEach(() =>
+  seedBookingFixture(backend, {fleet: {timezone: NOON_TIMEZONE}}),
+);
+
+async function readInviteUrl(email = 'invitee@example.com'): Promise<string> {
+  const {html} = await waitForMail(backend, email, /invited/);
+  return /href="([^"]+)"/.exec(html)?.[1] ?? '';
+}
+
+async function launchFromUrl(url: string, userId?: string) {
+  const device = createFakeDevice(backend);
+  device.links.openUrl(url);
+  await launchApp(backend, {device, userId});
+}
+
+it('accepts the emailed link through sign-in and onboarding, and shows Unlock inside the window', async () => {
+  const bookingId = await bookForGroup(backend, {
+    period: buildFullDay(0),
+    riderEmails: ['Rider@Example.com '],
+  });
+
+  await launchFromUrl(await readInviteUrl('rider@example.com'));
+  await signInWithEmail(backend, 'rider@example.com');
+  await completeOnboarding();
+
+  expect(await screen.findByRole('button', {name: 'Unlock'})).toBeOnTheScreen();
+  expect(await readInvite(backend, bookingId, 'rider')).toMatchObject({
+    inviteState: 'accepted',
+  });
+});
+
+it('serves the emailed link as a page that opens the app', async () => {
+  await bookForGroup(backend, {period: buildFullDay(1)});
+
+  const response = await fetch(await readInviteUrl());
+
+  expect(await response.text()).toContain('href="anyspoke://invite/');
+});
+
+it('accepts a link in the running app, and lets the rider decline afterwards', async () => {
+  const bookingId = await bookForGroup(backend, {period: buildFullDay(1)});
+  const device = await launchApp(backend, {userId: 'invitee'});
+  await screen.findByRole('tab', {name: 'Trips'});
+
+  device.links.openUrl(await readInviteUrl());
+  await screen.findByText('Unlock appears here when the booking starts.');
+  await pressButton('Decline invite');
+
+  expect(await screen.findByText('No bookings yet')).toBeOnTheScreen();
+  expect(await readInvite(backend, bookingId)).toMatchObject({
+    inviteState: 'declined',
+  });
+});
+
+it('lists an invite that predates the account, without the link', async () => {
+  await bookForGroup(backend, {
+    period: buildFullDay(0),
+    riderEmails: ['newcomer@example.com'],
+  });
+  await seedUser(backend, {id: 'newcomer'});
+  await launchApp(backend, {userId: 'newcomer'});
+
+  await pressTab('Trips');
+  await pressButton(/Invited/);
+  await pressButton('Accept invite');
+
+  expect(await screen.findByRole('button', {name: 'Unlock'})).toBeOnTheScreen();
+});
+
+it('keeps the link while the rider switches to the invited account', async () => {
+  await bookForGroup(backend, {period: buildFullDay(0)});
+  await launchFromUrl(await readInviteUrl(), 'organizer');
+
+  await screen.findByText('This invite is for another account');
+  await pressButton('Use another account');
+  await signInWithEmail(backend, 'invitee@example.com');
+
+  expect(await screen.findByRole('button', {name: 'Unlock'})).toBeOnTheScreen();
+});
+
+it('says that the booking was cancelled', async () => {
+  const bookingId = await bookForGroup(backend, {period: buildFullDay(1)});
+  await cancelBooking(backend.dependencies, 'organizer', {bookingId});
+
+  await launchFromUrl(await readInviteUrl(), 'invitee');
+
+  expect(
+    await screen.findByText('This booking was cancelled.'),
+  ).toBeOnTheScreen();
+});
+
+it('says that the window has passed', async () => {
+  const bookingId = await bookForGroup(backend, {period: buildFullDay(0)});
+  await getBookingRef(backend.firestore, bookingId).update({
+    windowEnd: Date.now(),
+  });
+
+  await launchFromUrl(await readInviteUrl(), 'invitee');
+
+  expect(await screen.findByText('This booking has ended.')).toBeOnTheScreen();
+});

@@ -1,0 +1,60 @@
+import {buildStart, HALF_DAY_PERIOD} from '../../support/bookedRides';
+import {
+  bookBikes,
+  buildBikeList,
+  seedBookingFixture,
+} from '../../support/bookings';
+import {expectRefusal} from '../../support/expectRefusal';
+import {requestRide} from '../../support/rides';
+import {seedRiderWithCard, setMinute} from '../../support/rideScenario';
+import {setUpServer} from '../../support/server';
+
+const server = setUpServer();
+let bookingId: string;
+
+beforeEach(async () => {
+  await Promise.all([
+    seedBookingFixture(server, {bikes: buildBikeList(2)}),
+    seedRiderWithCard(server, 'first'),
+    seedRiderWithCard(server, 'second'),
+  ]);
+  bookingId = await bookBikes(server, {period: HALF_DAY_PERIOD});
+});
+
+async function startOnDemand(userId: string, bikeNumber: number) {
+  return (await requestRide(server, userId, buildStart(bikeNumber, null))).ride;
+}
+
+it('lets an on-demand rider take the last bike 61 minutes before the window', async () => {
+  setMinute(server, 59);
+  await startOnDemand('first', 1);
+
+  expect(await startOnDemand('second', 2)).toMatchObject({state: 'unlocking'});
+});
+
+it('withholds the last bike from 60 minutes before the window', async () => {
+  setMinute(server, 60);
+  await startOnDemand('first', 1);
+
+  await expectRefusal(startOnDemand('second', 2), 'bike_needed_for_booking');
+});
+
+it('gives the one spare bike to one of two simultaneous riders', async () => {
+  setMinute(server, 60);
+
+  const results = await Promise.allSettled([
+    startOnDemand('first', 1),
+    startOnDemand('second', 2),
+  ]);
+
+  expect(results.filter(({status}) => status === 'rejected')).toMatchObject([
+    {reason: {details: {reason: 'bike_needed_for_booking'}}},
+  ]);
+});
+
+it('releases the last bike once the booking has its own', async () => {
+  setMinute(server, 120);
+  await requestRide(server, 'organizer', buildStart(1, bookingId));
+
+  expect(await startOnDemand('first', 2)).toMatchObject({state: 'unlocking'});
+});

@@ -1,0 +1,109 @@
+import {createRandom} from '../../../dev/seed/createRandom';
+import {sumCents} from '../../../domain/money';
+import {
+  completeFinishedBookings,
+  finishPendingPrepayments,
+} from '../../../functions/src/bookings/bookingJobs';
+import {getBookingsRef} from '../../../functions/src/bookings/bookingReferences';
+import {cancelBooking} from '../../../functions/src/bookings/cancelBooking';
+import {buildStart, HALF_DAY_PERIOD} from '../../support/bookedRides';
+import {
+  bookBikes,
+  buildBikeList,
+  readMoneyState,
+  seedBookingFixture,
+} from '../../support/bookings';
+import {
+  expectMoneyInvariants,
+  finishPendingPayments,
+  seedCoupon,
+  seedWalletCredit,
+} from '../../support/payments';
+import {endRide, startActiveRide} from '../../support/rides';
+import {seedRiderWithCard, setMinute} from '../../support/rideScenario';
+import {setUpServer} from '../../support/server';
+
+const USER_IDS = Array.from({length: 8}, (_, index) => `user-${index}`);
+const FAULT_KINDS = ['decline', 'server_error', 'lost_reply'] as const;
+/** The price of 1,200, less a coupon of 500 and wallet credit of 300. */
+const CARD_CENTS = 400;
+
+const server = setUpServer();
+
+async function seedPayer(userId: string) {
+  await seedRiderWithCard(server, userId);
+  await seedCoupon(server, userId, {amountOffCents: 500, percentOff: null});
+  await seedWalletCredit(server, userId, 300);
+}
+
+/** Half of the charges and refunds fail, until the returned function is called. */
+function injectFaults(seed: number): () => void {
+  const getRandom = createRandom(seed);
+  server.cardProcessor.setFaultSelector(({operation}) => {
+    const kind = FAULT_KINDS[Math.floor(getRandom() * FAULT_KINDS.length * 2)];
+    return kind && operation !== 'verify' ? {kind} : null;
+  });
+  return () => server.cardProcessor.setFaultSelector(() => null);
+}
+
+function ignoreRefusal(error: unknown): null {
+  expect(error).toHaveProperty('details.reason');
+  return null;
+}
+
+/** Users alternate between the pay modes, and every third cancels. */
+async function runBooking(userId: string, index: number) {
+  setMinute(server, 0);
+  const payMode = index % 2 === 0 ? 'prepaid' : 'at_unlock';
+  const bookingId = await bookBikes(
+    server,
+    {period: HALF_DAY_PERIOD, payMode},
+    userId,
+  );
+  if (index % 3 === 0) {
+    await cancelBooking(server.dependencies, userId, {bookingId});
+  }
+  await finishPendingPrepayments(server.dependencies);
+  setMinute(server, 120);
+  await endRide(
+    server,
+    await startActiveRide(server, userId, buildStart(index + 1, bookingId)),
+  );
+}
+
+it.each([1, 2])(
+  'keeps only the charges that are due under processor faults, seed %i',
+  async seed => {
+    await seedBookingFixture(server, {bikes: buildBikeList(USER_IDS.length)});
+    for (const userId of USER_IDS) {
+      await seedPayer(userId);
+    }
+    const stopFaults = injectFaults(seed);
+
+    for (const [index, userId] of USER_IDS.entries()) {
+      await runBooking(userId, index).catch(ignoreRefusal);
+    }
+    setMinute(server, 360);
+    await finishPendingPrepayments(server.dependencies);
+    await completeFinishedBookings(server.dependencies);
+    await finishPendingPayments(server);
+    stopFaults();
+    setMinute(server, 10_000);
+    await finishPendingPayments(server);
+
+    await expectMoneyInvariants(server);
+    const chargeableBookings = (
+      await getBookingsRef(server.firestore).get()
+    ).docs
+      .map(booking => booking.data())
+      .filter(
+        ({state, payMode, endedRideCount}) =>
+          state === 'completed' &&
+          (payMode === 'prepaid' || endedRideCount > 0),
+      );
+    const {charges, refunds} = await readMoneyState(server);
+    expect(sumCents(charges) - sumCents(refunds)).toBe(
+      chargeableBookings.length * CARD_CENTS,
+    );
+  },
+);
