@@ -75,7 +75,7 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', padding: spacing.md},
-  fill: {flex: 1},
+  fill: {flex: 1, minWidth: 0},
   titleLine: {flexDirection: 'row', gap: spacing.sm},
   badge: {marginTop: spacing.xs},
 });

@@ -19,6 +19,7 @@ export function notifyViewer(
   queueNotification(writer, dependencies, viewer, {
     id,
     category: 'ride',
+    mentionedUserId: userId,
     title,
     body,
     target,

@@ -36,8 +36,14 @@ export const {
       defineCallableEndpoint('revokeLocationShare'),
     ),
     updateSharePosition: build.mutation(
-      defineRequestEndpoint(({firebase}, {id, ...fields}: PositionUpdate) =>
-        updateDoc(doc(firebase.firestore, 'locationShares', id), fields),
+      defineRequestEndpoint(
+        async ({firebase}, {id, ...fields}: PositionUpdate) => {
+          await updateDoc(
+            doc(firebase.firestore, 'locationShares', id),
+            fields,
+          );
+          return null;
+        },
       ),
     ),
     watchActiveShares: build.query(

@@ -20,5 +20,5 @@ export function ButtonRow({children}: ButtonRowProps) {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  cell: {flexGrow: 1, minWidth: '45%'},
+  cell: {flexGrow: 1, minWidth: '40%'},
 });

@@ -9,6 +9,7 @@ import {Screen} from '../../components/Screen';
 import type {ParkingStatus} from '../../hooks/ride/useParkingStatus';
 import {useMoneyFormat} from '../../hooks/useMoneyFormat';
 import {describeParking} from './describeParking';
+import {RideSummaryCard} from './RideSummaryCard';
 
 interface EndPhotoStepProps {
   ride: Ride;
@@ -57,6 +58,7 @@ export function EndPhotoStep({
         capture={capture}
         isOptional={!ride.requiresPhotos}
       />
+      <RideSummaryCard ride={ride} />
     </Screen>
   );
 }

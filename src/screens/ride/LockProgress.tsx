@@ -15,7 +15,7 @@ export function LockProgress({icon, title, message}: LockProgressProps) {
     <CenteredMessage
       artwork={
         <View style={styles.halo}>
-          <IconDisc icon={icon} size={88} />
+          <IconDisc icon={icon} size={72} />
         </View>
       }
       title={title}
@@ -27,7 +27,7 @@ export function LockProgress({icon, title, message}: LockProgressProps) {
 
 const styles = StyleSheet.create({
   halo: {
-    padding: spacing.md,
+    padding: spacing.sm,
     borderRadius: radii.full,
     backgroundColor: colors.surfaceSunken,
   },

@@ -31,9 +31,7 @@ export function LockingStep({lock, onReportStuckLock}: LockingStepProps) {
       <LockProgress
         icon={LockOpen}
         title={
-          lock.attempt?.isPending
-            ? 'Locking your bike'
-            : 'Your ride hasn’t ended'
+          lock.attempt?.isPending ? 'Locking your bike' : 'Ride not ended yet'
         }
         message="Stay with the bike until the lock confirms."
       />

@@ -52,10 +52,7 @@ export function ShareLocationForm({rideId}: ShareLocationFormProps) {
         {activeShares.length > 0 ? (
           <SectionTitle title="Sharing with" />
         ) : (
-          <EmptyState
-            illustration="location"
-            title="Nobody is following this ride"
-          />
+          <EmptyState illustration="location" title="Not shared yet" />
         )}
         {activeShares.map(({id, viewerEmail}) => (
           <ListRow

@@ -2,12 +2,15 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import {Banner} from '../../components/Banner';
 import {getFailureMessage} from '../../constants/refusalMessages';
 import {useRideQueue} from '../../hooks/ride/useRideQueue';
+import {useAppSelector} from '../../hooks/useStore';
+import {selectIsOnline} from '../../redux/features/deviceSlice';
 import {LOCK_ACTION_TEXTS} from './lockActionTexts';
 
 /** The ride events that wait to sync, and those that the server rejected. */
 export function SyncNotices() {
   const {queuedEvents, rejectedEvents, dismissRejectedEvent, syncNow} =
     useRideQueue();
+  const isOnline = useAppSelector(selectIsOnline);
   const queuedNouns = queuedEvents.map(
     ({action}) => LOCK_ACTION_TEXTS[action].noun,
   );
@@ -28,7 +31,7 @@ export function SyncNotices() {
           icon={CloudOff}
           title="Waiting to sync"
           message={`Saved on this phone: ${queuedNouns.join(', ')}. The wait doesn’t change what you pay.`}
-          action={{label: 'Sync now', onPress: syncNow}}
+          action={isOnline ? {label: 'Sync now', onPress: syncNow} : undefined}
         />
       )}
     </>

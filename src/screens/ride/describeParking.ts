@@ -11,7 +11,6 @@ interface ParkingDescription {
   iconColor: ColorName;
   title: string;
   subtitle: string;
-  value?: string;
 }
 
 export function describeParking({
@@ -46,19 +45,11 @@ export function describeParking({
       subtitle: 'You’ll see any fee before you end your ride.',
     };
   }
-  const title = nearest.parkingArea.name;
-  return location.kind === 'parking_area'
-    ? {
-        icon: SquareParking,
-        iconColor: 'success',
-        title,
-        subtitle: 'You’re in a parking area',
-      }
-    : {
-        icon: SquareParking,
-        iconColor: 'primary',
-        title,
-        subtitle: 'Nearest parking area',
-        value: distance,
-      };
+  const isInside = location.kind === 'parking_area';
+  return {
+    icon: SquareParking,
+    iconColor: isInside ? 'success' : 'primary',
+    title: isInside ? 'In a parking area' : `Parking ${distance} away`,
+    subtitle: nearest.parkingArea.name,
+  };
 }

@@ -25,7 +25,7 @@ it('shows the nearest area and the fee 60 m outside parking, and confirming adds
   await pressButton('End ride');
   await screen.findByText(FEE_PROMPT);
   expect(await screen.findByText('Test Square')).toBeOnTheScreen();
-  expect(screen.getByText('60 m')).toBeOnTheScreen();
+  expect(screen.getByText('Parking 60 m away')).toBeOnTheScreen();
 
   await pressButton('Accept $5.00 fee');
   await pressButton('Lock and end ride');

@@ -67,6 +67,7 @@ describe('createLocationShare', () => {
     );
     expect((await alertRef.get()).data()).toMatchObject({
       title: 'Test Rider is sharing a ride with you',
+      mentionedUserId: 'rider',
       target: {kind: 'share', id: shareId},
     });
   });
