@@ -3,14 +3,14 @@ import type {RideAction} from '../../../../domain/schemas/lock';
 import type {Ride, RideEvent} from '../../../../domain/schemas/ride';
 import type {RequestFailure} from '../../api/requestFailure';
 
-export interface QueuedRideEvent {
+interface QueuedRideEvent {
   id: string;
   rideId: string;
   action: RideAction;
   event: RideEvent;
 }
 
-export interface RejectedRideEvent {
+interface RejectedRideEvent {
   id: string;
   action: RideAction;
   failure: RequestFailure;
