@@ -1,0 +1,69 @@
+import {screen} from '@testing-library/react-native';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  restartApp,
+} from '../../support/app';
+import {setUpBackend} from '../../support/backend';
+import {waitForMail} from '../../support/inbox';
+import {endRide, launchRiderApp, unlockBike} from '../../support/rideScreens';
+import {OPERATOR_EMAIL, readFeedback} from '../../support/supportRequests';
+import {waitUntil} from '../../support/waitUntil';
+
+const backend = setUpBackend();
+
+async function openFeedback() {
+  await launchRiderApp(backend);
+  await unlockBike();
+  await endRide();
+}
+
+it('leads to the receipt and mails flagged issues to the operator', async () => {
+  await openFeedback();
+
+  await pressControl('radio', '2 stars');
+  await pressButton('Brakes');
+  await pressButton('Lights');
+  await fillField('Note (optional)', 'It squeaks.');
+  await pressButton('Send feedback');
+
+  expect(
+    await screen.findByRole('heading', {name: 'Receipt'}),
+  ).toBeOnTheScreen();
+  expect((await waitForMail(backend, OPERATOR_EMAIL)).text).toContain(
+    'Flagged after a ride rated 2 of 5: Brakes, Lights.\n\nIt squeaks.',
+  );
+});
+
+it('asks for a rating before it sends', async () => {
+  await openFeedback();
+
+  await pressButton('Send feedback');
+
+  expect(await screen.findByText('Choose 1 to 5 stars.')).toBeOnTheScreen();
+});
+
+it('keeps feedback given offline across a restart, and sends it after the ride syncs', async () => {
+  const device = await launchRiderApp(backend);
+  await unlockBike();
+  device.network.setMode('offline');
+  await pressButton('End ride');
+  await pressButton('Lock and end ride');
+  await pressButton('Lock via Bluetooth');
+  await pressControl('radio', '5 stars');
+  await pressButton('Send feedback');
+  await waitUntil(async () =>
+    (await device.storage.getItem('persist:pendingFeedback'))?.includes(
+      'stars',
+    ),
+  );
+
+  await restartApp(backend, device);
+  device.network.setMode('online');
+
+  const feedback = await waitUntil(
+    async () => (await readFeedback(backend))[0],
+  );
+  expect(feedback.stars).toBe(5);
+});
