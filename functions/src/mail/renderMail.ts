@@ -17,7 +17,8 @@ const STYLES = {
     'max-width:460px;margin:0 auto;padding:30px;border-radius:20px;background:#FFFFFF;color:#081041;overflow-wrap:anywhere',
   heading: 'margin:0 0 15px;font-size:22px',
   sectionHeading: 'margin:30px 0 0;font-size:18px',
-  table: 'width:100%;border-collapse:collapse;color:#081041',
+  table:
+    'width:100%;border-collapse:collapse;color:#081041;overflow-wrap:break-word',
   emphasizedRow: 'border-top:1px dashed #6B7280;font-weight:bold',
   link: 'display:inline-block;padding:15px 30px;border-radius:15px;background:#FED428;color:#081041;font-weight:bold;text-decoration:none',
 };
@@ -55,7 +56,7 @@ export function renderMailHtml({
   const rowElements = rows.map(
     ({label, value, isEmphasized}) =>
       `<tr style="${isEmphasized ? STYLES.emphasizedRow : ''}">` +
-      `<td>${escapeHtml(label)}</td><td align="right" valign="top" style="overflow-wrap:normal">${escapeHtml(value)}</td></tr>`,
+      `<td>${escapeHtml(label)}</td><td align="right" valign="top" style="${getValueStyle(value)}">${escapeHtml(value)}</td></tr>`,
   );
   const linkElement = link
     ? `<p><a href="${escapeHtml(link.url)}" style="${STYLES.link}">${escapeHtml(link.label)}</a></p>`
@@ -81,4 +82,9 @@ ${linkElement}
 
 function renderParagraph(text: string): string {
   return `<p>${escapeHtml(text).replace(/\r?\n/g, '<br>')}</p>`;
+}
+
+/** Without `nowrap`, a line can break between the sign and the digits of an amount. */
+function getValueStyle(value: string): string {
+  return value.includes(' ') ? '' : 'white-space:nowrap';
 }

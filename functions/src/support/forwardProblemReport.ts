@@ -42,12 +42,14 @@ function createReportMessage(report: ProblemReport, to: string): MailMessage {
     to,
     subject: `Problem with bike ${report.bikeCode}: ${category}`,
     heading: 'A rider reported a problem',
-    paragraphs: [report.text || 'The rider added no details.'],
+    paragraphs: [
+      report.text || 'The rider added no details.',
+      `Reference: ${report.id}`,
+    ],
     rows: [
       {label: 'Problem', value: category},
       {label: 'Bike', value: report.bikeCode},
       {label: 'Fleet', value: report.fleetName},
-      {label: 'Report', value: report.id},
     ],
   };
 }
