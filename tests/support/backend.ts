@@ -25,11 +25,12 @@ export async function clearFirestore({
   );
 }
 
-/** Empties the database, the inbox, the card processor and the locks. */
+/** Empties the database, the card processor and the locks, and marks all mail read. */
 export async function resetBackend({addresses}: TestBackend): Promise<void> {
   await clearFirestore(addresses);
   await Promise.all([
-    fetch(`${addresses.inboxUrl}/email/all`, {method: 'DELETE'}),
+    // Not DELETE: maildev crashes when a message arrives during a deletion.
+    fetch(`${addresses.inboxUrl}/email/read-all`, {method: 'PATCH'}),
     fetch(`${addresses.cardProcessorUrl}/simulator/reset`, {method: 'POST'}),
     fetch(`${addresses.lockGatewayUrl}/simulator/reset`, {method: 'POST'}),
   ]);

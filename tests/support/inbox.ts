@@ -6,16 +6,17 @@ export interface ReceivedMail {
   subject: string;
   text: string;
   html: string;
+  read: boolean;
 }
 
-/** Oldest first. */
+/** The messages that have arrived since `resetBackend`, oldest first. */
 export async function readInbox(
   {addresses}: TestBackend,
   recipient: string,
 ): Promise<ReceivedMail[]> {
   const response = await fetch(`${addresses.inboxUrl}/email`);
   const messages: ReceivedMail[] = await response.json();
-  return messages.filter(({to}) => to[0]?.address === recipient);
+  return messages.filter(({to, read}) => !read && to[0]?.address === recipient);
 }
 
 /** The newest message to `recipient` whose subject matches. */
