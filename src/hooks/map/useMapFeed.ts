@@ -85,7 +85,6 @@ export function useMapFeed(request: MapFeedRequest) {
     selectedFleet,
     fleetsInView: view.fleets,
     closedFleets: view.closedFleets,
-    isZoomedOut: view.isAreaTooLarge,
     clusters,
     markers,
     areas,

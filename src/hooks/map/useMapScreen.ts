@@ -103,7 +103,6 @@ export function useMapScreen() {
   }, [params?.center]);
 
   return {
-    isFocused,
     viewBounds,
     closure: viewBounds && getClosure(feed, viewBounds, nowMs),
     feed,

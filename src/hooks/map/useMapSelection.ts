@@ -1,5 +1,5 @@
 import type {BottomTabNavigationProp} from '@react-navigation/bottom-tabs';
-import {useNavigation} from '@react-navigation/native';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import type {Bike} from '../../../domain/schemas/fleet';
 import type {TabParamList} from '../../routes/routeParams';
@@ -13,11 +13,12 @@ export function useMapSelection() {
   const navigation =
     useNavigation<BottomTabNavigationProp<TabParamList, ScreenName.Map>>();
   const selectedBikeKey = useRouteParams<ScreenName.Map>()?.bike;
+  const isSheetVisible = useIsFocused() && selectedBikeKey !== undefined;
   const openRideId = useOpenRide()?.id;
 
   // The sheet keeps its bike until its closing animation has ended.
   const [sheetBikeKey, setSheetBikeKey] = useState(selectedBikeKey);
-  if (selectedBikeKey && selectedBikeKey !== sheetBikeKey) {
+  if (isSheetVisible && selectedBikeKey !== sheetBikeKey) {
     setSheetBikeKey(selectedBikeKey);
   }
 
@@ -29,9 +30,9 @@ export function useMapSelection() {
 
   return {
     sheetBikeKey,
-    isBikeSelected: selectedBikeKey !== undefined,
+    isSheetVisible,
     selectBike: (bike: Bike) => navigation.setParams({bike: getBikeKey(bike)}),
     clearSelection: () => navigation.setParams({bike: undefined}),
-    handleSheetHidden: () => setSheetBikeKey(selectedBikeKey),
+    handleSheetHidden: () => setSheetBikeKey(undefined),
   };
 }

@@ -40,7 +40,7 @@ export function MapHint({feed, viewBounds, onShowFleet}: MapHintProps) {
       {suggestedFleet && (
         <Button
           variant="link"
-          label="Show nearest"
+          label={feed.selectedFleet ? 'Show it' : 'Show nearest'}
           onPress={() => onShowFleet(suggestedFleet)}
         />
       )}
@@ -48,7 +48,7 @@ export function MapHint({feed, viewBounds, onShowFleet}: MapHintProps) {
   );
 }
 
-function getHint({status, markers, fleetsInView}: MapFeed) {
+function getHint({status, markers, fleetsInView, selectedFleet}: MapFeed) {
   if (markers.length > 0 || status === 'offline' || status === 'error') {
     return null;
   }
@@ -56,7 +56,7 @@ function getHint({status, markers, fleetsInView}: MapFeed) {
     return 'Finding bikes…';
   }
   if (fleetsInView.length === 0) {
-    return 'No fleets here';
+    return selectedFleet ? 'This fleet isn’t here' : 'No fleets here';
   }
   return 'No bikes here. Try moving the map.';
 }

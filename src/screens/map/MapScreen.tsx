@@ -89,7 +89,7 @@ export function MapScreen() {
       {selection.sheetBikeKey && (
         <BikeSheet
           bikeKey={selection.sheetBikeKey}
-          isVisible={map.isFocused && selection.isBikeSelected}
+          isVisible={selection.isSheetVisible}
           onClose={selection.clearSelection}
           onHidden={selection.handleSheetHidden}
         />

@@ -12,7 +12,6 @@ import {setUpBackend} from '../../support/backend';
 import {expectNoPin, findPin, getPositionEast} from '../../support/map';
 import {seedCard} from '../../support/payments';
 import {seedFleet, seedFleetAccess, seedUser} from '../../support/seed';
-import {waitUntil} from '../../support/waitUntil';
 
 const backend = setUpBackend();
 let device: FakeDevice;
@@ -39,9 +38,14 @@ function seedCampusFleet(eastMeters: number, isPrivate: boolean) {
   });
 }
 
-async function isBikeStored(bikeCode: string) {
-  const row = await device.storage.getItem('persist:mapCache');
-  return row?.includes(`bike-${bikeCode}`);
+function readMapCache() {
+  return device.storage.getItem('persist:mapCache');
+}
+
+function waitForStoredBike(bikeCode: string) {
+  return waitFor(async () =>
+    expect(await readMapCache()).toContain(`bike-${bikeCode}`),
+  );
 }
 
 it('shows the next opening of a closed fleet in fleet time and disables Start', async () => {
@@ -72,7 +76,7 @@ it('hides a private fleet and its bikes from a rider without FleetAccess', async
   await openMap();
 
   expect(await findPin('04217')).toBeOnTheScreen();
-  await waitUntil(() => isBikeStored('04217'));
+  await waitForStoredBike('04217');
   await expectNoPin('90001');
   expect(screen.queryByText('Uni Campus')).not.toBeOnTheScreen();
 });
@@ -87,11 +91,13 @@ it('follows a grant, a revocation and a new grant without a restart', async () =
   expect(
     await screen.findByRole('button', {name: 'Uni Campus (private)'}),
   ).toBeOnTheScreen();
-  await waitUntil(() => isBikeStored('90001'));
+  await waitForStoredBike('90001');
 
   await getFleetAccessRef(backend.firestore, 'rider', 'campus').delete();
   await expectNoPin('90001');
-  await waitFor(async () => expect(await isBikeStored('90001')).toBe(false));
+  await waitFor(async () =>
+    expect(await readMapCache()).not.toContain('campus'),
+  );
 
   await seedFleetAccess(backend, 'rider', 'campus');
   expect(
@@ -126,7 +132,7 @@ it('opens on the last chosen fleet with a prompt when location is denied', async
   await findPin('90001');
   await pressButton('Show my position');
   await expectNoPin('90001');
-  await waitUntil(() => isBikeStored('90001'));
+  await waitForStoredBike('90001');
 
   device.permissions.setStatus('location', 'blocked');
   await restartApp(backend, device);
@@ -139,7 +145,7 @@ it('opens on the last chosen fleet with a prompt when location is denied', async
 it('shows stored bikes in grey after an offline cold start, and live ones on reconnect', async () => {
   await seedFleet(backend);
   await openMap();
-  await waitUntil(() => isBikeStored('04217'));
+  await waitForStoredBike('04217');
 
   device.network.setMode('offline');
   await restartApp(backend, device);
@@ -158,7 +164,7 @@ it('shows stored bikes in grey after an offline cold start, and live ones on rec
 it('keeps stale bikes after a listener error, and recovers on retry', async () => {
   const {fleet} = await seedFleet(backend);
   await openMap();
-  await waitUntil(() => isBikeStored('04217'));
+  await waitForStoredBike('04217');
   device.network.setMode('offline');
   // The fleet stays listed, but the rules deny its bikes without their parent document.
   await backend.firestore.doc('fleets/moved').set(fleet);
