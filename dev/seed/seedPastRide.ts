@@ -11,6 +11,7 @@ import {
   getPricingRef,
 } from '../../functions/src/core/fleets';
 import {chargePayment} from '../../functions/src/payments/chargePayment';
+import {getLedgerRef} from '../../functions/src/payments/references';
 import {getRidesRef} from '../../functions/src/rides/references';
 import {settleRide} from '../../functions/src/rides/settleRide';
 
@@ -66,4 +67,12 @@ export async function seedPastRide(
   await rideRef.set(ride);
   await settleRide(dependencies, ride);
   await chargePayment(dependencies, ride.id);
+
+  // The payment trigger runs on the real clock and may have recorded the charge first.
+  const entries = await getLedgerRef(firestore, userId)
+    .where('receiptId', '==', ride.id)
+    .get();
+  await Promise.all(
+    entries.docs.map(({ref}) => ref.update({createdAt: endedAt})),
+  );
 }

@@ -31,7 +31,7 @@ export async function connectFirebaseClient(
   }: ClientOptions = {},
 ): Promise<FirebaseClient> {
   const client = createFirebaseClient({
-    options: DEVELOPMENT_FIREBASE_OPTIONS,
+    options: {...DEVELOPMENT_FIREBASE_OPTIONS, projectId: addresses.projectId},
     persistence,
     appName,
   });

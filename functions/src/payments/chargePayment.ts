@@ -7,7 +7,7 @@ import {getReconciliationTime} from './reconciliationDelay';
 import {recordChargeResponse} from './recordChargeResponse';
 import {getPaymentsRef, getReceiptRef} from './references';
 
-export type ChargeOutcome =
+type ChargeOutcome =
   | {state: 'paid' | 'pending' | 'cancelled'}
   | {state: 'declined'; declineReason: string};
 

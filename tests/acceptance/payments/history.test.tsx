@@ -8,6 +8,8 @@ import {buildRide, RIDE_STARTED_AT} from '../../support/builders/ride';
 import {waitForMail} from '../../support/inbox';
 import {submitOperatorAction} from '../../support/operatorPage';
 import {seedRiderWithCard} from '../../support/rideScenario';
+import {unlockBike} from '../../support/rideScreens';
+import {seedFleet} from '../../support/seed';
 import {settleAndChargeOrder} from '../../support/settlement';
 import {expectText, launchAtTabs} from '../../support/walletScreens';
 
@@ -73,4 +75,21 @@ it('shows a ride that awaits review, and its receipt once it is settled', async 
   await settleRide(backend.dependencies, ride);
 
   await expectText('10 min × $0.30');
+});
+
+it('shows the cost of a ride that ended offline, and its receipt after reconnecting', async () => {
+  await seedFleet(backend);
+  const device = await launchAtTabs(backend);
+  await unlockBike();
+  device.network.setMode('offline');
+  await pressButton('End ride');
+  await pressButton('Lock and end ride');
+  await pressButton('Lock via Bluetooth');
+  await pressButton('Skip');
+  await expectText(/Your receipt follows once your phone reaches us/);
+  await expectText('$1.30');
+
+  device.network.setMode('online');
+
+  await expectText('Paid');
 });

@@ -1,0 +1,103 @@
+import {waitFor} from '@testing-library/react-native';
+import type * as FirestoreSdk from 'firebase/firestore';
+import {
+  getLedgerRef,
+  getReceiptRef,
+} from '../../../functions/src/payments/references';
+import {pressButton} from '../../support/app';
+import {clearFirestore, connectBackend} from '../../support/backend';
+import {buildLedgerEntry, buildReceipt} from '../../support/builders/payment';
+import {seedUser} from '../../support/seed';
+import {testAddresses} from '../../support/testAddresses';
+import {expectText, launchAtTabs} from '../../support/walletScreens';
+
+const BATCH_ENTRY_COUNT = 100;
+
+const mockReadPaths = new Set<string>();
+
+// Records the path of each document that a query returns, and changes no behaviour.
+jest.mock('firebase/firestore', () => {
+  const sdk = jest.requireActual<typeof FirestoreSdk>('firebase/firestore');
+  function recordPaths<Snapshot>(snapshot: Snapshot) {
+    if (snapshot instanceof sdk.QuerySnapshot) {
+      snapshot.forEach(({ref}) => mockReadPaths.add(ref.path));
+    }
+    return snapshot;
+  }
+  return {
+    ...sdk,
+    getDocsFromServer: (query: FirestoreSdk.Query) =>
+      sdk.getDocsFromServer(query).then(recordPaths),
+    onSnapshot: (
+      query: FirestoreSdk.Query,
+      options: FirestoreSdk.SnapshotListenOptions,
+      onNext: CallableFunction,
+      onError: () => void,
+    ) =>
+      sdk.onSnapshot(
+        query,
+        options,
+        snapshot => onNext(recordPaths(snapshot)),
+        onError,
+      ),
+  };
+});
+
+// A project without triggers, in which the emulator writes faster.
+const backend = connectBackend({...testAddresses, projectId: 'demo-reads'});
+
+/** Writes a receipt and a ledger entry for each index in [startIndex, endIndex). */
+async function seedEntries(startIndex: number, endIndex: number) {
+  const {firestore} = backend;
+  for (
+    let offset = startIndex;
+    offset < endIndex;
+    offset += BATCH_ENTRY_COUNT
+  ) {
+    const batch = firestore.batch();
+    for (let index = offset; index < offset + BATCH_ENTRY_COUNT; index += 1) {
+      const fields = {id: `ride-${index}`, createdAt: index};
+      batch.set(getReceiptRef(firestore, fields.id), buildReceipt(fields));
+      batch.set(
+        getLedgerRef(firestore, 'rider').doc(fields.id),
+        buildLedgerEntry(fields),
+      );
+    }
+    await batch.commit();
+  }
+}
+
+/** The number of distinct documents that queries return from launch until the list shows. */
+async function countDocumentReads(...tabNames: string[]) {
+  mockReadPaths.clear();
+  await launchAtTabs(backend, ...tabNames);
+  await expectText('Show more');
+  return mockReadPaths.size;
+}
+
+beforeEach(async () => {
+  // This project has no callables either, so the app's start-up calls log a 404.
+  jest.spyOn(console, 'warn').mockImplementation();
+  await seedUser(backend);
+  await seedEntries(9900, 10_000);
+});
+afterEach(() => clearFirestore(backend.addresses));
+afterAll(() => backend.firestore.terminate());
+
+it('reads as many documents for History and Wallet at 10,000 entries as at 100', async () => {
+  expect(await countDocumentReads('Trips', 'History')).toBe(21);
+  expect(await countDocumentReads('Wallet')).toBe(20);
+
+  await seedEntries(0, 9900);
+
+  expect(await countDocumentReads('Trips', 'History')).toBe(21);
+  expect(await countDocumentReads('Wallet')).toBe(20);
+});
+
+it('reads one more page for "Show more"', async () => {
+  await countDocumentReads('Wallet');
+
+  await pressButton('Show more');
+
+  await waitFor(() => expect(mockReadPaths.size).toBe(40));
+});
