@@ -127,7 +127,7 @@ export function getUnlockBlocker(booking: Booking, nowMs: number) {
     : null;
 }
 
-export type CancellationRule = 'allowed' | 'if_no_bike_available' | 'refused';
+type CancellationRule = 'allowed' | 'if_no_bike_available' | 'refused';
 
 /** A cancellation always refunds in full, so this is the whole refund policy. */
 export function getCancellationRule(

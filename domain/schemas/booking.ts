@@ -7,7 +7,6 @@ const bookingKindSchema = z.enum(['half_day', 'full_day', 'multi_day']);
 export type BookingKind = z.infer<typeof bookingKindSchema>;
 
 export const payModeSchema = z.enum(['prepaid', 'at_unlock']);
-export type PayMode = z.infer<typeof payModeSchema>;
 
 export const quantitySchema = z.number().int().min(1).max(MAX_BOOKING_QUANTITY);
 
@@ -91,11 +90,7 @@ export type Booking = z.infer<typeof bookingSchema>;
 export type BookingState = Booking['state'];
 
 /** What a ride copies from its booking at the start. */
-export const bookedRideTermsSchema = bookingSchema.pick({
-  organizerId: true,
-  windowEnd: true,
-});
-export type BookedRideTerms = z.infer<typeof bookedRideTermsSchema>;
+export type BookedRideTerms = Pick<Booking, 'organizerId' | 'windowEnd'>;
 
 /** `bookings/{bookingId}/riders/{inviteId}` */
 export const bookingRiderSchema = z.object({

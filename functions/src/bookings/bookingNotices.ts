@@ -136,6 +136,7 @@ export function queueBookingNotice(
       title,
       body,
       target,
+      mentionedUserId: booking.organizerId,
     });
   }
 }

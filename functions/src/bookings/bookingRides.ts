@@ -1,7 +1,6 @@
 import type {Transaction} from 'firebase-admin/firestore';
 import type {Booking, BookedRideTerms} from '../../../domain/schemas/booking';
 import type {Bike} from '../../../domain/schemas/fleet';
-import {HOUR_MS} from '../../../domain/time';
 import type {Dependencies} from '../core/dependencies';
 import {loadRequiredDocument} from '../core/firestore';
 import {createRequestError} from '../core/requestError';
@@ -12,9 +11,6 @@ import {
   countAvailableBikes,
   countNeededBikes,
 } from './capacity';
-
-/** How long before its window a booking's bikes are withheld from on-demand riders. */
-const BIKE_HOLD_LEAD_MS = HOUR_MS;
 
 /** The read phase of a booked ride's claim. Call `recordOpenRide` after the last read. */
 export async function prepareBookedStart(
@@ -78,24 +74,23 @@ export async function assertBikeNotNeededByBookings(
   {firestore, getCurrentTimeMs}: Dependencies,
   bike: Bike,
 ): Promise<void> {
-  const nowMs = getCurrentTimeMs();
   const pool = {fleetId: bike.fleetId, bikeType: bike.type};
-  const neededCount = await countNeededBikes(transaction, firestore, {
-    ...pool,
-    windowStart: nowMs,
-    // windowEnd is exclusive, and a window exactly one lead time away counts.
-    windowEnd: nowMs + BIKE_HOLD_LEAD_MS + 1,
-  });
+  const neededCount = await countNeededBikes(
+    firestore,
+    pool,
+    getCurrentTimeMs(),
+    transaction,
+  );
   if (neededCount === 0) {
     return;
   }
   // A bike whose reservation has expired can be taken, but is not stored as available.
   const requiredCount = neededCount + (bike.status === 'available' ? 1 : 0);
   const availableCount = await countAvailableBikes(
-    transaction,
     firestore,
     pool,
     requiredCount,
+    transaction,
   );
   if (availableCount < requiredCount) {
     throw createRequestError(

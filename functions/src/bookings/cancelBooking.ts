@@ -60,7 +60,7 @@ async function assertCancellable(
   const rule = getCancellationRule(booking, getCurrentTimeMs());
   const isCancellable =
     rule === 'if_no_bike_available'
-      ? (await countAvailableBikes(transaction, firestore, booking, 1)) === 0
+      ? (await countAvailableBikes(firestore, booking, 1, transaction)) === 0
       : rule === 'allowed';
   if (!isCancellable) {
     throw createRequestError(

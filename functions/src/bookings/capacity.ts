@@ -1,6 +1,7 @@
 import {
   FieldValue,
   type Firestore,
+  type Query,
   Timestamp,
   type Transaction,
 } from 'firebase-admin/firestore';
@@ -12,12 +13,14 @@ import {
   type BookingWindow,
   bookingWindowSchema,
 } from '../../../domain/schemas/booking';
-import type {BikeStatus} from '../../../domain/schemas/fleet';
-import {DAY_MS} from '../../../domain/time';
+import type {Bike, BikeStatus} from '../../../domain/schemas/fleet';
+import {DAY_MS, HOUR_MS} from '../../../domain/time';
 import type {Dependencies} from '../core/dependencies';
 import {getTypedCollection} from '../core/firestore';
 import {getBikesRef} from '../core/fleets';
 
+/** How long before its window a booking's bikes are withheld from on-demand riders. */
+const BIKE_HOLD_LEAD_MS = HOUR_MS;
 const WEEK_MS = 7 * DAY_MS;
 const SERVICEABLE_STATUSES: BikeStatus[] = ['available', 'reserved', 'in_use'];
 
@@ -73,53 +76,85 @@ export async function countBookableBikes(
   poolWindow: PoolWindow,
   transaction?: Transaction,
 ): Promise<number> {
+  const nowMs = getCurrentTimeMs();
   const remainingWindow = {
     ...poolWindow,
-    windowStart: Math.max(poolWindow.windowStart, getCurrentTimeMs()),
+    windowStart: Math.max(poolWindow.windowStart, nowMs),
   };
   const bookedQuantity = getPeakBookedQuantity(
     await loadBookedWindows(firestore, remainingWindow, transaction),
     remainingWindow,
   );
   // Outside the transaction, which would otherwise lock these bikes against every ride.
-  const serviceableBikes = await getBikesQuery(
+  const serviceableCount = await countBikes(
+    getBikesQuery(firestore, poolWindow, SERVICEABLE_STATUSES),
+    bookedQuantity + MAX_BOOKING_QUANTITY,
+  );
+  const unbookedCount = Math.max(0, serviceableCount - bookedQuantity);
+  if (poolWindow.windowStart > nowMs + BIKE_HOLD_LEAD_MS) {
+    return unbookedCount;
+  }
+
+  // So close to the window, a bike that is in use may not be back in time.
+  const neededCount = await countNeededBikes(
     firestore,
     poolWindow,
-    SERVICEABLE_STATUSES,
-  )
-    .limit(bookedQuantity + MAX_BOOKING_QUANTITY)
-    .count()
-    .get();
-  return Math.max(0, serviceableBikes.data().count - bookedQuantity);
+    nowMs,
+    transaction,
+  );
+  const availableCount = await countAvailableBikes(
+    firestore,
+    poolWindow,
+    neededCount + MAX_BOOKING_QUANTITY,
+  );
+  return Math.min(unbookedCount, Math.max(0, availableCount - neededCount));
 }
 
-/** The booked bikes in the window that no booked ride has taken yet. */
+/** The bikes booked for `nowMs` or the lead time after it that no booked ride has taken yet. */
 export async function countNeededBikes(
-  transaction: Transaction,
   firestore: Firestore,
-  poolWindow: PoolWindow,
+  pool: BikePool,
+  nowMs: number,
+  transaction?: Transaction,
 ): Promise<number> {
-  const windows = await loadBookedWindows(firestore, poolWindow, transaction);
+  const holdWindow = {
+    ...pool,
+    windowStart: nowMs,
+    // windowEnd is exclusive, and a window exactly one lead time away counts.
+    windowEnd: nowMs + BIKE_HOLD_LEAD_MS + 1,
+  };
+  const windows = await loadBookedWindows(firestore, holdWindow, transaction);
   return getPeakBookedQuantity(
     windows.map(totals => ({
       ...totals,
       quantity: totals.quantity - totals.openRideCount,
     })),
-    poolWindow,
+    holdWindow,
   );
 }
 
-/** Stops counting at `maxCount`, which also bounds the bikes that `transaction` locks. */
-export async function countAvailableBikes(
-  transaction: Transaction,
+export function countAvailableBikes(
   firestore: Firestore,
   pool: BikePool,
   maxCount: number,
+  transaction?: Transaction,
 ): Promise<number> {
-  const availableBikes = await transaction.get(
-    getBikesQuery(firestore, pool, ['available']).limit(maxCount).count(),
+  return countBikes(
+    getBikesQuery(firestore, pool, ['available']),
+    maxCount,
+    transaction,
   );
-  return availableBikes.data().count;
+}
+
+/** Stops at `maxCount`, which bounds the cost and the bikes that `transaction` locks. */
+async function countBikes(
+  bikes: Query<Bike, Bike>,
+  maxCount: number,
+  transaction?: Transaction,
+): Promise<number> {
+  const countQuery = bikes.limit(maxCount).count();
+  return (await (transaction?.get(countQuery) ?? countQuery.get())).data()
+    .count;
 }
 
 async function loadBookedWindows(

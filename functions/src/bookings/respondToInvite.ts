@@ -45,6 +45,7 @@ export async function respondToInvite(
         title: `Invite ${response}`,
         body: `${rider.email} ${response} your invite for ${formatBookingWindow(booking)}.`,
         target: {kind: 'booking', id: booking.id},
+        mentionedUserId: userId,
       });
     }
     return {bookingId: booking.id};

@@ -103,3 +103,22 @@ it('shows the reason of a decline, and books on the next try', async () => {
   ).toBeOnTheScreen();
   expect(await readMoneyState(backend)).toMatchObject({charges: [2500]});
 });
+
+it('preselects the fleet and the type of the Bike Sheet', async () => {
+  await seedFleet(backend, {
+    fleet: {id: 'fleet-2', name: 'Uptown Fleet'},
+    bikes: [{qrCode: '00008'}, {qrCode: '00009', type: 'cargo'}],
+  });
+  await launchApp(backend, {userId: 'organizer'});
+  await pressTab('Scan');
+  await fillField('Bike code', '00009');
+  await pressButton('Find bike');
+
+  await pressButton('Book');
+
+  await screen.findByText('Fleet and bike');
+  expect(
+    await screen.findByRole('button', {name: 'Cargo bike'}),
+  ).toBeSelected();
+  expect(screen.getByRole('button', {name: 'Uptown Fleet'})).toBeSelected();
+});

@@ -113,3 +113,15 @@ it('reads one total instead of the bookings of a window', async () => {
   expect(await quoteBooking(server)).toMatchObject({remainingCount: 1});
   expect((await firestore.collectionGroup('bookedWeeks').get()).size).toBe(1);
 });
+
+it('counts only available, unneeded bikes for a window that starts within an hour', async () => {
+  await seedBookingFixture(server, {
+    bikes: [{qrCode: '1'}, {qrCode: '2'}, {qrCode: '3', status: 'in_use'}],
+  });
+  await bookBikes(server, {period: buildHalfDay('09:00')});
+  server.clock.setTime(Date.parse('2027-05-15T08:00:00Z'));
+
+  expect(
+    await quoteBooking(server, {period: buildHalfDay('09:00')}),
+  ).toMatchObject({remainingCount: 1});
+});
