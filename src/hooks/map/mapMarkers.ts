@@ -1,8 +1,9 @@
-import {intersectBounds} from '../../../domain/bounds';
+import {getBoundsDiagonalMeters, intersectBounds} from '../../../domain/bounds';
 import type {FleetListing} from '../../../domain/fleetListing';
 import {formatBikeName, formatCount} from '../../../domain/format';
 import {getBoundsCenter} from '../../../domain/geofence';
 import type {Bounds, Position} from '../../../domain/schemas/common';
+import {sortByNumber} from '../../../domain/sortByNumber';
 import type {MapMarker, PinTone} from '../../services/mapView';
 import type {BikeCluster} from './bikeClusters';
 import {AVAILABILITY_LABELS, formatFleetName} from './bikeLabels';
@@ -38,6 +39,7 @@ export function createClusterMarker({
   const availableCount = bikes.filter(
     ({availability}) => availability === 'available',
   ).length;
+  const liveTone = availableCount > 0 ? 'available' : 'unavailable';
   return {
     id,
     position: getBoundsCenter(bounds),
@@ -45,7 +47,7 @@ export function createClusterMarker({
     appearance: {
       kind: 'cluster',
       bikeCount: bikes.length,
-      isStale: bikes.some(({isStale}) => isStale),
+      tone: bikes.some(({isStale}) => isStale) ? 'stale' : liveTone,
     },
   };
 }
@@ -82,26 +84,29 @@ export function createFleetMarkers(
   viewBounds: Bounds,
 ): MapMarker[] {
   const markers: MapMarker[] = [];
-  fleets.forEach((fleet, index) => {
-    const bikeCount = bikeCounts[index] ?? null;
-    const center = getBoundsCenter(
-      intersectBounds(fleet.bounds, viewBounds) ?? fleet.bounds,
-    );
-    markers.push({
-      id: fleet.id,
-      position: findLabelPosition(center, markers, viewBounds),
-      accessibilityLabel:
-        bikeCount === null
-          ? formatFleetName(fleet)
-          : `${formatFleetName(fleet)}, ${formatCount(bikeCount, 'bike')}`,
-      appearance: {
-        kind: 'fleet',
-        name: fleet.name,
-        bikeCount,
-        isPrivate: fleet.private,
-      },
-    });
-  });
+  // Small fleets come first, since a displaced label can still lie inside a large one.
+  sortByNumber(fleets, ({bounds}) => getBoundsDiagonalMeters(bounds)).forEach(
+    fleet => {
+      const bikeCount = bikeCounts[fleets.indexOf(fleet)] ?? null;
+      const center = getBoundsCenter(
+        intersectBounds(fleet.bounds, viewBounds) ?? fleet.bounds,
+      );
+      markers.push({
+        id: fleet.id,
+        position: findLabelPosition(center, markers, viewBounds),
+        accessibilityLabel:
+          bikeCount === null
+            ? formatFleetName(fleet)
+            : `${formatFleetName(fleet)}, ${formatCount(bikeCount, 'bike')}`,
+        appearance: {
+          kind: 'fleet',
+          name: fleet.name,
+          bikeCount,
+          isPrivate: fleet.private,
+        },
+      });
+    },
+  );
   return markers;
 }
 

@@ -16,7 +16,7 @@ interface MapHintProps {
   onShowFleet(fleet: FleetListing): void;
 }
 
-/** Says why the view has no markers. */
+/** Says that the view is loading, or why it is empty. */
 export function MapHint({feed, viewBounds, onShowFleet}: MapHintProps) {
   const hint = getHint(feed);
   if (hint === null) {
@@ -49,11 +49,11 @@ export function MapHint({feed, viewBounds, onShowFleet}: MapHintProps) {
 }
 
 function getHint({status, markers, fleetsInView, selectedFleet}: MapFeed) {
-  if (markers.length > 0 || status === 'offline' || status === 'error') {
-    return null;
-  }
   if (status === 'loading') {
     return 'Finding bikes…';
+  }
+  if (markers.length > 0 || status !== 'ready') {
+    return null;
   }
   if (fleetsInView.length === 0) {
     return selectedFleet ? 'This fleet isn’t here' : 'No fleets here';

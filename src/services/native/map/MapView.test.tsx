@@ -186,8 +186,8 @@ describe('markers', () => {
   });
 
   it.each<[string, MapMarkerAppearance]>([
-    ['12', {kind: 'cluster', bikeCount: 12, isStale: false}],
-    ['99+', {kind: 'cluster', bikeCount: 100, isStale: true}],
+    ['12', {kind: 'cluster', bikeCount: 12, tone: 'available'}],
+    ['99+', {kind: 'cluster', bikeCount: 100, tone: 'stale'}],
     [
       'Campus',
       {kind: 'fleet', name: 'Campus', bikeCount: null, isPrivate: true},

@@ -23,11 +23,15 @@ const MAX_CLUSTER_COUNT = 99;
  */
 export function MarkerLabel({appearance}: MarkerLabelProps) {
   if (appearance.kind === 'cluster') {
-    const {bikeCount, isStale} = appearance;
+    const {bikeCount, tone} = appearance;
     return (
       <View
         collapsable={false}
-        style={[styles.cluster, isStale && styles.staleCluster]}>
+        style={[
+          styles.cluster,
+          {backgroundColor: mapColors.pin[tone]},
+          tone === 'stale' && styles.staleCluster,
+        ]}>
         <Text allowFontScaling={false} style={styles.clusterCount}>
           {bikeCount > MAX_CLUSTER_COUNT ? `${MAX_CLUSTER_COUNT}+` : bikeCount}
         </Text>
@@ -65,9 +69,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     borderWidth: 3,
     borderColor: colors.onPrimary,
-    backgroundColor: mapColors.pin.available,
   },
-  staleCluster: {borderStyle: 'dashed', backgroundColor: mapColors.pin.stale},
+  staleCluster: {borderStyle: 'dashed'},
   clusterCount: {...typography.rowTitle, color: colors.onPrimary},
   fleet: {
     width: 184,
