@@ -1,8 +1,9 @@
-import {formatLinkPath, type LinkTarget} from '../../../domain/links';
+import type {LinkTarget} from '../../../domain/links';
 import type {LocationShare} from '../../../domain/schemas/locationShare';
 import type {User} from '../../../domain/schemas/user';
 import type {Dependencies} from '../core/dependencies';
 import type {Writer} from '../core/firestore';
+import {formatLinkUrl} from '../core/linkUrl';
 import {queueMail} from '../mail/outbox';
 import {queueNotification} from '../notifications/queueNotification';
 
@@ -34,7 +35,7 @@ export function notifyViewer(
       paragraphs: [body],
       link: {
         label: 'Open the live map',
-        url: `${dependencies.configuration.LINK_BASE_URL}/${formatLinkPath(target)}`,
+        url: formatLinkUrl(dependencies, target),
       },
     },
   });

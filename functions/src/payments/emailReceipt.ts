@@ -1,6 +1,5 @@
 import type {CallableInput} from '../../../domain/callables';
 import {formatInstant, formatMoney} from '../../../domain/format';
-import {formatLinkPath} from '../../../domain/links';
 import {
   formatTripKind,
   formatTripPeriod,
@@ -12,6 +11,7 @@ import type {MailMessage} from '../../../domain/schemas/mail';
 import type {Receipt} from '../../../domain/schemas/receipt';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
+import {formatLinkUrl} from '../core/linkUrl';
 import {checkRateLimit} from '../core/rateLimit';
 import {createRequestError} from '../core/requestError';
 import {loadUser} from '../core/users';
@@ -23,7 +23,7 @@ export function emailReceipt(
   userId: string,
   {requestId, receiptId}: CallableInput<'emailReceipt'>,
 ): Promise<void> {
-  const {firestore, configuration, getCurrentTimeMs} = dependencies;
+  const {firestore, getCurrentTimeMs} = dependencies;
   const receiptRef = getReceiptRef(firestore, receiptId);
   const mailId = deriveDocumentId('receiptMail', userId, requestId);
 
@@ -57,7 +57,7 @@ export function emailReceipt(
       message: createReceiptMessage(
         receipt,
         email,
-        configuration.LINK_BASE_URL,
+        formatLinkUrl(dependencies, {kind: 'receipt', id: receiptId}),
       ),
     });
   });
@@ -66,9 +66,9 @@ export function emailReceipt(
 function createReceiptMessage(
   receipt: Receipt,
   to: string,
-  linkBaseUrl: string,
+  url: string,
 ): MailMessage {
-  const {id, trip, currency} = receipt;
+  const {trip, currency} = receipt;
   const {charges, total, payments} = getCheckoutRows(receipt);
   const date = formatInstant(trip.startedAt, 'date', trip.timezone);
   return {
@@ -88,9 +88,6 @@ function createReceiptMessage(
       value: formatMoney(row.cents, currency),
       isEmphasized: row === total,
     })),
-    link: {
-      label: 'Open in Anyspoke',
-      url: `${linkBaseUrl}/${formatLinkPath({kind: 'receipt', id})}`,
-    },
+    link: {label: 'Open in Anyspoke', url},
   };
 }

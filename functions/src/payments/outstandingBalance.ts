@@ -1,10 +1,10 @@
 import {FieldValue, type Transaction} from 'firebase-admin/firestore';
 import {formatMoney} from '../../../domain/format';
-import {formatLinkPath} from '../../../domain/links';
 import type {Receipt} from '../../../domain/schemas/receipt';
 import type {User} from '../../../domain/schemas/user';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
+import {formatLinkUrl} from '../core/linkUrl';
 import {getUserRef} from '../core/users';
 import {queueMail} from '../mail/outbox';
 import {queueNotification} from '../notifications/queueNotification';
@@ -79,7 +79,7 @@ function queueDeclineNotices(
       ],
       link: {
         label: 'Open Wallet',
-        url: `${dependencies.configuration.LINK_BASE_URL}/${formatLinkPath(target)}`,
+        url: formatLinkUrl(dependencies, target),
       },
     },
   });

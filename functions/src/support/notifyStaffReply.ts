@@ -1,10 +1,11 @@
-import {formatLinkPath, type LinkTarget} from '../../../domain/links';
+import type {LinkTarget} from '../../../domain/links';
 import {idSchema} from '../../../domain/schemas/common';
 import type {MailMessage} from '../../../domain/schemas/mail';
 import type {Ticket, TicketMessage} from '../../../domain/schemas/support';
 import type {User} from '../../../domain/schemas/user';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
+import {formatLinkUrl} from '../core/linkUrl';
 import {getUserRef} from '../core/users';
 import {queueMail} from '../mail/outbox';
 import {queueNotification} from '../notifications/queueNotification';
@@ -16,7 +17,7 @@ export async function notifyStaffReply(
   messageId: string,
   pathParameters: Record<string, string>,
 ): Promise<void> {
-  const {configuration, firestore, getCurrentTimeMs} = dependencies;
+  const {firestore, getCurrentTimeMs} = dependencies;
   const ticketId = idSchema.parse(pathParameters.ticketId);
   const ticketRef = getTicketsRef(firestore).doc(ticketId);
   const replyRef = getTicketMessagesRef(firestore, ticketId).doc(messageId);
@@ -50,7 +51,7 @@ export async function notifyStaffReply(
       body: ticket.subject,
       target,
     });
-    const url = `${configuration.LINK_BASE_URL}/${formatLinkPath(target)}`;
+    const url = formatLinkUrl(dependencies, target);
     queueMail(transaction, dependencies, {
       id,
       userId: user.id,
