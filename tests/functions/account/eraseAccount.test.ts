@@ -1,0 +1,116 @@
+import {deleteAccount} from '../../../functions/src/account/deleteAccount';
+import {
+  eraseAccount,
+  retryAccountDeletions,
+} from '../../../functions/src/account/eraseAccount';
+import {cancelBooking} from '../../../functions/src/bookings/cancelBooking';
+import {createLocationShare} from '../../../functions/src/locationShares/createLocationShare';
+import {answerInvite, bookBikes} from '../../support/bookings';
+import {findDocumentPaths} from '../../support/findDocumentPaths';
+import {submitIdPhotos} from '../../support/idCheck';
+import {finishPendingPayments, seedCard} from '../../support/payments';
+import {endRide, startActiveRide} from '../../support/rides';
+import {seedRiderWithCard} from '../../support/rideScenario';
+import {seedFleet, seedFleetAccess, seedUser} from '../../support/seed';
+import {setUpServer} from '../../support/server';
+import {sendReport, sendTicket} from '../../support/supportRequests';
+
+const server = setUpServer();
+const USER_ID = 'departing';
+const EMAIL = 'departing@example.com';
+const IDENTITY_PATTERN = /Departing Rider|departing@example\.com|5035550142/;
+
+beforeEach(async () => {
+  await seedFleet(server, {
+    bikes: ['04217', '00002', '00003', '00004'].map(qrCode => ({qrCode})),
+  });
+  await seedRiderWithCard(server, 'other');
+  await seedUser(server, {
+    id: USER_ID,
+    name: 'Departing Rider',
+    agreementSignedName: 'Departing Rider',
+    phone: '+15035550142',
+  });
+  await seedCard(server, USER_ID);
+  await seedFleetAccess(server, USER_ID, 'fleet-1');
+  await submitIdPhotos(server, USER_ID);
+  await sendTicket(server, {}, USER_ID);
+  await sendReport(server, {}, USER_ID);
+  await completeSharedRide(USER_ID, 'other@example.com');
+  await completeSharedRide('other', EMAIL);
+  await exchangeInvites();
+  await finishPendingPayments(server);
+  await deleteAccount(server.dependencies, USER_ID);
+});
+
+async function completeSharedRide(userId: string, viewerEmail: string) {
+  const ride = await startActiveRide(server, userId);
+  await createLocationShare(server.dependencies, userId, {
+    requestId: 'share',
+    rideId: ride.id,
+    email: viewerEmail,
+  });
+  await endRide(server, ride);
+}
+
+async function exchangeInvites() {
+  const otherBookingId = await bookBikes(
+    server,
+    {quantity: 2, riderEmails: [EMAIL]},
+    'other',
+  );
+  await answerInvite(server, otherBookingId, 'accepted', USER_ID);
+  const bookingId = await bookBikes(
+    server,
+    {quantity: 2, riderEmails: ['other@example.com']},
+    USER_ID,
+  );
+  await answerInvite(server, bookingId, 'accepted', 'other');
+  await cancelBooking(server.dependencies, USER_ID, {bookingId});
+}
+
+it('leaves the name, email and phone number nowhere in the database', async () => {
+  await eraseAccount(server.dependencies, USER_ID);
+
+  expect(await findDocumentPaths(server, IDENTITY_PATTERN)).toEqual([]);
+});
+
+it('keeps the user id only in financial records', async () => {
+  await eraseAccount(server.dependencies, USER_ID);
+
+  const paths = await findDocumentPaths(server, /departing/);
+  expect(new Set(paths.map(path => path.split('/').at(-2)))).toEqual(
+    new Set([
+      'bookings',
+      'cardRefunds',
+      'ledger',
+      'payments',
+      'receipts',
+      'rides',
+    ]),
+  );
+});
+
+it('deletes the Auth user', async () => {
+  const {auth} = server.dependencies;
+  await auth.createUser({uid: USER_ID});
+
+  await eraseAccount(server.dependencies, USER_ID);
+
+  await expect(auth.getUser(USER_ID)).rejects.toMatchObject({
+    code: 'auth/user-not-found',
+  });
+});
+
+it('finishes from the schedule after an interruption', async () => {
+  jest
+    .spyOn(server.firestore, 'recursiveDelete')
+    .mockRejectedValueOnce(new Error('Injected fault'));
+  await expect(eraseAccount(server.dependencies, USER_ID)).rejects.toThrow(
+    'Injected fault',
+  );
+
+  await retryAccountDeletions(server.dependencies);
+
+  expect(await findDocumentPaths(server, IDENTITY_PATTERN)).toEqual([]);
+});
