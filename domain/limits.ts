@@ -7,6 +7,7 @@ export const MAX_BOOKING_QUANTITY = 20;
 export const MAX_BOOKING_DAY_COUNT = 30;
 export const MAX_BOOKING_ADVANCE_DAYS = 180;
 export const MAX_UNPAID_BOOKING_COUNT = 2;
+export const MAX_DAILY_FAULT_WAIVER_COUNT = 2;
 
 /** Sliding windows. The subject is a user unless the name says otherwise. */
 export const RATE_LIMITS = {

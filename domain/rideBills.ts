@@ -1,7 +1,10 @@
+import {sumCents} from './money';
 import {getRideCostLines} from './receiptLines';
 import {getRideMeter} from './rideMeter';
 import type {ReceiptLine} from './schemas/receipt';
 import type {FinishedRide} from './schemas/ride';
+
+export const FAULT_WAIVER_LABEL = 'Faulty bike';
 
 export interface RideBill {
   receiptId: string;
@@ -25,8 +28,10 @@ export function getRideBills(
     ? [{label: 'Out-of-area fee', cents: chargedFeeCents}]
     : [];
   const chargeLines = [...getTimeLines(ride, currency), ...feeLines];
-  if (payerUserId === userId || chargeLines.length === 0) {
-    const lines = [...bookingLines, ...chargeLines];
+  const isWaived = ride.faultWaiver === 'granted';
+  if (isWaived || payerUserId === userId || chargeLines.length === 0) {
+    const waiverLines = isWaived ? [createWaiverLine(chargeLines)] : [];
+    const lines = [...bookingLines, ...chargeLines, ...waiverLines];
     return {riderBill: {receiptId: id, userId, lines}, organizerBill: null};
   }
   return {
@@ -36,6 +41,14 @@ export function getRideBills(
       userId: payerUserId,
       lines: chargeLines,
     },
+  };
+}
+
+function createWaiverLine(chargeLines: ReceiptLine[]): ReceiptLine {
+  return {
+    label: FAULT_WAIVER_LABEL,
+    detail: 'You reported a problem, so this ride is free',
+    cents: sumCents(chargeLines.map(line => -line.cents)),
   };
 }
 

@@ -52,6 +52,8 @@ export function createRideDocument({
     endReason: null,
     failureReason: null,
     ticketId: null,
+    faultWaiver: null,
+    faultCategory: null,
     chargedFeeCents: 0,
     totalCents: 0,
     reviewReasons: [],

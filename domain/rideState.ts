@@ -5,7 +5,9 @@ import {DAY_MS, SECOND_MS} from './time';
 
 const MAX_PAUSE_MS = DAY_MS;
 
-const ACTIONS_BY_STATE: Record<Ride['state'], RideAction[]> = {
+export type RideEventAction = RideAction | 'report_fault';
+
+const ACTIONS_BY_STATE: Record<Ride['state'], RideEventAction[]> = {
   unlocking: ['unlock', 'cancel'],
   active: ['pause', 'end'],
   paused: ['resume', 'end'],
@@ -14,7 +16,7 @@ const ACTIONS_BY_STATE: Record<Ride['state'], RideAction[]> = {
   failed: [],
 };
 
-export function canPerformAction(ride: Ride, action: RideAction): boolean {
+export function canPerformAction(ride: Ride, action: RideEventAction): boolean {
   return ACTIONS_BY_STATE[ride.state].includes(action);
 }
 
@@ -31,7 +33,7 @@ export function isSettlementDue(ride: Ride): boolean {
   return ride.state === 'ending' && !ride.isSettlementHeld;
 }
 
-export function getEventAction(event: RideEvent): RideAction {
+export function getEventAction(event: RideEvent): RideEventAction {
   switch (event.kind) {
     case 'acknowledgement':
       return event.acknowledgement.action;
@@ -39,6 +41,8 @@ export function getEventAction(event: RideEvent): RideAction {
       return 'cancel';
     case 'stuck_lock':
       return 'end';
+    case 'fault_report':
+      return 'report_fault';
   }
 }
 
@@ -46,6 +50,11 @@ export function getEventAction(event: RideEvent): RideAction {
 export function applyRideEvent(ride: Ride, event: RideEvent): Ride {
   if (event.kind === 'acknowledgement') {
     return applyAcknowledgement(ride, event.acknowledgement);
+  }
+  if (event.kind === 'fault_report') {
+    return ride.faultWaiver === null || ride.faultCategory !== null
+      ? ride
+      : {...ride, faultCategory: event.category};
   }
   if (!canPerformAction(ride, getEventAction(event))) {
     return ride;

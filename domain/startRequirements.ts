@@ -19,6 +19,8 @@ export interface StartConditions {
   bike: Pick<Bike, 'status' | 'reservedUntil'>;
   /** The organizer pays for a booked ride, so its rider needs no payment method. */
   isBooked: boolean;
+  /** True when the reservation on `bike` is the user's own. */
+  isReservedByUser?: boolean;
   nowMs: number;
 }
 
@@ -28,9 +30,10 @@ export function getStartBlocker({
   fleet,
   bike,
   isBooked,
+  isReservedByUser = false,
   nowMs,
 }: StartConditions): StartBlocker | null {
-  if (getBikeStatus(bike, nowMs) !== 'available') {
+  if (!isReservedByUser && getBikeStatus(bike, nowMs) !== 'available') {
     return 'bike_unavailable';
   }
   if (!getOpeningStatus(fleet, nowMs).isOpen) {

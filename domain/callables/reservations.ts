@@ -1,3 +1,21 @@
-export const reservationCallables = {};
+import {z} from 'zod';
+import {idSchema, instantSchema} from '../schemas/common';
+import {bikeKeySchema} from '../schemas/fleet';
+import {reservationSchema} from '../schemas/reservation';
 
-export type ReservationRefusalReason = never;
+export const reservationCallables = {
+  reserveBike: {
+    input: bikeKeySchema.extend({requestId: idSchema}),
+    output: z.object({
+      reservation: reservationSchema,
+      serverTimeMs: instantSchema,
+    }),
+  },
+  cancelReservation: {
+    input: z.object({reservationId: idSchema}),
+    output: z.void(),
+  },
+};
+
+export type ReservationRefusalReason =
+  'reservation_not_offered' | 'reservation_exists';

@@ -75,5 +75,6 @@ export type RideRefusalReason =
   | 'ride_not_found'
   | 'ride_event_invalid'
   | 'lock_unreachable'
+  | 'fault_waiver_unavailable'
   | 'outside_boundary'
   | 'out_of_area_fee_unconfirmed';

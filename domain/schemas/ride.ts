@@ -18,6 +18,7 @@ import {
   lockTransportSchema,
   sequenceNumberSchema,
 } from './lock';
+import {problemCategorySchema} from './support';
 
 const pauseSchema = z.object({
   startedAt: instantSchema,
@@ -41,6 +42,7 @@ const reviewReasonSchema = z.enum([
   'outside_boundary',
   'out_of_area_fee_unconfirmed',
   'lock_used_after_end',
+  'fault_waiver_refused',
 ]);
 export type ReviewReason = z.infer<typeof reviewReasonSchema>;
 
@@ -92,6 +94,13 @@ export const rideSchema = z.object({
   failureReason: defaultToNull(failureReasonSchema),
   /** The ticket opened for a lock that did not close. */
   ticketId: defaultToNull(idSchema),
+  /**
+   * Null when the pricing or the daily limit allows no waiver. `pending`: the lock's
+   * log shows an end within the waiver's limits, and the phone has not synced.
+   */
+  faultWaiver: defaultToNull(z.enum(['offered', 'pending', 'granted'])),
+  /** What the rider reported as wrong with the bike. */
+  faultCategory: defaultToNull(problemCategorySchema),
   /** The out-of-area fee that applies to this ride. */
   chargedFeeCents: centsSchema,
   /** The receipt's total; 0 until the ride is settled. */
@@ -119,6 +128,8 @@ export const endDetailsSchema = z.object({
   position: defaultToNull(positionSchema),
   /** The out-of-area fee that the rider accepted; 0 when none was shown. */
   confirmedFeeCents: centsSchema,
+  /** True when the rider was told that this end is free. */
+  expectsFaultWaiver: z.boolean().default(false),
   endPhotoId: defaultToNull(idSchema),
 });
 export type EndDetails = z.infer<typeof endDetailsSchema>;
@@ -131,6 +142,7 @@ export const rideEventSchema = z.discriminatedUnion('kind', [
     endDetails: defaultToNull(endDetailsSchema),
   }),
   z.object({kind: z.literal('cancellation'), reason: failureReasonSchema}),
+  z.object({kind: z.literal('fault_report'), category: problemCategorySchema}),
   z.object({
     kind: z.literal('stuck_lock'),
     /** The phone's estimate of the lock's time. */

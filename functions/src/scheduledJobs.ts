@@ -3,13 +3,11 @@ import {bookingJobs} from './bookings';
 import type {ScheduledJob} from './core/triggers';
 import {mailJobs} from './mail';
 import {paymentJobs} from './payments';
-import {reservationJobs} from './reservations';
 import {rideJobs} from './rides';
 
 /** Each runs once a minute and finishes work that is still pending. */
 export const scheduledJobs: Record<string, ScheduledJob> = {
   ...rideJobs,
-  ...reservationJobs,
   ...paymentJobs,
   ...bookingJobs,
   ...accountJobs,

@@ -1,4 +1,5 @@
 import {useBookingReminders} from '../hooks/bookings/useBookingReminders';
+import {useReservationSync} from '../hooks/reservations/useReservationSync';
 import {useRideBackgroundTasks} from '../hooks/ride/useRideBackgroundTasks';
 import {useRideSync} from '../hooks/ride/useRideSync';
 import {useFeedbackSync} from '../hooks/support/useFeedbackSync';
@@ -8,6 +9,7 @@ import {usePushMessages} from '../hooks/support/usePushMessages';
 export function BackgroundTasks() {
   useRideSync();
   useRideBackgroundTasks();
+  useReservationSync();
   useBookingReminders();
   useFeedbackSync();
   usePushMessages();

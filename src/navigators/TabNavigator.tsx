@@ -15,6 +15,7 @@ import {ScreenName} from '../routes/screenName';
 import {MapScreen} from '../screens/map/MapScreen';
 import {ScannerScreen} from '../screens/map/ScannerScreen';
 import {ProfileScreen} from '../screens/profile/ProfileScreen';
+import {ReservationPanel} from '../screens/reservations/ReservationPanel';
 import {ActiveRideCard} from '../screens/ride/ActiveRideCard';
 import {TripsScreen} from '../screens/trips/TripsScreen';
 import {WalletScreen} from '../screens/wallet/WalletScreen';
@@ -54,6 +55,7 @@ function createTabRoute(
 function renderTabBar(props: BottomTabBarProps) {
   return (
     <>
+      <ReservationPanel />
       <ActiveRideCard />
       <TabBar {...props} />
     </>

@@ -13,6 +13,7 @@ import {deviceSlice} from './features/deviceSlice';
 import {linkSlice} from './features/linkSlice';
 import {createMapReducers} from './features/map/reducers';
 import {createPhotoReducers} from './features/photos/reducers';
+import {createReservationReducers} from './features/reservations/reducers';
 import {createRideReducers} from './features/ride/reducers';
 import {sessionSlice} from './features/sessionSlice';
 import {createSupportReducers} from './features/support/reducers';
@@ -27,6 +28,7 @@ function createRootReducer(persistSlice: PersistSlice) {
     session: persistSlice(sessionSlice, {version: 1}),
     ...createMapReducers(persistSlice),
     ...createPhotoReducers(persistSlice),
+    ...createReservationReducers(persistSlice),
     ...createRideReducers(persistSlice),
     ...createSupportReducers(persistSlice),
   });

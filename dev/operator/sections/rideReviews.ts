@@ -28,6 +28,8 @@ const REASON_TEXTS: Record<ReviewReason, string> = {
   outside_boundary: 'The ride ended outside the fleet boundary.',
   out_of_area_fee_unconfirmed:
     'The ride ended outside a parking area, with no fee confirmed.',
+  fault_waiver_refused:
+    'The rider expected a faulty-bike waiver that was not granted.',
   lock_used_after_end: 'The lock was used after the ride ended.',
 };
 

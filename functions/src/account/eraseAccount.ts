@@ -7,6 +7,7 @@ import {getTypedCollection, processEachDocument} from '../core/firestore';
 import {eraseLocationShares} from '../locationShares/eraseLocationShares';
 import {erasePayments} from '../payments/erasePayments';
 import {erasePhotos} from '../photos/erasePhotos';
+import {eraseReservation} from '../reservations/eraseReservation';
 import {eraseRides} from '../rides/eraseRides';
 import {eraseSupportData} from '../support/eraseSupportData';
 import {getIdChecksRef} from './idChecks';
@@ -23,6 +24,7 @@ type EraseStep = (
 // eraseSupportData is last because it also deletes the mail and alerts that other steps queue.
 const ERASE_STEPS: EraseStep[] = [
   deleteAuthUser,
+  eraseReservation,
   eraseEntitlements,
   erasePhotos,
   eraseLocationShares,

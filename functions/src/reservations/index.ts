@@ -1,3 +1,8 @@
-export const reservationFunctions = {};
+import {defineCallable} from '../core/callable';
+import {cancelReservation} from './cancelReservation';
+import {reserveBike} from './reserveBike';
 
-export const reservationJobs = {};
+export const reservationFunctions = {
+  reserveBike: defineCallable('reserveBike', reserveBike),
+  cancelReservation: defineCallable('cancelReservation', cancelReservation),
+};

@@ -6,8 +6,7 @@ import {
 import {createRequestError} from '../core/requestError';
 import {getOpenRideRef, getRidesRef} from './references';
 
-/** Throws while the user has an open ride, or is the rider or the payer of an unsettled one. */
-export async function assertNoOpenRide(
+export async function assertNoRideInProgress(
   transaction: Transaction,
   firestore: Firestore,
   userId: string,
@@ -18,6 +17,15 @@ export async function assertNoOpenRide(
       `userId ${userId} has an open ride`,
     );
   }
+}
+
+/** Throws while the user has an open ride, or is the rider or the payer of an unsettled one. */
+export async function assertNoOpenRide(
+  transaction: Transaction,
+  firestore: Firestore,
+  userId: string,
+): Promise<void> {
+  await assertNoRideInProgress(transaction, firestore, userId);
   const unsettledRides = await transaction.get(
     getRidesRef(firestore)
       .where(

@@ -5,7 +5,10 @@ import {
   type Transaction,
 } from 'firebase-admin/firestore';
 import {z} from 'zod';
-import type {Bike} from '../../../domain/schemas/fleet';
+import type {Bike, BikeKey} from '../../../domain/schemas/fleet';
+import {createRequestError} from '../core/requestError';
+
+const MAX_CLAIM_COUNT = 3;
 
 interface BikeClaim {
   /** The bike as it was when it was found available. */
@@ -46,4 +49,21 @@ export async function claimBike<Holder>(
     }
     throw error;
   }
+}
+
+/** Repeats a lost claim, so that its checks name the cause or a battery update is ignored. */
+export async function retryClaim<Holder>(
+  {bikeId}: BikeKey,
+  attemptClaim: () => Promise<Holder | null>,
+): Promise<Holder> {
+  for (let claimCount = 0; claimCount < MAX_CLAIM_COUNT; claimCount += 1) {
+    const holder = await attemptClaim();
+    if (holder) {
+      return holder;
+    }
+  }
+  throw createRequestError(
+    'bike_unavailable',
+    `Bike ${bikeId} changed during each of ${MAX_CLAIM_COUNT} claims`,
+  );
 }

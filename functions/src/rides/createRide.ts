@@ -1,7 +1,9 @@
 import type {Transaction} from 'firebase-admin/firestore';
 import type {CallableInput} from '../../../domain/callables';
+import {isBikeHeldBy} from '../../../domain/reservation';
 import {createRideDocument} from '../../../domain/rideDocument';
 import type {Bike} from '../../../domain/schemas/fleet';
+import type {Reservation} from '../../../domain/schemas/reservation';
 import type {Ride} from '../../../domain/schemas/ride';
 import {
   assertBikeNotNeededByBookings,
@@ -10,12 +12,23 @@ import {
 import {payForBookedStart} from '../bookings/payForBookedStart';
 import type {Dependencies} from '../core/dependencies';
 import {createRequestError} from '../core/requestError';
-import {loadUser} from '../core/users';
 import {verifyDefaultPaymentMethod} from '../payments/paymentMethods';
 import {getPhotoRef} from '../photos/photoReferences';
+import {prepareReservationRelease} from '../reservations/reservations';
 import {claimBike} from './claimBike';
+import {canOfferFaultWaiver} from './faultWaiverLimit';
 import {getOpenRideRef, getRideRef} from './references';
-import {assertCanStart, loadStartContext} from './startEligibility';
+import {
+  assertCanStart,
+  assertCanStillStart,
+  loadStartContext,
+} from './startEligibility';
+
+interface RideStart {
+  ride: Ride;
+  bike: Bike;
+  activeReservation: Reservation | null;
+}
 
 /** Resolves with null when another request claimed the bike or the rider first. */
 export async function createRide(
@@ -26,15 +39,19 @@ export async function createRide(
 ): Promise<Ride | null> {
   const {firestore, getCurrentTimeMs} = dependencies;
   const {bookingId, startPhotoId} = input;
-  const {user, bikeSnapshot, ...documents} = await loadStartContext(
-    firestore,
-    userId,
-    input,
-  );
+  const {user, bikeSnapshot, reservation, ...documents} =
+    await loadStartContext(firestore, userId, input);
   const {fleet, bike} = documents;
 
   const isBooked = bookingId !== null;
-  const conditions = {user, fleet, bike, isBooked, nowMs: getCurrentTimeMs()};
+  const conditions = {
+    user,
+    fleet,
+    bike,
+    isBooked,
+    isReservedByUser: isBikeHeldBy(bike, reservation),
+    nowMs: getCurrentTimeMs(),
+  };
   assertCanStart(conditions);
   if (fleet.requiresPhotos && !startPhotoId) {
     throw createRequestError(
@@ -56,15 +73,23 @@ export async function createRide(
       startPhotoId && getPhotoRef(firestore, userId, startPhotoId).path,
     nowMs: getCurrentTimeMs(),
   });
+  const isWaiverOffered = await canOfferFaultWaiver(firestore, onDemandRide);
   const claim = {bikeSnapshot, reservedUntil: null};
   return claimBike(firestore, claim, async transaction => {
-    // The account or its last card can be removed while the processor answers.
-    const currentUser = await loadUser(firestore, userId, transaction);
-    assertCanStart({...conditions, user: currentUser});
-    const ride = await applyBookings(transaction, dependencies, bike, {
-      ...onDemandRide,
-      bookingId,
+    const [release] = await Promise.all([
+      prepareReservationRelease(transaction, dependencies, userId),
+      assertCanStillStart(transaction, firestore, conditions),
+    ]);
+    const ride = await applyBookings(transaction, dependencies, {
+      ride: {
+        ...onDemandRide,
+        bookingId,
+        faultWaiver: isWaiverOffered ? 'offered' : null,
+      },
+      bike,
+      activeReservation: release?.isActive ? release.reservation : null,
     });
+    release?.writeRelease(bike);
     transaction.create(getOpenRideRef(firestore, userId), {rideId});
     transaction.create(getRideRef(firestore, rideId), ride);
     return ride;
@@ -75,12 +100,17 @@ export async function createRide(
 async function applyBookings(
   transaction: Transaction,
   dependencies: Dependencies,
-  bike: Bike,
-  ride: Ride,
+  {ride, bike, activeReservation}: RideStart,
 ): Promise<Ride> {
   const {userId, bookingId} = ride;
   if (bookingId === null) {
-    await assertBikeNotNeededByBookings(transaction, dependencies, bike);
+    // Exchanging a reserved bike for one of its fleet and type leaves bookings as many as before.
+    const isExchange =
+      activeReservation?.fleetId === bike.fleetId &&
+      activeReservation.bikeType === bike.type;
+    if (!isExchange) {
+      await assertBikeNotNeededByBookings(transaction, dependencies, bike);
+    }
     return ride;
   }
   const {terms, recordOpenRide} = await prepareBookedStart(

@@ -1,3 +1,4 @@
+import {decideFaultWaiver} from '../../../domain/faultWaiver';
 import {decideRideEnd} from '../../../domain/rideEnd';
 import {isRideOpen, markForReview} from '../../../domain/rideState';
 import type {Position} from '../../../domain/schemas/common';
@@ -6,7 +7,7 @@ import type {Dependencies} from '../core/dependencies';
 import {getPhotoRef} from '../photos/photoReferences';
 import {loadEndLocation} from './rideGeometry';
 
-/** Returns the function that adds position, fee, photo and review marks to a ride that ends. */
+/** Returns the function that adds position, fee, photo, waiver and review marks to a ride that ends. */
 export async function prepareRideEnd(
   {firestore}: Dependencies,
   {fleetId, userId, outOfAreaFeeCents}: Ride,
@@ -15,18 +16,19 @@ export async function prepareRideEnd(
 ) {
   const phonePosition = endDetails?.position ?? null;
   const endPosition = phonePosition ?? lockPosition;
+  const expectsFaultWaiver = endDetails?.expectsFaultWaiver ?? false;
   const {reviewReasons, ...decision} = decideRideEnd({
     phonePosition,
     lockPosition,
     location: await loadEndLocation(firestore, fleetId, endPosition),
-    outOfAreaFeeCents,
+    outOfAreaFeeCents: expectsFaultWaiver ? 0 : outOfAreaFeeCents,
     confirmedFeeCents: endDetails?.confirmedFeeCents ?? 0,
   });
   const endPhotoUrl = endDetails?.endPhotoId
     ? getPhotoRef(firestore, userId, endDetails.endPhotoId).path
     : null;
 
-  return function completeEnd(previousRide: Ride, nextRide: Ride): Ride {
+  function applyEndDetails(previousRide: Ride, nextRide: Ride): Ride {
     if (isRideOpen(previousRide) && nextRide.state === 'ending') {
       return markForReview(
         {...nextRide, ...decision, endPosition, endPhotoUrl},
@@ -39,5 +41,17 @@ export async function prepareRideEnd(
       endPosition: nextRide.endPosition ?? endPosition,
       endPhotoUrl: nextRide.endPhotoUrl ?? endPhotoUrl,
     };
+  }
+
+  return function completeEnd(previousRide: Ride, nextRide: Ride): Ride {
+    const isPhoneUnsynced =
+      endDetails === null &&
+      (isRideOpen(previousRide) || previousRide.faultWaiver === 'pending');
+    const ride = decideFaultWaiver(applyEndDetails(previousRide, nextRide), {
+      isPhoneUnsynced,
+    });
+    return expectsFaultWaiver && ride.faultWaiver !== 'granted'
+      ? markForReview(ride, 'fault_waiver_refused')
+      : ride;
   };
 }

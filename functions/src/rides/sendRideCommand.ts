@@ -1,9 +1,17 @@
 import type {CallableOutput} from '../../../domain/callables';
 import type {CommandEvent} from '../../../domain/callables/rides';
+import {
+  getWaivedEndBlocker,
+  type WaivedEndBlocker,
+} from '../../../domain/faultWaiver';
 import {getUnlockFailureReason} from '../../../domain/lockProtocol';
-import {getEndBlocker, omitOutdatedPosition} from '../../../domain/rideEnd';
+import {
+  type EndBlocker,
+  getEndBlocker,
+  omitOutdatedPosition,
+} from '../../../domain/rideEnd';
 import {isRideOpen} from '../../../domain/rideState';
-import type {EndDetails, Ride} from '../../../domain/schemas/ride';
+import type {Ride} from '../../../domain/schemas/ride';
 import type {Dependencies} from '../core/dependencies';
 import {createRequestError} from '../core/requestError';
 import {cancelRide} from './cancelRide';
@@ -15,13 +23,17 @@ export async function sendRideCommand(
   dependencies: Dependencies,
   ride: Ride,
   lock: RideLock,
-  {action, expectedSequenceNumber, expiresAt, endDetails}: CommandEvent,
+  command: CommandEvent,
 ): Promise<CallableOutput<'submitRideEvent'>> {
+  const {action, expectedSequenceNumber, expiresAt, endDetails} = command;
   if (!isRideOpen(ride)) {
     return {ride, lockResult: null};
   }
-  if (action === 'end') {
-    await assertCanEnd(dependencies, ride, lock, endDetails);
+  const blocker =
+    action === 'end' &&
+    (await findEndBlocker(dependencies, ride, lock, command));
+  if (blocker && !(await hasLockEnded(ride, lock))) {
+    throw createRequestError(blocker, `Ride ${ride.id} cannot end: ${blocker}`);
   }
 
   const reply = await lock.sendCommand(expectedSequenceNumber, {
@@ -52,24 +64,28 @@ export async function sendRideCommand(
   };
 }
 
-async function assertCanEnd(
+async function findEndBlocker(
   {firestore}: Dependencies,
   ride: Ride,
   lock: RideLock,
-  endDetails: EndDetails | null,
-): Promise<void> {
-  const position =
-    endDetails?.position ??
-    (await lock.getLockEvents(ride.sequenceNumber))?.position ??
-    null;
+  {expiresAt, endDetails}: CommandEvent,
+): Promise<EndBlocker | WaivedEndBlocker | null> {
+  if (endDetails?.expectsFaultWaiver) {
+    return getWaivedEndBlocker(ride, {
+      lockTimeMs: expiresAt,
+      positions: [endDetails.position, await loadLockPosition(ride, lock)],
+    });
+  }
+  const position = endDetails?.position ?? (await loadLockPosition(ride, lock));
   const location = await loadEndLocation(firestore, ride.fleetId, position);
-  const blocker = getEndBlocker(location, {
+  return getEndBlocker(location, {
     outOfAreaFeeCents: ride.outOfAreaFeeCents,
     confirmedFeeCents: endDetails?.confirmedFeeCents ?? 0,
   });
-  if (blocker && !(await hasLockEnded(ride, lock))) {
-    throw createRequestError(blocker, `Ride ${ride.id} cannot end: ${blocker}`);
-  }
+}
+
+async function loadLockPosition(ride: Ride, lock: RideLock) {
+  return (await lock.getLockEvents(ride.sequenceNumber))?.position ?? null;
 }
 
 async function hasLockEnded(ride: Ride, lock: RideLock): Promise<boolean> {

@@ -1,4 +1,5 @@
 import type {Transaction} from 'firebase-admin/firestore';
+import {getEarliestSettlementTime} from '../../../domain/faultWaiver';
 import {formatMoney} from '../../../domain/format';
 import {getRideBills, type RideBill} from '../../../domain/rideBills';
 import {isSettlementDue} from '../../../domain/rideState';
@@ -20,10 +21,13 @@ export async function settleRide(
   dependencies: Dependencies,
   knownRide: Ride,
 ): Promise<Ride> {
-  if (!isSettlementDue(knownRide)) {
+  const {configuration, firestore, getCurrentTimeMs} = dependencies;
+  if (
+    !isSettlementDue(knownRide) ||
+    getCurrentTimeMs() < getEarliestSettlementTime(knownRide)
+  ) {
     return knownRide;
   }
-  const {configuration, firestore, getCurrentTimeMs} = dependencies;
   const rideRef = getRideRef(firestore, knownRide.id);
   return firestore.runTransaction(async transaction => {
     const storedRide = await loadRequiredDocument(rideRef, transaction);

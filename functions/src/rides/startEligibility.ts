@@ -1,4 +1,4 @@
-import type {Firestore} from 'firebase-admin/firestore';
+import type {Firestore, Transaction} from 'firebase-admin/firestore';
 import type {BikeKey} from '../../../domain/schemas/fleet';
 import {
   getStartBlocker,
@@ -13,6 +13,7 @@ import {
 } from '../core/fleets';
 import {createRequestError} from '../core/requestError';
 import {loadUser} from '../core/users';
+import {getReservationRef} from '../reservations/reservations';
 
 /** The documents that decide whether `userId` may take a bike, and at what price. */
 export async function loadStartContext(
@@ -26,9 +27,11 @@ export async function loadStartContext(
     getBikeRef(firestore, bikeKey).get(),
   ]);
   const bike = bikeSnapshot.data();
-  const [operator, pricingSnapshot] = await Promise.all([
+  const [operator, pricingSnapshot, reservationSnapshot] = await Promise.all([
     loadRequiredDocument(getOperatorRef(firestore, fleet.operatorId)),
     bike && getPricingRef(firestore, fleet.id, bike.type).get(),
+    // Read after the bike, so that it includes the reservation that the bike shows.
+    getReservationRef(firestore, userId).get(),
   ]);
   const pricing = pricingSnapshot?.data();
   if (!bike || !pricing) {
@@ -37,7 +40,8 @@ export async function loadStartContext(
       `No bike ${bikeKey.bikeId} with pricing in fleet ${fleet.id}`,
     );
   }
-  return {user, fleet, operator, pricing, bike, bikeSnapshot};
+  const reservation = reservationSnapshot.data() ?? null;
+  return {user, fleet, operator, pricing, bike, bikeSnapshot, reservation};
 }
 
 export function assertCanStart(conditions: StartConditions): void {
@@ -48,4 +52,14 @@ export function assertCanStart(conditions: StartConditions): void {
       `userId ${conditions.user.id} cannot start a ride: ${blocker}`,
     );
   }
+}
+
+/** The account or its last card can be removed while the processor answers. */
+export async function assertCanStillStart(
+  transaction: Transaction,
+  firestore: Firestore,
+  conditions: StartConditions,
+): Promise<void> {
+  const user = await loadUser(firestore, conditions.user.id, transaction);
+  assertCanStart({...conditions, user});
 }

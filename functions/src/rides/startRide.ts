@@ -6,13 +6,11 @@ import type {Ride} from '../../../domain/schemas/ride';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
 import {createRequestError} from '../core/requestError';
+import {retryClaim} from './claimBike';
 import {createRide} from './createRide';
 import {loadRideSession} from './getRideSession';
 import {reconcileRide} from './reconcileRides';
 import {getOpenRideRef, getRideRef} from './references';
-
-/** A lost claim is tried again, so that the checks name its cause or a battery update is ignored. */
-const MAX_CLAIM_COUNT = 3;
 
 export async function startRide(
   dependencies: Dependencies,
@@ -20,19 +18,14 @@ export async function startRide(
   input: CallableInput<'startRide'>,
 ): Promise<RideSession> {
   const rideId = deriveDocumentId('ride', userId, input.requestId);
-  for (let claimCount = 0; claimCount < MAX_CLAIM_COUNT; claimCount += 1) {
-    const ride =
+  const ride = await retryClaim(
+    input,
+    async () =>
       (await getRideRef(dependencies.firestore, rideId).get()).data() ??
       (await findOpenRideOnBike(dependencies, userId, input)) ??
-      (await createRide(dependencies, userId, rideId, input));
-    if (ride) {
-      return loadRideSession(dependencies, ride);
-    }
-  }
-  throw createRequestError(
-    'bike_unavailable',
-    `Bike ${input.bikeId} changed during each of ${MAX_CLAIM_COUNT} claims`,
+      createRide(dependencies, userId, rideId, input),
   );
+  return loadRideSession(dependencies, ride);
 }
 
 /** Throws `ride_in_progress` when the user's open ride is on another bike. */

@@ -6,6 +6,7 @@ import {createRequestError} from '../core/requestError';
 import {cancelRide} from './cancelRide';
 import {recordAcknowledgements} from './recordAcknowledgements';
 import {loadOwnRide} from './references';
+import {reportFault} from './reportFault';
 import {reportStuckLock} from './reportStuckLock';
 import {loadRideLock, type RideLock} from './rideLock';
 import {sendRideCommand} from './sendRideCommand';
@@ -47,6 +48,8 @@ function recordEvent(
       return recordBluetoothEvent(dependencies, ride, lock, event);
     case 'cancellation':
       return cancelRide(dependencies, ride, lock, event.reason);
+    case 'fault_report':
+      return reportFault(dependencies, ride, event);
     case 'stuck_lock':
       return reportStuckLock(dependencies, ride, lock, event);
   }

@@ -1,4 +1,5 @@
 import {isDeepStrictEqual} from 'node:util';
+import {getEarliestSettlementTime} from '../../../domain/faultWaiver';
 import {
   isHoldingBike,
   isRideOpen,
@@ -9,6 +10,7 @@ import {MINUTE_MS} from '../../../domain/time';
 import type {Dependencies} from '../core/dependencies';
 import {loadRequiredDocument} from '../core/firestore';
 import {prepareBikeUpdate} from './prepareBikeUpdate';
+import {prepareFaultReport} from './prepareFaultReport';
 import {prepareRideClose} from './prepareRideClose';
 import {getRideRef} from './references';
 
@@ -37,12 +39,14 @@ export function updateRide(
 
     const nextRide = createRevision(changedRide, nowMs);
     const isClosing = isRideOpen(ride) && !isRideOpen(nextRide);
-    const [writeBike, writeClose] = await Promise.all([
+    const [writeBike, writeClose, writeFaultReport] = await Promise.all([
       prepareBikeUpdate(transaction, firestore, ride, nextRide),
       isClosing ? prepareRideClose(transaction, dependencies, nextRide) : null,
+      prepareFaultReport(transaction, dependencies, ride, nextRide),
     ]);
     writeBike?.();
     writeClose?.();
+    writeFaultReport?.();
     transaction.set(rideRef, nextRide);
     return nextRide;
   });
@@ -65,5 +69,7 @@ function getReconcileTime(ride: Ride, nowMs: number): number | null {
     return nowMs + OPEN_RIDE_INTERVAL_MS;
   }
   const hasPendingWork = isHoldingBike(ride) || isSettlementDue(ride);
-  return hasPendingWork ? nowMs + RETRY_INTERVAL_MS : null;
+  return hasPendingWork
+    ? Math.max(nowMs + RETRY_INTERVAL_MS, getEarliestSettlementTime(ride))
+    : null;
 }

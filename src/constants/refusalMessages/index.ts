@@ -45,7 +45,7 @@ export function getFailureMessage(error: unknown): string {
   return typeof message === 'string' ? message : message(failure);
 }
 
-function formatDelay(seconds: number): string {
+export function formatDelay(seconds: number): string {
   return seconds < 60
     ? formatCount(seconds, 'second')
     : formatCount(Math.ceil(seconds / 60), 'minute');

@@ -1,27 +1,34 @@
 import {useState} from 'react';
+import type {WaivedEndBlocker} from '../../../domain/faultWaiver';
 import {type EndBlocker, getEndBlocker} from '../../../domain/rideEnd';
 import type {Ride} from '../../../domain/schemas/ride';
+import type {ProblemCategory} from '../../../domain/schemas/support';
 import {queuePhoto} from '../../redux/features/photos/photoQueue';
 import {useAppNavigation} from '../useAppNavigation';
 import {usePhotoCapture} from '../usePhotoCapture';
 import {useAppDispatch} from '../useStore';
+import {useFaultWaiver} from './useFaultWaiver';
 import {useLockAttempt} from './useLockAttempt';
 import {useParkingStatus} from './useParkingStatus';
 
-type EndStep = EndBlocker | 'photo' | 'locking';
+type EndStep = EndBlocker | WaivedEndBlocker | 'fault' | 'photo' | 'locking';
 
-/** The steps of ending a ride: the location, then the photo, then the lock. */
+/** The steps of ending a ride: the location and the photo, or the fault; then the lock. */
 export function useEndRide(ride: Ride) {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const parking = useParkingStatus();
   const capture = usePhotoCapture('back');
   const lock = useLockAttempt();
+  const waiver = useFaultWaiver(ride, parking.position);
   const [confirmedFeeCents, setConfirmedFeeCents] = useState(0);
   const request = lock.attempt?.request;
   const endRequest = request?.action === 'end' ? request : null;
 
   function getStep(): EndStep {
+    if (!endRequest && waiver.isAccepted) {
+      return waiver.canEndForFree ? 'fault' : 'fault_waiver_unavailable';
+    }
     if (!endRequest) {
       const {outOfAreaFeeCents} = ride;
       return (
@@ -34,7 +41,8 @@ export function useEndRide(ride: Ride) {
     // The attempt checks the location again, with a newer fix or with the lock's position.
     const reason = lock.attempt?.failure?.reason;
     return reason === 'outside_boundary' ||
-      reason === 'out_of_area_fee_unconfirmed'
+      reason === 'out_of_area_fee_unconfirmed' ||
+      reason === 'fault_waiver_unavailable'
       ? reason
       : 'locking';
   }
@@ -54,11 +62,22 @@ export function useEndRide(ride: Ride) {
     lock.performAction({
       action: 'end',
       confirmedFeeCents,
+      expectsFaultWaiver: waiver.isAccepted,
       endPhotoId: photo?.photoId ?? null,
     });
     if (photo) {
       dispatch(queuePhoto('ride_end', photo));
     }
+  }
+
+  async function endWithFault(category: ProblemCategory) {
+    await waiver.reportFault(category);
+    endRide();
+  }
+
+  function declineWaiver() {
+    lock.dismissAttempt();
+    waiver.declineOffer();
   }
 
   function keepRiding() {
@@ -71,9 +90,15 @@ export function useEndRide(ride: Ride) {
     parking,
     capture,
     lock,
+    waiver,
     confirmFee,
     endRide,
+    endWithFault,
+    declineWaiver,
     keepRiding,
-    reportStuckLock: () => lock.reportStuckLock(endRequest?.endPhotoId ?? null),
+    reportStuckLock: () =>
+      lock.reportStuckLock(endRequest?.endPhotoId ?? null, {
+        expectsFaultWaiver: endRequest?.expectsFaultWaiver,
+      }),
   };
 }

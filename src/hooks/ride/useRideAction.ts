@@ -25,7 +25,7 @@ export function useRideAction() {
       dispatch(attemptCleared());
     },
     cancelRide: () => dispatch(cancelRide()),
-    reportStuckLock: (endPhotoId: string | null) =>
-      dispatch(reportStuckLock(endPhotoId)),
+    reportStuckLock: (...report: Parameters<typeof reportStuckLock>) =>
+      dispatch(reportStuckLock(...report)),
   };
 }

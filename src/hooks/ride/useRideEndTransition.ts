@@ -6,11 +6,12 @@ import {RIDE_END_MESSAGES} from '../../constants/rideEndMessages';
 import {ScreenName} from '../../routes/screenName';
 import {useAppNavigation} from '../useAppNavigation';
 
-/** Once the meter has stopped, replaces every screen above the tabs with Feedback. */
+/** Once the meter has stopped, replaces every screen above the tabs with Feedback, or with the receipt of a faulty bike. */
 export function useRideEndTransition(ride: Ride | null): void {
   const navigation = useAppNavigation();
   const rideId = ride?.id;
   const endReason = ride?.endReason;
+  const isWaived = ride?.faultWaiver === 'granted';
 
   useEffect(() => {
     if (!rideId || !endReason) {
@@ -20,14 +21,16 @@ export function useRideEndTransition(ride: Ride | null): void {
       tone: endReason === 'locked' ? 'success' : 'info',
       message: RIDE_END_MESSAGES[endReason],
     });
-    const name = ScreenName.Feedback;
-    const feedbackRoute = {key: `${name}-${rideId}`, name, params: {rideId}};
+    const {name, params} = isWaived
+      ? {name: ScreenName.Receipt, params: {receiptId: rideId}}
+      : {name: ScreenName.Feedback, params: {rideId}};
+    const route = {key: `${name}-${rideId}`, name, params};
     navigation.dispatch(state =>
       CommonActions.reset({
         ...state,
         index: 1,
-        routes: [...state.routes.slice(0, 1), feedbackRoute],
+        routes: [...state.routes.slice(0, 1), route],
       }),
     );
-  }, [endReason, navigation, rideId]);
+  }, [endReason, isWaived, navigation, rideId]);
 }

@@ -9,6 +9,7 @@ import {isRideOpen} from '../../../domain/rideState';
 import type {Ride} from '../../../domain/schemas/ride';
 import {BIKE_TYPE_ICONS} from '../../components/BikeTypeIcon';
 import {IconDisc} from '../../components/IconDisc';
+import {TabBarAccessory} from '../../components/TabBarAccessory';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {colors, radii, shadows, sizes, spacing} from '../../constants/theme';
@@ -28,7 +29,6 @@ const TITLES: Record<Ride['state'], string> = {
   failed: 'Last ride',
 };
 
-/** Takes its own space above the tab bar, so that it covers no tab's content. */
 export function ActiveRideCard() {
   const navigation = useAppNavigation();
   const ride = useLatestRide();
@@ -42,7 +42,7 @@ export function ActiveRideCard() {
   };
 
   return (
-    <View style={styles.container}>
+    <TabBarAccessory>
       <Touchable
         accessibilityHint="Opens your ride"
         onPress={() => navigation.navigate(ScreenName.ActiveRide)}
@@ -72,7 +72,7 @@ export function ActiveRideCard() {
           <ChevronRight color={colors.onPrimary} size={sizes.icon} />
         )}
       </Touchable>
-    </View>
+    </TabBarAccessory>
   );
 }
 
@@ -89,12 +89,6 @@ function describeSyncStatus({
 }
 
 const styles = StyleSheet.create({
-  container: {
-    paddingHorizontal: spacing.sm,
-    paddingTop: spacing.sm,
-    paddingBottom: sizes.tabBarDiscOverhang + spacing.xs,
-    backgroundColor: colors.background,
-  },
   card: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,20 +1,20 @@
-import Camera from 'lucide-react-native/icons/camera';
-import Lock from 'lucide-react-native/icons/lock';
+import type {ReactNode} from 'react';
 import type {Ride} from '../../../domain/schemas/ride';
 import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
 import {ListRow} from '../../components/ListRow';
 import {type PhotoCapture, PhotoField} from '../../components/PhotoField';
 import {Screen} from '../../components/Screen';
 import type {ParkingStatus} from '../../hooks/ride/useParkingStatus';
 import {useMoneyFormat} from '../../hooks/useMoneyFormat';
 import {describeParking} from './describeParking';
+import {EndRideButtons} from './EndRideButtons';
 import {RideSummaryCard} from './RideSummaryCard';
 
 interface EndPhotoStepProps {
   ride: Ride;
   parking: ParkingStatus;
   capture: PhotoCapture;
+  waiverOffer: ReactNode;
   onEnd(): void;
 }
 
@@ -22,21 +22,17 @@ export function EndPhotoStep({
   ride,
   parking,
   capture,
+  waiverOffer,
   onEnd,
 }: EndPhotoStepProps) {
   const fee = useMoneyFormat()(ride.outOfAreaFeeCents);
-  const isPhotoMissing = ride.requiresPhotos && !capture.photo;
-
-  const footer = isPhotoMissing ? (
-    <>
-      <Button icon={Camera} label="Take photo" onPress={capture.takePhoto} />
-      {/* A broken camera must not keep the meter running. */}
-      {capture.hasCameraFailed && (
-        <Button variant="link" label="End without a photo" onPress={onEnd} />
-      )}
-    </>
-  ) : (
-    <Button icon={Lock} label="Lock and end ride" onPress={onEnd} />
+  const footer = (
+    <EndRideButtons
+      label="Lock and end ride"
+      requiresPhoto={ride.requiresPhotos}
+      capture={capture}
+      onEnd={onEnd}
+    />
   );
 
   return (
@@ -52,6 +48,7 @@ export function EndPhotoStep({
       ) : (
         <ListRow {...describeParking(parking)} />
       )}
+      {waiverOffer}
       <PhotoField
         label="Parked bike"
         hint="Show the whole bike, upright and clear of the path."

@@ -1,6 +1,9 @@
 import type {Ride} from '../../../domain/schemas/ride';
 import {useEndRide} from '../../hooks/ride/useEndRide';
 import {EndPhotoStep} from './EndPhotoStep';
+import {FaultStep} from './FaultStep';
+import {FaultWaiverOffer} from './FaultWaiverOffer';
+import {FaultWaiverUnavailableStep} from './FaultWaiverUnavailableStep';
 import {LockingStep} from './LockingStep';
 import {OutOfAreaStep} from './OutOfAreaStep';
 import {OutsideBoundaryStep} from './OutsideBoundaryStep';
@@ -10,15 +13,22 @@ interface EndRideStepsProps {
 }
 
 export function EndRideSteps({ride}: EndRideStepsProps) {
-  const {step, parking, capture, lock, ...actions} = useEndRide(ride);
+  const {step, parking, capture, lock, waiver, ...actions} = useEndRide(ride);
+  const waiverOffer = <FaultWaiverOffer waiver={waiver} />;
   switch (step) {
     case 'outside_boundary':
-      return <OutsideBoundaryStep onKeepRiding={actions.keepRiding} />;
+      return (
+        <OutsideBoundaryStep
+          waiverOffer={waiverOffer}
+          onKeepRiding={actions.keepRiding}
+        />
+      );
     case 'out_of_area_fee_unconfirmed':
       return (
         <OutOfAreaStep
           ride={ride}
           isFeeCertain={parking.isCovered || lock.attempt !== null}
+          waiverOffer={waiverOffer}
           onConfirm={actions.confirmFee}
           onKeepRiding={actions.keepRiding}
         />
@@ -29,7 +39,24 @@ export function EndRideSteps({ride}: EndRideStepsProps) {
           ride={ride}
           parking={parking}
           capture={capture}
+          waiverOffer={waiverOffer}
           onEnd={actions.endRide}
+        />
+      );
+    case 'fault':
+      return (
+        <FaultStep
+          ride={ride}
+          capture={capture}
+          onEnd={actions.endWithFault}
+          onBack={actions.declineWaiver}
+        />
+      );
+    case 'fault_waiver_unavailable':
+      return (
+        <FaultWaiverUnavailableStep
+          ride={ride}
+          onContinue={actions.declineWaiver}
         />
       );
     case 'locking':

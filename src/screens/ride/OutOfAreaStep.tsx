@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import type {Ride} from '../../../domain/schemas/ride';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
@@ -9,6 +10,7 @@ interface OutOfAreaStepProps {
   ride: Ride;
   /** False when the phone has not stored the parking areas at this position. */
   isFeeCertain: boolean;
+  waiverOffer: ReactNode;
   onConfirm(): void;
   onKeepRiding(): void;
 }
@@ -16,6 +18,7 @@ interface OutOfAreaStepProps {
 export function OutOfAreaStep({
   ride,
   isFeeCertain,
+  waiverOffer,
   onConfirm,
   onKeepRiding,
 }: OutOfAreaStepProps) {
@@ -48,6 +51,7 @@ export function OutOfAreaStep({
         }
         message={`Ending here ${verb} a ${fee} out-of-area fee${taxNote}${payerNote}.`}
       />
+      {waiverOffer}
       <ParkingCard />
     </Screen>
   );

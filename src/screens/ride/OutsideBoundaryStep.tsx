@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Screen} from '../../components/Screen';
@@ -5,10 +6,14 @@ import {getFailureMessage} from '../../constants/refusalMessages';
 import {ParkingCard} from './ParkingCard';
 
 interface OutsideBoundaryStepProps {
+  waiverOffer: ReactNode;
   onKeepRiding(): void;
 }
 
-export function OutsideBoundaryStep({onKeepRiding}: OutsideBoundaryStepProps) {
+export function OutsideBoundaryStep({
+  waiverOffer,
+  onKeepRiding,
+}: OutsideBoundaryStepProps) {
   return (
     <Screen
       title="End ride"
@@ -19,6 +24,7 @@ export function OutsideBoundaryStep({onKeepRiding}: OutsideBoundaryStepProps) {
         title="You can’t end your ride here"
         message={getFailureMessage({reason: 'outside_boundary'})}
       />
+      {waiverOffer}
       <ParkingCard />
     </Screen>
   );

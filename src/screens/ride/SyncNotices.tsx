@@ -1,19 +1,26 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type {RideEventAction} from '../../../domain/rideState';
 import {Banner} from '../../components/Banner';
 import {getFailureMessage} from '../../constants/refusalMessages';
 import {useRideQueue} from '../../hooks/ride/useRideQueue';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectIsOnline} from '../../redux/features/deviceSlice';
-import {LOCK_ACTION_TEXTS} from './lockActionTexts';
+
+const EVENT_NOUNS: Record<RideEventAction, string> = {
+  unlock: 'unlock',
+  pause: 'pause',
+  resume: 'resume',
+  end: 'end of ride',
+  cancel: 'cancellation',
+  report_fault: 'problem report',
+};
 
 /** The ride events that wait to sync, and those that the server rejected. */
 export function SyncNotices() {
   const {queuedEvents, rejectedEvents, dismissRejectedEvent, syncNow} =
     useRideQueue();
   const isOnline = useAppSelector(selectIsOnline);
-  const queuedNouns = queuedEvents.map(
-    ({action}) => LOCK_ACTION_TEXTS[action].noun,
-  );
+  const queuedNouns = queuedEvents.map(({action}) => EVENT_NOUNS[action]);
 
   return (
     <>
@@ -21,7 +28,7 @@ export function SyncNotices() {
         <Banner
           key={id}
           tone="error"
-          title={`We couldn’t record your ${LOCK_ACTION_TEXTS[action].noun}`}
+          title={`We couldn’t record your ${EVENT_NOUNS[action]}`}
           message={getFailureMessage(failure)}
           onDismiss={() => dismissRejectedEvent(id)}
         />

@@ -55,6 +55,7 @@ export function buildEndDetails(
   return {
     position: DEMO_CITY_CENTER,
     confirmedFeeCents: 0,
+    expectsFaultWaiver: false,
     endPhotoId: null,
     ...overrides,
   };

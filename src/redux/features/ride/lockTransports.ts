@@ -1,4 +1,8 @@
 import type {CommandEvent} from '../../../../domain/callables/rides';
+import {
+  getWaivedEndBlocker,
+  type WaivedEndBlocker,
+} from '../../../../domain/faultWaiver';
 import {classifyEndLocation} from '../../../../domain/geofence';
 import {
   COMMAND_LIFETIME_MS,
@@ -54,8 +58,9 @@ export function sendBluetoothCommand(
   {action, endDetails}: RideCommand,
 ): CommandThunk {
   return async dispatch => {
-    const blocker =
-      endDetails && (await dispatch(findEndBlocker(ride, endDetails)));
+    const blocker = endDetails?.expectsFaultWaiver
+      ? await dispatch(findWaivedEndBlocker(ride, endDetails))
+      : endDetails && (await dispatch(findEndBlocker(ride, endDetails)));
     if (blocker) {
       throw new RideActionError(blocker);
     }
@@ -98,6 +103,23 @@ function findEndBlocker(
     return getEndBlocker(location, {
       outOfAreaFeeCents: ride.outOfAreaFeeCents,
       confirmedFeeCents: endDetails.confirmedFeeCents,
+    });
+  };
+}
+
+function findWaivedEndBlocker(
+  ride: Ride,
+  endDetails: EndDetails,
+): AppThunk<Promise<WaivedEndBlocker | null>> {
+  return async dispatch => {
+    const status = await dispatch(exchangeMessage(ride, null));
+    // After a lost reply, the repeated command only fetches the acknowledgement.
+    if (status.acknowledgements.at(-1)?.action === 'end') {
+      return null;
+    }
+    return getWaivedEndBlocker(ride, {
+      lockTimeMs: dispatch(estimateLockTime()) + COMMAND_LIFETIME_MS,
+      positions: [endDetails.position, status.position],
     });
   };
 }

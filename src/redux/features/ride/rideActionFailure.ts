@@ -35,6 +35,7 @@ export function convertToRideActionFailure(error: unknown): RideActionFailure {
 const TRANSPORT_INDEPENDENT_REASONS: RideActionFailure['reason'][] = [
   'outside_boundary',
   'out_of_area_fee_unconfirmed',
+  'fault_waiver_unavailable',
   'lock_did_not_open',
   'lock_did_not_close',
 ];

@@ -1,10 +1,10 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {LockTransport} from '../../../../domain/schemas/lock';
+import type {EndChoices} from './endDetails';
 import {canBluetoothResolve, type RideActionFailure} from './rideActionFailure';
 
 export type RideActionRequest =
-  | {action: 'unlock' | 'pause' | 'resume'}
-  | {action: 'end'; confirmedFeeCents: number; endPhotoId: string | null};
+  {action: 'unlock' | 'pause' | 'resume'} | ({action: 'end'} & EndChoices);
 
 /** The rider's latest action, until it succeeds. */
 export interface RideAttempt {

@@ -1,4 +1,5 @@
 import {v4 as createUuid} from 'uuid';
+import {getWaivedEndDeadline} from '../../../../domain/faultWaiver';
 import {canPerformAction, getEventAction} from '../../../../domain/rideState';
 import type {RideEvent} from '../../../../domain/schemas/ride';
 import {
@@ -40,11 +41,18 @@ export function cancelRide(): AppThunk<Promise<void>> {
 
 export function reportStuckLock(
   endPhotoId: string | null,
+  {expectsFaultWaiver = false} = {},
 ): AppThunk<Promise<void>> {
-  return async dispatch => {
-    const reportedAt = dispatch(estimateLockTime());
+  return async (dispatch, getState) => {
+    const ride = selectOpenRide(getState());
+    const lockTimeMs = dispatch(estimateLockTime());
+    // Time spent on a lock that does not close must not forfeit the waiver.
+    const reportedAt =
+      ride && expectsFaultWaiver
+        ? Math.min(lockTimeMs, getWaivedEndDeadline(ride))
+        : lockTimeMs;
     const endDetails = await dispatch(
-      collectEndDetails({confirmedFeeCents: 0, endPhotoId}),
+      collectEndDetails({confirmedFeeCents: 0, expectsFaultWaiver, endPhotoId}),
     );
     await dispatch(
       queueClosingEvent({kind: 'stuck_lock', reportedAt, endDetails}),

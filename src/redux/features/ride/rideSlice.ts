@@ -1,18 +1,18 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import type {RideAction} from '../../../../domain/schemas/lock';
+import type {RideEventAction} from '../../../../domain/rideState';
 import type {Ride, RideEvent} from '../../../../domain/schemas/ride';
 import type {RequestFailure} from '../../api/requestFailure';
 
 interface QueuedRideEvent {
   id: string;
   rideId: string;
-  action: RideAction;
+  action: RideEventAction;
   event: RideEvent;
 }
 
 interface RejectedRideEvent {
   id: string;
-  action: RideAction;
+  action: RideEventAction;
   failure: RequestFailure;
 }
 

@@ -1,4 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
+import {decideFaultWaiver} from '../../../../domain/faultWaiver';
 import {
   applyRideEvent,
   canPerformAction,
@@ -23,7 +24,10 @@ export const selectLatestRide = createSelector(
     serverRide &&
     queuedEvents
       .filter(({rideId}) => rideId === serverRide.id)
-      .reduce((ride, {event}) => applyRideEvent(ride, event), serverRide),
+      .reduce(
+        (ride, {event}) => decideFaultWaiver(applyRideEvent(ride, event)),
+        serverRide,
+      ),
 );
 
 export function selectOpenRide(state: RootState): Ride | null {

@@ -1,0 +1,76 @@
+import {useEffect, useState} from 'react';
+import {getReservationStatus} from '../../../domain/reservation';
+import type {Reservation} from '../../../domain/schemas/reservation';
+import {HOUR_MS, SECOND_MS} from '../../../domain/time';
+import {useCancelReservationMutation} from '../../redux/api/reservationsApi';
+import {
+  reservationDismissed,
+  selectServerClockOffsetMs,
+} from '../../redux/features/reservations/reservationSlice';
+import {ScreenName} from '../../routes/screenName';
+import {showOutcome} from '../bookings/showOutcome';
+import {useUnlockableBooking} from '../bookings/useUnlockableBooking';
+import {useBike} from '../map/useBike';
+import {useBikeDistance} from '../map/useBikeDistance';
+import {useAppNavigation, useTabNavigation} from '../useAppNavigation';
+import {useCurrentTime} from '../useCurrentTime';
+import {useAppDispatch, useAppSelector} from '../useStore';
+
+const EXPIRY_NOTICE_DURATION_MS = HOUR_MS;
+
+export function useReservationCard(reservation: Reservation) {
+  const {id, fleetId, bikeId, expiresAt} = reservation;
+  const navigation = useAppNavigation();
+  const showTab = useTabNavigation();
+  const dispatch = useAppDispatch();
+  const [sendCancellation] = useCancelReservationMutation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const booking = useUnlockableBooking(reservation);
+  const {value: bike, status: bikeStatus} = useBike(reservation);
+  const {position, distanceMeters, isFarAway} = useBikeDistance(bike);
+  const nowMs =
+    useCurrentTime(SECOND_MS) + useAppSelector(selectServerClockOffsetMs);
+  // The stored copy of the bike can be older than the reservation.
+  const liveBike = bikeStatus === 'ready' ? bike : undefined;
+  const isOutdated = nowMs > expiresAt + EXPIRY_NOTICE_DURATION_MS;
+
+  useEffect(() => {
+    if (isOutdated) {
+      dispatch(reservationDismissed(id));
+    }
+  }, [dispatch, id, isOutdated]);
+
+  function showBike() {
+    showTab(ScreenName.Map, {
+      bike: {fleetId, bikeId},
+      center: position ?? undefined,
+    });
+  }
+
+  function openStartScreen() {
+    setIsConfirming(false);
+    navigation.navigate(ScreenName.StartRide, {
+      fleetId,
+      bikeId,
+      bookingId: booking?.id ?? null,
+    });
+  }
+
+  async function cancelReservation() {
+    const {error} = await sendCancellation({reservationId: id});
+    showOutcome(error, 'Reservation cancelled.');
+  }
+
+  return {
+    status: getReservationStatus(reservation, liveBike, nowMs),
+    remainingMs: expiresAt - nowMs,
+    distanceMeters,
+    isConfirming,
+    showBike,
+    requestStart: isFarAway ? () => setIsConfirming(true) : openStartScreen,
+    confirmStart: openStartScreen,
+    cancelStart: () => setIsConfirming(false),
+    cancelReservation,
+    dismissNotice: () => dispatch(reservationDismissed(id)),
+  };
+}

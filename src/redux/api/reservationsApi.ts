@@ -1,0 +1,23 @@
+import {doc} from 'firebase/firestore';
+import {reservationSchema} from '../../../domain/schemas/reservation';
+import {baseApi} from './baseApi';
+import {defineDocumentListener} from './listeners';
+import {defineCallableEndpoint} from './requests';
+
+export const {
+  useWatchReservationQuery,
+  useReserveBikeMutation,
+  useCancelReservationMutation,
+} = baseApi.injectEndpoints({
+  endpoints: build => ({
+    watchReservation: build.query(
+      defineDocumentListener(reservationSchema, (firestore, userId: string) =>
+        doc(firestore, 'reservations', userId),
+      ),
+    ),
+    reserveBike: build.mutation(defineCallableEndpoint('reserveBike')),
+    cancelReservation: build.mutation(
+      defineCallableEndpoint('cancelReservation'),
+    ),
+  }),
+});

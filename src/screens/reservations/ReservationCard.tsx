@@ -1,0 +1,107 @@
+import TimerOff from 'lucide-react-native/icons/timer-off';
+import {StyleSheet, View} from 'react-native';
+import {formatBikeName, formatDistance} from '../../../domain/format';
+import {formatTimer} from '../../../domain/rideProgress';
+import type {Reservation} from '../../../domain/schemas/reservation';
+import {Banner} from '../../components/Banner';
+import {BIKE_TYPE_ICONS} from '../../components/BikeTypeIcon';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {Dialog} from '../../components/Dialog';
+import {IconDisc} from '../../components/IconDisc';
+import {Text} from '../../components/Text';
+import {TimerText} from '../../components/TimerText';
+import {Touchable} from '../../components/Touchable';
+import {spacing} from '../../constants/theme';
+import {useReservationCard} from '../../hooks/reservations/useReservationCard';
+import {ButtonRow} from '../ride/ButtonRow';
+
+interface ReservationCardProps {
+  reservation: Reservation;
+}
+
+export function ReservationCard({reservation}: ReservationCardProps) {
+  const {status, remainingMs, distanceMeters, isConfirming, ...actions} =
+    useReservationCard(reservation);
+  const bikeName = formatBikeName(reservation.bikeType, reservation.bikeCode);
+
+  if (status !== 'active') {
+    const isExpired = status === 'expired';
+    return (
+      <Banner
+        tone="warning"
+        icon={TimerOff}
+        title={isExpired ? 'Reservation expired' : 'Reservation ended'}
+        message={`${bikeName} is no longer ${isExpired ? 'held for you' : 'available'}. You weren’t charged.`}
+        onDismiss={actions.dismissNotice}
+      />
+    );
+  }
+
+  const remainingTime = formatTimer(remainingMs);
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        accessibilityHint="Shows the bike on the map"
+        onPress={actions.showBike}
+        style={styles.summary}>
+        <IconDisc icon={BIKE_TYPE_ICONS[reservation.bikeType]} size={40} />
+        <View style={styles.labels}>
+          <Text variant="bodyStrong" maxFontSizeMultiplier={1.3}>
+            {bikeName}
+          </Text>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={1.3}>
+            {distanceMeters === null
+              ? 'Reserved for you'
+              : `Reserved · ${formatDistance(distanceMeters)} away`}
+          </Text>
+        </View>
+        <TimerText
+          value={remainingTime}
+          variant="title"
+          color="primary"
+          accessibilityLabel={`${remainingTime} left`}
+        />
+      </Touchable>
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          size="compact"
+          label="Cancel"
+          accessibilityLabel="Cancel reservation"
+          onPress={actions.cancelReservation}
+        />
+        <Button
+          size="compact"
+          label="Start"
+          accessibilityLabel="Start reserved bike"
+          onPress={actions.requestStart}
+        />
+      </ButtonRow>
+      <Dialog
+        isVisible={isConfirming}
+        icon={BIKE_TYPE_ICONS[reservation.bikeType]}
+        title="You’re not at the bike yet"
+        message="Once you unlock it, you pay and anyone nearby can take it."
+        confirmLabel="Start anyway"
+        cancelLabel="Not yet"
+        onConfirm={actions.confirmStart}
+        onCancel={actions.cancelStart}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {padding: spacing.sm},
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingRight: spacing.xs,
+  },
+  labels: {flex: 1},
+});

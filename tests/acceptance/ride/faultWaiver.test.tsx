@@ -1,0 +1,109 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import {getProblemReportsRef} from '../../../functions/src/support/problemReports';
+import {reconcileRide} from '../../../functions/src/rides/reconcileRides';
+import {pressButton, restartApp} from '../../support/app';
+import {setUpBackend} from '../../support/backend';
+import {configureLock} from '../../support/lockSimulator';
+import {DEFAULT_BLE_ID} from '../../support/rideScenario';
+import {
+  advanceMinutes,
+  launchRiderApp,
+  moveFromParkingArea,
+  unlockBike,
+  waitForRideState,
+} from '../../support/rideScreens';
+import {waitUntil} from '../../support/waitUntil';
+
+const OFFER_LABEL = 'Something’s wrong with this bike';
+
+const backend = setUpBackend();
+
+async function openEndScreen() {
+  const device = await launchRiderApp(backend, {
+    pricing: {faultWaiverSeconds: 180},
+  });
+  await unlockBike();
+  await pressButton('End ride');
+  await screen.findByText(OFFER_LABEL);
+  return device;
+}
+
+async function endWithFault() {
+  await pressButton(OFFER_LABEL);
+  await pressButton('Brakes');
+  await pressButton('Lock and end for free');
+}
+
+it('ends for free outside parking, says why and reports to the operator', async () => {
+  moveFromParkingArea(await openEndScreen(), 60);
+  await screen.findByText('You’re not in a parking area');
+
+  await endWithFault();
+
+  await screen.findByText('You reported a problem, so this ride is free');
+  expect(screen.getByText('No charge')).toBeOnTheScreen();
+  const forwardedReports = getProblemReportsRef(backend.firestore).where(
+    'state',
+    '==',
+    'forwarded',
+  );
+  expect(
+    await waitUntil(async () => (await forwardedReports.get()).docs[0]?.data()),
+  ).toMatchObject({category: 'brakes'});
+});
+
+it("ends for free over Bluetooth, although the lock's log is read first", async () => {
+  const device = await openEndScreen();
+  const {id: rideId} = await waitForRideState(backend, 'active');
+  device.network.setMode('offline');
+  await endWithFault();
+  await pressButton('Lock via Bluetooth');
+  await screen.findByText('$0.00');
+
+  await reconcileRide(backend.dependencies, rideId);
+  await restartApp(backend, device);
+  device.network.setMode('online');
+
+  expect(await waitForRideState(backend, 'ended')).toMatchObject({
+    faultWaiver: 'granted',
+    totalCents: 0,
+  });
+});
+
+it('stays free when the lock will not close until after the deadline', async () => {
+  const device = await openEndScreen();
+  await configureLock(backend, DEFAULT_BLE_ID, {fault: 'will_not_close'});
+  await endWithFault();
+  await screen.findByText(/The lock didn’t close/);
+
+  await advanceMinutes(backend, device, 10);
+  await pressButton('Lock won’t close');
+  await pressButton('End and report');
+
+  expect(await waitForRideState(backend, 'ending')).toMatchObject({
+    faultWaiver: 'granted',
+  });
+});
+
+it('withdraws the offer after faultWaiverSeconds', async () => {
+  await advanceMinutes(backend, await openEndScreen(), 3);
+
+  await waitFor(() => expect(screen.queryByText(OFFER_LABEL)).toBeNull());
+});
+
+it('withdraws the offer more than 100 m from the start', async () => {
+  moveFromParkingArea(await openEndScreen(), 100);
+
+  await waitFor(() => expect(screen.queryByText(OFFER_LABEL)).toBeNull());
+});
+
+it('tells a rider who waits too long before the ride ends', async () => {
+  const device = await openEndScreen();
+  await pressButton(OFFER_LABEL);
+
+  await advanceMinutes(backend, device, 5);
+  await screen.findByText(/The usual price applies/);
+  await pressButton('Continue');
+
+  expect(await screen.findByText('Lock and end ride')).toBeOnTheScreen();
+});

@@ -1,0 +1,206 @@
+import type {EndDetails, Ride} from '../../../domain/schemas/ride';
+import {getUserCouponsRef} from '../../../functions/src/payments/references';
+import {reconcileRides} from '../../../functions/src/rides/reconcileRides';
+import {getProblemReportsRef} from '../../../functions/src/support/problemReports';
+import {expectRefusal} from '../../support/expectRefusal';
+import {
+  expectMoneyInvariants,
+  finishPendingPayments,
+  seedCoupon,
+  seedWalletCredit,
+} from '../../support/payments';
+import {
+  endRide,
+  loadRide,
+  requestRide,
+  startActiveRide,
+  submitEvent,
+} from '../../support/rides';
+import {
+  collectChargedCents,
+  getPositionEast,
+  loadRideReceipt,
+  operateOverBluetooth,
+  seedRideScenario,
+  setMinute,
+} from '../../support/rideScenario';
+import {seedFleet} from '../../support/seed';
+import {setUpServer} from '../../support/server';
+
+const server = setUpServer();
+
+beforeEach(() =>
+  seedRideScenario(server, {pricing: {faultWaiverSeconds: 180}}),
+);
+
+function reportFault(ride: Ride) {
+  return submitEvent(server, ride, {kind: 'fault_report', category: 'brakes'});
+}
+
+async function endForFree(ride: Ride, endDetails: Partial<EndDetails> = {}) {
+  await reportFault(ride);
+  return endRide(server, ride, {expectsFaultWaiver: true, ...endDetails});
+}
+
+async function takeWaivedRide(minute: number) {
+  setMinute(server, minute);
+  return endForFree(await startActiveRide(server));
+}
+
+it('costs nothing outside parking, uses no coupon or credit, and says why', async () => {
+  await seedCoupon(server, 'rider', {amountOffCents: 100});
+  await seedWalletCredit(server, 'rider', 500);
+  const ride = await startActiveRide(server);
+  setMinute(server, 3);
+
+  const endedRide = await endForFree(ride, {position: getPositionEast(90)});
+
+  const coupons = await getUserCouponsRef(server.firestore, 'rider').get();
+  expect(await loadRideReceipt(server, ride.id)).toMatchObject({
+    lines: [
+      {label: 'Unlock fee', cents: 100},
+      {label: 'Ride time', cents: 90},
+      {label: 'Faulty bike', cents: -190},
+    ],
+    totalCents: 0,
+    walletCents: 0,
+  });
+  expect(coupons.docs.map(coupon => coupon.data().state)).toEqual(['saved']);
+  expect(await collectChargedCents(server)).toEqual([]);
+  expect(endedRide.needsReview).toBe(false);
+});
+
+it('files one problem report, also when the event is repeated', async () => {
+  const ride = await takeWaivedRide(0);
+
+  await reportFault(ride);
+
+  const {docs} = await getProblemReportsRef(server.firestore).get();
+  expect(docs.map(report => report.data())).toMatchObject([
+    {rideId: ride.id, bikeCode: '04217', category: 'brakes'},
+  ]);
+});
+
+it('refuses a fault report for the ride of another user', async () => {
+  const ride = await startActiveRide(server);
+
+  await expectRefusal(
+    reportFault({...ride, userId: 'other'}),
+    'ride_not_found',
+  );
+});
+
+it.each([
+  [5, 0],
+  [1, 110],
+])(
+  'keeps the ride open instead of charging after %i min and %i m',
+  async (minute, eastMeters) => {
+    const ride = await startActiveRide(server);
+    setMinute(server, minute);
+
+    await expectRefusal(
+      endForFree(ride, {position: getPositionEast(eastMeters)}),
+      'fault_waiver_unavailable',
+    );
+    expect(await loadRide(server, ride.id)).toMatchObject({state: 'active'});
+  },
+);
+
+it('charges a rider who reports a fault and rides on', async () => {
+  const ride = await startActiveRide(server);
+  await reportFault(ride);
+  setMinute(server, 10);
+
+  expect(await endRide(server, ride)).toMatchObject({totalCents: 400});
+});
+
+it('needs faultWaiverSeconds in the pricing', async () => {
+  await seedFleet(server);
+
+  await expectRefusal(takeWaivedRide(0), 'fault_waiver_unavailable');
+});
+
+describe('daily limit', () => {
+  it.each([
+    [1439, null],
+    [1440, 'offered'],
+  ])(
+    'after two waivers, a ride at minute %i has faultWaiver %s',
+    async (minute, expected) => {
+      await takeWaivedRide(0);
+      await takeWaivedRide(1);
+      setMinute(server, minute);
+
+      expect((await startActiveRide(server)).faultWaiver).toBe(expected);
+    },
+  );
+
+  it('grants no third waiver to an earlier ride that the phone ended as usual', async () => {
+    const paidRide = await endRide(server, await startActiveRide(server));
+    await takeWaivedRide(1);
+    await takeWaivedRide(2);
+
+    expect((await reportFault(paidRide)).ride).toMatchObject({
+      faultWaiver: null,
+      reviewReasons: ['fault_waiver_refused'],
+    });
+  });
+});
+
+describe("when the lock's log is read before the phone syncs", () => {
+  async function endOffline() {
+    const session = await requestRide(server);
+    operateOverBluetooth(server, session, 'unlock');
+    setMinute(server, 2);
+    const endEvent = operateOverBluetooth(server, session, 'end');
+    setMinute(server, 10);
+    await reconcileRides(server.dependencies);
+    return {ride: session.ride, endEvent};
+  }
+
+  it('waits for the fault report and charges nothing', async () => {
+    const {ride} = await endOffline();
+    expect(await loadRide(server, ride.id)).toMatchObject({state: 'ending'});
+
+    await reportFault(ride);
+
+    expect(await loadRideReceipt(server, ride.id)).toMatchObject({
+      totalCents: 0,
+    });
+    expect(await collectChargedCents(server)).toEqual([]);
+  });
+
+  it('bills as soon as the phone syncs without a fault report', async () => {
+    const {ride, endEvent} = await endOffline();
+
+    await submitEvent(server, ride, endEvent);
+
+    expect(await collectChargedCents(server)).toEqual([160]);
+  });
+
+  it('counts the ride towards the daily limit, and waives it after later rides', async () => {
+    const {ride} = await endOffline();
+    await takeWaivedRide(11);
+
+    expect((await startActiveRide(server)).faultWaiver).toBeNull();
+    expect((await reportFault(ride)).ride.faultWaiver).toBe('granted');
+  });
+
+  it('bills after a day, and refunds once when the report arrives later', async () => {
+    const {ride} = await endOffline();
+    setMinute(server, 1440);
+    await reconcileRides(server.dependencies);
+    expect(await collectChargedCents(server)).toEqual([160]);
+
+    await reportFault(ride);
+    await reportFault(ride);
+    await finishPendingPayments(server);
+
+    expect(await loadRideReceipt(server, ride.id)).toMatchObject({
+      lines: [{cents: 100}, {cents: 60}, {label: 'Faulty bike'}],
+      refunds: [{cardCents: 160, isPending: false}],
+    });
+    await expectMoneyInvariants(server);
+  });
+});
