@@ -3,11 +3,11 @@ import {
   formatBookedBikes,
   formatBookingWindow,
 } from '../../../domain/bookingFormat';
-import {formatLinkPath} from '../../../domain/links';
 import type {Booking, BookingRider} from '../../../domain/schemas/booking';
 import type {User} from '../../../domain/schemas/user';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId, type Writer} from '../core/firestore';
+import {formatLinkUrl} from '../core/linkUrl';
 import {getUserRef} from '../core/users';
 import {queueMail} from '../mail/outbox';
 import {queueNotification} from '../notifications/queueNotification';
@@ -124,7 +124,7 @@ export function queueBookingNotice(
         paragraphs: [body, `Sign in to the app as ${email} to join.`],
         link: {
           label: 'Open the invite',
-          url: `${dependencies.configuration.LINK_BASE_URL}/${formatLinkPath(target)}`,
+          url: formatLinkUrl(dependencies, target),
         },
       }),
     },
