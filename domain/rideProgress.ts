@@ -1,3 +1,4 @@
+import {getLastLockTimeMs} from './rideState';
 import type {Ride} from './schemas/ride';
 import {HOUR_MS, MINUTE_MS, SECOND_MS} from './time';
 
@@ -10,11 +11,8 @@ export function isRideUnderway(ride: Pick<Ride, 'state'> | null): boolean {
 
 /** An hour after the last unlock, pause or resume, by the lock's clock. */
 export function getRideReminderTime(ride: Ride): number | null {
-  const lastPause = ride.pauses.at(-1);
-  const changedAt =
-    lastPause?.endedAt ?? lastPause?.startedAt ?? ride.startedAt;
-  return isRideUnderway(ride) && changedAt !== null
-    ? changedAt + RIDE_REMINDER_DELAY_MS
+  return isRideUnderway(ride)
+    ? getLastLockTimeMs(ride) + RIDE_REMINDER_DELAY_MS
     : null;
 }
 

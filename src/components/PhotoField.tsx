@@ -18,7 +18,7 @@ export interface PhotoCapture {
   /** Why the last capture gave no photo. */
   error: string | null;
   isCameraBlocked: boolean;
-  /** True when the last capture was permitted and still gave no photo. */
+  /** True when the permission was refused, or the last capture gave no photo. */
   hasCameraFailed: boolean;
   takePhoto(): Promise<void>;
   removePhoto(): void;

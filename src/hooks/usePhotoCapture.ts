@@ -43,7 +43,7 @@ export function usePhotoCapture(lens: CameraLens): PhotoCapture {
     photo,
     error,
     isCameraBlocked: status === 'blocked',
-    hasCameraFailed: status === 'granted' && error !== null,
+    hasCameraFailed: status === 'blocked' || error !== null,
     takePhoto,
     removePhoto: () => setPhoto(null),
     openSettings: () => permissions.openSettings(),

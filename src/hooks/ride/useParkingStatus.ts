@@ -31,7 +31,7 @@ export function useParkingStatus() {
         position,
         location: null,
         nearest: null,
-        isCovered: false,
+        isCovered: geometry?.cells === null,
       };
     }
     const nearest = findNearestParkingArea(position, geometry.parkingAreas);

@@ -64,12 +64,21 @@ function useSessionRecovery(isOnline: boolean) {
     if (!isOnline || !rideId) {
       return;
     }
-    // The first try waits too: a new ride's snapshot can arrive before the reply with its tokens.
-    const timer = setInterval(() => {
-      dispatch(recoverRideSession()).then(
-        () => clearInterval(timer),
-        error => console.warn(`Recovering ride ${rideId} failed:`, error),
-      );
+    // Overlapping requests would compete with a lock command for a weak connection.
+    let isPending = false;
+    // The first attempt waits too: a new ride's snapshot can arrive before the reply with its tokens.
+    const timer = setInterval(async () => {
+      if (isPending) {
+        return;
+      }
+      isPending = true;
+      try {
+        await dispatch(recoverRideSession());
+        clearInterval(timer);
+      } catch (error) {
+        console.warn(`Recovering ride ${rideId} failed:`, error);
+        isPending = false;
+      }
     }, RECOVERY_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [dispatch, isOnline, rideId]);

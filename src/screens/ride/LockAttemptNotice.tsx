@@ -3,9 +3,15 @@ import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import {Banner} from '../../components/Banner';
 import {getRideFailureMessage} from '../../constants/refusalMessages/rideActions';
 import type {LockAttemptControls} from '../../hooks/ride/useLockAttempt';
+import type {RideActionFailure} from '../../redux/features/ride/rideActionFailure';
 
 const BLUETOOTH_OFFER =
   'Stand next to the bike and use Bluetooth. It works without signal.';
+
+const SIGNAL_TITLES: Partial<Record<RideActionFailure['reason'], string>> = {
+  no_connection: 'You’re offline',
+  no_reply: 'We couldn’t reach Anyspoke',
+};
 
 interface LockAttemptNoticeProps {
   lock: LockAttemptControls;
@@ -29,16 +35,15 @@ export function LockAttemptNotice({lock}: LockAttemptNoticeProps) {
       />
     );
   }
-  if (failure && failure.reason !== 'no_connection') {
+  const title = failure
+    ? SIGNAL_TITLES[failure.reason]
+    : 'This is taking a while';
+  if (failure && !title) {
     return <Banner tone="error" message={getRideFailureMessage(failure)} />;
   }
   return (
     isBluetoothOffered && (
-      <Banner
-        icon={Bluetooth}
-        title={failure ? 'You’re offline' : 'This is taking a while'}
-        message={BLUETOOTH_OFFER}
-      />
+      <Banner icon={Bluetooth} title={title} message={BLUETOOTH_OFFER} />
     )
   );
 }

@@ -25,7 +25,7 @@ export function RideMeterPanel({ride}: RideMeterPanelProps) {
   function describeRate(): string {
     const rate = `${formatMoney(ride.pricing.perMinuteCents)} a minute`;
     if (ride.bookingWindowEnd !== null) {
-      return `Booked until ${formatInstant(ride.bookingWindowEnd, 'weekdayTime')}, then ${rate}`;
+      return `Booked until ${formatInstant(ride.bookingWindowEnd, 'weekdayTime', ride.timezone)}, then ${rate}`;
     }
     if (isPaused) {
       return 'No charge while paused';

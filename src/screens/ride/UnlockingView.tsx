@@ -41,7 +41,11 @@ export function UnlockingView({ride}: UnlockingViewProps) {
         title={
           lock.attempt?.isPending ? 'Unlocking your bike' : 'Not unlocked yet'
         }
-        message="Stand next to the bike. You pay nothing until the lock opens."
+        message={
+          ride.bookingId
+            ? 'Stand next to the bike. This ride is part of your booking.'
+            : 'Stand next to the bike. You pay nothing until the lock opens.'
+        }
       />
     </Screen>
   );

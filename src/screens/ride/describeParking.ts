@@ -16,6 +16,7 @@ interface ParkingDescription {
 export function describeParking({
   location,
   nearest,
+  isCovered,
 }: ParkingStatus): ParkingDescription {
   if (!location) {
     return {
@@ -35,6 +36,15 @@ export function describeParking({
       subtitle: nearest
         ? `Nearest parking: ${nearest.parkingArea.name}, ${distance}`
         : 'Ride back inside to end your ride.',
+    };
+  }
+  // The nearest cached area can be kilometres from a rider who stands in an uncached one.
+  if (location.kind === 'out_of_area' && !isCovered) {
+    return {
+      icon: SquareParking,
+      iconColor: 'textSecondary',
+      title: 'Parking here isn’t loaded',
+      subtitle: 'Look for a marked parking area. Ending in one adds no fee.',
     };
   }
   if (!nearest || !distance) {

@@ -86,3 +86,14 @@ it('ends without a required photo only after the camera has failed', async () =>
 
   expect((await waitForRideState(backend, 'ended')).endPhotoUrl).toBeNull();
 });
+
+it('ends without a required photo when camera access was turned off during the ride', async () => {
+  const device = await launchRiderApp(backend, {fleet: {requiresPhotos: true}});
+  await unlockBikeWithPhoto();
+  device.permissions.setStatus('camera', 'blocked');
+
+  await pressButton('End ride');
+  await pressButton('End without a photo');
+
+  expect((await waitForRideState(backend, 'ended')).endPhotoUrl).toBeNull();
+});

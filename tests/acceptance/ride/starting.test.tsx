@@ -2,7 +2,12 @@ import {screen} from '@testing-library/react-native';
 import {pressButton, restartApp} from '../../support/app';
 import {setUpBackend} from '../../support/backend';
 import {configureLock} from '../../support/lockSimulator';
-import {readProcessorState, seedCard, TEST_CARDS} from '../../support/payments';
+import {
+  readProcessorState,
+  seedCard,
+  setProcessorFault,
+  TEST_CARDS,
+} from '../../support/payments';
 import {DEFAULT_BLE_ID} from '../../support/rideScenario';
 import {
   launchRiderApp,
@@ -21,6 +26,23 @@ it('shows the decline reason, and unlocks on Try again with another card', async
   await pressButton('Unlock bike');
   await screen.findByText('The card was declined. The bank has frozen it.');
   await seedCard(backend, 'rider', TEST_CARDS.mastercard);
+  await pressButton('Try again');
+
+  expect(await screen.findByText('Riding')).toBeOnTheScreen();
+});
+
+it('starts no ride when the card processor does not answer, and unlocks on Try again', async () => {
+  await launchRiderApp(backend);
+  await setProcessorFault(backend, {
+    operation: 'verify',
+    kind: 'lost_reply',
+    count: 1,
+  });
+  await openStartScreen();
+
+  await pressButton('Unlock bike');
+  await screen.findByText('The card processor didn’t answer. Try again.');
+  expect((await backend.firestore.collection('rides').get()).size).toBe(0);
   await pressButton('Try again');
 
   expect(await screen.findByText('Riding')).toBeOnTheScreen();

@@ -1,7 +1,9 @@
+import {act, screen} from '@testing-library/react-native';
 import {deleteApp} from 'firebase/app';
 import {collection, type DocumentData, onSnapshot} from 'firebase/firestore';
 import type {FakeDevice} from '../../../dev/fakes/fakeDevice';
-import {launchApp} from '../../support/app';
+import {createRectangle} from '../../../dev/seed/createGeofence';
+import {launchApp, pressButton} from '../../support/app';
 import {setUpBackend} from '../../support/backend';
 import {buildBike} from '../../support/builders/fleet';
 import {connectFirebaseClient} from '../../support/firebaseClient';
@@ -11,6 +13,7 @@ import {
   getPositionEast,
   seedRideScenario,
 } from '../../support/rideScenario';
+import {waitForChargedCents} from '../../support/rideScreens';
 import {waitUntil} from '../../support/waitUntil';
 
 const backend = setUpBackend();
@@ -22,6 +25,12 @@ function waitForStoredGeometry({storage}: FakeDevice, areaId: string) {
   });
 }
 
+async function endOverBluetooth() {
+  await pressButton('Lock and end ride');
+  await pressButton('Lock via Bluetooth');
+  await screen.findByText('How was your ride?');
+}
+
 it('recovers the tokens of a ride whose startRide reply never arrived', async () => {
   await seedRideScenario(backend);
   const {keychain} = await launchApp(backend, {userId: 'rider'});
@@ -30,6 +39,43 @@ it('recovers the tokens of a ride whose startRide reply never arrived', async ()
 
   const json = await waitUntil(() => keychain.getItem('lockTokens'));
   expect(JSON.parse(json)).toMatchObject(tokens);
+});
+
+it('ends a paused ride over Bluetooth after the app was reinstalled', async () => {
+  await seedRideScenario(backend);
+  await sendCommand(backend, await startActiveRide(backend), 'pause');
+  const device = await launchApp(backend, {userId: 'rider'});
+  await waitForStoredGeometry(device, 'area-1');
+  device.network.setMode('offline');
+
+  await pressButton(/Ride paused/);
+  await pressButton('End ride');
+  await endOverBluetooth();
+  device.network.setMode('online');
+
+  expect(await waitForChargedCents(backend)).toEqual([130]);
+});
+
+it('warns offline that a fee may apply in an uncached parking area, and charges none', async () => {
+  await seedRideScenario(backend, {
+    fleet: {boundary: createRectangle(getPositionEast(0), 9000)},
+    parkingAreas: [{}, ...createDistantAreas(60)],
+  });
+  await startActiveRide(backend);
+  const device = await launchApp(backend, {userId: 'rider'});
+  await waitForStoredGeometry(device, 'area-1');
+  await act(async () => device.network.setMode('offline'));
+  device.location.setPosition(getPositionEast(5000));
+
+  await pressButton(/Ride in progress/);
+  await pressButton('End ride');
+  await screen.findByText('Ending here may add a $5.00 out-of-area fee.');
+  expect(screen.getByText('Parking here isn’t loaded')).toBeOnTheScreen();
+  await pressButton('Accept $5.00 fee');
+  await endOverBluetooth();
+  device.network.setMode('online');
+
+  expect(await waitForChargedCents(backend)).toEqual([130]);
 });
 
 it('moves the cached parking areas of a large fleet with the rider', async () => {
