@@ -81,6 +81,7 @@ export const bookingSchema = bookingTermsSchema.extend({
   pendingUserIds: z.array(idSchema),
   openRideIds: z.array(idSchema),
   endedRideCount: z.number().int().nonnegative(),
+  /** True once a lock refused to open or could not be reached. A cancelled unlock does not count. */
   hasFailedUnlock: z.boolean(),
   createdAt: instantSchema,
   /** When the booking was completed or cancelled. */

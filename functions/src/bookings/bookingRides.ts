@@ -1,6 +1,7 @@
 import type {Transaction} from 'firebase-admin/firestore';
 import type {Booking, BookedRideTerms} from '../../../domain/schemas/booking';
 import type {Bike} from '../../../domain/schemas/fleet';
+import type {Ride} from '../../../domain/schemas/ride';
 import type {Dependencies} from '../core/dependencies';
 import {loadRequiredDocument} from '../core/firestore';
 import {createRequestError} from '../core/requestError';
@@ -50,22 +51,37 @@ export async function prepareBookedStart(
 export async function prepareBookedRideClose(
   transaction: Transaction,
   dependencies: Dependencies,
-  {bookingId, rideId}: {bookingId: string; rideId: string},
+  bookingId: string,
 ) {
   const booking = await loadRequiredDocument(
     getBookingRef(dependencies.firestore, bookingId),
     transaction,
   );
 
-  return function recordClosedRide(outcome: 'ended' | 'failed') {
-    if (booking.openRideIds.includes(rideId)) {
+  return function recordClosedRide(ride: Ride) {
+    if (booking.openRideIds.includes(ride.id)) {
       updateRides(transaction, dependencies, booking, {
-        openRideIds: booking.openRideIds.filter(id => id !== rideId),
-        endedRideCount: booking.endedRideCount + (outcome === 'ended' ? 1 : 0),
-        hasFailedUnlock: booking.hasFailedUnlock || outcome === 'failed',
+        openRideIds: booking.openRideIds.filter(id => id !== ride.id),
+        endedRideCount:
+          booking.endedRideCount + (ride.state === 'failed' ? 0 : 1),
+        hasFailedUnlock:
+          booking.hasFailedUnlock || ride.failureReason === 'lock_did_not_open',
       });
     }
   };
+}
+
+/**
+ * Call when the lock of `ride` gave no reply. Before the unlock, that counts as a failed
+ * one: the rider can then only cancel the ride, which alone does not allow a refund.
+ */
+export async function recordUnreachableLock(
+  {firestore}: Dependencies,
+  {bookingId, sequenceNumber}: Ride,
+): Promise<void> {
+  if (bookingId !== null && sequenceNumber === 0) {
+    await getBookingRef(firestore, bookingId).update({hasFailedUnlock: true});
+  }
 }
 
 /** Throws `bike_needed_for_booking` when taking `bike` would leave too few for bookings. */

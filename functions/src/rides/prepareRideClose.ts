@@ -18,13 +18,13 @@ export async function prepareRideClose(
     prepareLocationShareEnd(transaction, firestore, rideId),
     bookingId === null
       ? null
-      : prepareBookedRideClose(transaction, dependencies, {bookingId, rideId}),
+      : prepareBookedRideClose(transaction, dependencies, bookingId),
   ]);
 
   return function writeRideClose() {
     transaction.delete(getOpenRideRef(firestore, userId));
     endLocationShares();
-    recordClosedRide?.(ride.state === 'failed' ? 'failed' : 'ended');
+    recordClosedRide?.(ride);
     if (ticketId) {
       queueTicket(transaction, dependencies, {
         id: ticketId,

@@ -1,6 +1,7 @@
 import {COMMAND_LIFETIME_MS} from '../../../domain/lockProtocol';
 import type {RideAction} from '../../../domain/schemas/lock';
 import type {Ride} from '../../../domain/schemas/ride';
+import {recordUnreachableLock} from '../bookings/bookingRides';
 import type {Dependencies} from '../core/dependencies';
 import {recordAcknowledgements} from './recordAcknowledgements';
 import type {RideLock} from './rideLock';
@@ -29,6 +30,7 @@ export async function sendReleaseCommand(
 ): Promise<Ride> {
   const status = await lock.getLockEvents(ride.sequenceNumber);
   if (!status) {
+    await recordUnreachableLock(dependencies, ride);
     return ride;
   }
   const expiresAt = status.lockTimeMs + COMMAND_LIFETIME_MS;

@@ -12,6 +12,7 @@ import {
 } from '../../../domain/rideEnd';
 import {isRideOpen} from '../../../domain/rideState';
 import type {Ride} from '../../../domain/schemas/ride';
+import {recordUnreachableLock} from '../bookings/bookingRides';
 import type {Dependencies} from '../core/dependencies';
 import {createRequestError} from '../core/requestError';
 import {cancelRide} from './cancelRide';
@@ -41,6 +42,7 @@ export async function sendRideCommand(
     expiresAt,
   });
   if (!reply) {
+    await recordUnreachableLock(dependencies, ride);
     throw createRequestError(
       'lock_unreachable',
       `The gateway returned no reply to ${action} for ride ${ride.id}`,

@@ -12,6 +12,7 @@ import {BookingSummary} from '../BookingSummary';
 import {getBookingBadge} from '../getBookingBadge';
 import {BookingStatusBanner} from './BookingStatusBanner';
 import {CancelBookingButton} from './CancelBookingButton';
+import {FailedUnlockNotice} from './FailedUnlockNotice';
 import {InviteButtons} from './InviteButtons';
 import {PaymentSection} from './PaymentSection';
 import {RidersSection} from './RidersSection';
@@ -37,6 +38,9 @@ export function BookingDetailScreen() {
                 receipt={receipt}
                 nowMs={nowMs}
               />
+            )}
+            {isOrganizer && (
+              <FailedUnlockNotice booking={booking} nowMs={nowMs} />
             )}
             <BookingSummary
               terms={booking}
