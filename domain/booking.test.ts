@@ -7,8 +7,10 @@ import {
   getCancellationRule,
   getPeakBookedQuantity,
   getUnlockBlocker,
+  isBookingImminent,
 } from './booking';
 import type {Booking} from './schemas/booking';
+import {HOUR_MS} from './time';
 
 const {windowStart, windowEnd} = buildBooking();
 
@@ -100,6 +102,23 @@ describe('getUnlockBlocker', () => {
     ],
   ])('%s', (_title, overrides, nowMs, expected) => {
     expect(getUnlockBlocker(buildBooking(overrides), nowMs)).toBe(expected);
+  });
+});
+
+describe('isBookingImminent', () => {
+  const group = {riderUserIds: ['organizer', 'invitee']};
+  const unanswered = {...group, pendingUserIds: ['invitee']};
+
+  it.each<[string, Partial<Booking>, number, boolean]>([
+    ['is false over an hour ahead', group, windowStart - HOUR_MS - 1, false],
+    ['is true an hour ahead', group, windowStart - HOUR_MS, true],
+    ['is false in the window for a member', group, windowStart, false],
+    ['is true in the window before the answer', unanswered, windowStart, true],
+    ['is false after the window', unanswered, windowEnd, false],
+  ])('%s', (_title, overrides, nowMs, expected) => {
+    expect(isBookingImminent(buildBooking(overrides), 'invitee', nowMs)).toBe(
+      expected,
+    );
   });
 });
 

@@ -7,6 +7,10 @@ import type {
 } from './schemas/booking';
 import type {Pricing} from './schemas/fleet';
 import type {User} from './schemas/user';
+import {HOUR_MS} from './time';
+
+/** How long before its window a booking's bikes are withheld from on-demand riders. */
+export const BIKE_HOLD_LEAD_MS = HOUR_MS;
 
 export function calculateBookingPrice(
   pricing: Pick<Pricing, 'halfDayCents' | 'fullDayCents' | 'perExtraDayCents'>,
@@ -125,6 +129,23 @@ export function getUnlockBlocker(booking: Booking, nowMs: number) {
   return booking.openRideIds.length >= booking.quantity
     ? 'booking_bikes_in_use'
     : null;
+}
+
+/**
+ * True when `userId` could mistake an on-demand ride for one under `booking`: its window
+ * opens soon, or it is open and the user has not accepted the invite.
+ */
+export function isBookingImminent(
+  booking: Booking,
+  userId: string,
+  nowMs: number,
+): boolean {
+  if (getInviteBlocker(booking, nowMs)) {
+    return false;
+  }
+  return nowMs < booking.windowStart
+    ? booking.windowStart - nowMs <= BIKE_HOLD_LEAD_MS
+    : !isBookingMember(booking, userId);
 }
 
 type CancellationRule = 'allowed' | 'if_no_bike_available' | 'refused';

@@ -6,7 +6,10 @@ import {
   type Transaction,
 } from 'firebase-admin/firestore';
 import {z} from 'zod';
-import {getPeakBookedQuantity} from '../../../domain/booking';
+import {
+  BIKE_HOLD_LEAD_MS,
+  getPeakBookedQuantity,
+} from '../../../domain/booking';
 import {MAX_BOOKING_QUANTITY} from '../../../domain/limits';
 import {
   type Booking,
@@ -14,13 +17,11 @@ import {
   bookingWindowSchema,
 } from '../../../domain/schemas/booking';
 import type {Bike, BikeStatus} from '../../../domain/schemas/fleet';
-import {DAY_MS, HOUR_MS} from '../../../domain/time';
+import {DAY_MS} from '../../../domain/time';
 import type {Dependencies} from '../core/dependencies';
 import {getTypedCollection} from '../core/firestore';
 import {getBikesRef} from '../core/fleets';
 
-/** How long before its window a booking's bikes are withheld from on-demand riders. */
-const BIKE_HOLD_LEAD_MS = HOUR_MS;
 const WEEK_MS = 7 * DAY_MS;
 const SERVICEABLE_STATUSES: BikeStatus[] = ['available', 'reserved', 'in_use'];
 
