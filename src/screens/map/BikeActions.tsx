@@ -8,6 +8,7 @@ import {
   type BikeActionsInput,
   useBikeActions,
 } from '../../hooks/map/useBikeActions';
+import {ImminentBookingNotice} from '../bookings/ImminentBookingNotice';
 
 interface BikeActionsProps extends BikeActionsInput {
   distanceMeters: number | null;
@@ -47,6 +48,7 @@ export function BikeActions({distanceMeters, ...input}: BikeActionsProps) {
           message={`Included in your booking until ${formatInstant(booking.windowEnd, 'dayTime', input.fleet.timezone)}`}
         />
       )}
+      {!blocker && !booking && <ImminentBookingNotice bike={input.bike} />}
       <Button
         label="Start ride"
         isDisabled={actions.isStartDisabled}
