@@ -80,6 +80,28 @@ export function stopMeter(
   return {...endPause(ride, endedAt), state: 'ending', endedAt, endReason};
 }
 
+/**
+ * Stops the meter at a signed `end` whose earlier acknowledgements are missing.
+ * Settlement waits for them or for the operator.
+ */
+export function endAfterLogGap(ride: Ride, endedAt: number): Ride {
+  if (!isRideOpen(ride)) {
+    return ride;
+  }
+  const latestUnlockTime = Math.min(ride.unlockTokenExpiresAt, endedAt);
+  return markForReview(
+    {
+      ...ride,
+      state: 'ending',
+      startedAt: ride.startedAt ?? latestUnlockTime,
+      endedAt,
+      endReason: 'locked',
+      isSettlementHeld: true,
+    },
+    'incomplete_lock_log',
+  );
+}
+
 export function markForReview(ride: Ride, ...reasons: ReviewReason[]): Ride {
   const newReasons = reasons.filter(
     reason => !ride.reviewReasons.includes(reason),
@@ -119,14 +141,44 @@ function applyAcknowledgement(
   if (canPerformAction(ride, action)) {
     return applyLockAction(acknowledgedRide, acknowledgement);
   }
-  // The ride closed without its lock, and its bill does not change.
-  if (isLockReleased) {
-    return acknowledgedRide;
+  if (
+    ride.isSettlementHeld &&
+    ride.reviewReasons.includes('incomplete_lock_log')
+  ) {
+    const nextRide = recordTimeline(acknowledgedRide, acknowledgement);
+    return action === 'end' ? clearLogGap(nextRide) : nextRide;
   }
-  return markForReview(
-    acknowledgedRide,
-    ride.state === 'failed' ? 'opened_after_failure' : 'lock_used_after_end',
+  // The operator needs the timeline to bill a ride that was taken after its cancellation.
+  if (ride.state === 'failed' && action !== 'cancel') {
+    return markForReview(
+      recordTimeline(acknowledgedRide, acknowledgement),
+      'opened_after_failure',
+    );
+  }
+  // The ride closed without its lock, and its bill does not change.
+  return isLockReleased
+    ? acknowledgedRide
+    : markForReview(acknowledgedRide, 'lock_used_after_end');
+}
+
+/** Applies the times of `acknowledgement` and keeps the ride's state. */
+function recordTimeline(
+  ride: Ride,
+  acknowledgement: LockAcknowledgement,
+): Ride {
+  const {startedAt, endedAt, pauses, pausedSeconds} = applyLockAction(
+    ride,
+    acknowledgement,
   );
+  return {...ride, startedAt, endedAt, pauses, pausedSeconds};
+}
+
+function clearLogGap(ride: Ride): Ride {
+  const reviewReasons = ride.reviewReasons.filter(
+    reason => reason !== 'incomplete_lock_log',
+  );
+  const needsReview = reviewReasons.length > 0;
+  return {...ride, reviewReasons, needsReview, isSettlementHeld: false};
 }
 
 function applyLockAction(

@@ -37,6 +37,8 @@ const reviewReasonSchema = z.enum([
   'opened_after_failure',
   'pause_timeout',
   'unverified_end_time',
+  'incomplete_lock_log',
+  'no_end_photo',
   'no_end_position',
   'position_mismatch',
   'outside_boundary',

@@ -23,6 +23,9 @@ const REASON_TEXTS: Record<ReviewReason, string> = {
   opened_after_failure: 'The lock opened although the ride was cancelled.',
   pause_timeout: 'The ride stayed paused for 24 hours.',
   unverified_end_time: 'Only the phone recorded when the lock stuck.',
+  incomplete_lock_log:
+    'The lock signed the end, but its earlier steps cannot be read.',
+  no_end_photo: 'The ride ended without the required photo.',
   no_end_position: 'Neither the phone nor the lock had a position.',
   position_mismatch: 'The phone and the lock were far apart.',
   outside_boundary: 'The ride ended outside the fleet boundary.',
@@ -73,26 +76,45 @@ export const rideReviewSection: OperatorSection = {
         throw new Error(`Lock ${ride.bleId} did not confirm that it is closed`);
       }
     },
-    async finishReview(dependencies, fields) {
+    async billRide(dependencies, fields) {
       const {rideId, durationMinutes} = fieldsSchema.parse(fields);
       const reviewedRide = await updateRide(dependencies, rideId, ride => ({
-        ...(durationMinutes
-          ? correctDuration(ride, Number(durationMinutes))
-          : ride),
+        ...stopMeter(
+          ride,
+          getBilledEndTime(ride, durationMinutes),
+          ride.endReason ?? 'cancelled',
+        ),
+        failureReason: null,
         needsReview: false,
         isSettlementHeld: false,
       }));
       await settleRide(dependencies, reviewedRide);
     },
+    async markReviewed(dependencies, fields) {
+      const {rideId} = fieldsSchema.parse(fields);
+      await updateRide(dependencies, rideId, ride => ({
+        ...ride,
+        needsReview: false,
+      }));
+    },
   },
 };
 
-function correctDuration(ride: Ride, durationMinutes: number): Ride {
-  if (!ride.isSettlementHeld || ride.startedAt === null) {
-    throw new Error(`Ride ${ride.id} is not awaiting settlement`);
+function isBillable({isSettlementHeld, state}: Ride): boolean {
+  return isSettlementHeld || state === 'failed';
+}
+
+function getBilledEndTime(ride: Ride, durationMinutes: string): number {
+  if (!isBillable(ride) || ride.startedAt === null) {
+    throw new Error(`Ride ${ride.id} is not awaiting a bill`);
   }
-  const endedAt = ride.startedAt + durationMinutes * MINUTE_MS;
-  return stopMeter(ride, endedAt, ride.endReason);
+  if (durationMinutes) {
+    return ride.startedAt + Number(durationMinutes) * MINUTE_MS;
+  }
+  if (ride.endedAt === null) {
+    throw new Error('Close the lock first, or enter the length in minutes.');
+  }
+  return ride.endedAt;
 }
 
 function createForm(ride: Ride, currency: string): OperatorForm {
@@ -106,16 +128,16 @@ function createForm(ride: Ride, currency: string): OperatorForm {
     ],
     fields: [
       {kind: 'hidden', name: 'rideId', value: ride.id},
-      ...(ride.isSettlementHeld ? [DURATION_FIELD] : []),
+      ...(isBillable(ride) ? [DURATION_FIELD] : []),
     ],
     buttons: [
       ...(isHoldingBike(ride)
         ? [{action: 'closeLock', label: 'Close lock'}]
         : []),
-      {
-        action: 'finishReview',
-        label: ride.isSettlementHeld ? 'Settle ride' : 'Mark reviewed',
-      },
+      ...(ride.isSettlementHeld
+        ? []
+        : [{action: 'markReviewed', label: 'Mark reviewed'}]),
+      ...(isBillable(ride) ? [{action: 'billRide', label: 'Bill ride'}] : []),
     ],
   };
 }

@@ -35,7 +35,7 @@ function applyCancellation(
   // A cancellation that arrives late may follow a real ride, so the operator sets its price.
   const closedRide: Ride =
     nowMs < ride.unlockTokenExpiresAt
-      ? {...ride, state: 'failed', failureReason: reason, startedAt: null}
+      ? {...ride, state: 'failed', failureReason: reason}
       : {...stopMeter(ride, nowMs, 'cancelled'), isSettlementHeld: true};
   return markForReview(closedRide, 'opened_after_failure');
 }

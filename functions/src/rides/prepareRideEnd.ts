@@ -10,23 +10,31 @@ import {loadEndLocation} from './rideGeometry';
 /** Returns the function that adds position, fee, photo, waiver and review marks to a ride that ends. */
 export async function prepareRideEnd(
   {firestore}: Dependencies,
-  {fleetId, userId, outOfAreaFeeCents}: Ride,
+  {fleetId, userId, outOfAreaFeeCents, requiresPhotos}: Ride,
   endDetails: EndDetails | null,
   lockPosition: Position | null,
 ) {
   const phonePosition = endDetails?.position ?? null;
-  const endPosition = phonePosition ?? lockPosition;
+  // The map shows the bike here, and a paused ride can be ended from the rider's home.
+  const endPosition = lockPosition ?? phonePosition;
   const expectsFaultWaiver = endDetails?.expectsFaultWaiver ?? false;
   const {reviewReasons, ...decision} = decideRideEnd({
     phonePosition,
     lockPosition,
-    location: await loadEndLocation(firestore, fleetId, endPosition),
+    location: await loadEndLocation(
+      firestore,
+      fleetId,
+      phonePosition ?? lockPosition,
+    ),
     outOfAreaFeeCents: expectsFaultWaiver ? 0 : outOfAreaFeeCents,
     confirmedFeeCents: endDetails?.confirmedFeeCents ?? 0,
   });
   const endPhotoUrl = endDetails?.endPhotoId
     ? getPhotoRef(firestore, userId, endDetails.endPhotoId).path
     : null;
+  if (requiresPhotos && endDetails && !endPhotoUrl) {
+    reviewReasons.push('no_end_photo');
+  }
 
   function applyEndDetails(previousRide: Ride, nextRide: Ride): Ride {
     if (isRideOpen(previousRide) && nextRide.state === 'ending') {

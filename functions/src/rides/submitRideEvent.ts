@@ -2,9 +2,8 @@ import type {CallableInput, CallableOutput} from '../../../domain/callables';
 import type {Ride, RideEvent} from '../../../domain/schemas/ride';
 import type {Dependencies} from '../core/dependencies';
 import {logger} from '../core/logger';
-import {createRequestError} from '../core/requestError';
 import {cancelRide} from './cancelRide';
-import {recordAcknowledgements} from './recordAcknowledgements';
+import {recordBluetoothEvent} from './recordBluetoothEvent';
 import {loadOwnRide} from './references';
 import {reportFault} from './reportFault';
 import {reportStuckLock} from './reportStuckLock';
@@ -53,32 +52,4 @@ function recordEvent(
     case 'stuck_lock':
       return reportStuckLock(dependencies, ride, lock, event);
   }
-}
-
-async function recordBluetoothEvent(
-  dependencies: Dependencies,
-  ride: Ride,
-  lock: RideLock,
-  {acknowledgement, endDetails}: Extract<RideEvent, {kind: 'acknowledgement'}>,
-): Promise<Ride> {
-  const {sequenceNumber} = acknowledgement;
-  if (!lock.isAuthentic(acknowledgement)) {
-    throw createRequestError(
-      'ride_event_invalid',
-      `Acknowledgement ${sequenceNumber} of ride ${ride.id} has an invalid signature`,
-    );
-  }
-  const hasGap = sequenceNumber > ride.sequenceNumber + 1;
-  const log = hasGap
-    ? (await lock.getLockEvents(ride.sequenceNumber))?.acknowledgements
-    : [acknowledgement];
-  if (!log) {
-    throw createRequestError(
-      'ride_event_invalid',
-      `Acknowledgement ${sequenceNumber} does not follow ${ride.sequenceNumber}, and the lock's log is unreachable`,
-    );
-  }
-  // Later entries are left to the events that carry their `endDetails`.
-  const entries = log.filter(entry => entry.sequenceNumber <= sequenceNumber);
-  return recordAcknowledgements(dependencies, ride, entries, endDetails);
 }

@@ -2,7 +2,7 @@ import {CommonActions} from '@react-navigation/native';
 import {useEffect} from 'react';
 import type {Ride} from '../../../domain/schemas/ride';
 import {showToast} from '../../config/toast';
-import {RIDE_END_MESSAGES} from '../../constants/rideEndMessages';
+import {describeRideEnd} from '../../constants/rideEndMessages';
 import {ScreenName} from '../../routes/screenName';
 import {useAppNavigation} from '../useAppNavigation';
 
@@ -17,10 +17,10 @@ export function useRideEndTransition(ride: Ride | null): void {
     if (!rideId || !endReason) {
       return;
     }
-    showToast({
-      tone: endReason === 'locked' ? 'success' : 'info',
-      message: RIDE_END_MESSAGES[endReason],
-    });
+    // Feedback shows this text inline, because a toast would cover its Skip button.
+    if (isWaived) {
+      showToast(describeRideEnd(endReason));
+    }
     const {name, params} = isWaived
       ? {name: ScreenName.Receipt, params: {receiptId: rideId}}
       : {name: ScreenName.Feedback, params: {rideId}};

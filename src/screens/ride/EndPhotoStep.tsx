@@ -37,7 +37,7 @@ export function EndPhotoStep({
 
   return (
     <Screen title="End ride" footer={footer}>
-      {parking.location?.kind === 'out_of_area' ? (
+      {parking.location?.kind === 'out_of_area' && parking.isCovered ? (
         <Banner
           message={
             ride.outOfAreaFeeCents > 0

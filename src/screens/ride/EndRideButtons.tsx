@@ -22,7 +22,7 @@ export function EndRideButtons({
   return (
     <>
       <Button icon={Camera} label="Take photo" onPress={capture.takePhoto} />
-      {/* A broken camera must not keep the meter running. */}
+      {/* A failed camera or a refused permission must not keep the meter running. */}
       {capture.hasCameraFailed && (
         <Button variant="link" label="End without a photo" onPress={onEnd} />
       )}

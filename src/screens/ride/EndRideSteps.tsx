@@ -27,7 +27,9 @@ export function EndRideSteps({ride}: EndRideStepsProps) {
       return (
         <OutOfAreaStep
           ride={ride}
-          isFeeCertain={parking.isCovered || lock.attempt !== null}
+          isFeeCertain={
+            parking.isCovered || lock.attempt?.transport === 'network'
+          }
           waiverOffer={waiverOffer}
           onConfirm={actions.confirmFee}
           onKeepRiding={actions.keepRiding}

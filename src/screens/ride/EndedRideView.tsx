@@ -3,7 +3,7 @@ import type {Ride} from '../../../domain/schemas/ride';
 import {Button} from '../../components/Button';
 import {Confirmation} from '../../components/Confirmation';
 import {Screen} from '../../components/Screen';
-import {RIDE_END_MESSAGES} from '../../constants/rideEndMessages';
+import {describeRideEnd} from '../../constants/rideEndMessages';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {ScreenName} from '../../routes/screenName';
 import {SyncNotices} from './SyncNotices';
@@ -33,7 +33,9 @@ export function EndedRideView({ride}: EndedRideViewProps) {
       <SyncNotices />
       <Confirmation
         title="Ride ended"
-        message={ride.endReason ? RIDE_END_MESSAGES[ride.endReason] : undefined}
+        message={
+          ride.endReason ? describeRideEnd(ride.endReason).message : undefined
+        }
       />
     </Screen>
   );

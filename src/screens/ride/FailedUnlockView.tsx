@@ -1,6 +1,7 @@
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import {formatBikeName} from '../../../domain/format';
 import type {Ride} from '../../../domain/schemas/ride';
+import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
@@ -38,6 +39,13 @@ export function FailedUnlockView({ride}: FailedUnlockViewProps) {
         </>
       }>
       <SyncNotices />
+      {ride.startedAt !== null && !ride.isLockReleased && (
+        <Banner
+          tone="warning"
+          title="The lock opened after all"
+          message="Leave the bike for the operator to lock. They may charge you if you ride it."
+        />
+      )}
       <EmptyState
         illustration={isCancelled ? 'bike' : 'error'}
         title={isCancelled ? 'Ride cancelled' : 'The bike didn’t unlock'}

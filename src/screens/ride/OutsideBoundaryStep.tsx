@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Screen} from '../../components/Screen';
+import {Text} from '../../components/Text';
 import {getFailureMessage} from '../../constants/refusalMessages';
 import {ParkingCard} from './ParkingCard';
 
@@ -24,6 +25,10 @@ export function OutsideBoundaryStep({
         title="You can’t end your ride here"
         message={getFailureMessage({reason: 'outside_boundary'})}
       />
+      <Text color="textSecondary">
+        Can’t ride back? Pause your ride to stop the meter, then contact
+        support.
+      </Text>
       {waiverOffer}
       <ParkingCard />
     </Screen>

@@ -5,6 +5,7 @@ import {FormTextField} from '../../components/FormTextField';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {useFeedbackForm} from '../../hooks/support/useFeedbackForm';
+import {RideEndNotice} from '../ride/RideEndNotice';
 import {FeedbackTags} from './FeedbackTags';
 import {StarRating} from './StarRating';
 
@@ -18,6 +19,7 @@ export function FeedbackScreen() {
       scrollRef={scrollRef}
       headerRight={<Button variant="link" label="Skip" onPress={openReceipt} />}
       footer={<Button label="Send feedback" onPress={submitForm} />}>
+      <RideEndNotice />
       <Text role="heading" variant="largeTitle" align="center">
         How was your ride?
       </Text>

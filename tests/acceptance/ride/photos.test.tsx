@@ -95,5 +95,7 @@ it('ends without a required photo when camera access was turned off during the r
   await pressButton('End ride');
   await pressButton('End without a photo');
 
-  expect((await waitForRideState(backend, 'ended')).endPhotoUrl).toBeNull();
+  expect((await waitForRideState(backend, 'ended')).reviewReasons).toEqual([
+    'no_end_photo',
+  ]);
 });

@@ -58,7 +58,7 @@ it('ends a paused ride over Bluetooth after the app was reinstalled', async () =
 
 it('warns offline that a fee may apply in an uncached parking area, and charges none', async () => {
   await seedRideScenario(backend, {
-    fleet: {boundary: createRectangle(getPositionEast(0), 9000)},
+    fleet: {boundary: createRectangle(getPositionEast(0), 12_000)},
     parkingAreas: [{}, ...createDistantAreas(60)],
   });
   await startActiveRide(backend);

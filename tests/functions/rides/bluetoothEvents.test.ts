@@ -4,6 +4,7 @@ import {getPhotoRef} from '../../../functions/src/photos/photoReferences';
 import {reconcileRides} from '../../../functions/src/rides/reconcileRides';
 import {expectRefusal} from '../../support/expectRefusal';
 import {
+  loadRide,
   requestRide,
   sendCommand,
   startActiveRide,
@@ -11,8 +12,10 @@ import {
 } from '../../support/rides';
 import {
   collectChargedCents,
+  getDefaultLock,
   loadDefaultBike,
   operateOverBluetooth,
+  SECOND_BIKE,
   seedRiderWithCard,
   seedRideScenario,
   setMinute,
@@ -102,6 +105,52 @@ it('reads missing earlier events from the lock', async () => {
   const {ride} = await submitEvent(server, session.ride, endEvent);
 
   expect(ride).toMatchObject({state: 'ended', totalCents: 400});
+});
+
+describe('a gap in the events while the lock is unreachable', () => {
+  /** Rides for 10 of 30 minutes, and syncs only the last two events. */
+  async function syncResumeAndEnd() {
+    const session = await requestRide(server);
+    operateOverBluetooth(server, session, 'unlock');
+    setMinute(server, 5);
+    operateOverBluetooth(server, session, 'pause');
+    setMinute(server, 25);
+    const resumeEvent = operateOverBluetooth(server, session, 'resume');
+    setMinute(server, 30);
+    const endEvent = operateOverBluetooth(server, session, 'end');
+    getDefaultLock(server).configure({fault: 'unreachable'});
+    setMinute(server, 180);
+    await submitEvent(server, session.ride, resumeEvent);
+    return (await submitEvent(server, session.ride, endEvent)).ride;
+  }
+
+  it('stops the meter at the signed end and holds the settlement', async () => {
+    expect(await syncResumeAndEnd()).toMatchObject({
+      state: 'ending',
+      endedAt: Date.parse('2027-05-10T08:30:00Z'),
+      reviewReasons: ['incomplete_lock_log'],
+    });
+  });
+
+  it('lets the rider start another bike', async () => {
+    await syncResumeAndEnd();
+
+    const nextRide = await startActiveRide(server, 'rider', SECOND_BIKE);
+
+    expect(nextRide.state).toBe('active');
+  });
+
+  it('bills the complete log without a review once the lock is reachable', async () => {
+    const {id} = await syncResumeAndEnd();
+
+    getDefaultLock(server).configure({fault: null});
+    setMinute(server, 181);
+    await reconcileRides(server.dependencies);
+
+    expect(await collectChargedCents(server)).toEqual([400]);
+    expect((await loadRide(server, id)).needsReview).toBe(false);
+    expect((await loadDefaultBike(server)).status).toBe('available');
+  });
 });
 
 describe('an end that syncs after the ride was billed from the lock', () => {

@@ -9,6 +9,7 @@ import {
 import {
   getDefaultLock,
   getPositionEast,
+  loadDefaultBike,
   loadRideReceipt,
   operateOverBluetooth,
   seedRideScenario,
@@ -121,6 +122,15 @@ it('marks the ride when the lock is far from the phone', async () => {
     totalCents: 400,
     reviewReasons: ['position_mismatch'],
   });
+});
+
+it('shows the bike at the position of its lock, not of the phone that ended the ride', async () => {
+  const ride = await rideTenMinutes();
+  getDefaultLock(server).configure({position: getPositionEast(900)});
+
+  await endRide(server, ride);
+
+  expect(await loadDefaultBike(server)).toMatchObject(getPositionEast(900));
 });
 
 it('accepts a signed end from outside the boundary, with no fee and a mark', async () => {

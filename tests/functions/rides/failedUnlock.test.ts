@@ -123,6 +123,22 @@ it('frees the bike of a failed ride when the operator closes its lock', async ()
   expect(await loadDefaultBike(server)).toEqual(buildBike());
 });
 
+it('lets the operator bill a ride that was taken after its cancellation', async () => {
+  const session = await requestRide(server);
+  operateOverBluetooth(server, session, 'unlock');
+  await submitEvent(server, session.ride, CANCELLATION);
+  setMinute(server, 10);
+  operateOverBluetooth(server, session, 'end');
+  await reconcileRides(server.dependencies);
+  expect(await collectChargedCents(server)).toEqual([]);
+
+  await rideReviewSection.actions.billRide?.(server.dependencies, {
+    rideId: session.ride.id,
+  });
+
+  expect(await collectChargedCents(server)).toEqual([400]);
+});
+
 it('leaves the price to the operator when an opened ride is cancelled after its token expired', async () => {
   const activeRide = await startActiveRide(server);
   setMinute(server, 40);

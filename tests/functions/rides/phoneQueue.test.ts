@@ -2,6 +2,7 @@ import type {Ride} from '../../../domain/schemas/ride';
 import {MINUTE_MS, SECOND_MS} from '../../../domain/time';
 import {getRideRef} from '../../../functions/src/rides/references';
 import {performRideAction} from '../../../src/redux/features/ride/performRideAction';
+import {attemptCleared} from '../../../src/redux/features/ride/rideAttemptSlice';
 import {
   cancelRide,
   queueRideEvent,
@@ -22,7 +23,11 @@ import {
   type RidePhone,
 } from '../../support/ridePhone';
 import {DEFAULT_BIKE_KEY} from '../../support/rides';
-import {SECOND_BIKE, seedRideScenario} from '../../support/rideScenario';
+import {
+  getDefaultLock,
+  SECOND_BIKE,
+  seedRideScenario,
+} from '../../support/rideScenario';
 import {setUpServer} from '../../support/server';
 
 const server = setUpServer();
@@ -108,6 +113,17 @@ it('sets an invalid event aside and syncs the events behind it', async () => {
     {action: 'pause', failure: {reason: 'ride_event_invalid'}},
   ]);
   expect(phone.getRide()?.state).toBe('ended');
+});
+
+it('sends no command for an attempt that was dismissed while the queue synced', async () => {
+  await phone.dispatch(performRideAction({action: 'unlock'}, 'ble'));
+  phone.network.setMode('online');
+
+  const pause = phone.dispatch(performRideAction({action: 'pause'}, 'network'));
+  phone.dispatch(attemptCleared());
+  await pause;
+
+  expect(getDefaultLock(server).getState()).toBe('open');
 });
 
 it('forgets a ride that the server no longer has', async () => {

@@ -133,7 +133,7 @@ describe('a report that was queued offline', () => {
   ])(
     'settles after a review with durationMinutes=%j for %i',
     async (durationMinutes, expectedCents) => {
-      await rideReviewSection.actions.finishReview?.(server.dependencies, {
+      await rideReviewSection.actions.billRide?.(server.dependencies, {
         rideId: ride.id,
         durationMinutes,
       });

@@ -25,7 +25,7 @@ import type {AppThunk} from '../../store';
 import {estimateLockTime, recordLockTime} from './lockClock';
 import {loadLockTokens} from './lockTokens';
 import {RideActionError} from './rideActionFailure';
-import {queueRideEvent, syncRideEvents} from './rideQueue';
+import {queueRideEvent} from './rideQueue';
 import {selectRideGeometry} from './selectors';
 import {submitRideEvent} from './submitRideEvent';
 
@@ -38,11 +38,7 @@ export function sendNetworkCommand(
   ride: Ride,
   command: RideCommand,
 ): CommandThunk {
-  return async dispatch => {
-    const syncFailure = await dispatch(syncRideEvents());
-    if (syncFailure) {
-      throw new RideActionError(syncFailure.reason);
-    }
+  return dispatch => {
     const event: CommandEvent = {
       ...command,
       kind: 'command',

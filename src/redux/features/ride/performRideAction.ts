@@ -17,6 +17,7 @@ import {
   bluetoothOffered,
   type RideActionRequest,
 } from './rideAttemptSlice';
+import {syncRideEvents} from './rideQueue';
 import {selectOpenRide, selectRideAttempt} from './selectors';
 
 const BLUETOOTH_OFFER_DELAY_MS = 10 * SECOND_MS;
@@ -66,6 +67,12 @@ function runAttempt(
     const {action} = request;
     const sendCommand =
       transport === 'ble' ? sendBluetoothCommand : sendNetworkCommand;
+    // A slow sync can outlast the attempt, so it precedes the check of `attemptId`.
+    const syncFailure =
+      transport === 'network' && (await dispatch(syncRideEvents()));
+    if (syncFailure) {
+      return syncFailure;
+    }
     const endDetails =
       action === 'end' ? await dispatch(collectEndDetails(request)) : null;
 
