@@ -21,13 +21,12 @@ function startMetro({host}: BackendAddresses) {
     name: 'metro',
     command: process.execPath,
     args: [
-      'node_modules/.bin/react-native',
-      'start',
-      `--host=${host}`,
-      `--port=${METRO_PORT}`,
-      '--no-interactive',
+      '--require=tsx/cjs',
+      'dev/native/runMetro.ts',
+      host,
+      String(METRO_PORT),
     ],
-    readyPattern: /Dev server ready/,
+    readyPattern: /Metro is listening/,
   });
 }
 

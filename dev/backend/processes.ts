@@ -1,6 +1,6 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
-import {createWriteStream, mkdirSync} from 'node:fs';
+import {appendFileSync, mkdirSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {createInterface} from 'node:readline';
 import {stripVTControlCharacters} from 'node:util';
@@ -8,6 +8,7 @@ import {stripVTControlCharacters} from 'node:util';
 export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 
 const STOP_TIMEOUT_MS = 15_000;
+const INTERRUPTED_EXIT_CODE = 130;
 
 interface ProcessOptions {
   /** Names the log file, `build/logs/<name>.log`. */
@@ -24,8 +25,11 @@ export interface RunningProcess {
   stop(): Promise<void>;
 }
 
-/** Resolves once the process is ready. It is interrupted when this process exits. */
-export async function startProcess({
+const runningProcesses = new Set<RunningProcess>();
+let isShuttingDown = false;
+
+/** Resolves once the process is ready. If it exits without `stop`, this process shuts down. */
+export function startProcess({
   name,
   command,
   args,
@@ -35,7 +39,7 @@ export async function startProcess({
 }: ProcessOptions): Promise<RunningProcess> {
   const logPath = path.join(PROJECT_DIRECTORY, 'build/logs', `${name}.log`);
   mkdirSync(path.dirname(logPath), {recursive: true});
-  const log = createWriteStream(logPath);
+  writeFileSync(logPath, '');
 
   // A separate process group receives exactly one SIGINT, from this process.
   // The Firebase CLI abandons its Java child when it receives a second one.
@@ -44,36 +48,38 @@ export async function startProcess({
     env: {...process.env, ...env},
     detached: true,
   });
-  const exited = once(child, 'exit');
-  const interruptChild = () => child.kill('SIGINT');
+  const interruptChild = () => child.killed || child.kill('SIGINT');
+  // An uncaught exception ends this process without `shutDown`.
   process.once('exit', interruptChild);
 
-  await new Promise<void>((resolve, reject) => {
-    for (const input of [child.stdout, child.stderr]) {
-      createInterface({input}).on('line', rawLine => {
-        const line = stripVTControlCharacters(rawLine);
-        log.write(`${line}\n`);
-        if (readyPattern.test(line)) {
-          resolve();
-        }
-      });
+  const exited = once(child, 'exit').then(([code, signal]) => {
+    runningProcesses.delete(runningProcess);
+    process.off('exit', interruptChild);
+    if (!child.killed) {
+      shutDown(1, `${name} exited with ${code ?? signal}; see ${logPath}`);
     }
-    exited.then(
-      ([code]) =>
-        reject(new Error(`${name} exited with code ${code}; see ${logPath}`)),
-      reject,
-    );
   });
-
-  return {
+  const runningProcess: RunningProcess = {
     async stop() {
-      process.off('exit', interruptChild);
       interruptChild();
       const timer = setTimeout(() => child.kill('SIGKILL'), STOP_TIMEOUT_MS);
       await exited;
       clearTimeout(timer);
     },
   };
+  runningProcesses.add(runningProcess);
+
+  return new Promise(resolve => {
+    for (const input of [child.stdout, child.stderr]) {
+      createInterface({input}).on('line', rawLine => {
+        const line = stripVTControlCharacters(rawLine);
+        appendFileSync(logPath, `${line}\n`);
+        if (readyPattern.test(line) && !child.killed) {
+          resolve(runningProcess);
+        }
+      });
+    }
+  });
 }
 
 export function combineProcesses(processes: RunningProcess[]): RunningProcess {
@@ -84,9 +90,27 @@ export function combineProcesses(processes: RunningProcess[]): RunningProcess {
   };
 }
 
-/** Without a handler, a signal ends the process without running its exit listeners. */
+/** Exits once every child has stopped, so that their ports are free. Later calls do nothing. */
+export async function shutDown(
+  exitCode: number,
+  errorMessage?: string,
+): Promise<void> {
+  if (isShuttingDown) {
+    return;
+  }
+  isShuttingDown = true;
+  if (errorMessage) {
+    console.error(errorMessage);
+  }
+  // A start-up that is still running can add a process.
+  while (runningProcesses.size > 0) {
+    await combineProcesses([...runningProcesses]).stop();
+  }
+  process.exit(exitCode);
+}
+
 export function exitOnSignal(): void {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-    process.on(signal, () => process.exit(130));
+    process.on(signal, () => shutDown(INTERRUPTED_EXIT_CODE));
   }
 }

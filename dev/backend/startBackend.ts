@@ -9,6 +9,7 @@ import {
 } from './processes';
 import {DEVELOPMENT_SECRETS, SMTP_USER} from './serverEnvironment';
 import {startEmulators} from './startEmulators';
+import {createTemporaryDirectory} from './temporaryDirectory';
 
 /** Starts the emulators and the local servers, with an empty database. */
 export async function startBackend(
@@ -50,6 +51,8 @@ function startMailServer({basePort, host, ports}: BackendAddresses) {
       '--hide-extensions=STARTTLS',
     ],
     readyPattern: /SMTP Server running/,
+    // maildev does not remove the directory in which it stores messages.
+    env: {TMPDIR: createTemporaryDirectory()},
   });
 }
 

@@ -1,5 +1,4 @@
-import {mkdirSync, mkdtempSync, rmSync, writeFileSync} from 'node:fs';
-import {tmpdir} from 'node:os';
+import {mkdirSync, rmSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import firebaseConfiguration from '../../firebase.json';
 import type {BackendAddresses} from './addresses';
@@ -9,6 +8,7 @@ import {
   startProcess,
 } from './processes';
 import {DEVELOPMENT_SECRETS, getServerEnvironment} from './serverEnvironment';
+import {createTemporaryDirectory} from './temporaryDirectory';
 
 export function startEmulators(
   addresses: BackendAddresses,
@@ -16,10 +16,7 @@ export function startEmulators(
   const configurationPath = writeEmulatorConfiguration(addresses);
   const stateDirectory = createCliStateDirectory();
   writeLocalSecrets();
-  process.once('exit', () => {
-    rmSync(configurationPath, {force: true});
-    rmSync(stateDirectory, {force: true, recursive: true});
-  });
+  process.once('exit', () => rmSync(configurationPath, {force: true}));
 
   return startProcess({
     name: `emulators-${addresses.basePort}`,
@@ -77,7 +74,7 @@ function writeEmulatorConfiguration({basePort, host, ports}: BackendAddresses) {
 
 /** Keeps the CLI away from the developer's login and from other backends. */
 function createCliStateDirectory() {
-  const directory = mkdtempSync(path.join(tmpdir(), 'anyspoke-'));
+  const directory = createTemporaryDirectory();
   mkdirSync(path.join(directory, 'configstore'));
   // A recent motd.fetched suppresses the CLI's message-of-the-day request.
   writeFileSync(
