@@ -11,7 +11,8 @@ const counterSlice = createSlice({
 });
 
 async function openStore(storage: StorageService) {
-  const {persistSlice, flushStorage} = createPersistence(storage);
+  const {persistSlice, flushStorage, removeUnreadItems} =
+    createPersistence(storage);
   const store = configureStore({
     reducer: persistSlice(counterSlice, {version: 1}),
     middleware: getDefaultMiddleware =>
@@ -22,7 +23,7 @@ async function openStore(storage: StorageService) {
       resolve(startedPersistor),
     );
   });
-  return {...store, flush: () => flushStorage(persistor)};
+  return {...store, removeUnreadItems, flush: () => flushStorage(persistor)};
 }
 
 it('restores a flushed slice in a new store', async () => {
@@ -59,4 +60,46 @@ it('rejects a flush whose write failed', async () => {
   await expect(store.flush()).rejects.toThrow(
     'Writing storage key counter failed: Disk full',
   );
+});
+
+describe('when reading the stored row fails', () => {
+  async function createStorageWithCount() {
+    const storage = createMemoryStorage();
+    const store = await openStore(storage);
+    store.dispatch(counterSlice.actions.incremented());
+    await store.flush();
+    return storage;
+  }
+
+  function rejectReads(storage: StorageService): StorageService {
+    jest.spyOn(console, 'warn').mockImplementation();
+    return {...storage, getItem: () => Promise.reject(new Error('I/O error'))};
+  }
+
+  it('restores the slice if the second read succeeds', async () => {
+    const storage = await createStorageWithCount();
+    jest
+      .spyOn(storage, 'getItem')
+      .mockRejectedValueOnce(new Error('I/O error'));
+
+    expect((await openStore(storage)).getState().count).toBe(1);
+  });
+
+  it('keeps the row for the next launch', async () => {
+    const storage = await createStorageWithCount();
+
+    const store = await openStore(rejectReads(storage));
+    await store.flush();
+
+    expect((await openStore(storage)).getState().count).toBe(1);
+  });
+
+  it('erases the row on removeUnreadItems', async () => {
+    const storage = await createStorageWithCount();
+    const store = await openStore(rejectReads(storage));
+
+    await store.removeUnreadItems();
+
+    expect((await openStore(storage)).getState().count).toBe(0);
+  });
 });

@@ -6,6 +6,7 @@ import {
   type Persistor,
 } from 'redux-persist';
 import type {StorageService} from '../services/storage';
+import {createGuardedStorage} from './guardedStorage';
 
 /** Resets every slice that holds a user's data. */
 export const userDataCleared = createAction('session/userDataCleared');
@@ -25,7 +26,8 @@ interface SliceFormat {
   throttleMs?: number;
 }
 
-export function createPersistence(storage: StorageService) {
+export function createPersistence(deviceStorage: StorageService) {
+  const {removeUnreadItems, ...storage} = createGuardedStorage(deviceStorage);
   const writeErrorsByKey = new Map<string, Error>();
 
   /** Each slice has its own storage row, so a row that cannot be read loses no other. */
@@ -57,7 +59,7 @@ export function createPersistence(storage: StorageService) {
     }
   }
 
-  return {persistSlice, flushStorage};
+  return {persistSlice, flushStorage, removeUnreadItems};
 }
 
 export type PersistSlice = ReturnType<typeof createPersistence>['persistSlice'];

@@ -17,7 +17,11 @@ import {createReservationReducers} from './features/reservations/reducers';
 import {createRideReducers} from './features/ride/reducers';
 import {sessionSlice} from './features/sessionSlice';
 import {createSupportReducers} from './features/support/reducers';
-import {createPersistence, type PersistSlice} from './persistence';
+import {
+  createPersistence,
+  type PersistSlice,
+  userDataCleared,
+} from './persistence';
 import type {ThunkExtra} from './thunkExtra';
 
 function createRootReducer(persistSlice: PersistSlice) {
@@ -40,6 +44,11 @@ export function createAppStore(services: Services) {
     ...services,
     flushStorage: (): Promise<void> => persistence.flushStorage(persistor),
   };
+  const listeners = createListenerMiddleware({extra: extraArgument});
+  listeners.startListening({
+    actionCreator: userDataCleared,
+    effect: persistence.removeUnreadItems,
+  });
   const store = configureStore({
     reducer: createRootReducer(persistence.persistSlice),
     middleware: getDefaultMiddleware =>
@@ -49,7 +58,7 @@ export function createAppStore(services: Services) {
         immutableCheck: false,
         serializableCheck: false,
       })
-        .prepend(createListenerMiddleware({extra: extraArgument}).middleware)
+        .prepend(listeners.middleware)
         .concat(baseApi.middleware),
   });
   const persistor = persistStore(store);

@@ -28,8 +28,10 @@ export const fleetsApi = baseApi.injectEndpoints({
       ),
     ),
     watchGrantedFleet: build.query({
-      ...defineDocumentListener(fleetSchema, (firestore, fleetId: string) =>
-        doc(firestore, 'fleets', fleetId),
+      ...defineDocumentListener(
+        // An invalid fleet is omitted, as in a query, so that it hides no others.
+        fleetSchema.nullable().catch(null),
+        (firestore, fleetId: string) => doc(firestore, 'fleets', fleetId),
       ),
       // Revoking access stops the listener, so a new grant must not reuse it.
       keepUnusedDataFor: 0,

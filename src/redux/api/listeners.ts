@@ -7,13 +7,23 @@ import {
 import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
 import type {DocumentReference, Firestore, Query} from 'firebase/firestore';
 import type {z} from 'zod';
+import {SECOND_MS} from '../../../domain/time';
 import type {Unsubscribe} from '../../services/subscription';
 import {getThunkExtra} from './baseApi';
-import {type SnapshotObserver, watchDocument, watchQuery} from './snapshots';
+import {
+  type DocumentListenerOptions,
+  type SnapshotObserver,
+  watchDocument,
+  watchQuery,
+} from './snapshots';
+
+// Firestore reports no error for a connection that delivers no data.
+const FIRST_SNAPSHOT_TIMEOUT_MS = 15 * SECOND_MS;
 
 export interface ListenerState<Value> {
   /** Undefined until the first server snapshot; kept after a failure. */
   value?: Value;
+  /** Reset by a retry, and by a snapshot that arrives after all. */
   hasFailed: boolean;
 }
 
@@ -32,10 +42,16 @@ interface CacheLifecycle<Value> {
 export function defineDocumentListener<Model, Argument>(
   schema: z.ZodType<Model>,
   getReference: (firestore: Firestore, argument: Argument) => DocumentReference,
+  options?: DocumentListenerOptions,
 ) {
   return defineListener<Model | null, Argument>(
     (firestore, argument, observer) =>
-      watchDocument(getReference(firestore, argument), schema, observer),
+      watchDocument(
+        getReference(firestore, argument),
+        schema,
+        observer,
+        options,
+      ),
   );
 }
 
@@ -72,21 +88,31 @@ function defineListener<Value, Argument>(
         lifecycle.updateCachedData(() => state);
       }
 
-      function startListening() {
-        return subscribe(firestore, argument, {
-          onValue: value => updateState({value}),
-          onError: () => updateState({hasFailed: true}),
+      function startListening(): Unsubscribe {
+        const reportFailure = () => updateState({hasFailed: true});
+        const timer = setTimeout(reportFailure, FIRST_SNAPSHOT_TIMEOUT_MS);
+        const unsubscribe = subscribe(firestore, argument, {
+          onValue(value) {
+            clearTimeout(timer);
+            updateState({value, hasFailed: false});
+          },
+          onError: reportFailure,
         });
+        return () => {
+          clearTimeout(timer);
+          unsubscribe();
+        };
       }
 
       await lifecycle.cacheDataLoaded;
-      let unsubscribe = startListening();
+      let stopListening = startListening();
       const retryListener = {
         actionCreator: listenerRetryRequested,
         effect() {
           if (state.hasFailed) {
+            stopListening();
             updateState({hasFailed: false});
-            unsubscribe = startListening();
+            stopListening = startListening();
           }
         },
       };
@@ -94,7 +120,7 @@ function defineListener<Value, Argument>(
 
       await lifecycle.cacheEntryRemoved;
       lifecycle.dispatch(removeListener(retryListener));
-      unsubscribe();
+      stopListening();
     },
   };
 }

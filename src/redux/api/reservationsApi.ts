@@ -11,8 +11,10 @@ export const {
 } = baseApi.injectEndpoints({
   endpoints: build => ({
     watchReservation: build.query(
-      defineDocumentListener(reservationSchema, (firestore, userId: string) =>
-        doc(firestore, 'reservations', userId),
+      defineDocumentListener(
+        reservationSchema,
+        (firestore, userId: string) => doc(firestore, 'reservations', userId),
+        {isDenialFailure: true},
       ),
     ),
     reserveBike: build.mutation(defineCallableEndpoint('reserveBike')),

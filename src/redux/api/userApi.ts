@@ -16,27 +16,30 @@ interface UserUpdate {
   >;
 }
 
-export const {useWatchUserQuery, useUpdateUserMutation} =
-  baseApi.injectEndpoints({
-    endpoints: build => ({
-      watchUser: build.query(
-        defineDocumentListener(userSchema, (firestore, userId: string) =>
-          doc(firestore, 'users', userId),
-        ),
+export const userApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    watchUser: build.query(
+      defineDocumentListener(
+        userSchema,
+        (firestore, userId: string) => doc(firestore, 'users', userId),
+        {isDenialFailure: true},
       ),
-      updateUser: build.mutation(
-        defineRequestEndpoint(
-          ({firebase: {firestore}}, {userId, changes}: UserUpdate) =>
-            // Without a connection updateDoc stays pending; a transaction rejects.
-            runTransaction(
-              firestore,
-              async transaction => {
-                transaction.update(doc(firestore, 'users', userId), changes);
-                return null;
-              },
-              {maxAttempts: 1},
-            ),
-        ),
+    ),
+    updateUser: build.mutation(
+      defineRequestEndpoint(
+        ({firebase: {firestore}}, {userId, changes}: UserUpdate) =>
+          // Without a connection updateDoc stays pending; a transaction rejects.
+          runTransaction(
+            firestore,
+            async transaction => {
+              transaction.update(doc(firestore, 'users', userId), changes);
+              return null;
+            },
+            {maxAttempts: 1},
+          ),
       ),
-    }),
-  });
+    ),
+  }),
+});
+
+export const {useWatchUserQuery, useUpdateUserMutation} = userApi;
