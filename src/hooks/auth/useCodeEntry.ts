@@ -63,7 +63,12 @@ export function useCodeEntry({
       changeCode('');
       showToast({tone: 'success', message: 'We sent you a new code.'});
     } catch (error) {
-      showToast({tone: 'error', message: getFailureMessage(error)});
+      const resendFailure = convertToRequestFailure(error);
+      // A failed send may have been delivered, so it starts the server's resend delay too.
+      if (resendFailure.reason === 'code_not_sent') {
+        setSentAt(clock.getCurrentTimeMs());
+      }
+      showToast({tone: 'error', message: getFailureMessage(resendFailure)});
     }
   }
 
