@@ -26,6 +26,11 @@ service cloud.firestore {
       return value is number && value >= minimum && value <= maximum;
     }
 
+    // The schemas reject an integer above Number.MAX_SAFE_INTEGER.
+    function isInstant(value) {
+      return value is int && isNumberBetween(value, 0, 9007199254740991);
+    }
+
     match /users/{userId} {
       function isValidProfile(user) {
         return user.name is string
@@ -51,8 +56,7 @@ service cloud.firestore {
       match /notifications/{notificationId} {
         allow update: if isUser(userId)
           && changesOnly(['readAt'])
-          && request.resource.data.readAt is int
-          && request.resource.data.readAt >= 0;
+          && isInstant(request.resource.data.readAt);
       }
     }
 
@@ -107,8 +111,7 @@ service cloud.firestore {
         && changesOnly(['lastLat', 'lastLng', 'updatedAt'])
         && isNumberBetween(request.resource.data.lastLat, -90, 90)
         && isNumberBetween(request.resource.data.lastLng, -180, 180)
-        && request.resource.data.updatedAt is int
-        && request.resource.data.updatedAt >= 0;
+        && isInstant(request.resource.data.updatedAt);
     }
 
     match /photos/{photoId} {

@@ -30,6 +30,16 @@ describe('an active share', () => {
     assertFails(getShareDocument(userId).get()),
   );
 
+  it("denies another user a query on the ride's shares", () =>
+    assertFails(
+      rules
+        .connectAs('other')
+        .collection('locationShares')
+        .where('rideId', '==', 'ride-1')
+        .where('active', '==', true)
+        .get(),
+    ));
+
   it('allows the rider to write the position', () =>
     assertSucceeds(getShareDocument('rider').update(position)));
 

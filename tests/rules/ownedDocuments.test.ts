@@ -76,3 +76,13 @@ it.each(['id_front', 'id_selfie'])(
     await assertFails(rules.connectAs('owner').doc('photos/photo-1').get());
   },
 );
+
+it.each(['photos', 'reservations'])('denies the owner a query on %s', name =>
+  assertFails(
+    rules
+      .connectAs('owner')
+      .collection(name)
+      .where('userId', '==', 'owner')
+      .get(),
+  ),
+);
