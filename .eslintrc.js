@@ -4,10 +4,12 @@ const NATIVE_LIBRARIES = {
     '@react-native-community/*',
     '@rnw-community/*',
     'react-native-ble-plx',
+    'react-native-get-random-values',
     'react-native-haptic-feedback',
     'react-native-image-picker',
     'react-native-keychain',
     'react-native-maps',
+    'react-native-nitro-*',
     'react-native-notify-kit',
     'react-native-permissions',
     'react-native-vision-camera*',
@@ -16,8 +18,20 @@ const NATIVE_LIBRARIES = {
   message: 'Only src/services/native/ imports a native-only library.',
 };
 const FIREBASE = {
-  group: ['firebase/*', '@firebase/*'],
+  group: ['/firebase', '@firebase/*'],
   message: 'Only src/redux/api/ and src/config/firebase* import firebase.',
+};
+const STORE_LIBRARIES = {
+  group: ['react-redux', '@reduxjs/*', 'redux-persist'],
+  message: 'src/components/ receives its data as props.',
+};
+const APP_LIBRARIES = {
+  group: ['/react*', '/firebase', '@firebase/*', '@react-*/*', '@reduxjs/*'],
+  message: 'Server code imports no library of the app.',
+};
+const SERVER_LIBRARIES = {
+  group: ['/firebase-*', 'node:*'],
+  message: 'Code that runs on the phone imports no library of the server.',
 };
 const ICON_BARREL = {
   name: 'lucide-react-native',
@@ -77,6 +91,15 @@ module.exports = {
                 target: './src/components',
                 from: APP_LAYERS.map(name => `./src/${name}`),
               },
+              {
+                target: ['./src/config', './src/constants', './src/routes'],
+                from: ['./src/navigators', './src/screens', './src/hooks'],
+              },
+              {
+                target: ['./src/!(services)/**/*', './src/services/*.ts'],
+                from: './src/services/native',
+                message: 'Only the entry points hand in native services.',
+              },
               {target: './domain', from: ['./src', './functions']},
               {target: './src', from: './functions'},
               {target: './functions', from: './src'},
@@ -94,7 +117,7 @@ module.exports = {
       files: ['src/**/*.{ts,tsx}', 'domain/**/*.ts'],
       excludedFiles: TEST_FILES,
       rules: {
-        ...restrictImports(NATIVE_LIBRARIES, FIREBASE),
+        ...restrictImports(SERVER_LIBRARIES, NATIVE_LIBRARIES, FIREBASE),
         'no-console': ['error', {allow: ['warn', 'error']}],
         // Node has these globals; Hermes lacks them or implements them in part.
         'no-restricted-globals': ['error', 'Buffer', 'TextDecoder', 'URL'],
@@ -103,12 +126,32 @@ module.exports = {
     {
       files: ['src/services/native/**/*.{ts,tsx}'],
       excludedFiles: TEST_FILES,
-      rules: restrictImports(FIREBASE),
+      rules: restrictImports(SERVER_LIBRARIES, FIREBASE),
     },
     {
       files: ['src/redux/api/**/*.ts', 'src/config/firebase*.ts'],
       excludedFiles: TEST_FILES,
-      rules: restrictImports(NATIVE_LIBRARIES),
+      rules: restrictImports(SERVER_LIBRARIES, NATIVE_LIBRARIES),
+    },
+    {
+      files: ['src/components/**/*.{ts,tsx}'],
+      excludedFiles: TEST_FILES,
+      rules: restrictImports(
+        SERVER_LIBRARIES,
+        NATIVE_LIBRARIES,
+        FIREBASE,
+        STORE_LIBRARIES,
+      ),
+    },
+    {
+      files: ['domain/**/*.ts'],
+      excludedFiles: TEST_FILES,
+      rules: restrictImports(SERVER_LIBRARIES, APP_LIBRARIES),
+    },
+    {
+      files: ['functions/src/**/*.ts'],
+      excludedFiles: TEST_FILES,
+      rules: restrictImports(APP_LIBRARIES),
     },
     {
       files: TEST_FILES,
