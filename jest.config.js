@@ -59,7 +59,9 @@ module.exports = {
       setupFilesAfterEnv: [
         '<rootDir>/tests/support/jest/silenceServerWarnings.ts',
       ],
-      testMatch: ['<rootDir>/tests/{contracts,functions,rules}/**/*.test.ts'],
+      testMatch: [
+        '<rootDir>/tests/{contracts,functions,rules,soak}/**/*.test.ts',
+      ],
     },
     {
       ...reactNativeProject,

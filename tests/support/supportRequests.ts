@@ -1,4 +1,3 @@
-import type {Query} from 'firebase-admin/firestore';
 import type {CallableRequest} from '../../domain/callables';
 import type {UserNotification} from '../../domain/schemas/notification';
 import type {Ride} from '../../domain/schemas/ride';
@@ -16,6 +15,7 @@ import {
 } from '../../functions/src/support/tickets';
 import type {TestBackend} from './backend';
 import {buildRide, RIDE_STARTED_AT} from './builders/ride';
+import {readDocuments} from './readDocuments';
 
 export const OPERATOR_EMAIL = 'repairs@operator-1.example';
 
@@ -113,8 +113,4 @@ export function readMessages({firestore}: TestBackend, ticketId: string) {
 
 export function readFeedback({firestore}: TestBackend) {
   return readDocuments(getFeedbackRef(firestore));
-}
-
-async function readDocuments<Model>(query: Query<Model>): Promise<Model[]> {
-  return (await query.get()).docs.map(snapshot => snapshot.data());
 }

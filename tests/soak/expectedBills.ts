@@ -1,0 +1,101 @@
+// Imports no pricing or checkout function, so that a defect in one cannot cancel out.
+import type {Operator} from '../../domain/schemas/fleet';
+import type {LockAcknowledgement} from '../../domain/schemas/lock';
+import {MINUTE_MS} from '../../domain/time';
+import {type FinalState, getLockLog} from './finalState';
+import {COUPONS, PRICING} from './seedSoakData';
+import type {BookingRecord, RideRecord, SoakContext} from './soakContext';
+
+export interface ExpectedBill {
+  receiptId: string;
+  userId: string;
+  operator: Operator;
+  subtotalCents: number;
+}
+
+const BOOKING_CENTS_BY_KIND = {
+  half_day: PRICING.halfDayCents,
+  full_day: PRICING.fullDayCents,
+  multi_day: PRICING.fullDayCents + PRICING.perExtraDayCents,
+};
+
+/** What each user owes according to the locks' logs and the riders' requests. */
+export function getExpectedBills(
+  context: SoakContext,
+  state: FinalState,
+): ExpectedBill[] {
+  const unlockedRides = context.rides.filter(
+    ride => getLockLog(context, ride)[0]?.action === 'unlock',
+  );
+  const isPayable = (booking: BookingRecord) =>
+    unlockedRides.some(ride => ride.booking === booking) ||
+    (booking.draft.payMode === 'prepaid' &&
+      !booking.isCancelled &&
+      !state.bookings.find(({id}) => id === booking.id)?.declineReason);
+
+  return [
+    ...unlockedRides.map(ride => getRideBill(context, state, ride)),
+    ...context.bookings.filter(isPayable).map(getBookingBill),
+  ].filter(bill => bill.subtotalCents > 0);
+}
+
+export function calculateExpectedTotal(
+  {subtotalCents, operator}: ExpectedBill,
+  couponCodes: string[],
+): number {
+  let netCents = subtotalCents;
+  for (const {code, amountOffCents, percentOff} of COUPONS) {
+    if (couponCodes.includes(code)) {
+      netCents -=
+        amountOffCents ?? Math.round((subtotalCents * (percentOff ?? 0)) / 100);
+    }
+  }
+  netCents = Math.max(0, netCents);
+  return netCents + Math.round((netCents * operator.taxRatePct) / 100);
+}
+
+function getBookingBill({id, organizerId, fleet, draft}: BookingRecord) {
+  return {
+    receiptId: id,
+    userId: organizerId,
+    operator: fleet.operator,
+    subtotalCents: BOOKING_CENTS_BY_KIND[draft.period.kind] * draft.quantity,
+  };
+}
+
+/** No ride of the run lasts 24 hours, so the cap applies once. */
+function getRideBill(
+  context: SoakContext,
+  state: FinalState,
+  ride: RideRecord,
+) {
+  const {booking} = ride;
+  const openMs = getOpenMs(getLockLog(context, ride), booking?.windowEnd ?? 0);
+  const uncappedCents =
+    (booking ? 0 : PRICING.unlockFeeCents) +
+    Math.ceil(openMs / MINUTE_MS) * PRICING.perMinuteCents;
+  // A confirmed fee is waived when the server reads the lock's log before the phone reports.
+  const isFeeWaived =
+    state.rides.find(({id}) => id === ride.id)?.chargedFeeCents === 0;
+  const userId = booking?.organizerId ?? ride.userId;
+  return {
+    receiptId: userId === ride.userId ? ride.id : `${ride.id}-organizer`,
+    userId,
+    operator: ride.fleet.operator,
+    subtotalCents:
+      Math.min(uncappedCents, PRICING.dailyCapCents ?? Infinity) +
+      (isFeeWaived ? 0 : ride.confirmedFeeCents),
+  };
+}
+
+/** The time after `fromMs` for which the lock was open. */
+function getOpenMs(log: LockAcknowledgement[], fromMs: number): number {
+  let openMs = 0;
+  for (const [index, {action, lockTimeMs}] of log.entries()) {
+    const closedAt = log[index + 1]?.lockTimeMs ?? lockTimeMs;
+    if (action === 'unlock' || action === 'resume') {
+      openMs += Math.max(0, closedAt - Math.max(lockTimeMs, fromMs));
+    }
+  }
+  return openMs;
+}

@@ -1,0 +1,113 @@
+import type {Query} from 'firebase-admin/firestore';
+import {OPEN_BOOKING_STATES} from '../../domain/schemas/booking';
+import {expectMoneyInvariants} from '../support/moneyInvariants';
+import {
+  findDoubleCharges,
+  findReusedCoupons,
+  findWrongAmounts,
+  findWrongWalletBalances,
+} from './chargeInvariants';
+import {type FinalState, getLockLog} from './finalState';
+import type {SoakContext} from './soakContext';
+
+/** Returns the violations of each invariant, by its name. */
+export async function checkInvariants(
+  context: SoakContext,
+  state: FinalState,
+): Promise<Record<string, string[]>> {
+  const {server} = context;
+  const getGroup = (name: string) => server.firestore.collectionGroup(name);
+  return {
+    'No double charge': findDoubleCharges(state),
+    'No missing or wrong charge': findWrongAmounts(context, state),
+    'No coupon used twice': findReusedCoupons(state),
+    'Every ledger balances': [
+      ...findWrongWalletBalances(state),
+      ...(await expectMoneyInvariants(server).then(
+        () => [],
+        (error: Error) => [error.message],
+      )),
+    ],
+    'No stuck ride': await findPaths(
+      getGroup('rides').where('state', 'not-in', ['ended', 'failed']),
+      getGroup('rides').where('reconcileAt', '>', 0),
+      getGroup('rides').where('needsReview', '==', true),
+      getGroup('openRides'),
+    ),
+    'No stuck bike': [
+      ...findUnreleasedLocks(context),
+      ...(await findPaths(
+        getGroup('bikes').where('status', '!=', 'available'),
+        getGroup('bikes').where('geohash', '==', null),
+      )),
+    ],
+    'No stuck booking': [
+      ...(await findLeakedCapacity(context, state)),
+      ...(await findPaths(
+        getGroup('bookings').where('state', 'in', OPEN_BOOKING_STATES),
+      )),
+    ],
+    'No stuck payment or refund': await findPaths(
+      getGroup('payments').where('state', '==', 'pending'),
+      getGroup('cardRefunds').where('reconcileAt', '>', 0),
+    ),
+    'No stuck or lost mail': [
+      ...findMailCountMismatch(context, state),
+      ...(await findPaths(
+        getGroup('outgoingMail').where('nextAttemptAt', '>', 0),
+      )),
+    ],
+  };
+}
+
+async function findPaths(...queries: Query[]): Promise<string[]> {
+  const snapshots = await Promise.all(queries.map(query => query.get()));
+  const paths = snapshots.flatMap(({docs}) => docs.map(({ref}) => ref.path));
+  return [...new Set(paths)];
+}
+
+function findUnreleasedLocks(context: SoakContext): string[] {
+  return context.rides.flatMap(ride => {
+    const lastAction = getLockLog(context, ride).at(-1)?.action;
+    return lastAction === 'end' || lastAction === 'cancel'
+      ? []
+      : `The last action of lock ${ride.bleId} for ride ${ride.id} is ${lastAction}`;
+  });
+}
+
+/** Each stored window total must equal the sum of its bookings that were not cancelled. */
+async function findLeakedCapacity(
+  {server}: SoakContext,
+  {bookings}: FinalState,
+): Promise<string[]> {
+  const {docs} = await server.firestore.collectionGroup('bookedWeeks').get();
+  return docs.flatMap(week => {
+    const windows: Record<string, {quantity: number; openRideCount: number}> =
+      week.get('windows');
+    return Object.entries(windows).flatMap(([key, totals]) => {
+      const expectedQuantity = bookings
+        .filter(
+          ({fleetId, windowStart, windowEnd, state}) =>
+            fleetId === week.ref.parent.parent?.id &&
+            key === `${windowStart}_${windowEnd}` &&
+            state !== 'cancelled',
+        )
+        .reduce((total, {quantity}) => total + quantity, 0);
+      return totals.quantity === expectedQuantity && totals.openRideCount === 0
+        ? []
+        : `${week.ref.path} holds ${JSON.stringify(totals)}, expected quantity ${expectedQuantity}`;
+    });
+  });
+}
+
+/** SMTP has no idempotency key, so each lost reply causes exactly one duplicate. */
+function findMailCountMismatch(
+  {server, getCount}: SoakContext,
+  {outgoingMail}: FinalState,
+): string[] {
+  const actualCount = server.smtp.messages.length;
+  const expectedCount = outgoingMail.length + getCount('SMTP lost replies');
+  return actualCount === expectedCount
+    ? []
+    : [`SMTP received ${actualCount} messages, expected ${expectedCount}`];
+}

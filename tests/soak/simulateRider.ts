@@ -1,0 +1,78 @@
+import {addTestCard} from '../../dev/seed/addTestCard';
+import {respondToInvite} from '../../functions/src/bookings/respondToInvite';
+import {payOutstandingBalance} from '../../functions/src/payments/payOutstandingBalance';
+import {getInviteId} from '../support/bookings';
+import {TEST_CARDS} from '../support/payments';
+import {getRefusalReason} from '../support/getRefusalReason';
+import {type Rider, sendRequest} from './requests';
+import {simulateBooking} from './simulateBooking';
+import {simulateRide} from './simulateRide';
+import type {SoakFleet} from './soakContext';
+
+const MAX_REFUSALS_PER_TRIP = 20;
+
+interface Population {
+  riders: Rider[];
+  fleets: SoakFleet[];
+}
+
+/** Runs until the server has accepted `tripCount` trips. Each `yield` waits for the next clock step. */
+export async function* simulateRider(
+  rider: Rider,
+  tripCount: number,
+  population: Population,
+) {
+  let refusalCount = 0;
+  while (countTrips(rider) < tripCount) {
+    try {
+      yield* simulateTrip(rider, population);
+    } catch (error) {
+      const reason = getRefusalReason(error);
+      rider.context.incrementCount('refusals');
+      refusalCount += 1;
+      if (refusalCount > tripCount * MAX_REFUSALS_PER_TRIP) {
+        throw new Error(`userId ${rider.userId} is blocked by ${reason}`);
+      }
+      if (reason === 'card_declined' || reason === 'balance_outstanding') {
+        await replaceDeclinedCard(rider).catch(getRefusalReason);
+      }
+    }
+    yield;
+  }
+}
+
+function countTrips({userId, context}: Rider): number {
+  return (
+    context.rides.filter(ride => ride.userId === userId).length +
+    context.bookings.filter(booking => booking.organizerId === userId).length
+  );
+}
+
+async function* simulateTrip(rider: Rider, {riders, fleets}: Population) {
+  const {userId, context, random, plannedBookings} = rider;
+  if (random.drawBoolean(0.05)) {
+    await sendRequest(rider, addTestCard, TEST_CARDS.insufficientFunds);
+  }
+
+  const [booking] = plannedBookings;
+  const nowMs = context.server.clock.getCurrentTimeMs();
+  if (booking && booking.windowStart <= nowMs) {
+    plannedBookings.shift();
+    if (booking.organizerId !== userId) {
+      await sendRequest(rider, respondToInvite, {
+        inviteId: getInviteId(booking.id, userId),
+        response: 'accepted',
+      });
+    }
+    yield* simulateRide(rider, booking.fleet, booking);
+  } else if (random.drawBoolean(0.25)) {
+    yield* simulateBooking(rider, random.drawItem(fleets), riders);
+  } else {
+    yield* simulateRide(rider, random.drawItem(fleets), null);
+  }
+}
+
+async function replaceDeclinedCard(rider: Rider): Promise<void> {
+  await sendRequest(rider, addTestCard, TEST_CARDS.visa);
+  await sendRequest(rider, payOutstandingBalance, {});
+}

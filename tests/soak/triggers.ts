@@ -1,0 +1,58 @@
+import {deliverMail} from '../../functions/src/mail/outbox';
+import {chargePayment} from '../../functions/src/payments/chargePayment';
+import {sendCardRefund} from '../../functions/src/payments/refunds';
+import {createRandomSource} from './random';
+import {retryOnContention} from './requests';
+import type {SoakContext} from './soakContext';
+
+const REDELIVERY_RATE = 0.1;
+
+/** A new document has a positive `dueField`, which keeps each listener's result small. */
+const CREATION_TRIGGERS = [
+  {path: 'payments', dueField: 'reconcileAt', handler: chargePayment},
+  {path: 'cardRefunds', dueField: 'reconcileAt', handler: sendCardRefund},
+  {path: 'outgoingMail', dueField: 'nextAttemptAt', handler: deliverMail},
+];
+
+/** Calls the creation triggers in this process, at least once for each document. */
+export function startTriggers(context: SoakContext) {
+  const {dependencies, firestore} = context.server;
+  const random = createRandomSource(context.options.seed, 'triggers');
+  const deliveries: Promise<unknown>[] = [];
+  const errors: unknown[] = [];
+  const recordError = (error: unknown) => errors.push(error);
+
+  async function deliverEvent(callHandler: () => Promise<unknown>) {
+    await retryOnContention(context, callHandler);
+    if (random.drawBoolean(REDELIVERY_RATE)) {
+      await retryOnContention(context, callHandler);
+    }
+  }
+
+  const subscriptions = CREATION_TRIGGERS.map(({path, dueField, handler}) =>
+    firestore
+      .collection(path)
+      .where(dueField, '>', 0)
+      .onSnapshot(snapshot => {
+        for (const {type, doc} of snapshot.docChanges()) {
+          if (type === 'added') {
+            const delivery = deliverEvent(() => handler(dependencies, doc.id));
+            deliveries.push(delivery.catch(recordError));
+          }
+        }
+      }, recordError),
+  );
+
+  return {
+    /** Rejects with the first error of a trigger or a listener. */
+    async waitUntilIdle(): Promise<void> {
+      while (deliveries.length > 0) {
+        await deliveries.shift();
+      }
+      if (errors.length > 0) {
+        throw errors[0];
+      }
+    },
+    stopListeners: () => subscriptions.forEach(unsubscribe => unsubscribe()),
+  };
+}
