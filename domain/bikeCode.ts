@@ -1,6 +1,7 @@
 import {z} from 'zod';
 
 const MAX_INPUT_LENGTH = 2000;
+const INVALID_CODE_MESSAGE = 'Enter the letters and numbers under the QR code.';
 const BIKE_CODE_PATTERN = /^[A-Z0-9][A-Z0-9_-]{0,63}$/;
 const URL_PATTERN = /^[a-z][a-z0-9+.-]*:\/\/[^/?#]*([^?#]*)/i;
 
@@ -19,5 +20,6 @@ export function parseBikeCode(input: string): string | null {
 
 export const bikeCodeSchema = z
   .string()
+  .max(MAX_INPUT_LENGTH, INVALID_CODE_MESSAGE)
   .transform(parseBikeCode)
-  .pipe(z.string('Enter the letters and numbers under the QR code.'));
+  .pipe(z.string(INVALID_CODE_MESSAGE));

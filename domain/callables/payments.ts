@@ -1,10 +1,13 @@
 import {z} from 'zod';
 import {normalizeCouponCode} from '../coupon';
+import {MAX_TEXT_LENGTH} from '../limits';
 import {emptySchema, idSchema} from '../schemas/common';
 import {paymentMethodKindSchema} from '../schemas/payment';
 
 /** An Apple Pay token holds a signature of about 4 KB. */
 const MAX_TOKEN_LENGTH = 20_000;
+
+const INVALID_CODE_MESSAGE = 'A code has up to 32 letters and digits.';
 
 const requestSchema = z.object({requestId: idSchema});
 const paymentMethodKeySchema = z.object({paymentMethodId: idSchema});
@@ -12,12 +15,13 @@ const paymentMethodKeySchema = z.object({paymentMethodId: idSchema});
 export const couponFormSchema = z.object({
   code: z
     .string()
+    .max(MAX_TEXT_LENGTH, INVALID_CODE_MESSAGE)
     .transform(normalizeCouponCode)
     .pipe(
       z
         .string()
         .min(1, 'Enter a promo code.')
-        .regex(/^[A-Z0-9]{0,32}$/, 'A code has up to 32 letters and digits.'),
+        .regex(/^[A-Z0-9]{0,32}$/, INVALID_CODE_MESSAGE),
     ),
 });
 

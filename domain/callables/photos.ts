@@ -1,13 +1,14 @@
 import {z} from 'zod';
 import {idSchema} from '../schemas/common';
-import {photoKindSchema} from '../schemas/photo';
+import {MAX_PHOTO_BASE64_LENGTH, photoKindSchema} from '../schemas/photo';
 
 export const photoCallables = {
   uploadPhoto: {
     input: z.object({
       photoId: idSchema,
       kind: photoKindSchema,
-      jpegBase64: z.string(),
+      // Above the photo limit, so that the handler can answer `photo_too_large`.
+      jpegBase64: z.string().max(2 * MAX_PHOTO_BASE64_LENGTH),
     }),
     output: z.void(),
   },
