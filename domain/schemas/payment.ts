@@ -43,6 +43,7 @@ export const paymentSchema = z.object({
   state: paymentStateSchema,
   /** The processor's idempotency key is `id:attemptNumber`. */
   attemptNumber: z.number().int().positive(),
+  attemptStartedAt: instantSchema,
   /** Copied for each attempt, so that removing the card does not affect the attempt. */
   method: defaultToNull(z.object({token: z.string(), label: z.string()})),
   /** The processor's id of the approved charge. */

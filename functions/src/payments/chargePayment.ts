@@ -47,11 +47,13 @@ export async function retryDeclinedPayment(
     }
     const user = await loadUser(firestore, payment.userId, transaction);
     const method = await loadDefaultPaymentMethod(firestore, user, transaction);
+    const attemptStartedAt = getCurrentTimeMs();
     transaction.update(paymentRef, {
       state: 'pending',
       attemptNumber: payment.attemptNumber + 1,
+      attemptStartedAt,
       method,
-      reconcileAt: getReconciliationTime(getCurrentTimeMs()),
+      reconcileAt: getReconciliationTime(attemptStartedAt),
     });
     transaction.update(getReceiptRef(firestore, receiptId), {
       paymentState: 'pending',

@@ -4,11 +4,11 @@ import {HOUR_MS, SECOND_MS} from '../../../domain/time';
 const MIN_DELAY_MS = 30 * SECOND_MS;
 export const MAX_RECONCILIATION_DELAY_MS = HOUR_MS;
 
-/** The delay grows with the document's age, so lasting failures cannot fill every batch. */
+/** The delay grows with the time since `startedAt`, so lasting failures cannot fill every batch. */
 export function getReconciliationTime(
   nowMs: number,
-  createdAt = nowMs,
+  startedAt = nowMs,
 ): number {
-  const delayMs = Math.max(MIN_DELAY_MS, Math.round((nowMs - createdAt) / 4));
+  const delayMs = Math.max(MIN_DELAY_MS, Math.round((nowMs - startedAt) / 4));
   return nowMs + Math.min(delayMs, MAX_RECONCILIATION_DELAY_MS);
 }

@@ -38,7 +38,7 @@ export function recordChargeResponse(
       transaction.update(paymentRef, {
         reconcileAt: getReconciliationTime(
           getCurrentTimeMs(),
-          payment.createdAt,
+          payment.attemptStartedAt,
         ),
       });
       return;

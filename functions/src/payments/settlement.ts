@@ -162,6 +162,7 @@ function queuePayment(
     currency,
     state: 'pending',
     attemptNumber: 1,
+    attemptStartedAt: createdAt,
     method,
     chargeId: null,
     reconcileAt: getReconciliationTime(createdAt),

@@ -1,11 +1,12 @@
+import {DAY_MS, SECOND_MS} from '../../../domain/time';
 import {loadUser} from '../../../functions/src/core/users';
 import {retryPendingMail} from '../../../functions/src/mail/outbox';
 import {hasOpenPayment} from '../../../functions/src/payments/hasOpenPayment';
 import {payOutstandingBalance} from '../../../functions/src/payments/payOutstandingBalance';
+import {reconcilePayments} from '../../../functions/src/payments/reconcilePayments';
 import {expectRefusal} from '../../support/expectRefusal';
 import {
   expectMoneyInvariants,
-  finishPendingPayments,
   seedCard,
   TEST_CARDS,
 } from '../../support/payments';
@@ -96,7 +97,8 @@ describe('a declined ride', () => {
     ]);
   });
 
-  it('is cleared by reconciliation when the reply to Pay is lost', async () => {
+  it('is cleared 30 seconds after a lost reply to Pay, however old the ride is', async () => {
+    server.clock.advanceTime(DAY_MS);
     await seedCard(server, 'rider');
     server.cardProcessor.setFault({
       operation: 'charge',
@@ -105,7 +107,8 @@ describe('a declined ride', () => {
     });
     await expectRefusal(payBalance(), 'processor_timeout');
 
-    await finishPendingPayments(server);
+    server.clock.advanceTime(30 * SECOND_MS);
+    await reconcilePayments(server.dependencies);
 
     expect(await readOutstandingCents()).toBe(0);
     await expectMoneyInvariants(server);
