@@ -123,6 +123,18 @@ describe('with stacking', () => {
   });
 });
 
+it('accepts coupons whose optional fields are absent', () => {
+  const checkout = checkOut({
+    operator: stackingOperator,
+    coupons: [
+      {code: 'TEN', percentOff: 10, validUntil: NOW_MS},
+      {code: 'FIVE', amountOffCents: 500, validUntil: NOW_MS},
+    ],
+  });
+
+  expect(checkout.discountCents).toBe(700);
+});
+
 it('rounds a percentage coupon half-up', () => {
   expect(
     checkOut({subtotalCents: 405, coupons: [tenPercent]}).discountCents,

@@ -1,6 +1,6 @@
 import {isCouponExpired} from './coupon';
 import {calculatePercentage, sumCents} from './money';
-import type {Coupon} from './schemas/coupon';
+import type {CouponTerms} from './schemas/coupon';
 import type {Operator} from './schemas/fleet';
 import type {Checkout} from './schemas/receipt';
 
@@ -8,7 +8,7 @@ export interface CheckoutInput {
   subtotalCents: number;
   operator: Operator;
   /** The user's saved coupons, eligible or not. */
-  coupons: Coupon[];
+  coupons: CouponTerms[];
   walletBalanceCents: number;
   nowMs: number;
 }
@@ -66,7 +66,7 @@ function applyCoupons(input: CheckoutInput): Checkout['appliedCoupons'] {
 }
 
 function isCouponEligible(
-  coupon: Coupon,
+  coupon: CouponTerms,
   {subtotalCents, operator, nowMs}: CheckoutInput,
 ): boolean {
   return (

@@ -1,4 +1,4 @@
-import type {Coupon, CouponState, UserCoupon} from './schemas/coupon';
+import type {CouponState, CouponTerms, UserCoupon} from './schemas/coupon';
 
 /** Unused and unexpired coupons a user may hold, which bounds a checkout's reads. */
 export const MAX_SAVED_COUPON_COUNT = 25;
@@ -8,7 +8,10 @@ export function normalizeCouponCode(input: string): string {
   return input.replace(/[\s\u200B-\u201F"'.,_-]/g, '').toUpperCase();
 }
 
-export function isCouponExpired({validUntil}: Coupon, nowMs: number): boolean {
+export function isCouponExpired(
+  {validUntil}: CouponTerms,
+  nowMs: number,
+): boolean {
   return nowMs > validUntil;
 }
 

@@ -20,6 +20,8 @@ export const couponSchema = z.object({
   minSpendCents: defaultToNull(centsSchema),
 });
 export type Coupon = z.infer<typeof couponSchema>;
+/** A coupon whose nullable fields may also be absent. */
+export type CouponTerms = z.input<typeof couponSchema>;
 
 /** `users/{userId}/coupons/{code}`: holds a copy of the terms at the time of saving. */
 export const userCouponSchema = couponSchema.extend({

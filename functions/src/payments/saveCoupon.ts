@@ -80,6 +80,8 @@ async function copyCoupon(
 
   transaction.create(userCouponRef, {
     ...coupon,
+    // Settlement finds this document by `code`, however the operator spelled that field.
+    code,
     userId,
     requestId,
     operatorName: await loadOperatorName(firestore, coupon.operatorId),

@@ -36,6 +36,16 @@ it('saves " spring10 " and then refuses "SPRING10" as a duplicate', async () => 
   expect(await readSavedCodes()).toEqual(['SPRING10']);
 });
 
+it('applies a coupon whose code field is spelled unlike its document id', async () => {
+  await server.firestore.doc('coupons/SPRING10').update({code: 'Spring-10'});
+
+  await saveCode('Spring-10');
+
+  expect((await settleOrder(server)).appliedCoupons).toEqual([
+    {code: 'SPRING10', discountCents: 40},
+  ]);
+});
+
 it('accepts a repeated request id', async () => {
   await saveCode('SPRING10', 'request-1');
 
