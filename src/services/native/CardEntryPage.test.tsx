@@ -5,7 +5,7 @@ import {CardEntryPage} from './CardEntryPage';
 jest.mock('react-native-webview', () => ({WebView: () => null}));
 
 const PAGE_URL = 'https://processor.example/session/1';
-const RETURN_URL = 'anyspoke://card-return';
+const RETURN_URL = 'https://links.example/card-entry';
 
 function renderPage() {
   const callbacks = {onReturn: jest.fn(), onLoadError: jest.fn()};
@@ -15,10 +15,10 @@ function renderPage() {
   return {...callbacks, webView: screen.UNSAFE_getByType(WebView).props};
 }
 
-it('loads the page and receives requests of every scheme', () => {
+it('loads the page and keeps only web schemes in the web view', () => {
   expect(renderPage().webView).toMatchObject({
     source: {uri: PAGE_URL},
-    originWhitelist: ['*'],
+    originWhitelist: ['https://*', 'http://*', 'about:*', 'blob:*', 'data:*'],
   });
 });
 
@@ -26,11 +26,11 @@ it('reports the return URL without loading it', () => {
   const {webView, onReturn} = renderPage();
 
   const shouldLoad = webView.onShouldStartLoadWithRequest({
-    url: 'anyspoke://card-return?token=abc',
+    url: `${RETURN_URL}?token=abc`,
   });
 
   expect(shouldLoad).toBe(false);
-  expect(onReturn).toHaveBeenCalledWith('anyspoke://card-return?token=abc');
+  expect(onReturn).toHaveBeenCalledWith(`${RETURN_URL}?token=abc`);
 });
 
 it('loads a 3-D Secure page from another host', () => {

@@ -3,8 +3,15 @@ import {WebView} from 'react-native-webview';
 import {colors} from '../../constants/theme';
 import type {CardEntryPageProps} from '../cardEntryPage';
 
-// The library passes a URL outside this list to Linking, without asking onShouldStartLoadWithRequest.
-const ORIGIN_ALLOWLIST = ['*'];
+// The library passes any other URL, such as a bank app's during 3-D Secure, to
+// Linking. Loading it in the web view would fail and discard the form.
+const ORIGIN_ALLOWLIST = [
+  'https://*',
+  'http://*',
+  'about:*',
+  'blob:*',
+  'data:*',
+];
 
 export function CardEntryPage({
   url,
