@@ -5,6 +5,7 @@ const rules = setUpRules();
 
 describe.each([
   'accountDeletions',
+  'adjustments',
   'cardRefunds',
   'coupons',
   'openRides',

@@ -1,11 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import {z} from 'zod';
-import {MAX_NAME_LENGTH} from '../../../domain/limits';
 import {idSchema} from '../../../domain/schemas/common';
-import {grantCredit} from '../../../functions/src/payments/grantCredit';
+import type {Dependencies} from '../../../functions/src/core/dependencies';
 import {amountFieldSchema} from '../amountField';
 import {loadRiderField} from '../loadRiderField';
 import type {OperatorSection} from '../operatorSection';
+import {submitAdjustment} from '../submitAdjustment';
 
 const fieldsSchema = z
   .object({
@@ -13,7 +13,7 @@ const fieldsSchema = z
     userId: idSchema,
     operatorId: z.string(),
     amount: amountFieldSchema,
-    description: z.string().trim().min(1, 'Enter a note.').max(MAX_NAME_LENGTH),
+    description: z.string(),
   })
   .transform(({amount, operatorId, ...fields}) => ({
     ...fields,
@@ -63,14 +63,17 @@ export const creditSection: OperatorSection = {
 
   actions: {
     grantPromoCredit: (dependencies, fields) =>
-      grantCredit(dependencies, {
-        ...fieldsSchema.parse(fields),
-        type: 'promo_credit',
-      }),
+      submitCredit(dependencies, 'promo_credit', fields),
     grantGoodwill: (dependencies, fields) =>
-      grantCredit(dependencies, {
-        ...fieldsSchema.parse(fields),
-        type: 'goodwill',
-      }),
+      submitCredit(dependencies, 'goodwill', fields),
   },
 };
+
+function submitCredit(
+  dependencies: Dependencies,
+  type: 'promo_credit' | 'goodwill',
+  fields: unknown,
+): Promise<void> {
+  const {requestId, ...credit} = fieldsSchema.parse(fields);
+  return submitAdjustment(dependencies, requestId, {...credit, type});
+}

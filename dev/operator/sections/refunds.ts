@@ -13,18 +13,14 @@ import {idSchema} from '../../../domain/schemas/common';
 import type {Receipt} from '../../../domain/schemas/receipt';
 import {getUserRef} from '../../../functions/src/core/users';
 import {getReceiptsRef} from '../../../functions/src/payments/references';
-import {
-  refundReceiptInFull,
-  refundReceiptInPart,
-} from '../../../functions/src/payments/refundReceipt';
 import {amountFieldSchema} from '../amountField';
 import type {OperatorForm, OperatorSection} from '../operatorSection';
+import {submitAdjustment} from '../submitAdjustment';
 
 const MAX_RECEIPT_COUNT = 20;
 
-const fullRefundSchema = z.object({receiptId: idSchema});
+const fullRefundSchema = z.object({requestId: idSchema, receiptId: idSchema});
 const partialRefundSchema = fullRefundSchema.extend({
-  requestId: idSchema,
   amount: amountFieldSchema,
 });
 
@@ -47,17 +43,20 @@ export const refundSection: OperatorSection = {
 
   actions: {
     refundInPart(dependencies, fields) {
-      const {amount, ...request} = partialRefundSchema.parse(fields);
-      return refundReceiptInPart(dependencies, {
-        ...request,
+      const {requestId, receiptId, amount} = partialRefundSchema.parse(fields);
+      return submitAdjustment(dependencies, requestId, {
+        type: 'partial_refund',
+        receiptId,
         amountCents: amount,
       });
     },
-    refundInFull: (dependencies, fields) =>
-      refundReceiptInFull(
-        dependencies,
-        fullRefundSchema.parse(fields).receiptId,
-      ),
+    refundInFull(dependencies, fields) {
+      const {requestId, receiptId} = fullRefundSchema.parse(fields);
+      return submitAdjustment(dependencies, requestId, {
+        type: 'full_refund',
+        receiptId,
+      });
+    },
   },
 };
 

@@ -2,8 +2,9 @@ import type {LedgerEntry} from '../../../domain/schemas/payment';
 import {formatMoney} from '../../../domain/format';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
-import {loadUser} from '../core/users';
+import {getUserRef} from '../core/users';
 import {queueNotification} from '../notifications/queueNotification';
+import {AdjustmentError} from './adjustmentError';
 import {writeLedgerEntry} from './ledger';
 import {getLedgerRef} from './references';
 
@@ -15,27 +16,25 @@ interface CreditRequest extends Pick<
   type: 'promo_credit' | 'goodwill';
 }
 
-/** For operator tools. Adds to the wallet once for each `requestId`. */
+/** Adds to the wallet once for each `requestId`. */
 export async function grantCredit(
   dependencies: Dependencies,
   {requestId, ...credit}: CreditRequest,
 ): Promise<void> {
   const {firestore} = dependencies;
   const {userId, type, amountCents} = credit;
-  if (!Number.isSafeInteger(amountCents) || amountCents <= 0) {
-    throw new Error(
-      `Expected a positive integer amountCents, received ${amountCents}`,
-    );
-  }
   const id = deriveDocumentId('credit', userId, requestId);
 
   await firestore.runTransaction(async transaction => {
-    const user = await loadUser(firestore, userId, transaction);
+    const user = (await transaction.get(getUserRef(firestore, userId))).data();
     const entry = await transaction.get(
       getLedgerRef(firestore, userId).doc(id),
     );
     if (entry.exists) {
       return;
+    }
+    if (!user) {
+      throw new AdjustmentError(`No user ${userId}`);
     }
     writeLedgerEntry(transaction, dependencies, {
       ...credit,

@@ -1,5 +1,6 @@
 import {defineCallable} from '../core/callable';
 import {defineCreationTrigger} from '../core/triggers';
+import {applyAdjustment} from './applyAdjustment';
 import {chargePayment} from './chargePayment';
 import {createCardSession} from './createCardSession';
 import {emailReceipt} from './emailReceipt';
@@ -32,6 +33,7 @@ export const paymentFunctions = {
   ),
   saveCoupon: defineCallable('saveCoupon', saveCoupon),
   emailReceipt: defineCallable('emailReceipt', emailReceipt),
+  applyAdjustment: defineCreationTrigger('adjustments', applyAdjustment),
   chargePayment: defineCreationTrigger('payments', chargePayment),
   sendCardRefund: defineCreationTrigger('cardRefunds', sendCardRefund),
 };

@@ -26,6 +26,11 @@ export function getCardRefundsRef(firestore: Firestore) {
   return getTypedCollection(firestore, 'cardRefunds', cardRefundSchema);
 }
 
+/** Untyped, because an invalid adjustment must be read in order to be rejected. */
+export function getAdjustmentRef(firestore: Firestore, adjustmentId: string) {
+  return firestore.collection('adjustments').doc(adjustmentId);
+}
+
 export function getPaymentMethodsRef(firestore: Firestore, userId: string) {
   return getTypedCollection(
     firestore,

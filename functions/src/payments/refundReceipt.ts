@@ -1,6 +1,9 @@
+import type {Firestore, Transaction} from 'firebase-admin/firestore';
 import {getRefundableAmounts} from '../../../domain/receipt';
 import type {Dependencies} from '../core/dependencies';
-import {deriveDocumentId, loadRequiredDocument} from '../core/firestore';
+import {deriveDocumentId} from '../core/firestore';
+import {getUserRef} from '../core/users';
+import {AdjustmentError} from './adjustmentError';
 import {getPaymentsRef, getReceiptRef} from './references';
 import {writeRefund} from './refunds';
 import {prepareReversal} from './reversal';
@@ -11,7 +14,7 @@ interface PartialRefundRequest {
   amountCents: number;
 }
 
-/** For operator tools. Refunds a paid receipt to the card first and then to the wallet, once for each `requestId`. */
+/** Refunds a paid receipt to the card first and then to the wallet, once for each `requestId`. */
 export function refundReceiptInPart(
   dependencies: Dependencies,
   {requestId, receiptId, amountCents}: PartialRefundRequest,
@@ -22,27 +25,28 @@ export function refundReceiptInPart(
     const payment = await transaction.get(
       getPaymentsRef(firestore).doc(receiptId),
     );
-    const receipt = await loadRequiredDocument(
-      getReceiptRef(firestore, receiptId),
+    const {receipt, hasAccount} = await loadRefundTarget(
       transaction,
+      firestore,
+      receiptId,
     );
     if (receipt.refunds.some(refund => refund.id === id)) {
       return;
     }
-    const refundable = getRefundableAmounts(receipt);
-    const maxCents =
-      receipt.paymentState === 'paid'
-        ? refundable.cardCents + refundable.walletCents
-        : 0;
-    if (
-      !Number.isInteger(amountCents) ||
-      amountCents <= 0 ||
-      amountCents > maxCents
-    ) {
-      throw new Error(
-        `Expected a positive integer amountCents of at most ${maxCents}, received ${amountCents}`,
+    if (receipt.paymentState !== 'paid') {
+      throw new AdjustmentError(
+        `Expected paymentState "paid", received "${receipt.paymentState}"`,
       );
     }
+    const refundable = getRefundableAmounts(receipt);
+    const maxCents =
+      refundable.cardCents + (hasAccount ? refundable.walletCents : 0);
+    if (amountCents > maxCents) {
+      throw new AdjustmentError(
+        `Expected amountCents of at most ${maxCents}, received ${amountCents}`,
+      );
+    }
+
     const cardCents = Math.min(amountCents, refundable.cardCents);
     writeRefund(transaction, dependencies, receipt, {
       id,
@@ -53,17 +57,47 @@ export function refundReceiptInPart(
   });
 }
 
-/** For operator tools. Also returns the coupons and cancels an unpaid amount. */
+/** Also returns the coupons and cancels a ride's unpaid amount. */
 export function refundReceiptInFull(
   dependencies: Dependencies,
   receiptId: string,
 ): Promise<void> {
-  return dependencies.firestore.runTransaction(async transaction => {
+  const {firestore} = dependencies;
+  return firestore.runTransaction(async transaction => {
     const writeReversal = await prepareReversal(
       transaction,
       dependencies,
       receiptId,
     );
+    const {receipt, hasAccount} = await loadRefundTarget(
+      transaction,
+      firestore,
+      receiptId,
+    );
+    if (!hasAccount) {
+      throw new AdjustmentError(
+        `User ${receipt.userId} is deleted: use a partial_refund for the card amount`,
+      );
+    }
+    // The booking would stay open, with a cancelled payment that blocks every unlock.
+    if (receipt.rideId === null && receipt.paymentState !== 'paid') {
+      throw new AdjustmentError(`Booking ${receiptId} is not paid`);
+    }
+
     writeReversal();
   });
+}
+
+async function loadRefundTarget(
+  transaction: Transaction,
+  firestore: Firestore,
+  receiptId: string,
+) {
+  const receiptRef = getReceiptRef(firestore, receiptId);
+  const receipt = (await transaction.get(receiptRef)).data();
+  if (!receipt) {
+    throw new AdjustmentError(`No receipt ${receiptId}`);
+  }
+  const user = await transaction.get(getUserRef(firestore, receipt.userId));
+  return {receipt, hasAccount: user.exists};
 }

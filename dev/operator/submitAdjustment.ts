@@ -1,0 +1,33 @@
+import {setTimeout as sleep} from 'node:timers/promises';
+import type {Adjustment} from '../../domain/schemas/adjustment';
+import type {Dependencies} from '../../functions/src/core/dependencies';
+import {getAdjustmentRef} from '../../functions/src/payments/references';
+
+const POLL_INTERVAL_MS = 100;
+const RESULT_TIMEOUT_MS = 30_000;
+
+/** Writes the adjustment as an operator tool does, and throws unless its trigger applies it. */
+export async function submitAdjustment(
+  {firestore}: Dependencies,
+  adjustmentId: string,
+  adjustment: Adjustment,
+): Promise<void> {
+  const adjustmentRef = getAdjustmentRef(firestore, adjustmentId);
+  if (!(await adjustmentRef.get()).exists) {
+    await adjustmentRef.create(adjustment);
+  }
+  const deadlineMs = Date.now() + RESULT_TIMEOUT_MS;
+  while (Date.now() < deadlineMs) {
+    const result = await adjustmentRef.get();
+    if (result.get('state') === 'applied') {
+      return;
+    }
+    if (result.get('state') === 'rejected') {
+      throw new Error(result.get('rejectionReason'));
+    }
+    await sleep(POLL_INTERVAL_MS);
+  }
+  throw new Error(
+    `Adjustment ${adjustmentId} is still pending after ${RESULT_TIMEOUT_MS} ms`,
+  );
+}

@@ -1,0 +1,2 @@
+/** Rejects an adjustment. The trigger retries after any other error. */
+export class AdjustmentError extends Error {}
