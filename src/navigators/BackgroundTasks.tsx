@@ -1,4 +1,5 @@
 import {useBookingReminders} from '../hooks/bookings/useBookingReminders';
+import {useBookingSync} from '../hooks/bookings/useBookingSync';
 import {useReservationSync} from '../hooks/reservations/useReservationSync';
 import {useRideBackgroundTasks} from '../hooks/ride/useRideBackgroundTasks';
 import {useRideSync} from '../hooks/ride/useRideSync';
@@ -10,6 +11,7 @@ export function BackgroundTasks() {
   useRideSync();
   useRideBackgroundTasks();
   useReservationSync();
+  useBookingSync();
   useBookingReminders();
   useFeedbackSync();
   usePushMessages();

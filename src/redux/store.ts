@@ -9,6 +9,7 @@ import {
 import {persistStore} from 'redux-persist';
 import type {Services} from '../services';
 import {baseApi} from './api/baseApi';
+import {bookingSlice} from './features/bookingSlice';
 import {deviceSlice} from './features/deviceSlice';
 import {linkSlice} from './features/linkSlice';
 import {createMapReducers} from './features/map/reducers';
@@ -27,6 +28,7 @@ import type {ThunkExtra} from './thunkExtra';
 function createRootReducer(persistSlice: PersistSlice) {
   return combineReducers({
     api: baseApi.reducer,
+    booking: persistSlice(bookingSlice, {version: 1}),
     device: deviceSlice.reducer,
     link: persistSlice(linkSlice, {version: 1}),
     session: persistSlice(sessionSlice, {version: 1}),

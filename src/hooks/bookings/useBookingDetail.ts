@@ -5,16 +5,16 @@ import {useListener} from '../useListener';
 import {useUser} from '../useUser';
 import {useReceipt} from '../wallet/useReceipt';
 import {useBookingTime} from './useBookingTime';
+import {useOpenBookings} from './useOpenBookings';
 
 export function useBookingDetail() {
   const {bookingId} = useRouteParams<ScreenName.BookingDetail>();
-  const {
-    value: booking,
-    status,
-    retry,
-  } = useListener(useWatchBookingQuery(bookingId));
+  const {value, status, retry} = useListener(useWatchBookingQuery(bookingId));
+  const storedBooking = useOpenBookings().value?.find(
+    ({id}) => id === bookingId,
+  );
   return {
-    booking,
+    booking: value === undefined ? storedBooking : value,
     status,
     retry,
     /** Null for an invitee, and until an at-unlock booking is settled. */

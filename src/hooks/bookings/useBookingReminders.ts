@@ -1,5 +1,6 @@
 import {useEffect} from 'react';
 import {getBookingReminders} from '../../../domain/bookingReminders';
+import {usePermission} from '../usePermission';
 import {useServices} from '../useServices';
 import {useUser} from '../useUser';
 import {useOpenBookings} from './useOpenBookings';
@@ -8,16 +9,21 @@ export function useBookingReminders(): void {
   const {reminders} = useServices();
   const {id: userId, notifPrefs} = useUser();
   const {value: bookings} = useOpenBookings();
+  const {status: permissionStatus} = usePermission('notifications');
   const isEnabled = notifPrefs.booking;
 
+  // Depends on permissionStatus, because iOS can reject a reminder scheduled without the permission.
   useEffect(() => {
-    if (!isEnabled) {
-      reminders.replaceReminders('booking', []);
-    } else if (bookings) {
-      reminders.replaceReminders(
-        'booking',
-        getBookingReminders(bookings, userId),
-      );
+    if (!bookings) {
+      return;
     }
-  }, [bookings, isEnabled, reminders, userId]);
+    reminders
+      .replaceReminders(
+        'booking',
+        isEnabled ? getBookingReminders(bookings, userId) : [],
+      )
+      .catch(error =>
+        console.warn('Scheduling the booking reminders failed:', error),
+      );
+  }, [bookings, isEnabled, permissionStatus, reminders, userId]);
 }

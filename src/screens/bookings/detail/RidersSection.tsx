@@ -33,7 +33,7 @@ export function RidersSection({booking, nowMs}: RidersSectionProps) {
     setVisibleModal(null);
   }
 
-  if (!isEditable && riders.length === 0) {
+  if (!canInvite && riders.length === 0) {
     return null;
   }
   return (
