@@ -35,8 +35,7 @@ export async function loadInvitePage(
       return {
         heading: `${booking.organizerName} invited you to ride`,
         paragraphs: [
-          'Open this page on your phone to join in the Anyspoke app.',
-          'No app yet? Install Anyspoke and sign in with the address that got the invite. It will be waiting under Trips.',
+          'No app yet? Install Anyspoke on your phone and sign in with the address that got the invite. It will be waiting under Trips.',
         ],
         rows: getBookingRows(booking),
         link: {

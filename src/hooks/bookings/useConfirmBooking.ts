@@ -1,6 +1,7 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback} from 'react';
 import type {Checkout} from '../../../domain/schemas/receipt';
+import {getFailureMessage} from '../../constants/refusalMessages';
 import {
   useCreateBookingMutation,
   useGetBookingQuoteQuery,
@@ -72,9 +73,16 @@ export function useConfirmBooking() {
     needsCard,
     isCardMissing: needsCard && defaultPaymentMethodId === null,
     paymentMethod: usePaymentMethods().defaultMethod,
-    bookingError,
+    bookingErrorMessage: bookingError && getBookingErrorMessage(bookingError),
     confirmBooking,
   };
+}
+
+/** Without a refusal the outcome is unknown, and only this screen's requestId makes a retry safe. */
+function getBookingErrorMessage(error: unknown): string {
+  return isRefusal(error)
+    ? getFailureMessage(error)
+    : 'No reply, so this may be booked. Try again here: you won’t pay twice.';
 }
 
 function isRefusal(error: unknown): boolean {

@@ -43,7 +43,7 @@ export function BookingSummary({
       <Divider />
       <DetailRow label="Bikes" value={formatBookedBikes(terms)} />
       <DetailRow label="Fleet" value={terms.fleetName} />
-      <DetailRow label="Operator" value={terms.operator.name} />
+      <DetailRow label="Run by" value={terms.operator.name} />
       {organizerName ? (
         <DetailRow label="Booked by" value={organizerName} />
       ) : null}

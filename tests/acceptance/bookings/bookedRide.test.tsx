@@ -3,9 +3,15 @@ import {HOUR_MS} from '../../../domain/time';
 import {launchApp, pressButton, pressTab} from '../../support/app';
 import {setUpBackend} from '../../support/backend';
 import {buildFullDay, NOON_TIMEZONE} from '../../support/bookingDates';
-import {bookBikes, seedBookingFixture} from '../../support/bookings';
+import {
+  bookBikes,
+  bookForGroup,
+  seedBookingFixture,
+} from '../../support/bookings';
 import {advanceLockClocks} from '../../support/lockSimulator';
+import {seedCard} from '../../support/payments';
 import {collectChargedCents} from '../../support/rideScenario';
+import {enterBikeCode} from '../../support/rideScreens';
 
 const backend = setUpBackend();
 
@@ -32,4 +38,17 @@ it('charges a booking at Unlock, and bills capped late time as its own line', as
 
   expect(await screen.findByText('Late time')).toBeOnTheScreen();
   expect(await collectChargedCents(backend)).toEqual([2500, 1500]);
+});
+
+it('warns on the Bike Sheet that an unanswered invite does not cover the ride', async () => {
+  await seedBookingFixture(backend, {fleet: {timezone: NOON_TIMEZONE}});
+  await seedCard(backend, 'invitee');
+  await bookForGroup(backend, {period: buildFullDay(0)});
+  await launchApp(backend, {userId: 'invitee'});
+
+  await enterBikeCode('00001');
+
+  expect(
+    await screen.findByText(/Accept your invite.*you pay for the whole ride/),
+  ).toBeOnTheScreen();
 });

@@ -28,7 +28,7 @@ const backend = setUpBackend();
 beforeEach(() => seedBookingFixture(backend, {fleet: FLEET}));
 
 async function startBookingForTomorrow() {
-  await launchApp(backend, {userId: 'organizer'});
+  const device = await launchApp(backend, {userId: 'organizer'});
   await pressTab('Trips');
   await screen.findByText(/No bookings yet|Upcoming/);
   await pressButton('Book a bike');
@@ -39,6 +39,7 @@ async function startBookingForTomorrow() {
     });
   }
   await pressButton(formatInstant(Date.parse(date), 'day', 'UTC'));
+  return device;
 }
 
 it('books a half-day for a pasted list of riders, with coupon, wallet and card', async () => {
@@ -95,6 +96,23 @@ it('shows the reason of a decline, and books on the next try', async () => {
   await pressButton('Book and pay $25.00');
   await screen.findByText('The card was declined. Insufficient funds.');
   await seedCard(backend, 'organizer', TEST_CARDS.mastercard);
+
+  await pressButton('Book and pay $25.00');
+
+  expect(
+    await screen.findByRole('button', {name: 'Cancel booking'}),
+  ).toBeOnTheScreen();
+  expect(await readMoneyState(backend)).toMatchObject({charges: [2500]});
+});
+
+it('says that a lost reply may have booked, and charges once for the retry', async () => {
+  const {network} = await startBookingForTomorrow();
+  await pressButton('Review booking');
+  await screen.findByRole('button', {name: /Book and pay/, disabled: false});
+  network.setMode('losing_replies');
+  await pressButton('Book and pay $25.00');
+  await screen.findByText(/this may be booked/);
+  network.setMode('online');
 
   await pressButton('Book and pay $25.00');
 

@@ -10,7 +10,7 @@ interface ConfirmBookingFooterProps {
   quote: BookingQuote;
   isQuoteLoading: boolean;
   isCardMissing: boolean;
-  error: unknown;
+  errorMessage: string | undefined;
   onConfirm(): unknown;
 }
 
@@ -18,7 +18,7 @@ export function ConfirmBookingFooter({
   quote: {terms, checkout, remainingCount},
   isQuoteLoading,
   isCardMissing,
-  error,
+  errorMessage,
   onConfirm,
 }: ConfirmBookingFooterProps) {
   const navigation = useAppNavigation();
@@ -50,8 +50,8 @@ export function ConfirmBookingFooter({
     terms.payMode === 'prepaid' && checkout.cardCents > 0;
   return (
     <>
-      {error !== undefined && (
-        <Banner tone="error" message={getFailureMessage(error)} />
+      {errorMessage !== undefined && (
+        <Banner tone="error" message={errorMessage} />
       )}
       <Button
         label={

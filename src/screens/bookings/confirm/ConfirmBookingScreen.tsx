@@ -57,7 +57,7 @@ export function ConfirmBookingScreen() {
           quote={quote}
           isQuoteLoading={confirmation.isQuoteLoading}
           isCardMissing={confirmation.isCardMissing}
-          error={confirmation.bookingError}
+          errorMessage={confirmation.bookingErrorMessage}
           onConfirm={() => confirmation.confirmBooking(quote.checkout)}
         />
       }>

@@ -7,6 +7,7 @@ import type {Booking} from '../../../../domain/schemas/booking';
 import {AsyncContent} from '../../../components/AsyncContent';
 import {EmptyState} from '../../../components/EmptyState';
 import {Screen} from '../../../components/Screen';
+import {Text} from '../../../components/Text';
 import {useBookingDetail} from '../../../hooks/bookings/useBookingDetail';
 import {BookingSummary} from '../BookingSummary';
 import {getBookingBadge} from '../getBookingBadge';
@@ -64,11 +65,16 @@ export function BookingDetailScreen() {
                 />
               </>
             )}
-            {!isOrganizer &&
-              isBookingMember(booking, userId) &&
-              !getInviteBlocker(booking, nowMs) && (
-                <InviteButtons bookingId={booking.id} hasAccepted />
-              )}
+            {!isOrganizer && !getInviteBlocker(booking, nowMs) && (
+              <>
+                <Text color="textSecondary">
+                  The organizer pays for your bike, so you don’t need a card.
+                </Text>
+                {isBookingMember(booking, userId) && (
+                  <InviteButtons bookingId={booking.id} hasAccepted />
+                )}
+              </>
+            )}
           </>
         ) : (
           <EmptyState

@@ -41,5 +41,5 @@ function formatRemainingCount(remainingCount: number | undefined): string {
   if (remainingCount === undefined) {
     return 'Including yours';
   }
-  return `${remainingCount}${remainingCount >= MAX_BOOKING_QUANTITY ? '+' : ''} available`;
+  return `${remainingCount}${remainingCount >= MAX_BOOKING_QUANTITY ? '+' : ''} left`;
 }

@@ -1,7 +1,8 @@
+import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
-import {DetailRow} from '../../../components/DetailRow';
 import {FieldError} from '../../../components/FieldError';
 import {Text} from '../../../components/Text';
+import {spacing} from '../../../constants/theme';
 import type {Availability} from '../../../hooks/bookings/useAvailability';
 import {useMoneyFormat} from '../../../hooks/useMoneyFormat';
 
@@ -27,10 +28,12 @@ export function NewBookingFooter({
         <FieldError message={availability.message} />
       )}
       {availability.kind === 'bookable' && (
-        <DetailRow
-          label={availability.windowLabel}
-          value={`${formatMoney(availability.priceCents)} + tax`}
-        />
+        <View accessible style={styles.summary}>
+          <Text color="textSecondary">{availability.windowLabel}</Text>
+          <Text variant="bodyStrong">
+            {`${formatMoney(availability.priceCents)} + tax`}
+          </Text>
+        </View>
       )}
       <Button
         label="Review booking"
@@ -40,3 +43,12 @@ export function NewBookingFooter({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+});
