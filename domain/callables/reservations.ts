@@ -18,4 +18,4 @@ export const reservationCallables = {
 };
 
 export type ReservationRefusalReason =
-  'reservation_not_offered' | 'reservation_exists';
+  'reservation_not_offered' | 'reservation_exists' | 'reservation_not_found';

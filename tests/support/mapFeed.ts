@@ -153,7 +153,8 @@ function hasLoaded({status, markers}: MapFeed): boolean {
 /** `data` is a count or a listener's state. Firestore bills an empty result as one read. */
 function countReads(data: unknown): number {
   if (typeof data === 'number') {
-    return Math.max(1, Math.ceil(data / INDEX_ENTRIES_PER_COUNT_READ));
+    // The second query counts expired reservations.
+    return Math.max(1, Math.ceil(data / INDEX_ENTRIES_PER_COUNT_READ)) + 1;
   }
   const value = (data as ListenerState<unknown> | undefined)?.value;
   return Array.isArray(value) ? Math.max(1, value.length) : 1;

@@ -84,26 +84,26 @@ export async function recordUnreachableLock(
   }
 }
 
-/** Throws `bike_needed_for_booking` when taking `bike` would leave too few for bookings. */
+/** Throws `bike_needed_for_booking` when taking `bike` by `latestStartMs` would leave too few for bookings. */
 export async function assertBikeNotNeededByBookings(
   transaction: Transaction,
-  {firestore, getCurrentTimeMs}: Dependencies,
+  dependencies: Dependencies,
   bike: Bike,
+  latestStartMs = dependencies.getCurrentTimeMs(),
 ): Promise<void> {
   const pool = {fleetId: bike.fleetId, bikeType: bike.type};
   const neededCount = await countNeededBikes(
-    firestore,
+    dependencies,
     pool,
-    getCurrentTimeMs(),
+    latestStartMs,
     transaction,
   );
   if (neededCount === 0) {
     return;
   }
-  // A bike whose reservation has expired can be taken, but is not stored as available.
-  const requiredCount = neededCount + (bike.status === 'available' ? 1 : 0);
+  const requiredCount = neededCount + 1;
   const availableCount = await countAvailableBikes(
-    firestore,
+    dependencies,
     pool,
     requiredCount,
     transaction,

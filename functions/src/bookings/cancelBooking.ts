@@ -54,13 +54,13 @@ export function cancelBooking(
 
 async function assertCancellable(
   transaction: Transaction,
-  {firestore, getCurrentTimeMs}: Dependencies,
+  dependencies: Dependencies,
   booking: Booking,
 ): Promise<void> {
-  const rule = getCancellationRule(booking, getCurrentTimeMs());
+  const rule = getCancellationRule(booking, dependencies.getCurrentTimeMs());
   const isCancellable =
     rule === 'if_no_bike_available'
-      ? (await countAvailableBikes(firestore, booking, 1, transaction)) === 0
+      ? (await countAvailableBikes(dependencies, booking, 1, transaction)) === 0
       : rule === 'allowed';
   if (!isCancellable) {
     throw createRequestError(

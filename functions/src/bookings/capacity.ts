@@ -73,10 +73,11 @@ export function adjustBookedCapacity(
 
 /** How many bikes can still be booked for the rest of the window, up to `MAX_BOOKING_QUANTITY`. */
 export async function countBookableBikes(
-  {firestore, getCurrentTimeMs}: Dependencies,
+  dependencies: Dependencies,
   poolWindow: PoolWindow,
   transaction?: Transaction,
 ): Promise<number> {
+  const {firestore, getCurrentTimeMs} = dependencies;
   const nowMs = getCurrentTimeMs();
   const remainingWindow = {
     ...poolWindow,
@@ -98,31 +99,31 @@ export async function countBookableBikes(
 
   // So close to the window, a bike that is in use may not be back in time.
   const neededCount = await countNeededBikes(
-    firestore,
+    dependencies,
     poolWindow,
     nowMs,
     transaction,
   );
   const availableCount = await countAvailableBikes(
-    firestore,
+    dependencies,
     poolWindow,
     neededCount + MAX_BOOKING_QUANTITY,
   );
   return Math.min(unbookedCount, Math.max(0, availableCount - neededCount));
 }
 
-/** The bikes booked for `nowMs` or the lead time after it that no booked ride has taken yet. */
+/** The bikes booked from now until the lead time after `latestStartMs` that no booked ride has taken yet. */
 export async function countNeededBikes(
-  firestore: Firestore,
+  {firestore, getCurrentTimeMs}: Dependencies,
   pool: BikePool,
-  nowMs: number,
+  latestStartMs: number,
   transaction?: Transaction,
 ): Promise<number> {
   const holdWindow = {
     ...pool,
-    windowStart: nowMs,
+    windowStart: getCurrentTimeMs(),
     // windowEnd is exclusive, and a window exactly one lead time away counts.
-    windowEnd: nowMs + BIKE_HOLD_LEAD_MS + 1,
+    windowEnd: latestStartMs + BIKE_HOLD_LEAD_MS + 1,
   };
   const windows = await loadBookedWindows(firestore, holdWindow, transaction);
   return getPeakBookedQuantity(
@@ -134,17 +135,28 @@ export async function countNeededBikes(
   );
 }
 
-export function countAvailableBikes(
-  firestore: Firestore,
+/** Includes each bike whose reservation has expired. */
+export async function countAvailableBikes(
+  {firestore, getCurrentTimeMs}: Dependencies,
   pool: BikePool,
   maxCount: number,
   transaction?: Transaction,
 ): Promise<number> {
-  return countBikes(
+  const availableCount = await countBikes(
     getBikesQuery(firestore, pool, ['available']),
     maxCount,
     transaction,
   );
+  if (availableCount === maxCount) {
+    return availableCount;
+  }
+  const reservedBikes = getBikesQuery(firestore, pool, ['reserved']);
+  const expiredCount = await countBikes(
+    reservedBikes.where('reservedUntil', '<=', getCurrentTimeMs()),
+    maxCount - availableCount,
+    transaction,
+  );
+  return availableCount + expiredCount;
 }
 
 /** Stops at `maxCount`, which bounds the cost and the bikes that `transaction` locks. */

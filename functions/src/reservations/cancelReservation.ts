@@ -1,8 +1,9 @@
 import type {CallableInput} from '../../../domain/callables';
 import type {Dependencies} from '../core/dependencies';
+import {createRequestError} from '../core/requestError';
 import {prepareReservationRelease} from './reservations';
 
-/** Ignores any other `reservationId`, so a delayed repeat cannot cancel a newer reservation. */
+/** `reservationId` keeps a delayed repeat from cancelling a newer reservation. */
 export function cancelReservation(
   dependencies: Dependencies,
   userId: string,
@@ -14,8 +15,12 @@ export function cancelReservation(
       dependencies,
       userId,
     );
-    if (release?.reservation.id === reservationId) {
-      release.writeRelease();
+    if (release?.reservation.id !== reservationId) {
+      throw createRequestError(
+        'reservation_not_found',
+        `No reservation ${reservationId} for userId ${userId}`,
+      );
     }
+    release.writeRelease();
   });
 }

@@ -82,7 +82,7 @@ async function insertReservation(
   reservation: Reservation,
 ): Promise<Reservation> {
   const {firestore} = dependencies;
-  const {userId} = reservation;
+  const {userId, expiresAt} = reservation;
   await assertNoRideInProgress(transaction, firestore, userId);
   const previous = await prepareReservationRelease(
     transaction,
@@ -102,7 +102,12 @@ async function insertReservation(
     'reservations',
     userId,
   );
-  await assertBikeNotNeededByBookings(transaction, dependencies, bike);
+  await assertBikeNotNeededByBookings(
+    transaction,
+    dependencies,
+    bike,
+    expiresAt,
+  );
 
   previous?.writeRelease(bike);
   recordUse();

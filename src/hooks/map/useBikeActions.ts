@@ -1,5 +1,7 @@
 import {useState} from 'react';
-import type {Bike, Fleet} from '../../../domain/schemas/fleet';
+import {getBikeStatus} from '../../../domain/bikeStatus';
+import {isBikeHeldBy} from '../../../domain/reservation';
+import type {Bike, Fleet, Pricing} from '../../../domain/schemas/fleet';
 import {
   getStartBlocker,
   type StartBlocker,
@@ -8,6 +10,8 @@ import {getFailureMessage} from '../../constants/refusalMessages';
 import {selectIsOnline} from '../../redux/features/deviceSlice';
 import {ScreenName} from '../../routes/screenName';
 import {useUnlockableBooking} from '../bookings/useUnlockableBooking';
+import {useReservation} from '../reservations/useReservation';
+import {useReserveBike} from '../reservations/useReserveBike';
 import {useOpenRide} from '../ride/useOpenRide';
 import {useStartFixes} from '../ride/useStartFixes';
 import {useAppNavigation} from '../useAppNavigation';
@@ -21,6 +25,7 @@ type Blocker = StartBlocker | 'ride_in_progress' | 'no_connection';
 export interface BikeActionsInput {
   bike: Bike;
   fleet: Fleet;
+  pricing: Pricing;
   /** Start asks for confirmation first. */
   isFarAway: boolean;
   nowMs: number;
@@ -29,6 +34,7 @@ export interface BikeActionsInput {
 export function useBikeActions({
   bike,
   fleet,
+  pricing,
   isFarAway,
   nowMs,
 }: BikeActionsInput) {
@@ -41,6 +47,9 @@ export function useBikeActions({
     fleetId: fleet.id,
     bikeType: bike.type,
   });
+  const isReserved = getBikeStatus(bike, nowMs) === 'reserved';
+  const isReservedByUser = isBikeHeldBy(bike, useReservation());
+  const {reserveBike, refusal} = useReserveBike(getBikeKey(bike));
   const [isConfirming, setIsConfirming] = useState(false);
 
   function getBlocker(): Blocker | null {
@@ -49,7 +58,7 @@ export function useBikeActions({
     }
     const isBooked = booking !== null;
     return isOnline
-      ? getStartBlocker({user, fleet, bike, isBooked, nowMs})
+      ? getStartBlocker({user, fleet, bike, isBooked, isReservedByUser, nowMs})
       : 'no_connection';
   }
   const blocker = getBlocker();
@@ -74,6 +83,7 @@ export function useBikeActions({
 
   const isIdPending = user.idStatus === 'pending';
   const messages: Partial<Record<Blocker, string | null>> = {
+    bike_unavailable: isReserved ? 'This bike is reserved.' : null,
     fleet_closed: formatClosure(fleet, nowMs),
     id_required: isIdPending ? 'Your ID is still being checked.' : null,
     no_connection: 'You need a connection to start a ride.',
@@ -87,6 +97,13 @@ export function useBikeActions({
     },
     isStartDisabled: blocker !== null && blocker !== 'id_required',
     isConfirming: isConfirming && blocker === null,
+    isReserveOffered:
+      pricing.reservationMinutes !== null &&
+      blocker === null &&
+      booking === null &&
+      !isReserved,
+    reservationRefusal: refusal,
+    reserveBike,
     requestStart,
     confirmStart: startRide,
     cancelStart: () => setIsConfirming(false),

@@ -4,6 +4,7 @@ import {useEffect, useState} from 'react';
 import type {Bike} from '../../../domain/schemas/fleet';
 import type {TabParamList} from '../../routes/routeParams';
 import type {ScreenName} from '../../routes/screenName';
+import {useReservation} from '../reservations/useReservation';
 import {useOpenRide} from '../ride/useOpenRide';
 import {useRouteParams} from '../useAppNavigation';
 import {getBikeKey} from './mapBikes';
@@ -15,6 +16,7 @@ export function useMapSelection() {
   const selectedBikeKey = useRouteParams<ScreenName.Map>()?.bike;
   const isSheetVisible = useIsFocused() && selectedBikeKey !== undefined;
   const openRideId = useOpenRide()?.id;
+  const reservationId = useReservation()?.id;
 
   // The sheet keeps its bike until its closing animation has ended.
   const [sheetBikeKey, setSheetBikeKey] = useState(selectedBikeKey);
@@ -23,10 +25,10 @@ export function useMapSelection() {
   }
 
   useEffect(() => {
-    if (openRideId) {
+    if (openRideId || reservationId) {
       navigation.setParams({bike: undefined});
     }
-  }, [navigation, openRideId]);
+  }, [navigation, openRideId, reservationId]);
 
   return {
     sheetBikeKey,

@@ -2,6 +2,7 @@ import {useEffect, useState} from 'react';
 import {getReservationStatus} from '../../../domain/reservation';
 import type {Reservation} from '../../../domain/schemas/reservation';
 import {HOUR_MS, SECOND_MS} from '../../../domain/time';
+import {convertToRequestFailure} from '../../redux/api/requestFailure';
 import {useCancelReservationMutation} from '../../redux/api/reservationsApi';
 import {
   reservationDismissed,
@@ -58,7 +59,11 @@ export function useReservationCard(reservation: Reservation) {
 
   async function cancelReservation() {
     const {error} = await sendCancellation({reservationId: id});
-    showOutcome(error, 'Reservation cancelled.');
+    // The reply to an earlier request can have been lost.
+    const isAlreadyCancelled =
+      error &&
+      convertToRequestFailure(error).reason === 'reservation_not_found';
+    showOutcome(isAlreadyCancelled ? null : error, 'Reservation cancelled.');
   }
 
   return {

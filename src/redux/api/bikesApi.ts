@@ -39,8 +39,12 @@ export const bikesApi = baseApi.injectEndpoints({
       ),
     ),
     countAvailableBikes: build.query(
-      defineRequestEndpoint(({firebase}, request: BikeCountRequest) =>
-        countAvailableBikes(firebase.firestore, request),
+      defineRequestEndpoint(({clock, firebase}, request: BikeCountRequest) =>
+        countAvailableBikes(
+          firebase.firestore,
+          request,
+          clock.getCurrentTimeMs(),
+        ),
       ),
     ),
     findBikeByCode: build.mutation(defineCallableEndpoint('findBikeByCode')),
@@ -56,11 +60,22 @@ function getBikesRef(firestore: Firestore, fleetId: string) {
 async function countAvailableBikes(
   firestore: Firestore,
   {fleetId, bikeType}: BikeCountRequest,
+  nowMs: number,
 ): Promise<number> {
-  const availableBikes = query(
+  const bikes = query(
     getBikesRef(firestore, fleetId),
-    where('status', '==', 'available'),
     ...(bikeType ? [where('type', '==', bikeType)] : []),
   );
-  return (await getCountFromServer(availableBikes)).data().count;
+  // One `or` query would skip each bike that has no `reservedUntil` field.
+  const [availableBikes, expiredReservations] = await Promise.all([
+    getCountFromServer(query(bikes, where('status', '==', 'available'))),
+    getCountFromServer(
+      query(
+        bikes,
+        where('status', '==', 'reserved'),
+        where('reservedUntil', '<=', nowMs),
+      ),
+    ),
+  ]);
+  return availableBikes.data().count + expiredReservations.data().count;
 }

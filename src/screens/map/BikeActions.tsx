@@ -16,7 +16,7 @@ interface BikeActionsProps extends BikeActionsInput {
 
 export function BikeActions({distanceMeters, ...input}: BikeActionsProps) {
   const actions = useBikeActions(input);
-  const {blocker, booking} = actions;
+  const {blocker, booking, reservationRefusal} = actions;
 
   if (actions.isConfirming && distanceMeters !== null) {
     // "Not yet" takes the position of Start, so a double tap does not confirm.
@@ -49,24 +49,38 @@ export function BikeActions({distanceMeters, ...input}: BikeActionsProps) {
         />
       )}
       {!blocker && !booking && <ImminentBookingNotice bike={input.bike} />}
-      <Button
-        label="Start ride"
-        isDisabled={actions.isStartDisabled}
-        onPress={actions.requestStart}
-      />
-      <View style={styles.secondaryActions}>
+      {!blocker && reservationRefusal && (
+        <Banner tone="error" {...reservationRefusal} />
+      )}
+      <View style={styles.buttonRow}>
+        {actions.isReserveOffered && (
+          <Button
+            label="Reserve"
+            variant="secondary"
+            style={styles.button}
+            onPress={actions.reserveBike}
+          />
+        )}
+        <Button
+          label="Start ride"
+          isDisabled={actions.isStartDisabled}
+          style={styles.button}
+          onPress={actions.requestStart}
+        />
+      </View>
+      <View style={styles.buttonRow}>
         <Button
           label="Book"
           variant="secondary"
           size="compact"
-          style={styles.secondaryAction}
+          style={styles.button}
           onPress={actions.openBooking}
         />
         <Button
           label="Report problem"
           variant="secondary"
           size="compact"
-          style={styles.secondaryAction}
+          style={styles.button}
           onPress={actions.openProblemReport}
         />
       </View>
@@ -75,6 +89,6 @@ export function BikeActions({distanceMeters, ...input}: BikeActionsProps) {
 }
 
 const styles = StyleSheet.create({
-  secondaryActions: {flexDirection: 'row', gap: spacing.sm},
-  secondaryAction: {flexGrow: 1, flexShrink: 1},
+  buttonRow: {flexDirection: 'row', gap: spacing.sm},
+  button: {flexGrow: 1, flexShrink: 1},
 });

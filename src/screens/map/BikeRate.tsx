@@ -5,6 +5,7 @@ import {Divider} from '../../components/Divider';
 import {Text} from '../../components/Text';
 import {spacing} from '../../constants/theme';
 import {useMoneyFormat} from '../../hooks/useMoneyFormat';
+import {PricingOffers} from './PricingOffers';
 
 interface BikeRateProps {
   pricing: Pricing;
@@ -43,6 +44,7 @@ export function BikeRate({pricing, operator}: BikeRateProps) {
         ))}
       </View>
       <Divider />
+      <PricingOffers pricing={pricing} />
       <Text variant="caption" color="textSecondary" align="center">
         {operator.taxRatePct > 0
           ? `${operator.name} adds ${operator.taxRatePct}% ${operator.taxLabel}`

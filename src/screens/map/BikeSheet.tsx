@@ -55,6 +55,7 @@ export function BikeSheet({bikeKey, ...sheetProps}: BikeSheetProps) {
         <BikeActions
           bike={bike}
           fleet={fleet}
+          pricing={pricing}
           distanceMeters={distanceMeters}
           isFarAway={isFarAway}
           nowMs={nowMs}

@@ -32,7 +32,7 @@ export function ReservationCard({reservation}: ReservationCardProps) {
         tone="warning"
         icon={TimerOff}
         title={isExpired ? 'Reservation expired' : 'Reservation ended'}
-        message={`${bikeName} is no longer ${isExpired ? 'held for you' : 'available'}. You weren’t charged.`}
+        message={`${bikeName} is no longer ${isExpired ? 'held for you' : 'available'}.`}
         onDismiss={actions.dismissNotice}
       />
     );

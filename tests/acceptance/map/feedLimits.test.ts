@@ -75,7 +75,21 @@ it('counts the available bikes instead of reading them when zoomed out', async (
   expect(markers.map(marker => marker.accessibilityLabel)).toEqual([
     'Test Fleet, 2 bikes',
   ]);
-  expect(readCount).toBe(4);
+  expect(readCount).toBe(5);
+});
+
+it('counts a reserved bike only after its reservation has expired', async () => {
+  await seedFleet(backend, {
+    bikes: [
+      {qrCode: '1', status: 'reserved', reservedUntil: Date.now() - 60_000},
+      {qrCode: '2', status: 'reserved', reservedUntil: Date.now() + 600_000},
+      {qrCode: '3', status: 'reserved', reservedUntil: null},
+    ],
+  });
+
+  const {markers} = await feed.showView(createView(DEMO_CITY_CENTER, 8000));
+
+  expect(markers).toMatchObject([{accessibilityLabel: 'Test Fleet, 1 bike'}]);
 });
 
 it('changes one marker for each update of a bike', async () => {

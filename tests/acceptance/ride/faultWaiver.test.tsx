@@ -62,8 +62,10 @@ it("ends for free over Bluetooth, although the lock's log is read first", async 
 
   await reconcileRide(backend.dependencies, rideId);
   await restartApp(backend, device);
+  await screen.findByText('Waiting to sync');
   device.network.setMode('online');
 
+  await waitFor(() => expect(screen.queryByText('Waiting to sync')).toBeNull());
   expect(await waitForRideState(backend, 'ended')).toMatchObject({
     faultWaiver: 'granted',
     totalCents: 0,
@@ -80,6 +82,7 @@ it('stays free when the lock will not close until after the deadline', async () 
   await pressButton('Lock won’t close');
   await pressButton('End and report');
 
+  await screen.findByText('Under review');
   expect(await waitForRideState(backend, 'ending')).toMatchObject({
     faultWaiver: 'granted',
   });

@@ -93,24 +93,24 @@ describe('expiry', () => {
 });
 
 describe('cancelling', () => {
-  it('releases the bike, also when repeated', async () => {
-    await requestCancellation();
+  it('releases the bike, and a repeat changes nothing', async () => {
     await requestCancellation();
 
+    await expectRefusal(requestCancellation(), 'reservation_not_found');
     await expectReleased();
   });
 
-  it('ignores a repeat that arrives after the next reservation', async () => {
+  it('refuses a repeat that arrives after the next reservation', async () => {
     await requestCancellation();
     const nextReservation = await requestReservation(server);
 
-    await requestCancellation();
+    await expectRefusal(requestCancellation(), 'reservation_not_found');
 
     expect(await loadRiderReservation(server)).toEqual(nextReservation);
   });
 
-  it('ignores another user', async () => {
-    await requestCancellation('other');
+  it('refuses another user', async () => {
+    await expectRefusal(requestCancellation('other'), 'reservation_not_found');
 
     expect(await loadDefaultBike(server)).toMatchObject({status: 'reserved'});
   });
