@@ -23,6 +23,8 @@ export const problemReportSchema = z.object({
   photoUrl: defaultToNull(z.string()),
   state: z.enum(['sent', 'forwarded', 'resolved']),
   createdAt: instantSchema,
+  /** When the operator's mail is next queued; null while none is due. */
+  nextForwardAt: defaultToNull(instantSchema),
   forwardedAt: defaultToNull(instantSchema),
   /** Set by the trigger that alerts the rider. */
   resolvedAt: defaultToNull(instantSchema),

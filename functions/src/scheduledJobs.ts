@@ -4,6 +4,7 @@ import type {ScheduledJob} from './core/triggers';
 import {mailJobs} from './mail';
 import {paymentJobs} from './payments';
 import {rideJobs} from './rides';
+import {supportJobs} from './support';
 
 /** Each runs once a minute and finishes work that is still pending. */
 export const scheduledJobs: Record<string, ScheduledJob> = {
@@ -11,5 +12,6 @@ export const scheduledJobs: Record<string, ScheduledJob> = {
   ...paymentJobs,
   ...bookingJobs,
   ...accountJobs,
+  ...supportJobs,
   ...mailJobs,
 };

@@ -17,7 +17,7 @@ import {
   type Writer,
 } from '../core/firestore';
 import {logger} from '../core/logger';
-import {markReportForwarded} from '../support/problemReports';
+import {recordReportDelivery} from '../support/problemReports';
 import {loadAttachedJpegs} from './loadAttachedJpegs';
 
 /** Also the lease on an attempt, so it exceeds the SMTP timeouts. */
@@ -94,11 +94,12 @@ export async function deliverMail(
     isAccepted = false;
   }
   await firestore.runTransaction(async transaction => {
-    if (isAccepted && mail.problemReportId) {
-      await markReportForwarded(
+    if (mail.problemReportId) {
+      await recordReportDelivery(
         transaction,
         dependencies,
         mail.problemReportId,
+        isAccepted,
       );
     }
     transaction.update(getOutgoingMailRef(firestore).doc(mailId), {

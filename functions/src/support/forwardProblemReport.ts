@@ -2,37 +2,55 @@ import {formatProblemCategory} from '../../../domain/problemCategory';
 import type {MailMessage} from '../../../domain/schemas/mail';
 import type {ProblemReport} from '../../../domain/schemas/support';
 import type {Dependencies} from '../core/dependencies';
-import {deriveDocumentId, loadRequiredDocument} from '../core/firestore';
+import {
+  deriveDocumentId,
+  loadRequiredDocument,
+  processEachDocument,
+} from '../core/firestore';
 import {getOperatorSettingsRef} from '../core/fleets';
-import {getOutgoingMailRef, queueMail} from '../mail/outbox';
+import {queueMail} from '../mail/outbox';
 import {getProblemReportsRef} from './problemReports';
 
-/** Queues the operator's mail. The outbox marks the report as forwarded. */
+const JOB_BATCH_SIZE = 50;
+
+/** Queues a mail to the operator's current address. The outbox records the result on the report. */
 export async function forwardProblemReport(
   dependencies: Dependencies,
   reportId: string,
 ): Promise<void> {
   const {firestore} = dependencies;
   const reportRef = getProblemReportsRef(firestore).doc(reportId);
-  const mailRef = getOutgoingMailRef(firestore).doc(
-    deriveDocumentId('problemReport', reportId),
-  );
   await firestore.runTransaction(async transaction => {
     const report = (await transaction.get(reportRef)).data();
-    if (report?.state !== 'sent' || (await transaction.get(mailRef)).exists) {
+    if (!report || report.nextForwardAt === null) {
       return;
     }
     const {problemReportEmail} = await loadRequiredDocument(
       getOperatorSettingsRef(firestore, report.operatorId),
     );
-    queueMail(transaction, dependencies, {
-      id: mailRef.id,
-      userId: report.userId,
-      message: createReportMessage(report, problemReportEmail),
-      attachedPhotoUrl: report.photoUrl,
-      problemReportId: reportId,
-    });
+
+    transaction.update(reportRef, {nextForwardAt: null});
+    if (report.state === 'sent') {
+      queueMail(transaction, dependencies, {
+        id: deriveDocumentId('reportMail', reportId, `${report.nextForwardAt}`),
+        userId: report.userId,
+        message: createReportMessage(report, problemReportEmail),
+        attachedPhotoUrl: report.photoUrl,
+        problemReportId: reportId,
+      });
+    }
   });
+}
+
+export function forwardPendingReports(
+  dependencies: Dependencies,
+): Promise<void> {
+  const dueReports = getProblemReportsRef(dependencies.firestore)
+    .where('nextForwardAt', '<=', dependencies.getCurrentTimeMs())
+    .limit(JOB_BATCH_SIZE);
+  return processEachDocument(dueReports, reportId =>
+    forwardProblemReport(dependencies, reportId),
+  );
 }
 
 /** Omits the rider's name and address, which the operator does not need for a repair. */

@@ -2,7 +2,10 @@ import {defineCallable} from '../core/callable';
 import {defineCreationTrigger, defineUpdateTrigger} from '../core/triggers';
 import {addTicketMessage} from './addTicketMessage';
 import {createTicket} from './createTicket';
-import {forwardProblemReport} from './forwardProblemReport';
+import {
+  forwardPendingReports,
+  forwardProblemReport,
+} from './forwardProblemReport';
 import {notifyReportResolved} from './notifyReportResolved';
 import {notifyStaffReply} from './notifyStaffReply';
 import {reportProblem} from './reportProblem';
@@ -26,3 +29,5 @@ export const supportFunctions = {
     notifyStaffReply,
   ),
 };
+
+export const supportJobs = {forwardPendingReports};

@@ -4,12 +4,15 @@ import {
   type ProblemReport,
   problemReportSchema,
 } from '../../../domain/schemas/support';
+import {HOUR_MS} from '../../../domain/time';
 import type {Dependencies} from '../core/dependencies';
 import {getTypedCollection, type Writer} from '../core/firestore';
 
+const REJECTION_RETRY_DELAY_MS = HOUR_MS;
+
 type NewProblemReport = Omit<
   ProblemReport,
-  'state' | 'createdAt' | 'forwardedAt' | 'resolvedAt'
+  'state' | 'createdAt' | 'nextForwardAt' | 'forwardedAt' | 'resolvedAt'
 >;
 
 export function getProblemReportsRef(firestore: Firestore) {
@@ -22,10 +25,12 @@ export function queueProblemReport(
   {firestore, getCurrentTimeMs}: Dependencies,
   report: NewProblemReport,
 ): void {
+  const nowMs = getCurrentTimeMs();
   writer.set(getProblemReportsRef(firestore).doc(report.id), {
     ...report,
     state: 'sent',
-    createdAt: getCurrentTimeMs(),
+    createdAt: nowMs,
+    nextForwardAt: nowMs,
     forwardedAt: null,
     resolvedAt: null,
   });
@@ -52,17 +57,22 @@ export function queueRideProblemReport(
 }
 
 /** Reads before it writes, so it precedes every other write of `transaction`. */
-export async function markReportForwarded(
+export async function recordReportDelivery(
   transaction: Transaction,
   {firestore, getCurrentTimeMs}: Dependencies,
   reportId: string,
+  isAccepted: boolean,
 ): Promise<void> {
   const reportRef = getProblemReportsRef(firestore).doc(reportId);
   const report = (await transaction.get(reportRef)).data();
-  if (report?.state === 'sent') {
-    transaction.update(reportRef, {
-      state: 'forwarded',
-      forwardedAt: getCurrentTimeMs(),
-    });
+  if (report?.state !== 'sent') {
+    return;
   }
+  const nowMs = getCurrentTimeMs();
+  transaction.update(
+    reportRef,
+    isAccepted
+      ? {state: 'forwarded', forwardedAt: nowMs}
+      : {nextForwardAt: nowMs + REJECTION_RETRY_DELAY_MS},
+  );
 }

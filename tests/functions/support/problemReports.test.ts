@@ -1,9 +1,13 @@
 import bikePhoto from '../../../dev/fakes/photos/bike.json';
 import type {PhotoKind} from '../../../domain/schemas/photo';
-import {MINUTE_MS} from '../../../domain/time';
+import {HOUR_MS, MINUTE_MS} from '../../../domain/time';
+import {getOperatorSettingsRef} from '../../../functions/src/core/fleets';
 import {retryPendingMail} from '../../../functions/src/mail/outbox';
 import {uploadPhoto} from '../../../functions/src/photos/uploadPhoto';
-import {forwardProblemReport} from '../../../functions/src/support/forwardProblemReport';
+import {
+  forwardPendingReports,
+  forwardProblemReport,
+} from '../../../functions/src/support/forwardProblemReport';
 import {notifyReportResolved} from '../../../functions/src/support/notifyReportResolved';
 import {getProblemReportsRef} from '../../../functions/src/support/problemReports';
 import {expectRefusal} from '../../support/expectRefusal';
@@ -25,9 +29,10 @@ async function runForwarding(reportId: string) {
   await retryPendingMail(server.dependencies);
 }
 
-async function recoverSmtp() {
+async function recoverSmtp(delayMs = MINUTE_MS) {
   server.smtp.setFault(null);
-  server.clock.advanceTime(MINUTE_MS);
+  server.clock.advanceTime(delayMs);
+  await forwardPendingReports(server.dependencies);
   await retryPendingMail(server.dependencies);
 }
 
@@ -137,12 +142,13 @@ describe('forwarding', () => {
     ]);
   });
 
-  it("stays sent when SMTP rejects the operator's address", async () => {
-    server.smtp.setFault('unknown_recipient');
+  it('runs from the schedule when the trigger did not fire', async () => {
+    await sendReport(server);
 
-    await runForwarding(await sendReport(server));
+    await forwardPendingReports(server.dependencies);
+    await retryPendingMail(server.dependencies);
 
-    expect(await readReports(server)).toMatchObject([{state: 'sent'}]);
+    expect(await readReports(server)).toMatchObject([{state: 'forwarded'}]);
   });
 
   it('mails once when the trigger fires twice', async () => {
@@ -173,6 +179,43 @@ describe('forwarding', () => {
     const [{html, headers}] = server.smtp.messages;
     expect(html).toContain('&lt;img src=x&gt;<br>Bcc: other@example.com');
     expect(headers.has('bcc')).toBe(false);
+  });
+});
+
+describe("after SMTP has rejected the operator's address", () => {
+  let reportId: string;
+
+  beforeEach(async () => {
+    server.smtp.setFault('unknown_recipient');
+    reportId = await sendReport(server);
+    await runForwarding(reportId);
+  });
+
+  it('stays sent for an hour', async () => {
+    await recoverSmtp(HOUR_MS - 1);
+
+    expect(await readReports(server)).toMatchObject([{state: 'sent'}]);
+  });
+
+  it('is then forwarded to the corrected address', async () => {
+    await getOperatorSettingsRef(server.firestore, 'operator-1').update({
+      problemReportEmail: 'new@example.com',
+    });
+
+    await recoverSmtp(HOUR_MS);
+
+    expect(server.smtp.messages).toMatchObject([
+      {to: {text: 'new@example.com'}},
+    ]);
+    expect(await readReports(server)).toMatchObject([{state: 'forwarded'}]);
+  });
+
+  it('is not mailed again once resolved', async () => {
+    await resolveReport(reportId);
+
+    await recoverSmtp(HOUR_MS);
+
+    expect(server.smtp.messages).toEqual([]);
   });
 });
 
