@@ -1,4 +1,4 @@
-import type {Transaction} from 'firebase-admin/firestore';
+import type {Firestore, Transaction} from 'firebase-admin/firestore';
 import type {User} from '../../../domain/schemas/user';
 import {getCodeRecordRef} from '../auth/emailCodes';
 import {hasUpcomingBooking} from '../bookings/hasUpcomingBooking';
@@ -11,10 +11,9 @@ import {getAccountDeletionsRef} from './eraseAccount';
 
 /** Closes the account atomically. `eraseAccount` then removes its other data. */
 export async function deleteAccount(
-  dependencies: Dependencies,
+  {firestore}: Dependencies,
   userId: string,
 ): Promise<void> {
-  const {firestore} = dependencies;
   const userRef = getUserRef(firestore, userId);
 
   await firestore.runTransaction(async transaction => {
@@ -22,7 +21,7 @@ export async function deleteAccount(
     if (!user) {
       return;
     }
-    await assertAccountIsSettled(transaction, dependencies, user);
+    await assertAccountIsSettled(transaction, firestore, user);
 
     const {email} = user;
     transaction.delete(userRef);
@@ -34,12 +33,11 @@ export async function deleteAccount(
 
 async function assertAccountIsSettled(
   transaction: Transaction,
-  dependencies: Dependencies,
+  firestore: Firestore,
   {id: userId, outstandingBalanceCents}: User,
 ): Promise<void> {
-  const {firestore} = dependencies;
   await assertNoOpenRide(transaction, firestore, userId);
-  if (await hasUpcomingBooking(dependencies, userId)) {
+  if (await hasUpcomingBooking(transaction, firestore, userId)) {
     throw createRequestError(
       'deletion_booking_open',
       `userId ${userId} organizes an open booking`,

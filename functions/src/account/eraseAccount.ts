@@ -11,6 +11,7 @@ import {eraseReservation} from '../reservations/eraseReservation';
 import {eraseRides} from '../rides/eraseRides';
 import {eraseSupportData} from '../support/eraseSupportData';
 import {getIdChecksRef} from './idChecks';
+import {getSignaturesRef} from './signatures';
 
 const JOB_BATCH_SIZE = 20;
 
@@ -25,7 +26,7 @@ type EraseStep = (
 const ERASE_STEPS: EraseStep[] = [
   deleteAuthUser,
   eraseReservation,
-  eraseEntitlements,
+  eraseProfileRecords,
   erasePhotos,
   eraseLocationShares,
   eraseRides,
@@ -85,11 +86,12 @@ async function deleteAuthUser(
   }
 }
 
-async function eraseEntitlements(
+async function eraseProfileRecords(
   {firestore}: Dependencies,
   userId: string,
 ): Promise<void> {
   await getIdChecksRef(firestore).doc(userId).delete();
+  await firestore.recursiveDelete(getSignaturesRef(firestore, userId));
   await firestore.recursiveDelete(
     firestore.collection(`users/${userId}/fleetAccess`),
   );

@@ -6,25 +6,35 @@ import {
 import type {Dependencies} from '../core/dependencies';
 import {createRequestError} from '../core/requestError';
 import {getUserRef, loadUser} from '../core/users';
+import {getSignaturesRef} from './signatures';
 
 export async function signAgreement(
   {firestore, getCurrentTimeMs}: Dependencies,
   userId: string,
   {version, signedName}: CallableInput<'signAgreement'>,
 ): Promise<void> {
-  const user = await loadUser(firestore, userId);
   if (version !== CURRENT_AGREEMENT_VERSION) {
     throw createRequestError(
       'agreement_outdated',
       `Expected version ${CURRENT_AGREEMENT_VERSION}, received ${version}`,
     );
   }
-  if (hasSignedCurrentAgreement(user)) {
-    return;
-  }
-  await getUserRef(firestore, userId).update({
-    agreementVersion: version,
-    agreementSignedAt: getCurrentTimeMs(),
-    agreementSignedName: signedName,
+  await firestore.runTransaction(async transaction => {
+    const user = await loadUser(firestore, userId, transaction);
+    if (hasSignedCurrentAgreement(user)) {
+      return;
+    }
+    const signedAt = getCurrentTimeMs();
+    transaction.set(getSignaturesRef(firestore, userId).doc(version), {
+      userId,
+      version,
+      signedName,
+      signedAt,
+    });
+    transaction.update(getUserRef(firestore, userId), {
+      agreementVersion: version,
+      agreementSignedAt: signedAt,
+      agreementSignedName: signedName,
+    });
   });
 }

@@ -1,6 +1,7 @@
 import type {DocumentReference, Transaction} from 'firebase-admin/firestore';
 import type {Dependencies} from '../core/dependencies';
 import {checkRateLimit} from '../core/rateLimit';
+import {loadUser} from '../core/users';
 
 /**
  * Writes a ticket or a report within their shared rate limit. When `reference`
@@ -13,6 +14,8 @@ export function createSupportRequest(
   queueWrites: (transaction: Transaction) => void,
 ): Promise<void> {
   return dependencies.firestore.runTransaction(async transaction => {
+    // A request that commits after the account's deletion would never be erased.
+    await loadUser(dependencies.firestore, userId, transaction);
     if ((await transaction.get(reference)).exists) {
       return;
     }

@@ -1,7 +1,6 @@
 import type {CallableInput, CallableOutput} from '../../../domain/callables';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
-import {loadUser} from '../core/users';
 import {loadOwnRide} from '../rides/references';
 import {createSupportRequest} from './createSupportRequest';
 import {getTicketsRef, queueTicket} from './tickets';
@@ -12,7 +11,6 @@ export async function createTicket(
   {requestId, subject, body, rideId}: CallableInput<'createTicket'>,
 ): Promise<CallableOutput<'createTicket'>> {
   const {firestore} = dependencies;
-  await loadUser(firestore, userId);
   const ride = rideId ? await loadOwnRide(firestore, userId, rideId) : null;
 
   const id = deriveDocumentId('ticket', userId, requestId);

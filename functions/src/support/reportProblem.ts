@@ -3,7 +3,6 @@ import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
 import {getBikeRef, loadAccessibleFleet} from '../core/fleets';
 import {createRequestError} from '../core/requestError';
-import {loadUser} from '../core/users';
 import {loadUploadedPhotoPath} from '../photos/photoReferences';
 import {createSupportRequest} from './createSupportRequest';
 import {getProblemReportsRef, queueProblemReport} from './problemReports';
@@ -15,7 +14,6 @@ export async function reportProblem(
 ): Promise<CallableOutput<'reportProblem'>> {
   const {firestore} = dependencies;
   const {requestId, fleetId, bikeId, category, text, photoId} = input;
-  await loadUser(firestore, userId);
   const fleet = await loadAccessibleFleet(firestore, userId, fleetId);
   const bike = (await getBikeRef(firestore, input).get()).data();
   if (!bike) {

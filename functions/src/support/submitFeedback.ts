@@ -17,7 +17,6 @@ export async function submitFeedback(
   {rideId, stars, tags, note}: CallableInput<'submitFeedback'>,
 ): Promise<void> {
   const {firestore, getCurrentTimeMs} = dependencies;
-  await loadUser(firestore, userId);
   const ride = await loadOwnRide(firestore, userId, rideId);
   if (isRideOpen(ride)) {
     throw createRequestError(
@@ -38,6 +37,7 @@ export async function submitFeedback(
 
   const feedbackRef = getFeedbackRef(firestore).doc(rideId);
   await firestore.runTransaction(async transaction => {
+    await loadUser(firestore, userId, transaction);
     if ((await transaction.get(feedbackRef)).exists) {
       return;
     }

@@ -1,4 +1,6 @@
+import {DAY_MS} from '../../../domain/time';
 import {deleteAccount} from '../../../functions/src/account/deleteAccount';
+import {completeFinishedBookings} from '../../../functions/src/bookings/bookingJobs';
 import {cancelBooking} from '../../../functions/src/bookings/cancelBooking';
 import {findUserIdByEmail, loadUser} from '../../../functions/src/core/users';
 import {bookBikes} from '../../support/bookings';
@@ -42,6 +44,14 @@ it('is refused with an upcoming booking', async () => {
   await expectRefusal(requestDeletion(), 'deletion_booking_open');
 });
 
+it('is accepted once the booking has been completed', async () => {
+  await bookBikes(server, {}, 'rider');
+  server.clock.advanceTime(30 * DAY_MS);
+  await completeFinishedBookings(server.dependencies);
+
+  await expect(requestDeletion()).resolves.toBeUndefined();
+});
+
 it('is refused while a charge is pending', async () => {
   await endRide(server, await startActiveRide(server));
 
@@ -64,14 +74,20 @@ it('is refused after a declined charge', async () => {
   await expectRefusal(requestDeletion(), 'deletion_balance_unpaid');
 });
 
-it('lets only one of a deletion and a simultaneous start succeed', async () => {
-  const results = await Promise.allSettled([
-    requestDeletion(),
-    startActiveRide(server),
-  ]);
+it.each([
+  ['start', () => startActiveRide(server)],
+  ['booking', () => bookBikes(server, {payMode: 'at_unlock'}, 'rider')],
+])(
+  'lets only one of a deletion and a simultaneous %s succeed',
+  async (_name, sendRequest) => {
+    const results = await Promise.allSettled([
+      requestDeletion(),
+      sendRequest(),
+    ]);
 
-  expect(results.map(({status}) => status).sort()).toEqual([
-    'fulfilled',
-    'rejected',
-  ]);
-});
+    expect(results.map(({status}) => status).sort()).toEqual([
+      'fulfilled',
+      'rejected',
+    ]);
+  },
+);

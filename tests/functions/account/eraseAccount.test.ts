@@ -1,8 +1,10 @@
+import {CURRENT_AGREEMENT_VERSION} from '../../../domain/user';
 import {deleteAccount} from '../../../functions/src/account/deleteAccount';
 import {
   eraseAccount,
   retryAccountDeletions,
 } from '../../../functions/src/account/eraseAccount';
+import {signAgreement} from '../../../functions/src/account/signAgreement';
 import {cancelBooking} from '../../../functions/src/bookings/cancelBooking';
 import {createLocationShare} from '../../../functions/src/locationShares/createLocationShare';
 import {answerInvite, bookBikes} from '../../support/bookings';
@@ -28,8 +30,12 @@ beforeEach(async () => {
   await seedUser(server, {
     id: USER_ID,
     name: 'Departing Rider',
-    agreementSignedName: 'Departing Rider',
+    agreementVersion: null,
     phone: '+15035550142',
+  });
+  await signAgreement(server.dependencies, USER_ID, {
+    version: CURRENT_AGREEMENT_VERSION,
+    signedName: 'Departing Rider',
   });
   await seedCard(server, USER_ID);
   await seedFleetAccess(server, USER_ID, 'fleet-1');

@@ -2,6 +2,7 @@ import {MINUTE_MS} from '../../../domain/time';
 import {CURRENT_AGREEMENT_VERSION} from '../../../domain/user';
 import {completeSafetyWalkthrough} from '../../../functions/src/account/completeSafetyWalkthrough';
 import {signAgreement} from '../../../functions/src/account/signAgreement';
+import {getSignaturesRef} from '../../../functions/src/account/signatures';
 import {loadUser} from '../../../functions/src/core/users';
 import {expectRefusal} from '../../support/expectRefusal';
 import {seedUser} from '../../support/seed';
@@ -34,6 +35,24 @@ it('keeps the name and the time of the first signature of a version', async () =
     agreementSignedName: 'First Signature',
     agreementSignedAt: INITIAL_TIME_MS,
   });
+});
+
+it('records a signature beside that of an earlier version', async () => {
+  const signaturesRef = getSignaturesRef(server.firestore, 'rider');
+  await signaturesRef.doc('2026-01').set({
+    userId: 'rider',
+    version: '2026-01',
+    signedName: 'Earlier Signature',
+    signedAt: 1,
+  });
+
+  await submitSignature('Later Signature');
+
+  const {docs} = await signaturesRef.orderBy('signedAt').get();
+  expect(docs.map(signature => signature.data())).toMatchObject([
+    {version: '2026-01', signedName: 'Earlier Signature'},
+    {version: CURRENT_AGREEMENT_VERSION, signedName: 'Later Signature'},
+  ]);
 });
 
 it('refuses a signature of another version', async () => {
