@@ -1,7 +1,7 @@
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId, processEachDocument} from '../core/firestore';
 import {getUserRef} from '../core/users';
-import {queueNotification} from '../notifications/queueNotification';
+import {queueNotificationWithMail} from '../notifications/queueNotificationWithMail';
 import {getPhotosRef} from '../photos/photoReferences';
 import {getIdChecksRef} from './idChecks';
 
@@ -53,12 +53,18 @@ export async function applyIdReview(
       appliedState: check.state,
     });
     transaction.update(userRef, {idStatus: check.state});
-    queueNotification(transaction, dependencies, user, {
-      id: deriveDocumentId('idReview', check.requestId, check.state),
-      category: 'support',
-      target: {kind: 'id-check'},
-      ...RESULT_ALERTS[check.state],
-    });
+    queueNotificationWithMail(
+      transaction,
+      dependencies,
+      user,
+      {
+        id: deriveDocumentId('idReview', userId, check.requestId, check.state),
+        category: 'support',
+        target: {kind: 'id-check'},
+        ...RESULT_ALERTS[check.state],
+      },
+      {linkLabel: 'Open the app'},
+    );
   });
 }
 

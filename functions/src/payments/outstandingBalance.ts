@@ -4,10 +4,8 @@ import type {Receipt} from '../../../domain/schemas/receipt';
 import type {User} from '../../../domain/schemas/user';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
-import {formatLinkUrl} from '../core/linkUrl';
 import {getUserRef} from '../core/users';
-import {queueMail} from '../mail/outbox';
-import {queueNotification} from '../notifications/queueNotification';
+import {queueNotificationWithMail} from '../notifications/queueNotificationWithMail';
 import {getReceiptRef} from './references';
 
 /** Counts the receipt and tells the user once, however many attempts are declined. */
@@ -59,28 +57,16 @@ function queueDeclineNotices(
   const amount = formatMoney(receipt.cardCents, receipt.currency);
   const body = `We couldn’t charge ${amount} for a ride with ${receipt.trip.fleetName}. ${receipt.declineReason}`;
 
-  queueNotification(transaction, dependencies, user, {
-    id,
-    category: 'ride',
-    title,
-    body,
-    target,
-  });
-  queueMail(transaction, dependencies, {
-    id,
-    userId: user.id,
-    message: {
-      to: user.email,
-      subject: title,
-      heading: title,
-      paragraphs: [
-        body,
+  queueNotificationWithMail(
+    transaction,
+    dependencies,
+    user,
+    {id, category: 'ride', title, body, target},
+    {
+      linkLabel: 'Open Wallet',
+      extraParagraphs: [
         'Pay the balance in Wallet, with this card or another, before your next ride.',
       ],
-      link: {
-        label: 'Open Wallet',
-        url: formatLinkUrl(dependencies, target),
-      },
     },
-  });
+  );
 }

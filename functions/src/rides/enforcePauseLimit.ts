@@ -9,8 +9,7 @@ import {HOUR_MS} from '../../../domain/time';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId, loadRequiredDocument} from '../core/firestore';
 import {loadUser} from '../core/users';
-import {queueMail} from '../mail/outbox';
-import {queueNotification} from '../notifications/queueNotification';
+import {queueNotificationWithMail} from '../notifications/queueNotificationWithMail';
 import {getRideRef} from './references';
 import {createRevision, updateRide} from './updateRide';
 
@@ -60,24 +59,13 @@ function sendPauseWarning(
     const title = 'Your paused ride ends soon';
     const endTime = formatInstant(deadline, 'time', ride.timezone);
     const body = `Bike ${ride.bikeCode} is still paused. Resume or end your ride before ${endTime}, or we’ll end it for you. Paused time is free.`;
-    queueNotification(transaction, dependencies, user, {
-      id,
-      category: 'ride',
-      title,
-      body,
-      target: {kind: 'ride'},
-    });
-    // An alert does not reach a closed app.
-    queueMail(transaction, dependencies, {
-      id,
-      userId: user.id,
-      message: {
-        to: user.email,
-        subject: title,
-        heading: title,
-        paragraphs: [body],
-      },
-    });
+    queueNotificationWithMail(
+      transaction,
+      dependencies,
+      user,
+      {id, category: 'ride', title, body, target: {kind: 'ride'}},
+      {linkLabel: 'Open your ride'},
+    );
     const warnedRide = createRevision(
       {...ride, hasPauseWarning: true},
       getCurrentTimeMs(),

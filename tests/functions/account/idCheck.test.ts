@@ -6,6 +6,7 @@ import {
 import {getIdChecksRef} from '../../../functions/src/account/idChecks';
 import {submitIdCheck} from '../../../functions/src/account/submitIdCheck';
 import {loadUser} from '../../../functions/src/core/users';
+import {retryPendingMail} from '../../../functions/src/mail/outbox';
 import {getNotificationsRef} from '../../../functions/src/notifications/queueNotification';
 import {getPhotosRef} from '../../../functions/src/photos/photoReferences';
 import {uploadPhoto} from '../../../functions/src/photos/uploadPhoto';
@@ -120,6 +121,19 @@ describe('applyIdReview', () => {
       expect(await loadPhotos()).toMatchObject([{kind: 'ride_start'}]);
     },
   );
+
+  it('emails the result with a link to it', async () => {
+    await completeReview('verified');
+
+    await retryPendingMail(server.dependencies);
+
+    expect(server.smtp.messages).toMatchObject([
+      {
+        subject: 'Your ID is verified',
+        text: expect.stringMatching(/\/id-check$/m),
+      },
+    ]);
+  });
 
   it('keeps a new submission when the trigger of the rejection fires again', async () => {
     await completeReview('rejected');
