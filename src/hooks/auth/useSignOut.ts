@@ -2,7 +2,9 @@ import {useCallback} from 'react';
 import {showToast} from '../../config/toast';
 import {getFailureMessage} from '../../constants/refusalMessages';
 import {endSession} from '../../redux/api/endSession';
+import {selectQueuedPhotos} from '../../redux/features/photos/photoQueueSlice';
 import {selectHasUnfinishedRide} from '../../redux/features/ride/selectors';
+import {selectNextFeedback} from '../../redux/features/support/pendingFeedbackSlice';
 import {useAppDispatch, useAppSelector} from '../useStore';
 
 const UNFINISHED_RIDE_MESSAGE =
@@ -12,6 +14,11 @@ const UNFINISHED_RIDE_MESSAGE =
 export function useSignOut() {
   const dispatch = useAppDispatch();
   const hasUnfinishedRide = useAppSelector(selectHasUnfinishedRide);
+  const hasUnsentData = useAppSelector(
+    state =>
+      selectNextFeedback(state) !== undefined ||
+      selectQueuedPhotos(state).length > 0,
+  );
   const refusalMessage = hasUnfinishedRide ? UNFINISHED_RIDE_MESSAGE : null;
 
   const signOut = useCallback(async (): Promise<boolean> => {
@@ -28,5 +35,5 @@ export function useSignOut() {
     }
   }, [dispatch, refusalMessage]);
 
-  return {signOut, refusalMessage};
+  return {signOut, refusalMessage, hasUnsentData};
 }

@@ -4,6 +4,7 @@ import {selectLockClockOffsetMs} from '../../redux/features/ride/selectors';
 import type {Reminder} from '../../services/reminders';
 import {useServices} from '../useServices';
 import {useAppSelector} from '../useStore';
+import {useUser} from '../useUser';
 import {useOpenRide} from './useOpenRide';
 
 const RUNNING_TEXT = {
@@ -18,9 +19,10 @@ const PAUSED_TEXT = {
 /** Schedules the reminder of a ride that is left running or paused. */
 export function useRideReminder(): void {
   const {reminders} = useServices();
+  const {notifPrefs} = useUser();
   const offsetMs = useAppSelector(selectLockClockOffsetMs);
   const ride = useOpenRide();
-  const lockTimeMs = ride && getRideReminderTime(ride);
+  const lockTimeMs = ride && notifPrefs.ride ? getRideReminderTime(ride) : null;
   const text = ride?.state === 'paused' ? PAUSED_TEXT : RUNNING_TEXT;
 
   useEffect(() => {

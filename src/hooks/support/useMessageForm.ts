@@ -7,7 +7,7 @@ import {useDiscardGuard} from '../useDiscardGuard';
 import {useRequestId} from '../useRequestId';
 
 export function useMessageForm(ticketId: string) {
-  const {requestId, renewRequestId} = useRequestId();
+  const {deriveRequestId, renewRequestId} = useRequestId();
   const [addTicketMessage] = useAddTicketMessageMutation();
   const {control, getValues, handleSubmit, reset, setError} = useForm({
     resolver: zodResolver(messageFormSchema),
@@ -18,6 +18,7 @@ export function useMessageForm(ticketId: string) {
   const discardGuard = useDiscardGuard(hasDraft);
 
   const submitForm = handleSubmit(async ({body}) => {
+    const requestId = deriveRequestId({body});
     const {error} = await addTicketMessage({ticketId, requestId, body});
     if (error) {
       setError('body', {message: getFailureMessage(error)});
@@ -33,11 +34,7 @@ export function useMessageForm(ticketId: string) {
     hasDraft,
     discardGuard,
     errorMessage: fieldState.error?.message,
-    changeBody(body: string) {
-      // After a lost reply the server has used the id, and would ignore the edited text.
-      renewRequestId();
-      field.onChange(body);
-    },
+    changeBody: field.onChange,
     submitForm,
   };
 }

@@ -1,5 +1,8 @@
 import {zodResolver} from '@hookform/resolvers/zod';
+import {useRef} from 'react';
 import {useForm} from 'react-hook-form';
+import type {ScrollView} from 'react-native';
+import type {z} from 'zod';
 import {problemFormSchema} from '../../../domain/callables/support';
 import {getFailureMessage} from '../../constants/refusalMessages';
 import {useUploadPhotoMutation} from '../../redux/api/photosApi';
@@ -15,7 +18,8 @@ export function useProblemForm() {
   const bikeKey = useRouteParams<ScreenName.ReportProblem>();
   const {value: bike} = useBike(bikeKey);
   const navigation = useAppNavigation();
-  const {requestId} = useRequestId();
+  const {deriveRequestId} = useRequestId();
+  const scrollRef = useRef<ScrollView>(null);
   const capture = usePhotoCapture('back');
   const [uploadPhoto] = useUploadPhotoMutation();
   const [reportProblem] = useReportProblemMutation();
@@ -27,31 +31,35 @@ export function useProblemForm() {
     Boolean(formState.dirtyFields.text || capture.photo),
   );
 
-  const submitForm = handleSubmit(async values => {
+  async function sendReport(values: z.output<typeof problemFormSchema>) {
     const {photo} = capture;
+    const content = {...values, photoId: photo?.photoId};
     try {
       if (photo) {
         await uploadPhoto({...photo, kind: 'problem'}).unwrap();
       }
       const {reportId} = await reportProblem({
-        ...values,
+        ...content,
         ...bikeKey,
-        requestId,
-        photoId: photo?.photoId,
+        requestId: deriveRequestId(content),
       }).unwrap();
       discardGuard.allowRemoval();
       navigation.replace(ScreenName.ProblemReport, {reportId});
     } catch (error) {
       setError('root', {message: getFailureMessage(error)});
     }
-  });
+  }
 
   return {
     bike,
     control,
     capture,
+    scrollRef,
     discardGuard,
     errorMessage: formState.errors.root?.message,
-    submitForm,
+    submitForm: handleSubmit(
+      sendReport,
+      errors => errors.category && scrollRef.current?.scrollTo({y: 0}),
+    ),
   };
 }

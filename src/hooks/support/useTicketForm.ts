@@ -11,7 +11,7 @@ import {useRequestId} from '../useRequestId';
 export function useTicketForm() {
   const rideId = useRouteParams<ScreenName.NewTicket>()?.rideId;
   const navigation = useAppNavigation();
-  const {requestId} = useRequestId();
+  const {deriveRequestId} = useRequestId();
   const [createTicket, {error}] = useCreateTicketMutation();
   const {control, formState, handleSubmit, setFocus} = useForm({
     resolver: zodResolver(ticketFormSchema),
@@ -26,7 +26,11 @@ export function useTicketForm() {
     errorMessage: error ? getFailureMessage(error) : null,
     focusBody: () => setFocus('body'),
     submitForm: handleSubmit(async values => {
-      const {data} = await createTicket({...values, requestId, rideId});
+      const {data} = await createTicket({
+        ...values,
+        requestId: deriveRequestId(values),
+        rideId,
+      });
       if (data) {
         discardGuard.allowRemoval();
         navigation.replace(ScreenName.TicketThread, {ticketId: data.ticketId});

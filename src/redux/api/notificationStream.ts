@@ -21,18 +21,31 @@ export function watchNewNotifications(
     orderBy('createdAt', 'desc'),
     limit(MAX_BURST_SIZE),
   );
-  let knownIds: string[] | undefined;
+  let previousNotifications: UserNotification[] | undefined;
 
   return watchQuery(newestNotifications, userNotificationSchema, {
     onValue(notifications) {
-      const addedNotifications = notifications.filter(
-        ({id}) => knownIds !== undefined && !knownIds.includes(id),
+      const addedNotifications = notifications.filter(notification =>
+        isNewNotification(notification, previousNotifications ?? notifications),
       );
-      knownIds = notifications.map(({id}) => id);
+      previousNotifications = notifications;
       addedNotifications.reverse().forEach(added => listener(added));
     },
     onError() {
       console.warn(`Notification listener for userId ${userId} stopped`);
     },
   });
+}
+
+function isNewNotification(
+  {id, createdAt}: UserNotification,
+  previousNotifications: UserNotification[],
+): boolean {
+  // A deletion moves an older notification within the query's limit.
+  const oldestCreatedAt =
+    previousNotifications[MAX_BURST_SIZE - 1]?.createdAt ?? 0;
+  return (
+    createdAt >= oldestCreatedAt &&
+    previousNotifications.every(previous => previous.id !== id)
+  );
 }

@@ -8,7 +8,7 @@ interface SignOutDialogProps {
 }
 
 export function SignOutDialog({isVisible, onClose}: SignOutDialogProps) {
-  const {signOut, refusalMessage} = useSignOut();
+  const {signOut, refusalMessage, hasUnsentData} = useSignOut();
 
   return refusalMessage ? (
     <Dialog
@@ -25,7 +25,11 @@ export function SignOutDialog({isVisible, onClose}: SignOutDialogProps) {
       isVisible={isVisible}
       icon={LogOut}
       title="Sign out?"
-      message="Your account stays as it is. Sign in again any time with a code from your email."
+      message={
+        hasUnsentData
+          ? 'Feedback or photos from a ride haven’t been sent yet. If you sign out now, they’ll be lost.'
+          : 'Your account stays as it is. Sign in again any time with a code from your email.'
+      }
       confirmLabel="Yes, sign out"
       onConfirm={signOut}
       onCancel={onClose}

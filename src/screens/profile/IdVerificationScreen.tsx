@@ -4,6 +4,7 @@ import {CenteredMessage} from '../../components/CenteredMessage';
 import {Confirmation} from '../../components/Confirmation';
 import {IconDisc} from '../../components/IconDisc';
 import {Screen} from '../../components/Screen';
+import {useMarkAlertsRead} from '../../hooks/support/useMarkAlertsRead';
 import {useAppNavigation, useRouteParams} from '../../hooks/useAppNavigation';
 import {useUser} from '../../hooks/useUser';
 import type {ScreenName} from '../../routes/screenName';
@@ -14,6 +15,7 @@ export function IdVerificationScreen() {
   const navigation = useAppNavigation();
   const isForRide =
     useRouteParams<ScreenName.IdVerification>()?.isForRide ?? false;
+  useMarkAlertsRead({kind: 'id-check'});
 
   if (idStatus === 'none' || idStatus === 'rejected') {
     return (
@@ -46,7 +48,7 @@ export function IdVerificationScreen() {
           artwork={<IconDisc icon={Hourglass} size={120} />}
           titleVariant="title"
           title="We’re reviewing your ID"
-          message="The result appears here as soon as it’s ready. Meanwhile you can ride with fleets that don’t ask for ID."
+          message="You’ll get the result here and by email. Meanwhile you can ride with fleets that don’t ask for ID."
         />
       )}
     </Screen>

@@ -11,12 +11,20 @@ import {Text} from '../../components/Text';
 import {useProblemForm} from '../../hooks/support/useProblemForm';
 
 export function ReportProblemScreen() {
-  const {bike, control, capture, discardGuard, errorMessage, submitForm} =
-    useProblemForm();
+  const {
+    bike,
+    control,
+    capture,
+    scrollRef,
+    discardGuard,
+    errorMessage,
+    submitForm,
+  } = useProblemForm();
 
   return (
     <Screen
       title="Report a problem"
+      scrollRef={scrollRef}
       footer={
         <>
           {errorMessage && <Banner tone="error" message={errorMessage} />}

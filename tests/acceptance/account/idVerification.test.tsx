@@ -1,10 +1,11 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {launchApp, pressButton, pressTab} from '../../support/app';
 import {setUpBackend} from '../../support/backend';
 import {submitIdPhotos} from '../../support/idCheck';
 import {submitOperatorAction} from '../../support/operatorPage';
 import {seedCard} from '../../support/payments';
 import {seedFleet, seedUser} from '../../support/seed';
+import {readAlerts} from '../../support/supportRequests';
 
 const backend = setUpBackend();
 const userId = 'rider';
@@ -55,6 +56,19 @@ it('shows the reason for a rejection and accepts new photos', async () => {
   await submitBothPhotos();
 
   expect(await screen.findByText('We’re reviewing your ID')).toBeOnTheScreen();
+});
+
+it('marks the alert as read when its result is on screen', async () => {
+  await submitIdPhotos(backend, userId);
+  await openFromProfile();
+
+  await submitOperatorAction(backend, 'id-checks/verifyId', {userId});
+
+  await waitFor(async () =>
+    expect(await readAlerts(backend)).toMatchObject([
+      {readAt: expect.any(Number)},
+    ]),
+  );
 });
 
 it('keeps both photos for a retry when the upload has no connection', async () => {

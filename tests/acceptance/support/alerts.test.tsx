@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {createFakeDevice} from '../../../dev/fakes/fakeDevice';
 import {
   launchApp,
@@ -8,6 +8,7 @@ import {
 } from '../../support/app';
 import {setUpBackend} from '../../support/backend';
 import {submitOperatorAction} from '../../support/operatorPage';
+import {launchRiderApp, unlockBike} from '../../support/rideScreens';
 import {seedUser} from '../../support/seed';
 import {readAlerts, seedAlert} from '../../support/supportRequests';
 import {waitUntil} from '../../support/waitUntil';
@@ -80,6 +81,19 @@ it('writes no alert of a category that the rider turned off', async () => {
   await sendPromotion();
 
   expect(await readAlerts(backend)).toEqual([]);
+});
+
+it('cancels the ride reminder when the rider turns off Rides', async () => {
+  const {reminders} = await launchRiderApp(backend);
+  await unlockBike();
+  await waitUntil(() => reminders.getReminders('ride').length === 1);
+  await pressButton('Back');
+  await pressTab('Profile');
+  await pressButton(/^Notifications/);
+
+  await pressControl('switch', 'Rides');
+
+  await waitFor(() => expect(reminders.getReminders('ride')).toEqual([]));
 });
 
 it('reverts a toggle whose save failed, and says so', async () => {

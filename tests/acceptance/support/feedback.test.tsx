@@ -3,6 +3,7 @@ import {
   fillField,
   pressButton,
   pressControl,
+  pressTab,
   restartApp,
 } from '../../support/app';
 import {setUpBackend} from '../../support/backend';
@@ -14,9 +15,10 @@ import {waitUntil} from '../../support/waitUntil';
 const backend = setUpBackend();
 
 async function openFeedback() {
-  await launchRiderApp(backend);
+  const device = await launchRiderApp(backend);
   await unlockBike();
   await endRide();
+  return device;
 }
 
 it('leads to the receipt and mails flagged issues to the operator', async () => {
@@ -66,4 +68,17 @@ it('keeps feedback given offline across a restart, and sends it after the ride s
     async () => (await readFeedback(backend))[0],
   );
   expect(feedback.stars).toBe(5);
+});
+
+it('warns before a sign-out that would discard unsent feedback', async () => {
+  const device = await openFeedback();
+  device.network.setMode('offline');
+  await pressControl('radio', '5 stars');
+  await pressButton('Send feedback');
+  await pressButton('Back');
+
+  await pressTab('Profile');
+  await pressButton('Sign out');
+
+  expect(await screen.findByText(/haven’t been sent yet/)).toBeOnTheScreen();
 });

@@ -67,3 +67,15 @@ it('delivers the newest five, oldest first, after reconnecting', async () => {
   await waitUntil(() => receivedIds.includes('7'));
   expect(receivedIds).toEqual(['3', '4', '5', '6', '7']);
 });
+
+it('does not deliver an old notification when a newer one is deleted', async () => {
+  for (let index = 1; index <= 5; index += 1) {
+    await seedAlert(backend, {id: `${index}`, createdAt: index});
+  }
+  await waitUntil(() => receivedIds.includes('5'));
+
+  await backend.firestore.doc('users/rider/notifications/5').delete();
+  await waitForSnapshots();
+
+  expect(receivedIds).toEqual(['1', '2', '3', '4', '5']);
+});

@@ -1,6 +1,6 @@
+import {withFunctionTriggersDisabled} from '@firebase/rules-unit-testing';
 import {screen} from '@testing-library/react-native';
-import {getOperatorSettingsRef} from '../../../functions/src/core/fleets';
-import {forwardProblemReport} from '../../../functions/src/support/forwardProblemReport';
+import {forwardPendingReports} from '../../../functions/src/support/forwardProblemReport';
 import {fillField, launchApp, pressButton} from '../../support/app';
 import {setUpBackend} from '../../support/backend';
 import {waitForMail} from '../../support/inbox';
@@ -26,16 +26,16 @@ async function fillReportForm() {
 }
 
 it('shows a report from the Bike Sheet as sent, then as forwarded', async () => {
-  // Without the operator's address the trigger fails, which holds the report in its first state.
-  await getOperatorSettingsRef(backend.firestore, 'operator-1').delete();
+  const {host, ports} = backend.addresses;
   await fillReportForm();
 
-  await pressButton('Send report');
-  expect(await screen.findByText('Report sent')).toBeOnTheScreen();
+  // The trigger could forward the report before its first state is rendered.
+  await withFunctionTriggersDisabled({host, port: ports.hub}, async () => {
+    await pressButton('Send report');
+    expect(await screen.findByText('Report sent')).toBeOnTheScreen();
+  });
+  await forwardPendingReports(backend.dependencies);
 
-  await seedFleet(backend);
-  const [report] = await readReports(backend);
-  await forwardProblemReport(backend.dependencies, report.id);
   expect(await screen.findByText('Report forwarded')).toBeOnTheScreen();
 });
 
@@ -64,6 +64,19 @@ it('keeps the form after a lost reply and files one report on retry', async () =
 
   await screen.findByText('Report forwarded');
   expect(await readReports(backend)).toHaveLength(1);
+});
+
+it('files the text that was edited after a lost reply', async () => {
+  const device = await fillReportForm();
+  device.network.setMode('losing_replies');
+  await pressButton('Send report');
+  await screen.findByText('We couldn’t reach Anyspoke. Try again.');
+
+  device.network.setMode('online');
+  await fillField('Details', 'Both brakes slip.');
+  await pressButton('Send report');
+
+  expect(await screen.findByText('Both brakes slip.')).toBeOnTheScreen();
 });
 
 it('opens a resolved report from its alert', async () => {
