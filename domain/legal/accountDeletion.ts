@@ -4,14 +4,15 @@ export const DELETION_EFFECTS: LegalSection[] = [
   {
     heading: 'What we remove',
     paragraphs: [
-      'Your name, email address, phone number and signature, your ID verification and all your photos.',
-      'Your saved payment methods, coupons, alerts, invites, feedback, problem reports, support conversations, shared locations and access to private fleets. Unused wallet credit is lost.',
+      'Your name, email address, phone number and signatures, your ID verification, the photos we store for you, and where your rides started and ended.',
+      'Your saved payment methods, coupons, alerts, invites, feedback, problem reports, support conversations, shared locations and access to private fleets. A reserved bike is released, you leave any group ride that you joined, and unused wallet credit is lost.',
     ],
   },
   {
     heading: 'What we keep',
     paragraphs: [
-      'Receipts, payments and the rides and bookings behind them, because operators need them for tax and accounting. They no longer say who you are.',
+      'Receipts, payments, refunds, wallet entries and the rides and bookings behind them, because operators need them for tax and accounting. They keep the brand and last four digits of the card that paid, but not your name or contact details.',
+      'Our card processor keeps its own record of your cards and payments. We can’t take back emails that were already sent, such as an invite or a problem report with its photo.',
     ],
   },
   {
