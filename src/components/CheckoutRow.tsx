@@ -3,6 +3,7 @@ import {formatMoney} from '../../domain/format';
 import type {ReceiptLine} from '../../domain/schemas/receipt';
 import {spacing} from '../constants/theme';
 import {Text} from './Text';
+import {useIsLargeText} from './useIsLargeText';
 
 interface CheckoutRowProps {
   row: ReceiptLine;
@@ -13,14 +14,17 @@ export function CheckoutRow({
   row: {label, detail, cents},
   currency,
 }: CheckoutRowProps) {
+  const isLargeText = useIsLargeText();
+
   return (
     <View accessible role="listitem">
-      <View style={styles.line}>
-        <Text color="panelText" style={styles.label}>
+      <View style={!isLargeText && styles.line}>
+        <Text color="panelText" style={!isLargeText && styles.label}>
           {label}
         </Text>
         <Text
           variant="bodyStrong"
+          align="right"
           color={cents < 0 ? 'panelSuccess' : 'panelText'}>
           {formatMoney(cents, currency)}
         </Text>

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {spacing, type ColorName} from '../constants/theme';
 import {Text} from './Text';
+import {useIsLargeText} from './useIsLargeText';
 
 interface DetailRowProps {
   label: string;
@@ -19,22 +20,23 @@ export function DetailRow({
   isEmphasized = false,
   isOnPanel = false,
 }: DetailRowProps) {
+  const isLargeText = useIsLargeText();
   const textColor = isOnPanel ? 'panelText' : 'text';
   const secondaryColor = isOnPanel ? 'panelTextSecondary' : 'textSecondary';
 
   return (
-    <View accessible style={styles.row}>
+    <View accessible style={!isLargeText && styles.row}>
       <Text
         variant={isEmphasized ? 'rowTitle' : 'body'}
         color={isEmphasized ? textColor : secondaryColor}
-        style={styles.label}>
+        style={!isLargeText && styles.label}>
         {label}
       </Text>
       <Text
         variant={isEmphasized ? 'heading' : 'bodyStrong'}
         color={valueColor ?? textColor}
         align="right"
-        style={styles.value}>
+        style={!isLargeText && styles.value}>
         {value}
       </Text>
     </View>

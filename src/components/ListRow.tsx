@@ -7,6 +7,7 @@ import {Card} from './Card';
 import {IconDisc} from './IconDisc';
 import {Text} from './Text';
 import type {IconComponent} from './types';
+import {useIsLargeText} from './useIsLargeText';
 
 interface ListRowProps {
   icon?: IconComponent;
@@ -34,6 +35,7 @@ export function ListRow({
   accessibilityLabel,
   onPress,
 }: ListRowProps) {
+  const isLargeText = useIsLargeText();
   const hasChevron = onPress !== undefined && !value && !trailing;
 
   return (
@@ -41,17 +43,14 @@ export function ListRow({
       accessibilityLabel={accessibilityLabel}
       onPress={onPress}
       style={styles.row}>
-      {icon && <IconDisc icon={icon} color={iconColor} />}
+      {icon && !isLargeText && <IconDisc icon={icon} color={iconColor} />}
       <View style={styles.fill}>
-        <View style={styles.titleLine}>
-          <Text variant="rowTitle" style={styles.fill}>
+        <View style={!isLargeText && styles.titleLine}>
+          <Text variant="rowTitle" style={!isLargeText && styles.fill}>
             {title}
           </Text>
           {value ? (
-            <Text
-              variant="rowTitle"
-              color={valueColor}
-              maxFontSizeMultiplier={1.4}>
+            <Text variant="rowTitle" color={valueColor}>
               {value}
             </Text>
           ) : null}

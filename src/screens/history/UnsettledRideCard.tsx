@@ -22,10 +22,12 @@ export function UnsettledRideCard({ride}: UnsettledRideCardProps) {
 
   return (
     <Card>
-      <DetailRow
-        label="Before coupons and tax"
-        value={formatMoney(subtotalCents, currency)}
-      />
+      {subtotalCents > 0 && (
+        <DetailRow
+          label="Before coupons and tax"
+          value={formatMoney(subtotalCents, currency)}
+        />
+      )}
       <DetailRow
         label="Started"
         value={formatInstant(startedAt, 'weekdayTime', timezone)}

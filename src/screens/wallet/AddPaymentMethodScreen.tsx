@@ -14,7 +14,7 @@ export function AddPaymentMethodScreen() {
   const {provider, errorMessage, addProvider} = usePlatformPay();
 
   return (
-    <Screen title="Add payment method">
+    <Screen title="Add a way to pay">
       <Text color="textSecondary">
         Nothing is charged now. The method you add becomes your default and
         works at every operator.
