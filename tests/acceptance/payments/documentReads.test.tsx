@@ -1,17 +1,11 @@
 import {waitFor} from '@testing-library/react-native';
 import type * as FirestoreSdk from 'firebase/firestore';
-import {
-  getLedgerRef,
-  getReceiptRef,
-} from '../../../functions/src/payments/references';
 import {pressButton} from '../../support/app';
 import {clearFirestore, connectBackend} from '../../support/backend';
 import {buildLedgerEntry, buildReceipt} from '../../support/builders/payment';
 import {seedUser} from '../../support/seed';
 import {testAddresses} from '../../support/testAddresses';
 import {expectText, launchAtTabs} from '../../support/walletScreens';
-
-const BATCH_ENTRY_COUNT = 100;
 
 const mockReadPaths = new Set<string>();
 
@@ -47,24 +41,22 @@ jest.mock('firebase/firestore', () => {
 const backend = connectBackend({...testAddresses, projectId: 'demo-reads'});
 
 /** Writes a receipt and a ledger entry for each index in [startIndex, endIndex). */
-async function seedEntries(startIndex: number, endIndex: number) {
+async function seedEntries(
+  startIndex: number,
+  endIndex: number,
+  {receipt, ledgerEntry}: {receipt: object; ledgerEntry: object},
+) {
   const {firestore} = backend;
-  for (
-    let offset = startIndex;
-    offset < endIndex;
-    offset += BATCH_ENTRY_COUNT
-  ) {
-    const batch = firestore.batch();
-    for (let index = offset; index < offset + BATCH_ENTRY_COUNT; index += 1) {
-      const fields = {id: `ride-${index}`, createdAt: index};
-      batch.set(getReceiptRef(firestore, fields.id), buildReceipt(fields));
-      batch.set(
-        getLedgerRef(firestore, 'rider').doc(fields.id),
-        buildLedgerEntry(fields),
-      );
-    }
-    await batch.commit();
+  const batch = firestore.batch();
+  for (let index = startIndex; index < endIndex; index += 1) {
+    const fields = {id: `ride-${index}`, createdAt: index};
+    batch.set(firestore.doc(`receipts/${fields.id}`), {...receipt, ...fields});
+    batch.set(firestore.doc(`users/rider/ledger/${fields.id}`), {
+      ...ledgerEntry,
+      ...fields,
+    });
   }
+  await batch.commit();
 }
 
 /** The number of distinct documents that queries return from launch until the list shows. */
@@ -79,7 +71,10 @@ beforeEach(async () => {
   // This project has no callables either, so the app's start-up calls log a 404.
   jest.spyOn(console, 'warn').mockImplementation();
   await seedUser(backend);
-  await seedEntries(9900, 10_000);
+  await seedEntries(9900, 10_000, {
+    receipt: buildReceipt(),
+    ledgerEntry: buildLedgerEntry(),
+  });
 });
 afterEach(() => clearFirestore(backend.addresses));
 afterAll(() => backend.firestore.terminate());
@@ -88,7 +83,11 @@ it('reads as many documents for History and Wallet at 10,000 entries as at 100',
   expect(await countDocumentReads('Trips', 'History')).toBe(21);
   expect(await countDocumentReads('Wallet')).toBe(20);
 
-  await seedEntries(0, 9900);
+  // Only the fields that the queries filter on, because complete documents are slow to write.
+  await seedEntries(0, 9900, {
+    receipt: {userId: 'rider', isInHistory: true},
+    ledgerEntry: {},
+  });
 
   expect(await countDocumentReads('Trips', 'History')).toBe(21);
   expect(await countDocumentReads('Wallet')).toBe(20);

@@ -77,6 +77,30 @@ it('shows a ride that awaits review, and its receipt once it is settled', async 
   await expectText('10 min × $0.30');
 });
 
+it.each([
+  [{state: 'failed', startedAt: null}, /didn’t start, so you weren’t charged/],
+  [
+    {
+      state: 'ending',
+      endedAt: RIDE_STARTED_AT + MINUTE_MS,
+      isSettlementHeld: true,
+      bookingId: 'booking-1',
+      payerUserId: 'organizer',
+    },
+    /its organizer pays/,
+  ],
+] as const)(
+  'shows "Nothing to pay" for a ride with %j',
+  async (fields, expectedText) => {
+    await getRideRef(backend.firestore, 'ride-1').set(buildRide(fields));
+    const device = await launchAtTabs(backend, 'Trips');
+
+    device.links.openUrl('anyspoke://receipt/ride-1');
+
+    await expectText(expectedText);
+  },
+);
+
 it('shows the cost of a ride that ended offline, and its receipt after reconnecting', async () => {
   await seedFleet(backend);
   const device = await launchAtTabs(backend);

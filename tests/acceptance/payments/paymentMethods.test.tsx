@@ -1,7 +1,9 @@
-import {waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
+import {formatInstant} from '../../../domain/format';
 import {loadUser} from '../../../functions/src/core/users';
 import {pressButton, pressControl} from '../../support/app';
 import {setUpBackend} from '../../support/backend';
+import {getFleetDate, NOON_TIMEZONE} from '../../support/bookingDates';
 import {seedCard, setProcessorFault, TEST_CARDS} from '../../support/payments';
 import {startActiveRide} from '../../support/rides';
 import {seedFleet, seedUser} from '../../support/seed';
@@ -24,6 +26,38 @@ it("adds a card on the named processor's page and returns to the screen that ask
 
   await expectText('Visa •••• 4242');
   await expectText('Wallet balance');
+});
+
+it('returns to the Bike Sheet, ready to start, after adding a card', async () => {
+  await seedFleet(backend);
+  await launchAtTabs(backend);
+  await pressButton(/E-bike 04217/);
+  await pressButton('Add');
+
+  await enterCard(TEST_CARDS.visa);
+
+  expect(
+    await screen.findByRole('button', {name: 'Start ride', disabled: false}),
+  ).toBeOnTheScreen();
+});
+
+it('returns to the booking, ready to pay, after adding a card', async () => {
+  await seedFleet(backend, {fleet: {timezone: NOON_TIMEZONE}});
+  await launchAtTabs(backend, 'Trips');
+  await expectText('No bookings yet');
+  await pressButton('Book a bike');
+  await pressButton(formatInstant(Date.parse(getFleetDate(0)), 'day', 'UTC'));
+  await pressButton('Review booking');
+  await pressButton('Add payment method');
+
+  await enterCard(TEST_CARDS.visa);
+
+  expect(
+    await screen.findByRole('button', {
+      name: 'Book and pay $25.00',
+      disabled: false,
+    }),
+  ).toBeOnTheScreen();
 });
 
 it('shows why a card was declined', async () => {
