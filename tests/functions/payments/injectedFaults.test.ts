@@ -5,8 +5,8 @@ import {
   chargePayment,
   retryDeclinedPayment,
 } from '../../../functions/src/payments/chargePayment';
-import {refundReceiptInFull} from '../../../functions/src/payments/refundReceipt';
 import {sendPendingRefunds} from '../../../functions/src/payments/refunds';
+import {prepareReversal} from '../../../functions/src/payments/reversal';
 import {buildOperator} from '../../support/builders/fleet';
 import {
   expectMoneyInvariants,
@@ -15,8 +15,9 @@ import {
   seedCoupon,
   seedWalletCredit,
 } from '../../support/payments';
+import {retryOnContention} from '../../support/retryOnContention';
 import {seedUser} from '../../support/seed';
-import {setUpServer} from '../../support/server';
+import {startServer, type TestServer} from '../../support/server';
 import {settleOrder} from '../../support/settlement';
 
 const USER_COUNT = 8;
@@ -25,18 +26,19 @@ const FAULT_PROBABILITY = 0.5;
 const REVERSAL_PROBABILITY = 0.3;
 const PROCESSOR_TIMEOUT_MS = 500;
 
-const server = setUpServer();
-
-async function seedPayer(userId: string) {
+async function seedPayer(server: TestServer, userId: string) {
   await seedUser(server, {id: userId});
   await seedCard(server, userId);
   await seedWalletCredit(server, userId, 700);
   await seedCoupon(server, userId, {code: 'TEN', percentOff: 10});
-  await seedCoupon(server, userId, {code: 'FIVE', amountOffCents: 500});
+  await seedCoupon(server, userId, {
+    code: 'FIVE',
+    amountOffCents: 500,
+  });
 }
 
 /** A fault depends on the seed, the key and the request's index, not on the order of arrival. */
-function injectFaults(seed: number) {
+function injectFaults(server: TestServer, seed: number) {
   const generatorsByKey = new Map<string, () => number>();
   server.cardProcessor.setFaultSelector(({idempotencyKey}) => {
     const getRandom =
@@ -49,11 +51,24 @@ function injectFaults(seed: number) {
   });
 }
 
+function reverseOrder(server: TestServer, receiptId: string) {
+  return server.firestore.runTransaction(async transaction => {
+    const writeReversal = await prepareReversal(
+      transaction,
+      server.dependencies,
+      receiptId,
+    );
+    writeReversal();
+  });
+}
+
 async function runCheckout(
+  server: TestServer,
+  seed: number,
   userId: string,
   receiptId: string,
-  getRandom: () => number,
 ) {
+  const getRandom = createRandom(`${seed}:${receiptId}`);
   const dependencies = {
     ...server.dependencies,
     cardProcessor: createCardProcessor(
@@ -75,41 +90,46 @@ async function runCheckout(
   });
   await Promise.all([
     chargePayment(dependencies, receiptId),
-    getRandom() < REVERSAL_PROBABILITY &&
-      refundReceiptInFull(dependencies, receiptId),
+    getRandom() < REVERSAL_PROBABILITY && reverseOrder(server, receiptId),
   ]);
   await retryDeclinedPayment(dependencies, receiptId);
   await sendPendingRefunds(dependencies, receiptId);
 }
 
-it.each([1, 2])(
+async function runConcurrentCheckouts(server: TestServer, seed: number) {
+  const userIds = Array.from(
+    {length: USER_COUNT},
+    (_, index) => `rider-${index}`,
+  );
+  for (const userId of userIds) {
+    await seedPayer(server, userId);
+  }
+  injectFaults(server, seed);
+  await Promise.all(
+    userIds.flatMap(userId =>
+      Array.from({length: CHECKOUTS_PER_USER}, (_, index) =>
+        retryOnContention(() =>
+          runCheckout(server, seed, userId, `${userId}-order-${index}`),
+        ),
+      ),
+    ),
+  );
+  server.cardProcessor.clearFaults();
+  await finishPendingPayments(server);
+}
+
+// The seeds run concurrently, because each mostly waits for the emulator's lock timeouts.
+it.concurrent.each([1, 2])(
   'holds the invariants under concurrent checkouts and processor faults, seed %i',
   async seed => {
-    const userIds = Array.from(
-      {length: USER_COUNT},
-      (_, index) => `rider-${index}`,
-    );
-    for (const userId of userIds) {
-      await seedPayer(userId);
+    const server = await startServer();
+    try {
+      await runConcurrentCheckouts(server, seed);
+
+      expect(server.cardProcessor.getReport().refunds).not.toEqual([]);
+      await expectMoneyInvariants(server);
+    } finally {
+      await server.stop();
     }
-    injectFaults(seed);
-
-    await Promise.all(
-      userIds.flatMap(userId =>
-        Array.from({length: CHECKOUTS_PER_USER}, (_, index) => {
-          const receiptId = `${userId}-order-${index}`;
-          return runCheckout(
-            userId,
-            receiptId,
-            createRandom(`${seed}:${receiptId}`),
-          );
-        }),
-      ),
-    );
-    server.cardProcessor.clearFaults();
-    await finishPendingPayments(server);
-
-    expect(server.cardProcessor.getReport().refunds).not.toEqual([]);
-    await expectMoneyInvariants(server);
   },
 );

@@ -1,0 +1,28 @@
+import {GrpcStatus} from 'firebase-admin/firestore';
+import {z} from 'zod';
+
+const MAX_ATTEMPT_COUNT = 5;
+
+const contentionErrorSchema = z.union([
+  z.object({code: z.literal(GrpcStatus.ABORTED)}),
+  // The emulator's error for a read in a transaction that it has aborted.
+  z.object({details: z.literal('Transaction is invalid or closed.')}),
+]);
+
+/** The app and the trigger runtime both repeat a call whose transaction was aborted. */
+export async function retryOnContention<Result>(
+  runOperation: () => Promise<Result>,
+  onRetry?: () => void,
+): Promise<Result> {
+  for (let attemptNumber = 1; ; attemptNumber += 1) {
+    try {
+      return await runOperation();
+    } catch (error) {
+      const isContention = contentionErrorSchema.safeParse(error).success;
+      if (!isContention || attemptNumber === MAX_ATTEMPT_COUNT) {
+        throw error;
+      }
+      onRetry?.();
+    }
+  }
+}
