@@ -1,5 +1,5 @@
 import {
-  cleanup,
+  cleanupAsync,
   configure,
   fireEvent,
   render,
@@ -76,7 +76,7 @@ async function closeApp() {
   if (runningClient) {
     const {app} = runningClient.auth;
     runningClient = null;
-    cleanup();
+    await cleanupAsync();
     await deleteApp(app);
   }
   globalThis.fetch = unwrappedFetch;
