@@ -68,6 +68,13 @@ export function PhotoField({
           />
         )}
       </View>
+      {capture.isCameraBlocked && (
+        <Banner
+          tone="warning"
+          message="Camera access is off. Turn it on in Settings to take this photo."
+          action={{label: 'Open Settings', onPress: capture.openSettings}}
+        />
+      )}
       {photo ? (
         <Image
           accessible
@@ -96,13 +103,6 @@ export function PhotoField({
         </Touchable>
       )}
       <FieldError message={capture.error ?? error} />
-      {capture.isCameraBlocked && (
-        <Banner
-          tone="warning"
-          message="Camera access is off. Turn it on in Settings to take this photo."
-          action={{label: 'Open Settings', onPress: capture.openSettings}}
-        />
-      )}
     </View>
   );
 }

@@ -15,7 +15,7 @@ export function PauseDeadlineNotice({ride}: PauseDeadlineNoticeProps) {
   return (
     <Banner
       tone="warning"
-      message={`This ride ends on ${formatInstant(deadline, 'weekdayTime', ride.timezone)} unless you resume it.`}
+      message={`This ride ends at ${formatInstant(deadline, 'time', ride.timezone)} unless you resume it.`}
     />
   );
 }
