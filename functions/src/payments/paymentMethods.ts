@@ -8,6 +8,23 @@ import {createRequestError} from '../core/requestError';
 import {createProcessorRefusal} from './processorRefusal';
 import {getPaymentMethodsRef} from './references';
 
+export async function assertPaymentMethodExists(
+  transaction: Transaction,
+  firestore: Firestore,
+  userId: string,
+  paymentMethodId: string,
+): Promise<void> {
+  const method = await transaction.get(
+    getPaymentMethodsRef(firestore, userId).doc(paymentMethodId),
+  );
+  if (!method.exists) {
+    throw createRequestError(
+      'payment_method_not_found',
+      `No payment method ${paymentMethodId} for userId ${userId}`,
+    );
+  }
+}
+
 export async function loadDefaultPaymentMethod(
   firestore: Firestore,
   {id, defaultPaymentMethodId}: User,

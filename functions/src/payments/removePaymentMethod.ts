@@ -2,6 +2,7 @@ import type {CallableInput} from '../../../domain/callables';
 import type {Dependencies} from '../core/dependencies';
 import {getUserRef, loadUser} from '../core/users';
 import {assertNoOpenRide} from '../rides/assertNoOpenRide';
+import {assertPaymentMethodExists} from './paymentMethods';
 import {getPaymentMethodsRef} from './references';
 
 /** Removing the default makes the newest remaining method the default. */
@@ -13,6 +14,12 @@ export function removePaymentMethod(
   const methodsRef = getPaymentMethodsRef(firestore, userId);
   return firestore.runTransaction(async transaction => {
     const user = await loadUser(firestore, userId, transaction);
+    await assertPaymentMethodExists(
+      transaction,
+      firestore,
+      userId,
+      paymentMethodId,
+    );
     if (user.defaultPaymentMethodId === paymentMethodId) {
       const {docs} = await transaction.get(
         methodsRef.orderBy('createdAt', 'desc').limit(2),

@@ -1,8 +1,7 @@
 import type {CallableInput} from '../../../domain/callables';
 import type {Dependencies} from '../core/dependencies';
-import {createRequestError} from '../core/requestError';
 import {getUserRef} from '../core/users';
-import {getPaymentMethodsRef} from './references';
+import {assertPaymentMethodExists} from './paymentMethods';
 
 export function setDefaultPaymentMethod(
   {firestore}: Dependencies,
@@ -10,15 +9,12 @@ export function setDefaultPaymentMethod(
   {paymentMethodId}: CallableInput<'setDefaultPaymentMethod'>,
 ): Promise<void> {
   return firestore.runTransaction(async transaction => {
-    const method = await transaction.get(
-      getPaymentMethodsRef(firestore, userId).doc(paymentMethodId),
+    await assertPaymentMethodExists(
+      transaction,
+      firestore,
+      userId,
+      paymentMethodId,
     );
-    if (!method.exists) {
-      throw createRequestError(
-        'payment_method_not_found',
-        `No payment method ${paymentMethodId} for userId ${userId}`,
-      );
-    }
     transaction.update(getUserRef(firestore, userId), {
       defaultPaymentMethodId: paymentMethodId,
     });

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import type {PaymentMethod} from '../../../domain/schemas/payment';
 import {getFailureMessage} from '../../constants/refusalMessages';
 import {useRemovePaymentMethodMutation} from '../../redux/api/paymentMethodsApi';
+import {convertToRequestFailure} from '../../redux/api/requestFailure';
 import {selectHasUnfinishedRide} from '../../redux/features/ride/selectors';
 import {useAppSelector} from '../useStore';
 
@@ -32,7 +33,12 @@ export function usePaymentMethodRemoval(methodCount: number) {
     cancelRemoval: () => setIsConfirming(false),
     async removeMethod({id}: PaymentMethod) {
       const result = await removePaymentMethod({paymentMethodId: id});
-      if (!result.error) {
+      // A repeat after a lost reply finds the method removed already.
+      if (
+        !result.error ||
+        convertToRequestFailure(result.error).reason ===
+          'payment_method_not_found'
+      ) {
         setIsConfirming(false);
       }
     },
