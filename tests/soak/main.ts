@@ -18,7 +18,7 @@ const argumentsSchema = z.object({
   concurrency: countSchema.default(2),
   'fault-rate': z.coerce.number().min(0).max(0.5).default(0.1),
   seed: z.string().default('1'),
-  'timeout-minutes': countSchema.max(1440).default(20),
+  'timeout-minutes': countSchema.max(1440).default(45),
 });
 
 // Usage: npm run soak [-- --riders 10 --trips 100 --seed 2]

@@ -35,7 +35,7 @@ export async function* simulateBooking(
     member.plannedBookings.push(booking);
   }
 
-  if (random.drawBoolean(0.3)) {
+  if (random.drawBoolean(0.4)) {
     // After one step, the cancellation races with the invitees' starts.
     if (random.drawBoolean(0.5)) {
       yield;
@@ -72,7 +72,7 @@ async function requestBooking(
   };
 }
 
-/** Opens now or at the next half hour. Every fleet's time zone is UTC. */
+/** Opens now, at the next half hour or tomorrow. Every fleet's time zone is UTC. */
 function drawPeriod({context, random}: Rider): BookingPeriod {
   const nowMs = context.server.clock.getCurrentTimeMs();
   const start = new Date(Math.ceil(nowMs / HALF_HOUR_MS) * HALF_HOUR_MS);
@@ -80,6 +80,7 @@ function drawPeriod({context, random}: Rider): BookingPeriod {
   return random.drawItem<BookingPeriod>([
     {kind: 'half_day', startDate, startTime: start.toISOString().slice(11, 16)},
     {kind: 'full_day', startDate},
+    {kind: 'full_day', startDate: addDays(startDate, 1)},
     {kind: 'multi_day', startDate, endDate: addDays(startDate, 1)},
   ]);
 }

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import type {RideSession} from '../../domain/callables/rides';
+import {HOUR_MS} from '../../domain/time';
 import {reserveBike} from '../../functions/src/reservations/reserveBike';
 import {startRide} from '../../functions/src/rides/startRide';
 import {buildEndDetails} from '../support/builders/ride';
@@ -77,6 +78,10 @@ async function* operateLock(
     yield;
   }
 
+  while (isWindowEndingSoon(rider, record.booking)) {
+    yield;
+  }
+
   const endDetails = buildEndDetails(
     random.drawBoolean(0.1) ? OUT_OF_AREA_END : {},
   );
@@ -90,4 +95,11 @@ async function* operateLock(
     yield;
   }
   await phone.syncEvents();
+}
+
+/** Such a ride continues past `windowEnd`, so that late time is billed. */
+function isWindowEndingSoon({context}: Rider, booking: BookingRecord | null) {
+  const remainingMs =
+    (booking?.windowEnd ?? 0) - context.server.clock.getCurrentTimeMs();
+  return remainingMs > 0 && remainingMs < 2 * HOUR_MS;
 }

@@ -54,10 +54,10 @@ async function* simulateTrip(rider: Rider, {riders, fleets}: Population) {
     await sendRequest(rider, addTestCard, TEST_CARDS.insufficientFunds);
   }
 
-  const [booking] = plannedBookings;
   const nowMs = context.server.clock.getCurrentTimeMs();
-  if (booking && booking.windowStart <= nowMs) {
-    plannedBookings.shift();
+  const booking = plannedBookings.find(({windowStart}) => windowStart <= nowMs);
+  if (booking) {
+    plannedBookings.splice(plannedBookings.indexOf(booking), 1);
     if (booking.organizerId !== userId) {
       await sendRequest(rider, respondToInvite, {
         inviteId: getInviteId(booking.id, userId),

@@ -1,8 +1,8 @@
 import {deliverMail} from '../../functions/src/mail/outbox';
 import {chargePayment} from '../../functions/src/payments/chargePayment';
 import {sendCardRefund} from '../../functions/src/payments/refunds';
+import {retryOnContention} from '../support/retryOnContention';
 import {createRandomSource} from './random';
-import {retryOnContention} from './requests';
 import type {SoakContext} from './soakContext';
 
 const REDELIVERY_RATE = 0.1;
@@ -23,9 +23,9 @@ export function startTriggers(context: SoakContext) {
   const recordError = (error: unknown) => errors.push(error);
 
   async function deliverEvent(callHandler: () => Promise<unknown>) {
-    await retryOnContention(context, callHandler);
+    await retryOnContention(callHandler);
     if (random.drawBoolean(REDELIVERY_RATE)) {
-      await retryOnContention(context, callHandler);
+      await retryOnContention(callHandler);
     }
   }
 
