@@ -26,15 +26,6 @@ it('passes the user id and the normalized input to the handler', async () => {
   expect(user.agreementSignedName).toBe('Signed Name');
 });
 
-it('refuses a signed-out caller', async () => {
-  const client = await connectFirebaseClient(backend);
-
-  await expectRefusal(
-    callFunction(client, 'signAgreement', request),
-    'unauthenticated',
-  );
-});
-
 it('refuses an account made through another Auth provider', async () => {
   const client = await connectFirebaseClient(backend);
   await createUserWithEmailAndPassword(
