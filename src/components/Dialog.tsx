@@ -75,7 +75,10 @@ export function Dialog({
               {title}
             </Text>
             {message ? (
-              <Text color="panelTextSecondary" align="center">
+              <Text
+                color="panelTextSecondary"
+                align="center"
+                style={styles.message}>
                 {message}
               </Text>
             ) : null}
@@ -123,5 +126,6 @@ const styles = StyleSheet.create({
   },
   content: {gap: spacing.md, padding: spacing.lg},
   summary: {alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xs},
+  message: {alignSelf: 'stretch'},
   buttons: {gap: spacing.sm},
 });

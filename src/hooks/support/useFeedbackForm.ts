@@ -6,6 +6,7 @@ import {feedbackFormSchema} from '../../../domain/callables/support';
 import {feedbackQueued} from '../../redux/features/support/pendingFeedbackSlice';
 import {ScreenName} from '../../routes/screenName';
 import {useAppNavigation, useRouteParams} from '../useAppNavigation';
+import {useDiscardGuard} from '../useDiscardGuard';
 import {useAppDispatch} from '../useStore';
 
 export function useFeedbackForm() {
@@ -13,10 +14,11 @@ export function useFeedbackForm() {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const scrollRef = useRef<ScrollView>(null);
-  const {control, handleSubmit} = useForm({
+  const {control, formState, handleSubmit} = useForm({
     resolver: zodResolver(feedbackFormSchema),
     defaultValues: {stars: 0, tags: [], note: ''},
   });
+  const discardGuard = useDiscardGuard(Boolean(formState.dirtyFields.note));
 
   function openReceipt() {
     navigation.replace(ScreenName.Receipt, {receiptId: rideId});
@@ -25,10 +27,12 @@ export function useFeedbackForm() {
   return {
     control,
     scrollRef,
+    discardGuard,
     openReceipt,
     submitForm: handleSubmit(
       values => {
         dispatch(feedbackQueued({...values, rideId}));
+        discardGuard.allowRemoval();
         openReceipt();
       },
       errors => errors.stars && scrollRef.current?.scrollTo({y: 0}),

@@ -1,5 +1,6 @@
 import {Controller} from 'react-hook-form';
 import {Button} from '../../components/Button';
+import {DiscardDialog} from '../../components/DiscardDialog';
 import {Divider} from '../../components/Divider';
 import {FormTextField} from '../../components/FormTextField';
 import {Screen} from '../../components/Screen';
@@ -10,7 +11,8 @@ import {FeedbackTags} from './FeedbackTags';
 import {StarRating} from './StarRating';
 
 export function FeedbackScreen() {
-  const {control, scrollRef, openReceipt, submitForm} = useFeedbackForm();
+  const {control, scrollRef, discardGuard, openReceipt, submitForm} =
+    useFeedbackForm();
 
   return (
     <Screen
@@ -49,6 +51,7 @@ export function FeedbackScreen() {
         placeholder="Tell us more"
         multiline
       />
+      <DiscardDialog guard={discardGuard} />
     </Screen>
   );
 }

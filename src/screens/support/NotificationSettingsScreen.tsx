@@ -49,7 +49,8 @@ export function NotificationSettingsScreen() {
       </Card>
       <Text variant="caption" color="textSecondary">
         During a ride, the notification with your timer and cost always shows.
-        Support replies and declined payments always reach you by email too.
+        These switches don’t stop emails, such as invites, support replies and
+        declined payments.
       </Text>
     </Screen>
   );

@@ -2,12 +2,11 @@ import {StyleSheet} from 'react-native';
 import {AsyncContent} from '../../components/AsyncContent';
 import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
-import {Text} from '../../components/Text';
 import {spacing} from '../../constants/theme';
 import {useTicketThread} from '../../hooks/support/useTicketThread';
 import {MessageComposer} from './MessageComposer';
 import {MessageList} from './MessageList';
-import {TicketStateBadge} from './TicketStateBadge';
+import {TicketHeading} from './TicketHeading';
 
 export function TicketThreadScreen() {
   const {ticket, messages, status, retry} = useTicketThread();
@@ -28,13 +27,8 @@ export function TicketThreadScreen() {
       title="Ticket"
       isScrollable={false}
       contentStyle={styles.content}
-      headerRight={ticket && <TicketStateBadge state={ticket.state} />}
       footer={ticket && <MessageComposer key={ticket.id} ticket={ticket} />}>
-      {ticket && (
-        <Text role="heading" variant="rowTitle" numberOfLines={2}>
-          {ticket.subject}
-        </Text>
-      )}
+      {ticket && <TicketHeading ticket={ticket} />}
       <AsyncContent
         status={status}
         hasContent={messages.items.length > 0}

@@ -46,6 +46,18 @@ it('asks for a rating before it sends', async () => {
   expect(await screen.findByText('Choose 1 to 5 stars.')).toBeOnTheScreen();
 });
 
+it('asks before Skip discards a typed note', async () => {
+  await openFeedback();
+  await fillField('Note (optional)', 'It squeaks.');
+
+  await pressButton('Skip');
+  await pressButton('Discard');
+
+  expect(
+    await screen.findByRole('heading', {name: 'Receipt'}),
+  ).toBeOnTheScreen();
+});
+
 it('keeps feedback given offline across a restart, and sends it after the ride syncs', async () => {
   const device = await launchRiderApp(backend);
   await unlockBike();
