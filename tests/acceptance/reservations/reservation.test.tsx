@@ -44,7 +44,7 @@ it('shows both offers on the Bike Sheet when the operator sets them', async () =
     pricing: {reservationMinutes: 10, faultWaiverSeconds: 180},
   });
 
-  await pressButton(AVAILABLE_PIN);
+  await enterBikeCode();
 
   expect(await screen.findByText(/Reserve free for 10 min/)).toBeOnTheScreen();
   expect(screen.getByText(/End free within 3 min/)).toBeOnTheScreen();
@@ -122,7 +122,10 @@ it('says when the operator takes the bike out of service', async () => {
 });
 
 it('shows the bike as reserved to another rider until it expires', async () => {
-  const device = await launchRiderApp(backend, RESERVABLE_FLEET);
+  const device = await launchRiderApp(backend, {
+    ...RESERVABLE_FLEET,
+    bikes: [{}],
+  });
   await seedRiderWithCard(backend, 'holder');
   await requestReservation(backend, 'holder');
 
