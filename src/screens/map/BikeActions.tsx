@@ -25,7 +25,11 @@ export function BikeActions({distanceMeters, ...input}: BikeActionsProps) {
         <Banner
           tone="warning"
           title={`This bike is ${formatDistance(distanceMeters)} away`}
-          message="It unlocks straight away and you pay from then."
+          message={
+            booking
+              ? 'It unlocks straight away.'
+              : 'It unlocks straight away and you pay from then.'
+          }
         />
         <Button label="Not yet" onPress={actions.cancelStart} />
         <Button
