@@ -17,6 +17,7 @@ import {finishPendingPayments} from '../../support/payments';
 import {endRide, requestRide, startActiveRide} from '../../support/rides';
 import {
   collectChargedCents,
+  getPositionEast,
   loadRideReceipt,
   setMinute,
 } from '../../support/rideScenario';
@@ -64,6 +65,17 @@ describe('charges', () => {
 
     expect(ride.totalCents).toBe(0);
     expect(await collectChargedCents(server)).toEqual([2400, 300]);
+  });
+
+  it('bills an invitee’s out-of-area fee to the organizer', async () => {
+    const ride = await startBookedRide('invitee');
+
+    await endRide(server, ride, {
+      position: getPositionEast(100),
+      confirmedFeeCents: 500,
+    });
+
+    expect(await collectChargedCents(server)).toEqual([2400, 500]);
   });
 });
 
