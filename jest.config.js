@@ -45,7 +45,7 @@ module.exports = {
     {
       ...nodeProject,
       displayName: 'unit',
-      testMatch: ['<rootDir>/{domain,functions/src,dev}/**/*.test.ts'],
+      testMatch: ['<rootDir>/{domain,functions/src,dev,tests/indexes}/**/*.test.ts'],
     },
     {
       ...reactNativeProject,

@@ -1,0 +1,115 @@
+/**
+ * Every filtered or ordered Firestore query of the app and the server, by source
+ * file: the collection id, then its clauses. `group:` marks a collection group.
+ * A query that several files compose is listed whole under each of them.
+ */
+// prettier-ignore
+export const QUERIES_BY_FILE: Record<string, string[][]> = {
+  'functions/src/account/applyIdReview.ts': [
+    ['photos', 'userId ==', 'kind in'],
+    ['idChecks', 'appliedState ==', 'state in'],
+  ],
+  'functions/src/bikes/findBikeByCode.ts': [['group:bikes', 'qrCode in']],
+  'functions/src/bookings/bookingJobs.ts': [
+    ['bookings', 'state =='],
+    ['bookings', 'state in', 'openRideIds ==', 'windowEnd <='],
+  ],
+  'functions/src/bookings/capacity.ts': [
+    ['bikes', 'type ==', 'status in'],
+    ['bikes', 'type ==', 'status in', 'reservedUntil <='],
+  ],
+  'functions/src/bookings/claimInvites.ts': [['group:riders', 'email ==', 'userId ==', 'windowEnd >']],
+  'functions/src/bookings/eraseBookings.ts': [
+    ['bookings', 'organizerId =='],
+    ['group:riders', 'userId =='],
+    ['group:riders', 'email =='],
+  ],
+  'functions/src/bookings/hasUpcomingBooking.ts': [['bookings', 'organizerId ==', 'state in']],
+  'functions/src/bookings/insertBooking.ts': [['bookings', 'organizerId ==', 'isPaid ==', 'state in', 'windowEnd >']],
+  'functions/src/bookings/roster.ts': [['riders', 'inviteState !=']],
+  'functions/src/locationShares/eraseLocationShares.ts': [
+    ['locationShares', 'userId =='],
+    ['locationShares', 'viewerUserId =='],
+  ],
+  'functions/src/locationShares/locationShares.ts': [['locationShares', 'rideId ==', 'active ==']],
+  'functions/src/mail/outbox.ts': [['outgoingMail', 'nextAttemptAt <=']],
+  'functions/src/payments/erasePayments.ts': [['payments', 'userId ==']],
+  'functions/src/payments/hasOpenPayment.ts': [
+    ['payments', 'userId ==', 'state =='],
+    ['cardRefunds', 'userId ==', 'reconcileAt >'],
+    ['receipts', 'userId ==', 'isOutstanding =='],
+  ],
+  'functions/src/payments/payOutstandingBalance.ts': [['receipts', 'userId ==', 'isOutstanding ==']],
+  'functions/src/payments/reconcilePayments.ts': [
+    ['payments', 'reconcileAt <='],
+    ['cardRefunds', 'reconcileAt <='],
+  ],
+  'functions/src/payments/references.ts': [['coupons', 'state ==', 'validUntil >=', 'validUntil desc']],
+  'functions/src/payments/refunds.ts': [['cardRefunds', 'receiptId ==']],
+  'functions/src/payments/removePaymentMethod.ts': [['paymentMethods', 'createdAt desc']],
+  'functions/src/photos/erasePhotos.ts': [['photos', 'userId ==']],
+  'functions/src/rides/assertNoOpenRide.ts': [
+    ['rides', 'userId ==', 'state in'],
+    ['rides', 'payerUserId ==', 'state in'],
+  ],
+  'functions/src/rides/eraseRides.ts': [['rides', 'userId ==']],
+  'functions/src/rides/faultWaiverLimit.ts': [
+    ['rides', 'userId ==', 'createdAt >', 'createdAt desc'],
+    ['rides', 'userId ==', 'faultWaiver in', 'createdAt >', 'createdAt desc'],
+  ],
+  'functions/src/rides/reconcileRides.ts': [['rides', 'reconcileAt <=', 'reconcileAt asc']],
+  'functions/src/rides/rideGeometry.ts': [['parkingAreas', 'cells array-contains-any']],
+  'functions/src/support/eraseSupportData.ts': [
+    ['tickets', 'userId =='],
+    ['problemReports', 'userId =='],
+    ['feedback', 'userId =='],
+    ['outgoingMail', 'userId =='],
+    ['outgoingMail', 'message.to =='],
+    ['group:notifications', 'mentionedUserId =='],
+  ],
+  'functions/src/support/forwardProblemReport.ts': [['problemReports', 'nextForwardAt <=']],
+  'src/redux/api/bikesApi.ts': [
+    ['bikes', 'geohash =='],
+    ['bikes', 'type ==', 'status =='],
+    ['bikes', 'status ==', 'reservedUntil <='],
+    ['bikes', 'type ==', 'status ==', 'reservedUntil <='],
+  ],
+  'src/redux/api/bookingsApi.ts': [
+    ['bookings', 'riderUserIds array-contains', 'state in', 'windowStart asc'],
+    ['bookings', 'riderUserIds array-contains', 'state in', 'closedAt desc'],
+    ['riders', 'userId =='],
+    ['riders', 'email asc'],
+  ],
+  'src/redux/api/fleetsApi.ts': [
+    ['fleets', 'private =='],
+    ['parkingAreas', 'cells array-contains'],
+  ],
+  'src/redux/api/historyApi.ts': [
+    ['receipts', 'userId ==', 'isInHistory ==', 'createdAt desc'],
+    ['ledger', 'createdAt desc'],
+    ['rides', 'userId ==', 'state =='],
+  ],
+  'src/redux/api/locationSharesApi.ts': [['locationShares', 'userId ==', 'rideId ==', 'active ==']],
+  'src/redux/api/notificationStream.ts': [['notifications', 'createdAt desc']],
+  'src/redux/api/notificationsApi.ts': [
+    ['notifications', 'createdAt desc'],
+    ['notifications', 'readAt =='],
+  ],
+  'src/redux/api/paymentMethodsApi.ts': [['paymentMethods', 'createdAt asc']],
+  'src/redux/api/receiptsApi.ts': [
+    ['receipts', 'userId ==', 'id =='],
+    ['receipts', 'userId ==', 'isOutstanding =='],
+  ],
+  'src/redux/api/ridesApi.ts': [
+    ['rides', 'userId ==', 'createdAt desc'],
+    ['parkingAreas', 'cells array-contains-any'],
+  ],
+  'src/redux/api/supportApi.ts': [
+    ['tickets', 'userId ==', 'updatedAt desc'],
+    ['messages', 'createdAt desc'],
+  ],
+  'src/redux/api/walletApi.ts': [
+    ['ledger', 'createdAt desc'],
+    ['coupons', 'state in', 'validUntil desc'],
+  ],
+};
