@@ -12,6 +12,7 @@ import {TextForm} from './TextForm';
 
 interface DevicePanelProps {
   device: FakeDevice;
+  onPermissionChange(): void;
 }
 
 const POLL_INTERVAL_MS = 500;
@@ -35,7 +36,7 @@ const PERMISSION_OPTIONS: Record<string, PermissionStatus> = {
   Blocked: 'blocked',
 };
 
-export function DevicePanel({device}: DevicePanelProps) {
+export function DevicePanel({device, onPermissionChange}: DevicePanelProps) {
   const {bluetoothLock, links, network, permissions, scanner} = device;
 
   // The fakes are mutable objects, so they are read after each click and on a timer.
@@ -77,6 +78,7 @@ export function DevicePanel({device}: DevicePanelProps) {
           value={bluetoothLock.getFailure()}
           onSelect={bluetoothLock.setFailure}
         />
+        <p>Unresponsive and Losing replies do not affect Firestore.</p>
       </section>
       <section>
         <h2>Permissions</h2>
@@ -86,7 +88,10 @@ export function DevicePanel({device}: DevicePanelProps) {
             label={permission}
             options={PERMISSION_OPTIONS}
             value={permissions.getStatus(permission)}
-            onSelect={status => permissions.setStatus(permission, status)}
+            onSelect={status => {
+              permissions.setStatus(permission, status);
+              onPermissionChange();
+            }}
           />
         ))}
       </section>

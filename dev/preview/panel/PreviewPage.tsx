@@ -24,6 +24,13 @@ export function PreviewPage() {
     frameRef.current?.contentWindow?.location.reload();
   }
 
+  /** The app rereads its permissions when it returns from the system settings. */
+  function emitForegroundEvent() {
+    frameRef.current?.contentDocument?.dispatchEvent(
+      new Event('visibilitychange'),
+    );
+  }
+
   function clearAppData() {
     localStorage.clear();
     restartApp();
@@ -64,7 +71,12 @@ export function PreviewPage() {
             <button onClick={clearAppData}>Clear data</button>
           </div>
         </section>
-        {device && <DevicePanel device={device} />}
+        {device && (
+          <DevicePanel
+            device={device}
+            onPermissionChange={emitForegroundEvent}
+          />
+        )}
       </aside>
     </main>
   );
