@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {getUserRef} from '../../functions/src/core/users';
 import {launchApp, restartApp} from '../support/app';
 import {setUpBackend} from '../support/backend';
 import {seedUser} from '../support/seed';
@@ -12,6 +13,19 @@ it('stays signed in after a restart without a connection', async () => {
 
   device.network.setMode('offline');
   await restartApp(backend, device);
+
+  expect(await screen.findByRole('tab', {name: 'Trips'})).toBeOnTheScreen();
+});
+
+it('stays signed in while the user document is invalid', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  const user = await seedUser(backend);
+  const userRef = getUserRef(backend.firestore, user.id);
+  await userRef.update({walletBalanceCents: 0.5});
+  await launchApp(backend, {userId: user.id});
+  await screen.findByRole('button', {name: 'Try again'});
+
+  await userRef.update({walletBalanceCents: 50});
 
   expect(await screen.findByRole('tab', {name: 'Trips'})).toBeOnTheScreen();
 });

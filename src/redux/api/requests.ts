@@ -12,7 +12,7 @@ import type {ThunkExtra} from '../thunkExtra';
 import {getThunkExtra} from './baseApi';
 import {convertToRequestFailure, type RequestFailure} from './requestFailure';
 
-const CALLABLE_TIMEOUT_MS = 30_000;
+const REQUEST_TIMEOUT_MS = 30_000;
 
 export async function callFunction<Name extends CallableName>(
   {functions}: FirebaseClient,
@@ -22,7 +22,7 @@ export async function callFunction<Name extends CallableName>(
   const sendRequest = httpsCallable<
     CallableRequest<Name>,
     CallableOutput<Name>
-  >(functions, name, {timeout: CALLABLE_TIMEOUT_MS});
+  >(functions, name, {timeout: REQUEST_TIMEOUT_MS});
   return (await sendRequest(request)).data;
 }
 
@@ -39,7 +39,11 @@ export function defineRequestEndpoint<Result, Argument = void>(
         return {error: {reason: 'no_connection'}};
       }
       try {
-        return {data: await sendRequest(getThunkExtra(api), argument)};
+        return {
+          data: await rejectAfterTimeout(
+            sendRequest(getThunkExtra(api), argument),
+          ),
+        };
       } catch (error) {
         return {error: convertToRequestFailure(error)};
       }
@@ -51,4 +55,13 @@ export function defineCallableEndpoint<Name extends CallableName>(name: Name) {
   return defineRequestEndpoint(({firebase}, request: CallableRequest<Name>) =>
     callFunction(firebase, name, request),
   );
+}
+
+/** On a connection that delivers no data, a Firestore request stays pending for minutes. */
+function rejectAfterTimeout<Result>(request: Promise<Result>): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const failure: RequestFailure = {reason: 'no_reply'};
+    const timer = setTimeout(() => reject(failure), REQUEST_TIMEOUT_MS);
+    request.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
 }

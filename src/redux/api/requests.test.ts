@@ -1,0 +1,21 @@
+import {createOfflineStore} from '../../../tests/support/offlineStore';
+import {baseApi} from './baseApi';
+import {defineRequestEndpoint} from './requests';
+
+const {endpoints} = baseApi.injectEndpoints({
+  endpoints: build => ({
+    sendUnansweredRequest: build.mutation(
+      defineRequestEndpoint(() => new Promise<null>(() => {})),
+    ),
+  }),
+});
+
+it('fails a request with no_reply after 30 s', async () => {
+  const {store} = await createOfflineStore();
+  jest.useFakeTimers();
+
+  const result = store.dispatch(endpoints.sendUnansweredRequest.initiate());
+  await jest.advanceTimersByTimeAsync(30_000);
+
+  expect(await result).toEqual({error: {reason: 'no_reply'}});
+});
