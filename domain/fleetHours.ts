@@ -2,7 +2,7 @@ import type {Moment} from 'moment';
 import {moment} from './moment';
 import type {Fleet, HoursEntry} from './schemas/fleet';
 
-export interface OpeningStatus {
+interface OpeningStatus {
   isOpen: boolean;
   /** Null while open. */
   nextOpenAt: number | null;

@@ -2,7 +2,7 @@ import type {Bike, BikeKey} from './schemas/fleet';
 import type {Reservation} from './schemas/reservation';
 
 /** `revoked`: the operator has removed the bike or changed its status. */
-export type ReservationStatus = 'active' | 'expired' | 'revoked';
+type ReservationStatus = 'active' | 'expired' | 'revoked';
 
 export function isSameBike({fleetId, bikeId}: BikeKey, bike: Bike): boolean {
   return fleetId === bike.fleetId && bikeId === bike.id;

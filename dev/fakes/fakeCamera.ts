@@ -9,8 +9,6 @@ import selfiePhoto from './photos/selfie.json';
 interface FakeCamera extends CameraService {
   /** Sets the result of every later capture. Null restores the sample photos. */
   setResult(result: CaptureResult | null): void;
-  /** The lens of each `capturePhoto` call, oldest first. */
-  getRequestedLenses(): CameraLens[];
 }
 
 const SAMPLE_PHOTOS: Record<CameraLens, {jpegBase64: string}> = {
@@ -19,16 +17,13 @@ const SAMPLE_PHOTOS: Record<CameraLens, {jpegBase64: string}> = {
 };
 
 export function createFakeCamera(): FakeCamera {
-  const requestedLenses: CameraLens[] = [];
   let configuredResult: CaptureResult | null = null;
   return {
     async capturePhoto(lens) {
-      requestedLenses.push(lens);
       return configuredResult ?? {kind: 'captured', ...SAMPLE_PHOTOS[lens]};
     },
     setResult(result) {
       configuredResult = result;
     },
-    getRequestedLenses: () => [...requestedLenses],
   };
 }

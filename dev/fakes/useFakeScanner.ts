@@ -1,20 +1,12 @@
-import {useEffect, useEffectEvent} from 'react';
+import {useEffect} from 'react';
 import type {QrScannerProps} from '../../src/services/qrScanner';
 import type {FakeScanner} from './fakeScanner';
 
-/** Calls a QrScanner's callbacks as `scanner` directs. */
+/** Passes each code of `scanner` to an active QrScanner's `onCodeScanned`. */
 export function useFakeScanner(
   scanner: FakeScanner,
-  {isActive, onCodeScanned, onUnavailable}: QrScannerProps,
+  {isActive, onCodeScanned}: QrScannerProps,
 ) {
-  const reportUnavailable = useEffectEvent(onUnavailable);
-
-  useEffect(() => {
-    if (!scanner.isAvailable()) {
-      reportUnavailable();
-    }
-  }, [scanner]);
-
   useEffect(
     () => (isActive ? scanner.onCodeScanned(onCodeScanned) : undefined),
     [scanner, isActive, onCodeScanned],

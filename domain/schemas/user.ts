@@ -54,4 +54,3 @@ export const fleetAccessSchema = z.object({
   fleetId: idSchema,
   grantedAt: instantSchema,
 });
-export type FleetAccess = z.infer<typeof fleetAccessSchema>;

@@ -1,12 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {
-  colors,
-  opacities,
-  radii,
-  shadows,
-  sizes,
-  spacing,
-} from '../constants/theme';
+import {colors, radii, shadows, sizes, spacing} from '../constants/theme';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 import type {IconComponent} from './types';
@@ -15,7 +8,6 @@ interface ChipProps {
   label: string;
   icon?: IconComponent;
   isSelected?: boolean;
-  isDisabled?: boolean;
   /** Adds a shadow for use over the map. */
   isFloating?: boolean;
   accessibilityLabel?: string;
@@ -26,7 +18,6 @@ export function Chip({
   label,
   icon: Icon,
   isSelected = false,
-  isDisabled = false,
   isFloating = false,
   accessibilityLabel = label,
   onPress,
@@ -37,13 +28,11 @@ export function Chip({
     <Touchable
       aria-label={accessibilityLabel}
       aria-selected={isSelected}
-      disabled={isDisabled}
       onPress={onPress}
       style={[
         styles.chip,
         isSelected && styles.selected,
         isFloating && styles.floating,
-        isDisabled && styles.disabled,
       ]}>
       {Icon && <Icon color={colors[color]} size={sizes.iconSmall} />}
       <Text
@@ -72,6 +61,5 @@ const styles = StyleSheet.create({
   },
   selected: {borderColor: colors.primary, backgroundColor: colors.primary},
   floating: {boxShadow: shadows.floating},
-  disabled: {opacity: opacities.disabled},
   label: {flexShrink: 1},
 });

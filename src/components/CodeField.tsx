@@ -1,5 +1,4 @@
-import type {Ref} from 'react';
-import {StyleSheet, View, type TextInput} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {CodeField as CellInput} from 'react-native-confirmation-code-field';
 import {colors, radii, sizes, spacing} from '../constants/theme';
 import {FieldError} from './FieldError';
@@ -8,7 +7,6 @@ import {Text} from './Text';
 const CELL_COUNT = 6;
 
 interface CodeFieldProps {
-  ref?: Ref<TextInput>;
   /** The accessible name. */
   label: string;
   value: string;
@@ -21,7 +19,6 @@ interface CodeFieldProps {
 }
 
 export function CodeField({
-  ref,
   label,
   value,
   error,
@@ -40,7 +37,6 @@ export function CodeField({
   return (
     <View style={styles.field}>
       <CellInput
-        ref={ref}
         aria-label={label}
         value={value}
         cellCount={CELL_COUNT}

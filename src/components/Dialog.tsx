@@ -20,7 +20,6 @@ interface DialogProps {
   /** null hides the cancel button. */
   cancelLabel?: string | null;
   isDestructive?: boolean;
-  isLoading?: boolean;
   /** Rendered on white: use the `panel` text colours. */
   children?: ReactNode;
   onConfirm(): unknown;
@@ -38,7 +37,6 @@ export function Dialog({
   error,
   confirmLabel,
   cancelLabel = 'Cancel',
-  isLoading,
   children,
   onConfirm,
   onCancel,
@@ -97,7 +95,6 @@ export function Dialog({
             <Button
               label={confirmLabel}
               variant={isDestructive ? 'panelDestructive' : 'primary'}
-              isLoading={isLoading}
               onPress={onConfirm}
             />
             {cancelLabel !== null && (

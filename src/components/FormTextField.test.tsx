@@ -16,7 +16,6 @@ function EmailForm({onSubmit}: {onSubmit(email: string): void}) {
         name="email"
         label="Email"
         hint="For receipts"
-        formatText={text => text.toLowerCase()}
       />
       <Button
         label="Save"
@@ -37,8 +36,8 @@ async function submitEmail(text: string) {
 }
 
 describe('FormTextField', () => {
-  it('submits the result of formatText', async () => {
-    const onSubmit = await submitEmail('Rider@Example.com');
+  it('submits the typed text', async () => {
+    const onSubmit = await submitEmail('rider@example.com');
 
     expect(onSubmit).toHaveBeenCalledWith('rider@example.com');
   });

@@ -12,15 +12,12 @@ interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
 > {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
-  /** Rewrites the text on each change, for example to group digits. */
-  formatText?(text: string): string;
 }
 
 /** The form owns the input's ref: move focus with the form's `setFocus(name)`. */
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
-  formatText,
   ...textFieldProps
 }: FormTextFieldProps<Values, Output>) {
   const {field, fieldState} = useController({control, name});
@@ -31,7 +28,7 @@ export function FormTextField<Values extends FieldValues, Output>({
       ref={field.ref}
       value={field.value ?? ''}
       error={fieldState.error?.message}
-      onChangeText={text => field.onChange(formatText?.(text) ?? text)}
+      onChangeText={field.onChange}
       onBlur={field.onBlur}
     />
   );

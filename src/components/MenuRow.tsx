@@ -10,7 +10,6 @@ import type {IconComponent} from './types';
 interface MenuRowProps {
   icon: IconComponent;
   label: string;
-  description?: string;
   badge?: BadgeProps | null;
   isDestructive?: boolean;
   onPress(): void;
@@ -19,7 +18,6 @@ interface MenuRowProps {
 export function MenuRow({
   icon,
   label,
-  description,
   badge,
   isDestructive = false,
   onPress,
@@ -32,18 +30,11 @@ export function MenuRow({
         color={isDestructive ? 'error' : 'panelText'}
         backgroundColor={isDestructive ? 'errorSurface' : 'panel'}
       />
-      <View style={styles.text}>
-        <View style={styles.labelLine}>
-          <Text variant="rowTitle" color={isDestructive ? 'error' : 'text'}>
-            {label}
-          </Text>
-          {badge && <Badge {...badge} />}
-        </View>
-        {description ? (
-          <Text variant="caption" color="textSecondary">
-            {description}
-          </Text>
-        ) : null}
+      <View style={styles.labelLine}>
+        <Text variant="rowTitle" color={isDestructive ? 'error' : 'text'}>
+          {label}
+        </Text>
+        {badge && <Badge {...badge} />}
       </View>
       <ChevronRight color={colors.primary} size={sizes.icon} />
     </Touchable>
@@ -57,12 +48,13 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingVertical: spacing.sm,
   },
-  text: {flex: 1, marginLeft: spacing.sm},
   labelLine: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
+    marginLeft: spacing.sm,
   },
 });

@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {colors, opacities, radii, spacing} from '../constants/theme';
+import {colors, radii, spacing} from '../constants/theme';
 import {IconDisc} from './IconDisc';
 import {RowText} from './RowText';
 import {SelectionMark} from './SelectionMark';
@@ -7,38 +7,29 @@ import {Touchable} from './Touchable';
 import type {IconComponent} from './types';
 
 interface OptionCardProps {
-  role?: 'radio' | 'checkbox';
   icon?: IconComponent;
   title: string;
   description?: string;
   isSelected: boolean;
-  isDisabled?: boolean;
   onPress(): void;
 }
 
 export function OptionCard({
-  role = 'radio',
   icon,
   title,
   description,
   isSelected,
-  isDisabled = false,
   onPress,
 }: OptionCardProps) {
   return (
     <Touchable
-      role={role}
+      role="radio"
       aria-checked={isSelected}
-      disabled={isDisabled}
       onPress={onPress}
-      style={[
-        styles.card,
-        isSelected && styles.selected,
-        isDisabled && styles.disabled,
-      ]}>
+      style={[styles.card, isSelected && styles.selected]}>
       {icon && <IconDisc icon={icon} />}
       <RowText title={title} description={description} />
-      <SelectionMark shape={role} isSelected={isSelected} />
+      <SelectionMark shape="radio" isSelected={isSelected} />
     </Touchable>
   );
 }
@@ -55,5 +46,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   selected: {borderColor: colors.primary},
-  disabled: {opacity: opacities.disabled},
 });

@@ -32,7 +32,6 @@ interface PhotoFieldProps {
   capture: PhotoCapture;
   /** Marks the label, and lets the rider remove the photo. */
   isOptional?: boolean;
-  error?: string | null;
 }
 
 export function PhotoField({
@@ -40,7 +39,6 @@ export function PhotoField({
   hint,
   capture,
   isOptional = false,
-  error,
 }: PhotoFieldProps) {
   const {photo} = capture;
   const {isPending, handlePress} = usePendingPress(capture.takePhoto);
@@ -102,7 +100,7 @@ export function PhotoField({
           ) : null}
         </Touchable>
       )}
-      <FieldError message={capture.error ?? error} />
+      <FieldError message={capture.error} />
     </View>
   );
 }

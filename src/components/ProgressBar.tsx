@@ -1,19 +1,14 @@
 import {StyleSheet, View} from 'react-native';
-import {colors, radii, type ColorName} from '../constants/theme';
+import {colors, radii} from '../constants/theme';
 
 interface ProgressBarProps {
   /** The accessible name. */
   label: string;
   /** Clamped to the range 0 to 1. */
   progress: number;
-  color?: ColorName;
 }
 
-export function ProgressBar({
-  label,
-  progress,
-  color = 'primary',
-}: ProgressBarProps) {
+export function ProgressBar({label, progress}: ProgressBarProps) {
   const percent = Math.round(Math.min(1, Math.max(0, progress)) * 100);
 
   return (
@@ -25,17 +20,12 @@ export function ProgressBar({
       aria-valuemax={100}
       aria-valuenow={percent}
       style={styles.track}>
-      <View
-        style={[
-          styles.bar,
-          {width: `${percent}%`, backgroundColor: colors[color]},
-        ]}
-      />
+      <View style={[styles.bar, {width: `${percent}%`}]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   track: {borderRadius: radii.full, backgroundColor: colors.surfaceRaised},
-  bar: {height: 8, borderRadius: radii.full},
+  bar: {height: 8, borderRadius: radii.full, backgroundColor: colors.primary},
 });

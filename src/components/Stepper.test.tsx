@@ -4,24 +4,15 @@ import {Stepper} from './Stepper';
 function renderStepper(value: number) {
   const onChange = jest.fn();
   render(
-    <Stepper
-      label="Hours"
-      value={value}
-      min={1}
-      max={8}
-      step={2}
-      onChange={onChange}
-    />,
+    <Stepper label="Bikes" value={value} min={1} max={8} onChange={onChange} />,
   );
   return {onChange};
 }
 
 describe('Stepper', () => {
   it.each([
-    ['Increase Hours', 3, 5],
-    ['Decrease Hours', 5, 3],
-    ['Increase Hours', 7, 8],
-    ['Decrease Hours', 2, 1],
+    ['Increase Bikes', 3, 4],
+    ['Decrease Bikes', 3, 2],
   ])('"%s" changes %i to %i', (name, value, expectedValue) => {
     const {onChange} = renderStepper(value);
 
@@ -31,8 +22,8 @@ describe('Stepper', () => {
   });
 
   it.each([
-    ['Decrease Hours', 1],
-    ['Increase Hours', 8],
+    ['Decrease Bikes', 1],
+    ['Increase Bikes', 8],
   ])('disables "%s" at the limit %i', (name, value) => {
     renderStepper(value);
 

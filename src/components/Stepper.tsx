@@ -12,8 +12,6 @@ interface StepperProps {
   value: number;
   min: number;
   max: number;
-  step?: number;
-  formatValue?(value: number): string;
   onChange(value: number): void;
 }
 
@@ -23,8 +21,6 @@ export function Stepper({
   value,
   min,
   max,
-  step = 1,
-  formatValue = String,
   onChange,
 }: StepperProps) {
   return (
@@ -35,7 +31,7 @@ export function Stepper({
         label={`Decrease ${label}`}
         variant="filled"
         isDisabled={value <= min}
-        onPress={() => onChange(Math.max(min, value - step))}
+        onPress={() => onChange(value - 1)}
       />
       <Text
         aria-live="polite"
@@ -43,14 +39,14 @@ export function Stepper({
         align="center"
         maxFontSizeMultiplier={1.4}
         style={styles.value}>
-        {formatValue(value)}
+        {value}
       </Text>
       <IconButton
         icon={Plus}
         label={`Increase ${label}`}
         variant="filled"
         isDisabled={value >= max}
-        onPress={() => onChange(Math.min(max, value + step))}
+        onPress={() => onChange(value + 1)}
       />
     </View>
   );

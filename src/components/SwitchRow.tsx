@@ -1,5 +1,5 @@
 import {StyleSheet, Switch, View} from 'react-native';
-import {colors, opacities, spacing} from '../constants/theme';
+import {colors, spacing} from '../constants/theme';
 import {RowText} from './RowText';
 import {Touchable} from './Touchable';
 
@@ -7,7 +7,6 @@ interface SwitchRowProps {
   label: string;
   description?: string;
   value: boolean;
-  isDisabled?: boolean;
   onChange(value: boolean): void;
 }
 
@@ -16,7 +15,6 @@ export function SwitchRow({
   label,
   description,
   value,
-  isDisabled = false,
   onChange,
 }: SwitchRowProps) {
   return (
@@ -25,9 +23,8 @@ export function SwitchRow({
       aria-label={label}
       aria-checked={value}
       accessibilityHint={description}
-      disabled={isDisabled}
       onPress={() => onChange(!value)}
-      style={[styles.row, isDisabled && styles.disabled]}>
+      style={styles.row}>
       <RowText title={label} description={description} />
       <View aria-hidden style={styles.indicator}>
         <Switch
@@ -44,5 +41,4 @@ export function SwitchRow({
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   indicator: {pointerEvents: 'none'},
-  disabled: {opacity: opacities.disabled},
 });

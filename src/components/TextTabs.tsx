@@ -1,4 +1,4 @@
-import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {colors, radii, spacing} from '../constants/theme';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -6,7 +6,6 @@ import {Touchable} from './Touchable';
 interface TextTabsProps<Value> {
   tabs: readonly {value: Value; label: string}[];
   value: Value;
-  style?: StyleProp<ViewStyle>;
   onChange(value: NoInfer<Value>): void;
 }
 
@@ -14,11 +13,10 @@ interface TextTabsProps<Value> {
 export function TextTabs<Value extends string>({
   tabs,
   value,
-  style,
   onChange,
 }: TextTabsProps<Value>) {
   return (
-    <View role="tablist" style={[styles.tabs, style]}>
+    <View role="tablist" style={styles.tabs}>
       {tabs.map(tab => {
         const isSelected = tab.value === value;
         return (

@@ -1,7 +1,7 @@
 import type {TestBackend} from './backend';
 import {waitUntil} from './waitUntil';
 
-export interface ReceivedMail {
+interface ReceivedMail {
   to: {address: string}[];
   subject: string;
   text: string;
@@ -10,7 +10,7 @@ export interface ReceivedMail {
 }
 
 /** The messages that have arrived since `resetBackend`, oldest first. */
-export async function readInbox(
+async function readInbox(
   {addresses}: TestBackend,
   recipient: string,
 ): Promise<ReceivedMail[]> {

@@ -5,7 +5,7 @@ import {SMTPServer} from 'smtp-server';
 import {testAddresses} from './testAddresses';
 
 /** With `lost_reply` the message is delivered and the client still gets an error. */
-export type SmtpFault = 'unavailable' | 'unknown_recipient' | 'lost_reply';
+type SmtpFault = 'unavailable' | 'unknown_recipient' | 'lost_reply';
 
 export async function startSmtpServer() {
   const messages: ParsedMail[] = [];

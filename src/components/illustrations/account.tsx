@@ -96,17 +96,6 @@ export const ACCOUNT_ARTWORK = {
       <Path d="M52 70c0-11 4-21 11-28M148 70c0-11-4-21-11-28" stroke={info} />
     </>
   ),
-  idCard: (
-    <>
-      <Rect x={40} y={42} width={120} height={76} rx={12} fill={panel} />
-      <Rect x={52} y={56} width={40} height={48} rx={8} fill={primary} />
-      <Circle cx={72} cy={74} r={8.5} fill={background} />
-      <Path d="M57 104v-3a15 15 0 0 1 30 0v3z" fill={background} />
-      <Path d="M105 63h30" stroke={background} strokeWidth={6} />
-      <Path d="M105 79h42M105 93h24" stroke={panelDivider} strokeWidth={5} />
-      <G transform="translate(153 114)">{CHECK_MARK}</G>
-    </>
-  ),
   mail: (
     <>
       <Path d="m50 70 50-42 50 42v44H50z" fill={info} stroke={info} />

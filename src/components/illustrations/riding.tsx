@@ -62,41 +62,4 @@ export const RIDING_ARTWORK = {
       <Path d="m113 103 4 5 8-9" stroke={primary} strokeWidth={3} />
     </>
   ),
-  camera: (
-    <>
-      <Rect x={56} y={44} width={16} height={12} rx={3} fill={info} />
-      <Path
-        d="m78 54 8-15h28l8 15z"
-        fill={panelDivider}
-        stroke={panelDivider}
-      />
-      <Rect x={44} y={51} width={112} height={72} rx={14} fill={panel} />
-      <Circle
-        cx={100}
-        cy={87}
-        r={24}
-        fill={background}
-        stroke={primary}
-        strokeWidth={8}
-      />
-      <Path d="M89 86a12 12 0 0 1 10-10" stroke={info} />
-      <Circle cx={141} cy={66} r={4.5} fill={background} />
-    </>
-  ),
-  bluetooth: (
-    <>
-      <Rect x={69} y={26} width={62} height={108} rx={13} fill={panel} />
-      <Path d="M92 35h16M90 125h20" stroke={panelDivider} />
-      <Circle cx={100} cy={80} r={24} fill={primary} />
-      <Path
-        d="m91 73 17 14-8 7V66l8 7-17 14"
-        stroke={background}
-        strokeWidth={3.2}
-      />
-      <Path
-        d="M56 68a22 22 0 0 0 0 24M45 59a38 38 0 0 0 0 42M144 68a22 22 0 0 1 0 24M155 59a38 38 0 0 1 0 42"
-        stroke={info}
-      />
-    </>
-  ),
 };

@@ -27,7 +27,7 @@ export interface MapFilter {
   bikeType: BikeType | null;
 }
 
-export interface MapFeedRequest {
+interface MapFeedRequest {
   viewBounds: Bounds | null;
   filter: MapFilter;
   nowMs: number;
