@@ -84,10 +84,14 @@ export function createBookingDocument(
   };
 }
 
-/** The stored state, except that a finished booking is `completed` before the scheduled job says so. */
+export function isConfirmedOrActive(state: BookingState): boolean {
+  return state === 'confirmed' || state === 'active';
+}
+
+/** The stored state, except that a finished booking is `completed` before the scheduled job writes that state. */
 export function getBookingState(booking: Booking, nowMs: number): BookingState {
   const isFinished =
-    (booking.state === 'confirmed' || booking.state === 'active') &&
+    isConfirmedOrActive(booking.state) &&
     booking.windowEnd <= nowMs &&
     booking.openRideIds.length === 0;
   return isFinished ? 'completed' : booking.state;

@@ -1,4 +1,4 @@
-import {isBookingMember} from './booking';
+import {isBookingMember, isConfirmedOrActive} from './booking';
 import {formatBookingWindow, formatWindowEnd} from './bookingFormat';
 import type {Booking} from './schemas/booking';
 import {HOUR_MS, MINUTE_MS} from './time';
@@ -13,7 +13,7 @@ const WHOLE_DAY_LEAD_MS = {start: 6 * HOUR_MS, end: 2 * HOUR_MS};
 /** `bookings` are ordered by `windowStart`. */
 export function getBookingReminders(bookings: Booking[], userId: string) {
   return bookings
-    .filter(({state}) => state === 'confirmed' || state === 'active')
+    .filter(({state}) => isConfirmedOrActive(state))
     .filter(booking => isBookingMember(booking, userId))
     .slice(0, MAX_BOOKING_COUNT)
     .flatMap(booking => {

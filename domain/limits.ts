@@ -3,6 +3,7 @@ import {HOUR_MS, SECOND_MS} from './time';
 export const MAX_TEXT_LENGTH = 2000;
 export const MAX_NAME_LENGTH = 100;
 export const MAX_PHOTO_BYTES = 700_000;
+export const MAX_PHOTO_EDGE_PIXELS = 1280;
 export const MAX_BOOKING_QUANTITY = 20;
 export const MAX_BOOKING_DAY_COUNT = 30;
 export const MAX_BOOKING_ADVANCE_DAYS = 180;

@@ -55,7 +55,7 @@ export function createApiRouter(
 
       const origin = `${request.protocol}://${request.host}`;
       const apiRequest = {body: request.body, idempotencyKey, origin};
-      const {status, result} = applyOnce(state, apiRequest, () =>
+      const {status, result} = getIdempotentResult(state, apiRequest, () =>
         fault?.kind === 'decline'
           ? createDecline(fault.declineReason ?? DEFAULT_DECLINE_REASON)
           : applyRequest(state, apiRequest),
@@ -84,7 +84,7 @@ function requireApiKey(
 }
 
 /** A repeated idempotency key returns the stored result without calling `getResult`. */
-function applyOnce(
+function getIdempotentResult(
   {requestsByIdempotencyKey}: ProcessorState,
   {body, idempotencyKey}: ApiRequest,
   getResult: () => object,

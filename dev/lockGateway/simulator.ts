@@ -8,7 +8,7 @@ import {createSimulatedLock, type SimulatedLock} from './simulatedLock';
 /** Chooses the fault of one gateway call; null leaves the lock's own setting. */
 type FaultSelector = (bleId: string) => LockFault | null;
 
-/** A lock gateway whose locks come into being on first use. */
+/** A lock gateway that creates each lock on first use. */
 export function createLockGatewaySimulator(getCurrentTimeMs: () => number) {
   const locksByBleId = new Map<string, SimulatedLock>();
   let selectFault: FaultSelector | null = null;

@@ -7,11 +7,11 @@ import type {LoadStatus} from './types';
 
 const FAILURE_TEXTS = {
   offline: {
-    title: "You're offline",
+    title: 'You’re offline',
     message: 'Check your connection and try again.',
   },
   error: {
-    title: "We couldn't load this",
+    title: 'We couldn’t load this',
     message: 'Please try again in a moment.',
   },
 };
@@ -43,7 +43,7 @@ export function AsyncContent({
         {status === 'error' && (
           <Banner
             tone="warning"
-            message="Couldn't refresh."
+            message="Couldn’t refresh."
             action={{label: 'Try again', onPress: onRetry}}
           />
         )}

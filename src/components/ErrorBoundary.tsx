@@ -37,7 +37,7 @@ export class ErrorBoundary extends Component<
         <EmptyState
           illustration="error"
           title="Something went wrong"
-          message="If you have a ride in progress, it's safe. Try again to get back to it."
+          message="If you have a ride in progress, it’s safe. Try again to get back to it."
         />
       </Screen>
     );

@@ -6,7 +6,7 @@ import {useRef, useState} from 'react';
 import {useAppNavigation} from './useAppNavigation';
 
 /**
- * Holds back the removal of the screen while `hasDraft`, until the rider answers
+ * Defers the removal of the screen while `hasDraft`, until the rider answers
  * <DiscardDialog>. Call `allowRemoval` before navigating after a save.
  */
 export function useDiscardGuard(hasDraft: boolean) {

@@ -24,7 +24,7 @@ export function SignedInNavigator({userId}: SignedInNavigatorProps) {
     return <AccountLoadingScreen userListener={userListener} />;
   }
 
-  // A new agreement version never comes between a rider and the End button.
+  // A new agreement version must not block the screens of an open ride.
   const onboardingStep = hasUnfinishedRide ? null : getOnboardingStep(user);
   return (
     <UserContext value={user}>

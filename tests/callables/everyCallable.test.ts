@@ -23,7 +23,7 @@ beforeAll(async () => {
 afterAll(() => Promise.all(getApps().map(deleteApp)));
 
 // A function that is not deployed answers without a reason, and fails each test.
-function sendData(
+function sendCallableRequest(
   {functions}: FirebaseClient,
   name: CallableName,
   data: unknown,
@@ -33,15 +33,21 @@ function sendData(
 
 it.each(PRIVATE_NAMES)('%s refuses a signed-out caller', name =>
   expectRefusal(
-    sendData(signedOutClient, name, buildValidRequests()[name]),
+    sendCallableRequest(signedOutClient, name, buildValidRequests()[name]),
     'unauthenticated',
   ),
 );
 
 it.each(PRIVATE_NAMES)('%s refuses input of the wrong type', name =>
-  expectRefusal(sendData(signedInClient, name, ['text']), 'invalid_input'),
+  expectRefusal(
+    sendCallableRequest(signedInClient, name, ['text']),
+    'invalid_input',
+  ),
 );
 
 it.each(PUBLIC_NAMES)('%s validates the input of a signed-out caller', name =>
-  expectRefusal(sendData(signedOutClient, name, ['text']), 'invalid_input'),
+  expectRefusal(
+    sendCallableRequest(signedOutClient, name, ['text']),
+    'invalid_input',
+  ),
 );

@@ -50,7 +50,7 @@ describe.each([
 });
 
 describe.each(OWNED_COLLECTIONS)('a query on %s', name => {
-  function queryByOwner(userId: string) {
+  function queryDocumentsByOwner(userId: string) {
     return rules
       .connectAs(userId)
       .collection(name)
@@ -59,10 +59,10 @@ describe.each(OWNED_COLLECTIONS)('a query on %s', name => {
   }
 
   it("is allowed with the caller's userId as filter", () =>
-    assertSucceeds(queryByOwner('owner')));
+    assertSucceeds(queryDocumentsByOwner('owner')));
 
   it("is denied with another user's userId as filter", () =>
-    assertFails(queryByOwner('other')));
+    assertFails(queryDocumentsByOwner('other')));
 
   it('is denied without a filter', () =>
     assertFails(rules.connectAs('owner').collection(name).get()));

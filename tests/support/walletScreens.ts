@@ -4,7 +4,7 @@ import {fillField, launchApp, pressButton, pressTab} from './app';
 import type {TestBackend} from './backend';
 
 /** Launches the app as `rider` and presses each tab in turn. */
-export async function launchAtTabs(
+export async function launchAppAtTabs(
   backend: TestBackend,
   ...tabNames: string[]
 ): Promise<FakeDevice> {

@@ -5,14 +5,14 @@ import {prepareReversal} from '../payments/reversal';
 import {getBookingRef, getBookingsRef} from './bookingReferences';
 import {finishPrepayment} from './finishPrepayment';
 
-const BATCH_SIZE = 100;
+const JOB_BATCH_SIZE = 100;
 
 export function finishPendingPrepayments(
   dependencies: Dependencies,
 ): Promise<void> {
   const pendingBookings = getBookingsRef(dependencies.firestore)
     .where('state', '==', 'pending_payment')
-    .limit(BATCH_SIZE);
+    .limit(JOB_BATCH_SIZE);
   return processEachDocument(pendingBookings, bookingId =>
     finishPrepayment(dependencies, bookingId),
   );
@@ -25,7 +25,7 @@ export function completeFinishedBookings(
     .where('state', 'in', ['confirmed', 'active'])
     .where('openRideIds', '==', [])
     .where('windowEnd', '<=', dependencies.getCurrentTimeMs())
-    .limit(BATCH_SIZE);
+    .limit(JOB_BATCH_SIZE);
   return processEachDocument(finishedBookings, bookingId =>
     completeBooking(dependencies, bookingId),
   );

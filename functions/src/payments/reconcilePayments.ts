@@ -5,7 +5,7 @@ import {chargePayment} from './chargePayment';
 import {getCardRefundsRef, getPaymentsRef} from './references';
 import {sendCardRefund} from './refunds';
 
-const BATCH_SIZE = 50;
+const JOB_BATCH_SIZE = 50;
 
 /** Repeats each charge and refund whose outcome is unknown, with its original idempotency key. */
 export async function reconcilePayments(
@@ -13,7 +13,7 @@ export async function reconcilePayments(
 ): Promise<void> {
   const {firestore, getCurrentTimeMs} = dependencies;
   const getDueQuery = (query: Query<unknown>) =>
-    query.where('reconcileAt', '<=', getCurrentTimeMs()).limit(BATCH_SIZE);
+    query.where('reconcileAt', '<=', getCurrentTimeMs()).limit(JOB_BATCH_SIZE);
 
   await processEachDocument(getDueQuery(getPaymentsRef(firestore)), paymentId =>
     chargePayment(dependencies, paymentId),

@@ -1,11 +1,10 @@
 import type Sharp from 'sharp';
-import {MAX_PHOTO_BYTES} from '../../../domain/limits';
+import {MAX_PHOTO_BYTES, MAX_PHOTO_EDGE_PIXELS} from '../../../domain/limits';
 import {createRequestError} from '../core/requestError';
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 /** Bounds the memory that decoding takes: a small file can declare huge dimensions. */
 const MAX_INPUT_PIXELS = 25_000_000;
-const MAX_EDGE_PIXELS = 1280;
 /** Re-encoding can enlarge a noisy photo; the first quality whose output fits is used. */
 const OUTPUT_QUALITIES = [75, 50, 25];
 
@@ -23,7 +22,7 @@ export async function sanitizeJpeg(jpeg: Buffer): Promise<Buffer> {
   const sharp: typeof Sharp = require('sharp');
   const image = sharp(jpeg, {limitInputPixels: MAX_INPUT_PIXELS})
     .autoOrient()
-    .resize(MAX_EDGE_PIXELS, MAX_EDGE_PIXELS, {
+    .resize(MAX_PHOTO_EDGE_PIXELS, MAX_PHOTO_EDGE_PIXELS, {
       fit: 'inside',
       withoutEnlargement: true,
     });

@@ -26,7 +26,7 @@ const conflictErrorSchema = z.object({
  * null when the bike has changed, or a document that `writeHolder` creates exists.
  *
  * The transaction does not read the bike: competing readers would deadlock on the
- * write for seconds, whereas a failed precondition rejects each loser at once.
+ * write for seconds, whereas a failed precondition rejects each later claim at once.
  */
 export async function claimBike<Holder>(
   firestore: Firestore,

@@ -96,7 +96,7 @@ export async function createRide(
   });
 }
 
-/** Adds a booked ride to its booking, or checks that bookings can spare `bike`. */
+/** Adds a booked ride to its booking, or checks that no booking needs `bike`. */
 async function applyBookings(
   transaction: Transaction,
   dependencies: Dependencies,

@@ -5,7 +5,7 @@ import {isHoldingBike} from '../../../domain/rideState';
 import type {Ride} from '../../../domain/schemas/ride';
 import {getBikeRef} from '../core/fleets';
 
-/** Returns the write that brings the bike in line with `nextRide`, or null when none is needed. */
+/** Returns the write that updates the bike to match `nextRide`, or null when none is needed. */
 export async function prepareBikeUpdate(
   transaction: Transaction,
   firestore: Firestore,

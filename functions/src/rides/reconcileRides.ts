@@ -9,7 +9,7 @@ import {releaseLock} from './releaseLock';
 import {loadRideLock} from './rideLock';
 import {settleRide} from './settleRide';
 
-const BATCH_SIZE = 500;
+const JOB_BATCH_SIZE = 500;
 
 /** Finishes whatever a phone, a lock or an earlier request has left undone. */
 export function reconcileRides(dependencies: Dependencies): Promise<void> {
@@ -17,7 +17,7 @@ export function reconcileRides(dependencies: Dependencies): Promise<void> {
     getRidesRef(dependencies.firestore)
       .where('reconcileAt', '<=', dependencies.getCurrentTimeMs())
       .orderBy('reconcileAt')
-      .limit(BATCH_SIZE),
+      .limit(JOB_BATCH_SIZE),
     rideId => reconcileRide(dependencies, rideId),
   );
 }

@@ -15,7 +15,7 @@ export async function recordBluetoothEvent(
   {acknowledgement, endDetails}: Extract<RideEvent, {kind: 'acknowledgement'}>,
 ): Promise<Ride> {
   const {action, sequenceNumber, lockTimeMs, position} = acknowledgement;
-  if (!lock.isAuthentic(acknowledgement)) {
+  if (!lock.hasValidSignature(acknowledgement)) {
     throw createRequestError(
       'ride_event_invalid',
       `Acknowledgement ${sequenceNumber} of ride ${ride.id} has an invalid signature`,

@@ -13,7 +13,7 @@ import {recordAcknowledgements} from './recordAcknowledgements';
 import type {RideLock} from './rideLock';
 import {updateRide} from './updateRide';
 
-/** A report that arrives later than this has only the phone as a witness of its time. */
+/** The server cannot verify the time of a report that arrives later than this. */
 const MAX_REPORT_DELAY_MS = 30 * SECOND_MS;
 
 export async function reportStuckLock(
@@ -24,7 +24,7 @@ export async function reportStuckLock(
 ): Promise<Ride> {
   const {endDetails} = event;
   const receivedAt = dependencies.getCurrentTimeMs();
-  // The lock may have paused or closed without the phone hearing of it.
+  // The lock may have paused or closed without the phone receiving the acknowledgement.
   const status = await lock.getLockEvents(ride.sequenceNumber);
   if (status) {
     await recordAcknowledgements(

@@ -19,7 +19,7 @@ import {
 /** One ride's lock, reached through its operator's gateway. A null reply is an unknown outcome. */
 export interface RideLock {
   tokens: LockTokens;
-  isAuthentic(acknowledgement: LockAcknowledgement): boolean;
+  hasValidSignature(acknowledgement: LockAcknowledgement): boolean;
   getLockEvents(afterSequenceNumber: number): Promise<LockReply | null>;
   sendCommand(
     expectedSequenceNumber: number,
@@ -37,7 +37,7 @@ export async function loadRideLock(
   const lockKey = deriveLockKey(settings.lockMasterKey, bleId);
   const tokens = createLockTokens(lockKey, id, unlockTokenExpiresAt);
 
-  function isAuthentic(acknowledgement: LockAcknowledgement) {
+  function hasValidSignature(acknowledgement: LockAcknowledgement) {
     return (
       acknowledgement.rideId === id &&
       verifyAcknowledgement(lockKey, acknowledgement)
@@ -50,7 +50,7 @@ export async function loadRideLock(
   ) {
     const request = createLockRequest({id, sequenceNumber}, tokens, command);
     const reply = await lockGateway.exchangeMessage(settings, bleId, request);
-    if (reply && !reply.acknowledgements.every(isAuthentic)) {
+    if (reply && !reply.acknowledgements.every(hasValidSignature)) {
       logger.error(
         `Lock ${bleId} returned an invalid signature for ride ${id}`,
       );
@@ -61,7 +61,7 @@ export async function loadRideLock(
 
   return {
     tokens,
-    isAuthentic,
+    hasValidSignature,
     getLockEvents: sequenceNumber => sendRequest(sequenceNumber, null),
     // A repeated command gets its first acknowledgement, which recovers a lost reply.
     sendCommand: async (sequenceNumber, command) =>

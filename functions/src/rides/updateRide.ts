@@ -1,5 +1,6 @@
 import {isDeepStrictEqual} from 'node:util';
 import {getEarliestSettlementTime} from '../../../domain/faultWaiver';
+import {isRideUnderway} from '../../../domain/rideProgress';
 import {
   isHoldingBike,
   isRideOpen,
@@ -65,7 +66,7 @@ function getReconcileTime(ride: Ride, nowMs: number): number | null {
   if (ride.state === 'unlocking' && nowMs < ride.unlockTokenExpiresAt) {
     return ride.unlockTokenExpiresAt;
   }
-  if (ride.state === 'active' || ride.state === 'paused') {
+  if (isRideUnderway(ride)) {
     return nowMs + OPEN_RIDE_INTERVAL_MS;
   }
   const hasPendingWork = isHoldingBike(ride) || isSettlementDue(ride);

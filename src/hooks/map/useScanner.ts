@@ -52,7 +52,7 @@ export function useScanner() {
     form.setError('code', {message});
   }
 
-  async function openCode(code: string) {
+  async function openBikeByCode(code: string) {
     if (code === openRide?.bikeCode) {
       form.reset();
       navigation.navigate(ScreenName.ActiveRide);
@@ -96,7 +96,7 @@ export function useScanner() {
     }
     // After a failed look-up, the field's button repeats it.
     form.reset({code}, {keepDefaultValues: true});
-    openCode(code);
+    openBikeByCode(code);
   }
 
   return {
@@ -105,7 +105,7 @@ export function useScanner() {
     isLoading,
     bikeChoices,
     handleCodeScanned,
-    submitCode: form.handleSubmit(({code}) => openCode(code)),
+    submitCode: form.handleSubmit(({code}) => openBikeByCode(code)),
     openBike,
     clearBikeChoices: () => setBikeChoices(null),
   };

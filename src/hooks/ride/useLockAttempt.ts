@@ -8,20 +8,20 @@ export type LockAttemptControls = ReturnType<typeof useLockAttempt>;
 /** `useRideAction` with the Bluetooth permission handled. */
 export function useLockAttempt() {
   const {permissions} = useServices();
-  const {performOverBluetooth, ...rideAction} = useRideAction();
+  const {performActionOverBluetooth, ...rideAction} = useRideAction();
   const {attempt} = rideAction;
   const {status, requestPermission} = usePermission('bluetooth');
   const [hasRequestedPermission, setHasRequestedPermission] = useState(false);
 
-  async function tryBluetooth() {
+  async function retryActionOverBluetooth() {
     const newStatus = await requestPermission();
     setHasRequestedPermission(true);
     if (newStatus === 'granted') {
-      await performOverBluetooth();
+      await performActionOverBluetooth();
     }
   }
 
-  function retryOverNetwork() {
+  function retryActionOverNetwork() {
     if (attempt) {
       rideAction.performAction(attempt.request);
     }
@@ -32,8 +32,8 @@ export function useLockAttempt() {
     isBluetoothDenied:
       (hasRequestedPermission && status !== 'granted') ||
       attempt?.failure?.reason === 'bluetooth_unauthorized',
-    tryBluetooth,
-    retryOverNetwork,
+    retryActionOverBluetooth,
+    retryActionOverNetwork,
     openSettings: () => permissions.openSettings(),
   };
 }

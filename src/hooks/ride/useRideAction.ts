@@ -16,7 +16,7 @@ export function useRideAction() {
     attempt,
     performAction: (request: RideActionRequest) =>
       dispatch(performRideAction(request, 'network')),
-    async performOverBluetooth(request = attempt?.request) {
+    async performActionOverBluetooth(request = attempt?.request) {
       if (request) {
         await dispatch(performRideAction(request, 'ble'));
       }

@@ -19,7 +19,7 @@ export function useStartRide() {
   const isStarting = useAppSelector(selectIsStartingRide);
   const [failure, setFailure] = useState<RequestFailure | null>(null);
 
-  async function startAndUnlock(request: StartRideRequest) {
+  async function startRideAndUnlock(request: StartRideRequest) {
     dispatch(startingChanged(true));
     setFailure(null);
     try {
@@ -38,7 +38,7 @@ export function useStartRide() {
   return {
     /** Resolves when the unlock has begun, or with null after a failure. */
     startRide: (request: StartRideRequest) =>
-      (pendingStart.current ??= startAndUnlock(request)),
+      (pendingStart.current ??= startRideAndUnlock(request)),
     isStarting,
     failure,
   };

@@ -33,7 +33,7 @@ export function useCardEntry() {
     renewRequestId();
   }
 
-  /** Without a verdict on the card, the same token is sent again and nothing is retyped. */
+  /** After an unknown outcome, the same token is sent again and nothing is retyped. */
   function getSaveFailure() {
     const {error, originalArgs} = saveState;
     if (!error || !originalArgs) {

@@ -17,7 +17,7 @@ export function watchConnectivity(): AppThunk<Unsubscribe> {
       if (isOnline === selectIsOnline(getState())) {
         return;
       }
-      // Unaided, Firestore takes 28 s to notice a lost connection and up to 60 s to reconnect.
+      // By default, Firestore takes 28 s to detect a lost connection and up to 60 s to reconnect.
       (isOnline ? enableNetwork : disableNetwork)(firebase.firestore);
       dispatch(connectivityChanged(isOnline));
       if (isOnline) {

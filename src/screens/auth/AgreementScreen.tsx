@@ -8,8 +8,8 @@ import {Checkbox} from '../../components/Checkbox';
 import {Divider} from '../../components/Divider';
 import {FieldError} from '../../components/FieldError';
 import {FormTextField} from '../../components/FormTextField';
+import {LegalSections} from '../../components/LegalSections';
 import {useAgreementForm} from '../../hooks/auth/useAgreementForm';
-import {LegalSections} from '../profile/LegalSections';
 import {AgreementSummary} from './AgreementSummary';
 import {OnboardingScreen} from './OnboardingScreen';
 

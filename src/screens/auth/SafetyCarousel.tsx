@@ -4,9 +4,9 @@ import {CenteredMessage} from '../../components/CenteredMessage';
 import {Illustration} from '../../components/Illustration';
 import {PageDots} from '../../components/PageDots';
 import {useAnnouncement} from '../../components/useAnnouncement';
+import {useIllustrationWidth} from '../../components/useIllustrationWidth';
 import {spacing} from '../../constants/theme';
 import {SAFETY_CARDS} from './safetyCards';
-import {useIllustrationWidth} from './useIllustrationWidth';
 
 interface SafetyCarouselProps {
   cardIndex: number;

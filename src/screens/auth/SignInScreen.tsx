@@ -4,12 +4,12 @@ import {Illustration} from '../../components/Illustration';
 import {Logo} from '../../components/Logo';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
+import {useIllustrationWidth} from '../../components/useIllustrationWidth';
 import {spacing} from '../../constants/theme';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useRequestSignInCodeMutation} from '../../redux/api/authApi';
 import {ScreenName} from '../../routes/screenName';
 import {CodeRequestForm} from './CodeRequestForm';
-import {useIllustrationWidth} from './useIllustrationWidth';
 
 export function SignInScreen() {
   const navigation = useAppNavigation();

@@ -1,4 +1,4 @@
-import {getBookingState} from '../../../domain/booking';
+import {getBookingState, isConfirmedOrActive} from '../../../domain/booking';
 import type {Booking, BookingState} from '../../../domain/schemas/booking';
 import type {BadgeProps} from '../../components/Badge';
 
@@ -17,7 +17,6 @@ export function getBookingBadge(
 ): BadgeProps {
   const state = getBookingState(booking, nowMs);
   const isInvited =
-    booking.pendingUserIds.includes(userId) &&
-    (state === 'confirmed' || state === 'active');
+    booking.pendingUserIds.includes(userId) && isConfirmedOrActive(state);
   return isInvited ? {label: 'Invited', tone: 'primary'} : BADGES[state];
 }

@@ -45,7 +45,7 @@ export function NearbyBikesScreen() {
           Prices are for {nearby.durationMinutes} minutes, after tax and your
           coupons.
           {nearby.isOriginMapCenter &&
-            ' Distances are from the centre of the map.'}
+            ' Distances are from the center of the map.'}
         </Text>
         <AsyncContent
           status={nearby.status}

@@ -2,11 +2,11 @@ import {DELETION_EFFECTS} from '../../../domain/legal/accountDeletion';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Dialog} from '../../components/Dialog';
+import {LegalSections} from '../../components/LegalSections';
 import {Screen} from '../../components/Screen';
 import {useAccountDeletion} from '../../hooks/profile/useAccountDeletion';
 import {useMoneyFormat} from '../../hooks/useMoneyFormat';
 import {useUser} from '../../hooks/useUser';
-import {LegalSections} from './LegalSections';
 
 export function DeleteAccountScreen() {
   const {email, walletBalanceCents} = useUser();

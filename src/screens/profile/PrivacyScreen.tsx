@@ -1,6 +1,6 @@
 import {PRIVACY_POLICY} from '../../../domain/legal/privacyPolicy';
+import {LegalSections} from '../../components/LegalSections';
 import {Screen} from '../../components/Screen';
-import {LegalSections} from './LegalSections';
 
 export function PrivacyScreen() {
   return (

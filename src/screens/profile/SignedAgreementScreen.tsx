@@ -4,9 +4,9 @@ import {hasSignedCurrentAgreement} from '../../../domain/user';
 import {Banner} from '../../components/Banner';
 import {Card} from '../../components/Card';
 import {DetailRow} from '../../components/DetailRow';
+import {LegalSections} from '../../components/LegalSections';
 import {Screen} from '../../components/Screen';
 import {useUser} from '../../hooks/useUser';
-import {LegalSections} from './LegalSections';
 
 export function SignedAgreementScreen() {
   const user = useUser();

@@ -23,7 +23,11 @@ export function LockAttemptButtons({
 
   if (isPending && (!isBluetoothOffered || attempt.transport === 'ble')) {
     return (
-      <Button label={progress} isLoading onPress={lock.retryOverNetwork} />
+      <Button
+        label={progress}
+        isLoading
+        onPress={lock.retryActionOverNetwork}
+      />
     );
   }
   return (
@@ -32,10 +36,10 @@ export function LockAttemptButtons({
         <Button
           icon={Bluetooth}
           label={`${verb} via Bluetooth`}
-          onPress={lock.tryBluetooth}
+          onPress={lock.retryActionOverBluetooth}
         />
       ) : (
-        <Button label="Try again" onPress={lock.retryOverNetwork} />
+        <Button label="Try again" onPress={lock.retryActionOverNetwork} />
       )}
       <ButtonRow>
         {isBluetoothOffered && !isPending && (
@@ -43,7 +47,7 @@ export function LockAttemptButtons({
             variant="secondary"
             size="compact"
             label="Try again"
-            onPress={lock.retryOverNetwork}
+            onPress={lock.retryActionOverNetwork}
           />
         )}
         <Button variant="secondary" size="compact" {...exitAction} />

@@ -10,7 +10,7 @@ import {Screen} from '../../components/Screen';
 import {useStartRideScreen} from '../../hooks/ride/useStartRideScreen';
 import {BikeRate} from '../map/BikeRate';
 import {BookedRideTerms} from './BookedRideTerms';
-import {PaymentMethodRow} from './PaymentMethodRow';
+import {DefaultMethodRow} from './DefaultMethodRow';
 
 export function StartRideScreen() {
   const start = useStartRideScreen();
@@ -70,7 +70,7 @@ export function StartRideScreen() {
         capture={capture}
         isOptional={!fleet.requiresPhotos}
       />
-      {!bookingId && <PaymentMethodRow />}
+      {!bookingId && <DefaultMethodRow />}
     </Screen>
   );
 }

@@ -6,13 +6,13 @@ import {createNativeCamera} from './camera';
 
 jest.mock('react-native-image-picker', () => ({launchCamera: jest.fn()}));
 
-function captureWithResponse(response: ImagePickerResponse) {
+function capturePhotoWithResponse(response: ImagePickerResponse) {
   jest.mocked(launchCamera).mockResolvedValue(response);
   return createNativeCamera().capturePhoto('front');
 }
 
 it('requests the bytes of a resized photo from the given lens', async () => {
-  await captureWithResponse({didCancel: true});
+  await capturePhotoWithResponse({didCancel: true});
 
   expect(launchCamera).toHaveBeenLastCalledWith(
     expect.objectContaining({
@@ -26,20 +26,22 @@ it('requests the bytes of a resized photo from the given lens', async () => {
 });
 
 it('returns the captured bytes', async () => {
-  expect(await captureWithResponse({assets: [{base64: '/9j/'}]})).toEqual({
+  expect(await capturePhotoWithResponse({assets: [{base64: '/9j/'}]})).toEqual({
     kind: 'captured',
     jpegBase64: '/9j/',
   });
 });
 
 it('reports a cancelled capture', async () => {
-  expect(await captureWithResponse({didCancel: true})).toEqual({
+  expect(await capturePhotoWithResponse({didCancel: true})).toEqual({
     kind: 'cancelled',
   });
 });
 
 it('fails when the library returns an error code', async () => {
-  expect(await captureWithResponse({errorCode: 'camera_unavailable'})).toEqual({
+  expect(
+    await capturePhotoWithResponse({errorCode: 'camera_unavailable'}),
+  ).toEqual({
     kind: 'failed',
   });
 });

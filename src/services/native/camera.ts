@@ -1,7 +1,7 @@
 import {launchCamera} from 'react-native-image-picker';
+import {MAX_PHOTO_EDGE_PIXELS} from '../../../domain/limits';
 import type {CameraService} from '../camera';
 
-const MAX_EDGE_PIXELS = 1280;
 const JPEG_QUALITY = 0.6;
 
 export function createNativeCamera(): CameraService {
@@ -10,8 +10,8 @@ export function createNativeCamera(): CameraService {
       const {didCancel, assets} = await launchCamera({
         mediaType: 'photo',
         cameraType: lens,
-        maxWidth: MAX_EDGE_PIXELS,
-        maxHeight: MAX_EDGE_PIXELS,
+        maxWidth: MAX_PHOTO_EDGE_PIXELS,
+        maxHeight: MAX_PHOTO_EDGE_PIXELS,
         quality: JPEG_QUALITY,
         // The file is in a cache directory that the system may clear at any time.
         includeBase64: true,

@@ -12,7 +12,7 @@ const userId = 'rider';
 
 beforeEach(() => seedUser(backend, {id: userId}));
 
-async function openFromProfile() {
+async function openIdVerification() {
   const device = await launchApp(backend, {userId});
   await pressTab('Profile');
   await pressButton(/ID verification/);
@@ -46,7 +46,7 @@ it('routes Start to ID verification at a fleet that requires ID, and back to the
 
 it('shows the reason for a rejection and accepts new photos', async () => {
   await submitIdPhotos(backend, userId);
-  await openFromProfile();
+  await openIdVerification();
 
   await submitOperatorAction(backend, 'id-checks/rejectId', {
     userId,
@@ -60,7 +60,7 @@ it('shows the reason for a rejection and accepts new photos', async () => {
 
 it('marks the alert as read when its result is on screen', async () => {
   await submitIdPhotos(backend, userId);
-  await openFromProfile();
+  await openIdVerification();
 
   await submitOperatorAction(backend, 'id-checks/verifyId', {userId});
 
@@ -72,7 +72,7 @@ it('marks the alert as read when its result is on screen', async () => {
 });
 
 it('keeps both photos for a retry when the upload has no connection', async () => {
-  const device = await openFromProfile();
+  const device = await openIdVerification();
   device.network.setMode('offline');
   await submitBothPhotos();
   await screen.findByText(

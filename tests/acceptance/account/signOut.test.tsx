@@ -65,7 +65,7 @@ it('lets the same rider sign in again without onboarding', async () => {
 });
 
 describe('during a ride with a queued event', () => {
-  async function pauseOffline() {
+  async function pauseRideOffline() {
     const device = await launchRiderApp(backend);
     await unlockBike();
     device.network.setMode('offline');
@@ -77,7 +77,7 @@ describe('during a ride with a queued event', () => {
   }
 
   it('refuses to sign out and keeps the queue', async () => {
-    const device = await pauseOffline();
+    const device = await pauseRideOffline();
 
     await openSignOutDialog();
     await screen.findByText('Finish your ride first');
@@ -90,7 +90,7 @@ describe('during a ride with a queued event', () => {
   });
 
   it('refuses to delete the account', async () => {
-    await pauseOffline();
+    await pauseRideOffline();
 
     await pressTab('Profile');
     await pressButton('Delete account');

@@ -25,7 +25,7 @@ async function readInviteUrl(email = 'invitee@example.com'): Promise<string> {
   return /href="([^"]+)"/.exec(html)?.[1] ?? '';
 }
 
-async function launchFromUrl(url: string, userId?: string) {
+async function launchAppFromUrl(url: string, userId?: string) {
   const device = createFakeDevice(backend);
   device.links.openUrl(url);
   await launchApp(backend, {device, userId});
@@ -37,7 +37,7 @@ it('accepts the emailed link through sign-in and onboarding, and shows Unlock in
     riderEmails: ['Rider@Example.com '],
   });
 
-  await launchFromUrl(await readInviteUrl('rider@example.com'));
+  await launchAppFromUrl(await readInviteUrl('rider@example.com'));
   await signInWithEmail(backend, 'rider@example.com');
   await completeOnboarding();
 
@@ -87,7 +87,7 @@ it('lists an invite that predates the account, without the link', async () => {
 
 it('keeps the link while the rider switches to the invited account', async () => {
   await bookForGroup(backend, {period: buildFullDay(0)});
-  await launchFromUrl(await readInviteUrl(), 'organizer');
+  await launchAppFromUrl(await readInviteUrl(), 'organizer');
 
   await screen.findByText('This invite is for another account');
   await pressButton('Use another account');
@@ -100,7 +100,7 @@ it('says that the booking was cancelled', async () => {
   const bookingId = await bookForGroup(backend, {period: buildFullDay(1)});
   await cancelBooking(backend.dependencies, 'organizer', {bookingId});
 
-  await launchFromUrl(await readInviteUrl(), 'invitee');
+  await launchAppFromUrl(await readInviteUrl(), 'invitee');
 
   expect(
     await screen.findByText('This booking was cancelled.'),
@@ -113,7 +113,7 @@ it('says that the window has passed', async () => {
     windowEnd: Date.now(),
   });
 
-  await launchFromUrl(await readInviteUrl(), 'invitee');
+  await launchAppFromUrl(await readInviteUrl(), 'invitee');
 
   expect(await screen.findByText('This booking has ended.')).toBeOnTheScreen();
 });

@@ -5,7 +5,7 @@ import {clearFirestore, connectBackend} from '../../support/backend';
 import {buildLedgerEntry, buildReceipt} from '../../support/builders/payment';
 import {seedUser} from '../../support/seed';
 import {testAddresses} from '../../support/testAddresses';
-import {expectText, launchAtTabs} from '../../support/walletScreens';
+import {expectText, launchAppAtTabs} from '../../support/walletScreens';
 
 const mockReadPaths = new Set<string>();
 
@@ -62,7 +62,7 @@ async function seedEntries(
 /** The number of distinct documents that queries return from launch until the list shows. */
 async function countDocumentReads(...tabNames: string[]) {
   mockReadPaths.clear();
-  await launchAtTabs(backend, ...tabNames);
+  await launchAppAtTabs(backend, ...tabNames);
   await expectText('Show more');
   return mockReadPaths.size;
 }

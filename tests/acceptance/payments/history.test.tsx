@@ -11,14 +11,14 @@ import {seedRiderWithCard} from '../../support/rideScenario';
 import {unlockBike} from '../../support/rideScreens';
 import {seedFleet} from '../../support/seed';
 import {settleAndChargeOrder} from '../../support/settlement';
-import {expectText, launchAtTabs} from '../../support/walletScreens';
+import {expectText, launchAppAtTabs} from '../../support/walletScreens';
 
 const backend = setUpBackend();
 
 beforeEach(() => seedRiderWithCard(backend, 'rider'));
 
 it('shows a new rider an empty History whose "Find a bike" button opens the map', async () => {
-  await launchAtTabs(backend, 'Trips', 'History');
+  await launchAppAtTabs(backend, 'Trips', 'History');
   await expectText('No rides yet');
 
   await pressButton('Find a bike');
@@ -30,7 +30,7 @@ it('shows a new rider an empty History whose "Find a bike" button opens the map'
 
 it('opens a receipt from the ledger and emails it', async () => {
   await settleAndChargeOrder(backend);
-  await launchAtTabs(backend, 'Wallet');
+  await launchAppAtTabs(backend, 'Wallet');
   await pressButton(/Test Fleet/);
 
   await pressButton('Email receipt');
@@ -45,7 +45,7 @@ it('shows a refund of an older ride while History is open', async () => {
     receiptId: 'ride-2',
     subtotalCents: 700,
   });
-  await launchAtTabs(backend, 'Trips', 'History');
+  await launchAppAtTabs(backend, 'Trips', 'History');
   await expectText('$4.00');
 
   await submitOperatorAction(backend, 'refunds/refundInPart', {
@@ -67,7 +67,7 @@ it('shows a ride that awaits review, and its receipt once it is settled', async 
   });
   const rideRef = getRideRef(backend.firestore, ride.id);
   await rideRef.set({...ride, isSettlementHeld: true});
-  await launchAtTabs(backend, 'Trips', 'History');
+  await launchAppAtTabs(backend, 'Trips', 'History');
   await pressButton(/Under review/);
   await expectText(/checks this ride before anything is charged/);
 
@@ -93,7 +93,7 @@ it.each([
   'shows "Nothing to pay" for a ride with %j',
   async (fields, expectedText) => {
     await getRideRef(backend.firestore, 'ride-1').set(buildRide(fields));
-    const device = await launchAtTabs(backend, 'Trips');
+    const device = await launchAppAtTabs(backend, 'Trips');
 
     device.links.openUrl('anyspoke://receipt/ride-1');
 
@@ -103,7 +103,7 @@ it.each([
 
 it('shows the cost of a ride that ended offline, and its receipt after reconnecting', async () => {
   await seedFleet(backend);
-  const device = await launchAtTabs(backend);
+  const device = await launchAppAtTabs(backend);
   await unlockBike();
   device.network.setMode('offline');
   await pressButton('End ride');

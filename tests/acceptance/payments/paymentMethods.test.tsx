@@ -7,14 +7,18 @@ import {getFleetDate, NOON_TIMEZONE} from '../../support/bookingDates';
 import {seedCard, setProcessorFault, TEST_CARDS} from '../../support/payments';
 import {startActiveRide} from '../../support/rides';
 import {seedFleet, seedUser} from '../../support/seed';
-import {enterCard, expectText, launchAtTabs} from '../../support/walletScreens';
+import {
+  enterCard,
+  expectText,
+  launchAppAtTabs,
+} from '../../support/walletScreens';
 
 const backend = setUpBackend();
 
 beforeEach(() => seedUser(backend));
 
 async function openAddPaymentMethod() {
-  await launchAtTabs(backend, 'Wallet');
+  await launchAppAtTabs(backend, 'Wallet');
   await pressButton('Add payment method');
 }
 
@@ -30,7 +34,7 @@ it("adds a card on the named processor's page and returns to the screen that ask
 
 it('returns to the Bike Sheet, ready to start, after adding a card', async () => {
   await seedFleet(backend);
-  await launchAtTabs(backend);
+  await launchAppAtTabs(backend);
   await pressButton(/E-bike 04217/);
   await pressButton('Add');
 
@@ -43,7 +47,7 @@ it('returns to the Bike Sheet, ready to start, after adding a card', async () =>
 
 it('returns to the booking, ready to pay, after adding a card', async () => {
   await seedFleet(backend, {fleet: {timezone: NOON_TIMEZONE}});
-  await launchAtTabs(backend, 'Trips');
+  await launchAppAtTabs(backend, 'Trips');
   await expectText('No bookings yet');
   await pressButton('Book a bike');
   await pressButton(formatInstant(Date.parse(getFleetDate(0)), 'day', 'UTC'));
@@ -93,7 +97,7 @@ it('adds Apple Pay', async () => {
 it('changes the default method', async () => {
   const visaId = await seedCard(backend, 'rider');
   await seedCard(backend, 'rider', TEST_CARDS.mastercard);
-  await launchAtTabs(backend, 'Wallet');
+  await launchAppAtTabs(backend, 'Wallet');
   await pressButton(/Payment methods/);
 
   await pressControl('radio', /Visa/);
@@ -107,7 +111,7 @@ it('changes the default method', async () => {
 
 it('removes a method after asking', async () => {
   await seedCard(backend, 'rider');
-  await launchAtTabs(backend, 'Wallet');
+  await launchAppAtTabs(backend, 'Wallet');
   await pressButton(/Payment methods/);
 
   await pressButton('Remove Visa •••• 4242');
@@ -120,7 +124,7 @@ it('refuses to remove the last method during a ride', async () => {
   await seedFleet(backend);
   await seedCard(backend, 'rider');
   await startActiveRide(backend);
-  await launchAtTabs(backend, 'Wallet');
+  await launchAppAtTabs(backend, 'Wallet');
   await pressButton(/Payment methods/);
 
   await pressButton('Remove Visa •••• 4242');

@@ -11,7 +11,11 @@ import {
 } from '../../support/payments';
 import {seedUser} from '../../support/seed';
 import {settleAndChargeOrder, settleOrder} from '../../support/settlement';
-import {enterCard, expectText, launchAtTabs} from '../../support/walletScreens';
+import {
+  enterCard,
+  expectText,
+  launchAppAtTabs,
+} from '../../support/walletScreens';
 
 const backend = setUpBackend();
 
@@ -27,7 +31,7 @@ it('applies only the 500 coupon to a subtotal of 2,000 when the operator disallo
   await seedCoupon(backend, 'rider', {code: 'TEN', percentOff: 10});
   await seedCoupon(backend, 'rider', {code: 'FIVE', amountOffCents: 500});
   await settleOrder(backend, {subtotalCents: 2000});
-  await launchAtTabs(backend, 'Wallet', 'Promotions');
+  await launchAppAtTabs(backend, 'Wallet', 'Promotions');
   await expectText(/Valid until/);
 
   await pressButton(/FIVE/);
@@ -43,7 +47,7 @@ it('applies only the 500 coupon to a subtotal of 2,000 when the operator disallo
 
 it('saves " spring10 " and then refuses "SPRING10" as a duplicate', async () => {
   await publishCoupon(backend, {code: 'SPRING10', percentOff: 10});
-  await launchAtTabs(backend, 'Wallet', 'Promotions');
+  await launchAppAtTabs(backend, 'Wallet', 'Promotions');
 
   await saveCode(' spring10 ');
   await expectText('SPRING10 is saved.');
@@ -54,7 +58,7 @@ it('saves " spring10 " and then refuses "SPRING10" as a duplicate', async () => 
 });
 
 it('shows goodwill from the operator in the balance and the ledger', async () => {
-  await launchAtTabs(backend, 'Wallet');
+  await launchAppAtTabs(backend, 'Wallet');
   await expectText('No activity yet');
 
   await submitOperatorAction(backend, 'credit/grantGoodwill', {
@@ -73,7 +77,7 @@ it('shows goodwill from the operator in the balance and the ledger', async () =>
 it('shows the decline reason of an unpaid balance and pays it with another card', async () => {
   await seedCard(backend, 'rider', TEST_CARDS.insufficientFunds);
   await settleAndChargeOrder(backend);
-  await launchAtTabs(backend, 'Wallet');
+  await launchAppAtTabs(backend, 'Wallet');
   await expectText(/Visa •••• 9995 was declined. Insufficient funds./);
 
   await pressButton('Use another card');

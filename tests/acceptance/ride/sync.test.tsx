@@ -25,7 +25,7 @@ function waitForStoredGeometry({storage}: FakeDevice, areaId: string) {
   });
 }
 
-async function endOverBluetooth() {
+async function endRideOverBluetooth() {
   await pressButton('Lock and end ride');
   await pressButton('Lock via Bluetooth');
   await screen.findByText('How was your ride?');
@@ -50,7 +50,7 @@ it('ends a paused ride over Bluetooth after the app was reinstalled', async () =
 
   await pressButton(/Ride paused/);
   await pressButton('End ride');
-  await endOverBluetooth();
+  await endRideOverBluetooth();
   device.network.setMode('online');
 
   expect(await waitForChargedCents(backend)).toEqual([130]);
@@ -72,7 +72,7 @@ it('warns offline that a fee may apply in an uncached parking area, and charges 
   await screen.findByText('Ending here may add a $5.00 out-of-area fee.');
   expect(screen.getByText('Parking here isn’t loaded')).toBeOnTheScreen();
   await pressButton('Accept $5.00 fee');
-  await endOverBluetooth();
+  await endRideOverBluetooth();
   device.network.setMode('online');
 
   expect(await waitForChargedCents(backend)).toEqual([130]);

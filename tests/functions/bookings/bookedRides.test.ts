@@ -60,14 +60,14 @@ describe('charges', () => {
     ]);
   });
 
-  it('bills an invitee’s late time to the organizer', async () => {
+  it("bills an invitee's late time to the organizer", async () => {
     const ride = await rideUntilMinute('invitee', 370);
 
     expect(ride.totalCents).toBe(0);
     expect(await collectChargedCents(server)).toEqual([2400, 300]);
   });
 
-  it('bills an invitee’s out-of-area fee to the organizer', async () => {
+  it("bills an invitee's out-of-area fee to the organizer", async () => {
     const ride = await startBookedRide('invitee');
 
     await endRide(server, ride, {

@@ -24,7 +24,7 @@ const server = setUpServer();
 
 beforeEach(() => seedBookingFixture(server));
 
-async function cancelAndRefund(bookingId: string, userId = 'organizer') {
+async function cancelAndRefundBooking(bookingId: string, userId = 'organizer') {
   await cancelBooking(server.dependencies, userId, {bookingId});
   await finishPendingPayments(server);
 }
@@ -34,8 +34,11 @@ it('returns card, wallet, coupon and capacity once, however often it is sent', a
   const bookingId = await bookBikes(server);
   await bookBikes(server, {payMode: 'at_unlock'});
 
-  await Promise.all([cancelAndRefund(bookingId), cancelAndRefund(bookingId)]);
-  await cancelAndRefund(bookingId);
+  await Promise.all([
+    cancelAndRefundBooking(bookingId),
+    cancelAndRefundBooking(bookingId),
+  ]);
+  await cancelAndRefundBooking(bookingId);
 
   expect(await readMoneyState(server)).toEqual({
     charges: [1700],
@@ -55,7 +58,7 @@ it('refunds a charge that lands after the cancellation', async () => {
   });
   const bookingId = await bookBikes(server);
 
-  await cancelAndRefund(bookingId);
+  await cancelAndRefundBooking(bookingId);
 
   expect(await readBooking(server, bookingId)).toMatchObject({
     state: 'cancelled',
@@ -67,7 +70,7 @@ it('refunds a charge that lands after the cancellation', async () => {
 });
 
 it('tells the invitees', async () => {
-  await cancelAndRefund(await bookForGroup(server));
+  await cancelAndRefundBooking(await bookForGroup(server));
 
   expect(await readQueuedSubjects(server, 'invitee@example.com')).toContain(
     'Your group ride was cancelled',
@@ -78,7 +81,7 @@ it('refuses an invitee', async () => {
   const bookingId = await bookForGroup(server);
 
   await expectRefusal(
-    cancelAndRefund(bookingId, 'invitee'),
+    cancelAndRefundBooking(bookingId, 'invitee'),
     'booking_not_found',
   );
 });
@@ -87,7 +90,10 @@ it('refuses from windowStart while a bike is available', async () => {
   const bookingId = await bookBikes(server);
   server.clock.setTime(WINDOW_START);
 
-  await expectRefusal(cancelAndRefund(bookingId), 'booking_not_cancellable');
+  await expectRefusal(
+    cancelAndRefundBooking(bookingId),
+    'booking_not_cancellable',
+  );
 });
 
 it('refunds inside the window when no bike is available', async () => {
@@ -97,7 +103,7 @@ it('refunds inside the window when no bike is available', async () => {
     bikes: buildBikeList(4).map(bike => ({...bike, status: 'in_use'})),
   });
 
-  await cancelAndRefund(bookingId);
+  await cancelAndRefundBooking(bookingId);
 
   expect(await readMoneyState(server)).toMatchObject({refunds: [2500]});
 });

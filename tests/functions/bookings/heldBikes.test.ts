@@ -21,30 +21,35 @@ beforeEach(async () => {
   bookingId = await bookBikes(server, {period: HALF_DAY_PERIOD});
 });
 
-async function startOnDemand(userId: string, bikeNumber: number) {
+async function startOnDemandRide(userId: string, bikeNumber: number) {
   return (await requestRide(server, userId, buildStart(bikeNumber, null))).ride;
 }
 
 it('lets an on-demand rider take the last bike 61 minutes before the window', async () => {
   setMinute(server, 59);
-  await startOnDemand('first', 1);
+  await startOnDemandRide('first', 1);
 
-  expect(await startOnDemand('second', 2)).toMatchObject({state: 'unlocking'});
+  expect(await startOnDemandRide('second', 2)).toMatchObject({
+    state: 'unlocking',
+  });
 });
 
 it('withholds the last bike from 60 minutes before the window', async () => {
   setMinute(server, 60);
-  await startOnDemand('first', 1);
+  await startOnDemandRide('first', 1);
 
-  await expectRefusal(startOnDemand('second', 2), 'bike_needed_for_booking');
+  await expectRefusal(
+    startOnDemandRide('second', 2),
+    'bike_needed_for_booking',
+  );
 });
 
 it('gives the one spare bike to one of two simultaneous riders', async () => {
   setMinute(server, 60);
 
   const results = await Promise.allSettled([
-    startOnDemand('first', 1),
-    startOnDemand('second', 2),
+    startOnDemandRide('first', 1),
+    startOnDemandRide('second', 2),
   ]);
 
   expect(results.filter(({status}) => status === 'rejected')).toMatchObject([
@@ -56,5 +61,7 @@ it('releases the last bike once the booking has its own', async () => {
   setMinute(server, 120);
   await requestRide(server, 'organizer', buildStart(1, bookingId));
 
-  expect(await startOnDemand('first', 2)).toMatchObject({state: 'unlocking'});
+  expect(await startOnDemandRide('first', 2)).toMatchObject({
+    state: 'unlocking',
+  });
 });

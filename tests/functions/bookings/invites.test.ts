@@ -168,7 +168,7 @@ describe('inviteRider', () => {
   it('refuses more riders than bikes', () =>
     expectRefusal(sendInvite('other@example.com'), 'invite_limit_reached'));
 
-  it('refuses the organizer’s own email', () =>
+  it("refuses the organizer's own email", () =>
     expectRefusal(sendInvite('organizer@example.com'), 'invitee_is_organizer'));
 
   it('refuses a caller who is not the organizer', () =>
@@ -179,7 +179,7 @@ describe('inviteRider', () => {
 });
 
 describe('removeRider', () => {
-  it('revokes the rider’s access and link', async () => {
+  it("revokes the rider's access and link", async () => {
     await answerInvite(server, bookingId, 'accepted');
 
     await removeInvitee();
@@ -225,7 +225,7 @@ describe('eraseBookings', () => {
     );
   });
 
-  it('keeps an organizer’s booking without its name and invitees', async () => {
+  it("keeps an organizer's booking without its name and invitees", async () => {
     await eraseBookings(
       server.dependencies,
       'organizer',

@@ -43,14 +43,14 @@ describe('an invite', () => {
     });
   });
 
-  it('escapes the organizer’s name in its page', async () => {
+  it("escapes the organizer's name in its page", async () => {
     const {body} = await requestPath(invitePath);
 
     expect(body).toContain(ESCAPED_MARKUP);
     expect(body).not.toContain(MARKUP);
   });
 
-  it('escapes the organizer’s name in its email', async () => {
+  it("escapes the organizer's name in its email", async () => {
     await retryPendingMail(server.dependencies);
 
     expect(server.smtp.messages[0]?.html).toContain(ESCAPED_MARKUP);

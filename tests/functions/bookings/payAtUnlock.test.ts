@@ -132,7 +132,7 @@ describe('a declined card', () => {
     ]);
   });
 
-  it('is replaced by the organizer’s new card at the next unlock', async () => {
+  it("is replaced by the organizer's new card at the next unlock", async () => {
     await expectRefusal(requestBookedRide('organizer'), 'card_declined');
     await seedCard(server, 'organizer', TEST_CARDS.mastercard);
 

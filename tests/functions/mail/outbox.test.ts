@@ -9,7 +9,7 @@ import {setUpServer} from '../../support/server';
 
 const server = setUpServer();
 
-async function queueAndDeliver(overrides: Partial<MailMessage> = {}) {
+async function queueAndDeliverMail(overrides: Partial<MailMessage> = {}) {
   const batch = server.firestore.batch();
   queueMail(batch, server.dependencies, {
     id: 'mail-1',
@@ -26,14 +26,14 @@ async function queueAndDeliver(overrides: Partial<MailMessage> = {}) {
   await deliverMail(server.dependencies, 'mail-1');
 }
 
-async function recoverAndRetry() {
+async function retryMailAfterRecovery() {
   server.smtp.setFault(null);
   server.clock.advanceTime(MINUTE_MS);
   await retryPendingMail(server.dependencies);
 }
 
 it('sends once when the trigger fires twice', async () => {
-  await queueAndDeliver();
+  await queueAndDeliverMail();
   await deliverMail(server.dependencies, 'mail-1');
 
   expect(server.smtp.messages).toHaveLength(1);
@@ -41,24 +41,24 @@ it('sends once when the trigger fires twice', async () => {
 
 it('sends on recovery a message that failed while SMTP was down', async () => {
   server.smtp.setFault('unavailable');
-  await queueAndDeliver();
+  await queueAndDeliverMail();
 
-  await recoverAndRetry();
+  await retryMailAfterRecovery();
 
   expect(server.smtp.messages).toHaveLength(1);
 });
 
 it('does not retry a recipient that the server rejected permanently', async () => {
   server.smtp.setFault('unknown_recipient');
-  await queueAndDeliver();
+  await queueAndDeliverMail();
 
-  await recoverAndRetry();
+  await retryMailAfterRecovery();
 
   expect(server.smtp.messages).toHaveLength(0);
 });
 
 it('escapes markup in the HTML part', async () => {
-  await queueAndDeliver({paragraphs: ['<script>alert(1)</script>']});
+  await queueAndDeliverMail({paragraphs: ['<script>alert(1)</script>']});
 
   expect(server.smtp.messages[0].html).toContain(
     '&lt;script&gt;alert(1)&lt;/script&gt;',
@@ -66,7 +66,7 @@ it('escapes markup in the HTML part', async () => {
 });
 
 it('keeps a line break in the subject from starting a header', async () => {
-  await queueAndDeliver({subject: 'Hello\r\nBcc: other@example.com'});
+  await queueAndDeliverMail({subject: 'Hello\r\nBcc: other@example.com'});
 
   expect(server.smtp.messages[0].subject).toBe('Hello Bcc: other@example.com');
 });

@@ -80,7 +80,7 @@ function calculateExpectedCents(log: LockAcknowledgement[]): number {
   return 100 + 30 * Math.ceil(openMs / 60_000);
 }
 
-async function performOverChannel(
+async function performActionOverChannel(
   server: TestServer,
   phone: RidePhone,
   request: RideActionRequest,
@@ -103,7 +103,7 @@ async function runStep(
   request: RideActionRequest,
   step: Step,
 ) {
-  await performOverChannel(server, phone, request, step.channel);
+  await performActionOverChannel(server, phone, request, step.channel);
   switch (step.disturbance) {
     case 'app_restart':
       return phone.restartApp();
@@ -139,7 +139,7 @@ async function runRide(server: TestServer, phone: RidePhone, steps: Step[]) {
     // The first delay stays within the unlock token's lifetime.
     phone.advanceTime(isFirst ? step.delayMs % (5 * MINUTE_MS) : step.delayMs);
     if (isFirst || isLast) {
-      await performOverChannel(server, phone, request, BLUETOOTH_CHANNEL);
+      await performActionOverChannel(server, phone, request, BLUETOOTH_CHANNEL);
     }
   }
 }

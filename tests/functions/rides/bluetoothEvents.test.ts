@@ -154,7 +154,7 @@ describe('a gap in the events while the lock is unreachable', () => {
 });
 
 describe('an end that syncs after the ride was billed from the lock', () => {
-  async function endUnreported() {
+  async function endRideWithoutSync() {
     const session = await requestRide(server);
     operateOverBluetooth(server, session, 'unlock');
     setMinute(server, 10);
@@ -166,7 +166,7 @@ describe('an end that syncs after the ride was billed from the lock', () => {
   }
 
   it('adds the photo and locates the bike', async () => {
-    const syncEnd = await endUnreported();
+    const syncEnd = await endRideWithoutSync();
 
     const {ride} = await syncEnd();
 
@@ -177,7 +177,7 @@ describe('an end that syncs after the ride was billed from the lock', () => {
   });
 
   it('leaves the bike alone when its next ride has begun', async () => {
-    const syncEnd = await endUnreported();
+    const syncEnd = await endRideWithoutSync();
     await seedRiderWithCard(server, 'other');
     await startActiveRide(server, 'other');
 

@@ -22,7 +22,7 @@ const server = setUpServer();
 const OUT_OF_AREA = getPositionEast(70);
 const OUTSIDE_BOUNDARY = getPositionEast(2100);
 
-async function rideTenMinutes(overrides = {}) {
+async function startTenMinuteRide(overrides = {}) {
   await seedRideScenario(server, overrides);
   const ride = await startActiveRide(server);
   setMinute(server, 10);
@@ -30,7 +30,7 @@ async function rideTenMinutes(overrides = {}) {
 }
 
 it('charges no fee 8 m outside a parking area, even when one was confirmed', async () => {
-  const ride = await endRide(server, await rideTenMinutes(), {
+  const ride = await endRide(server, await startTenMinuteRide(), {
     position: getPositionEast(18),
     confirmedFeeCents: 500,
   });
@@ -43,7 +43,7 @@ it('charges no fee 8 m outside a parking area, even when one was confirmed', asy
 });
 
 it('leaves the lock open 60 m outside a parking area until the fee is confirmed', async () => {
-  const ride = await rideTenMinutes();
+  const ride = await startTenMinuteRide();
 
   await expectRefusal(
     endRide(server, ride, {position: OUT_OF_AREA}),
@@ -54,7 +54,7 @@ it('leaves the lock open 60 m outside a parking area until the fee is confirmed'
 });
 
 it('adds a confirmed fee outside the daily cap', async () => {
-  const ride = await rideTenMinutes();
+  const ride = await startTenMinuteRide();
   setMinute(server, 90);
 
   await endRide(server, ride, {position: OUT_OF_AREA, confirmedFeeCents: 500});
@@ -69,7 +69,7 @@ it('adds a confirmed fee outside the daily cap', async () => {
 
 it('refuses to end outside the boundary', async () => {
   await expectRefusal(
-    endRide(server, await rideTenMinutes(), {
+    endRide(server, await startTenMinuteRide(), {
       position: OUTSIDE_BOUNDARY,
       confirmedFeeCents: 500,
     }),
@@ -78,7 +78,7 @@ it('refuses to end outside the boundary', async () => {
 });
 
 it('ends inside the boundary of a fleet that has no parking areas', async () => {
-  const ride = await rideTenMinutes({parkingAreas: []});
+  const ride = await startTenMinuteRide({parkingAreas: []});
   await expectRefusal(endRide(server, ride), 'out_of_area_fee_unconfirmed');
 
   const endedRide = await endRide(server, ride, {confirmedFeeCents: 500});
@@ -87,7 +87,7 @@ it('ends inside the boundary of a fleet that has no parking areas', async () => 
 });
 
 it('asks for no confirmation when the fee is 0', async () => {
-  const ride = await rideTenMinutes({fleet: {outOfAreaFeeCents: 0}});
+  const ride = await startTenMinuteRide({fleet: {outOfAreaFeeCents: 0}});
 
   const endedRide = await endRide(server, ride, {position: OUT_OF_AREA});
 
@@ -95,7 +95,7 @@ it('asks for no confirmation when the fee is 0', async () => {
 });
 
 it('checks the position of the lock when the phone has none', async () => {
-  const ride = await rideTenMinutes();
+  const ride = await startTenMinuteRide();
   getDefaultLock(server).configure({position: OUT_OF_AREA});
 
   await expectRefusal(
@@ -105,7 +105,9 @@ it('checks the position of the lock when the phone has none', async () => {
 });
 
 it('ends without a fee and marks the ride when there is no position at all', async () => {
-  const ride = await endRide(server, await rideTenMinutes(), {position: null});
+  const ride = await endRide(server, await startTenMinuteRide(), {
+    position: null,
+  });
 
   expect(ride).toMatchObject({
     totalCents: 400,
@@ -115,7 +117,7 @@ it('ends without a fee and marks the ride when there is no position at all', asy
 });
 
 it('marks the ride when the lock is far from the phone', async () => {
-  const ride = await rideTenMinutes();
+  const ride = await startTenMinuteRide();
   getDefaultLock(server).configure({position: getPositionEast(900)});
 
   expect(await endRide(server, ride)).toMatchObject({
@@ -125,7 +127,7 @@ it('marks the ride when the lock is far from the phone', async () => {
 });
 
 it('shows the bike at the position of its lock, not of the phone that ended the ride', async () => {
-  const ride = await rideTenMinutes();
+  const ride = await startTenMinuteRide();
   getDefaultLock(server).configure({position: getPositionEast(900)});
 
   await endRide(server, ride);
@@ -156,7 +158,7 @@ it.each([
 ])(
   'does not judge an end by where the rider repeats it after a lost reply: %j',
   async endDetails => {
-    const ride = await rideTenMinutes();
+    const ride = await startTenMinuteRide();
     getDefaultLock(server).configure({fault: 'lost_reply'});
     await expectRefusal(endRide(server, ride), 'lock_unreachable');
     getDefaultLock(server).configure({fault: null});

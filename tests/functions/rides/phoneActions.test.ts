@@ -34,13 +34,13 @@ beforeEach(async () => {
 });
 afterEach(() => phone.closeApp());
 
-function unlockOver(transport: 'network' | 'ble') {
+function unlockBike(transport: 'network' | 'ble') {
   return phone.dispatch(performRideAction({action: 'unlock'}, transport));
 }
 
 describe('unlocking', () => {
   it('takes two round trips from the start, also with a double tap', async () => {
-    await Promise.all([unlockOver('network'), unlockOver('network')]);
+    await Promise.all([unlockBike('network'), unlockBike('network')]);
 
     expect(phone.getRide()?.state).toBe('active');
     expect(phone.sentRequests.map(({name}) => name)).toEqual([
@@ -61,7 +61,7 @@ describe('unlocking', () => {
   it('offers Bluetooth at once when the phone is offline', async () => {
     phone.network.setMode('offline');
 
-    await unlockOver('network');
+    await unlockBike('network');
 
     expect(phone.select(selectRideAttempt)).toMatchObject({
       isBluetoothOffered: true,
@@ -72,7 +72,7 @@ describe('unlocking', () => {
   it('offers Bluetooth at once when the gateway cannot reach the lock', async () => {
     getDefaultLock(server).configure({fault: 'unreachable'});
 
-    await unlockOver('network');
+    await unlockBike('network');
 
     expect(phone.select(selectRideAttempt)).toMatchObject({
       isBluetoothOffered: true,
@@ -82,7 +82,7 @@ describe('unlocking', () => {
 
   it('offers Bluetooth after 10 s while the network attempt is still pending', async () => {
     jest.useFakeTimers({doNotFake: ['nextTick', 'queueMicrotask']});
-    const unlock = unlockOver('network');
+    const unlock = unlockBike('network');
     jest.advanceTimersByTime(9_999);
     const earlyAttempt = phone.select(selectRideAttempt);
     jest.advanceTimersByTime(1);
@@ -99,12 +99,12 @@ describe('unlocking', () => {
 
   it('keeps the network path when Bluetooth is not permitted', async () => {
     phone.bluetoothLock.setFailure('unauthorized');
-    await unlockOver('ble');
+    await unlockBike('ble');
     expect(phone.select(selectRideAttempt)?.failure).toEqual({
       reason: 'bluetooth_unauthorized',
     });
 
-    await unlockOver('network');
+    await unlockBike('network');
 
     expect(phone.getRide()?.state).toBe('active');
   });
@@ -113,7 +113,7 @@ describe('unlocking', () => {
     phone.network.setMode('offline');
     phone.advanceTime(5 * MINUTE_MS);
 
-    await unlockOver('ble');
+    await unlockBike('ble');
 
     expect(phone.getRide()).toMatchObject({
       state: 'failed',
@@ -131,7 +131,7 @@ describe('unlocking', () => {
     async (transport, errorMs) => {
       phone.clock.advanceTime(errorMs);
 
-      await unlockOver(transport);
+      await unlockBike(transport);
 
       expect(phone.getRide()?.startedAt).toBe(INITIAL_TIME_MS);
     },
@@ -144,7 +144,7 @@ describe('unlocking', () => {
     phone.dispatch(rideReceived(ride));
 
     await phone.dispatch(recoverRideSession());
-    await unlockOver('ble');
+    await unlockBike('ble');
 
     expect(phone.getRide()?.state).toBe('active');
     expect(phone.select(selectRideGeometry)?.parkingAreas).toHaveLength(1);
@@ -153,7 +153,7 @@ describe('unlocking', () => {
 
 describe('ending offline', () => {
   beforeEach(async () => {
-    await unlockOver('network');
+    await unlockBike('network');
     phone.network.setMode('offline');
   });
 

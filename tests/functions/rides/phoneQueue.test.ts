@@ -49,7 +49,7 @@ async function rideTenMinutesOffline() {
   await phone.dispatch(performRideAction(END_REQUEST, 'ble'));
 }
 
-function syncOnline() {
+function syncQueueOnline() {
   phone.network.setMode('online');
   return phone.dispatch(syncRideEvents());
 }
@@ -77,7 +77,7 @@ it('keeps the queue when the app is killed, and counts the ride as unfinished', 
 it('sends each event once when two syncs overlap', async () => {
   await rideTenMinutesOffline();
 
-  await Promise.all([syncOnline(), syncOnline()]);
+  await Promise.all([syncQueueOnline(), syncQueueOnline()]);
 
   expect(phone.sentRequests.map(({name}) => name)).toEqual([
     'startRide',
@@ -107,7 +107,7 @@ it('sets an invalid event aside and syncs the events behind it', async () => {
   );
   await rideTenMinutesOffline();
 
-  await syncOnline();
+  await syncQueueOnline();
 
   expect(phone.select(selectRejectedEvents)).toMatchObject([
     {action: 'pause', failure: {reason: 'ride_event_invalid'}},
@@ -130,14 +130,14 @@ it('forgets a ride that the server no longer has', async () => {
   await getRideRef(server.firestore, unlockingRide.id).delete();
   await phone.dispatch(cancelRide());
 
-  await syncOnline();
+  await syncQueueOnline();
 
   expect(phone.select(selectHasUnfinishedRide)).toBe(false);
 });
 
 it('ignores an older snapshot of the ride', async () => {
   await rideTenMinutesOffline();
-  await syncOnline();
+  await syncQueueOnline();
 
   phone.dispatch(rideReceived(unlockingRide));
 

@@ -20,7 +20,7 @@ const server = setUpServer();
 
 beforeEach(() => seedRideScenario(server));
 
-async function reconcileAtMinute(minute: number, rideId: string) {
+async function reconcileRideAtMinute(minute: number, rideId: string) {
   setMinute(server, minute);
   await reconcileRides(server.dependencies);
   return loadRide(server, rideId);
@@ -32,7 +32,7 @@ it('bills from the log of the lock when the phone never syncs', async () => {
   setMinute(server, 10);
   operateOverBluetooth(server, session, 'end');
 
-  const ride = await reconcileAtMinute(180, session.ride.id);
+  const ride = await reconcileRideAtMinute(180, session.ride.id);
 
   expect(ride).toMatchObject({state: 'ended', reconcileAt: null});
   expect(await collectChargedCents(server)).toEqual([400]);
@@ -42,13 +42,13 @@ describe('a ride that is still unlocking', () => {
   it('waits while its token is valid', async () => {
     const {ride} = await requestRide(server);
 
-    expect((await reconcileAtMinute(4, ride.id)).state).toBe('unlocking');
+    expect((await reconcileRideAtMinute(4, ride.id)).state).toBe('unlocking');
   });
 
   it('fails and frees the bike when its token expires unused', async () => {
     const {ride} = await requestRide(server);
 
-    expect(await reconcileAtMinute(5, ride.id)).toMatchObject({
+    expect(await reconcileRideAtMinute(5, ride.id)).toMatchObject({
       state: 'failed',
       failureReason: 'token_expired',
     });
@@ -59,14 +59,16 @@ describe('a ride that is still unlocking', () => {
     const session = await requestRide(server);
     operateOverBluetooth(server, session, 'unlock');
 
-    expect((await reconcileAtMinute(5, session.ride.id)).state).toBe('active');
+    expect((await reconcileRideAtMinute(5, session.ride.id)).state).toBe(
+      'active',
+    );
   });
 
   it('waits and is tried again while the lock cannot be read', async () => {
     const {ride} = await requestRide(server);
     getDefaultLock(server).configure({fault: 'unreachable'});
 
-    expect(await reconcileAtMinute(60, ride.id)).toMatchObject({
+    expect(await reconcileRideAtMinute(60, ride.id)).toMatchObject({
       state: 'unlocking',
       reconcileAt: Date.parse('2027-05-10T09:01:00Z'),
     });
@@ -86,8 +88,8 @@ describe('a ride that was paused at minute 10', () => {
   it('causes one warning mail an hour before the limit', async () => {
     const {id} = await startPausedRide();
 
-    await reconcileAtMinute(WARNING_MINUTE, id);
-    const ride = await reconcileAtMinute(WARNING_MINUTE + 30, id);
+    await reconcileRideAtMinute(WARNING_MINUTE, id);
+    const ride = await reconcileRideAtMinute(WARNING_MINUTE + 30, id);
 
     const {docs} = await getOutgoingMailRef(server.firestore).get();
     expect(docs.map(mail => mail.data().message?.subject)).toEqual([
@@ -98,9 +100,9 @@ describe('a ride that was paused at minute 10', () => {
 
   it('ends after 24 hours, marked for review, and frees the bike', async () => {
     const {id} = await startPausedRide();
-    await reconcileAtMinute(WARNING_MINUTE, id);
+    await reconcileRideAtMinute(WARNING_MINUTE, id);
 
-    expect(await reconcileAtMinute(DEADLINE_MINUTE, id)).toMatchObject({
+    expect(await reconcileRideAtMinute(DEADLINE_MINUTE, id)).toMatchObject({
       state: 'ended',
       totalCents: 400,
       reviewReasons: ['pause_timeout'],
@@ -111,18 +113,20 @@ describe('a ride that was paused at minute 10', () => {
   it('keeps the bike reserved when its lock cannot be reached', async () => {
     const {id} = await startPausedRide();
     getDefaultLock(server).configure({fault: 'unreachable'});
-    await reconcileAtMinute(WARNING_MINUTE, id);
+    await reconcileRideAtMinute(WARNING_MINUTE, id);
 
-    expect((await reconcileAtMinute(DEADLINE_MINUTE, id)).state).toBe('ended');
+    expect((await reconcileRideAtMinute(DEADLINE_MINUTE, id)).state).toBe(
+      'ended',
+    );
     expect((await loadDefaultBike(server)).status).toBe('reserved');
   });
 
   it('continues when it is resumed after the warning', async () => {
     const ride = await startPausedRide();
-    await reconcileAtMinute(WARNING_MINUTE, ride.id);
+    await reconcileRideAtMinute(WARNING_MINUTE, ride.id);
     await sendCommand(server, ride, 'resume');
 
-    const {state} = await reconcileAtMinute(DEADLINE_MINUTE, ride.id);
+    const {state} = await reconcileRideAtMinute(DEADLINE_MINUTE, ride.id);
 
     expect(state).toBe('active');
   });

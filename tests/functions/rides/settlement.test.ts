@@ -36,7 +36,7 @@ const server = setUpServer();
 
 beforeEach(() => seedRideScenario(server));
 
-async function rideTenMinutes() {
+async function completeTenMinuteRide() {
   const ride = await startActiveRide(server);
   setMinute(server, 10);
   return endRide(server, ride);
@@ -65,7 +65,7 @@ it('applies the coupon, then tax, then the wallet, then the card', async () => {
   await seedCoupon(server, 'rider', {amountOffCents: 100, percentOff: null});
   await seedWalletCredit(server, 'rider', 200);
 
-  const ride = await rideTenMinutes();
+  const ride = await completeTenMinuteRide();
 
   expect(ride.totalCents).toBe(327);
   expect(await collectChargedCents(server)).toEqual([127]);
@@ -104,7 +104,7 @@ it('applies a coupon that was valid at endedAt and has expired by the sync', asy
 it('ends the ride when the card is declined, and blocks the next start', async () => {
   await seedCard(server, 'rider', TEST_CARDS.insufficientFunds);
 
-  const ride = await rideTenMinutes();
+  const ride = await completeTenMinuteRide();
   await finishPendingPayments(server);
 
   expect(ride.state).toBe('ended');
@@ -112,7 +112,7 @@ it('ends the ride when the card is declined, and blocks the next start', async (
 });
 
 it('alerts the rider with the total and a link to the receipt', async () => {
-  const ride = await rideTenMinutes();
+  const ride = await completeTenMinuteRide();
 
   const {docs} = await server.firestore
     .collection('users/rider/notifications')
@@ -142,7 +142,7 @@ it('ends the location shares of the ride', async () => {
 });
 
 it('keeps the bill and removes the positions when the account is erased', async () => {
-  const ride = await rideTenMinutes();
+  const ride = await completeTenMinuteRide();
 
   await eraseRides(server.dependencies, 'rider');
 

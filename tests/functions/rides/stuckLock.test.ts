@@ -34,7 +34,7 @@ beforeEach(async () => {
   setMinute(server, 10);
 });
 
-async function reportAtMinute(minute: number): Promise<Ride> {
+async function reportStuckLockAtMinute(minute: number): Promise<Ride> {
   const reply = await submitEvent(server, ride, {
     kind: 'stuck_lock',
     reportedAt: INITIAL_TIME_MS + minute * MINUTE_MS,
@@ -55,8 +55,8 @@ it('keeps the ride open when the lock does not close', async () => {
 });
 
 it('bills until the report, puts the bike in maintenance and opens one ticket', async () => {
-  await reportAtMinute(10);
-  const endedRide = await reportAtMinute(10);
+  await reportStuckLockAtMinute(10);
+  const endedRide = await reportStuckLockAtMinute(10);
 
   const tickets = await getTicketsRef(server.firestore).get();
   expect(endedRide).toMatchObject({state: 'ended', endReason: 'stuck_lock'});
@@ -68,7 +68,7 @@ it('bills until the report, puts the bike in maintenance and opens one ticket', 
 it('settles a prompt report about a lock that cannot be reached', async () => {
   getDefaultLock(server).configure({fault: 'unreachable'});
 
-  expect((await reportAtMinute(10)).totalCents).toBe(400);
+  expect((await reportStuckLockAtMinute(10)).totalCents).toBe(400);
 });
 
 it('uses the time of the lock when it closed after all', async () => {
@@ -77,7 +77,7 @@ it('uses the time of the lock when it closed after all', async () => {
   getDefaultLock(server).configure({fault: null});
   setMinute(server, 12);
 
-  expect(await reportAtMinute(12)).toMatchObject({
+  expect(await reportStuckLockAtMinute(12)).toMatchObject({
     endReason: 'locked',
     totalCents: 400,
     ticketId: null,
@@ -85,13 +85,13 @@ it('uses the time of the lock when it closed after all', async () => {
 });
 
 it('stops the meter now when the reported time is in the future', async () => {
-  expect((await reportAtMinute(500)).endedAt).toBe(
+  expect((await reportStuckLockAtMinute(500)).endedAt).toBe(
     Date.parse('2027-05-10T08:10:00Z'),
   );
 });
 
 it('lets the operator return the bike to service', async () => {
-  await reportAtMinute(10);
+  await reportStuckLockAtMinute(10);
 
   await simulatedLockSection.actions.repairBike?.(server.dependencies, {
     bikeCode: '04217',
@@ -103,7 +103,7 @@ it('lets the operator return the bike to service', async () => {
 describe('a report that was queued offline', () => {
   beforeEach(async () => {
     setMinute(server, 180);
-    await reportAtMinute(10);
+    await reportStuckLockAtMinute(10);
   });
 
   it('stops the meter at the time of the phone and waits for review', async () => {

@@ -10,7 +10,7 @@ export interface EndChoices extends Pick<
   expectsFaultWaiver?: boolean;
 }
 
-/** Adds the phone's position, which is a usable fix or null and never a guess. */
+/** Adds the phone's position, which is a usable fix or null. */
 export function collectEndDetails({
   confirmedFeeCents,
   expectsFaultWaiver = false,

@@ -34,7 +34,7 @@ export function performRideAction(
   return async (dispatch, getState) => {
     const ride = selectOpenRide(getState());
     const previousAttempt = selectRideAttempt(getState());
-    // Bluetooth may overtake a pending network attempt, since the lock acts only on the first to arrive.
+    // Bluetooth may run during a network attempt, since the lock acts only on the first command to arrive.
     const isBlocked =
       previousAttempt?.isPending &&
       (transport === 'network' || previousAttempt.transport === 'ble');

@@ -45,7 +45,7 @@ export function selectRideGeometry(state: RootState): RideGeometry | null {
   return rideId === selectLatestRide(state)?.id ? geometry : null;
 }
 
-/** Null once the ride has moved on, as when a snapshot arrives and the reply does not. */
+/** Null once the ride has changed since the attempt began, as when a snapshot arrives and the reply does not. */
 export function selectRideAttempt(state: RootState): RideAttempt | null {
   const {attempt} = state.rideAttempt;
   const ride = selectLatestRide(state);

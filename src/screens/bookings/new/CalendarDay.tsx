@@ -10,7 +10,7 @@ type CalendarDayProps = ComponentProps<
   NonNullable<CalendarProps['dayComponent']>
 >;
 
-/** Replaces the library's day, whose 32-point target is too small for a thumb. */
+/** Replaces the library's day, whose 32-point target is below the minimum touch target. */
 export function CalendarDay({date, state, marking, onPress}: CalendarDayProps) {
   const isDisabled = state === 'disabled';
   const isSelected = marking?.selected ?? false;

@@ -15,7 +15,7 @@ interface MarkerLabelProps {
   appearance: Extract<MapMarkerAppearance, {kind: 'cluster' | 'fleet'}>;
 }
 
-const MAX_CLUSTER_COUNT = 99;
+const MAX_DISPLAYED_COUNT = 99;
 
 /**
  * The map draws this view into a bitmap, which is cropped unless the view has
@@ -33,7 +33,9 @@ export function MarkerLabel({appearance}: MarkerLabelProps) {
           tone === 'stale' && styles.staleCluster,
         ]}>
         <Text allowFontScaling={false} style={styles.clusterCount}>
-          {bikeCount > MAX_CLUSTER_COUNT ? `${MAX_CLUSTER_COUNT}+` : bikeCount}
+          {bikeCount > MAX_DISPLAYED_COUNT
+            ? `${MAX_DISPLAYED_COUNT}+`
+            : bikeCount}
         </Text>
       </View>
     );

@@ -5,7 +5,7 @@ import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {usePaymentMethods} from '../../hooks/wallet/usePaymentMethods';
 import {ScreenName} from '../../routes/screenName';
 
-export function PaymentMethodRow() {
+export function DefaultMethodRow() {
   const navigation = useAppNavigation();
   const {defaultMethod} = usePaymentMethods();
 

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
-import type {LegalSection} from '../../../domain/legal/legalDocument';
-import {Text} from '../../components/Text';
-import {spacing} from '../../constants/theme';
+import type {LegalSection} from '../../domain/legal/legalDocument';
+import {Text} from './Text';
+import {spacing} from '../constants/theme';
 
 interface LegalSectionsProps {
   introduction: string;
