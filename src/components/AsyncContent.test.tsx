@@ -28,8 +28,8 @@ describe('AsyncContent', () => {
   });
 
   it.each([
-    ['offline', "You're offline"],
-    ['error', "We couldn't load this"],
+    ['offline', 'You’re offline'],
+    ['error', 'We couldn’t load this'],
   ] as const)(
     'offers a retry for status %s without content',
     (status, expectedTitle) => {
@@ -44,7 +44,7 @@ describe('AsyncContent', () => {
 
   it.each([
     ['offline', 'Offline. May be out of date.'],
-    ['error', "Couldn't refresh."],
+    ['error', 'Couldn’t refresh.'],
   ] as const)(
     'keeps content under a banner for status %s',
     (status, expectedMessage) => {

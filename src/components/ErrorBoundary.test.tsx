@@ -30,7 +30,7 @@ describe('ErrorBoundary', () => {
     expect(
       screen.getByRole('heading', {name: 'Something went wrong'}),
     ).toBeVisible();
-    expect(screen.getByText(/ride in progress, it's safe/)).toBeVisible();
+    expect(screen.getByText(/ride in progress, it’s safe/)).toBeVisible();
   });
 
   it('remounts children on "Try again"', () => {
