@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {StatusBar, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
@@ -9,17 +8,15 @@ import {ErrorBoundary} from './components/ErrorBoundary';
 import {toastConfig} from './config/toast';
 import {colors} from './constants/theme';
 import {RootNavigator} from './navigators/RootNavigator';
-import {createAppStore} from './redux/store';
+import type {createAppStore} from './redux/store';
 import type {Services} from './services';
 import {ServicesContext} from './services/ServicesContext';
 
-interface AppProps {
+interface AppProps extends ReturnType<typeof createAppStore> {
   services: Services;
 }
 
-export function App({services}: AppProps) {
-  const [{store, persistor}] = useState(() => createAppStore(services));
-
+export function App({services, store, persistor}: AppProps) {
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>

@@ -1,10 +1,14 @@
 import {AppRegistry} from 'react-native';
 import {name as appName} from '../app.json';
 import {App} from './App';
+import {createAppStore} from './redux/store';
 import type {Services} from './services';
 
 /** Registers the root component that the Android and iOS projects start. */
 export function registerApp(services: Services): void {
-  const Root = () => <App services={services} />;
+  // Android remounts Root whenever it recreates the activity. A second store would
+  // overwrite the first one's storage and lose track of Firestore's network state.
+  const appStore = createAppStore(services);
+  const Root = () => <App services={services} {...appStore} />;
   AppRegistry.registerComponent(appName, () => Root);
 }

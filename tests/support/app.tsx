@@ -12,6 +12,7 @@ import {createFakeComponents} from '../../dev/fakes/fakeComponents';
 import {createFakeDevice, type FakeDevice} from '../../dev/fakes/fakeDevice';
 import {App} from '../../src/App';
 import type {FirebaseClient} from '../../src/config/firebase';
+import {createAppStore} from '../../src/redux/store';
 import type {StorageService} from '../../src/services/storage';
 import type {TestBackend} from './backend';
 import {connectFirebaseClient} from './firebaseClient';
@@ -56,11 +57,13 @@ export async function launchApp(
       }
     },
   };
-  render(
-    <App
-      services={{...device, ...createFakeComponents(device), firebase, storage}}
-    />,
-  );
+  const services = {
+    ...device,
+    ...createFakeComponents(device),
+    firebase,
+    storage,
+  };
+  render(<App services={services} {...createAppStore(services)} />);
   return device;
 }
 

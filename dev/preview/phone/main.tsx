@@ -1,6 +1,7 @@
 import {browserLocalPersistence} from 'firebase/auth';
 import {App} from '../../../src/App';
 import {createFirebaseClient} from '../../../src/config/firebase';
+import {createAppStore} from '../../../src/redux/store';
 import type {Services} from '../../../src/services';
 import {
   connectEmulators,
@@ -31,4 +32,4 @@ const services: Services = {
   QrScanner: props => <PreviewQrScanner {...props} scanner={device.scanner} />,
 };
 
-renderPage(<App services={services} />);
+renderPage(<App services={services} {...createAppStore(services)} />);
