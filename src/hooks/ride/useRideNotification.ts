@@ -1,9 +1,10 @@
-import {useEffect} from 'react';
+import {useEffect, useReducer} from 'react';
 import {formatBikeName} from '../../../domain/format';
 import {getRideMeter} from '../../../domain/rideMeter';
 import {isRideUnderway} from '../../../domain/rideProgress';
 import {MINUTE_MS, SECOND_MS} from '../../../domain/time';
 import {selectLockClockOffsetMs} from '../../redux/features/ride/selectors';
+import {useAppForeground} from '../useAppForeground';
 import {useMoneyFormat} from '../useMoneyFormat';
 import {usePermission} from '../usePermission';
 import {useServices} from '../useServices';
@@ -21,6 +22,11 @@ export function useRideNotification(): void {
     usePermission('notifications');
   const ride = useOpenRide();
   const isUnderway = isRideUnderway(ride);
+
+  // Android starts the ride's service only with a notification posted in the foreground,
+  // and a permission prompt or a locked screen can precede the first one.
+  const [foregroundCount, countForeground] = useReducer(count => count + 1, 0);
+  useAppForeground(countForeground);
 
   // Asked once the lock is open, so that the prompt never delays the ride.
   useEffect(() => {
@@ -60,6 +66,7 @@ export function useRideNotification(): void {
     return () => clearInterval(timer);
   }, [
     clock,
+    foregroundCount,
     formatMoney,
     isUnderway,
     offsetMs,

@@ -1,5 +1,9 @@
 import Geolocation from '@react-native-community/geolocation';
-import {setAppState, setPlatform} from '../../../tests/support/native/system';
+import {
+  emitAppStateEvent,
+  setAppState,
+  setPlatform,
+} from '../../../tests/support/native/system';
 import type {LocationService} from '../location';
 import {createNativeLocation} from './location';
 
@@ -119,6 +123,33 @@ describe('getCurrentFix', () => {
     jest.advanceTimersByTime(5000);
 
     expect(await fixPromise).toBeNull();
+  });
+});
+
+describe('when the window regains focus on Android', () => {
+  beforeEach(() => {
+    setPlatform('android');
+    createNativeLocation().watchPosition(jest.fn());
+  });
+
+  it('restarts a watch that reported an error', () => {
+    jest.mocked(Geolocation.watchPosition).mock.lastCall?.[1]?.({
+      code: 2,
+      message: 'Location not available (FusedLocationProvider/settings).',
+      PERMISSION_DENIED: 1,
+      POSITION_UNAVAILABLE: 2,
+      TIMEOUT: 3,
+    });
+
+    emitAppStateEvent('focus');
+
+    expect(Geolocation.watchPosition).toHaveBeenCalledTimes(2);
+  });
+
+  it('keeps a watch that reported no error', () => {
+    emitAppStateEvent('focus');
+
+    expect(Geolocation.clearWatch).not.toHaveBeenCalled();
   });
 });
 

@@ -35,6 +35,7 @@ export function createNativeLocation(): LocationService {
   const listeners = new Set<FixListener>();
   let latestFix: PositionFix | null = null;
   let watchId: number | null = null;
+  let hasWatchFailed = false;
   let hasBackgroundUpdates = false;
 
   function handlePosition({coords, timestamp}: GeolocationResponse): void {
@@ -66,13 +67,20 @@ export function createNativeLocation(): LocationService {
       stopWatch();
     } else if (watchId === null) {
       configureGeolocation(hasBackgroundUpdates);
-      // A watch outlives its errors, and callers judge a fix by `measuredAt`.
+      hasWatchFailed = false;
       watchId = Geolocation.watchPosition(
         handlePosition,
-        () => {},
+        () => {
+          hasWatchFailed = true;
+        },
         WATCH_OPTIONS,
       );
     }
+  }
+
+  function restartWatch(): void {
+    stopWatch();
+    updateWatch();
   }
 
   function addListener(listener: FixListener): Unsubscribe {
@@ -113,12 +121,17 @@ export function createNativeLocation(): LocationService {
   }
 
   // A restart recovers a watch that iOS paused, or that started with location services off.
-  AppState.addEventListener('change', state => {
-    if (state === 'active') {
-      stopWatch();
-    }
-    updateWatch();
-  });
+  AppState.addEventListener('change', state =>
+    state === 'active' ? restartWatch() : updateWatch(),
+  );
+  // Turning location on in Android's quick settings changes only the window's focus.
+  if (Platform.OS === 'android') {
+    AppState.addEventListener('focus', () => {
+      if (hasWatchFailed) {
+        restartWatch();
+      }
+    });
+  }
 
   return {
     watchPosition(listener) {

@@ -1,4 +1,9 @@
-import {AppState, type AppStateStatus, Platform} from 'react-native';
+import {
+  AppState,
+  type AppStateEvent,
+  type AppStateStatus,
+  Platform,
+} from 'react-native';
 
 /** Lasts until the next call in the same test file. `version` is the API level on Android. */
 export function setPlatform(os: 'android' | 'ios', version = 36): void {
@@ -8,10 +13,18 @@ export function setPlatform(os: 'android' | 'ios', version = 36): void {
   });
 }
 
-/** Sets `AppState.currentState` and notifies the most recently added listener. */
+/** Sets `AppState.currentState` and notifies the listeners. */
 export function setAppState(state: AppStateStatus): void {
   AppState.currentState = state;
-  jest.mocked(AppState.addEventListener).mock.lastCall?.[1](state);
+  emitAppStateEvent('change');
+}
+
+/** Notifies each listener that was added since the mocks were last cleared. */
+export function emitAppStateEvent(eventType: AppStateEvent): void {
+  jest
+    .mocked(AppState.addEventListener)
+    .mock.calls.filter(([type]) => type === eventType)
+    .forEach(([, listener]) => listener(AppState.currentState));
 }
 
 /** Resolves after every promise callback that is already queued. */
