@@ -51,6 +51,8 @@ export function TextField({
           keyboardAppearance="dark"
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primary}
+          // iOS does not move a scrollable multiline input above the keyboard.
+          scrollEnabled={!inputProps.multiline}
           onFocus={event => {
             setIsFocused(true);
             onFocus?.(event);
@@ -102,7 +104,6 @@ const styles = StyleSheet.create({
   },
   multiline: {
     minHeight: 110,
-    maxHeight: 200,
     paddingTop: spacing.md,
     textAlignVertical: 'top',
   },
