@@ -11,7 +11,6 @@ interface CenteredMessageProps {
   children?: ReactNode;
 }
 
-/** Layout shared by `EmptyState` and `Confirmation`. */
 export function CenteredMessage({
   artwork,
   title,

@@ -1,34 +1,24 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../constants/theme';
-import {Button, type ButtonAction} from './Button';
 import {CenteredMessage} from './CenteredMessage';
 import {Illustration} from './Illustration';
 
 interface ConfirmationProps {
   title: string;
   message?: string;
-  action?: ButtonAction;
-  /** Rendered at full width between the message and the action. */
+  /** Rendered at full width below the message. */
   children?: ReactNode;
 }
 
-export function Confirmation({
-  title,
-  message,
-  action,
-  children,
-}: ConfirmationProps) {
+export function Confirmation({title, message, children}: ConfirmationProps) {
   return (
     <CenteredMessage
       artwork={<Illustration name="success" />}
       title={title}
       titleVariant="title"
       message={message}>
-      <View style={styles.details}>
-        {children}
-        {action && <Button {...action} />}
-      </View>
+      <View style={styles.details}>{children}</View>
     </CenteredMessage>
   );
 }

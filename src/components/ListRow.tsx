@@ -19,7 +19,6 @@ interface ListRowProps {
   badge?: BadgeProps | null;
   /** Replaces the chevron. A control here is reachable only if the row has no `onPress`. */
   trailing?: ReactNode;
-  accessibilityLabel?: string;
   onPress?(): void;
 }
 
@@ -32,17 +31,13 @@ export function ListRow({
   valueColor,
   badge,
   trailing,
-  accessibilityLabel,
   onPress,
 }: ListRowProps) {
   const isLargeText = useIsLargeText();
   const hasChevron = onPress !== undefined && !value && !trailing;
 
   return (
-    <Card
-      accessibilityLabel={accessibilityLabel}
-      onPress={onPress}
-      style={styles.row}>
+    <Card onPress={onPress} style={styles.row}>
       {icon && !isLargeText && <IconDisc icon={icon} color={iconColor} />}
       <View style={styles.fill}>
         <View style={!isLargeText && styles.titleLine}>

@@ -1,5 +1,8 @@
 export type PlatformPayProvider = 'apple_pay' | 'google_pay';
 
+/** The total on the native sheet, which rejects zero. It is not charged. */
+export const SHEET_TOTAL_CENTS = 1;
+
 export interface PlatformPayService {
   /** Null when this phone has neither Apple Pay nor Google Pay. */
   getAvailableProvider(): Promise<PlatformPayProvider | null>;

@@ -10,7 +10,7 @@ beforeEach(() =>
 );
 
 it.each(['rider', null])('denies a read by %s in a public fleet', userId =>
-  assertFails(rules.connectAs(userId).doc(PATH).get()),
+  assertFails(rules.connectClient(userId).doc(PATH).get()),
 );
 
 it.each(['rider', null])('denies every write by %s', userId =>

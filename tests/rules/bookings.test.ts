@@ -16,11 +16,11 @@ beforeEach(() =>
 
 describe('bookings/{bookingId}', () => {
   it.each(['organizer', 'first'])('allows a read by %s', userId =>
-    assertSucceeds(rules.connectAs(userId).doc(BOOKING_PATH).get()),
+    assertSucceeds(rules.connectClient(userId).doc(BOOKING_PATH).get()),
   );
 
   it.each(['other', null])('denies a read by %s', userId =>
-    assertFails(rules.connectAs(userId).doc(BOOKING_PATH).get()),
+    assertFails(rules.connectClient(userId).doc(BOOKING_PATH).get()),
   );
 
   it.each(['organizer', 'first', 'other', null])(
@@ -30,7 +30,7 @@ describe('bookings/{bookingId}', () => {
 
   function queryBookingsOfFirstRider(userId: string) {
     return rules
-      .connectAs(userId)
+      .connectClient(userId)
       .collection('bookings')
       .where('riderUserIds', 'array-contains', 'first')
       .get();
@@ -46,22 +46,25 @@ describe('bookings/{bookingId}', () => {
 describe('bookings/{bookingId}/riders', () => {
   it.each(['organizer', 'first'])(
     "allows %s to read the first rider's document",
-    userId => assertSucceeds(rules.connectAs(userId).doc(RIDER_PATH).get()),
+    userId => assertSucceeds(rules.connectClient(userId).doc(RIDER_PATH).get()),
   );
 
   it.each(['second', 'other', null])(
     "denies %s the first rider's document",
-    userId => assertFails(rules.connectAs(userId).doc(RIDER_PATH).get()),
+    userId => assertFails(rules.connectClient(userId).doc(RIDER_PATH).get()),
   );
 
   it('allows the organizer to list the riders', () =>
     assertSucceeds(
-      rules.connectAs('organizer').collection(`${BOOKING_PATH}/riders`).get(),
+      rules
+        .connectClient('organizer')
+        .collection(`${BOOKING_PATH}/riders`)
+        .get(),
     ));
 
   it('denies a rider the list of riders', () =>
     assertFails(
-      rules.connectAs('first').collection(`${BOOKING_PATH}/riders`).get(),
+      rules.connectClient('first').collection(`${BOOKING_PATH}/riders`).get(),
     ));
 
   it.each(['organizer', 'first', 'other', null])(

@@ -25,13 +25,13 @@ beforeEach(() =>
 
 describe.each([...publicPaths, 'operators/operator-1'])('%s', path => {
   it('allows a read by any signed-in user', () =>
-    assertSucceeds(rules.connectAs('other').doc(path).get()));
+    assertSucceeds(rules.connectClient('other').doc(path).get()));
 
   it('denies a read by a signed-out client', () =>
-    assertFails(rules.connectAs(null).doc(path).get()));
+    assertFails(rules.connectClient(null).doc(path).get()));
 
   it('denies a read by an account from another Auth provider', () =>
-    assertFails(rules.connectAs('other', 'password').doc(path).get()));
+    assertFails(rules.connectClient('other', 'password').doc(path).get()));
 
   it.each(['other', null])('denies every write by %s', userId =>
     rules.assertWritesDenied(userId, path, {private: false}),
@@ -40,10 +40,10 @@ describe.each([...publicPaths, 'operators/operator-1'])('%s', path => {
 
 describe.each(privatePaths)('%s', path => {
   it('allows a read by a user with FleetAccess', () =>
-    assertSucceeds(rules.connectAs('member').doc(path).get()));
+    assertSucceeds(rules.connectClient('member').doc(path).get()));
 
   it.each(['other', null])('denies a read by %s', userId =>
-    assertFails(rules.connectAs(userId).doc(path).get()),
+    assertFails(rules.connectClient(userId).doc(path).get()),
   );
 
   it('denies every write by a user with FleetAccess', () =>
@@ -54,20 +54,20 @@ describe('queries by a user without FleetAccess', () => {
   it('allows listing the public fleets', () =>
     assertSucceeds(
       rules
-        .connectAs('other')
+        .connectClient('other')
         .collection('fleets')
         .where('private', '==', false)
         .get(),
     ));
 
   it('denies listing all fleets', () =>
-    assertFails(rules.connectAs('other').collection('fleets').get()));
+    assertFails(rules.connectClient('other').collection('fleets').get()));
 
   it("denies listing a private fleet's bikes", () =>
     assertFails(
-      rules.connectAs('other').collection('fleets/private/bikes').get(),
+      rules.connectClient('other').collection('fleets/private/bikes').get(),
     ));
 
   it('denies a collection-group query on bikes', () =>
-    assertFails(rules.connectAs('other').collectionGroup('bikes').get()));
+    assertFails(rules.connectClient('other').collectionGroup('bikes').get()));
 });

@@ -13,7 +13,7 @@ const share = {
 const position = {lastLat: 45.5, lastLng: -122.6, updatedAt: 1000};
 
 function getShareDocument(userId: string | null) {
-  return rules.connectAs(userId).doc(SHARE_PATH);
+  return rules.connectClient(userId).doc(SHARE_PATH);
 }
 
 it('denies a rider the creation of a share', () =>
@@ -33,7 +33,7 @@ describe('an active share', () => {
   it("denies another user a query on the ride's shares", () =>
     assertFails(
       rules
-        .connectAs('other')
+        .connectClient('other')
         .collection('locationShares')
         .where('rideId', '==', 'ride-1')
         .where('active', '==', true)

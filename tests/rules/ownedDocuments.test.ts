@@ -33,16 +33,16 @@ describe.each([
   );
 
   it('allows a read by the owner', () =>
-    assertSucceeds(rules.connectAs('owner').doc(path).get()));
+    assertSucceeds(rules.connectClient('owner').doc(path).get()));
 
   it('denies a read by another user', () =>
-    assertFails(rules.connectAs('other').doc(path).get()));
+    assertFails(rules.connectClient('other').doc(path).get()));
 
   it('denies a read by a signed-out client', () =>
-    assertFails(rules.connectAs(null).doc(path).get()));
+    assertFails(rules.connectClient(null).doc(path).get()));
 
   it("denies a read by the owner's id from another Auth provider", () =>
-    assertFails(rules.connectAs('owner', 'password').doc(path).get()));
+    assertFails(rules.connectClient('owner', 'password').doc(path).get()));
 
   it.each(['owner', 'other', null])('denies every write by %s', userId =>
     rules.assertWritesDenied(userId, path, data),
@@ -52,7 +52,7 @@ describe.each([
 describe.each(OWNED_COLLECTIONS)('a query on %s', name => {
   function queryDocumentsByOwner(userId: string) {
     return rules
-      .connectAs(userId)
+      .connectClient(userId)
       .collection(name)
       .where('userId', '==', 'owner')
       .get();
@@ -65,7 +65,7 @@ describe.each(OWNED_COLLECTIONS)('a query on %s', name => {
     assertFails(queryDocumentsByOwner('other')));
 
   it('is denied without a filter', () =>
-    assertFails(rules.connectAs('owner').collection(name).get()));
+    assertFails(rules.connectClient('owner').collection(name).get()));
 });
 
 it.each(['id_front', 'id_selfie'])(
@@ -73,14 +73,14 @@ it.each(['id_front', 'id_selfie'])(
   async kind => {
     await rules.seedDocuments({'photos/photo-1': {userId: 'owner', kind}});
 
-    await assertFails(rules.connectAs('owner').doc('photos/photo-1').get());
+    await assertFails(rules.connectClient('owner').doc('photos/photo-1').get());
   },
 );
 
 it.each(['photos', 'reservations'])('denies the owner a query on %s', name =>
   assertFails(
     rules
-      .connectAs('owner')
+      .connectClient('owner')
       .collection(name)
       .where('userId', '==', 'owner')
       .get(),

@@ -24,7 +24,7 @@ describe.each([
   beforeEach(() => rules.seedDocuments({[path]: data}));
 
   it.each(['owner', 'other', null])('denies a read by %s', userId =>
-    assertFails(rules.connectAs(userId).doc(path).get()),
+    assertFails(rules.connectClient(userId).doc(path).get()),
   );
 
   it.each(['owner', 'other', null])('denies every write by %s', userId =>

@@ -11,7 +11,7 @@ const SERVER_ONLY_FIELDS = Object.keys(
 );
 
 function getUserDocument(userId: string | null) {
-  return rules.connectAs(userId).doc('users/owner');
+  return rules.connectClient(userId).doc('users/owner');
 }
 
 describe('users/{userId}', () => {
@@ -25,7 +25,7 @@ describe('users/{userId}', () => {
   );
 
   it('denies listing users', () =>
-    assertFails(rules.connectAs('owner').collection('users').get()));
+    assertFails(rules.connectClient('owner').collection('users').get()));
 
   it.each([
     {name: 'New Name'},
@@ -70,17 +70,24 @@ describe('users/{userId}/notifications', () => {
   );
 
   it('allows the owner to set readAt', () =>
-    assertSucceeds(rules.connectAs('owner').doc(path).update({readAt: 1000})));
+    assertSucceeds(
+      rules.connectClient('owner').doc(path).update({readAt: 1000}),
+    ));
 
   it('denies a readAt that is not an instant', () =>
-    assertFails(rules.connectAs('owner').doc(path).update({readAt: 'now'})));
+    assertFails(
+      rules.connectClient('owner').doc(path).update({readAt: 'now'}),
+    ));
 
   it('denies a change of another field along with readAt', () =>
     assertFails(
-      rules.connectAs('owner').doc(path).update({readAt: 1000, title: 'Other'}),
+      rules
+        .connectClient('owner')
+        .doc(path)
+        .update({readAt: 1000, title: 'Other'}),
     ));
 
   it.each(['other', null])('denies %s a change of readAt', userId =>
-    assertFails(rules.connectAs(userId).doc(path).update({readAt: 1000})),
+    assertFails(rules.connectClient(userId).doc(path).update({readAt: 1000})),
   );
 });

@@ -47,7 +47,7 @@ async function assertUserInvariants(
   ]);
   const entries = ledger.docs.map(entry => entry.data());
   const receipts = receiptSnapshot.docs.map(receipt => receipt.data());
-  const sumForUser = (items: {customerId: string; amountCents: number}[]) =>
+  const sumUserAmounts = (items: {customerId: string; amountCents: number}[]) =>
     sumCents(
       items
         .filter(item => item.customerId === user.id)
@@ -56,7 +56,7 @@ async function assertUserInvariants(
 
   assertEqualPairs(`user ${user.id}`, {
     'processor charges less refunds equal the card entries': [
-      sumForUser(refunds) - sumForUser(charges),
+      sumUserAmounts(refunds) - sumUserAmounts(charges),
       sumEntries(entries, 'card'),
     ],
     'walletBalanceCents equals the wallet entries': [

@@ -55,7 +55,7 @@ export async function sendCommand(
   endDetails: EndDetails | null = null,
 ): Promise<Ride> {
   const ride = await loadRide(backend, id);
-  const sendAt = (timeMs: number) =>
+  const sendCommandAt = (timeMs: number) =>
     submitEvent(backend, ride, {
       kind: 'command',
       action,
@@ -63,9 +63,9 @@ export async function sendCommand(
       expiresAt: timeMs + COMMAND_LIFETIME_MS,
       endDetails,
     });
-  const reply = await sendAt(backend.dependencies.getCurrentTimeMs());
+  const reply = await sendCommandAt(backend.dependencies.getCurrentTimeMs());
   return reply.lockResult?.error === 'invalid_expiry'
-    ? (await sendAt(reply.lockResult.lockTimeMs)).ride
+    ? (await sendCommandAt(reply.lockResult.lockTimeMs)).ride
     : reply.ride;
 }
 

@@ -28,7 +28,7 @@ export function setUpRules() {
   afterAll(() => environment.cleanup());
 
   /** A null `userId` is a signed-out client. */
-  function connectAs(
+  function connectClient(
     userId: string | null,
     provider: 'custom' | 'password' = 'custom',
   ) {
@@ -57,11 +57,11 @@ export function setUpRules() {
     path: string,
     data: object,
   ) {
-    const document = connectAs(userId).doc(path);
+    const document = connectClient(userId).doc(path);
     await assertFails(document.update(data));
     await assertFails(document.delete());
     await assertFails(document.parent.doc('new-document').set(data));
   }
 
-  return {connectAs, seedDocuments, assertWritesDenied};
+  return {connectClient, seedDocuments, assertWritesDenied};
 }

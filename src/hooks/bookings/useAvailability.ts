@@ -22,13 +22,13 @@ interface Selection {
   nowMs: number;
 }
 
-export type Availability = {remainingCount?: number} & (
+export type BookingAvailability = {remainingCount?: number} & (
   | {kind: 'incomplete' | 'refused'; message: string}
   | {kind: 'bookable'; windowLabel: string; priceCents: number}
 );
 
 /** Judges the form as it is filled in. `remainingCount` is absent until the server has answered. */
-export function useAvailability(selection: Selection): Availability {
+export function useAvailability(selection: Selection): BookingAvailability {
   const {pricing, period, quantity} = selection;
   const availability = checkSelection(selection);
   const {currentData: quote} = useGetBookingQuoteQuery(
@@ -61,7 +61,7 @@ function checkSelection({
   period,
   quantity,
   nowMs,
-}: Selection): Availability {
+}: Selection): BookingAvailability {
   if (!fleet || !pricing) {
     return {kind: 'incomplete', message: 'Choose a fleet and a bike type.'};
   }

@@ -26,7 +26,7 @@ const MAX_BIKE_COUNT = 30;
 const MIN_MOVEMENT_METERS = 25;
 
 export function useNearbyBikes() {
-  const showTab = useTabNavigation();
+  const openTab = useTabNavigation();
   const nowMs = useCurrentTime(AVAILABILITY_INTERVAL_MS);
   const coupons = useSavedCoupons();
   const [sortOrder, setSortOrder] = useState<'nearest' | 'cheapest'>('nearest');
@@ -66,9 +66,9 @@ export function useNearbyBikes() {
     setSortOrder,
     durationMinutes,
     setDurationMinutes,
-    openMap: () => showTab(ScreenName.Map),
+    openMap: () => openTab(ScreenName.Map),
     openBike: ({bike, position}: MapBike) =>
-      showTab(ScreenName.Map, {bike: getBikeKey(bike), center: position}),
+      openTab(ScreenName.Map, {bike: getBikeKey(bike), center: position}),
   };
 }
 

@@ -22,7 +22,7 @@ const RESCAN_DELAY_MS = 2 * SECOND_MS;
 export function useScanner() {
   const {clock, haptics} = useServices();
   const navigation = useAppNavigation();
-  const showTab = useTabNavigation();
+  const openTab = useTabNavigation();
   const openRide = useOpenRide();
   const camera = useScannerCamera();
   const [findBikeByCode, {isLoading}] = useFindBikeByCodeMutation();
@@ -44,7 +44,7 @@ export function useScanner() {
 
   function openBike(bike: Bike) {
     form.reset();
-    showTab(ScreenName.Map, {bike: getBikeKey(bike)});
+    openTab(ScreenName.Map, {bike: getBikeKey(bike)});
   }
 
   function showError(message: string) {

@@ -15,6 +15,6 @@ export function useRideQueue() {
     dismissRejectedEvent(eventId: string) {
       dispatch(rejectedEventDismissed(eventId));
     },
-    syncNow: () => dispatch(syncRideEvents()),
+    syncEvents: () => dispatch(syncRideEvents()),
   };
 }

@@ -27,7 +27,7 @@ export function useAlerts() {
       }
       dispatch(linkReceived(target));
     },
-    async markAllRead() {
+    async markAllAlertsRead() {
       const {error} = await markAllNotificationsRead(userId);
       if (error) {
         showToast({tone: 'error', message: getFailureMessage(error)});

@@ -13,7 +13,7 @@ import {
 } from '../../redux/features/support/pendingFeedbackSlice';
 import {useAppDispatch, useAppSelector} from '../useStore';
 
-const RETRY_DELAY_MS = 15 * SECOND_MS;
+const RETRY_INTERVAL_MS = 15 * SECOND_MS;
 
 /** Sends stored feedback once the phone is online and its ride has synced. */
 export function useFeedbackSync(): void {
@@ -35,7 +35,7 @@ export function useFeedbackSync(): void {
       }
     };
     sendRequest();
-    const retryTimer = setInterval(sendRequest, RETRY_DELAY_MS);
+    const retryTimer = setInterval(sendRequest, RETRY_INTERVAL_MS);
     return () => clearInterval(retryTimer);
   }, [canSend, dispatch, request, submitFeedback]);
 }

@@ -8,12 +8,12 @@ interface PayAtUnlockNoteProps {
 }
 
 export function PayAtUnlockNote({terms}: PayAtUnlockNoteProps) {
-  const formatMoney = useMoneyFormat();
+  const formatCents = useMoneyFormat();
 
   return (
     <Banner
       title="You pay at the first unlock"
-      message={`The total is ${formatMoney(calculateMaxBookingTotal(terms))} at most, less the coupons and credit you have then. If nobody rides, you pay nothing.`}
+      message={`The total is ${formatCents(calculateMaxBookingTotal(terms))} at most, less the coupons and credit you have then. If nobody rides, you pay nothing.`}
     />
   );
 }

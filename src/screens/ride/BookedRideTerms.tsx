@@ -14,7 +14,7 @@ interface BookedRideTermsProps {
 
 export function BookedRideTerms({bookingId, pricing}: BookedRideTermsProps) {
   const user = useUser();
-  const formatMoney = useMoneyFormat();
+  const formatCents = useMoneyFormat();
   const booking = useOpenBookings().value?.find(({id}) => id === bookingId);
 
   return (
@@ -25,12 +25,12 @@ export function BookedRideTerms({bookingId, pricing}: BookedRideTermsProps) {
         title="Included in your booking"
         subtitle={
           booking &&
-          `Until ${formatWindowEnd(booking)}, then ${formatMoney(pricing.perMinuteCents)} a minute`
+          `Until ${formatWindowEnd(booking)}, then ${formatCents(pricing.perMinuteCents)} a minute`
         }
       />
       {booking && !booking.isPaid && booking.organizerId === user.id && (
         <Banner
-          message={`Unlocking pays for the booking: ${formatMoney(booking.priceCents)} before coupons and tax.`}
+          message={`Unlocking pays for the booking: ${formatCents(booking.priceCents)} before coupons and tax.`}
         />
       )}
     </>

@@ -12,11 +12,11 @@ interface RideCostProps {
 }
 
 export function RideCost({ride, ...textProps}: RideCostProps) {
-  const formatMoney = useMoneyFormat();
+  const formatCents = useMoneyFormat();
   const costCents = useRideMeterValue(ride, selectCostCents);
   return (
     <Text maxFontSizeMultiplier={1.4} {...textProps}>
-      {formatMoney(costCents)}
+      {formatCents(costCents)}
     </Text>
   );
 }

@@ -17,13 +17,13 @@ interface RideMeterPanelProps {
 }
 
 export function RideMeterPanel({ride}: RideMeterPanelProps) {
-  const formatMoney = useMoneyFormat();
+  const formatCents = useMoneyFormat();
   const isCapped = useRideMeterValue(ride, selectIsCapped);
   const isPaused = ride.state === 'paused';
   useAnnouncement(isPaused ? 'Ride paused' : 'Riding');
 
   function describeRate(): string {
-    const rate = `${formatMoney(ride.pricing.perMinuteCents)} a minute`;
+    const rate = `${formatCents(ride.pricing.perMinuteCents)} a minute`;
     if (ride.bookingWindowEnd !== null) {
       return `Booked until ${formatInstant(ride.bookingWindowEnd, 'weekdayTime', ride.timezone)}, then ${rate}`;
     }

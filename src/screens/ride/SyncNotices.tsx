@@ -17,7 +17,7 @@ const EVENT_NOUNS: Record<RideEventAction, string> = {
 
 /** The ride events that wait to sync, and those that the server rejected. */
 export function SyncNotices() {
-  const {queuedEvents, rejectedEvents, dismissRejectedEvent, syncNow} =
+  const {queuedEvents, rejectedEvents, dismissRejectedEvent, syncEvents} =
     useRideQueue();
   const isOnline = useAppSelector(selectIsOnline);
   const queuedNouns = queuedEvents.map(({action}) => EVENT_NOUNS[action]);
@@ -38,7 +38,9 @@ export function SyncNotices() {
           icon={CloudOff}
           title="Waiting to sync"
           message={`Saved on this phone: ${queuedNouns.join(', ')}. The wait doesn’t change what you pay.`}
-          action={isOnline ? {label: 'Sync now', onPress: syncNow} : undefined}
+          action={
+            isOnline ? {label: 'Sync now', onPress: syncEvents} : undefined
+          }
         />
       )}
     </>

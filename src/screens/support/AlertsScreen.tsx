@@ -12,7 +12,7 @@ import {ScreenName} from '../../routes/screenName';
 import {AlertRow} from './AlertRow';
 
 export function AlertsScreen() {
-  const {alerts, hasUnreadAlerts, openAlert, markAllRead} = useAlerts();
+  const {alerts, hasUnreadAlerts, openAlert, markAllAlertsRead} = useAlerts();
   const navigation = useAppNavigation();
   const nowMs = useCurrentTime(MINUTE_MS);
 
@@ -36,7 +36,7 @@ export function AlertsScreen() {
           <Button
             variant="secondary"
             label="Mark all as read"
-            onPress={markAllRead}
+            onPress={markAllAlertsRead}
           />
         )
       }>

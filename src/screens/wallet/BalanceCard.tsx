@@ -9,14 +9,14 @@ import {useUser} from '../../hooks/useUser';
 
 export function BalanceCard() {
   const {walletBalanceCents} = useUser();
-  const formatAmount = useMoneyFormat();
+  const formatCents = useMoneyFormat();
 
   return (
     <Card style={styles.card}>
       <View accessible role="summary" style={styles.text}>
         <Text color="panelTextSecondary">Wallet balance</Text>
         <Text variant="largeTitle" color="panelText">
-          {formatAmount(walletBalanceCents)}
+          {formatCents(walletBalanceCents)}
         </Text>
         <Text variant="caption" color="panelTextSecondary">
           Used before your card, at every operator.

@@ -12,16 +12,16 @@ interface CouponRowProps {
 
 export function CouponRow({coupon}: CouponRowProps) {
   const navigation = useAppNavigation();
-  const formatAmount = useMoneyFormat();
+  const formatCents = useMoneyFormat();
   const {amountOffCents, minSpendCents, operatorName, receiptId} = coupon;
   const color = coupon.state === 'saved' ? 'primary' : 'textSecondary';
   const discount =
     amountOffCents === null
       ? `${coupon.percentOff}%`
-      : formatAmount(amountOffCents);
+      : formatCents(amountOffCents);
   const operatorTerm = operatorName ? `${operatorName} only` : 'Any operator';
   const spendTerm = minSpendCents
-    ? `\nMinimum spend ${formatAmount(minSpendCents)}`
+    ? `\nMinimum spend ${formatCents(minSpendCents)}`
     : '';
 
   return (

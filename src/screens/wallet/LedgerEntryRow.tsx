@@ -17,7 +17,7 @@ interface LedgerEntryRowProps {
 
 export function LedgerEntryRow({entry}: LedgerEntryRowProps) {
   const navigation = useAppNavigation();
-  const formatAmount = useMoneyFormat();
+  const formatCents = useMoneyFormat();
   const {amountCents, receiptId, description, sourceLabel} = entry;
   const isCredit = amountCents > 0;
   const date = formatInstant(entry.createdAt, 'date');
@@ -26,7 +26,7 @@ export function LedgerEntryRow({entry}: LedgerEntryRowProps) {
     <ListRow
       {...getIconAndTitle(entry)}
       subtitle={`${description}\n${date} · ${sourceLabel ?? 'Wallet'}`}
-      value={`${isCredit ? '+' : ''}${formatAmount(amountCents)}`}
+      value={`${isCredit ? '+' : ''}${formatCents(amountCents)}`}
       valueColor={isCredit ? 'success' : 'text'}
       onPress={
         receiptId

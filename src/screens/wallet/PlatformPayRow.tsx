@@ -6,9 +6,7 @@ import {usePendingPress} from '../../components/usePendingPress';
 import {colors} from '../../constants/theme';
 import {useMoneyFormat} from '../../hooks/useMoneyFormat';
 import type {PlatformPayProvider} from '../../services/platformPay';
-
-/** The total on the native sheet, which cannot show zero. */
-const SHEET_TOTAL_CENTS = 1;
+import {SHEET_TOTAL_CENTS} from '../../services/platformPay';
 
 interface PlatformPayRowProps {
   provider: PlatformPayProvider;
@@ -16,14 +14,14 @@ interface PlatformPayRowProps {
 }
 
 export function PlatformPayRow({provider, onPress}: PlatformPayRowProps) {
-  const formatAmount = useMoneyFormat();
+  const formatCents = useMoneyFormat();
   const {isPending, handlePress} = usePendingPress(onPress);
 
   return (
     <ListRow
       icon={SmartphoneNfc}
       title={PAYMENT_METHOD_KIND_LABELS[provider]}
-      subtitle={`It shows ${formatAmount(SHEET_TOTAL_CENTS)} to check your card. You aren’t charged.`}
+      subtitle={`It shows ${formatCents(SHEET_TOTAL_CENTS)} to check your card. You aren’t charged.`}
       trailing={
         isPending && (
           <ActivityIndicator aria-label="Adding" color={colors.primary} />

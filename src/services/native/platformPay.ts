@@ -8,7 +8,7 @@ import {
 import {Platform} from 'react-native';
 import {z} from 'zod';
 import type {PlatformPaySettings} from '../../config/appSettings';
-import type {PlatformPayService} from '../platformPay';
+import {type PlatformPayService, SHEET_TOTAL_CENTS} from '../platformPay';
 
 const SUPPORTED_NETWORKS = [
   SupportedNetworkEnum.Visa,
@@ -17,8 +17,7 @@ const SUPPORTED_NETWORKS = [
   SupportedNetworkEnum.Discover,
 ];
 
-// PaymentRequest rejects a total of zero. The token is only saved; this amount is not charged.
-const NOMINAL_AMOUNT = '0.01';
+const NOMINAL_AMOUNT = (SHEET_TOTAL_CENTS / 100).toFixed(2);
 
 // PaymentRequest requires a currency, which the availability check does not use.
 const AVAILABILITY_CHECK_CURRENCY = 'USD';

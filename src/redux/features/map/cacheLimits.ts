@@ -14,7 +14,7 @@ export const MAX_JSON_LENGTHS = {
 const MAX_BOUNDARY_POINT_COUNT = 500;
 
 /** Keeps items in order, and skips each one that would exceed `maxJsonLength`. */
-export function takeWithinJsonLength<Item extends {jsonLength: number}>(
+export function takeItemsWithinJsonLength<Item extends {jsonLength: number}>(
   items: Item[],
   maxJsonLength: number,
 ): Item[] {

@@ -10,7 +10,7 @@ import {
   addJsonLength,
   downsampleBoundary,
   MAX_JSON_LENGTHS,
-  takeWithinJsonLength,
+  takeItemsWithinJsonLength,
 } from './cacheLimits';
 
 /** What one listener covers: a cell of a fleet, or without `cell` the whole fleet. */
@@ -48,7 +48,7 @@ export const mapCacheSlice = createSlice({
     fleetsReceived(state, {payload: fleets}: PayloadAction<FleetListing[]>) {
       const fleetIds = new Set(fleets.map(({id}) => id));
       const isAccessible = ({fleetId}: ListenerScope) => fleetIds.has(fleetId);
-      state.fleets = takeWithinJsonLength(
+      state.fleets = takeItemsWithinJsonLength(
         fleets.map(({boundary, ...fleet}) =>
           addJsonLength({...fleet, boundary: downsampleBoundary(boundary)}),
         ),
@@ -133,7 +133,7 @@ function mergeSnapshots<Model>(
   const olderSnapshots = storedSnapshots.filter(
     snapshot => !receivedKeys.has(getScopeKey(snapshot)),
   );
-  return takeWithinJsonLength(
+  return takeItemsWithinJsonLength(
     [...newSnapshots, ...olderSnapshots],
     maxJsonLength,
   );

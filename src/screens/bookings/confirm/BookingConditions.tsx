@@ -14,12 +14,12 @@ interface BookingConditionsProps {
 export function BookingConditions({
   quote: {terms, pricing, outOfAreaFeeCents, requiresId},
 }: BookingConditionsProps) {
-  const formatMoney = useMoneyFormat();
+  const formatCents = useMoneyFormat();
   const nowMs = useBookingTime();
   const cap =
     pricing.dailyCapCents === null
       ? ''
-      : `, up to ${formatMoney(pricing.dailyCapCents)} a day`;
+      : `, up to ${formatCents(pricing.dailyCapCents)} a day`;
 
   return (
     <Card>
@@ -31,9 +31,9 @@ export function BookingConditions({
         Extra charges
       </Text>
       <Text color="textSecondary">
-        {`Riding after ${formatWindowEnd(terms)} costs ${formatMoney(pricing.perMinuteCents)} a minute${cap}.`}
+        {`Riding after ${formatWindowEnd(terms)} costs ${formatCents(pricing.perMinuteCents)} a minute${cap}.`}
         {outOfAreaFeeCents > 0 &&
-          ` Ending a ride outside a parking area costs ${formatMoney(outOfAreaFeeCents)}.`}
+          ` Ending a ride outside a parking area costs ${formatCents(outOfAreaFeeCents)}.`}
         {terms.quantity > 1 && ' You pay this for your riders too.'}
       </Text>
       {requiresId && (

@@ -4,7 +4,7 @@ import {Button} from '../../../components/Button';
 import {getFailureMessage} from '../../../constants/refusalMessages';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useMoneyFormat} from '../../../hooks/useMoneyFormat';
-import {ScreenName} from '../../../routes/screenName';
+import {AddPaymentMethodButton} from '../../wallet/AddPaymentMethodButton';
 
 interface ConfirmBookingFooterProps {
   quote: BookingQuote;
@@ -22,7 +22,7 @@ export function ConfirmBookingFooter({
   onConfirm,
 }: ConfirmBookingFooterProps) {
   const navigation = useAppNavigation();
-  const formatMoney = useMoneyFormat();
+  const formatCents = useMoneyFormat();
 
   if (terms.quantity > remainingCount) {
     return (
@@ -39,12 +39,7 @@ export function ConfirmBookingFooter({
     );
   }
   if (isCardMissing) {
-    return (
-      <Button
-        label="Add payment method"
-        onPress={() => navigation.navigate(ScreenName.AddPaymentMethod)}
-      />
-    );
+    return <AddPaymentMethodButton />;
   }
   const isCardChargedNow =
     terms.payMode === 'prepaid' && checkout.cardCents > 0;
@@ -56,7 +51,7 @@ export function ConfirmBookingFooter({
       <Button
         label={
           isCardChargedNow
-            ? `Book and pay ${formatMoney(checkout.cardCents)}`
+            ? `Book and pay ${formatCents(checkout.cardCents)}`
             : 'Confirm booking'
         }
         isDisabled={isQuoteLoading}

@@ -9,7 +9,7 @@ interface RefundRowsProps {
 
 /** What a cancellation would return to each source. */
 export function RefundRows({receipt}: RefundRowsProps) {
-  const formatMoney = useMoneyFormat();
+  const formatCents = useMoneyFormat();
   const {cardCents, walletCents} = getRefundableAmounts(receipt);
 
   return (
@@ -18,14 +18,14 @@ export function RefundRows({receipt}: RefundRowsProps) {
         <DetailRow
           isOnPanel
           label={`To ${receipt.paymentMethodLabel}`}
-          value={formatMoney(cardCents)}
+          value={formatCents(cardCents)}
         />
       )}
       {walletCents > 0 && (
         <DetailRow
           isOnPanel
           label="To your wallet"
-          value={formatMoney(walletCents)}
+          value={formatCents(walletCents)}
         />
       )}
       {receipt.appliedCoupons.map(({code}) => (

@@ -3,11 +3,11 @@ import {Button} from '../../../components/Button';
 import {FieldError} from '../../../components/FieldError';
 import {Text} from '../../../components/Text';
 import {spacing} from '../../../constants/theme';
-import type {Availability} from '../../../hooks/bookings/useAvailability';
+import type {BookingAvailability} from '../../../hooks/bookings/useAvailability';
 import {useMoneyFormat} from '../../../hooks/useMoneyFormat';
 
 interface NewBookingFooterProps {
-  availability: Availability;
+  availability: BookingAvailability;
   onReview(): unknown;
 }
 
@@ -15,7 +15,7 @@ export function NewBookingFooter({
   availability,
   onReview,
 }: NewBookingFooterProps) {
-  const formatMoney = useMoneyFormat();
+  const formatCents = useMoneyFormat();
 
   return (
     <>
@@ -31,7 +31,7 @@ export function NewBookingFooter({
         <View accessible style={styles.summary}>
           <Text color="textSecondary">{availability.windowLabel}</Text>
           <Text variant="bodyStrong">
-            {`${formatMoney(availability.priceCents)} + tax`}
+            {`${formatCents(availability.priceCents)} + tax`}
           </Text>
         </View>
       )}

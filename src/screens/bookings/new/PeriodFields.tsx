@@ -34,15 +34,15 @@ export function PeriodFields({
   pricing,
   nowMs,
 }: PeriodFieldsProps) {
-  const formatMoney = useMoneyFormat();
+  const formatCents = useMoneyFormat();
   const {value: period, onChange} = useController({
     control,
     name: 'period',
   }).field;
   const descriptions = pricing && {
-    half_day: `${formatMoney(pricing.halfDayCents)} a bike for ${HALF_DAY_HOURS} hours`,
-    full_day: `${formatMoney(pricing.fullDayCents)} a bike until midnight`,
-    multi_day: `${formatMoney(pricing.fullDayCents)} a bike, then ${formatMoney(pricing.perExtraDayCents)} a day`,
+    half_day: `${formatCents(pricing.halfDayCents)} a bike for ${HALF_DAY_HOURS} hours`,
+    full_day: `${formatCents(pricing.fullDayCents)} a bike until midnight`,
+    multi_day: `${formatCents(pricing.fullDayCents)} a bike, then ${formatCents(pricing.perExtraDayCents)} a day`,
   };
 
   return (
