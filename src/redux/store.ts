@@ -56,7 +56,7 @@ export function createAppStore(services: Services) {
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: {extraArgument},
-        // Both checks walk every stored bike on each action.
+        // Both checks traverse every stored bike on each action.
         immutableCheck: false,
         serializableCheck: false,
       })

@@ -68,3 +68,8 @@ export async function loadRequiredDocument<Model>(
   }
   return model;
 }
+
+export async function deleteDocuments(query: Query<unknown>): Promise<void> {
+  const {docs} = await query.select().get();
+  await Promise.all(docs.map(({ref}) => ref.delete()));
+}

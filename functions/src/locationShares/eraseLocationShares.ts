@@ -1,5 +1,6 @@
 import {Filter} from 'firebase-admin/firestore';
 import type {Dependencies} from '../core/dependencies';
+import {deleteDocuments} from '../core/firestore';
 import {getLocationSharesRef} from './locationShares';
 
 /** Deletes the shares that name the user as the rider or as the viewer. */
@@ -7,14 +8,12 @@ export async function eraseLocationShares(
   {firestore}: Dependencies,
   userId: string,
 ): Promise<void> {
-  const {docs} = await getLocationSharesRef(firestore)
-    .where(
+  await deleteDocuments(
+    getLocationSharesRef(firestore).where(
       Filter.or(
         Filter.where('userId', '==', userId),
         Filter.where('viewerUserId', '==', userId),
       ),
-    )
-    .select()
-    .get();
-  await Promise.all(docs.map(({ref}) => ref.delete()));
+    ),
+  );
 }

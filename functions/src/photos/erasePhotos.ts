@@ -1,13 +1,10 @@
 import type {Dependencies} from '../core/dependencies';
+import {deleteDocuments} from '../core/firestore';
 import {getPhotosRef} from './photoReferences';
 
 export async function erasePhotos(
   {firestore}: Dependencies,
   userId: string,
 ): Promise<void> {
-  const {docs} = await getPhotosRef(firestore)
-    .where('userId', '==', userId)
-    .select()
-    .get();
-  await Promise.all(docs.map(({ref}) => ref.delete()));
+  await deleteDocuments(getPhotosRef(firestore).where('userId', '==', userId));
 }

@@ -1,5 +1,5 @@
-import type {Query} from 'firebase-admin/firestore';
 import type {Dependencies} from '../core/dependencies';
+import {deleteDocuments} from '../core/firestore';
 import {getOutgoingMailRef} from '../mail/outbox';
 import {getNotificationsRef} from '../notifications/queueNotification';
 import {getFeedbackRef} from './feedback';
@@ -30,9 +30,4 @@ export async function eraseSupportData(
         .where('mentionedUserId', '==', userId),
     ].map(deleteDocuments),
   );
-}
-
-async function deleteDocuments(query: Query<unknown>): Promise<void> {
-  const {docs} = await query.select().get();
-  await Promise.all(docs.map(({ref}) => ref.delete()));
 }

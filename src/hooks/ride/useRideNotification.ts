@@ -16,7 +16,7 @@ const SAMPLE_INTERVAL_MS = 2 * SECOND_MS;
 /** Keeps the ongoing system notification equal to the meter. No preference turns it off. */
 export function useRideNotification(): void {
   const {clock, rideNotification} = useServices();
-  const formatMoney = useMoneyFormat();
+  const formatCents = useMoneyFormat();
   const offsetMs = useAppSelector(selectLockClockOffsetMs);
   const {status: permissionStatus, requestPermission} =
     usePermission('notifications');
@@ -57,7 +57,7 @@ export function useRideNotification(): void {
           bikeLabel: formatBikeName(ride.bikeType, ride.bikeCode),
           isPaused: ride.state === 'paused',
           riddenMs: ridingMs,
-          formattedCost: formatMoney(costCents),
+          formattedCost: formatCents(costCents),
         })
         .catch(logFailure);
     };
@@ -67,7 +67,7 @@ export function useRideNotification(): void {
   }, [
     clock,
     foregroundCount,
-    formatMoney,
+    formatCents,
     isUnderway,
     offsetMs,
     permissionStatus,
