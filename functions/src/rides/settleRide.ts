@@ -20,12 +20,12 @@ import {createRevision} from './updateRide';
 export async function settleRide(
   dependencies: Dependencies,
   knownRide: Ride,
+  {isPhoneSynced = false} = {},
 ): Promise<Ride> {
   const {configuration, firestore, getCurrentTimeMs} = dependencies;
-  if (
-    !isSettlementDue(knownRide) ||
-    getCurrentTimeMs() < getEarliestSettlementTime(knownRide)
-  ) {
+  const isAwaitingPhone =
+    !isPhoneSynced && getCurrentTimeMs() < getEarliestSettlementTime(knownRide);
+  if (!isSettlementDue(knownRide) || isAwaitingPhone) {
     return knownRide;
   }
   const rideRef = getRideRef(firestore, knownRide.id);

@@ -28,8 +28,12 @@ export async function submitRideEvent(
           lockResult: null,
         };
 
+  // The app sends a command only when its queue is empty.
+  const isPhoneSynced = event.kind === 'command';
   // The event is stored, so it succeeds even if `reconcileRides` has to settle later.
-  const settledRide = await settleRide(dependencies, ride).catch(error => {
+  const settledRide = await settleRide(dependencies, ride, {
+    isPhoneSynced,
+  }).catch(error => {
     logger.error(`Settling ride ${rideId} failed`, error);
     return ride;
   });

@@ -1,19 +1,18 @@
 import {isBookingImminent} from '../../../domain/booking';
 import type {Booking} from '../../../domain/schemas/booking';
-import type {Bike} from '../../../domain/schemas/fleet';
 import {useUser} from '../useUser';
 import {useOpenBookings} from './useOpenBookings';
 
-/** The booking that would cover `bike` after a short wait or an accepted invite. */
+/** The booking that would cover such a bike after a short wait or an accepted invite. */
 export function useImminentBooking(
-  bike: Bike,
+  {fleetId, bikeType}: Pick<Booking, 'fleetId' | 'bikeType'>,
   nowMs: number,
 ): Booking | undefined {
   const userId = useUser().id;
   return useOpenBookings().value?.find(
     booking =>
-      booking.fleetId === bike.fleetId &&
-      booking.bikeType === bike.type &&
+      booking.fleetId === fleetId &&
+      booking.bikeType === bikeType &&
       isBookingImminent(booking, userId, nowMs),
   );
 }

@@ -1,26 +1,16 @@
 import {useState} from 'react';
 import {getBikeStatus} from '../../../domain/bikeStatus';
-import {isBikeHeldBy} from '../../../domain/reservation';
 import type {Bike, Fleet, Pricing} from '../../../domain/schemas/fleet';
-import {
-  getStartBlocker,
-  type StartBlocker,
-} from '../../../domain/startRequirements';
 import {getFailureMessage} from '../../constants/refusalMessages';
-import {selectIsOnline} from '../../redux/features/deviceSlice';
 import {ScreenName} from '../../routes/screenName';
 import {useUnlockableBooking} from '../bookings/useUnlockableBooking';
-import {useReservation} from '../reservations/useReservation';
 import {useReserveBike} from '../reservations/useReserveBike';
-import {useOpenRide} from '../ride/useOpenRide';
 import {useStartFixes} from '../ride/useStartFixes';
 import {useAppNavigation} from '../useAppNavigation';
-import {useAppSelector} from '../useStore';
 import {useUser} from '../useUser';
 import {formatClosure} from './bikeLabels';
 import {getBikeKey} from './mapBikes';
-
-type Blocker = StartBlocker | 'ride_in_progress' | 'no_connection';
+import {type AppStartBlocker, useStartBlocker} from './useStartBlocker';
 
 export interface BikeActionsInput {
   bike: Bike;
@@ -41,27 +31,19 @@ export function useBikeActions({
   const navigation = useAppNavigation();
   const fixes = useStartFixes();
   const user = useUser();
-  const hasOpenRide = useOpenRide() !== null;
-  const isOnline = useAppSelector(selectIsOnline);
   const booking = useUnlockableBooking({
     fleetId: fleet.id,
     bikeType: bike.type,
   });
   const isReserved = getBikeStatus(bike, nowMs) === 'reserved';
-  const isReservedByUser = isBikeHeldBy(bike, useReservation());
+  const blocker = useStartBlocker({
+    bike,
+    fleet,
+    isBooked: booking !== null,
+    nowMs,
+  });
   const {reserveBike, refusal} = useReserveBike(getBikeKey(bike));
   const [isConfirming, setIsConfirming] = useState(false);
-
-  function getBlocker(): Blocker | null {
-    if (hasOpenRide) {
-      return 'ride_in_progress';
-    }
-    const isBooked = booking !== null;
-    return isOnline
-      ? getStartBlocker({user, fleet, bike, isBooked, isReservedByUser, nowMs})
-      : 'no_connection';
-  }
-  const blocker = getBlocker();
 
   function startRide() {
     setIsConfirming(false);
@@ -82,7 +64,7 @@ export function useBikeActions({
   }
 
   const isIdPending = user.idStatus === 'pending';
-  const messages: Partial<Record<Blocker, string | null>> = {
+  const messages: Partial<Record<AppStartBlocker, string | null>> = {
     bike_unavailable: isReserved ? 'This bike is reserved.' : null,
     fleet_closed: formatClosure(fleet, nowMs),
     id_required: isIdPending ? 'Your ID is still being checked.' : null,

@@ -10,9 +10,13 @@ import {
 } from '../../redux/features/reservations/reservationSlice';
 import {ScreenName} from '../../routes/screenName';
 import {showOutcome} from '../bookings/showOutcome';
+import {useBookingTime} from '../bookings/useBookingTime';
+import {useImminentBooking} from '../bookings/useImminentBooking';
 import {useUnlockableBooking} from '../bookings/useUnlockableBooking';
 import {useBike} from '../map/useBike';
 import {useBikeDistance} from '../map/useBikeDistance';
+import {useFleet} from '../map/useFleet';
+import {useStartBlocker} from '../map/useStartBlocker';
 import {useAppNavigation, useTabNavigation} from '../useAppNavigation';
 import {useCurrentTime} from '../useCurrentTime';
 import {useAppDispatch, useAppSelector} from '../useStore';
@@ -27,10 +31,14 @@ export function useReservationCard(reservation: Reservation) {
   const [sendCancellation] = useCancelReservationMutation();
   const [isConfirming, setIsConfirming] = useState(false);
   const booking = useUnlockableBooking(reservation);
+  const imminentBooking = useImminentBooking(reservation, useBookingTime());
+  const {fleet} = useFleet(fleetId);
   const {value: bike, status: bikeStatus} = useBike(reservation);
   const {position, distanceMeters, isFarAway} = useBikeDistance(bike);
   const nowMs =
     useCurrentTime(SECOND_MS) + useAppSelector(selectServerClockOffsetMs);
+  const isBooked = booking !== null;
+  const blocker = useStartBlocker({bike, fleet, isBooked, nowMs});
   // The stored copy of the bike can be older than the reservation.
   const liveBike = bikeStatus === 'ready' ? bike : undefined;
   const isOutdated = nowMs > expiresAt + EXPIRY_NOTICE_DURATION_MS;
@@ -57,6 +65,17 @@ export function useReservationCard(reservation: Reservation) {
     });
   }
 
+  function requestStart() {
+    // The Bike Sheet explains each of these and offers its remedy.
+    if (blocker || (imminentBooking && !isBooked)) {
+      showBike();
+    } else if (isFarAway) {
+      setIsConfirming(true);
+    } else {
+      openStartScreen();
+    }
+  }
+
   async function cancelReservation() {
     const {error} = await sendCancellation({reservationId: id});
     // The reply to an earlier request can have been lost.
@@ -70,9 +89,10 @@ export function useReservationCard(reservation: Reservation) {
     status: getReservationStatus(reservation, liveBike, nowMs),
     remainingMs: expiresAt - nowMs,
     distanceMeters,
+    isBooked,
     isConfirming,
     showBike,
-    requestStart: isFarAway ? () => setIsConfirming(true) : openStartScreen,
+    requestStart,
     confirmStart: openStartScreen,
     cancelStart: () => setIsConfirming(false),
     cancelReservation,

@@ -9,12 +9,16 @@ import {
 import {useReserveBikeMutation} from '../../redux/api/reservationsApi';
 import {serverClockMeasured} from '../../redux/features/reservations/reservationSlice';
 import {useStartFixes} from '../ride/useStartFixes';
+import {usePermission} from '../usePermission';
 import {useServices} from '../useServices';
 import {useAppDispatch} from '../useStore';
+import {useUser} from '../useUser';
 
 export function useReserveBike(bikeKey: BikeKey) {
   const dispatch = useAppDispatch();
   const {clock, haptics} = useServices();
+  const {notifPrefs} = useUser();
+  const {requestPermission} = usePermission('notifications');
   const fixes = useStartFixes();
   const [sendRequest, {error}] = useReserveBikeMutation();
   const failure = error && convertToRequestFailure(error);
@@ -27,6 +31,10 @@ export function useReserveBike(bikeKey: BikeKey) {
         serverClockMeasured(data.serverTimeMs - clock.getCurrentTimeMs()),
       );
       haptics.triggerFeedback('success');
+      // The expiry reminder needs it, and a first-time rider has not been asked yet.
+      if (notifPrefs.ride) {
+        requestPermission();
+      }
     }
   }
 

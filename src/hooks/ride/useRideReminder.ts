@@ -1,7 +1,9 @@
-import {useEffect} from 'react';
+import {useEffect, useMemo} from 'react';
 import {getRideReminderTime} from '../../../domain/rideProgress';
 import {selectLockClockOffsetMs} from '../../redux/features/ride/selectors';
 import type {Reminder} from '../../services/reminders';
+import {useReservationReminder} from '../reservations/useReservationReminder';
+import {usePermission} from '../usePermission';
 import {useServices} from '../useServices';
 import {useAppSelector} from '../useStore';
 import {useUser} from '../useUser';
@@ -16,31 +18,40 @@ const PAUSED_TEXT = {
   body: 'The bike has been held for you for an hour. Resume your ride, or end it if you’ve finished.',
 };
 
-/** Schedules the reminder of a ride that is left running or paused. */
+/** Schedules the reminder of a ride that is left running or paused, or of a reservation that is about to expire. */
 export function useRideReminder(): void {
   const {reminders} = useServices();
-  const {notifPrefs} = useUser();
-  const offsetMs = useAppSelector(selectLockClockOffsetMs);
-  const ride = useOpenRide();
-  const lockTimeMs = ride && notifPrefs.ride ? getRideReminderTime(ride) : null;
-  const text = ride?.state === 'paused' ? PAUSED_TEXT : RUNNING_TEXT;
+  const isEnabled = useUser().notifPrefs.ride;
+  const {status: permissionStatus} = usePermission('notifications');
+  const reservationReminder = useReservationReminder();
+  const reminder = useOpenRideReminder() ?? reservationReminder;
 
+  // Depends on permissionStatus, because iOS can reject a reminder scheduled without the permission.
   useEffect(() => {
-    const rideReminders: Reminder[] =
-      lockTimeMs === null
-        ? []
-        : [
-            {
-              id: 'open-ride',
-              ...text,
-              target: {kind: 'ride'},
-              triggerAt: lockTimeMs - offsetMs,
-            },
-          ];
     reminders
-      .replaceReminders('ride', rideReminders)
+      .replaceReminders('ride', isEnabled && reminder ? [reminder] : [])
       .catch(error =>
         console.warn('Scheduling the ride reminder failed:', error),
       );
-  }, [lockTimeMs, offsetMs, reminders, text]);
+  }, [isEnabled, permissionStatus, reminder, reminders]);
+}
+
+function useOpenRideReminder(): Reminder | null {
+  const offsetMs = useAppSelector(selectLockClockOffsetMs);
+  const ride = useOpenRide();
+  const lockTimeMs = ride && getRideReminderTime(ride);
+  const text = ride?.state === 'paused' ? PAUSED_TEXT : RUNNING_TEXT;
+
+  return useMemo(
+    () =>
+      lockTimeMs === null
+        ? null
+        : {
+            id: 'open-ride',
+            ...text,
+            target: {kind: 'ride'},
+            triggerAt: lockTimeMs - offsetMs,
+          },
+    [lockTimeMs, offsetMs, text],
+  );
 }

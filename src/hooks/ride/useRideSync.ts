@@ -3,10 +3,14 @@ import {encodeCell} from '../../../domain/cells';
 import {SECOND_MS} from '../../../domain/time';
 import {useWatchLatestRideQuery} from '../../redux/api/ridesApi';
 import {selectIsOnline} from '../../redux/features/deviceSlice';
+import {requestSettlement} from '../../redux/features/ride/requestSettlement';
 import {syncRideEvents} from '../../redux/features/ride/rideQueue';
 import {recoverRideSession} from '../../redux/features/ride/rideSession';
 import {rideReceived} from '../../redux/features/ride/rideSlice';
-import {selectQueuedEvents} from '../../redux/features/ride/selectors';
+import {
+  selectLatestRide,
+  selectQueuedEvents,
+} from '../../redux/features/ride/selectors';
 import {updateRideGeometry} from '../../redux/features/ride/updateRideGeometry';
 import {useAppForeground} from '../useAppForeground';
 import {useListener} from '../useListener';
@@ -25,6 +29,7 @@ export function useRideSync(): void {
   const isOnline = useAppSelector(selectIsOnline);
   useRideListener();
   useQueueReplay(isOnline);
+  useSettlementRequest(isOnline);
   useSessionRecovery(isOnline);
   useGeometryUpdates(isOnline);
 }
@@ -54,6 +59,22 @@ function useQueueReplay(isOnline: boolean) {
     return () => clearInterval(timer);
   }, [hasQueuedEvents, isOnline, syncEvents]);
   useAppForeground(syncEvents);
+}
+
+function useSettlementRequest(isOnline: boolean) {
+  const dispatch = useAppDispatch();
+  const ride = useAppSelector(selectLatestRide);
+  const isQueueEmpty = useAppSelector(selectQueuedEvents).length === 0;
+
+  useEffect(() => {
+    const isAwaitingPhone =
+      ride?.state === 'ending' && ride.faultWaiver === 'pending';
+    if (isAwaitingPhone && isOnline && isQueueEmpty) {
+      dispatch(requestSettlement(ride)).catch(error =>
+        console.warn(`Requesting settlement of ride ${ride.id} failed:`, error),
+      );
+    }
+  }, [dispatch, isOnline, isQueueEmpty, ride]);
 }
 
 function useSessionRecovery(isOnline: boolean) {

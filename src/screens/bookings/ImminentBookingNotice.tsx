@@ -11,7 +11,10 @@ interface ImminentBookingNoticeProps {
 /** An on-demand ride keeps its rate when the window of the rider's booking opens. */
 export function ImminentBookingNotice({bike}: ImminentBookingNoticeProps) {
   const nowMs = useBookingTime();
-  const booking = useImminentBooking(bike, nowMs);
+  const booking = useImminentBooking(
+    {fleetId: bike.fleetId, bikeType: bike.type},
+    nowMs,
+  );
 
   if (!booking) {
     return null;

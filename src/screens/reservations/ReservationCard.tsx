@@ -21,8 +21,14 @@ interface ReservationCardProps {
 }
 
 export function ReservationCard({reservation}: ReservationCardProps) {
-  const {status, remainingMs, distanceMeters, isConfirming, ...actions} =
-    useReservationCard(reservation);
+  const {
+    status,
+    remainingMs,
+    distanceMeters,
+    isBooked,
+    isConfirming,
+    ...actions
+  } = useReservationCard(reservation);
   const bikeName = formatBikeName(reservation.bikeType, reservation.bikeCode);
 
   if (status !== 'active') {
@@ -85,7 +91,11 @@ export function ReservationCard({reservation}: ReservationCardProps) {
         isVisible={isConfirming}
         icon={BIKE_TYPE_ICONS[reservation.bikeType]}
         title="You’re not at the bike yet"
-        message="Once you unlock it, you pay and anyone nearby can take it."
+        message={
+          isBooked
+            ? 'Once you unlock it, anyone nearby can take it.'
+            : 'Once you unlock it, you pay and anyone nearby can take it.'
+        }
         confirmLabel="Start anyway"
         cancelLabel="Not yet"
         onConfirm={actions.confirmStart}

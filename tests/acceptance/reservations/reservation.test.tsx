@@ -1,7 +1,8 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {createFakeDevice} from '../../../dev/fakes/fakeDevice';
 import {HOUR_MS, MINUTE_MS} from '../../../domain/time';
-import {pressButton, restartApp} from '../../support/app';
+import {getUserRef} from '../../../functions/src/core/users';
+import {pressButton, pressTab, restartApp} from '../../support/app';
 import {setUpBackend} from '../../support/backend';
 import {
   flagDefaultBikeForMaintenance,
@@ -75,6 +76,39 @@ it('starts the reserved bike from the scanner and the Bike Sheet', async () => {
   await unlockBike();
 
   expect(await loadRiderReservation(backend)).toBeNull();
+});
+
+it('opens the Bike Sheet from Start when a requirement is unmet', async () => {
+  await reserveFromMap();
+  await getUserRef(backend.firestore, 'rider').update({
+    outstandingBalanceCents: 400,
+  });
+  await pressTab('Wallet');
+  await screen.findAllByText(/\$4\.00/);
+
+  await pressButton('Start reserved bike');
+
+  expect(
+    await screen.findByRole('button', {name: 'Start ride'}),
+  ).toBeDisabled();
+});
+
+it("schedules a reminder 2 minutes before expiry by the phone's clock, until Cancel", async () => {
+  const device = createFakeDevice(backend);
+  const {clock, reminders} = device;
+  const getDelayMinutes = () =>
+    reminders
+      .getReminders('ride')
+      .map(({triggerAt}) =>
+        Math.round((triggerAt - clock.getCurrentTimeMs()) / MINUTE_MS),
+      );
+  clock.advanceTime(2 * HOUR_MS);
+
+  await reserveFromMap(device);
+  await waitFor(() => expect(getDelayMinutes()).toEqual([8]));
+
+  await pressButton('Cancel reservation');
+  await waitFor(() => expect(getDelayMinutes()).toEqual([]));
 });
 
 it('makes the bike available again on Cancel', async () => {

@@ -1,9 +1,10 @@
 import {screen, waitFor} from '@testing-library/react-native';
+import {MINUTE_MS} from '../../../domain/time';
 import {getProblemReportsRef} from '../../../functions/src/support/problemReports';
 import {reconcileRide} from '../../../functions/src/rides/reconcileRides';
 import {pressButton, restartApp} from '../../support/app';
 import {setUpBackend} from '../../support/backend';
-import {configureLock} from '../../support/lockSimulator';
+import {advanceLockClocks, configureLock} from '../../support/lockSimulator';
 import {DEFAULT_BLE_ID} from '../../support/rideScenario';
 import {
   advanceMinutes,
@@ -70,6 +71,32 @@ it("ends for free over Bluetooth, although the lock's log is read first", async 
     faultWaiver: 'granted',
     totalCents: 0,
   });
+});
+
+it('bills an ordinary short ride without delay when the reply to its end was lost', async () => {
+  await openEndScreen();
+  const {id: rideId} = await waitForRideState(backend, 'active');
+  await configureLock(backend, DEFAULT_BLE_ID, {fault: 'lost_reply'});
+  await pressButton('Lock and end ride');
+  await screen.findByText('Lock via Bluetooth');
+  await configureLock(backend, DEFAULT_BLE_ID, {fault: null});
+
+  await reconcileRide(backend.dependencies, rideId);
+
+  expect(await waitForRideState(backend, 'ended')).toMatchObject({
+    totalCents: 130,
+  });
+});
+
+it('does not charge after promising a waiver by a phone clock that was set back', async () => {
+  const device = await openEndScreen();
+  device.network.setMode('offline');
+  await advanceLockClocks(backend, 10 * MINUTE_MS);
+
+  await endWithFault();
+  await pressButton('Lock via Bluetooth');
+
+  expect(await screen.findByText('Your ride hasn’t ended')).toBeOnTheScreen();
 });
 
 it('stays free when the lock will not close until after the deadline', async () => {

@@ -115,6 +115,16 @@ it('charges a rider who reports a fault and rides on', async () => {
   expect(await endRide(server, ride)).toMatchObject({totalCents: 400});
 });
 
+it('bills an ordinary short ride in the request that ends it', async () => {
+  const ride = await startActiveRide(server);
+  setMinute(server, 1);
+
+  expect(await endRide(server, ride)).toMatchObject({
+    state: 'ended',
+    totalCents: 130,
+  });
+});
+
 it('needs faultWaiverSeconds in the pricing', async () => {
   await seedFleet(server);
 

@@ -1,0 +1,28 @@
+import {useMemo} from 'react';
+import {formatBikeName} from '../../../domain/format';
+import {MINUTE_MS} from '../../../domain/time';
+import {selectServerClockOffsetMs} from '../../redux/features/reservations/reservationSlice';
+import type {Reminder} from '../../services/reminders';
+import {useAppSelector} from '../useStore';
+import {useReservation} from './useReservation';
+
+const LEAD_TIME_MINUTES = 2;
+
+export function useReservationReminder(): Reminder | null {
+  const reservation = useReservation();
+  const offsetMs = useAppSelector(selectServerClockOffsetMs);
+
+  return useMemo(() => {
+    if (!reservation) {
+      return null;
+    }
+    const {bikeType, bikeCode, expiresAt} = reservation;
+    return {
+      id: 'reservation',
+      title: `Your reservation ends in ${LEAD_TIME_MINUTES} minutes`,
+      body: `After that, anyone can take ${formatBikeName(bikeType, bikeCode)}.`,
+      target: {kind: 'map'},
+      triggerAt: expiresAt - LEAD_TIME_MINUTES * MINUTE_MS - offsetMs,
+    };
+  }, [offsetMs, reservation]);
+}
