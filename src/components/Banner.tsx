@@ -7,6 +7,7 @@ import {Text} from './Text';
 import {TONE_ICONS, type Tone} from './tones';
 import type {IconComponent} from './types';
 import {useAnnouncement} from './useAnnouncement';
+import {useIsLargeText} from './useIsLargeText';
 
 // A longer label would leave too little width for the message on a 320-point screen.
 const MAX_INLINE_ACTION_LENGTH = 9;
@@ -17,6 +18,7 @@ interface BannerProps {
   title?: string;
   message: string;
   action?: ButtonAction;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
   onDismiss?(): void;
 }
@@ -27,13 +29,16 @@ export function Banner({
   title,
   message,
   action,
+  maxFontSizeMultiplier,
   style,
   onDismiss,
 }: BannerProps) {
   const isError = tone === 'error';
+  const isLargeText = useIsLargeText();
   const isActionInline =
     action !== undefined &&
     action.label.length <= MAX_INLINE_ACTION_LENGTH &&
+    !isLargeText &&
     !title &&
     !onDismiss;
   useAnnouncement(isError ? message : null);
@@ -53,11 +58,14 @@ export function Banner({
           <Icon color={colors[tone]} size={sizes.icon} />
           <View style={styles.text}>
             {title ? (
-              <Text variant="bodyStrong" color={tone}>
+              <Text
+                variant="bodyStrong"
+                color={tone}
+                maxFontSizeMultiplier={maxFontSizeMultiplier}>
                 {title}
               </Text>
             ) : null}
-            <Text>{message}</Text>
+            <Text maxFontSizeMultiplier={maxFontSizeMultiplier}>{message}</Text>
           </View>
         </View>
         {isActionInline && <Button variant="link" {...action} />}

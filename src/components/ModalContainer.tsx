@@ -9,6 +9,7 @@ const ANIMATION_DURATION_MS = 220;
 interface ModalContainerProps {
   isVisible: boolean;
   position: 'bottom' | 'center';
+  backdropOpacity?: number;
   children: ReactNode;
   onClose(): void;
   onHidden?(): void;
@@ -18,6 +19,7 @@ interface ModalContainerProps {
 export function ModalContainer({
   isVisible,
   position,
+  backdropOpacity = 1,
   children,
   onClose,
   onHidden,
@@ -34,7 +36,7 @@ export function ModalContainer({
       backdropTransitionInTiming={ANIMATION_DURATION_MS}
       backdropTransitionOutTiming={ANIMATION_DURATION_MS}
       backdropColor={colors.overlay}
-      backdropOpacity={1}
+      backdropOpacity={backdropOpacity}
       statusBarTranslucent
       onBackdropPress={onClose}
       onBackButtonPress={onClose}

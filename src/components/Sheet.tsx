@@ -6,6 +6,7 @@ import {colors, radii, spacing} from '../constants/theme';
 import {IconButton} from './IconButton';
 import {ModalContainer} from './ModalContainer';
 import {Text} from './Text';
+import {useIsLargeText} from './useIsLargeText';
 
 interface SheetProps {
   isVisible: boolean;
@@ -13,8 +14,9 @@ interface SheetProps {
   subtitle?: string;
   /** Rendered before the title, such as an `IconDisc`. */
   leading?: ReactNode;
-  /** Pinned below the scrolling content. */
+  /** Pinned below the scrolling content; with large text, it scrolls too. */
   footer?: ReactNode;
+  backdropOpacity?: number;
   children?: ReactNode;
   onClose(): void;
   /** Called after the closing animation. iOS cannot present another modal or the camera before then. */
@@ -27,21 +29,24 @@ export function Sheet({
   subtitle,
   leading,
   footer,
+  backdropOpacity,
   children,
   onClose,
   onHidden,
 }: SheetProps) {
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
 
   return (
     <ModalContainer
       isVisible={isVisible}
       position="bottom"
+      backdropOpacity={backdropOpacity}
       onClose={onClose}
       onHidden={onHidden}>
       <View style={[styles.sheet, {paddingBottom: insets.bottom + spacing.md}]}>
         <View style={styles.header}>
-          {leading}
+          {!isLargeText && leading}
           <View style={styles.titles}>
             <Text role="heading" variant="heading" maxFontSizeMultiplier={1.4}>
               {title}
@@ -67,8 +72,11 @@ export function Sheet({
           alwaysBounceVertical={false}
           contentContainerStyle={styles.content}>
           {children}
+          {isLargeText && footer}
         </ScrollView>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer && !isLargeText ? (
+          <View style={styles.footer}>{footer}</View>
+        ) : null}
       </View>
     </ModalContainer>
   );

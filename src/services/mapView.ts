@@ -8,6 +8,7 @@ export type PinTone = 'available' | 'reserved' | 'unavailable' | 'stale';
 
 export type MapMarkerAppearance =
   | {kind: 'bike'; bikeType: BikeType; tone: PinTone; isPrivate: boolean}
+  | {kind: 'selectedBike'; bikeType: BikeType}
   | {kind: 'cluster'; bikeCount: number; tone: PinTone}
   | {kind: 'fleet'; name: string; bikeCount: number | null; isPrivate: boolean}
   | {kind: 'rider'};

@@ -54,6 +54,10 @@
   translate: -50% -100%;
 }
 
+.marker[data-kind='selectedBike'] {
+  z-index: 1;
+}
+
 /* react-native-web ignores thumbColor on a checked Switch. */
 div:has(> input[role='switch']) > div:nth-child(2) {
   background-color: var(--text) !important;

@@ -3,6 +3,7 @@ import type {FleetListing} from '../../../domain/fleetListing';
 import {formatBikeName, formatCount} from '../../../domain/format';
 import {getBoundsCenter} from '../../../domain/geofence';
 import type {Bounds, Position} from '../../../domain/schemas/common';
+import type {BikeKey} from '../../../domain/schemas/fleet';
 import {sortByNumber} from '../../../domain/sortByNumber';
 import type {MapMarker, PinTone} from '../../services/mapView';
 import type {BikeCluster} from './bikeClusters';
@@ -75,6 +76,23 @@ function createBikeMarker({
       isPrivate: fleet.private,
     },
   };
+}
+
+/** Replaces the marker of the cluster that contains the bike with the selected pin. */
+export function highlightBike(
+  markers: MapMarker[],
+  clusters: BikeCluster[],
+  {fleetId, bikeId}: BikeKey,
+): MapMarker[] {
+  const isSelected = ({bike}: MapBike) =>
+    bike.fleetId === fleetId && bike.id === bikeId;
+  const cluster = clusters.find(({bikes}) => bikes.some(isSelected));
+  const bikeType = cluster?.bikes.find(isSelected)?.bike.type;
+  return markers.map(marker =>
+    bikeType && marker.id === cluster?.id
+      ? {...marker, appearance: {kind: 'selectedBike', bikeType}}
+      : marker,
+  );
 }
 
 /** One label for each of `fleets`, with the fleet's id. `bikeCounts` has the same order. */

@@ -1,8 +1,8 @@
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
-import {createBounds} from '../../../domain/bounds';
+import {createBounds, getBoundsDiagonalMeters} from '../../../domain/bounds';
 import type {FleetListing} from '../../../domain/fleetListing';
 import {getBoundsCenter} from '../../../domain/geofence';
-import type {Bounds} from '../../../domain/schemas/common';
+import type {Bounds, Position} from '../../../domain/schemas/common';
 import {showToast} from '../../config/toast';
 import {
   selectLastChosenFleetId,
@@ -16,12 +16,15 @@ import {useAppDispatch, useAppSelector} from '../useStore';
 
 const RIDER_VIEW_RADIUS_METERS = 400;
 const FLEET_VIEW_RADIUS_METERS = 600;
+/** From the top of the view to a point between the filters and the Bike Sheet. */
+const SELECTED_PIN_TOP_RATIO = 0.3;
 
 /** Opens on the rider's position, or without one on the last chosen of `fleets`. */
 export function useMapCamera(fleets: FleetListing[]) {
   const {location} = useServices();
   const dispatch = useAppDispatch();
-  const hasView = useAppSelector(selectViewBounds) !== null;
+  const viewBounds = useAppSelector(selectViewBounds);
+  const hasView = viewBounds !== null;
   const lastChosenFleetId = useAppSelector(selectLastChosenFleetId);
   const {status, requestPermission, enablePermission} =
     usePermission('location');
@@ -43,6 +46,22 @@ export function useMapCamera(fleets: FleetListing[]) {
   function showBounds(bounds: Bounds) {
     hasTargetRef.current = true;
     moveCamera(bounds);
+  }
+
+  /** Keeps the zoom level, unless the view's diagonal exceeds `maxDiagonalMeters`. */
+  function showAboveSheet({lat, lng}: Position, maxDiagonalMeters = Infinity) {
+    if (!viewBounds) {
+      return;
+    }
+    const scale = Math.min(
+      1,
+      maxDiagonalMeters / getBoundsDiagonalMeters(viewBounds),
+    );
+    const height = (viewBounds.north - viewBounds.south) * scale;
+    const width = (viewBounds.east - viewBounds.west) * scale;
+    const north = lat + height * SELECTED_PIN_TOP_RATIO;
+    const west = lng - width / 2;
+    showBounds({north, west, south: north - height, east: west + width});
   }
 
   async function locateRider() {
@@ -90,6 +109,7 @@ export function useMapCamera(fleets: FleetListing[]) {
     isLocationDenied,
     showsUserLocation: status === 'granted',
     showBounds,
+    showAboveSheet,
     showFleet: (fleet: FleetListing) => showBounds(getFleetView(fleet)),
     locateRider,
     handleBoundsChange: (bounds: Bounds) => dispatch(viewBoundsChanged(bounds)),

@@ -1,7 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {
-  createBounds,
   getBoundsDiagonalMeters,
   getBoundsDistanceMeters,
 } from '../../../domain/bounds';
@@ -19,12 +18,13 @@ import {useCurrentTime} from '../useCurrentTime';
 import {useAppDispatch, useAppSelector} from '../useStore';
 import type {BikeCluster} from './bikeClusters';
 import {formatClosure} from './bikeLabels';
-import {AVAILABILITY_INTERVAL_MS} from './mapBikes';
+import {AVAILABILITY_INTERVAL_MS, getBikePosition} from './mapBikes';
+import {highlightBike} from './mapMarkers';
 import {useMapCamera} from './useMapCamera';
 import {type MapFeed, type MapFilter, useMapFeed} from './useMapFeed';
 import {useMapSelection} from './useMapSelection';
 
-const BIKE_VIEW_RADIUS_METERS = 120;
+const BIKE_VIEW_DIAGONAL_METERS = 500;
 const CLUSTER_VIEW_MARGIN_METERS = 50;
 /** Zooming in would not separate bikes that are closer together. */
 const MIN_CLUSTER_DIAGONAL_METERS = 80;
@@ -64,9 +64,17 @@ export function useMapScreen() {
     setFilter(current => ({...current, bikeType}));
   }
 
+  function selectBike(bike: Bike) {
+    const position = getBikePosition(bike);
+    selection.selectBike(bike);
+    if (position) {
+      camera.showAboveSheet(position);
+    }
+  }
+
   function openCluster({bikes, bounds}: BikeCluster) {
     if (bikes.length === 1) {
-      selection.selectBike(bikes[0].bike);
+      selectBike(bikes[0].bike);
     } else if (getBoundsDiagonalMeters(bounds) < MIN_CLUSTER_DIAGONAL_METERS) {
       setBikeChoices(bikes.map(({bike}) => bike));
     } else {
@@ -94,22 +102,26 @@ export function useMapScreen() {
     }
   }, [params?.filter]);
 
-  const showBounds = useEffectEvent(camera.showBounds);
+  const showAboveSheet = useEffectEvent(camera.showAboveSheet);
   useEffect(() => {
     if (params?.center) {
       applyFilterParam({fleetId: null, bikeType: null});
-      showBounds(createBounds(params.center, BIKE_VIEW_RADIUS_METERS));
+      showAboveSheet(params.center, BIKE_VIEW_DIAGONAL_METERS);
     }
   }, [params?.center]);
 
   return {
     viewBounds,
     closure: viewBounds && getClosure(feed, viewBounds, nowMs),
+    markers: selection.sheetBikeKey
+      ? highlightBike(feed.markers, feed.clusters, selection.sheetBikeKey)
+      : feed.markers,
     feed,
     camera,
     selection,
     bikeType: filter.bikeType,
     bikeChoices,
+    selectBike,
     selectFleet,
     selectBikeType,
     handleMarkerPress,

@@ -12,6 +12,9 @@ import {BikeCondition} from './BikeCondition';
 import {BikeRate} from './BikeRate';
 import {ReturnParking} from './ReturnParking';
 
+/** Keeps the selected pin and its streets readable. */
+const BACKDROP_OPACITY = 0.25;
+
 interface BikeSheetProps {
   bikeKey: BikeKey;
   isVisible: boolean;
@@ -32,7 +35,7 @@ export function BikeSheet({bikeKey, ...sheetProps}: BikeSheetProps) {
 
   if (!offer) {
     return (
-      <Sheet {...sheetProps} title="Bike">
+      <Sheet {...sheetProps} backdropOpacity={BACKDROP_OPACITY} title="Bike">
         <AsyncContent status={status} hasContent={false} onRetry={retry}>
           <EmptyState
             illustration="bike"
@@ -48,6 +51,7 @@ export function BikeSheet({bikeKey, ...sheetProps}: BikeSheetProps) {
   return (
     <Sheet
       {...sheetProps}
+      backdropOpacity={BACKDROP_OPACITY}
       title={formatBikeName(bike.type, bike.qrCode)}
       subtitle={formatSubtitle(fleet, distanceMeters)}
       leading={<IconDisc icon={BIKE_TYPE_ICONS[bike.type]} />}

@@ -7,6 +7,9 @@ import {spacing} from '../../constants/theme';
 import type {MapFeed} from '../../hooks/map/useMapFeed';
 import type {Closure} from '../../hooks/map/useMapScreen';
 
+/** Three banners at a larger scale would cover a small phone's map. */
+const MAX_FONT_SCALE = 1.3;
+
 interface MapBannersProps {
   feed: MapFeed;
   closure: Closure | null;
@@ -26,6 +29,7 @@ export function MapBanners({
     <View style={styles.banners}>
       {status === 'offline' && (
         <Banner
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           tone="warning"
           icon={WifiOff}
           message="Offline – availability may be stale"
@@ -33,14 +37,22 @@ export function MapBanners({
       )}
       {status === 'error' && (
         <Banner
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           tone="warning"
           message="Couldn’t refresh – availability may be stale"
           action={{label: 'Try again', onPress: feed.retry}}
         />
       )}
-      {closure && <Banner icon={Clock} {...closure} />}
+      {closure && (
+        <Banner
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          icon={Clock}
+          {...closure}
+        />
+      )}
       {isLocationDenied && (
         <Banner
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           icon={MapPinOff}
           message="Enable location to see bikes near you."
           action={{label: 'Enable', onPress: onEnableLocation}}

@@ -28,7 +28,7 @@ export function MapScreen() {
           ref={camera.mapRef}
           style={StyleSheet.absoluteFill}
           initialBounds={viewBounds}
-          markers={feed.markers}
+          markers={map.markers}
           areas={feed.areas}
           showsUserLocation={camera.showsUserLocation}
           isInteractive
@@ -82,7 +82,7 @@ export function MapScreen() {
           bikes={map.bikeChoices}
           title={`${map.bikeChoices.length} bikes here`}
           subtitle="Match the code on the bike"
-          onChoose={selection.selectBike}
+          onChoose={map.selectBike}
           onHidden={map.clearBikeChoices}
         />
       )}

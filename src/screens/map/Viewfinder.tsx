@@ -38,7 +38,11 @@ export function Viewfinder({camera, onCodeScanned}: ViewfinderProps) {
           />
         </Svg>
       </View>
-      <Text variant="bodyStrong" align="center" style={styles.instruction}>
+      <Text
+        variant="bodyStrong"
+        align="center"
+        maxFontSizeMultiplier={1.1}
+        style={styles.instruction}>
         Point at the bike’s QR code
       </Text>
       <IconButton

@@ -50,6 +50,18 @@ it('hides the lock battery when the bike does not report it', async () => {
   expect(screen.queryByText(/Lock battery/)).not.toBeOnTheScreen();
 });
 
+it('highlights the pin of the bike in the sheet', async () => {
+  await seedFleet(backend);
+
+  await openBikeSheet();
+
+  expect(
+    screen.getByTestId('map-marker-selectedBike', {
+      includeHiddenElements: true,
+    }),
+  ).toHaveAccessibleName('E-bike 04217, Test Fleet, Available');
+});
+
 it('lets the rider choose among bikes at one coordinate', async () => {
   await seedFleet(backend, {bikes: [{}, {qrCode: '04218', batteryPct: 35}]});
   await launchApp(backend, {userId: 'rider'});

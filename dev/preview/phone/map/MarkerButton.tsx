@@ -25,6 +25,7 @@ export function MarkerButton({marker, viewport, onPress}: MarkerButtonProps) {
     <button
       aria-label={marker.accessibilityLabel}
       className={appearance.kind === 'fleet' ? 'marker' : 'marker pin'}
+      data-kind={appearance.kind}
       style={{left: x, top: y}}
       onClick={() => onPress?.(marker.id)}>
       {isPin ? (

@@ -1,6 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import {StyleSheet, Text, View} from 'react-native';
 import {formatCount} from '../../../../domain/format';
+import type {PinAppearance} from '../../../assets/markers/pinVariant';
 import {
   colors,
   mapColors,
@@ -10,9 +11,10 @@ import {
   typography,
 } from '../../../constants/theme';
 import type {MapMarkerAppearance} from '../../mapView';
+import {SelectedPin} from './SelectedPin';
 
 interface MarkerLabelProps {
-  appearance: Extract<MapMarkerAppearance, {kind: 'cluster' | 'fleet'}>;
+  appearance: Exclude<MapMarkerAppearance, PinAppearance>;
 }
 
 const MAX_DISPLAYED_COUNT = 99;
@@ -22,6 +24,9 @@ const MAX_DISPLAYED_COUNT = 99;
  * a fixed size and is not collapsed. Its text therefore does not scale.
  */
 export function MarkerLabel({appearance}: MarkerLabelProps) {
+  if (appearance.kind === 'selectedBike') {
+    return <SelectedPin bikeType={appearance.bikeType} />;
+  }
   if (appearance.kind === 'cluster') {
     const {bikeCount, tone} = appearance;
     return (

@@ -24,7 +24,7 @@ export const MarkerView = memo(
       title: isScreenReaderEnabled ? marker.accessibilityLabel : undefined,
     };
 
-    if (appearance.kind === 'cluster' || appearance.kind === 'fleet') {
+    if (appearance.kind !== 'bike' && appearance.kind !== 'rider') {
       return (
         <Marker
           // The map captures the label once, so a changed label needs a new marker.
@@ -32,7 +32,7 @@ export const MarkerView = memo(
           {...commonProps}
           // A centred cluster would lie under the head of a pin just south of it.
           anchor={appearance.kind === 'fleet' ? CENTER_ANCHOR : TIP_ANCHOR}
-          zIndex={1}
+          zIndex={appearance.kind === 'selectedBike' ? 2 : 1}
           // Android stops tracking after the label is drawn; iOS would redraw it every frame.
           tracksViewChanges={Platform.OS === 'android'}>
           <MarkerLabel appearance={appearance} />
