@@ -6,6 +6,7 @@ import {
   getAreaInCells,
   getCellsInBounds,
   getParkingAreaCells,
+  groupConsecutiveCells,
 } from './cells';
 import {offsetPosition} from './geofence';
 
@@ -48,4 +49,22 @@ it('lists a parking area in a neighbouring cell that is within the geofence tole
     'ebpbpb',
     's00000',
   ]);
+});
+
+describe('groupConsecutiveCells', () => {
+  it('joins cells across a carry and across the letters that geohashes omit', () => {
+    expect(
+      groupConsecutiveCells(['u4pruz', 'u4prv0', 'u4pru9', 'u4prub']),
+    ).toEqual([
+      ['u4pruz', 'u4prv0'],
+      ['u4pru9', 'u4prub'],
+    ]);
+  });
+
+  it('ends a range at a missing cell', () => {
+    expect(groupConsecutiveCells(['u4pru3', 'u4pru1', 'u4pru0'])).toEqual([
+      ['u4pru3'],
+      ['u4pru0', 'u4pru1'],
+    ]);
+  });
 });

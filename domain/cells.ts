@@ -6,9 +6,11 @@ import {
 } from './geofence';
 import type {Bounds, Position} from './schemas/common';
 import type {Geofence} from './schemas/fleet';
+import {sortByNumber} from './sortByNumber';
 
 /** A cell is a 6-character geohash: about 1.2 × 0.6 km at the equator. */
 const CELL_PRECISION = 6;
+const BITS_PER_CHARACTER = 5;
 const CELL_WIDTH_DEGREES = 360 / 2 ** 15;
 const CELL_HEIGHT_DEGREES = 180 / 2 ** 15;
 
@@ -38,4 +40,30 @@ export function getParkingAreaCells(polygon: Geofence): string[] {
   return getCellsInBounds(
     expandBounds(getGeofenceBounds(polygon), GEOFENCE_TOLERANCE_METERS),
   );
+}
+
+/**
+ * Splits `cells` into sorted ranges of consecutive geohashes. The range that
+ * contains the earliest element of `cells` comes first.
+ */
+export function groupConsecutiveCells(cells: string[]): string[][] {
+  const ranges: string[][] = [];
+  let previousIndex = -Infinity;
+  for (const cell of [...cells].sort()) {
+    const index = getCellIndex(cell);
+    if (index === previousIndex + 1) {
+      ranges.at(-1)?.push(cell);
+    } else {
+      ranges.push([cell]);
+    }
+    previousIndex = index;
+  }
+  return sortByNumber(ranges, range =>
+    cells.findIndex(cell => range.includes(cell)),
+  );
+}
+
+function getCellIndex(cell: string): number {
+  const {lat, lng} = getCellCenter(cell);
+  return ngeohash.encode_int(lat, lng, CELL_PRECISION * BITS_PER_CHARACTER);
 }

@@ -15,7 +15,7 @@ export interface FleetListing extends Fleet {
   bounds: Bounds;
 }
 
-/** The scope of one map listener. */
+/** The unit in which the map requests and stores data. */
 export interface FleetCell {
   fleetId: string;
   cell: string;

@@ -69,7 +69,7 @@ export const QUERIES_BY_FILE: Record<string, string[][]> = {
   ],
   'functions/src/support/forwardProblemReport.ts': [['problemReports', 'nextForwardAt <=']],
   'src/redux/api/bikesApi.ts': [
-    ['bikes', 'geohash =='],
+    ['bikes', 'geohash >=', 'geohash <='],
     ['bikes', 'type ==', 'status =='],
     ['bikes', 'status ==', 'reservedUntil <='],
     ['bikes', 'type ==', 'status ==', 'reservedUntil <='],
@@ -82,7 +82,7 @@ export const QUERIES_BY_FILE: Record<string, string[][]> = {
   ],
   'src/redux/api/fleetsApi.ts': [
     ['fleets', 'private =='],
-    ['parkingAreas', 'cells array-contains'],
+    ['parkingAreas', 'cells array-contains-any'],
   ],
   'src/redux/api/historyApi.ts': [
     ['receipts', 'userId ==', 'isInHistory ==', 'createdAt desc'],

@@ -18,7 +18,7 @@ import {connectFirebaseClient} from './firebaseClient';
 import {waitUntil} from './waitUntil';
 
 const NO_FILTER = {fleetId: null, bikeType: null};
-/** The emulator scans the whole fleet for each cell, which takes minutes in a large city. */
+/** The emulator scans the whole fleet for each query, which takes minutes in a large city. */
 const LOAD_TIMEOUT_MS = 600_000;
 const INDEX_ENTRIES_PER_COUNT_READ = 1000;
 const RENDERER_OPTIONS = {
@@ -150,12 +150,19 @@ function hasLoaded({status, markers}: MapFeed): boolean {
   );
 }
 
-/** `data` is a count or a listener's state. Firestore bills an empty result as one read. */
+/**
+ * `data` is a count or a listener's state. Firestore bills an empty result as one
+ * read. Each cell counts as its own query, which is an upper bound for a batch.
+ */
 function countReads(data: unknown): number {
   if (typeof data === 'number') {
     // The second query counts expired reservations.
     return Math.max(1, Math.ceil(data / INDEX_ENTRIES_PER_COUNT_READ)) + 1;
   }
   const value = (data as ListenerState<unknown> | undefined)?.value;
+  if (typeof value === 'boolean') {
+    // The connection listener shares the operators' query.
+    return 0;
+  }
   return Array.isArray(value) ? Math.max(1, value.length) : 1;
 }

@@ -6,7 +6,6 @@ import type {Bike, ParkingArea, Pricing} from '../../../domain/schemas/fleet';
 import {bikesApi} from '../../redux/api/bikesApi';
 import {fleetsApi} from '../../redux/api/fleetsApi';
 import type {ListenerState} from '../../redux/api/listeners';
-import {selectIsOnline} from '../../redux/features/deviceSlice';
 import {
   bikesReceived,
   getScopeKey,
@@ -21,6 +20,7 @@ import {
 import type {RootState} from '../../redux/store';
 import {useLoadStatus} from '../useLoadStatus';
 import {useAppDispatch, useAppSelector} from '../useStore';
+import {useIsFeedOnline} from './useIsFeedOnline';
 import {type QueryEndpoint, useQueries} from './useQueries';
 
 interface DocumentSource<Scope, Model> {
@@ -57,7 +57,7 @@ export function useFleetDocuments<Scope extends ListenerScope, Model>(
   isActive = true,
 ) {
   const dispatch = useAppDispatch();
-  const isOnline = useAppSelector(selectIsOnline);
+  const isOnline = useIsFeedOnline();
   const listeners = useQueries(source.endpoint, scopes, {isActive});
 
   const {receivedSnapshots, failedKeys, pendingKeys} = useMemo(

@@ -12,6 +12,7 @@ import {useLoadStatus} from '../useLoadStatus';
 import {useAppSelector} from '../useStore';
 import {useUser} from '../useUser';
 import {combineStatuses} from './combineStatuses';
+import {useIsFeedOnline} from './useIsFeedOnline';
 import {useQueries} from './useQueries';
 
 /**
@@ -23,6 +24,7 @@ export function useFleets() {
   const publicFleets = useListener(useWatchPublicFleetsQuery());
   const privateFleets = usePrivateFleets();
   const storedFleets = useAppSelector(selectStoredFleets);
+  const isOnline = useIsFeedOnline();
 
   const liveFleets = useMemo(
     () =>
@@ -40,6 +42,7 @@ export function useFleets() {
     fleets: liveFleets ?? storedFleets,
     isStored: liveFleets === undefined,
     status: combineStatuses(
+      isOnline ? 'ready' : 'offline',
       operators.status,
       publicFleets.status,
       privateFleets.status,

@@ -6,14 +6,15 @@ import {
   query,
   where,
 } from 'firebase/firestore';
-import type {FleetCell} from '../../../domain/fleetListing';
+import {groupConsecutiveCells} from '../../../domain/cells';
 import {
   type BikeKey,
   bikeSchema,
   type BikeType,
 } from '../../../domain/schemas/fleet';
 import {baseApi} from './baseApi';
-import {defineDocumentListener, defineQueryListener} from './listeners';
+import {defineCellListener} from './cellListeners';
+import {defineDocumentListener} from './listeners';
 import {defineCallableEndpoint, defineRequestEndpoint} from './requests';
 
 interface BikeCountRequest {
@@ -34,9 +35,17 @@ export const bikesApi = baseApi.injectEndpoints({
       keepUnusedDataFor: 0,
     }),
     watchCellBikes: build.query(
-      defineQueryListener(bikeSchema, (firestore, {fleetId, cell}: FleetCell) =>
-        query(getBikesRef(firestore, fleetId), where('geohash', '==', cell)),
-      ),
+      defineCellListener({
+        schema: bikeSchema,
+        groupCells: groupConsecutiveCells,
+        getQuery: (firestore, fleetId, cells) =>
+          query(
+            getBikesRef(firestore, fleetId),
+            where('geohash', '>=', cells[0]),
+            where('geohash', '<=', cells.at(-1)),
+          ),
+        isInCell: ({geohash}, cell) => geohash === cell,
+      }),
     ),
     countAvailableBikes: build.query(
       defineRequestEndpoint(({clock, firebase}, request: BikeCountRequest) =>

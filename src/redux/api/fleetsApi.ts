@@ -1,5 +1,4 @@
-import {collection, doc, query, where} from 'firebase/firestore';
-import type {FleetCell} from '../../../domain/fleetListing';
+import {collection, doc, onSnapshot, query, where} from 'firebase/firestore';
 import {
   fleetSchema,
   operatorSchema,
@@ -8,13 +7,32 @@ import {
 } from '../../../domain/schemas/fleet';
 import {fleetAccessSchema} from '../../../domain/schemas/user';
 import {baseApi} from './baseApi';
-import {defineDocumentListener, defineQueryListener} from './listeners';
+import {defineCellListener} from './cellListeners';
+import {
+  defineDocumentListener,
+  defineListener,
+  defineQueryListener,
+} from './listeners';
+
+/** Firestore's limit for the values of `array-contains-any`. */
+const MAX_DISJUNCTION_COUNT = 30;
 
 export const fleetsApi = baseApi.injectEndpoints({
   endpoints: build => ({
     watchOperators: build.query(
       defineQueryListener(operatorSchema, (firestore, _argument: void) =>
         collection(firestore, 'operators'),
+      ),
+    ),
+    watchIsFirestoreConnected: build.query(
+      defineListener<boolean, void>((firestore, _argument, observer) =>
+        // The SDK shares this query with watchOperators, so it adds no reads.
+        onSnapshot(
+          collection(firestore, 'operators'),
+          {includeMetadataChanges: true},
+          ({metadata}) => observer.onValue(!metadata.fromCache),
+          observer.onError,
+        ),
       ),
     ),
     watchPublicFleets: build.query(
@@ -44,20 +62,31 @@ export const fleetsApi = baseApi.injectEndpoints({
       ),
     ),
     watchCellParkingAreas: build.query(
-      defineQueryListener(
-        parkingAreaSchema,
-        (firestore, {fleetId, cell}: FleetCell) =>
+      defineCellListener({
+        schema: parkingAreaSchema,
+        groupCells: chunkCells,
+        getQuery: (firestore, fleetId, cells) =>
           query(
             collection(firestore, 'fleets', fleetId, 'parkingAreas'),
-            where('cells', 'array-contains', cell),
+            where('cells', 'array-contains-any', cells),
           ),
-      ),
+        isInCell: ({cells}, cell) => cells.includes(cell),
+      }),
     ),
   }),
 });
 
 export const {
   useWatchOperatorsQuery,
+  useWatchIsFirestoreConnectedQuery,
   useWatchPublicFleetsQuery,
   useWatchFleetAccessQuery,
 } = fleetsApi;
+
+function chunkCells(cells: string[]): string[][] {
+  const chunks = [];
+  for (let index = 0; index < cells.length; index += MAX_DISJUNCTION_COUNT) {
+    chunks.push(cells.slice(index, index + MAX_DISJUNCTION_COUNT));
+  }
+  return chunks;
+}

@@ -65,7 +65,7 @@ export function defineQueryListener<Model, Argument>(
   );
 }
 
-function defineListener<Value, Argument>(
+export function defineListener<Value, Argument>(
   subscribe: (
     firestore: Firestore,
     argument: Argument,
@@ -84,8 +84,11 @@ function defineListener<Value, Argument>(
       let state = initialState;
 
       function updateState(changes: Partial<ListenerState<Value>>) {
+        const previousState = state;
         state = copyWithStructuralSharing(state, {...state, ...changes});
-        lifecycle.updateCachedData(() => state);
+        if (state !== previousState) {
+          lifecycle.updateCachedData(() => state);
+        }
       }
 
       function startListening(): Unsubscribe {

@@ -33,13 +33,22 @@ export function watchQuery<Model>(
   schema: z.ZodType<Model>,
   {onValue, onError}: SnapshotObserver<Model[]>,
 ): Unsubscribe {
+  const modelsById = new Map<string, Model[]>();
   return onSnapshot(
     firestoreQuery,
     {includeMetadataChanges: true},
     snapshot => {
+      // A snapshot can hold hundreds of bikes, so only its changes are parsed.
+      for (const {type, doc} of snapshot.docChanges()) {
+        if (type === 'removed') {
+          modelsById.delete(doc.id);
+        } else {
+          modelsById.set(doc.id, parseDocuments([doc], schema));
+        }
+      }
       // Offline, Firestore emits an empty snapshot with fromCache=true, which would clear stored data.
       if (!snapshot.metadata.fromCache) {
-        onValue(parseDocuments(snapshot.docs, schema));
+        onValue(snapshot.docs.flatMap(({id}) => modelsById.get(id) ?? []));
       }
     },
     onError,

@@ -1,4 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
+import {getApp} from 'firebase/app';
+import {disableNetwork, enableNetwork, getFirestore} from 'firebase/firestore';
 import {createFakeDevice, type FakeDevice} from '../../../dev/fakes/fakeDevice';
 import {createRectangle} from '../../../dev/seed/createGeofence';
 import {getFleetAccessRef} from '../../../functions/src/core/users';
@@ -156,6 +158,25 @@ it('shows stored bikes in grey after an offline cold start, and live ones on rec
   expect(await screen.findByTestId('map-marker-bike-stale')).toBeOnTheScreen();
 
   device.network.setMode('online');
+  expect(
+    await screen.findByTestId('map-marker-bike-available'),
+  ).toBeOnTheScreen();
+});
+
+it('shows bikes in grey while Firestore is disconnected and the phone is online', async () => {
+  await seedFleet(backend);
+  await openMap();
+  await screen.findByTestId('map-marker-bike-available');
+  const firestore = getFirestore(getApp('app-under-test'));
+
+  await disableNetwork(firestore);
+
+  expect(
+    await screen.findByText('Offline – availability may be stale'),
+  ).toBeOnTheScreen();
+  expect(screen.getByTestId('map-marker-bike-stale')).toBeOnTheScreen();
+
+  await enableNetwork(firestore);
   expect(
     await screen.findByTestId('map-marker-bike-available'),
   ).toBeOnTheScreen();
