@@ -3,7 +3,7 @@ import type {Position} from './schemas/common';
 import type {Ride} from './schemas/ride';
 import {DAY_MS, MINUTE_MS, SECOND_MS} from './time';
 
-export const FAULT_WAIVER_RADIUS_METERS = 100;
+const FAULT_WAIVER_RADIUS_METERS = 100;
 
 /** Lets a rider who accepts the offer in its last second name the fault and close the lock. */
 const GRACE_PERIOD_MS = 2 * MINUTE_MS;
@@ -23,7 +23,10 @@ export function isFaultWaiverOffered(
   ride: Ride,
   {lockTimeMs, positions}: WaiverEvidence,
 ): boolean {
-  return lockTimeMs <= getOfferDeadline(ride) && areNearStart(ride, positions);
+  return (
+    lockTimeMs <= getOfferDeadline(ride) &&
+    arePositionsNearStart(ride, positions)
+  );
 }
 
 export function canEndWithFaultWaiver(
@@ -31,7 +34,8 @@ export function canEndWithFaultWaiver(
   {lockTimeMs, positions}: WaiverEvidence,
 ): boolean {
   return (
-    lockTimeMs <= getWaivedEndDeadline(ride) && areNearStart(ride, positions)
+    lockTimeMs <= getWaivedEndDeadline(ride) &&
+    arePositionsNearStart(ride, positions)
   );
 }
 
@@ -93,12 +97,16 @@ function hasEndedWithinLimits(ride: Ride): boolean {
   // The rider is asked to move a bike with an open lock somewhere safe.
   return (
     ride.endReason === 'stuck_lock' ||
-    (areNearStart(ride, [ride.endPosition], POSITION_TOLERANCE_METERS) &&
+    (arePositionsNearStart(
+      ride,
+      [ride.endPosition],
+      POSITION_TOLERANCE_METERS,
+    ) &&
       !ride.reviewReasons.includes('position_mismatch'))
   );
 }
 
-function areNearStart(
+function arePositionsNearStart(
   {startPosition}: Ride,
   positions: WaiverEvidence['positions'],
   toleranceMeters = 0,

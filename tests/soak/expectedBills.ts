@@ -6,7 +6,7 @@ import {type FinalState, getLockLog} from './finalState';
 import {COUPONS, PRICING} from './seedSoakData';
 import type {BookingRecord, RideRecord, SoakContext} from './soakContext';
 
-export interface ExpectedBill {
+interface ExpectedBill {
   receiptId: string;
   userId: string;
   operator: Operator;

@@ -9,6 +9,7 @@ import {
   isTransientFailure,
   type RequestFailure,
 } from '../../redux/api/requestFailure';
+import {showFailureToast} from '../requestToasts';
 import {useCurrentTime} from '../useCurrentTime';
 import {useRequestId} from '../useRequestId';
 import {useServices} from '../useServices';
@@ -68,7 +69,7 @@ export function useCodeEntry({
       if (resendFailure.reason === 'code_not_sent') {
         setSentAt(clock.getCurrentTimeMs());
       }
-      showToast({tone: 'error', message: getFailureMessage(resendFailure)});
+      showFailureToast(resendFailure);
     }
   }
 

@@ -1,10 +1,10 @@
 import {useCallback} from 'react';
 import {showToast} from '../../config/toast';
-import {getFailureMessage} from '../../constants/refusalMessages';
 import {endSession} from '../../redux/api/endSession';
 import {selectQueuedPhotos} from '../../redux/features/photos/photoQueueSlice';
 import {selectHasUnfinishedRide} from '../../redux/features/ride/selectors';
 import {selectNextFeedback} from '../../redux/features/support/pendingFeedbackSlice';
+import {showFailureToast} from '../requestToasts';
 import {useAppDispatch, useAppSelector} from '../useStore';
 
 const UNFINISHED_RIDE_MESSAGE =
@@ -30,7 +30,7 @@ export function useSignOut() {
       await dispatch(endSession());
       return true;
     } catch (error) {
-      showToast({tone: 'error', message: getFailureMessage(error)});
+      showFailureToast(error);
       return false;
     }
   }, [dispatch, refusalMessage]);

@@ -5,9 +5,9 @@ import {
   useRemoveRiderMutation,
   useWatchRidersQuery,
 } from '../../redux/api/bookingsApi';
+import {showResultToast} from '../requestToasts';
 import {useListener} from '../useListener';
 import {useRequestId} from '../useRequestId';
-import {showOutcome} from './showOutcome';
 
 /** The organizer's view of the invitees. */
 export function useBookingRiders(booking: Booking) {
@@ -30,11 +30,11 @@ export function useBookingRiders(booking: Booking) {
       if (!error) {
         renewRequestId();
       }
-      showOutcome(error, `Invite sent to ${email}.`);
+      showResultToast(error, `Invite sent to ${email}.`);
     },
     async removeRider({id, email}: BookingRider) {
       const {error} = await sendRemoval({inviteId: id});
-      showOutcome(error, `Removed ${email}.`);
+      showResultToast(error, `Removed ${email}.`);
     },
   };
 }

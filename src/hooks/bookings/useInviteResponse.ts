@@ -3,10 +3,10 @@ import {
   useWatchRidersQuery,
 } from '../../redux/api/bookingsApi';
 import {ScreenName} from '../../routes/screenName';
+import {showResultToast} from '../requestToasts';
 import {useTabNavigation} from '../useAppNavigation';
 import {useListener} from '../useListener';
 import {useUser} from '../useUser';
-import {showOutcome} from './showOutcome';
 
 /** The invitee's answer to their own invite. */
 export function useInviteResponse(bookingId: string) {
@@ -22,7 +22,7 @@ export function useInviteResponse(bookingId: string) {
       return;
     }
     const {error} = await respondToInvite({inviteId, response});
-    showOutcome(error, `Invite ${response}.`);
+    showResultToast(error, `Invite ${response}.`);
     if (!error && response === 'declined') {
       openTab(ScreenName.Trips, {section: 'bookings'});
     }

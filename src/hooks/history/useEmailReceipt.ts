@@ -1,6 +1,6 @@
 import {showToast} from '../../config/toast';
-import {getFailureMessage} from '../../constants/refusalMessages';
 import {useEmailReceiptMutation} from '../../redux/api/receiptsApi';
+import {showFailureToast} from '../requestToasts';
 import {useRequestId} from '../useRequestId';
 import {useUser} from '../useUser';
 
@@ -13,7 +13,7 @@ export function useEmailReceipt(receiptId: string): () => Promise<void> {
   return async function sendReceipt() {
     const {error} = await emailReceipt({requestId, receiptId});
     if (error) {
-      showToast({tone: 'error', message: getFailureMessage(error)});
+      showFailureToast(error);
       return;
     }
     renewRequestId();

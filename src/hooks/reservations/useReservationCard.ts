@@ -9,7 +9,6 @@ import {
   selectServerClockOffsetMs,
 } from '../../redux/features/reservations/reservationSlice';
 import {ScreenName} from '../../routes/screenName';
-import {showOutcome} from '../bookings/showOutcome';
 import {useBookingTime} from '../bookings/useBookingTime';
 import {useImminentBooking} from '../bookings/useImminentBooking';
 import {useUnlockableBooking} from '../bookings/useUnlockableBooking';
@@ -17,6 +16,7 @@ import {useBike} from '../map/useBike';
 import {useBikeDistance} from '../map/useBikeDistance';
 import {useFleet} from '../map/useFleet';
 import {useStartBlocker} from '../map/useStartBlocker';
+import {showResultToast} from '../requestToasts';
 import {useAppNavigation, useTabNavigation} from '../useAppNavigation';
 import {useCurrentTime} from '../useCurrentTime';
 import {useAppDispatch, useAppSelector} from '../useStore';
@@ -26,7 +26,7 @@ const EXPIRY_NOTICE_DURATION_MS = HOUR_MS;
 export function useReservationCard(reservation: Reservation) {
   const {id, fleetId, bikeId, expiresAt} = reservation;
   const navigation = useAppNavigation();
-  const showTab = useTabNavigation();
+  const openTab = useTabNavigation();
   const dispatch = useAppDispatch();
   const [sendCancellation] = useCancelReservationMutation();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -50,7 +50,7 @@ export function useReservationCard(reservation: Reservation) {
   }, [dispatch, id, isOutdated]);
 
   function showBike() {
-    showTab(ScreenName.Map, {
+    openTab(ScreenName.Map, {
       bike: {fleetId, bikeId},
       center: position ?? undefined,
     });
@@ -82,7 +82,10 @@ export function useReservationCard(reservation: Reservation) {
     const isAlreadyCancelled =
       error &&
       convertToRequestFailure(error).reason === 'reservation_not_found';
-    showOutcome(isAlreadyCancelled ? null : error, 'Reservation cancelled.');
+    showResultToast(
+      isAlreadyCancelled ? null : error,
+      'Reservation cancelled.',
+    );
   }
 
   return {

@@ -24,7 +24,7 @@ import {useRideGeometry} from './useRideGeometry';
 const SYNC_RETRY_INTERVAL_MS = 5 * SECOND_MS;
 const RECOVERY_INTERVAL_MS = 3 * SECOND_MS;
 
-/** Keeps the stored ride and the server's ride in step, on every screen. */
+/** Synchronizes the stored ride with the server's, on every screen. */
 export function useRideSync(): void {
   const isOnline = useAppSelector(selectIsOnline);
   useRideListener();

@@ -2,12 +2,12 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
 import {v4 as createUuid} from 'uuid';
 import {locationShareFormSchema} from '../../../domain/callables/locationShares';
-import {showToast} from '../../config/toast';
 import {getFailureMessage} from '../../constants/refusalMessages';
 import {
   useCreateLocationShareMutation,
   useRevokeLocationShareMutation,
 } from '../../redux/api/locationSharesApi';
+import {showFailureToast} from '../requestToasts';
 import {useActiveShares} from './useActiveShares';
 
 export function useShareLocationForm(rideId: string) {
@@ -36,7 +36,7 @@ export function useShareLocationForm(rideId: string) {
   async function revokeShare(shareId: string) {
     const {error} = await revokeLocationShare({shareId});
     if (error) {
-      showToast({tone: 'error', message: getFailureMessage(error)});
+      showFailureToast(error);
     }
   }
 

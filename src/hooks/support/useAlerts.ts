@@ -1,12 +1,11 @@
 import type {UserNotification} from '../../../domain/schemas/notification';
-import {showToast} from '../../config/toast';
-import {getFailureMessage} from '../../constants/refusalMessages';
 import {
   useListNotificationsInfiniteQuery,
   useMarkAllNotificationsReadMutation,
   useMarkNotificationsReadMutation,
 } from '../../redux/api/notificationsApi';
 import {linkReceived} from '../../redux/features/linkSlice';
+import {showFailureToast} from '../requestToasts';
 import {usePagedList} from '../usePagedList';
 import {useAppDispatch} from '../useStore';
 import {useUser} from '../useUser';
@@ -30,7 +29,7 @@ export function useAlerts() {
     async markAllAlertsRead() {
       const {error} = await markAllNotificationsRead(userId);
       if (error) {
-        showToast({tone: 'error', message: getFailureMessage(error)});
+        showFailureToast(error);
       }
     },
   };

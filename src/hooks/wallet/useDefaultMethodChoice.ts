@@ -1,6 +1,5 @@
-import {showToast} from '../../config/toast';
-import {getFailureMessage} from '../../constants/refusalMessages';
 import {useSetDefaultPaymentMethodMutation} from '../../redux/api/paymentMethodsApi';
+import {showFailureToast} from '../requestToasts';
 import {useUser} from '../useUser';
 
 export function useDefaultMethodChoice() {
@@ -19,7 +18,7 @@ export function useDefaultMethodChoice() {
       }
       const {error} = await setDefaultPaymentMethod({paymentMethodId});
       if (error) {
-        showToast({tone: 'error', message: getFailureMessage(error)});
+        showFailureToast(error);
       }
     },
   };

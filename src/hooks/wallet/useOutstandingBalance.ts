@@ -1,7 +1,6 @@
-import {showToast} from '../../config/toast';
-import {getFailureMessage} from '../../constants/refusalMessages';
 import {useWatchOutstandingReceiptsQuery} from '../../redux/api/receiptsApi';
 import {usePayOutstandingBalanceMutation} from '../../redux/api/walletApi';
+import {showResultToast} from '../requestToasts';
 import {useListener} from '../useListener';
 import {useUser} from '../useUser';
 
@@ -21,11 +20,7 @@ export function useOutstandingBalance() {
     isProcessing: receipts.some(receipt => receipt.paymentState === 'pending'),
     async payBalance() {
       const {error} = await payOutstandingBalance({});
-      showToast(
-        error
-          ? {tone: 'error', message: getFailureMessage(error)}
-          : {tone: 'success', message: 'Paid. You’re ready to ride.'},
-      );
+      showResultToast(error, 'Paid. You’re ready to ride.');
     },
   };
 }

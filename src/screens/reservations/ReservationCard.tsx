@@ -6,6 +6,7 @@ import type {Reservation} from '../../../domain/schemas/reservation';
 import {Banner} from '../../components/Banner';
 import {BIKE_TYPE_ICONS} from '../../components/BikeTypeIcon';
 import {Button} from '../../components/Button';
+import {ButtonRow} from '../../components/ButtonRow';
 import {Card} from '../../components/Card';
 import {Dialog} from '../../components/Dialog';
 import {IconDisc} from '../../components/IconDisc';
@@ -14,7 +15,6 @@ import {TimerText} from '../../components/TimerText';
 import {Touchable} from '../../components/Touchable';
 import {spacing} from '../../constants/theme';
 import {useReservationCard} from '../../hooks/reservations/useReservationCard';
-import {ButtonRow} from '../ride/ButtonRow';
 
 interface ReservationCardProps {
   reservation: Reservation;

@@ -1,7 +1,7 @@
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import {Button, type ButtonAction} from '../../components/Button';
+import {ButtonRow} from '../../components/ButtonRow';
 import type {LockAttemptControls} from '../../hooks/ride/useLockAttempt';
-import {ButtonRow} from './ButtonRow';
 import {LOCK_ACTION_TEXTS} from './lockActionTexts';
 
 interface LockAttemptButtonsProps {

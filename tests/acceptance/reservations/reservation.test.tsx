@@ -27,7 +27,7 @@ function findCountdown() {
   return screen.findByRole('timer', {name: /^09:\d\d left$/});
 }
 
-async function reserveFromMap(device = createFakeDevice(backend)) {
+async function reserveBikeFromMap(device = createFakeDevice(backend)) {
   await launchRiderApp(
     backend,
     {...RESERVABLE_FLEET, bikes: [getPositionEast(80)]},
@@ -61,7 +61,7 @@ it('shows neither offer otherwise', async () => {
 });
 
 it('counts down with the distance, and starts from the card', async () => {
-  await reserveFromMap();
+  await reserveBikeFromMap();
   expect(screen.getByText('Reserved · 80 m away')).toBeOnTheScreen();
 
   await pressButton('Start reserved bike');
@@ -71,7 +71,7 @@ it('counts down with the distance, and starts from the card', async () => {
 });
 
 it('starts the reserved bike from the scanner and the Bike Sheet', async () => {
-  await reserveFromMap();
+  await reserveBikeFromMap();
 
   await unlockBike();
 
@@ -79,7 +79,7 @@ it('starts the reserved bike from the scanner and the Bike Sheet', async () => {
 });
 
 it('opens the Bike Sheet from Start when a requirement is unmet', async () => {
-  await reserveFromMap();
+  await reserveBikeFromMap();
   await getUserRef(backend.firestore, 'rider').update({
     outstandingBalanceCents: 400,
   });
@@ -104,7 +104,7 @@ it("schedules a reminder 2 minutes before expiry by the phone's clock, until Can
       );
   clock.advanceTime(2 * HOUR_MS);
 
-  await reserveFromMap(device);
+  await reserveBikeFromMap(device);
   await waitFor(() => expect(getDelayMinutes()).toEqual([8]));
 
   await pressButton('Cancel reservation');
@@ -112,7 +112,7 @@ it("schedules a reminder 2 minutes before expiry by the phone's clock, until Can
 });
 
 it('makes the bike available again on Cancel', async () => {
-  await reserveFromMap();
+  await reserveBikeFromMap();
 
   await pressButton('Cancel reservation');
 
@@ -124,13 +124,13 @@ it("counts by the server's clock when the phone's is wrong", async () => {
   const device = createFakeDevice(backend);
   device.clock.advanceTime(2 * HOUR_MS);
 
-  await reserveFromMap(device);
+  await reserveBikeFromMap(device);
 
   expect(screen.queryByText('Reservation expired')).toBeNull();
 });
 
 it('keeps counting after an offline restart, and says when it has expired', async () => {
-  const device = await reserveFromMap();
+  const device = await reserveBikeFromMap();
   await waitUntil(async () =>
     (await device.storage.getItem('persist:reservation'))?.includes('04217'),
   );
@@ -146,7 +146,7 @@ it('keeps counting after an offline restart, and says when it has expired', asyn
 });
 
 it('says when the operator takes the bike out of service', async () => {
-  await reserveFromMap();
+  await reserveBikeFromMap();
 
   await flagDefaultBikeForMaintenance(backend);
 

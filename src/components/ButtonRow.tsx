@@ -1,6 +1,6 @@
 import {Children, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {spacing} from '../../constants/theme';
+import {spacing} from '../constants/theme';
 
 interface ButtonRowProps {
   children: ReactNode;
