@@ -1,4 +1,4 @@
-import {spawn} from 'node:child_process';
+import {type ChildProcess, spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {appendFileSync, mkdirSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
@@ -53,6 +53,7 @@ export function startProcess({
   process.once('exit', interruptChild);
 
   const exited = once(child, 'exit').then(([code, signal]) => {
+    killProcessGroup(child);
     runningProcesses.delete(runningProcess);
     process.off('exit', interruptChild);
     if (!child.killed) {
@@ -80,6 +81,17 @@ export function startProcess({
       });
     }
   });
+}
+
+/** Interrupted during start-up, the Firebase CLI leaves its function discovery process running. */
+function killProcessGroup({pid}: ChildProcess) {
+  try {
+    if (pid) {
+      process.kill(-pid, 'SIGKILL');
+    }
+  } catch {
+    // The group has no process left.
+  }
 }
 
 export function combineProcesses(processes: RunningProcess[]): RunningProcess {
