@@ -4,7 +4,7 @@ import {
   formatMoney,
 } from '../../../domain/format';
 import {sumCents} from '../../../domain/money';
-import {getRideBills} from '../../../domain/rideBills';
+import {FAULT_WAIVER_LABEL, getRideBills} from '../../../domain/rideBills';
 import type {FinishedRide} from '../../../domain/schemas/ride';
 import {Card} from '../../components/Card';
 import {DetailRow} from '../../components/DetailRow';
@@ -22,6 +22,9 @@ export function UnsettledRideCard({ride}: UnsettledRideCardProps) {
 
   return (
     <Card>
+      {ride.faultWaiver === 'granted' && (
+        <DetailRow label={FAULT_WAIVER_LABEL} value="No charge" />
+      )}
       {subtotalCents > 0 && (
         <DetailRow
           label="Before coupons and tax"

@@ -59,7 +59,7 @@ it("ends for free over Bluetooth, although the lock's log is read first", async 
   device.network.setMode('offline');
   await endWithFault();
   await pressButton('Lock via Bluetooth');
-  await screen.findByText('$0.00');
+  await screen.findByText('No charge');
 
   await reconcileRide(backend.dependencies, rideId);
   await restartApp(backend, device);
