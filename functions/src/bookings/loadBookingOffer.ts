@@ -25,9 +25,11 @@ export async function loadBookingOffer(
   userId: string,
   {fleetId, bikeType, quantity, period, payMode, riderEmails}: BookingDraft,
 ) {
-  const fleet = await loadAccessibleFleet(firestore, userId, fleetId);
-  const pricingRef = getPricingRef(firestore, fleetId, bikeType);
-  const pricing = (await pricingRef.get()).data();
+  const [fleet, pricingSnapshot] = await Promise.all([
+    loadAccessibleFleet(firestore, userId, fleetId),
+    getPricingRef(firestore, fleetId, bikeType).get(),
+  ]);
+  const pricing = pricingSnapshot.data();
   if (!pricing) {
     throw createRequestError(
       'booking_type_not_offered',

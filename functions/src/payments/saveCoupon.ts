@@ -72,9 +72,9 @@ async function copyCoupon(
     return 'coupon_not_found';
   }
   const usableCoupons = await transaction.get(
-    getUsableCouponsQuery(firestore, userId, nowMs),
+    getUsableCouponsQuery(firestore, userId, nowMs).count(),
   );
-  if (usableCoupons.size >= MAX_SAVED_COUPON_COUNT) {
+  if (usableCoupons.data().count >= MAX_SAVED_COUPON_COUNT) {
     return 'coupon_limit_reached';
   }
 

@@ -64,16 +64,17 @@ export async function prepareSettlement(
 
   const user = await loadUser(firestore, userId, transaction);
   const subtotalCents = sumCents(lines.map(line => line.cents));
-  const checkout = await loadCheckout(
-    dependencies,
-    user,
-    {subtotalCents, operator, nowMs: request.couponTimeMs},
-    transaction,
-  );
+  const [checkout, defaultMethod] = await Promise.all([
+    loadCheckout(
+      dependencies,
+      user,
+      {subtotalCents, operator, nowMs: request.couponTimeMs},
+      transaction,
+    ),
+    loadDefaultPaymentMethod(firestore, user, transaction),
+  ]);
   const needsCard = checkout.cardCents > 0;
-  const method = needsCard
-    ? await loadDefaultPaymentMethod(firestore, user, transaction)
-    : null;
+  const method = needsCard ? defaultMethod : null;
 
   const receipt: Receipt = {
     ...checkout,

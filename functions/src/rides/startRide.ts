@@ -17,25 +17,29 @@ export async function startRide(
   userId: string,
   input: CallableInput<'startRide'>,
 ): Promise<RideSession> {
+  const {firestore} = dependencies;
   const rideId = deriveDocumentId('ride', userId, input.requestId);
-  const ride = await retryClaim(
-    input,
-    async () =>
-      (await getRideRef(dependencies.firestore, rideId).get()).data() ??
-      (await findOpenRideOnBike(dependencies, userId, input)) ??
-      createRide(dependencies, userId, rideId, input),
-  );
+  const ride = await retryClaim(input, async () => {
+    const [rideSnapshot, openRideSnapshot] = await Promise.all([
+      getRideRef(firestore, rideId).get(),
+      getOpenRideRef(firestore, userId).get(),
+    ]);
+    const openRideId = openRideSnapshot.data()?.rideId;
+    return (
+      rideSnapshot.data() ??
+      (await findOpenRideOnBike(dependencies, openRideId, input)) ??
+      createRide(dependencies, userId, rideId, input)
+    );
+  });
   return loadRideSession(dependencies, ride);
 }
 
 /** Throws `ride_in_progress` when the user's open ride is on another bike. */
 async function findOpenRideOnBike(
   dependencies: Dependencies,
-  userId: string,
+  rideId: string | undefined,
   {fleetId, bikeId}: BikeKey,
 ): Promise<Ride | null> {
-  const openRideRef = getOpenRideRef(dependencies.firestore, userId);
-  const rideId = (await openRideRef.get()).data()?.rideId;
   // The lock may have ended that ride without the server hearing of it.
   const ride = rideId ? await reconcileRide(dependencies, rideId) : null;
   if (!ride || !isRideOpen(ride)) {
@@ -44,7 +48,7 @@ async function findOpenRideOnBike(
   if (ride.fleetId !== fleetId || ride.bikeId !== bikeId) {
     throw createRequestError(
       'ride_in_progress',
-      `userId ${userId} has the open ride ${ride.id}`,
+      `userId ${ride.userId} has the open ride ${ride.id}`,
     );
   }
   return ride;
