@@ -35,16 +35,29 @@ interface PhoneOptions {
 export async function openPhonePage(
   browser: Browser,
   backend: TestBackend,
+  options?: PhoneOptions,
+): Promise<Page> {
+  const page = await createPhonePage(browser, backend, options);
+  await loadPhonePage(page, backend);
+  return page;
+}
+
+/** The page is blank until `loadPhonePage`. */
+export async function createPhonePage(
+  browser: Browser,
+  backend: TestBackend,
   {userId, width = 390, height = 844}: PhoneOptions = {},
 ): Promise<Page> {
   const {previewUrl} = backend.addresses;
   const localStorage = userId ? [await createSession(backend, userId)] : [];
-  const page = await browser.newPage({
+  return browser.newPage({
     viewport: {width, height},
     storageState: {cookies: [], origins: [{origin: previewUrl, localStorage}]},
   });
-  await page.goto(`${previewUrl}/phone.html`, {timeout: 80_000});
-  return page;
+}
+
+export async function loadPhonePage(page: Page, {addresses}: TestBackend) {
+  await page.goto(`${addresses.previewUrl}/phone.html`, {timeout: 80_000});
 }
 
 /** The localStorage item in which Firebase Auth keeps a session. */

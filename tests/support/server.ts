@@ -27,7 +27,9 @@ export function setUpServer(): TestServer {
   return server;
 }
 
-export async function startServer() {
+export async function startServer(
+  firestorePort = testAddresses.ports.firestore,
+) {
   const clock = createManualClock();
   const cardProcessor = createCardProcessorSimulator();
   const lockGateway = createLockGatewaySimulator(clock.getCurrentTimeMs);
@@ -39,7 +41,7 @@ export async function startServer() {
   const {addresses, dependencies, firestore} = connectBackend({
     ...testAddresses,
     projectId: `demo-${randomUUID().slice(0, 8)}`,
-    ports: {...testAddresses.ports, smtp: smtp.port},
+    ports: {...testAddresses.ports, firestore: firestorePort, smtp: smtp.port},
     cardProcessorUrl: processorListener.url,
     lockGatewayUrl: gatewayListener.url,
   });

@@ -4,6 +4,7 @@ import {applyAdjustment} from './applyAdjustment';
 import {chargePayment} from './chargePayment';
 import {createCardSession} from './createCardSession';
 import {emailReceipt} from './emailReceipt';
+import {getCardProcessorName} from './getCardProcessorName';
 import {payOutstandingBalance} from './payOutstandingBalance';
 import {reconcilePayments} from './reconcilePayments';
 import {sendCardRefund} from './refunds';
@@ -15,7 +16,7 @@ import {setDefaultPaymentMethod} from './setDefaultPaymentMethod';
 export const paymentFunctions = {
   getCardProcessorName: defineCallable(
     'getCardProcessorName',
-    async ({configuration}) => ({name: configuration.CARD_PROCESSOR_NAME}),
+    getCardProcessorName,
   ),
   createCardSession: defineCallable('createCardSession', createCardSession),
   savePaymentMethod: defineCallable('savePaymentMethod', savePaymentMethod),

@@ -30,6 +30,6 @@ export async function submitCode(
     DEFAULT_IP_ADDRESS,
     {email, code, requestId},
   );
-  const payload = Buffer.from(customToken.split('.')[1], 'base64url');
+  const payload = Buffer.from(customToken.split('.')[1] ?? '', 'base64url');
   return JSON.parse(payload.toString()).uid;
 }
