@@ -24,7 +24,7 @@ export const QUERIES_BY_FILE: Record<string, string[][]> = {
     ['group:riders', 'userId =='],
     ['group:riders', 'email =='],
   ],
-  'functions/src/bookings/hasUpcomingBooking.ts': [['bookings', 'organizerId ==', 'state in']],
+  'functions/src/bookings/hasOpenBooking.ts': [['bookings', 'organizerId ==', 'state in']],
   'functions/src/bookings/insertBooking.ts': [['bookings', 'organizerId ==', 'isPaid ==', 'state in', 'windowEnd >']],
   'functions/src/bookings/roster.ts': [['riders', 'inviteState !=']],
   'functions/src/locationShares/eraseLocationShares.ts': [
@@ -45,10 +45,9 @@ export const QUERIES_BY_FILE: Record<string, string[][]> = {
     ['cardRefunds', 'reconcileAt <='],
   ],
   'functions/src/payments/references.ts': [['coupons', 'state ==', 'validUntil >=', 'validUntil desc']],
-  'functions/src/payments/refunds.ts': [['cardRefunds', 'receiptId ==']],
   'functions/src/payments/removePaymentMethod.ts': [['paymentMethods', 'createdAt desc']],
   'functions/src/photos/erasePhotos.ts': [['photos', 'userId ==']],
-  'functions/src/rides/assertNoOpenRide.ts': [
+  'functions/src/rides/assertNoUnsettledRide.ts': [
     ['rides', 'userId ==', 'state in'],
     ['rides', 'payerUserId ==', 'state in'],
   ],

@@ -11,7 +11,6 @@ import type {EndDetails, RideEvent} from '../../domain/schemas/ride';
 import {MINUTE_MS} from '../../domain/time';
 import {loadRequiredDocument} from '../../functions/src/core/firestore';
 import {getBikeRef} from '../../functions/src/core/fleets';
-import {getReceiptRef} from '../../functions/src/payments/references';
 import type {TestBackend} from './backend';
 import {buildEndDetails} from './builders/ride';
 import {finishPendingPayments, readProcessorState, seedCard} from './payments';
@@ -87,10 +86,6 @@ export function operateOverBluetooth(
 
 export function loadDefaultBike({firestore}: TestBackend) {
   return loadRequiredDocument(getBikeRef(firestore, DEFAULT_BIKE_KEY));
-}
-
-export function loadRideReceipt({firestore}: TestBackend, rideId: string) {
-  return loadRequiredDocument(getReceiptRef(firestore, rideId));
 }
 
 /** Sends pending payments, then returns the amount of each charge at the processor. */

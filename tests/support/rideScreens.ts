@@ -57,7 +57,7 @@ export async function advanceMinutes(
 }
 
 /** `distanceMeters` is measured east from the edge of the default parking area. */
-export function moveFromParkingArea(
+export function moveRiderFromParkingArea(
   device: FakeDevice,
   distanceMeters: number,
 ): void {

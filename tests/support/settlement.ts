@@ -1,10 +1,16 @@
 import type {Receipt} from '../../domain/schemas/receipt';
-import {loadRequiredDocument} from '../../functions/src/core/firestore';
+import type {Dependencies} from '../../functions/src/core/dependencies';
+import {
+  loadRequiredDocument,
+  processEachDocument,
+} from '../../functions/src/core/firestore';
 import {chargePayment} from '../../functions/src/payments/chargePayment';
 import {
+  getCardRefundsRef,
   getLedgerRef,
   getReceiptRef,
 } from '../../functions/src/payments/references';
+import {sendCardRefund} from '../../functions/src/payments/refunds';
 import {
   prepareSettlement,
   type SettlementRequest,
@@ -49,6 +55,21 @@ export async function settleAndChargeOrder(
 ) {
   await settleOrder(backend, order);
   return chargePayment(backend.dependencies, order.receiptId ?? 'ride-1');
+}
+
+/** Sends the receipt's card refunds without waiting for their trigger. */
+export function sendPendingRefunds(
+  dependencies: Dependencies,
+  receiptId: string,
+): Promise<void> {
+  return processEachDocument(
+    getCardRefundsRef(dependencies.firestore).where(
+      'receiptId',
+      '==',
+      receiptId,
+    ),
+    refundId => sendCardRefund(dependencies, refundId),
+  );
 }
 
 export function readReceipt(

@@ -1,12 +1,12 @@
 import type {Firestore, Transaction} from 'firebase-admin/firestore';
 import type {User} from '../../../domain/schemas/user';
 import {getCodeRecordRef} from '../auth/emailCodes';
-import {hasUpcomingBooking} from '../bookings/hasUpcomingBooking';
+import {hasOpenBooking} from '../bookings/hasOpenBooking';
 import type {Dependencies} from '../core/dependencies';
 import {createRequestError} from '../core/requestError';
 import {getUserEmailRef, getUserRef} from '../core/users';
 import {hasOpenPayment} from '../payments/hasOpenPayment';
-import {assertNoOpenRide} from '../rides/assertNoOpenRide';
+import {assertNoUnsettledRide} from '../rides/assertNoUnsettledRide';
 import {getAccountDeletionsRef} from './eraseAccount';
 
 /** Closes the account atomically. `eraseAccount` then removes its other data. */
@@ -36,8 +36,8 @@ async function assertAccountIsSettled(
   firestore: Firestore,
   {id: userId, outstandingBalanceCents}: User,
 ): Promise<void> {
-  await assertNoOpenRide(transaction, firestore, userId);
-  if (await hasUpcomingBooking(transaction, firestore, userId)) {
+  await assertNoUnsettledRide(transaction, firestore, userId);
+  if (await hasOpenBooking(transaction, firestore, userId)) {
     throw createRequestError(
       'deletion_booking_open',
       `userId ${userId} organizes an open booking`,

@@ -1,7 +1,7 @@
 import type {Transaction} from 'firebase-admin/firestore';
 import type {Receipt, ReceiptRefund} from '../../../domain/schemas/receipt';
 import type {Dependencies} from '../core/dependencies';
-import {loadRequiredDocument, processEachDocument} from '../core/firestore';
+import {loadRequiredDocument} from '../core/firestore';
 import {logger} from '../core/logger';
 import {writeReceiptEntry} from './ledger';
 import {getReconciliationTime} from './reconciliationDelay';
@@ -111,19 +111,4 @@ export async function sendCardRefund(
       amountCents,
     });
   });
-}
-
-/** Sends the receipt's card refunds without waiting for their trigger. */
-export function sendPendingRefunds(
-  dependencies: Dependencies,
-  receiptId: string,
-): Promise<void> {
-  return processEachDocument(
-    getCardRefundsRef(dependencies.firestore).where(
-      'receiptId',
-      '==',
-      receiptId,
-    ),
-    refundId => sendCardRefund(dependencies, refundId),
-  );
 }

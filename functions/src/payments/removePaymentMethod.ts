@@ -1,7 +1,7 @@
 import type {CallableInput} from '../../../domain/callables';
 import type {Dependencies} from '../core/dependencies';
 import {getUserRef, loadUser} from '../core/users';
-import {assertNoOpenRide} from '../rides/assertNoOpenRide';
+import {assertNoUnsettledRide} from '../rides/assertNoUnsettledRide';
 import {assertPaymentMethodExists} from './paymentMethods';
 import {getPaymentMethodsRef} from './references';
 
@@ -26,7 +26,7 @@ export function removePaymentMethod(
       );
       const nextDefault = docs.find(method => method.id !== paymentMethodId);
       if (!nextDefault) {
-        await assertNoOpenRide(transaction, firestore, userId);
+        await assertNoUnsettledRide(transaction, firestore, userId);
       }
       transaction.update(getUserRef(firestore, userId), {
         defaultPaymentMethodId: nextDefault?.id ?? null,

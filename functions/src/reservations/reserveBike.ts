@@ -10,7 +10,7 @@ import {deriveDocumentId} from '../core/firestore';
 import {checkRateLimit} from '../core/rateLimit';
 import {createRequestError} from '../core/requestError';
 import {verifyDefaultPaymentMethod} from '../payments/paymentMethods';
-import {assertNoRideInProgress} from '../rides/assertNoOpenRide';
+import {assertNoRideInProgress} from '../rides/assertNoUnsettledRide';
 import {claimBike, retryClaim} from '../rides/claimBike';
 import {
   assertCanStart,

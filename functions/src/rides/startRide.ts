@@ -40,7 +40,7 @@ async function findOpenRideOnBike(
   rideId: string | undefined,
   {fleetId, bikeId}: BikeKey,
 ): Promise<Ride | null> {
-  // The lock may have ended that ride without the server hearing of it.
+  // The lock may have ended that ride without the server receiving the acknowledgement.
   const ride = rideId ? await reconcileRide(dependencies, rideId) : null;
   if (!ride || !isRideOpen(ride)) {
     return null;

@@ -2,7 +2,7 @@ import {
   useClaimInvitesQuery,
   useListClosedBookingsInfiniteQuery,
 } from '../../redux/api/bookingsApi';
-import {combineStatuses} from '../map/combineStatuses';
+import {combineStatuses} from '../combineStatuses';
 import {usePagedList} from '../usePagedList';
 import {useUser} from '../useUser';
 import {useBookingTime} from './useBookingTime';

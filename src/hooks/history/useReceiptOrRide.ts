@@ -1,6 +1,6 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useWatchRideQuery} from '../../redux/api/historyApi';
-import {combineStatuses} from '../map/combineStatuses';
+import {combineStatuses} from '../combineStatuses';
 import {useLatestRide} from '../ride/useLatestRide';
 import {useListener} from '../useListener';
 import {useReceipt} from '../wallet/useReceipt';

@@ -7,11 +7,11 @@ import {
   useWatchPublicFleetsQuery,
 } from '../../redux/api/fleetsApi';
 import {selectStoredFleets} from '../../redux/features/map/mapCacheSlice';
+import {combineStatuses} from '../combineStatuses';
 import {useListener} from '../useListener';
 import {useLoadStatus} from '../useLoadStatus';
 import {useAppSelector} from '../useStore';
 import {useUser} from '../useUser';
-import {combineStatuses} from './combineStatuses';
 import {useIsFeedOnline} from './useIsFeedOnline';
 import {useQueries} from './useQueries';
 

@@ -7,7 +7,7 @@ import type {BikeType, ParkingArea} from '../../../domain/schemas/fleet';
 import {MINUTE_MS} from '../../../domain/time';
 import {bikesApi} from '../../redux/api/bikesApi';
 import type {MapArea, MapMarker} from '../../services/mapView';
-import {combineStatuses} from './combineStatuses';
+import {combineStatuses} from '../combineStatuses';
 import {createClusterMarker, createFleetMarkers} from './mapMarkers';
 import {sortById} from './sortById';
 import {useBikeClusters} from './useBikeClusters';

@@ -70,7 +70,7 @@ export function useEndRide(ride: Ride) {
     }
   }
 
-  async function endWithFault(category: ProblemCategory) {
+  async function endRideWithFault(category: ProblemCategory) {
     await waiver.reportFault(category);
     endRide();
   }
@@ -93,7 +93,7 @@ export function useEndRide(ride: Ride) {
     waiver,
     confirmFee,
     endRide,
-    endWithFault,
+    endRideWithFault,
     declineWaiver,
     keepRiding,
     reportStuckLock: () =>

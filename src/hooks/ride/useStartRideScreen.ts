@@ -3,7 +3,7 @@ import {getFailureMessage} from '../../constants/refusalMessages';
 import type {RequestFailure} from '../../redux/api/requestFailure';
 import {queuePhoto} from '../../redux/features/photos/photoQueue';
 import {ScreenName} from '../../routes/screenName';
-import {combineStatuses} from '../map/combineStatuses';
+import {combineStatuses} from '../combineStatuses';
 import {useBike} from '../map/useBike';
 import {useFleet} from '../map/useFleet';
 import {

@@ -50,7 +50,7 @@ export function EndRideSteps({ride}: EndRideStepsProps) {
         <FaultStep
           ride={ride}
           capture={capture}
-          onEnd={actions.endWithFault}
+          onEnd={actions.endRideWithFault}
           onBack={actions.declineWaiver}
         />
       );

@@ -2,9 +2,9 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {DAY_MS} from '../../../domain/time';
 import {launchApp, pressButton, pressTab} from '../../support/app';
 import {setUpBackend} from '../../support/backend';
-import {getPositionEast} from '../../support/map';
 import {seedCard, seedCoupon} from '../../support/payments';
 import {startActiveRide} from '../../support/rides';
+import {getPositionEast} from '../../support/rideScenario';
 import {seedFleet, seedUser} from '../../support/seed';
 
 const backend = setUpBackend();

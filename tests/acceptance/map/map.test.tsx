@@ -11,8 +11,9 @@ import {
   restartApp,
 } from '../../support/app';
 import {setUpBackend} from '../../support/backend';
-import {expectNoPin, findPin, getPositionEast} from '../../support/map';
+import {expectNoPin, findPin} from '../../support/map';
 import {seedCard} from '../../support/payments';
+import {getPositionEast} from '../../support/rideScenario';
 import {seedFleet, seedFleetAccess, seedUser} from '../../support/seed';
 
 const backend = setUpBackend();

@@ -2,9 +2,9 @@ import {screen} from '@testing-library/react-native';
 import {createFakeDevice} from '../../../dev/fakes/fakeDevice';
 import {fillField, launchApp, pressButton, pressTab} from '../../support/app';
 import {setUpBackend} from '../../support/backend';
-import {getPositionEast} from '../../support/map';
 import {seedCard} from '../../support/payments';
 import {sendCommand, startActiveRide} from '../../support/rides';
+import {getPositionEast} from '../../support/rideScenario';
 import {seedFleet, seedUser} from '../../support/seed';
 
 const backend = setUpBackend();

@@ -7,7 +7,7 @@ import {
   advanceMinutes,
   endRide,
   launchRiderApp,
-  moveFromParkingArea,
+  moveRiderFromParkingArea,
   unlockBike,
   waitForChargedCents,
   waitForRideState,
@@ -20,7 +20,7 @@ const FEE_PROMPT = 'Ending here adds a $5.00 out-of-area fee.';
 it('shows the nearest area and the fee 60 m outside parking, and confirming adds the fee line', async () => {
   const device = await launchRiderApp(backend);
   await unlockBike();
-  moveFromParkingArea(device, 60);
+  moveRiderFromParkingArea(device, 60);
 
   await pressButton('End ride');
   await screen.findByText(FEE_PROMPT);
@@ -37,7 +37,7 @@ it('shows the nearest area and the fee 60 m outside parking, and confirming adds
 it('charges no fee 8 m outside a parking area', async () => {
   const device = await launchRiderApp(backend);
   await unlockBike();
-  moveFromParkingArea(device, 8);
+  moveRiderFromParkingArea(device, 8);
 
   await endRide();
 
@@ -47,13 +47,13 @@ it('charges no fee 8 m outside a parking area', async () => {
 it('blocks ending outside the boundary until the rider is back inside', async () => {
   const device = await launchRiderApp(backend);
   await unlockBike();
-  moveFromParkingArea(device, 3000);
+  moveRiderFromParkingArea(device, 3000);
 
   await pressButton('End ride');
   await screen.findByText('You can’t end your ride here');
   expect(screen.queryByText('Lock and end ride')).toBeNull();
 
-  moveFromParkingArea(device, 0);
+  moveRiderFromParkingArea(device, 0);
   expect(await screen.findByText('Lock and end ride')).toBeOnTheScreen();
 });
 

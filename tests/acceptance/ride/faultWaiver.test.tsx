@@ -9,7 +9,7 @@ import {DEFAULT_BLE_ID} from '../../support/rideScenario';
 import {
   advanceMinutes,
   launchRiderApp,
-  moveFromParkingArea,
+  moveRiderFromParkingArea,
   unlockBike,
   waitForRideState,
 } from '../../support/rideScreens';
@@ -29,17 +29,17 @@ async function openEndScreen() {
   return device;
 }
 
-async function endWithFault() {
+async function endRideWithFault() {
   await pressButton(OFFER_LABEL);
   await pressButton('Brakes');
   await pressButton('Lock and end for free');
 }
 
 it('ends for free outside parking, says why and reports to the operator', async () => {
-  moveFromParkingArea(await openEndScreen(), 60);
+  moveRiderFromParkingArea(await openEndScreen(), 60);
   await screen.findByText('You’re not in a parking area');
 
-  await endWithFault();
+  await endRideWithFault();
 
   await screen.findByText('You reported a problem, so this ride is free');
   expect(screen.getByText('No charge')).toBeOnTheScreen();
@@ -57,7 +57,7 @@ it("ends for free over Bluetooth, although the lock's log is read first", async 
   const device = await openEndScreen();
   const {id: rideId} = await waitForRideState(backend, 'active');
   device.network.setMode('offline');
-  await endWithFault();
+  await endRideWithFault();
   await pressButton('Lock via Bluetooth');
   await screen.findByText('No charge');
 
@@ -93,7 +93,7 @@ it('does not charge after promising a waiver by a phone clock that was set back'
   device.network.setMode('offline');
   await advanceLockClocks(backend, 10 * MINUTE_MS);
 
-  await endWithFault();
+  await endRideWithFault();
   await pressButton('Lock via Bluetooth');
 
   expect(await screen.findByText('Your ride hasn’t ended')).toBeOnTheScreen();
@@ -102,7 +102,7 @@ it('does not charge after promising a waiver by a phone clock that was set back'
 it('stays free when the lock will not close until after the deadline', async () => {
   const device = await openEndScreen();
   await configureLock(backend, DEFAULT_BLE_ID, {fault: 'will_not_close'});
-  await endWithFault();
+  await endRideWithFault();
   await screen.findByText(/The lock didn’t close/);
 
   await advanceMinutes(backend, device, 10);
@@ -122,7 +122,7 @@ it('withdraws the offer after faultWaiverSeconds', async () => {
 });
 
 it('withdraws the offer more than 100 m from the start', async () => {
-  moveFromParkingArea(await openEndScreen(), 100);
+  moveRiderFromParkingArea(await openEndScreen(), 100);
 
   await waitFor(() => expect(screen.queryByText(OFFER_LABEL)).toBeNull());
 });

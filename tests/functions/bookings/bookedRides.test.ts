@@ -18,11 +18,11 @@ import {endRide, requestRide, startActiveRide} from '../../support/rides';
 import {
   collectChargedCents,
   getPositionEast,
-  loadRideReceipt,
   setMinute,
 } from '../../support/rideScenario';
 import {seedFleet, seedUser} from '../../support/seed';
 import {setUpServer} from '../../support/server';
+import {readReceipt} from '../../support/settlement';
 
 const server = setUpServer();
 let bookingId: string;
@@ -54,7 +54,7 @@ describe('charges', () => {
   it('bills late time as its own line', async () => {
     const ride = await rideUntilMinute('organizer', 370);
 
-    expect((await loadRideReceipt(server, ride.id)).lines).toMatchObject([
+    expect((await readReceipt(server, ride.id)).lines).toMatchObject([
       {label: 'Included in booking', cents: 0},
       {label: 'Late time', cents: 300},
     ]);
@@ -160,7 +160,7 @@ describe('completeFinishedBookings', () => {
     expect(await readBooking(server, bookingId)).toMatchObject({
       state: 'completed',
     });
-    expect(await loadRideReceipt(server, bookingId)).toMatchObject({
+    expect(await readReceipt(server, bookingId)).toMatchObject({
       isInHistory: true,
       totalCents: 2400,
     });

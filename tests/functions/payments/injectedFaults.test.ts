@@ -5,7 +5,6 @@ import {
   chargePayment,
   retryDeclinedPayment,
 } from '../../../functions/src/payments/chargePayment';
-import {sendPendingRefunds} from '../../../functions/src/payments/refunds';
 import {prepareReversal} from '../../../functions/src/payments/reversal';
 import {buildOperator} from '../../support/builders/fleet';
 import {
@@ -18,7 +17,7 @@ import {
 import {retryOnContention} from '../../support/retryOnContention';
 import {seedUser} from '../../support/seed';
 import {startServer, type TestServer} from '../../support/server';
-import {settleOrder} from '../../support/settlement';
+import {sendPendingRefunds, settleOrder} from '../../support/settlement';
 
 const USER_COUNT = 8;
 const CHECKOUTS_PER_USER = 3;

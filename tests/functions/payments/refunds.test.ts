@@ -3,7 +3,6 @@ import {
   refundReceiptInFull,
   refundReceiptInPart,
 } from '../../../functions/src/payments/refundReceipt';
-import {sendPendingRefunds} from '../../../functions/src/payments/refunds';
 import {
   expectMoneyInvariants,
   finishPendingPayments,
@@ -16,6 +15,7 @@ import {setUpServer} from '../../support/server';
 import {
   readLedgerSummary,
   readReceipt,
+  sendPendingRefunds,
   settleAndChargeOrder,
   settleOrder,
 } from '../../support/settlement';

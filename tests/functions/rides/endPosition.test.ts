@@ -10,12 +10,12 @@ import {
   getDefaultLock,
   getPositionEast,
   loadDefaultBike,
-  loadRideReceipt,
   operateOverBluetooth,
   seedRideScenario,
   setMinute,
 } from '../../support/rideScenario';
 import {setUpServer} from '../../support/server';
+import {readReceipt} from '../../support/settlement';
 
 const server = setUpServer();
 
@@ -59,7 +59,7 @@ it('adds a confirmed fee outside the daily cap', async () => {
 
   await endRide(server, ride, {position: OUT_OF_AREA, confirmedFeeCents: 500});
 
-  const receipt = await loadRideReceipt(server, ride.id);
+  const receipt = await readReceipt(server, ride.id);
   expect(receipt.lines.at(-1)).toMatchObject({
     label: 'Out-of-area fee',
     cents: 500,

@@ -19,13 +19,13 @@ import {
 import {
   collectChargedCents,
   getPositionEast,
-  loadRideReceipt,
   operateOverBluetooth,
   seedRideScenario,
   setMinute,
 } from '../../support/rideScenario';
 import {seedFleet} from '../../support/seed';
 import {setUpServer} from '../../support/server';
+import {readReceipt} from '../../support/settlement';
 
 const server = setUpServer();
 
@@ -37,14 +37,17 @@ function reportFault(ride: Ride) {
   return submitEvent(server, ride, {kind: 'fault_report', category: 'brakes'});
 }
 
-async function endForFree(ride: Ride, endDetails: Partial<EndDetails> = {}) {
+async function endRideWithWaiver(
+  ride: Ride,
+  endDetails: Partial<EndDetails> = {},
+) {
   await reportFault(ride);
   return endRide(server, ride, {expectsFaultWaiver: true, ...endDetails});
 }
 
 async function takeWaivedRide(minute: number) {
   setMinute(server, minute);
-  return endForFree(await startActiveRide(server));
+  return endRideWithWaiver(await startActiveRide(server));
 }
 
 it('costs nothing outside parking, uses no coupon or credit, and says why', async () => {
@@ -53,10 +56,12 @@ it('costs nothing outside parking, uses no coupon or credit, and says why', asyn
   const ride = await startActiveRide(server);
   setMinute(server, 3);
 
-  const endedRide = await endForFree(ride, {position: getPositionEast(90)});
+  const endedRide = await endRideWithWaiver(ride, {
+    position: getPositionEast(90),
+  });
 
   const coupons = await getUserCouponsRef(server.firestore, 'rider').get();
-  expect(await loadRideReceipt(server, ride.id)).toMatchObject({
+  expect(await readReceipt(server, ride.id)).toMatchObject({
     lines: [
       {label: 'Unlock fee', cents: 100},
       {label: 'Ride time', cents: 90},
@@ -100,7 +105,7 @@ it.each([
     setMinute(server, minute);
 
     await expectRefusal(
-      endForFree(ride, {position: getPositionEast(eastMeters)}),
+      endRideWithWaiver(ride, {position: getPositionEast(eastMeters)}),
       'fault_waiver_unavailable',
     );
     expect(await loadRide(server, ride.id)).toMatchObject({state: 'active'});
@@ -159,7 +164,7 @@ describe('daily limit', () => {
 });
 
 describe("when the lock's log is read before the phone syncs", () => {
-  async function endOffline() {
+  async function endRideOffline() {
     const session = await requestRide(server);
     operateOverBluetooth(server, session, 'unlock');
     setMinute(server, 2);
@@ -170,19 +175,19 @@ describe("when the lock's log is read before the phone syncs", () => {
   }
 
   it('waits for the fault report and charges nothing', async () => {
-    const {ride} = await endOffline();
+    const {ride} = await endRideOffline();
     expect(await loadRide(server, ride.id)).toMatchObject({state: 'ending'});
 
     await reportFault(ride);
 
-    expect(await loadRideReceipt(server, ride.id)).toMatchObject({
+    expect(await readReceipt(server, ride.id)).toMatchObject({
       totalCents: 0,
     });
     expect(await collectChargedCents(server)).toEqual([]);
   });
 
   it('bills as soon as the phone syncs without a fault report', async () => {
-    const {ride, endEvent} = await endOffline();
+    const {ride, endEvent} = await endRideOffline();
 
     await submitEvent(server, ride, endEvent);
 
@@ -190,7 +195,7 @@ describe("when the lock's log is read before the phone syncs", () => {
   });
 
   it('counts the ride towards the daily limit, and waives it after later rides', async () => {
-    const {ride} = await endOffline();
+    const {ride} = await endRideOffline();
     await takeWaivedRide(11);
 
     expect((await startActiveRide(server)).faultWaiver).toBeNull();
@@ -198,7 +203,7 @@ describe("when the lock's log is read before the phone syncs", () => {
   });
 
   it('bills after a day, and refunds once when the report arrives later', async () => {
-    const {ride} = await endOffline();
+    const {ride} = await endRideOffline();
     setMinute(server, 1440);
     await reconcileRides(server.dependencies);
     expect(await collectChargedCents(server)).toEqual([160]);
@@ -207,7 +212,7 @@ describe("when the lock's log is read before the phone syncs", () => {
     await reportFault(ride);
     await finishPendingPayments(server);
 
-    expect(await loadRideReceipt(server, ride.id)).toMatchObject({
+    expect(await readReceipt(server, ride.id)).toMatchObject({
       lines: [{cents: 100}, {cents: 60}, {label: 'Faulty bike'}],
       refunds: [{cardCents: 160, isPending: false}],
     });

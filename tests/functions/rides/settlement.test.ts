@@ -24,13 +24,13 @@ import {
 } from '../../support/rides';
 import {
   collectChargedCents,
-  loadRideReceipt,
   operateOverBluetooth,
   seedRideScenario,
   setMinute,
 } from '../../support/rideScenario';
 import {seedFleet, seedUser} from '../../support/seed';
 import {setUpServer} from '../../support/server';
+import {readReceipt} from '../../support/settlement';
 
 const server = setUpServer();
 
@@ -53,7 +53,7 @@ it('caps a 90-minute ride with 10 minutes paused from 2,500 to 1,500', async () 
   const endedRide = await endRide(server, ride);
 
   expect(endedRide).toMatchObject({pausedSeconds: 600, totalCents: 1500});
-  expect((await loadRideReceipt(server, ride.id)).lines).toMatchObject([
+  expect((await readReceipt(server, ride.id)).lines).toMatchObject([
     {label: 'Unlock fee', cents: 100},
     {label: 'Ride time', cents: 2400},
     {label: 'Daily cap', cents: -1000},

@@ -2,7 +2,7 @@ import {rideReviewSection} from '../../../dev/operator/sections/rideReviews';
 import {simulatedLockSection} from '../../../dev/operator/sections/simulatedLocks';
 import type {Ride} from '../../../domain/schemas/ride';
 import {MINUTE_MS} from '../../../domain/time';
-import {assertNoOpenRide} from '../../../functions/src/rides/assertNoOpenRide';
+import {assertNoUnsettledRide} from '../../../functions/src/rides/assertNoUnsettledRide';
 import {reconcileRides} from '../../../functions/src/rides/reconcileRides';
 import {getTicketsRef} from '../../../functions/src/support/tickets';
 import {buildEndDetails} from '../../support/builders/ride';
@@ -45,7 +45,7 @@ async function reportStuckLockAtMinute(minute: number): Promise<Ride> {
 
 function checkNoOpenRide() {
   return server.firestore.runTransaction(transaction =>
-    assertNoOpenRide(transaction, server.firestore, 'rider'),
+    assertNoUnsettledRide(transaction, server.firestore, 'rider'),
   );
 }
 

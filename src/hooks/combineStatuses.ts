@@ -1,4 +1,4 @@
-import type {LoadStatus} from '../../components/types';
+import type {LoadStatus} from '../components/types';
 
 const STATUS_PRECEDENCE: LoadStatus[] = ['offline', 'error', 'loading'];
 

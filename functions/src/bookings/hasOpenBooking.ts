@@ -3,7 +3,7 @@ import {OPEN_BOOKING_STATES} from '../../../domain/schemas/booking';
 import {getBookingsRef} from './bookingReferences';
 
 /** True while `userId` organizes a booking that can still charge or refund them. */
-export async function hasUpcomingBooking(
+export async function hasOpenBooking(
   transaction: Transaction,
   firestore: Firestore,
   userId: string,

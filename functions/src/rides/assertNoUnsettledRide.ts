@@ -20,7 +20,7 @@ export async function assertNoRideInProgress(
 }
 
 /** Throws while the user has an open ride, or is the rider or the payer of an unsettled one. */
-export async function assertNoOpenRide(
+export async function assertNoUnsettledRide(
   transaction: Transaction,
   firestore: Firestore,
   userId: string,
