@@ -1,4 +1,5 @@
 import {getDistance} from 'geolib';
+import {markForReview} from './rideState';
 import type {Position} from './schemas/common';
 import type {Ride} from './schemas/ride';
 import {DAY_MS, MINUTE_MS, SECOND_MS} from './time';
@@ -42,7 +43,7 @@ export function canEndWithFaultWaiver(
 /**
  * Checked before an `end` that the rider expects to be free, with the command's
  * `expiresAt` as `lockTimeMs`. The lock ignores the command after that time, so an
- * end that passes this check is always waived.
+ * end that passes this check is never too late.
  */
 export function getWaivedEndBlocker(
   ride: Ride,
@@ -73,6 +74,17 @@ export function decideFaultWaiver(
     return {...ride, faultWaiver: 'granted', chargedFeeCents: 0};
   }
   return {...ride, faultWaiver: isPhoneUnsynced ? 'pending' : 'offered'};
+}
+
+/** The rider was told that the ride is free, so only the operator may bill it. */
+export function refuseFaultWaiver(ride: Ride): Ride {
+  if (ride.reviewReasons.includes('fault_waiver_refused')) {
+    return ride;
+  }
+  return markForReview(
+    {...ride, isSettlementHeld: ride.state === 'ending'},
+    'fault_waiver_refused',
+  );
 }
 
 /** Settlement waits for a phone whose queue may hold a fault report. */

@@ -90,6 +90,21 @@ export const rideReviewSection: OperatorSection = {
       }));
       await settleRide(dependencies, reviewedRide);
     },
+    async waiveRide(dependencies, fields) {
+      const {rideId} = fieldsSchema.parse(fields);
+      const reviewedRide = await updateRide(dependencies, rideId, ride => {
+        if (!isWaivable(ride)) {
+          throw new Error(`Ride ${rideId} is not awaiting a waiver`);
+        }
+        return {
+          ...ride,
+          faultWaiver: 'granted',
+          needsReview: false,
+          isSettlementHeld: false,
+        };
+      });
+      await settleRide(dependencies, reviewedRide);
+    },
     async markReviewed(dependencies, fields) {
       const {rideId} = fieldsSchema.parse(fields);
       await updateRide(dependencies, rideId, ride => ({
@@ -102,6 +117,10 @@ export const rideReviewSection: OperatorSection = {
 
 function isBillable({isSettlementHeld, state}: Ride): boolean {
   return isSettlementHeld || state === 'failed';
+}
+
+function isWaivable({isSettlementHeld, reviewReasons}: Ride): boolean {
+  return isSettlementHeld && reviewReasons.includes('fault_waiver_refused');
 }
 
 function getBilledEndTime(ride: Ride, durationMinutes: string): number {
@@ -137,6 +156,7 @@ function createForm(ride: Ride, currency: string): OperatorForm {
       ...(ride.isSettlementHeld
         ? []
         : [{action: 'markReviewed', label: 'Mark reviewed'}]),
+      ...(isWaivable(ride) ? [{action: 'waiveRide', label: 'Waive ride'}] : []),
       ...(isBillable(ride) ? [{action: 'billRide', label: 'Bill ride'}] : []),
     ],
   };

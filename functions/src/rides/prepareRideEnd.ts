@@ -1,4 +1,7 @@
-import {decideFaultWaiver} from '../../../domain/faultWaiver';
+import {
+  decideFaultWaiver,
+  refuseFaultWaiver,
+} from '../../../domain/faultWaiver';
 import {decideRideEnd} from '../../../domain/rideEnd';
 import {isRideOpen, markForReview} from '../../../domain/rideState';
 import type {Position} from '../../../domain/schemas/common';
@@ -59,7 +62,7 @@ export async function prepareRideEnd(
       isPhoneUnsynced,
     });
     return expectsFaultWaiver && ride.faultWaiver !== 'granted'
-      ? markForReview(ride, 'fault_waiver_refused')
+      ? refuseFaultWaiver(ride)
       : ride;
   };
 }

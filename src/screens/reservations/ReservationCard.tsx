@@ -39,6 +39,7 @@ export function ReservationCard({reservation}: ReservationCardProps) {
         icon={TimerOff}
         title={isExpired ? 'Reservation expired' : 'Reservation ended'}
         message={`${bikeName} is no longer ${isExpired ? 'held for you' : 'available'}.`}
+        maxFontSizeMultiplier={1.3}
         onDismiss={actions.dismissNotice}
       />
     );
