@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import type {BikeType} from '../../../../domain/schemas/fleet';
-import {BikeTypeIcon} from '../../../components/BikeTypeIcon';
+import {BIKE_TYPE_ICONS} from '../../../components/BikeTypeIcon';
 import {colors} from '../../../constants/theme';
 
 const WIDTH = 64;
@@ -13,6 +13,7 @@ interface SelectedPinProps {
 }
 
 export function SelectedPin({bikeType}: SelectedPinProps) {
+  const Icon = BIKE_TYPE_ICONS[bikeType];
   return (
     <View collapsable={false} style={styles.pin}>
       <Svg width={WIDTH} height={HEIGHT}>
@@ -25,7 +26,7 @@ export function SelectedPin({bikeType}: SelectedPinProps) {
         />
       </Svg>
       <View style={styles.icon}>
-        <BikeTypeIcon type={bikeType} color={colors.onPrimary} size={32} />
+        <Icon color={colors.onPrimary} size={32} />
       </View>
     </View>
   );
