@@ -10,7 +10,7 @@ interface BikeTypeIconProps extends IconProps {
   type: BikeType;
 }
 
-export function BikeTypeIcon({
+function BikeTypeIcon({
   type,
   color = colors.text,
   size = sizes.iconLarge,
