@@ -57,8 +57,9 @@ export async function startServer(
     async stop() {
       processorListener.stop();
       gatewayListener.stop();
-      await Promise.all([smtp.stop(), firestore.terminate()]);
-      await clearFirestore(addresses);
+      await Promise.all([smtp.stop(), clearFirestore(addresses)]);
+      // Last, because a refused handler can leave a parallel read in flight.
+      await firestore.terminate();
     },
   };
 }
