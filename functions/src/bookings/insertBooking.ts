@@ -31,10 +31,8 @@ export async function insertBooking(
   request: BookingRequest,
 ): Promise<void> {
   const {firestore, getCurrentTimeMs} = dependencies;
-  const [organizer, offer] = await Promise.all([
-    loadUser(firestore, userId),
-    loadBookingOffer(dependencies, userId, request),
-  ]);
+  const organizer = await loadUser(firestore, userId);
+  const offer = await loadBookingOffer(dependencies, userId, request);
   await assertCanPay(dependencies, organizer, request);
 
   const nowMs = getCurrentTimeMs();
