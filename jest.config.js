@@ -41,6 +41,8 @@ const runner = '<rootDir>/tests/support/jest/SerialRunner.js';
 
 module.exports = {
   testTimeout: 90_000,
+  // A worker retains about 250 MB for each acceptance file until it is restarted.
+  workerIdleMemoryLimit: '700MB',
   projects: [
     {
       ...nodeProject,

@@ -1,5 +1,8 @@
 const {default: TestRunner} = require('jest-runner');
 
+/** Runs its projects' test files one at a time. */
 module.exports = class SerialRunner extends TestRunner {
-  isSerial = true;
+  constructor(globalConfig, context) {
+    super({...globalConfig, maxWorkers: 1}, context);
+  }
 };
