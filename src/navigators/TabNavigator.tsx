@@ -49,7 +49,7 @@ function createTabRoute(
   function renderIcon({color, size}: {color: string; size: number}) {
     return <Icon color={color} size={size} />;
   }
-  return {name, component, options: {title, tabBarIcon: renderIcon}};
+  return {name, component, options: {title, tabBarIcon: renderIcon}} as const;
 }
 
 function renderTabBar(props: BottomTabBarProps) {
