@@ -9,7 +9,6 @@ import {startProcess} from './backend/processes';
 import {runScheduledJobs} from './backend/runScheduledJobs';
 import {runScript} from './backend/runScript';
 import {startBackend} from './backend/startBackend';
-import {startPreview} from './preview/startPreview';
 import {DEMO_RIDER_EMAIL, NEW_RIDER_EMAIL} from './seed/demoRiders';
 import {formatDemoPaymentData} from './seed/formatDemoPaymentData';
 import {seedDemoCity} from './seed/seedDemoCity';
@@ -57,7 +56,6 @@ runScript(async () => {
   const dependencies = createLocalDependencies(addresses);
   await Promise.all([
     seedDemoCity(dependencies, addresses.lockGatewayUrl),
-    startPreview(addresses),
     startMetro(addresses),
   ]);
   printSummary(addresses);

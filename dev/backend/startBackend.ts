@@ -1,4 +1,5 @@
 import path from 'node:path';
+import {startPreview} from '../preview/startPreview';
 import type {BackendAddresses} from './addresses';
 import {assertPortsFree, assertPrerequisites} from './prerequisites';
 import {
@@ -11,7 +12,7 @@ import {DEVELOPMENT_SECRETS, SMTP_USER} from './serverEnvironment';
 import {startEmulators} from './startEmulators';
 import {createTemporaryDirectory} from './temporaryDirectory';
 
-/** Starts the emulators and the local servers, with an empty database. */
+/** Starts the emulators, the local servers and the preview, with an empty database. */
 export async function startBackend(
   addresses: BackendAddresses,
 ): Promise<RunningProcess> {
@@ -23,6 +24,7 @@ export async function startBackend(
     startEmulators(addresses),
     startMailServer(addresses),
     startLocalServers(addresses),
+    startPreview(addresses),
   ]);
   return combineProcesses([functionsBuild, ...servers]);
 }

@@ -3,10 +3,9 @@ import {parseArgs} from 'node:util';
 import {z} from 'zod';
 import {printTable} from '../../benchmarks/benchmark';
 import {runScript} from '../../dev/backend/runScript';
-import {startBackend} from '../../dev/backend/startBackend';
 import {MINUTE_MS, SECOND_MS} from '../../domain/time';
 import {startServer} from '../support/server';
-import {testAddresses} from '../support/testAddresses';
+import {startBackendIfNeeded} from '../support/startBackendIfNeeded';
 import {runSoak} from './runSoak';
 
 const MAX_PRINTED_VIOLATION_COUNT = 5;
@@ -29,9 +28,7 @@ runScript(async () => {
     process.exit(1);
   }, args['timeout-minutes'] * MINUTE_MS);
 
-  const backendProcess = process.env.TEST_BACKEND_PORT
-    ? null
-    : await startBackend(testAddresses);
+  const backendProcess = await startBackendIfNeeded();
   const server = await startServer();
   const startedAt = Date.now();
   const {summary, violationsByInvariant} = await runSoak(server, {

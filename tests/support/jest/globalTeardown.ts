@@ -1,7 +1,7 @@
 import type {RunningProcess} from '../../../dev/backend/processes';
 
 declare global {
-  var testBackend: RunningProcess | undefined;
+  var testBackend: RunningProcess | null;
 }
 
 export default async function stopTestBackend(): Promise<void> {
