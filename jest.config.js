@@ -47,7 +47,9 @@ module.exports = {
     {
       ...nodeProject,
       displayName: 'unit',
-      testMatch: ['<rootDir>/{domain,functions/src,dev,tests/indexes}/**/*.test.ts'],
+      testMatch: [
+        '<rootDir>/{domain,functions/src,dev,tests/indexes}/**/*.test.ts',
+      ],
     },
     {
       ...reactNativeProject,
