@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {idSchema} from './schemas/common';
 
-/** What a link, an alert or a reminder opens. */
+/** What a link, a notification or a reminder opens. */
 export const linkTargetSchema = z.union([
   z.object({
     kind: z.enum(['receipt', 'booking', 'invite', 'share', 'ticket', 'report']),

@@ -4,7 +4,7 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import {Provider} from 'react-redux';
 import {PersistGate} from 'redux-persist/integration/react';
-import {ErrorBoundary} from './components/ErrorBoundary';
+import {ErrorBoundary} from './components/feedback/ErrorBoundary';
 import {toastConfig} from './config/toast';
 import {colors} from './constants/theme';
 import {RootNavigator} from './navigators/RootNavigator';

@@ -1,9 +1,9 @@
 import {render, screen, userEvent} from '@testing-library/react-native';
 import {AppRegistry} from 'react-native';
+import {createOfflineStore} from '../tests/support/app/offlineStore';
 import {buildRide} from '../tests/support/builders/ride';
-import {createOfflineStore} from '../tests/support/offlineStore';
-import {Button} from './components/Button';
-import {Text} from './components/Text';
+import {Button} from './components/controls/Button';
+import {Text} from './components/layout/Text';
 import {useOpenRide} from './hooks/ride/useOpenRide';
 import {useAppDispatch} from './hooks/useStore';
 import {RootNavigator} from './navigators/RootNavigator';

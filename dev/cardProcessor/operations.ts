@@ -1,6 +1,6 @@
 import {createHash} from 'node:crypto';
 import {z} from 'zod';
-import {sumCents} from '../../domain/money';
+import {sumCents} from '../../domain/billing/money';
 import {paymentMethodKindSchema} from '../../domain/schemas/payment';
 import type {ProcessorResponse} from '../../functions/src/clients/cardProcessor';
 import {PLATFORM_PAY_TEST_TOKEN} from '../fakes/fakePlatformPay';

@@ -1,4 +1,4 @@
-import {createLockRequest} from '../../domain/lockProtocol';
+import {createLockRequest} from '../../domain/lock/lockProtocol';
 import type {LockRequest, RideAction} from '../../domain/schemas/lock';
 import {
   createLockTokens,

@@ -1,5 +1,5 @@
 import type {Firestore} from 'firebase-admin/firestore';
-import {getUsersRef} from '../../functions/src/core/users';
+import {getUsersRef} from '../../functions/src/data/users';
 import type {FormField} from './operatorSection';
 
 const MAX_OPTION_COUNT = 100;

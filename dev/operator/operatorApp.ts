@@ -26,8 +26,8 @@ export function createOperatorApp(dependencies: Dependencies) {
   for (const {id: sectionId, loadForms, actions} of sections) {
     app.get(`/${sectionId}`, async (request, response) => {
       const forms = await loadForms(dependencies);
-      const notice = 'saved' in request.query ? 'Saved.' : null;
-      response.send(renderOperatorPage({sections, sectionId, forms, notice}));
+      const statusMessage = 'saved' in request.query ? 'Saved.' : null;
+      response.send(renderOperatorPage({sections, sectionId, forms, statusMessage}));
     });
 
     for (const [action, runAction] of Object.entries(actions)) {
@@ -37,11 +37,11 @@ export function createOperatorApp(dependencies: Dependencies) {
           response.redirect(303, `/${sectionId}?saved`);
         } catch (error) {
           const forms = await loadForms(dependencies);
-          const notice =
+          const statusMessage =
             error instanceof z.ZodError ? z.prettifyError(error) : `${error}`;
           response
             .status(400)
-            .send(renderOperatorPage({sections, sectionId, forms, notice}));
+            .send(renderOperatorPage({sections, sectionId, forms, statusMessage}));
         }
       });
     }

@@ -19,14 +19,14 @@ interface OperatorPage {
   sections: OperatorSection[];
   sectionId: string;
   forms: OperatorForm[];
-  notice: string | null;
+  statusMessage: string | null;
 }
 
 export function renderOperatorPage({
   sections,
   sectionId,
   forms,
-  notice,
+  statusMessage,
 }: OperatorPage): string {
   const links = sections.map(
     ({id, title}) =>
@@ -40,7 +40,7 @@ export function renderOperatorPage({
 <style>${STYLE_SHEET}</style>
 <h1>Operator page</h1>
 <nav>${links.join('')}</nav>
-${notice ? `<p role="status">${escapeHtml(notice)}</p>` : ''}
+${statusMessage ? `<p role="status">${escapeHtml(statusMessage)}</p>` : ''}
 ${cards.join('') || '<p>Nothing is waiting.</p>'}
 </html>`;
 }

@@ -1,7 +1,7 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import type {Adjustment} from '../../domain/schemas/adjustment';
 import type {Dependencies} from '../../functions/src/core/dependencies';
-import {getAdjustmentRef} from '../../functions/src/payments/references';
+import {getAdjustmentRef} from '../../functions/src/data/payments';
 
 const POLL_INTERVAL_MS = 100;
 const RESULT_TIMEOUT_MS = 30_000;

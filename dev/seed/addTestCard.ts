@@ -1,6 +1,6 @@
 import assert from 'node:assert';
 import {randomUUID} from 'node:crypto';
-import {parseCardEntryToken} from '../../domain/paymentMethod';
+import {parseCardEntryToken} from '../../domain/billing/paymentMethod';
 import type {Dependencies} from '../../functions/src/core/dependencies';
 import {createCardSession} from '../../functions/src/payments/createCardSession';
 import {savePaymentMethod} from '../../functions/src/payments/savePaymentMethod';

@@ -1,4 +1,7 @@
-import {convertGeoJsonToGeofence, offsetPosition} from '../../domain/geofence';
+import {
+  convertGeoJsonToGeofence,
+  offsetPosition,
+} from '../../domain/geo/geofence';
 import type {Position} from '../../domain/schemas/common';
 import type {Geofence} from '../../domain/schemas/fleet';
 

@@ -1,6 +1,9 @@
+import {
+  createUserDocument,
+  CURRENT_AGREEMENT_VERSION,
+} from '../../domain/account/user';
 import type {User} from '../../domain/schemas/user';
 import {DAY_MS} from '../../domain/time';
-import {createUserDocument, CURRENT_AGREEMENT_VERSION} from '../../domain/user';
 
 /** Has no account, so signing in starts onboarding. */
 export const NEW_RIDER_EMAIL = 'new.rider@example.com';

@@ -1,9 +1,9 @@
-import {encodeCell, getParkingAreaCells} from '../../domain/cells';
+import {encodeCell, getParkingAreaCells} from '../../domain/geo/cells';
 import {
   getGeofenceBounds,
   getGeofenceDistanceMeters,
   offsetPosition,
-} from '../../domain/geofence';
+} from '../../domain/geo/geofence';
 import type {Position} from '../../domain/schemas/common';
 import type {
   Bike,

@@ -1,5 +1,5 @@
 import type {Dependencies} from '../../functions/src/core/dependencies';
-import {getFleetAccessRef} from '../../functions/src/core/users';
+import {getFleetAccessRef} from '../../functions/src/data/users';
 import {DEMO_CITY_CENTER} from './demoCityCenter';
 import {DEMO_OPERATORS, getDemoFleetPlans} from './demoFleets';
 import {createDemoRider} from './demoRiders';

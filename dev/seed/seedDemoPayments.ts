@@ -1,8 +1,8 @@
 import type {User} from '../../domain/schemas/user';
 import {DAY_MS} from '../../domain/time';
 import type {Dependencies} from '../../functions/src/core/dependencies';
+import {getCouponRef} from '../../functions/src/data/payments';
 import {grantCredit} from '../../functions/src/payments/grantCredit';
-import {getCouponRef} from '../../functions/src/payments/references';
 import {saveCoupon} from '../../functions/src/payments/saveCoupon';
 import {TEST_CARDS} from '../cardProcessor/testCards';
 import {addTestCard} from './addTestCard';

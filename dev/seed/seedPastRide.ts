@@ -1,5 +1,5 @@
 import assert from 'node:assert';
-import {createRideDocument} from '../../domain/rideDocument';
+import {createRideDocument} from '../../domain/ride/rideDocument';
 import type {Ride} from '../../domain/schemas/ride';
 import {MINUTE_MS} from '../../domain/time';
 import type {Dependencies} from '../../functions/src/core/dependencies';
@@ -9,10 +9,10 @@ import {
   getFleetsRef,
   getOperatorRef,
   getPricingRef,
-} from '../../functions/src/core/fleets';
+} from '../../functions/src/data/fleets';
+import {getLedgerRef} from '../../functions/src/data/payments';
+import {getRidesRef} from '../../functions/src/data/rides';
 import {chargePayment} from '../../functions/src/payments/chargePayment';
-import {getLedgerRef} from '../../functions/src/payments/references';
-import {getRidesRef} from '../../functions/src/rides/references';
 import {settleRide} from '../../functions/src/rides/settleRide';
 
 interface PastRide {

@@ -14,8 +14,8 @@ import {
   getOperatorSettingsRef,
   getParkingAreasRef,
   getPricingRef,
-} from '../../functions/src/core/fleets';
-import {getUserEmailRef, getUserRef} from '../../functions/src/core/users';
+} from '../../functions/src/data/fleets';
+import {getUserEmailRef, getUserRef} from '../../functions/src/data/users';
 import {LOCK_GATEWAY_KEY, LOCK_MASTER_KEY} from '../backend/serverEnvironment';
 
 export interface FleetDocuments {

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {emailCodeSchema} from '../emailCode';
+import {emailCodeSchema} from '../account/emailCode';
 import {emailSchema, idSchema} from '../schemas/common';
 
 export const codeRequestSchema = z.object({email: emailSchema});

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {bikeCodeSchema} from '../bikeCode';
+import {bikeCodeSchema} from '../fleet/bikeCode';
 import {bikeSchema} from '../schemas/fleet';
 
 export const bikeCallables = {

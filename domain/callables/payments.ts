@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {normalizeCouponCode} from '../coupon';
+import {normalizeCouponCode} from '../billing/coupon';
 import {MAX_TEXT_LENGTH} from '../limits';
 import {emptySchema, idSchema} from '../schemas/common';
 import {paymentMethodKindSchema} from '../schemas/payment';

@@ -10,7 +10,7 @@ export const userNotificationSchema = z.object({
   title: z.string(),
   body: z.string(),
   target: linkTargetSchema,
-  /** Another user whose name or address is in the text. Their account deletion removes the alert. */
+  /** Another user whose name or address is in the text. Their account deletion removes the notification. */
   mentionedUserId: idSchema.optional(),
   createdAt: instantSchema,
   readAt: defaultToNull(instantSchema),

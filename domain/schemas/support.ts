@@ -26,7 +26,7 @@ export const problemReportSchema = z.object({
   /** When the operator's mail is next queued; null while none is due. */
   nextForwardAt: defaultToNull(instantSchema),
   forwardedAt: defaultToNull(instantSchema),
-  /** Set by the trigger that alerts the rider. */
+  /** Set by the trigger that notifies the rider. */
   resolvedAt: defaultToNull(instantSchema),
 });
 export type ProblemReport = z.infer<typeof problemReportSchema>;
@@ -75,7 +75,7 @@ export const ticketMessageSchema = z.object({
   from: z.enum(['user', 'staff']),
   body: z.string(),
   createdAt: instantSchema,
-  /** Set on a staff message by the trigger that alerts the rider. */
+  /** Set on a staff message by the trigger that notifies the rider. */
   notifiedAt: defaultToNull(instantSchema),
 });
 export type TicketMessage = z.infer<typeof ticketMessageSchema>;

@@ -1,14 +1,14 @@
 import {accountFunctions} from './account';
 import {authFunctions} from './auth';
-import {bikeFunctions} from './bikes';
 import {bookingFunctions} from './bookings';
 import {defineSchedules} from './core/triggers';
-import {locationShareFunctions} from './locationShares';
+import {bikeFunctions} from './fleets';
 import {mailFunctions} from './mail';
 import {paymentFunctions} from './payments';
 import {photoFunctions} from './photos';
-import {reservationFunctions} from './reservations';
 import {rideFunctions} from './rides';
+import {locationShareFunctions} from './rides/locationShares';
+import {reservationFunctions} from './rides/reservations';
 import {scheduledJobs} from './scheduledJobs';
 import {supportFunctions} from './support';
 

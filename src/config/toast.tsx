@@ -3,7 +3,7 @@ import Toast, {
   type ToastConfig,
   type ToastConfigParams,
 } from 'react-native-toast-message';
-import {ToastMessage} from '../components/ToastMessage';
+import {ToastMessage} from '../components/feedback/ToastMessage';
 import type {Tone} from '../components/tones';
 import {spacing} from '../constants/theme';
 

@@ -1,5 +1,5 @@
 import {useCallback} from 'react';
-import {formatMoney} from '../../domain/format';
+import {formatMoney} from '../../domain/localization/format';
 import {useUser} from './useUser';
 
 /** Returns a function that formats cents in the account's currency. */

@@ -4,7 +4,7 @@ import {
   type CapturedPhoto,
   MAX_PHOTO_BASE64_LENGTH,
 } from '../../domain/schemas/photo';
-import type {PhotoCapture} from '../components/PhotoField';
+import type {PhotoCapture} from '../components/forms/PhotoField';
 import {getFailureMessage} from '../constants/refusalMessages';
 import type {CameraLens} from '../services/camera';
 import {usePermission} from './usePermission';

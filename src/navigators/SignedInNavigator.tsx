@@ -1,4 +1,4 @@
-import {getOnboardingStep} from '../../domain/user';
+import {getOnboardingStep} from '../../domain/account/user';
 import {useAppSelector} from '../hooks/useStore';
 import {UserContext} from '../hooks/useUser';
 import {useUserSync} from '../hooks/useUserSync';

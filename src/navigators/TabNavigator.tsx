@@ -9,14 +9,14 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type {ComponentType} from 'react';
-import {TabBar} from '../components/TabBar';
+import {TabBar} from '../components/controls/TabBar';
 import type {TabParamList} from '../routes/routeParams';
 import {ScreenName} from '../routes/screenName';
 import {MapScreen} from '../screens/map/MapScreen';
 import {ScannerScreen} from '../screens/map/ScannerScreen';
 import {ProfileScreen} from '../screens/profile/ProfileScreen';
 import {ReservationPanel} from '../screens/reservations/ReservationPanel';
-import {ActiveRideCard} from '../screens/ride/ActiveRideCard';
+import {ActiveRideCard} from '../screens/ride/active/ActiveRideCard';
 import {TripsScreen} from '../screens/trips/TripsScreen';
 import {WalletScreen} from '../screens/wallet/WalletScreen';
 

@@ -49,7 +49,7 @@ export enum ScreenName {
   DeleteAccount = 'DeleteAccount',
 
   // Support
-  Alerts = 'Alerts',
+  Notifications = 'Notifications',
   Tickets = 'Tickets',
   NewTicket = 'NewTicket',
   TicketThread = 'TicketThread',

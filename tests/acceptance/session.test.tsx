@@ -1,8 +1,8 @@
 import {screen} from '@testing-library/react-native';
-import {getUserRef} from '../../functions/src/core/users';
-import {launchApp, restartApp} from '../support/app';
-import {setUpBackend} from '../support/backend';
-import {seedUser} from '../support/seed';
+import {getUserRef} from '../../functions/src/data/users';
+import {launchApp, restartApp} from '../support/app/app';
+import {setUpBackend} from '../support/server/backend';
+import {seedUser} from '../support/server/seed';
 
 const backend = setUpBackend();
 

@@ -2,10 +2,13 @@ import {deleteApp, getApps} from 'firebase/app';
 import {httpsCallable} from 'firebase/functions';
 import type {CallableName} from '../../domain/callables';
 import type {FirebaseClient} from '../../src/config/firebase';
-import {connectBackend} from '../support/backend';
-import {expectRefusal} from '../support/expectRefusal';
-import {connectFirebaseClient} from '../support/firebaseClient';
-import {buildValidRequests, CALLABLE_NAMES} from '../support/validRequests';
+import {connectFirebaseClient} from '../support/app/firebaseClient';
+import {
+  buildValidRequests,
+  CALLABLE_NAMES,
+} from '../support/builders/validRequests';
+import {connectBackend} from '../support/server/backend';
+import {expectRefusal} from '../support/server/refusals';
 
 const PUBLIC_NAMES: CallableName[] = ['requestSignInCode', 'verifySignInCode'];
 const PRIVATE_NAMES = CALLABLE_NAMES.filter(

@@ -1,12 +1,12 @@
 import {deleteApp, getApps} from 'firebase/app';
 import {createUserWithEmailAndPassword} from 'firebase/auth';
-import {CURRENT_AGREEMENT_VERSION} from '../../domain/user';
-import {loadUser} from '../../functions/src/core/users';
+import {CURRENT_AGREEMENT_VERSION} from '../../domain/account/user';
+import {loadUser} from '../../functions/src/data/users';
 import {callFunction} from '../../src/redux/api/requests';
-import {setUpBackend} from '../support/backend';
-import {expectRefusal} from '../support/expectRefusal';
-import {connectFirebaseClient} from '../support/firebaseClient';
-import {seedUser} from '../support/seed';
+import {connectFirebaseClient} from '../support/app/firebaseClient';
+import {setUpBackend} from '../support/server/backend';
+import {expectRefusal} from '../support/server/refusals';
+import {seedUser} from '../support/server/seed';
 
 const backend = setUpBackend();
 const request = {version: CURRENT_AGREEMENT_VERSION, signedName: 'Test Rider'};

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
-import {parseCardEntryToken} from '../../domain/paymentMethod';
+import {parseCardEntryToken} from '../../domain/billing/paymentMethod';
 import {
   type CardProcessor,
   createCardProcessor,

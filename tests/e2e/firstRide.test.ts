@@ -1,11 +1,11 @@
 import type {Browser, Page} from 'playwright-core';
 import {MINUTE_MS} from '../../domain/time';
-import {setUpBackend} from '../support/backend';
-import {launchBrowser, openPhonePage} from '../support/browser';
-import {signUpInBrowser} from '../support/browserOnboarding';
-import {advanceLockClocks} from '../support/lockSimulator';
-import {readProcessorState, TEST_CARDS} from '../support/payments';
-import {seedFleet} from '../support/seed';
+import {launchBrowser, openPhonePage} from '../support/browser/browser';
+import {signUpInBrowser} from '../support/browser/onboarding';
+import {setUpBackend} from '../support/server/backend';
+import {advanceLockClocks} from '../support/server/lockSimulator';
+import {readProcessorState, TEST_CARDS} from '../support/server/payments';
+import {seedFleet} from '../support/server/seed';
 
 // Includes the first compilation of the browser preview.
 const TEST_TIMEOUT_MS = 3 * MINUTE_MS;

@@ -1,5 +1,5 @@
 import {assertFails} from '@firebase/rules-unit-testing';
-import {setUpRules} from '../support/rules';
+import {setUpRules} from '../support/server/rules';
 
 const PATH = 'fleets/public/bookedWeeks/ebike_1';
 const DATA = {windows: {}};

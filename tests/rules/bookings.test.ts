@@ -1,5 +1,5 @@
 import {assertFails, assertSucceeds} from '@firebase/rules-unit-testing';
-import {setUpRules} from '../support/rules';
+import {setUpRules} from '../support/server/rules';
 
 const rules = setUpRules();
 

@@ -1,7 +1,7 @@
 import {assertFails, assertSucceeds} from '@firebase/rules-unit-testing';
 import {userSchema} from '../../domain/schemas/user';
 import {buildUser} from '../support/builders/user';
-import {setUpRules} from '../support/rules';
+import {setUpRules} from '../support/server/rules';
 
 const rules = setUpRules();
 const user = buildUser({id: 'owner'});

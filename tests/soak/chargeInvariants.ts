@@ -1,4 +1,4 @@
-import {sumCents} from '../../domain/money';
+import {sumCents} from '../../domain/billing/money';
 import {calculateExpectedTotal, getExpectedBills} from './expectedBills';
 import type {FinalState} from './finalState';
 import {WALLET_CREDIT_CENTS} from './seedSoakData';

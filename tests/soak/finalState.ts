@@ -1,9 +1,9 @@
-import {getBookingsRef} from '../../functions/src/bookings/bookingReferences';
-import {getUsersRef} from '../../functions/src/core/users';
+import {getBookingsRef} from '../../functions/src/data/bookings';
+import {getReceiptsRef} from '../../functions/src/data/payments';
+import {getRidesRef} from '../../functions/src/data/rides';
+import {getUsersRef} from '../../functions/src/data/users';
 import {getOutgoingMailRef} from '../../functions/src/mail/outbox';
-import {getReceiptsRef} from '../../functions/src/payments/references';
-import {getRidesRef} from '../../functions/src/rides/references';
-import {readDocuments} from '../support/readDocuments';
+import {readDocuments} from '../support/server/readDocuments';
 import type {RideRecord, SoakContext} from './soakContext';
 
 export type FinalState = Awaited<ReturnType<typeof loadFinalState>>;

@@ -1,6 +1,6 @@
 import type {Query} from 'firebase-admin/firestore';
 import {OPEN_BOOKING_STATES} from '../../domain/schemas/booking';
-import {expectMoneyInvariants} from '../support/moneyInvariants';
+import {expectMoneyInvariants} from '../support/server/moneyInvariants';
 import {
   findDoubleCharges,
   findReusedCoupons,

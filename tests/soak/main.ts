@@ -4,8 +4,8 @@ import {z} from 'zod';
 import {printTable} from '../../benchmarks/benchmark';
 import {runScript} from '../../dev/backend/runScript';
 import {MINUTE_MS, SECOND_MS} from '../../domain/time';
-import {startServer} from '../support/server';
-import {startBackendIfNeeded} from '../support/startBackendIfNeeded';
+import {startBackendIfNeeded} from '../support/jest/startBackendIfNeeded';
+import {startServer} from '../support/server/server';
 import {runSoak} from './runSoak';
 
 const MAX_PRINTED_VIOLATION_COUNT = 5;

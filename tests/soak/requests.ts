@@ -1,6 +1,6 @@
 import type {Dependencies} from '../../functions/src/core/dependencies';
-import {getRefusalReason} from '../support/getRefusalReason';
-import {retryOnContention} from '../support/retryOnContention';
+import {getRefusalReason} from '../support/server/getRefusalReason';
+import {retryOnContention} from '../support/server/retryOnContention';
 import type {RandomSource} from './random';
 import type {BookingRecord, SoakContext} from './soakContext';
 

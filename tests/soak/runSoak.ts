@@ -1,6 +1,6 @@
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '../../domain/time';
 import {scheduledJobs} from '../../functions/src/scheduledJobs';
-import type {TestServer} from '../support/server';
+import type {TestServer} from '../support/server/server';
 import {startFaults, stopFaults} from './faults';
 import {loadFinalState} from './finalState';
 import {checkInvariants} from './invariants';

@@ -1,11 +1,11 @@
 import {DEMO_CITY_CENTER} from '../../dev/seed/demoCityCenter';
-import {buildBikeList} from '../support/bookings';
 import {buildPricing} from '../support/builders/fleet';
 import {buildCoupon} from '../support/builders/payment';
-import {seedCoupon, seedWalletCredit} from '../support/payments';
-import {seedRiderWithCard} from '../support/rideScenario';
-import {seedFleet} from '../support/seed';
-import type {TestServer} from '../support/server';
+import {buildBikeList} from '../support/server/bookings';
+import {seedCoupon, seedWalletCredit} from '../support/server/payments';
+import {seedRiderWithCard} from '../support/server/rideScenario';
+import {seedFleet} from '../support/server/seed';
+import type {TestServer} from '../support/server/server';
 import type {SoakFleet} from './soakContext';
 
 const RIDERS_PER_FLEET = 10;

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {addDays} from '../../domain/bookingWindow';
+import {addDays} from '../../domain/booking/bookingWindow';
 import type {BookingDraft} from '../../domain/callables/bookings';
 import type {BookingPeriod} from '../../domain/schemas/booking';
 import {MINUTE_MS} from '../../domain/time';

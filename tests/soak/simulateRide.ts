@@ -1,10 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import type {RideSession} from '../../domain/callables/rides';
 import {HOUR_MS} from '../../domain/time';
-import {reserveBike} from '../../functions/src/reservations/reserveBike';
+import {reserveBike} from '../../functions/src/rides/reservations/reserveBike';
 import {startRide} from '../../functions/src/rides/startRide';
 import {buildEndDetails} from '../support/builders/ride';
-import {getPositionEast} from '../support/rideScenario';
+import {getPositionEast} from '../support/server/rideScenario';
 import {type Rider, sendRequest} from './requests';
 import {OUT_OF_AREA_FEE_CENTS} from './seedSoakData';
 import {createSimulatedPhone} from './simulatedPhone';

@@ -1,9 +1,9 @@
 import {addTestCard} from '../../dev/seed/addTestCard';
 import {respondToInvite} from '../../functions/src/bookings/respondToInvite';
 import {payOutstandingBalance} from '../../functions/src/payments/payOutstandingBalance';
-import {getInviteId} from '../support/bookings';
-import {TEST_CARDS} from '../support/payments';
-import {getRefusalReason} from '../support/getRefusalReason';
+import {getInviteId} from '../support/server/bookings';
+import {getRefusalReason} from '../support/server/getRefusalReason';
+import {TEST_CARDS} from '../support/server/payments';
 import {type Rider, sendRequest} from './requests';
 import {simulateBooking} from './simulateBooking';
 import {simulateRide} from './simulateRide';

@@ -3,10 +3,10 @@ import type {CommandEvent, RideSession} from '../../domain/callables/rides';
 import {
   COMMAND_LIFETIME_MS,
   createLockRequest,
-} from '../../domain/lockProtocol';
+} from '../../domain/lock/lockProtocol';
 import type {EndDetails, RideEvent} from '../../domain/schemas/ride';
 import {submitRideEvent} from '../../functions/src/rides/submitRideEvent';
-import {getRefusalReason} from '../support/getRefusalReason';
+import {getRefusalReason} from '../support/server/getRefusalReason';
 import {type Rider, sendRequest} from './requests';
 
 /** Operates one ride's lock. `onlineRate` is the fraction of actions that have a network. */

@@ -1,4 +1,4 @@
-import {setUpServer} from '../support/server';
+import {setUpServer} from '../support/server/server';
 import {runSoak} from './runSoak';
 
 const server = setUpServer();

@@ -1,6 +1,6 @@
 import type {BookingDraft} from '../../domain/callables/bookings';
 import type {Bike, Operator} from '../../domain/schemas/fleet';
-import type {TestServer} from '../support/server';
+import type {TestServer} from '../support/server/server';
 
 export interface SoakOptions {
   riderCount: number;

@@ -1,7 +1,7 @@
 import {deliverMail} from '../../functions/src/mail/outbox';
 import {chargePayment} from '../../functions/src/payments/chargePayment';
 import {sendCardRefund} from '../../functions/src/payments/refunds';
-import {retryOnContention} from '../support/retryOnContention';
+import {retryOnContention} from '../support/server/retryOnContention';
 import {createRandomSource} from './random';
 import type {SoakContext} from './soakContext';
 

@@ -1,4 +1,4 @@
-import {formatMoney} from '../../../domain/format';
+import {formatMoney} from '../../../domain/localization/format';
 import type {Dependencies} from '../../../functions/src/core/dependencies';
 import {
   faultKindSchema,

@@ -1,6 +1,6 @@
 import {fleetAccessSchema} from '../../../domain/schemas/user';
-import {getFleetsRef} from '../../../functions/src/core/fleets';
-import {getFleetAccessRef} from '../../../functions/src/core/users';
+import {getFleetsRef} from '../../../functions/src/data/fleets';
+import {getFleetAccessRef} from '../../../functions/src/data/users';
 import {loadRiderField} from '../loadRiderField';
 import type {OperatorSection} from '../operatorSection';
 

@@ -1,18 +1,18 @@
-import {randomUUID} from 'node:crypto';
 import type {Firestore} from 'firebase-admin/firestore';
+import {randomUUID} from 'node:crypto';
 import {z} from 'zod';
-import {formatMoney} from '../../../domain/format';
 import {
   formatTripKind,
   formatTripPeriod,
   getReceiptStatus,
   getRefundableAmounts,
   RECEIPT_STATUS_LABELS,
-} from '../../../domain/receipt';
+} from '../../../domain/billing/receipt';
+import {formatMoney} from '../../../domain/localization/format';
 import {idSchema} from '../../../domain/schemas/common';
 import type {Receipt} from '../../../domain/schemas/receipt';
-import {getUserRef} from '../../../functions/src/core/users';
-import {getReceiptsRef} from '../../../functions/src/payments/references';
+import {getReceiptsRef} from '../../../functions/src/data/payments';
+import {getUserRef} from '../../../functions/src/data/users';
 import {amountFieldSchema} from '../amountField';
 import type {OperatorForm, OperatorSection} from '../operatorSection';
 import {submitAdjustment} from '../submitAdjustment';

@@ -1,12 +1,12 @@
 import {z} from 'zod';
-import {formatInstant, formatMoney} from '../../../domain/format';
-import {getRideMeter} from '../../../domain/rideMeter';
-import {isHoldingBike, stopMeter} from '../../../domain/rideState';
+import {formatInstant, formatMoney} from '../../../domain/localization/format';
+import {getRideMeter} from '../../../domain/ride/rideMeter';
+import {isHoldingBike, stopMeter} from '../../../domain/ride/rideState';
 import {idSchema} from '../../../domain/schemas/common';
 import type {ReviewReason, Ride} from '../../../domain/schemas/ride';
 import {MINUTE_MS} from '../../../domain/time';
 import {loadRequiredDocument} from '../../../functions/src/core/firestore';
-import {getRideRef, getRidesRef} from '../../../functions/src/rides/references';
+import {getRideRef, getRidesRef} from '../../../functions/src/data/rides';
 import {sendReleaseCommand} from '../../../functions/src/rides/releaseLock';
 import {loadRideLock} from '../../../functions/src/rides/rideLock';
 import {settleRide} from '../../../functions/src/rides/settleRide';

@@ -1,12 +1,12 @@
 import type {Firestore} from 'firebase-admin/firestore';
 import {z} from 'zod';
-import {parseBikeCode} from '../../../domain/bikeCode';
+import {parseBikeCode} from '../../../domain/fleet/bikeCode';
 import {bikeSchema} from '../../../domain/schemas/fleet';
 import {loadRequiredDocument} from '../../../functions/src/core/firestore';
 import {
   getFleetsRef,
   getOperatorSettingsRef,
-} from '../../../functions/src/core/fleets';
+} from '../../../functions/src/data/fleets';
 import {createLockControlClient} from '../../lockGateway/controlClient';
 import {type LockFault, lockFaultSchema} from '../../lockGateway/lockSettings';
 import type {FormField, OperatorSection} from '../operatorSection';

@@ -1,10 +1,10 @@
 import type {OperatorSection} from '../operatorSection';
 import {problemReportSection} from './problemReports';
-import {promotionAlertSection} from './promotionAlerts';
+import {promotionNotificationSection} from './promotionNotifications';
 import {ticketSection} from './tickets';
 
 export const supportSections: OperatorSection[] = [
   ticketSection,
   problemReportSection,
-  promotionAlertSection,
+  promotionNotificationSection,
 ];

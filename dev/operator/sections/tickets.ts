@@ -4,7 +4,7 @@ import {z} from 'zod';
 import {messageFormSchema} from '../../../domain/callables/support';
 import {idSchema} from '../../../domain/schemas/common';
 import type {Ticket} from '../../../domain/schemas/support';
-import {getUserRef} from '../../../functions/src/core/users';
+import {getUserRef} from '../../../functions/src/data/users';
 import {
   getTicketMessagesRef,
   getTicketsRef,

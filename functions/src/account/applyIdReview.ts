@@ -1,13 +1,13 @@
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId, processEachDocument} from '../core/firestore';
-import {getUserRef} from '../core/users';
+import {getPhotosRef} from '../data/photos';
+import {getUserRef} from '../data/users';
 import {queueNotificationWithMail} from '../notifications/queueNotificationWithMail';
-import {getPhotosRef} from '../photos/photoReferences';
 import {getIdChecksRef} from './idChecks';
 
 const JOB_BATCH_SIZE = 50;
 
-const RESULT_ALERTS = {
+const RESULT_NOTIFICATIONS = {
   verified: {
     title: 'Your ID is verified',
     body: 'You can now ride with every fleet that asks for ID.',
@@ -61,7 +61,7 @@ export async function applyIdReview(
         id: deriveDocumentId('idReview', userId, check.requestId, check.state),
         category: 'support',
         target: {kind: 'id-check'},
-        ...RESULT_ALERTS[check.state],
+        ...RESULT_NOTIFICATIONS[check.state],
       },
       {linkLabel: 'Open the app'},
     );

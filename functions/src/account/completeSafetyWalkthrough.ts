@@ -1,5 +1,5 @@
 import type {Dependencies} from '../core/dependencies';
-import {getUserRef, loadUser} from '../core/users';
+import {getUserRef, loadUser} from '../data/users';
 
 export async function completeSafetyWalkthrough(
   {firestore, getCurrentTimeMs}: Dependencies,

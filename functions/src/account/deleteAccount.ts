@@ -4,7 +4,7 @@ import {getCodeRecordRef} from '../auth/emailCodes';
 import {hasOpenBooking} from '../bookings/hasOpenBooking';
 import type {Dependencies} from '../core/dependencies';
 import {createRequestError} from '../core/requestError';
-import {getUserEmailRef, getUserRef} from '../core/users';
+import {getUserEmailRef, getUserRef} from '../data/users';
 import {hasOpenPayment} from '../payments/hasOpenPayment';
 import {assertNoUnsettledRide} from '../rides/assertNoUnsettledRide';
 import {getAccountDeletionsRef} from './eraseAccount';

@@ -4,11 +4,11 @@ import {z} from 'zod';
 import {eraseBookings} from '../bookings/eraseBookings';
 import type {Dependencies} from '../core/dependencies';
 import {getTypedCollection, processEachDocument} from '../core/firestore';
-import {eraseLocationShares} from '../locationShares/eraseLocationShares';
 import {erasePayments} from '../payments/erasePayments';
 import {erasePhotos} from '../photos/erasePhotos';
-import {eraseReservation} from '../reservations/eraseReservation';
 import {eraseRides} from '../rides/eraseRides';
+import {eraseLocationShares} from '../rides/locationShares/eraseLocationShares';
+import {eraseReservation} from '../rides/reservations/eraseReservation';
 import {eraseSupportData} from '../support/eraseSupportData';
 import {getIdChecksRef} from './idChecks';
 import {getSignaturesRef} from './signatures';
@@ -22,7 +22,7 @@ type EraseStep = (
   email: string,
 ) => Promise<void>;
 
-// eraseSupportData is last because it also deletes the mail and alerts that other steps queue.
+// eraseSupportData is last because it also deletes the mail and notifications that other steps queue.
 const ERASE_STEPS: EraseStep[] = [
   deleteAuthUser,
   eraseReservation,

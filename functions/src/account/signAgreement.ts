@@ -1,11 +1,11 @@
-import type {CallableInput} from '../../../domain/callables';
 import {
   CURRENT_AGREEMENT_VERSION,
   hasSignedCurrentAgreement,
-} from '../../../domain/user';
+} from '../../../domain/account/user';
+import type {CallableInput} from '../../../domain/callables';
 import type {Dependencies} from '../core/dependencies';
 import {createRequestError} from '../core/requestError';
-import {getUserRef, loadUser} from '../core/users';
+import {getUserRef, loadUser} from '../data/users';
 import {getSignaturesRef} from './signatures';
 
 export async function signAgreement(

@@ -1,8 +1,8 @@
 import type {CallableInput} from '../../../domain/callables';
 import type {Dependencies} from '../core/dependencies';
 import {createRequestError} from '../core/requestError';
-import {getUserRef, loadUser} from '../core/users';
-import {loadUploadedPhotoPath} from '../photos/photoReferences';
+import {loadUploadedPhotoPath} from '../data/photos';
+import {getUserRef, loadUser} from '../data/users';
 import {getIdChecksRef} from './idChecks';
 
 export async function submitIdCheck(

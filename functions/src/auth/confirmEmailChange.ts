@@ -4,7 +4,7 @@ import type {User} from '../../../domain/schemas/user';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
 import {createRequestError} from '../core/requestError';
-import {getUserEmailRef, getUserRef, loadUser} from '../core/users';
+import {getUserEmailRef, getUserRef, loadUser} from '../data/users';
 import {queueMail} from '../mail/outbox';
 import {redeemEmailCode} from './redeemEmailCode';
 
@@ -35,12 +35,12 @@ export async function confirmEmailChange(
     queueMail(transaction, dependencies, {
       id: deriveDocumentId('emailChange', userId, requestId),
       userId,
-      message: createChangeNotice(user, email),
+      message: createChangeMessage(user, email),
     });
   });
 }
 
-function createChangeNotice(user: User, newEmail: string): MailMessage {
+function createChangeMessage(user: User, newEmail: string): MailMessage {
   return {
     to: user.email,
     subject: 'Your Anyspoke email address was changed',

@@ -1,6 +1,6 @@
+import {MAX_CODE_ATTEMPT_COUNT} from '../../../domain/account/emailCode';
 import type {CodeSubmission} from '../../../domain/callables/auth';
-import {MAX_CODE_ATTEMPT_COUNT} from '../../../domain/emailCode';
-import type {Refusal} from '../../../domain/refusals';
+import type {Refusal} from '../../../domain/callables/refusals';
 import type {Dependencies} from '../core/dependencies';
 import {createRequestError} from '../core/requestError';
 import {type CodeScope, getCodeRecordRef, hashCode} from './emailCodes';

@@ -2,7 +2,7 @@ import type {CallableInput} from '../../../domain/callables';
 import type {Dependencies} from '../core/dependencies';
 import {consumeRateLimit} from '../core/rateLimit';
 import {createRequestError} from '../core/requestError';
-import {loadUser} from '../core/users';
+import {loadUser} from '../data/users';
 import {sendEmailCode} from './sendEmailCode';
 
 /** Whether `email` has an account is revealed only to a caller who enters its code. */

@@ -1,9 +1,9 @@
-import {randomInt} from 'node:crypto';
 import {Timestamp} from 'firebase-admin/firestore';
+import {randomInt} from 'node:crypto';
 import {
   CODE_DIGIT_COUNT,
   CODE_LIFETIME_MINUTES,
-} from '../../../domain/emailCode';
+} from '../../../domain/account/emailCode';
 import type {MailMessage} from '../../../domain/schemas/mail';
 import {HOUR_MS, MINUTE_MS} from '../../../domain/time';
 import type {Dependencies} from '../core/dependencies';

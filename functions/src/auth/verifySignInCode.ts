@@ -1,7 +1,7 @@
+import {createUserDocument} from '../../../domain/account/user';
 import type {CallableInput, CallableOutput} from '../../../domain/callables';
-import {createUserDocument} from '../../../domain/user';
 import type {Dependencies} from '../core/dependencies';
-import {getUserEmailRef, getUsersRef} from '../core/users';
+import {getUserEmailRef, getUsersRef} from '../data/users';
 import {redeemEmailCode} from './redeemEmailCode';
 
 export async function verifySignInCode(

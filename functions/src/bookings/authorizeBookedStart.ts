@@ -1,10 +1,13 @@
 import type {Transaction} from 'firebase-admin/firestore';
-import {getUnlockBlocker, isBookingMember} from '../../../domain/booking';
+import {
+  getUnlockBlocker,
+  isBookingMember,
+} from '../../../domain/booking/booking';
 import type {Booking} from '../../../domain/schemas/booking';
 import type {Bike} from '../../../domain/schemas/fleet';
 import type {Dependencies} from '../core/dependencies';
 import {createRequestError} from '../core/requestError';
-import {loadAuthorizedBooking} from './bookingReferences';
+import {loadAuthorizedBooking} from '../data/bookings';
 
 export interface BookedStart {
   bookingId: string;

@@ -1,8 +1,8 @@
-import {getBookingState} from '../../../domain/booking';
+import {getBookingState} from '../../../domain/booking/booking';
 import type {Dependencies} from '../core/dependencies';
 import {loadRequiredDocument, processEachDocument} from '../core/firestore';
+import {getBookingRef, getBookingsRef} from '../data/bookings';
 import {prepareReversal} from '../payments/reversal';
-import {getBookingRef, getBookingsRef} from './bookingReferences';
 import {finishPrepayment} from './finishPrepayment';
 
 const JOB_BATCH_SIZE = 100;

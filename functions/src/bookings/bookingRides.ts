@@ -1,12 +1,12 @@
 import type {Transaction} from 'firebase-admin/firestore';
-import type {Booking, BookedRideTerms} from '../../../domain/schemas/booking';
+import type {BookedRideTerms, Booking} from '../../../domain/schemas/booking';
 import type {Bike} from '../../../domain/schemas/fleet';
 import type {Ride} from '../../../domain/schemas/ride';
 import type {Dependencies} from '../core/dependencies';
 import {loadRequiredDocument} from '../core/firestore';
 import {createRequestError} from '../core/requestError';
+import {getBookingRef} from '../data/bookings';
 import {authorizeBookedStart, type BookedStart} from './authorizeBookedStart';
-import {getBookingRef} from './bookingReferences';
 import {
   adjustBookedCapacity,
   countAvailableBikes,

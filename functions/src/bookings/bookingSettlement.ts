@@ -1,10 +1,10 @@
 import type {Transaction} from 'firebase-admin/firestore';
-import {getBookingLine} from '../../../domain/bookingFormat';
+import {getBookingLine} from '../../../domain/booking/bookingFormat';
 import type {Booking} from '../../../domain/schemas/booking';
 import type {Dependencies} from '../core/dependencies';
+import {getBookingRef} from '../data/bookings';
 import {prepareReversal} from '../payments/reversal';
 import {prepareSettlement} from '../payments/settlement';
-import {getBookingRef} from './bookingReferences';
 import {adjustBookedCapacity} from './capacity';
 
 export function prepareBookingSettlement(

@@ -1,15 +1,18 @@
 import type {Transaction} from 'firebase-admin/firestore';
-import {getCancellationRule, getInviteBlocker} from '../../../domain/booking';
+import {
+  getCancellationRule,
+  getInviteBlocker,
+} from '../../../domain/booking/booking';
 import type {CallableInput} from '../../../domain/callables';
 import type {Booking} from '../../../domain/schemas/booking';
 import type {Dependencies} from '../core/dependencies';
 import {createRequestError} from '../core/requestError';
+import {loadOrganizedBooking} from '../data/bookings';
 import {
-  createCancellationNotice,
+  createCancellationNotification,
   loadInvitees,
-  queueBookingNotice,
-} from './bookingNotices';
-import {loadOrganizedBooking} from './bookingReferences';
+  queueBookingNotification,
+} from './bookingNotifications';
 import {prepareCancellation} from './bookingSettlement';
 import {countAvailableBikes} from './capacity';
 import {loadRoster} from './roster';
@@ -46,8 +49,13 @@ export function cancelBooking(
 
     writeCancellation();
     for (const invitee of invitees) {
-      const notice = createCancellationNotice(booking, invitee);
-      queueBookingNotice(transaction, dependencies, booking, notice);
+      const notification = createCancellationNotification(booking, invitee);
+      queueBookingNotification(
+        transaction,
+        dependencies,
+        booking,
+        notification,
+      );
     }
   });
 }

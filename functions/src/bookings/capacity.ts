@@ -9,7 +9,7 @@ import {z} from 'zod';
 import {
   BIKE_HOLD_LEAD_MS,
   getPeakBookedQuantity,
-} from '../../../domain/booking';
+} from '../../../domain/booking/booking';
 import {MAX_BOOKING_QUANTITY} from '../../../domain/limits';
 import {
   type Booking,
@@ -20,7 +20,7 @@ import type {Bike, BikeStatus} from '../../../domain/schemas/fleet';
 import {DAY_MS} from '../../../domain/time';
 import type {Dependencies} from '../core/dependencies';
 import {getTypedCollection} from '../core/firestore';
-import {getBikesRef} from '../core/fleets';
+import {getBikesRef} from '../data/fleets';
 
 const WEEK_MS = 7 * DAY_MS;
 const SERVICEABLE_STATUSES: BikeStatus[] = ['available', 'reserved', 'in_use'];

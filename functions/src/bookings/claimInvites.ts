@@ -1,8 +1,8 @@
-import {getInviteBlocker} from '../../../domain/booking';
+import {getInviteBlocker} from '../../../domain/booking/booking';
 import type {Dependencies} from '../core/dependencies';
 import {loadRequiredDocument} from '../core/firestore';
-import {loadUser} from '../core/users';
-import {getBookingRef, getRiderRef} from './bookingReferences';
+import {getBookingRef, getRiderRef} from '../data/bookings';
+import {loadUser} from '../data/users';
 import {loadRoster} from './roster';
 
 const CLAIM_BATCH_SIZE = 20;

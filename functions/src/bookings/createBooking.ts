@@ -2,7 +2,7 @@ import type {CallableInput, CallableOutput} from '../../../domain/callables';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
 import {createRequestError} from '../core/requestError';
-import {getBookingRef} from './bookingReferences';
+import {getBookingRef} from '../data/bookings';
 import {finishPrepayment} from './finishPrepayment';
 import {insertBooking} from './insertBooking';
 

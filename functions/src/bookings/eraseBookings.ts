@@ -2,7 +2,7 @@ import {Filter} from 'firebase-admin/firestore';
 import {bookingRiderSchema} from '../../../domain/schemas/booking';
 import type {Dependencies} from '../core/dependencies';
 import {loadRequiredDocument} from '../core/firestore';
-import {getBookingRef, getBookingsRef, getRidersRef} from './bookingReferences';
+import {getBookingRef, getBookingsRef, getRidersRef} from '../data/bookings';
 import {loadRoster} from './roster';
 
 /** Keeps the user's bookings as financial records, without a name or invitees. */

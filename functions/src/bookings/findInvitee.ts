@@ -1,10 +1,10 @@
 import type {Firestore} from 'firebase-admin/firestore';
 import type {Booking, BookingRider} from '../../../domain/schemas/booking';
 import type {Fleet} from '../../../domain/schemas/fleet';
-import {canAccessFleet} from '../core/fleets';
 import {createRequestError} from '../core/requestError';
-import {findUserIdByEmail} from '../core/users';
-import {deriveInviteId} from './bookingReferences';
+import {deriveInviteId} from '../data/bookings';
+import {canAccessFleet} from '../data/fleets';
+import {findUserIdByEmail} from '../data/users';
 
 type InviteeAddress = Pick<BookingRider, 'email' | 'userId'>;
 

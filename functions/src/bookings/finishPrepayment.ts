@@ -2,15 +2,15 @@ import type {Transaction} from 'firebase-admin/firestore';
 import type {Booking} from '../../../domain/schemas/booking';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId, loadRequiredDocument} from '../core/firestore';
-import {loadUser} from '../core/users';
+import {getBookingRef} from '../data/bookings';
+import {loadUser} from '../data/users';
 import {chargePayment} from '../payments/chargePayment';
 import {
-  createDeclineNotice,
+  createDeclineNotification,
   loadInvitees,
-  queueBookingNotice,
+  queueBookingNotification,
   queueFirstInvites,
-} from './bookingNotices';
-import {getBookingRef} from './bookingReferences';
+} from './bookingNotifications';
 import {prepareCancellation} from './bookingSettlement';
 import {getRiderIdFields, loadRoster} from './roster';
 
@@ -85,12 +85,12 @@ async function cancelDeclinedBooking(
 
   // Without riderUserIds, a booking that never took effect is in nobody's list.
   writeCancellation({declineReason, riderUserIds: []});
-  const noticeId = deriveDocumentId('decline', booking.id);
-  const notice = createDeclineNotice(
-    noticeId,
+  const notificationId = deriveDocumentId('decline', booking.id);
+  const notification = createDeclineNotification(
+    notificationId,
     booking,
     organizer,
     declineReason,
   );
-  queueBookingNotice(transaction, dependencies, booking, notice);
+  queueBookingNotification(transaction, dependencies, booking, notification);
 }

@@ -1,6 +1,6 @@
 import type {Firestore, Transaction} from 'firebase-admin/firestore';
 import {OPEN_BOOKING_STATES} from '../../../domain/schemas/booking';
-import {getBookingsRef} from './bookingReferences';
+import {getBookingsRef} from '../data/bookings';
 
 /** True while `userId` organizes a booking that can still charge or refund them. */
 export async function hasOpenBooking(

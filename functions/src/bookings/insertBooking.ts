@@ -1,5 +1,5 @@
 import type {Transaction} from 'firebase-admin/firestore';
-import {createBookingDocument} from '../../../domain/booking';
+import {createBookingDocument} from '../../../domain/booking/booking';
 import type {CallableInput} from '../../../domain/callables';
 import {MAX_UNPAID_BOOKING_COUNT} from '../../../domain/limits';
 import {
@@ -11,10 +11,10 @@ import type {User} from '../../../domain/schemas/user';
 import type {Dependencies} from '../core/dependencies';
 import {checkRateLimit} from '../core/rateLimit';
 import {createRequestError} from '../core/requestError';
-import {loadUser} from '../core/users';
+import {getBookingRef, getBookingsRef, getRiderRef} from '../data/bookings';
+import {loadUser} from '../data/users';
 import {verifyDefaultPaymentMethod} from '../payments/paymentMethods';
-import {loadInvitees, queueFirstInvites} from './bookingNotices';
-import {getBookingRef, getBookingsRef, getRiderRef} from './bookingReferences';
+import {loadInvitees, queueFirstInvites} from './bookingNotifications';
 import {prepareBookingSettlement} from './bookingSettlement';
 import {adjustBookedCapacity, countBookableBikes} from './capacity';
 import {createRiderDocument} from './findInvitee';

@@ -1,15 +1,15 @@
 import type {CallableInput} from '../../../domain/callables';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
-import {loadAccessibleFleet} from '../core/fleets';
 import {checkRateLimit} from '../core/rateLimit';
+import {loadOrganizedBooking} from '../data/bookings';
+import {loadAccessibleFleet} from '../data/fleets';
 import {getOutgoingMailRef} from '../mail/outbox';
 import {
-  createInviteNotice,
+  createInviteNotification,
   loadInvitee,
-  queueBookingNotice,
-} from './bookingNotices';
-import {loadOrganizedBooking} from './bookingReferences';
+  queueBookingNotification,
+} from './bookingNotifications';
 import {createRiderDocument, findInvitee} from './findInvitee';
 import {assertAcceptsRiders, loadRoster} from './roster';
 
@@ -20,7 +20,7 @@ export function inviteRider(
   {requestId, bookingId, email}: CallableInput<'inviteRider'>,
 ): Promise<void> {
   const {firestore, getCurrentTimeMs} = dependencies;
-  const noticeId = deriveDocumentId('invite', userId, requestId, email);
+  const notificationId = deriveDocumentId('invite', userId, requestId, email);
 
   return firestore.runTransaction(async transaction => {
     const booking = await loadOrganizedBooking(
@@ -29,7 +29,7 @@ export function inviteRider(
       userId,
       bookingId,
     );
-    const mailRef = getOutgoingMailRef(firestore).doc(noticeId);
+    const mailRef = getOutgoingMailRef(firestore).doc(notificationId);
     const isRepeatedRequest = (await transaction.get(mailRef)).exists;
     const roster = await loadRoster(transaction, firestore, booking);
     const hasAccepted = roster.riders.some(
@@ -56,7 +56,11 @@ export function inviteRider(
 
     roster.saveRider(rider);
     recordEmail();
-    const notice = createInviteNotice(noticeId, booking, invitee);
-    queueBookingNotice(transaction, dependencies, booking, notice);
+    const notification = createInviteNotification(
+      notificationId,
+      booking,
+      invitee,
+    );
+    queueBookingNotification(transaction, dependencies, booking, notification);
   });
 }

@@ -1,22 +1,22 @@
 import {
   calculateBookingPrice,
   getMaxInviteCount,
-} from '../../../domain/booking';
+} from '../../../domain/booking/booking';
 import {
   getBookingWindow,
   getDayCount,
   getPeriodBlocker,
-} from '../../../domain/bookingWindow';
+} from '../../../domain/booking/bookingWindow';
 import type {BookingDraft} from '../../../domain/callables/bookings';
 import type {BookingTerms} from '../../../domain/schemas/booking';
 import type {Dependencies} from '../core/dependencies';
 import {loadRequiredDocument} from '../core/firestore';
+import {createRequestError} from '../core/requestError';
 import {
   getOperatorRef,
   getPricingRef,
   loadAccessibleFleet,
-} from '../core/fleets';
-import {createRequestError} from '../core/requestError';
+} from '../data/fleets';
 import {findInvitee} from './findInvitee';
 
 /** Checks and prices `draft`. Capacity and payment are left to the caller. */

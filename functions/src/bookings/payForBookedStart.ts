@@ -2,12 +2,15 @@ import type {Booking} from '../../../domain/schemas/booking';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
 import {createRequestError} from '../core/requestError';
-import {loadUser} from '../core/users';
+import {getBookingRef} from '../data/bookings';
+import {loadUser} from '../data/users';
 import {getOutgoingMailRef} from '../mail/outbox';
 import {retryDeclinedPayment} from '../payments/chargePayment';
 import {authorizeBookedStart, type BookedStart} from './authorizeBookedStart';
-import {createDeclineNotice, queueBookingNotice} from './bookingNotices';
-import {getBookingRef} from './bookingReferences';
+import {
+  createDeclineNotification,
+  queueBookingNotification,
+} from './bookingNotifications';
 import {prepareBookingSettlement} from './bookingSettlement';
 
 /**
@@ -80,21 +83,26 @@ async function notifyOrganizer(
 ): Promise<void> {
   const {firestore} = dependencies;
   const organizer = await loadUser(firestore, booking.organizerId);
-  const noticeId = deriveDocumentId(
+  const notificationId = deriveDocumentId(
     'decline',
     booking.id,
     String(organizer.defaultPaymentMethodId),
   );
-  const notice = createDeclineNotice(
-    noticeId,
+  const notification = createDeclineNotification(
+    notificationId,
     booking,
     organizer,
     declineReason,
   );
   await firestore.runTransaction(async transaction => {
-    const mailRef = getOutgoingMailRef(firestore).doc(noticeId);
+    const mailRef = getOutgoingMailRef(firestore).doc(notificationId);
     if (!(await transaction.get(mailRef)).exists) {
-      queueBookingNotice(transaction, dependencies, booking, notice);
+      queueBookingNotification(
+        transaction,
+        dependencies,
+        booking,
+        notification,
+      );
     }
   });
 }

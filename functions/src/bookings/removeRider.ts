@@ -1,11 +1,11 @@
 import type {CallableInput} from '../../../domain/callables';
 import type {Dependencies} from '../core/dependencies';
+import {getInviteBookingId, loadOrganizedBooking} from '../data/bookings';
 import {
-  createCancellationNotice,
+  createCancellationNotification,
   loadInvitee,
-  queueBookingNotice,
-} from './bookingNotices';
-import {getInviteBookingId, loadOrganizedBooking} from './bookingReferences';
+  queueBookingNotification,
+} from './bookingNotifications';
 import {assertAcceptsRiders, loadRoster} from './roster';
 
 /** A ride that the rider has open continues under the booking. */
@@ -30,8 +30,13 @@ export function removeRider(
 
     roster.deleteRider(inviteId);
     if (invitee) {
-      const notice = createCancellationNotice(booking, invitee);
-      queueBookingNotice(transaction, dependencies, booking, notice);
+      const notification = createCancellationNotification(booking, invitee);
+      queueBookingNotification(
+        transaction,
+        dependencies,
+        booking,
+        notification,
+      );
     }
   });
 }

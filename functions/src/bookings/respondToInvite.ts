@@ -1,11 +1,11 @@
-import {formatBookingWindow} from '../../../domain/bookingFormat';
+import {formatBookingWindow} from '../../../domain/booking/bookingFormat';
 import type {CallableInput, CallableOutput} from '../../../domain/callables';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId, loadRequiredDocument} from '../core/firestore';
 import {createRequestError} from '../core/requestError';
-import {loadUser} from '../core/users';
+import {getBookingRef, getRiderRef} from '../data/bookings';
+import {loadUser} from '../data/users';
 import {queueNotification} from '../notifications/queueNotification';
-import {getBookingRef, getRiderRef} from './bookingReferences';
 import {assertAcceptsRiders, loadRoster} from './roster';
 
 /** A rider who declined can accept again while one of the bikes has no rider. */

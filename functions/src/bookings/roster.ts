@@ -1,8 +1,11 @@
 import type {Firestore, Transaction} from 'firebase-admin/firestore';
-import {getInviteBlocker, getMaxInviteCount} from '../../../domain/booking';
+import {
+  getInviteBlocker,
+  getMaxInviteCount,
+} from '../../../domain/booking/booking';
 import type {Booking, BookingRider} from '../../../domain/schemas/booking';
 import {createRequestError} from '../core/requestError';
-import {getBookingRef, getRiderRef, getRidersRef} from './bookingReferences';
+import {getBookingRef, getRiderRef, getRidersRef} from '../data/bookings';
 
 export function assertAcceptsRiders(booking: Booking, nowMs: number): void {
   const blocker = getInviteBlocker(booking, nowMs);

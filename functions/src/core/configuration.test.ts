@@ -2,7 +2,7 @@ import {
   DEVELOPMENT_SECRETS,
   getServerEnvironment,
 } from '../../../dev/backend/serverEnvironment';
-import {testAddresses} from '../../../tests/support/testAddresses';
+import {testAddresses} from '../../../tests/support/server/testAddresses';
 import {parseConfiguration} from './configuration';
 
 const environment = {

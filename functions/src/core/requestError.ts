@@ -3,7 +3,7 @@ import type {
   Refusal,
   RefusalReason,
   RefusalValues,
-} from '../../../domain/refusals';
+} from '../../../domain/callables/refusals';
 
 const ERROR_CODES: Partial<Record<RefusalReason, FunctionsErrorCode>> = {
   unauthenticated: 'unauthenticated',

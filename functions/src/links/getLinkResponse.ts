@@ -1,6 +1,6 @@
-import {ACCOUNT_DELETION} from '../../../domain/legal/accountDeletion';
-import type {LegalDocument} from '../../../domain/legal/legalDocument';
-import {PRIVACY_POLICY} from '../../../domain/legal/privacyPolicy';
+import {ACCOUNT_DELETION} from '../../../domain/account/accountDeletion';
+import type {LegalDocument} from '../../../domain/account/legalDocument';
+import {PRIVACY_POLICY} from '../../../domain/account/privacyPolicy';
 import {formatAppUrl, parseLink} from '../../../domain/links';
 import type {Dependencies} from '../core/dependencies';
 import {type PageContent, renderMailHtml} from '../mail/renderMail';

@@ -1,9 +1,9 @@
-import {getInviteBlocker} from '../../../domain/booking';
+import {getInviteBlocker} from '../../../domain/booking/booking';
 import {formatAppUrl} from '../../../domain/links';
-import {getBookingRows} from '../bookings/bookingNotices';
-import {getBookingRef, getRiderRef} from '../bookings/bookingReferences';
+import {getBookingRows} from '../bookings/bookingNotifications';
 import type {Dependencies} from '../core/dependencies';
 import {loadRequiredDocument} from '../core/firestore';
+import {getBookingRef, getRiderRef} from '../data/bookings';
 import type {PageContent} from '../mail/renderMail';
 
 /** What a browser shows when the app did not take the link. Null for an unknown invite. */

@@ -15,7 +15,7 @@ export function getNotificationsRef(firestore: Firestore, userId: string) {
   );
 }
 
-/** Writes an alert unless `user` has turned its category off. `id` is unique to its cause. */
+/** Writes a notification unless `user` has turned its category off. `id` is unique to its cause. */
 export function queueNotification(
   writer: Writer,
   {firestore, getCurrentTimeMs}: Dependencies,

@@ -12,7 +12,7 @@ interface MailOptions {
   extraParagraphs?: string[];
 }
 
-/** An alert does not reach a closed app. The mail does, and ignores `notifPrefs`. */
+/** A notification does not reach a closed app. The mail does, and ignores `notifPrefs`. */
 export function queueNotificationWithMail(
   writer: Writer,
   dependencies: Dependencies,

@@ -4,9 +4,9 @@ import {
   adjustmentSchema,
 } from '../../../domain/schemas/adjustment';
 import type {Dependencies} from '../core/dependencies';
+import {getAdjustmentRef} from '../data/payments';
 import {AdjustmentError} from './adjustmentError';
 import {grantCredit} from './grantCredit';
-import {getAdjustmentRef} from './references';
 import {refundReceiptInFull, refundReceiptInPart} from './refundReceipt';
 
 /** Applies the credit or refund that an operator tool wrote, once, and records the result. */

@@ -1,11 +1,11 @@
 import type {Payment} from '../../../domain/schemas/payment';
 import type {Dependencies} from '../core/dependencies';
 import {loadRequiredDocument} from '../core/firestore';
-import {loadUser} from '../core/users';
+import {getPaymentsRef, getReceiptRef} from '../data/payments';
+import {loadUser} from '../data/users';
 import {loadDefaultPaymentMethod} from './paymentMethods';
 import {getReconciliationTime} from './reconciliationDelay';
 import {recordChargeResponse} from './recordChargeResponse';
-import {getPaymentsRef, getReceiptRef} from './references';
 
 type ChargeOutcome =
   | {state: 'paid' | 'pending' | 'cancelled'}

@@ -1,12 +1,12 @@
-import type {CallableInput} from '../../../domain/callables';
-import {formatInstant, formatMoney} from '../../../domain/format';
 import {
   formatTripKind,
   formatTripPeriod,
   getReceiptStatus,
   RECEIPT_STATUS_LABELS,
-} from '../../../domain/receipt';
-import {getCheckoutRows} from '../../../domain/receiptRows';
+} from '../../../domain/billing/receipt';
+import {getCheckoutRows} from '../../../domain/billing/receiptRows';
+import type {CallableInput} from '../../../domain/callables';
+import {formatInstant, formatMoney} from '../../../domain/localization/format';
 import type {MailMessage} from '../../../domain/schemas/mail';
 import type {Receipt} from '../../../domain/schemas/receipt';
 import type {Dependencies} from '../core/dependencies';
@@ -14,9 +14,9 @@ import {deriveDocumentId} from '../core/firestore';
 import {formatLinkUrl} from '../core/linkUrl';
 import {checkRateLimit} from '../core/rateLimit';
 import {createRequestError} from '../core/requestError';
-import {loadUser} from '../core/users';
+import {getReceiptRef} from '../data/payments';
+import {loadUser} from '../data/users';
 import {getOutgoingMailRef, queueMail} from '../mail/outbox';
-import {getReceiptRef} from './references';
 
 export function emailReceipt(
   dependencies: Dependencies,

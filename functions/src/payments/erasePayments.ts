@@ -3,7 +3,7 @@ import {
   getPaymentMethodsRef,
   getPaymentsRef,
   getUserCouponsRef,
-} from './references';
+} from '../data/payments';
 
 /** Receipts, payments and the ledger remain as financial records, without a card token. */
 export async function erasePayments(

@@ -1,12 +1,12 @@
+import {formatMoney} from '../../../domain/localization/format';
 import type {LedgerEntry} from '../../../domain/schemas/payment';
-import {formatMoney} from '../../../domain/format';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
-import {getUserRef} from '../core/users';
+import {getLedgerRef} from '../data/payments';
+import {getUserRef} from '../data/users';
 import {queueNotification} from '../notifications/queueNotification';
 import {AdjustmentError} from './adjustmentError';
 import {writeLedgerEntry} from './ledger';
-import {getLedgerRef} from './references';
 
 interface CreditRequest extends Pick<
   LedgerEntry,

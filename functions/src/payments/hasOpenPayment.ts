@@ -1,5 +1,9 @@
 import type {Firestore, Query, Transaction} from 'firebase-admin/firestore';
-import {getCardRefundsRef, getPaymentsRef, getReceiptsRef} from './references';
+import {
+  getCardRefundsRef,
+  getPaymentsRef,
+  getReceiptsRef,
+} from '../data/payments';
 
 /** True while a charge or a refund is pending, or a declined ride is unpaid. */
 export async function hasOpenPayment(

@@ -2,8 +2,8 @@ import {FieldValue, type Transaction} from 'firebase-admin/firestore';
 import type {LedgerEntry} from '../../../domain/schemas/payment';
 import type {Receipt} from '../../../domain/schemas/receipt';
 import type {Dependencies} from '../core/dependencies';
-import {getUserRef} from '../core/users';
-import {getLedgerRef} from './references';
+import {getLedgerRef} from '../data/payments';
+import {getUserRef} from '../data/users';
 
 /** The only writer of `walletBalanceCents`, which therefore equals the sum of the wallet entries. */
 export function writeLedgerEntry(

@@ -1,12 +1,12 @@
 import {FieldValue, type Transaction} from 'firebase-admin/firestore';
-import {formatMoney} from '../../../domain/format';
+import {formatMoney} from '../../../domain/localization/format';
 import type {Receipt} from '../../../domain/schemas/receipt';
 import type {User} from '../../../domain/schemas/user';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
-import {getUserRef} from '../core/users';
+import {getReceiptRef} from '../data/payments';
+import {getUserRef} from '../data/users';
 import {queueNotificationWithMail} from '../notifications/queueNotificationWithMail';
-import {getReceiptRef} from './references';
 
 /** Counts the receipt and tells the user once, however many attempts are declined. */
 export function addToOutstandingBalance(
@@ -17,7 +17,7 @@ export function addToOutstandingBalance(
 ): void {
   if (!receipt.isOutstanding) {
     writeOutstandingState(transaction, dependencies, receipt, true);
-    queueDeclineNotices(transaction, dependencies, user, receipt);
+    queueDeclineNotifications(transaction, dependencies, user, receipt);
   }
 }
 
@@ -45,7 +45,7 @@ function writeOutstandingState(
   });
 }
 
-function queueDeclineNotices(
+function queueDeclineNotifications(
   transaction: Transaction,
   dependencies: Dependencies,
   user: User,

@@ -1,10 +1,10 @@
-import {MAX_OUTSTANDING_RECEIPT_COUNT} from '../../../domain/receipt';
+import {MAX_OUTSTANDING_RECEIPT_COUNT} from '../../../domain/billing/receipt';
 import type {Dependencies} from '../core/dependencies';
 import {createRequestError} from '../core/requestError';
-import {loadUser} from '../core/users';
+import {getReceiptsRef} from '../data/payments';
+import {loadUser} from '../data/users';
 import {retryDeclinedPayment} from './chargePayment';
 import {createProcessorRefusal} from './processorRefusal';
-import {getReceiptsRef} from './references';
 
 /** Needs no request id: a payment is charged once, however many calls retry it. */
 export async function payOutstandingBalance(

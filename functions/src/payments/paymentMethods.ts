@@ -1,12 +1,12 @@
-import {randomUUID} from 'node:crypto';
 import type {Firestore, Transaction} from 'firebase-admin/firestore';
-import {formatPaymentMethod} from '../../../domain/paymentMethod';
+import {randomUUID} from 'node:crypto';
+import {formatPaymentMethod} from '../../../domain/billing/paymentMethod';
 import type {Payment} from '../../../domain/schemas/payment';
 import type {User} from '../../../domain/schemas/user';
 import type {Dependencies} from '../core/dependencies';
 import {createRequestError} from '../core/requestError';
+import {getPaymentMethodsRef} from '../data/payments';
 import {createProcessorRefusal} from './processorRefusal';
-import {getPaymentMethodsRef} from './references';
 
 export async function assertPaymentMethodExists(
   transaction: Transaction,

@@ -1,8 +1,8 @@
 import type {Query} from 'firebase-admin/firestore';
 import type {Dependencies} from '../core/dependencies';
 import {processEachDocument} from '../core/firestore';
+import {getCardRefundsRef, getPaymentsRef} from '../data/payments';
 import {chargePayment} from './chargePayment';
-import {getCardRefundsRef, getPaymentsRef} from './references';
 import {sendCardRefund} from './refunds';
 
 const JOB_BATCH_SIZE = 50;

@@ -4,14 +4,14 @@ import type {Receipt} from '../../../domain/schemas/receipt';
 import type {CardProcessor} from '../clients/cardProcessor';
 import type {Dependencies} from '../core/dependencies';
 import {loadRequiredDocument} from '../core/firestore';
-import {getUserRef} from '../core/users';
+import {getPaymentsRef, getReceiptRef} from '../data/payments';
+import {getUserRef} from '../data/users';
 import {writeReceiptEntry} from './ledger';
 import {
   addToOutstandingBalance,
   removeFromOutstandingBalance,
 } from './outstandingBalance';
 import {getReconciliationTime} from './reconciliationDelay';
-import {getPaymentsRef, getReceiptRef} from './references';
 import {writeRefund} from './refunds';
 
 type ChargeResponse = Awaited<ReturnType<CardProcessor['createCharge']>>;

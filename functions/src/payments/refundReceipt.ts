@@ -1,10 +1,10 @@
 import type {Firestore, Transaction} from 'firebase-admin/firestore';
-import {getRefundableAmounts} from '../../../domain/receipt';
+import {getRefundableAmounts} from '../../../domain/billing/receipt';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
-import {getUserRef} from '../core/users';
+import {getPaymentsRef, getReceiptRef} from '../data/payments';
+import {getUserRef} from '../data/users';
 import {AdjustmentError} from './adjustmentError';
-import {getPaymentsRef, getReceiptRef} from './references';
 import {writeRefund} from './refunds';
 import {prepareReversal} from './reversal';
 

@@ -3,9 +3,9 @@ import type {Receipt, ReceiptRefund} from '../../../domain/schemas/receipt';
 import type {Dependencies} from '../core/dependencies';
 import {loadRequiredDocument} from '../core/firestore';
 import {logger} from '../core/logger';
+import {getCardRefundsRef, getReceiptRef} from '../data/payments';
 import {writeReceiptEntry} from './ledger';
 import {getReconciliationTime} from './reconciliationDelay';
-import {getCardRefundsRef, getReceiptRef} from './references';
 
 interface RefundRequest extends Pick<
   ReceiptRefund,

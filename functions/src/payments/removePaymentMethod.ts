@@ -1,9 +1,9 @@
 import type {CallableInput} from '../../../domain/callables';
 import type {Dependencies} from '../core/dependencies';
-import {getUserRef, loadUser} from '../core/users';
+import {getPaymentMethodsRef} from '../data/payments';
+import {getUserRef, loadUser} from '../data/users';
 import {assertNoUnsettledRide} from '../rides/assertNoUnsettledRide';
 import {assertPaymentMethodExists} from './paymentMethods';
-import {getPaymentMethodsRef} from './references';
 
 /** Removing the default makes the newest remaining method the default. */
 export function removePaymentMethod(

@@ -1,10 +1,14 @@
 import type {Transaction} from 'firebase-admin/firestore';
-import {getRefundableAmounts} from '../../../domain/receipt';
+import {getRefundableAmounts} from '../../../domain/billing/receipt';
 import type {Receipt} from '../../../domain/schemas/receipt';
 import type {Dependencies} from '../core/dependencies';
+import {
+  getPaymentsRef,
+  getReceiptRef,
+  getUserCouponsRef,
+} from '../data/payments';
 import {writeReceiptEntry} from './ledger';
 import {removeFromOutstandingBalance} from './outstandingBalance';
-import {getPaymentsRef, getReceiptRef, getUserCouponsRef} from './references';
 import {writeRefund} from './refunds';
 
 /**

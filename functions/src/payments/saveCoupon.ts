@@ -1,18 +1,21 @@
 import type {Firestore, Transaction} from 'firebase-admin/firestore';
+import {
+  isCouponExpired,
+  MAX_SAVED_COUPON_COUNT,
+} from '../../../domain/billing/coupon';
 import type {CallableInput} from '../../../domain/callables';
 import type {PaymentRefusalReason} from '../../../domain/callables/payments';
-import {isCouponExpired, MAX_SAVED_COUPON_COUNT} from '../../../domain/coupon';
 import type {Dependencies} from '../core/dependencies';
 import {loadRequiredDocument} from '../core/firestore';
-import {getOperatorRef} from '../core/fleets';
 import {checkRateLimit} from '../core/rateLimit';
 import {createRequestError} from '../core/requestError';
-import {loadUser} from '../core/users';
+import {getOperatorRef} from '../data/fleets';
 import {
   getCouponRef,
   getUsableCouponsQuery,
   getUserCouponsRef,
-} from './references';
+} from '../data/payments';
+import {loadUser} from '../data/users';
 
 export async function saveCoupon(
   dependencies: Dependencies,

@@ -1,11 +1,11 @@
+import {MAX_PAYMENT_METHOD_COUNT} from '../../../domain/billing/paymentMethod';
 import type {CallableInput, CallableOutput} from '../../../domain/callables';
-import {MAX_PAYMENT_METHOD_COUNT} from '../../../domain/paymentMethod';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
 import {createRequestError} from '../core/requestError';
-import {getUserRef, loadUser} from '../core/users';
+import {getPaymentMethodsRef} from '../data/payments';
+import {getUserRef, loadUser} from '../data/users';
 import {createProcessorRefusal} from './processorRefusal';
-import {getPaymentMethodsRef} from './references';
 
 /** The method becomes the default. Saving the same card again replaces its earlier entry. */
 export async function savePaymentMethod(

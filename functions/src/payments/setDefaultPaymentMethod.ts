@@ -1,6 +1,6 @@
 import type {CallableInput} from '../../../domain/callables';
 import type {Dependencies} from '../core/dependencies';
-import {getUserRef} from '../core/users';
+import {getUserRef} from '../data/users';
 import {assertPaymentMethodExists} from './paymentMethods';
 
 export function setDefaultPaymentMethod(

@@ -1,6 +1,9 @@
 import type {Transaction} from 'firebase-admin/firestore';
-import {calculateCheckout, type CheckoutInput} from '../../../domain/checkout';
-import {sumCents} from '../../../domain/money';
+import {
+  calculateCheckout,
+  type CheckoutInput,
+} from '../../../domain/billing/checkout';
+import {sumCents} from '../../../domain/billing/money';
 import type {Operator} from '../../../domain/schemas/fleet';
 import type {Payment} from '../../../domain/schemas/payment';
 import {
@@ -10,16 +13,16 @@ import {
 } from '../../../domain/schemas/receipt';
 import type {User} from '../../../domain/schemas/user';
 import type {Dependencies} from '../core/dependencies';
-import {loadUser} from '../core/users';
-import {writeReceiptEntry} from './ledger';
-import {loadDefaultPaymentMethod} from './paymentMethods';
-import {getReconciliationTime} from './reconciliationDelay';
 import {
   getPaymentsRef,
   getReceiptRef,
   getUsableCouponsQuery,
   getUserCouponsRef,
-} from './references';
+} from '../data/payments';
+import {loadUser} from '../data/users';
+import {writeReceiptEntry} from './ledger';
+import {loadDefaultPaymentMethod} from './paymentMethods';
+import {getReconciliationTime} from './reconciliationDelay';
 
 export interface SettlementRequest extends Pick<
   Receipt,

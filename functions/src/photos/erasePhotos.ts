@@ -1,6 +1,6 @@
 import type {Dependencies} from '../core/dependencies';
 import {deleteDocuments} from '../core/firestore';
-import {getPhotosRef} from './photoReferences';
+import {getPhotosRef} from '../data/photos';
 
 export async function erasePhotos(
   {firestore}: Dependencies,

@@ -3,8 +3,8 @@ import type {CallableInput} from '../../../domain/callables';
 import {DAY_MS} from '../../../domain/time';
 import type {Dependencies} from '../core/dependencies';
 import {consumeRateLimit} from '../core/rateLimit';
-import {loadUser} from '../core/users';
-import {findPhotoKind, getPhotoRef} from './photoReferences';
+import {findPhotoKind, getPhotoRef} from '../data/photos';
+import {loadUser} from '../data/users';
 import {sanitizeJpeg} from './sanitizeJpeg';
 
 const UNSUBMITTED_ID_PHOTO_RETENTION_MS = DAY_MS;

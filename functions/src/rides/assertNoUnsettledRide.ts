@@ -4,7 +4,7 @@ import {
   type Transaction,
 } from 'firebase-admin/firestore';
 import {createRequestError} from '../core/requestError';
-import {getOpenRideRef, getRidesRef} from './references';
+import {getOpenRideRef, getRidesRef} from '../data/rides';
 
 export async function assertNoRideInProgress(
   transaction: Transaction,

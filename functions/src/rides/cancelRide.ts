@@ -2,7 +2,7 @@ import {
   applyRideEvent,
   markForReview,
   stopMeter,
-} from '../../../domain/rideState';
+} from '../../../domain/ride/rideState';
 import type {FailureReason, Ride} from '../../../domain/schemas/ride';
 import type {Dependencies} from '../core/dependencies';
 import {releaseLock} from './releaseLock';

@@ -1,7 +1,7 @@
 import type {Transaction} from 'firebase-admin/firestore';
 import type {CallableInput} from '../../../domain/callables';
-import {isBikeHeldBy} from '../../../domain/reservation';
-import {createRideDocument} from '../../../domain/rideDocument';
+import {isBikeHeldBy} from '../../../domain/ride/reservation';
+import {createRideDocument} from '../../../domain/ride/rideDocument';
 import type {Bike} from '../../../domain/schemas/fleet';
 import type {Reservation} from '../../../domain/schemas/reservation';
 import type {Ride} from '../../../domain/schemas/ride';
@@ -12,12 +12,12 @@ import {
 import {payForBookedStart} from '../bookings/payForBookedStart';
 import type {Dependencies} from '../core/dependencies';
 import {createRequestError} from '../core/requestError';
+import {getPhotoRef} from '../data/photos';
+import {getOpenRideRef, getRideRef} from '../data/rides';
 import {verifyDefaultPaymentMethod} from '../payments/paymentMethods';
-import {getPhotoRef} from '../photos/photoReferences';
-import {prepareReservationRelease} from '../reservations/reservations';
 import {claimBike} from './claimBike';
 import {canOfferFaultWaiver} from './faultWaiverLimit';
-import {getOpenRideRef, getRideRef} from './references';
+import {prepareReservationRelease} from './reservations/reservations';
 import {
   assertCanStart,
   assertCanStillStart,

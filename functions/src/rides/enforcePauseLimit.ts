@@ -1,16 +1,16 @@
-import {formatInstant} from '../../../domain/format';
+import {formatInstant} from '../../../domain/localization/format';
 import {
   getPauseDeadline,
   markForReview,
   stopMeter,
-} from '../../../domain/rideState';
+} from '../../../domain/ride/rideState';
 import type {Ride} from '../../../domain/schemas/ride';
 import {HOUR_MS} from '../../../domain/time';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId, loadRequiredDocument} from '../core/firestore';
-import {loadUser} from '../core/users';
+import {getRideRef} from '../data/rides';
+import {loadUser} from '../data/users';
 import {queueNotificationWithMail} from '../notifications/queueNotificationWithMail';
-import {getRideRef} from './references';
 import {createRevision, updateRide} from './updateRide';
 
 const WARNING_LEAD_MS = HOUR_MS;

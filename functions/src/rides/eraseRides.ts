@@ -1,6 +1,6 @@
-import {isHoldingBike} from '../../../domain/rideState';
+import {isHoldingBike} from '../../../domain/ride/rideState';
 import type {Dependencies} from '../core/dependencies';
-import {getRidesRef} from './references';
+import {getRidesRef} from '../data/rides';
 
 /** Rides stay as financial records, without where the rider went. */
 export async function eraseRides(

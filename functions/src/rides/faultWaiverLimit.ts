@@ -2,7 +2,7 @@ import type {Firestore} from 'firebase-admin/firestore';
 import {MAX_DAILY_FAULT_WAIVER_COUNT} from '../../../domain/limits';
 import type {Ride} from '../../../domain/schemas/ride';
 import {DAY_MS} from '../../../domain/time';
-import {getRidesRef} from './references';
+import {getRidesRef} from '../data/rides';
 
 /** Decided when `ride` is created, so that the phone knows the answer offline. */
 export async function canOfferFaultWaiver(

@@ -2,7 +2,7 @@ import type {CallableInput} from '../../../domain/callables';
 import type {RideSession} from '../../../domain/callables/rides';
 import type {Ride} from '../../../domain/schemas/ride';
 import type {Dependencies} from '../core/dependencies';
-import {loadOwnRide} from './references';
+import {loadOwnRide} from '../data/rides';
 import {loadRideGeometry} from './rideGeometry';
 import {loadRideLock} from './rideLock';
 

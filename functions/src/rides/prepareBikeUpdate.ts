@@ -1,9 +1,9 @@
 import type {Firestore, Transaction} from 'firebase-admin/firestore';
 import {isDeepStrictEqual} from 'node:util';
-import {getRideBikeState} from '../../../domain/rideBikeState';
-import {isHoldingBike} from '../../../domain/rideState';
+import {getRideBikeState} from '../../../domain/ride/rideBikeState';
+import {isHoldingBike} from '../../../domain/ride/rideState';
 import type {Ride} from '../../../domain/schemas/ride';
-import {getBikeRef} from '../core/fleets';
+import {getBikeRef} from '../data/fleets';
 
 /** Returns the write that updates the bike to match `nextRide`, or null when none is needed. */
 export async function prepareBikeUpdate(

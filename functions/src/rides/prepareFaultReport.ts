@@ -1,10 +1,10 @@
 import {FieldValue, type Transaction} from 'firebase-admin/firestore';
-import {FAULT_WAIVER_LABEL, getRideBills} from '../../../domain/rideBills';
+import {FAULT_WAIVER_LABEL, getRideBills} from '../../../domain/ride/rideBills';
 import type {ReceiptLine} from '../../../domain/schemas/receipt';
 import {finishedRideSchema, type Ride} from '../../../domain/schemas/ride';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
-import {getReceiptRef} from '../payments/references';
+import {getReceiptRef} from '../data/payments';
 import {prepareReversal} from '../payments/reversal';
 import {queueRideProblemReport} from '../support/problemReports';
 

@@ -2,9 +2,9 @@ import type {Transaction} from 'firebase-admin/firestore';
 import type {Ride} from '../../../domain/schemas/ride';
 import {prepareBookedRideClose} from '../bookings/bookingRides';
 import type {Dependencies} from '../core/dependencies';
-import {prepareLocationShareEnd} from '../locationShares/locationShares';
+import {getOpenRideRef} from '../data/rides';
 import {queueTicket} from '../support/tickets';
-import {getOpenRideRef} from './references';
+import {prepareLocationShareEnd} from './locationShares/locationShares';
 
 /** Reads for a ride that has just ended or failed. Call the result after the last read. */
 export async function prepareRideClose(

@@ -1,13 +1,13 @@
 import {
   decideFaultWaiver,
   refuseFaultWaiver,
-} from '../../../domain/faultWaiver';
-import {decideRideEnd} from '../../../domain/rideEnd';
-import {isRideOpen, markForReview} from '../../../domain/rideState';
+} from '../../../domain/ride/faultWaiver';
+import {decideRideEnd} from '../../../domain/ride/rideEnd';
+import {isRideOpen, markForReview} from '../../../domain/ride/rideState';
 import type {Position} from '../../../domain/schemas/common';
 import type {EndDetails, Ride} from '../../../domain/schemas/ride';
 import type {Dependencies} from '../core/dependencies';
-import {getPhotoRef} from '../photos/photoReferences';
+import {getPhotoRef} from '../data/photos';
 import {loadEndLocation} from './rideGeometry';
 
 /** Returns the function that adds position, fee, photo, waiver and review marks to a ride that ends. */

@@ -1,10 +1,10 @@
-import {isHoldingBike} from '../../../domain/rideState';
+import {isHoldingBike} from '../../../domain/ride/rideState';
 import type {Ride} from '../../../domain/schemas/ride';
 import type {Dependencies} from '../core/dependencies';
 import {loadRequiredDocument, processEachDocument} from '../core/firestore';
+import {getRideRef, getRidesRef} from '../data/rides';
 import {enforcePauseLimit} from './enforcePauseLimit';
 import {recordAcknowledgements} from './recordAcknowledgements';
-import {getRideRef, getRidesRef} from './references';
 import {releaseLock} from './releaseLock';
 import {loadRideLock} from './rideLock';
 import {settleRide} from './settleRide';

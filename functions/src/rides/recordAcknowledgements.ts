@@ -1,4 +1,4 @@
-import {applyRideEvent} from '../../../domain/rideState';
+import {applyRideEvent} from '../../../domain/ride/rideState';
 import type {LockAcknowledgement} from '../../../domain/schemas/lock';
 import type {EndDetails, Ride} from '../../../domain/schemas/ride';
 import type {Dependencies} from '../core/dependencies';

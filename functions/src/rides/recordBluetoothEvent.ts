@@ -1,4 +1,4 @@
-import {endAfterLogGap} from '../../../domain/rideState';
+import {endAfterLogGap} from '../../../domain/ride/rideState';
 import type {Ride, RideEvent} from '../../../domain/schemas/ride';
 import type {Dependencies} from '../core/dependencies';
 import {createRequestError} from '../core/requestError';

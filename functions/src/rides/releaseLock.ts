@@ -1,4 +1,4 @@
-import {COMMAND_LIFETIME_MS} from '../../../domain/lockProtocol';
+import {COMMAND_LIFETIME_MS} from '../../../domain/lock/lockProtocol';
 import type {RideAction} from '../../../domain/schemas/lock';
 import type {Ride} from '../../../domain/schemas/ride';
 import {recordUnreachableLock} from '../bookings/bookingRides';

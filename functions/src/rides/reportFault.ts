@@ -1,5 +1,5 @@
-import {decideFaultWaiver} from '../../../domain/faultWaiver';
-import {applyRideEvent, markForReview} from '../../../domain/rideState';
+import {decideFaultWaiver} from '../../../domain/ride/faultWaiver';
+import {applyRideEvent, markForReview} from '../../../domain/ride/rideState';
 import type {Ride, RideEvent} from '../../../domain/schemas/ride';
 import type {Dependencies} from '../core/dependencies';
 import {isFaultWaiverSuperseded} from './faultWaiverLimit';

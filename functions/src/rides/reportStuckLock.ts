@@ -1,9 +1,9 @@
-import {omitOutdatedPosition} from '../../../domain/rideEnd';
+import {omitOutdatedPosition} from '../../../domain/ride/rideEnd';
 import {
   applyRideEvent,
   canPerformAction,
   markForReview,
-} from '../../../domain/rideState';
+} from '../../../domain/ride/rideState';
 import type {Ride, RideEvent} from '../../../domain/schemas/ride';
 import {SECOND_MS} from '../../../domain/time';
 import type {Dependencies} from '../core/dependencies';

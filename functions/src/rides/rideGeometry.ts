@@ -1,11 +1,14 @@
 import type {Firestore} from 'firebase-admin/firestore';
-import {encodeCell} from '../../../domain/cells';
-import {classifyEndLocation, type EndLocation} from '../../../domain/geofence';
-import {getSurroundingCells} from '../../../domain/rideGeometry';
+import {encodeCell} from '../../../domain/geo/cells';
+import {
+  classifyEndLocation,
+  type EndLocation,
+} from '../../../domain/geo/geofence';
+import {getSurroundingCells} from '../../../domain/ride/rideGeometry';
 import type {Position} from '../../../domain/schemas/common';
 import type {Ride, RideGeometry} from '../../../domain/schemas/ride';
 import {loadRequiredDocument} from '../core/firestore';
-import {getFleetsRef, getParkingAreasRef} from '../core/fleets';
+import {getFleetsRef, getParkingAreasRef} from '../data/fleets';
 
 /** A fleet with more parking areas sends only those around the bike. */
 const MAX_WHOLE_FLEET_AREA_COUNT = 50;

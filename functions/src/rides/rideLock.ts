@@ -1,4 +1,4 @@
-import {createLockRequest} from '../../../domain/lockProtocol';
+import {createLockRequest} from '../../../domain/lock/lockProtocol';
 import type {
   LockAcknowledgement,
   LockCommand,
@@ -8,8 +8,8 @@ import type {
 import type {Ride} from '../../../domain/schemas/ride';
 import type {Dependencies} from '../core/dependencies';
 import {loadRequiredDocument} from '../core/firestore';
-import {getOperatorSettingsRef} from '../core/fleets';
 import {logger} from '../core/logger';
+import {getOperatorSettingsRef} from '../data/fleets';
 import {
   createLockTokens,
   deriveLockKey,

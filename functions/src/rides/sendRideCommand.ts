@@ -1,16 +1,16 @@
 import type {CallableOutput} from '../../../domain/callables';
 import type {CommandEvent} from '../../../domain/callables/rides';
+import {getUnlockFailureReason} from '../../../domain/lock/lockProtocol';
 import {
   getWaivedEndBlocker,
   type WaivedEndBlocker,
-} from '../../../domain/faultWaiver';
-import {getUnlockFailureReason} from '../../../domain/lockProtocol';
+} from '../../../domain/ride/faultWaiver';
 import {
   type EndBlocker,
   getEndBlocker,
   omitOutdatedPosition,
-} from '../../../domain/rideEnd';
-import {isRideOpen} from '../../../domain/rideState';
+} from '../../../domain/ride/rideEnd';
+import {isRideOpen} from '../../../domain/ride/rideState';
 import type {Ride} from '../../../domain/schemas/ride';
 import {recordUnreachableLock} from '../bookings/bookingRides';
 import type {Dependencies} from '../core/dependencies';

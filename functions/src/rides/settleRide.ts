@@ -1,8 +1,8 @@
 import type {Transaction} from 'firebase-admin/firestore';
-import {getEarliestSettlementTime} from '../../../domain/faultWaiver';
-import {formatMoney} from '../../../domain/format';
-import {getRideBills, type RideBill} from '../../../domain/rideBills';
-import {isSettlementDue} from '../../../domain/rideState';
+import {formatMoney} from '../../../domain/localization/format';
+import {getEarliestSettlementTime} from '../../../domain/ride/faultWaiver';
+import {getRideBills, type RideBill} from '../../../domain/ride/rideBills';
+import {isSettlementDue} from '../../../domain/ride/rideState';
 import {
   type FinishedRide,
   finishedRideSchema,
@@ -10,10 +10,10 @@ import {
 } from '../../../domain/schemas/ride';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId, loadRequiredDocument} from '../core/firestore';
-import {loadUser} from '../core/users';
+import {getRideRef} from '../data/rides';
+import {loadUser} from '../data/users';
 import {queueNotification} from '../notifications/queueNotification';
 import {prepareSettlement} from '../payments/settlement';
-import {getRideRef} from './references';
 import {createRevision} from './updateRide';
 
 /** Writes the receipt of a ride whose meter has stopped, once. A trigger then charges the card. */

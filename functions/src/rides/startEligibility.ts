@@ -1,19 +1,19 @@
 import type {Firestore, Transaction} from 'firebase-admin/firestore';
-import type {BikeKey} from '../../../domain/schemas/fleet';
 import {
   getStartBlocker,
   type StartConditions,
-} from '../../../domain/startRequirements';
+} from '../../../domain/ride/startRequirements';
+import type {BikeKey} from '../../../domain/schemas/fleet';
 import {loadRequiredDocument} from '../core/firestore';
+import {createRequestError} from '../core/requestError';
 import {
   getBikeRef,
   getOperatorRef,
   getPricingRef,
   loadAccessibleFleet,
-} from '../core/fleets';
-import {createRequestError} from '../core/requestError';
-import {loadUser} from '../core/users';
-import {getReservationRef} from '../reservations/reservations';
+} from '../data/fleets';
+import {loadUser} from '../data/users';
+import {getReservationRef} from './reservations/reservations';
 
 /** The documents that decide whether `userId` may take a bike, and at what price. */
 export async function loadStartContext(

@@ -1,16 +1,16 @@
 import type {CallableInput} from '../../../domain/callables';
 import type {RideSession} from '../../../domain/callables/rides';
-import {isRideOpen} from '../../../domain/rideState';
+import {isRideOpen} from '../../../domain/ride/rideState';
 import type {BikeKey} from '../../../domain/schemas/fleet';
 import type {Ride} from '../../../domain/schemas/ride';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
 import {createRequestError} from '../core/requestError';
+import {getOpenRideRef, getRideRef} from '../data/rides';
 import {retryClaim} from './claimBike';
 import {createRide} from './createRide';
 import {loadRideSession} from './getRideSession';
 import {reconcileRide} from './reconcileRides';
-import {getOpenRideRef, getRideRef} from './references';
 
 export async function startRide(
   dependencies: Dependencies,

@@ -1,19 +1,19 @@
 import {isDeepStrictEqual} from 'node:util';
-import {getEarliestSettlementTime} from '../../../domain/faultWaiver';
-import {isRideUnderway} from '../../../domain/rideProgress';
+import {getEarliestSettlementTime} from '../../../domain/ride/faultWaiver';
+import {isRideUnderway} from '../../../domain/ride/rideProgress';
 import {
   isHoldingBike,
   isRideOpen,
   isSettlementDue,
-} from '../../../domain/rideState';
+} from '../../../domain/ride/rideState';
 import type {Ride} from '../../../domain/schemas/ride';
 import {MINUTE_MS} from '../../../domain/time';
 import type {Dependencies} from '../core/dependencies';
 import {loadRequiredDocument} from '../core/firestore';
+import {getRideRef} from '../data/rides';
 import {prepareBikeUpdate} from './prepareBikeUpdate';
 import {prepareFaultReport} from './prepareFaultReport';
 import {prepareRideClose} from './prepareRideClose';
-import {getRideRef} from './references';
 
 const OPEN_RIDE_INTERVAL_MS = 5 * MINUTE_MS;
 const RETRY_INTERVAL_MS = MINUTE_MS;

@@ -1,7 +1,7 @@
 import type {DocumentReference, Transaction} from 'firebase-admin/firestore';
 import type {Dependencies} from '../core/dependencies';
 import {checkRateLimit} from '../core/rateLimit';
-import {loadUser} from '../core/users';
+import {loadUser} from '../data/users';
 
 /**
  * Writes a ticket or a report within their shared rate limit. When `reference`

@@ -1,7 +1,7 @@
 import type {CallableInput, CallableOutput} from '../../../domain/callables';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
-import {loadOwnRide} from '../rides/references';
+import {loadOwnRide} from '../data/rides';
 import {createSupportRequest} from './createSupportRequest';
 import {getTicketsRef, queueTicket} from './tickets';
 

@@ -1,12 +1,12 @@
 import type {Dependencies} from '../core/dependencies';
 import {deleteDocuments} from '../core/firestore';
+import {getFeedbackRef} from '../data/support';
 import {getOutgoingMailRef} from '../mail/outbox';
 import {getNotificationsRef} from '../notifications/queueNotification';
-import {getFeedbackRef} from './feedback';
 import {getProblemReportsRef} from './problemReports';
 import {getTicketMessagesRef, getTicketsRef} from './tickets';
 
-/** Deletes the user's tickets, reports and feedback, and the mail and alerts that name the user. */
+/** Deletes the user's tickets, reports and feedback, and the mail and notifications that name the user. */
 export async function eraseSupportData(
   {firestore}: Dependencies,
   userId: string,

@@ -7,7 +7,7 @@ import {
   loadRequiredDocument,
   processEachDocument,
 } from '../core/firestore';
-import {getOperatorSettingsRef} from '../core/fleets';
+import {getOperatorSettingsRef} from '../data/fleets';
 import {queueMail} from '../mail/outbox';
 import {getProblemReportsRef} from './problemReports';
 

@@ -1,6 +1,6 @@
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
-import {getUserRef} from '../core/users';
+import {getUserRef} from '../data/users';
 import {queueNotification} from '../notifications/queueNotification';
 import {getProblemReportsRef} from './problemReports';
 

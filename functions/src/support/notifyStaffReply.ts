@@ -6,12 +6,12 @@ import type {User} from '../../../domain/schemas/user';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
 import {formatLinkUrl} from '../core/linkUrl';
-import {getUserRef} from '../core/users';
+import {getUserRef} from '../data/users';
 import {queueMail} from '../mail/outbox';
 import {queueNotification} from '../notifications/queueNotification';
 import {getTicketMessagesRef, getTicketsRef} from './tickets';
 
-/** Marks the ticket as answered, and alerts and emails its rider. */
+/** Marks the ticket as answered, and notifies and emails its rider. */
 export async function notifyStaffReply(
   dependencies: Dependencies,
   messageId: string,

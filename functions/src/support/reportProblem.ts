@@ -1,9 +1,9 @@
 import type {CallableInput, CallableOutput} from '../../../domain/callables';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
-import {getBikeRef, loadAccessibleFleet} from '../core/fleets';
 import {createRequestError} from '../core/requestError';
-import {loadUploadedPhotoPath} from '../photos/photoReferences';
+import {getBikeRef, loadAccessibleFleet} from '../data/fleets';
+import {loadUploadedPhotoPath} from '../data/photos';
 import {createSupportRequest} from './createSupportRequest';
 import {getProblemReportsRef, queueProblemReport} from './problemReports';
 

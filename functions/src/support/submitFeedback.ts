@@ -1,13 +1,13 @@
 import type {CallableInput} from '../../../domain/callables';
 import {formatProblemCategory} from '../../../domain/problemCategory';
-import {isRideOpen} from '../../../domain/rideState';
+import {isRideOpen} from '../../../domain/ride/rideState';
 import type {Feedback} from '../../../domain/schemas/support';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
 import {createRequestError} from '../core/requestError';
-import {loadUser} from '../core/users';
-import {loadOwnRide} from '../rides/references';
-import {getFeedbackRef} from './feedback';
+import {loadOwnRide} from '../data/rides';
+import {getFeedbackRef} from '../data/support';
+import {loadUser} from '../data/users';
 import {queueRideProblemReport} from './problemReports';
 
 /** A ride has one feedback document: a repeat leaves the first unchanged. */

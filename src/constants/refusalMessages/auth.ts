@@ -1,5 +1,5 @@
 import type {AuthRefusalReason} from '../../../domain/callables/auth';
-import {formatCount} from '../../../domain/format';
+import {formatCount} from '../../../domain/localization/format';
 import type {MessageTable} from './messageTable';
 
 export const authMessages: MessageTable<AuthRefusalReason> = {

@@ -1,10 +1,10 @@
 import type {BookingRefusalReason} from '../../../domain/callables/bookings';
-import {formatCount} from '../../../domain/format';
 import {
   MAX_BOOKING_ADVANCE_DAYS,
   MAX_BOOKING_DAY_COUNT,
   MAX_UNPAID_BOOKING_COUNT,
 } from '../../../domain/limits';
+import {formatCount} from '../../../domain/localization/format';
 import type {MessageTable} from './messageTable';
 
 export const bookingMessages: MessageTable<BookingRefusalReason> = {

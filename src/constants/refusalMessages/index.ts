@@ -1,4 +1,4 @@
-import {formatCount} from '../../../domain/format';
+import {formatCount} from '../../../domain/localization/format';
 import {
   convertToRequestFailure,
   type RequestFailure,

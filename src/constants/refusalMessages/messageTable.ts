@@ -1,4 +1,4 @@
-import type {RefusalValues} from '../../../domain/refusals';
+import type {RefusalValues} from '../../../domain/callables/refusals';
 
 export type MessageTable<Reason extends string> = Record<
   Reason,

@@ -1,6 +1,6 @@
+import {MAX_SAVED_COUPON_COUNT} from '../../../domain/billing/coupon';
+import {MAX_PAYMENT_METHOD_COUNT} from '../../../domain/billing/paymentMethod';
 import type {PaymentRefusalReason} from '../../../domain/callables/payments';
-import {MAX_SAVED_COUPON_COUNT} from '../../../domain/coupon';
-import {MAX_PAYMENT_METHOD_COUNT} from '../../../domain/paymentMethod';
 import type {MessageTable} from './messageTable';
 
 export const paymentMessages: MessageTable<PaymentRefusalReason> = {

@@ -1,8 +1,8 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useController, useForm} from 'react-hook-form';
 import {z} from 'zod';
+import {CURRENT_AGREEMENT_VERSION} from '../../../domain/account/user';
 import {signatureSchema} from '../../../domain/callables/account';
-import {CURRENT_AGREEMENT_VERSION} from '../../../domain/user';
 import {getFailureMessage} from '../../constants/refusalMessages';
 import {useSignAgreementMutation} from '../../redux/api/accountApi';
 import {useUser} from '../useUser';

@@ -1,6 +1,9 @@
 import {useState} from 'react';
+import {
+  CODE_RESEND_DELAY_MS,
+  emailCodeSchema,
+} from '../../../domain/account/emailCode';
 import type {CodeSubmission} from '../../../domain/callables/auth';
-import {CODE_RESEND_DELAY_MS, emailCodeSchema} from '../../../domain/emailCode';
 import {SECOND_MS} from '../../../domain/time';
 import {showToast} from '../../config/toast';
 import {getFailureMessage} from '../../constants/refusalMessages';

@@ -3,7 +3,7 @@ import {showToast} from '../../config/toast';
 import {endSession} from '../../redux/api/endSession';
 import {useAppDispatch} from '../useStore';
 
-/** Auth itself notices a deleted account only at its next token refresh, up to an hour later. */
+/** Auth itself detects a deleted account only at its next token refresh, up to an hour later. */
 export function useDeletedAccountSignOut(isAccountDeleted: boolean): void {
   const dispatch = useAppDispatch();
 

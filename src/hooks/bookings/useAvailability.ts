@@ -1,11 +1,11 @@
 import {skipToken} from '@reduxjs/toolkit/query';
-import {calculateBookingPrice} from '../../../domain/booking';
-import {formatBookingWindow} from '../../../domain/bookingFormat';
+import {calculateBookingPrice} from '../../../domain/booking/booking';
+import {formatBookingWindow} from '../../../domain/booking/bookingFormat';
 import {
   getBookingWindow,
   getDayCount,
   getPeriodBlocker,
-} from '../../../domain/bookingWindow';
+} from '../../../domain/booking/bookingWindow';
 import {
   type BookingPeriod,
   bookingPeriodSchema,

@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {getBookingReminders} from '../../../domain/bookingReminders';
+import {getBookingReminders} from '../../../domain/booking/bookingReminders';
 import {usePermission} from '../usePermission';
 import {useServices} from '../useServices';
 import {useUser} from '../useUser';

@@ -1,4 +1,4 @@
-import {getMaxInviteCount} from '../../../domain/booking';
+import {getMaxInviteCount} from '../../../domain/booking/booking';
 import type {Booking, BookingRider} from '../../../domain/schemas/booking';
 import {
   useInviteRiderMutation,

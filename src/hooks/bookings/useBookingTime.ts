@@ -3,7 +3,7 @@ import {useCurrentTime} from '../useCurrentTime';
 
 const REFRESH_INTERVAL_MS = 5 * SECOND_MS;
 
-/** The current time, refreshed often enough to notice a window opening or closing. */
+/** The current time, refreshed often enough to detect a window opening or closing. */
 export function useBookingTime(): number {
   return useCurrentTime(REFRESH_INTERVAL_MS);
 }

@@ -1,5 +1,5 @@
-import {getBoundsCenter} from '../../../domain/geofence';
-import {sortFleetsByDistance} from '../../../domain/fleetListing';
+import {sortFleetsByDistance} from '../../../domain/fleet/fleetListing';
+import {getBoundsCenter} from '../../../domain/geo/geofence';
 import {sortByNumber} from '../../../domain/sortByNumber';
 import {
   selectLastChosenFleetId,

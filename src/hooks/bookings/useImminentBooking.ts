@@ -1,4 +1,4 @@
-import {isBookingImminent} from '../../../domain/booking';
+import {isBookingImminent} from '../../../domain/booking/booking';
 import type {Booking} from '../../../domain/schemas/booking';
 import {useUser} from '../useUser';
 import {useOpenBookings} from './useOpenBookings';

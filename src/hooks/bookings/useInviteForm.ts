@@ -1,6 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
-import {createInviteFormSchema} from '../../../domain/bookingForms';
+import {createInviteFormSchema} from '../../../domain/booking/bookingForms';
 import {getFailureMessage} from '../../constants/refusalMessages';
 import {useInviteRiderMutation} from '../../redux/api/bookingsApi';
 import {useRequestId} from '../useRequestId';

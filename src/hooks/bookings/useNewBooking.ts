@@ -2,7 +2,7 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
-import {createBookingFormSchema} from '../../../domain/bookingForms';
+import {createBookingFormSchema} from '../../../domain/booking/bookingForms';
 import {MINUTE_MS} from '../../../domain/time';
 import {ScreenName} from '../../routes/screenName';
 import {useFleet} from '../map/useFleet';

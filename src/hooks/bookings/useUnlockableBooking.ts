@@ -1,4 +1,7 @@
-import {getUnlockBlocker, isBookingMember} from '../../../domain/booking';
+import {
+  getUnlockBlocker,
+  isBookingMember,
+} from '../../../domain/booking/booking';
 import type {Booking} from '../../../domain/schemas/booking';
 import {useUser} from '../useUser';
 import {useBookingTime} from './useBookingTime';

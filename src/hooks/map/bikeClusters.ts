@@ -2,8 +2,8 @@ import Supercluster, {type PointFeature} from 'supercluster';
 import {
   getBoundsDiagonalMeters,
   getEnclosingBounds,
-} from '../../../domain/bounds';
-import {expandBounds} from '../../../domain/geofence';
+} from '../../../domain/geo/bounds';
+import {expandBounds} from '../../../domain/geo/geofence';
 import type {Bounds, Position} from '../../../domain/schemas/common';
 import type {MapBike} from './mapBikes';
 import {sortById} from './sortById';

@@ -1,5 +1,5 @@
-import {getOpeningStatus} from '../../../domain/fleetHours';
-import {formatInstant} from '../../../domain/format';
+import {getOpeningStatus} from '../../../domain/fleet/fleetHours';
+import {formatInstant} from '../../../domain/localization/format';
 import type {Fleet} from '../../../domain/schemas/fleet';
 import type {Availability} from './mapBikes';
 

@@ -1,5 +1,5 @@
-import {getBikeStatus} from '../../../domain/bikeStatus';
-import type {FleetListing} from '../../../domain/fleetListing';
+import {getBikeStatus} from '../../../domain/fleet/bikeStatus';
+import type {FleetListing} from '../../../domain/fleet/fleetListing';
 import type {Position} from '../../../domain/schemas/common';
 import type {Bike, BikeKey, BikeStatus} from '../../../domain/schemas/fleet';
 import {SECOND_MS} from '../../../domain/time';

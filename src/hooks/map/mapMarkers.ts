@@ -1,7 +1,10 @@
-import {getBoundsDiagonalMeters, intersectBounds} from '../../../domain/bounds';
-import type {FleetListing} from '../../../domain/fleetListing';
-import {formatBikeName, formatCount} from '../../../domain/format';
-import {getBoundsCenter} from '../../../domain/geofence';
+import type {FleetListing} from '../../../domain/fleet/fleetListing';
+import {
+  getBoundsDiagonalMeters,
+  intersectBounds,
+} from '../../../domain/geo/bounds';
+import {getBoundsCenter} from '../../../domain/geo/geofence';
+import {formatBikeName, formatCount} from '../../../domain/localization/format';
 import type {Bounds, Position} from '../../../domain/schemas/common';
 import type {BikeKey} from '../../../domain/schemas/fleet';
 import {sortByNumber} from '../../../domain/sortByNumber';

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {getBikeStatus} from '../../../domain/bikeStatus';
+import {getBikeStatus} from '../../../domain/fleet/bikeStatus';
 import type {Bike, Fleet, Pricing} from '../../../domain/schemas/fleet';
 import {getFailureMessage} from '../../constants/refusalMessages';
 import {ScreenName} from '../../routes/screenName';

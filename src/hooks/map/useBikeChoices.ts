@@ -1,5 +1,5 @@
 import {getDistance} from 'geolib';
-import {getBikeStatus} from '../../../domain/bikeStatus';
+import {getBikeStatus} from '../../../domain/fleet/bikeStatus';
 import type {Bike} from '../../../domain/schemas/fleet';
 import {sortByNumber} from '../../../domain/sortByNumber';
 import {useCurrentTime} from '../useCurrentTime';

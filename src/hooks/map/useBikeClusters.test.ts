@@ -1,8 +1,8 @@
 import {renderHook} from '@testing-library/react-native';
 import {DEMO_CITY_CENTER} from '../../../dev/seed/demoCityCenter';
-import {createBounds, getEnclosingBounds} from '../../../domain/bounds';
-import {createFleetListings} from '../../../domain/fleetListing';
-import {offsetPosition} from '../../../domain/geofence';
+import {createFleetListings} from '../../../domain/fleet/fleetListing';
+import {createBounds, getEnclosingBounds} from '../../../domain/geo/bounds';
+import {offsetPosition} from '../../../domain/geo/geofence';
 import type {Bounds} from '../../../domain/schemas/common';
 import type {Bike} from '../../../domain/schemas/fleet';
 import {buildCity} from '../../../tests/support/builders/city';

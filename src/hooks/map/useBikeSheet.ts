@@ -1,7 +1,10 @@
 import {useMemo} from 'react';
-import {createBounds} from '../../../domain/bounds';
-import {type FleetListing, getFleetCells} from '../../../domain/fleetListing';
-import {findNearestParkingArea} from '../../../domain/geofence';
+import {
+  type FleetListing,
+  getFleetCells,
+} from '../../../domain/fleet/fleetListing';
+import {createBounds} from '../../../domain/geo/bounds';
+import {findNearestParkingArea} from '../../../domain/geo/geofence';
 import type {Position} from '../../../domain/schemas/common';
 import type {BikeKey} from '../../../domain/schemas/fleet';
 import {combineStatuses} from '../combineStatuses';

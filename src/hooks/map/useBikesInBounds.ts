@@ -1,11 +1,11 @@
 import {useMemo} from 'react';
-import {getAreaInCells} from '../../../domain/cells';
-import {getOpeningStatus} from '../../../domain/fleetHours';
+import {getOpeningStatus} from '../../../domain/fleet/fleetHours';
 import {
   type FleetListing,
   getFleetCells,
   getFleetsInBounds,
-} from '../../../domain/fleetListing';
+} from '../../../domain/fleet/fleetListing';
+import {getAreaInCells} from '../../../domain/geo/cells';
 import type {Bounds} from '../../../domain/schemas/common';
 import {createMapBikes} from './mapBikes';
 import {

@@ -1,7 +1,7 @@
 import type {UnknownAction} from '@reduxjs/toolkit';
 import {useEffect, useMemo} from 'react';
 import {shallowEqual} from 'react-redux';
-import type {FleetCell} from '../../../domain/fleetListing';
+import type {FleetCell} from '../../../domain/fleet/fleetListing';
 import type {Bike, ParkingArea, Pricing} from '../../../domain/schemas/fleet';
 import {bikesApi} from '../../redux/api/bikesApi';
 import {fleetsApi} from '../../redux/api/fleetsApi';

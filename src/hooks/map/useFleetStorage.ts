@@ -2,8 +2,8 @@ import {useEffect} from 'react';
 import {
   type FleetListing,
   sortFleetsByDistance,
-} from '../../../domain/fleetListing';
-import {getBoundsCenter} from '../../../domain/geofence';
+} from '../../../domain/fleet/fleetListing';
+import {getBoundsCenter} from '../../../domain/geo/geofence';
 import type {Bounds} from '../../../domain/schemas/common';
 import {listenerRetryRequested} from '../../redux/api/listeners';
 import {fleetsReceived} from '../../redux/features/map/mapCacheSlice';

@@ -1,5 +1,5 @@
 import {useMemo} from 'react';
-import {createFleetListings} from '../../../domain/fleetListing';
+import {createFleetListings} from '../../../domain/fleet/fleetListing';
 import {
   fleetsApi,
   useWatchFleetAccessQuery,

@@ -1,7 +1,10 @@
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
-import {createBounds, getBoundsDiagonalMeters} from '../../../domain/bounds';
-import type {FleetListing} from '../../../domain/fleetListing';
-import {getBoundsCenter} from '../../../domain/geofence';
+import type {FleetListing} from '../../../domain/fleet/fleetListing';
+import {
+  createBounds,
+  getBoundsDiagonalMeters,
+} from '../../../domain/geo/bounds';
+import {getBoundsCenter} from '../../../domain/geo/geofence';
 import type {Bounds, Position} from '../../../domain/schemas/common';
 import {showToast} from '../../config/toast';
 import {

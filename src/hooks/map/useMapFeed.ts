@@ -1,7 +1,7 @@
 import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
 import {useMemo, useRef} from 'react';
-import {getAreaInCells} from '../../../domain/cells';
-import type {FleetCell, FleetListing} from '../../../domain/fleetListing';
+import type {FleetCell, FleetListing} from '../../../domain/fleet/fleetListing';
+import {getAreaInCells} from '../../../domain/geo/cells';
 import type {Bounds} from '../../../domain/schemas/common';
 import type {BikeType, ParkingArea} from '../../../domain/schemas/fleet';
 import {MINUTE_MS} from '../../../domain/time';

@@ -1,11 +1,11 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useState} from 'react';
+import type {FleetListing} from '../../../domain/fleet/fleetListing';
 import {
   getBoundsDiagonalMeters,
   getBoundsDistanceMeters,
-} from '../../../domain/bounds';
-import type {FleetListing} from '../../../domain/fleetListing';
-import {expandBounds, getBoundsCenter} from '../../../domain/geofence';
+} from '../../../domain/geo/bounds';
+import {expandBounds, getBoundsCenter} from '../../../domain/geo/geofence';
 import type {Bounds} from '../../../domain/schemas/common';
 import type {Bike, BikeType} from '../../../domain/schemas/fleet';
 import {

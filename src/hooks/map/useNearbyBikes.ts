@@ -1,8 +1,8 @@
 import {getDistance} from 'geolib';
 import {useMemo, useState} from 'react';
-import {createBounds} from '../../../domain/bounds';
-import {getBoundsCenter} from '../../../domain/geofence';
-import {calculateRideQuote} from '../../../domain/rideQuote';
+import {calculateRideQuote} from '../../../domain/billing/rideQuote';
+import {createBounds} from '../../../domain/geo/bounds';
+import {getBoundsCenter} from '../../../domain/geo/geofence';
 import type {Position} from '../../../domain/schemas/common';
 import {sortByNumber} from '../../../domain/sortByNumber';
 import {selectViewBounds} from '../../redux/features/map/mapViewSlice';

@@ -1,9 +1,9 @@
-import {isBikeHeldBy} from '../../../domain/reservation';
-import type {Bike, Fleet} from '../../../domain/schemas/fleet';
+import {isBikeHeldBy} from '../../../domain/ride/reservation';
 import {
   getStartBlocker,
   type StartBlocker,
-} from '../../../domain/startRequirements';
+} from '../../../domain/ride/startRequirements';
+import type {Bike, Fleet} from '../../../domain/schemas/fleet';
 import {selectIsOnline} from '../../redux/features/deviceSlice';
 import {useReservation} from '../reservations/useReservation';
 import {useOpenRide} from '../ride/useOpenRide';

@@ -3,7 +3,7 @@ import {useForm} from 'react-hook-form';
 import {
   createContactInfoSchema,
   formatPhone,
-} from '../../../domain/contactInfo';
+} from '../../../domain/account/contactInfo';
 import {getFailureMessage} from '../../constants/refusalMessages';
 import {useUpdateUserMutation} from '../../redux/api/userApi';
 import {useUser} from '../useUser';

@@ -1,5 +1,5 @@
 import {useEffect, useState} from 'react';
-import {getReservationStatus} from '../../../domain/reservation';
+import {getReservationStatus} from '../../../domain/ride/reservation';
 import type {Reservation} from '../../../domain/schemas/reservation';
 import {HOUR_MS, SECOND_MS} from '../../../domain/time';
 import {convertToRequestFailure} from '../../redux/api/requestFailure';
@@ -21,7 +21,7 @@ import {useAppNavigation, useTabNavigation} from '../useAppNavigation';
 import {useCurrentTime} from '../useCurrentTime';
 import {useAppDispatch, useAppSelector} from '../useStore';
 
-const EXPIRY_NOTICE_DURATION_MS = HOUR_MS;
+const EXPIRY_BANNER_DURATION_MS = HOUR_MS;
 
 export function useReservationCard(reservation: Reservation) {
   const {id, fleetId, bikeId, expiresAt} = reservation;
@@ -41,7 +41,7 @@ export function useReservationCard(reservation: Reservation) {
   const blocker = useStartBlocker({bike, fleet, isBooked, nowMs});
   // The stored copy of the bike can be older than the reservation.
   const liveBike = bikeStatus === 'ready' ? bike : undefined;
-  const isOutdated = nowMs > expiresAt + EXPIRY_NOTICE_DURATION_MS;
+  const isOutdated = nowMs > expiresAt + EXPIRY_BANNER_DURATION_MS;
 
   useEffect(() => {
     if (isOutdated) {
@@ -99,6 +99,6 @@ export function useReservationCard(reservation: Reservation) {
     confirmStart: openStartScreen,
     cancelStart: () => setIsConfirming(false),
     cancelReservation,
-    dismissNotice: () => dispatch(reservationDismissed(id)),
+    dismissBanner: () => dispatch(reservationDismissed(id)),
   };
 }

@@ -1,5 +1,5 @@
 import {useMemo} from 'react';
-import {formatBikeName} from '../../../domain/format';
+import {formatBikeName} from '../../../domain/localization/format';
 import {MINUTE_MS} from '../../../domain/time';
 import {selectServerClockOffsetMs} from '../../redux/features/reservations/reservationSlice';
 import type {Reminder} from '../../services/reminders';

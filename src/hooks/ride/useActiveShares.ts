@@ -1,5 +1,5 @@
 import {skipToken} from '@reduxjs/toolkit/query';
-import {isRideUnderway} from '../../../domain/rideProgress';
+import {isRideUnderway} from '../../../domain/ride/rideProgress';
 import {useWatchActiveSharesQuery} from '../../redux/api/locationSharesApi';
 import {useListener} from '../useListener';
 import {useOpenRide} from './useOpenRide';

@@ -1,6 +1,6 @@
 import {useState} from 'react';
-import type {WaivedEndBlocker} from '../../../domain/faultWaiver';
-import {type EndBlocker, getEndBlocker} from '../../../domain/rideEnd';
+import type {WaivedEndBlocker} from '../../../domain/ride/faultWaiver';
+import {type EndBlocker, getEndBlocker} from '../../../domain/ride/rideEnd';
 import type {Ride} from '../../../domain/schemas/ride';
 import type {ProblemCategory} from '../../../domain/schemas/support';
 import {queuePhoto} from '../../redux/features/photos/photoQueue';

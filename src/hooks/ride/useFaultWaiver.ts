@@ -1,9 +1,9 @@
 import {useState} from 'react';
+import {COMMAND_LIFETIME_MS} from '../../../domain/lock/lockProtocol';
 import {
   canEndWithFaultWaiver,
   isFaultWaiverOffered,
-} from '../../../domain/faultWaiver';
-import {COMMAND_LIFETIME_MS} from '../../../domain/lockProtocol';
+} from '../../../domain/ride/faultWaiver';
 import type {Position} from '../../../domain/schemas/common';
 import type {Ride} from '../../../domain/schemas/ride';
 import type {ProblemCategory} from '../../../domain/schemas/support';

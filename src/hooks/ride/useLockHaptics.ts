@@ -1,5 +1,5 @@
 import {useEffect, useRef} from 'react';
-import {isRideOpen} from '../../../domain/rideState';
+import {isRideOpen} from '../../../domain/ride/rideState';
 import {useServices} from '../useServices';
 import {useLatestRide} from './useLatestRide';
 import {useRideAction} from './useRideAction';

@@ -2,9 +2,9 @@ import {useMemo} from 'react';
 import {
   classifyEndLocation,
   findNearestParkingArea,
-} from '../../../domain/geofence';
-import {getUsablePosition} from '../../../domain/rideEnd';
-import {coversPosition} from '../../../domain/rideGeometry';
+} from '../../../domain/geo/geofence';
+import {getUsablePosition} from '../../../domain/ride/rideEnd';
+import {coversPosition} from '../../../domain/ride/rideGeometry';
 import {SECOND_MS} from '../../../domain/time';
 import {useCurrentTime} from '../useCurrentTime';
 import {usePositionFix} from '../usePositionFix';

@@ -1,5 +1,5 @@
 import {useCallback, useEffect, useState} from 'react';
-import {getRideMeter, type RideMeter} from '../../../domain/rideMeter';
+import {getRideMeter, type RideMeter} from '../../../domain/ride/rideMeter';
 import type {Ride} from '../../../domain/schemas/ride';
 import {selectLockClockOffsetMs} from '../../redux/features/ride/selectors';
 import {useServices} from '../useServices';

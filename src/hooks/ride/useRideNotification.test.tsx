@@ -1,10 +1,10 @@
 import {act, renderHook} from '@testing-library/react-native';
 import type {PropsWithChildren} from 'react';
 import {Provider} from 'react-redux';
+import {setAppState} from '../../../tests/support/app/nativeSystem';
+import {createOfflineStore} from '../../../tests/support/app/offlineStore';
 import {buildRide, RIDE_STARTED_AT} from '../../../tests/support/builders/ride';
 import {buildUser} from '../../../tests/support/builders/user';
-import {setAppState} from '../../../tests/support/native/system';
-import {createOfflineStore} from '../../../tests/support/offlineStore';
 import {rideReceived} from '../../redux/features/ride/rideSlice';
 import {ServicesContext} from '../../services/ServicesContext';
 import {UserContext} from '../useUser';

@@ -1,7 +1,7 @@
 import {useEffect, useReducer} from 'react';
-import {formatBikeName} from '../../../domain/format';
-import {getRideMeter} from '../../../domain/rideMeter';
-import {isRideUnderway} from '../../../domain/rideProgress';
+import {formatBikeName} from '../../../domain/localization/format';
+import {getRideMeter} from '../../../domain/ride/rideMeter';
+import {isRideUnderway} from '../../../domain/ride/rideProgress';
 import {MINUTE_MS, SECOND_MS} from '../../../domain/time';
 import {selectLockClockOffsetMs} from '../../redux/features/ride/selectors';
 import {useAppForeground} from '../useAppForeground';

@@ -1,5 +1,5 @@
 import {useEffect, useMemo} from 'react';
-import {getRideReminderTime} from '../../../domain/rideProgress';
+import {getRideReminderTime} from '../../../domain/ride/rideProgress';
 import {selectLockClockOffsetMs} from '../../redux/features/ride/selectors';
 import type {Reminder} from '../../services/reminders';
 import {useReservationReminder} from '../reservations/useReservationReminder';

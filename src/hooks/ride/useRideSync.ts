@@ -1,5 +1,5 @@
 import {useCallback, useEffect} from 'react';
-import {encodeCell} from '../../../domain/cells';
+import {encodeCell} from '../../../domain/geo/cells';
 import {SECOND_MS} from '../../../domain/time';
 import {useWatchLatestRideQuery} from '../../redux/api/ridesApi';
 import {selectIsOnline} from '../../redux/features/deviceSlice';

@@ -1,4 +1,4 @@
-import type {ButtonAction} from '../../components/Button';
+import type {ButtonAction} from '../../components/controls/Button';
 import type {RequestFailure} from '../../redux/api/requestFailure';
 import {ScreenName} from '../../routes/screenName';
 import {useAppNavigation, useTabNavigation} from '../useAppNavigation';

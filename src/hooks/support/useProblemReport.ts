@@ -1,11 +1,11 @@
 import {useWatchProblemReportQuery} from '../../redux/api/supportApi';
 import type {ScreenName} from '../../routes/screenName';
+import {useMarkNotificationsRead} from '../notifications/useMarkNotificationsRead';
 import {useRouteParams} from '../useAppNavigation';
 import {useListener} from '../useListener';
-import {useMarkAlertsRead} from './useMarkAlertsRead';
 
 export function useProblemReport() {
   const {reportId} = useRouteParams<ScreenName.ProblemReport>();
-  useMarkAlertsRead({kind: 'report', id: reportId});
+  useMarkNotificationsRead({kind: 'report', id: reportId});
   return useListener(useWatchProblemReportQuery(reportId));
 }

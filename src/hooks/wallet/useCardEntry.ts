@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {parseCardEntryToken} from '../../../domain/paymentMethod';
+import {parseCardEntryToken} from '../../../domain/billing/paymentMethod';
 import {getFailureMessage} from '../../constants/refusalMessages';
 import {useCreateCardSessionQuery} from '../../redux/api/paymentMethodsApi';
 import {

@@ -1,5 +1,5 @@
 import {useEffect, useState} from 'react';
-import {PAYMENT_METHOD_KIND_LABELS} from '../../../domain/paymentMethod';
+import {PAYMENT_METHOD_KIND_LABELS} from '../../../domain/billing/paymentMethod';
 import {getFailureMessage} from '../../constants/refusalMessages';
 import type {PlatformPayProvider} from '../../services/platformPay';
 import {useServices} from '../useServices';

@@ -1,4 +1,4 @@
-import {getCouponState} from '../../../domain/coupon';
+import {getCouponState} from '../../../domain/billing/coupon';
 import {MINUTE_MS} from '../../../domain/time';
 import {useWatchCouponsQuery} from '../../redux/api/walletApi';
 import {combineStatuses} from '../combineStatuses';

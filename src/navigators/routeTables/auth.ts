@@ -1,4 +1,4 @@
-import type {OnboardingStep} from '../../../domain/user';
+import type {OnboardingStep} from '../../../domain/account/user';
 import {ScreenName} from '../../routes/screenName';
 import {AgreementScreen} from '../../screens/auth/AgreementScreen';
 import {ContactInfoScreen} from '../../screens/auth/ContactInfoScreen';

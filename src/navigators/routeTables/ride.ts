@@ -1,9 +1,9 @@
 import {ScreenName} from '../../routes/screenName';
-import {ActiveRideScreen} from '../../screens/ride/ActiveRideScreen';
-import {EndRideScreen} from '../../screens/ride/EndRideScreen';
-import {SharedRideScreen} from '../../screens/ride/SharedRideScreen';
-import {ShareLocationScreen} from '../../screens/ride/ShareLocationScreen';
-import {StartRideScreen} from '../../screens/ride/StartRideScreen';
+import {ActiveRideScreen} from '../../screens/ride/active/ActiveRideScreen';
+import {EndRideScreen} from '../../screens/ride/end/EndRideScreen';
+import {SharedRideScreen} from '../../screens/ride/share/SharedRideScreen';
+import {ShareLocationScreen} from '../../screens/ride/share/ShareLocationScreen';
+import {StartRideScreen} from '../../screens/ride/start/StartRideScreen';
 import type {RouteTable} from '../routeTable';
 
 export const rideRoutes: RouteTable = [

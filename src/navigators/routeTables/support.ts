@@ -1,8 +1,8 @@
 import {ScreenName} from '../../routes/screenName';
-import {AlertsScreen} from '../../screens/support/AlertsScreen';
+import {NotificationSettingsScreen} from '../../screens/notifications/NotificationSettingsScreen';
+import {NotificationsScreen} from '../../screens/notifications/NotificationsScreen';
 import {FeedbackScreen} from '../../screens/support/FeedbackScreen';
 import {NewTicketScreen} from '../../screens/support/NewTicketScreen';
-import {NotificationSettingsScreen} from '../../screens/support/NotificationSettingsScreen';
 import {ProblemReportScreen} from '../../screens/support/ProblemReportScreen';
 import {ReportProblemScreen} from '../../screens/support/ReportProblemScreen';
 import {TicketsScreen} from '../../screens/support/TicketsScreen';
@@ -16,7 +16,7 @@ export const supportRoutes: RouteTable = [
   {name: ScreenName.Tickets, component: TicketsScreen},
   {name: ScreenName.NewTicket, component: NewTicketScreen},
   {name: ScreenName.TicketThread, component: TicketThreadScreen},
-  {name: ScreenName.Alerts, component: AlertsScreen},
+  {name: ScreenName.Notifications, component: NotificationsScreen},
   {
     name: ScreenName.NotificationSettings,
     component: NotificationSettingsScreen,

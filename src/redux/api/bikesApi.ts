@@ -6,7 +6,7 @@ import {
   query,
   where,
 } from 'firebase/firestore';
-import {groupConsecutiveCells} from '../../../domain/cells';
+import {groupConsecutiveCells} from '../../../domain/geo/cells';
 import {
   type BikeKey,
   bikeSchema,

@@ -1,7 +1,7 @@
 import {onSnapshot} from 'firebase/firestore';
 import type {Bike} from '../../../domain/schemas/fleet';
+import {createOfflineStore} from '../../../tests/support/app/offlineStore';
 import {buildBike} from '../../../tests/support/builders/fleet';
-import {createOfflineStore} from '../../../tests/support/offlineStore';
 import {bikesApi} from './bikesApi';
 import {listenerRetryRequested} from './listeners';
 

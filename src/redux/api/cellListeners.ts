@@ -1,7 +1,7 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import type {Firestore, Query} from 'firebase/firestore';
 import type {z} from 'zod';
-import type {FleetCell} from '../../../domain/fleetListing';
+import type {FleetCell} from '../../../domain/fleet/fleetListing';
 import type {Unsubscribe} from '../../services/subscription';
 import {defineListener} from './listeners';
 import {type SnapshotObserver, watchQuery} from './snapshots';

@@ -1,6 +1,6 @@
 import {onSnapshot} from 'firebase/firestore';
+import {createOfflineStore} from '../../../tests/support/app/offlineStore';
 import {buildUser} from '../../../tests/support/builders/user';
-import {createOfflineStore} from '../../../tests/support/offlineStore';
 import {listenerRetryRequested} from './listeners';
 import {userApi} from './userApi';
 

@@ -1,5 +1,5 @@
 import {collection, limit, orderBy, query} from 'firebase/firestore';
-import {MAX_PAYMENT_METHOD_COUNT} from '../../../domain/paymentMethod';
+import {MAX_PAYMENT_METHOD_COUNT} from '../../../domain/billing/paymentMethod';
 import {paymentMethodSchema} from '../../../domain/schemas/payment';
 import {baseApi} from './baseApi';
 import {defineQueryListener} from './listeners';

@@ -5,7 +5,7 @@ import {
   query,
   where,
 } from 'firebase/firestore';
-import {MAX_OUTSTANDING_RECEIPT_COUNT} from '../../../domain/receipt';
+import {MAX_OUTSTANDING_RECEIPT_COUNT} from '../../../domain/billing/receipt';
 import {receiptSchema} from '../../../domain/schemas/receipt';
 import {baseApi} from './baseApi';
 import {defineQueryListener} from './listeners';

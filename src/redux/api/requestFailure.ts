@@ -1,6 +1,6 @@
 import {FirebaseError} from 'firebase/app';
 import {FunctionsError} from 'firebase/functions';
-import type {Refusal, RefusalValues} from '../../../domain/refusals';
+import type {Refusal, RefusalValues} from '../../../domain/callables/refusals';
 
 /** Failures that the app detects without an answer from the server. */
 export type TransportFailureReason =

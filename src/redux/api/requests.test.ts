@@ -1,4 +1,4 @@
-import {createOfflineStore} from '../../../tests/support/offlineStore';
+import {createOfflineStore} from '../../../tests/support/app/offlineStore';
 import {baseApi} from './baseApi';
 import {defineRequestEndpoint} from './requests';
 

@@ -1,5 +1,5 @@
 import {collection, limit, orderBy, query, where} from 'firebase/firestore';
-import {MAX_SAVED_COUPON_COUNT} from '../../../domain/coupon';
+import {MAX_SAVED_COUPON_COUNT} from '../../../domain/billing/coupon';
 import {
   type CouponState,
   userCouponSchema,

@@ -2,7 +2,7 @@ import type {BikeKey} from '../../../domain/schemas/fleet';
 import type {ScreenName} from '../screenName';
 
 export type SupportParamList = {
-  [ScreenName.Alerts]: undefined;
+  [ScreenName.Notifications]: undefined;
   [ScreenName.Tickets]: undefined;
   [ScreenName.NewTicket]: {rideId: string} | undefined;
   [ScreenName.TicketThread]: {ticketId: string};

@@ -1,7 +1,7 @@
 import type {User} from '../../../domain/schemas/user';
-import {AsyncContent} from '../../components/AsyncContent';
-import {Screen} from '../../components/Screen';
-import {Spinner} from '../../components/Spinner';
+import {AsyncContent} from '../../components/feedback/AsyncContent';
+import {Spinner} from '../../components/feedback/Spinner';
+import {Screen} from '../../components/layout/Screen';
 import {useDeletedAccountSignOut} from '../../hooks/auth/useDeletedAccountSignOut';
 import type {Listener} from '../../hooks/useListener';
 import {SignOutButton} from './SignOutButton';

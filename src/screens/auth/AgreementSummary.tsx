@@ -2,9 +2,9 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import SquareParking from 'lucide-react-native/icons/square-parking';
 import Timer from 'lucide-react-native/icons/timer';
 import {StyleSheet, View} from 'react-native';
-import {Card} from '../../components/Card';
-import {IconDisc} from '../../components/IconDisc';
-import {Text} from '../../components/Text';
+import {IconDisc} from '../../components/illustrations/IconDisc';
+import {Card} from '../../components/layout/Card';
+import {Text} from '../../components/layout/Text';
 import {spacing} from '../../constants/theme';
 
 const KEY_TERMS = [

@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
-import {CODE_LIFETIME_MINUTES} from '../../../domain/emailCode';
-import {Button} from '../../components/Button';
-import {CodeField} from '../../components/CodeField';
-import {Screen} from '../../components/Screen';
-import {Text} from '../../components/Text';
+import {CODE_LIFETIME_MINUTES} from '../../../domain/account/emailCode';
+import {Button} from '../../components/controls/Button';
+import {CodeField} from '../../components/forms/CodeField';
+import {Screen} from '../../components/layout/Screen';
+import {Text} from '../../components/layout/Text';
 import {sizes, spacing} from '../../constants/theme';
 import {
   type CodeEntryOptions,

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
-import {Button} from '../../components/Button';
-import {FormTextField} from '../../components/FormTextField';
-import {usePendingPress} from '../../components/usePendingPress';
+import {Button} from '../../components/controls/Button';
+import {usePendingPress} from '../../components/controls/usePendingPress';
+import {FormTextField} from '../../components/forms/FormTextField';
 import {spacing} from '../../constants/theme';
 import {
   type CodeRequestActions,

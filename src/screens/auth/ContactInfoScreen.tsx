@@ -1,4 +1,4 @@
-import {Button} from '../../components/Button';
+import {Button} from '../../components/controls/Button';
 import {useContactInfoForm} from '../../hooks/profile/useContactInfoForm';
 import {ContactInfoFields} from '../profile/ContactInfoFields';
 import {OnboardingScreen} from './OnboardingScreen';

@@ -1,10 +1,13 @@
 import type {ReactNode, Ref} from 'react';
 import {type ScrollView, StyleSheet, View} from 'react-native';
-import {ONBOARDING_STEPS, type OnboardingStep} from '../../../domain/user';
-import {Banner} from '../../components/Banner';
-import {ProgressBar} from '../../components/ProgressBar';
-import {Screen} from '../../components/Screen';
-import {Text} from '../../components/Text';
+import {
+  ONBOARDING_STEPS,
+  type OnboardingStep,
+} from '../../../domain/account/user';
+import {Banner} from '../../components/feedback/Banner';
+import {ProgressBar} from '../../components/feedback/ProgressBar';
+import {Screen} from '../../components/layout/Screen';
+import {Text} from '../../components/layout/Text';
 import {spacing} from '../../constants/theme';
 import {useUser} from '../../hooks/useUser';
 import {SignOutButton} from './SignOutButton';

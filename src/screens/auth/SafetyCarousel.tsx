@@ -1,10 +1,10 @@
 import {useEffect, useRef} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
-import {CenteredMessage} from '../../components/CenteredMessage';
-import {Illustration} from '../../components/Illustration';
-import {PageDots} from '../../components/PageDots';
-import {useAnnouncement} from '../../components/useAnnouncement';
-import {useIllustrationWidth} from '../../components/useIllustrationWidth';
+import {CenteredMessage} from '../../components/feedback/CenteredMessage';
+import {PageDots} from '../../components/feedback/PageDots';
+import {useAnnouncement} from '../../components/feedback/useAnnouncement';
+import {Illustration} from '../../components/illustrations/Illustration';
+import {useIllustrationWidth} from '../../components/illustrations/useIllustrationWidth';
 import {spacing} from '../../constants/theme';
 import {SAFETY_CARDS} from './safetyCards';
 

@@ -1,4 +1,4 @@
-import {Button} from '../../components/Button';
+import {Button} from '../../components/controls/Button';
 import {getFailureMessage} from '../../constants/refusalMessages';
 import {useCompleteSafetyWalkthroughMutation} from '../../redux/api/accountApi';
 import {OnboardingScreen} from './OnboardingScreen';

@@ -1,10 +1,10 @@
 import {StyleSheet, View} from 'react-native';
-import {Button} from '../../components/Button';
-import {Illustration} from '../../components/Illustration';
-import {Logo} from '../../components/Logo';
-import {Screen} from '../../components/Screen';
-import {Text} from '../../components/Text';
-import {useIllustrationWidth} from '../../components/useIllustrationWidth';
+import {Button} from '../../components/controls/Button';
+import {Illustration} from '../../components/illustrations/Illustration';
+import {Logo} from '../../components/illustrations/Logo';
+import {useIllustrationWidth} from '../../components/illustrations/useIllustrationWidth';
+import {Screen} from '../../components/layout/Screen';
+import {Text} from '../../components/layout/Text';
 import {spacing} from '../../constants/theme';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useRequestSignInCodeMutation} from '../../redux/api/authApi';

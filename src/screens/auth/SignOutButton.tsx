@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {Button} from '../../components/Button';
+import {Button} from '../../components/controls/Button';
 import {spacing} from '../../constants/theme';
 import {SignOutDialog} from './SignOutDialog';
 

@@ -1,5 +1,5 @@
 import LogOut from 'lucide-react-native/icons/log-out';
-import {Dialog} from '../../components/Dialog';
+import {Dialog} from '../../components/feedback/Dialog';
 import {useSignOut} from '../../hooks/auth/useSignOut';
 
 interface SignOutDialogProps {

@@ -1,4 +1,4 @@
-import type {IllustrationName} from '../../components/Illustration';
+import type {IllustrationName} from '../../components/illustrations/Illustration';
 
 interface SafetyCard {
   illustration: IllustrationName;

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import type {ButtonAction} from '../../components/Button';
+import type {ButtonAction} from '../../components/controls/Button';
 import {SAFETY_CARDS} from './safetyCards';
 
 /** `action` advances the carousel, and is `finalAction` on the last card. */

@@ -3,14 +3,14 @@ import {StyleSheet, View} from 'react-native';
 import {
   formatBookedBikes,
   formatBookingWindow,
-} from '../../../domain/bookingFormat';
+} from '../../../domain/booking/bookingFormat';
 import type {Booking} from '../../../domain/schemas/booking';
-import {BIKE_TYPE_ICONS} from '../../components/BikeTypeIcon';
-import {Button} from '../../components/Button';
-import {EmptyState} from '../../components/EmptyState';
-import {ListRow} from '../../components/ListRow';
-import {PagedList} from '../../components/PagedList';
-import {SectionTitle} from '../../components/SectionTitle';
+import {Button} from '../../components/controls/Button';
+import {ListRow} from '../../components/controls/ListRow';
+import {EmptyState} from '../../components/feedback/EmptyState';
+import {BIKE_TYPE_ICONS} from '../../components/illustrations/BikeTypeIcon';
+import {PagedList} from '../../components/layout/PagedList';
+import {SectionTitle} from '../../components/layout/SectionTitle';
 import {spacing} from '../../constants/theme';
 import {useBookingList} from '../../hooks/bookings/useBookingList';
 import {useAppNavigation} from '../../hooks/useAppNavigation';

@@ -3,15 +3,15 @@ import {
   formatBookedBikes,
   formatBookingLength,
   formatBookingWindow,
-} from '../../../domain/bookingFormat';
+} from '../../../domain/booking/bookingFormat';
 import type {BookingTerms} from '../../../domain/schemas/booking';
-import {Badge, type BadgeProps} from '../../components/Badge';
-import {BIKE_TYPE_ICONS} from '../../components/BikeTypeIcon';
-import {Card} from '../../components/Card';
-import {DetailRow} from '../../components/DetailRow';
-import {Divider} from '../../components/Divider';
-import {IconDisc} from '../../components/IconDisc';
-import {Text} from '../../components/Text';
+import {Badge, type BadgeProps} from '../../components/feedback/Badge';
+import {BIKE_TYPE_ICONS} from '../../components/illustrations/BikeTypeIcon';
+import {IconDisc} from '../../components/illustrations/IconDisc';
+import {Card} from '../../components/layout/Card';
+import {DetailRow} from '../../components/layout/DetailRow';
+import {Divider} from '../../components/layout/Divider';
+import {Text} from '../../components/layout/Text';
 
 interface BookingSummaryProps {
   terms: BookingTerms;

@@ -1,7 +1,7 @@
 import type {ComponentProps} from 'react';
-import {EmptyState} from '../../components/EmptyState';
-import {Screen} from '../../components/Screen';
-import {Spinner} from '../../components/Spinner';
+import {EmptyState} from '../../components/feedback/EmptyState';
+import {Spinner} from '../../components/feedback/Spinner';
+import {Screen} from '../../components/layout/Screen';
 import {getFailureMessage} from '../../constants/refusalMessages';
 import {useInviteLink} from '../../hooks/bookings/useInviteLink';
 import {useTabNavigation} from '../../hooks/useAppNavigation';

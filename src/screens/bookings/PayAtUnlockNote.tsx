@@ -1,6 +1,6 @@
-import {calculateMaxBookingTotal} from '../../../domain/booking';
+import {calculateMaxBookingTotal} from '../../../domain/booking/booking';
 import type {BookingTerms} from '../../../domain/schemas/booking';
-import {Banner} from '../../components/Banner';
+import {Banner} from '../../components/feedback/Banner';
 import {useMoneyFormat} from '../../hooks/useMoneyFormat';
 
 interface PayAtUnlockNoteProps {

@@ -1,5 +1,5 @@
 import type {Control, FieldPath, FieldValues} from 'react-hook-form';
-import {FormTextField} from '../../components/FormTextField';
+import {FormTextField} from '../../components/forms/FormTextField';
 
 interface RiderEmailsFieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;

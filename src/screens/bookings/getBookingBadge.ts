@@ -1,6 +1,9 @@
-import {getBookingState, isConfirmedOrActive} from '../../../domain/booking';
+import {
+  getBookingState,
+  isConfirmedOrActive,
+} from '../../../domain/booking/booking';
 import type {Booking, BookingState} from '../../../domain/schemas/booking';
-import type {BadgeProps} from '../../components/Badge';
+import type {BadgeProps} from '../../components/feedback/Badge';
 
 const BADGES: Record<BookingState, BadgeProps> = {
   pending_payment: {label: 'Confirming payment', tone: 'warning'},

@@ -1,4 +1,4 @@
-import {Button} from '../../components/Button';
+import {Button} from '../../components/controls/Button';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {ScreenName} from '../../routes/screenName';
 

@@ -1,5 +1,5 @@
-import {EmptyState} from '../../components/EmptyState';
-import {PagedList} from '../../components/PagedList';
+import {EmptyState} from '../../components/feedback/EmptyState';
+import {PagedList} from '../../components/layout/PagedList';
 import {useHistory} from '../../hooks/history/useHistory';
 import {useTabNavigation} from '../../hooks/useAppNavigation';
 import {ScreenName} from '../../routes/screenName';

@@ -1,9 +1,12 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import {formatInstant, formatMoney} from '../../../domain/format';
-import {formatTripKind, getReceiptStatus} from '../../../domain/receipt';
+import {
+  formatTripKind,
+  getReceiptStatus,
+} from '../../../domain/billing/receipt';
+import {formatInstant, formatMoney} from '../../../domain/localization/format';
 import type {Receipt} from '../../../domain/schemas/receipt';
-import {BIKE_TYPE_ICONS} from '../../components/BikeTypeIcon';
-import {ListRow} from '../../components/ListRow';
+import {ListRow} from '../../components/controls/ListRow';
+import {BIKE_TYPE_ICONS} from '../../components/illustrations/BikeTypeIcon';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {ScreenName} from '../../routes/screenName';
 import {getReceiptBadge} from './receiptBadge';

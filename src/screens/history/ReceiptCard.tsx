@@ -3,13 +3,13 @@ import {
   formatTripKind,
   formatTripPeriod,
   getReceiptStatus,
-} from '../../../domain/receipt';
-import {getCheckoutRows} from '../../../domain/receiptRows';
+} from '../../../domain/billing/receipt';
+import {getCheckoutRows} from '../../../domain/billing/receiptRows';
 import type {Receipt} from '../../../domain/schemas/receipt';
-import {Badge} from '../../components/Badge';
-import {Card} from '../../components/Card';
-import {CheckoutPanel} from '../../components/CheckoutPanel';
-import {Text} from '../../components/Text';
+import {Badge} from '../../components/feedback/Badge';
+import {Card} from '../../components/layout/Card';
+import {CheckoutPanel} from '../../components/layout/CheckoutPanel';
+import {Text} from '../../components/layout/Text';
 import {spacing} from '../../constants/theme';
 import {getReceiptBadge} from './receiptBadge';
 

@@ -1,10 +1,10 @@
 import Mail from 'lucide-react-native/icons/mail';
-import {formatInstant} from '../../../domain/format';
-import {getReceiptStatus} from '../../../domain/receipt';
+import {getReceiptStatus} from '../../../domain/billing/receipt';
+import {formatInstant} from '../../../domain/localization/format';
 import type {Receipt} from '../../../domain/schemas/receipt';
-import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
-import {Text} from '../../components/Text';
+import {Button} from '../../components/controls/Button';
+import {Banner} from '../../components/feedback/Banner';
+import {Text} from '../../components/layout/Text';
 import {useEmailReceipt} from '../../hooks/history/useEmailReceipt';
 import {OutstandingBalanceCard} from '../wallet/OutstandingBalanceCard';
 import {GetHelpButton} from './GetHelpButton';

@@ -1,11 +1,11 @@
-import {AsyncContent} from '../../components/AsyncContent';
-import {Button} from '../../components/Button';
-import {EmptyState} from '../../components/EmptyState';
-import {Screen} from '../../components/Screen';
+import {Button} from '../../components/controls/Button';
+import {AsyncContent} from '../../components/feedback/AsyncContent';
+import {EmptyState} from '../../components/feedback/EmptyState';
+import {Screen} from '../../components/layout/Screen';
 import {useReceiptOrRide} from '../../hooks/history/useReceiptOrRide';
 import {useAppNavigation, useRouteParams} from '../../hooks/useAppNavigation';
 import type {ScreenName} from '../../routes/screenName';
-import {MissingReceiptNotice} from './MissingReceiptNotice';
+import {MissingReceiptBanner} from './MissingReceiptBanner';
 import {ReceiptDetails} from './ReceiptDetails';
 
 export function ReceiptScreen() {
@@ -22,7 +22,7 @@ export function ReceiptScreen() {
         hasContent={Boolean(receipt ?? ride)}
         onRetry={retry}>
         {receipt && <ReceiptDetails receipt={receipt} />}
-        {!receipt && ride && <MissingReceiptNotice ride={ride} />}
+        {!receipt && ride && <MissingReceiptBanner ride={ride} />}
         {!receipt && !ride && (
           <EmptyState
             illustration="receipt"

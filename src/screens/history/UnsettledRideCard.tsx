@@ -1,13 +1,13 @@
+import {sumCents} from '../../../domain/billing/money';
 import {
   formatBikeType,
   formatInstant,
   formatMoney,
-} from '../../../domain/format';
-import {sumCents} from '../../../domain/money';
-import {FAULT_WAIVER_LABEL, getRideBills} from '../../../domain/rideBills';
+} from '../../../domain/localization/format';
+import {FAULT_WAIVER_LABEL, getRideBills} from '../../../domain/ride/rideBills';
 import type {FinishedRide} from '../../../domain/schemas/ride';
-import {Card} from '../../components/Card';
-import {DetailRow} from '../../components/DetailRow';
+import {Card} from '../../components/layout/Card';
+import {DetailRow} from '../../components/layout/DetailRow';
 import {useUser} from '../../hooks/useUser';
 
 interface UnsettledRideCardProps {

@@ -1,7 +1,7 @@
-import {formatInstant} from '../../../domain/format';
+import {formatInstant} from '../../../domain/localization/format';
 import type {Ride} from '../../../domain/schemas/ride';
-import {BIKE_TYPE_ICONS} from '../../components/BikeTypeIcon';
-import {ListRow} from '../../components/ListRow';
+import {ListRow} from '../../components/controls/ListRow';
+import {BIKE_TYPE_ICONS} from '../../components/illustrations/BikeTypeIcon';
 import {useMissingReceiptReason} from '../../hooks/history/useMissingReceiptReason';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {ScreenName} from '../../routes/screenName';

@@ -1,5 +1,5 @@
-import type {BadgeProps} from '../../components/Badge';
-import type {IllustrationName} from '../../components/Illustration';
+import type {BadgeProps} from '../../components/feedback/Badge';
+import type {IllustrationName} from '../../components/illustrations/Illustration';
 import type {MissingReceiptReason} from '../../hooks/history/useMissingReceiptReason';
 
 interface MissingReceiptText {

@@ -1,8 +1,8 @@
 import {
   RECEIPT_STATUS_LABELS,
   type ReceiptStatus,
-} from '../../../domain/receipt';
-import type {BadgeProps} from '../../components/Badge';
+} from '../../../domain/billing/receipt';
+import type {BadgeProps} from '../../components/feedback/Badge';
 
 const STATUS_TONES: Record<ReceiptStatus, BadgeProps['tone']> = {
   pending: 'warning',

@@ -1,14 +1,17 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import {StyleSheet, View} from 'react-native';
-import {formatDistance, formatInstant} from '../../../domain/format';
-import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
+import {
+  formatDistance,
+  formatInstant,
+} from '../../../domain/localization/format';
+import {Button} from '../../components/controls/Button';
+import {Banner} from '../../components/feedback/Banner';
 import {spacing} from '../../constants/theme';
 import {
   type BikeActionsInput,
   useBikeActions,
 } from '../../hooks/map/useBikeActions';
-import {ImminentBookingNotice} from '../bookings/ImminentBookingNotice';
+import {ImminentBookingBanner} from '../bookings/ImminentBookingBanner';
 
 interface BikeActionsProps extends BikeActionsInput {
   distanceMeters: number | null;
@@ -52,7 +55,7 @@ export function BikeActions({distanceMeters, ...input}: BikeActionsProps) {
           message={`Included in your booking until ${formatInstant(booking.windowEnd, 'dayTime', input.fleet.timezone)}`}
         />
       )}
-      {!blocker && !booking && <ImminentBookingNotice bike={input.bike} />}
+      {!blocker && !booking && <ImminentBookingBanner bike={input.bike} />}
       {!blocker && reservationRefusal && (
         <Banner tone="error" {...reservationRefusal} />
       )}

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Bike} from '../../../domain/schemas/fleet';
-import {Sheet} from '../../components/Sheet';
+import {Sheet} from '../../components/layout/Sheet';
 import {spacing} from '../../constants/theme';
 import {useBikeChoices} from '../../hooks/map/useBikeChoices';
 import {BikeRow} from './BikeRow';

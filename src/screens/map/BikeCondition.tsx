@@ -10,7 +10,7 @@ import {
   formatServiceAge,
   type Freshness,
   getFreshness,
-} from '../../../domain/freshness';
+} from '../../../domain/fleet/freshness';
 import type {Bike} from '../../../domain/schemas/fleet';
 import {type ColorName, spacing} from '../../constants/theme';
 import {BikeFact} from './BikeFact';

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {Text} from '../../components/Text';
+import {Text} from '../../components/layout/Text';
 import type {IconComponent} from '../../components/types';
 import {type ColorName, colors, sizes, spacing} from '../../constants/theme';
 

@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 import type {Operator, Pricing} from '../../../domain/schemas/fleet';
-import {Card} from '../../components/Card';
-import {Divider} from '../../components/Divider';
-import {Text} from '../../components/Text';
+import {Card} from '../../components/layout/Card';
+import {Divider} from '../../components/layout/Divider';
+import {Text} from '../../components/layout/Text';
 import {spacing} from '../../constants/theme';
 import {useMoneyFormat} from '../../hooks/useMoneyFormat';
 import {PricingOffers} from './PricingOffers';

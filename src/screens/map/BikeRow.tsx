@@ -1,8 +1,11 @@
-import {formatBikeName, formatDistance} from '../../../domain/format';
+import {
+  formatBikeName,
+  formatDistance,
+} from '../../../domain/localization/format';
 import type {Bike, Fleet} from '../../../domain/schemas/fleet';
-import type {BadgeProps} from '../../components/Badge';
-import {BIKE_TYPE_ICONS} from '../../components/BikeTypeIcon';
-import {ListRow} from '../../components/ListRow';
+import {ListRow} from '../../components/controls/ListRow';
+import type {BadgeProps} from '../../components/feedback/Badge';
+import {BIKE_TYPE_ICONS} from '../../components/illustrations/BikeTypeIcon';
 import {AVAILABILITY_LABELS, formatFleetName} from '../../hooks/map/bikeLabels';
 import type {Availability} from '../../hooks/map/mapBikes';
 

@@ -1,10 +1,13 @@
-import {formatBikeName, formatDistance} from '../../../domain/format';
+import {
+  formatBikeName,
+  formatDistance,
+} from '../../../domain/localization/format';
 import type {BikeKey, Fleet} from '../../../domain/schemas/fleet';
-import {AsyncContent} from '../../components/AsyncContent';
-import {BIKE_TYPE_ICONS} from '../../components/BikeTypeIcon';
-import {EmptyState} from '../../components/EmptyState';
-import {IconDisc} from '../../components/IconDisc';
-import {Sheet} from '../../components/Sheet';
+import {AsyncContent} from '../../components/feedback/AsyncContent';
+import {EmptyState} from '../../components/feedback/EmptyState';
+import {BIKE_TYPE_ICONS} from '../../components/illustrations/BikeTypeIcon';
+import {IconDisc} from '../../components/illustrations/IconDisc';
+import {Sheet} from '../../components/layout/Sheet';
 import {formatFleetName} from '../../hooks/map/bikeLabels';
 import {useBikeSheet} from '../../hooks/map/useBikeSheet';
 import {BikeActions} from './BikeActions';

@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
-import {formatBikeType} from '../../../domain/format';
+import {formatBikeType} from '../../../domain/localization/format';
 import {type BikeType, bikeTypeSchema} from '../../../domain/schemas/fleet';
-import {Text} from '../../components/Text';
-import {Touchable} from '../../components/Touchable';
+import {Touchable} from '../../components/controls/Touchable';
+import {Text} from '../../components/layout/Text';
 import {colors, radii, shadows, spacing} from '../../constants/theme';
 
 const OPTIONS = [null, ...bikeTypeSchema.options];

@@ -1,11 +1,11 @@
 import Lock from 'lucide-react-native/icons/lock';
-import {getBoundsDistanceMeters} from '../../../domain/bounds';
-import type {FleetListing} from '../../../domain/fleetListing';
-import {getBoundsCenter} from '../../../domain/geofence';
+import type {FleetListing} from '../../../domain/fleet/fleetListing';
+import {getBoundsDistanceMeters} from '../../../domain/geo/bounds';
+import {getBoundsCenter} from '../../../domain/geo/geofence';
 import type {Bounds} from '../../../domain/schemas/common';
 import {sortByNumber} from '../../../domain/sortByNumber';
-import {Chip} from '../../components/Chip';
-import {ChipGroup} from '../../components/ChipGroup';
+import {Chip} from '../../components/controls/Chip';
+import {ChipGroup} from '../../components/controls/ChipGroup';
 import {formatFleetName} from '../../hooks/map/bikeLabels';
 
 const MAX_CHIP_COUNT = 20;

@@ -2,7 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {StyleSheet, View} from 'react-native';
-import {Banner} from '../../components/Banner';
+import {Banner} from '../../components/feedback/Banner';
 import {spacing} from '../../constants/theme';
 import type {MapFeed} from '../../hooks/map/useMapFeed';
 import type {Closure} from '../../hooks/map/useMapScreen';

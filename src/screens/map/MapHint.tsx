@@ -2,11 +2,11 @@ import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {
   type FleetListing,
   sortFleetsByDistance,
-} from '../../../domain/fleetListing';
-import {getBoundsCenter} from '../../../domain/geofence';
+} from '../../../domain/fleet/fleetListing';
+import {getBoundsCenter} from '../../../domain/geo/geofence';
 import type {Bounds} from '../../../domain/schemas/common';
-import {Button} from '../../components/Button';
-import {Text} from '../../components/Text';
+import {Button} from '../../components/controls/Button';
+import {Text} from '../../components/layout/Text';
 import {colors, radii, shadows, spacing} from '../../constants/theme';
 import type {MapFeed} from '../../hooks/map/useMapFeed';
 

@@ -2,11 +2,11 @@ import List from 'lucide-react-native/icons/list';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {IconButton} from '../../components/IconButton';
+import {IconButton} from '../../components/controls/IconButton';
 import {mapColors, spacing} from '../../constants/theme';
 import {useMapScreen} from '../../hooks/map/useMapScreen';
 import {useServices} from '../../hooks/useServices';
-import {AlertsButton} from '../support/AlertsButton';
+import {NotificationsButton} from '../notifications/NotificationsButton';
 import {BikeChoiceSheet} from './BikeChoiceSheet';
 import {BikeSheet} from './BikeSheet';
 import {BikeTypeFilter} from './BikeTypeFilter';
@@ -47,7 +47,7 @@ export function MapScreen() {
         />
         <View style={styles.filterRow}>
           <BikeTypeFilter value={map.bikeType} onChange={map.selectBikeType} />
-          <AlertsButton />
+          <NotificationsButton />
         </View>
         <MapBanners
           feed={feed}

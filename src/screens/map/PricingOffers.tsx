@@ -1,6 +1,6 @@
 import {MAX_DAILY_FAULT_WAIVER_COUNT} from '../../../domain/limits';
 import type {Pricing} from '../../../domain/schemas/fleet';
-import {Text} from '../../components/Text';
+import {Text} from '../../components/layout/Text';
 
 interface PricingOffersProps {
   pricing: Pricing;

@@ -1,6 +1,6 @@
 import SquareParking from 'lucide-react-native/icons/square-parking';
-import {formatDistance} from '../../../domain/format';
-import {GEOFENCE_TOLERANCE_METERS} from '../../../domain/geofence';
+import {GEOFENCE_TOLERANCE_METERS} from '../../../domain/geo/geofence';
+import {formatDistance} from '../../../domain/localization/format';
 import type {NearestParking} from '../../hooks/map/useBikeSheet';
 import {useMoneyFormat} from '../../hooks/useMoneyFormat';
 import {BikeFact} from './BikeFact';

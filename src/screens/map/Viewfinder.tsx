@@ -1,8 +1,8 @@
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
-import {IconButton} from '../../components/IconButton';
-import {Text} from '../../components/Text';
+import {IconButton} from '../../components/controls/IconButton';
+import {Text} from '../../components/layout/Text';
 import {colors, radii, spacing} from '../../constants/theme';
 import type {ScannerCamera} from '../../hooks/map/useScannerCamera';
 import {useServices} from '../../hooks/useServices';

@@ -1,5 +1,5 @@
-import {Screen} from '../../components/Screen';
-import {Text} from '../../components/Text';
+import {Screen} from '../../components/layout/Screen';
+import {Text} from '../../components/layout/Text';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useUser} from '../../hooks/useUser';
 import {useRequestEmailChangeMutation} from '../../redux/api/authApi';

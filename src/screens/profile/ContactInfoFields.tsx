@@ -1,4 +1,4 @@
-import {FormTextField} from '../../components/FormTextField';
+import {FormTextField} from '../../components/forms/FormTextField';
 import type {ContactInfoForm} from '../../hooks/profile/useContactInfoForm';
 
 interface ContactInfoFieldsProps {

@@ -1,4 +1,4 @@
-import {Banner} from '../../components/Banner';
+import {Banner} from '../../components/feedback/Banner';
 import {useListener} from '../../hooks/useListener';
 import {useUser} from '../../hooks/useUser';
 import {useWatchIdCheckQuery} from '../../redux/api/accountApi';

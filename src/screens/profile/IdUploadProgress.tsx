@@ -1,5 +1,5 @@
-import {ProgressBar} from '../../components/ProgressBar';
-import {Text} from '../../components/Text';
+import {ProgressBar} from '../../components/feedback/ProgressBar';
+import {Text} from '../../components/layout/Text';
 import type {IdUploadStep} from '../../hooks/profile/useIdCheckForm';
 
 // A callable reports no byte counts, so progress advances once for each request.

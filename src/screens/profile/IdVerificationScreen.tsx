@@ -1,10 +1,10 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import {Button} from '../../components/Button';
-import {CenteredMessage} from '../../components/CenteredMessage';
-import {Confirmation} from '../../components/Confirmation';
-import {IconDisc} from '../../components/IconDisc';
-import {Screen} from '../../components/Screen';
-import {useMarkAlertsRead} from '../../hooks/support/useMarkAlertsRead';
+import {Button} from '../../components/controls/Button';
+import {CenteredMessage} from '../../components/feedback/CenteredMessage';
+import {Confirmation} from '../../components/feedback/Confirmation';
+import {IconDisc} from '../../components/illustrations/IconDisc';
+import {Screen} from '../../components/layout/Screen';
+import {useMarkNotificationsRead} from '../../hooks/notifications/useMarkNotificationsRead';
 import {useAppNavigation, useRouteParams} from '../../hooks/useAppNavigation';
 import {useUser} from '../../hooks/useUser';
 import type {ScreenName} from '../../routes/screenName';
@@ -15,7 +15,7 @@ export function IdVerificationScreen() {
   const navigation = useAppNavigation();
   const isForRide =
     useRouteParams<ScreenName.IdVerification>()?.isForRide ?? false;
-  useMarkAlertsRead({kind: 'id-check'});
+  useMarkNotificationsRead({kind: 'id-check'});
 
   if (idStatus === 'none' || idStatus === 'rejected') {
     return (

@@ -1,6 +1,6 @@
-import {PRIVACY_POLICY} from '../../../domain/legal/privacyPolicy';
-import {LegalSections} from '../../components/LegalSections';
-import {Screen} from '../../components/Screen';
+import {PRIVACY_POLICY} from '../../../domain/account/privacyPolicy';
+import {LegalSections} from '../../components/layout/LegalSections';
+import {Screen} from '../../components/layout/Screen';
 
 export function PrivacyScreen() {
   return (

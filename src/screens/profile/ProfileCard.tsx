@@ -1,9 +1,9 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {StyleSheet, View} from 'react-native';
-import {formatPhone} from '../../../domain/contactInfo';
+import {formatPhone} from '../../../domain/account/contactInfo';
 import type {User} from '../../../domain/schemas/user';
-import {Card} from '../../components/Card';
-import {Text} from '../../components/Text';
+import {Card} from '../../components/layout/Card';
+import {Text} from '../../components/layout/Text';
 import {colors, radii, sizes, spacing} from '../../constants/theme';
 
 const AVATAR_SIZE = 56;

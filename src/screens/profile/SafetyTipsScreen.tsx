@@ -1,5 +1,5 @@
-import {Button} from '../../components/Button';
-import {Screen} from '../../components/Screen';
+import {Button} from '../../components/controls/Button';
+import {Screen} from '../../components/layout/Screen';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {SafetyCarousel} from '../auth/SafetyCarousel';
 import {useSafetyCarousel} from '../auth/useSafetyCarousel';

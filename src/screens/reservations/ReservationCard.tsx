@@ -1,18 +1,21 @@
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import {StyleSheet, View} from 'react-native';
-import {formatBikeName, formatDistance} from '../../../domain/format';
-import {formatTimer} from '../../../domain/rideProgress';
+import {
+  formatBikeName,
+  formatDistance,
+} from '../../../domain/localization/format';
+import {formatTimer} from '../../../domain/ride/rideProgress';
 import type {Reservation} from '../../../domain/schemas/reservation';
-import {Banner} from '../../components/Banner';
-import {BIKE_TYPE_ICONS} from '../../components/BikeTypeIcon';
-import {Button} from '../../components/Button';
-import {ButtonRow} from '../../components/ButtonRow';
-import {Card} from '../../components/Card';
-import {Dialog} from '../../components/Dialog';
-import {IconDisc} from '../../components/IconDisc';
-import {Text} from '../../components/Text';
-import {TimerText} from '../../components/TimerText';
-import {Touchable} from '../../components/Touchable';
+import {Button} from '../../components/controls/Button';
+import {ButtonRow} from '../../components/controls/ButtonRow';
+import {Touchable} from '../../components/controls/Touchable';
+import {Banner} from '../../components/feedback/Banner';
+import {Dialog} from '../../components/feedback/Dialog';
+import {BIKE_TYPE_ICONS} from '../../components/illustrations/BikeTypeIcon';
+import {IconDisc} from '../../components/illustrations/IconDisc';
+import {Card} from '../../components/layout/Card';
+import {Text} from '../../components/layout/Text';
+import {TimerText} from '../../components/layout/TimerText';
 import {spacing} from '../../constants/theme';
 import {useReservationCard} from '../../hooks/reservations/useReservationCard';
 
@@ -40,7 +43,7 @@ export function ReservationCard({reservation}: ReservationCardProps) {
         title={isExpired ? 'Reservation expired' : 'Reservation ended'}
         message={`${bikeName} is no longer ${isExpired ? 'held for you' : 'available'}.`}
         maxFontSizeMultiplier={1.3}
-        onDismiss={actions.dismissNotice}
+        onDismiss={actions.dismissBanner}
       />
     );
   }

@@ -1,4 +1,4 @@
-import {TabBarAccessory} from '../../components/TabBarAccessory';
+import {TabBarAccessory} from '../../components/controls/TabBarAccessory';
 import {useReservation} from '../../hooks/reservations/useReservation';
 import {ReservationCard} from './ReservationCard';
 

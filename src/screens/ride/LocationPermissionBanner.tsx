@@ -1,4 +1,4 @@
-import {Banner} from '../../components/Banner';
+import {Banner} from '../../components/feedback/Banner';
 import {usePermission} from '../../hooks/usePermission';
 
 interface LocationPermissionBannerProps {

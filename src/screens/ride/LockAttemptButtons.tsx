@@ -1,6 +1,6 @@
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
-import {Button, type ButtonAction} from '../../components/Button';
-import {ButtonRow} from '../../components/ButtonRow';
+import {Button, type ButtonAction} from '../../components/controls/Button';
+import {ButtonRow} from '../../components/controls/ButtonRow';
 import type {LockAttemptControls} from '../../hooks/ride/useLockAttempt';
 import {LOCK_ACTION_TEXTS} from './lockActionTexts';
 

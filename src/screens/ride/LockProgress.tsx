@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
-import {CenteredMessage} from '../../components/CenteredMessage';
-import {IconDisc} from '../../components/IconDisc';
+import {CenteredMessage} from '../../components/feedback/CenteredMessage';
+import {IconDisc} from '../../components/illustrations/IconDisc';
 import type {IconComponent} from '../../components/types';
 import {colors, radii, spacing} from '../../constants/theme';
 

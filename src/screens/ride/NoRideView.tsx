@@ -1,14 +1,14 @@
-import {EmptyState} from '../../components/EmptyState';
-import {Screen} from '../../components/Screen';
+import {EmptyState} from '../../components/feedback/EmptyState';
+import {Screen} from '../../components/layout/Screen';
 import {useTabNavigation} from '../../hooks/useAppNavigation';
 import {ScreenName} from '../../routes/screenName';
-import {SyncNotices} from './SyncNotices';
+import {SyncBanners} from './active/SyncBanners';
 
 export function NoRideView() {
   const openTab = useTabNavigation();
   return (
     <Screen title="Your ride">
-      <SyncNotices />
+      <SyncBanners />
       <EmptyState
         illustration="bike"
         title="No ride in progress"

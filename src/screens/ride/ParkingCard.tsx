@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {ListRow} from '../../components/ListRow';
+import {ListRow} from '../../components/controls/ListRow';
 import {colors, radii} from '../../constants/theme';
 import {useParkingStatus} from '../../hooks/ride/useParkingStatus';
 import {describeParking} from './describeParking';

@@ -1,7 +1,7 @@
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import SquareParking from 'lucide-react-native/icons/square-parking';
-import {formatDistance} from '../../../domain/format';
+import {formatDistance} from '../../../domain/localization/format';
 import type {IconComponent} from '../../components/types';
 import type {ColorName} from '../../constants/theme';
 import type {ParkingStatus} from '../../hooks/ride/useParkingStatus';

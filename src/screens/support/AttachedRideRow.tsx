@@ -1,7 +1,7 @@
 import Paperclip from 'lucide-react-native/icons/paperclip';
-import {formatInstant} from '../../../domain/format';
+import {formatInstant} from '../../../domain/localization/format';
 import type {AttachedRide} from '../../../domain/schemas/support';
-import {ListRow} from '../../components/ListRow';
+import {ListRow} from '../../components/controls/ListRow';
 
 interface AttachedRideRowProps {
   ride: AttachedRide;

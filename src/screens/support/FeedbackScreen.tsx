@@ -1,12 +1,12 @@
 import {Controller} from 'react-hook-form';
-import {Button} from '../../components/Button';
-import {DiscardDialog} from '../../components/DiscardDialog';
-import {Divider} from '../../components/Divider';
-import {FormTextField} from '../../components/FormTextField';
-import {Screen} from '../../components/Screen';
-import {Text} from '../../components/Text';
+import {Button} from '../../components/controls/Button';
+import {DiscardDialog} from '../../components/forms/DiscardDialog';
+import {FormTextField} from '../../components/forms/FormTextField';
+import {Divider} from '../../components/layout/Divider';
+import {Screen} from '../../components/layout/Screen';
+import {Text} from '../../components/layout/Text';
 import {useFeedbackForm} from '../../hooks/support/useFeedbackForm';
-import {RideEndNotice} from '../ride/RideEndNotice';
+import {RideEndBanner} from '../ride/end/RideEndBanner';
 import {FeedbackTags} from './FeedbackTags';
 import {StarRating} from './StarRating';
 
@@ -21,7 +21,7 @@ export function FeedbackScreen() {
       scrollRef={scrollRef}
       headerRight={<Button variant="link" label="Skip" onPress={openReceipt} />}
       footer={<Button label="Send feedback" onPress={submitForm} />}>
-      <RideEndNotice />
+      <RideEndBanner />
       <Text role="heading" variant="largeTitle" align="center">
         How was your ride?
       </Text>

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import type {ProblemCategory} from '../../../domain/schemas/support';
-import {ProblemCategoryChips} from '../../components/ProblemCategoryChips';
-import {Text} from '../../components/Text';
+import {ProblemCategoryChips} from '../../components/forms/ProblemCategoryChips';
+import {Text} from '../../components/layout/Text';
 import {spacing} from '../../constants/theme';
 
 interface FeedbackTagsProps {

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
-import {formatInstant} from '../../../domain/format';
+import {formatInstant} from '../../../domain/localization/format';
 import type {TicketMessage} from '../../../domain/schemas/support';
-import {Text} from '../../components/Text';
+import {Text} from '../../components/layout/Text';
 import {colors, radii, spacing} from '../../constants/theme';
 
 interface MessageBubbleProps {

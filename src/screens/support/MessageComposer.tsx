@@ -1,10 +1,10 @@
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import {StyleSheet, TextInput, View} from 'react-native';
 import type {Ticket} from '../../../domain/schemas/support';
-import {DiscardDialog} from '../../components/DiscardDialog';
-import {FieldError} from '../../components/FieldError';
-import {IconButton} from '../../components/IconButton';
-import {Text} from '../../components/Text';
+import {IconButton} from '../../components/controls/IconButton';
+import {DiscardDialog} from '../../components/forms/DiscardDialog';
+import {FieldError} from '../../components/forms/FieldError';
+import {Text} from '../../components/layout/Text';
 import {colors, radii, sizes, spacing, typography} from '../../constants/theme';
 import {useMessageForm} from '../../hooks/support/useMessageForm';
 

@@ -1,6 +1,6 @@
 import {FlatList, StyleSheet} from 'react-native';
 import type {AttachedRide} from '../../../domain/schemas/support';
-import {Button} from '../../components/Button';
+import {Button} from '../../components/controls/Button';
 import {spacing} from '../../constants/theme';
 import type {useTicketThread} from '../../hooks/support/useTicketThread';
 import {AttachedRideRow} from './AttachedRideRow';

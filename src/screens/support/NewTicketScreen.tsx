@@ -1,9 +1,9 @@
 import Paperclip from 'lucide-react-native/icons/paperclip';
-import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
-import {DiscardDialog} from '../../components/DiscardDialog';
-import {FormTextField} from '../../components/FormTextField';
-import {Screen} from '../../components/Screen';
+import {Button} from '../../components/controls/Button';
+import {Banner} from '../../components/feedback/Banner';
+import {DiscardDialog} from '../../components/forms/DiscardDialog';
+import {FormTextField} from '../../components/forms/FormTextField';
+import {Screen} from '../../components/layout/Screen';
 import {useTicketForm} from '../../hooks/support/useTicketForm';
 
 export function NewTicketScreen() {

@@ -1,10 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import {StyleSheet, View} from 'react-native';
-import {formatInstant} from '../../../domain/format';
+import {formatInstant} from '../../../domain/localization/format';
 import type {ProblemReport} from '../../../domain/schemas/support';
-import {IconDisc} from '../../components/IconDisc';
-import {Text} from '../../components/Text';
+import {IconDisc} from '../../components/illustrations/IconDisc';
+import {Text} from '../../components/layout/Text';
 import {spacing} from '../../constants/theme';
 
 const MARK_SIZE = 28;

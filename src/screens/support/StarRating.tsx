@@ -1,9 +1,9 @@
 import Star from 'lucide-react-native/icons/star';
 import {StyleSheet, View} from 'react-native';
-import {formatCount} from '../../../domain/format';
-import {FieldError} from '../../components/FieldError';
-import {Text} from '../../components/Text';
-import {Touchable} from '../../components/Touchable';
+import {formatCount} from '../../../domain/localization/format';
+import {Touchable} from '../../components/controls/Touchable';
+import {FieldError} from '../../components/forms/FieldError';
+import {Text} from '../../components/layout/Text';
 import {colors, spacing} from '../../constants/theme';
 
 const STAR_SIZE = 40;

@@ -1,8 +1,8 @@
 import {StyleSheet} from 'react-native';
-import {formatInstant} from '../../../domain/format';
+import {formatInstant} from '../../../domain/localization/format';
 import type {Ticket} from '../../../domain/schemas/support';
-import {Card} from '../../components/Card';
-import {Text} from '../../components/Text';
+import {Card} from '../../components/layout/Card';
+import {Text} from '../../components/layout/Text';
 import {spacing} from '../../constants/theme';
 import {TicketHeading} from './TicketHeading';
 

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import type {Ticket} from '../../../domain/schemas/support';
-import {Badge, type BadgeProps} from '../../components/Badge';
-import {Text} from '../../components/Text';
+import {Badge, type BadgeProps} from '../../components/feedback/Badge';
+import {Text} from '../../components/layout/Text';
 import {spacing} from '../../constants/theme';
 
 const STATE_BADGES: Record<Ticket['state'], BadgeProps> = {

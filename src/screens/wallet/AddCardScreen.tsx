@@ -1,7 +1,7 @@
-import {AsyncContent} from '../../components/AsyncContent';
-import {EmptyState} from '../../components/EmptyState';
-import {Screen} from '../../components/Screen';
-import {Spinner} from '../../components/Spinner';
+import {AsyncContent} from '../../components/feedback/AsyncContent';
+import {EmptyState} from '../../components/feedback/EmptyState';
+import {Spinner} from '../../components/feedback/Spinner';
+import {Screen} from '../../components/layout/Screen';
 import {useServices} from '../../hooks/useServices';
 import {useCardEntry} from '../../hooks/wallet/useCardEntry';
 

@@ -1,8 +1,8 @@
 import Wallet from 'lucide-react-native/icons/wallet';
 import {StyleSheet, View} from 'react-native';
-import {Card} from '../../components/Card';
-import {IconDisc} from '../../components/IconDisc';
-import {Text} from '../../components/Text';
+import {IconDisc} from '../../components/illustrations/IconDisc';
+import {Card} from '../../components/layout/Card';
+import {Text} from '../../components/layout/Text';
 import {colors} from '../../constants/theme';
 import {useMoneyFormat} from '../../hooks/useMoneyFormat';
 import {useUser} from '../../hooks/useUser';

@@ -1,5 +1,5 @@
-import {Button} from '../../components/Button';
-import {FormTextField} from '../../components/FormTextField';
+import {Button} from '../../components/controls/Button';
+import {FormTextField} from '../../components/forms/FormTextField';
 import {useCouponForm} from '../../hooks/wallet/useCouponForm';
 
 export function CouponForm() {

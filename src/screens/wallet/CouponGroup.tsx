@@ -1,5 +1,5 @@
 import type {UserCoupon} from '../../../domain/schemas/coupon';
-import {SectionTitle} from '../../components/SectionTitle';
+import {SectionTitle} from '../../components/layout/SectionTitle';
 import {CouponRow} from './CouponRow';
 
 interface CouponGroupProps {

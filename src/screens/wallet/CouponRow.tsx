@@ -1,7 +1,7 @@
 import TicketPercent from 'lucide-react-native/icons/ticket-percent';
-import {formatInstant} from '../../../domain/format';
+import {formatInstant} from '../../../domain/localization/format';
 import type {UserCoupon} from '../../../domain/schemas/coupon';
-import {ListRow} from '../../components/ListRow';
+import {ListRow} from '../../components/controls/ListRow';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useMoneyFormat} from '../../hooks/useMoneyFormat';
 import {ScreenName} from '../../routes/screenName';

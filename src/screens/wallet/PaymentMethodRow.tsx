@@ -3,14 +3,14 @@ import {StyleSheet} from 'react-native';
 import {
   formatPaymentMethod,
   isCardExpired,
-} from '../../../domain/paymentMethod';
+} from '../../../domain/billing/paymentMethod';
 import type {PaymentMethod} from '../../../domain/schemas/payment';
 import {HOUR_MS} from '../../../domain/time';
-import {Card} from '../../components/Card';
-import {IconButton} from '../../components/IconButton';
-import {RowText} from '../../components/RowText';
-import {SelectionMark} from '../../components/SelectionMark';
-import {Touchable} from '../../components/Touchable';
+import {IconButton} from '../../components/controls/IconButton';
+import {SelectionMark} from '../../components/controls/SelectionMark';
+import {Touchable} from '../../components/controls/Touchable';
+import {Card} from '../../components/layout/Card';
+import {RowText} from '../../components/layout/RowText';
 import {colors, spacing} from '../../constants/theme';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 

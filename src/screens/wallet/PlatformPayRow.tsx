@@ -1,12 +1,14 @@
 import SmartphoneNfc from 'lucide-react-native/icons/smartphone-nfc';
 import {ActivityIndicator} from 'react-native';
-import {PAYMENT_METHOD_KIND_LABELS} from '../../../domain/paymentMethod';
-import {ListRow} from '../../components/ListRow';
-import {usePendingPress} from '../../components/usePendingPress';
+import {PAYMENT_METHOD_KIND_LABELS} from '../../../domain/billing/paymentMethod';
+import {ListRow} from '../../components/controls/ListRow';
+import {usePendingPress} from '../../components/controls/usePendingPress';
 import {colors} from '../../constants/theme';
 import {useMoneyFormat} from '../../hooks/useMoneyFormat';
-import type {PlatformPayProvider} from '../../services/platformPay';
-import {SHEET_TOTAL_CENTS} from '../../services/platformPay';
+import {
+  type PlatformPayProvider,
+  SHEET_TOTAL_CENTS,
+} from '../../services/platformPay';
 
 interface PlatformPayRowProps {
   provider: PlatformPayProvider;

@@ -1,6 +1,6 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import {StyleSheet, View} from 'react-native';
-import {Text} from '../../components/Text';
+import {Text} from '../../components/layout/Text';
 import {colors, sizes, spacing} from '../../constants/theme';
 import {useCardProcessorName} from '../../hooks/wallet/useCardProcessorName';
 

@@ -1,6 +1,6 @@
 import {ScrollView, StyleSheet} from 'react-native';
-import {AsyncContent} from '../../components/AsyncContent';
-import {EmptyState} from '../../components/EmptyState';
+import {AsyncContent} from '../../components/feedback/AsyncContent';
+import {EmptyState} from '../../components/feedback/EmptyState';
 import {spacing} from '../../constants/theme';
 import {usePromotions} from '../../hooks/wallet/usePromotions';
 import {CouponForm} from './CouponForm';

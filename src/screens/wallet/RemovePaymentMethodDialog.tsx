@@ -1,5 +1,5 @@
-import {formatPaymentMethod} from '../../../domain/paymentMethod';
-import {Dialog} from '../../components/Dialog';
+import {formatPaymentMethod} from '../../../domain/billing/paymentMethod';
+import {Dialog} from '../../components/feedback/Dialog';
 import type {PaymentMethodRemoval} from '../../hooks/wallet/usePaymentMethodRemoval';
 
 interface RemovePaymentMethodDialogProps {

@@ -1,5 +1,5 @@
-import {Screen} from '../../components/Screen';
-import {TextTabs} from '../../components/TextTabs';
+import {TextTabs} from '../../components/controls/TextTabs';
+import {Screen} from '../../components/layout/Screen';
 import {useRouteParams, useTabNavigation} from '../../hooks/useAppNavigation';
 import {ScreenName} from '../../routes/screenName';
 import {PromotionsSection} from './PromotionsSection';

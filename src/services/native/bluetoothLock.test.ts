@@ -1,7 +1,7 @@
 import {BleManager} from 'react-native-ble-plx';
 import {createSimulatedLock} from '../../../dev/lockGateway/simulatedLock';
-import {decodeFrames, encodeFrames} from '../../../domain/lockFraming';
-import {createLockRequest} from '../../../domain/lockProtocol';
+import {decodeFrames, encodeFrames} from '../../../domain/lock/lockFraming';
+import {createLockRequest} from '../../../domain/lock/lockProtocol';
 import {
   createLockTokens,
   deriveLockKey,

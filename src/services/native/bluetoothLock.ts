@@ -1,5 +1,5 @@
 import {BleManager, type Device, State} from 'react-native-ble-plx';
-import {decodeFrames, encodeFrames} from '../../../domain/lockFraming';
+import {decodeFrames, encodeFrames} from '../../../domain/lock/lockFraming';
 import {SECOND_MS} from '../../../domain/time';
 import type {
   BluetoothExchangeResult,

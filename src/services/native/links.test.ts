@@ -1,6 +1,6 @@
 import {Linking} from 'react-native';
 import notifee, {EventType} from 'react-native-notify-kit';
-import {flushPromises} from '../../../tests/support/native/system';
+import {flushPromises} from '../../../tests/support/app/nativeSystem';
 import type {LinkService} from '../links';
 import {createNativeLinks} from './links';
 

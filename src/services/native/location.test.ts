@@ -3,7 +3,7 @@ import {
   emitAppStateEvent,
   setAppState,
   setPlatform,
-} from '../../../tests/support/native/system';
+} from '../../../tests/support/app/nativeSystem';
 import type {LocationService} from '../location';
 import {createNativeLocation} from './location';
 

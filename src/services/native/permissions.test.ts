@@ -1,5 +1,5 @@
 import {type PermissionStatus, requestMultiple} from 'react-native-permissions';
-import {setPlatform} from '../../../tests/support/native/system';
+import {setPlatform} from '../../../tests/support/app/nativeSystem';
 import {createNativePermissions} from './permissions';
 
 type Statuses = Record<string, PermissionStatus>;

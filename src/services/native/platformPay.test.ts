@@ -1,5 +1,5 @@
 import {NativeModules} from 'react-native';
-import {setPlatform} from '../../../tests/support/native/system';
+import {setPlatform} from '../../../tests/support/app/nativeSystem';
 import {createNativePlatformPay} from './platformPay';
 
 // The library's JavaScript runs; only its native module is mocked.

@@ -1,10 +1,10 @@
 import {screen} from '@testing-library/react-native';
 import {deleteAccount} from '../../../functions/src/account/deleteAccount';
 import {getAccountDeletionsRef} from '../../../functions/src/account/eraseAccount';
-import {launchApp, pressButton, pressTab} from '../../support/app';
-import {setUpBackend} from '../../support/backend';
-import {findDocumentPaths} from '../../support/findDocumentPaths';
-import {seedUser} from '../../support/seed';
+import {launchApp, pressButton, pressTab} from '../../support/app/app';
+import {setUpBackend} from '../../support/server/backend';
+import {findDocumentPaths} from '../../support/server/findDocumentPaths';
+import {seedUser} from '../../support/server/seed';
 import {waitUntil} from '../../support/waitUntil';
 
 const backend = setUpBackend();

@@ -1,8 +1,8 @@
 import {screen} from '@testing-library/react-native';
-import {launchApp} from '../../support/app';
-import {setUpBackend} from '../../support/backend';
-import {submitOperatorAction} from '../../support/operatorPage';
-import {seedFleet, seedUser} from '../../support/seed';
+import {launchApp} from '../../support/app/app';
+import {setUpBackend} from '../../support/server/backend';
+import {submitOperatorAction} from '../../support/server/operatorPage';
+import {seedFleet, seedUser} from '../../support/server/seed';
 
 const backend = setUpBackend();
 

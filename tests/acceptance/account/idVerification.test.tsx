@@ -1,11 +1,11 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {launchApp, pressButton, pressTab} from '../../support/app';
-import {setUpBackend} from '../../support/backend';
-import {submitIdPhotos} from '../../support/idCheck';
-import {submitOperatorAction} from '../../support/operatorPage';
-import {seedCard} from '../../support/payments';
-import {seedFleet, seedUser} from '../../support/seed';
-import {readAlerts} from '../../support/supportRequests';
+import {launchApp, pressButton, pressTab} from '../../support/app/app';
+import {setUpBackend} from '../../support/server/backend';
+import {submitIdPhotos} from '../../support/server/idCheck';
+import {submitOperatorAction} from '../../support/server/operatorPage';
+import {seedCard} from '../../support/server/payments';
+import {seedFleet, seedUser} from '../../support/server/seed';
+import {readNotifications} from '../../support/server/supportRequests';
 
 const backend = setUpBackend();
 const userId = 'rider';
@@ -58,14 +58,14 @@ it('shows the reason for a rejection and accepts new photos', async () => {
   expect(await screen.findByText('We’re reviewing your ID')).toBeOnTheScreen();
 });
 
-it('marks the alert as read when its result is on screen', async () => {
+it('marks the notification as read when its result is on screen', async () => {
   await submitIdPhotos(backend, userId);
   await openIdVerification();
 
   await submitOperatorAction(backend, 'id-checks/verifyId', {userId});
 
   await waitFor(async () =>
-    expect(await readAlerts(backend)).toMatchObject([
+    expect(await readNotifications(backend)).toMatchObject([
       {readAt: expect.any(Number)},
     ]),
   );

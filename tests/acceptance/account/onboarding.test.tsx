@@ -1,18 +1,26 @@
 import {screen} from '@testing-library/react-native';
+import {CURRENT_AGREEMENT_VERSION} from '../../../domain/account/user';
 import {SECOND_MS} from '../../../domain/time';
-import {CURRENT_AGREEMENT_VERSION} from '../../../domain/user';
-import {getUsersRef} from '../../../functions/src/core/users';
-import {fillField, launchApp, pressButton, restartApp} from '../../support/app';
-import {setUpBackend} from '../../support/backend';
-import {getIncorrectCode, waitForEmailCode} from '../../support/emailCode';
+import {getUsersRef} from '../../../functions/src/data/users';
+import {
+  fillField,
+  launchApp,
+  pressButton,
+  restartApp,
+} from '../../support/app/app';
 import {
   completeAgreement,
   completeContactInfo,
   completeOnboarding,
   requestCodeInApp,
   signInWithEmail,
-} from '../../support/onboarding';
-import {seedUser} from '../../support/seed';
+} from '../../support/app/onboarding';
+import {setUpBackend} from '../../support/server/backend';
+import {
+  getIncorrectCode,
+  waitForEmailCode,
+} from '../../support/server/emailCode';
+import {seedUser} from '../../support/server/seed';
 
 const backend = setUpBackend();
 

@@ -1,10 +1,15 @@
 import {screen} from '@testing-library/react-native';
-import {loadUser} from '../../../functions/src/core/users';
-import {fillField, launchApp, pressButton, pressTab} from '../../support/app';
-import {setUpBackend} from '../../support/backend';
-import {waitForEmailCode} from '../../support/emailCode';
-import {waitForMail} from '../../support/inbox';
-import {seedUser} from '../../support/seed';
+import {loadUser} from '../../../functions/src/data/users';
+import {
+  fillField,
+  launchApp,
+  pressButton,
+  pressTab,
+} from '../../support/app/app';
+import {setUpBackend} from '../../support/server/backend';
+import {waitForEmailCode} from '../../support/server/emailCode';
+import {waitForMail} from '../../support/server/inbox';
+import {seedUser} from '../../support/server/seed';
 
 const backend = setUpBackend();
 

@@ -2,15 +2,15 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {createFakeDevice} from '../../../dev/fakes/fakeDevice';
 import {createMemoryStorage} from '../../../dev/fakes/memoryStorage';
 import {DAY_MS} from '../../../domain/time';
-import {launchApp, pressButton, pressTab} from '../../support/app';
-import {setUpBackend} from '../../support/backend';
-import {signInWithEmail} from '../../support/onboarding';
+import {launchApp, pressButton, pressTab} from '../../support/app/app';
+import {signInWithEmail} from '../../support/app/onboarding';
 import {
   launchRiderApp,
   unlockBike,
   waitForRideState,
-} from '../../support/rideScreens';
-import {seedUser} from '../../support/seed';
+} from '../../support/app/rideScreens';
+import {setUpBackend} from '../../support/server/backend';
+import {seedUser} from '../../support/server/seed';
 
 const backend = setUpBackend();
 

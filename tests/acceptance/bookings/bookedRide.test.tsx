@@ -1,17 +1,17 @@
 import {screen} from '@testing-library/react-native';
 import {HOUR_MS} from '../../../domain/time';
-import {launchApp, pressButton, pressTab} from '../../support/app';
-import {setUpBackend} from '../../support/backend';
-import {buildFullDay, NOON_TIMEZONE} from '../../support/bookingDates';
+import {launchApp, pressButton, pressTab} from '../../support/app/app';
+import {enterBikeCode} from '../../support/app/rideScreens';
+import {buildFullDay, NOON_TIMEZONE} from '../../support/builders/bookingDates';
+import {setUpBackend} from '../../support/server/backend';
 import {
   bookBikes,
   bookForGroup,
   seedBookingFixture,
-} from '../../support/bookings';
-import {advanceLockClocks} from '../../support/lockSimulator';
-import {seedCard} from '../../support/payments';
-import {collectChargedCents} from '../../support/rideScenario';
-import {enterBikeCode} from '../../support/rideScreens';
+} from '../../support/server/bookings';
+import {advanceLockClocks} from '../../support/server/lockSimulator';
+import {seedCard} from '../../support/server/payments';
+import {collectChargedCents} from '../../support/server/rideScenario';
 
 const backend = setUpBackend();
 

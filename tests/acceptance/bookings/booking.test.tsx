@@ -1,26 +1,26 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {formatInstant} from '../../../domain/format';
+import {formatInstant} from '../../../domain/localization/format';
 import {
   fillField,
   launchApp,
   pressButton,
   pressControl,
   pressTab,
-} from '../../support/app';
-import {setUpBackend} from '../../support/backend';
+} from '../../support/app/app';
 import {
   buildFullDay,
   getFleetDate,
   NOON_TIMEZONE,
-} from '../../support/bookingDates';
+} from '../../support/builders/bookingDates';
+import {setUpBackend} from '../../support/server/backend';
 import {
   bookBikes,
   readMoneyState,
   seedBookingFixture,
   seedCouponAndCredit,
-} from '../../support/bookings';
-import {seedCard, TEST_CARDS} from '../../support/payments';
-import {seedFleet} from '../../support/seed';
+} from '../../support/server/bookings';
+import {seedCard, TEST_CARDS} from '../../support/server/payments';
+import {seedFleet} from '../../support/server/seed';
 
 const FLEET = {timezone: NOON_TIMEZONE};
 const backend = setUpBackend();

@@ -1,19 +1,24 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {getUserRef} from '../../../functions/src/core/users';
-import {fillField, launchApp, pressButton, pressTab} from '../../support/app';
-import {setUpBackend} from '../../support/backend';
-import {buildStart} from '../../support/bookedRides';
-import {buildFullDay, NOON_TIMEZONE} from '../../support/bookingDates';
+import {getUserRef} from '../../../functions/src/data/users';
+import {
+  fillField,
+  launchApp,
+  pressButton,
+  pressTab,
+} from '../../support/app/app';
+import {buildFullDay, NOON_TIMEZONE} from '../../support/builders/bookingDates';
+import {setUpBackend} from '../../support/server/backend';
+import {buildStart} from '../../support/server/bookedRides';
 import {
   answerInvite,
   bookBikes,
   readMoneyState,
   seedBookingFixture,
   seedCouponAndCredit,
-} from '../../support/bookings';
-import {expectRefusal} from '../../support/expectRefusal';
-import {seedCard, TEST_CARDS} from '../../support/payments';
-import {requestRide} from '../../support/rides';
+} from '../../support/server/bookings';
+import {seedCard, TEST_CARDS} from '../../support/server/payments';
+import {expectRefusal} from '../../support/server/refusals';
+import {requestRide} from '../../support/server/rides';
 
 const backend = setUpBackend();
 

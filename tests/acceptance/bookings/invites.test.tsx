@@ -1,18 +1,21 @@
 import {screen} from '@testing-library/react-native';
 import {createFakeDevice} from '../../../dev/fakes/fakeDevice';
-import {getBookingRef} from '../../../functions/src/bookings/bookingReferences';
 import {cancelBooking} from '../../../functions/src/bookings/cancelBooking';
-import {launchApp, pressButton, pressTab} from '../../support/app';
-import {setUpBackend} from '../../support/backend';
-import {buildFullDay, NOON_TIMEZONE} from '../../support/bookingDates';
+import {getBookingRef} from '../../../functions/src/data/bookings';
+import {launchApp, pressButton, pressTab} from '../../support/app/app';
+import {
+  completeOnboarding,
+  signInWithEmail,
+} from '../../support/app/onboarding';
+import {buildFullDay, NOON_TIMEZONE} from '../../support/builders/bookingDates';
+import {setUpBackend} from '../../support/server/backend';
 import {
   bookForGroup,
   readInvite,
   seedBookingFixture,
-} from '../../support/bookings';
-import {waitForMail} from '../../support/inbox';
-import {completeOnboarding, signInWithEmail} from '../../support/onboarding';
-import {seedUser} from '../../support/seed';
+} from '../../support/server/bookings';
+import {waitForMail} from '../../support/server/inbox';
+import {seedUser} from '../../support/server/seed';
 
 const backend = setUpBackend();
 

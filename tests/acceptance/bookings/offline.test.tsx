@@ -1,8 +1,13 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {launchApp, pressButton, pressTab, restartApp} from '../../support/app';
-import {setUpBackend} from '../../support/backend';
-import {buildFullDay, NOON_TIMEZONE} from '../../support/bookingDates';
-import {bookBikes, seedBookingFixture} from '../../support/bookings';
+import {
+  launchApp,
+  pressButton,
+  pressTab,
+  restartApp,
+} from '../../support/app/app';
+import {buildFullDay, NOON_TIMEZONE} from '../../support/builders/bookingDates';
+import {setUpBackend} from '../../support/server/backend';
+import {bookBikes, seedBookingFixture} from '../../support/server/bookings';
 
 const backend = setUpBackend();
 

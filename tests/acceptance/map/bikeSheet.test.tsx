@@ -1,11 +1,11 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {DAY_MS} from '../../../domain/time';
-import {launchApp, pressButton, pressTab} from '../../support/app';
-import {setUpBackend} from '../../support/backend';
-import {seedCard, seedCoupon} from '../../support/payments';
-import {startActiveRide} from '../../support/rides';
-import {getPositionEast} from '../../support/rideScenario';
-import {seedFleet, seedUser} from '../../support/seed';
+import {launchApp, pressButton, pressTab} from '../../support/app/app';
+import {setUpBackend} from '../../support/server/backend';
+import {seedCard, seedCoupon} from '../../support/server/payments';
+import {startActiveRide} from '../../support/server/rides';
+import {getPositionEast} from '../../support/server/rideScenario';
+import {seedFleet, seedUser} from '../../support/server/seed';
 
 const backend = setUpBackend();
 

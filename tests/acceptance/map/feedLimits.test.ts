@@ -1,16 +1,16 @@
 import {createGeofence, type Offset} from '../../../dev/seed/createGeofence';
 import {DEMO_CITY_CENTER} from '../../../dev/seed/demoCityCenter';
-import {encodeCell, getCellCenter} from '../../../domain/cells';
-import {offsetPosition} from '../../../domain/geofence';
-import {getBikeRef} from '../../../functions/src/core/fleets';
-import {setUpBackend} from '../../support/backend';
-import {buildCity} from '../../support/builders/city';
+import {encodeCell, getCellCenter} from '../../../domain/geo/cells';
+import {offsetPosition} from '../../../domain/geo/geofence';
+import {getBikeRef} from '../../../functions/src/data/fleets';
 import {
   createView,
   type MountedMapFeed,
   mountMapFeed,
-} from '../../support/mapFeed';
-import {seedFleet} from '../../support/seed';
+} from '../../support/app/mapFeed';
+import {buildCity} from '../../support/builders/city';
+import {setUpBackend} from '../../support/server/backend';
+import {seedFleet} from '../../support/server/seed';
 
 // A cell here is 860 m wide and 610 m high.
 const CELL_CENTER = getCellCenter(encodeCell(DEMO_CITY_CENTER));

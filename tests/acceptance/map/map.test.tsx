@@ -3,18 +3,18 @@ import {getApp} from 'firebase/app';
 import {disableNetwork, enableNetwork, getFirestore} from 'firebase/firestore';
 import {createFakeDevice, type FakeDevice} from '../../../dev/fakes/fakeDevice';
 import {createRectangle} from '../../../dev/seed/createGeofence';
-import {getFleetAccessRef} from '../../../functions/src/core/users';
+import {getFleetAccessRef} from '../../../functions/src/data/users';
 import {
   launchApp,
   pressButton,
   pressControl,
   restartApp,
-} from '../../support/app';
-import {setUpBackend} from '../../support/backend';
-import {expectNoPin, findPin} from '../../support/map';
-import {seedCard} from '../../support/payments';
-import {getPositionEast} from '../../support/rideScenario';
-import {seedFleet, seedFleetAccess, seedUser} from '../../support/seed';
+} from '../../support/app/app';
+import {expectNoPin, findPin} from '../../support/app/map';
+import {setUpBackend} from '../../support/server/backend';
+import {seedCard} from '../../support/server/payments';
+import {getPositionEast} from '../../support/server/rideScenario';
+import {seedFleet, seedFleetAccess, seedUser} from '../../support/server/seed';
 
 const backend = setUpBackend();
 let device: FakeDevice;

@@ -1,11 +1,16 @@
 import {screen} from '@testing-library/react-native';
 import {createFakeDevice} from '../../../dev/fakes/fakeDevice';
-import {fillField, launchApp, pressButton, pressTab} from '../../support/app';
-import {setUpBackend} from '../../support/backend';
-import {seedCard} from '../../support/payments';
-import {sendCommand, startActiveRide} from '../../support/rides';
-import {getPositionEast} from '../../support/rideScenario';
-import {seedFleet, seedUser} from '../../support/seed';
+import {
+  fillField,
+  launchApp,
+  pressButton,
+  pressTab,
+} from '../../support/app/app';
+import {setUpBackend} from '../../support/server/backend';
+import {seedCard} from '../../support/server/payments';
+import {sendCommand, startActiveRide} from '../../support/server/rides';
+import {getPositionEast} from '../../support/server/rideScenario';
+import {seedFleet, seedUser} from '../../support/server/seed';
 
 const backend = setUpBackend();
 

@@ -1,11 +1,11 @@
 import {waitFor} from '@testing-library/react-native';
 import type * as FirestoreSdk from 'firebase/firestore';
-import {pressButton} from '../../support/app';
-import {clearFirestore, connectBackend} from '../../support/backend';
+import {pressButton} from '../../support/app/app';
+import {expectText, launchAppAtTabs} from '../../support/app/walletScreens';
 import {buildLedgerEntry, buildReceipt} from '../../support/builders/payment';
-import {seedUser} from '../../support/seed';
-import {testAddresses} from '../../support/testAddresses';
-import {expectText, launchAppAtTabs} from '../../support/walletScreens';
+import {clearFirestore, connectBackend} from '../../support/server/backend';
+import {seedUser} from '../../support/server/seed';
+import {testAddresses} from '../../support/server/testAddresses';
 
 const mockReadPaths = new Set<string>();
 

@@ -1,17 +1,17 @@
 import {screen} from '@testing-library/react-native';
 import {MINUTE_MS} from '../../../domain/time';
-import {getRideRef} from '../../../functions/src/rides/references';
+import {getRideRef} from '../../../functions/src/data/rides';
 import {settleRide} from '../../../functions/src/rides/settleRide';
-import {pressButton} from '../../support/app';
-import {setUpBackend} from '../../support/backend';
+import {pressButton} from '../../support/app/app';
+import {unlockBike} from '../../support/app/rideScreens';
+import {expectText, launchAppAtTabs} from '../../support/app/walletScreens';
 import {buildRide, RIDE_STARTED_AT} from '../../support/builders/ride';
-import {waitForMail} from '../../support/inbox';
-import {submitOperatorAction} from '../../support/operatorPage';
-import {seedRiderWithCard} from '../../support/rideScenario';
-import {unlockBike} from '../../support/rideScreens';
-import {seedFleet} from '../../support/seed';
-import {settleAndChargeOrder} from '../../support/settlement';
-import {expectText, launchAppAtTabs} from '../../support/walletScreens';
+import {setUpBackend} from '../../support/server/backend';
+import {waitForMail} from '../../support/server/inbox';
+import {submitOperatorAction} from '../../support/server/operatorPage';
+import {seedRiderWithCard} from '../../support/server/rideScenario';
+import {seedFleet} from '../../support/server/seed';
+import {settleAndChargeOrder} from '../../support/server/settlement';
 
 const backend = setUpBackend();
 

@@ -1,17 +1,21 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {formatInstant} from '../../../domain/format';
-import {loadUser} from '../../../functions/src/core/users';
-import {pressButton, pressControl} from '../../support/app';
-import {setUpBackend} from '../../support/backend';
-import {getFleetDate, NOON_TIMEZONE} from '../../support/bookingDates';
-import {seedCard, setProcessorFault, TEST_CARDS} from '../../support/payments';
-import {startActiveRide} from '../../support/rides';
-import {seedFleet, seedUser} from '../../support/seed';
+import {formatInstant} from '../../../domain/localization/format';
+import {loadUser} from '../../../functions/src/data/users';
+import {pressButton, pressControl} from '../../support/app/app';
 import {
   enterCard,
   expectText,
   launchAppAtTabs,
-} from '../../support/walletScreens';
+} from '../../support/app/walletScreens';
+import {getFleetDate, NOON_TIMEZONE} from '../../support/builders/bookingDates';
+import {setUpBackend} from '../../support/server/backend';
+import {
+  seedCard,
+  setProcessorFault,
+  TEST_CARDS,
+} from '../../support/server/payments';
+import {startActiveRide} from '../../support/server/rides';
+import {seedFleet, seedUser} from '../../support/server/seed';
 
 const backend = setUpBackend();
 

@@ -1,21 +1,24 @@
 import {screen} from '@testing-library/react-native';
-import {fillField, pressButton} from '../../support/app';
-import {setUpBackend} from '../../support/backend';
-import {submitOperatorAction} from '../../support/operatorPage';
+import {fillField, pressButton} from '../../support/app/app';
+import {
+  enterCard,
+  expectText,
+  launchAppAtTabs,
+} from '../../support/app/walletScreens';
+import {setUpBackend} from '../../support/server/backend';
+import {submitOperatorAction} from '../../support/server/operatorPage';
 import {
   publishCoupon,
   readProcessorState,
   seedCard,
   seedCoupon,
   TEST_CARDS,
-} from '../../support/payments';
-import {seedUser} from '../../support/seed';
-import {settleAndChargeOrder, settleOrder} from '../../support/settlement';
+} from '../../support/server/payments';
+import {seedUser} from '../../support/server/seed';
 import {
-  enterCard,
-  expectText,
-  launchAppAtTabs,
-} from '../../support/walletScreens';
+  settleAndChargeOrder,
+  settleOrder,
+} from '../../support/server/settlement';
 
 const backend = setUpBackend();
 

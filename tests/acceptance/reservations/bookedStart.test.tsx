@@ -1,10 +1,13 @@
 import {screen} from '@testing-library/react-native';
-import {launchApp, pressButton, pressTab} from '../../support/app';
-import {setUpBackend} from '../../support/backend';
-import {buildFullDay, NOON_TIMEZONE} from '../../support/bookingDates';
-import {bookForGroup, seedBookingFixture} from '../../support/bookings';
-import {seedCard} from '../../support/payments';
-import {requestReservation, RESERVABLE_FLEET} from '../../support/reservations';
+import {launchApp, pressButton, pressTab} from '../../support/app/app';
+import {buildFullDay, NOON_TIMEZONE} from '../../support/builders/bookingDates';
+import {setUpBackend} from '../../support/server/backend';
+import {bookForGroup, seedBookingFixture} from '../../support/server/bookings';
+import {seedCard} from '../../support/server/payments';
+import {
+  requestReservation,
+  RESERVABLE_FLEET,
+} from '../../support/server/reservations';
 
 const backend = setUpBackend();
 

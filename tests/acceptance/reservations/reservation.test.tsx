@@ -1,21 +1,24 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {createFakeDevice} from '../../../dev/fakes/fakeDevice';
 import {HOUR_MS, MINUTE_MS} from '../../../domain/time';
-import {getUserRef} from '../../../functions/src/core/users';
-import {pressButton, pressTab, restartApp} from '../../support/app';
-import {setUpBackend} from '../../support/backend';
+import {getUserRef} from '../../../functions/src/data/users';
+import {pressButton, pressTab, restartApp} from '../../support/app/app';
+import {
+  enterBikeCode,
+  launchRiderApp,
+  unlockBike,
+} from '../../support/app/rideScreens';
+import {setUpBackend} from '../../support/server/backend';
 import {
   flagDefaultBikeForMaintenance,
   loadRiderReservation,
   requestReservation,
   RESERVABLE_FLEET,
-} from '../../support/reservations';
-import {getPositionEast, seedRiderWithCard} from '../../support/rideScenario';
+} from '../../support/server/reservations';
 import {
-  enterBikeCode,
-  launchRiderApp,
-  unlockBike,
-} from '../../support/rideScreens';
+  getPositionEast,
+  seedRiderWithCard,
+} from '../../support/server/rideScenario';
 import {waitUntil} from '../../support/waitUntil';
 
 const AVAILABLE_PIN = 'E-bike 04217, Test Fleet, Available';

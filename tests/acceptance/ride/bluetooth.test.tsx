@@ -1,7 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import type {NetworkMode} from '../../../dev/fakes/fakeNetwork';
-import {pressButton, restartApp} from '../../support/app';
-import {setUpBackend} from '../../support/backend';
+import {pressButton, restartApp} from '../../support/app/app';
 import {
   advanceMinutes,
   createObservedDevice,
@@ -10,7 +9,8 @@ import {
   unlockBike,
   waitForChargedCents,
   waitForRideState,
-} from '../../support/rideScreens';
+} from '../../support/app/rideScreens';
+import {setUpBackend} from '../../support/server/backend';
 import {waitUntil} from '../../support/waitUntil';
 
 const backend = setUpBackend();

@@ -1,8 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {pressButton} from '../../support/app';
-import {setUpBackend} from '../../support/backend';
-import {configureLock} from '../../support/lockSimulator';
-import {DEFAULT_BLE_ID, getPositionEast} from '../../support/rideScenario';
+import {pressButton} from '../../support/app/app';
 import {
   advanceMinutes,
   endRide,
@@ -11,7 +8,13 @@ import {
   unlockBike,
   waitForChargedCents,
   waitForRideState,
-} from '../../support/rideScreens';
+} from '../../support/app/rideScreens';
+import {setUpBackend} from '../../support/server/backend';
+import {configureLock} from '../../support/server/lockSimulator';
+import {
+  DEFAULT_BLE_ID,
+  getPositionEast,
+} from '../../support/server/rideScenario';
 
 const backend = setUpBackend();
 

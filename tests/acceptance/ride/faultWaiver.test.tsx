@@ -1,18 +1,21 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {MINUTE_MS} from '../../../domain/time';
-import {getProblemReportsRef} from '../../../functions/src/support/problemReports';
 import {reconcileRide} from '../../../functions/src/rides/reconcileRides';
-import {pressButton, restartApp} from '../../support/app';
-import {setUpBackend} from '../../support/backend';
-import {advanceLockClocks, configureLock} from '../../support/lockSimulator';
-import {DEFAULT_BLE_ID} from '../../support/rideScenario';
+import {getProblemReportsRef} from '../../../functions/src/support/problemReports';
+import {pressButton, restartApp} from '../../support/app/app';
 import {
   advanceMinutes,
   launchRiderApp,
   moveRiderFromParkingArea,
   unlockBike,
   waitForRideState,
-} from '../../support/rideScreens';
+} from '../../support/app/rideScreens';
+import {setUpBackend} from '../../support/server/backend';
+import {
+  advanceLockClocks,
+  configureLock,
+} from '../../support/server/lockSimulator';
+import {DEFAULT_BLE_ID} from '../../support/server/rideScenario';
 import {waitUntil} from '../../support/waitUntil';
 
 const OFFER_LABEL = 'Something’s wrong with this bike';

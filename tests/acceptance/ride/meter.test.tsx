@@ -1,6 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {pressButton, pressTab} from '../../support/app';
-import {setUpBackend} from '../../support/backend';
+import {pressButton, pressTab} from '../../support/app/app';
 import {
   advanceMinutes,
   endRide,
@@ -8,7 +7,8 @@ import {
   launchRiderApp,
   unlockBike,
   waitForChargedCents,
-} from '../../support/rideScreens';
+} from '../../support/app/rideScreens';
+import {setUpBackend} from '../../support/server/backend';
 import {waitUntil} from '../../support/waitUntil';
 
 const backend = setUpBackend();

@@ -1,14 +1,14 @@
 import {screen} from '@testing-library/react-native';
-import {getPhotosRef} from '../../../functions/src/photos/photoReferences';
-import {pressButton, restartApp} from '../../support/app';
-import {setUpBackend} from '../../support/backend';
+import {getPhotosRef} from '../../../functions/src/data/photos';
+import {pressButton, restartApp} from '../../support/app/app';
 import {
   createObservedDevice,
   launchRiderApp,
   openStartScreen,
   unlockBike,
   waitForRideState,
-} from '../../support/rideScreens';
+} from '../../support/app/rideScreens';
+import {setUpBackend} from '../../support/server/backend';
 import {waitUntil} from '../../support/waitUntil';
 
 const backend = setUpBackend();

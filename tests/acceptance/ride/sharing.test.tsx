@@ -1,13 +1,17 @@
 import {screen} from '@testing-library/react-native';
-import {createLocationShare} from '../../../functions/src/locationShares/createLocationShare';
-import {getLocationSharesRef} from '../../../functions/src/locationShares/locationShares';
-import {revokeLocationShare} from '../../../functions/src/locationShares/revokeLocationShare';
-import {getRideRef} from '../../../functions/src/rides/references';
-import {fillField, launchApp, pressButton} from '../../support/app';
-import {setUpBackend} from '../../support/backend';
+import {getRideRef} from '../../../functions/src/data/rides';
+import {createLocationShare} from '../../../functions/src/rides/locationShares/createLocationShare';
+import {getLocationSharesRef} from '../../../functions/src/rides/locationShares/locationShares';
+import {revokeLocationShare} from '../../../functions/src/rides/locationShares/revokeLocationShare';
+import {fillField, launchApp, pressButton} from '../../support/app/app';
+import {
+  endRide,
+  launchRiderApp,
+  unlockBike,
+} from '../../support/app/rideScreens';
 import {buildRide} from '../../support/builders/ride';
-import {endRide, launchRiderApp, unlockBike} from '../../support/rideScreens';
-import {seedUser} from '../../support/seed';
+import {setUpBackend} from '../../support/server/backend';
+import {seedUser} from '../../support/server/seed';
 import {waitUntil} from '../../support/waitUntil';
 
 const backend = setUpBackend();
@@ -70,7 +74,7 @@ describe('the rider', () => {
 });
 
 describe('the viewer', () => {
-  it("opens the live map from an alert, and sees the position's age until sharing ends", async () => {
+  it("opens the live map from a notification, and sees the position's age until sharing ends", async () => {
     const {dependencies, firestore} = backend;
     await seedUser(backend, {id: 'rider'});
     await getRideRef(firestore, 'ride-1').set(buildRide());

@@ -1,20 +1,20 @@
 import {screen} from '@testing-library/react-native';
-import {pressButton, restartApp} from '../../support/app';
-import {setUpBackend} from '../../support/backend';
-import {configureLock} from '../../support/lockSimulator';
-import {
-  readProcessorState,
-  seedCard,
-  setProcessorFault,
-  TEST_CARDS,
-} from '../../support/payments';
-import {DEFAULT_BLE_ID} from '../../support/rideScenario';
+import {pressButton, restartApp} from '../../support/app/app';
 import {
   launchRiderApp,
   openStartScreen,
   unlockBike,
   waitForRideState,
-} from '../../support/rideScreens';
+} from '../../support/app/rideScreens';
+import {setUpBackend} from '../../support/server/backend';
+import {configureLock} from '../../support/server/lockSimulator';
+import {
+  readProcessorState,
+  seedCard,
+  setProcessorFault,
+  TEST_CARDS,
+} from '../../support/server/payments';
+import {DEFAULT_BLE_ID} from '../../support/server/rideScenario';
 
 const backend = setUpBackend();
 

@@ -3,17 +3,21 @@ import {deleteApp} from 'firebase/app';
 import {collection, type DocumentData, onSnapshot} from 'firebase/firestore';
 import type {FakeDevice} from '../../../dev/fakes/fakeDevice';
 import {createRectangle} from '../../../dev/seed/createGeofence';
-import {launchApp, pressButton} from '../../support/app';
-import {setUpBackend} from '../../support/backend';
+import {launchApp, pressButton} from '../../support/app/app';
+import {connectFirebaseClient} from '../../support/app/firebaseClient';
+import {waitForChargedCents} from '../../support/app/rideScreens';
 import {buildBike} from '../../support/builders/fleet';
-import {connectFirebaseClient} from '../../support/firebaseClient';
-import {requestRide, sendCommand, startActiveRide} from '../../support/rides';
+import {setUpBackend} from '../../support/server/backend';
+import {
+  requestRide,
+  sendCommand,
+  startActiveRide,
+} from '../../support/server/rides';
 import {
   createDistantAreas,
   getPositionEast,
   seedRideScenario,
-} from '../../support/rideScenario';
-import {waitForChargedCents} from '../../support/rideScreens';
+} from '../../support/server/rideScenario';
 import {waitUntil} from '../../support/waitUntil';
 
 const backend = setUpBackend();

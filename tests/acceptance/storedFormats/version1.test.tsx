@@ -15,9 +15,9 @@ import {reservationSchema} from '../../../domain/schemas/reservation';
 import {rideSchema} from '../../../domain/schemas/ride';
 import * as support from '../../../domain/schemas/support';
 import * as user from '../../../domain/schemas/user';
-import {launchApp} from '../../support/app';
-import {setUpBackend} from '../../support/backend';
-import {loadRide} from '../../support/rides';
+import {launchApp} from '../../support/app/app';
+import {setUpBackend} from '../../support/server/backend';
+import {loadRide} from '../../support/server/rides';
 import {waitUntil} from '../../support/waitUntil';
 import {documents, offlineRideId, phoneStorage} from './version1.json';
 

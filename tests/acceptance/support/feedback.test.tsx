@@ -5,11 +5,18 @@ import {
   pressControl,
   pressTab,
   restartApp,
-} from '../../support/app';
-import {setUpBackend} from '../../support/backend';
-import {waitForMail} from '../../support/inbox';
-import {endRide, launchRiderApp, unlockBike} from '../../support/rideScreens';
-import {OPERATOR_EMAIL, readFeedback} from '../../support/supportRequests';
+} from '../../support/app/app';
+import {
+  endRide,
+  launchRiderApp,
+  unlockBike,
+} from '../../support/app/rideScreens';
+import {setUpBackend} from '../../support/server/backend';
+import {waitForMail} from '../../support/server/inbox';
+import {
+  OPERATOR_EMAIL,
+  readFeedback,
+} from '../../support/server/supportRequests';
 import {waitUntil} from '../../support/waitUntil';
 
 const backend = setUpBackend();

@@ -1,16 +1,16 @@
 import {withFunctionTriggersDisabled} from '@firebase/rules-unit-testing';
 import {screen} from '@testing-library/react-native';
 import {forwardPendingReports} from '../../../functions/src/support/forwardProblemReport';
-import {fillField, launchApp, pressButton} from '../../support/app';
-import {setUpBackend} from '../../support/backend';
-import {waitForMail} from '../../support/inbox';
-import {submitOperatorAction} from '../../support/operatorPage';
-import {seedFleet, seedUser} from '../../support/seed';
+import {fillField, launchApp, pressButton} from '../../support/app/app';
+import {setUpBackend} from '../../support/server/backend';
+import {waitForMail} from '../../support/server/inbox';
+import {submitOperatorAction} from '../../support/server/operatorPage';
+import {seedFleet, seedUser} from '../../support/server/seed';
 import {
   OPERATOR_EMAIL,
   readReports,
   sendReport,
-} from '../../support/supportRequests';
+} from '../../support/server/supportRequests';
 
 const backend = setUpBackend();
 
@@ -79,7 +79,7 @@ it('files the text that was edited after a lost reply', async () => {
   expect(await screen.findByText('Both brakes slip.')).toBeOnTheScreen();
 });
 
-it('opens a resolved report from its alert', async () => {
+it('opens a resolved report from its notification', async () => {
   const reportId = await sendReport(backend);
   await launchApp(backend, {userId: 'rider'});
 

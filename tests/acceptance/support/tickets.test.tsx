@@ -1,16 +1,21 @@
 import {screen} from '@testing-library/react-native';
 import {getTicketMessagesRef} from '../../../functions/src/support/tickets';
-import {fillField, launchApp, pressButton, pressTab} from '../../support/app';
-import {setUpBackend} from '../../support/backend';
-import {waitForMail} from '../../support/inbox';
-import {submitOperatorAction} from '../../support/operatorPage';
-import {seedUser} from '../../support/seed';
 import {
-  readAlerts,
+  fillField,
+  launchApp,
+  pressButton,
+  pressTab,
+} from '../../support/app/app';
+import {setUpBackend} from '../../support/server/backend';
+import {waitForMail} from '../../support/server/inbox';
+import {submitOperatorAction} from '../../support/server/operatorPage';
+import {seedUser} from '../../support/server/seed';
+import {
   readMessages,
+  readNotifications,
   seedEndedRide,
   sendTicket,
-} from '../../support/supportRequests';
+} from '../../support/server/supportRequests';
 import {waitUntil} from '../../support/waitUntil';
 
 const backend = setUpBackend();
@@ -72,7 +77,7 @@ it('attaches the ride when help is asked from its receipt', async () => {
   expect(await screen.findByText('Ride on bike 04217')).toBeOnTheScreen();
 });
 
-it('shows a staff reply live, emails it and marks its alert as read', async () => {
+it('shows a staff reply live, emails it and marks its notification as read', async () => {
   const ticketId = await sendTicket(backend);
   await openThread(ticketId);
 
@@ -86,7 +91,7 @@ it('shows a staff reply live, emails it and marks its alert as read', async () =
   expect((await waitForMail(backend, 'rider@example.com')).text).toContain(
     'Refunded.',
   );
-  await waitUntil(async () => (await readAlerts(backend))[0].readAt);
+  await waitUntil(async () => (await readNotifications(backend))[0].readAt);
 });
 
 it('reopens a closed ticket with a new message', async () => {

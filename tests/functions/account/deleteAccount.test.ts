@@ -2,17 +2,17 @@ import {DAY_MS} from '../../../domain/time';
 import {deleteAccount} from '../../../functions/src/account/deleteAccount';
 import {completeFinishedBookings} from '../../../functions/src/bookings/bookingJobs';
 import {cancelBooking} from '../../../functions/src/bookings/cancelBooking';
-import {findUserIdByEmail, loadUser} from '../../../functions/src/core/users';
-import {bookBikes} from '../../support/bookings';
-import {expectRefusal} from '../../support/expectRefusal';
+import {findUserIdByEmail, loadUser} from '../../../functions/src/data/users';
+import {bookBikes} from '../../support/server/bookings';
 import {
   finishPendingPayments,
   seedCard,
   TEST_CARDS,
-} from '../../support/payments';
-import {endRide, startActiveRide} from '../../support/rides';
-import {seedRideScenario} from '../../support/rideScenario';
-import {setUpServer} from '../../support/server';
+} from '../../support/server/payments';
+import {expectRefusal} from '../../support/server/refusals';
+import {endRide, startActiveRide} from '../../support/server/rides';
+import {seedRideScenario} from '../../support/server/rideScenario';
+import {setUpServer} from '../../support/server/server';
 
 const server = setUpServer();
 

@@ -1,4 +1,4 @@
-import {CURRENT_AGREEMENT_VERSION} from '../../../domain/user';
+import {CURRENT_AGREEMENT_VERSION} from '../../../domain/account/user';
 import {deleteAccount} from '../../../functions/src/account/deleteAccount';
 import {
   eraseAccount,
@@ -6,16 +6,16 @@ import {
 } from '../../../functions/src/account/eraseAccount';
 import {signAgreement} from '../../../functions/src/account/signAgreement';
 import {cancelBooking} from '../../../functions/src/bookings/cancelBooking';
-import {createLocationShare} from '../../../functions/src/locationShares/createLocationShare';
-import {answerInvite, bookBikes} from '../../support/bookings';
-import {findDocumentPaths} from '../../support/findDocumentPaths';
-import {submitIdPhotos} from '../../support/idCheck';
-import {finishPendingPayments, seedCard} from '../../support/payments';
-import {endRide, startActiveRide} from '../../support/rides';
-import {seedRiderWithCard} from '../../support/rideScenario';
-import {seedFleet, seedFleetAccess, seedUser} from '../../support/seed';
-import {setUpServer} from '../../support/server';
-import {sendReport, sendTicket} from '../../support/supportRequests';
+import {createLocationShare} from '../../../functions/src/rides/locationShares/createLocationShare';
+import {answerInvite, bookBikes} from '../../support/server/bookings';
+import {findDocumentPaths} from '../../support/server/findDocumentPaths';
+import {submitIdPhotos} from '../../support/server/idCheck';
+import {finishPendingPayments, seedCard} from '../../support/server/payments';
+import {endRide, startActiveRide} from '../../support/server/rides';
+import {seedRiderWithCard} from '../../support/server/rideScenario';
+import {seedFleet, seedFleetAccess, seedUser} from '../../support/server/seed';
+import {setUpServer} from '../../support/server/server';
+import {sendReport, sendTicket} from '../../support/server/supportRequests';
 
 const server = setUpServer();
 const USER_ID = 'departing';

@@ -5,15 +5,15 @@ import {
 } from '../../../functions/src/account/applyIdReview';
 import {getIdChecksRef} from '../../../functions/src/account/idChecks';
 import {submitIdCheck} from '../../../functions/src/account/submitIdCheck';
-import {loadUser} from '../../../functions/src/core/users';
+import {getPhotosRef} from '../../../functions/src/data/photos';
+import {loadUser} from '../../../functions/src/data/users';
 import {retryPendingMail} from '../../../functions/src/mail/outbox';
 import {getNotificationsRef} from '../../../functions/src/notifications/queueNotification';
-import {getPhotosRef} from '../../../functions/src/photos/photoReferences';
 import {uploadPhoto} from '../../../functions/src/photos/uploadPhoto';
-import {expectRefusal} from '../../support/expectRefusal';
-import {submitIdPhotos} from '../../support/idCheck';
-import {seedUser} from '../../support/seed';
-import {setUpServer} from '../../support/server';
+import {submitIdPhotos} from '../../support/server/idCheck';
+import {expectRefusal} from '../../support/server/refusals';
+import {seedUser} from '../../support/server/seed';
+import {setUpServer} from '../../support/server/server';
 
 const server = setUpServer();
 
@@ -95,13 +95,13 @@ describe('applyIdReview', () => {
     ['verified', 'Your ID is verified'],
     ['rejected', 'We couldn’t verify your ID'],
   ] as const)(
-    'copies state %s to the user and sends an alert',
+    'copies state %s to the user and sends a notification',
     async (state, title) => {
       await completeReview(state);
 
       const {docs} = await getNotificationsRef(server.firestore, 'rider').get();
       expect(await loadIdStatus()).toBe(state);
-      expect(docs.map(alert => alert.data())).toMatchObject([
+      expect(docs.map(notification => notification.data())).toMatchObject([
         {title, target: {kind: 'id-check'}},
       ]);
     },

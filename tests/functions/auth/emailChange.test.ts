@@ -4,12 +4,12 @@ import {
   findUserIdByEmail,
   getUserRef,
   loadUser,
-} from '../../../functions/src/core/users';
+} from '../../../functions/src/data/users';
 import {retryPendingMail} from '../../../functions/src/mail/outbox';
-import {getIncorrectCode} from '../../support/emailCode';
-import {expectRefusal} from '../../support/expectRefusal';
-import {seedUser} from '../../support/seed';
-import {setUpServer} from '../../support/server';
+import {getIncorrectCode} from '../../support/server/emailCode';
+import {expectRefusal} from '../../support/server/refusals';
+import {seedUser} from '../../support/server/seed';
+import {setUpServer} from '../../support/server/server';
 import {getLastCode, requestCode, submitCode} from './signIn';
 
 const server = setUpServer();
@@ -40,7 +40,7 @@ it('moves the account to the new address and frees the old one', async () => {
   ).toBeNull();
 });
 
-it('sends the code to the new address and one notice to the old address', async () => {
+it('sends the code to the new address and one notification to the old address', async () => {
   const code = await requestChange();
   await confirmChange(code);
   await retryPendingMail(server.dependencies);
@@ -57,7 +57,7 @@ it('sends the code to the new address and one notice to the old address', async 
   ]);
 });
 
-it('keeps markup and line breaks in the name as text in the notice', async () => {
+it('keeps markup and line breaks in the name as text in the notification', async () => {
   await getUserRef(server.firestore, 'rider').update({
     name: '<b>Rider</b>\r\nBcc: other@example.com',
   });
@@ -65,11 +65,11 @@ it('keeps markup and line breaks in the name as text in the notice', async () =>
 
   await retryPendingMail(server.dependencies);
 
-  const notice = server.smtp.messages[1];
-  expect(notice.html).toContain(
+  const notification = server.smtp.messages[1];
+  expect(notification.html).toContain(
     '&lt;b&gt;Rider&lt;/b&gt;<br>Bcc: other@example.com',
   );
-  expect(notice.headers.has('bcc')).toBe(false);
+  expect(notification.headers.has('bcc')).toBe(false);
 });
 
 it('keeps the old address after an incorrect code', async () => {

@@ -1,10 +1,10 @@
 import {SECOND_MS} from '../../../domain/time';
 import {consumeRateLimit} from '../../../functions/src/core/rateLimit';
-import {getIncorrectCode} from '../../support/emailCode';
-import {expectRefusal} from '../../support/expectRefusal';
-import {findDocumentPaths} from '../../support/findDocumentPaths';
-import {seedUser} from '../../support/seed';
-import {setUpServer} from '../../support/server';
+import {getIncorrectCode} from '../../support/server/emailCode';
+import {findDocumentPaths} from '../../support/server/findDocumentPaths';
+import {expectRefusal} from '../../support/server/refusals';
+import {seedUser} from '../../support/server/seed';
+import {setUpServer} from '../../support/server/server';
 import {getLastCode, requestCode, submitCode} from './signIn';
 
 const server = setUpServer();

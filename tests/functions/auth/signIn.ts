@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {requestSignInCode} from '../../../functions/src/auth/requestSignInCode';
 import {verifySignInCode} from '../../../functions/src/auth/verifySignInCode';
-import {parseEmailCode} from '../../support/emailCode';
-import type {TestServer} from '../../support/server';
+import {parseEmailCode} from '../../support/server/emailCode';
+import type {TestServer} from '../../support/server/server';
 
 const DEFAULT_EMAIL = 'rider@example.com';
 const DEFAULT_IP_ADDRESS = '192.0.2.1';

@@ -1,10 +1,10 @@
 import {MINUTE_MS, SECOND_MS} from '../../../domain/time';
 import {getCodeRecordRef} from '../../../functions/src/auth/emailCodes';
-import {loadUser} from '../../../functions/src/core/users';
-import {getIncorrectCode} from '../../support/emailCode';
-import {expectRefusal} from '../../support/expectRefusal';
-import {seedUser} from '../../support/seed';
-import {setUpServer} from '../../support/server';
+import {loadUser} from '../../../functions/src/data/users';
+import {getIncorrectCode} from '../../support/server/emailCode';
+import {expectRefusal} from '../../support/server/refusals';
+import {seedUser} from '../../support/server/seed';
+import {setUpServer} from '../../support/server/server';
 import {requestCode, submitCode} from './signIn';
 
 const server = setUpServer();

@@ -5,24 +5,28 @@ import {
   bookHalfDayForGroup,
   buildStart,
   cancelUnlock,
-} from '../../support/bookedRides';
+} from '../../support/server/bookedRides';
 import {
   answerInvite,
   readBooking,
   readMoneyState,
   seedBookingFixture,
-} from '../../support/bookings';
-import {expectRefusal} from '../../support/expectRefusal';
-import {finishPendingPayments} from '../../support/payments';
-import {endRide, requestRide, startActiveRide} from '../../support/rides';
+} from '../../support/server/bookings';
+import {finishPendingPayments} from '../../support/server/payments';
+import {expectRefusal} from '../../support/server/refusals';
+import {
+  endRide,
+  requestRide,
+  startActiveRide,
+} from '../../support/server/rides';
 import {
   collectChargedCents,
   getPositionEast,
   setMinute,
-} from '../../support/rideScenario';
-import {seedFleet, seedUser} from '../../support/seed';
-import {setUpServer} from '../../support/server';
-import {readReceipt} from '../../support/settlement';
+} from '../../support/server/rideScenario';
+import {seedFleet, seedUser} from '../../support/server/seed';
+import {setUpServer} from '../../support/server/server';
+import {readReceipt} from '../../support/server/settlement';
 
 const server = setUpServer();
 let bookingId: string;

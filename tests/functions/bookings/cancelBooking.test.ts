@@ -9,15 +9,15 @@ import {
   readQueuedSubjects,
   seedBookingFixture,
   seedCouponAndCredit,
-} from '../../support/bookings';
-import {expectRefusal} from '../../support/expectRefusal';
+} from '../../support/server/bookings';
 import {
   expectMoneyInvariants,
   finishPendingPayments,
   setProcessorFault,
-} from '../../support/payments';
-import {seedFleet} from '../../support/seed';
-import {setUpServer} from '../../support/server';
+} from '../../support/server/payments';
+import {expectRefusal} from '../../support/server/refusals';
+import {seedFleet} from '../../support/server/seed';
+import {setUpServer} from '../../support/server/server';
 
 const WINDOW_START = Date.parse('2027-05-15T00:00:00Z');
 const server = setUpServer();

@@ -1,15 +1,15 @@
 import type {BookingPeriod} from '../../../domain/schemas/booking';
-import {getBookingsRef} from '../../../functions/src/bookings/bookingReferences';
+import {getBookingsRef} from '../../../functions/src/data/bookings';
 import {
   bookBikes,
   buildBikeList,
   quoteBooking,
   readMoneyState,
   seedBookingFixture,
-} from '../../support/bookings';
-import {expectRefusal} from '../../support/expectRefusal';
-import {seedCard} from '../../support/payments';
-import {setUpServer} from '../../support/server';
+} from '../../support/server/bookings';
+import {seedCard} from '../../support/server/payments';
+import {expectRefusal} from '../../support/server/refusals';
+import {setUpServer} from '../../support/server/server';
 
 const server = setUpServer();
 

@@ -10,17 +10,17 @@ import {
   readQueuedSubjects,
   seedBookingFixture,
   seedCouponAndCredit,
-} from '../../support/bookings';
-import {expectRefusal} from '../../support/expectRefusal';
+} from '../../support/server/bookings';
 import {
   finishPendingPayments,
   seedCard,
   seedWalletCredit,
   setProcessorFault,
   TEST_CARDS,
-} from '../../support/payments';
-import {seedFleet, seedUser} from '../../support/seed';
-import {setUpServer} from '../../support/server';
+} from '../../support/server/payments';
+import {expectRefusal} from '../../support/server/refusals';
+import {seedFleet, seedUser} from '../../support/server/seed';
+import {setUpServer} from '../../support/server/server';
 
 const server = setUpServer();
 

@@ -3,13 +3,23 @@ import type {Ride} from '../../../domain/schemas/ride';
 import {completeFinishedBookings} from '../../../functions/src/bookings/bookingJobs';
 import {cancelBooking} from '../../../functions/src/bookings/cancelBooking';
 import {reconcileRides} from '../../../functions/src/rides/reconcileRides';
-import {bookHalfDayForGroup, buildStart} from '../../support/bookedRides';
-import {readMoneyState, seedBookingFixture} from '../../support/bookings';
-import {expectRefusal} from '../../support/expectRefusal';
-import {finishPendingPayments} from '../../support/payments';
-import {requestRide, sendCommand, submitEvent} from '../../support/rides';
-import {setMinute} from '../../support/rideScenario';
-import {setUpServer} from '../../support/server';
+import {
+  bookHalfDayForGroup,
+  buildStart,
+} from '../../support/server/bookedRides';
+import {
+  readMoneyState,
+  seedBookingFixture,
+} from '../../support/server/bookings';
+import {finishPendingPayments} from '../../support/server/payments';
+import {expectRefusal} from '../../support/server/refusals';
+import {
+  requestRide,
+  sendCommand,
+  submitEvent,
+} from '../../support/server/rides';
+import {setMinute} from '../../support/server/rideScenario';
+import {setUpServer} from '../../support/server/server';
 
 const server = setUpServer();
 let bookingId: string;

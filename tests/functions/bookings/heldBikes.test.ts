@@ -1,13 +1,13 @@
-import {buildStart, HALF_DAY_PERIOD} from '../../support/bookedRides';
+import {buildStart, HALF_DAY_PERIOD} from '../../support/server/bookedRides';
 import {
   bookBikes,
   buildBikeList,
   seedBookingFixture,
-} from '../../support/bookings';
-import {expectRefusal} from '../../support/expectRefusal';
-import {requestRide} from '../../support/rides';
-import {seedRiderWithCard, setMinute} from '../../support/rideScenario';
-import {setUpServer} from '../../support/server';
+} from '../../support/server/bookings';
+import {expectRefusal} from '../../support/server/refusals';
+import {requestRide} from '../../support/server/rides';
+import {seedRiderWithCard, setMinute} from '../../support/server/rideScenario';
+import {setUpServer} from '../../support/server/server';
 
 const server = setUpServer();
 let bookingId: string;

@@ -1,27 +1,27 @@
 import {createRandom} from '../../../dev/seed/createRandom';
-import {sumCents} from '../../../domain/money';
+import {sumCents} from '../../../domain/billing/money';
 import {
   completeFinishedBookings,
   finishPendingPrepayments,
 } from '../../../functions/src/bookings/bookingJobs';
-import {getBookingsRef} from '../../../functions/src/bookings/bookingReferences';
 import {cancelBooking} from '../../../functions/src/bookings/cancelBooking';
-import {buildStart, HALF_DAY_PERIOD} from '../../support/bookedRides';
+import {getBookingsRef} from '../../../functions/src/data/bookings';
+import {buildStart, HALF_DAY_PERIOD} from '../../support/server/bookedRides';
 import {
   bookBikes,
   buildBikeList,
   readMoneyState,
   seedBookingFixture,
-} from '../../support/bookings';
+} from '../../support/server/bookings';
 import {
   expectMoneyInvariants,
   finishPendingPayments,
   seedCoupon,
   seedWalletCredit,
-} from '../../support/payments';
-import {endRide, startActiveRide} from '../../support/rides';
-import {seedRiderWithCard, setMinute} from '../../support/rideScenario';
-import {setUpServer} from '../../support/server';
+} from '../../support/server/payments';
+import {endRide, startActiveRide} from '../../support/server/rides';
+import {seedRiderWithCard, setMinute} from '../../support/server/rideScenario';
+import {setUpServer} from '../../support/server/server';
 
 const USER_IDS = Array.from({length: 8}, (_, index) => `user-${index}`);
 const FAULT_KINDS = ['decline', 'server_error', 'lost_reply'] as const;

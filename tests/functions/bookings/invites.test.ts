@@ -14,10 +14,10 @@ import {
   readMoneyState,
   readQueuedSubjects,
   seedBookingFixture,
-} from '../../support/bookings';
-import {expectRefusal} from '../../support/expectRefusal';
-import {seedFleet, seedFleetAccess, seedUser} from '../../support/seed';
-import {setUpServer} from '../../support/server';
+} from '../../support/server/bookings';
+import {expectRefusal} from '../../support/server/refusals';
+import {seedFleet, seedFleetAccess, seedUser} from '../../support/server/seed';
+import {setUpServer} from '../../support/server/server';
 
 const server = setUpServer();
 let bookingId: string;

@@ -4,10 +4,10 @@ import {
   buildBikeList,
   readBooking,
   seedBookingFixture,
-} from '../../support/bookings';
-import {expectRefusal} from '../../support/expectRefusal';
-import {setProcessorFault} from '../../support/payments';
-import {setUpServer} from '../../support/server';
+} from '../../support/server/bookings';
+import {setProcessorFault} from '../../support/server/payments';
+import {expectRefusal} from '../../support/server/refusals';
+import {setUpServer} from '../../support/server/server';
 
 const server = setUpServer();
 

@@ -1,5 +1,5 @@
 import {cancelBooking} from '../../../functions/src/bookings/cancelBooking';
-import {getUserRef} from '../../../functions/src/core/users';
+import {getUserRef} from '../../../functions/src/data/users';
 import {getLinkResponse} from '../../../functions/src/links/getLinkResponse';
 import {retryPendingMail} from '../../../functions/src/mail/outbox';
 import {
@@ -7,8 +7,8 @@ import {
   getInviteId,
   readInvite,
   seedBookingFixture,
-} from '../../support/bookings';
-import {setUpServer} from '../../support/server';
+} from '../../support/server/bookings';
+import {setUpServer} from '../../support/server/server';
 
 const server = setUpServer();
 

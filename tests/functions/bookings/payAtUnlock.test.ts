@@ -3,25 +3,28 @@ import {
   bookHalfDayForGroup,
   buildStart,
   cancelUnlock,
-} from '../../support/bookedRides';
+} from '../../support/server/bookedRides';
 import {
   readBooking,
   readMoneyState,
   readQueuedSubjects,
   seedBookingFixture,
   seedCouponAndCredit,
-} from '../../support/bookings';
-import {expectRefusal} from '../../support/expectRefusal';
+} from '../../support/server/bookings';
 import {
   finishPendingPayments,
   seedCard,
   setProcessorFault,
   TEST_CARDS,
-} from '../../support/payments';
-import {requestRide} from '../../support/rides';
-import {collectChargedCents, setMinute} from '../../support/rideScenario';
-import {seedFleet} from '../../support/seed';
-import {setUpServer} from '../../support/server';
+} from '../../support/server/payments';
+import {expectRefusal} from '../../support/server/refusals';
+import {requestRide} from '../../support/server/rides';
+import {
+  collectChargedCents,
+  setMinute,
+} from '../../support/server/rideScenario';
+import {seedFleet} from '../../support/server/seed';
+import {setUpServer} from '../../support/server/server';
 
 const server = setUpServer();
 let bookingId: string;
@@ -115,18 +118,18 @@ describe('a declined card', () => {
     },
   );
 
-  it('is reported to the organizer once, by email and alert', async () => {
+  it('is reported to the organizer once, by email and notification', async () => {
     await Promise.allSettled([
       requestBookedRide('invitee'),
       requestBookedRide('organizer', 2),
     ]);
 
     const title = 'Your booking payment was declined';
-    const alerts = await server.firestore
+    const notifications = await server.firestore
       .collection('users/organizer/notifications')
       .where('title', '==', title)
       .get();
-    expect(alerts.size).toBe(1);
+    expect(notifications.size).toBe(1);
     expect(await readQueuedSubjects(server, 'organizer@example.com')).toEqual([
       title,
     ]);

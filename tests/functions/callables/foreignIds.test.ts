@@ -1,13 +1,13 @@
 import type {CallableName} from '../../../domain/callables';
 import {buildAcknowledgement} from '../../support/builders/ride';
-import {expectRefusal} from '../../support/expectRefusal';
-import {setMinute} from '../../support/rideScenario';
-import {startServer, type TestServer} from '../../support/server';
 import {
   buildValidRequests,
   type DocumentIds,
   MISSING_IDS,
-} from '../../support/validRequests';
+} from '../../support/builders/validRequests';
+import {expectRefusal} from '../../support/server/refusals';
+import {setMinute} from '../../support/server/rideScenario';
+import {startServer, type TestServer} from '../../support/server/server';
 import {CLIENT_ID_ROWS, DOCUMENT_ID_ROWS, OTHER_ID_PATHS} from './idRows';
 import {ID_FIELDS} from './inputFields';
 import {dumpDatabase, seedOwnershipFixture} from './ownershipFixture';

@@ -1,6 +1,6 @@
 import type {CallableName} from '../../../domain/callables';
-import type {RefusalReason} from '../../../domain/refusals';
-import type {DocumentIds} from '../../support/validRequests';
+import type {RefusalReason} from '../../../domain/callables/refusals';
+import type {DocumentIds} from '../../support/builders/validRequests';
 
 /** Ids that name a stored document. A fleet and its bike are another user's by being private. */
 export const DOCUMENT_ID_ROWS: [

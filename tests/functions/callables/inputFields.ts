@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {callables} from '../../../domain/callables';
-import {CALLABLE_NAMES} from '../../support/validRequests';
+import {CALLABLE_NAMES} from '../../support/builders/validRequests';
 
 export type JsonSchema = z.core.JSONSchema.JSONSchema;
 

@@ -1,5 +1,8 @@
 import {type CallableName, callables} from '../../../domain/callables';
-import {buildValidRequests, CALLABLE_NAMES} from '../../support/validRequests';
+import {
+  buildValidRequests,
+  CALLABLE_NAMES,
+} from '../../support/builders/validRequests';
 
 const requests = buildValidRequests();
 const OVERSIZED_TEXT = 'A'.repeat(2_000_000);

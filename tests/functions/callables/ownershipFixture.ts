@@ -1,17 +1,21 @@
 import bikePhoto from '../../../dev/fakes/photos/bike.json';
-import {createLocationShare} from '../../../functions/src/locationShares/createLocationShare';
+import {getReceiptRef} from '../../../functions/src/data/payments';
+import {getRideRef} from '../../../functions/src/data/rides';
 import {uploadPhoto} from '../../../functions/src/photos/uploadPhoto';
-import {getReceiptRef} from '../../../functions/src/payments/references';
-import {reserveBike} from '../../../functions/src/reservations/reserveBike';
-import {getRideRef} from '../../../functions/src/rides/references';
-import type {TestBackend} from '../../support/backend';
-import {bookBikes, buildBikeList, getInviteId} from '../../support/bookings';
+import {createLocationShare} from '../../../functions/src/rides/locationShares/createLocationShare';
+import {reserveBike} from '../../../functions/src/rides/reservations/reserveBike';
 import {buildReceipt} from '../../support/builders/payment';
 import {buildRide} from '../../support/builders/ride';
-import {publishCoupon, seedCard} from '../../support/payments';
-import {seedFleet, seedFleetAccess, seedUser} from '../../support/seed';
-import {seedEndedRide, sendTicket} from '../../support/supportRequests';
-import type {DocumentIds} from '../../support/validRequests';
+import type {DocumentIds} from '../../support/builders/validRequests';
+import type {TestBackend} from '../../support/server/backend';
+import {
+  bookBikes,
+  buildBikeList,
+  getInviteId,
+} from '../../support/server/bookings';
+import {publishCoupon, seedCard} from '../../support/server/payments';
+import {seedFleet, seedFleetAccess, seedUser} from '../../support/server/seed';
+import {seedEndedRide, sendTicket} from '../../support/server/supportRequests';
 
 /** Gives the users `owner` and `caller` one document of each kind, and returns their ids. */
 export async function seedOwnershipFixture(backend: TestBackend) {

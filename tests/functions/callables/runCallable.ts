@@ -3,13 +3,13 @@ import type {CallableName} from '../../../domain/callables';
 import {accountFunctions} from '../../../functions/src/account';
 import {bookingFunctions} from '../../../functions/src/bookings';
 import * as dependenciesModule from '../../../functions/src/core/dependencies';
-import {locationShareFunctions} from '../../../functions/src/locationShares';
 import {paymentFunctions} from '../../../functions/src/payments';
 import {photoFunctions} from '../../../functions/src/photos';
-import {reservationFunctions} from '../../../functions/src/reservations';
 import {rideFunctions} from '../../../functions/src/rides';
+import {locationShareFunctions} from '../../../functions/src/rides/locationShares';
+import {reservationFunctions} from '../../../functions/src/rides/reservations';
 import {supportFunctions} from '../../../functions/src/support';
-import type {TestBackend} from '../../support/backend';
+import type {TestBackend} from '../../support/server/backend';
 
 const functionsByName: Record<
   string,

@@ -1,7 +1,7 @@
 import {SECOND_MS} from '../../../domain/time';
 import {consumeRateLimit} from '../../../functions/src/core/rateLimit';
-import {expectRefusal} from '../../support/expectRefusal';
-import {setUpServer} from '../../support/server';
+import {expectRefusal} from '../../support/server/refusals';
+import {setUpServer} from '../../support/server/server';
 
 const server = setUpServer();
 

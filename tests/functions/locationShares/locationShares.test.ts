@@ -1,15 +1,15 @@
 import type {Ride} from '../../../domain/schemas/ride';
 import {parseCallableInput} from '../../../functions/src/core/callable';
-import {createLocationShare} from '../../../functions/src/locationShares/createLocationShare';
-import {eraseLocationShares} from '../../../functions/src/locationShares/eraseLocationShares';
-import {getLocationSharesRef} from '../../../functions/src/locationShares/locationShares';
-import {revokeLocationShare} from '../../../functions/src/locationShares/revokeLocationShare';
+import {getRideRef} from '../../../functions/src/data/rides';
 import {getOutgoingMailRef} from '../../../functions/src/mail/outbox';
-import {getRideRef} from '../../../functions/src/rides/references';
+import {createLocationShare} from '../../../functions/src/rides/locationShares/createLocationShare';
+import {eraseLocationShares} from '../../../functions/src/rides/locationShares/eraseLocationShares';
+import {getLocationSharesRef} from '../../../functions/src/rides/locationShares/locationShares';
+import {revokeLocationShare} from '../../../functions/src/rides/locationShares/revokeLocationShare';
 import {buildRide} from '../../support/builders/ride';
-import {expectRefusal} from '../../support/expectRefusal';
-import {seedUser} from '../../support/seed';
-import {setUpServer} from '../../support/server';
+import {expectRefusal} from '../../support/server/refusals';
+import {seedUser} from '../../support/server/seed';
+import {setUpServer} from '../../support/server/server';
 
 const server = setUpServer();
 
@@ -59,13 +59,13 @@ describe('createLocationShare', () => {
     ]);
   });
 
-  it('sends the viewer an alert that opens the share', async () => {
+  it('sends the viewer a notification that opens the share', async () => {
     const shareId = await createShare();
 
-    const alertRef = server.firestore.doc(
+    const notificationRef = server.firestore.doc(
       `users/viewer/notifications/${shareId}`,
     );
-    expect((await alertRef.get()).data()).toMatchObject({
+    expect((await notificationRef.get()).data()).toMatchObject({
       title: 'Test Rider is sharing a ride with you',
       mentionedUserId: 'rider',
       target: {kind: 'share', id: shareId},

@@ -1,9 +1,9 @@
 import {requestEmailChange} from '../../../functions/src/auth/requestEmailChange';
 import {emailReceipt} from '../../../functions/src/payments/emailReceipt';
-import {expectRefusal} from '../../support/expectRefusal';
-import {seedRiderWithCard} from '../../support/rideScenario';
-import {setUpServer} from '../../support/server';
-import {settleAndChargeOrder} from '../../support/settlement';
+import {expectRefusal} from '../../support/server/refusals';
+import {seedRiderWithCard} from '../../support/server/rideScenario';
+import {setUpServer} from '../../support/server/server';
+import {settleAndChargeOrder} from '../../support/server/settlement';
 
 const server = setUpServer();
 

@@ -5,7 +5,7 @@ import {
   queueMail,
   retryPendingMail,
 } from '../../../functions/src/mail/outbox';
-import {setUpServer} from '../../support/server';
+import {setUpServer} from '../../support/server/server';
 
 const server = setUpServer();
 

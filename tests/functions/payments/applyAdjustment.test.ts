@@ -6,14 +6,14 @@ import {
   finishPendingPayments,
   seedCard,
   seedWalletCredit,
-} from '../../support/payments';
-import {seedUser} from '../../support/seed';
-import {setUpServer} from '../../support/server';
+} from '../../support/server/payments';
+import {seedUser} from '../../support/server/seed';
+import {setUpServer} from '../../support/server/server';
 import {
   readLedgerSummary,
   settleAndChargeOrder,
   settleOrder,
-} from '../../support/settlement';
+} from '../../support/server/settlement';
 
 const ADJUSTMENT_PATH = 'adjustments/adjustment-1';
 const GOODWILL = {

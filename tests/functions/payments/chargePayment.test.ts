@@ -10,14 +10,14 @@ import {
   expectMoneyInvariants,
   seedCard,
   TEST_CARDS,
-} from '../../support/payments';
-import {seedUser} from '../../support/seed';
-import {setUpServer} from '../../support/server';
+} from '../../support/server/payments';
+import {seedUser} from '../../support/server/seed';
+import {setUpServer} from '../../support/server/server';
 import {
   readLedgerSummary,
   settleAndChargeOrder,
   settleOrder,
-} from '../../support/settlement';
+} from '../../support/server/settlement';
 
 const SHORT_TIMEOUT_MS = 50;
 

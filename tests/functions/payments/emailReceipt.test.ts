@@ -1,11 +1,15 @@
 import {retryPendingMail} from '../../../functions/src/mail/outbox';
 import {emailReceipt} from '../../../functions/src/payments/emailReceipt';
 import {buildOperator} from '../../support/builders/fleet';
-import {expectRefusal} from '../../support/expectRefusal';
-import {seedCard, seedCoupon, seedWalletCredit} from '../../support/payments';
-import {seedUser} from '../../support/seed';
-import {setUpServer} from '../../support/server';
-import {settleAndChargeOrder} from '../../support/settlement';
+import {
+  seedCard,
+  seedCoupon,
+  seedWalletCredit,
+} from '../../support/server/payments';
+import {expectRefusal} from '../../support/server/refusals';
+import {seedUser} from '../../support/server/seed';
+import {setUpServer} from '../../support/server/server';
+import {settleAndChargeOrder} from '../../support/server/settlement';
 
 const server = setUpServer();
 

@@ -13,11 +13,11 @@ import {
   seedCard,
   seedCoupon,
   seedWalletCredit,
-} from '../../support/payments';
-import {retryOnContention} from '../../support/retryOnContention';
-import {seedUser} from '../../support/seed';
-import {startServer, type TestServer} from '../../support/server';
-import {sendPendingRefunds, settleOrder} from '../../support/settlement';
+} from '../../support/server/payments';
+import {retryOnContention} from '../../support/server/retryOnContention';
+import {seedUser} from '../../support/server/seed';
+import {startServer, type TestServer} from '../../support/server/server';
+import {sendPendingRefunds, settleOrder} from '../../support/server/settlement';
 
 const USER_COUNT = 8;
 const CHECKOUTS_PER_USER = 3;

@@ -1,18 +1,18 @@
 import {DAY_MS, SECOND_MS} from '../../../domain/time';
-import {loadUser} from '../../../functions/src/core/users';
+import {loadUser} from '../../../functions/src/data/users';
 import {retryPendingMail} from '../../../functions/src/mail/outbox';
 import {hasOpenPayment} from '../../../functions/src/payments/hasOpenPayment';
 import {payOutstandingBalance} from '../../../functions/src/payments/payOutstandingBalance';
 import {reconcilePayments} from '../../../functions/src/payments/reconcilePayments';
-import {expectRefusal} from '../../support/expectRefusal';
 import {
   expectMoneyInvariants,
   seedCard,
   TEST_CARDS,
-} from '../../support/payments';
-import {seedUser} from '../../support/seed';
-import {setUpServer} from '../../support/server';
-import {settleAndChargeOrder} from '../../support/settlement';
+} from '../../support/server/payments';
+import {expectRefusal} from '../../support/server/refusals';
+import {seedUser} from '../../support/server/seed';
+import {setUpServer} from '../../support/server/server';
+import {settleAndChargeOrder} from '../../support/server/settlement';
 
 const server = setUpServer();
 
@@ -63,14 +63,16 @@ describe('a declined ride', () => {
       'We couldn’t charge $4.00 for a ride with Test Fleet. Insufficient funds.';
 
     await retryPendingMail(server.dependencies);
-    const alerts = await server.firestore
+    const notifications = await server.firestore
       .collection('users/rider/notifications')
       .get();
 
     expect(server.smtp.messages).toMatchObject([
       {text: expect.stringContaining(expectedText)},
     ]);
-    expect(alerts.docs.map(alert => alert.get('body'))).toEqual([expectedText]);
+    expect(
+      notifications.docs.map(notification => notification.get('body')),
+    ).toEqual([expectedText]);
   });
 
   it('is counted once when it is declined again', async () => {

@@ -1,21 +1,21 @@
 import {PLATFORM_PAY_TEST_TOKEN} from '../../../dev/fakes/fakePlatformPay';
 import {enterTestCard} from '../../../dev/seed/addTestCard';
 import {loadRequiredDocument} from '../../../functions/src/core/firestore';
-import {loadUser} from '../../../functions/src/core/users';
-import {erasePayments} from '../../../functions/src/payments/erasePayments';
-import {verifyDefaultPaymentMethod} from '../../../functions/src/payments/paymentMethods';
 import {
   getPaymentMethodsRef,
   getPaymentsRef,
-} from '../../../functions/src/payments/references';
+} from '../../../functions/src/data/payments';
+import {getOpenRideRef} from '../../../functions/src/data/rides';
+import {loadUser} from '../../../functions/src/data/users';
+import {erasePayments} from '../../../functions/src/payments/erasePayments';
+import {verifyDefaultPaymentMethod} from '../../../functions/src/payments/paymentMethods';
 import {removePaymentMethod} from '../../../functions/src/payments/removePaymentMethod';
 import {savePaymentMethod} from '../../../functions/src/payments/savePaymentMethod';
-import {getOpenRideRef} from '../../../functions/src/rides/references';
-import {expectRefusal} from '../../support/expectRefusal';
-import {seedCard, TEST_CARDS} from '../../support/payments';
-import {seedUser} from '../../support/seed';
-import {setUpServer} from '../../support/server';
-import {settleAndChargeOrder} from '../../support/settlement';
+import {seedCard, TEST_CARDS} from '../../support/server/payments';
+import {expectRefusal} from '../../support/server/refusals';
+import {seedUser} from '../../support/server/seed';
+import {setUpServer} from '../../support/server/server';
+import {settleAndChargeOrder} from '../../support/server/settlement';
 
 const server = setUpServer();
 

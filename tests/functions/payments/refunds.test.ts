@@ -1,4 +1,4 @@
-import {loadUser} from '../../../functions/src/core/users';
+import {loadUser} from '../../../functions/src/data/users';
 import {
   refundReceiptInFull,
   refundReceiptInPart,
@@ -9,16 +9,16 @@ import {
   seedCard,
   seedCoupon,
   seedWalletCredit,
-} from '../../support/payments';
-import {seedUser} from '../../support/seed';
-import {setUpServer} from '../../support/server';
+} from '../../support/server/payments';
+import {seedUser} from '../../support/server/seed';
+import {setUpServer} from '../../support/server/server';
 import {
   readLedgerSummary,
   readReceipt,
   sendPendingRefunds,
   settleAndChargeOrder,
   settleOrder,
-} from '../../support/settlement';
+} from '../../support/server/settlement';
 
 const server = setUpServer();
 

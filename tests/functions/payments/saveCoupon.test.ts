@@ -1,13 +1,13 @@
 import {randomUUID} from 'node:crypto';
 import {HOUR_MS} from '../../../domain/time';
 import {parseCallableInput} from '../../../functions/src/core/callable';
-import {getUserCouponsRef} from '../../../functions/src/payments/references';
+import {getUserCouponsRef} from '../../../functions/src/data/payments';
 import {saveCoupon} from '../../../functions/src/payments/saveCoupon';
-import {expectRefusal} from '../../support/expectRefusal';
-import {publishCoupon, seedCoupon} from '../../support/payments';
-import {seedUser} from '../../support/seed';
-import {INITIAL_TIME_MS, setUpServer} from '../../support/server';
-import {settleOrder} from '../../support/settlement';
+import {publishCoupon, seedCoupon} from '../../support/server/payments';
+import {expectRefusal} from '../../support/server/refusals';
+import {seedUser} from '../../support/server/seed';
+import {INITIAL_TIME_MS, setUpServer} from '../../support/server/server';
+import {settleOrder} from '../../support/server/settlement';
 
 const server = setUpServer();
 

@@ -7,15 +7,15 @@ import {
   seedCard,
   seedCoupon,
   seedWalletCredit,
-} from '../../support/payments';
-import {seedUser} from '../../support/seed';
-import {INITIAL_TIME_MS, setUpServer} from '../../support/server';
+} from '../../support/server/payments';
+import {seedUser} from '../../support/server/seed';
+import {INITIAL_TIME_MS, setUpServer} from '../../support/server/server';
 import {
   readLedgerSummary,
   readReceipt,
   settleAndChargeOrder,
   settleOrder,
-} from '../../support/settlement';
+} from '../../support/server/settlement';
 
 const server = setUpServer();
 

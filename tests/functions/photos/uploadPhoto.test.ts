@@ -2,15 +2,15 @@ import {randomBytes} from 'node:crypto';
 import sharp from 'sharp';
 import type {PhotoKind} from '../../../domain/schemas/photo';
 import {checkRateLimit} from '../../../functions/src/core/rateLimit';
-import {erasePhotos} from '../../../functions/src/photos/erasePhotos';
 import {
   getPhotoRef,
   loadUploadedPhotoPath,
-} from '../../../functions/src/photos/photoReferences';
+} from '../../../functions/src/data/photos';
+import {erasePhotos} from '../../../functions/src/photos/erasePhotos';
 import {uploadPhoto} from '../../../functions/src/photos/uploadPhoto';
-import {expectRefusal} from '../../support/expectRefusal';
-import {seedUser} from '../../support/seed';
-import {setUpServer} from '../../support/server';
+import {expectRefusal} from '../../support/server/refusals';
+import {seedUser} from '../../support/server/seed';
+import {setUpServer} from '../../support/server/server';
 
 const server = setUpServer();
 

@@ -1,14 +1,17 @@
-import {HALF_DAY_PERIOD} from '../../support/bookedRides';
+import {HALF_DAY_PERIOD} from '../../support/server/bookedRides';
 import {
   bookBikes,
   buildBikeList,
   seedBookingFixture,
-} from '../../support/bookings';
-import {expectRefusal} from '../../support/expectRefusal';
-import {requestReservation, RESERVABLE_FLEET} from '../../support/reservations';
-import {requestRide} from '../../support/rides';
-import {seedRiderWithCard, setMinute} from '../../support/rideScenario';
-import {setUpServer} from '../../support/server';
+} from '../../support/server/bookings';
+import {expectRefusal} from '../../support/server/refusals';
+import {
+  requestReservation,
+  RESERVABLE_FLEET,
+} from '../../support/server/reservations';
+import {requestRide} from '../../support/server/rides';
+import {seedRiderWithCard, setMinute} from '../../support/server/rideScenario';
+import {setUpServer} from '../../support/server/server';
 
 const server = setUpServer();
 const firstBike = {bikeId: 'bike-00001'};

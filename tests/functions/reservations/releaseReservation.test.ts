@@ -1,22 +1,22 @@
 import {deleteAccount} from '../../../functions/src/account/deleteAccount';
 import {eraseAccount} from '../../../functions/src/account/eraseAccount';
-import {cancelReservation} from '../../../functions/src/reservations/cancelReservation';
-import {expectRefusal} from '../../support/expectRefusal';
+import {cancelReservation} from '../../../functions/src/rides/reservations/cancelReservation';
+import {expectRefusal} from '../../support/server/refusals';
 import {
   flagDefaultBikeForMaintenance,
   loadRiderReservation,
   requestReservation,
   RESERVABLE_FLEET,
-} from '../../support/reservations';
-import {requestRide} from '../../support/rides';
+} from '../../support/server/reservations';
+import {requestRide} from '../../support/server/rides';
 import {
   loadDefaultBike,
   SECOND_BIKE,
   seedRiderWithCard,
   seedRideScenario,
   setMinute,
-} from '../../support/rideScenario';
-import {setUpServer} from '../../support/server';
+} from '../../support/server/rideScenario';
+import {setUpServer} from '../../support/server/server';
 
 const server = setUpServer();
 let reservationId: string;

@@ -1,12 +1,12 @@
-import {cancelReservation} from '../../../functions/src/reservations/cancelReservation';
-import {expectRefusal} from '../../support/expectRefusal';
-import {seedCard, TEST_CARDS} from '../../support/payments';
+import {cancelReservation} from '../../../functions/src/rides/reservations/cancelReservation';
+import {seedCard, TEST_CARDS} from '../../support/server/payments';
+import {expectRefusal} from '../../support/server/refusals';
 import {
   loadRiderReservation,
   requestReservation,
   RESERVABLE_FLEET,
-} from '../../support/reservations';
-import {requestRide} from '../../support/rides';
+} from '../../support/server/reservations';
+import {requestRide} from '../../support/server/rides';
 import {
   collectChargedCents,
   loadDefaultBike,
@@ -14,9 +14,9 @@ import {
   seedRiderWithCard,
   seedRideScenario,
   setMinute,
-} from '../../support/rideScenario';
-import {seedFleet, seedUser} from '../../support/seed';
-import {setUpServer} from '../../support/server';
+} from '../../support/server/rideScenario';
+import {seedFleet, seedUser} from '../../support/server/seed';
+import {setUpServer} from '../../support/server/server';
 
 const server = setUpServer();
 

@@ -17,14 +17,14 @@ import {
   deliverRequest,
   END_REQUEST,
   type RidePhone,
-} from '../../support/ridePhone';
-import {DEFAULT_BIKE_KEY, loadRide} from '../../support/rides';
+} from '../../support/app/ridePhone';
+import {DEFAULT_BIKE_KEY, loadRide} from '../../support/server/rides';
 import {
   collectChargedCents,
   getDefaultLock,
   seedRideScenario,
-} from '../../support/rideScenario';
-import {startServer, type TestServer} from '../../support/server';
+} from '../../support/server/rideScenario';
+import {startServer, type TestServer} from '../../support/server/server';
 
 const SEED = 20270510;
 const RUN_COUNT = 25;

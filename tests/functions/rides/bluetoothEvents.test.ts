@@ -1,15 +1,15 @@
 import {DEMO_CITY_CENTER} from '../../../dev/seed/demoCityCenter';
 import {HOUR_MS} from '../../../domain/time';
-import {getPhotoRef} from '../../../functions/src/photos/photoReferences';
+import {getPhotoRef} from '../../../functions/src/data/photos';
 import {reconcileRides} from '../../../functions/src/rides/reconcileRides';
-import {expectRefusal} from '../../support/expectRefusal';
+import {expectRefusal} from '../../support/server/refusals';
 import {
   loadRide,
   requestRide,
   sendCommand,
   startActiveRide,
   submitEvent,
-} from '../../support/rides';
+} from '../../support/server/rides';
 import {
   collectChargedCents,
   getDefaultLock,
@@ -19,8 +19,8 @@ import {
   seedRiderWithCard,
   seedRideScenario,
   setMinute,
-} from '../../support/rideScenario';
-import {INITIAL_TIME_MS, setUpServer} from '../../support/server';
+} from '../../support/server/rideScenario';
+import {INITIAL_TIME_MS, setUpServer} from '../../support/server/server';
 
 const server = setUpServer();
 

@@ -1,9 +1,12 @@
-import {getBikesRef} from '../../../functions/src/core/fleets';
+import {getBikesRef} from '../../../functions/src/data/fleets';
 import {rideMessages} from '../../../src/constants/refusalMessages/rides';
-import {requestRide} from '../../support/rides';
-import {seedRiderWithCard, seedRideScenario} from '../../support/rideScenario';
-import {seedFleet} from '../../support/seed';
-import {setUpServer} from '../../support/server';
+import {requestRide} from '../../support/server/rides';
+import {
+  seedRiderWithCard,
+  seedRideScenario,
+} from '../../support/server/rideScenario';
+import {seedFleet} from '../../support/server/seed';
+import {setUpServer} from '../../support/server/server';
 
 const server = setUpServer();
 

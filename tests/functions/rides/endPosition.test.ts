@@ -1,11 +1,11 @@
-import {expectRefusal} from '../../support/expectRefusal';
+import {expectRefusal} from '../../support/server/refusals';
 import {
   endRide,
   requestRide,
   sendCommand,
   startActiveRide,
   submitEvent,
-} from '../../support/rides';
+} from '../../support/server/rides';
 import {
   getDefaultLock,
   getPositionEast,
@@ -13,9 +13,9 @@ import {
   operateOverBluetooth,
   seedRideScenario,
   setMinute,
-} from '../../support/rideScenario';
-import {setUpServer} from '../../support/server';
-import {readReceipt} from '../../support/settlement';
+} from '../../support/server/rideScenario';
+import {setUpServer} from '../../support/server/server';
+import {readReceipt} from '../../support/server/settlement';
 
 const server = setUpServer();
 

@@ -1,16 +1,16 @@
 import {rideReviewSection} from '../../../dev/operator/sections/rideReviews';
 import {SECOND_MS} from '../../../domain/time';
-import {getUserCouponsRef} from '../../../functions/src/payments/references';
+import {getUserCouponsRef} from '../../../functions/src/data/payments';
 import {reconcileRides} from '../../../functions/src/rides/reconcileRides';
 import {buildBike} from '../../support/builders/fleet';
-import {expectRefusal} from '../../support/expectRefusal';
-import {seedCoupon} from '../../support/payments';
+import {seedCoupon} from '../../support/server/payments';
+import {expectRefusal} from '../../support/server/refusals';
 import {
   requestRide,
   sendCommand,
   startActiveRide,
   submitEvent,
-} from '../../support/rides';
+} from '../../support/server/rides';
 import {
   collectChargedCents,
   getDefaultLock,
@@ -19,8 +19,8 @@ import {
   SECOND_BIKE,
   seedRideScenario,
   setMinute,
-} from '../../support/rideScenario';
-import {setUpServer} from '../../support/server';
+} from '../../support/server/rideScenario';
+import {setUpServer} from '../../support/server/server';
 
 const server = setUpServer();
 

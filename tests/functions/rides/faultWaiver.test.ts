@@ -1,31 +1,31 @@
 import type {EndDetails, Ride} from '../../../domain/schemas/ride';
-import {getUserCouponsRef} from '../../../functions/src/payments/references';
+import {getUserCouponsRef} from '../../../functions/src/data/payments';
 import {reconcileRides} from '../../../functions/src/rides/reconcileRides';
 import {getProblemReportsRef} from '../../../functions/src/support/problemReports';
-import {expectRefusal} from '../../support/expectRefusal';
 import {
   expectMoneyInvariants,
   finishPendingPayments,
   seedCoupon,
   seedWalletCredit,
-} from '../../support/payments';
+} from '../../support/server/payments';
+import {expectRefusal} from '../../support/server/refusals';
 import {
   endRide,
   loadRide,
   requestRide,
   startActiveRide,
   submitEvent,
-} from '../../support/rides';
+} from '../../support/server/rides';
 import {
   collectChargedCents,
   getPositionEast,
   operateOverBluetooth,
   seedRideScenario,
   setMinute,
-} from '../../support/rideScenario';
-import {seedFleet} from '../../support/seed';
-import {setUpServer} from '../../support/server';
-import {readReceipt} from '../../support/settlement';
+} from '../../support/server/rideScenario';
+import {seedFleet} from '../../support/server/seed';
+import {setUpServer} from '../../support/server/server';
+import {readReceipt} from '../../support/server/settlement';
 
 const server = setUpServer();
 

@@ -1,9 +1,9 @@
 import type {CommandEvent} from '../../../domain/callables/rides';
-import {COMMAND_LIFETIME_MS} from '../../../domain/lockProtocol';
-import {getBikeRef} from '../../../functions/src/core/fleets';
+import {COMMAND_LIFETIME_MS} from '../../../domain/lock/lockProtocol';
+import {getBikeRef} from '../../../functions/src/data/fleets';
 import {buildBike} from '../../support/builders/fleet';
 import {buildEndDetails} from '../../support/builders/ride';
-import {expectRefusal} from '../../support/expectRefusal';
+import {expectRefusal} from '../../support/server/refusals';
 import {
   endRide,
   loadRide,
@@ -11,7 +11,7 @@ import {
   sendCommand,
   startActiveRide,
   submitEvent,
-} from '../../support/rides';
+} from '../../support/server/rides';
 import {
   collectChargedCents,
   getDefaultLock,
@@ -19,9 +19,9 @@ import {
   loadDefaultBike,
   seedRideScenario,
   setMinute,
-} from '../../support/rideScenario';
-import {seedFleet} from '../../support/seed';
-import {setUpServer} from '../../support/server';
+} from '../../support/server/rideScenario';
+import {seedFleet} from '../../support/server/seed';
+import {setUpServer} from '../../support/server/server';
 
 const server = setUpServer();
 

@@ -5,7 +5,7 @@ import {
   requestRide,
   sendCommand,
   startActiveRide,
-} from '../../support/rides';
+} from '../../support/server/rides';
 import {
   collectChargedCents,
   getDefaultLock,
@@ -13,8 +13,8 @@ import {
   operateOverBluetooth,
   seedRideScenario,
   setMinute,
-} from '../../support/rideScenario';
-import {setUpServer} from '../../support/server';
+} from '../../support/server/rideScenario';
+import {setUpServer} from '../../support/server/server';
 
 const server = setUpServer();
 

@@ -1,5 +1,5 @@
 import {rideReviewSection} from '../../../dev/operator/sections/rideReviews';
-import {loadRide, requestRide, submitEvent} from '../../support/rides';
+import {loadRide, requestRide, submitEvent} from '../../support/server/rides';
 import {
   collectChargedCents,
   getDefaultLock,
@@ -7,8 +7,8 @@ import {
   operateOverBluetooth,
   seedRideScenario,
   setMinute,
-} from '../../support/rideScenario';
-import {setUpServer} from '../../support/server';
+} from '../../support/server/rideScenario';
+import {setUpServer} from '../../support/server/server';
 
 const server = setUpServer();
 

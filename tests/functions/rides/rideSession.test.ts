@@ -1,17 +1,17 @@
 import {DEMO_CITY_CENTER} from '../../../dev/seed/demoCityCenter';
 import {
-  offsetPosition,
   convertGeoJsonToGeofence,
-} from '../../../domain/geofence';
+  offsetPosition,
+} from '../../../domain/geo/geofence';
 import {getRideSession} from '../../../functions/src/rides/getRideSession';
-import {expectRefusal} from '../../support/expectRefusal';
-import {requestRide} from '../../support/rides';
+import {expectRefusal} from '../../support/server/refusals';
+import {requestRide} from '../../support/server/rides';
 import {
   createDistantAreas,
   seedRideScenario,
   setMinute,
-} from '../../support/rideScenario';
-import {setUpServer} from '../../support/server';
+} from '../../support/server/rideScenario';
+import {setUpServer} from '../../support/server/server';
 
 const server = setUpServer();
 

@@ -1,11 +1,10 @@
 import {
   getOperatorRef,
   getPricingRef,
-} from '../../../functions/src/core/fleets';
-import {createLocationShare} from '../../../functions/src/locationShares/createLocationShare';
-import {getLocationSharesRef} from '../../../functions/src/locationShares/locationShares';
+} from '../../../functions/src/data/fleets';
 import {eraseRides} from '../../../functions/src/rides/eraseRides';
-import {expectRefusal} from '../../support/expectRefusal';
+import {createLocationShare} from '../../../functions/src/rides/locationShares/createLocationShare';
+import {getLocationSharesRef} from '../../../functions/src/rides/locationShares/locationShares';
 import {
   expectMoneyInvariants,
   finishPendingPayments,
@@ -13,7 +12,8 @@ import {
   seedCoupon,
   seedWalletCredit,
   TEST_CARDS,
-} from '../../support/payments';
+} from '../../support/server/payments';
+import {expectRefusal} from '../../support/server/refusals';
 import {
   endRide,
   loadRide,
@@ -21,16 +21,16 @@ import {
   sendCommand,
   startActiveRide,
   submitEvent,
-} from '../../support/rides';
+} from '../../support/server/rides';
 import {
   collectChargedCents,
   operateOverBluetooth,
   seedRideScenario,
   setMinute,
-} from '../../support/rideScenario';
-import {seedFleet, seedUser} from '../../support/seed';
-import {setUpServer} from '../../support/server';
-import {readReceipt} from '../../support/settlement';
+} from '../../support/server/rideScenario';
+import {seedFleet, seedUser} from '../../support/server/seed';
+import {setUpServer} from '../../support/server/server';
+import {readReceipt} from '../../support/server/settlement';
 
 const server = setUpServer();
 
@@ -111,14 +111,14 @@ it('ends the ride when the card is declined, and blocks the next start', async (
   await expectRefusal(requestRide(server), 'balance_outstanding');
 });
 
-it('alerts the rider with the total and a link to the receipt', async () => {
+it('notifies the rider with the total and a link to the receipt', async () => {
   const ride = await completeTenMinuteRide();
 
   const {docs} = await server.firestore
     .collection('users/rider/notifications')
     .get();
 
-  expect(docs.map(alert => alert.data())).toMatchObject([
+  expect(docs.map(notification => notification.data())).toMatchObject([
     {
       body: 'Test Fleet, bike 04217: $4.00.',
       target: {kind: 'receipt', id: ride.id},

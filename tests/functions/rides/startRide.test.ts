@@ -1,14 +1,18 @@
-import {getUserRef} from '../../../functions/src/core/users';
-import {getPhotoRef} from '../../../functions/src/photos/photoReferences';
-import {getRidesRef} from '../../../functions/src/rides/references';
-import {expectRefusal} from '../../support/expectRefusal';
-import {seedCard, setProcessorFault, TEST_CARDS} from '../../support/payments';
+import {getPhotoRef} from '../../../functions/src/data/photos';
+import {getRidesRef} from '../../../functions/src/data/rides';
+import {getUserRef} from '../../../functions/src/data/users';
+import {
+  seedCard,
+  setProcessorFault,
+  TEST_CARDS,
+} from '../../support/server/payments';
+import {expectRefusal} from '../../support/server/refusals';
 import {
   endRide,
   requestRide,
   sendCommand,
   startActiveRide,
-} from '../../support/rides';
+} from '../../support/server/rides';
 import {
   collectChargedCents,
   loadDefaultBike,
@@ -17,8 +21,8 @@ import {
   seedRiderWithCard,
   seedRideScenario,
   setMinute,
-} from '../../support/rideScenario';
-import {setUpServer} from '../../support/server';
+} from '../../support/server/rideScenario';
+import {setUpServer} from '../../support/server/server';
 
 const server = setUpServer();
 

@@ -6,13 +6,13 @@ import {assertNoUnsettledRide} from '../../../functions/src/rides/assertNoUnsett
 import {reconcileRides} from '../../../functions/src/rides/reconcileRides';
 import {getTicketsRef} from '../../../functions/src/support/tickets';
 import {buildEndDetails} from '../../support/builders/ride';
-import {expectRefusal} from '../../support/expectRefusal';
+import {expectRefusal} from '../../support/server/refusals';
 import {
   endRide,
   loadRide,
   startActiveRide,
   submitEvent,
-} from '../../support/rides';
+} from '../../support/server/rides';
 import {
   collectChargedCents,
   getDefaultLock,
@@ -20,8 +20,8 @@ import {
   SECOND_BIKE,
   seedRideScenario,
   setMinute,
-} from '../../support/rideScenario';
-import {INITIAL_TIME_MS, setUpServer} from '../../support/server';
+} from '../../support/server/rideScenario';
+import {INITIAL_TIME_MS, setUpServer} from '../../support/server/server';
 
 const server = setUpServer();
 

@@ -5,29 +5,29 @@ import {
 import {eraseSupportData} from '../../../functions/src/support/eraseSupportData';
 import {forwardProblemReport} from '../../../functions/src/support/forwardProblemReport';
 import {submitFeedback} from '../../../functions/src/support/submitFeedback';
-import {seedFleet, seedUser} from '../../support/seed';
-import {setUpServer} from '../../support/server';
+import {seedFleet, seedUser} from '../../support/server/seed';
+import {setUpServer} from '../../support/server/server';
 import {
-  readAlerts,
   readFeedback,
   readMessages,
+  readNotifications,
   readReports,
   readTickets,
-  seedAlert,
   seedEndedRide,
+  seedNotification,
   sendReport,
   sendTicket,
-} from '../../support/supportRequests';
+} from '../../support/server/supportRequests';
 
 const server = setUpServer();
 
-it("deletes the user's tickets, reports, feedback, mail and alerts", async () => {
+it("deletes the user's tickets, reports, feedback, mail and notifications", async () => {
   const {dependencies, firestore} = server;
   await Promise.all([
     seedUser(server),
     seedFleet(server),
     seedEndedRide(server),
-    seedAlert(server),
+    seedNotification(server),
   ]);
   const ticketId = await sendTicket(server);
   await forwardProblemReport(dependencies, await sendReport(server));
@@ -44,7 +44,7 @@ it("deletes the user's tickets, reports, feedback, mail and alerts", async () =>
   expect(await readMessages(server, ticketId)).toEqual([]);
   expect(await readReports(server)).toEqual([]);
   expect(await readFeedback(server)).toEqual([]);
-  expect(await readAlerts(server)).toEqual([]);
+  expect(await readNotifications(server)).toEqual([]);
   expect((await getOutgoingMailRef(firestore).get()).size).toBe(0);
 });
 
@@ -57,13 +57,13 @@ it("keeps another user's ticket", async () => {
   expect(await readTickets(server)).toMatchObject([{userId: 'other'}]);
 });
 
-it("deletes only those of another user's alerts that mention the user", async () => {
-  await seedAlert(server, {id: 'mentioning', mentionedUserId: 'other'});
-  await seedAlert(server, {id: 'unrelated'});
+it("deletes only those of another user's notifications that mention the user", async () => {
+  await seedNotification(server, {id: 'mentioning', mentionedUserId: 'other'});
+  await seedNotification(server, {id: 'unrelated'});
 
   await eraseSupportData(server.dependencies, 'other', 'other@example.com');
 
-  expect(await readAlerts(server)).toMatchObject([{id: 'unrelated'}]);
+  expect(await readNotifications(server)).toMatchObject([{id: 'unrelated'}]);
 });
 
 it('deletes undelivered mail that another user addressed to the user', async () => {

@@ -1,14 +1,14 @@
 import {HOUR_MS} from '../../../domain/time';
-import {expectRefusal} from '../../support/expectRefusal';
-import {seedFleet, seedUser} from '../../support/seed';
-import {setUpServer} from '../../support/server';
+import {expectRefusal} from '../../support/server/refusals';
+import {seedFleet, seedUser} from '../../support/server/seed';
+import {setUpServer} from '../../support/server/server';
 import {
   readMessages,
   readTickets,
   sendMessage,
   sendReport,
   sendTicket,
-} from '../../support/supportRequests';
+} from '../../support/server/supportRequests';
 
 const OVERSIZED_TEXT = 'a'.repeat(2001);
 

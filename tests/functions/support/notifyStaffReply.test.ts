@@ -2,15 +2,15 @@ import {MINUTE_MS} from '../../../domain/time';
 import {retryPendingMail} from '../../../functions/src/mail/outbox';
 import {notifyStaffReply} from '../../../functions/src/support/notifyStaffReply';
 import {getTicketsRef} from '../../../functions/src/support/tickets';
-import {seedUser} from '../../support/seed';
-import {INITIAL_TIME_MS, setUpServer} from '../../support/server';
+import {seedUser} from '../../support/server/seed';
+import {INITIAL_TIME_MS, setUpServer} from '../../support/server/server';
 import {
-  readAlerts,
   readMessages,
+  readNotifications,
   readTickets,
   sendMessage,
   sendTicket,
-} from '../../support/supportRequests';
+} from '../../support/server/supportRequests';
 
 const REPLIED_AT = INITIAL_TIME_MS + MINUTE_MS;
 
@@ -44,12 +44,12 @@ it('marks the ticket as answered', async () => {
   ]);
 });
 
-it('writes an alert that opens the ticket', async () => {
+it('writes a notification that opens the ticket', async () => {
   const id = await seedAnsweredTicket();
 
   await runTrigger(id);
 
-  expect(await readAlerts(server)).toMatchObject([
+  expect(await readNotifications(server)).toMatchObject([
     {title: 'Support replied', target: {kind: 'ticket', id}, readAt: null},
   ]);
 });
@@ -68,14 +68,14 @@ it('emails the reply once when the trigger fires twice', async () => {
   ]);
 });
 
-it('emails without an alert when the support category is off', async () => {
+it('emails without a notification when the support category is off', async () => {
   await seedUser(server, {
     notifPrefs: {ride: true, booking: true, promotions: true, support: false},
   });
 
   await runTrigger(await seedAnsweredTicket());
 
-  expect(await readAlerts(server)).toEqual([]);
+  expect(await readNotifications(server)).toEqual([]);
   expect(server.smtp.messages).toHaveLength(1);
 });
 
@@ -85,7 +85,7 @@ it("ignores the rider's own message", async () => {
 
   await runTrigger(ticketId, message.id);
 
-  expect(await readAlerts(server)).toEqual([]);
+  expect(await readNotifications(server)).toEqual([]);
 });
 
 it('leaves the ticket open when the rider wrote after the reply', async () => {

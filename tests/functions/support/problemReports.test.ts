@@ -1,7 +1,7 @@
 import bikePhoto from '../../../dev/fakes/photos/bike.json';
 import type {PhotoKind} from '../../../domain/schemas/photo';
 import {HOUR_MS, MINUTE_MS} from '../../../domain/time';
-import {getOperatorSettingsRef} from '../../../functions/src/core/fleets';
+import {getOperatorSettingsRef} from '../../../functions/src/data/fleets';
 import {retryPendingMail} from '../../../functions/src/mail/outbox';
 import {uploadPhoto} from '../../../functions/src/photos/uploadPhoto';
 import {
@@ -10,15 +10,15 @@ import {
 } from '../../../functions/src/support/forwardProblemReport';
 import {notifyReportResolved} from '../../../functions/src/support/notifyReportResolved';
 import {getProblemReportsRef} from '../../../functions/src/support/problemReports';
-import {expectRefusal} from '../../support/expectRefusal';
-import {seedFleet, seedFleetAccess, seedUser} from '../../support/seed';
-import {INITIAL_TIME_MS, setUpServer} from '../../support/server';
+import {expectRefusal} from '../../support/server/refusals';
+import {seedFleet, seedFleetAccess, seedUser} from '../../support/server/seed';
+import {INITIAL_TIME_MS, setUpServer} from '../../support/server/server';
 import {
   OPERATOR_EMAIL,
-  readAlerts,
+  readNotifications,
   readReports,
   sendReport,
-} from '../../support/supportRequests';
+} from '../../support/server/supportRequests';
 
 const server = setUpServer();
 
@@ -220,24 +220,24 @@ describe("after SMTP has rejected the operator's address", () => {
 });
 
 describe('notifyReportResolved', () => {
-  it('alerts the rider once when the trigger fires twice', async () => {
+  it('notifies the rider once when the trigger fires twice', async () => {
     const id = await sendReport(server);
     await resolveReport(id);
 
     server.clock.advanceTime(MINUTE_MS);
     await notifyReportResolved(server.dependencies, id);
 
-    expect(await readAlerts(server)).toMatchObject([
+    expect(await readNotifications(server)).toMatchObject([
       {target: {kind: 'report', id}, createdAt: INITIAL_TIME_MS},
     ]);
   });
 
-  it('does not alert for a report that was only forwarded', async () => {
+  it('does not notify for a report that was only forwarded', async () => {
     const reportId = await sendReport(server);
     await runForwarding(reportId);
 
     await notifyReportResolved(server.dependencies, reportId);
 
-    expect(await readAlerts(server)).toEqual([]);
+    expect(await readNotifications(server)).toEqual([]);
   });
 });

@@ -1,13 +1,13 @@
 import {parseCallableInput} from '../../../functions/src/core/callable';
 import {submitFeedback} from '../../../functions/src/support/submitFeedback';
-import {expectRefusal} from '../../support/expectRefusal';
-import {seedUser} from '../../support/seed';
-import {setUpServer} from '../../support/server';
+import {expectRefusal} from '../../support/server/refusals';
+import {seedUser} from '../../support/server/seed';
+import {setUpServer} from '../../support/server/server';
 import {
   readFeedback,
   readReports,
   seedEndedRide,
-} from '../../support/supportRequests';
+} from '../../support/server/supportRequests';
 
 const server = setUpServer();
 

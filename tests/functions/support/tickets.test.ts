@@ -1,15 +1,15 @@
 import {MINUTE_MS} from '../../../domain/time';
 import {getTicketsRef} from '../../../functions/src/support/tickets';
-import {expectRefusal} from '../../support/expectRefusal';
-import {seedUser} from '../../support/seed';
-import {INITIAL_TIME_MS, setUpServer} from '../../support/server';
+import {expectRefusal} from '../../support/server/refusals';
+import {seedUser} from '../../support/server/seed';
+import {INITIAL_TIME_MS, setUpServer} from '../../support/server/server';
 import {
   readMessages,
   readTickets,
   seedEndedRide,
   sendMessage,
   sendTicket,
-} from '../../support/supportRequests';
+} from '../../support/server/supportRequests';
 
 const server = setUpServer();
 

@@ -1,4 +1,4 @@
-import {createBookingDocument} from '../../../domain/booking';
+import {createBookingDocument} from '../../../domain/booking/booking';
 import type {BookingDraft} from '../../../domain/callables/bookings';
 import type {Booking} from '../../../domain/schemas/booking';
 import {buildOperator} from './fleet';

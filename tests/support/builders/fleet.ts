@@ -1,6 +1,6 @@
 import {createRectangle} from '../../../dev/seed/createGeofence';
 import {DEMO_CITY_CENTER} from '../../../dev/seed/demoCityCenter';
-import {encodeCell, getParkingAreaCells} from '../../../domain/cells';
+import {encodeCell, getParkingAreaCells} from '../../../domain/geo/cells';
 import type {
   Bike,
   Fleet,

@@ -1,7 +1,7 @@
 import {DEMO_CITY_CENTER} from '../../../dev/seed/demoCityCenter';
+import {createRideDocument} from '../../../domain/ride/rideDocument';
 import type {LockAcknowledgement} from '../../../domain/schemas/lock';
 import type {EndDetails, Ride} from '../../../domain/schemas/ride';
-import {createRideDocument} from '../../../domain/rideDocument';
 import {buildBike, buildFleet, buildOperator, buildPricing} from './fleet';
 
 export const RIDE_STARTED_AT = Date.parse('2027-05-10T08:00:00Z');

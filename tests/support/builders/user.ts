@@ -1,8 +1,8 @@
-import type {User} from '../../../domain/schemas/user';
 import {
   createUserDocument,
   CURRENT_AGREEMENT_VERSION,
-} from '../../../domain/user';
+} from '../../../domain/account/user';
+import type {User} from '../../../domain/schemas/user';
 
 const CREATED_AT = Date.parse('2027-01-01T00:00:00Z');
 

@@ -1,5 +1,5 @@
 import {exitOnSignal} from '../../../dev/backend/processes';
-import {startBackendIfNeeded} from '../startBackendIfNeeded';
+import {startBackendIfNeeded} from './startBackendIfNeeded';
 
 export default async function startTestBackend(): Promise<void> {
   exitOnSignal();

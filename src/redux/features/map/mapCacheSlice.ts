@@ -1,5 +1,5 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import type {FleetListing} from '../../../../domain/fleetListing';
+import type {FleetListing} from '../../../../domain/fleet/fleetListing';
 import type {
   Bike,
   BikeKey,

@@ -1,4 +1,4 @@
-import {createOfflineStore} from '../../../../tests/support/offlineStore';
+import {createOfflineStore} from '../../../../tests/support/app/offlineStore';
 import {callFunction} from '../../api/requests';
 import {userDataCleared} from '../../persistence';
 import {

@@ -1,4 +1,4 @@
-import {getUsablePosition} from '../../../../domain/rideEnd';
+import {getUsablePosition} from '../../../../domain/ride/rideEnd';
 import type {EndDetails} from '../../../../domain/schemas/ride';
 import type {AppThunk} from '../../store';
 

@@ -1,19 +1,19 @@
 import type {CommandEvent} from '../../../../domain/callables/rides';
-import {
-  getWaivedEndBlocker,
-  type WaivedEndBlocker,
-} from '../../../../domain/faultWaiver';
-import {classifyEndLocation} from '../../../../domain/geofence';
+import {classifyEndLocation} from '../../../../domain/geo/geofence';
 import {
   COMMAND_LIFETIME_MS,
   createLockRequest,
   getUnlockFailureReason,
-} from '../../../../domain/lockProtocol';
+} from '../../../../domain/lock/lockProtocol';
+import {
+  getWaivedEndBlocker,
+  type WaivedEndBlocker,
+} from '../../../../domain/ride/faultWaiver';
 import {
   type EndBlocker,
   getEndBlocker,
   omitOutdatedPosition,
-} from '../../../../domain/rideEnd';
+} from '../../../../domain/ride/rideEnd';
 import {
   type LockCommand,
   type LockError,

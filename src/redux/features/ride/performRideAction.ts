@@ -1,5 +1,5 @@
 import {v4 as createUuid} from 'uuid';
-import {canPerformAction} from '../../../../domain/rideState';
+import {canPerformAction} from '../../../../domain/ride/rideState';
 import type {LockError, LockTransport} from '../../../../domain/schemas/lock';
 import {SECOND_MS} from '../../../../domain/time';
 import type {AppThunk} from '../../store';

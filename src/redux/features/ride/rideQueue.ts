@@ -1,6 +1,9 @@
 import {v4 as createUuid} from 'uuid';
-import {getWaivedEndDeadline} from '../../../../domain/faultWaiver';
-import {canPerformAction, getEventAction} from '../../../../domain/rideState';
+import {getWaivedEndDeadline} from '../../../../domain/ride/faultWaiver';
+import {
+  canPerformAction,
+  getEventAction,
+} from '../../../../domain/ride/rideState';
 import type {RideEvent} from '../../../../domain/schemas/ride';
 import {
   convertToRequestFailure,

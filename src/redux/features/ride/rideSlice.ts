@@ -1,5 +1,5 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import type {RideEventAction} from '../../../../domain/rideState';
+import type {RideEventAction} from '../../../../domain/ride/rideState';
 import type {Ride, RideEvent} from '../../../../domain/schemas/ride';
 import type {RequestFailure} from '../../api/requestFailure';
 

@@ -1,10 +1,10 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {decideFaultWaiver} from '../../../../domain/faultWaiver';
+import {decideFaultWaiver} from '../../../../domain/ride/faultWaiver';
 import {
   applyRideEvent,
   canPerformAction,
   isRideOpen,
-} from '../../../../domain/rideState';
+} from '../../../../domain/ride/rideState';
 import type {Ride, RideGeometry} from '../../../../domain/schemas/ride';
 import type {RootState} from '../../store';
 import type {RideAttempt} from './rideAttemptSlice';

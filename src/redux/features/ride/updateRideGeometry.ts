@@ -1,4 +1,4 @@
-import {getSurroundingCells} from '../../../../domain/rideGeometry';
+import {getSurroundingCells} from '../../../../domain/ride/rideGeometry';
 import {loadParkingAreas} from '../../api/ridesApi';
 import type {AppThunk} from '../../store';
 import {rideGeometryReceived} from './rideGeometrySlice';

@@ -1,9 +1,9 @@
-import {formatWindowEnd} from '../../../../domain/bookingFormat';
+import {formatWindowEnd} from '../../../../domain/booking/bookingFormat';
 import type {BookingQuote} from '../../../../domain/callables/bookings';
-import {formatInstant} from '../../../../domain/format';
+import {formatInstant} from '../../../../domain/localization/format';
 import type {BookingTerms} from '../../../../domain/schemas/booking';
-import {Card} from '../../../components/Card';
-import {Text} from '../../../components/Text';
+import {Card} from '../../../components/layout/Card';
+import {Text} from '../../../components/layout/Text';
 import {useBookingTime} from '../../../hooks/bookings/useBookingTime';
 import {useMoneyFormat} from '../../../hooks/useMoneyFormat';
 

@@ -1,6 +1,6 @@
 import type {BookingQuote} from '../../../../domain/callables/bookings';
-import {Banner} from '../../../components/Banner';
-import {Button} from '../../../components/Button';
+import {Button} from '../../../components/controls/Button';
+import {Banner} from '../../../components/feedback/Banner';
 import {getFailureMessage} from '../../../constants/refusalMessages';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useMoneyFormat} from '../../../hooks/useMoneyFormat';

@@ -1,7 +1,7 @@
-import {getBookingLine} from '../../../../domain/bookingFormat';
+import {getCheckoutRows} from '../../../../domain/billing/receiptRows';
+import {getBookingLine} from '../../../../domain/booking/bookingFormat';
 import type {BookingQuote} from '../../../../domain/callables/bookings';
-import {getCheckoutRows} from '../../../../domain/receiptRows';
-import {CheckoutPanel} from '../../../components/CheckoutPanel';
+import {CheckoutPanel} from '../../../components/layout/CheckoutPanel';
 import {useUser} from '../../../hooks/useUser';
 import {PayAtUnlockNote} from '../PayAtUnlockNote';
 

@@ -2,18 +2,18 @@ import {
   getInviteBlocker,
   getUnlockBlocker,
   isBookingMember,
-} from '../../../../domain/booking';
+} from '../../../../domain/booking/booking';
 import type {Booking} from '../../../../domain/schemas/booking';
-import {AsyncContent} from '../../../components/AsyncContent';
-import {EmptyState} from '../../../components/EmptyState';
-import {Screen} from '../../../components/Screen';
-import {Text} from '../../../components/Text';
+import {AsyncContent} from '../../../components/feedback/AsyncContent';
+import {EmptyState} from '../../../components/feedback/EmptyState';
+import {Screen} from '../../../components/layout/Screen';
+import {Text} from '../../../components/layout/Text';
 import {useBookingDetail} from '../../../hooks/bookings/useBookingDetail';
 import {BookingSummary} from '../BookingSummary';
 import {getBookingBadge} from '../getBookingBadge';
 import {BookingStatusBanner} from './BookingStatusBanner';
 import {CancelBookingButton} from './CancelBookingButton';
-import {FailedUnlockNotice} from './FailedUnlockNotice';
+import {FailedUnlockBanner} from './FailedUnlockBanner';
 import {InviteButtons} from './InviteButtons';
 import {PaymentSection} from './PaymentSection';
 import {RidersSection} from './RidersSection';
@@ -41,7 +41,7 @@ export function BookingDetailScreen() {
               />
             )}
             {isOrganizer && (
-              <FailedUnlockNotice booking={booking} nowMs={nowMs} />
+              <FailedUnlockBanner booking={booking} nowMs={nowMs} />
             )}
             <BookingSummary
               terms={booking}

@@ -1,8 +1,8 @@
-import {getUnlockBlocker} from '../../../../domain/booking';
-import {formatWindowEnd} from '../../../../domain/bookingFormat';
+import {getUnlockBlocker} from '../../../../domain/booking/booking';
+import {formatWindowEnd} from '../../../../domain/booking/bookingFormat';
 import type {Booking} from '../../../../domain/schemas/booking';
 import type {Receipt} from '../../../../domain/schemas/receipt';
-import {Banner} from '../../../components/Banner';
+import {Banner} from '../../../components/feedback/Banner';
 import {getFailureMessage} from '../../../constants/refusalMessages';
 import {useReminderPermission} from '../../../hooks/bookings/useReminderPermission';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';

@@ -1,8 +1,8 @@
-import {getCancellationRule} from '../../../../domain/booking';
+import {getCancellationRule} from '../../../../domain/booking/booking';
 import type {Booking} from '../../../../domain/schemas/booking';
 import type {Receipt} from '../../../../domain/schemas/receipt';
-import {Button} from '../../../components/Button';
-import {Dialog} from '../../../components/Dialog';
+import {Button} from '../../../components/controls/Button';
+import {Dialog} from '../../../components/feedback/Dialog';
 import {useCancelBooking} from '../../../hooks/bookings/useCancelBooking';
 import {RefundRows} from './RefundRows';
 

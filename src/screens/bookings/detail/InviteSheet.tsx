@@ -1,5 +1,5 @@
-import {Button} from '../../../components/Button';
-import {Sheet} from '../../../components/Sheet';
+import {Button} from '../../../components/controls/Button';
+import {Sheet} from '../../../components/layout/Sheet';
 import {useInviteForm} from '../../../hooks/bookings/useInviteForm';
 import {RiderEmailsField} from '../RiderEmailsField';
 

@@ -1,10 +1,10 @@
-import {getInviteBlocker} from '../../../../domain/booking';
-import {getCheckoutRows} from '../../../../domain/receiptRows';
+import {getCheckoutRows} from '../../../../domain/billing/receiptRows';
+import {getInviteBlocker} from '../../../../domain/booking/booking';
 import type {Booking} from '../../../../domain/schemas/booking';
 import type {Receipt} from '../../../../domain/schemas/receipt';
-import {Banner} from '../../../components/Banner';
-import {CheckoutPanel} from '../../../components/CheckoutPanel';
-import {SectionTitle} from '../../../components/SectionTitle';
+import {Banner} from '../../../components/feedback/Banner';
+import {CheckoutPanel} from '../../../components/layout/CheckoutPanel';
+import {SectionTitle} from '../../../components/layout/SectionTitle';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {ScreenName} from '../../../routes/screenName';
 import {PayAtUnlockNote} from '../PayAtUnlockNote';

@@ -1,6 +1,6 @@
-import {getRefundableAmounts} from '../../../../domain/receipt';
+import {getRefundableAmounts} from '../../../../domain/billing/receipt';
 import type {Receipt} from '../../../../domain/schemas/receipt';
-import {DetailRow} from '../../../components/DetailRow';
+import {DetailRow} from '../../../components/layout/DetailRow';
 import {useMoneyFormat} from '../../../hooks/useMoneyFormat';
 
 interface RefundRowsProps {

@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 import type {BookingRider} from '../../../../domain/schemas/booking';
-import {Badge, type BadgeProps} from '../../../components/Badge';
-import {Button} from '../../../components/Button';
-import {Card} from '../../../components/Card';
-import {Text} from '../../../components/Text';
+import {Button} from '../../../components/controls/Button';
+import {Badge, type BadgeProps} from '../../../components/feedback/Badge';
+import {Card} from '../../../components/layout/Card';
+import {Text} from '../../../components/layout/Text';
 import {spacing} from '../../../constants/theme';
 
 const BADGES: Record<BookingRider['inviteState'], BadgeProps> = {

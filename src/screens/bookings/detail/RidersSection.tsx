@@ -1,10 +1,10 @@
 import {useState} from 'react';
-import {getInviteBlocker} from '../../../../domain/booking';
-import {formatCount} from '../../../../domain/format';
+import {getInviteBlocker} from '../../../../domain/booking/booking';
+import {formatCount} from '../../../../domain/localization/format';
 import type {Booking, BookingRider} from '../../../../domain/schemas/booking';
-import {Dialog} from '../../../components/Dialog';
-import {SectionTitle} from '../../../components/SectionTitle';
-import {Text} from '../../../components/Text';
+import {Dialog} from '../../../components/feedback/Dialog';
+import {SectionTitle} from '../../../components/layout/SectionTitle';
+import {Text} from '../../../components/layout/Text';
 import {useBookingRiders} from '../../../hooks/bookings/useBookingRiders';
 import {InviteSheet} from './InviteSheet';
 import {RiderRow} from './RiderRow';

@@ -2,7 +2,7 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import {StyleSheet, View} from 'react-native';
 import type {Booking} from '../../../../domain/schemas/booking';
-import {Button} from '../../../components/Button';
+import {Button} from '../../../components/controls/Button';
 import {spacing} from '../../../constants/theme';
 import {useTabNavigation} from '../../../hooks/useAppNavigation';
 import {ScreenName} from '../../../routes/screenName';

@@ -1,10 +1,10 @@
 import Lock from 'lucide-react-native/icons/lock';
 import {useController} from 'react-hook-form';
-import {formatBikeType} from '../../../../domain/format';
+import {formatBikeType} from '../../../../domain/localization/format';
 import type {BikeType, Fleet} from '../../../../domain/schemas/fleet';
-import {BIKE_TYPE_ICONS} from '../../../components/BikeTypeIcon';
-import {Chip} from '../../../components/Chip';
-import {SectionTitle} from '../../../components/SectionTitle';
+import {Chip} from '../../../components/controls/Chip';
+import {BIKE_TYPE_ICONS} from '../../../components/illustrations/BikeTypeIcon';
+import {SectionTitle} from '../../../components/layout/SectionTitle';
 import type {BookingFormControl} from '../../../hooks/bookings/useNewBooking';
 import {ChipRow} from './ChipRow';
 

@@ -3,8 +3,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {Calendar, type CalendarProps} from 'react-native-calendars';
-import {isChoosingEndDate} from '../../../../domain/bookingForms';
-import {addDays, getDayCount} from '../../../../domain/bookingWindow';
+import {isChoosingEndDate} from '../../../../domain/booking/bookingForms';
+import {addDays, getDayCount} from '../../../../domain/booking/bookingWindow';
 import {MAX_BOOKING_DAY_COUNT} from '../../../../domain/limits';
 import type {BookingPeriod} from '../../../../domain/schemas/booking';
 import {

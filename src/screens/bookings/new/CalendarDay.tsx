@@ -1,9 +1,9 @@
 import type {ComponentProps} from 'react';
 import {StyleSheet} from 'react-native';
 import type {CalendarProps} from 'react-native-calendars';
-import {formatInstant} from '../../../../domain/format';
-import {Text} from '../../../components/Text';
-import {Touchable} from '../../../components/Touchable';
+import {formatInstant} from '../../../../domain/localization/format';
+import {Touchable} from '../../../components/controls/Touchable';
+import {Text} from '../../../components/layout/Text';
 import {colors, opacities, radii} from '../../../constants/theme';
 
 type CalendarDayProps = ComponentProps<

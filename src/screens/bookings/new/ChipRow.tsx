@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {ChipGroup} from '../../../components/ChipGroup';
+import {ChipGroup} from '../../../components/controls/ChipGroup';
 import {spacing} from '../../../constants/theme';
 
 interface ChipRowProps {

@@ -1,8 +1,8 @@
 import {useController} from 'react-hook-form';
 import {MAX_BOOKING_QUANTITY} from '../../../../domain/limits';
-import {Card} from '../../../components/Card';
-import {SectionTitle} from '../../../components/SectionTitle';
-import {Stepper} from '../../../components/Stepper';
+import {Stepper} from '../../../components/forms/Stepper';
+import {Card} from '../../../components/layout/Card';
+import {SectionTitle} from '../../../components/layout/SectionTitle';
 import type {BookingFormControl} from '../../../hooks/bookings/useNewBooking';
 import {RiderEmailsField} from '../RiderEmailsField';
 

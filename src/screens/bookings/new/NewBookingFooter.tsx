@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
-import {Button} from '../../../components/Button';
-import {FieldError} from '../../../components/FieldError';
-import {Text} from '../../../components/Text';
+import {Button} from '../../../components/controls/Button';
+import {FieldError} from '../../../components/forms/FieldError';
+import {Text} from '../../../components/layout/Text';
 import {spacing} from '../../../constants/theme';
 import type {BookingAvailability} from '../../../hooks/bookings/useAvailability';
 import {useMoneyFormat} from '../../../hooks/useMoneyFormat';

@@ -1,8 +1,8 @@
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import {useController} from 'react-hook-form';
-import {OptionCard} from '../../../components/OptionCard';
-import {SectionTitle} from '../../../components/SectionTitle';
+import {OptionCard} from '../../../components/controls/OptionCard';
+import {SectionTitle} from '../../../components/layout/SectionTitle';
 import type {BookingFormControl} from '../../../hooks/bookings/useNewBooking';
 
 const OPTIONS = [

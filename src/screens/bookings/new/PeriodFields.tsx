@@ -2,14 +2,14 @@ import {useController} from 'react-hook-form';
 import {
   changePeriodKind,
   selectPeriodDate,
-} from '../../../../domain/bookingForms';
+} from '../../../../domain/booking/bookingForms';
 import {
   getStartDateRange,
   HALF_DAY_HOURS,
-} from '../../../../domain/bookingWindow';
+} from '../../../../domain/booking/bookingWindow';
 import type {Fleet, Pricing} from '../../../../domain/schemas/fleet';
-import {OptionCard} from '../../../components/OptionCard';
-import {SectionTitle} from '../../../components/SectionTitle';
+import {OptionCard} from '../../../components/controls/OptionCard';
+import {SectionTitle} from '../../../components/layout/SectionTitle';
 import type {BookingFormControl} from '../../../hooks/bookings/useNewBooking';
 import {useMoneyFormat} from '../../../hooks/useMoneyFormat';
 import {BookingCalendar} from './BookingCalendar';

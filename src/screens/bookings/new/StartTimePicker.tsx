@@ -1,10 +1,10 @@
 import {Fragment, useMemo} from 'react';
-import {getHalfDayStartTimes} from '../../../../domain/bookingWindow';
+import {getHalfDayStartTimes} from '../../../../domain/booking/bookingWindow';
 import type {Fleet} from '../../../../domain/schemas/fleet';
-import {Banner} from '../../../components/Banner';
-import {Chip} from '../../../components/Chip';
-import {SectionTitle} from '../../../components/SectionTitle';
-import {Text} from '../../../components/Text';
+import {Chip} from '../../../components/controls/Chip';
+import {Banner} from '../../../components/feedback/Banner';
+import {SectionTitle} from '../../../components/layout/SectionTitle';
+import {Text} from '../../../components/layout/Text';
 import {ChipRow} from './ChipRow';
 
 const DAY_PARTS = [

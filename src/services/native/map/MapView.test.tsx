@@ -2,7 +2,7 @@ import {act, renderAsync, screen} from '@testing-library/react-native';
 import {createRef, type PropsWithChildren, type Ref} from 'react';
 import {AccessibilityInfo} from 'react-native';
 import GoogleMap, {Marker, Polygon} from 'react-native-maps';
-import {setPlatform} from '../../../../tests/support/native/system';
+import {setPlatform} from '../../../../tests/support/app/nativeSystem';
 import type {
   MapMarker,
   MapMarkerAppearance,

@@ -1,6 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import {StyleSheet, Text, View} from 'react-native';
-import {formatCount} from '../../../../domain/format';
+import {formatCount} from '../../../../domain/localization/format';
 import type {PinAppearance} from '../../../assets/markers/pinVariant';
 import {
   colors,

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import type {BikeType} from '../../../../domain/schemas/fleet';
-import {BIKE_TYPE_ICONS} from '../../../components/BikeTypeIcon';
+import {BIKE_TYPE_ICONS} from '../../../components/illustrations/BikeTypeIcon';
 import {colors} from '../../../constants/theme';
 
 const WIDTH = 64;

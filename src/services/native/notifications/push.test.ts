@@ -3,7 +3,7 @@ import type {UserNotification} from '../../../../domain/schemas/notification';
 import {
   flushPromises,
   setPlatform,
-} from '../../../../tests/support/native/system';
+} from '../../../../tests/support/app/nativeSystem';
 import type {PushService} from '../../push';
 import type {Unsubscribe} from '../../subscription';
 import {createNativePush} from './push';

@@ -3,7 +3,7 @@ import {
   flushPromises,
   setAppState,
   setPlatform,
-} from '../../../../tests/support/native/system';
+} from '../../../../tests/support/app/nativeSystem';
 import type {PermissionStatus} from '../../permissions';
 import {createNativeRideNotification} from './rideNotification';
 

@@ -5,7 +5,7 @@ import notifee, {
   AndroidVisibility,
   type Notification,
 } from 'react-native-notify-kit';
-import {formatInstant} from '../../../../domain/format';
+import {formatInstant} from '../../../../domain/localization/format';
 import {MINUTE_MS} from '../../../../domain/time';
 import type {PermissionService} from '../../permissions';
 import type {

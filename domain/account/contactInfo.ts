@@ -1,0 +1,43 @@
+import {
+  type CountryCode,
+  isSupportedCountry,
+  parsePhoneNumberFromString,
+} from 'libphonenumber-js/min';
+import {z} from 'zod';
+import {createNameSchema} from '../schemas/user';
+
+const MAX_PHONE_INPUT_LENGTH = 50;
+const INVALID_PHONE_MESSAGE =
+  'Enter a phone number with its country code, like +1 503 555 0142.';
+
+/** The output's `phone` is E.164 or null. A number without a country code is read in the region of `locale`. */
+export function createContactInfoSchema(locale: string) {
+  return z.object({
+    name: createNameSchema('Enter your name.'),
+    phone: z
+      .string()
+      .trim()
+      .max(MAX_PHONE_INPUT_LENGTH, INVALID_PHONE_MESSAGE)
+      .transform((text, context) => {
+        if (text === '') {
+          return null;
+        }
+        const phone = parsePhoneNumberFromString(text, getCountryCode(locale));
+        if (!phone?.isValid()) {
+          context.addIssue({code: 'custom', message: INVALID_PHONE_MESSAGE});
+          return z.NEVER;
+        }
+        return phone.format('E.164');
+      }),
+  });
+}
+
+/** "+15035550142" → "+1 503 555 0142". */
+export function formatPhone(phone: string): string {
+  return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
+}
+
+/** "zh-Hant-TW" → "TW". */
+function getCountryCode(locale: string): CountryCode | undefined {
+  return locale.split('-').find(subtag => isSupportedCountry(subtag));
+}

@@ -1,0 +1,77 @@
+import {formatBikeType, formatInstant} from '../localization/format';
+import type {Receipt} from '../schemas/receipt';
+import {sumCents} from './money';
+
+/** Bounds a query. An unpaid balance blocks new rides, so only a group booking leaves several. */
+export const MAX_OUTSTANDING_RECEIPT_COUNT = 25;
+
+export type ReceiptStatus =
+  | Receipt['paymentState']
+  | 'free'
+  | 'refund_pending'
+  | 'partly_refunded'
+  | 'refunded';
+
+export const RECEIPT_STATUS_LABELS: Record<ReceiptStatus, string> = {
+  pending: 'Processing',
+  paid: 'Paid',
+  declined: 'Declined',
+  cancelled: 'Cancelled',
+  free: 'No charge',
+  refund_pending: 'Refund on its way',
+  partly_refunded: 'Partly refunded',
+  refunded: 'Refunded',
+};
+
+/** The wallet and card amounts less their refunds, pending ones included. */
+export function getRefundableAmounts({
+  walletCents,
+  cardCents,
+  refunds,
+}: Receipt) {
+  return {
+    walletCents:
+      walletCents - sumCents(refunds.map(refund => refund.walletCents)),
+    cardCents: cardCents - sumCents(refunds.map(refund => refund.cardCents)),
+  };
+}
+
+export function getReceiptStatus(receipt: Receipt): ReceiptStatus {
+  const {paymentState, reversedAt, refunds, totalCents} = receipt;
+  if (paymentState !== 'paid') {
+    return reversedAt === null ? paymentState : 'cancelled';
+  }
+  if (totalCents === 0) {
+    return reversedAt === null ? 'free' : 'cancelled';
+  }
+  if (refunds.length === 0) {
+    return 'paid';
+  }
+  if (refunds.some(refund => refund.isPending)) {
+    return 'refund_pending';
+  }
+  const {walletCents, cardCents} = getRefundableAmounts(receipt);
+  return walletCents + cardCents === 0 ? 'refunded' : 'partly_refunded';
+}
+
+/** "Ride · E-bike 04217", or "Booking · E-bike". */
+export function formatTripKind({rideId, bookingId, trip}: Receipt): string {
+  const bikeType = formatBikeType(trip.bikeType);
+  return rideId === null
+    ? `Booking · ${bikeType}`
+    : `${bookingId === null ? 'Ride' : 'Booked ride'} · ${bikeType} ${trip.bikeCode}`;
+}
+
+/** "10 May 2027, 08:00 – 09:30" in fleet time; the end has its date when that differs. */
+export function formatTripPeriod({
+  startedAt,
+  endedAt,
+  timezone,
+}: Receipt['trip']): string {
+  const isSameDay =
+    formatInstant(startedAt, 'date', timezone) ===
+    formatInstant(endedAt, 'date', timezone);
+  const start = formatInstant(startedAt, 'dateTime', timezone);
+  const end = formatInstant(endedAt, isSameDay ? 'time' : 'dateTime', timezone);
+  return `${start} – ${end}`;
+}

@@ -1,0 +1,181 @@
+import {calculatePercentage} from '../billing/money';
+import type {
+  Booking,
+  BookingState,
+  BookingTerms,
+  BookingWindow,
+} from '../schemas/booking';
+import type {Pricing} from '../schemas/fleet';
+import type {User} from '../schemas/user';
+import {HOUR_MS} from '../time';
+
+/** How long before its window a booking's bikes are withheld from on-demand riders. */
+export const BIKE_HOLD_LEAD_MS = HOUR_MS;
+
+export function calculateBookingPrice(
+  pricing: Pick<Pricing, 'halfDayCents' | 'fullDayCents' | 'perExtraDayCents'>,
+  {kind, dayCount, quantity}: Pick<Booking, 'kind' | 'dayCount' | 'quantity'>,
+): number {
+  const centsPerBike = {
+    half_day: pricing.halfDayCents,
+    full_day: pricing.fullDayCents,
+    multi_day: pricing.fullDayCents + pricing.perExtraDayCents * (dayCount - 1),
+  };
+  return centsPerBike[kind] * quantity;
+}
+
+/** The total with tax and without coupons. */
+export function calculateMaxBookingTotal({
+  priceCents,
+  operator,
+}: BookingTerms): number {
+  return priceCents + calculatePercentage(priceCents, operator.taxRatePct);
+}
+
+/** The largest quantity that `bookings` hold at one instant of the window. */
+export function getPeakBookedQuantity(
+  bookings: (BookingWindow & {quantity: number})[],
+  {windowStart, windowEnd}: BookingWindow,
+): number {
+  const changes = bookings
+    .filter(
+      booking =>
+        booking.windowStart < windowEnd && booking.windowEnd > windowStart,
+    )
+    .flatMap(booking => [
+      {instant: booking.windowStart, delta: booking.quantity},
+      {instant: booking.windowEnd, delta: -booking.quantity},
+    ])
+    // At one instant, ends sort before starts, so adjacent windows do not overlap.
+    .sort(
+      (left, right) => left.instant - right.instant || left.delta - right.delta,
+    );
+  let bookedQuantity = 0;
+  let peakQuantity = 0;
+  for (const {delta} of changes) {
+    bookedQuantity += delta;
+    peakQuantity = Math.max(peakQuantity, bookedQuantity);
+  }
+  return peakQuantity;
+}
+
+/** A booking before its payment and its invites. */
+export function createBookingDocument(
+  id: string,
+  terms: BookingTerms,
+  organizer: Pick<User, 'id' | 'name'>,
+  nowMs: number,
+): Booking {
+  return {
+    ...terms,
+    id,
+    organizerId: organizer.id,
+    organizerName: organizer.name,
+    state: terms.payMode === 'prepaid' ? 'pending_payment' : 'confirmed',
+    declineReason: null,
+    isPaid: false,
+    riderUserIds: [organizer.id],
+    pendingUserIds: [],
+    openRideIds: [],
+    endedRideCount: 0,
+    hasFailedUnlock: false,
+    createdAt: nowMs,
+    closedAt: null,
+  };
+}
+
+export function isConfirmedOrActive(state: BookingState): boolean {
+  return state === 'confirmed' || state === 'active';
+}
+
+/** The stored state, except that a finished booking is `completed` before the scheduled job writes that state. */
+export function getBookingState(booking: Booking, nowMs: number): BookingState {
+  const isFinished =
+    isConfirmedOrActive(booking.state) &&
+    booking.windowEnd <= nowMs &&
+    booking.openRideIds.length === 0;
+  return isFinished ? 'completed' : booking.state;
+}
+
+/** True for the organizer and for each rider who accepted an invite. */
+export function isBookingMember(booking: Booking, userId: string): boolean {
+  return (
+    booking.riderUserIds.includes(userId) &&
+    !booking.pendingUserIds.includes(userId)
+  );
+}
+
+/** The organizer takes one of the bikes. */
+export function getMaxInviteCount({quantity}: {quantity: number}): number {
+  return quantity - 1;
+}
+
+/** Why no rider can be invited to `booking` or join it, or null. */
+export function getInviteBlocker(booking: Booking, nowMs: number) {
+  if (booking.state === 'cancelled') {
+    return 'booking_cancelled';
+  }
+  if (booking.state === 'completed' || booking.windowEnd <= nowMs) {
+    return 'booking_ended';
+  }
+  return booking.state === 'pending_payment' ? 'booking_payment_pending' : null;
+}
+
+/** Why no member can start a ride under `booking`, or null. */
+export function getUnlockBlocker(booking: Booking, nowMs: number) {
+  const inviteBlocker = getInviteBlocker(booking, nowMs);
+  if (inviteBlocker) {
+    return inviteBlocker;
+  }
+  if (nowMs < booking.windowStart) {
+    return 'booking_not_started';
+  }
+  return booking.openRideIds.length >= booking.quantity
+    ? 'booking_bikes_in_use'
+    : null;
+}
+
+/**
+ * True when `userId` could mistake an on-demand ride for one under `booking`: its window
+ * opens soon, or it is open and the user has not accepted the invite.
+ */
+export function isBookingImminent(
+  booking: Booking,
+  userId: string,
+  nowMs: number,
+): boolean {
+  if (getInviteBlocker(booking, nowMs)) {
+    return false;
+  }
+  return nowMs < booking.windowStart
+    ? booking.windowStart - nowMs <= BIKE_HOLD_LEAD_MS
+    : !isBookingMember(booking, userId);
+}
+
+type CancellationRule = 'allowed' | 'if_no_bike_available' | 'refused';
+
+/** A cancellation always refunds in full, so this is the whole refund policy. */
+export function getCancellationRule(
+  booking: Booking,
+  nowMs: number,
+): CancellationRule {
+  const hasRideBegun =
+    booking.openRideIds.length > 0 || booking.endedRideCount > 0;
+  const state = getBookingState(booking, nowMs);
+  if (state === 'cancelled' || hasRideBegun) {
+    return 'refused';
+  }
+  if (state === 'completed') {
+    // An at-unlock booking without a ride is refunded when it completes.
+    const isRefundDue =
+      booking.payMode === 'prepaid' && booking.hasFailedUnlock;
+    return isRefundDue ? 'allowed' : 'refused';
+  }
+  const isRefundable =
+    booking.payMode === 'at_unlock' ||
+    !booking.isPaid ||
+    booking.hasFailedUnlock;
+  return isRefundable || nowMs < booking.windowStart
+    ? 'allowed'
+    : 'if_no_bike_available';
+}

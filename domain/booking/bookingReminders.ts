@@ -1,0 +1,40 @@
+import type {Booking} from '../schemas/booking';
+import {HOUR_MS, MINUTE_MS} from '../time';
+import {isBookingMember, isConfirmedOrActive} from './booking';
+import {formatBookingWindow, formatWindowEnd} from './bookingFormat';
+
+/** iOS keeps 64 scheduled notifications for an app, and each booking has two. */
+const MAX_BOOKING_COUNT = 25;
+
+const HALF_DAY_LEAD_MS = {start: HOUR_MS, end: 30 * MINUTE_MS};
+/** Whole days start and end at midnight, so their reminders come in the evening. */
+const WHOLE_DAY_LEAD_MS = {start: 6 * HOUR_MS, end: 2 * HOUR_MS};
+
+/** `bookings` are ordered by `windowStart`. */
+export function getBookingReminders(bookings: Booking[], userId: string) {
+  return bookings
+    .filter(({state}) => isConfirmedOrActive(state))
+    .filter(booking => isBookingMember(booking, userId))
+    .slice(0, MAX_BOOKING_COUNT)
+    .flatMap(booking => {
+      const leadMs =
+        booking.kind === 'half_day' ? HALF_DAY_LEAD_MS : WHOLE_DAY_LEAD_MS;
+      const target = {kind: 'booking', id: booking.id} as const;
+      return [
+        {
+          id: `${booking.id}-start`,
+          title: 'Your booking is coming up',
+          body: `${booking.fleetName}: ${formatBookingWindow(booking)}.`,
+          target,
+          triggerAt: booking.windowStart - leadMs.start,
+        },
+        {
+          id: `${booking.id}-end`,
+          title: 'Your booking ends soon',
+          body: `End your ride by ${formatWindowEnd(booking)}. Later time is charged by the minute.`,
+          target,
+          triggerAt: booking.windowEnd - leadMs.end,
+        },
+      ];
+    });
+}

@@ -1,0 +1,46 @@
+import {getBounds, getDistance} from 'geolib';
+import type {Bounds, Position} from '../schemas/common';
+import {expandBounds} from './geofence';
+
+/** The square whose sides are `radiusMeters` from `center`. */
+export function createBounds(
+  {lat, lng}: Position,
+  radiusMeters: number,
+): Bounds {
+  return expandBounds(
+    {south: lat, west: lng, north: lat, east: lng},
+    radiusMeters,
+  );
+}
+
+export function getEnclosingBounds(positions: Position[]): Bounds {
+  const {minLat, minLng, maxLat, maxLng} = getBounds(positions);
+  return {south: minLat, west: minLng, north: maxLat, east: maxLng};
+}
+
+/** Null when `first` and `second` do not overlap. */
+export function intersectBounds(first: Bounds, second: Bounds): Bounds | null {
+  const south = Math.max(first.south, second.south);
+  const west = Math.max(first.west, second.west);
+  const north = Math.min(first.north, second.north);
+  const east = Math.min(first.east, second.east);
+  return south <= north && west <= east ? {south, west, north, east} : null;
+}
+
+/** 0 inside `bounds`. */
+export function getBoundsDistanceMeters(
+  position: Position,
+  {south, west, north, east}: Bounds,
+): number {
+  return getDistance(position, {
+    lat: Math.min(Math.max(position.lat, south), north),
+    lng: Math.min(Math.max(position.lng, west), east),
+  });
+}
+
+export function getBoundsDiagonalMeters(bounds: Bounds): number {
+  return getDistance(
+    {lat: bounds.south, lng: bounds.west},
+    {lat: bounds.north, lng: bounds.east},
+  );
+}

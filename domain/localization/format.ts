@@ -1,0 +1,68 @@
+import {moment} from '../moment';
+import type {BikeType} from '../schemas/fleet';
+
+// Rider-facing formats, shared by screens, receipts and mail.
+
+const BIKE_TYPE_LABELS: Record<BikeType, string> = {
+  ebike: 'E-bike',
+  bike: 'Bike',
+  cargo: 'Cargo bike',
+};
+
+const INSTANT_PATTERNS = {
+  time: 'HH:mm',
+  weekdayTime: 'ddd HH:mm',
+  day: 'ddd D MMM',
+  dayTime: 'ddd D MMM, HH:mm',
+  date: 'D MMM YYYY',
+  dateTime: 'D MMM YYYY, HH:mm',
+};
+
+// Constructing an Intl.NumberFormat is slow on Hermes, and lists format many amounts.
+const moneyFormatsByCurrency = new Map<string, Intl.NumberFormat>();
+
+/** 1500 → "$15.00"; -500 → "−$5.00". */
+export function formatMoney(cents: number, currency: string): string {
+  const format =
+    moneyFormatsByCurrency.get(currency) ??
+    new Intl.NumberFormat('en-US', {style: 'currency', currency});
+  moneyFormatsByCurrency.set(currency, format);
+  return `${cents < 0 ? '−' : ''}${format.format(Math.abs(cents) / 100)}`;
+}
+
+/** Formats in `timezone`, or in the device's time zone when it is omitted. */
+export function formatInstant(
+  instantMs: number,
+  pattern: keyof typeof INSTANT_PATTERNS,
+  timezone?: string,
+): string {
+  const instant = timezone ? moment.tz(instantMs, timezone) : moment(instantMs);
+  return instant.format(INSTANT_PATTERNS[pattern]);
+}
+
+/** "3 days ago". An instant after `nowMs` is treated as `nowMs`. */
+export function formatAge(instantMs: number, nowMs: number): string {
+  return moment(Math.min(instantMs, nowMs)).from(nowMs);
+}
+
+/** 84 → "80 m"; 2040 → "2.0 km". */
+export function formatDistance(distanceMeters: number): string {
+  const roundedMeters = Math.max(10, Math.round(distanceMeters / 10) * 10);
+  return roundedMeters < 1000
+    ? `${roundedMeters} m`
+    : `${(distanceMeters / 1000).toFixed(1)} km`;
+}
+
+/** (1, 'bike') → "1 bike"; (3, 'bike') → "3 bikes". */
+export function formatCount(count: number, singularNoun: string): string {
+  return `${count} ${singularNoun}${count === 1 ? '' : 's'}`;
+}
+
+export function formatBikeType(bikeType: BikeType): string {
+  return BIKE_TYPE_LABELS[bikeType];
+}
+
+/** ('ebike', '04217') → "E-bike 04217". */
+export function formatBikeName(bikeType: BikeType, bikeCode: string): string {
+  return `${formatBikeType(bikeType)} ${bikeCode}`;
+}

@@ -1,0 +1,40 @@
+import {encodeCell} from '../geo/cells';
+import type {Position} from '../schemas/common';
+import type {Bike} from '../schemas/fleet';
+import type {Ride} from '../schemas/ride';
+
+type BikeState = Pick<Bike, 'status' | 'lockState' | 'lat' | 'lng' | 'geohash'>;
+
+/** What other riders may see of the bike of `ride`: no position while it is with its rider. */
+export function getRideBikeState(ride: Ride): BikeState {
+  const {state, startPosition, endPosition} = ride;
+  if (ride.endReason === 'stuck_lock') {
+    return createBikeState('maintenance', 'unknown', endPosition);
+  }
+  if (ride.isLockReleased) {
+    const position = endPosition ?? (state === 'failed' ? startPosition : null);
+    return createBikeState('available', 'locked', position);
+  }
+  if (ride.sequenceNumber === 0) {
+    return createBikeState('reserved', 'locked', startPosition);
+  }
+  if (state === 'active') {
+    return createBikeState('in_use', 'unlocked', null);
+  }
+  const lockState = state === 'paused' ? 'locked' : 'unknown';
+  return createBikeState('reserved', lockState, null);
+}
+
+function createBikeState(
+  status: Bike['status'],
+  lockState: Bike['lockState'],
+  position: Position | null,
+): BikeState {
+  return {
+    status,
+    lockState,
+    lat: position && position.lat,
+    lng: position && position.lng,
+    geohash: position && encodeCell(position),
+  };
+}

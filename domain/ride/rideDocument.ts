@@ -1,0 +1,64 @@
+import {UNLOCK_TOKEN_LIFETIME_MS} from '../lock/lockProtocol';
+import type {Bike, Fleet, Operator, Pricing} from '../schemas/fleet';
+import type {Ride} from '../schemas/ride';
+
+interface RideOrigin extends Pick<Ride, 'id' | 'userId' | 'startPhotoUrl'> {
+  fleet: Fleet;
+  operator: Operator;
+  bike: Bike;
+  pricing: Pricing;
+  nowMs: number;
+}
+
+/** An on-demand ride as it stands before its lock opens. */
+export function createRideDocument({
+  fleet,
+  bike,
+  nowMs,
+  ...fields
+}: RideOrigin): Ride {
+  const {lat, lng} = bike;
+  const unlockTokenExpiresAt = nowMs + UNLOCK_TOKEN_LIFETIME_MS;
+  return {
+    ...fields,
+    payerUserId: fields.userId,
+    fleetId: fleet.id,
+    fleetName: fleet.name,
+    timezone: fleet.timezone,
+    bikeId: bike.id,
+    bikeCode: bike.qrCode,
+    bikeType: bike.type,
+    bleId: bike.bleId,
+    bookingId: null,
+    bookingWindowEnd: null,
+    outOfAreaFeeCents: fleet.outOfAreaFeeCents,
+    requiresPhotos: fleet.requiresPhotos,
+    state: 'unlocking',
+    revision: 0,
+    sequenceNumber: 0,
+    isLockReleased: false,
+    createdAt: nowMs,
+    unlockTokenExpiresAt,
+    startedAt: null,
+    endedAt: null,
+    pauses: [],
+    pausedSeconds: 0,
+    hasPauseWarning: false,
+    unlockMethod: null,
+    endPhotoUrl: null,
+    startPosition: lat === null || lng === null ? null : {lat, lng},
+    endPosition: null,
+    endParkingAreaId: null,
+    endReason: null,
+    failureReason: null,
+    ticketId: null,
+    faultWaiver: null,
+    faultCategory: null,
+    chargedFeeCents: 0,
+    totalCents: 0,
+    reviewReasons: [],
+    needsReview: false,
+    isSettlementHeld: false,
+    reconcileAt: unlockTokenExpiresAt,
+  };
+}

@@ -1,0 +1,28 @@
+import type {Ride} from '../schemas/ride';
+import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../time';
+import {getLastLockTimeMs} from './rideState';
+
+const RIDE_REMINDER_DELAY_MS = HOUR_MS;
+
+/** True from the moment the lock opens until the ride ends. */
+export function isRideUnderway(ride: Pick<Ride, 'state'> | null): boolean {
+  return ride?.state === 'active' || ride?.state === 'paused';
+}
+
+/** An hour after the last unlock, pause or resume, by the lock's clock. */
+export function getRideReminderTime(ride: Ride): number | null {
+  return isRideUnderway(ride)
+    ? getLastLockTimeMs(ride) + RIDE_REMINDER_DELAY_MS
+    : null;
+}
+
+/** 725_000 → "12:05"; 3_723_000 → "1:02:03". */
+export function formatTimer(durationMs: number): string {
+  const hours = Math.floor(durationMs / HOUR_MS);
+  const minutesAndSeconds = [MINUTE_MS, SECOND_MS]
+    .map(unitMs =>
+      String(Math.floor(durationMs / unitMs) % 60).padStart(2, '0'),
+    )
+    .join(':');
+  return hours > 0 ? `${hours}:${minutesAndSeconds}` : minutesAndSeconds;
+}

@@ -1,0 +1,55 @@
+import {hasSignedCurrentAgreement} from '../account/user';
+import {getBikeStatus} from '../fleet/bikeStatus';
+import {getOpeningStatus} from '../fleet/fleetHours';
+import type {Bike, Fleet} from '../schemas/fleet';
+import type {User} from '../schemas/user';
+
+/** Each value is also the reason of the server's refusal. */
+export type StartBlocker =
+  | 'bike_unavailable'
+  | 'fleet_closed'
+  | 'agreement_required'
+  | 'id_required'
+  | 'balance_outstanding'
+  | 'payment_method_required';
+
+export interface StartConditions {
+  user: User;
+  fleet: Pick<Fleet, 'hours' | 'timezone' | 'requiresId'>;
+  bike: Pick<Bike, 'status' | 'reservedUntil'>;
+  /** The organizer pays for a booked ride, so its rider needs no payment method. */
+  isBooked: boolean;
+  /** True when the reservation on `bike` is the user's own. */
+  isReservedByUser?: boolean;
+  nowMs: number;
+}
+
+/** The first unmet requirement. Those that the rider cannot resolve come first. */
+export function getStartBlocker({
+  user,
+  fleet,
+  bike,
+  isBooked,
+  isReservedByUser = false,
+  nowMs,
+}: StartConditions): StartBlocker | null {
+  if (!isReservedByUser && getBikeStatus(bike, nowMs) !== 'available') {
+    return 'bike_unavailable';
+  }
+  if (!getOpeningStatus(fleet, nowMs).isOpen) {
+    return 'fleet_closed';
+  }
+  if (!hasSignedCurrentAgreement(user)) {
+    return 'agreement_required';
+  }
+  if (fleet.requiresId && user.idStatus !== 'verified') {
+    return 'id_required';
+  }
+  if (user.outstandingBalanceCents > 0) {
+    return 'balance_outstanding';
+  }
+  if (!isBooked && user.defaultPaymentMethodId === null) {
+    return 'payment_method_required';
+  }
+  return null;
+}

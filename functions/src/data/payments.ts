@@ -1,0 +1,73 @@
+import type {Firestore} from 'firebase-admin/firestore';
+import {MAX_SAVED_COUPON_COUNT} from '../../../domain/billing/coupon';
+import {couponSchema, userCouponSchema} from '../../../domain/schemas/coupon';
+import {
+  cardRefundSchema,
+  ledgerEntrySchema,
+  paymentMethodSchema,
+  paymentSchema,
+} from '../../../domain/schemas/payment';
+import {receiptSchema} from '../../../domain/schemas/receipt';
+import {getTypedCollection} from '../core/firestore';
+
+export function getReceiptsRef(firestore: Firestore) {
+  return getTypedCollection(firestore, 'receipts', receiptSchema);
+}
+
+export function getReceiptRef(firestore: Firestore, receiptId: string) {
+  return getReceiptsRef(firestore).doc(receiptId);
+}
+
+export function getPaymentsRef(firestore: Firestore) {
+  return getTypedCollection(firestore, 'payments', paymentSchema);
+}
+
+export function getCardRefundsRef(firestore: Firestore) {
+  return getTypedCollection(firestore, 'cardRefunds', cardRefundSchema);
+}
+
+/** Untyped, because an invalid adjustment must be read in order to be rejected. */
+export function getAdjustmentRef(firestore: Firestore, adjustmentId: string) {
+  return firestore.collection('adjustments').doc(adjustmentId);
+}
+
+export function getPaymentMethodsRef(firestore: Firestore, userId: string) {
+  return getTypedCollection(
+    firestore,
+    `users/${userId}/paymentMethods`,
+    paymentMethodSchema,
+  );
+}
+
+export function getLedgerRef(firestore: Firestore, userId: string) {
+  return getTypedCollection(
+    firestore,
+    `users/${userId}/ledger`,
+    ledgerEntrySchema,
+  );
+}
+
+export function getCouponRef(firestore: Firestore, code: string) {
+  return getTypedCollection(firestore, 'coupons', couponSchema).doc(code);
+}
+
+export function getUserCouponsRef(firestore: Firestore, userId: string) {
+  return getTypedCollection(
+    firestore,
+    `users/${userId}/coupons`,
+    userCouponSchema,
+  );
+}
+
+/** The coupons that are unused, and unexpired at `instantMs`. */
+export function getUsableCouponsQuery(
+  firestore: Firestore,
+  userId: string,
+  instantMs: number,
+) {
+  return getUserCouponsRef(firestore, userId)
+    .where('state', '==', 'saved')
+    .where('validUntil', '>=', instantMs)
+    .orderBy('validUntil', 'desc')
+    .limit(MAX_SAVED_COUPON_COUNT);
+}

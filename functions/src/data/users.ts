@@ -1,0 +1,58 @@
+import type {Firestore, Transaction} from 'firebase-admin/firestore';
+import {
+  fleetAccessSchema,
+  type User,
+  userEmailSchema,
+  userSchema,
+} from '../../../domain/schemas/user';
+import {deriveDocumentId, getTypedCollection} from '../core/firestore';
+import {createRequestError} from '../core/requestError';
+
+export function getUsersRef(firestore: Firestore) {
+  return getTypedCollection(firestore, 'users', userSchema);
+}
+
+export function getUserRef(firestore: Firestore, userId: string) {
+  return getUsersRef(firestore).doc(userId);
+}
+
+/** `email` is trimmed and lower-cased, as `emailSchema` returns it. */
+export function getUserEmailRef(firestore: Firestore, email: string) {
+  return getTypedCollection(firestore, 'userEmails', userEmailSchema).doc(
+    deriveDocumentId(email),
+  );
+}
+
+export function getFleetAccessRef(
+  firestore: Firestore,
+  userId: string,
+  fleetId: string,
+) {
+  return getTypedCollection(
+    firestore,
+    `users/${userId}/fleetAccess`,
+    fleetAccessSchema,
+  ).doc(fleetId);
+}
+
+/** Throws `account_not_found`: an ID token outlives a deleted account by up to an hour. */
+export async function loadUser(
+  firestore: Firestore,
+  userId: string,
+  transaction?: Transaction,
+): Promise<User> {
+  const userRef = getUserRef(firestore, userId);
+  const user = (await (transaction?.get(userRef) ?? userRef.get())).data();
+  if (!user) {
+    throw createRequestError('account_not_found', `No user ${userId}`);
+  }
+  return user;
+}
+
+export async function findUserIdByEmail(
+  firestore: Firestore,
+  email: string,
+): Promise<string | null> {
+  const mapping = (await getUserEmailRef(firestore, email).get()).data();
+  return mapping?.userId ?? null;
+}

@@ -1,0 +1,128 @@
+import type {ReactNode} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {colors, radii, spacing} from '../../constants/theme';
+import {Button} from '../controls/Button';
+import {IconDisc} from '../illustrations/IconDisc';
+import {ModalContainer} from '../layout/ModalContainer';
+import {Text} from '../layout/Text';
+import {TONE_ICONS} from '../tones';
+import type {IconComponent} from '../types';
+import {useAnnouncement} from './useAnnouncement';
+
+interface DialogProps {
+  isVisible: boolean;
+  icon?: IconComponent;
+  title: string;
+  message?: string;
+  error?: string | null;
+  confirmLabel: string;
+  /** null hides the cancel button. */
+  cancelLabel?: string | null;
+  isDestructive?: boolean;
+  /** Rendered on white: use the `panel` text colours. */
+  children?: ReactNode;
+  onConfirm(): unknown;
+  onCancel(): void;
+  /** Called after the closing animation. */
+  onHidden?(): void;
+}
+
+export function Dialog({
+  isVisible,
+  isDestructive = false,
+  icon = TONE_ICONS[isDestructive ? 'warning' : 'info'],
+  title,
+  message,
+  error,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  children,
+  onConfirm,
+  onCancel,
+  onHidden,
+}: DialogProps) {
+  const insets = useSafeAreaInsets();
+  useAnnouncement(isVisible ? error : null);
+
+  return (
+    <ModalContainer
+      isVisible={isVisible}
+      position="center"
+      onClose={onCancel}
+      onHidden={onHidden}>
+      <View style={[styles.dialog, {marginBottom: insets.bottom + spacing.sm}]}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}>
+          <View style={styles.summary}>
+            <IconDisc
+              icon={icon}
+              size={64}
+              color={isDestructive ? 'panelError' : 'primary'}
+              backgroundColor={
+                isDestructive ? 'panelErrorSurface' : 'background'
+              }
+            />
+            <Text
+              role="heading"
+              variant="heading"
+              color="panelText"
+              align="center">
+              {title}
+            </Text>
+            {message ? (
+              <Text
+                color="panelTextSecondary"
+                align="center"
+                style={styles.message}>
+                {message}
+              </Text>
+            ) : null}
+          </View>
+          {children}
+          {error ? (
+            <Text
+              role="alert"
+              variant="bodyStrong"
+              color="panelError"
+              align="center">
+              {error}
+            </Text>
+          ) : null}
+          <View style={styles.buttons}>
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'panelDestructive' : 'primary'}
+              onPress={onConfirm}
+            />
+            {cancelLabel !== null && (
+              <Button
+                label={cancelLabel}
+                variant="panelSecondary"
+                onPress={onCancel}
+              />
+            )}
+          </View>
+        </ScrollView>
+      </View>
+    </ModalContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    flexShrink: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 360,
+    overflow: 'hidden',
+    borderRadius: radii.xl,
+    backgroundColor: colors.panel,
+  },
+  content: {gap: spacing.md, padding: spacing.lg},
+  summary: {alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xs},
+  message: {alignSelf: 'stretch'},
+  buttons: {gap: spacing.sm},
+});

@@ -1,0 +1,44 @@
+import {StyleSheet, View} from 'react-native';
+import {formatMoney} from '../../../domain/localization/format';
+import type {ReceiptLine} from '../../../domain/schemas/receipt';
+import {spacing} from '../../constants/theme';
+import {Text} from './Text';
+import {useIsLargeText} from './useIsLargeText';
+
+interface CheckoutRowProps {
+  row: ReceiptLine;
+  currency: string;
+}
+
+export function CheckoutRow({
+  row: {label, detail, cents},
+  currency,
+}: CheckoutRowProps) {
+  const isLargeText = useIsLargeText();
+
+  return (
+    <View accessible role="listitem">
+      <View style={!isLargeText && styles.line}>
+        <Text color="panelText" style={!isLargeText && styles.label}>
+          {label}
+        </Text>
+        <Text
+          variant="bodyStrong"
+          align="right"
+          color={cents < 0 ? 'panelSuccess' : 'panelText'}>
+          {formatMoney(cents, currency)}
+        </Text>
+      </View>
+      {detail ? (
+        <Text variant="caption" color="panelTextSecondary">
+          {detail}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {flexDirection: 'row', gap: spacing.md},
+  label: {flex: 1},
+});

@@ -1,0 +1,111 @@
+import X from 'lucide-react-native/icons/x';
+import type {ReactNode} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {colors, radii, spacing} from '../../constants/theme';
+import {IconButton} from '../controls/IconButton';
+import {ModalContainer} from './ModalContainer';
+import {Text} from './Text';
+import {useIsLargeText} from './useIsLargeText';
+
+interface SheetProps {
+  isVisible: boolean;
+  title: string;
+  subtitle?: string;
+  /** Rendered before the title, such as an `IconDisc`. */
+  leading?: ReactNode;
+  /** Pinned below the scrolling content; with large text, it scrolls too. */
+  footer?: ReactNode;
+  backdropOpacity?: number;
+  children?: ReactNode;
+  onClose(): void;
+  /** Called after the closing animation. iOS cannot present another modal or the camera before then. */
+  onHidden?(): void;
+}
+
+export function Sheet({
+  isVisible,
+  title,
+  subtitle,
+  leading,
+  footer,
+  backdropOpacity,
+  children,
+  onClose,
+  onHidden,
+}: SheetProps) {
+  const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
+
+  return (
+    <ModalContainer
+      isVisible={isVisible}
+      position="bottom"
+      backdropOpacity={backdropOpacity}
+      onClose={onClose}
+      onHidden={onHidden}>
+      <View style={[styles.sheet, {paddingBottom: insets.bottom + spacing.md}]}>
+        <View style={styles.header}>
+          {!isLargeText && leading}
+          <View style={styles.titles}>
+            <Text role="heading" variant="heading" maxFontSizeMultiplier={1.4}>
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text
+                variant="caption"
+                color="textSecondary"
+                maxFontSizeMultiplier={1.4}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          <IconButton
+            icon={X}
+            label="Close"
+            color="textSecondary"
+            onPress={onClose}
+          />
+        </View>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}>
+          {children}
+          {isLargeText && footer}
+        </ScrollView>
+        {footer && !isLargeText ? (
+          <View style={styles.footer}>{footer}</View>
+        ) : null}
+      </View>
+    </ModalContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.xl,
+    borderTopRightRadius: radii.xl,
+    backgroundColor: colors.surfaceSunken,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.sm,
+    paddingTop: spacing.md,
+    paddingLeft: spacing.gutter,
+  },
+  titles: {flex: 1},
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.xs,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
+  },
+});

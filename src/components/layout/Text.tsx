@@ -1,0 +1,43 @@
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
+import {
+  type ColorName,
+  colors,
+  type TextVariant,
+  typography,
+} from '../../constants/theme';
+
+// At 200%, a single word in these variants is wider than a 320-point screen.
+const MAX_FONT_SIZE_MULTIPLIERS: Partial<Record<TextVariant, number>> = {
+  title: 1.6,
+  largeTitle: 1.4,
+  timer: 1.15,
+};
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...textProps
+}: TextProps) {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIERS[variant]}
+      style={[
+        typography[variant],
+        {color: colors[color], textAlign: align},
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}

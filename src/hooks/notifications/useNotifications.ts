@@ -1,0 +1,36 @@
+import type {UserNotification} from '../../../domain/schemas/notification';
+import {
+  useListNotificationsInfiniteQuery,
+  useMarkAllNotificationsReadMutation,
+  useMarkNotificationsReadMutation,
+} from '../../redux/api/notificationsApi';
+import {linkReceived} from '../../redux/features/linkSlice';
+import {showFailureToast} from '../requestToasts';
+import {usePagedList} from '../usePagedList';
+import {useAppDispatch} from '../useStore';
+import {useUser} from '../useUser';
+import {useUnreadNotifications} from './useUnreadNotifications';
+
+export function useNotifications() {
+  const {id: userId} = useUser();
+  const dispatch = useAppDispatch();
+  const [markNotificationsRead] = useMarkNotificationsReadMutation();
+  const [markAllNotificationsRead] = useMarkAllNotificationsReadMutation();
+
+  return {
+    notifications: usePagedList(useListNotificationsInfiniteQuery(userId)),
+    hasUnreadNotifications: useUnreadNotifications().length > 0,
+    openNotification({id, readAt, target}: UserNotification) {
+      if (readAt === null) {
+        markNotificationsRead({userId, notificationIds: [id]});
+      }
+      dispatch(linkReceived(target));
+    },
+    async markAllNotificationsRead() {
+      const {error} = await markAllNotificationsRead(userId);
+      if (error) {
+        showFailureToast(error);
+      }
+    },
+  };
+}

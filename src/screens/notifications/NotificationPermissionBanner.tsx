@@ -1,0 +1,22 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import {Banner} from '../../components/feedback/Banner';
+import {usePermission} from '../../hooks/usePermission';
+
+export function NotificationPermissionBanner() {
+  const {status, enablePermission} = usePermission('notifications');
+  if (status === undefined || status === 'granted') {
+    return null;
+  }
+  return (
+    <Banner
+      tone="warning"
+      icon={BellOff}
+      title="Notifications are off"
+      message="Until you allow them, alerts show only inside the app."
+      action={{
+        label: status === 'blocked' ? 'Open Settings' : 'Allow notifications',
+        onPress: enablePermission,
+      }}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import Bluetooth from 'lucide-react-native/icons/bluetooth';
+import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
+import {Banner} from '../../components/feedback/Banner';
+import {getRideFailureMessage} from '../../constants/refusalMessages/rideActions';
+import type {LockAttemptControls} from '../../hooks/ride/useLockAttempt';
+import type {RideActionFailure} from '../../redux/features/ride/rideActionFailure';
+
+const BLUETOOTH_OFFER =
+  'Stand next to the bike and use Bluetooth. It works without signal.';
+
+const SIGNAL_TITLES: Partial<Record<RideActionFailure['reason'], string>> = {
+  no_connection: 'You’re offline',
+  no_reply: 'We couldn’t reach Anyspoke',
+};
+
+interface LockAttemptBannerProps {
+  lock: LockAttemptControls;
+}
+
+/** Why the lock has not answered, and what the rider can do. */
+export function LockAttemptBanner({lock}: LockAttemptBannerProps) {
+  const {attempt} = lock;
+  if (!attempt || (attempt.isPending && attempt.transport === 'ble')) {
+    return null;
+  }
+  const {failure, isBluetoothOffered} = attempt;
+  if (isBluetoothOffered && lock.isBluetoothDenied) {
+    return (
+      <Banner
+        tone="warning"
+        icon={BluetoothOff}
+        title="Bluetooth access is off"
+        message="Anyspoke uses Bluetooth only to reach the lock when the signal is weak. Allow it, or keep trying over the network."
+        action={{label: 'Open Settings', onPress: lock.openSettings}}
+      />
+    );
+  }
+  const title = failure
+    ? SIGNAL_TITLES[failure.reason]
+    : 'This is taking a while';
+  if (failure && !title) {
+    return <Banner tone="error" message={getRideFailureMessage(failure)} />;
+  }
+  return (
+    isBluetoothOffered && (
+      <Banner icon={Bluetooth} title={title} message={BLUETOOTH_OFFER} />
+    )
+  );
+}

@@ -1,0 +1,104 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Pause from 'lucide-react-native/icons/pause';
+import {StyleSheet, View} from 'react-native';
+import {formatBikeName} from '../../../../domain/localization/format';
+import {isRideUnderway} from '../../../../domain/ride/rideProgress';
+import {isRideOpen} from '../../../../domain/ride/rideState';
+import type {Ride} from '../../../../domain/schemas/ride';
+import {TabBarAccessory} from '../../../components/controls/TabBarAccessory';
+import {Touchable} from '../../../components/controls/Touchable';
+import {BIKE_TYPE_ICONS} from '../../../components/illustrations/BikeTypeIcon';
+import {IconDisc} from '../../../components/illustrations/IconDisc';
+import {Text} from '../../../components/layout/Text';
+import {colors, radii, shadows, sizes, spacing} from '../../../constants/theme';
+import {useLatestRide} from '../../../hooks/ride/useLatestRide';
+import {useRideQueue} from '../../../hooks/ride/useRideQueue';
+import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {ScreenName} from '../../../routes/screenName';
+import {RideCost} from './RideCost';
+import {RideTimer} from './RideTimer';
+
+const TITLES: Record<Ride['state'], string> = {
+  unlocking: 'Unlock pending',
+  active: 'Ride in progress',
+  paused: 'Ride paused',
+  ending: 'Last ride',
+  ended: 'Last ride',
+  failed: 'Last ride',
+};
+
+export function ActiveRideCard() {
+  const navigation = useAppNavigation();
+  const ride = useLatestRide();
+  const syncStatus = describeSyncStatus(useRideQueue());
+  if (!ride || (!isRideOpen(ride) && !syncStatus)) {
+    return null;
+  }
+  const {icon, text} = syncStatus ?? {
+    icon: ride.state === 'paused' ? Pause : BIKE_TYPE_ICONS[ride.bikeType],
+    text: formatBikeName(ride.bikeType, ride.bikeCode),
+  };
+
+  return (
+    <TabBarAccessory>
+      <Touchable
+        accessibilityHint="Opens your ride"
+        onPress={() => navigation.navigate(ScreenName.ActiveRide)}
+        style={styles.card}>
+        <IconDisc icon={icon} backgroundColor="background" size={40} />
+        <View style={styles.labels}>
+          <Text
+            variant="bodyStrong"
+            color="onPrimary"
+            maxFontSizeMultiplier={1.3}>
+            {TITLES[ride.state]}
+          </Text>
+          <Text
+            variant="caption"
+            color="onPrimary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}>
+            {text}
+          </Text>
+        </View>
+        {isRideUnderway(ride) ? (
+          <View style={styles.meter}>
+            <RideTimer ride={ride} variant="heading" color="onPrimary" />
+            <RideCost ride={ride} variant="captionStrong" color="onPrimary" />
+          </View>
+        ) : (
+          <ChevronRight color={colors.onPrimary} size={sizes.icon} />
+        )}
+      </Touchable>
+    </TabBarAccessory>
+  );
+}
+
+function describeSyncStatus({
+  queuedEvents,
+  rejectedEvents,
+}: ReturnType<typeof useRideQueue>) {
+  if (rejectedEvents.length > 0) {
+    return {icon: CircleAlert, text: 'A step wasn’t recorded'};
+  }
+  return queuedEvents.length > 0
+    ? {icon: CloudOff, text: 'Waiting to sync'}
+    : null;
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.sm,
+    paddingRight: spacing.md,
+    borderRadius: radii.lg,
+    backgroundColor: colors.primary,
+    boxShadow: shadows.floating,
+  },
+  labels: {flex: 1},
+  meter: {alignItems: 'flex-end'},
+});

@@ -1,0 +1,42 @@
+import {formatBikeName} from '../../../../domain/localization/format';
+import type {Ride} from '../../../../domain/schemas/ride';
+import {Button} from '../../../components/controls/Button';
+import {Confirmation} from '../../../components/feedback/Confirmation';
+import {Screen} from '../../../components/layout/Screen';
+import {describeRideEnd} from '../../../constants/rideEndMessages';
+import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {ScreenName} from '../../../routes/screenName';
+import {SyncBanners} from './SyncBanners';
+
+interface EndedRideViewProps {
+  ride: Ride;
+}
+
+export function EndedRideView({ride}: EndedRideViewProps) {
+  const navigation = useAppNavigation();
+  const footer =
+    ride.state === 'ended' ? (
+      <Button
+        label="View receipt"
+        onPress={() =>
+          navigation.replace(ScreenName.Receipt, {receiptId: ride.id})
+        }
+      />
+    ) : (
+      <Button label="Done" onPress={navigation.goBack} />
+    );
+
+  return (
+    <Screen
+      title={formatBikeName(ride.bikeType, ride.bikeCode)}
+      footer={footer}>
+      <SyncBanners />
+      <Confirmation
+        title="Ride ended"
+        message={
+          ride.endReason ? describeRideEnd(ride.endReason).message : undefined
+        }
+      />
+    </Screen>
+  );
+}

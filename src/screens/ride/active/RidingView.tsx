@@ -1,0 +1,83 @@
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import {StyleSheet} from 'react-native';
+import {formatBikeName} from '../../../../domain/localization/format';
+import type {Ride} from '../../../../domain/schemas/ride';
+import {Button} from '../../../components/controls/Button';
+import {ButtonRow} from '../../../components/controls/ButtonRow';
+import {IconButton} from '../../../components/controls/IconButton';
+import {Screen} from '../../../components/layout/Screen';
+import {spacing} from '../../../constants/theme';
+import {useLockAttempt} from '../../../hooks/ride/useLockAttempt';
+import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {ScreenName} from '../../../routes/screenName';
+import {LocationPermissionBanner} from '../LocationPermissionBanner';
+import {LockAttemptBanner} from '../LockAttemptBanner';
+import {LockAttemptButtons} from '../LockAttemptButtons';
+import {ParkingCard} from '../ParkingCard';
+import {ShareLocationRow} from '../share/ShareLocationRow';
+import {PauseDeadlineBanner} from './PauseDeadlineBanner';
+import {RideMeterPanel} from './RideMeterPanel';
+import {SyncBanners} from './SyncBanners';
+
+interface RidingViewProps {
+  ride: Ride;
+}
+
+export function RidingView({ride}: RidingViewProps) {
+  const navigation = useAppNavigation();
+  const lock = useLockAttempt();
+  const isPaused = ride.state === 'paused';
+
+  const footer = lock.attempt ? (
+    <LockAttemptButtons
+      lock={lock}
+      exitAction={{label: 'Not now', onPress: lock.dismissAttempt}}
+    />
+  ) : (
+    <ButtonRow>
+      <Button
+        variant={isPaused ? 'primary' : 'secondary'}
+        icon={isPaused ? Play : Pause}
+        label={isPaused ? 'Resume' : 'Pause'}
+        onPress={() =>
+          lock.performAction({action: isPaused ? 'resume' : 'pause'})
+        }
+      />
+      <Button
+        variant={isPaused ? 'secondary' : 'primary'}
+        label="End ride"
+        onPress={() => navigation.navigate(ScreenName.EndRide)}
+      />
+    </ButtonRow>
+  );
+
+  return (
+    <Screen
+      title={formatBikeName(ride.bikeType, ride.bikeCode)}
+      headerRight={
+        <IconButton
+          icon={CircleQuestionMark}
+          label="Get help with this ride"
+          onPress={() =>
+            navigation.navigate(ScreenName.NewTicket, {rideId: ride.id})
+          }
+        />
+      }
+      contentStyle={styles.content}
+      footer={footer}>
+      <RideMeterPanel ride={ride} />
+      <LockAttemptBanner lock={lock} />
+      <PauseDeadlineBanner ride={ride} />
+      <SyncBanners />
+      <LocationPermissionBanner message="Allow location to see the nearest parking area." />
+      <ParkingCard />
+      <ShareLocationRow />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {paddingBottom: spacing.xs},
+});

@@ -1,0 +1,31 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Lock from 'lucide-react-native/icons/lock';
+import {Button} from '../../../components/controls/Button';
+import type {PhotoCapture} from '../../../components/forms/PhotoField';
+
+interface EndRideButtonsProps {
+  label: string;
+  requiresPhoto: boolean;
+  capture: PhotoCapture;
+  onEnd(): unknown;
+}
+
+export function EndRideButtons({
+  label,
+  requiresPhoto,
+  capture,
+  onEnd,
+}: EndRideButtonsProps) {
+  if (!requiresPhoto || capture.photo) {
+    return <Button icon={Lock} label={label} onPress={onEnd} />;
+  }
+  return (
+    <>
+      <Button icon={Camera} label="Take photo" onPress={capture.takePhoto} />
+      {/* A failed camera or a refused permission must not keep the meter running. */}
+      {capture.hasCameraFailed && (
+        <Button variant="link" label="End without a photo" onPress={onEnd} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import {AsyncContent} from '../../../components/feedback/AsyncContent';
+import {EmptyState} from '../../../components/feedback/EmptyState';
+import {Screen} from '../../../components/layout/Screen';
+import {useSharedRide} from '../../../hooks/ride/useSharedRide';
+import {useTabNavigation} from '../../../hooks/useAppNavigation';
+import {ScreenName} from '../../../routes/screenName';
+import {SharedPosition} from './SharedPosition';
+
+export function SharedRideScreen() {
+  const openTab = useTabNavigation();
+  const {value: share, status, retry} = useSharedRide();
+
+  return (
+    <Screen title="Live location" isScrollable={!share?.active} isPadded>
+      <AsyncContent
+        status={status}
+        hasContent={share !== undefined}
+        onRetry={retry}>
+        {share?.active ? (
+          <SharedPosition share={share} />
+        ) : (
+          <EmptyState
+            illustration="location"
+            title="Sharing has ended"
+            message="The ride is over, or the rider stopped sharing it."
+            action={{
+              label: 'Back to the map',
+              onPress: () => openTab(ScreenName.Map),
+            }}
+          />
+        )}
+      </AsyncContent>
+    </Screen>
+  );
+}

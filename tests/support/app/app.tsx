@@ -1,0 +1,109 @@
+import {
+  cleanupAsync,
+  configure,
+  fireEvent,
+  render,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
+import {deleteApp} from 'firebase/app';
+import {getReactNativePersistence} from 'firebase/auth';
+import {createFakeComponents} from '../../../dev/fakes/fakeComponents';
+import {createFakeDevice, type FakeDevice} from '../../../dev/fakes/fakeDevice';
+import {App} from '../../../src/App';
+import type {FirebaseClient} from '../../../src/config/firebase';
+import {createAppStore} from '../../../src/redux/store';
+import type {StorageService} from '../../../src/services/storage';
+import type {TestBackend} from '../server/backend';
+import {connectFirebaseClient} from './firebaseClient';
+
+const unwrappedFetch = globalThis.fetch;
+let runningClient: FirebaseClient | null = null;
+
+configure({asyncUtilTimeout: 20_000});
+
+beforeAll(() => {
+  // Listeners update the app at times that no act() scope can anticipate.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+afterEach(closeApp);
+
+interface LaunchOptions {
+  /** Starts signed in as this user. Without it, the keychain's session applies. */
+  userId?: string;
+  device?: FakeDevice;
+}
+
+/** Renders the real app against the backend, and returns its fake device. */
+export async function launchApp(
+  backend: TestBackend,
+  {userId, device = createFakeDevice(backend)}: LaunchOptions = {},
+): Promise<FakeDevice> {
+  await closeApp();
+  globalThis.fetch = device.network.wrapFetch(unwrappedFetch);
+  const firebase = await connectFirebaseClient(backend, {
+    userId,
+    persistence: getReactNativePersistence(device.keychain),
+    // The name is part of the session's keychain key.
+    appName: 'app-under-test',
+  });
+  runningClient = firebase;
+  // A killed app writes nothing, but its store's timers still run in this process.
+  const storage: StorageService = {
+    ...device.storage,
+    async setItem(key, value) {
+      if (runningClient === firebase) {
+        await device.storage.setItem(key, value);
+      }
+    },
+  };
+  const services = {
+    ...device,
+    ...createFakeComponents(device),
+    firebase,
+    storage,
+  };
+  render(<App services={services} {...createAppStore(services)} />);
+  return device;
+}
+
+/** Kills the app and opens it again with the same storage and keychain. */
+export async function restartApp(
+  backend: TestBackend,
+  device: FakeDevice,
+): Promise<void> {
+  await launchApp(backend, {device});
+}
+
+async function closeApp() {
+  if (runningClient) {
+    const {app} = runningClient.auth;
+    runningClient = null;
+    await cleanupAsync();
+    await deleteApp(app);
+  }
+  globalThis.fetch = unwrappedFetch;
+}
+
+/** Waits for the control to appear enabled, then presses it. */
+export async function pressControl(
+  role: string,
+  name: string | RegExp,
+): Promise<void> {
+  await userEvent.press(await screen.findByRole(role, {name, disabled: false}));
+}
+
+export function pressButton(name: string | RegExp): Promise<void> {
+  return pressControl('button', name);
+}
+
+export function pressTab(name: string): Promise<void> {
+  return pressControl('tab', name);
+}
+
+export async function fillField(
+  label: string | RegExp,
+  text: string,
+): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}

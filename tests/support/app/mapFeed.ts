@@ -1,0 +1,168 @@
+import {deleteApp} from 'firebase/app';
+import {createElement, useLayoutEffect} from 'react';
+import {Provider} from 'react-redux';
+import {create} from 'react-test-renderer';
+import {createFakeDevice} from '../../../dev/fakes/fakeDevice';
+import {getEnclosingBounds} from '../../../domain/geo/bounds';
+import {offsetPosition} from '../../../domain/geo/geofence';
+import type {Bounds, Position} from '../../../domain/schemas/common';
+import {type MapFeed, useMapFeed} from '../../../src/hooks/map/useMapFeed';
+import {UserContext} from '../../../src/hooks/useUser';
+import {baseApi} from '../../../src/redux/api/baseApi';
+import type {ListenerState} from '../../../src/redux/api/listeners';
+import {createAppStore} from '../../../src/redux/store';
+import type {MapMarker} from '../../../src/services/mapView';
+import {buildUser} from '../builders/user';
+import type {TestBackend} from '../server/backend';
+import {waitUntil} from '../waitUntil';
+import {connectFirebaseClient} from './firebaseClient';
+
+const NO_FILTER = {fleetId: null, bikeType: null};
+/** The emulator scans the whole fleet for each query, which takes minutes in a large city. */
+const LOAD_TIMEOUT_MS = 600_000;
+const INDEX_ENTRIES_PER_COUNT_READ = 1000;
+const RENDERER_OPTIONS = {
+  createNodeMock: () => null,
+  unstable_isConcurrent: true,
+};
+
+export type MountedMapFeed = Awaited<ReturnType<typeof mountMapFeed>>;
+
+/** A portrait view, twice as high as `widthMeters`. */
+export function createView(center: Position, widthMeters: number): Bounds {
+  return getEnclosingBounds(
+    [-widthMeters, widthMeters].map(northMeters =>
+      offsetPosition(center, {eastMeters: northMeters / 2, northMeters}),
+    ),
+  );
+}
+
+/** The markers that mount, re-render or unmount. A replaced marker counts once. */
+function countChangedMarkers(before: MapMarker[], after: MapMarker[]): number {
+  const unchangedCount = after.filter(marker => before.includes(marker)).length;
+  return Math.max(before.length, after.length) - unchangedCount;
+}
+
+/** Runs the app's `useMapFeed` and store, without a screen, on a new Firebase client. */
+export async function mountMapFeed(backend: TestBackend) {
+  // Listeners update the feed at times that no act() scope can anticipate.
+  Object.assign(globalThis, {
+    IS_REACT_ACT_ENVIRONMENT: false,
+    IS_REACT_NATIVE_TEST_ENVIRONMENT: true,
+  });
+  const user = buildUser();
+  const device = createFakeDevice(backend);
+  const firebase = await connectFirebaseClient(backend, {userId: user.id});
+  const renderNothing = () => null;
+  const {store, persistor} = createAppStore({
+    ...device,
+    firebase,
+    CardEntryPage: renderNothing,
+    MapView: renderNothing,
+    QrScanner: renderNothing,
+  });
+  await waitUntil(() => persistor.getState().bootstrapped);
+
+  const nowMs = device.clock.getCurrentTimeMs();
+  const countedRequestIds = new Set<string | undefined>();
+  let commits: {feed: MapFeed; viewBounds: Bounds; committedAt: number}[] = [];
+  const renderer = create(createElement(renderNothing), RENDERER_OPTIONS);
+
+  function FeedRecorder({viewBounds}: {viewBounds: Bounds}) {
+    const feed = useMapFeed({
+      viewBounds,
+      filter: NO_FILTER,
+      nowMs,
+      isActive: true,
+    });
+    useLayoutEffect(() => {
+      commits.push({feed, viewBounds, committedAt: performance.now()});
+    });
+    return null;
+  }
+
+  /** The reads of the queries that have started since the last call. */
+  function countNewReads(): number {
+    const queries = Object.values(store.getState().api.queries).filter(
+      query => !countedRequestIds.has(query?.requestId),
+    );
+    queries.forEach(query => countedRequestIds.add(query?.requestId));
+    return queries.reduce((total, query) => total + countReads(query?.data), 0);
+  }
+
+  return {
+    /** Resolves once everything in `viewBounds` has loaded. */
+    async showView(viewBounds: Bounds) {
+      commits = [];
+      const startedAt = performance.now();
+      const children = createElement(
+        UserContext,
+        {value: user},
+        createElement(FeedRecorder, {viewBounds}),
+      );
+      renderer.update(createElement(Provider, {store, children}));
+      const loaded = await waitUntil(
+        () =>
+          commits.find(
+            commit =>
+              commit.viewBounds === viewBounds && hasLoaded(commit.feed),
+          ),
+        LOAD_TIMEOUT_MS,
+      );
+      const firstPins = commits.find(({feed}) => feed.markers.length > 0);
+      return {
+        ...loaded.feed,
+        readCount: countNewReads(),
+        firstPinsMs: (firstPins ?? loaded).committedAt - startedAt,
+        allPinsMs: loaded.committedAt - startedAt,
+      };
+    },
+    /** Runs `writeChange`, and counts the markers that it changes. */
+    async countMarkersChangedBy(writeChange: () => Promise<unknown>) {
+      const {feed} = await waitUntil(() => commits.at(-1));
+      await writeChange();
+      return waitUntil(
+        () =>
+          countChangedMarkers(feed.markers, commits.at(-1)?.feed.markers ?? []),
+        LOAD_TIMEOUT_MS,
+      );
+    },
+    async getStoredByteCount() {
+      await persistor.flush();
+      const row = await device.storage.getItem('persist:mapCache');
+      return Buffer.byteLength(row ?? '');
+    },
+    async unmount() {
+      renderer.unmount();
+      store.dispatch(baseApi.util.resetApiState());
+      await deleteApp(firebase.auth.app);
+    },
+  };
+}
+
+function hasLoaded({status, markers}: MapFeed): boolean {
+  return (
+    status === 'ready' &&
+    markers.every(
+      ({appearance}) =>
+        appearance.kind !== 'fleet' || appearance.bikeCount !== null,
+    )
+  );
+}
+
+/**
+ * `data` is a count or a listener's state. Firestore bills an empty result as one
+ * read. Each cell counts as its own query, which is an upper bound for a batch.
+ */
+function countReads(data: unknown): number {
+  if (typeof data === 'number') {
+    // The second query counts expired reservations.
+    return Math.max(1, Math.ceil(data / INDEX_ENTRIES_PER_COUNT_READ)) + 1;
+  }
+  const value = (data as ListenerState<unknown> | undefined)?.value;
+  if (typeof value === 'boolean') {
+    // The connection listener shares the operators' query.
+    return 0;
+  }
+  return Array.isArray(value) ? Math.max(1, value.length) : 1;
+}

@@ -1,9 +1,0 @@
-import type {RefusalReason, RefusalValues} from '../../domain/refusals';
-
-export async function expectRefusal(
-  request: Promise<unknown>,
-  reason: RefusalReason,
-  values: RefusalValues = {},
-): Promise<void> {
-  await expect(request).rejects.toMatchObject({details: {reason, ...values}});
-}

@@ -1,0 +1,163 @@
+import type {Firestore} from 'firebase-admin/firestore';
+import assert from 'node:assert/strict';
+import type {ProcessorReport} from '../../../dev/cardProcessor/simulator';
+import {createSimulatorClient} from '../../../dev/cardProcessor/simulatorClient';
+import {sumCents} from '../../../domain/billing/money';
+import {getRefundableAmounts} from '../../../domain/billing/receipt';
+import type {LedgerEntry} from '../../../domain/schemas/payment';
+import type {Receipt} from '../../../domain/schemas/receipt';
+import type {User} from '../../../domain/schemas/user';
+import {
+  getLedgerRef,
+  getReceiptsRef,
+  getUserCouponsRef,
+} from '../../../functions/src/data/payments';
+import {getUsersRef} from '../../../functions/src/data/users';
+import type {TestBackend} from './backend';
+
+/**
+ * Throws unless every user's money adds up and no charge or refund is pending.
+ * It uses node:assert, so that scripts can call it outside Jest.
+ */
+export async function expectMoneyInvariants({
+  firestore,
+  addresses,
+}: TestBackend): Promise<void> {
+  const report = await createSimulatorClient(
+    addresses.cardProcessorUrl,
+  ).getReport();
+  // userSchema rejects a negative balance.
+  const users = (await getUsersRef(firestore).get()).docs.map(user =>
+    user.data(),
+  );
+  await Promise.all(
+    users.map(user => assertUserInvariants(firestore, user, report)),
+  );
+}
+
+async function assertUserInvariants(
+  firestore: Firestore,
+  user: User,
+  {charges, refunds}: ProcessorReport,
+): Promise<void> {
+  const [ledger, receiptSnapshot, usedCoupons] = await Promise.all([
+    getLedgerRef(firestore, user.id).get(),
+    getReceiptsRef(firestore).where('userId', '==', user.id).get(),
+    getUserCouponsRef(firestore, user.id).where('state', '==', 'used').get(),
+  ]);
+  const entries = ledger.docs.map(entry => entry.data());
+  const receipts = receiptSnapshot.docs.map(receipt => receipt.data());
+  const sumUserAmounts = (items: {customerId: string; amountCents: number}[]) =>
+    sumCents(
+      items
+        .filter(item => item.customerId === user.id)
+        .map(item => item.amountCents),
+    );
+
+  assertEqualPairs(`user ${user.id}`, {
+    'processor charges less refunds equal the card entries': [
+      sumUserAmounts(refunds) - sumUserAmounts(charges),
+      sumEntries(entries, 'card'),
+    ],
+    'walletBalanceCents equals the wallet entries': [
+      user.walletBalanceCents,
+      sumEntries(entries, 'wallet'),
+    ],
+    'outstandingBalanceCents equals the declined rides': [
+      user.outstandingBalanceCents,
+      sumCents(
+        receipts
+          .filter(
+            ({rideId, paymentState}) => rideId && paymentState === 'declined',
+          )
+          .map(receipt => receipt.cardCents),
+      ),
+    ],
+    'each used coupon is on exactly one receipt that is not reversed': [
+      usedCoupons.docs
+        .map(coupon => coupon.id)
+        .sort()
+        .join(),
+      receipts
+        .filter(receipt => receipt.reversedAt === null)
+        .flatMap(receipt => receipt.appliedCoupons.map(coupon => coupon.code))
+        .sort()
+        .join(),
+    ],
+  });
+  for (const receipt of receipts) {
+    assertReceiptInvariants(
+      receipt,
+      entries.filter(entry => entry.receiptId === receipt.id),
+    );
+  }
+}
+
+function assertReceiptInvariants(
+  receipt: Receipt,
+  entries: LedgerEntry[],
+): void {
+  const {totalCents, discountCents, paymentState, reversedAt} = receipt;
+  const refundable = getRefundableAmounts(receipt);
+  const retainedCardCents = paymentState === 'paid' ? refundable.cardCents : 0;
+
+  assertEqualPairs(`receipt ${receipt.id}`, {
+    'no charge or refund is pending': [
+      paymentState === 'pending' ||
+        receipt.refunds.some(refund => refund.isPending),
+      false,
+    ],
+    'lines less discount plus tax equal totalCents': [
+      sumCents(receipt.lines.map(line => line.cents)) -
+        discountCents +
+        receipt.taxCents,
+      totalCents,
+    ],
+    'walletCents plus cardCents equal totalCents': [
+      receipt.walletCents + receipt.cardCents,
+      totalCents,
+    ],
+    'the wallet entries offset walletCents less refunds': [
+      sumEntries(entries, 'wallet') + refundable.walletCents,
+      0,
+    ],
+    'the card entries offset the charge less refunds': [
+      sumEntries(entries, 'card') + retainedCardCents,
+      0,
+    ],
+    'the coupon entries equal the discount': [
+      sumEntries(entries, 'coupon'),
+      reversedAt === null ? discountCents : 0,
+    ],
+    'a reversal returns everything': [
+      reversedAt === null ? 0 : refundable.walletCents + retainedCardCents,
+      0,
+    ],
+  });
+}
+
+function sumEntries(
+  entries: LedgerEntry[],
+  source: LedgerEntry['source'],
+): number {
+  return sumCents(
+    entries
+      .filter(entry => entry.source === source)
+      .map(entry => entry.amountCents),
+  );
+}
+
+function assertEqualPairs(
+  subject: string,
+  pairsByInvariant: Record<string, [actual: unknown, expected: unknown]>,
+): void {
+  for (const [invariant, [actual, expected]] of Object.entries(
+    pairsByInvariant,
+  )) {
+    assert.equal(
+      actual,
+      expected,
+      `Invariant "${invariant}" fails for ${subject}: ${actual} !== ${expected}`,
+    );
+  }
+}

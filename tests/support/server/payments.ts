@@ -1,0 +1,87 @@
+import {randomUUID} from 'node:crypto';
+import type {FaultRule} from '../../../dev/cardProcessor/faults';
+import {createSimulatorClient} from '../../../dev/cardProcessor/simulatorClient';
+import {TEST_CARDS} from '../../../dev/cardProcessor/testCards';
+import {addTestCard} from '../../../dev/seed/addTestCard';
+import type {Coupon} from '../../../domain/schemas/coupon';
+import {getCouponRef} from '../../../functions/src/data/payments';
+import {grantCredit} from '../../../functions/src/payments/grantCredit';
+import {reconcilePayments} from '../../../functions/src/payments/reconcilePayments';
+import {MAX_RECONCILIATION_DELAY_MS} from '../../../functions/src/payments/reconciliationDelay';
+import {saveCoupon} from '../../../functions/src/payments/saveCoupon';
+import {buildCoupon} from '../builders/payment';
+import type {TestBackend} from './backend';
+
+export {TEST_CARDS};
+export {expectMoneyInvariants} from './moneyInvariants';
+
+/** Saves the card as the user's default, and returns its payment method id. */
+export function seedCard(
+  {dependencies}: TestBackend,
+  userId: string,
+  cardNumber = TEST_CARDS.visa,
+): Promise<string> {
+  return addTestCard(dependencies, userId, cardNumber);
+}
+
+/** Creates a coupon that no user has saved. */
+export async function publishCoupon(
+  {firestore}: TestBackend,
+  overrides: Partial<Coupon>,
+): Promise<Coupon> {
+  const coupon = buildCoupon(overrides);
+  await getCouponRef(firestore, coupon.code).set(coupon);
+  return coupon;
+}
+
+/** Creates a coupon and saves it for the user. */
+export async function seedCoupon(
+  backend: TestBackend,
+  userId: string,
+  overrides: Partial<Coupon>,
+): Promise<void> {
+  const {code} = await publishCoupon(backend, overrides);
+  await saveCoupon(backend.dependencies, userId, {
+    requestId: randomUUID(),
+    code,
+  });
+}
+
+export function seedWalletCredit(
+  {dependencies}: TestBackend,
+  userId: string,
+  amountCents: number,
+): Promise<void> {
+  return grantCredit(dependencies, {
+    requestId: randomUUID(),
+    userId,
+    type: 'promo_credit',
+    amountCents,
+    description: 'Welcome credit',
+    operatorId: null,
+  });
+}
+
+export function setProcessorFault({addresses}: TestBackend, rule: FaultRule) {
+  return createSimulatorClient(addresses.cardProcessorUrl).setFault(rule);
+}
+
+/** The charges and refunds that the processor has applied, oldest first. */
+export function readProcessorState({addresses}: TestBackend) {
+  return createSimulatorClient(addresses.cardProcessorUrl).getReport();
+}
+
+/** Sends every pending charge and refund now, as the triggers and the schedule would. */
+export async function finishPendingPayments({
+  dependencies,
+}: TestBackend): Promise<void> {
+  // The second pass sends the refunds that charges of the first pass caused.
+  for (const passNumber of [1, 2]) {
+    await reconcilePayments({
+      ...dependencies,
+      getCurrentTimeMs: () =>
+        dependencies.getCurrentTimeMs() +
+        passNumber * MAX_RECONCILIATION_DELAY_MS,
+    });
+  }
+}

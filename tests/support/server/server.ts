@@ -1,0 +1,88 @@
+import type {Express} from 'express';
+import {randomUUID} from 'node:crypto';
+import {once} from 'node:events';
+import type {AddressInfo} from 'node:net';
+import {createCardProcessorSimulator} from '../../../dev/cardProcessor/simulator';
+import {createLockGatewaySimulator} from '../../../dev/lockGateway/simulator';
+import {clearFirestore, connectBackend} from './backend';
+import {startSmtpServer} from './smtpServer';
+import {testAddresses} from './testAddresses';
+
+/** A Monday. */
+export const INITIAL_TIME_MS = Date.parse('2027-05-10T08:00:00Z');
+
+export type TestServer = Awaited<ReturnType<typeof startServer>>;
+
+/**
+ * For calling handlers directly. Each test gets an empty database, its own card
+ * processor, lock gateway and SMTP server, and a clock that only the test moves.
+ * No trigger or schedule fires: a test calls those handlers too.
+ */
+export function setUpServer(): TestServer {
+  const server = {} as TestServer;
+  beforeEach(async () => {
+    Object.assign(server, await startServer());
+  });
+  afterEach(() => server.stop());
+  return server;
+}
+
+export async function startServer(
+  firestorePort = testAddresses.ports.firestore,
+) {
+  const clock = createManualClock();
+  const cardProcessor = createCardProcessorSimulator();
+  const lockGateway = createLockGatewaySimulator(clock.getCurrentTimeMs);
+  const [processorListener, gatewayListener, smtp] = await Promise.all([
+    startHttpListener(cardProcessor.app),
+    startHttpListener(lockGateway.app),
+    startSmtpServer(),
+  ]);
+  const {addresses, dependencies, firestore} = connectBackend({
+    ...testAddresses,
+    projectId: `demo-${randomUUID().slice(0, 8)}`,
+    ports: {...testAddresses.ports, firestore: firestorePort, smtp: smtp.port},
+    cardProcessorUrl: processorListener.url,
+    lockGatewayUrl: gatewayListener.url,
+  });
+
+  return {
+    addresses,
+    dependencies: {...dependencies, getCurrentTimeMs: clock.getCurrentTimeMs},
+    firestore,
+    clock,
+    cardProcessor,
+    lockGateway,
+    smtp,
+    async stop() {
+      processorListener.stop();
+      gatewayListener.stop();
+      await Promise.all([smtp.stop(), clearFirestore(addresses)]);
+      // Last, because a refused handler can leave a parallel read in flight.
+      await firestore.terminate();
+    },
+  };
+}
+
+function createManualClock() {
+  let nowMs = INITIAL_TIME_MS;
+  return {
+    getCurrentTimeMs: () => nowMs,
+    setTime(instantMs: number) {
+      nowMs = instantMs;
+    },
+    advanceTime(durationMs: number) {
+      nowMs += durationMs;
+    },
+  };
+}
+
+async function startHttpListener(app: Express) {
+  const httpServer = app.listen(0, testAddresses.host);
+  await once(httpServer, 'listening');
+  const {address, port} = httpServer.address() as AddressInfo;
+  return {
+    url: `http://${address}:${port}`,
+    stop: () => httpServer.close().closeAllConnections(),
+  };
+}

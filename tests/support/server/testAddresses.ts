@@ -1,0 +1,8 @@
+import {getBackendAddresses} from '../../../dev/backend/addresses';
+
+const DEFAULT_TEST_BASE_PORT = 9500;
+
+/** Set TEST_BACKEND_PORT to use a backend that `npm run test:backend` keeps running. */
+export const testAddresses = getBackendAddresses(
+  Number(process.env.TEST_BACKEND_PORT ?? DEFAULT_TEST_BASE_PORT),
+);
