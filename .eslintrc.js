@@ -43,13 +43,24 @@ const FULL_TIME_ZONE_DATA = {
   message: 'Import domain/moment; the full data set adds 680 KB.',
 };
 
-// Each layer may import only the layers after it.
-const APP_LAYERS = ['navigators', 'screens', 'hooks', 'redux', 'services'];
-const LAYER_ZONES = APP_LAYERS.slice(1).map((layer, index) => ({
-  target: `./src/${layer}`,
-  from: APP_LAYERS.slice(0, index + 1).map(name => `./src/${name}`),
-}));
+// In both lists, a directory imports only from the directories before it.
+const APP_LAYERS = ['services', 'redux', 'hooks', 'screens', 'navigators'];
+const SERVER_LAYERS = [
+  ...['clients', 'core', 'data'],
+  ...['mail', 'notifications', 'photos'],
+  ...['auth', 'payments', 'support', 'fleets'],
+  ...['bookings', 'rides', 'account', 'links'],
+];
 const TEST_FILES = ['tests/**', '**/*.test.ts', '**/*.test.tsx'];
+
+function createLayerZones(parentDirectory, layers) {
+  const paths = layers.map(layer => `./${parentDirectory}/${layer}`);
+  return paths.slice(0, -1).map((target, index) => ({
+    target,
+    from: paths.slice(index + 1),
+    message: `The import order of ${parentDirectory} is ${layers.join(' < ')}.`,
+  }));
+}
 
 function restrictImports(...patterns) {
   return {
@@ -86,7 +97,8 @@ module.exports = {
           {
             basePath: __dirname,
             zones: [
-              ...LAYER_ZONES,
+              ...createLayerZones('src', APP_LAYERS),
+              ...createLayerZones('functions/src', SERVER_LAYERS),
               {
                 target: './src/components',
                 from: APP_LAYERS.map(name => `./src/${name}`),
@@ -157,6 +169,15 @@ module.exports = {
       files: TEST_FILES,
       env: {jest: true, node: true},
       rules: {
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector:
+              'MemberExpression[property.name="toBeNull"] Identifier[name=/^queryBy/]',
+            message:
+              'Use not.toBeOnTheScreen(): a failing toBeNull() takes seconds to print the element.',
+          },
+        ],
         'jest/expect-expect': [
           'error',
           {assertFunctionNames: ['expect*', 'assert*', '*.assert*']},

@@ -10,24 +10,37 @@ const ES_MODULE_PACKAGES = [
   'immer',
   'kdbush',
   'lucide-react-native',
+  'p-(limit|map|timeout)',
   'react-redux',
   'standard-navigation',
   'supercluster',
   'uuid',
+  'yocto-queue',
 ];
 
-const transformIgnorePatterns = [
-  `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,
-];
+const SWC_OPTIONS = {
+  jsc: {target: 'es2022', transform: {react: {runtime: 'automatic'}}},
+};
 
-const nodeProject = {testEnvironment: 'node', transformIgnorePatterns};
+const nodeProject = {
+  testEnvironment: 'node',
+  modulePathIgnorePatterns: ['<rootDir>/build/'],
+  transform: {
+    // React Native's libraries use Flow, which SWC does not parse.
+    'node_modules/@?(react-native|rnw)[^/]*/.*\\.(js|tsx?)$': 'babel-jest',
+    '^.+\\.(js|ts|tsx)$': ['@swc/jest', SWC_OPTIONS],
+    '\\.mjs$': ['@swc/jest', SWC_OPTIONS],
+  },
+  transformIgnorePatterns: [
+    `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,
+  ],
+};
 
 const reactNativeProject = {
+  ...nodeProject,
   preset: '@react-native/jest-preset',
   testEnvironment: '<rootDir>/tests/support/jest/AppEnvironment.js',
   resolver: '<rootDir>/tests/support/jest/resolver.js',
-  transform: {'\\.mjs$': 'babel-jest'},
-  transformIgnorePatterns,
   setupFilesAfterEnv: ['<rootDir>/tests/support/jest/setUpReactNative.ts'],
 };
 
@@ -36,13 +49,15 @@ const backendProject = {
   globalTeardown: '<rootDir>/tests/support/jest/globalTeardown.ts',
 };
 
-// These suites share one database, which each test clears.
-const runner = '<rootDir>/tests/support/jest/SerialRunner.js';
+const silenceServerWarnings =
+  '<rootDir>/tests/support/jest/silenceServerWarnings.ts';
 
 module.exports = {
   testTimeout: 90_000,
+  // Workers spend part of their time waiting for the emulator.
+  maxWorkers: '100%',
   // A worker retains about 250 MB for each acceptance file until it is restarted.
-  workerIdleMemoryLimit: '700MB',
+  workerIdleMemoryLimit: '900MB',
   projects: [
     {
       ...nodeProject,
@@ -60,24 +75,26 @@ module.exports = {
       ...nodeProject,
       ...backendProject,
       displayName: 'server',
-      setupFilesAfterEnv: [
-        '<rootDir>/tests/support/jest/silenceServerWarnings.ts',
-      ],
+      setupFilesAfterEnv: [silenceServerWarnings],
       testMatch: [
-        '<rootDir>/tests/{contracts,functions,rules,soak}/**/*.test.ts',
+        '<rootDir>/tests/{contracts,functions,rules,soak,store}/**/*.test.ts',
       ],
     },
     {
       ...reactNativeProject,
       ...backendProject,
-      runner,
       displayName: 'acceptance',
+      setupFilesAfterEnv: [
+        ...reactNativeProject.setupFilesAfterEnv,
+        silenceServerWarnings,
+      ],
       testMatch: ['<rootDir>/tests/acceptance/**/*.test.{ts,tsx}'],
     },
     {
       ...nodeProject,
       ...backendProject,
-      runner,
+      // These suites share the one project that the Functions emulator serves.
+      runner: '<rootDir>/tests/support/jest/SerialRunner.js',
       displayName: 'e2e',
       testMatch: ['<rootDir>/tests/{callables,e2e}/**/*.test.ts'],
     },

@@ -1,7 +1,5 @@
-const esbuild = require('esbuild');
-
 // Deployment uploads only this directory, so the bundle inlines ../domain.
-const options = {
+require('esbuild').buildSync({
   entryPoints: ['src/index.ts'],
   outfile: 'lib/index.js',
   bundle: true,
@@ -10,10 +8,4 @@ const options = {
   target: 'node20',
   sourcemap: true,
   logLevel: 'info',
-};
-
-if (process.argv.includes('--watch')) {
-  esbuild.context(options).then(context => context.watch());
-} else {
-  esbuild.buildSync(options);
-}
+});

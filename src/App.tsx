@@ -7,10 +7,10 @@ import {PersistGate} from 'redux-persist/integration/react';
 import {ErrorBoundary} from './components/feedback/ErrorBoundary';
 import {toastConfig} from './config/toast';
 import {colors} from './constants/theme';
+import {ServicesContext} from './hooks/useServices';
 import {RootNavigator} from './navigators/RootNavigator';
 import type {createAppStore} from './redux/store';
 import type {Services} from './services';
-import {ServicesContext} from './services/ServicesContext';
 
 interface AppProps extends ReturnType<typeof createAppStore> {
   services: Services;

@@ -4,7 +4,7 @@ import {createOfflineStore} from '../tests/support/app/offlineStore';
 import {buildRide} from '../tests/support/builders/ride';
 import {Button} from './components/controls/Button';
 import {Text} from './components/layout/Text';
-import {useOpenRide} from './hooks/ride/useOpenRide';
+import {useOpenRide} from './hooks/ride/useRide';
 import {useAppDispatch} from './hooks/useStore';
 import {RootNavigator} from './navigators/RootNavigator';
 import {rideReceived} from './redux/features/ride/rideSlice';

@@ -4,6 +4,7 @@ import {
   createDependencies,
   type Dependencies,
 } from '../../functions/src/core/dependencies';
+import {getClockPath, readClockTimeMs} from '../clock/clockFile';
 import type {BackendAddresses} from './addresses';
 import {
   DEVELOPMENT_SECRETS,
@@ -14,6 +15,7 @@ import {
 /** The server's dependencies, for calling handlers outside the Functions emulator. */
 export function createLocalDependencies(
   addresses: BackendAddresses,
+  getCurrentTimeMs = () => readClockTimeMs(getClockPath(addresses.basePort)),
 ): Dependencies {
   Object.assign(process.env, getEmulatorEnvironment(addresses));
   return createDependencies(
@@ -22,5 +24,6 @@ export function createLocalDependencies(
       ...getServerEnvironment(addresses),
       ...DEVELOPMENT_SECRETS,
     }),
+    getCurrentTimeMs,
   );
 }

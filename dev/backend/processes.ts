@@ -9,6 +9,8 @@ export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 
 const STOP_TIMEOUT_MS = 15_000;
 const INTERRUPTED_EXIT_CODE = 130;
+/** The watchers and the Functions emulator keep running after their code fails to load. */
+const LOAD_FAILURE_PATTERN = /^\w*Error\b.*:|\[ERROR\]|Failed to load function/;
 
 interface ProcessOptions {
   /** Names the log file, `build/logs/<name>.log`. */
@@ -28,7 +30,7 @@ export interface RunningProcess {
 const runningProcesses = new Set<RunningProcess>();
 let isShuttingDown = false;
 
-/** Resolves once the process is ready. If it exits without `stop`, this process shuts down. */
+/** Resolves once the process is ready. If it fails to load, or exits without `stop`, this process shuts down. */
 export function startProcess({
   name,
   command,
@@ -70,13 +72,17 @@ export function startProcess({
   };
   runningProcesses.add(runningProcess);
 
+  let isReady = false;
   return new Promise(resolve => {
     for (const input of [child.stdout, child.stderr]) {
       createInterface({input}).on('line', rawLine => {
         const line = stripVTControlCharacters(rawLine);
         appendFileSync(logPath, `${line}\n`);
         if (readyPattern.test(line) && !child.killed) {
+          isReady = true;
           resolve(runningProcess);
+        } else if (!isReady && LOAD_FAILURE_PATTERN.test(line)) {
+          shutDown(1, `${name} failed to load: ${line.trim()}; see ${logPath}`);
         }
       });
     }

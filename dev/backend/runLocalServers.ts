@@ -2,21 +2,35 @@
 // and the operator page. Its one argument is the backend's base port.
 import {once} from 'node:events';
 import {createCardProcessorSimulator} from '../cardProcessor/simulator';
+import {clockSettingSchema} from '../clock/clockClient';
+import {
+  getClockPath,
+  readClockSetting,
+  writeClockSetting,
+} from '../clock/clockFile';
 import {createLockGatewaySimulator} from '../lockGateway/simulator';
 import {createOperatorApp} from '../operator/operatorApp';
 import {getBackendAddresses} from './addresses';
 import {createLocalDependencies} from './localDependencies';
 
 const addresses = getBackendAddresses(Number(process.argv[2]));
-const {host, ports} = addresses;
+const {basePort, host, ports} = addresses;
+const clockPath = getClockPath(basePort);
+const dependencies = createLocalDependencies(addresses);
+
+const cardProcessor = createCardProcessorSimulator();
+const lockGateway = createLockGatewaySimulator(dependencies.getCurrentTimeMs);
+lockGateway.app.all('/simulator/clock', ({method, body}, response) => {
+  if (method === 'POST') {
+    writeClockSetting(clockPath, clockSettingSchema.parse(body));
+  }
+  response.json(readClockSetting(clockPath));
+});
 
 const servers = [
-  createCardProcessorSimulator().app.listen(ports.cardProcessor, host),
-  createLockGatewaySimulator(Date.now).app.listen(ports.lockGateway, host),
-  createOperatorApp(createLocalDependencies(addresses)).listen(
-    ports.operatorPage,
-    host,
-  ),
+  cardProcessor.app.listen(ports.cardProcessor, host),
+  lockGateway.app.listen(ports.lockGateway, host),
+  createOperatorApp(dependencies).listen(ports.operatorPage, host),
 ];
 
 Promise.all(servers.map(server => once(server, 'listening'))).then(() =>

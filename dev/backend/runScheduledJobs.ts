@@ -1,6 +1,6 @@
 import {setInterval} from 'node:timers/promises';
 import type {Dependencies} from '../../functions/src/core/dependencies';
-import {scheduledJobs} from '../../functions/src/scheduledJobs';
+import {scheduledJobs} from '../../functions/src/handlers';
 
 const SCHEDULE_INTERVAL_MS = 15_000;
 

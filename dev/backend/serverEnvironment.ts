@@ -1,4 +1,4 @@
-import {FUNCTIONS_REGION} from '../../domain/region';
+import {FUNCTIONS_REGION} from '../../domain/callables';
 import type {BackendAddresses} from './addresses';
 
 export const SMTP_USER = 'anyspoke';

@@ -1,15 +1,11 @@
-import path from 'node:path';
+import {SYSTEM_TIME} from '../clock/clockClient';
+import {getClockPath, writeClockSetting} from '../clock/clockFile';
 import {startPreview} from '../preview/startPreview';
 import type {BackendAddresses} from './addresses';
 import {assertPortsFree, assertPrerequisites} from './prerequisites';
-import {
-  combineProcesses,
-  PROJECT_DIRECTORY,
-  type RunningProcess,
-  startProcess,
-} from './processes';
+import {combineProcesses, type RunningProcess, startProcess} from './processes';
 import {DEVELOPMENT_SECRETS, SMTP_USER} from './serverEnvironment';
-import {startEmulators} from './startEmulators';
+import {startEmulators, startFunctionsBuild} from './startEmulators';
 import {createTemporaryDirectory} from './temporaryDirectory';
 
 /** Starts the emulators, the local servers and the preview, with an empty database. */
@@ -19,6 +15,7 @@ export async function startBackend(
   assertPrerequisites();
   await assertPortsFree(addresses.host, addresses.ports);
   console.info('Starting the emulators and the local servers…');
+  writeClockSetting(getClockPath(addresses.basePort), SYSTEM_TIME);
   const functionsBuild = await startFunctionsBuild(addresses);
   const servers = await Promise.all([
     startEmulators(addresses),
@@ -27,16 +24,6 @@ export async function startBackend(
     startPreview(addresses),
   ]);
   return combineProcesses([functionsBuild, ...servers]);
-}
-
-function startFunctionsBuild({basePort}: BackendAddresses) {
-  return startProcess({
-    name: `functions-build-${basePort}`,
-    command: process.execPath,
-    args: ['build.js', '--watch'],
-    readyPattern: /build finished/,
-    cwd: path.join(PROJECT_DIRECTORY, 'functions'),
-  });
 }
 
 function startMailServer({basePort, host, ports}: BackendAddresses) {

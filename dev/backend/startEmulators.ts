@@ -1,6 +1,7 @@
-import {mkdirSync, rmSync, writeFileSync} from 'node:fs';
+import {copyFileSync, mkdirSync, rmSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import firebaseConfiguration from '../../firebase.json';
+import {getClockPath} from '../clock/clockFile';
 import type {BackendAddresses} from './addresses';
 import {
   PROJECT_DIRECTORY,
@@ -10,12 +11,47 @@ import {
 import {DEVELOPMENT_SECRETS, getServerEnvironment} from './serverEnvironment';
 import {createTemporaryDirectory} from './temporaryDirectory';
 
+/** Bundles functionsEntry.ts into the directory that the emulator loads, and watches its source. */
+export function startFunctionsBuild({
+  basePort,
+}: BackendAddresses): Promise<RunningProcess> {
+  const outputDirectory = path.join(
+    PROJECT_DIRECTORY,
+    getFunctionsDirectory(basePort),
+  );
+  mkdirSync(outputDirectory, {recursive: true});
+  copyFileSync(
+    path.join(PROJECT_DIRECTORY, 'functions/package.json'),
+    path.join(outputDirectory, 'package.json'),
+  );
+  // Without this file the emulator requests each secret from Secret Manager.
+  writeFileSync(
+    path.join(outputDirectory, '.secret.local'),
+    Object.entries(DEVELOPMENT_SECRETS)
+      .map(([name, value]) => `${name}=${value}\n`)
+      .join(''),
+  );
+  return startProcess({
+    name: `functions-build-${basePort}`,
+    command: path.join(PROJECT_DIRECTORY, 'node_modules/.bin/esbuild'),
+    args: [
+      'dev/backend/functionsEntry.ts',
+      '--bundle',
+      '--packages=external',
+      '--platform=node',
+      '--sourcemap',
+      `--outfile=${outputDirectory}/lib/index.js`,
+      '--watch=forever',
+    ],
+    readyPattern: /build finished/,
+  });
+}
+
 export function startEmulators(
   addresses: BackendAddresses,
 ): Promise<RunningProcess> {
   const configurationPath = writeEmulatorConfiguration(addresses);
   const stateDirectory = createCliStateDirectory();
-  writeLocalSecrets();
   process.once('exit', () => rmSync(configurationPath, {force: true}));
 
   return startProcess({
@@ -34,6 +70,7 @@ export function startEmulators(
     cwd: stateDirectory,
     env: {
       ...getServerEnvironment(addresses),
+      CLOCK_PATH: getClockPath(addresses.basePort),
       METADATA_SERVER_DETECTION: 'none',
       NO_UPDATE_NOTIFIER: '1',
       npm_config_offline: 'true',
@@ -61,13 +98,17 @@ function writeEmulatorConfiguration({basePort, host, ports}: BackendAddresses) {
     // Test files isolate their data by project id.
     singleProjectMode: false,
   };
+  const functions = {
+    ...firebaseConfiguration.functions,
+    source: getFunctionsDirectory(basePort),
+  };
   const configurationPath = path.join(
     PROJECT_DIRECTORY,
     `firebase.${basePort}.local.json`,
   );
   writeFileSync(
     configurationPath,
-    JSON.stringify({...firebaseConfiguration, emulators}),
+    JSON.stringify({...firebaseConfiguration, functions, emulators}),
   );
   return configurationPath;
 }
@@ -84,12 +125,7 @@ function createCliStateDirectory() {
   return directory;
 }
 
-/** Without this file the emulator requests each secret from Secret Manager. */
-function writeLocalSecrets() {
-  writeFileSync(
-    path.join(PROJECT_DIRECTORY, 'functions/.secret.local'),
-    Object.entries(DEVELOPMENT_SECRETS)
-      .map(([name, value]) => `${name}=${value}\n`)
-      .join(''),
-  );
+/** Relative to the project directory. */
+function getFunctionsDirectory(basePort: number): string {
+  return `build/functions-${basePort}`;
 }

@@ -1,4 +1,4 @@
-import type {Unsubscribe} from '../../src/services/subscription';
+import type {Unsubscribe} from '../../src/services/device';
 
 interface Emitter<Value> {
   emit(value: Value): void;

@@ -1,29 +1,32 @@
-import type {ClockService} from '../../src/services/clock';
-import type {Unsubscribe} from '../../src/services/subscription';
+import type {ClockService, Unsubscribe} from '../../src/services/device';
 import {createEmitter} from './emitter';
 
-/** Runs at real speed, at an offset from the system clock. */
-export interface FakeClock extends ClockService {
-  advanceTime(durationMs: number): void;
-  getOffset(): number;
-  setOffset(offsetMs: number): void;
-  onOffsetChange(listener: (offsetMs: number) => void): Unsubscribe;
+export interface BaseClock extends ClockService {
+  /** Reports each jump of the clock. */
+  onChange?(listener: () => void): Unsubscribe;
 }
 
-export function createFakeClock(): FakeClock {
-  const offsetChanges = createEmitter<number>();
+export type FakeClock = ReturnType<typeof createFakeClock>;
+
+/** Runs at an adjustable offset from `baseClock`. */
+export function createFakeClock(baseClock: BaseClock) {
+  const changes = createEmitter<void>();
   let currentOffsetMs = 0;
+  baseClock.onChange?.(changes.emit);
 
   function setOffset(offsetMs: number) {
     currentOffsetMs = offsetMs;
-    offsetChanges.emit(offsetMs);
+    changes.emit();
   }
 
   return {
-    getCurrentTimeMs: () => Date.now() + currentOffsetMs,
-    advanceTime: durationMs => setOffset(currentOffsetMs + durationMs),
+    getCurrentTimeMs: () => baseClock.getCurrentTimeMs() + currentOffsetMs,
+    advanceTime: (durationMs: number) =>
+      setOffset(currentOffsetMs + durationMs),
+    setTime: (instantMs: number) =>
+      setOffset(instantMs - baseClock.getCurrentTimeMs()),
     getOffset: () => currentOffsetMs,
     setOffset,
-    onOffsetChange: offsetChanges.subscribe,
+    onChange: changes.subscribe,
   };
 }

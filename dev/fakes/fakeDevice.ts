@@ -1,8 +1,8 @@
-import type {KeychainService, StorageService} from '../../src/services/storage';
+import type {KeychainService, StorageService} from '../../src/services/device';
 import type {BackendAddresses} from '../backend/addresses';
 import {createFakeBluetoothLock} from './fakeBluetoothLock';
 import {createFakeCamera} from './fakeCamera';
-import {createFakeClock} from './fakeClock';
+import {type BaseClock, createFakeClock} from './fakeClock';
 import {createFakeHaptics} from './fakeHaptics';
 import {createFakeLinks} from './fakeLinks';
 import {createFakeLocation} from './fakeLocation';
@@ -18,6 +18,8 @@ import {createMemoryStorage} from './memoryStorage';
 
 interface FakeDeviceSettings {
   addresses: BackendAddresses;
+  /** The backend's clock. The phone's own runs at an offset from it. */
+  clock?: BaseClock;
   storage?: StorageService;
   keychain?: KeychainService;
 }
@@ -27,10 +29,11 @@ export type FakeDevice = ReturnType<typeof createFakeDevice>;
 /** Every service except `firebase` and the components, with its controls. */
 export function createFakeDevice({
   addresses,
+  clock: baseClock = {getCurrentTimeMs: () => Date.now()},
   storage = createMemoryStorage(),
   keychain = createMemoryStorage(),
 }: FakeDeviceSettings) {
-  const clock = createFakeClock();
+  const clock = createFakeClock(baseClock);
   const network = createFakeNetwork([
     addresses.authUrl,
     addresses.functionsUrl,

@@ -1,4 +1,4 @@
-import type {HapticKind, HapticsService} from '../../src/services/haptics';
+import type {HapticKind, HapticsService} from '../../src/services/device';
 
 interface FakeHaptics extends HapticsService {
   /** The kind of each `triggerFeedback` call, oldest first. */

@@ -1,4 +1,4 @@
-import type {LinkService} from '../../src/services/links';
+import type {LinkService} from '../../src/services/device';
 import {createEmitter} from './emitter';
 
 interface FakeLinks extends LinkService {

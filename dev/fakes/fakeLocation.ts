@@ -1,5 +1,5 @@
 import type {Position, PositionFix} from '../../domain/schemas/common';
-import type {LocationService} from '../../src/services/location';
+import type {LocationService} from '../../src/services/device';
 import {DEMO_CITY_CENTER} from '../seed/demoCityCenter';
 import {createEmitter} from './emitter';
 import type {FakeClock} from './fakeClock';
@@ -44,7 +44,7 @@ export function createFakeLocation(clock: FakeClock): FakeLocation {
   }
 
   // A real receiver keeps measuring while time passes.
-  clock.onOffsetChange(() => deliverFix(fixes.emit));
+  clock.onChange(() => deliverFix(fixes.emit));
 
   return {
     watchPosition(listener) {

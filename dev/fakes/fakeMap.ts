@@ -1,5 +1,5 @@
 import type {Bounds} from '../../domain/schemas/common';
-import type {Unsubscribe} from '../../src/services/subscription';
+import type {Unsubscribe} from '../../src/services/device';
 
 interface MapCamera {
   getBounds(): Bounds;

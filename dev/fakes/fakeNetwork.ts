@@ -1,4 +1,4 @@
-import type {ConnectivityService} from '../../src/services/connectivity';
+import type {ConnectivityService} from '../../src/services/device';
 import {createEmitter} from './emitter';
 
 /**

@@ -2,7 +2,7 @@ import type {
   Permission,
   PermissionService,
   PermissionStatus,
-} from '../../src/services/permissions';
+} from '../../src/services/device';
 
 interface FakePermissions extends PermissionService {
   getStatus(permission: Permission): PermissionStatus;

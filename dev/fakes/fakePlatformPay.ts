@@ -1,4 +1,4 @@
-import type {PlatformPayService} from '../../src/services/platformPay';
+import type {PlatformPayService} from '../../src/services/payments';
 
 export const PLATFORM_PAY_TEST_TOKEN = 'platform-pay-test-token';
 

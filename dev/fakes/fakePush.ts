@@ -1,5 +1,5 @@
 import type {NotificationPreferences} from '../../domain/schemas/user';
-import type {PushService} from '../../src/services/push';
+import type {PushService} from '../../src/services/notifications';
 
 interface FakePush extends PushService {
   getRegisteredUserId(): string | null;

@@ -1,9 +1,9 @@
-import type {ClockService} from '../../src/services/clock';
+import type {ClockService} from '../../src/services/device';
 import type {
   Reminder,
   ReminderGroup,
   ReminderService,
-} from '../../src/services/reminders';
+} from '../../src/services/notifications';
 
 interface FakeReminders extends ReminderService {
   /** The reminders of `group`, or of every group, earliest first. */

@@ -1,7 +1,7 @@
 import type {
   RideNotificationContent,
   RideNotificationService,
-} from '../../src/services/rideNotification';
+} from '../../src/services/notifications';
 
 interface FakeRideNotification extends RideNotificationService {
   /** Null while the notification is hidden. */

@@ -1,4 +1,4 @@
-import type {StorageService} from '../../src/services/storage';
+import type {StorageService} from '../../src/services/device';
 
 interface MemoryStorage extends StorageService {
   getItems(): Record<string, string>;

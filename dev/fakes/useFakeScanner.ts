@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import type {QrScannerProps} from '../../src/services/qrScanner';
+import type {QrScannerProps} from '../../src/services/camera';
 import type {FakeScanner} from './fakeScanner';
 
 /** Passes each code of `scanner` to an active QrScanner's `onCodeScanned`. */

@@ -1,16 +1,17 @@
 import {createNativeServices} from '../../src/createNativeServices';
 import type {Services} from '../../src/services';
-import type {PermissionService} from '../../src/services/permissions';
-import type {PlatformPayService} from '../../src/services/platformPay';
+import type {PermissionService} from '../../src/services/device';
+import type {PlatformPayService} from '../../src/services/payments';
 import {DEVELOPMENT_BASE_PORT, getBackendAddresses} from '../backend/addresses';
 import {
   connectEmulators,
   DEVELOPMENT_FIREBASE_OPTIONS,
 } from '../backend/connectEmulators';
+import {createClockClient} from '../clock/clockClient';
 import {createFakeBluetoothLock} from '../fakes/fakeBluetoothLock';
 import {PLATFORM_PAY_TEST_TOKEN} from '../fakes/fakePlatformPay';
 
-/** The phone's own services, with the backend and simulated locks of `npm run dev`. */
+/** The phone's own services, with the backend, clock and simulated locks of `npm run dev`. */
 export function createDebugServices(): Services {
   const addresses = getBackendAddresses(DEVELOPMENT_BASE_PORT);
   const services = createNativeServices({
@@ -24,8 +25,11 @@ export function createDebugServices(): Services {
     },
   });
   connectEmulators(services.firebase, addresses);
+  const clock = createClockClient(addresses.lockGatewayUrl);
+  clock.startPolling();
   return {
     ...services,
+    clock,
     bluetoothLock: createFakeBluetoothLock(addresses.lockGatewayUrl),
     permissions: grantBluetoothPermission(services.permissions),
     platformPay: substituteTestToken(services.platformPay),

@@ -2,7 +2,7 @@ import assert from 'node:assert';
 import {randomUUID} from 'node:crypto';
 import {parseCardEntryToken} from '../../domain/billing/paymentMethod';
 import type {Dependencies} from '../../functions/src/core/dependencies';
-import {createCardSession} from '../../functions/src/payments/createCardSession';
+import {createCardSession} from '../../functions/src/payments/cardEntry';
 import {savePaymentMethod} from '../../functions/src/payments/savePaymentMethod';
 import {submitCardForm} from '../cardProcessor/submitCardForm';
 

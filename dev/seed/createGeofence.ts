@@ -1,7 +1,5 @@
-import {
-  convertGeoJsonToGeofence,
-  offsetPosition,
-} from '../../domain/geo/geofence';
+import {offsetPosition} from '../../domain/geo/bounds';
+import {convertGeoJsonToGeofence} from '../../domain/geo/geofence';
 import type {Position} from '../../domain/schemas/common';
 import type {Geofence} from '../../domain/schemas/fleet';
 

@@ -1,8 +1,8 @@
+import {offsetPosition} from '../../domain/geo/bounds';
 import {encodeCell, getParkingAreaCells} from '../../domain/geo/cells';
 import {
   getGeofenceBounds,
   getGeofenceDistanceMeters,
-  offsetPosition,
 } from '../../domain/geo/geofence';
 import type {Position} from '../../domain/schemas/common';
 import type {

@@ -1,4 +1,4 @@
-import type {LegalDocument, LegalSection} from './legalDocument';
+import type {LegalDocument, LegalSection} from './agreement';
 
 export const DELETION_EFFECTS: LegalSection[] = [
   {

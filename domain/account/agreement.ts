@@ -1,4 +1,14 @@
-import type {LegalDocument} from './legalDocument';
+/** Plain text that the app and the public web pages both show. */
+export interface LegalDocument {
+  title: string;
+  introduction: string;
+  sections: LegalSection[];
+}
+
+export interface LegalSection {
+  heading: string;
+  paragraphs: string[];
+}
 
 /** A change of meaning needs a new `CURRENT_AGREEMENT_VERSION`. */
 export const AGREEMENT: LegalDocument = {

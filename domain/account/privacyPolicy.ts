@@ -1,4 +1,4 @@
-import type {LegalDocument} from './legalDocument';
+import type {LegalDocument} from './agreement';
 
 export const PRIVACY_POLICY: LegalDocument = {
   title: 'Privacy',

@@ -10,6 +10,9 @@ import {reservationCallables} from './reservations';
 import {rideCallables} from './rides';
 import {supportCallables} from './support';
 
+/** Where the functions are deployed, and where the app calls them. */
+export const FUNCTIONS_REGION = 'us-central1';
+
 /** The input and output schema of every callable, by function name. */
 export const callables = {
   ...accountCallables,

@@ -1,14 +1,15 @@
+import {sortBy} from 'es-toolkit';
 import {getDistance} from 'geolib';
-import {getBoundsDistanceMeters, intersectBounds} from '../geo/bounds';
-import {getCellCenter, getCellsInBounds} from '../geo/cells';
 import {
   expandBounds,
   getBoundsCenter,
-  getGeofenceBounds,
-} from '../geo/geofence';
+  getBoundsDistanceMeters,
+  intersectBounds,
+} from '../geo/bounds';
+import {getCellCenter, getCellsInBounds} from '../geo/cells';
+import {getGeofenceBounds} from '../geo/geofence';
 import type {Bounds, Position} from '../schemas/common';
 import type {Fleet, Operator} from '../schemas/fleet';
-import {sortByNumber} from '../sortByNumber';
 
 /** A ride may end just outside the boundary, so bikes are sought there too. */
 const BOUNDARY_MARGIN_METERS = 100;
@@ -47,9 +48,9 @@ export function sortFleetsByDistance(
   fleets: FleetListing[],
   position: Position,
 ): FleetListing[] {
-  return sortByNumber(fleets, ({bounds}) =>
-    getBoundsDistanceMeters(position, bounds),
-  );
+  return sortBy(fleets, [
+    ({bounds}) => getBoundsDistanceMeters(position, bounds),
+  ]);
 }
 
 /** Nearest to the centre of `bounds` first. */
@@ -74,7 +75,7 @@ export function getFleetCells(
     const cells = overlap ? getCellsInBounds(overlap) : [];
     return cells.map(cell => ({fleetId: fleet.id, cell}));
   });
-  return sortByNumber(fleetCells, ({cell}) =>
-    getDistance(center, getCellCenter(cell)),
-  );
+  return sortBy(fleetCells, [
+    ({cell}) => getDistance(center, getCellCenter(cell)),
+  ]);
 }

@@ -1,6 +1,7 @@
 import {getBounds, getDistance} from 'geolib';
 import type {Bounds, Position} from '../schemas/common';
-import {expandBounds} from './geofence';
+
+const METERS_PER_LATITUDE_DEGREE = 111_320;
 
 /** The square whose sides are `radiusMeters` from `center`. */
 export function createBounds(
@@ -43,4 +44,34 @@ export function getBoundsDiagonalMeters(bounds: Bounds): number {
     {lat: bounds.south, lng: bounds.west},
     {lat: bounds.north, lng: bounds.east},
   );
+}
+
+export function getBoundsCenter({south, west, north, east}: Bounds): Position {
+  return {lat: (south + north) / 2, lng: (west + east) / 2};
+}
+
+export function offsetPosition(
+  {lat, lng}: Position,
+  {eastMeters = 0, northMeters = 0},
+): Position {
+  return {
+    lat: lat + northMeters / METERS_PER_LATITUDE_DEGREE,
+    lng: lng + eastMeters / getMetersPerLongitudeDegree(lat),
+  };
+}
+
+export function expandBounds(bounds: Bounds, marginMeters: number): Bounds {
+  const latMargin = marginMeters / METERS_PER_LATITUDE_DEGREE;
+  const lngMargin =
+    marginMeters / getMetersPerLongitudeDegree(getBoundsCenter(bounds).lat);
+  return {
+    south: bounds.south - latMargin,
+    west: bounds.west - lngMargin,
+    north: bounds.north + latMargin,
+    east: bounds.east + lngMargin,
+  };
+}
+
+function getMetersPerLongitudeDegree(lat: number): number {
+  return METERS_PER_LATITUDE_DEGREE * Math.cos((lat * Math.PI) / 180);
 }

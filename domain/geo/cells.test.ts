@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {createRectangle} from '../../dev/seed/createGeofence';
-import {createBounds} from './bounds';
+import {createBounds, offsetPosition} from './bounds';
 import {
   encodeCell,
   getAreaInCells,
@@ -8,7 +8,6 @@ import {
   getParkingAreaCells,
   groupConsecutiveCells,
 } from './cells';
-import {offsetPosition} from './geofence';
 
 it('encodes a position as a 6-character geohash', () => {
   expect(encodeCell({lat: 57.64911, lng: 10.40744})).toBe('u4pruy');

@@ -1,12 +1,10 @@
+import {sortBy} from 'es-toolkit';
 import ngeohash from 'ngeohash';
 import type {Bounds, Position} from '../schemas/common';
 import type {Geofence} from '../schemas/fleet';
-import {sortByNumber} from '../sortByNumber';
-import {
-  expandBounds,
-  GEOFENCE_TOLERANCE_METERS,
-  getGeofenceBounds,
-} from './geofence';
+import type {RideGeometry} from '../schemas/ride';
+import {expandBounds} from './bounds';
+import {GEOFENCE_TOLERANCE_METERS, getGeofenceBounds} from './geofence';
 
 /** A cell is a 6-character geohash: about 1.2 × 0.6 km at the equator. */
 const CELL_PRECISION = 6;
@@ -58,12 +56,25 @@ export function groupConsecutiveCells(cells: string[]): string[][] {
     }
     previousIndex = index;
   }
-  return sortByNumber(ranges, range =>
-    cells.findIndex(cell => range.includes(cell)),
-  );
+  return sortBy(ranges, [
+    range => cells.findIndex(cell => range.includes(cell)),
+  ]);
 }
 
 function getCellIndex(cell: string): number {
   const {lat, lng} = getCellCenter(cell);
   return ngeohash.encode_int(lat, lng, CELL_PRECISION * BITS_PER_CHARACTER);
+}
+
+/** `cell` and its eight neighbours. */
+export function getSurroundingCells(cell: string): string[] {
+  return [cell, ...ngeohash.neighbors(cell)];
+}
+
+/** False when the fleet may have a parking area at `position` that `geometry` lacks. */
+export function coversPosition(
+  {cells}: Pick<RideGeometry, 'cells'>,
+  position: Position,
+): boolean {
+  return cells === null || cells.includes(encodeCell(position));
 }

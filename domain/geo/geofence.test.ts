@@ -1,10 +1,7 @@
 import {createGeofence, createRectangle} from '../../dev/seed/createGeofence';
 import {DEMO_CITY_CENTER} from '../../dev/seed/demoCityCenter';
-import {
-  classifyEndLocation,
-  convertGeoJsonToGeofence,
-  offsetPosition,
-} from './geofence';
+import {offsetPosition} from './bounds';
+import {classifyEndLocation, convertGeoJsonToGeofence} from './geofence';
 
 const BOUNDARY = createRectangle(DEMO_CITY_CENTER, 2000);
 const BAY = {id: 'bay', polygon: createRectangle(DEMO_CITY_CENTER, 10)};

@@ -6,8 +6,6 @@ import type {Geofence, ParkingArea} from '../schemas/fleet';
 /** GPS error exceeds the size of a typical bay, so near counts as inside. */
 export const GEOFENCE_TOLERANCE_METERS = 20;
 
-const METERS_PER_LATITUDE_DEGREE = 111_320;
-
 type ParkingGeometry = Pick<ParkingArea, 'id' | 'polygon'>;
 
 export type EndLocation =
@@ -97,32 +95,6 @@ export function getGeofenceBounds({polygons}: Geofence): Bounds {
     );
 }
 
-export function getBoundsCenter({south, west, north, east}: Bounds): Position {
-  return {lat: (south + north) / 2, lng: (west + east) / 2};
-}
-
-export function offsetPosition(
-  {lat, lng}: Position,
-  {eastMeters = 0, northMeters = 0},
-): Position {
-  return {
-    lat: lat + northMeters / METERS_PER_LATITUDE_DEGREE,
-    lng: lng + eastMeters / getMetersPerLongitudeDegree(lat),
-  };
-}
-
-export function expandBounds(bounds: Bounds, marginMeters: number): Bounds {
-  const latMargin = marginMeters / METERS_PER_LATITUDE_DEGREE;
-  const lngMargin =
-    marginMeters / getMetersPerLongitudeDegree(getBoundsCenter(bounds).lat);
-  return {
-    south: bounds.south - latMargin,
-    west: bounds.west - lngMargin,
-    north: bounds.north + latMargin,
-    east: bounds.east + lngMargin,
-  };
-}
-
 function isInsideGeofence(position: Position, {polygons}: Geofence): boolean {
   return polygons.some(
     ({rings: [outline, ...holes]}) =>
@@ -130,8 +102,4 @@ function isInsideGeofence(position: Position, {polygons}: Geofence): boolean {
       isPointInPolygon(position, outline.points) &&
       !holes.some(hole => isPointInPolygon(position, hole.points)),
   );
-}
-
-function getMetersPerLongitudeDegree(lat: number): number {
-  return METERS_PER_LATITUDE_DEGREE * Math.cos((lat * Math.PI) / 180);
 }

@@ -1,5 +1,6 @@
 import {moment} from '../moment';
 import type {BikeType} from '../schemas/fleet';
+import type {ProblemCategory} from '../schemas/support';
 
 // Rider-facing formats, shared by screens, receipts and mail.
 
@@ -65,4 +66,19 @@ export function formatBikeType(bikeType: BikeType): string {
 /** ('ebike', '04217') → "E-bike 04217". */
 export function formatBikeName(bikeType: BikeType, bikeCode: string): string {
   return `${formatBikeType(bikeType)} ${bikeCode}`;
+}
+
+const PROBLEM_CATEGORY_LABELS: Record<ProblemCategory, string> = {
+  brakes: 'Brakes',
+  tires: 'Tires',
+  gears: 'Gears',
+  battery: 'Battery',
+  lock: 'Lock',
+  lights: 'Lights',
+  seat: 'Seat',
+  other: 'Other',
+};
+
+export function formatProblemCategory(category: ProblemCategory): string {
+  return PROBLEM_CATEGORY_LABELS[category];
 }

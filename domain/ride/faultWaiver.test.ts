@@ -1,6 +1,6 @@
 import {buildPricing} from '../../tests/support/builders/fleet';
 import {buildRide, RIDE_STARTED_AT} from '../../tests/support/builders/ride';
-import {offsetPosition} from '../geo/geofence';
+import {offsetPosition} from '../geo/bounds';
 import {finishedRideSchema, type Ride} from '../schemas/ride';
 import {
   decideFaultWaiver,

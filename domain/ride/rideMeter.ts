@@ -3,9 +3,10 @@ import {
   getPausedMs,
   getRidingMs,
   type RideCost,
+  type RideTimeline,
 } from '../billing/rideCost';
+import type {Pricing} from '../schemas/fleet';
 import type {Ride} from '../schemas/ride';
-import {calculateLateCost} from './lateTime';
 import {getLastLockTimeMs} from './rideState';
 
 export interface RideMeter extends RideCost {
@@ -36,4 +37,16 @@ export function getRideMeter(ride: Ride, nowMs: number): RideMeter {
       ? calculateRideCost(pricing, timeline)
       : calculateLateCost(pricing, timeline, bookingWindowEnd)),
   };
+}
+
+/** The cost of a booked ride: its time after `windowEnd`, capped, with no unlock fee. */
+export function calculateLateCost(
+  pricing: Pick<Pricing, 'perMinuteCents' | 'dailyCapCents'>,
+  timeline: RideTimeline,
+  windowEnd: number,
+): RideCost {
+  return calculateRideCost(
+    {...pricing, unlockFeeCents: 0},
+    {...timeline, startedAt: Math.max(timeline.startedAt, windowEnd)},
+  );
 }

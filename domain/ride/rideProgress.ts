@@ -1,13 +1,8 @@
 import type {Ride} from '../schemas/ride';
 import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../time';
-import {getLastLockTimeMs} from './rideState';
+import {getLastLockTimeMs, isRideUnderway} from './rideState';
 
 const RIDE_REMINDER_DELAY_MS = HOUR_MS;
-
-/** True from the moment the lock opens until the ride ends. */
-export function isRideUnderway(ride: Pick<Ride, 'state'> | null): boolean {
-  return ride?.state === 'active' || ride?.state === 'paused';
-}
 
 /** An hour after the last unlock, pause or resume, by the lock's clock. */
 export function getRideReminderTime(ride: Ride): number | null {

@@ -222,3 +222,8 @@ function endPause(ride: Ride, endedAt: number): Ride {
     hasPauseWarning: false,
   };
 }
+
+/** True from the moment the lock opens until the ride ends. */
+export function isRideUnderway(ride: Pick<Ride, 'state'> | null): boolean {
+  return ride?.state === 'active' || ride?.state === 'paused';
+}

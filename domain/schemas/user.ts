@@ -54,3 +54,11 @@ export const fleetAccessSchema = z.object({
   fleetId: idSchema,
   grantedAt: instantSchema,
 });
+
+/** `users/{userId}/signatures/{version}`: shows which terms applied to an earlier ride. */
+export const signatureRecordSchema = z.object({
+  userId: idSchema,
+  version: z.string(),
+  signedName: z.string(),
+  signedAt: instantSchema,
+});

@@ -1,29 +1,16 @@
-import {accountFunctions} from './account';
-import {authFunctions} from './auth';
-import {bookingFunctions} from './bookings';
-import {defineSchedules} from './core/triggers';
-import {bikeFunctions} from './fleets';
-import {mailFunctions} from './mail';
-import {paymentFunctions} from './payments';
-import {photoFunctions} from './photos';
-import {rideFunctions} from './rides';
-import {locationShareFunctions} from './rides/locationShares';
-import {reservationFunctions} from './rides/reservations';
-import {scheduledJobs} from './scheduledJobs';
-import {supportFunctions} from './support';
+import {once} from 'es-toolkit';
+import {initializeApp} from 'firebase-admin/app';
+import {createCloudFunctions} from './cloudFunctions';
+import {parseConfiguration} from './core/configuration';
+import {createDependencies} from './core/dependencies';
 
-// Each key is deployed as one Cloud Function.
-export = {
-  ...accountFunctions,
-  ...authFunctions,
-  ...bikeFunctions,
-  ...bookingFunctions,
-  ...locationShareFunctions,
-  ...mailFunctions,
-  ...paymentFunctions,
-  ...photoFunctions,
-  ...reservationFunctions,
-  ...rideFunctions,
-  ...supportFunctions,
-  ...defineSchedules(scheduledJobs),
-};
+// Lazy, because secrets are absent while deployment loads this module.
+const getDependencies = once(() =>
+  createDependencies(
+    initializeApp(),
+    parseConfiguration(process.env),
+    Date.now,
+  ),
+);
+
+export = createCloudFunctions(getDependencies);

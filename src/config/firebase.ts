@@ -2,7 +2,7 @@ import {type FirebaseOptions, initializeApp} from 'firebase/app';
 import {type Auth, initializeAuth, type Persistence} from 'firebase/auth';
 import {type Firestore, initializeFirestore} from 'firebase/firestore';
 import {type Functions, getFunctions} from 'firebase/functions';
-import {FUNCTIONS_REGION} from '../../domain/region';
+import {FUNCTIONS_REGION} from '../../domain/callables';
 
 export interface FirebaseClient {
   auth: Auth;

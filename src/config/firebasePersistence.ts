@@ -1,5 +1,5 @@
 import {getReactNativePersistence, type Persistence} from 'firebase/auth';
-import type {KeychainService} from '../services/storage';
+import type {KeychainService} from '../services/device';
 
 export function createKeychainPersistence(
   keychain: KeychainService,

@@ -12,6 +12,6 @@ describe('showToast', () => {
     expect(screen.getByRole('status')).toHaveTextContent('Card added');
     act(() => jest.advanceTimersByTime(4000));
 
-    expect(screen.queryByRole('status')).toBeNull();
+    expect(screen.queryByRole('status')).not.toBeOnTheScreen();
   });
 });

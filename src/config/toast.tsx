@@ -4,7 +4,7 @@ import Toast, {
   type ToastConfigParams,
 } from 'react-native-toast-message';
 import {ToastMessage} from '../components/feedback/ToastMessage';
-import type {Tone} from '../components/tones';
+import type {Tone} from '../components/types';
 import {spacing} from '../constants/theme';
 
 interface ToastOptions {

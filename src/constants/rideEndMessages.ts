@@ -1,5 +1,5 @@
 import type {Ride} from '../../domain/schemas/ride';
-import type {Tone} from '../components/tones';
+import type {Tone} from '../components/types';
 
 type EndReason = NonNullable<Ride['endReason']>;
 

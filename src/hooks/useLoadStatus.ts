@@ -18,3 +18,9 @@ export function useLoadStatus({
   }
   return hasLoaded ? 'ready' : 'loading';
 }
+
+const STATUS_PRECEDENCE: LoadStatus[] = ['offline', 'error', 'loading'];
+
+export function combineStatuses(...statuses: LoadStatus[]): LoadStatus {
+  return STATUS_PRECEDENCE.find(status => statuses.includes(status)) ?? 'ready';
+}

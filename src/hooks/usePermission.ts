@@ -3,7 +3,7 @@ import {
   permissionStatusRead,
   selectPermissionStatus,
 } from '../redux/features/deviceSlice';
-import type {Permission} from '../services/permissions';
+import type {Permission} from '../services/device';
 import {useAppForeground} from './useAppForeground';
 import {useServices} from './useServices';
 import {useAppDispatch, useAppSelector} from './useStore';

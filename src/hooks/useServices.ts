@@ -1,6 +1,7 @@
-import {useContext} from 'react';
+import {createContext, useContext} from 'react';
 import type {Services} from '../services';
-import {ServicesContext} from '../services/ServicesContext';
+
+export const ServicesContext = createContext<Services | null>(null);
 
 export function useServices(): Services {
   const services = useContext(ServicesContext);

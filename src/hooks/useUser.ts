@@ -1,4 +1,5 @@
-import {createContext, useContext} from 'react';
+import {createContext, useCallback, useContext} from 'react';
+import {formatMoney} from '../../domain/localization/format';
 import type {User} from '../../domain/schemas/user';
 
 /** Provided by the navigator, so a screen never renders without its user during sign-out. */
@@ -11,4 +12,10 @@ export function useUser(): User {
     throw new Error('useUser was called outside UserContext');
   }
   return user;
+}
+
+/** Returns a function that formats cents in the account's currency. */
+export function useMoneyFormat(): (cents: number) => string {
+  const {currency} = useUser();
+  return useCallback(cents => formatMoney(cents, currency), [currency]);
 }

@@ -4,26 +4,8 @@ import {getLinkAction} from '../config/deepLinks';
 import {useAppDispatch, useAppSelector} from '../hooks/useStore';
 import {linkOpened, selectPendingLinkTarget} from '../redux/features/linkSlice';
 import type {RootStackParamList} from '../routes/routeParams';
-import {ScreenName} from '../routes/screenName';
-import type {RouteTable} from './routeTable';
-import {bookingRoutes} from './routeTables/bookings';
-import {mapRoutes} from './routeTables/map';
-import {profileRoutes} from './routeTables/profile';
-import {rideRoutes} from './routeTables/ride';
-import {supportRoutes} from './routeTables/support';
-import {walletRoutes} from './routeTables/wallet';
+import {mainRoutes} from './routeTable';
 import {StackNavigator} from './StackNavigator';
-import {TabNavigator} from './TabNavigator';
-
-const mainRoutes: RouteTable = [
-  {name: ScreenName.Tabs, component: TabNavigator},
-  ...mapRoutes,
-  ...rideRoutes,
-  ...bookingRoutes,
-  ...walletRoutes,
-  ...profileRoutes,
-  ...supportRoutes,
-];
 
 export function MainNavigator() {
   const dispatch = useAppDispatch();

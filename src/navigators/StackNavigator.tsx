@@ -9,7 +9,7 @@ import {colors} from '../constants/theme';
 import type {RootStackParamList} from '../routes/routeParams';
 import type {RouteTable} from './routeTable';
 
-const Stack = createNativeStackNavigator<RootStackParamList>();
+const Stack = createNativeStackNavigator();
 
 const NAVIGATION_THEME = {
   ...DarkTheme,
@@ -17,7 +17,6 @@ const NAVIGATION_THEME = {
 };
 
 interface StackNavigatorProps {
-  /** The first route is the initial screen. */
   routes: RouteTable;
   ref?: Ref<NavigationContainerRef<RootStackParamList>>;
   onReady?(): void;
@@ -27,8 +26,8 @@ export function StackNavigator({routes, ref, onReady}: StackNavigatorProps) {
   return (
     <NavigationContainer ref={ref} theme={NAVIGATION_THEME} onReady={onReady}>
       <Stack.Navigator screenOptions={{headerShown: false}}>
-        {routes.map(route => (
-          <Stack.Screen key={route.name} {...route} />
+        {Object.entries(routes).map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

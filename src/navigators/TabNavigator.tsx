@@ -15,7 +15,7 @@ import {ScreenName} from '../routes/screenName';
 import {MapScreen} from '../screens/map/MapScreen';
 import {ScannerScreen} from '../screens/map/ScannerScreen';
 import {ProfileScreen} from '../screens/profile/ProfileScreen';
-import {ReservationPanel} from '../screens/reservations/ReservationPanel';
+import {ReservationPanel} from '../screens/reservations/ReservationCard';
 import {ActiveRideCard} from '../screens/ride/active/ActiveRideCard';
 import {TripsScreen} from '../screens/trips/TripsScreen';
 import {WalletScreen} from '../screens/wallet/WalletScreen';

@@ -1,10 +1,98 @@
-import type {NativeStackNavigationOptions} from '@react-navigation/native-stack';
 import type {ComponentType} from 'react';
+import type {OnboardingStep} from '../../domain/account/user';
 import type {RootStackParamList} from '../routes/routeParams';
+import {ScreenName} from '../routes/screenName';
+import {AgreementScreen} from '../screens/auth/AgreementScreen';
+import {ContactInfoScreen} from '../screens/auth/ContactInfoScreen';
+import {SafetyWalkthroughScreen} from '../screens/auth/SafetyWalkthroughScreen';
+import {SignInCodeScreen} from '../screens/auth/SignInCodeScreen';
+import {SignInScreen} from '../screens/auth/SignInScreen';
+import {ConfirmBookingScreen} from '../screens/bookings/confirm/ConfirmBookingScreen';
+import {BookingDetailScreen} from '../screens/bookings/detail/BookingDetailScreen';
+import {InviteScreen} from '../screens/bookings/InviteScreen';
+import {NewBookingScreen} from '../screens/bookings/new/NewBookingScreen';
+import {ReceiptScreen} from '../screens/history/ReceiptScreen';
+import {NearbyBikesScreen} from '../screens/map/NearbyBikesScreen';
+import {NotificationSettingsScreen} from '../screens/notifications/NotificationSettingsScreen';
+import {NotificationsScreen} from '../screens/notifications/NotificationsScreen';
+import {ChangeEmailCodeScreen} from '../screens/profile/ChangeEmailCodeScreen';
+import {ChangeEmailScreen} from '../screens/profile/ChangeEmailScreen';
+import {DeleteAccountScreen} from '../screens/profile/DeleteAccountScreen';
+import {EditProfileScreen} from '../screens/profile/EditProfileScreen';
+import {IdVerificationScreen} from '../screens/profile/IdVerificationScreen';
+import {PrivacyScreen} from '../screens/profile/PrivacyScreen';
+import {SafetyTipsScreen} from '../screens/profile/SafetyTipsScreen';
+import {SignedAgreementScreen} from '../screens/profile/SignedAgreementScreen';
+import {ActiveRideScreen} from '../screens/ride/active/ActiveRideScreen';
+import {EndRideScreen} from '../screens/ride/end/EndRideScreen';
+import {SharedRideScreen} from '../screens/ride/share/SharedRideScreen';
+import {ShareLocationScreen} from '../screens/ride/share/ShareLocationScreen';
+import {StartRideScreen} from '../screens/ride/start/StartRideScreen';
+import {FeedbackScreen} from '../screens/support/FeedbackScreen';
+import {NewTicketScreen} from '../screens/support/NewTicketScreen';
+import {ProblemReportScreen} from '../screens/support/ProblemReportScreen';
+import {ReportProblemScreen} from '../screens/support/ReportProblemScreen';
+import {TicketsScreen} from '../screens/support/TicketsScreen';
+import {TicketThreadScreen} from '../screens/support/TicketThreadScreen';
+import {AddCardScreen} from '../screens/wallet/AddCardScreen';
+import {AddPaymentMethodScreen} from '../screens/wallet/AddPaymentMethodScreen';
+import {PaymentMethodsScreen} from '../screens/wallet/PaymentMethodsScreen';
+import {TabNavigator} from './TabNavigator';
 
-export type RouteTable = {
-  name: keyof RootStackParamList;
-  /** Takes no props; it reads its parameters with `useRouteParams`. */
-  component: ComponentType;
-  options?: NativeStackNavigationOptions;
-}[];
+/** The first entry is the initial screen. A screen reads its parameters with `useRouteParams`. */
+export type RouteTable = Partial<
+  Record<keyof RootStackParamList, ComponentType>
+>;
+
+export const signInRoutes: RouteTable = {
+  [ScreenName.SignIn]: SignInScreen,
+  [ScreenName.SignInCode]: SignInCodeScreen,
+  [ScreenName.Privacy]: PrivacyScreen,
+};
+
+export const onboardingRoutes: Record<OnboardingStep, RouteTable> = {
+  contact_info: {[ScreenName.ContactInfo]: ContactInfoScreen},
+  agreement: {[ScreenName.Agreement]: AgreementScreen},
+  safety: {
+    [ScreenName.SafetyWalkthrough]: SafetyWalkthroughScreen,
+  },
+};
+
+export const mainRoutes: RouteTable = {
+  [ScreenName.Tabs]: TabNavigator,
+  [ScreenName.NearbyBikes]: NearbyBikesScreen,
+
+  [ScreenName.StartRide]: StartRideScreen,
+  [ScreenName.ActiveRide]: ActiveRideScreen,
+  [ScreenName.EndRide]: EndRideScreen,
+  [ScreenName.ShareLocation]: ShareLocationScreen,
+  [ScreenName.SharedRide]: SharedRideScreen,
+
+  [ScreenName.NewBooking]: NewBookingScreen,
+  [ScreenName.ConfirmBooking]: ConfirmBookingScreen,
+  [ScreenName.BookingDetail]: BookingDetailScreen,
+  [ScreenName.Invite]: InviteScreen,
+
+  [ScreenName.Receipt]: ReceiptScreen,
+  [ScreenName.PaymentMethods]: PaymentMethodsScreen,
+  [ScreenName.AddPaymentMethod]: AddPaymentMethodScreen,
+  [ScreenName.AddCard]: AddCardScreen,
+
+  [ScreenName.EditProfile]: EditProfileScreen,
+  [ScreenName.ChangeEmail]: ChangeEmailScreen,
+  [ScreenName.ChangeEmailCode]: ChangeEmailCodeScreen,
+  [ScreenName.IdVerification]: IdVerificationScreen,
+  [ScreenName.SafetyTips]: SafetyTipsScreen,
+  [ScreenName.SignedAgreement]: SignedAgreementScreen,
+  [ScreenName.Privacy]: PrivacyScreen,
+  [ScreenName.DeleteAccount]: DeleteAccountScreen,
+
+  [ScreenName.Feedback]: FeedbackScreen,
+  [ScreenName.ReportProblem]: ReportProblemScreen,
+  [ScreenName.ProblemReport]: ProblemReportScreen,
+  [ScreenName.Tickets]: TicketsScreen,
+  [ScreenName.NewTicket]: NewTicketScreen,
+  [ScreenName.TicketThread]: TicketThreadScreen,
+  [ScreenName.Notifications]: NotificationsScreen,
+  [ScreenName.NotificationSettings]: NotificationSettingsScreen,
+};

@@ -1,4 +1,4 @@
-import type {StorageService} from '../services/storage';
+import type {StorageService} from '../services/device';
 
 const READ_RETRY_DELAY_MS = 300;
 

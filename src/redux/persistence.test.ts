@@ -1,7 +1,7 @@
 import {configureStore, createSlice} from '@reduxjs/toolkit';
 import {type Persistor, persistStore} from 'redux-persist';
 import {createMemoryStorage} from '../../dev/fakes/memoryStorage';
-import type {StorageService} from '../services/storage';
+import type {StorageService} from '../services/device';
 import {createPersistence, userDataCleared} from './persistence';
 
 const counterSlice = createSlice({

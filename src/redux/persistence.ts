@@ -2,10 +2,10 @@ import {createAction, type Reducer} from '@reduxjs/toolkit';
 import {
   createMigrate,
   type MigrationManifest,
-  persistReducer,
   type Persistor,
+  persistReducer,
 } from 'redux-persist';
-import type {StorageService} from '../services/storage';
+import type {StorageService} from '../services/device';
 import {createGuardedStorage} from './guardedStorage';
 
 /** Resets every slice that holds a user's data. */

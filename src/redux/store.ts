@@ -8,22 +8,25 @@ import {
 } from '@reduxjs/toolkit';
 import {persistStore} from 'redux-persist';
 import type {Services} from '../services';
-import {baseApi} from './api/baseApi';
+import {baseApi, type ThunkExtra} from './api/baseApi';
 import {bookingSlice} from './features/bookingSlice';
 import {deviceSlice} from './features/deviceSlice';
 import {linkSlice} from './features/linkSlice';
-import {createMapReducers} from './features/map/reducers';
-import {createPhotoReducers} from './features/photos/reducers';
-import {createReservationReducers} from './features/reservations/reducers';
-import {createRideReducers} from './features/ride/reducers';
+import {mapCacheSlice} from './features/map/mapCacheSlice';
+import {mapViewSlice} from './features/map/mapViewSlice';
+import {photoQueueSlice} from './features/photos/photoQueueSlice';
+import {reservationSlice} from './features/reservations/reservationSlice';
+import {rideAttemptSlice} from './features/ride/rideAttemptSlice';
+import {rideGeometrySlice} from './features/ride/rideGeometrySlice';
+import {rideSlice} from './features/ride/rideSlice';
 import {sessionSlice} from './features/sessionSlice';
-import {createSupportReducers} from './features/support/reducers';
+import {pendingFeedbackSlice} from './features/support/pendingFeedbackSlice';
 import {
   createPersistence,
   type PersistSlice,
+  resetOnUserDataCleared,
   userDataCleared,
 } from './persistence';
-import type {ThunkExtra} from './thunkExtra';
 
 function createRootReducer(persistSlice: PersistSlice) {
   return combineReducers({
@@ -32,11 +35,14 @@ function createRootReducer(persistSlice: PersistSlice) {
     device: deviceSlice.reducer,
     link: persistSlice(linkSlice, {version: 1}),
     session: persistSlice(sessionSlice, {version: 1}),
-    ...createMapReducers(persistSlice),
-    ...createPhotoReducers(persistSlice),
-    ...createReservationReducers(persistSlice),
-    ...createRideReducers(persistSlice),
-    ...createSupportReducers(persistSlice),
+    mapCache: persistSlice(mapCacheSlice, {version: 1, throttleMs: 500}),
+    mapView: persistSlice(mapViewSlice, {version: 1}),
+    photoQueue: persistSlice(photoQueueSlice, {version: 1}),
+    reservation: persistSlice(reservationSlice, {version: 1}),
+    ride: persistSlice(rideSlice, {version: 1}),
+    rideGeometry: persistSlice(rideGeometrySlice, {version: 1}),
+    rideAttempt: resetOnUserDataCleared(rideAttemptSlice.reducer),
+    pendingFeedback: persistSlice(pendingFeedbackSlice, {version: 1}),
   });
 }
 

@@ -1,12 +1,17 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
-import type {AuthParamList} from './params/auth';
-import type {BookingParamList} from './params/bookings';
-import type {MapParamList, MapParams} from './params/map';
-import type {ProfileParamList} from './params/profile';
-import type {RideParamList} from './params/ride';
-import type {SupportParamList} from './params/support';
-import type {WalletParamList} from './params/wallet';
+import type {BookingDraft} from '../../domain/callables/bookings';
+import type {Position} from '../../domain/schemas/common';
+import type {BikeKey, BikeType} from '../../domain/schemas/fleet';
 import type {ScreenName} from './screenName';
+
+interface MapParams {
+  /** Opens the Bike Sheet. */
+  bike?: BikeKey;
+  /** Zooms in on this position. */
+  center?: Position;
+  /** Selects the fleet chip and the type filter. */
+  filter?: {fleetId: string; bikeType: BikeType};
+}
 
 export type TabParamList = {
   [ScreenName.Map]: MapParams | undefined;
@@ -18,10 +23,47 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   [ScreenName.Tabs]: NavigatorScreenParams<TabParamList> | undefined;
-} & AuthParamList &
-  BookingParamList &
-  MapParamList &
-  ProfileParamList &
-  RideParamList &
-  SupportParamList &
-  WalletParamList;
+
+  [ScreenName.SignIn]: undefined;
+  [ScreenName.SignInCode]: {email: string};
+  [ScreenName.ContactInfo]: undefined;
+  [ScreenName.Agreement]: undefined;
+  [ScreenName.SafetyWalkthrough]: undefined;
+
+  [ScreenName.NewBooking]: {fleetId: string; bikeType: BikeType} | undefined;
+  [ScreenName.ConfirmBooking]: {draft: BookingDraft};
+  [ScreenName.BookingDetail]: {bookingId: string};
+  [ScreenName.Invite]: {inviteId: string};
+
+  [ScreenName.NearbyBikes]: undefined;
+
+  [ScreenName.EditProfile]: undefined;
+  [ScreenName.ChangeEmail]: undefined;
+  [ScreenName.ChangeEmailCode]: {email: string};
+  [ScreenName.IdVerification]: {isForRide: true} | undefined;
+  [ScreenName.NotificationSettings]: undefined;
+  [ScreenName.SignedAgreement]: undefined;
+  [ScreenName.SafetyTips]: undefined;
+  [ScreenName.Privacy]: undefined;
+  [ScreenName.DeleteAccount]: undefined;
+
+  [ScreenName.StartRide]: BikeKey & {bookingId: string | null};
+  [ScreenName.ActiveRide]: undefined;
+  [ScreenName.EndRide]: undefined;
+  [ScreenName.Feedback]: {rideId: string};
+  [ScreenName.ShareLocation]: undefined;
+  [ScreenName.SharedRide]: {shareId: string};
+
+  [ScreenName.Notifications]: undefined;
+  [ScreenName.Tickets]: undefined;
+  [ScreenName.NewTicket]: {rideId: string} | undefined;
+  [ScreenName.TicketThread]: {ticketId: string};
+  [ScreenName.ReportProblem]: BikeKey;
+  [ScreenName.ProblemReport]: {reportId: string};
+
+  /** A receipt has the id of its ride or booking. */
+  [ScreenName.Receipt]: {receiptId: string};
+  [ScreenName.PaymentMethods]: undefined;
+  [ScreenName.AddPaymentMethod]: undefined;
+  [ScreenName.AddCard]: undefined;
+};

@@ -1,21 +1,24 @@
 import type {ComponentType} from 'react';
 import type {FirebaseClient} from '../config/firebase';
 import type {BluetoothLockService} from './bluetoothLock';
-import type {CameraService} from './camera';
-import type {CardEntryPageProps} from './cardEntryPage';
-import type {ClockService} from './clock';
-import type {ConnectivityService} from './connectivity';
-import type {HapticsService} from './haptics';
-import type {LinkService} from './links';
-import type {LocationService} from './location';
+import type {CameraService, QrScannerProps} from './camera';
+import type {
+  ClockService,
+  ConnectivityService,
+  HapticsService,
+  KeychainService,
+  LinkService,
+  LocationService,
+  PermissionService,
+  StorageService,
+} from './device';
 import type {MapViewProps} from './mapView';
-import type {PermissionService} from './permissions';
-import type {PlatformPayService} from './platformPay';
-import type {PushService} from './push';
-import type {QrScannerProps} from './qrScanner';
-import type {ReminderService} from './reminders';
-import type {RideNotificationService} from './rideNotification';
-import type {KeychainService, StorageService} from './storage';
+import type {
+  PushService,
+  ReminderService,
+  RideNotificationService,
+} from './notifications';
+import type {CardEntryPageProps, PlatformPayService} from './payments';
 
 /** Everything outside the app's own code. An entry point passes it to <App>. */
 export interface Services {

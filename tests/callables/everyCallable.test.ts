@@ -7,7 +7,7 @@ import {
   buildValidRequests,
   CALLABLE_NAMES,
 } from '../support/builders/validRequests';
-import {connectBackend} from '../support/server/backend';
+import {connectEmulatorBackend} from '../support/server/emulatorBackend';
 import {expectRefusal} from '../support/server/refusals';
 
 const PUBLIC_NAMES: CallableName[] = ['requestSignInCode', 'verifySignInCode'];
@@ -19,7 +19,7 @@ let signedOutClient: FirebaseClient;
 let signedInClient: FirebaseClient;
 
 beforeAll(async () => {
-  const backend = connectBackend();
+  const backend = connectEmulatorBackend();
   signedOutClient = await connectFirebaseClient(backend);
   signedInClient = await connectFirebaseClient(backend, {userId: 'rider'});
 });

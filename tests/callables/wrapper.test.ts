@@ -4,11 +4,11 @@ import {CURRENT_AGREEMENT_VERSION} from '../../domain/account/user';
 import {loadUser} from '../../functions/src/data/users';
 import {callFunction} from '../../src/redux/api/requests';
 import {connectFirebaseClient} from '../support/app/firebaseClient';
-import {setUpBackend} from '../support/server/backend';
+import {setUpEmulatorBackend} from '../support/server/emulatorBackend';
 import {expectRefusal} from '../support/server/refusals';
 import {seedUser} from '../support/server/seed';
 
-const backend = setUpBackend();
+const backend = setUpEmulatorBackend();
 const request = {version: CURRENT_AGREEMENT_VERSION, signedName: 'Test Rider'};
 
 afterEach(() => Promise.all(getApps().map(deleteApp)));

@@ -2,15 +2,14 @@ import type {Browser, Page} from 'playwright-core';
 import {MINUTE_MS} from '../../domain/time';
 import {launchBrowser, openPhonePage} from '../support/browser/browser';
 import {signUpInBrowser} from '../support/browser/onboarding';
-import {setUpBackend} from '../support/server/backend';
-import {advanceLockClocks} from '../support/server/lockSimulator';
+import {setUpEmulatorBackend} from '../support/server/emulatorBackend';
 import {readProcessorState, TEST_CARDS} from '../support/server/payments';
 import {seedFleet} from '../support/server/seed';
 
 // Includes the first compilation of the browser preview.
 const TEST_TIMEOUT_MS = 3 * MINUTE_MS;
 
-const backend = setUpBackend();
+const backend = setUpEmulatorBackend();
 let browser: Browser;
 
 beforeAll(async () => {
@@ -51,8 +50,7 @@ async function unlockBike(page: Page) {
 
 async function advanceMinutes(page: Page, minuteCount: number) {
   const durationMs = minuteCount * MINUTE_MS;
-  await advanceLockClocks(backend, durationMs);
-  await page.evaluate(`window.fakeDevice.clock.advanceTime(${durationMs})`);
+  await page.evaluate(`window.backendClock.advanceTime(${durationMs})`);
 }
 
 it(
@@ -69,7 +67,7 @@ it(
     await signUpInBrowser(page, backend, 'new.rider@example.com');
     await addCard(page);
     await unlockBike(page);
-    await advanceMinutes(page, 9);
+    await advanceMinutes(page, 10);
     await clickButtons(page, 'Pause');
     await waitForText(page, 'Paused');
     await advanceMinutes(page, 5);
@@ -78,7 +76,7 @@ it(
     await clickButtons(page, 'Send feedback');
     await waitForText(page, 'Paid');
 
-    // 100 to unlock, 10 started minutes at 30, and 36 in tax.
+    // 100 to unlock, 10 minutes at 30, and 36 in tax.
     const totalRow = page.getByText('Total', {exact: true}).locator('..');
     expect(await totalRow.textContent()).toBe('Total$4.36');
     expect((await readProcessorState(backend)).charges).toMatchObject([

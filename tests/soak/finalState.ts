@@ -1,8 +1,8 @@
 import {getBookingsRef} from '../../functions/src/data/bookings';
+import {getOutgoingMailRef} from '../../functions/src/data/mail';
 import {getReceiptsRef} from '../../functions/src/data/payments';
 import {getRidesRef} from '../../functions/src/data/rides';
 import {getUsersRef} from '../../functions/src/data/users';
-import {getOutgoingMailRef} from '../../functions/src/mail/outbox';
 import {readDocuments} from '../support/server/readDocuments';
 import type {RideRecord, SoakContext} from './soakContext';
 

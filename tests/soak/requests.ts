@@ -1,5 +1,5 @@
 import type {Dependencies} from '../../functions/src/core/dependencies';
-import {getRefusalReason} from '../support/server/getRefusalReason';
+import {getRefusalReason} from '../support/server/refusals';
 import {retryOnContention} from '../support/server/retryOnContention';
 import type {RandomSource} from './random';
 import type {BookingRecord, SoakContext} from './soakContext';

@@ -1,5 +1,5 @@
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '../../domain/time';
-import {scheduledJobs} from '../../functions/src/scheduledJobs';
+import {scheduledJobs} from '../../functions/src/handlers';
 import type {TestServer} from '../support/server/server';
 import {startFaults, stopFaults} from './faults';
 import {loadFinalState} from './finalState';

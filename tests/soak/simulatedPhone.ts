@@ -6,7 +6,7 @@ import {
 } from '../../domain/lock/lockProtocol';
 import type {EndDetails, RideEvent} from '../../domain/schemas/ride';
 import {submitRideEvent} from '../../functions/src/rides/submitRideEvent';
-import {getRefusalReason} from '../support/server/getRefusalReason';
+import {getRefusalReason} from '../support/server/refusals';
 import {type Rider, sendRequest} from './requests';
 
 /** Operates one ride's lock. `onlineRate` is the fraction of actions that have a network. */

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {Pressable, Text, TextInput, View} from 'react-native';
-import type {CardEntryPageProps} from '../../../src/services/cardEntryPage';
+import type {CardEntryPageProps} from '../../../src/services/payments';
 
 /** Submits the card processor's form without a web view. */
 export function FakeCardEntryPage({

@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import type {QrScannerProps} from '../../../src/services/qrScanner';
+import type {QrScannerProps} from '../../../src/services/camera';
 import type {FakeScanner} from '../fakeScanner';
 import {useFakeScanner} from '../useFakeScanner';
 

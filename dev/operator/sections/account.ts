@@ -3,8 +3,7 @@ import {z} from 'zod';
 import {formatInstant} from '../../../domain/localization/format';
 import {idSchema, textSchema} from '../../../domain/schemas/common';
 import type {IdCheck} from '../../../domain/schemas/idCheck';
-import {getIdChecksRef} from '../../../functions/src/account/idChecks';
-import {loadUser} from '../../../functions/src/data/users';
+import {getIdChecksRef, loadUser} from '../../../functions/src/data/users';
 import type {OperatorForm, OperatorSection} from '../operatorSection';
 
 const MAX_FORM_COUNT = 20;

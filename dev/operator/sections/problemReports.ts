@@ -1,10 +1,10 @@
 import type {Firestore} from 'firebase-admin/firestore';
 import {z} from 'zod';
-import {formatProblemCategory} from '../../../domain/problemCategory';
+import {formatProblemCategory} from '../../../domain/localization/format';
 import {idSchema} from '../../../domain/schemas/common';
 import type {ProblemReport} from '../../../domain/schemas/support';
-import {loadAttachedJpegs} from '../../../functions/src/mail/loadAttachedJpegs';
-import {getProblemReportsRef} from '../../../functions/src/support/problemReports';
+import {loadAttachedJpegs} from '../../../functions/src/data/photos';
+import {getProblemReportsRef} from '../../../functions/src/data/support';
 import type {OperatorForm, OperatorSection} from '../operatorSection';
 
 const MAX_REPORT_COUNT = 50;

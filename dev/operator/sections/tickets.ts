@@ -4,12 +4,12 @@ import {z} from 'zod';
 import {messageFormSchema} from '../../../domain/callables/support';
 import {idSchema} from '../../../domain/schemas/common';
 import type {Ticket} from '../../../domain/schemas/support';
-import {getUserRef} from '../../../functions/src/data/users';
 import {
   getTicketMessagesRef,
   getTicketsRef,
-  queueTicketMessage,
-} from '../../../functions/src/support/tickets';
+} from '../../../functions/src/data/support';
+import {getUserRef} from '../../../functions/src/data/users';
+import {queueTicketMessage} from '../../../functions/src/support/tickets';
 import type {OperatorForm, OperatorSection} from '../operatorSection';
 
 const MAX_TICKET_COUNT = 50;

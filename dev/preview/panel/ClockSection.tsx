@@ -1,6 +1,6 @@
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '../../../domain/time';
+import {createClockClient} from '../../clock/clockClient';
 import type {FakeClock} from '../../fakes/fakeClock';
-import {createLockControlClient} from '../../lockGateway/controlClient';
 import {addresses} from '../backendAddresses';
 import {OptionGroup} from './OptionGroup';
 
@@ -14,32 +14,33 @@ const DURATION_OPTIONS = {
   '1 hour': HOUR_MS,
   '1 day': DAY_MS,
 };
+const OFFSET_OPTIONS = {
+  '15 min slow': -15 * MINUTE_MS,
+  Correct: 0,
+  '15 min fast': 15 * MINUTE_MS,
+};
 
-const locks = createLockControlClient(addresses.lockGatewayUrl);
+const backendClock = createClockClient(addresses.lockGatewayUrl);
 
 export function ClockSection({clock}: ClockSectionProps) {
-  async function advanceRideTime(durationMs: number) {
-    await locks.advanceRideTime(durationMs);
-    clock.advanceTime(durationMs);
-  }
-
   return (
     <section>
       <h2>
-        Phone clock
+        Time
         <small>{new Date(clock.getCurrentTimeMs()).toLocaleString()}</small>
       </h2>
       <OptionGroup
-        label="Advance"
-        options={{...DURATION_OPTIONS, Reset: -clock.getOffset()}}
-        onSelect={clock.advanceTime}
+        label="Skip"
+        options={DURATION_OPTIONS}
+        onSelect={backendClock.advanceTime}
       />
       <OptionGroup
-        label="With lock"
-        options={{'+5 min': 5 * MINUTE_MS, '+30 min': 30 * MINUTE_MS}}
-        onSelect={advanceRideTime}
+        label="Phone"
+        options={OFFSET_OPTIONS}
+        value={clock.getOffset()}
+        onSelect={clock.setOffset}
       />
-      <p>A ride is billed by its lock's clock, not by the phone's.</p>
+      <p>Skip moves the server, the locks and the phone together.</p>
     </section>
   );
 }

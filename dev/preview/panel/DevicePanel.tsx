@@ -1,6 +1,6 @@
 import {useEffect, useReducer} from 'react';
 import type {BluetoothFailureReason} from '../../../src/services/bluetoothLock';
-import type {PermissionStatus} from '../../../src/services/permissions';
+import type {PermissionStatus} from '../../../src/services/device';
 import type {FakeDevice} from '../../fakes/fakeDevice';
 import type {NetworkMode} from '../../fakes/fakeNetwork';
 import {PERMISSIONS} from '../../fakes/fakePermissions';

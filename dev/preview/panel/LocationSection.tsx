@@ -1,4 +1,4 @@
-import {offsetPosition} from '../../../domain/geo/geofence';
+import {offsetPosition} from '../../../domain/geo/bounds';
 import type {FakeLocation} from '../../fakes/fakeLocation';
 import {DEMO_CITY_CENTER} from '../../seed/demoCityCenter';
 import {OptionGroup} from './OptionGroup';

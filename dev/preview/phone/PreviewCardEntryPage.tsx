@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import {z} from 'zod';
-import type {CardEntryPageProps} from '../../../src/services/cardEntryPage';
+import type {CardEntryPageProps} from '../../../src/services/payments';
 
 const returnMessageSchema = z.object({returnUrl: z.string()});
 

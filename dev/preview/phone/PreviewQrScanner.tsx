@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import {colors} from '../../../src/constants/theme';
-import type {QrScannerProps} from '../../../src/services/qrScanner';
+import type {QrScannerProps} from '../../../src/services/camera';
 import type {FakeScanner} from '../../fakes/fakeScanner';
 import {useFakeScanner} from '../../fakes/useFakeScanner';
 

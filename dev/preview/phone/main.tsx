@@ -7,6 +7,7 @@ import {
   connectEmulators,
   DEVELOPMENT_FIREBASE_OPTIONS,
 } from '../../backend/connectEmulators';
+import {createClockClient} from '../../clock/clockClient';
 import {addresses} from '../backendAddresses';
 import {renderPage} from '../renderPage';
 import {PreviewMapView} from './map/PreviewMapView';
@@ -14,7 +15,9 @@ import {PreviewCardEntryPage} from './PreviewCardEntryPage';
 import {createPreviewDevice} from './previewDevice';
 import {PreviewQrScanner} from './PreviewQrScanner';
 
-const device = createPreviewDevice(addresses);
+const backendClock = createClockClient(addresses.lockGatewayUrl);
+const device = createPreviewDevice(addresses, backendClock);
+window.backendClock = backendClock;
 window.fakeDevice = device;
 window.fetch = device.network.wrapFetch(window.fetch);
 
@@ -32,4 +35,8 @@ const services: Services = {
   QrScanner: props => <PreviewQrScanner {...props} scanner={device.scanner} />,
 };
 
-renderPage(<App services={services} {...createAppStore(services)} />);
+backendClock
+  .startPolling()
+  .then(() =>
+    renderPage(<App services={services} {...createAppStore(services)} />),
+  );

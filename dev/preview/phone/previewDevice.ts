@@ -1,5 +1,6 @@
-import type {StorageService} from '../../../src/services/storage';
+import type {StorageService} from '../../../src/services/device';
 import type {BackendAddresses} from '../../backend/addresses';
+import type {BaseClock} from '../../fakes/fakeClock';
 import {createFakeDevice, type FakeDevice} from '../../fakes/fakeDevice';
 import {PERMISSIONS} from '../../fakes/fakePermissions';
 
@@ -8,9 +9,13 @@ const CONTROLS_KEY = 'deviceControls';
 type DeviceControls = ReturnType<typeof readControls>;
 
 /** A fake device whose data and controls survive a reload, as a phone's survive an app restart. */
-export function createPreviewDevice(addresses: BackendAddresses): FakeDevice {
+export function createPreviewDevice(
+  addresses: BackendAddresses,
+  clock: BaseClock,
+): FakeDevice {
   const device = createFakeDevice({
     addresses,
+    clock,
     storage: createLocalStorage('storage:'),
     keychain: createLocalStorage('keychain:'),
   });

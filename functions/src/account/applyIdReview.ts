@@ -1,11 +1,10 @@
 import type {Dependencies} from '../core/dependencies';
-import {deriveDocumentId, processEachDocument} from '../core/firestore';
+import {deriveDocumentId} from '../core/firestore';
+import {processEachDocument} from '../core/jobs';
+import {runTransaction} from '../core/transaction';
 import {getPhotosRef} from '../data/photos';
-import {getUserRef} from '../data/users';
-import {queueNotificationWithMail} from '../notifications/queueNotificationWithMail';
-import {getIdChecksRef} from './idChecks';
-
-const JOB_BATCH_SIZE = 50;
+import {getIdChecksRef, getUserRef} from '../data/users';
+import {queueNotificationWithMail} from '../notifications/queueNotification';
 
 const RESULT_NOTIFICATIONS = {
   verified: {
@@ -27,7 +26,7 @@ export async function applyIdReview(
   const checkRef = getIdChecksRef(firestore).doc(userId);
   const userRef = getUserRef(firestore, userId);
 
-  await firestore.runTransaction(async transaction => {
+  await runTransaction(firestore, async transaction => {
     const user = (await transaction.get(userRef)).data();
     const check = (await transaction.get(checkRef)).data();
     if (
@@ -73,9 +72,6 @@ export function applyPendingIdReviews(
 ): Promise<void> {
   const reviewedChecks = getIdChecksRef(dependencies.firestore)
     .where('appliedState', '==', 'pending')
-    .where('state', 'in', ['verified', 'rejected'])
-    .limit(JOB_BATCH_SIZE);
-  return processEachDocument(reviewedChecks, userId =>
-    applyIdReview(dependencies, userId),
-  );
+    .where('state', 'in', ['verified', 'rejected']);
+  return processEachDocument(dependencies, reviewedChecks, applyIdReview);
 }

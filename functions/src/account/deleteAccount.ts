@@ -1,12 +1,13 @@
-import type {Firestore, Transaction} from 'firebase-admin/firestore';
+import type {Firestore} from 'firebase-admin/firestore';
 import type {User} from '../../../domain/schemas/user';
 import {getCodeRecordRef} from '../auth/emailCodes';
-import {hasOpenBooking} from '../bookings/hasOpenBooking';
 import type {Dependencies} from '../core/dependencies';
 import {createRequestError} from '../core/requestError';
+import {runTransaction, type Transaction} from '../core/transaction';
+import {hasOpenBooking} from '../data/bookings';
+import {hasOpenPayment} from '../data/payments';
+import {assertNoUnsettledRide} from '../data/rides';
 import {getUserEmailRef, getUserRef} from '../data/users';
-import {hasOpenPayment} from '../payments/hasOpenPayment';
-import {assertNoUnsettledRide} from '../rides/assertNoUnsettledRide';
 import {getAccountDeletionsRef} from './eraseAccount';
 
 /** Closes the account atomically. `eraseAccount` then removes its other data. */
@@ -16,7 +17,7 @@ export async function deleteAccount(
 ): Promise<void> {
   const userRef = getUserRef(firestore, userId);
 
-  await firestore.runTransaction(async transaction => {
+  await runTransaction(firestore, async transaction => {
     const user = (await transaction.get(userRef)).data();
     if (!user) {
       return;

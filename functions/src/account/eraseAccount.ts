@@ -3,17 +3,15 @@ import type {Firestore} from 'firebase-admin/firestore';
 import {z} from 'zod';
 import {eraseBookings} from '../bookings/eraseBookings';
 import type {Dependencies} from '../core/dependencies';
-import {getTypedCollection, processEachDocument} from '../core/firestore';
+import {getTypedCollection} from '../core/firestore';
+import {processEachDocument} from '../core/jobs';
+import {erasePhotos} from '../data/photos';
+import {getIdChecksRef, getSignaturesRef} from '../data/users';
 import {erasePayments} from '../payments/erasePayments';
-import {erasePhotos} from '../photos/erasePhotos';
 import {eraseRides} from '../rides/eraseRides';
-import {eraseLocationShares} from '../rides/locationShares/eraseLocationShares';
-import {eraseReservation} from '../rides/reservations/eraseReservation';
+import {eraseLocationShares} from '../rides/locationShares/locationShares';
+import {eraseReservation} from '../rides/reservations/reservations';
 import {eraseSupportData} from '../support/eraseSupportData';
-import {getIdChecksRef} from './idChecks';
-import {getSignaturesRef} from './signatures';
-
-const JOB_BATCH_SIZE = 20;
 
 /** Idempotent, and runs after the user document has been deleted. */
 type EraseStep = (
@@ -65,8 +63,9 @@ export function retryAccountDeletions(
   dependencies: Dependencies,
 ): Promise<void> {
   return processEachDocument(
-    getAccountDeletionsRef(dependencies.firestore).limit(JOB_BATCH_SIZE),
-    userId => eraseAccount(dependencies, userId),
+    dependencies,
+    getAccountDeletionsRef(dependencies.firestore),
+    eraseAccount,
   );
 }
 

@@ -1,9 +1,9 @@
 import type {CallableInput} from '../../../domain/callables';
 import type {Dependencies} from '../core/dependencies';
 import {createRequestError} from '../core/requestError';
+import {runTransaction} from '../core/transaction';
 import {loadUploadedPhotoPath} from '../data/photos';
-import {getUserRef, loadUser} from '../data/users';
-import {getIdChecksRef} from './idChecks';
+import {getIdChecksRef, getUserRef, loadUser} from '../data/users';
 
 export async function submitIdCheck(
   {firestore, getCurrentTimeMs}: Dependencies,
@@ -12,7 +12,7 @@ export async function submitIdCheck(
 ): Promise<void> {
   const checkRef = getIdChecksRef(firestore).doc(userId);
 
-  await firestore.runTransaction(async transaction => {
+  await runTransaction(firestore, async transaction => {
     const user = await loadUser(firestore, userId, transaction);
     const previousCheck = (await transaction.get(checkRef)).data();
     if (previousCheck?.requestId === requestId) {

@@ -4,6 +4,7 @@ import type {User} from '../../../domain/schemas/user';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
 import {createRequestError} from '../core/requestError';
+import {runTransaction} from '../core/transaction';
 import {getUserEmailRef, getUserRef, loadUser} from '../data/users';
 import {queueMail} from '../mail/outbox';
 import {redeemEmailCode} from './redeemEmailCode';
@@ -18,7 +19,7 @@ export async function confirmEmailChange(
   const emailRef = getUserEmailRef(firestore, email);
   await redeemEmailCode(dependencies, {email, userId}, submission);
 
-  await firestore.runTransaction(async transaction => {
+  await runTransaction(firestore, async transaction => {
     const user = await loadUser(firestore, userId, transaction);
     if (user.email === email) {
       return;

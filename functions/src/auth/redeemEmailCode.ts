@@ -3,6 +3,7 @@ import type {CodeSubmission} from '../../../domain/callables/auth';
 import type {Refusal} from '../../../domain/callables/refusals';
 import type {Dependencies} from '../core/dependencies';
 import {createRequestError} from '../core/requestError';
+import {runTransaction} from '../core/transaction';
 import {type CodeScope, getCodeRecordRef, hashCode} from './emailCodes';
 
 /**
@@ -18,7 +19,8 @@ export async function redeemEmailCode(
   const submittedHash = hashCode(configuration, scope, code);
 
   // The refusal is returned because a throw would roll back failedAttemptCount.
-  const refusal = await firestore.runTransaction<Refusal | null>(
+  const refusal = await runTransaction<Refusal | null>(
+    firestore,
     async transaction => {
       const record = (await transaction.get(recordRef)).data();
       const unexpiredCodes = record?.codes.filter(

@@ -1,6 +1,6 @@
 import type {CallableInput} from '../../../domain/callables';
 import type {Dependencies} from '../core/dependencies';
-import {consumeRateLimit} from '../core/rateLimit';
+import {commitRateLimitUse} from '../core/rateLimit';
 import {createRequestError} from '../core/requestError';
 import {loadUser} from '../data/users';
 import {sendEmailCode} from './sendEmailCode';
@@ -18,6 +18,6 @@ export async function requestEmailChange(
       `User ${userId} already has email ${email}`,
     );
   }
-  await consumeRateLimit(dependencies, 'emails', userId);
+  await commitRateLimitUse(dependencies, 'emails', userId);
   await sendEmailCode(dependencies, {email, userId});
 }

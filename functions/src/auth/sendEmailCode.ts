@@ -1,4 +1,5 @@
 import {Timestamp} from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
 import {randomInt} from 'node:crypto';
 import {
   CODE_DIGIT_COUNT,
@@ -7,9 +8,10 @@ import {
 import type {MailMessage} from '../../../domain/schemas/mail';
 import {HOUR_MS, MINUTE_MS} from '../../../domain/time';
 import type {Dependencies} from '../core/dependencies';
-import {logger} from '../core/logger';
-import {checkRateLimit} from '../core/rateLimit';
+import {assertWithinRateLimit, consumeRateLimit} from '../core/rateLimit';
 import {createRequestError} from '../core/requestError';
+import {runTransaction} from '../core/transaction';
+import {renderMail} from '../mail/renderMail';
 import {type CodeScope, getCodeRecordRef, hashCode} from './emailCodes';
 
 /**
@@ -32,21 +34,20 @@ export async function sendEmailCode(
   };
   const deleteAt = Timestamp.fromMillis(getCurrentTimeMs() + HOUR_MS);
 
-  await firestore.runTransaction(async transaction => {
-    await checkRateLimit(
+  await runTransaction(firestore, async transaction => {
+    await assertWithinRateLimit(
       transaction,
       dependencies,
       'signInCodesPerEmail',
       email,
     );
-    const recordResend = await checkRateLimit(
+    await consumeRateLimit(
       transaction,
       dependencies,
       'signInCodeResendPerEmail',
       email,
     );
     const record = (await transaction.get(recordRef)).data();
-    recordResend();
     transaction.set(recordRef, {
       codes: [...(record?.codes.slice(0, 1) ?? []), storedCode],
       failedAttemptCount: record?.failedAttemptCount ?? 0,
@@ -56,14 +57,13 @@ export async function sendEmailCode(
 
   await sendCodeMail(dependencies, createCodeMessage(scope, code));
 
-  await firestore.runTransaction(async transaction => {
-    const recordSentCode = await checkRateLimit(
+  await runTransaction(firestore, async transaction => {
+    await consumeRateLimit(
       transaction,
       dependencies,
       'signInCodesPerEmail',
       email,
     );
-    recordSentCode();
     transaction.set(recordRef, {
       codes: [storedCode],
       failedAttemptCount: 0,
@@ -85,7 +85,7 @@ async function sendCodeMail(
   message: MailMessage,
 ): Promise<void> {
   try {
-    await mailer.sendMail(message);
+    await mailer.sendMail(renderMail(message));
   } catch (error) {
     logger.warn('SMTP delivery of an email code failed', error);
     throw createRequestError(

@@ -1,4 +1,3 @@
-import type {Transaction} from 'firebase-admin/firestore';
 import {
   getUnlockBlocker,
   isBookingMember,
@@ -7,6 +6,7 @@ import type {Booking} from '../../../domain/schemas/booking';
 import type {Bike} from '../../../domain/schemas/fleet';
 import type {Dependencies} from '../core/dependencies';
 import {createRequestError} from '../core/requestError';
+import type {Transaction} from '../core/transaction';
 import {loadAuthorizedBooking} from '../data/bookings';
 
 export interface BookedStart {

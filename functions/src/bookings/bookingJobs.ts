@@ -1,21 +1,21 @@
 import {getBookingState} from '../../../domain/booking/booking';
 import type {Dependencies} from '../core/dependencies';
-import {loadRequiredDocument, processEachDocument} from '../core/firestore';
+import {loadRequiredDocument} from '../core/firestore';
+import {processEachDocument} from '../core/jobs';
+import {runTransaction} from '../core/transaction';
 import {getBookingRef, getBookingsRef} from '../data/bookings';
-import {prepareReversal} from '../payments/reversal';
+import {reverseSettlement} from '../payments/reversal';
 import {finishPrepayment} from './finishPrepayment';
-
-const JOB_BATCH_SIZE = 100;
 
 export function finishPendingPrepayments(
   dependencies: Dependencies,
 ): Promise<void> {
-  const pendingBookings = getBookingsRef(dependencies.firestore)
-    .where('state', '==', 'pending_payment')
-    .limit(JOB_BATCH_SIZE);
-  return processEachDocument(pendingBookings, bookingId =>
-    finishPrepayment(dependencies, bookingId),
+  const pendingBookings = getBookingsRef(dependencies.firestore).where(
+    'state',
+    '==',
+    'pending_payment',
   );
+  return processEachDocument(dependencies, pendingBookings, finishPrepayment);
 }
 
 export function completeFinishedBookings(
@@ -24,11 +24,8 @@ export function completeFinishedBookings(
   const finishedBookings = getBookingsRef(dependencies.firestore)
     .where('state', 'in', ['confirmed', 'active'])
     .where('openRideIds', '==', [])
-    .where('windowEnd', '<=', dependencies.getCurrentTimeMs())
-    .limit(JOB_BATCH_SIZE);
-  return processEachDocument(finishedBookings, bookingId =>
-    completeBooking(dependencies, bookingId),
-  );
+    .where('windowEnd', '<=', dependencies.getCurrentTimeMs());
+  return processEachDocument(dependencies, finishedBookings, completeBooking);
 }
 
 function completeBooking(
@@ -38,7 +35,7 @@ function completeBooking(
   const {firestore, getCurrentTimeMs} = dependencies;
   const bookingRef = getBookingRef(firestore, bookingId);
 
-  return firestore.runTransaction(async transaction => {
+  return runTransaction(firestore, async transaction => {
     const booking = await loadRequiredDocument(bookingRef, transaction);
     const state = getBookingState(booking, getCurrentTimeMs());
     if (state === booking.state) {
@@ -46,12 +43,7 @@ function completeBooking(
     }
     // An at-unlock booking is settled before the lock opens, which it may never have done.
     if (booking.payMode === 'at_unlock' && booking.endedRideCount === 0) {
-      const writeReversal = await prepareReversal(
-        transaction,
-        dependencies,
-        bookingId,
-      );
-      writeReversal();
+      await reverseSettlement(transaction, dependencies, bookingId);
     }
     transaction.update(bookingRef, {state, closedAt: getCurrentTimeMs()});
   });

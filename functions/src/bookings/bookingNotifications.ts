@@ -7,9 +7,9 @@ import type {Booking, BookingRider} from '../../../domain/schemas/booking';
 import type {User} from '../../../domain/schemas/user';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId, type Writer} from '../core/firestore';
-import {formatLinkUrl} from '../core/linkUrl';
 import {getUserRef} from '../data/users';
 import {queueMail} from '../mail/outbox';
+import {formatLinkUrl} from '../mail/renderMail';
 import {queueNotification} from '../notifications/queueNotification';
 
 /** `user` is null while no account has the rider's address. */

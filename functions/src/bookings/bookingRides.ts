@@ -1,10 +1,10 @@
-import type {Transaction} from 'firebase-admin/firestore';
 import type {BookedRideTerms, Booking} from '../../../domain/schemas/booking';
 import type {Bike} from '../../../domain/schemas/fleet';
 import type {Ride} from '../../../domain/schemas/ride';
 import type {Dependencies} from '../core/dependencies';
 import {loadRequiredDocument} from '../core/firestore';
 import {createRequestError} from '../core/requestError';
+import type {Transaction} from '../core/transaction';
 import {getBookingRef} from '../data/bookings';
 import {authorizeBookedStart, type BookedStart} from './authorizeBookedStart';
 import {
@@ -13,13 +13,14 @@ import {
   countNeededBikes,
 } from './capacity';
 
-/** The read phase of a booked ride's claim. Call `recordOpenRide` after the last read. */
-export async function prepareBookedStart(
+/** Authorizes `start` and adds `rideId` to the booking's `openRideIds`. */
+export async function recordBookedStart(
   transaction: Transaction,
   dependencies: Dependencies,
   userId: string,
   start: BookedStart,
-) {
+  rideId: string,
+): Promise<BookedRideTerms> {
   const booking = await authorizeBookedStart(
     transaction,
     dependencies,
@@ -32,43 +33,36 @@ export async function prepareBookedStart(
       `Booking ${booking.id} is not paid`,
     );
   }
-  const terms: BookedRideTerms = {
-    organizerId: booking.organizerId,
-    windowEnd: booking.windowEnd,
-  };
-
-  function recordOpenRide(rideId: string): void {
-    updateRides(transaction, dependencies, booking, {
-      ...booking,
-      openRideIds: [...booking.openRideIds, rideId],
-    });
-  }
-
-  return {terms, recordOpenRide};
+  updateRides(transaction, dependencies, booking, {
+    ...booking,
+    openRideIds: [...booking.openRideIds, rideId],
+  });
+  return {organizerId: booking.organizerId, windowEnd: booking.windowEnd};
 }
 
-/** The read phase of closing a booked ride. Call the result after the last read. */
-export async function prepareBookedRideClose(
+/** Removes a ride that has ended or failed from its booking's `openRideIds`. */
+export async function recordBookedRideClose(
   transaction: Transaction,
   dependencies: Dependencies,
-  bookingId: string,
-) {
+  ride: Ride,
+): Promise<void> {
+  if (ride.bookingId === null) {
+    return;
+  }
   const booking = await loadRequiredDocument(
-    getBookingRef(dependencies.firestore, bookingId),
+    getBookingRef(dependencies.firestore, ride.bookingId),
     transaction,
   );
 
-  return function recordClosedRide(ride: Ride) {
-    if (booking.openRideIds.includes(ride.id)) {
-      updateRides(transaction, dependencies, booking, {
-        openRideIds: booking.openRideIds.filter(id => id !== ride.id),
-        endedRideCount:
-          booking.endedRideCount + (ride.state === 'failed' ? 0 : 1),
-        hasFailedUnlock:
-          booking.hasFailedUnlock || ride.failureReason === 'lock_did_not_open',
-      });
-    }
-  };
+  if (booking.openRideIds.includes(ride.id)) {
+    updateRides(transaction, dependencies, booking, {
+      openRideIds: booking.openRideIds.filter(id => id !== ride.id),
+      endedRideCount:
+        booking.endedRideCount + (ride.state === 'failed' ? 0 : 1),
+      hasFailedUnlock:
+        booking.hasFailedUnlock || ride.failureReason === 'lock_did_not_open',
+    });
+  }
 }
 
 /**

@@ -1,18 +1,18 @@
-import type {Transaction} from 'firebase-admin/firestore';
 import {getBookingLine} from '../../../domain/booking/bookingFormat';
 import type {Booking} from '../../../domain/schemas/booking';
 import type {Dependencies} from '../core/dependencies';
+import type {Transaction} from '../core/transaction';
 import {getBookingRef} from '../data/bookings';
-import {prepareReversal} from '../payments/reversal';
-import {prepareSettlement} from '../payments/settlement';
+import {reverseSettlement} from '../payments/reversal';
+import {writeSettlement} from '../payments/settlement';
 import {adjustBookedCapacity} from './capacity';
 
-export function prepareBookingSettlement(
+export function settleBooking(
   transaction: Transaction,
   dependencies: Dependencies,
   booking: Booking,
 ) {
-  return prepareSettlement(transaction, dependencies, {
+  return writeSettlement(transaction, dependencies, {
     receiptId: booking.id,
     userId: booking.organizerId,
     rideId: null,
@@ -31,31 +31,22 @@ export function prepareBookingSettlement(
   });
 }
 
-/**
- * Performs the reads of a cancellation, which releases the booking's capacity and
- * reverses its settlement. Call the result after the transaction's last read.
- */
-export async function prepareCancellation(
+/** Releases the booking's capacity and reverses its settlement. */
+export async function writeCancellation(
   transaction: Transaction,
   dependencies: Dependencies,
   booking: Booking,
-) {
+  changes: Partial<Booking> = {},
+): Promise<void> {
   const {firestore, getCurrentTimeMs} = dependencies;
-  const writeReversal = await prepareReversal(
-    transaction,
-    dependencies,
-    booking.id,
-  );
+  await reverseSettlement(transaction, dependencies, booking.id);
 
-  return function writeCancellation(changes: Partial<Booking> = {}): void {
-    writeReversal();
-    adjustBookedCapacity(transaction, firestore, booking, {
-      quantityDelta: -booking.quantity,
-    });
-    transaction.update(getBookingRef(firestore, booking.id), {
-      ...changes,
-      state: 'cancelled',
-      closedAt: getCurrentTimeMs(),
-    });
-  };
+  adjustBookedCapacity(transaction, firestore, booking, {
+    quantityDelta: -booking.quantity,
+  });
+  transaction.update(getBookingRef(firestore, booking.id), {
+    ...changes,
+    state: 'cancelled',
+    closedAt: getCurrentTimeMs(),
+  });
 }

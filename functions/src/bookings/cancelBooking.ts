@@ -1,4 +1,3 @@
-import type {Transaction} from 'firebase-admin/firestore';
 import {
   getCancellationRule,
   getInviteBlocker,
@@ -7,13 +6,14 @@ import type {CallableInput} from '../../../domain/callables';
 import type {Booking} from '../../../domain/schemas/booking';
 import type {Dependencies} from '../core/dependencies';
 import {createRequestError} from '../core/requestError';
+import {runTransaction, type Transaction} from '../core/transaction';
 import {loadOrganizedBooking} from '../data/bookings';
 import {
   createCancellationNotification,
   loadInvitees,
   queueBookingNotification,
 } from './bookingNotifications';
-import {prepareCancellation} from './bookingSettlement';
+import {writeCancellation} from './bookingSettlement';
 import {countAvailableBikes} from './capacity';
 import {loadRoster} from './roster';
 
@@ -24,7 +24,7 @@ export function cancelBooking(
 ): Promise<void> {
   const {firestore, getCurrentTimeMs} = dependencies;
 
-  return firestore.runTransaction(async transaction => {
+  return runTransaction(firestore, async transaction => {
     const booking = await loadOrganizedBooking(
       transaction,
       firestore,
@@ -41,13 +41,8 @@ export function cancelBooking(
       firestore,
       areInvitesValid ? riders : [],
     );
-    const writeCancellation = await prepareCancellation(
-      transaction,
-      dependencies,
-      booking,
-    );
+    await writeCancellation(transaction, dependencies, booking);
 
-    writeCancellation();
     for (const invitee of invitees) {
       const notification = createCancellationNotification(booking, invitee);
       queueBookingNotification(

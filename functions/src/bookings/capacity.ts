@@ -3,7 +3,6 @@ import {
   type Firestore,
   type Query,
   Timestamp,
-  type Transaction,
 } from 'firebase-admin/firestore';
 import {z} from 'zod';
 import {
@@ -20,6 +19,7 @@ import type {Bike, BikeStatus} from '../../../domain/schemas/fleet';
 import {DAY_MS} from '../../../domain/time';
 import type {Dependencies} from '../core/dependencies';
 import {getTypedCollection} from '../core/firestore';
+import type {Transaction} from '../core/transaction';
 import {getBikesRef} from '../data/fleets';
 
 const WEEK_MS = 7 * DAY_MS;
@@ -60,14 +60,10 @@ export function adjustBookedCapacity(
     openRideCount: FieldValue.increment(openRideCountDelta),
   };
   for (const weekIndex of getWeekIndexes(booking)) {
-    transaction.set(
-      getBookedWeekRef(firestore, booking, weekIndex),
-      {
-        windows: {[`${windowStart}_${windowEnd}`]: totals},
-        deleteAt: Timestamp.fromMillis((weekIndex + 2) * WEEK_MS),
-      },
-      {merge: true},
-    );
+    transaction.merge(getBookedWeekRef(firestore, booking, weekIndex), {
+      windows: {[`${windowStart}_${windowEnd}`]: totals},
+      deleteAt: Timestamp.fromMillis((weekIndex + 2) * WEEK_MS),
+    });
   }
 }
 

@@ -1,6 +1,7 @@
 import {getInviteBlocker} from '../../../domain/booking/booking';
 import type {Dependencies} from '../core/dependencies';
 import {loadRequiredDocument} from '../core/firestore';
+import {runTransaction} from '../core/transaction';
 import {getBookingRef, getRiderRef} from '../data/bookings';
 import {loadUser} from '../data/users';
 import {loadRoster} from './roster';
@@ -30,7 +31,7 @@ function claimInvite(
   inviteId: string,
 ): Promise<void> {
   const riderRef = getRiderRef(firestore, inviteId);
-  return firestore.runTransaction(async transaction => {
+  return runTransaction(firestore, async transaction => {
     const rider = (await transaction.get(riderRef)).data();
     if (!rider) {
       return;

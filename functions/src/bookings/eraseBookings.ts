@@ -2,6 +2,7 @@ import {Filter} from 'firebase-admin/firestore';
 import {bookingRiderSchema} from '../../../domain/schemas/booking';
 import type {Dependencies} from '../core/dependencies';
 import {loadRequiredDocument} from '../core/firestore';
+import {runTransaction} from '../core/transaction';
 import {getBookingRef, getBookingsRef, getRidersRef} from '../data/bookings';
 import {loadRoster} from './roster';
 
@@ -38,7 +39,7 @@ async function eraseInvites(
     .get();
   for (const document of invites.docs) {
     const {id, bookingId} = bookingRiderSchema.parse(document.data());
-    await firestore.runTransaction(async transaction => {
+    await runTransaction(firestore, async transaction => {
       const booking = await loadRequiredDocument(
         getBookingRef(firestore, bookingId),
         transaction,

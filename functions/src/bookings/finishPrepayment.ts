@@ -1,7 +1,7 @@
-import type {Transaction} from 'firebase-admin/firestore';
 import type {Booking} from '../../../domain/schemas/booking';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId, loadRequiredDocument} from '../core/firestore';
+import {runTransaction, type Transaction} from '../core/transaction';
 import {getBookingRef} from '../data/bookings';
 import {loadUser} from '../data/users';
 import {chargePayment} from '../payments/chargePayment';
@@ -11,7 +11,7 @@ import {
   queueBookingNotification,
   queueFirstInvites,
 } from './bookingNotifications';
-import {prepareCancellation} from './bookingSettlement';
+import {writeCancellation} from './bookingSettlement';
 import {getRiderIdFields, loadRoster} from './roster';
 
 /** Charges a `pending_payment` booking and applies the outcome. Idempotent; returns the stored booking. */
@@ -27,7 +27,7 @@ export async function finishPrepayment(
   }
 
   const outcome = await chargePayment(dependencies, bookingId);
-  await firestore.runTransaction(async transaction => {
+  await runTransaction(firestore, async transaction => {
     const booking = await loadRequiredDocument(bookingRef, transaction);
     if (booking.state !== 'pending_payment') {
       return;
@@ -40,12 +40,7 @@ export async function finishPrepayment(
         outcome.declineReason,
       );
     } else if (booking.windowEnd <= getCurrentTimeMs()) {
-      const writeCancellation = await prepareCancellation(
-        transaction,
-        dependencies,
-        booking,
-      );
-      writeCancellation();
+      await writeCancellation(transaction, dependencies, booking);
     } else if (outcome.state === 'paid') {
       await confirmBooking(transaction, dependencies, booking);
     }
@@ -77,14 +72,11 @@ async function cancelDeclinedBooking(
   declineReason: string,
 ): Promise<void> {
   const organizer = await loadUser(dependencies.firestore, booking.organizerId);
-  const writeCancellation = await prepareCancellation(
-    transaction,
-    dependencies,
-    booking,
-  );
-
   // Without riderUserIds, a booking that never took effect is in nobody's list.
-  writeCancellation({declineReason, riderUserIds: []});
+  await writeCancellation(transaction, dependencies, booking, {
+    declineReason,
+    riderUserIds: [],
+  });
   const notificationId = deriveDocumentId('decline', booking.id);
   const notification = createDeclineNotification(
     notificationId,

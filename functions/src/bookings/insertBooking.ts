@@ -1,4 +1,3 @@
-import type {Transaction} from 'firebase-admin/firestore';
 import {createBookingDocument} from '../../../domain/booking/booking';
 import type {CallableInput} from '../../../domain/callables';
 import {MAX_UNPAID_BOOKING_COUNT} from '../../../domain/limits';
@@ -9,13 +8,15 @@ import {
 import type {Checkout} from '../../../domain/schemas/receipt';
 import type {User} from '../../../domain/schemas/user';
 import type {Dependencies} from '../core/dependencies';
-import {checkRateLimit} from '../core/rateLimit';
+import {consumeRateLimit} from '../core/rateLimit';
 import {createRequestError} from '../core/requestError';
+import {runTransaction, type Transaction} from '../core/transaction';
 import {getBookingRef, getBookingsRef, getRiderRef} from '../data/bookings';
 import {loadUser} from '../data/users';
 import {verifyDefaultPaymentMethod} from '../payments/paymentMethods';
+import {quoteCheckout} from '../payments/settlement';
 import {loadInvitees, queueFirstInvites} from './bookingNotifications';
-import {prepareBookingSettlement} from './bookingSettlement';
+import {settleBooking} from './bookingSettlement';
 import {adjustBookedCapacity, countBookableBikes} from './capacity';
 import {createRiderDocument} from './findInvitee';
 import {loadBookingOffer} from './loadBookingOffer';
@@ -47,19 +48,21 @@ export async function insertBooking(
   );
   const bookingRef = getBookingRef(firestore, bookingId);
 
-  await firestore.runTransaction(async transaction => {
+  await runTransaction(firestore, async transaction => {
     if ((await transaction.get(bookingRef)).exists) {
       return;
     }
     await assertCapacity(transaction, dependencies, booking);
     await assertBelowUnpaidLimit(transaction, dependencies, booking);
-    const {checkout, writeSettlement} = await prepareBookingSettlement(
-      transaction,
-      dependencies,
-      booking,
-    );
+    const checkout =
+      booking.payMode === 'prepaid'
+        ? await settleBooking(transaction, dependencies, booking)
+        : await quoteCheckout(dependencies, userId, {
+            subtotalCents: booking.priceCents,
+            operator: booking.operator,
+          });
     assertCheckoutIsPayable(checkout, organizer, request);
-    const recordEmails = await checkRateLimit(
+    await consumeRateLimit(
       transaction,
       dependencies,
       'emails',
@@ -68,7 +71,6 @@ export async function insertBooking(
     );
 
     if (booking.payMode === 'prepaid') {
-      writeSettlement();
       transaction.create(bookingRef, booking);
     } else {
       const invitees = await loadInvitees(firestore, riders);
@@ -84,7 +86,6 @@ export async function insertBooking(
     adjustBookedCapacity(transaction, firestore, booking, {
       quantityDelta: booking.quantity,
     });
-    recordEmails();
   });
 }
 

@@ -1,10 +1,11 @@
 import type {CallableInput} from '../../../domain/callables';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
-import {checkRateLimit} from '../core/rateLimit';
+import {consumeRateLimit} from '../core/rateLimit';
+import {runTransaction} from '../core/transaction';
 import {loadOrganizedBooking} from '../data/bookings';
 import {loadAccessibleFleet} from '../data/fleets';
-import {getOutgoingMailRef} from '../mail/outbox';
+import {getOutgoingMailRef} from '../data/mail';
 import {
   createInviteNotification,
   loadInvitee,
@@ -22,7 +23,7 @@ export function inviteRider(
   const {firestore, getCurrentTimeMs} = dependencies;
   const notificationId = deriveDocumentId('invite', userId, requestId, email);
 
-  return firestore.runTransaction(async transaction => {
+  return runTransaction(firestore, async transaction => {
     const booking = await loadOrganizedBooking(
       transaction,
       firestore,
@@ -47,15 +48,9 @@ export function inviteRider(
       getCurrentTimeMs(),
     );
     const invitee = await loadInvitee(firestore, rider);
-    const recordEmail = await checkRateLimit(
-      transaction,
-      dependencies,
-      'emails',
-      userId,
-    );
+    await consumeRateLimit(transaction, dependencies, 'emails', userId);
 
     roster.saveRider(rider);
-    recordEmail();
     const notification = createInviteNotification(
       notificationId,
       booking,

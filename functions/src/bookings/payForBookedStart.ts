@@ -2,16 +2,17 @@ import type {Booking} from '../../../domain/schemas/booking';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
 import {createRequestError} from '../core/requestError';
+import {runTransaction} from '../core/transaction';
 import {getBookingRef} from '../data/bookings';
+import {getOutgoingMailRef} from '../data/mail';
 import {loadUser} from '../data/users';
-import {getOutgoingMailRef} from '../mail/outbox';
 import {retryDeclinedPayment} from '../payments/chargePayment';
 import {authorizeBookedStart, type BookedStart} from './authorizeBookedStart';
 import {
   createDeclineNotification,
   queueBookingNotification,
 } from './bookingNotifications';
-import {prepareBookingSettlement} from './bookingSettlement';
+import {settleBooking} from './bookingSettlement';
 
 /**
  * Authorizes a booked start and charges the organizer if the booking is unpaid.
@@ -56,7 +57,7 @@ function settleUnpaidBooking(
   userId: string,
   start: BookedStart,
 ): Promise<Booking> {
-  return dependencies.firestore.runTransaction(async transaction => {
+  return runTransaction(dependencies.firestore, async transaction => {
     const booking = await authorizeBookedStart(
       transaction,
       dependencies,
@@ -64,12 +65,7 @@ function settleUnpaidBooking(
       start,
     );
     if (!booking.isPaid) {
-      const {writeSettlement} = await prepareBookingSettlement(
-        transaction,
-        dependencies,
-        booking,
-      );
-      writeSettlement();
+      await settleBooking(transaction, dependencies, booking);
     }
     return booking;
   });
@@ -94,7 +90,7 @@ async function notifyOrganizer(
     organizer,
     declineReason,
   );
-  await firestore.runTransaction(async transaction => {
+  await runTransaction(firestore, async transaction => {
     const mailRef = getOutgoingMailRef(firestore).doc(notificationId);
     if (!(await transaction.get(mailRef)).exists) {
       queueBookingNotification(

@@ -1,5 +1,6 @@
 import type {CallableInput} from '../../../domain/callables';
 import type {Dependencies} from '../core/dependencies';
+import {runTransaction} from '../core/transaction';
 import {getInviteBookingId, loadOrganizedBooking} from '../data/bookings';
 import {
   createCancellationNotification,
@@ -16,7 +17,7 @@ export function removeRider(
 ): Promise<void> {
   const {firestore, getCurrentTimeMs} = dependencies;
 
-  return firestore.runTransaction(async transaction => {
+  return runTransaction(firestore, async transaction => {
     const booking = await loadOrganizedBooking(
       transaction,
       firestore,

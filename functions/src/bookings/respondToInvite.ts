@@ -3,6 +3,7 @@ import type {CallableInput, CallableOutput} from '../../../domain/callables';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId, loadRequiredDocument} from '../core/firestore';
 import {createRequestError} from '../core/requestError';
+import {runTransaction} from '../core/transaction';
 import {getBookingRef, getRiderRef} from '../data/bookings';
 import {loadUser} from '../data/users';
 import {queueNotification} from '../notifications/queueNotification';
@@ -17,7 +18,7 @@ export async function respondToInvite(
   const {firestore, getCurrentTimeMs} = dependencies;
   const user = await loadUser(firestore, userId);
 
-  return firestore.runTransaction(async transaction => {
+  return runTransaction(firestore, async transaction => {
     const riderRef = getRiderRef(firestore, inviteId);
     const rider = (await transaction.get(riderRef)).data();
     if (!rider) {

@@ -1,10 +1,11 @@
-import type {Firestore, Transaction} from 'firebase-admin/firestore';
+import type {Firestore} from 'firebase-admin/firestore';
 import {
   getInviteBlocker,
   getMaxInviteCount,
 } from '../../../domain/booking/booking';
 import type {Booking, BookingRider} from '../../../domain/schemas/booking';
 import {createRequestError} from '../core/requestError';
+import type {Transaction} from '../core/transaction';
 import {getBookingRef, getRiderRef, getRidersRef} from '../data/bookings';
 
 export function assertAcceptsRiders(booking: Booking, nowMs: number): void {

@@ -1,10 +1,9 @@
+import * as logger from 'firebase-functions/logger';
 import {z} from 'zod';
 import {
   cardSummarySchema,
   type PaymentMethodKind,
 } from '../../../domain/schemas/payment';
-import type {Configuration} from '../core/configuration';
-import {logger} from '../core/logger';
 
 const PROCESSOR_TIMEOUT_MS = 8000;
 
@@ -44,14 +43,16 @@ interface CustomerToken {
   token: string;
 }
 
+interface CardProcessorSettings {
+  CARD_PROCESSOR_URL: string;
+  CARD_PROCESSOR_KEY: string;
+}
+
 export type CardProcessor = ReturnType<typeof createCardProcessor>;
 
 /** Implements docs/card-processor.md. No method rejects. */
 export function createCardProcessor(
-  {
-    CARD_PROCESSOR_URL,
-    CARD_PROCESSOR_KEY,
-  }: Pick<Configuration, 'CARD_PROCESSOR_URL' | 'CARD_PROCESSOR_KEY'>,
+  {CARD_PROCESSOR_URL, CARD_PROCESSOR_KEY}: CardProcessorSettings,
   timeoutMs = PROCESSOR_TIMEOUT_MS,
 ) {
   async function sendRequest<Endpoint extends ProcessorEndpoint>(

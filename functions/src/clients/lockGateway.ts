@@ -1,3 +1,4 @@
+import * as logger from 'firebase-functions/logger';
 import type {OperatorSettings} from '../../../domain/schemas/fleet';
 import {
   type LockReply,
@@ -5,7 +6,6 @@ import {
   type LockRequest,
 } from '../../../domain/schemas/lock';
 import {SECOND_MS} from '../../../domain/time';
-import {logger} from '../core/logger';
 
 const GATEWAY_TIMEOUT_MS = 8 * SECOND_MS;
 

@@ -1,20 +1,30 @@
 import {createTransport} from 'nodemailer';
-import type {MailMessage} from '../../../domain/schemas/mail';
-import type {Configuration} from '../core/configuration';
-import {renderMailHtml, renderMailText} from '../mail/renderMail';
 
 const SMTP_TIMEOUT_MS = 8000;
 
+interface MailerSettings {
+  SMTP_URL: string;
+  SMTP_PASSWORD: string;
+  MAIL_FROM: string;
+}
+
+export interface RenderedMail {
+  to: string;
+  subject: string;
+  text: string;
+  html: string;
+}
+
 export interface Mailer {
   /** Resolves once the SMTP server has accepted the message. */
-  sendMail(message: MailMessage, attachedJpegs?: Uint8Array[]): Promise<void>;
+  sendMail(mail: RenderedMail, attachedJpegs?: Uint8Array[]): Promise<void>;
 }
 
 export function createMailer({
   SMTP_URL,
   SMTP_PASSWORD,
   MAIL_FROM,
-}: Configuration): Mailer {
+}: MailerSettings): Mailer {
   const url = new URL(SMTP_URL);
   url.password = encodeURIComponent(SMTP_PASSWORD);
   for (const option of [
@@ -27,13 +37,13 @@ export function createMailer({
   const transport = createTransport(url.href);
 
   return {
-    async sendMail(message, attachedJpegs = []) {
+    async sendMail({to, subject, text, html}, attachedJpegs = []) {
       await transport.sendMail({
         from: MAIL_FROM,
-        to: {name: '', address: message.to},
-        subject: message.subject.replace(/\s+/g, ' '),
-        text: renderMailText(message),
-        html: renderMailHtml(message),
+        to: {name: '', address: to},
+        subject: subject.replace(/\s+/g, ' '),
+        text,
+        html,
         attachments: attachedJpegs.map(jpeg => ({
           filename: 'photo.jpg',
           content: Buffer.from(jpeg),

@@ -1,4 +1,4 @@
-import {type App, initializeApp} from 'firebase-admin/app';
+import type {App} from 'firebase-admin/app';
 import {type Auth, getAuth} from 'firebase-admin/auth';
 import {type Firestore, getFirestore} from 'firebase-admin/firestore';
 import {
@@ -7,7 +7,7 @@ import {
 } from '../clients/cardProcessor';
 import {createLockGateway, type LockGateway} from '../clients/lockGateway';
 import {createMailer, type Mailer} from '../clients/mailer';
-import {type Configuration, parseConfiguration} from './configuration';
+import type {Configuration} from './configuration';
 
 /** The first parameter of every handler. */
 export interface Dependencies {
@@ -23,6 +23,7 @@ export interface Dependencies {
 export function createDependencies(
   app: App,
   configuration: Configuration,
+  getCurrentTimeMs: () => number,
 ): Dependencies {
   return {
     configuration,
@@ -31,17 +32,6 @@ export function createDependencies(
     cardProcessor: createCardProcessor(configuration),
     lockGateway: createLockGateway(),
     mailer: createMailer(configuration),
-    getCurrentTimeMs: Date.now,
+    getCurrentTimeMs,
   };
-}
-
-let runtimeDependencies: Dependencies | undefined;
-
-/** Lazy, because secrets are absent while deployment loads this module. */
-export function getRuntimeDependencies(): Dependencies {
-  runtimeDependencies ??= createDependencies(
-    initializeApp(),
-    parseConfiguration(process.env),
-  );
-  return runtimeDependencies;
 }

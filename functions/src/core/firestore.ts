@@ -1,15 +1,14 @@
-import {createHash} from 'node:crypto';
 import type {
   CollectionReference,
   DocumentData,
   DocumentReference,
   Firestore,
   Query,
-  Transaction,
   WithFieldValue,
 } from 'firebase-admin/firestore';
+import {createHash} from 'node:crypto';
 import type {z} from 'zod';
-import {logger} from './logger';
+import type {Transaction} from './transaction';
 
 /** A Transaction or a WriteBatch. */
 export interface Writer {
@@ -40,21 +39,6 @@ export function deriveDocumentId(...parts: string[]): string {
     .update(JSON.stringify(parts))
     .digest('hex')
     .slice(0, 32);
-}
-
-/** For scheduled jobs: a document that fails is logged and does not stop the others. */
-export async function processEachDocument(
-  query: Query<unknown>,
-  processDocument: (documentId: string) => Promise<unknown>,
-): Promise<void> {
-  const {docs} = await query.select().get();
-  await Promise.all(
-    docs.map(({ref}) =>
-      processDocument(ref.id).catch(error =>
-        logger.error(`Processing ${ref.path} failed`, error),
-      ),
-    ),
-  );
 }
 
 /** For a document whose absence is a data fault, not a caller's error. */

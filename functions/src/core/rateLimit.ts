@@ -1,4 +1,4 @@
-import {Timestamp, type Transaction} from 'firebase-admin/firestore';
+import {type Firestore, Timestamp} from 'firebase-admin/firestore';
 import {z} from 'zod';
 import {RATE_LIMITS, type RateLimitName} from '../../../domain/limits';
 import {instantSchema} from '../../../domain/schemas/common';
@@ -6,6 +6,7 @@ import {SECOND_MS} from '../../../domain/time';
 import type {Dependencies} from './dependencies';
 import {deriveDocumentId, getTypedCollection} from './firestore';
 import {createRequestError} from './requestError';
+import {runTransaction, type Transaction} from './transaction';
 
 const rateLimitSchema = z.object({
   usedAt: z.array(instantSchema),
@@ -13,24 +14,16 @@ const rateLimitSchema = z.object({
   deleteAt: z.custom<Timestamp>(),
 });
 
-/**
- * Reads the limit in `transaction` and throws `rate_limited` unless `useCount`
- * more uses fit. Returns the function that records them, to be called after the
- * transaction's last read.
- */
-export async function checkRateLimit(
+/** Throws `rate_limited` unless `useCount` more uses fit. Returns the uses in the window. */
+export async function assertWithinRateLimit(
   transaction: Transaction,
   {firestore, getCurrentTimeMs}: Dependencies,
   name: RateLimitName,
   subject: string,
   useCount = 1,
-): Promise<() => void> {
+): Promise<number[]> {
   const {maxCount, windowMs} = RATE_LIMITS[name];
-  const limitRef = getTypedCollection(
-    firestore,
-    'rateLimits',
-    rateLimitSchema,
-  ).doc(deriveDocumentId(name, subject));
+  const limitRef = getRateLimitRef(firestore, name, subject);
   const storedUses = (await transaction.get(limitRef)).data()?.usedAt ?? [];
   const nowMs = getCurrentTimeMs();
   const usedAt = storedUses.filter(instant => instant > nowMs - windowMs);
@@ -44,28 +37,48 @@ export async function checkRateLimit(
       {retryAfterSeconds: Math.ceil((retryAt - nowMs) / SECOND_MS)},
     );
   }
-
-  return function recordUse() {
-    transaction.set(limitRef, {
-      usedAt: [...usedAt, ...Array<number>(useCount).fill(nowMs)],
-      deleteAt: Timestamp.fromMillis(nowMs + windowMs),
-    });
-  };
+  return usedAt;
 }
 
-/** Checks and records one use in a transaction of its own. */
+/** Checks the limit and records `useCount` uses, which count only if `transaction` commits. */
 export async function consumeRateLimit(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  name: RateLimitName,
+  subject: string,
+  useCount = 1,
+): Promise<void> {
+  const usedAt = await assertWithinRateLimit(
+    transaction,
+    dependencies,
+    name,
+    subject,
+    useCount,
+  );
+  const nowMs = dependencies.getCurrentTimeMs();
+  transaction.set(getRateLimitRef(dependencies.firestore, name, subject), {
+    usedAt: [...usedAt, ...Array<number>(useCount).fill(nowMs)],
+    deleteAt: Timestamp.fromMillis(nowMs + RATE_LIMITS[name].windowMs),
+  });
+}
+
+/** Consumes one use in a transaction of its own, so that it counts even if the request is then refused. */
+export function commitRateLimitUse(
   dependencies: Dependencies,
   name: RateLimitName,
   subject: string,
 ): Promise<void> {
-  await dependencies.firestore.runTransaction(async transaction => {
-    const recordUse = await checkRateLimit(
-      transaction,
-      dependencies,
-      name,
-      subject,
-    );
-    recordUse();
-  });
+  return runTransaction(dependencies.firestore, transaction =>
+    consumeRateLimit(transaction, dependencies, name, subject),
+  );
+}
+
+function getRateLimitRef(
+  firestore: Firestore,
+  name: RateLimitName,
+  subject: string,
+) {
+  return getTypedCollection(firestore, 'rateLimits', rateLimitSchema).doc(
+    deriveDocumentId(name, subject),
+  );
 }

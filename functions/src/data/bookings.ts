@@ -1,11 +1,13 @@
-import type {Firestore, Transaction} from 'firebase-admin/firestore';
+import type {Firestore} from 'firebase-admin/firestore';
 import {
   type Booking,
   bookingRiderSchema,
   bookingSchema,
+  OPEN_BOOKING_STATES,
 } from '../../../domain/schemas/booking';
 import {deriveDocumentId, getTypedCollection} from '../core/firestore';
 import {createRequestError} from '../core/requestError';
+import type {Transaction} from '../core/transaction';
 
 export function getBookingsRef(firestore: Firestore) {
   return getTypedCollection(firestore, 'bookings', bookingSchema);
@@ -66,4 +68,19 @@ export function loadOrganizedBooking(
     bookingId,
     booking => booking.organizerId === userId,
   );
+}
+
+/** True while `userId` organizes a booking that can still charge or refund them. */
+export async function hasOpenBooking(
+  transaction: Transaction,
+  firestore: Firestore,
+  userId: string,
+): Promise<boolean> {
+  const openBookings = await transaction.get(
+    getBookingsRef(firestore)
+      .where('organizerId', '==', userId)
+      .where('state', 'in', OPEN_BOOKING_STATES)
+      .limit(1),
+  );
+  return !openBookings.empty;
 }

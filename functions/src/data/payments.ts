@@ -1,4 +1,4 @@
-import type {Firestore} from 'firebase-admin/firestore';
+import type {Firestore, Query} from 'firebase-admin/firestore';
 import {MAX_SAVED_COUPON_COUNT} from '../../../domain/billing/coupon';
 import {couponSchema, userCouponSchema} from '../../../domain/schemas/coupon';
 import {
@@ -9,6 +9,7 @@ import {
 } from '../../../domain/schemas/payment';
 import {receiptSchema} from '../../../domain/schemas/receipt';
 import {getTypedCollection} from '../core/firestore';
+import type {Transaction} from '../core/transaction';
 
 export function getReceiptsRef(firestore: Firestore) {
   return getTypedCollection(firestore, 'receipts', receiptSchema);
@@ -70,4 +71,23 @@ export function getUsableCouponsQuery(
     .where('validUntil', '>=', instantMs)
     .orderBy('validUntil', 'desc')
     .limit(MAX_SAVED_COUPON_COUNT);
+}
+
+/** True while a charge or a refund is pending, or a declined ride is unpaid. */
+export async function hasOpenPayment(
+  transaction: Transaction,
+  firestore: Firestore,
+  userId: string,
+): Promise<boolean> {
+  const queries: Query<unknown>[] = [
+    getPaymentsRef(firestore).where('state', '==', 'pending'),
+    getCardRefundsRef(firestore).where('reconcileAt', '>', 0),
+    getReceiptsRef(firestore).where('isOutstanding', '==', true),
+  ];
+  const snapshots = await Promise.all(
+    queries.map(query =>
+      transaction.get(query.where('userId', '==', userId).limit(1)),
+    ),
+  );
+  return snapshots.some(snapshot => !snapshot.empty);
 }

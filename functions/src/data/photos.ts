@@ -1,6 +1,11 @@
 import type {Firestore} from 'firebase-admin/firestore';
 import {type PhotoKind, photoSchema} from '../../../domain/schemas/photo';
-import {deriveDocumentId, getTypedCollection} from '../core/firestore';
+import type {Dependencies} from '../core/dependencies';
+import {
+  deleteDocuments,
+  deriveDocumentId,
+  getTypedCollection,
+} from '../core/firestore';
 import {createRequestError} from '../core/requestError';
 
 export function getPhotosRef(firestore: Firestore) {
@@ -45,4 +50,20 @@ export async function loadUploadedPhotoPath(
     );
   }
   return getPhotoRef(firestore, userId, photoId).path;
+}
+
+/** Empty when `photoUrl` is null or its photo has been deleted. */
+export async function loadAttachedJpegs(
+  firestore: Firestore,
+  photoUrl: string | null,
+): Promise<Uint8Array[]> {
+  const photo = photoUrl && (await firestore.doc(photoUrl).get()).data();
+  return photo ? [photoSchema.parse(photo).jpeg] : [];
+}
+
+export async function erasePhotos(
+  {firestore}: Dependencies,
+  userId: string,
+): Promise<void> {
+  await deleteDocuments(getPhotosRef(firestore).where('userId', '==', userId));
 }

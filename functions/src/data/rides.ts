@@ -1,9 +1,12 @@
-import type {Firestore, Transaction} from 'firebase-admin/firestore';
+import {Filter, type Firestore} from 'firebase-admin/firestore';
 import {z} from 'zod';
 import {idSchema} from '../../../domain/schemas/common';
+import {locationShareSchema} from '../../../domain/schemas/locationShare';
+import {reservationSchema} from '../../../domain/schemas/reservation';
 import {type Ride, rideSchema} from '../../../domain/schemas/ride';
 import {getTypedCollection} from '../core/firestore';
 import {createRequestError} from '../core/requestError';
+import type {Transaction} from '../core/transaction';
 
 const openRideSchema = z.object({rideId: idSchema});
 
@@ -36,4 +39,54 @@ export async function loadOwnRide(
     );
   }
   return ride;
+}
+
+export async function assertNoRideInProgress(
+  transaction: Transaction,
+  firestore: Firestore,
+  userId: string,
+): Promise<void> {
+  if ((await transaction.get(getOpenRideRef(firestore, userId))).exists) {
+    throw createRequestError(
+      'ride_in_progress',
+      `userId ${userId} has an open ride`,
+    );
+  }
+}
+
+/** Throws while the user has an open ride, or is the rider or the payer of an unsettled one. */
+export async function assertNoUnsettledRide(
+  transaction: Transaction,
+  firestore: Firestore,
+  userId: string,
+): Promise<void> {
+  await assertNoRideInProgress(transaction, firestore, userId);
+  const unsettledRides = await transaction.get(
+    getRidesRef(firestore)
+      .where(
+        Filter.or(
+          Filter.where('userId', '==', userId),
+          Filter.where('payerUserId', '==', userId),
+        ),
+      )
+      .where('state', 'in', ['unlocking', 'active', 'paused', 'ending'])
+      .limit(1),
+  );
+  if (!unsettledRides.empty) {
+    throw createRequestError(
+      'ride_unsettled',
+      `userId ${userId} has an unsettled ride`,
+    );
+  }
+}
+
+/** One document for each user is what limits a user to one reservation. */
+export function getReservationRef(firestore: Firestore, userId: string) {
+  return getTypedCollection(firestore, 'reservations', reservationSchema).doc(
+    userId,
+  );
+}
+
+export function getLocationSharesRef(firestore: Firestore) {
+  return getTypedCollection(firestore, 'locationShares', locationShareSchema);
 }

@@ -1,7 +1,28 @@
 import type {Firestore} from 'firebase-admin/firestore';
-import {feedbackSchema} from '../../../domain/schemas/support';
+import {
+  feedbackSchema,
+  problemReportSchema,
+  ticketMessageSchema,
+  ticketSchema,
+} from '../../../domain/schemas/support';
 import {getTypedCollection} from '../core/firestore';
 
 export function getFeedbackRef(firestore: Firestore) {
   return getTypedCollection(firestore, 'feedback', feedbackSchema);
+}
+
+export function getTicketsRef(firestore: Firestore) {
+  return getTypedCollection(firestore, 'tickets', ticketSchema);
+}
+
+export function getTicketMessagesRef(firestore: Firestore, ticketId: string) {
+  return getTypedCollection(
+    firestore,
+    `tickets/${ticketId}/messages`,
+    ticketMessageSchema,
+  );
+}
+
+export function getProblemReportsRef(firestore: Firestore) {
+  return getTypedCollection(firestore, 'problemReports', problemReportSchema);
 }

@@ -1,12 +1,16 @@
-import type {Firestore, Transaction} from 'firebase-admin/firestore';
+import type {Firestore} from 'firebase-admin/firestore';
+import {idCheckSchema} from '../../../domain/schemas/idCheck';
+import {userNotificationSchema} from '../../../domain/schemas/notification';
 import {
   fleetAccessSchema,
+  signatureRecordSchema,
   type User,
   userEmailSchema,
   userSchema,
 } from '../../../domain/schemas/user';
 import {deriveDocumentId, getTypedCollection} from '../core/firestore';
 import {createRequestError} from '../core/requestError';
+import type {Transaction} from '../core/transaction';
 
 export function getUsersRef(firestore: Firestore) {
   return getTypedCollection(firestore, 'users', userSchema);
@@ -55,4 +59,24 @@ export async function findUserIdByEmail(
 ): Promise<string | null> {
   const mapping = (await getUserEmailRef(firestore, email).get()).data();
   return mapping?.userId ?? null;
+}
+
+export function getIdChecksRef(firestore: Firestore) {
+  return getTypedCollection(firestore, 'idChecks', idCheckSchema);
+}
+
+export function getSignaturesRef(firestore: Firestore, userId: string) {
+  return getTypedCollection(
+    firestore,
+    `users/${userId}/signatures`,
+    signatureRecordSchema,
+  );
+}
+
+export function getNotificationsRef(firestore: Firestore, userId: string) {
+  return getTypedCollection(
+    firestore,
+    `users/${userId}/notifications`,
+    userNotificationSchema,
+  );
 }

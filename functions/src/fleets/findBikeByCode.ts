@@ -2,7 +2,7 @@ import type {Firestore} from 'firebase-admin/firestore';
 import type {CallableInput, CallableOutput} from '../../../domain/callables';
 import {type Bike, bikeSchema} from '../../../domain/schemas/fleet';
 import type {Dependencies} from '../core/dependencies';
-import {consumeRateLimit} from '../core/rateLimit';
+import {commitRateLimitUse} from '../core/rateLimit';
 import {createRequestError} from '../core/requestError';
 import {canAccessFleet, getFleetsRef} from '../data/fleets';
 
@@ -16,7 +16,7 @@ export async function findBikeByCode(
   {code}: CallableInput<'findBikeByCode'>,
 ): Promise<CallableOutput<'findBikeByCode'>> {
   const {firestore} = dependencies;
-  await consumeRateLimit(dependencies, 'bikeCodeLookups', userId);
+  await commitRateLimitUse(dependencies, 'bikeCodeLookups', userId);
 
   const matches = await loadBikesByCode(firestore, code);
   const accessFlags = await Promise.all(

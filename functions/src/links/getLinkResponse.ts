@@ -1,5 +1,5 @@
 import {ACCOUNT_DELETION} from '../../../domain/account/accountDeletion';
-import type {LegalDocument} from '../../../domain/account/legalDocument';
+import type {LegalDocument} from '../../../domain/account/agreement';
 import {PRIVACY_POLICY} from '../../../domain/account/privacyPolicy';
 import {formatAppUrl, parseLink} from '../../../domain/links';
 import type {Dependencies} from '../core/dependencies';

@@ -1,6 +1,6 @@
-import {onRequest} from 'firebase-functions/https';
-import {getRuntimeDependencies} from '../core/dependencies';
-import {FUNCTION_OPTIONS} from '../core/functionOptions';
+import type {Response} from 'express';
+import type {Request} from 'firebase-functions/https';
+import type {Dependencies} from '../core/dependencies';
 import {getLinkResponse} from './getLinkResponse';
 
 const RESPONSE_HEADERS = {
@@ -11,13 +11,14 @@ const RESPONSE_HEADERS = {
 };
 
 /** Serves the root of `LINK_BASE_URL`. No request writes anything. */
-export const serveLinks = onRequest(
-  FUNCTION_OPTIONS,
-  async (request, response) => {
-    const {status, contentType, body} = await getLinkResponse(
-      getRuntimeDependencies(),
-      request.path,
-    );
-    response.status(status).set(RESPONSE_HEADERS).type(contentType).send(body);
-  },
-);
+export async function serveLinks(
+  dependencies: Dependencies,
+  request: Request,
+  response: Response,
+): Promise<void> {
+  const {status, contentType, body} = await getLinkResponse(
+    dependencies,
+    request.path,
+  );
+  response.status(status).set(RESPONSE_HEADERS).type(contentType).send(body);
+}

@@ -1,44 +1,22 @@
-import {type Firestore, Timestamp} from 'firebase-admin/firestore';
+import {Timestamp} from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
 import {z} from 'zod';
-import {
-  defaultToNull,
-  idSchema,
-  instantSchema,
-} from '../../../domain/schemas/common';
-import {
-  type MailMessage,
-  mailMessageSchema,
-} from '../../../domain/schemas/mail';
-import {DAY_MS, MINUTE_MS} from '../../../domain/time';
+import type {MailMessage} from '../../../domain/schemas/mail';
+import {DAY_MS, HOUR_MS, MINUTE_MS} from '../../../domain/time';
 import type {Dependencies} from '../core/dependencies';
-import {
-  getTypedCollection,
-  processEachDocument,
-  type Writer,
-} from '../core/firestore';
-import {logger} from '../core/logger';
-import {recordReportDelivery} from '../support/problemReports';
-import {loadAttachedJpegs} from './loadAttachedJpegs';
+import type {Writer} from '../core/firestore';
+import {processEachDocument} from '../core/jobs';
+import {runTransaction, type Transaction} from '../core/transaction';
+import {getOutgoingMailRef, type OutgoingMail} from '../data/mail';
+import {loadAttachedJpegs} from '../data/photos';
+import {getProblemReportsRef} from '../data/support';
+import {renderMail} from './renderMail';
+
+const REJECTION_RETRY_DELAY_MS = HOUR_MS;
 
 /** Also the lease on an attempt, so it exceeds the SMTP timeouts. */
 const RETRY_DELAY_MS = MINUTE_MS;
-const RETRY_BATCH_SIZE = 50;
 const RETENTION_MS = 7 * DAY_MS;
-
-/** `message` and `nextAttemptAt` become null when delivery has finished. */
-const outgoingMailSchema = z.object({
-  id: idSchema,
-  /** The user whose action caused the message. */
-  userId: idSchema,
-  message: mailMessageSchema.nullable(),
-  attachedPhotoUrl: defaultToNull(z.string()),
-  /** The report that is forwarded once the SMTP server accepts the message. */
-  problemReportId: defaultToNull(idSchema),
-  nextAttemptAt: instantSchema.nullable(),
-  /** TTL field. */
-  deleteAt: z.custom<Timestamp>().nullable(),
-});
-type OutgoingMail = z.infer<typeof outgoingMailSchema>;
 
 interface NewMail {
   id: string;
@@ -52,10 +30,6 @@ const recipientRejectionSchema = z.object({
   command: z.literal('RCPT TO'),
   responseCode: z.number().min(500),
 });
-
-export function getOutgoingMailRef(firestore: Firestore) {
-  return getTypedCollection(firestore, 'outgoingMail', outgoingMailSchema);
-}
 
 /** The message is sent after `writer` commits. `id` is unique to its cause. */
 export function queueMail(
@@ -85,7 +59,7 @@ export async function deliverMail(
   const jpegs = await loadAttachedJpegs(firestore, mail.attachedPhotoUrl);
   let isAccepted = true;
   try {
-    await mailer.sendMail(mail.message, jpegs);
+    await mailer.sendMail(renderMail(mail.message), jpegs);
   } catch (error) {
     logger.warn(`SMTP delivery of mail ${mailId} failed`, error);
     if (!recipientRejectionSchema.safeParse(error).success) {
@@ -93,7 +67,7 @@ export async function deliverMail(
     }
     isAccepted = false;
   }
-  await firestore.runTransaction(async transaction => {
+  await runTransaction(firestore, async transaction => {
     if (mail.problemReportId) {
       await recordReportDelivery(
         transaction,
@@ -111,12 +85,12 @@ export async function deliverMail(
 }
 
 export function retryPendingMail(dependencies: Dependencies): Promise<void> {
-  const dueMail = getOutgoingMailRef(dependencies.firestore)
-    .where('nextAttemptAt', '<=', dependencies.getCurrentTimeMs())
-    .limit(RETRY_BATCH_SIZE);
-  return processEachDocument(dueMail, mailId =>
-    deliverMail(dependencies, mailId),
+  const dueMail = getOutgoingMailRef(dependencies.firestore).where(
+    'nextAttemptAt',
+    '<=',
+    dependencies.getCurrentTimeMs(),
   );
+  return processEachDocument(dependencies, dueMail, deliverMail);
 }
 
 /** Returns null when delivery has finished or another attempt holds the lease. */
@@ -125,7 +99,7 @@ function claimAttempt(
   mailId: string,
 ): Promise<OutgoingMail | null> {
   const mailRef = getOutgoingMailRef(firestore).doc(mailId);
-  return firestore.runTransaction(async transaction => {
+  return runTransaction(firestore, async transaction => {
     const mail = (await transaction.get(mailRef)).data();
     const nowMs = getCurrentTimeMs();
     if (!mail || mail.nextAttemptAt === null || mail.nextAttemptAt > nowMs) {
@@ -134,4 +108,24 @@ function claimAttempt(
     transaction.update(mailRef, {nextAttemptAt: nowMs + RETRY_DELAY_MS});
     return mail;
   });
+}
+
+async function recordReportDelivery(
+  transaction: Transaction,
+  {firestore, getCurrentTimeMs}: Dependencies,
+  reportId: string,
+  isAccepted: boolean,
+): Promise<void> {
+  const reportRef = getProblemReportsRef(firestore).doc(reportId);
+  const report = (await transaction.get(reportRef)).data();
+  if (report?.state !== 'sent') {
+    return;
+  }
+  const nowMs = getCurrentTimeMs();
+  transaction.update(
+    reportRef,
+    isAccepted
+      ? {state: 'forwarded', forwardedAt: nowMs}
+      : {nextForwardAt: nowMs + REJECTION_RETRY_DELAY_MS},
+  );
 }

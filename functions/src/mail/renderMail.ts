@@ -1,5 +1,8 @@
 import escapeHtml from 'escape-html';
+import {formatLinkPath, type LinkTarget} from '../../../domain/links';
 import type {MailMessage} from '../../../domain/schemas/mail';
+import type {RenderedMail} from '../clients/mailer';
+import type {Dependencies} from '../core/dependencies';
 
 type MailContent = Omit<MailMessage, 'to' | 'subject'>;
 
@@ -23,7 +26,16 @@ const STYLES = {
   link: 'display:inline-block;padding:15px 30px;border-radius:15px;background:#FED428;color:#081041;font-weight:bold;text-decoration:none',
 };
 
-export function renderMailText({
+export function renderMail(message: MailMessage): RenderedMail {
+  return {
+    to: message.to,
+    subject: message.subject,
+    text: renderMailText(message),
+    html: renderMailHtml(message),
+  };
+}
+
+function renderMailText({
   heading,
   paragraphs,
   rows = [],
@@ -87,4 +99,12 @@ function renderParagraph(text: string): string {
 /** Without `nowrap`, a line can break between the sign and the digits of an amount. */
 function getValueStyle(value: string): string {
   return value.includes(' ') ? '' : 'white-space:nowrap';
+}
+
+/** The URL of `target` for an email. `serveLinks` answers it. */
+export function formatLinkUrl(
+  {configuration}: Dependencies,
+  target: LinkTarget,
+): string {
+  return `${configuration.LINK_BASE_URL}/${formatLinkPath(target)}`;
 }

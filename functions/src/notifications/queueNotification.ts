@@ -1,19 +1,10 @@
-import type {Firestore} from 'firebase-admin/firestore';
-import {
-  type UserNotification,
-  userNotificationSchema,
-} from '../../../domain/schemas/notification';
+import type {UserNotification} from '../../../domain/schemas/notification';
 import type {User} from '../../../domain/schemas/user';
 import type {Dependencies} from '../core/dependencies';
-import {getTypedCollection, type Writer} from '../core/firestore';
-
-export function getNotificationsRef(firestore: Firestore, userId: string) {
-  return getTypedCollection(
-    firestore,
-    `users/${userId}/notifications`,
-    userNotificationSchema,
-  );
-}
+import type {Writer} from '../core/firestore';
+import {getNotificationsRef} from '../data/users';
+import {queueMail} from '../mail/outbox';
+import {formatLinkUrl} from '../mail/renderMail';
 
 /** Writes a notification unless `user` has turned its category off. `id` is unique to its cause. */
 export function queueNotification(
@@ -29,5 +20,34 @@ export function queueNotification(
     ...notification,
     createdAt: getCurrentTimeMs(),
     readAt: null,
+  });
+}
+
+interface MailOptions {
+  /** The text of the link to the notification's `target`. */
+  linkLabel: string;
+  extraParagraphs?: string[];
+}
+
+/** A notification does not reach a closed app. The mail does, and ignores `notifPrefs`. */
+export function queueNotificationWithMail(
+  writer: Writer,
+  dependencies: Dependencies,
+  user: User,
+  notification: Omit<UserNotification, 'createdAt' | 'readAt'>,
+  {linkLabel, extraParagraphs = []}: MailOptions,
+): void {
+  const {id, title, body, target, mentionedUserId} = notification;
+  queueNotification(writer, dependencies, user, notification);
+  queueMail(writer, dependencies, {
+    id,
+    userId: mentionedUserId ?? user.id,
+    message: {
+      to: user.email,
+      subject: title,
+      heading: title,
+      paragraphs: [body, ...extraParagraphs],
+      link: {label: linkLabel, url: formatLinkUrl(dependencies, target)},
+    },
   });
 }

@@ -5,8 +5,8 @@ import {
 } from '../../../domain/schemas/adjustment';
 import type {Dependencies} from '../core/dependencies';
 import {getAdjustmentRef} from '../data/payments';
-import {AdjustmentError} from './adjustmentError';
 import {grantCredit} from './grantCredit';
+import {AdjustmentError} from './ledger';
 import {refundReceiptInFull, refundReceiptInPart} from './refundReceipt';
 
 /** Applies the credit or refund that an operator tool wrote, once, and records the result. */

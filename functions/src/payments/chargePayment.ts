@@ -1,6 +1,7 @@
 import type {Payment} from '../../../domain/schemas/payment';
 import type {Dependencies} from '../core/dependencies';
 import {loadRequiredDocument} from '../core/firestore';
+import {runTransaction} from '../core/transaction';
 import {getPaymentsRef, getReceiptRef} from '../data/payments';
 import {loadUser} from '../data/users';
 import {loadDefaultPaymentMethod} from './paymentMethods';
@@ -40,7 +41,7 @@ export async function retryDeclinedPayment(
 ): Promise<ChargeOutcome> {
   const {firestore, getCurrentTimeMs} = dependencies;
   const paymentRef = getPaymentsRef(firestore).doc(receiptId);
-  await firestore.runTransaction(async transaction => {
+  await runTransaction(firestore, async transaction => {
     const payment = (await transaction.get(paymentRef)).data();
     if (payment?.state !== 'declined') {
       return;

@@ -11,12 +11,14 @@ import type {MailMessage} from '../../../domain/schemas/mail';
 import type {Receipt} from '../../../domain/schemas/receipt';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
-import {formatLinkUrl} from '../core/linkUrl';
-import {checkRateLimit} from '../core/rateLimit';
+import {consumeRateLimit} from '../core/rateLimit';
 import {createRequestError} from '../core/requestError';
+import {runTransaction} from '../core/transaction';
+import {getOutgoingMailRef} from '../data/mail';
 import {getReceiptRef} from '../data/payments';
 import {loadUser} from '../data/users';
-import {getOutgoingMailRef, queueMail} from '../mail/outbox';
+import {queueMail} from '../mail/outbox';
+import {formatLinkUrl} from '../mail/renderMail';
 
 export function emailReceipt(
   dependencies: Dependencies,
@@ -27,7 +29,7 @@ export function emailReceipt(
   const receiptRef = getReceiptRef(firestore, receiptId);
   const mailId = deriveDocumentId('receiptMail', userId, requestId);
 
-  return firestore.runTransaction(async transaction => {
+  return runTransaction(firestore, async transaction => {
     const receipt = (await transaction.get(receiptRef)).data();
     if (receipt?.userId !== userId) {
       throw createRequestError(
@@ -42,14 +44,8 @@ export function emailReceipt(
       return;
     }
     const {email} = await loadUser(firestore, userId, transaction);
-    const recordEmail = await checkRateLimit(
-      transaction,
-      dependencies,
-      'emails',
-      userId,
-    );
+    await consumeRateLimit(transaction, dependencies, 'emails', userId);
 
-    recordEmail();
     transaction.update(receiptRef, {emailedAt: getCurrentTimeMs()});
     queueMail(transaction, dependencies, {
       id: mailId,

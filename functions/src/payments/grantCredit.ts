@@ -2,11 +2,11 @@ import {formatMoney} from '../../../domain/localization/format';
 import type {LedgerEntry} from '../../../domain/schemas/payment';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
+import {runTransaction} from '../core/transaction';
 import {getLedgerRef} from '../data/payments';
 import {getUserRef} from '../data/users';
 import {queueNotification} from '../notifications/queueNotification';
-import {AdjustmentError} from './adjustmentError';
-import {writeLedgerEntry} from './ledger';
+import {AdjustmentError, writeLedgerEntry} from './ledger';
 
 interface CreditRequest extends Pick<
   LedgerEntry,
@@ -25,7 +25,7 @@ export async function grantCredit(
   const {userId, type, amountCents} = credit;
   const id = deriveDocumentId('credit', userId, requestId);
 
-  await firestore.runTransaction(async transaction => {
+  await runTransaction(firestore, async transaction => {
     const user = (await transaction.get(getUserRef(firestore, userId))).data();
     const entry = await transaction.get(
       getLedgerRef(firestore, userId).doc(id),

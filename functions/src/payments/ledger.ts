@@ -1,9 +1,13 @@
-import {FieldValue, type Transaction} from 'firebase-admin/firestore';
+import {FieldValue} from 'firebase-admin/firestore';
 import type {LedgerEntry} from '../../../domain/schemas/payment';
 import type {Receipt} from '../../../domain/schemas/receipt';
 import type {Dependencies} from '../core/dependencies';
+import type {Transaction} from '../core/transaction';
 import {getLedgerRef} from '../data/payments';
 import {getUserRef} from '../data/users';
+
+/** Rejects an adjustment. The trigger retries after any other error. */
+export class AdjustmentError extends Error {}
 
 /** The only writer of `walletBalanceCents`, which therefore equals the sum of the wallet entries. */
 export function writeLedgerEntry(

@@ -1,12 +1,13 @@
-import {FieldValue, type Transaction} from 'firebase-admin/firestore';
+import {FieldValue} from 'firebase-admin/firestore';
 import {formatMoney} from '../../../domain/localization/format';
 import type {Receipt} from '../../../domain/schemas/receipt';
 import type {User} from '../../../domain/schemas/user';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
+import type {Transaction} from '../core/transaction';
 import {getReceiptRef} from '../data/payments';
 import {getUserRef} from '../data/users';
-import {queueNotificationWithMail} from '../notifications/queueNotificationWithMail';
+import {queueNotificationWithMail} from '../notifications/queueNotification';
 
 /** Counts the receipt and tells the user once, however many attempts are declined. */
 export function addToOutstandingBalance(

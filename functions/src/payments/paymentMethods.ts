@@ -1,10 +1,11 @@
-import type {Firestore, Transaction} from 'firebase-admin/firestore';
+import type {Firestore} from 'firebase-admin/firestore';
 import {randomUUID} from 'node:crypto';
 import {formatPaymentMethod} from '../../../domain/billing/paymentMethod';
 import type {Payment} from '../../../domain/schemas/payment';
 import type {User} from '../../../domain/schemas/user';
 import type {Dependencies} from '../core/dependencies';
 import {createRequestError} from '../core/requestError';
+import type {Transaction} from '../core/transaction';
 import {getPaymentMethodsRef} from '../data/payments';
 import {createProcessorRefusal} from './processorRefusal';
 

@@ -1,11 +1,9 @@
 import type {Query} from 'firebase-admin/firestore';
 import type {Dependencies} from '../core/dependencies';
-import {processEachDocument} from '../core/firestore';
+import {processEachDocument} from '../core/jobs';
 import {getCardRefundsRef, getPaymentsRef} from '../data/payments';
 import {chargePayment} from './chargePayment';
 import {sendCardRefund} from './refunds';
-
-const JOB_BATCH_SIZE = 50;
 
 /** Repeats each charge and refund whose outcome is unknown, with its original idempotency key. */
 export async function reconcilePayments(
@@ -13,13 +11,16 @@ export async function reconcilePayments(
 ): Promise<void> {
   const {firestore, getCurrentTimeMs} = dependencies;
   const getDueQuery = (query: Query<unknown>) =>
-    query.where('reconcileAt', '<=', getCurrentTimeMs()).limit(JOB_BATCH_SIZE);
+    query.where('reconcileAt', '<=', getCurrentTimeMs());
 
-  await processEachDocument(getDueQuery(getPaymentsRef(firestore)), paymentId =>
-    chargePayment(dependencies, paymentId),
+  await processEachDocument(
+    dependencies,
+    getDueQuery(getPaymentsRef(firestore)),
+    chargePayment,
   );
   await processEachDocument(
+    dependencies,
     getDueQuery(getCardRefundsRef(firestore)),
-    refundId => sendCardRefund(dependencies, refundId),
+    sendCardRefund,
   );
 }

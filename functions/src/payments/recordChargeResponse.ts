@@ -1,9 +1,9 @@
-import type {Transaction} from 'firebase-admin/firestore';
 import type {Payment} from '../../../domain/schemas/payment';
 import type {Receipt} from '../../../domain/schemas/receipt';
 import type {CardProcessor} from '../clients/cardProcessor';
 import type {Dependencies} from '../core/dependencies';
 import {loadRequiredDocument} from '../core/firestore';
+import {runTransaction, type Transaction} from '../core/transaction';
 import {getPaymentsRef, getReceiptRef} from '../data/payments';
 import {getUserRef} from '../data/users';
 import {writeReceiptEntry} from './ledger';
@@ -26,7 +26,7 @@ export function recordChargeResponse(
   const paymentRef = getPaymentsRef(firestore).doc(id);
   const receiptRef = getReceiptRef(firestore, id);
 
-  return firestore.runTransaction(async transaction => {
+  return runTransaction(firestore, async transaction => {
     const payment = await loadRequiredDocument(paymentRef, transaction);
     if (
       payment.state !== 'pending' ||

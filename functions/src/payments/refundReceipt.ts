@@ -1,12 +1,13 @@
-import type {Firestore, Transaction} from 'firebase-admin/firestore';
+import type {Firestore} from 'firebase-admin/firestore';
 import {getRefundableAmounts} from '../../../domain/billing/receipt';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
+import {runTransaction, type Transaction} from '../core/transaction';
 import {getPaymentsRef, getReceiptRef} from '../data/payments';
 import {getUserRef} from '../data/users';
-import {AdjustmentError} from './adjustmentError';
+import {AdjustmentError} from './ledger';
 import {writeRefund} from './refunds';
-import {prepareReversal} from './reversal';
+import {reverseSettlement} from './reversal';
 
 interface PartialRefundRequest {
   requestId: string;
@@ -21,7 +22,7 @@ export function refundReceiptInPart(
 ): Promise<void> {
   const {firestore} = dependencies;
   const id = deriveDocumentId('refund', receiptId, requestId);
-  return firestore.runTransaction(async transaction => {
+  return runTransaction(firestore, async transaction => {
     const payment = await transaction.get(
       getPaymentsRef(firestore).doc(receiptId),
     );
@@ -63,12 +64,8 @@ export function refundReceiptInFull(
   receiptId: string,
 ): Promise<void> {
   const {firestore} = dependencies;
-  return firestore.runTransaction(async transaction => {
-    const writeReversal = await prepareReversal(
-      transaction,
-      dependencies,
-      receiptId,
-    );
+  return runTransaction(firestore, async transaction => {
+    await reverseSettlement(transaction, dependencies, receiptId);
     const {receipt, hasAccount} = await loadRefundTarget(
       transaction,
       firestore,
@@ -83,8 +80,6 @@ export function refundReceiptInFull(
     if (receipt.rideId === null && receipt.paymentState !== 'paid') {
       throw new AdjustmentError(`Booking ${receiptId} is not paid`);
     }
-
-    writeReversal();
   });
 }
 

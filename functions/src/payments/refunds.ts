@@ -1,8 +1,8 @@
-import type {Transaction} from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
 import type {Receipt, ReceiptRefund} from '../../../domain/schemas/receipt';
 import type {Dependencies} from '../core/dependencies';
 import {loadRequiredDocument} from '../core/firestore';
-import {logger} from '../core/logger';
+import {runTransaction, type Transaction} from '../core/transaction';
 import {getCardRefundsRef, getReceiptRef} from '../data/payments';
 import {writeReceiptEntry} from './ledger';
 import {getReconciliationTime} from './reconciliationDelay';
@@ -80,7 +80,7 @@ export async function sendCardRefund(
     logger.warn(`Refund ${refundId} was declined: ${response.declineReason}`);
   }
 
-  await firestore.runTransaction(async transaction => {
+  await runTransaction(firestore, async transaction => {
     const refund = await loadRequiredDocument(refundRef, transaction);
     if (refund.reconcileAt === null || refund.attemptNumber !== attemptNumber) {
       return;

@@ -1,8 +1,9 @@
 import type {CallableInput} from '../../../domain/callables';
 import type {Dependencies} from '../core/dependencies';
+import {runTransaction} from '../core/transaction';
 import {getPaymentMethodsRef} from '../data/payments';
+import {assertNoUnsettledRide} from '../data/rides';
 import {getUserRef, loadUser} from '../data/users';
-import {assertNoUnsettledRide} from '../rides/assertNoUnsettledRide';
 import {assertPaymentMethodExists} from './paymentMethods';
 
 /** Removing the default makes the newest remaining method the default. */
@@ -12,7 +13,7 @@ export function removePaymentMethod(
   {paymentMethodId}: CallableInput<'removePaymentMethod'>,
 ): Promise<void> {
   const methodsRef = getPaymentMethodsRef(firestore, userId);
-  return firestore.runTransaction(async transaction => {
+  return runTransaction(firestore, async transaction => {
     const user = await loadUser(firestore, userId, transaction);
     await assertPaymentMethodExists(
       transaction,

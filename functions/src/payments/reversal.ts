@@ -1,7 +1,7 @@
-import type {Transaction} from 'firebase-admin/firestore';
 import {getRefundableAmounts} from '../../../domain/billing/receipt';
 import type {Receipt} from '../../../domain/schemas/receipt';
 import type {Dependencies} from '../core/dependencies';
+import type {Transaction} from '../core/transaction';
 import {
   getPaymentsRef,
   getReceiptRef,
@@ -11,41 +11,35 @@ import {writeReceiptEntry} from './ledger';
 import {removeFromOutstandingBalance} from './outstandingBalance';
 import {writeRefund} from './refunds';
 
-/**
- * Performs the reads of a reversal, which returns each part of a settlement to
- * its source. Call the returned function after the transaction's last read; it
- * writes nothing when the receipt is absent or already reversed.
- */
-export async function prepareReversal(
+/** Returns each part of a settlement to its source. Writes nothing when the receipt is absent or already reversed. */
+export async function reverseSettlement(
   transaction: Transaction,
   dependencies: Dependencies,
   receiptId: string,
-): Promise<() => void> {
+): Promise<void> {
   const {firestore, getCurrentTimeMs} = dependencies;
   const paymentRef = getPaymentsRef(firestore).doc(receiptId);
   const receiptRef = getReceiptRef(firestore, receiptId);
   const payment = (await transaction.get(paymentRef)).data();
   const receipt = (await transaction.get(receiptRef)).data();
 
-  return function writeReversal() {
-    if (!receipt || receipt.reversedAt !== null) {
-      return;
-    }
-    transaction.update(receiptRef, {reversedAt: getCurrentTimeMs()});
-    // A pending payment stays pending: the processor may have charged it
-    // already, and recordChargeResponse refunds it in that case.
-    if (payment?.state === 'declined') {
-      transaction.update(paymentRef, {state: 'cancelled'});
-      transaction.update(receiptRef, {paymentState: 'cancelled'});
-    }
-    removeFromOutstandingBalance(transaction, dependencies, receipt);
-    restoreCoupons(transaction, dependencies, receipt);
-    writeRefund(transaction, dependencies, receipt, {
-      ...getRefundableAmounts(receipt),
-      id: `${receiptId}-reversal`,
-      chargeId: payment?.chargeId ?? null,
-    });
-  };
+  if (!receipt || receipt.reversedAt !== null) {
+    return;
+  }
+  transaction.update(receiptRef, {reversedAt: getCurrentTimeMs()});
+  // A pending payment stays pending: the processor may have charged it
+  // already, and recordChargeResponse refunds it in that case.
+  if (payment?.state === 'declined') {
+    transaction.update(paymentRef, {state: 'cancelled'});
+    transaction.update(receiptRef, {paymentState: 'cancelled'});
+  }
+  removeFromOutstandingBalance(transaction, dependencies, receipt);
+  restoreCoupons(transaction, dependencies, receipt);
+  writeRefund(transaction, dependencies, receipt, {
+    ...getRefundableAmounts(receipt),
+    id: `${receiptId}-reversal`,
+    chargeId: payment?.chargeId ?? null,
+  });
 }
 
 function restoreCoupons(

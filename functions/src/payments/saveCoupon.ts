@@ -1,4 +1,4 @@
-import type {Firestore, Transaction} from 'firebase-admin/firestore';
+import type {Firestore} from 'firebase-admin/firestore';
 import {
   isCouponExpired,
   MAX_SAVED_COUPON_COUNT,
@@ -7,8 +7,9 @@ import type {CallableInput} from '../../../domain/callables';
 import type {PaymentRefusalReason} from '../../../domain/callables/payments';
 import type {Dependencies} from '../core/dependencies';
 import {loadRequiredDocument} from '../core/firestore';
-import {checkRateLimit} from '../core/rateLimit';
+import {assertWithinRateLimit, consumeRateLimit} from '../core/rateLimit';
 import {createRequestError} from '../core/requestError';
+import {runTransaction, type Transaction} from '../core/transaction';
 import {getOperatorRef} from '../data/fleets';
 import {
   getCouponRef,
@@ -23,9 +24,10 @@ export async function saveCoupon(
   input: CallableInput<'saveCoupon'>,
 ): Promise<void> {
   // Throwing inside the transaction would roll back the count of rejected codes.
-  const refusalReason = await dependencies.firestore.runTransaction(
+  const refusalReason = await runTransaction(
+    dependencies.firestore,
     async transaction => {
-      const recordRejection = await checkRateLimit(
+      await assertWithinRateLimit(
         transaction,
         dependencies,
         'rejectedCouponCodes',
@@ -33,7 +35,12 @@ export async function saveCoupon(
       );
       const reason = await copyCoupon(transaction, dependencies, userId, input);
       if (reason) {
-        recordRejection();
+        await consumeRateLimit(
+          transaction,
+          dependencies,
+          'rejectedCouponCodes',
+          userId,
+        );
       }
       return reason;
     },

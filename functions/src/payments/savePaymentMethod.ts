@@ -3,6 +3,7 @@ import type {CallableInput, CallableOutput} from '../../../domain/callables';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
 import {createRequestError} from '../core/requestError';
+import {runTransaction} from '../core/transaction';
 import {getPaymentMethodsRef} from '../data/payments';
 import {getUserRef, loadUser} from '../data/users';
 import {createProcessorRefusal} from './processorRefusal';
@@ -23,7 +24,7 @@ export async function savePaymentMethod(
 
   const id = deriveDocumentId(userId, kind, response.fingerprint);
   const methodsRef = getPaymentMethodsRef(firestore, userId);
-  await firestore.runTransaction(async transaction => {
+  await runTransaction(firestore, async transaction => {
     await loadUser(firestore, userId, transaction);
     const {docs} = await transaction.get(methodsRef);
     const otherMethods = docs.filter(method => method.id !== id);

@@ -1,5 +1,6 @@
 import type {CallableInput} from '../../../domain/callables';
 import type {Dependencies} from '../core/dependencies';
+import {runTransaction} from '../core/transaction';
 import {getUserRef} from '../data/users';
 import {assertPaymentMethodExists} from './paymentMethods';
 
@@ -8,7 +9,7 @@ export function setDefaultPaymentMethod(
   userId: string,
   {paymentMethodId}: CallableInput<'setDefaultPaymentMethod'>,
 ): Promise<void> {
-  return firestore.runTransaction(async transaction => {
+  return runTransaction(firestore, async transaction => {
     await assertPaymentMethodExists(
       transaction,
       firestore,

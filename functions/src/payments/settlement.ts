@@ -1,4 +1,3 @@
-import type {Transaction} from 'firebase-admin/firestore';
 import {
   calculateCheckout,
   type CheckoutInput,
@@ -13,6 +12,7 @@ import {
 } from '../../../domain/schemas/receipt';
 import type {User} from '../../../domain/schemas/user';
 import type {Dependencies} from '../core/dependencies';
+import type {Transaction} from '../core/transaction';
 import {
   getPaymentsRef,
   getReceiptRef,
@@ -45,24 +45,18 @@ export async function quoteCheckout(
   return loadCheckout(dependencies, user, {...order, nowMs});
 }
 
-/**
- * Performs the reads of a settlement. Call `writeSettlement` after the
- * transaction's last read; it writes nothing when the receipt already exists.
- */
-export async function prepareSettlement(
+/** Writes the receipt, consumes coupons and wallet credit, and queues the card payment. Idempotent by `receiptId`. */
+export async function writeSettlement(
   transaction: Transaction,
   dependencies: Dependencies,
   request: SettlementRequest,
-): Promise<{checkout: Checkout; writeSettlement(): void}> {
+): Promise<Checkout> {
   const {firestore, getCurrentTimeMs} = dependencies;
   const {receiptId, userId, operator, lines} = request;
   const receiptRef = getReceiptRef(firestore, receiptId);
   const storedReceipt = (await transaction.get(receiptRef)).data();
   if (storedReceipt) {
-    return {
-      checkout: checkoutSchema.parse(storedReceipt),
-      writeSettlement() {},
-    };
+    return checkoutSchema.parse(storedReceipt);
   }
 
   const user = await loadUser(firestore, userId, transaction);
@@ -103,16 +97,12 @@ export async function prepareSettlement(
     createdAt: getCurrentTimeMs(),
   };
 
-  return {
-    checkout,
-    writeSettlement() {
-      transaction.create(receiptRef, receipt);
-      consumeCouponsAndWallet(transaction, dependencies, receipt);
-      if (needsCard) {
-        queuePayment(transaction, dependencies, receipt, method);
-      }
-    },
-  };
+  transaction.create(receiptRef, receipt);
+  consumeCouponsAndWallet(transaction, dependencies, receipt);
+  if (needsCard) {
+    queuePayment(transaction, dependencies, receipt, method);
+  }
+  return checkout;
 }
 
 async function loadCheckout(

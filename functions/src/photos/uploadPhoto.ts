@@ -2,7 +2,8 @@ import {Timestamp} from 'firebase-admin/firestore';
 import type {CallableInput} from '../../../domain/callables';
 import {DAY_MS} from '../../../domain/time';
 import type {Dependencies} from '../core/dependencies';
-import {consumeRateLimit} from '../core/rateLimit';
+import {commitRateLimitUse} from '../core/rateLimit';
+import {runTransaction} from '../core/transaction';
 import {findPhotoKind, getPhotoRef} from '../data/photos';
 import {loadUser} from '../data/users';
 import {sanitizeJpeg} from './sanitizeJpeg';
@@ -19,7 +20,7 @@ export async function uploadPhoto(
     return;
   }
   // Counted before decoding, so that invalid photos use up the limit too.
-  await consumeRateLimit(dependencies, 'photos', userId);
+  await commitRateLimitUse(dependencies, 'photos', userId);
   const jpeg = await sanitizeJpeg(Buffer.from(jpegBase64, 'base64'));
 
   const photoRef = getPhotoRef(firestore, userId, photoId);
@@ -28,7 +29,7 @@ export async function uploadPhoto(
     kind === 'id_front' || kind === 'id_selfie'
       ? Timestamp.fromMillis(createdAt + UNSUBMITTED_ID_PHOTO_RETENTION_MS)
       : null;
-  await firestore.runTransaction(async transaction => {
+  await runTransaction(firestore, async transaction => {
     // An upload that outlives its account would never be erased.
     await loadUser(firestore, userId, transaction);
     if (!(await transaction.get(photoRef)).exists) {

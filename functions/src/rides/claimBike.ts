@@ -2,11 +2,11 @@ import {
   type DocumentSnapshot,
   type Firestore,
   GrpcStatus,
-  type Transaction,
 } from 'firebase-admin/firestore';
 import {z} from 'zod';
 import type {Bike, BikeKey} from '../../../domain/schemas/fleet';
 import {createRequestError} from '../core/requestError';
+import {runTransaction, type Transaction} from '../core/transaction';
 
 const MAX_CLAIM_COUNT = 3;
 
@@ -34,7 +34,7 @@ export async function claimBike<Holder>(
   writeHolder: (transaction: Transaction) => Promise<Holder>,
 ): Promise<Holder | null> {
   try {
-    return await firestore.runTransaction(async transaction => {
+    return await runTransaction(firestore, async transaction => {
       const holder = await writeHolder(transaction);
       transaction.update(
         bikeSnapshot.ref,

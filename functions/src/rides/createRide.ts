@@ -1,4 +1,3 @@
-import type {Transaction} from 'firebase-admin/firestore';
 import type {CallableInput} from '../../../domain/callables';
 import {isBikeHeldBy} from '../../../domain/ride/reservation';
 import {createRideDocument} from '../../../domain/ride/rideDocument';
@@ -7,17 +6,21 @@ import type {Reservation} from '../../../domain/schemas/reservation';
 import type {Ride} from '../../../domain/schemas/ride';
 import {
   assertBikeNotNeededByBookings,
-  prepareBookedStart,
+  recordBookedStart,
 } from '../bookings/bookingRides';
 import {payForBookedStart} from '../bookings/payForBookedStart';
 import type {Dependencies} from '../core/dependencies';
 import {createRequestError} from '../core/requestError';
+import type {Transaction} from '../core/transaction';
 import {getPhotoRef} from '../data/photos';
 import {getOpenRideRef, getRideRef} from '../data/rides';
 import {verifyDefaultPaymentMethod} from '../payments/paymentMethods';
 import {claimBike} from './claimBike';
 import {canOfferFaultWaiver} from './faultWaiverLimit';
-import {prepareReservationRelease} from './reservations/reservations';
+import {
+  loadReservationHold,
+  releaseReservation,
+} from './reservations/reservations';
 import {
   assertCanStart,
   assertCanStillStart,
@@ -76,8 +79,8 @@ export async function createRide(
   const isWaiverOffered = await canOfferFaultWaiver(firestore, onDemandRide);
   const claim = {bikeSnapshot, reservedUntil: null};
   return claimBike(firestore, claim, async transaction => {
-    const [release] = await Promise.all([
-      prepareReservationRelease(transaction, dependencies, userId),
+    const [hold] = await Promise.all([
+      loadReservationHold(transaction, dependencies, userId),
       assertCanStillStart(transaction, firestore, conditions),
     ]);
     const ride = await applyBookings(transaction, dependencies, {
@@ -87,9 +90,11 @@ export async function createRide(
         faultWaiver: isWaiverOffered ? 'offered' : null,
       },
       bike,
-      activeReservation: release?.isActive ? release.reservation : null,
+      activeReservation: hold?.isActive ? hold.reservation : null,
     });
-    release?.writeRelease(bike);
+    if (hold) {
+      releaseReservation(transaction, firestore, hold, bike);
+    }
     transaction.create(getOpenRideRef(firestore, userId), {rideId});
     transaction.create(getRideRef(firestore, rideId), ride);
     return ride;
@@ -104,7 +109,7 @@ async function applyBookings(
 ): Promise<Ride> {
   const {userId, bookingId} = ride;
   if (bookingId === null) {
-    // Exchanging a reserved bike for one of its fleet and type leaves bookings as many as before.
+    // Same `fleetId` and `type`: the available count is unchanged.
     const isExchange =
       activeReservation?.fleetId === bike.fleetId &&
       activeReservation.bikeType === bike.type;
@@ -113,13 +118,13 @@ async function applyBookings(
     }
     return ride;
   }
-  const {terms, recordOpenRide} = await prepareBookedStart(
+  const terms = await recordBookedStart(
     transaction,
     dependencies,
     userId,
     {bookingId, bike},
+    ride.id,
   );
-  recordOpenRide(ride.id);
   return {
     ...ride,
     payerUserId: terms.organizerId,

@@ -8,9 +8,10 @@ import type {Ride} from '../../../domain/schemas/ride';
 import {HOUR_MS} from '../../../domain/time';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId, loadRequiredDocument} from '../core/firestore';
+import {runTransaction} from '../core/transaction';
 import {getRideRef} from '../data/rides';
 import {loadUser} from '../data/users';
-import {queueNotificationWithMail} from '../notifications/queueNotificationWithMail';
+import {queueNotificationWithMail} from '../notifications/queueNotification';
 import {createRevision, updateRide} from './updateRide';
 
 const WARNING_LEAD_MS = HOUR_MS;
@@ -48,7 +49,7 @@ function sendPauseWarning(
 ): Promise<Ride> {
   const {firestore, getCurrentTimeMs} = dependencies;
   const rideRef = getRideRef(firestore, rideId);
-  return firestore.runTransaction(async transaction => {
+  return runTransaction(firestore, async transaction => {
     const ride = await loadRequiredDocument(rideRef, transaction);
     if (ride.hasPauseWarning || getPauseDeadline(ride) !== deadline) {
       return ride;

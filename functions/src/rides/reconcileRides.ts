@@ -1,7 +1,8 @@
 import {isHoldingBike} from '../../../domain/ride/rideState';
 import type {Ride} from '../../../domain/schemas/ride';
 import type {Dependencies} from '../core/dependencies';
-import {loadRequiredDocument, processEachDocument} from '../core/firestore';
+import {loadRequiredDocument} from '../core/firestore';
+import {processEachDocument} from '../core/jobs';
 import {getRideRef, getRidesRef} from '../data/rides';
 import {enforcePauseLimit} from './enforcePauseLimit';
 import {recordAcknowledgements} from './recordAcknowledgements';
@@ -9,16 +10,14 @@ import {releaseLock} from './releaseLock';
 import {loadRideLock} from './rideLock';
 import {settleRide} from './settleRide';
 
-const JOB_BATCH_SIZE = 500;
-
 /** Finishes whatever a phone, a lock or an earlier request has left undone. */
 export function reconcileRides(dependencies: Dependencies): Promise<void> {
   return processEachDocument(
+    dependencies,
     getRidesRef(dependencies.firestore)
       .where('reconcileAt', '<=', dependencies.getCurrentTimeMs())
-      .orderBy('reconcileAt')
-      .limit(JOB_BATCH_SIZE),
-    rideId => reconcileRide(dependencies, rideId),
+      .orderBy('reconcileAt'),
+    reconcileRide,
   );
 }
 

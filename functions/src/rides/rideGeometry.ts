@@ -1,10 +1,9 @@
 import type {Firestore} from 'firebase-admin/firestore';
-import {encodeCell} from '../../../domain/geo/cells';
+import {encodeCell, getSurroundingCells} from '../../../domain/geo/cells';
 import {
   classifyEndLocation,
   type EndLocation,
 } from '../../../domain/geo/geofence';
-import {getSurroundingCells} from '../../../domain/ride/rideGeometry';
 import type {Position} from '../../../domain/schemas/common';
 import type {Ride, RideGeometry} from '../../../domain/schemas/ride';
 import {loadRequiredDocument} from '../core/firestore';

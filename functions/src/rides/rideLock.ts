@@ -1,3 +1,4 @@
+import * as logger from 'firebase-functions/logger';
 import {createLockRequest} from '../../../domain/lock/lockProtocol';
 import type {
   LockAcknowledgement,
@@ -8,7 +9,6 @@ import type {
 import type {Ride} from '../../../domain/schemas/ride';
 import type {Dependencies} from '../core/dependencies';
 import {loadRequiredDocument} from '../core/firestore';
-import {logger} from '../core/logger';
 import {getOperatorSettingsRef} from '../data/fleets';
 import {
   createLockTokens,

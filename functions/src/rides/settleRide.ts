@@ -1,4 +1,3 @@
-import type {Transaction} from 'firebase-admin/firestore';
 import {formatMoney} from '../../../domain/localization/format';
 import {getEarliestSettlementTime} from '../../../domain/ride/faultWaiver';
 import {getRideBills, type RideBill} from '../../../domain/ride/rideBills';
@@ -10,10 +9,11 @@ import {
 } from '../../../domain/schemas/ride';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId, loadRequiredDocument} from '../core/firestore';
+import {runTransaction, type Transaction} from '../core/transaction';
 import {getRideRef} from '../data/rides';
 import {loadUser} from '../data/users';
 import {queueNotification} from '../notifications/queueNotification';
-import {prepareSettlement} from '../payments/settlement';
+import {writeSettlement} from '../payments/settlement';
 import {createRevision} from './updateRide';
 
 /** Writes the receipt of a ride whose meter has stopped, once. A trigger then charges the card. */
@@ -29,7 +29,7 @@ export async function settleRide(
     return knownRide;
   }
   const rideRef = getRideRef(firestore, knownRide.id);
-  return firestore.runTransaction(async transaction => {
+  return runTransaction(firestore, async transaction => {
     const storedRide = await loadRequiredDocument(rideRef, transaction);
     if (!isSettlementDue(storedRide)) {
       return storedRide;
@@ -39,16 +39,14 @@ export async function settleRide(
       ride,
       configuration.CURRENCY,
     );
-    const [riderSettlement, organizerSettlement] = await Promise.all([
-      prepareBill(transaction, dependencies, ride, riderBill),
+    const [totalCents] = await Promise.all([
+      settleBill(transaction, dependencies, ride, riderBill),
       organizerBill &&
-        prepareBill(transaction, dependencies, ride, organizerBill),
+        settleBill(transaction, dependencies, ride, organizerBill),
     ]);
 
-    riderSettlement.writeBill();
-    organizerSettlement?.writeBill();
     const endedRide = createRevision(
-      {...ride, state: 'ended', totalCents: riderSettlement.totalCents},
+      {...ride, state: 'ended', totalCents},
       getCurrentTimeMs(),
     );
     transaction.set(rideRef, endedRide);
@@ -56,16 +54,17 @@ export async function settleRide(
   });
 }
 
-async function prepareBill(
+/** Returns the total of the receipt. */
+async function settleBill(
   transaction: Transaction,
   dependencies: Dependencies,
   ride: FinishedRide,
   bill: RideBill,
-) {
+): Promise<number> {
   const {fleetName, timezone, bikeType, bikeCode, startedAt, endedAt} = ride;
-  const [user, {checkout, writeSettlement}] = await Promise.all([
+  const [user, checkout] = await Promise.all([
     loadUser(dependencies.firestore, bill.userId, transaction),
-    prepareSettlement(transaction, dependencies, {
+    writeSettlement(transaction, dependencies, {
       ...bill,
       rideId: ride.id,
       bookingId: ride.bookingId,
@@ -76,20 +75,15 @@ async function prepareBill(
   ]);
   const total = formatMoney(checkout.totalCents, user.currency);
 
-  return {
-    totalCents: checkout.totalCents,
-    writeBill() {
-      writeSettlement();
-      queueNotification(transaction, dependencies, user, {
-        id: deriveDocumentId('rideReceipt', bill.receiptId),
-        category: 'ride',
-        title:
-          user.id === ride.userId
-            ? 'Your receipt is ready'
-            : 'Extra charge on your booking',
-        body: `${fleetName}, bike ${bikeCode}: ${total}.`,
-        target: {kind: 'receipt', id: bill.receiptId},
-      });
-    },
-  };
+  queueNotification(transaction, dependencies, user, {
+    id: deriveDocumentId('rideReceipt', bill.receiptId),
+    category: 'ride',
+    title:
+      user.id === ride.userId
+        ? 'Your receipt is ready'
+        : 'Extra charge on your booking',
+    body: `${fleetName}, bike ${bikeCode}: ${total}.`,
+    target: {kind: 'receipt', id: bill.receiptId},
+  });
+  return checkout.totalCents;
 }

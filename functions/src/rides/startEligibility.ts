@@ -1,4 +1,4 @@
-import type {Firestore, Transaction} from 'firebase-admin/firestore';
+import type {Firestore} from 'firebase-admin/firestore';
 import {
   getStartBlocker,
   type StartConditions,
@@ -6,14 +6,15 @@ import {
 import type {BikeKey} from '../../../domain/schemas/fleet';
 import {loadRequiredDocument} from '../core/firestore';
 import {createRequestError} from '../core/requestError';
+import type {Transaction} from '../core/transaction';
 import {
   getBikeRef,
   getOperatorRef,
   getPricingRef,
   loadAccessibleFleet,
 } from '../data/fleets';
+import {getReservationRef} from '../data/rides';
 import {loadUser} from '../data/users';
-import {getReservationRef} from './reservations/reservations';
 
 /** The documents that decide whether `userId` may take a bike, and at what price. */
 export async function loadStartContext(

@@ -1,7 +1,7 @@
+import * as logger from 'firebase-functions/logger';
 import type {CallableInput, CallableOutput} from '../../../domain/callables';
 import type {Ride, RideEvent} from '../../../domain/schemas/ride';
 import type {Dependencies} from '../core/dependencies';
-import {logger} from '../core/logger';
 import {loadOwnRide} from '../data/rides';
 import {cancelRide} from './cancelRide';
 import {recordBluetoothEvent} from './recordBluetoothEvent';

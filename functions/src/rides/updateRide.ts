@@ -1,19 +1,20 @@
 import {isDeepStrictEqual} from 'node:util';
 import {getEarliestSettlementTime} from '../../../domain/ride/faultWaiver';
-import {isRideUnderway} from '../../../domain/ride/rideProgress';
 import {
   isHoldingBike,
   isRideOpen,
+  isRideUnderway,
   isSettlementDue,
 } from '../../../domain/ride/rideState';
 import type {Ride} from '../../../domain/schemas/ride';
 import {MINUTE_MS} from '../../../domain/time';
 import type {Dependencies} from '../core/dependencies';
 import {loadRequiredDocument} from '../core/firestore';
+import {runTransaction} from '../core/transaction';
 import {getRideRef} from '../data/rides';
-import {prepareBikeUpdate} from './prepareBikeUpdate';
-import {prepareFaultReport} from './prepareFaultReport';
-import {prepareRideClose} from './prepareRideClose';
+import {closeRide} from './closeRide';
+import {recordFaultReport} from './recordFaultReport';
+import {updateRideBike} from './updateRideBike';
 
 const OPEN_RIDE_INTERVAL_MS = 5 * MINUTE_MS;
 const RETRY_INTERVAL_MS = MINUTE_MS;
@@ -29,7 +30,7 @@ export function updateRide(
 ): Promise<Ride> {
   const {firestore, getCurrentTimeMs} = dependencies;
   const rideRef = getRideRef(firestore, rideId);
-  return firestore.runTransaction(async transaction => {
+  return runTransaction(firestore, async transaction => {
     const ride = await loadRequiredDocument(rideRef, transaction);
     const changedRide = getNextRide(ride);
     const nowMs = getCurrentTimeMs();
@@ -40,14 +41,11 @@ export function updateRide(
 
     const nextRide = createRevision(changedRide, nowMs);
     const isClosing = isRideOpen(ride) && !isRideOpen(nextRide);
-    const [writeBike, writeClose, writeFaultReport] = await Promise.all([
-      prepareBikeUpdate(transaction, firestore, ride, nextRide),
-      isClosing ? prepareRideClose(transaction, dependencies, nextRide) : null,
-      prepareFaultReport(transaction, dependencies, ride, nextRide),
+    await Promise.all([
+      updateRideBike(transaction, firestore, ride, nextRide),
+      isClosing ? closeRide(transaction, dependencies, nextRide) : null,
+      recordFaultReport(transaction, dependencies, ride, nextRide),
     ]);
-    writeBike?.();
-    writeClose?.();
-    writeFaultReport?.();
     transaction.set(rideRef, nextRide);
     return nextRide;
   });

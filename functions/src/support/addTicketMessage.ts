@@ -1,13 +1,11 @@
 import type {CallableInput} from '../../../domain/callables';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
-import {checkRateLimit} from '../core/rateLimit';
+import {consumeRateLimit} from '../core/rateLimit';
 import {createRequestError} from '../core/requestError';
-import {
-  getTicketMessagesRef,
-  getTicketsRef,
-  queueTicketMessage,
-} from './tickets';
+import {runTransaction} from '../core/transaction';
+import {getTicketMessagesRef, getTicketsRef} from '../data/support';
+import {queueTicketMessage} from './tickets';
 
 /** A rider's message opens the ticket again, whether it was answered or closed. */
 export async function addTicketMessage(
@@ -20,7 +18,7 @@ export async function addTicketMessage(
   const messageRef = getTicketMessagesRef(firestore, ticketId).doc(
     deriveDocumentId('ticketMessage', userId, requestId),
   );
-  await firestore.runTransaction(async transaction => {
+  await runTransaction(firestore, async transaction => {
     const ticket = (await transaction.get(ticketRef)).data();
     if (ticket?.userId !== userId) {
       throw createRequestError(
@@ -31,13 +29,7 @@ export async function addTicketMessage(
     if ((await transaction.get(messageRef)).exists) {
       return;
     }
-    const recordUse = await checkRateLimit(
-      transaction,
-      dependencies,
-      'ticketMessages',
-      userId,
-    );
-    recordUse();
+    await consumeRateLimit(transaction, dependencies, 'ticketMessages', userId);
     queueTicketMessage(transaction, dependencies, {
       id: messageRef.id,
       ticketId,

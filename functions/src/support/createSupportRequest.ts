@@ -1,6 +1,7 @@
-import type {DocumentReference, Transaction} from 'firebase-admin/firestore';
+import type {DocumentReference} from 'firebase-admin/firestore';
 import type {Dependencies} from '../core/dependencies';
-import {checkRateLimit} from '../core/rateLimit';
+import {consumeRateLimit} from '../core/rateLimit';
+import {runTransaction, type Transaction} from '../core/transaction';
 import {loadUser} from '../data/users';
 
 /**
@@ -13,19 +14,18 @@ export function createSupportRequest(
   reference: DocumentReference<unknown>,
   queueWrites: (transaction: Transaction) => void,
 ): Promise<void> {
-  return dependencies.firestore.runTransaction(async transaction => {
+  return runTransaction(dependencies.firestore, async transaction => {
     // A request that commits after the account's deletion would never be erased.
     await loadUser(dependencies.firestore, userId, transaction);
     if ((await transaction.get(reference)).exists) {
       return;
     }
-    const recordUse = await checkRateLimit(
+    await consumeRateLimit(
       transaction,
       dependencies,
       'ticketsAndReports',
       userId,
     );
-    recordUse();
     queueWrites(transaction);
   });
 }

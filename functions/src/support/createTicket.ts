@@ -2,8 +2,9 @@ import type {CallableInput, CallableOutput} from '../../../domain/callables';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
 import {loadOwnRide} from '../data/rides';
+import {getTicketsRef} from '../data/support';
 import {createSupportRequest} from './createSupportRequest';
-import {getTicketsRef, queueTicket} from './tickets';
+import {queueTicket} from './tickets';
 
 export async function createTicket(
   dependencies: Dependencies,

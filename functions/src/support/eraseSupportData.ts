@@ -1,10 +1,13 @@
 import type {Dependencies} from '../core/dependencies';
 import {deleteDocuments} from '../core/firestore';
-import {getFeedbackRef} from '../data/support';
-import {getOutgoingMailRef} from '../mail/outbox';
-import {getNotificationsRef} from '../notifications/queueNotification';
-import {getProblemReportsRef} from './problemReports';
-import {getTicketMessagesRef, getTicketsRef} from './tickets';
+import {getOutgoingMailRef} from '../data/mail';
+import {
+  getFeedbackRef,
+  getProblemReportsRef,
+  getTicketMessagesRef,
+  getTicketsRef,
+} from '../data/support';
+import {getNotificationsRef} from '../data/users';
 
 /** Deletes the user's tickets, reports and feedback, and the mail and notifications that name the user. */
 export async function eraseSupportData(

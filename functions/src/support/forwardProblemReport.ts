@@ -1,17 +1,13 @@
-import {formatProblemCategory} from '../../../domain/problemCategory';
+import {formatProblemCategory} from '../../../domain/localization/format';
 import type {MailMessage} from '../../../domain/schemas/mail';
 import type {ProblemReport} from '../../../domain/schemas/support';
 import type {Dependencies} from '../core/dependencies';
-import {
-  deriveDocumentId,
-  loadRequiredDocument,
-  processEachDocument,
-} from '../core/firestore';
+import {deriveDocumentId, loadRequiredDocument} from '../core/firestore';
+import {processEachDocument} from '../core/jobs';
+import {runTransaction} from '../core/transaction';
 import {getOperatorSettingsRef} from '../data/fleets';
+import {getProblemReportsRef} from '../data/support';
 import {queueMail} from '../mail/outbox';
-import {getProblemReportsRef} from './problemReports';
-
-const JOB_BATCH_SIZE = 50;
 
 /** Queues a mail to the operator's current address. The outbox records the result on the report. */
 export async function forwardProblemReport(
@@ -20,7 +16,7 @@ export async function forwardProblemReport(
 ): Promise<void> {
   const {firestore} = dependencies;
   const reportRef = getProblemReportsRef(firestore).doc(reportId);
-  await firestore.runTransaction(async transaction => {
+  await runTransaction(firestore, async transaction => {
     const report = (await transaction.get(reportRef)).data();
     if (!report || report.nextForwardAt === null) {
       return;
@@ -45,12 +41,12 @@ export async function forwardProblemReport(
 export function forwardPendingReports(
   dependencies: Dependencies,
 ): Promise<void> {
-  const dueReports = getProblemReportsRef(dependencies.firestore)
-    .where('nextForwardAt', '<=', dependencies.getCurrentTimeMs())
-    .limit(JOB_BATCH_SIZE);
-  return processEachDocument(dueReports, reportId =>
-    forwardProblemReport(dependencies, reportId),
+  const dueReports = getProblemReportsRef(dependencies.firestore).where(
+    'nextForwardAt',
+    '<=',
+    dependencies.getCurrentTimeMs(),
   );
+  return processEachDocument(dependencies, dueReports, forwardProblemReport);
 }
 
 /** Omits the rider's name and address, which the operator does not need for a repair. */

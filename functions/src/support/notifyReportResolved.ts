@@ -1,8 +1,9 @@
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
+import {runTransaction} from '../core/transaction';
+import {getProblemReportsRef} from '../data/support';
 import {getUserRef} from '../data/users';
 import {queueNotification} from '../notifications/queueNotification';
-import {getProblemReportsRef} from './problemReports';
 
 export async function notifyReportResolved(
   dependencies: Dependencies,
@@ -10,7 +11,7 @@ export async function notifyReportResolved(
 ): Promise<void> {
   const {firestore, getCurrentTimeMs} = dependencies;
   const reportRef = getProblemReportsRef(firestore).doc(reportId);
-  await firestore.runTransaction(async transaction => {
+  await runTransaction(firestore, async transaction => {
     const report = (await transaction.get(reportRef)).data();
     if (report?.state !== 'resolved' || report.resolvedAt !== null) {
       return;

@@ -5,11 +5,12 @@ import type {Ticket, TicketMessage} from '../../../domain/schemas/support';
 import type {User} from '../../../domain/schemas/user';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
-import {formatLinkUrl} from '../core/linkUrl';
+import {runTransaction} from '../core/transaction';
+import {getTicketMessagesRef, getTicketsRef} from '../data/support';
 import {getUserRef} from '../data/users';
 import {queueMail} from '../mail/outbox';
+import {formatLinkUrl} from '../mail/renderMail';
 import {queueNotification} from '../notifications/queueNotification';
-import {getTicketMessagesRef, getTicketsRef} from './tickets';
 
 /** Marks the ticket as answered, and notifies and emails its rider. */
 export async function notifyStaffReply(
@@ -21,7 +22,7 @@ export async function notifyStaffReply(
   const ticketId = idSchema.parse(pathParameters.ticketId);
   const ticketRef = getTicketsRef(firestore).doc(ticketId);
   const replyRef = getTicketMessagesRef(firestore, ticketId).doc(messageId);
-  await firestore.runTransaction(async transaction => {
+  await runTransaction(firestore, async transaction => {
     const reply = (await transaction.get(replyRef)).data();
     if (reply?.from !== 'staff' || reply.notifiedAt !== null) {
       return;

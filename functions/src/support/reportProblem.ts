@@ -4,8 +4,9 @@ import {deriveDocumentId} from '../core/firestore';
 import {createRequestError} from '../core/requestError';
 import {getBikeRef, loadAccessibleFleet} from '../data/fleets';
 import {loadUploadedPhotoPath} from '../data/photos';
+import {getProblemReportsRef} from '../data/support';
 import {createSupportRequest} from './createSupportRequest';
-import {getProblemReportsRef, queueProblemReport} from './problemReports';
+import {queueProblemReport} from './problemReports';
 
 export async function reportProblem(
   dependencies: Dependencies,

@@ -1,10 +1,11 @@
 import type {CallableInput} from '../../../domain/callables';
-import {formatProblemCategory} from '../../../domain/problemCategory';
+import {formatProblemCategory} from '../../../domain/localization/format';
 import {isRideOpen} from '../../../domain/ride/rideState';
 import type {Feedback} from '../../../domain/schemas/support';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
 import {createRequestError} from '../core/requestError';
+import {runTransaction} from '../core/transaction';
 import {loadOwnRide} from '../data/rides';
 import {getFeedbackRef} from '../data/support';
 import {loadUser} from '../data/users';
@@ -36,7 +37,7 @@ export async function submitFeedback(
   };
 
   const feedbackRef = getFeedbackRef(firestore).doc(rideId);
-  await firestore.runTransaction(async transaction => {
+  await runTransaction(firestore, async transaction => {
     await loadUser(firestore, userId, transaction);
     if ((await transaction.get(feedbackRef)).exists) {
       return;

@@ -1,13 +1,11 @@
-import type {Firestore} from 'firebase-admin/firestore';
 import {
   type AttachedRide,
   attachedRideSchema,
   type TicketMessage,
-  ticketMessageSchema,
-  ticketSchema,
 } from '../../../domain/schemas/support';
 import type {Dependencies} from '../core/dependencies';
-import {getTypedCollection, type Writer} from '../core/firestore';
+import type {Writer} from '../core/firestore';
+import {getTicketMessagesRef, getTicketsRef} from '../data/support';
 
 interface NewTicket {
   /** Unique to the ticket's cause. */
@@ -17,18 +15,6 @@ interface NewTicket {
   /** The first message, shown as the rider's. */
   body: string;
   ride: AttachedRide | null;
-}
-
-export function getTicketsRef(firestore: Firestore) {
-  return getTypedCollection(firestore, 'tickets', ticketSchema);
-}
-
-export function getTicketMessagesRef(firestore: Firestore, ticketId: string) {
-  return getTypedCollection(
-    firestore,
-    `tickets/${ticketId}/messages`,
-    ticketMessageSchema,
-  );
 }
 
 export function queueTicket(

@@ -5,8 +5,7 @@ import {type ColorName, colors, sizes, spacing} from '../../constants/theme';
 import {Badge, type BadgeProps} from '../feedback/Badge';
 import {IconDisc} from '../illustrations/IconDisc';
 import {Card} from '../layout/Card';
-import {Text} from '../layout/Text';
-import {useIsLargeText} from '../layout/useIsLargeText';
+import {Text, useIsLargeText} from '../layout/Text';
 import type {IconComponent} from '../types';
 
 interface ListRowProps {

@@ -18,7 +18,7 @@ describe('AsyncContent', () => {
     renderContent({status: 'loading', hasContent: false});
 
     expect(screen.getByRole('progressbar', {name: 'Loading'})).toBeVisible();
-    expect(screen.queryByText('Rides')).toBeNull();
+    expect(screen.queryByText('Rides')).not.toBeOnTheScreen();
   });
 
   it('renders children when ready without content', () => {

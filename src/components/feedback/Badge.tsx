@@ -1,8 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {colors, radii, spacing} from '../../constants/theme';
 import {Text} from '../layout/Text';
-import type {Tone} from '../tones';
-import type {IconComponent} from '../types';
+import type {IconComponent, Tone} from '../types';
 
 export interface BadgeProps {
   label: string;

@@ -3,10 +3,8 @@ import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 import {colors, radii, sizes, spacing} from '../../constants/theme';
 import {Button, type ButtonAction} from '../controls/Button';
 import {IconButton} from '../controls/IconButton';
-import {Text} from '../layout/Text';
-import {useIsLargeText} from '../layout/useIsLargeText';
-import {type Tone, TONE_ICONS} from '../tones';
-import type {IconComponent} from '../types';
+import {Text, useIsLargeText} from '../layout/Text';
+import {type IconComponent, type Tone, TONE_ICONS} from '../types';
 import {useAnnouncement} from './useAnnouncement';
 
 // A longer label would leave too little width for the message on a 320-point screen.

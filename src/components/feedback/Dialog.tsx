@@ -6,8 +6,7 @@ import {Button} from '../controls/Button';
 import {IconDisc} from '../illustrations/IconDisc';
 import {ModalContainer} from '../layout/ModalContainer';
 import {Text} from '../layout/Text';
-import {TONE_ICONS} from '../tones';
-import type {IconComponent} from '../types';
+import {type IconComponent, TONE_ICONS} from '../types';
 import {useAnnouncement} from './useAnnouncement';
 
 interface DialogProps {

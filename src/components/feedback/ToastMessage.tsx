@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, radii, shadows, sizes, spacing} from '../../constants/theme';
 import {Text} from '../layout/Text';
-import {type Tone, TONE_ICONS} from '../tones';
+import {type Tone, TONE_ICONS} from '../types';
 
 interface ToastMessageProps {
   tone: Tone;

@@ -46,7 +46,7 @@ describe('FormTextField', () => {
     await submitEmail('rider@');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Enter a valid email.');
-    expect(screen.queryByText('For receipts')).toBeNull();
+    expect(screen.queryByText('For receipts')).not.toBeOnTheScreen();
   });
 
   it('keeps the text after a failed submit', async () => {

@@ -1,4 +1,4 @@
-import {formatProblemCategory} from '../../../domain/problemCategory';
+import {formatProblemCategory} from '../../../domain/localization/format';
 import {
   type ProblemCategory,
   problemCategorySchema,

@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import Svg, {Circle, Path} from 'react-native-svg';
 import {colors} from '../../constants/theme';
 import {ACCOUNT_ARTWORK} from './account';
@@ -55,4 +55,11 @@ export function Illustration({
       </Svg>
     </View>
   );
+}
+
+const SHORT_WINDOW_HEIGHT = 700;
+
+/** The width of a screen's main illustration, which leaves room for its text on a short phone. */
+export function useIllustrationWidth(): number {
+  return useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 170 : 300;
 }

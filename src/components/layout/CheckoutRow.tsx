@@ -2,8 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {formatMoney} from '../../../domain/localization/format';
 import type {ReceiptLine} from '../../../domain/schemas/receipt';
 import {spacing} from '../../constants/theme';
-import {Text} from './Text';
-import {useIsLargeText} from './useIsLargeText';
+import {Text, useIsLargeText} from './Text';
 
 interface CheckoutRowProps {
   row: ReceiptLine;

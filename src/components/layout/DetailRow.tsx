@@ -1,7 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {type ColorName, spacing} from '../../constants/theme';
-import {Text} from './Text';
-import {useIsLargeText} from './useIsLargeText';
+import {Text, useIsLargeText} from './Text';
 
 interface DetailRowProps {
   label: string;

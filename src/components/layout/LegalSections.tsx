@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import type {LegalSection} from '../../../domain/account/legalDocument';
+import type {LegalSection} from '../../../domain/account/agreement';
 import {spacing} from '../../constants/theme';
 import {Text} from './Text';
 

@@ -35,7 +35,7 @@ describe('PagedList', () => {
   it('does not show the empty element when offline without items', () => {
     renderList({items: [], status: 'offline'});
 
-    expect(screen.queryByText('No rides')).toBeNull();
+    expect(screen.queryByText('No rides')).not.toBeOnTheScreen();
   });
 
   it('loads the next page at the end of the list', () => {

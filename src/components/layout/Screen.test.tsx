@@ -49,7 +49,7 @@ describe('Screen', () => {
   it('has no back button on the first route of a stack', () => {
     renderStack(['Receipt']);
 
-    expect(screen.queryByRole('button', {name: 'Back'})).toBeNull();
+    expect(screen.queryByRole('button', {name: 'Back'})).not.toBeOnTheScreen();
   });
 
   it('has no back button after a tab change', () => {
@@ -58,6 +58,6 @@ describe('Screen', () => {
     fireEvent.press(screen.getByRole('tab', {name: 'Wallet'}));
 
     expect(screen.getByRole('heading')).toHaveTextContent('Wallet');
-    expect(screen.queryByRole('button', {name: 'Back'})).toBeNull();
+    expect(screen.queryByRole('button', {name: 'Back'})).not.toBeOnTheScreen();
   });
 });

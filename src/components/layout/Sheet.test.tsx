@@ -29,6 +29,6 @@ describe('Sheet', () => {
     await finishAnimations();
 
     expect(onHidden).toHaveBeenCalledTimes(1);
-    expect(screen.queryByText('E-bike 104')).toBeNull();
+    expect(screen.queryByText('E-bike 104')).not.toBeOnTheScreen();
   });
 });

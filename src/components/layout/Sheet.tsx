@@ -5,8 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, radii, spacing} from '../../constants/theme';
 import {IconButton} from '../controls/IconButton';
 import {ModalContainer} from './ModalContainer';
-import {Text} from './Text';
-import {useIsLargeText} from './useIsLargeText';
+import {Text, useIsLargeText} from './Text';
 
 interface SheetProps {
   isVisible: boolean;

@@ -3,17 +3,17 @@ import {
   convertToRequestFailure,
   type RequestFailure,
 } from '../../redux/api/requestFailure';
-import {accountMessages} from './account';
-import {authMessages} from './auth';
-import {bikeMessages} from './bikes';
+import {accountMessages, authMessages} from './account';
 import {bookingMessages} from './bookings';
-import {locationShareMessages} from './locationShares';
 import type {MessageTable} from './messageTable';
 import {paymentMessages} from './payments';
-import {photoMessages} from './photos';
-import {reservationMessages} from './reservations';
-import {rideMessages} from './rides';
-import {supportMessages} from './support';
+import {
+  bikeMessages,
+  locationShareMessages,
+  reservationMessages,
+  rideMessages,
+} from './rides';
+import {photoMessages, supportMessages} from './support';
 
 const MESSAGES: MessageTable<RequestFailure['reason']> = {
   no_connection: 'You’re offline. Check your connection and try again.',

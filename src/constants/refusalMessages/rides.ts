@@ -1,4 +1,8 @@
+import type {BikeRefusalReason} from '../../../domain/callables/bikes';
+import type {LocationShareRefusalReason} from '../../../domain/callables/locationShares';
+import type {ReservationRefusalReason} from '../../../domain/callables/reservations';
 import type {RideRefusalReason} from '../../../domain/callables/rides';
+import {MAX_SHARE_VIEWER_COUNT} from '../../../domain/schemas/locationShare';
 import type {MessageTable} from './messageTable';
 
 export const rideMessages: MessageTable<RideRefusalReason> = {
@@ -20,4 +24,23 @@ export const rideMessages: MessageTable<RideRefusalReason> = {
     'You’re outside this fleet’s area. Ride back inside to end your ride.',
   out_of_area_fee_unconfirmed:
     'You’re outside a parking area. Move to one, or accept the fee.',
+};
+
+export const bikeMessages: MessageTable<BikeRefusalReason> = {
+  bike_code_unknown: 'No bike has this code. Check it and try again.',
+};
+
+export const reservationMessages: MessageTable<ReservationRefusalReason> = {
+  reservation_not_offered: 'This bike can’t be reserved.',
+  reservation_exists: 'Cancel your other reservation first.',
+  reservation_not_found: 'This reservation has already ended.',
+};
+
+export const locationShareMessages: MessageTable<LocationShareRefusalReason> = {
+  share_not_found: 'You’re no longer sharing with this person.',
+  share_ride_not_underway: 'You can share your location only during a ride.',
+  share_viewer_not_found:
+    'Nobody uses Anyspoke with that email. Check it, or ask them to sign up first.',
+  share_viewer_is_rider: 'That’s your own email. Enter the other person’s.',
+  share_viewer_limit_reached: `You can share with up to ${MAX_SHARE_VIEWER_COUNT} people. Stop sharing with one first.`,
 };

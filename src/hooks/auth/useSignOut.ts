@@ -1,6 +1,6 @@
 import {useCallback} from 'react';
 import {showToast} from '../../config/toast';
-import {endSession} from '../../redux/api/endSession';
+import {endSession} from '../../redux/api/authApi';
 import {selectQueuedPhotos} from '../../redux/features/photos/photoQueueSlice';
 import {selectHasUnfinishedRide} from '../../redux/features/ride/selectors';
 import {selectNextFeedback} from '../../redux/features/support/pendingFeedbackSlice';

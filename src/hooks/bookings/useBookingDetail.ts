@@ -4,8 +4,7 @@ import {useRouteParams} from '../useAppNavigation';
 import {useListener} from '../useListener';
 import {useUser} from '../useUser';
 import {useReceipt} from '../wallet/useReceipt';
-import {useBookingTime} from './useBookingTime';
-import {useOpenBookings} from './useOpenBookings';
+import {useBookingTime, useOpenBookings} from './useOpenBookings';
 
 export function useBookingDetail() {
   const {bookingId} = useRouteParams<ScreenName.BookingDetail>();

@@ -2,11 +2,10 @@ import {
   useClaimInvitesQuery,
   useListClosedBookingsInfiniteQuery,
 } from '../../redux/api/bookingsApi';
-import {combineStatuses} from '../combineStatuses';
+import {combineStatuses} from '../useLoadStatus';
 import {usePagedList} from '../usePagedList';
 import {useUser} from '../useUser';
-import {useBookingTime} from './useBookingTime';
-import {useOpenBookings} from './useOpenBookings';
+import {useBookingTime, useOpenBookings} from './useOpenBookings';
 
 export function useBookingList() {
   const userId = useUser().id;

@@ -1,6 +1,6 @@
+import {sortBy} from 'es-toolkit';
 import {sortFleetsByDistance} from '../../../domain/fleet/fleetListing';
-import {getBoundsCenter} from '../../../domain/geo/geofence';
-import {sortByNumber} from '../../../domain/sortByNumber';
+import {getBoundsCenter} from '../../../domain/geo/bounds';
 import {
   selectLastChosenFleetId,
   selectViewBounds,
@@ -14,10 +14,10 @@ export function useFleetChoices(preselectedFleetId: string | undefined) {
   const viewBounds = useAppSelector(selectViewBounds);
   const lastChosenFleetId = useAppSelector(selectLastChosenFleetId);
   const firstFleetId = preselectedFleetId ?? lastChosenFleetId;
-  return sortByNumber(
+  return sortBy(
     viewBounds
       ? sortFleetsByDistance(fleets, getBoundsCenter(viewBounds))
       : fleets,
-    ({id}) => (id === firstFleetId ? 0 : 1),
+    [({id}) => (id === firstFleetId ? 0 : 1)],
   );
 }

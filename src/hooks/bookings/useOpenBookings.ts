@@ -1,9 +1,23 @@
+import {useEffect} from 'react';
+import {isBookingImminent} from '../../../domain/booking/booking';
 import type {Booking} from '../../../domain/schemas/booking';
+import {SECOND_MS} from '../../../domain/time';
 import {useWatchOpenBookingsQuery} from '../../redux/api/bookingsApi';
-import {selectStoredBookings} from '../../redux/features/bookingSlice';
+import {
+  openBookingsReceived,
+  selectStoredBookings,
+} from '../../redux/features/bookingSlice';
+import {useCurrentTime} from '../useCurrentTime';
 import {type Listener, useListener} from '../useListener';
-import {useAppSelector} from '../useStore';
+import {useAppDispatch, useAppSelector} from '../useStore';
 import {useUser} from '../useUser';
+
+const REFRESH_INTERVAL_MS = 5 * SECOND_MS;
+
+/** The current time, refreshed often enough to detect a window opening or closing. */
+export function useBookingTime(): number {
+  return useCurrentTime(REFRESH_INTERVAL_MS);
+}
 
 /**
  * The bookings that the user organizes, has joined or is invited to, earliest first.
@@ -13,4 +27,30 @@ export function useOpenBookings(): Listener<Booking[]> {
   const listener = useListener(useWatchOpenBookingsQuery(useUser().id));
   const storedBookings = useAppSelector(selectStoredBookings);
   return {...listener, value: listener.value ?? storedBookings};
+}
+
+/** The booking that would cover such a bike after a short wait or an accepted invite. */
+export function useImminentBooking(
+  {fleetId, bikeType}: Pick<Booking, 'fleetId' | 'bikeType'>,
+  nowMs: number,
+): Booking | undefined {
+  const userId = useUser().id;
+  return useOpenBookings().value?.find(
+    booking =>
+      booking.fleetId === fleetId &&
+      booking.bikeType === bikeType &&
+      isBookingImminent(booking, userId, nowMs),
+  );
+}
+
+/** Stores the open bookings for a start without a connection. */
+export function useBookingSync(): void {
+  const dispatch = useAppDispatch();
+  const bookings = useListener(useWatchOpenBookingsQuery(useUser().id)).value;
+
+  useEffect(() => {
+    if (bookings) {
+      dispatch(openBookingsReceived(bookings));
+    }
+  }, [bookings, dispatch]);
 }

@@ -4,8 +4,7 @@ import {
 } from '../../../domain/booking/booking';
 import type {Booking} from '../../../domain/schemas/booking';
 import {useUser} from '../useUser';
-import {useBookingTime} from './useBookingTime';
-import {useOpenBookings} from './useOpenBookings';
+import {useBookingTime, useOpenBookings} from './useOpenBookings';
 
 /** The booking under which the user can start such a bike now, or null. */
 export function useUnlockableBooking({

@@ -2,7 +2,7 @@ import {
   useListReceiptsInfiniteQuery,
   useWatchUnsettledRidesQuery,
 } from '../../redux/api/historyApi';
-import {useLatestRide} from '../ride/useLatestRide';
+import {useLatestRide} from '../ride/useRide';
 import {useListener} from '../useListener';
 import {usePagedList} from '../usePagedList';
 import {useUser} from '../useUser';

@@ -1,5 +1,5 @@
 import type {Ride} from '../../../domain/schemas/ride';
-import {useRideQueue} from '../ride/useRideQueue';
+import {useRideQueue} from '../ride/useRide';
 
 export type MissingReceiptReason =
   | 'ride_open'

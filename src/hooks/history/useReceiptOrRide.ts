@@ -1,8 +1,8 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useWatchRideQuery} from '../../redux/api/historyApi';
-import {combineStatuses} from '../combineStatuses';
-import {useLatestRide} from '../ride/useLatestRide';
+import {useLatestRide} from '../ride/useRide';
 import {useListener} from '../useListener';
+import {combineStatuses} from '../useLoadStatus';
 import {useReceipt} from '../wallet/useReceipt';
 
 /** The receipt or, until it exists, the ride that has the same id. */

@@ -1,12 +1,12 @@
+import {sortBy} from 'es-toolkit';
 import Supercluster, {type PointFeature} from 'supercluster';
 import {
+  expandBounds,
   getBoundsDiagonalMeters,
   getEnclosingBounds,
 } from '../../../domain/geo/bounds';
-import {expandBounds} from '../../../domain/geo/geofence';
 import type {Bounds, Position} from '../../../domain/schemas/common';
 import type {MapBike} from './mapBikes';
-import {sortById} from './sortById';
 
 const MAX_CLUSTER_COUNT = 200;
 const MAX_ZOOM = 22;
@@ -67,7 +67,7 @@ export function createBikeClusters(
 
 function createCluster(points: ClusterPoint[]): BikeCluster | null {
   const bikes = points.flatMap(({bike}) => bike ?? []);
-  const [firstBike, ...otherBikes] = sortById(bikes);
+  const [firstBike, ...otherBikes] = sortBy(bikes, ['id']);
   if (!firstBike) {
     return null;
   }

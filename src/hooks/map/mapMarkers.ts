@@ -1,13 +1,13 @@
+import {sortBy} from 'es-toolkit';
 import type {FleetListing} from '../../../domain/fleet/fleetListing';
 import {
+  getBoundsCenter,
   getBoundsDiagonalMeters,
   intersectBounds,
 } from '../../../domain/geo/bounds';
-import {getBoundsCenter} from '../../../domain/geo/geofence';
 import {formatBikeName, formatCount} from '../../../domain/localization/format';
 import type {Bounds, Position} from '../../../domain/schemas/common';
 import type {BikeKey} from '../../../domain/schemas/fleet';
-import {sortByNumber} from '../../../domain/sortByNumber';
 import type {MapMarker, PinTone} from '../../services/mapView';
 import type {BikeCluster} from './bikeClusters';
 import {AVAILABILITY_LABELS, formatFleetName} from './bikeLabels';
@@ -106,7 +106,7 @@ export function createFleetMarkers(
 ): MapMarker[] {
   const markers: MapMarker[] = [];
   // Small fleets come first, since a displaced label can still lie inside a large one.
-  sortByNumber(fleets, ({bounds}) => getBoundsDiagonalMeters(bounds)).forEach(
+  sortBy(fleets, [({bounds}) => getBoundsDiagonalMeters(bounds)]).forEach(
     fleet => {
       const bikeCount = bikeCounts[fleets.indexOf(fleet)] ?? null;
       const center = getBoundsCenter(

@@ -1,7 +1,7 @@
+import {sortBy} from 'es-toolkit';
 import {getDistance} from 'geolib';
 import {getBikeStatus} from '../../../domain/fleet/bikeStatus';
 import type {Bike} from '../../../domain/schemas/fleet';
-import {sortByNumber} from '../../../domain/sortByNumber';
 import {useCurrentTime} from '../useCurrentTime';
 import {usePositionFix} from '../usePositionFix';
 import {AVAILABILITY_INTERVAL_MS, getBikePosition} from './mapBikes';
@@ -21,10 +21,10 @@ export function useBikeChoices(bikes: Bike[]) {
     return fleet ? [{bike, fleet, availability, distanceMeters}] : [];
   });
   // Distances are compared in steps of 100 m, so that GPS noise does not reorder the rows.
-  const nearestFirst = sortByNumber(choices, ({distanceMeters}) =>
-    Math.round((distanceMeters ?? 0) / 100),
-  );
-  return sortByNumber(nearestFirst, ({availability}) =>
-    availability === 'available' ? 0 : 1,
-  );
+  const nearestFirst = sortBy(choices, [
+    ({distanceMeters}) => Math.round((distanceMeters ?? 0) / 100),
+  ]);
+  return sortBy(nearestFirst, [
+    ({availability}) => (availability === 'available' ? 0 : 1),
+  ]);
 }

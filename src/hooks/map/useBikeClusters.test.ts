@@ -1,8 +1,11 @@
 import {renderHook} from '@testing-library/react-native';
 import {DEMO_CITY_CENTER} from '../../../dev/seed/demoCityCenter';
 import {createFleetListings} from '../../../domain/fleet/fleetListing';
-import {createBounds, getEnclosingBounds} from '../../../domain/geo/bounds';
-import {offsetPosition} from '../../../domain/geo/geofence';
+import {
+  createBounds,
+  getEnclosingBounds,
+  offsetPosition,
+} from '../../../domain/geo/bounds';
 import type {Bounds} from '../../../domain/schemas/common';
 import type {Bike} from '../../../domain/schemas/fleet';
 import {buildCity} from '../../../tests/support/builders/city';

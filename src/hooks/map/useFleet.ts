@@ -1,5 +1,5 @@
 import {useMemo} from 'react';
-import {combineStatuses} from '../combineStatuses';
+import {combineStatuses} from '../useLoadStatus';
 import {PRICING_SOURCE, useFleetDocuments} from './useFleetDocuments';
 import {useFleets} from './useFleets';
 

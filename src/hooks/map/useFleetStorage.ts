@@ -3,7 +3,7 @@ import {
   type FleetListing,
   sortFleetsByDistance,
 } from '../../../domain/fleet/fleetListing';
-import {getBoundsCenter} from '../../../domain/geo/geofence';
+import {getBoundsCenter} from '../../../domain/geo/bounds';
 import type {Bounds} from '../../../domain/schemas/common';
 import {listenerRetryRequested} from '../../redux/api/listeners';
 import {fleetsReceived} from '../../redux/features/map/mapCacheSlice';

@@ -7,9 +7,8 @@ import {
   useWatchPublicFleetsQuery,
 } from '../../redux/api/fleetsApi';
 import {selectStoredFleets} from '../../redux/features/map/mapCacheSlice';
-import {combineStatuses} from '../combineStatuses';
 import {useListener} from '../useListener';
-import {useLoadStatus} from '../useLoadStatus';
+import {combineStatuses, useLoadStatus} from '../useLoadStatus';
 import {useAppSelector} from '../useStore';
 import {useUser} from '../useUser';
 import {useIsFeedOnline} from './useIsFeedOnline';

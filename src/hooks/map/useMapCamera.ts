@@ -2,9 +2,9 @@ import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import type {FleetListing} from '../../../domain/fleet/fleetListing';
 import {
   createBounds,
+  getBoundsCenter,
   getBoundsDiagonalMeters,
 } from '../../../domain/geo/bounds';
-import {getBoundsCenter} from '../../../domain/geo/geofence';
 import type {Bounds, Position} from '../../../domain/schemas/common';
 import {showToast} from '../../config/toast';
 import {

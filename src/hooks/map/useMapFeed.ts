@@ -1,4 +1,5 @@
 import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
+import {sortBy} from 'es-toolkit';
 import {useMemo, useRef} from 'react';
 import type {FleetCell, FleetListing} from '../../../domain/fleet/fleetListing';
 import {getAreaInCells} from '../../../domain/geo/cells';
@@ -7,9 +8,8 @@ import type {BikeType, ParkingArea} from '../../../domain/schemas/fleet';
 import {MINUTE_MS} from '../../../domain/time';
 import {bikesApi} from '../../redux/api/bikesApi';
 import type {MapArea, MapMarker} from '../../services/mapView';
-import {combineStatuses} from '../combineStatuses';
+import {combineStatuses} from '../useLoadStatus';
 import {createClusterMarker, createFleetMarkers} from './mapMarkers';
-import {sortById} from './sortById';
 import {useBikeClusters} from './useBikeClusters';
 import {useBikesInBounds} from './useBikesInBounds';
 import {PARKING_AREA_SOURCE, useFleetDocuments} from './useFleetDocuments';
@@ -123,7 +123,8 @@ function useStableMarkers(markers: MapMarker[]): MapMarker[] {
       markersByIdRef.current,
       Object.fromEntries(markers.map(marker => [marker.id, marker])),
     );
-    return sortById(Object.values(markersByIdRef.current));
+    // A pan must not change the order: the native map removes and adds a child that moves.
+    return sortBy(Object.values(markersByIdRef.current), ['id']);
   }, [markers]);
 }
 
@@ -140,5 +141,5 @@ function createMapAreas(
     const id = `${area.fleetId}/${area.id}`;
     areasById.set(id, {id, kind: 'parking', geofence: area.polygon});
   }
-  return sortById([...areasById.values()]);
+  return sortBy([...areasById.values()], ['id']);
 }

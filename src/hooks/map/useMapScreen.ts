@@ -2,10 +2,11 @@ import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useState} from 'react';
 import type {FleetListing} from '../../../domain/fleet/fleetListing';
 import {
+  expandBounds,
+  getBoundsCenter,
   getBoundsDiagonalMeters,
   getBoundsDistanceMeters,
 } from '../../../domain/geo/bounds';
-import {expandBounds, getBoundsCenter} from '../../../domain/geo/geofence';
 import type {Bounds} from '../../../domain/schemas/common';
 import type {Bike, BikeType} from '../../../domain/schemas/fleet';
 import {

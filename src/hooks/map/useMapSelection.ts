@@ -5,7 +5,7 @@ import type {Bike} from '../../../domain/schemas/fleet';
 import type {TabParamList} from '../../routes/routeParams';
 import type {ScreenName} from '../../routes/screenName';
 import {useReservation} from '../reservations/useReservation';
-import {useOpenRide} from '../ride/useOpenRide';
+import {useOpenRide} from '../ride/useRide';
 import {useRouteParams} from '../useAppNavigation';
 import {getBikeKey} from './mapBikes';
 

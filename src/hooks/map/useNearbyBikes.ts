@@ -1,18 +1,17 @@
+import {sortBy} from 'es-toolkit';
 import {getDistance} from 'geolib';
 import {useMemo, useState} from 'react';
 import {calculateRideQuote} from '../../../domain/billing/rideQuote';
-import {createBounds} from '../../../domain/geo/bounds';
-import {getBoundsCenter} from '../../../domain/geo/geofence';
+import {createBounds, getBoundsCenter} from '../../../domain/geo/bounds';
 import type {Position} from '../../../domain/schemas/common';
-import {sortByNumber} from '../../../domain/sortByNumber';
 import {selectViewBounds} from '../../redux/features/map/mapViewSlice';
 import {ScreenName} from '../../routes/screenName';
-import {combineStatuses} from '../combineStatuses';
 import {useTabNavigation} from '../useAppNavigation';
 import {useCurrentTime} from '../useCurrentTime';
+import {combineStatuses} from '../useLoadStatus';
 import {usePositionFix} from '../usePositionFix';
 import {useAppSelector} from '../useStore';
-import {useSavedCoupons} from '../wallet/useSavedCoupons';
+import {useSavedCoupons} from '../wallet/usePromotions';
 import {AVAILABILITY_INTERVAL_MS, getBikeKey, type MapBike} from './mapBikes';
 import {useBikesInBounds} from './useBikesInBounds';
 import {useFleets} from './useFleets';
@@ -53,7 +52,7 @@ export function useNearbyBikes() {
   });
   const sortedOffers =
     sortOrder === 'cheapest'
-      ? sortByNumber(offers, ({quote}) => quote.totalCents)
+      ? sortBy(offers, [({quote}) => quote.totalCents])
       : offers;
 
   return {
@@ -125,5 +124,5 @@ function getAvailableBikes(
       distanceMeters: getDistance(origin, bike.position),
     }))
     .filter(({distanceMeters}) => distanceMeters <= radiusMeters);
-  return sortByNumber(bikesInRadius, ({distanceMeters}) => distanceMeters);
+  return sortBy(bikesInRadius, [({distanceMeters}) => distanceMeters]);
 }

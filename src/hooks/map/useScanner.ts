@@ -10,7 +10,7 @@ import {SECOND_MS} from '../../../domain/time';
 import {getFailureMessage} from '../../constants/refusalMessages';
 import {useFindBikeByCodeMutation} from '../../redux/api/bikesApi';
 import {ScreenName} from '../../routes/screenName';
-import {useOpenRide} from '../ride/useOpenRide';
+import {useOpenRide} from '../ride/useRide';
 import {useAppNavigation, useTabNavigation} from '../useAppNavigation';
 import {useServices} from '../useServices';
 import {getBikeKey} from './mapBikes';

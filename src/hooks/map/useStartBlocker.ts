@@ -6,7 +6,7 @@ import {
 import type {Bike, Fleet} from '../../../domain/schemas/fleet';
 import {selectIsOnline} from '../../redux/features/deviceSlice';
 import {useReservation} from '../reservations/useReservation';
-import {useOpenRide} from '../ride/useOpenRide';
+import {useOpenRide} from '../ride/useRide';
 import {useAppSelector} from '../useStore';
 import {useUser} from '../useUser';
 

@@ -2,7 +2,7 @@ import {useEffect, useRef} from 'react';
 import {formatLinkPath, type LinkTarget} from '../../../domain/links';
 import {useMarkNotificationsReadMutation} from '../../redux/api/notificationsApi';
 import {useUser} from '../useUser';
-import {useUnreadNotifications} from './useUnreadNotifications';
+import {useUnreadNotifications} from './useNotifications';
 
 /** For the screen that shows `target`: marks the notifications about it as read. */
 export function useMarkNotificationsRead(target: LinkTarget): void {

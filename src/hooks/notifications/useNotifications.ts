@@ -3,13 +3,14 @@ import {
   useListNotificationsInfiniteQuery,
   useMarkAllNotificationsReadMutation,
   useMarkNotificationsReadMutation,
+  useWatchUnreadNotificationsQuery,
 } from '../../redux/api/notificationsApi';
 import {linkReceived} from '../../redux/features/linkSlice';
 import {showFailureToast} from '../requestToasts';
+import {useListener} from '../useListener';
 import {usePagedList} from '../usePagedList';
 import {useAppDispatch} from '../useStore';
 import {useUser} from '../useUser';
-import {useUnreadNotifications} from './useUnreadNotifications';
 
 export function useNotifications() {
   const {id: userId} = useUser();
@@ -33,4 +34,10 @@ export function useNotifications() {
       }
     },
   };
+}
+
+/** At most ten, in no particular order. */
+export function useUnreadNotifications(): UserNotification[] {
+  const {id: userId} = useUser();
+  return useListener(useWatchUnreadNotificationsQuery(userId)).value ?? [];
 }

@@ -9,8 +9,7 @@ import {
   selectServerClockOffsetMs,
 } from '../../redux/features/reservations/reservationSlice';
 import {ScreenName} from '../../routes/screenName';
-import {useBookingTime} from '../bookings/useBookingTime';
-import {useImminentBooking} from '../bookings/useImminentBooking';
+import {useBookingTime, useImminentBooking} from '../bookings/useOpenBookings';
 import {useUnlockableBooking} from '../bookings/useUnlockableBooking';
 import {useBike} from '../map/useBike';
 import {useBikeDistance} from '../map/useBikeDistance';

@@ -2,7 +2,7 @@ import {useMemo} from 'react';
 import {formatBikeName} from '../../../domain/localization/format';
 import {MINUTE_MS} from '../../../domain/time';
 import {selectServerClockOffsetMs} from '../../redux/features/reservations/reservationSlice';
-import type {Reminder} from '../../services/reminders';
+import type {Reminder} from '../../services/notifications';
 import {useAppSelector} from '../useStore';
 import {useReservation} from './useReservation';
 

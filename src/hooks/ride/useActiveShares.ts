@@ -1,8 +1,8 @@
 import {skipToken} from '@reduxjs/toolkit/query';
-import {isRideUnderway} from '../../../domain/ride/rideProgress';
+import {isRideUnderway} from '../../../domain/ride/rideState';
 import {useWatchActiveSharesQuery} from '../../redux/api/locationSharesApi';
 import {useListener} from '../useListener';
-import {useOpenRide} from './useOpenRide';
+import {useOpenRide} from './useRide';
 
 /** The shares of the ride that is underway. The value is undefined without one. */
 export function useActiveShares() {

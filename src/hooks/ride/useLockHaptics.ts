@@ -1,7 +1,7 @@
 import {useEffect, useRef} from 'react';
 import {isRideOpen} from '../../../domain/ride/rideState';
 import {useServices} from '../useServices';
-import {useLatestRide} from './useLatestRide';
+import {useLatestRide} from './useRide';
 import {useRideAction} from './useRideAction';
 
 /** Vibrates when the lock confirms a step, and when an attempt fails. */

@@ -1,14 +1,14 @@
 import {useMemo} from 'react';
+import {coversPosition} from '../../../domain/geo/cells';
 import {
   classifyEndLocation,
   findNearestParkingArea,
 } from '../../../domain/geo/geofence';
 import {getUsablePosition} from '../../../domain/ride/rideEnd';
-import {coversPosition} from '../../../domain/ride/rideGeometry';
 import {SECOND_MS} from '../../../domain/time';
 import {useCurrentTime} from '../useCurrentTime';
 import {usePositionFix} from '../usePositionFix';
-import {useRideGeometry} from './useRideGeometry';
+import {useRideGeometry} from './useRide';
 
 const FIX_AGE_CHECK_INTERVAL_MS = 10 * SECOND_MS;
 

@@ -6,7 +6,7 @@ import {createOfflineStore} from '../../../tests/support/app/offlineStore';
 import {buildRide, RIDE_STARTED_AT} from '../../../tests/support/builders/ride';
 import {buildUser} from '../../../tests/support/builders/user';
 import {rideReceived} from '../../redux/features/ride/rideSlice';
-import {ServicesContext} from '../../services/ServicesContext';
+import {ServicesContext} from '../useServices';
 import {UserContext} from '../useUser';
 import {useRideNotification} from './useRideNotification';
 

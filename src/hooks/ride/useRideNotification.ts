@@ -1,15 +1,15 @@
 import {useEffect, useReducer} from 'react';
 import {formatBikeName} from '../../../domain/localization/format';
 import {getRideMeter} from '../../../domain/ride/rideMeter';
-import {isRideUnderway} from '../../../domain/ride/rideProgress';
+import {isRideUnderway} from '../../../domain/ride/rideState';
 import {MINUTE_MS, SECOND_MS} from '../../../domain/time';
 import {selectLockClockOffsetMs} from '../../redux/features/ride/selectors';
 import {useAppForeground} from '../useAppForeground';
-import {useMoneyFormat} from '../useMoneyFormat';
 import {usePermission} from '../usePermission';
 import {useServices} from '../useServices';
 import {useAppSelector} from '../useStore';
-import {useOpenRide} from './useOpenRide';
+import {useMoneyFormat} from '../useUser';
+import {useOpenRide} from './useRide';
 
 const SAMPLE_INTERVAL_MS = 2 * SECOND_MS;
 

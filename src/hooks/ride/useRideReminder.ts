@@ -1,13 +1,13 @@
 import {useEffect, useMemo} from 'react';
 import {getRideReminderTime} from '../../../domain/ride/rideProgress';
 import {selectLockClockOffsetMs} from '../../redux/features/ride/selectors';
-import type {Reminder} from '../../services/reminders';
+import type {Reminder} from '../../services/notifications';
 import {useReservationReminder} from '../reservations/useReservationReminder';
 import {usePermission} from '../usePermission';
 import {useServices} from '../useServices';
 import {useAppSelector} from '../useStore';
 import {useUser} from '../useUser';
-import {useOpenRide} from './useOpenRide';
+import {useOpenRide} from './useRide';
 
 const RUNNING_TEXT = {
   title: 'Still riding?',

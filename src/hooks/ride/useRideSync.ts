@@ -18,8 +18,7 @@ import {usePermission} from '../usePermission';
 import {useServices} from '../useServices';
 import {useAppDispatch, useAppSelector} from '../useStore';
 import {useUser} from '../useUser';
-import {useOpenRide} from './useOpenRide';
-import {useRideGeometry} from './useRideGeometry';
+import {useOpenRide, useRideGeometry} from './useRide';
 
 const SYNC_RETRY_INTERVAL_MS = 5 * SECOND_MS;
 const RECOVERY_INTERVAL_MS = 3 * SECOND_MS;

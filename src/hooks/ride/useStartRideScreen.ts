@@ -3,7 +3,6 @@ import {getFailureMessage} from '../../constants/refusalMessages';
 import type {RequestFailure} from '../../redux/api/requestFailure';
 import {queuePhoto} from '../../redux/features/photos/photoQueue';
 import {ScreenName} from '../../routes/screenName';
-import {combineStatuses} from '../combineStatuses';
 import {useBike} from '../map/useBike';
 import {useFleet} from '../map/useFleet';
 import {
@@ -11,9 +10,10 @@ import {
   useRouteParams,
   useTabNavigation,
 } from '../useAppNavigation';
+import {combineStatuses} from '../useLoadStatus';
 import {usePhotoCapture} from '../usePhotoCapture';
 import {useAppDispatch} from '../useStore';
-import {useOpenRide} from './useOpenRide';
+import {useOpenRide} from './useRide';
 import {useStartFixes} from './useStartFixes';
 import {useStartRide} from './useStartRide';
 

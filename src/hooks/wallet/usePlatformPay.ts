@@ -1,7 +1,7 @@
 import {useEffect, useState} from 'react';
 import {PAYMENT_METHOD_KIND_LABELS} from '../../../domain/billing/paymentMethod';
 import {getFailureMessage} from '../../constants/refusalMessages';
-import type {PlatformPayProvider} from '../../services/platformPay';
+import type {PlatformPayProvider} from '../../services/payments';
 import {useServices} from '../useServices';
 import {useUser} from '../useUser';
 import {useSavePaymentMethod} from './useSavePaymentMethod';

@@ -1,11 +1,11 @@
 import {getCouponState} from '../../../domain/billing/coupon';
+import type {UserCoupon} from '../../../domain/schemas/coupon';
 import {MINUTE_MS} from '../../../domain/time';
 import {useWatchCouponsQuery} from '../../redux/api/walletApi';
-import {combineStatuses} from '../combineStatuses';
 import {useCurrentTime} from '../useCurrentTime';
-import {useListener} from '../useListener';
+import {type Listener, useListener} from '../useListener';
+import {combineStatuses} from '../useLoadStatus';
 import {useUser} from '../useUser';
-import {useSavedCoupons} from './useSavedCoupons';
 
 /** The user's coupons, most recently saved first, each with its current state. */
 export function usePromotions() {
@@ -23,4 +23,10 @@ export function usePromotions() {
     status: combineStatuses(saved.status, past.status),
     retry: saved.retry,
   };
+}
+
+/** Unused coupons, expired ones included: `calculateCheckout` picks the eligible ones. */
+export function useSavedCoupons(): Listener<UserCoupon[]> {
+  const userId = useUser().id;
+  return useListener(useWatchCouponsQuery({userId, states: ['saved']}));
 }

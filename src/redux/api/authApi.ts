@@ -1,5 +1,8 @@
-import {signInWithCustomToken} from 'firebase/auth';
+import {signInWithCustomToken, signOut} from 'firebase/auth';
 import type {CodeSubmission} from '../../../domain/callables/auth';
+import {removeLockTokens} from '../features/ride/lockTokens';
+import {userDataCleared} from '../persistence';
+import type {AppThunk} from '../store';
 import {baseApi} from './baseApi';
 import {
   callFunction,
@@ -36,3 +39,17 @@ export const {
     ),
   }),
 });
+
+/** Signs out and removes the user's data from the phone, queued ride events included. Works offline. */
+export function endSession(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, {firebase, reminders, flushStorage}) => {
+    await signOut(firebase.auth);
+    dispatch(userDataCleared());
+    await Promise.all([
+      flushStorage(),
+      dispatch(removeLockTokens()),
+      reminders.replaceReminders('ride', []),
+      reminders.replaceReminders('booking', []),
+    ]);
+  };
+}

@@ -1,6 +1,12 @@
 import {createApi, fakeBaseQuery} from '@reduxjs/toolkit/query/react';
-import type {ThunkExtra} from '../thunkExtra';
+import type {Services} from '../../services';
 import type {RequestFailure} from './requestFailure';
+
+/** The third argument of every thunk. */
+export interface ThunkExtra extends Services {
+  /** Resolves once the persisted slices are on disk; rejects when a write failed. */
+  flushStorage(): Promise<void>;
+}
 
 /** Each area's file injects its endpoints. */
 export const baseApi = createApi({

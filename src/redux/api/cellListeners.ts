@@ -2,7 +2,7 @@ import {weakMapMemoize} from '@reduxjs/toolkit';
 import type {Firestore, Query} from 'firebase/firestore';
 import type {z} from 'zod';
 import type {FleetCell} from '../../../domain/fleet/fleetListing';
-import type {Unsubscribe} from '../../services/subscription';
+import type {Unsubscribe} from '../../services/device';
 import {defineListener} from './listeners';
 import {type SnapshotObserver, watchQuery} from './snapshots';
 

@@ -1,6 +1,6 @@
 import {onAuthStateChanged} from 'firebase/auth';
 import {disableNetwork, enableNetwork} from 'firebase/firestore';
-import type {Unsubscribe} from '../../services/subscription';
+import type {Unsubscribe} from '../../services/device';
 import {connectivityChanged, selectIsOnline} from '../features/deviceSlice';
 import {
   authStateChanged,

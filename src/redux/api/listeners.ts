@@ -8,7 +8,7 @@ import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
 import type {DocumentReference, Firestore, Query} from 'firebase/firestore';
 import type {z} from 'zod';
 import {SECOND_MS} from '../../../domain/time';
-import type {Unsubscribe} from '../../services/subscription';
+import type {Unsubscribe} from '../../services/device';
 import {getThunkExtra} from './baseApi';
 import {
   type DocumentListenerOptions,

@@ -3,7 +3,7 @@ import {
   type UserNotification,
   userNotificationSchema,
 } from '../../../domain/schemas/notification';
-import type {Unsubscribe} from '../../services/subscription';
+import type {Unsubscribe} from '../../services/device';
 import {getNotificationsRef} from './notificationsApi';
 import {watchQuery} from './snapshots';
 

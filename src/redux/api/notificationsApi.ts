@@ -9,8 +9,7 @@ import {
   writeBatch,
 } from 'firebase/firestore';
 import {userNotificationSchema} from '../../../domain/schemas/notification';
-import type {ThunkExtra} from '../thunkExtra';
-import {baseApi} from './baseApi';
+import {baseApi, type ThunkExtra} from './baseApi';
 import {defineQueryListener} from './listeners';
 import {definePagedListEndpoint} from './pagedLists';
 import {defineRequestEndpoint} from './requests';

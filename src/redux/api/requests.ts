@@ -8,8 +8,7 @@ import type {
 import type {FirebaseClient} from '../../config/firebase';
 import {selectIsOnline} from '../features/deviceSlice';
 import type {RootState} from '../store';
-import type {ThunkExtra} from '../thunkExtra';
-import {getThunkExtra} from './baseApi';
+import {getThunkExtra, type ThunkExtra} from './baseApi';
 import {convertToRequestFailure, type RequestFailure} from './requestFailure';
 
 const REQUEST_TIMEOUT_MS = 30_000;

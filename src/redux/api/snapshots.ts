@@ -5,7 +5,7 @@ import {
   type QueryDocumentSnapshot,
 } from 'firebase/firestore';
 import type {z} from 'zod';
-import type {Unsubscribe} from '../../services/subscription';
+import type {Unsubscribe} from '../../services/device';
 
 export interface SnapshotObserver<Value> {
   /** Receives only values that the server has confirmed. */

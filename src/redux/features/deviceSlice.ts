@@ -1,5 +1,5 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import type {Permission, PermissionStatus} from '../../services/permissions';
+import type {Permission, PermissionStatus} from '../../services/device';
 
 interface DeviceState {
   isOnline: boolean;

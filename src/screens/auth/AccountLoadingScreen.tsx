@@ -1,9 +1,12 @@
+import {useEffect} from 'react';
 import type {User} from '../../../domain/schemas/user';
 import {AsyncContent} from '../../components/feedback/AsyncContent';
 import {Spinner} from '../../components/feedback/Spinner';
 import {Screen} from '../../components/layout/Screen';
-import {useDeletedAccountSignOut} from '../../hooks/auth/useDeletedAccountSignOut';
+import {showToast} from '../../config/toast';
 import type {Listener} from '../../hooks/useListener';
+import {useAppDispatch} from '../../hooks/useStore';
+import {endSession} from '../../redux/api/authApi';
 import {SignOutButton} from './SignOutButton';
 
 interface AccountLoadingScreenProps {
@@ -25,4 +28,18 @@ export function AccountLoadingScreen({
       </AsyncContent>
     </Screen>
   );
+}
+
+/** Auth itself detects a deleted account only at its next token refresh, up to an hour later. */
+function useDeletedAccountSignOut(isAccountDeleted: boolean): void {
+  const dispatch = useAppDispatch();
+
+  useEffect(() => {
+    if (isAccountDeleted) {
+      showToast({tone: 'info', message: 'Your account has been deleted.'});
+      dispatch(endSession()).catch(error =>
+        console.warn('Ending the session of a deleted account failed:', error),
+      );
+    }
+  }, [dispatch, isAccountDeleted]);
 }

@@ -1,10 +1,13 @@
-import {useEffect, useRef} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import type {ButtonAction} from '../../components/controls/Button';
 import {CenteredMessage} from '../../components/feedback/CenteredMessage';
 import {PageDots} from '../../components/feedback/PageDots';
 import {useAnnouncement} from '../../components/feedback/useAnnouncement';
-import {Illustration} from '../../components/illustrations/Illustration';
-import {useIllustrationWidth} from '../../components/illustrations/useIllustrationWidth';
+import {
+  Illustration,
+  useIllustrationWidth,
+} from '../../components/illustrations/Illustration';
 import {spacing} from '../../constants/theme';
 import {SAFETY_CARDS} from './safetyCards';
 
@@ -52,6 +55,16 @@ export function SafetyCarousel({cardIndex, onChange}: SafetyCarouselProps) {
       <PageDots count={SAFETY_CARDS.length} activeIndex={cardIndex} />
     </View>
   );
+}
+
+/** `action` advances the carousel, and is `finalAction` on the last card. */
+export function useSafetyCarousel(finalAction: ButtonAction) {
+  const [cardIndex, setCardIndex] = useState(0);
+  const action: ButtonAction =
+    cardIndex < SAFETY_CARDS.length - 1
+      ? {label: 'Next', onPress: () => setCardIndex(cardIndex + 1)}
+      : finalAction;
+  return {cardIndex, setCardIndex, action};
 }
 
 const styles = StyleSheet.create({

@@ -2,8 +2,7 @@ import {Button} from '../../components/controls/Button';
 import {getFailureMessage} from '../../constants/refusalMessages';
 import {useCompleteSafetyWalkthroughMutation} from '../../redux/api/accountApi';
 import {OnboardingScreen} from './OnboardingScreen';
-import {SafetyCarousel} from './SafetyCarousel';
-import {useSafetyCarousel} from './useSafetyCarousel';
+import {SafetyCarousel, useSafetyCarousel} from './SafetyCarousel';
 
 export function SafetyWalkthroughScreen() {
   const [completeWalkthrough, {error}] = useCompleteSafetyWalkthroughMutation();

@@ -1,8 +1,10 @@
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/controls/Button';
-import {Illustration} from '../../components/illustrations/Illustration';
+import {
+  Illustration,
+  useIllustrationWidth,
+} from '../../components/illustrations/Illustration';
 import {Logo} from '../../components/illustrations/Logo';
-import {useIllustrationWidth} from '../../components/illustrations/useIllustrationWidth';
 import {Screen} from '../../components/layout/Screen';
 import {Text} from '../../components/layout/Text';
 import {spacing} from '../../constants/theme';

@@ -1,8 +1,10 @@
 import {formatInstant} from '../../../domain/localization/format';
 import type {Bike} from '../../../domain/schemas/fleet';
 import {Banner} from '../../components/feedback/Banner';
-import {useBookingTime} from '../../hooks/bookings/useBookingTime';
-import {useImminentBooking} from '../../hooks/bookings/useImminentBooking';
+import {
+  useBookingTime,
+  useImminentBooking,
+} from '../../hooks/bookings/useOpenBookings';
 
 interface ImminentBookingBannerProps {
   bike: Bike;

@@ -1,7 +1,7 @@
 import {calculateMaxBookingTotal} from '../../../domain/booking/booking';
 import type {BookingTerms} from '../../../domain/schemas/booking';
 import {Banner} from '../../components/feedback/Banner';
-import {useMoneyFormat} from '../../hooks/useMoneyFormat';
+import {useMoneyFormat} from '../../hooks/useUser';
 
 interface PayAtUnlockNoteProps {
   terms: BookingTerms;

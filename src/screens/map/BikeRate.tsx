@@ -4,7 +4,7 @@ import {Card} from '../../components/layout/Card';
 import {Divider} from '../../components/layout/Divider';
 import {Text} from '../../components/layout/Text';
 import {spacing} from '../../constants/theme';
-import {useMoneyFormat} from '../../hooks/useMoneyFormat';
+import {useMoneyFormat} from '../../hooks/useUser';
 import {PricingOffers} from './PricingOffers';
 
 interface BikeRateProps {

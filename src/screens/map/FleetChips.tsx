@@ -1,9 +1,11 @@
+import {sortBy} from 'es-toolkit';
 import Lock from 'lucide-react-native/icons/lock';
 import type {FleetListing} from '../../../domain/fleet/fleetListing';
-import {getBoundsDistanceMeters} from '../../../domain/geo/bounds';
-import {getBoundsCenter} from '../../../domain/geo/geofence';
+import {
+  getBoundsCenter,
+  getBoundsDistanceMeters,
+} from '../../../domain/geo/bounds';
 import type {Bounds} from '../../../domain/schemas/common';
-import {sortByNumber} from '../../../domain/sortByNumber';
 import {Chip} from '../../components/controls/Chip';
 import {ChipGroup} from '../../components/controls/ChipGroup';
 import {formatFleetName} from '../../hooks/map/bikeLabels';
@@ -25,12 +27,15 @@ export function FleetChips({
   viewBounds,
   onSelect,
 }: FleetChipsProps) {
-  const nearestFleets = sortByNumber(fleets, ({bounds}) =>
-    Math.floor(
-      getBoundsDistanceMeters(getBoundsCenter(viewBounds ?? bounds), bounds) /
-        DISTANCE_STEP_METERS,
-    ),
-  ).filter((fleet, index) => index < MAX_CHIP_COUNT || fleet === selectedFleet);
+  const nearestFleets = sortBy(fleets, [
+    ({bounds}) =>
+      Math.floor(
+        getBoundsDistanceMeters(getBoundsCenter(viewBounds ?? bounds), bounds) /
+          DISTANCE_STEP_METERS,
+      ),
+  ]).filter(
+    (fleet, index) => index < MAX_CHIP_COUNT || fleet === selectedFleet,
+  );
 
   return (
     <ChipGroup isScrollable>

@@ -9,7 +9,7 @@ import {Screen} from '../../components/layout/Screen';
 import {Text} from '../../components/layout/Text';
 import {spacing} from '../../constants/theme';
 import {useNearbyBikes} from '../../hooks/map/useNearbyBikes';
-import {useMoneyFormat} from '../../hooks/useMoneyFormat';
+import {useMoneyFormat} from '../../hooks/useUser';
 import {BikeRow} from './BikeRow';
 
 const DURATIONS_IN_MINUTES = [15, 30, 60];

@@ -2,7 +2,7 @@ import SquareParking from 'lucide-react-native/icons/square-parking';
 import {GEOFENCE_TOLERANCE_METERS} from '../../../domain/geo/geofence';
 import {formatDistance} from '../../../domain/localization/format';
 import type {NearestParking} from '../../hooks/map/useBikeSheet';
-import {useMoneyFormat} from '../../hooks/useMoneyFormat';
+import {useMoneyFormat} from '../../hooks/useUser';
 import {BikeFact} from './BikeFact';
 
 interface ReturnParkingProps {

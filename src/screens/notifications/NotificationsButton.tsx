@@ -1,6 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
 import {IconButton} from '../../components/controls/IconButton';
-import {useUnreadNotifications} from '../../hooks/notifications/useUnreadNotifications';
+import {useUnreadNotifications} from '../../hooks/notifications/useNotifications';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {ScreenName} from '../../routes/screenName';
 

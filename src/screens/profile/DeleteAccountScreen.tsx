@@ -5,8 +5,7 @@ import {Dialog} from '../../components/feedback/Dialog';
 import {LegalSections} from '../../components/layout/LegalSections';
 import {Screen} from '../../components/layout/Screen';
 import {useAccountDeletion} from '../../hooks/profile/useAccountDeletion';
-import {useMoneyFormat} from '../../hooks/useMoneyFormat';
-import {useUser} from '../../hooks/useUser';
+import {useMoneyFormat, useUser} from '../../hooks/useUser';
 
 export function DeleteAccountScreen() {
   const {email, walletBalanceCents} = useUser();

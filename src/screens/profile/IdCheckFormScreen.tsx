@@ -6,7 +6,9 @@ import {Screen} from '../../components/layout/Screen';
 import {Text} from '../../components/layout/Text';
 import {useIdCheckForm} from '../../hooks/profile/useIdCheckForm';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
-import {IdRejectionBanner} from './IdRejectionBanner';
+import {useListener} from '../../hooks/useListener';
+import {useUser} from '../../hooks/useUser';
+import {useWatchIdCheckQuery} from '../../redux/api/accountApi';
 import {IdUploadProgress} from './IdUploadProgress';
 
 interface IdCheckFormScreenProps {
@@ -58,5 +60,17 @@ export function IdCheckFormScreen({
       />
       <DiscardDialog guard={guard} />
     </Screen>
+  );
+}
+
+function IdRejectionBanner() {
+  const idCheck = useListener(useWatchIdCheckQuery(useUser().id)).value;
+
+  return (
+    <Banner
+      tone="error"
+      title="Your ID wasn’t accepted"
+      message={idCheck?.rejectionReason ?? 'Try again with new photos.'}
+    />
   );
 }

@@ -1,8 +1,7 @@
 import {Button} from '../../components/controls/Button';
 import {Screen} from '../../components/layout/Screen';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {SafetyCarousel} from '../auth/SafetyCarousel';
-import {useSafetyCarousel} from '../auth/useSafetyCarousel';
+import {SafetyCarousel, useSafetyCarousel} from '../auth/SafetyCarousel';
 
 export function SafetyTipsScreen() {
   const navigation = useAppNavigation();

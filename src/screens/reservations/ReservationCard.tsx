@@ -8,6 +8,7 @@ import {formatTimer} from '../../../domain/ride/rideProgress';
 import type {Reservation} from '../../../domain/schemas/reservation';
 import {Button} from '../../components/controls/Button';
 import {ButtonRow} from '../../components/controls/ButtonRow';
+import {TabBarAccessory} from '../../components/controls/TabBarAccessory';
 import {Touchable} from '../../components/controls/Touchable';
 import {Banner} from '../../components/feedback/Banner';
 import {Dialog} from '../../components/feedback/Dialog';
@@ -17,13 +18,14 @@ import {Card} from '../../components/layout/Card';
 import {Text} from '../../components/layout/Text';
 import {TimerText} from '../../components/layout/TimerText';
 import {spacing} from '../../constants/theme';
+import {useReservation} from '../../hooks/reservations/useReservation';
 import {useReservationCard} from '../../hooks/reservations/useReservationCard';
 
 interface ReservationCardProps {
   reservation: Reservation;
 }
 
-export function ReservationCard({reservation}: ReservationCardProps) {
+function ReservationCard({reservation}: ReservationCardProps) {
   const {
     status,
     remainingMs,
@@ -106,6 +108,18 @@ export function ReservationCard({reservation}: ReservationCardProps) {
         onCancel={actions.cancelStart}
       />
     </Card>
+  );
+}
+
+export function ReservationPanel() {
+  const reservation = useReservation();
+
+  return (
+    reservation && (
+      <TabBarAccessory>
+        <ReservationCard key={reservation.id} reservation={reservation} />
+      </TabBarAccessory>
+    )
   );
 }
 

@@ -1,8 +1,17 @@
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
+import type {RideAction} from '../../../domain/schemas/lock';
 import {Button, type ButtonAction} from '../../components/controls/Button';
 import {ButtonRow} from '../../components/controls/ButtonRow';
 import type {LockAttemptControls} from '../../hooks/ride/useLockAttempt';
-import {LOCK_ACTION_TEXTS} from './lockActionTexts';
+
+const LOCK_ACTION_TEXTS: Record<RideAction, {verb: string; progress: string}> =
+  {
+    unlock: {verb: 'Unlock', progress: 'Unlocking…'},
+    pause: {verb: 'Pause', progress: 'Pausing…'},
+    resume: {verb: 'Resume', progress: 'Resuming…'},
+    end: {verb: 'Lock', progress: 'Locking…'},
+    cancel: {verb: 'Cancel', progress: 'Cancelling…'},
+  };
 
 interface LockAttemptButtonsProps {
   lock: LockAttemptControls;

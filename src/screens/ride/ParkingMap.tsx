@@ -1,7 +1,11 @@
 import {useEffect, useMemo, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {createBounds, intersectBounds} from '../../../domain/geo/bounds';
-import {expandBounds, getGeofenceBounds} from '../../../domain/geo/geofence';
+import {
+  createBounds,
+  expandBounds,
+  intersectBounds,
+} from '../../../domain/geo/bounds';
+import {getGeofenceBounds} from '../../../domain/geo/geofence';
 import type {Position} from '../../../domain/schemas/common';
 import type {RideGeometry} from '../../../domain/schemas/ride';
 import {useServices} from '../../hooks/useServices';

@@ -1,12 +1,15 @@
 import {Controller} from 'react-hook-form';
 import {Button} from '../../components/controls/Button';
+import {Banner} from '../../components/feedback/Banner';
+import {useAnnouncement} from '../../components/feedback/useAnnouncement';
 import {DiscardDialog} from '../../components/forms/DiscardDialog';
 import {FormTextField} from '../../components/forms/FormTextField';
 import {Divider} from '../../components/layout/Divider';
 import {Screen} from '../../components/layout/Screen';
 import {Text} from '../../components/layout/Text';
+import {describeRideEnd} from '../../constants/rideEndMessages';
+import {useLatestRide} from '../../hooks/ride/useRide';
 import {useFeedbackForm} from '../../hooks/support/useFeedbackForm';
-import {RideEndBanner} from '../ride/end/RideEndBanner';
 import {FeedbackTags} from './FeedbackTags';
 import {StarRating} from './StarRating';
 
@@ -54,4 +57,12 @@ export function FeedbackScreen() {
       <DiscardDialog guard={discardGuard} />
     </Screen>
   );
+}
+
+/** How the latest ride ended. */
+function RideEndBanner() {
+  const endReason = useLatestRide()?.endReason;
+  const banner = endReason ? describeRideEnd(endReason) : null;
+  useAnnouncement(banner?.message);
+  return banner && <Banner {...banner} />;
 }

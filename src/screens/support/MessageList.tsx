@@ -1,9 +1,11 @@
+import Paperclip from 'lucide-react-native/icons/paperclip';
 import {FlatList, StyleSheet} from 'react-native';
+import {formatInstant} from '../../../domain/localization/format';
 import type {AttachedRide} from '../../../domain/schemas/support';
 import {Button} from '../../components/controls/Button';
+import {ListRow} from '../../components/controls/ListRow';
 import {spacing} from '../../constants/theme';
 import type {useTicketThread} from '../../hooks/support/useTicketThread';
-import {AttachedRideRow} from './AttachedRideRow';
 import {MessageBubble} from './MessageBubble';
 
 interface MessageListProps {
@@ -35,6 +37,20 @@ export function MessageList({messages, ride}: MessageListProps) {
           ride && <AttachedRideRow ride={ride} />
         )
       }
+    />
+  );
+}
+
+interface AttachedRideRowProps {
+  ride: AttachedRide;
+}
+
+function AttachedRideRow({ride}: AttachedRideRowProps) {
+  return (
+    <ListRow
+      icon={Paperclip}
+      title={`Ride on bike ${ride.bikeCode}`}
+      subtitle={`${ride.fleetName} · ${formatInstant(ride.createdAt, 'dateTime')}`}
     />
   );
 }

@@ -1,4 +1,4 @@
-import {formatProblemCategory} from '../../../domain/problemCategory';
+import {formatProblemCategory} from '../../../domain/localization/format';
 import type {ProblemReport} from '../../../domain/schemas/support';
 import {Button} from '../../components/controls/Button';
 import {AsyncContent} from '../../components/feedback/AsyncContent';
@@ -8,8 +8,11 @@ import {Card} from '../../components/layout/Card';
 import {Divider} from '../../components/layout/Divider';
 import {Screen} from '../../components/layout/Screen';
 import {Text} from '../../components/layout/Text';
-import {useProblemReport} from '../../hooks/support/useProblemReport';
-import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useMarkNotificationsRead} from '../../hooks/notifications/useMarkNotificationsRead';
+import {useAppNavigation, useRouteParams} from '../../hooks/useAppNavigation';
+import {useListener} from '../../hooks/useListener';
+import {useWatchProblemReportQuery} from '../../redux/api/supportApi';
+import type {ScreenName} from '../../routes/screenName';
 import {ReportProgress} from './ReportProgress';
 
 const STATE_TEXTS: Record<
@@ -66,4 +69,10 @@ export function ProblemReportScreen() {
       </AsyncContent>
     </Screen>
   );
+}
+
+function useProblemReport() {
+  const {reportId} = useRouteParams<ScreenName.ProblemReport>();
+  useMarkNotificationsRead({kind: 'report', id: reportId});
+  return useListener(useWatchProblemReportQuery(reportId));
 }

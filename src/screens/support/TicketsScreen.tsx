@@ -2,13 +2,15 @@ import {Button} from '../../components/controls/Button';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {PagedList} from '../../components/layout/PagedList';
 import {Screen} from '../../components/layout/Screen';
-import {useTickets} from '../../hooks/support/useTickets';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {usePagedList} from '../../hooks/usePagedList';
+import {useUser} from '../../hooks/useUser';
+import {useListTicketsInfiniteQuery} from '../../redux/api/supportApi';
 import {ScreenName} from '../../routes/screenName';
 import {TicketCard} from './TicketCard';
 
 export function TicketsScreen() {
-  const tickets = useTickets();
+  const tickets = usePagedList(useListTicketsInfiniteQuery(useUser().id));
   const navigation = useAppNavigation();
 
   return (

@@ -4,8 +4,7 @@ import {IconDisc} from '../../components/illustrations/IconDisc';
 import {Card} from '../../components/layout/Card';
 import {Text} from '../../components/layout/Text';
 import {colors} from '../../constants/theme';
-import {useMoneyFormat} from '../../hooks/useMoneyFormat';
-import {useUser} from '../../hooks/useUser';
+import {useMoneyFormat, useUser} from '../../hooks/useUser';
 
 export function BalanceCard() {
   const {walletBalanceCents} = useUser();

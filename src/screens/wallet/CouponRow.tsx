@@ -3,7 +3,7 @@ import {formatInstant} from '../../../domain/localization/format';
 import type {UserCoupon} from '../../../domain/schemas/coupon';
 import {ListRow} from '../../components/controls/ListRow';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useMoneyFormat} from '../../hooks/useMoneyFormat';
+import {useMoneyFormat} from '../../hooks/useUser';
 import {ScreenName} from '../../routes/screenName';
 
 interface CouponRowProps {

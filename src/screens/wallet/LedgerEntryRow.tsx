@@ -8,7 +8,7 @@ import {formatInstant} from '../../../domain/localization/format';
 import type {LedgerEntry} from '../../../domain/schemas/payment';
 import {ListRow} from '../../components/controls/ListRow';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useMoneyFormat} from '../../hooks/useMoneyFormat';
+import {useMoneyFormat} from '../../hooks/useUser';
 import {ScreenName} from '../../routes/screenName';
 
 interface LedgerEntryRowProps {

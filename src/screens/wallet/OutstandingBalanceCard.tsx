@@ -6,7 +6,7 @@ import {DetailRow} from '../../components/layout/DetailRow';
 import {Text} from '../../components/layout/Text';
 import {colors} from '../../constants/theme';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useMoneyFormat} from '../../hooks/useMoneyFormat';
+import {useMoneyFormat} from '../../hooks/useUser';
 import {useOutstandingBalance} from '../../hooks/wallet/useOutstandingBalance';
 import {usePaymentMethods} from '../../hooks/wallet/usePaymentMethods';
 import {ScreenName} from '../../routes/screenName';

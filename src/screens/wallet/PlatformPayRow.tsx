@@ -4,11 +4,11 @@ import {PAYMENT_METHOD_KIND_LABELS} from '../../../domain/billing/paymentMethod'
 import {ListRow} from '../../components/controls/ListRow';
 import {usePendingPress} from '../../components/controls/usePendingPress';
 import {colors} from '../../constants/theme';
-import {useMoneyFormat} from '../../hooks/useMoneyFormat';
+import {useMoneyFormat} from '../../hooks/useUser';
 import {
   type PlatformPayProvider,
   SHEET_TOTAL_CENTS,
-} from '../../services/platformPay';
+} from '../../services/payments';
 
 interface PlatformPayRowProps {
   provider: PlatformPayProvider;

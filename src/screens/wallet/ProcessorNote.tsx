@@ -2,10 +2,11 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import {StyleSheet, View} from 'react-native';
 import {Text} from '../../components/layout/Text';
 import {colors, sizes, spacing} from '../../constants/theme';
-import {useCardProcessorName} from '../../hooks/wallet/useCardProcessorName';
+import {useGetCardProcessorNameQuery} from '../../redux/api/paymentMethodsApi';
 
 export function ProcessorNote() {
-  const processorName = useCardProcessorName() ?? 'our card processor';
+  const processorName =
+    useGetCardProcessorNameQuery({}).data?.name ?? 'our card processor';
 
   return (
     <View style={styles.note}>

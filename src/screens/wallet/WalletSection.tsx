@@ -1,8 +1,9 @@
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {PagedList} from '../../components/layout/PagedList';
 import {SectionTitle} from '../../components/layout/SectionTitle';
+import {usePagedList} from '../../hooks/usePagedList';
 import {useUser} from '../../hooks/useUser';
-import {useLedger} from '../../hooks/wallet/useLedger';
+import {useListLedgerEntriesInfiniteQuery} from '../../redux/api/walletApi';
 import {BalanceCard} from './BalanceCard';
 import {LedgerEntryRow} from './LedgerEntryRow';
 import {OutstandingBalanceCard} from './OutstandingBalanceCard';
@@ -10,7 +11,7 @@ import {PaymentMethodsLink} from './PaymentMethodsLink';
 
 export function WalletSection() {
   const {outstandingBalanceCents} = useUser();
-  const ledger = useLedger();
+  const ledger = usePagedList(useListLedgerEntriesInfiniteQuery(useUser().id));
 
   return (
     <PagedList

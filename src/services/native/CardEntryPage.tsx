@@ -1,7 +1,7 @@
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {WebView} from 'react-native-webview';
 import {colors} from '../../constants/theme';
-import type {CardEntryPageProps} from '../cardEntryPage';
+import type {CardEntryPageProps} from '../payments';
 
 // The library passes any other URL, such as a bank app's during 3-D Secure, to
 // Linking. Loading it in the web view would fail and discard the form.

@@ -5,7 +5,7 @@ import type {
   BluetoothExchangeResult,
   BluetoothLockService,
 } from '../bluetoothLock';
-import type {Unsubscribe} from '../subscription';
+import type {Unsubscribe} from '../device';
 
 // Hermes provides these globals, and React Native's types omit them.
 declare function atob(base64: string): string;

@@ -1,4 +1,4 @@
-import type {ClockService} from '../clock';
+import type {ClockService} from '../device';
 
 export function createNativeClock(): ClockService {
   return {getCurrentTimeMs: () => Date.now()};

@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import type {ConnectivityService} from '../connectivity';
+import type {ConnectivityService} from '../device';
 
 export function createNativeConnectivity(): ConnectivityService {
   // On iOS the default reachability check polls a third-party URL.

@@ -1,5 +1,5 @@
 import {trigger} from 'react-native-haptic-feedback';
-import type {HapticsService} from '../haptics';
+import type {HapticsService} from '../device';
 
 const FEEDBACK_TYPES = {
   success: 'notificationSuccess',

@@ -6,7 +6,7 @@ import {
   setGenericPassword,
   STORAGE_TYPE,
 } from 'react-native-keychain';
-import type {KeychainService, StorageService} from '../storage';
+import type {KeychainService, StorageService} from '../device';
 
 // Android rejects an empty username.
 const USERNAME = 'anyspoke';

@@ -1,7 +1,7 @@
 import {Linking} from 'react-native';
 import notifee, {EventType} from 'react-native-notify-kit';
 import {flushPromises} from '../../../tests/support/app/nativeSystem';
-import type {LinkService} from '../links';
+import type {LinkService} from '../device';
 import {createNativeLinks} from './links';
 
 jest.mock('react-native-notify-kit', () =>

@@ -1,6 +1,6 @@
 import {Linking} from 'react-native';
 import notifee, {type Event, EventType} from 'react-native-notify-kit';
-import type {LinkService} from '../links';
+import type {LinkService} from '../device';
 import {getNotificationUrl} from './notifications/notificationContent';
 
 /** Call while the bundle loads: a notification press can precede the first render. */

@@ -4,7 +4,7 @@ import {
   setAppState,
   setPlatform,
 } from '../../../tests/support/app/nativeSystem';
-import type {LocationService} from '../location';
+import type {LocationService} from '../device';
 import {createNativeLocation} from './location';
 
 jest.mock('@react-native-community/geolocation', () => ({

@@ -5,8 +5,7 @@ import Geolocation, {
 import {AppState, Platform} from 'react-native';
 import type {PositionFix} from '../../../domain/schemas/common';
 import {SECOND_MS} from '../../../domain/time';
-import type {LocationService} from '../location';
-import type {Unsubscribe} from '../subscription';
+import type {LocationService, Unsubscribe} from '../device';
 
 type FixListener = (fix: PositionFix) => void;
 

@@ -9,11 +9,7 @@ import {
   requestMultiple,
   requestNotifications,
 } from 'react-native-permissions';
-import type {
-  Permission,
-  PermissionService,
-  PermissionStatus,
-} from '../permissions';
+import type {Permission, PermissionService, PermissionStatus} from '../device';
 
 type HardwarePermission = Exclude<Permission, 'notifications'>;
 

@@ -8,7 +8,7 @@ import {
 import {Platform} from 'react-native';
 import {z} from 'zod';
 import type {PlatformPaySettings} from '../../config/appSettings';
-import {type PlatformPayService, SHEET_TOTAL_CENTS} from '../platformPay';
+import {type PlatformPayService, SHEET_TOTAL_CENTS} from '../payments';
 
 const SUPPORTED_NETWORKS = [
   SupportedNetworkEnum.Visa,

@@ -1,5 +1,5 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
-import type {StorageService} from '../storage';
+import type {StorageService} from '../device';
 
 export function createNativeStorage(): StorageService {
   return createAsyncStorage('anyspoke');

@@ -3,7 +3,7 @@ import {deleteAccount} from '../../../functions/src/account/deleteAccount';
 import {getAccountDeletionsRef} from '../../../functions/src/account/eraseAccount';
 import {launchApp, pressButton, pressTab} from '../../support/app/app';
 import {setUpBackend} from '../../support/server/backend';
-import {findDocumentPaths} from '../../support/server/findDocumentPaths';
+import {findDocumentPaths} from '../../support/server/readDocuments';
 import {seedUser} from '../../support/server/seed';
 import {waitUntil} from '../../support/waitUntil';
 

@@ -4,13 +4,10 @@ import {createMemoryStorage} from '../../../dev/fakes/memoryStorage';
 import {DAY_MS} from '../../../domain/time';
 import {launchApp, pressButton, pressTab} from '../../support/app/app';
 import {signInWithEmail} from '../../support/app/onboarding';
-import {
-  launchRiderApp,
-  unlockBike,
-  waitForRideState,
-} from '../../support/app/rideScreens';
+import {launchAppInRide, waitForRideState} from '../../support/app/rideScreens';
 import {setUpBackend} from '../../support/server/backend';
 import {seedUser} from '../../support/server/seed';
+import {INITIAL_TIME_MS} from '../../support/server/server';
 
 const backend = setUpBackend();
 
@@ -41,7 +38,7 @@ it('clears the stored data, the keychain and the reminders', async () => {
       title: 'Title',
       body: 'Body',
       target: {kind: 'ride'},
-      triggerAt: Date.now() + DAY_MS,
+      triggerAt: INITIAL_TIME_MS + DAY_MS,
     },
   ]);
 
@@ -66,8 +63,7 @@ it('lets the same rider sign in again without onboarding', async () => {
 
 describe('during a ride with a queued event', () => {
   async function pauseRideOffline() {
-    const device = await launchRiderApp(backend);
-    await unlockBike();
+    const device = await launchAppInRide(backend);
     device.network.setMode('offline');
     await pressButton('Pause');
     await pressButton(/via Bluetooth/);

@@ -9,7 +9,6 @@ import {
   bookForGroup,
   seedBookingFixture,
 } from '../../support/server/bookings';
-import {advanceLockClocks} from '../../support/server/lockSimulator';
 import {seedCard} from '../../support/server/payments';
 import {collectChargedCents} from '../../support/server/rideScenario';
 
@@ -31,7 +30,7 @@ it('charges a booking at Unlock, and bills capped late time as its own line', as
   await pressButton('Start ride');
   await pressButton('Unlock bike');
   await screen.findByRole('button', {name: 'Pause'});
-  await advanceLockClocks(backend, 14 * HOUR_MS);
+  backend.clock.advanceTime(14 * HOUR_MS);
   await pressButton('End ride');
   await pressButton('Lock and end ride');
   await pressButton('Skip');

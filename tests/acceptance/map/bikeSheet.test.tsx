@@ -6,6 +6,7 @@ import {seedCard, seedCoupon} from '../../support/server/payments';
 import {startActiveRide} from '../../support/server/rides';
 import {getPositionEast} from '../../support/server/rideScenario';
 import {seedFleet, seedUser} from '../../support/server/seed';
+import {INITIAL_TIME_MS} from '../../support/server/server';
 
 const backend = setUpBackend();
 
@@ -19,7 +20,7 @@ async function openBikeSheet() {
 
 it('shows the rate, the condition and the parking area', async () => {
   await seedFleet(backend, {
-    bikes: [{lastServicedAt: Date.now() - 3 * DAY_MS}],
+    bikes: [{lastServicedAt: INITIAL_TIME_MS - 3 * DAY_MS}],
   });
 
   await openBikeSheet();

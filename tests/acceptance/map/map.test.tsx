@@ -59,7 +59,7 @@ it('shows the next opening of a closed fleet in fleet time and disables Start', 
       hours: [{weekday: 2, open: '07:00', close: '19:00'}],
     },
   });
-  device.clock.setOffset(Date.parse('2027-05-10T21:00+09:00') - Date.now());
+  backend.clock.setTime(Date.parse('2027-05-10T21:00+09:00'));
 
   await openMap();
 

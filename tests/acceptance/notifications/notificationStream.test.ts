@@ -7,7 +7,7 @@ import {
 import type {FirebaseClient} from '../../../src/config/firebase';
 import {getNotificationsRef} from '../../../src/redux/api/notificationsApi';
 import {watchNewNotifications} from '../../../src/redux/api/notificationStream';
-import type {Unsubscribe} from '../../../src/services/subscription';
+import type {Unsubscribe} from '../../../src/services/device';
 import {connectFirebaseClient} from '../../support/app/firebaseClient';
 import {setUpBackend} from '../../support/server/backend';
 import {seedNotification} from '../../support/server/supportRequests';

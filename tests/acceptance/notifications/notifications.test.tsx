@@ -6,7 +6,7 @@ import {
   pressControl,
   pressTab,
 } from '../../support/app/app';
-import {launchRiderApp, unlockBike} from '../../support/app/rideScreens';
+import {launchAppInRide} from '../../support/app/rideScreens';
 import {setUpBackend} from '../../support/server/backend';
 import {submitOperatorAction} from '../../support/server/operatorPage';
 import {seedUser} from '../../support/server/seed';
@@ -25,11 +25,15 @@ beforeEach(() =>
 );
 
 function sendPromotion() {
-  return submitOperatorAction(backend, 'promotion-notifications/sendNotification', {
-    userId: 'rider',
-    title: 'Spring offer',
-    body: 'Ten percent off.',
-  });
+  return submitOperatorAction(
+    backend,
+    'promotion-notifications/sendNotification',
+    {
+      userId: 'rider',
+      title: 'Spring offer',
+      body: 'Ten percent off.',
+    },
+  );
 }
 
 async function openSettings(device = createFakeDevice(backend)) {
@@ -56,7 +60,10 @@ it("opens a notification's subject and clears the unread mark", async () => {
 it('marks all notifications as read, beyond the first page too', async () => {
   await Promise.all(
     Array.from({length: 25}, (_, index) =>
-      seedNotification(backend, {id: `notification-${index}`, createdAt: index}),
+      seedNotification(backend, {
+        id: `notification-${index}`,
+        createdAt: index,
+      }),
     ),
   );
   await launchApp(backend, {userId: 'rider'});
@@ -87,8 +94,7 @@ it('writes no notification of a category that the rider turned off', async () =>
 });
 
 it('cancels the ride reminder when the rider turns off Rides', async () => {
-  const {reminders} = await launchRiderApp(backend);
-  await unlockBike();
+  const {reminders} = await launchAppInRide(backend);
   await waitUntil(() => reminders.getReminders('ride').length === 1);
   await pressButton('Back');
   await pressTab('Profile');

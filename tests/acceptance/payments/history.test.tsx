@@ -111,7 +111,7 @@ it('shows the cost of a ride that ended offline, and its receipt after reconnect
   await pressButton('Lock via Bluetooth');
   await pressButton('Skip');
   await expectText(/Your receipt follows once your phone reaches us/);
-  await expectText('$1.30');
+  await expectText('$1.00');
 
   device.network.setMode('online');
 

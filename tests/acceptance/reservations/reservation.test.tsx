@@ -27,7 +27,7 @@ const RESERVED_PIN = 'E-bike 04217, Test Fleet, Reserved';
 const backend = setUpBackend();
 
 function findCountdown() {
-  return screen.findByRole('timer', {name: /^09:\d\d left$/});
+  return screen.findByRole('timer', {name: '10:00 left'});
 }
 
 async function reserveBikeFromMap(device = createFakeDevice(backend)) {
@@ -39,7 +39,9 @@ async function reserveBikeFromMap(device = createFakeDevice(backend)) {
   await pressButton(AVAILABLE_PIN);
   await pressButton('Reserve');
   await findCountdown();
-  await waitFor(() => expect(screen.queryByText('Start ride')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('Start ride')).not.toBeOnTheScreen(),
+  );
   return device;
 }
 
@@ -60,7 +62,7 @@ it('shows neither offer otherwise', async () => {
   await enterBikeCode();
   await screen.findByText('Start ride');
 
-  expect(screen.queryByText(/reserv|faulty/i)).toBeNull();
+  expect(screen.queryByText(/reserv|faulty/i)).not.toBeOnTheScreen();
 });
 
 it('counts down with the distance, and starts from the card', async () => {
@@ -120,7 +122,9 @@ it('makes the bike available again on Cancel', async () => {
   await pressButton('Cancel reservation');
 
   await screen.findByRole('button', {name: AVAILABLE_PIN});
-  await waitFor(() => expect(screen.queryByRole('timer')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByRole('timer')).not.toBeOnTheScreen(),
+  );
 });
 
 it("counts by the server's clock when the phone's is wrong", async () => {
@@ -129,7 +133,7 @@ it("counts by the server's clock when the phone's is wrong", async () => {
 
   await reserveBikeFromMap(device);
 
-  expect(screen.queryByText('Reservation expired')).toBeNull();
+  expect(screen.queryByText('Reservation expired')).not.toBeOnTheScreen();
 });
 
 it('keeps counting after an offline restart, and says when it has expired', async () => {
@@ -145,7 +149,7 @@ it('keeps counting after an offline restart, and says when it has expired', asyn
   await screen.findByText('Reservation expired');
   await pressButton('Dismiss');
 
-  expect(screen.queryByText('Reservation expired')).toBeNull();
+  expect(screen.queryByText('Reservation expired')).not.toBeOnTheScreen();
 });
 
 it('says when the operator takes the bike out of service', async () => {

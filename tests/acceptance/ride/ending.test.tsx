@@ -3,6 +3,7 @@ import {pressButton} from '../../support/app/app';
 import {
   advanceMinutes,
   endRide,
+  launchAppInRide,
   launchRiderApp,
   moveRiderFromParkingArea,
   unlockBike,
@@ -21,8 +22,7 @@ const backend = setUpBackend();
 const FEE_PROMPT = 'Ending here adds a $5.00 out-of-area fee.';
 
 it('shows the nearest area and the fee 60 m outside parking, and confirming adds the fee line', async () => {
-  const device = await launchRiderApp(backend);
-  await unlockBike();
+  const device = await launchAppInRide(backend);
   moveRiderFromParkingArea(device, 60);
 
   await pressButton('End ride');
@@ -34,27 +34,25 @@ it('shows the nearest area and the fee 60 m outside parking, and confirming adds
   await pressButton('Lock and end ride');
   await pressButton('Skip');
   expect(await screen.findByText('Out-of-area fee')).toBeOnTheScreen();
-  expect(await waitForChargedCents(backend)).toEqual([630]);
+  expect(await waitForChargedCents(backend)).toEqual([600]);
 });
 
 it('charges no fee 8 m outside a parking area', async () => {
-  const device = await launchRiderApp(backend);
-  await unlockBike();
+  const device = await launchAppInRide(backend);
   moveRiderFromParkingArea(device, 8);
 
   await endRide();
 
-  expect(await waitForChargedCents(backend)).toEqual([130]);
+  expect(await waitForChargedCents(backend)).toEqual([100]);
 });
 
 it('blocks ending outside the boundary until the rider is back inside', async () => {
-  const device = await launchRiderApp(backend);
-  await unlockBike();
+  const device = await launchAppInRide(backend);
   moveRiderFromParkingArea(device, 3000);
 
   await pressButton('End ride');
   await screen.findByText('You can’t end your ride here');
-  expect(screen.queryByText('Lock and end ride')).toBeNull();
+  expect(screen.queryByText('Lock and end ride')).not.toBeOnTheScreen();
 
   moveRiderFromParkingArea(device, 0);
   expect(await screen.findByText('Lock and end ride')).toBeOnTheScreen();
@@ -70,7 +68,7 @@ it('submits no position and charges no fee without a GPS fix', async () => {
 
   expect(await waitForRideState(backend, 'ended')).toMatchObject({
     endPosition: null,
-    totalCents: 130,
+    totalCents: 100,
     reviewReasons: ['no_end_position'],
   });
 });
@@ -88,13 +86,12 @@ it("asks for the fee when only the lock's position is outside parking", async ()
   await screen.findByText(FEE_PROMPT);
   await pressButton('Accept $5.00 fee');
 
-  expect(await waitForChargedCents(backend)).toEqual([630]);
+  expect(await waitForChargedCents(backend)).toEqual([600]);
 });
 
 it('stops the meter and never says "locked" when the lock stays open', async () => {
-  const device = await launchRiderApp(backend);
-  await unlockBike();
-  await advanceMinutes(backend, device, 9);
+  await launchAppInRide(backend);
+  advanceMinutes(backend, 10);
   await configureLock(backend, DEFAULT_BLE_ID, {fault: 'will_not_close'});
 
   await pressButton('End ride');
@@ -104,7 +101,7 @@ it('stops the meter and never says "locked" when the lock stays open', async () 
   await screen.findByText('How was your ride?');
 
   expect(screen.getByText(/The meter has stopped/)).toBeOnTheScreen();
-  expect(screen.queryByText(/\blocked/i)).toBeNull();
+  expect(screen.queryByText(/\blocked/i)).not.toBeOnTheScreen();
   expect(await waitForChargedCents(backend)).toEqual([400]);
   const {ticketId} = await waitForRideState(backend, 'ended');
   const {firestore} = backend;

@@ -4,6 +4,7 @@ import {
   advanceMinutes,
   endRide,
   enterBikeCode,
+  launchAppInRide,
   launchRiderApp,
   unlockBike,
   waitForChargedCents,
@@ -24,11 +25,10 @@ async function resumeRide() {
 }
 
 it('caps a 90-minute ride with 10 minutes paused at $15.00, from $25.00', async () => {
-  const device = await launchRiderApp(backend);
-  await unlockBike();
-  await advanceMinutes(backend, device, 79);
+  await launchAppInRide(backend);
+  advanceMinutes(backend, 80);
   await pauseRide();
-  await advanceMinutes(backend, device, 10);
+  advanceMinutes(backend, 10);
   await resumeRide();
 
   await endRide();
@@ -41,23 +41,21 @@ it('caps a 90-minute ride with 10 minutes paused at $15.00, from $25.00', async 
 });
 
 it('freezes the cost during a pause and restarts it on Resume', async () => {
-  const device = await launchRiderApp(backend);
-  await unlockBike();
-  await advanceMinutes(backend, device, 4);
+  await launchAppInRide(backend);
+  advanceMinutes(backend, 5);
   await screen.findByText('$2.50');
 
   await pauseRide();
-  await advanceMinutes(backend, device, 2);
+  advanceMinutes(backend, 2);
   await resumeRide();
   expect(screen.getByText('$2.50')).toBeOnTheScreen();
 
-  await advanceMinutes(backend, device, 1);
+  advanceMinutes(backend, 1);
   expect(await screen.findByText('$2.80')).toBeOnTheScreen();
 });
 
 it('opens the ride with Resume when the rider scans their own paused bike', async () => {
-  await launchRiderApp(backend);
-  await unlockBike();
+  await launchAppInRide(backend);
   await pauseRide();
   await pressButton('Back');
 
@@ -65,12 +63,11 @@ it('opens the ride with Resume when the rider scans their own paused bike', asyn
   await resumeRide();
   await endRide();
 
-  expect(await waitForChargedCents(backend)).toEqual([130]);
+  expect(await waitForChargedCents(backend)).toEqual([100]);
 });
 
 it('shows the active-ride card on every tab, and opens the ride from it', async () => {
-  await launchRiderApp(backend);
-  await unlockBike();
+  await launchAppInRide(backend);
   await pressButton('Back');
 
   for (const tabName of ['Map', 'Trips', 'Scan', 'Wallet', 'Profile']) {
@@ -87,7 +84,7 @@ it('keeps the system notification and a reminder only while the ride lasts', asy
   const {rideNotification, reminders} = device;
   await unlockBike();
 
-  await advanceMinutes(backend, device, 9);
+  advanceMinutes(backend, 10);
   await waitUntil(
     () => rideNotification.getContent()?.formattedCost === '$4.00',
   );

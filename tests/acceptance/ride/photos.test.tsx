@@ -3,9 +3,9 @@ import {getPhotosRef} from '../../../functions/src/data/photos';
 import {pressButton, restartApp} from '../../support/app/app';
 import {
   createObservedDevice,
+  launchAppInRide,
   launchRiderApp,
   openStartScreen,
-  unlockBike,
   waitForRideState,
 } from '../../support/app/rideScreens';
 import {setUpBackend} from '../../support/server/backend';
@@ -52,12 +52,11 @@ it('does not unlock without a required photo, and explains a blocked camera', as
   await openStartScreen();
 
   expect(await screen.findByText(/Camera access is off/)).toBeOnTheScreen();
-  expect(screen.queryByText('Unlock bike')).toBeNull();
+  expect(screen.queryByText('Unlock bike')).not.toBeOnTheScreen();
 });
 
 it('keeps an end photo across a restart and uploads it after reconnecting', async () => {
-  const device = await launchRiderApp(backend);
-  await unlockBike();
+  const device = await launchAppInRide(backend);
   device.network.setMode('offline');
   await pressButton('End ride');
   await pressButton('Take photo: Parked bike');
@@ -78,7 +77,7 @@ it('ends without a required photo only after the camera has failed', async () =>
   await unlockBikeWithPhoto();
   await pressButton('End ride');
   await screen.findByText('Parked bike');
-  expect(screen.queryByText(/end ride$|without a photo/)).toBeNull();
+  expect(screen.queryByText(/end ride$|without a photo/)).not.toBeOnTheScreen();
 
   device.camera.setResult({kind: 'failed'});
   await pressButton('Take photo: Parked bike');

@@ -1,17 +1,16 @@
 import {screen} from '@testing-library/react-native';
-import {getRideRef} from '../../../functions/src/data/rides';
+import {
+  getLocationSharesRef,
+  getRideRef,
+} from '../../../functions/src/data/rides';
 import {createLocationShare} from '../../../functions/src/rides/locationShares/createLocationShare';
-import {getLocationSharesRef} from '../../../functions/src/rides/locationShares/locationShares';
 import {revokeLocationShare} from '../../../functions/src/rides/locationShares/revokeLocationShare';
 import {fillField, launchApp, pressButton} from '../../support/app/app';
-import {
-  endRide,
-  launchRiderApp,
-  unlockBike,
-} from '../../support/app/rideScreens';
+import {endRide, launchAppInRide} from '../../support/app/rideScreens';
 import {buildRide} from '../../support/builders/ride';
 import {setUpBackend} from '../../support/server/backend';
 import {seedUser} from '../../support/server/seed';
+import {INITIAL_TIME_MS} from '../../support/server/server';
 import {waitUntil} from '../../support/waitUntil';
 
 const backend = setUpBackend();
@@ -23,8 +22,7 @@ async function loadShare() {
 }
 
 async function startSharedRide() {
-  const device = await launchRiderApp(backend);
-  await unlockBike();
+  const device = await launchAppInRide(backend);
   await pressButton(/Share location/);
   await fillField('Their email', 'Viewer@example.com ');
   await pressButton('Start sharing');
@@ -90,12 +88,14 @@ describe('the viewer', () => {
     await screen.findByText('Waiting for Test Rider');
     await getLocationSharesRef(firestore)
       .doc(shareId)
-      .update({lastLat: 1, lastLng: 1, updatedAt: Date.now() - 180_000});
+      .update({lastLat: 1, lastLng: 1, updatedAt: INITIAL_TIME_MS - 180_000});
     await screen.findByLabelText('Location of Test Rider');
     expect(screen.getByText('Updated 3 minutes ago')).toBeOnTheScreen();
 
     await revokeLocationShare(dependencies, 'rider', {shareId});
     await screen.findByText('Sharing has ended');
-    expect(screen.queryByLabelText('Location of Test Rider')).toBeNull();
+    expect(
+      screen.queryByLabelText('Location of Test Rider'),
+    ).not.toBeOnTheScreen();
   });
 });

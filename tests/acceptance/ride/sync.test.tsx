@@ -57,7 +57,7 @@ it('ends a paused ride over Bluetooth after the app was reinstalled', async () =
   await endRideOverBluetooth();
   device.network.setMode('online');
 
-  expect(await waitForChargedCents(backend)).toEqual([130]);
+  expect(await waitForChargedCents(backend)).toEqual([100]);
 });
 
 it('warns offline that a fee may apply in an uncached parking area, and charges none', async () => {
@@ -79,7 +79,7 @@ it('warns offline that a fee may apply in an uncached parking area, and charges 
   await endRideOverBluetooth();
   device.network.setMode('online');
 
-  expect(await waitForChargedCents(backend)).toEqual([130]);
+  expect(await waitForChargedCents(backend)).toEqual([100]);
 });
 
 it('moves the cached parking areas of a large fleet with the rider', async () => {

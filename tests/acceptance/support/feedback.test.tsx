@@ -6,11 +6,7 @@ import {
   pressTab,
   restartApp,
 } from '../../support/app/app';
-import {
-  endRide,
-  launchRiderApp,
-  unlockBike,
-} from '../../support/app/rideScreens';
+import {endRide, launchAppInRide} from '../../support/app/rideScreens';
 import {setUpBackend} from '../../support/server/backend';
 import {waitForMail} from '../../support/server/inbox';
 import {
@@ -22,8 +18,7 @@ import {waitUntil} from '../../support/waitUntil';
 const backend = setUpBackend();
 
 async function openFeedback() {
-  const device = await launchRiderApp(backend);
-  await unlockBike();
+  const device = await launchAppInRide(backend);
   await endRide();
   return device;
 }
@@ -66,8 +61,7 @@ it('asks before Skip discards a typed note', async () => {
 });
 
 it('keeps feedback given offline across a restart, and sends it after the ride syncs', async () => {
-  const device = await launchRiderApp(backend);
-  await unlockBike();
+  const device = await launchAppInRide(backend);
   device.network.setMode('offline');
   await pressButton('End ride');
   await pressButton('Lock and end ride');

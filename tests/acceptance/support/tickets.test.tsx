@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {getTicketMessagesRef} from '../../../functions/src/support/tickets';
+import {getTicketMessagesRef} from '../../../functions/src/data/support';
 import {
   fillField,
   launchApp,

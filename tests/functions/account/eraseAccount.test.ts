@@ -4,13 +4,13 @@ import {
   eraseAccount,
   retryAccountDeletions,
 } from '../../../functions/src/account/eraseAccount';
-import {signAgreement} from '../../../functions/src/account/signAgreement';
+import {signAgreement} from '../../../functions/src/account/onboarding';
 import {cancelBooking} from '../../../functions/src/bookings/cancelBooking';
 import {createLocationShare} from '../../../functions/src/rides/locationShares/createLocationShare';
 import {answerInvite, bookBikes} from '../../support/server/bookings';
-import {findDocumentPaths} from '../../support/server/findDocumentPaths';
 import {submitIdPhotos} from '../../support/server/idCheck';
 import {finishPendingPayments, seedCard} from '../../support/server/payments';
+import {findDocumentPaths} from '../../support/server/readDocuments';
 import {endRide, startActiveRide} from '../../support/server/rides';
 import {seedRiderWithCard} from '../../support/server/rideScenario';
 import {seedFleet, seedFleetAccess, seedUser} from '../../support/server/seed';

@@ -3,12 +3,14 @@ import {
   applyIdReview,
   applyPendingIdReviews,
 } from '../../../functions/src/account/applyIdReview';
-import {getIdChecksRef} from '../../../functions/src/account/idChecks';
 import {submitIdCheck} from '../../../functions/src/account/submitIdCheck';
 import {getPhotosRef} from '../../../functions/src/data/photos';
-import {loadUser} from '../../../functions/src/data/users';
+import {
+  getIdChecksRef,
+  getNotificationsRef,
+  loadUser,
+} from '../../../functions/src/data/users';
 import {retryPendingMail} from '../../../functions/src/mail/outbox';
-import {getNotificationsRef} from '../../../functions/src/notifications/queueNotification';
 import {uploadPhoto} from '../../../functions/src/photos/uploadPhoto';
 import {submitIdPhotos} from '../../support/server/idCheck';
 import {expectRefusal} from '../../support/server/refusals';

@@ -1,9 +1,10 @@
 import {CURRENT_AGREEMENT_VERSION} from '../../../domain/account/user';
 import {MINUTE_MS} from '../../../domain/time';
-import {completeSafetyWalkthrough} from '../../../functions/src/account/completeSafetyWalkthrough';
-import {signAgreement} from '../../../functions/src/account/signAgreement';
-import {getSignaturesRef} from '../../../functions/src/account/signatures';
-import {loadUser} from '../../../functions/src/data/users';
+import {
+  completeSafetyWalkthrough,
+  signAgreement,
+} from '../../../functions/src/account/onboarding';
+import {getSignaturesRef, loadUser} from '../../../functions/src/data/users';
 import {expectRefusal} from '../../support/server/refusals';
 import {seedUser} from '../../support/server/seed';
 import {INITIAL_TIME_MS, setUpServer} from '../../support/server/server';

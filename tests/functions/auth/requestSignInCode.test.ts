@@ -1,7 +1,7 @@
 import {SECOND_MS} from '../../../domain/time';
-import {consumeRateLimit} from '../../../functions/src/core/rateLimit';
+import {commitRateLimitUse} from '../../../functions/src/core/rateLimit';
 import {getIncorrectCode} from '../../support/server/emailCode';
-import {findDocumentPaths} from '../../support/server/findDocumentPaths';
+import {findDocumentPaths} from '../../support/server/readDocuments';
 import {expectRefusal} from '../../support/server/refusals';
 import {seedUser} from '../../support/server/seed';
 import {setUpServer} from '../../support/server/server';
@@ -55,7 +55,7 @@ describe('rate limits', () => {
   it('allows 100 codes an hour for an IP address', async () => {
     const ipAddress = '192.0.2.9';
     for (let count = 0; count < 99; count++) {
-      await consumeRateLimit(
+      await commitRateLimitUse(
         server.dependencies,
         'signInCodesPerIpAddress',
         ipAddress,

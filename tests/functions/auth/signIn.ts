@@ -1,6 +1,8 @@
 import {randomUUID} from 'node:crypto';
-import {requestSignInCode} from '../../../functions/src/auth/requestSignInCode';
-import {verifySignInCode} from '../../../functions/src/auth/verifySignInCode';
+import {
+  requestSignInCode,
+  verifySignInCode,
+} from '../../../functions/src/auth/signIn';
 import {parseEmailCode} from '../../support/server/emailCode';
 import type {TestServer} from '../../support/server/server';
 

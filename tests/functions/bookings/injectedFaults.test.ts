@@ -1,5 +1,6 @@
 import {createRandom} from '../../../dev/seed/createRandom';
 import {sumCents} from '../../../domain/billing/money';
+import type {RefusalReason} from '../../../domain/callables/refusals';
 import {
   completeFinishedBookings,
   finishPendingPrepayments,
@@ -19,12 +20,17 @@ import {
   seedCoupon,
   seedWalletCredit,
 } from '../../support/server/payments';
+import {getRefusalReason} from '../../support/server/refusals';
 import {endRide, startActiveRide} from '../../support/server/rides';
 import {seedRiderWithCard, setMinute} from '../../support/server/rideScenario';
 import {setUpServer} from '../../support/server/server';
 
 const USER_IDS = Array.from({length: 8}, (_, index) => `user-${index}`);
 const FAULT_KINDS = ['decline', 'server_error', 'lost_reply'] as const;
+const START_REFUSAL_REASONS = {
+  prepaid: ['booking_payment_pending', 'booking_not_found'],
+  at_unlock: ['card_declined', 'processor_timeout'],
+} as const;
 /** The price of 1,200, less a coupon of 500 and wallet credit of 300. */
 const CARD_CENTS = 400;
 
@@ -46,29 +52,41 @@ function injectFaults(seed: number): () => void {
   return () => server.cardProcessor.setFaultSelector(() => null);
 }
 
-function ignoreRefusal(error: unknown): null {
-  expect(error).toHaveProperty('details.reason');
-  return null;
+/** Resolves with null after one of `expectedReasons`, and rejects after any other error. */
+async function allowRefusal<Result>(
+  request: Promise<Result>,
+  ...expectedReasons: RefusalReason[]
+): Promise<Result | null> {
+  return request.catch(error => {
+    expect(expectedReasons).toContain(getRefusalReason(error));
+    return null;
+  });
 }
 
 /** Users alternate between the pay modes, and every third cancels. */
 async function runBooking(userId: string, index: number) {
   setMinute(server, 0);
   const payMode = index % 2 === 0 ? 'prepaid' : 'at_unlock';
-  const bookingId = await bookBikes(
-    server,
-    {period: HALF_DAY_PERIOD, payMode},
-    userId,
+  const bookingId = await allowRefusal(
+    bookBikes(server, {period: HALF_DAY_PERIOD, payMode}, userId),
+    'card_declined',
   );
+  if (bookingId === null) {
+    return;
+  }
   if (index % 3 === 0) {
     await cancelBooking(server.dependencies, userId, {bookingId});
+    return;
   }
   await finishPendingPrepayments(server.dependencies);
   setMinute(server, 120);
-  await endRide(
-    server,
-    await startActiveRide(server, userId, buildStart(index + 1, bookingId)),
+  const ride = await allowRefusal(
+    startActiveRide(server, userId, buildStart(index + 1, bookingId)),
+    ...START_REFUSAL_REASONS[payMode],
   );
+  if (ride) {
+    await endRide(server, ride);
+  }
 }
 
 it.each([1, 2])(
@@ -81,7 +99,7 @@ it.each([1, 2])(
     const stopFaults = injectFaults(seed);
 
     for (const [index, userId] of USER_IDS.entries()) {
-      await runBooking(userId, index).catch(ignoreRefusal);
+      await runBooking(userId, index);
     }
     setMinute(server, 360);
     await finishPendingPrepayments(server.dependencies);
@@ -101,6 +119,7 @@ it.each([1, 2])(
           state === 'completed' &&
           (payMode === 'prepaid' || endedRideCount > 0),
       );
+    expect(chargeableBookings).not.toEqual([]);
     const {charges, refunds} = await readMoneyState(server);
     expect(sumCents(charges) - sumCents(refunds)).toBe(
       chargeableBookings.length * CARD_CENTS,

@@ -1,4 +1,5 @@
 import type {CallableName} from '../../../domain/callables';
+import {runCallable} from '../../../functions/src/cloudFunctions';
 import {buildAcknowledgement} from '../../support/builders/ride';
 import {
   buildValidRequests,
@@ -11,7 +12,6 @@ import {startServer, type TestServer} from '../../support/server/server';
 import {CLIENT_ID_ROWS, DOCUMENT_ID_ROWS, OTHER_ID_PATHS} from './idRows';
 import {ID_FIELDS} from './inputFields';
 import {dumpDatabase, seedOwnershipFixture} from './ownershipFixture';
-import {runCallable} from './runCallable';
 
 // Shared, because seeding takes seconds and no test needs another's writes.
 let server: TestServer;
@@ -46,7 +46,7 @@ describe("the id of another user's document", () => {
     id: string,
   ) {
     const request = buildValidRequests({...callerIds, [idKey]: id})[name];
-    return runCallable(server, name, 'caller', request).then(
+    return runCallable(server.dependencies, name, 'caller', request).then(
       () => null,
       ({code, details}) => ({code, details}),
     );
@@ -87,7 +87,7 @@ describe("the id of another user's document", () => {
     const acknowledgement = buildAcknowledgement({rideId: ownerIds.openRideId});
 
     await expectRefusal(
-      runCallable(server, 'submitRideEvent', 'caller', {
+      runCallable(server.dependencies, 'submitRideEvent', 'caller', {
         rideId: callerIds.openRideId,
         event: {kind: 'acknowledgement', acknowledgement},
       }),
@@ -107,7 +107,12 @@ describe('a client-made id that another user has used', () => {
     ids: DocumentIds,
   ) {
     const previousDocuments = await dumpDatabase(server);
-    await runCallable(server, name, userId, buildValidRequests(ids)[name]);
+    await runCallable(
+      server.dependencies,
+      name,
+      userId,
+      buildValidRequests(ids)[name],
+    );
     const documents = await dumpDatabase(server);
     return Object.keys({...previousDocuments, ...documents}).filter(
       path => documents[path] !== previousDocuments[path],

@@ -1,12 +1,12 @@
 import {SECOND_MS} from '../../../domain/time';
-import {consumeRateLimit} from '../../../functions/src/core/rateLimit';
+import {commitRateLimitUse} from '../../../functions/src/core/rateLimit';
 import {expectRefusal} from '../../support/server/refusals';
 import {setUpServer} from '../../support/server/server';
 
 const server = setUpServer();
 
 function consumeResendLimit(subject: string) {
-  return consumeRateLimit(
+  return commitRateLimitUse(
     server.dependencies,
     'signInCodeResendPerEmail',
     subject,

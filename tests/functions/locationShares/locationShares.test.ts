@@ -1,10 +1,12 @@
 import type {Ride} from '../../../domain/schemas/ride';
 import {parseCallableInput} from '../../../functions/src/core/callable';
-import {getRideRef} from '../../../functions/src/data/rides';
-import {getOutgoingMailRef} from '../../../functions/src/mail/outbox';
+import {getOutgoingMailRef} from '../../../functions/src/data/mail';
+import {
+  getLocationSharesRef,
+  getRideRef,
+} from '../../../functions/src/data/rides';
 import {createLocationShare} from '../../../functions/src/rides/locationShares/createLocationShare';
-import {eraseLocationShares} from '../../../functions/src/rides/locationShares/eraseLocationShares';
-import {getLocationSharesRef} from '../../../functions/src/rides/locationShares/locationShares';
+import {eraseLocationShares} from '../../../functions/src/rides/locationShares/locationShares';
 import {revokeLocationShare} from '../../../functions/src/rides/locationShares/revokeLocationShare';
 import {buildRide} from '../../support/builders/ride';
 import {expectRefusal} from '../../support/server/refusals';

@@ -1,11 +1,12 @@
 import {faultKindSchema} from '../../../dev/cardProcessor/faults';
 import {createRandom} from '../../../dev/seed/createRandom';
 import {createCardProcessor} from '../../../functions/src/clients/cardProcessor';
+import {runTransaction} from '../../../functions/src/core/transaction';
 import {
   chargePayment,
   retryDeclinedPayment,
 } from '../../../functions/src/payments/chargePayment';
-import {prepareReversal} from '../../../functions/src/payments/reversal';
+import {reverseSettlement} from '../../../functions/src/payments/reversal';
 import {buildOperator} from '../../support/builders/fleet';
 import {
   expectMoneyInvariants,
@@ -51,13 +52,8 @@ function injectFaults(server: TestServer, seed: number) {
 }
 
 function reverseOrder(server: TestServer, receiptId: string) {
-  return server.firestore.runTransaction(async transaction => {
-    const writeReversal = await prepareReversal(
-      transaction,
-      server.dependencies,
-      receiptId,
-    );
-    writeReversal();
+  return runTransaction(server.firestore, async transaction => {
+    await reverseSettlement(transaction, server.dependencies, receiptId);
   });
 }
 

@@ -1,7 +1,8 @@
 import {DAY_MS, SECOND_MS} from '../../../domain/time';
+import {runTransaction} from '../../../functions/src/core/transaction';
+import {hasOpenPayment} from '../../../functions/src/data/payments';
 import {loadUser} from '../../../functions/src/data/users';
 import {retryPendingMail} from '../../../functions/src/mail/outbox';
-import {hasOpenPayment} from '../../../functions/src/payments/hasOpenPayment';
 import {payOutstandingBalance} from '../../../functions/src/payments/payOutstandingBalance';
 import {reconcilePayments} from '../../../functions/src/payments/reconcilePayments';
 import {
@@ -52,7 +53,7 @@ describe('a declined ride', () => {
     const {firestore} = server;
 
     expect(
-      await firestore.runTransaction(transaction =>
+      await runTransaction(firestore, transaction =>
         hasOpenPayment(transaction, firestore, 'rider'),
       ),
     ).toBe(true);

@@ -1,12 +1,13 @@
 import {randomBytes} from 'node:crypto';
 import sharp from 'sharp';
 import type {PhotoKind} from '../../../domain/schemas/photo';
-import {checkRateLimit} from '../../../functions/src/core/rateLimit';
+import {consumeRateLimit} from '../../../functions/src/core/rateLimit';
+import {runTransaction} from '../../../functions/src/core/transaction';
 import {
+  erasePhotos,
   getPhotoRef,
   loadUploadedPhotoPath,
 } from '../../../functions/src/data/photos';
-import {erasePhotos} from '../../../functions/src/photos/erasePhotos';
 import {uploadPhoto} from '../../../functions/src/photos/uploadPhoto';
 import {expectRefusal} from '../../support/server/refusals';
 import {seedUser} from '../../support/server/seed';
@@ -56,15 +57,14 @@ async function loadStoredMetadata(userId?: string) {
 }
 
 function recordUploads(uploadCount: number) {
-  return server.firestore.runTransaction(async transaction => {
-    const recordUse = await checkRateLimit(
+  return runTransaction(server.firestore, async transaction => {
+    await consumeRateLimit(
       transaction,
       server.dependencies,
       'photos',
       'rider',
       uploadCount,
     );
-    recordUse();
   });
 }
 

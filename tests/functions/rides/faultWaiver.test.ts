@@ -1,7 +1,7 @@
 import type {EndDetails, Ride} from '../../../domain/schemas/ride';
 import {getUserCouponsRef} from '../../../functions/src/data/payments';
+import {getProblemReportsRef} from '../../../functions/src/data/support';
 import {reconcileRides} from '../../../functions/src/rides/reconcileRides';
-import {getProblemReportsRef} from '../../../functions/src/support/problemReports';
 import {
   expectMoneyInvariants,
   finishPendingPayments,

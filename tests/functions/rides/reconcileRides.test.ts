@@ -1,4 +1,4 @@
-import {getOutgoingMailRef} from '../../../functions/src/mail/outbox';
+import {getOutgoingMailRef} from '../../../functions/src/data/mail';
 import {reconcileRides} from '../../../functions/src/rides/reconcileRides';
 import {
   loadRide,

@@ -1,8 +1,6 @@
 import {DEMO_CITY_CENTER} from '../../../dev/seed/demoCityCenter';
-import {
-  convertGeoJsonToGeofence,
-  offsetPosition,
-} from '../../../domain/geo/geofence';
+import {offsetPosition} from '../../../domain/geo/bounds';
+import {convertGeoJsonToGeofence} from '../../../domain/geo/geofence';
 import {getRideSession} from '../../../functions/src/rides/getRideSession';
 import {expectRefusal} from '../../support/server/refusals';
 import {requestRide} from '../../support/server/rides';

@@ -2,9 +2,9 @@ import {
   getOperatorRef,
   getPricingRef,
 } from '../../../functions/src/data/fleets';
+import {getLocationSharesRef} from '../../../functions/src/data/rides';
 import {eraseRides} from '../../../functions/src/rides/eraseRides';
 import {createLocationShare} from '../../../functions/src/rides/locationShares/createLocationShare';
-import {getLocationSharesRef} from '../../../functions/src/rides/locationShares/locationShares';
 import {
   expectMoneyInvariants,
   finishPendingPayments,

@@ -2,9 +2,10 @@ import {rideReviewSection} from '../../../dev/operator/sections/rideReviews';
 import {simulatedLockSection} from '../../../dev/operator/sections/simulatedLocks';
 import type {Ride} from '../../../domain/schemas/ride';
 import {MINUTE_MS} from '../../../domain/time';
-import {assertNoUnsettledRide} from '../../../functions/src/rides/assertNoUnsettledRide';
+import {runTransaction} from '../../../functions/src/core/transaction';
+import {assertNoUnsettledRide} from '../../../functions/src/data/rides';
+import {getTicketsRef} from '../../../functions/src/data/support';
 import {reconcileRides} from '../../../functions/src/rides/reconcileRides';
-import {getTicketsRef} from '../../../functions/src/support/tickets';
 import {buildEndDetails} from '../../support/builders/ride';
 import {expectRefusal} from '../../support/server/refusals';
 import {
@@ -44,7 +45,7 @@ async function reportStuckLockAtMinute(minute: number): Promise<Ride> {
 }
 
 function checkNoOpenRide() {
-  return server.firestore.runTransaction(transaction =>
+  return runTransaction(server.firestore, transaction =>
     assertNoUnsettledRide(transaction, server.firestore, 'rider'),
   );
 }

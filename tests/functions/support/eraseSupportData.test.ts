@@ -1,7 +1,5 @@
-import {
-  getOutgoingMailRef,
-  queueMail,
-} from '../../../functions/src/mail/outbox';
+import {getOutgoingMailRef} from '../../../functions/src/data/mail';
+import {queueMail} from '../../../functions/src/mail/outbox';
 import {eraseSupportData} from '../../../functions/src/support/eraseSupportData';
 import {forwardProblemReport} from '../../../functions/src/support/forwardProblemReport';
 import {submitFeedback} from '../../../functions/src/support/submitFeedback';

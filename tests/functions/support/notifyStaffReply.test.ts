@@ -1,7 +1,7 @@
 import {MINUTE_MS} from '../../../domain/time';
+import {getTicketsRef} from '../../../functions/src/data/support';
 import {retryPendingMail} from '../../../functions/src/mail/outbox';
 import {notifyStaffReply} from '../../../functions/src/support/notifyStaffReply';
-import {getTicketsRef} from '../../../functions/src/support/tickets';
 import {seedUser} from '../../support/server/seed';
 import {INITIAL_TIME_MS, setUpServer} from '../../support/server/server';
 import {

@@ -2,6 +2,7 @@ import bikePhoto from '../../../dev/fakes/photos/bike.json';
 import type {PhotoKind} from '../../../domain/schemas/photo';
 import {HOUR_MS, MINUTE_MS} from '../../../domain/time';
 import {getOperatorSettingsRef} from '../../../functions/src/data/fleets';
+import {getProblemReportsRef} from '../../../functions/src/data/support';
 import {retryPendingMail} from '../../../functions/src/mail/outbox';
 import {uploadPhoto} from '../../../functions/src/photos/uploadPhoto';
 import {
@@ -9,7 +10,6 @@ import {
   forwardProblemReport,
 } from '../../../functions/src/support/forwardProblemReport';
 import {notifyReportResolved} from '../../../functions/src/support/notifyReportResolved';
-import {getProblemReportsRef} from '../../../functions/src/support/problemReports';
 import {expectRefusal} from '../../support/server/refusals';
 import {seedFleet, seedFleetAccess, seedUser} from '../../support/server/seed';
 import {INITIAL_TIME_MS, setUpServer} from '../../support/server/server';

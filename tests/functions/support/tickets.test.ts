@@ -1,5 +1,5 @@
 import {MINUTE_MS} from '../../../domain/time';
-import {getTicketsRef} from '../../../functions/src/support/tickets';
+import {getTicketsRef} from '../../../functions/src/data/support';
 import {expectRefusal} from '../../support/server/refusals';
 import {seedUser} from '../../support/server/seed';
 import {INITIAL_TIME_MS, setUpServer} from '../../support/server/server';

@@ -13,12 +13,13 @@ import {createFakeDevice, type FakeDevice} from '../../../dev/fakes/fakeDevice';
 import {App} from '../../../src/App';
 import type {FirebaseClient} from '../../../src/config/firebase';
 import {createAppStore} from '../../../src/redux/store';
-import type {StorageService} from '../../../src/services/storage';
+import type {StorageService} from '../../../src/services/device';
 import type {TestBackend} from '../server/backend';
 import {connectFirebaseClient} from './firebaseClient';
 
 const unwrappedFetch = globalThis.fetch;
 let runningClient: FirebaseClient | null = null;
+let latestStore: ReturnType<typeof createAppStore>['store'];
 
 configure({asyncUtilTimeout: 20_000});
 
@@ -63,8 +64,14 @@ export async function launchApp(
     firebase,
     storage,
   };
-  render(<App services={services} {...createAppStore(services)} />);
+  const {store, persistor} = createAppStore(services);
+  latestStore = store;
+  render(<App services={services} store={store} persistor={persistor} />);
   return device;
+}
+
+export function getAppStore() {
+  return latestStore;
 }
 
 /** Kills the app and opens it again with the same storage and keychain. */

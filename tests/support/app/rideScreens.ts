@@ -3,12 +3,16 @@ import {createFakeDevice, type FakeDevice} from '../../../dev/fakes/fakeDevice';
 import type {Ride} from '../../../domain/schemas/ride';
 import {MINUTE_MS} from '../../../domain/time';
 import {getRidesRef} from '../../../functions/src/data/rides';
-import type {TestBackend} from '../server/backend';
-import {advanceLockClocks} from '../server/lockSimulator';
-import {readProcessorState} from '../server/payments';
-import {getPositionEast, seedRideScenario} from '../server/rideScenario';
+import {recoverRideSession} from '../../../src/redux/features/ride/rideSession';
+import type {AppBackend, TestBackend} from '../server/backend';
+import {startActiveRide} from '../server/rides';
+import {
+  collectChargedCents,
+  getPositionEast,
+  seedRideScenario,
+} from '../server/rideScenario';
 import {waitUntil} from '../waitUntil';
-import {fillField, launchApp, pressButton, pressTab} from './app';
+import {fillField, getAppStore, launchApp, pressButton, pressTab} from './app';
 
 const PARKING_AREA_HALF_WIDTH_METERS = 10;
 
@@ -20,6 +24,21 @@ export async function launchRiderApp(
 ): Promise<FakeDevice> {
   await seedRideScenario(backend, fleetOverrides);
   return launchApp(backend, {userId: 'rider', device});
+}
+
+/** Opens the app on Active ride at the instant of the unlock, for a test whose subject is not the unlock. */
+export async function launchAppInRide(
+  backend: AppBackend,
+  fleetOverrides?: Parameters<typeof seedRideScenario>[1],
+  device = createFakeDevice(backend),
+): Promise<FakeDevice> {
+  await seedRideScenario(backend, fleetOverrides);
+  await startActiveRide(backend);
+  await launchApp(backend, {userId: 'rider', device});
+  await pressButton(/Ride in progress/);
+  await getAppStore().dispatch(recoverRideSession());
+  await screen.findByText('Riding');
+  return device;
 }
 
 export async function enterBikeCode(code = '04217'): Promise<void> {
@@ -46,14 +65,9 @@ export async function endRide(): Promise<void> {
   await screen.findByText('How was your ride?');
 }
 
-/** Moves the phone's and the lock's clocks. The test's own seconds add one billable minute. */
-export async function advanceMinutes(
-  backend: TestBackend,
-  device: FakeDevice,
-  minuteCount: number,
-): Promise<void> {
-  await advanceLockClocks(backend, minuteCount * MINUTE_MS);
-  device.clock.advanceTime(minuteCount * MINUTE_MS);
+/** Moves the clock that the server, the locks and the phone share. */
+export function advanceMinutes({clock}: AppBackend, minuteCount: number): void {
+  clock.advanceTime(minuteCount * MINUTE_MS);
 }
 
 /** `distanceMeters` is measured east from the edge of the default parking area. */
@@ -73,15 +87,13 @@ export function waitForRideState(
   return waitUntil(async () => (await query.get()).docs[0]?.data());
 }
 
-/** The amounts of the processor's charges, once it has at least one. */
+/** Waits for the first charge and for every call and payment that could add another, then returns the amounts. */
 export async function waitForChargedCents(
-  backend: TestBackend,
+  backend: AppBackend,
 ): Promise<number[]> {
-  const charges = await waitUntil(async () => {
-    const report = await readProcessorState(backend);
-    return report.charges.length > 0 ? report.charges : null;
-  });
-  return charges.map(({amountCents}) => amountCents);
+  await waitUntil(() => backend.cardProcessor.getReport().charges.length > 0);
+  await backend.functions.waitUntilIdle();
+  return collectChargedCents(backend);
 }
 
 /** A device that reports "<callable> request" and "<callable> reply" as they occur. */

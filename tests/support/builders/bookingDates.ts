@@ -3,16 +3,15 @@ import {
   getStartDateRange,
 } from '../../../domain/booking/bookingWindow';
 import type {BookingPeriod} from '../../../domain/schemas/booking';
+import {INITIAL_TIME_MS} from '../server/server';
 
-const hoursPastNoon = new Date().getUTCHours() - 12;
-
-/** A zone in which it is about noon, so that no test on the real clock crosses midnight. */
-export const NOON_TIMEZONE = `Etc/GMT${hoursPastNoon < 0 ? '' : '+'}${hoursPastNoon}`;
+/** The zone in which `INITIAL_TIME_MS` is noon. */
+export const NOON_TIMEZONE = 'Etc/GMT-4';
 
 /** The date in `NOON_TIMEZONE`, `dayOffset` days from today. */
 export function getFleetDate(dayOffset: number): string {
   return addDays(
-    getStartDateRange(NOON_TIMEZONE, Date.now()).minDate,
+    getStartDateRange(NOON_TIMEZONE, INITIAL_TIME_MS).minDate,
     dayOffset,
   );
 }

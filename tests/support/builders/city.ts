@@ -2,7 +2,7 @@ import {createRectangle} from '../../../dev/seed/createGeofence';
 import {createRandom} from '../../../dev/seed/createRandom';
 import {DEMO_CITY_CENTER} from '../../../dev/seed/demoCityCenter';
 import type {FleetDocuments} from '../../../dev/seed/writeDocuments';
-import {offsetPosition} from '../../../domain/geo/geofence';
+import {offsetPosition} from '../../../domain/geo/bounds';
 import {buildBike, buildFleet, buildParkingArea} from './fleet';
 
 const BIKES_PER_PARKING_AREA = 25;

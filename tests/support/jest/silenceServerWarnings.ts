@@ -1,4 +1,6 @@
 // Injected faults make handlers log warnings. Errors still reach the output.
-jest.mock('../../../functions/src/core/logger', () => ({
-  logger: {warn: jest.fn(), error: console.error},
+jest.mock('firebase-functions/logger', () => ({
+  debug: jest.fn(),
+  warn: jest.fn(),
+  error: console.error,
 }));

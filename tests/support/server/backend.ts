@@ -1,45 +1,75 @@
 import type {Firestore} from 'firebase-admin/firestore';
+import {readFileSync} from 'node:fs';
 import type {BackendAddresses} from '../../../dev/backend/addresses';
-import {createLocalDependencies} from '../../../dev/backend/localDependencies';
+import type {BaseClock} from '../../../dev/fakes/fakeClock';
+import {createOperatorApp} from '../../../dev/operator/operatorApp';
 import type {Dependencies} from '../../../functions/src/core/dependencies';
-import {testAddresses} from './testAddresses';
+import {startFunctionsHost} from './functionsHost';
+import type {ReceivedMail} from './inbox';
+import {startHttpListener, startServer} from './server';
 
+/** What test helpers need of any backend. */
 export interface TestBackend {
   addresses: BackendAddresses;
   dependencies: Dependencies;
   firestore: Firestore;
+  clock: BaseClock;
+  /** The messages that this test has received, oldest first. */
+  readMail(): Promise<ReceivedMail[]>;
 }
 
-export function connectBackend(addresses = testAddresses): TestBackend {
-  const dependencies = createLocalDependencies(addresses);
-  return {addresses, dependencies, firestore: dependencies.firestore};
-}
+export type AppBackend = Awaited<ReturnType<typeof startAppBackend>>;
 
-export async function clearFirestore({
-  firestoreUrl,
-  projectId,
-}: BackendAddresses): Promise<void> {
-  await fetch(
-    `${firestoreUrl}/emulator/v1/projects/${projectId}/databases/(default)/documents`,
-    {method: 'DELETE'},
-  );
-}
-
-/** Empties the database, the card processor and the locks, and marks all mail read. */
-export async function resetBackend({addresses}: TestBackend): Promise<void> {
-  await clearFirestore(addresses);
-  await Promise.all([
-    // Not DELETE: maildev crashes when a message arrives during a deletion.
-    fetch(`${addresses.inboxUrl}/email/read-all`, {method: 'PATCH'}),
-    fetch(`${addresses.cardProcessorUrl}/simulator/reset`, {method: 'POST'}),
-    fetch(`${addresses.lockGatewayUrl}/simulator/reset`, {method: 'POST'}),
-  ]);
-}
-
-/** The backend that the app talks to, with live triggers. It is reset before each test. */
-export function setUpBackend(): TestBackend {
-  const backend = connectBackend();
-  beforeEach(() => resetBackend(backend));
-  afterAll(() => backend.firestore.terminate());
+/**
+ * For tests of the app. Each test gets what `setUpServer` gives, and also callables,
+ * triggers and the operator page in this process. No schedule fires.
+ */
+export function setUpBackend(): AppBackend {
+  const backend = {} as AppBackend;
+  beforeEach(async () => {
+    Object.assign(backend, await startAppBackend());
+  });
+  afterEach(() => backend.stop());
   return backend;
+}
+
+export async function startAppBackend() {
+  const server = await startServer();
+  const [functions] = await Promise.all([
+    startFunctionsHost(server.dependencies),
+    uploadRules(server.addresses),
+  ]);
+  const [functionsListener, operatorListener] = await Promise.all([
+    startHttpListener(functions.app),
+    startHttpListener(createOperatorApp(server.dependencies)),
+  ]);
+
+  return {
+    ...server,
+    functions,
+    addresses: {
+      ...server.addresses,
+      ports: {...server.addresses.ports, functions: functionsListener.port},
+      functionsUrl: functionsListener.url,
+      operatorPageUrl: operatorListener.url,
+    },
+    async stop() {
+      functionsListener.stop();
+      operatorListener.stop();
+      await functions.stop();
+      await server.stop();
+    },
+  };
+}
+
+async function uploadRules({firestoreUrl, projectId}: BackendAddresses) {
+  const content = readFileSync('firestore.rules', 'utf8');
+  const response = await fetch(
+    `${firestoreUrl}/emulator/v1/projects/${projectId}:securityRules`,
+    {method: 'PUT', body: JSON.stringify({rules: {files: [{content}]}})},
+  );
+  const body = await response.text();
+  if (!response.ok) {
+    throw new Error(`The emulator rejected firestore.rules: ${body}`);
+  }
 }

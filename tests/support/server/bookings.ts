@@ -10,9 +10,9 @@ import {
   getBookingRef,
   getRiderRef,
 } from '../../../functions/src/data/bookings';
+import {getOutgoingMailRef} from '../../../functions/src/data/mail';
 import {getUserCouponsRef} from '../../../functions/src/data/payments';
 import {loadUser} from '../../../functions/src/data/users';
-import {getOutgoingMailRef} from '../../../functions/src/mail/outbox';
 import {buildBookingDraft} from '../builders/booking';
 import type {TestBackend} from './backend';
 import {

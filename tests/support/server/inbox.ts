@@ -1,22 +1,12 @@
 import {waitUntil} from '../waitUntil';
 import type {TestBackend} from './backend';
 
-interface ReceivedMail {
-  to: {address: string}[];
+export interface ReceivedMail {
+  to: string;
   subject: string;
   text: string;
   html: string;
-  read: boolean;
-}
-
-/** The messages that have arrived since `resetBackend`, oldest first. */
-async function readInbox(
-  {addresses}: TestBackend,
-  recipient: string,
-): Promise<ReceivedMail[]> {
-  const response = await fetch(`${addresses.inboxUrl}/email`);
-  const messages: ReceivedMail[] = await response.json();
-  return messages.filter(({to, read}) => !read && to[0]?.address === recipient);
+  attachments?: {contentType: string; filename?: string; content: Buffer}[];
 }
 
 /** The newest message to `recipient` whose subject matches. */
@@ -26,8 +16,8 @@ export function waitForMail(
   subjectPattern = /./,
 ): Promise<ReceivedMail> {
   return waitUntil(async () =>
-    (await readInbox(backend, recipient)).findLast(({subject}) =>
-      subjectPattern.test(subject),
+    (await backend.readMail()).findLast(
+      ({to, subject}) => to === recipient && subjectPattern.test(subject),
     ),
   );
 }

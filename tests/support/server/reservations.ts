@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import type {CallableInput} from '../../../domain/callables';
 import type {Reservation} from '../../../domain/schemas/reservation';
 import {getBikeRef} from '../../../functions/src/data/fleets';
-import {getReservationRef} from '../../../functions/src/rides/reservations/reservations';
+import {getReservationRef} from '../../../functions/src/data/rides';
 import {reserveBike} from '../../../functions/src/rides/reservations/reserveBike';
 import type {TestBackend} from './backend';
 import {DEFAULT_BIKE_KEY} from './rides';

@@ -1,7 +1,7 @@
 import {createRectangle} from '../../../dev/seed/createGeofence';
 import {DEMO_CITY_CENTER} from '../../../dev/seed/demoCityCenter';
 import type {RideSession} from '../../../domain/callables/rides';
-import {offsetPosition} from '../../../domain/geo/geofence';
+import {offsetPosition} from '../../../domain/geo/bounds';
 import {
   COMMAND_LIFETIME_MS,
   createLockRequest,

@@ -2,9 +2,11 @@ import type {Express} from 'express';
 import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import type {AddressInfo} from 'node:net';
+import type {BackendAddresses} from '../../../dev/backend/addresses';
+import {createLocalDependencies} from '../../../dev/backend/localDependencies';
 import {createCardProcessorSimulator} from '../../../dev/cardProcessor/simulator';
+import {createFakeClock} from '../../../dev/fakes/fakeClock';
 import {createLockGatewaySimulator} from '../../../dev/lockGateway/simulator';
-import {clearFirestore, connectBackend} from './backend';
 import {startSmtpServer} from './smtpServer';
 import {testAddresses} from './testAddresses';
 
@@ -30,7 +32,7 @@ export function setUpServer(): TestServer {
 export async function startServer(
   firestorePort = testAddresses.ports.firestore,
 ) {
-  const clock = createManualClock();
+  const clock = createFakeClock({getCurrentTimeMs: () => INITIAL_TIME_MS});
   const cardProcessor = createCardProcessorSimulator();
   const lockGateway = createLockGatewaySimulator(clock.getCurrentTimeMs);
   const [processorListener, gatewayListener, smtp] = await Promise.all([
@@ -38,22 +40,28 @@ export async function startServer(
     startHttpListener(lockGateway.app),
     startSmtpServer(),
   ]);
-  const {addresses, dependencies, firestore} = connectBackend({
+  const addresses = {
     ...testAddresses,
     projectId: `demo-${randomUUID().slice(0, 8)}`,
     ports: {...testAddresses.ports, firestore: firestorePort, smtp: smtp.port},
     cardProcessorUrl: processorListener.url,
     lockGatewayUrl: gatewayListener.url,
-  });
+  };
+  const dependencies = createLocalDependencies(
+    addresses,
+    clock.getCurrentTimeMs,
+  );
+  const {firestore} = dependencies;
 
   return {
     addresses,
-    dependencies: {...dependencies, getCurrentTimeMs: clock.getCurrentTimeMs},
+    dependencies,
     firestore,
     clock,
     cardProcessor,
     lockGateway,
     smtp,
+    readMail: smtp.readMail,
     async stop() {
       processorListener.stop();
       gatewayListener.stop();
@@ -64,24 +72,22 @@ export async function startServer(
   };
 }
 
-function createManualClock() {
-  let nowMs = INITIAL_TIME_MS;
-  return {
-    getCurrentTimeMs: () => nowMs,
-    setTime(instantMs: number) {
-      nowMs = instantMs;
-    },
-    advanceTime(durationMs: number) {
-      nowMs += durationMs;
-    },
-  };
+export async function clearFirestore({
+  firestoreUrl,
+  projectId,
+}: BackendAddresses): Promise<void> {
+  await fetch(
+    `${firestoreUrl}/emulator/v1/projects/${projectId}/databases/(default)/documents`,
+    {method: 'DELETE'},
+  );
 }
 
-async function startHttpListener(app: Express) {
+export async function startHttpListener(app: Express) {
   const httpServer = app.listen(0, testAddresses.host);
   await once(httpServer, 'listening');
   const {address, port} = httpServer.address() as AddressInfo;
   return {
+    port,
     url: `http://${address}:${port}`,
     stop: () => httpServer.close().closeAllConnections(),
   };

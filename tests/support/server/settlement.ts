@@ -1,9 +1,8 @@
 import type {Receipt} from '../../../domain/schemas/receipt';
 import type {Dependencies} from '../../../functions/src/core/dependencies';
-import {
-  loadRequiredDocument,
-  processEachDocument,
-} from '../../../functions/src/core/firestore';
+import {loadRequiredDocument} from '../../../functions/src/core/firestore';
+import {processEachDocument} from '../../../functions/src/core/jobs';
+import {runTransaction} from '../../../functions/src/core/transaction';
 import {
   getCardRefundsRef,
   getLedgerRef,
@@ -12,8 +11,8 @@ import {
 import {chargePayment} from '../../../functions/src/payments/chargePayment';
 import {sendCardRefund} from '../../../functions/src/payments/refunds';
 import {
-  prepareSettlement,
   type SettlementRequest,
+  writeSettlement,
 } from '../../../functions/src/payments/settlement';
 import {buildOperator} from '../builders/fleet';
 import {buildReceipt} from '../builders/payment';
@@ -28,23 +27,18 @@ export function settleOrder(
   {dependencies, firestore}: TestBackend,
   {receiptId = 'ride-1', subtotalCents = 400, ...overrides}: Order = {},
 ) {
-  return firestore.runTransaction(async transaction => {
-    const {checkout, writeSettlement} = await prepareSettlement(
-      transaction,
-      dependencies,
-      {
-        receiptId,
-        userId: 'rider',
-        rideId: receiptId,
-        bookingId: null,
-        operator: buildOperator(),
-        trip: buildReceipt().trip,
-        lines: [{label: 'Ride time', cents: subtotalCents}],
-        couponTimeMs: dependencies.getCurrentTimeMs(),
-        ...overrides,
-      },
-    );
-    writeSettlement();
+  return runTransaction(firestore, async transaction => {
+    const checkout = await writeSettlement(transaction, dependencies, {
+      receiptId,
+      userId: 'rider',
+      rideId: receiptId,
+      bookingId: null,
+      operator: buildOperator(),
+      trip: buildReceipt().trip,
+      lines: [{label: 'Ride time', cents: subtotalCents}],
+      couponTimeMs: dependencies.getCurrentTimeMs(),
+      ...overrides,
+    });
     return checkout;
   });
 }
@@ -63,12 +57,13 @@ export function sendPendingRefunds(
   receiptId: string,
 ): Promise<void> {
   return processEachDocument(
+    dependencies,
     getCardRefundsRef(dependencies.firestore).where(
       'receiptId',
       '==',
       receiptId,
     ),
-    refundId => sendCardRefund(dependencies, refundId),
+    sendCardRefund,
   );
 }
 

@@ -2,6 +2,7 @@ import {type ParsedMail, simpleParser} from 'mailparser';
 import {once} from 'node:events';
 import type {AddressInfo} from 'node:net';
 import {SMTPServer} from 'smtp-server';
+import type {ReceivedMail} from './inbox';
 import {testAddresses} from './testAddresses';
 
 /** With `lost_reply` the message is delivered and the client still gets an error. */
@@ -39,6 +40,14 @@ export async function startSmtpServer() {
   return {
     port: (listener.address() as AddressInfo).port,
     messages,
+    readMail: async (): Promise<ReceivedMail[]> =>
+      messages.map(({to, subject = '', text = '', html, attachments}) => ({
+        to: [to].flat()[0]?.text ?? '',
+        subject,
+        text,
+        html: html || '',
+        attachments,
+      })),
     /** A function is called once for each connection. */
     setFault(fault: SmtpFault | null | typeof selectFault) {
       selectFault = typeof fault === 'function' ? fault : () => fault;

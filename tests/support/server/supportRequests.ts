@@ -3,16 +3,16 @@ import type {UserNotification} from '../../../domain/schemas/notification';
 import type {Ride} from '../../../domain/schemas/ride';
 import {parseCallableInput} from '../../../functions/src/core/callable';
 import {getRideRef} from '../../../functions/src/data/rides';
-import {getFeedbackRef} from '../../../functions/src/data/support';
-import {getNotificationsRef} from '../../../functions/src/notifications/queueNotification';
-import {addTicketMessage} from '../../../functions/src/support/addTicketMessage';
-import {createTicket} from '../../../functions/src/support/createTicket';
-import {getProblemReportsRef} from '../../../functions/src/support/problemReports';
-import {reportProblem} from '../../../functions/src/support/reportProblem';
 import {
+  getFeedbackRef,
+  getProblemReportsRef,
   getTicketMessagesRef,
   getTicketsRef,
-} from '../../../functions/src/support/tickets';
+} from '../../../functions/src/data/support';
+import {getNotificationsRef} from '../../../functions/src/data/users';
+import {addTicketMessage} from '../../../functions/src/support/addTicketMessage';
+import {createTicket} from '../../../functions/src/support/createTicket';
+import {reportProblem} from '../../../functions/src/support/reportProblem';
 import {buildRide, RIDE_STARTED_AT} from '../builders/ride';
 import type {TestBackend} from './backend';
 import {readDocuments} from './readDocuments';
@@ -89,7 +89,9 @@ export async function seedNotification(
     readAt: null,
     ...overrides,
   };
-  await getNotificationsRef(firestore, 'rider').doc(notification.id).set(notification);
+  await getNotificationsRef(firestore, 'rider')
+    .doc(notification.id)
+    .set(notification);
   return notification;
 }
 

@@ -1,7 +1,7 @@
 import {useEffect, useState} from 'react';
 import type {Position} from '../../../../domain/schemas/common';
 import {colors, mapColors} from '../../../../src/constants/theme';
-import type {LocationService} from '../../../../src/services/location';
+import type {LocationService} from '../../../../src/services/device';
 import {convertPositionToPixel, type Viewport} from './viewport';
 
 interface UserLocationDotProps {

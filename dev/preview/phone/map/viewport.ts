@@ -1,4 +1,4 @@
-import {getBoundsCenter, offsetPosition} from '../../../../domain/geo/geofence';
+import {getBoundsCenter, offsetPosition} from '../../../../domain/geo/bounds';
 import type {Bounds, Position} from '../../../../domain/schemas/common';
 import {DEMO_CITY_CENTER} from '../../../seed/demoCityCenter';
 

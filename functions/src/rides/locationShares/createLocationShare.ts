@@ -1,18 +1,19 @@
 import type {CallableInput, CallableOutput} from '../../../../domain/callables';
-import {isRideUnderway} from '../../../../domain/ride/rideProgress';
+import {isRideUnderway} from '../../../../domain/ride/rideState';
 import {
   type LocationShare,
   MAX_SHARE_VIEWER_COUNT,
 } from '../../../../domain/schemas/locationShare';
 import type {User} from '../../../../domain/schemas/user';
 import type {Dependencies} from '../../core/dependencies';
-import {deriveDocumentId} from '../../core/firestore';
-import {consumeRateLimit} from '../../core/rateLimit';
+import {deriveDocumentId, type Writer} from '../../core/firestore';
+import {commitRateLimitUse} from '../../core/rateLimit';
 import {createRequestError} from '../../core/requestError';
-import {loadOwnRide} from '../../data/rides';
+import {runTransaction} from '../../core/transaction';
+import {getLocationSharesRef, loadOwnRide} from '../../data/rides';
 import {findUserIdByEmail, getUserRef, loadUser} from '../../data/users';
-import {getActiveSharesQuery, getLocationSharesRef} from './locationShares';
-import {notifyViewer} from './notifyViewer';
+import {queueNotificationWithMail} from '../../notifications/queueNotification';
+import {getActiveSharesQuery} from './locationShares';
 
 export async function createLocationShare(
   dependencies: Dependencies,
@@ -26,14 +27,14 @@ export async function createLocationShare(
     return {shareId};
   }
   // Refusals count too, because they tell the caller whether an address has an account.
-  await consumeRateLimit(dependencies, 'locationShares', userId);
+  await commitRateLimitUse(dependencies, 'locationShares', userId);
   const [rider, viewer] = await Promise.all([
     loadUser(firestore, userId),
     findViewer(dependencies, email),
   ]);
 
   // The ride is read in the transaction, so a share cannot outlive a ride that ends concurrently.
-  return firestore.runTransaction(async transaction => {
+  return runTransaction(firestore, async transaction => {
     const ride = await loadOwnRide(firestore, userId, rideId, transaction);
     const activeShares = await transaction.get(
       getActiveSharesQuery(firestore, rideId),
@@ -103,4 +104,26 @@ function assertValidViewer(
       `Email ${email} belongs to userId ${userId}`,
     );
   }
+}
+
+function notifyViewer(
+  writer: Writer,
+  dependencies: Dependencies,
+  viewer: User,
+  {id, userId, riderName}: LocationShare,
+): void {
+  queueNotificationWithMail(
+    writer,
+    dependencies,
+    viewer,
+    {
+      id,
+      category: 'ride',
+      mentionedUserId: userId,
+      title: `${riderName} is sharing a ride with you`,
+      body: 'Follow their location until the ride ends.',
+      target: {kind: 'share', id},
+    },
+    {linkLabel: 'Open the live map'},
+  );
 }

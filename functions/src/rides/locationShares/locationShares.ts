@@ -1,13 +1,11 @@
-import type {Firestore, Transaction} from 'firebase-admin/firestore';
-import {locationShareSchema} from '../../../../domain/schemas/locationShare';
-import {getTypedCollection} from '../../core/firestore';
+import {Filter, type Firestore} from 'firebase-admin/firestore';
+import type {Dependencies} from '../../core/dependencies';
+import {deleteDocuments} from '../../core/firestore';
+import type {Transaction} from '../../core/transaction';
+import {getLocationSharesRef} from '../../data/rides';
 
 /** The update that ends a share. The last position is not kept. */
 export const ENDED_SHARE_FIELDS = {active: false, lastLat: null, lastLng: null};
-
-export function getLocationSharesRef(firestore: Firestore) {
-  return getTypedCollection(firestore, 'locationShares', locationShareSchema);
-}
 
 export function getActiveSharesQuery(firestore: Firestore, rideId: string) {
   return getLocationSharesRef(firestore)
@@ -15,19 +13,28 @@ export function getActiveSharesQuery(firestore: Firestore, rideId: string) {
     .where('active', '==', true);
 }
 
-/**
- * Reads the ride's active shares in the transaction that closes it. Returns the
- * function that ends them, to be called after the transaction's last read.
- */
-export async function prepareLocationShareEnd(
+export async function endLocationShares(
   transaction: Transaction,
   firestore: Firestore,
   rideId: string,
-): Promise<() => void> {
+): Promise<void> {
   const {docs} = await transaction.get(getActiveSharesQuery(firestore, rideId));
-  return function endLocationShares() {
-    for (const {ref} of docs) {
-      transaction.update(ref, ENDED_SHARE_FIELDS);
-    }
-  };
+  for (const {ref} of docs) {
+    transaction.update(ref, ENDED_SHARE_FIELDS);
+  }
+}
+
+/** Deletes the shares that name the user as the rider or as the viewer. */
+export async function eraseLocationShares(
+  {firestore}: Dependencies,
+  userId: string,
+): Promise<void> {
+  await deleteDocuments(
+    getLocationSharesRef(firestore).where(
+      Filter.or(
+        Filter.where('userId', '==', userId),
+        Filter.where('viewerUserId', '==', userId),
+      ),
+    ),
+  );
 }

@@ -1,7 +1,8 @@
 import type {CallableInput} from '../../../../domain/callables';
 import type {Dependencies} from '../../core/dependencies';
 import {createRequestError} from '../../core/requestError';
-import {prepareReservationRelease} from './reservations';
+import {runTransaction} from '../../core/transaction';
+import {loadReservationHold, releaseReservation} from './reservations';
 
 /** `reservationId` keeps a delayed repeat from cancelling a newer reservation. */
 export function cancelReservation(
@@ -9,18 +10,14 @@ export function cancelReservation(
   userId: string,
   {reservationId}: CallableInput<'cancelReservation'>,
 ): Promise<void> {
-  return dependencies.firestore.runTransaction(async transaction => {
-    const release = await prepareReservationRelease(
-      transaction,
-      dependencies,
-      userId,
-    );
-    if (release?.reservation.id !== reservationId) {
+  return runTransaction(dependencies.firestore, async transaction => {
+    const hold = await loadReservationHold(transaction, dependencies, userId);
+    if (hold?.reservation.id !== reservationId) {
       throw createRequestError(
         'reservation_not_found',
         `No reservation ${reservationId} for userId ${userId}`,
       );
     }
-    release.writeRelease();
+    releaseReservation(transaction, dependencies.firestore, hold);
   });
 }

@@ -1,38 +1,28 @@
-import type {Firestore, Transaction} from 'firebase-admin/firestore';
+import type {Firestore} from 'firebase-admin/firestore';
 import {
   getReservationStatus,
   isBikeHeldBy,
   isSameBike,
 } from '../../../../domain/ride/reservation';
 import type {Bike} from '../../../../domain/schemas/fleet';
-import {
-  type Reservation,
-  reservationSchema,
-} from '../../../../domain/schemas/reservation';
+import type {Reservation} from '../../../../domain/schemas/reservation';
 import type {Dependencies} from '../../core/dependencies';
-import {getTypedCollection} from '../../core/firestore';
+import {runTransaction, type Transaction} from '../../core/transaction';
 import {getBikeRef} from '../../data/fleets';
+import {getReservationRef} from '../../data/rides';
 
-interface ReservationRelease {
+interface ReservationHold {
   reservation: Reservation;
+  bike: Bike | null;
   isActive: boolean;
-  /** Leaves `claimedBike` to `claimBike`, whose precondition fails after an earlier write. */
-  writeRelease(claimedBike?: Bike): void;
 }
 
-/** One document for each user is what limits a user to one reservation. */
-export function getReservationRef(firestore: Firestore, userId: string) {
-  return getTypedCollection(firestore, 'reservations', reservationSchema).doc(
-    userId,
-  );
-}
-
-/** Null when the user has no reservation. Call `writeRelease` after the last read. */
-export async function prepareReservationRelease(
+/** Null when the user has no reservation. */
+export async function loadReservationHold(
   transaction: Transaction,
   {firestore, getCurrentTimeMs}: Dependencies,
   userId: string,
-): Promise<ReservationRelease | null> {
+): Promise<ReservationHold | null> {
   const reservationRef = getReservationRef(firestore, userId);
   const reservation = (await transaction.get(reservationRef)).data();
   if (!reservation) {
@@ -43,14 +33,37 @@ export async function prepareReservationRelease(
 
   return {
     reservation,
+    bike,
     isActive:
       getReservationStatus(reservation, bike, getCurrentTimeMs()) === 'active',
-    writeRelease(claimedBike) {
-      transaction.delete(reservationRef);
-      const isClaimed = claimedBike && isSameBike(reservation, claimedBike);
-      if (bike && isBikeHeldBy(bike, reservation) && !isClaimed) {
-        transaction.update(bikeRef, {status: 'available', reservedUntil: null});
-      }
-    },
   };
+}
+
+/** Leaves `claimedBike` to `claimBike`, whose precondition fails after an earlier write. */
+export function releaseReservation(
+  transaction: Transaction,
+  firestore: Firestore,
+  {reservation, bike}: ReservationHold,
+  claimedBike?: Bike,
+): void {
+  transaction.delete(getReservationRef(firestore, reservation.userId));
+  const isClaimed = claimedBike && isSameBike(reservation, claimedBike);
+  if (bike && isBikeHeldBy(bike, reservation) && !isClaimed) {
+    transaction.update(getBikeRef(firestore, reservation), {
+      status: 'available',
+      reservedUntil: null,
+    });
+  }
+}
+
+export function eraseReservation(
+  dependencies: Dependencies,
+  userId: string,
+): Promise<void> {
+  return runTransaction(dependencies.firestore, async transaction => {
+    const hold = await loadReservationHold(transaction, dependencies, userId);
+    if (hold) {
+      releaseReservation(transaction, dependencies.firestore, hold);
+    }
+  });
 }

@@ -1,4 +1,3 @@
-import type {Transaction} from 'firebase-admin/firestore';
 import type {CallableInput, CallableOutput} from '../../../../domain/callables';
 import {
   getReservationStatus,
@@ -10,17 +9,18 @@ import {MINUTE_MS} from '../../../../domain/time';
 import {assertBikeNotNeededByBookings} from '../../bookings/bookingRides';
 import type {Dependencies} from '../../core/dependencies';
 import {deriveDocumentId} from '../../core/firestore';
-import {checkRateLimit} from '../../core/rateLimit';
+import {consumeRateLimit} from '../../core/rateLimit';
 import {createRequestError} from '../../core/requestError';
+import type {Transaction} from '../../core/transaction';
+import {assertNoRideInProgress, getReservationRef} from '../../data/rides';
 import {verifyDefaultPaymentMethod} from '../../payments/paymentMethods';
-import {assertNoRideInProgress} from '../assertNoUnsettledRide';
 import {claimBike, retryClaim} from '../claimBike';
 import {
   assertCanStart,
   assertCanStillStart,
   loadStartContext,
 } from '../startEligibility';
-import {getReservationRef, prepareReservationRelease} from './reservations';
+import {loadReservationHold, releaseReservation} from './reservations';
 
 /** A repeat, or a new request for the bike that the user holds, returns the first reservation. */
 export async function reserveBike(
@@ -87,11 +87,7 @@ async function insertReservation(
   const {firestore} = dependencies;
   const {userId, expiresAt} = reservation;
   await assertNoRideInProgress(transaction, firestore, userId);
-  const previous = await prepareReservationRelease(
-    transaction,
-    dependencies,
-    userId,
-  );
+  const previous = await loadReservationHold(transaction, dependencies, userId);
   // After a simultaneous request for the same bike, the claim fails and its retry finds that reservation.
   if (previous?.isActive && !isSameBike(previous.reservation, bike)) {
     throw createRequestError(
@@ -99,12 +95,7 @@ async function insertReservation(
       `userId ${userId} has reserved bike ${previous.reservation.bikeId}`,
     );
   }
-  const recordUse = await checkRateLimit(
-    transaction,
-    dependencies,
-    'reservations',
-    userId,
-  );
+  await consumeRateLimit(transaction, dependencies, 'reservations', userId);
   await assertBikeNotNeededByBookings(
     transaction,
     dependencies,
@@ -112,8 +103,9 @@ async function insertReservation(
     expiresAt,
   );
 
-  previous?.writeRelease(bike);
-  recordUse();
+  if (previous) {
+    releaseReservation(transaction, firestore, previous, bike);
+  }
   transaction.set(getReservationRef(firestore, userId), reservation);
   return reservation;
 }

@@ -5,13 +5,13 @@ import {
   getEventAction,
 } from '../../../../domain/ride/rideState';
 import type {RideEvent} from '../../../../domain/schemas/ride';
+import type {ThunkExtra} from '../../api/baseApi';
 import {
   convertToRequestFailure,
   isTransientFailure,
   type RequestFailure,
 } from '../../api/requestFailure';
 import type {AppThunk} from '../../store';
-import type {ThunkExtra} from '../../thunkExtra';
 import {selectIsOnline} from '../deviceSlice';
 import {collectEndDetails} from './endDetails';
 import {estimateLockTime} from './lockClock';

@@ -1,4 +1,4 @@
-import {getSurroundingCells} from '../../../../domain/ride/rideGeometry';
+import {getSurroundingCells} from '../../../../domain/geo/cells';
 import {loadParkingAreas} from '../../api/ridesApi';
 import type {AppThunk} from '../../store';
 import {rideGeometryReceived} from './rideGeometrySlice';

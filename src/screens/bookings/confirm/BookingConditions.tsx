@@ -4,8 +4,8 @@ import {formatInstant} from '../../../../domain/localization/format';
 import type {BookingTerms} from '../../../../domain/schemas/booking';
 import {Card} from '../../../components/layout/Card';
 import {Text} from '../../../components/layout/Text';
-import {useBookingTime} from '../../../hooks/bookings/useBookingTime';
-import {useMoneyFormat} from '../../../hooks/useMoneyFormat';
+import {useBookingTime} from '../../../hooks/bookings/useOpenBookings';
+import {useMoneyFormat} from '../../../hooks/useUser';
 
 interface BookingConditionsProps {
   quote: BookingQuote;

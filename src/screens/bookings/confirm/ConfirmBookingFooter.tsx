@@ -3,7 +3,7 @@ import {Button} from '../../../components/controls/Button';
 import {Banner} from '../../../components/feedback/Banner';
 import {getFailureMessage} from '../../../constants/refusalMessages';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
-import {useMoneyFormat} from '../../../hooks/useMoneyFormat';
+import {useMoneyFormat} from '../../../hooks/useUser';
 import {AddPaymentMethodButton} from '../../wallet/AddPaymentMethodButton';
 
 interface ConfirmBookingFooterProps {

@@ -4,8 +4,9 @@ import type {Booking} from '../../../../domain/schemas/booking';
 import type {Receipt} from '../../../../domain/schemas/receipt';
 import {Banner} from '../../../components/feedback/Banner';
 import {getFailureMessage} from '../../../constants/refusalMessages';
-import {useReminderPermission} from '../../../hooks/bookings/useReminderPermission';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {usePermission} from '../../../hooks/usePermission';
+import {useUser} from '../../../hooks/useUser';
 import {ScreenName} from '../../../routes/screenName';
 
 interface BookingStatusBannerProps {
@@ -82,4 +83,15 @@ export function BookingStatusBanner({
         />
       );
   }
+}
+
+/** `isMissing` is true when the user wants booking reminders and the system would not show them. */
+function useReminderPermission() {
+  const {notifPrefs} = useUser();
+  const {status, enablePermission} = usePermission('notifications');
+  return {
+    isMissing:
+      notifPrefs.booking && status !== undefined && status !== 'granted',
+    enablePermission,
+  };
 }

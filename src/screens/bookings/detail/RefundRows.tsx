@@ -1,7 +1,7 @@
 import {getRefundableAmounts} from '../../../../domain/billing/receipt';
 import type {Receipt} from '../../../../domain/schemas/receipt';
 import {DetailRow} from '../../../components/layout/DetailRow';
-import {useMoneyFormat} from '../../../hooks/useMoneyFormat';
+import {useMoneyFormat} from '../../../hooks/useUser';
 
 interface RefundRowsProps {
   receipt: Receipt;

@@ -4,7 +4,7 @@ import {FieldError} from '../../../components/forms/FieldError';
 import {Text} from '../../../components/layout/Text';
 import {spacing} from '../../../constants/theme';
 import type {BookingAvailability} from '../../../hooks/bookings/useAvailability';
-import {useMoneyFormat} from '../../../hooks/useMoneyFormat';
+import {useMoneyFormat} from '../../../hooks/useUser';
 
 interface NewBookingFooterProps {
   availability: BookingAvailability;

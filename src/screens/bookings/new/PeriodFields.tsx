@@ -11,7 +11,7 @@ import type {Fleet, Pricing} from '../../../../domain/schemas/fleet';
 import {OptionCard} from '../../../components/controls/OptionCard';
 import {SectionTitle} from '../../../components/layout/SectionTitle';
 import type {BookingFormControl} from '../../../hooks/bookings/useNewBooking';
-import {useMoneyFormat} from '../../../hooks/useMoneyFormat';
+import {useMoneyFormat} from '../../../hooks/useUser';
 import {BookingCalendar} from './BookingCalendar';
 import {StartTimePicker} from './StartTimePicker';
 

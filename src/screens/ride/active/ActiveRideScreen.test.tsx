@@ -7,13 +7,17 @@ import {
   RIDE_STARTED_AT,
 } from '../../../../tests/support/builders/ride';
 import {buildUser} from '../../../../tests/support/builders/user';
-import * as textModule from '../../../components/layout/Text';
+import {Text} from '../../../components/layout/Text';
+import {ServicesContext} from '../../../hooks/useServices';
 import {UserContext} from '../../../hooks/useUser';
 import {rideReceived} from '../../../redux/features/ride/rideSlice';
-import {ServicesContext} from '../../../services/ServicesContext';
 import {ActiveRideScreen} from './ActiveRideScreen';
 
 jest.mock('../../../redux/api/snapshots');
+jest.mock('../../../components/layout/Text', () => {
+  const textModule = jest.requireActual('../../../components/layout/Text');
+  return {...textModule, Text: jest.fn(textModule.Text)};
+});
 
 beforeEach(() => jest.useFakeTimers({now: RIDE_STARTED_AT + 5000}));
 afterEach(() => jest.useRealTimers());
@@ -36,7 +40,7 @@ async function renderActiveRide() {
 }
 
 it("re-renders only the timer's characters when a second passes", async () => {
-  const renderText = jest.spyOn(textModule, 'Text');
+  const renderText = jest.mocked(Text);
   await renderActiveRide();
   expect(screen.getByRole('timer', {name: '00:05'})).toBeOnTheScreen();
   renderText.mockClear();

@@ -1,4 +1,4 @@
-import {useLatestRide} from '../../../hooks/ride/useLatestRide';
+import {useLatestRide} from '../../../hooks/ride/useRide';
 import {NoRideView} from '../NoRideView';
 import {FailedUnlockView} from '../start/FailedUnlockView';
 import {UnlockingView} from '../start/UnlockingView';

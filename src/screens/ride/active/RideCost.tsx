@@ -3,7 +3,7 @@ import type {Ride} from '../../../../domain/schemas/ride';
 import {Text} from '../../../components/layout/Text';
 import type {ColorName, TextVariant} from '../../../constants/theme';
 import {useRideMeterValue} from '../../../hooks/ride/useRideMeterValue';
-import {useMoneyFormat} from '../../../hooks/useMoneyFormat';
+import {useMoneyFormat} from '../../../hooks/useUser';
 
 interface RideCostProps {
   ride: Ride;

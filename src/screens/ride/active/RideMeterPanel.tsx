@@ -8,7 +8,7 @@ import {Badge} from '../../../components/feedback/Badge';
 import {useAnnouncement} from '../../../components/feedback/useAnnouncement';
 import {Text} from '../../../components/layout/Text';
 import {useRideMeterValue} from '../../../hooks/ride/useRideMeterValue';
-import {useMoneyFormat} from '../../../hooks/useMoneyFormat';
+import {useMoneyFormat} from '../../../hooks/useUser';
 import {RideCost} from './RideCost';
 import {RideTimer} from './RideTimer';
 

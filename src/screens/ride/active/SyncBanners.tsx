@@ -2,7 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type {RideEventAction} from '../../../../domain/ride/rideState';
 import {Banner} from '../../../components/feedback/Banner';
 import {getFailureMessage} from '../../../constants/refusalMessages';
-import {useRideQueue} from '../../../hooks/ride/useRideQueue';
+import {useRideQueue} from '../../../hooks/ride/useRide';
 import {useAppSelector} from '../../../hooks/useStore';
 import {selectIsOnline} from '../../../redux/features/deviceSlice';
 

@@ -8,7 +8,7 @@ import {
 } from '../../../components/forms/PhotoField';
 import {Screen} from '../../../components/layout/Screen';
 import type {ParkingStatus} from '../../../hooks/ride/useParkingStatus';
-import {useMoneyFormat} from '../../../hooks/useMoneyFormat';
+import {useMoneyFormat} from '../../../hooks/useUser';
 import {describeParking} from '../describeParking';
 import {RideSummaryCard} from '../start/RideSummaryCard';
 import {EndRideButtons} from './EndRideButtons';

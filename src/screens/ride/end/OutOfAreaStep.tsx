@@ -3,7 +3,7 @@ import type {Ride} from '../../../../domain/schemas/ride';
 import {Button} from '../../../components/controls/Button';
 import {Banner} from '../../../components/feedback/Banner';
 import {Screen} from '../../../components/layout/Screen';
-import {useMoneyFormat} from '../../../hooks/useMoneyFormat';
+import {useMoneyFormat} from '../../../hooks/useUser';
 import {ParkingCard} from '../ParkingCard';
 
 interface OutOfAreaStepProps {

@@ -1,8 +1,81 @@
-import {useOpenRide} from '../../../hooks/ride/useOpenRide';
+import {Button} from '../../../components/controls/Button';
+import {ListRow} from '../../../components/controls/ListRow';
+import {AsyncContent} from '../../../components/feedback/AsyncContent';
+import {EmptyState} from '../../../components/feedback/EmptyState';
+import {FormTextField} from '../../../components/forms/FormTextField';
+import {Screen} from '../../../components/layout/Screen';
+import {SectionTitle} from '../../../components/layout/SectionTitle';
+import {Text} from '../../../components/layout/Text';
+import {useOpenRide} from '../../../hooks/ride/useRide';
+import {useShareLocationForm} from '../../../hooks/ride/useShareLocationForm';
+import {LocationPermissionBanner} from '../LocationPermissionBanner';
 import {NoRideView} from '../NoRideView';
-import {ShareLocationForm} from './ShareLocationForm';
 
 export function ShareLocationScreen() {
   const ride = useOpenRide();
   return ride ? <ShareLocationForm rideId={ride.id} /> : <NoRideView />;
+}
+
+interface ShareLocationFormProps {
+  rideId: string;
+}
+
+function ShareLocationForm({rideId}: ShareLocationFormProps) {
+  const {control, isSubmitting, shares, submitForm, revokeShare} =
+    useShareLocationForm(rideId);
+  const activeShares = shares.value ?? [];
+
+  return (
+    <Screen
+      title="Share location"
+      footer={
+        <Button
+          label="Start sharing"
+          isLoading={isSubmitting}
+          onPress={submitForm}
+        />
+      }>
+      <Text color="textSecondary">
+        Another Anyspoke rider can follow you on a live map. Sharing stops when
+        your ride ends.
+      </Text>
+      <LocationPermissionBanner message="Allow location, or they won’t see where you are." />
+      <FormTextField
+        control={control}
+        name="email"
+        label="Their email"
+        placeholder="name@example.com"
+        keyboardType="email-address"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="send"
+        onSubmitEditing={() => submitForm()}
+      />
+      <AsyncContent
+        status={shares.status}
+        hasContent={shares.value !== undefined}
+        onRetry={shares.retry}>
+        {activeShares.length > 0 ? (
+          <SectionTitle title="Sharing with" />
+        ) : (
+          <EmptyState illustration="location" title="Not shared yet" />
+        )}
+        {activeShares.map(({id, viewerEmail}) => (
+          <ListRow
+            key={id}
+            title={viewerEmail}
+            trailing={
+              <Button
+                variant="link"
+                label="Stop"
+                accessibilityLabel={`Stop sharing with ${viewerEmail}`}
+                onPress={() => revokeShare(id)}
+              />
+            }
+          />
+        ))}
+      </AsyncContent>
+    </Screen>
+  );
 }

@@ -1,8 +1,12 @@
 import {AsyncContent} from '../../../components/feedback/AsyncContent';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {Screen} from '../../../components/layout/Screen';
-import {useSharedRide} from '../../../hooks/ride/useSharedRide';
-import {useTabNavigation} from '../../../hooks/useAppNavigation';
+import {
+  useRouteParams,
+  useTabNavigation,
+} from '../../../hooks/useAppNavigation';
+import {useListener} from '../../../hooks/useListener';
+import {useWatchLocationShareQuery} from '../../../redux/api/locationSharesApi';
 import {ScreenName} from '../../../routes/screenName';
 import {SharedPosition} from './SharedPosition';
 
@@ -32,4 +36,10 @@ export function SharedRideScreen() {
       </AsyncContent>
     </Screen>
   );
+}
+
+/** The value is null once the share has ended, because the viewer may no longer read it. */
+function useSharedRide() {
+  const {shareId} = useRouteParams<ScreenName.SharedRide>();
+  return useListener(useWatchLocationShareQuery(shareId));
 }

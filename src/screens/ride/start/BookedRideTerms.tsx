@@ -4,8 +4,7 @@ import type {Pricing} from '../../../../domain/schemas/fleet';
 import {ListRow} from '../../../components/controls/ListRow';
 import {Banner} from '../../../components/feedback/Banner';
 import {useOpenBookings} from '../../../hooks/bookings/useOpenBookings';
-import {useMoneyFormat} from '../../../hooks/useMoneyFormat';
-import {useUser} from '../../../hooks/useUser';
+import {useMoneyFormat, useUser} from '../../../hooks/useUser';
 
 interface BookedRideTermsProps {
   bookingId: string;

@@ -1,4 +1,5 @@
-import {useImperativeHandle, useRef} from 'react';
+import {useEffect, useImperativeHandle, useRef, useState} from 'react';
+import {AccessibilityInfo} from 'react-native';
 import GoogleMap, {PROVIDER_GOOGLE} from 'react-native-maps';
 import type {Bounds} from '../../../../domain/schemas/common';
 import {mapColors} from '../../../constants/theme';
@@ -11,7 +12,6 @@ import {
 } from './coordinates';
 import {MAP_STYLE} from './mapStyle';
 import {MarkerView} from './MarkerView';
-import {useIsScreenReaderEnabled} from './useIsScreenReaderEnabled';
 
 export function MapView({
   ref,
@@ -88,4 +88,17 @@ export function MapView({
       ))}
     </GoogleMap>
   );
+}
+
+function useIsScreenReaderEnabled(): boolean {
+  const [isEnabled, setIsEnabled] = useState(false);
+  useEffect(() => {
+    AccessibilityInfo.isScreenReaderEnabled().then(setIsEnabled);
+    const subscription = AccessibilityInfo.addEventListener(
+      'screenReaderChanged',
+      setIsEnabled,
+    );
+    return () => subscription.remove();
+  }, []);
+  return isEnabled;
 }

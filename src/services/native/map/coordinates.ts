@@ -1,5 +1,5 @@
 import type {BoundingBox, LatLng, Region} from 'react-native-maps';
-import {getBoundsCenter} from '../../../../domain/geo/geofence';
+import {getBoundsCenter} from '../../../../domain/geo/bounds';
 import type {Bounds, Position} from '../../../../domain/schemas/common';
 
 export function convertPositionToLatLng({lat, lng}: Position): LatLng {

@@ -4,8 +4,8 @@ import {
   flushPromises,
   setPlatform,
 } from '../../../../tests/support/app/nativeSystem';
-import type {PushService} from '../../push';
-import type {Unsubscribe} from '../../subscription';
+import type {Unsubscribe} from '../../device';
+import type {PushService} from '../../notifications';
 import {createNativePush} from './push';
 
 jest.mock('react-native-notify-kit', () =>

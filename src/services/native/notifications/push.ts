@@ -1,8 +1,8 @@
 import notifee from 'react-native-notify-kit';
 import type {UserNotification} from '../../../../domain/schemas/notification';
 import type {NotificationPreferences} from '../../../../domain/schemas/user';
-import type {PushService} from '../../push';
-import type {Unsubscribe} from '../../subscription';
+import type {Unsubscribe} from '../../device';
+import type {PushService} from '../../notifications';
 import {prepareNotification} from './notificationContent';
 
 type MessageListener = (message: UserNotification) => void;

@@ -1,5 +1,5 @@
 import notifee, {TriggerType} from 'react-native-notify-kit';
-import type {Reminder} from '../../reminders';
+import type {Reminder} from '../../notifications';
 import {createNativeReminders} from './reminders';
 
 jest.mock('react-native-notify-kit', () =>

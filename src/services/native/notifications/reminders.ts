@@ -1,10 +1,14 @@
+import pLimit from 'p-limit';
 import notifee, {AlarmType, TriggerType} from 'react-native-notify-kit';
-import type {Reminder, ReminderGroup, ReminderService} from '../../reminders';
+import type {
+  Reminder,
+  ReminderGroup,
+  ReminderService,
+} from '../../notifications';
 import {prepareNotification} from './notificationContent';
-import {createTaskQueue} from './taskQueue';
 
 export function createNativeReminders(): ReminderService {
-  const enqueueTask = createTaskQueue();
+  const enqueueTask = pLimit(1);
   return {
     replaceReminders: (group, reminders) =>
       enqueueTask(async () => {

@@ -4,7 +4,7 @@ import {
   setAppState,
   setPlatform,
 } from '../../../../tests/support/app/nativeSystem';
-import type {PermissionStatus} from '../../permissions';
+import type {PermissionStatus} from '../../device';
 import {createNativeRideNotification} from './rideNotification';
 
 jest.mock('react-native-notify-kit', () =>

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import {AppState, Platform} from 'react-native';
 import notifee, {
   AndroidCategory,
@@ -7,13 +8,12 @@ import notifee, {
 } from 'react-native-notify-kit';
 import {formatInstant} from '../../../../domain/localization/format';
 import {MINUTE_MS} from '../../../../domain/time';
-import type {PermissionService} from '../../permissions';
+import type {PermissionService} from '../../device';
 import type {
   RideNotificationContent,
   RideNotificationService,
-} from '../../rideNotification';
+} from '../../notifications';
 import {prepareNotification} from './notificationContent';
-import {createTaskQueue} from './taskQueue';
 
 const NOTIFICATION_ID = 'ongoing-ride';
 
@@ -21,7 +21,7 @@ export function createNativeRideNotification(
   permissions: Pick<PermissionService, 'getPermissionStatus'>,
 ): RideNotificationService {
   // Without the queue, an update in progress could repost a hidden notification.
-  const enqueueTask = createTaskQueue();
+  const enqueueTask = pLimit(1);
   let isServiceRunning = false;
   let finishServiceTask = () => {};
 

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {Camera} from 'react-native-vision-camera';
-import type {QrScannerProps} from '../../qrScanner';
+import type {QrScannerProps} from '../../camera';
 import {useQrCodeOutput} from './useQrCodeOutput';
 
 type SessionState = 'starting' | 'running' | 'stopped';

@@ -1,0 +1,52 @@
+import {
+  CURRENT_AGREEMENT_VERSION,
+  hasSignedCurrentAgreement,
+} from '../../../domain/account/user';
+import type {CallableInput} from '../../../domain/callables';
+import type {Dependencies} from '../core/dependencies';
+import {createRequestError} from '../core/requestError';
+import {runTransaction} from '../core/transaction';
+import {getSignaturesRef, getUserRef, loadUser} from '../data/users';
+
+export async function signAgreement(
+  {firestore, getCurrentTimeMs}: Dependencies,
+  userId: string,
+  {version, signedName}: CallableInput<'signAgreement'>,
+): Promise<void> {
+  if (version !== CURRENT_AGREEMENT_VERSION) {
+    throw createRequestError(
+      'agreement_outdated',
+      `Expected version ${CURRENT_AGREEMENT_VERSION}, received ${version}`,
+    );
+  }
+  await runTransaction(firestore, async transaction => {
+    const user = await loadUser(firestore, userId, transaction);
+    if (hasSignedCurrentAgreement(user)) {
+      return;
+    }
+    const signedAt = getCurrentTimeMs();
+    transaction.set(getSignaturesRef(firestore, userId).doc(version), {
+      userId,
+      version,
+      signedName,
+      signedAt,
+    });
+    transaction.update(getUserRef(firestore, userId), {
+      agreementVersion: version,
+      agreementSignedAt: signedAt,
+      agreementSignedName: signedName,
+    });
+  });
+}
+
+export async function completeSafetyWalkthrough(
+  {firestore, getCurrentTimeMs}: Dependencies,
+  userId: string,
+): Promise<void> {
+  const user = await loadUser(firestore, userId);
+  if (user.safetyCompletedAt === null) {
+    await getUserRef(firestore, userId).update({
+      safetyCompletedAt: getCurrentTimeMs(),
+    });
+  }
+}

@@ -1,0 +1,54 @@
+import {createUserDocument} from '../../../domain/account/user';
+import type {CallableInput, CallableOutput} from '../../../domain/callables';
+import type {Dependencies} from '../core/dependencies';
+import {commitRateLimitUse} from '../core/rateLimit';
+import {runTransaction} from '../core/transaction';
+import {getUserEmailRef, getUsersRef} from '../data/users';
+import {redeemEmailCode} from './redeemEmailCode';
+import {sendEmailCode} from './sendEmailCode';
+
+/** Reads no account, so the reply does not reveal whether `email` has one. */
+export async function requestSignInCode(
+  dependencies: Dependencies,
+  ipAddress: string,
+  {email}: CallableInput<'requestSignInCode'>,
+): Promise<void> {
+  await commitRateLimitUse(dependencies, 'signInCodesPerIpAddress', ipAddress);
+  await sendEmailCode(dependencies, {email, userId: null});
+}
+
+export async function verifySignInCode(
+  dependencies: Dependencies,
+  _ipAddress: string,
+  submission: CallableInput<'verifySignInCode'>,
+): Promise<CallableOutput<'verifySignInCode'>> {
+  const {email} = submission;
+  await redeemEmailCode(dependencies, {email, userId: null}, submission);
+  const userId = await findOrCreateUser(dependencies, email);
+  return {customToken: await dependencies.auth.createCustomToken(userId)};
+}
+
+function findOrCreateUser(
+  {configuration, firestore, getCurrentTimeMs}: Dependencies,
+  email: string,
+): Promise<string> {
+  const emailRef = getUserEmailRef(firestore, email);
+  return runTransaction(firestore, async transaction => {
+    const mapping = (await transaction.get(emailRef)).data();
+    if (mapping) {
+      return mapping.userId;
+    }
+    const userRef = getUsersRef(firestore).doc();
+    transaction.create(emailRef, {userId: userRef.id});
+    transaction.create(
+      userRef,
+      createUserDocument({
+        id: userRef.id,
+        email,
+        currency: configuration.CURRENCY,
+        createdAt: getCurrentTimeMs(),
+      }),
+    );
+    return userRef.id;
+  });
+}

@@ -1,1 +1,0 @@
-export * as logger from 'firebase-functions/logger';

@@ -1,2 +1,0 @@
-/** Rejects an adjustment. The trigger retries after any other error. */
-export class AdjustmentError extends Error {}

@@ -1,0 +1,39 @@
+import type {Ride, RideGeometry} from '../../../domain/schemas/ride';
+import {syncRideEvents} from '../../redux/features/ride/rideQueue';
+import {rejectedEventDismissed} from '../../redux/features/ride/rideSlice';
+import {
+  selectLatestRide,
+  selectOpenRide,
+  selectQueuedEvents,
+  selectRejectedEvents,
+  selectRideGeometry,
+} from '../../redux/features/ride/selectors';
+import {useAppDispatch, useAppSelector} from '../useStore';
+
+/** The open ride, or else the last finished one. */
+export function useLatestRide(): Ride | null {
+  return useAppSelector(selectLatestRide);
+}
+
+/** The ride that is unlocking, active or paused, with its queued events applied. */
+export function useOpenRide(): Ride | null {
+  return useAppSelector(selectOpenRide);
+}
+
+/** The boundary and parking areas cached for the latest ride; available offline. */
+export function useRideGeometry(): RideGeometry | null {
+  return useAppSelector(selectRideGeometry);
+}
+
+/** The events that wait to sync, and those that the server refused. */
+export function useRideQueue() {
+  const dispatch = useAppDispatch();
+  return {
+    queuedEvents: useAppSelector(selectQueuedEvents),
+    rejectedEvents: useAppSelector(selectRejectedEvents),
+    dismissRejectedEvent(eventId: string) {
+      dispatch(rejectedEventDismissed(eventId));
+    },
+    syncEvents: () => dispatch(syncRideEvents()),
+  };
+}

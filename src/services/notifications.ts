@@ -1,0 +1,46 @@
+import type {LinkTarget} from '../../domain/links';
+import type {UserNotification} from '../../domain/schemas/notification';
+import type {NotificationPreferences} from '../../domain/schemas/user';
+import type {Unsubscribe} from './device';
+
+export interface PushService {
+  /** Delivers the messages of `userId` to this phone until unsubscribed. */
+  registerToken(userId: string): Unsubscribe;
+  onMessage(listener: (message: UserNotification) => void): Unsubscribe;
+  setCategoryPreferences(preferences: NotificationPreferences): void;
+}
+
+export type ReminderGroup = 'ride' | 'booking';
+
+export interface Reminder {
+  /** Unique within its group. */
+  id: string;
+  title: string;
+  body: string;
+  target: LinkTarget;
+  /** By the phone's clock. A reminder in the past is ignored. */
+  triggerAt: number;
+}
+
+/** Local notifications that the system delivers even when the app is closed. */
+export interface ReminderService {
+  /** Cancels the group's scheduled reminders and schedules `reminders`. */
+  replaceReminders(group: ReminderGroup, reminders: Reminder[]): Promise<void>;
+}
+
+export interface RideNotificationContent {
+  /** For example "E-bike 04217". */
+  bikeLabel: string;
+  isPaused: boolean;
+  /** Time ridden so far, without pauses. */
+  riddenMs: number;
+  /** For example "$4.00". */
+  formattedCost: string;
+}
+
+/** The ongoing system notification of a ride. Pressing it opens the ride. */
+export interface RideNotificationService {
+  /** Posts the notification, or updates it silently when it is shown. */
+  showNotification(content: RideNotificationContent): Promise<void>;
+  hideNotification(): Promise<void>;
+}
