@@ -47,6 +47,7 @@ it('shows a refund of an older ride while History is open', async () => {
   });
   await launchAppAtTabs(backend, 'Trips', 'History');
   await expectText('$4.00');
+  backend.clock.advanceTime(1000);
 
   await submitOperatorAction(backend, 'refunds/refundInPart', {
     requestId: 'request-1',

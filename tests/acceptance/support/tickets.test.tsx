@@ -111,11 +111,13 @@ it('reopens a closed ticket with a new message', async () => {
 it('sends a message that was edited after a lost reply', async () => {
   const device = await openThread(await sendTicket(backend));
   device.network.setMode('losing_replies');
+  backend.clock.advanceTime(1000);
   await fillField('Message', 'It was Monday.');
   await pressButton('Send message');
   await screen.findByText('We couldn’t reach Anyspoke. Try again.');
 
   device.network.setMode('online');
+  backend.clock.advanceTime(1000);
   await fillField('Message', 'It was Tuesday.');
   await pressButton('Send message');
 
