@@ -8,6 +8,7 @@ describe.each([
   'adjustments',
   'cardRefunds',
   'coupons',
+  'jobFailures',
   'openRides',
   'operatorSettings',
   'outgoingMail',

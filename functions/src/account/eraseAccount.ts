@@ -3,7 +3,7 @@ import type {Firestore} from 'firebase-admin/firestore';
 import {z} from 'zod';
 import {eraseBookings} from '../bookings/eraseBookings';
 import type {Dependencies} from '../core/dependencies';
-import {getTypedCollection} from '../core/firestore';
+import {deleteDocuments, getTypedCollection} from '../core/firestore';
 import {processEachDocument} from '../core/jobs';
 import {erasePhotos} from '../data/photos';
 import {getIdChecksRef, getSignaturesRef} from '../data/users';
@@ -90,8 +90,6 @@ async function eraseProfileRecords(
   userId: string,
 ): Promise<void> {
   await getIdChecksRef(firestore).doc(userId).delete();
-  await firestore.recursiveDelete(getSignaturesRef(firestore, userId));
-  await firestore.recursiveDelete(
-    firestore.collection(`users/${userId}/fleetAccess`),
-  );
+  await deleteDocuments(getSignaturesRef(firestore, userId));
+  await deleteDocuments(firestore.collection(`users/${userId}/fleetAccess`));
 }

@@ -1,7 +1,11 @@
 import {Filter} from 'firebase-admin/firestore';
 import {bookingRiderSchema} from '../../../domain/schemas/booking';
 import type {Dependencies} from '../core/dependencies';
-import {loadRequiredDocument} from '../core/firestore';
+import {
+  deleteDocuments,
+  loadRequiredDocument,
+  writeEachDocument,
+} from '../core/firestore';
 import {runTransaction} from '../core/transaction';
 import {getBookingRef, getBookingsRef, getRidersRef} from '../data/bookings';
 import {loadRoster} from './roster';
@@ -14,13 +18,17 @@ export async function eraseBookings(
 ): Promise<void> {
   const {firestore} = dependencies;
   await eraseInvites(dependencies, userId, email);
-  const organizedBookings = await getBookingsRef(firestore)
-    .where('organizerId', '==', userId)
-    .get();
-  for (const {id, ref} of organizedBookings.docs) {
-    await firestore.recursiveDelete(getRidersRef(firestore, id));
-    await ref.update({organizerName: '', riderUserIds: [], pendingUserIds: []});
-  }
+  await writeEachDocument(
+    getBookingsRef(firestore).where('organizerId', '==', userId).select(),
+    async ({id, ref}) => {
+      await deleteDocuments(getRidersRef(firestore, id));
+      await ref.update({
+        organizerName: '',
+        riderUserIds: [],
+        pendingUserIds: [],
+      });
+    },
+  );
 }
 
 async function eraseInvites(
@@ -28,16 +36,15 @@ async function eraseInvites(
   userId: string,
   email: string,
 ): Promise<void> {
-  const invites = await firestore
+  const invites = firestore
     .collectionGroup('riders')
     .where(
       Filter.or(
         Filter.where('userId', '==', userId),
         Filter.where('email', '==', email),
       ),
-    )
-    .get();
-  for (const document of invites.docs) {
+    );
+  await writeEachDocument(invites, async document => {
     const {id, bookingId} = bookingRiderSchema.parse(document.data());
     await runTransaction(firestore, async transaction => {
       const booking = await loadRequiredDocument(
@@ -46,5 +53,5 @@ async function eraseInvites(
       );
       (await loadRoster(transaction, firestore, booking)).deleteRider(id);
     });
-  }
+  });
 }

@@ -1,6 +1,13 @@
-import {createTransport} from 'nodemailer';
+import type * as Nodemailer from 'nodemailer';
+import {z} from 'zod';
 
 const SMTP_TIMEOUT_MS = 8000;
+
+/** `responseCode` is absent when nodemailer itself rejects the address or the size. */
+const permanentRejectionSchema = z.object({
+  code: z.enum(['EENVELOPE', 'EMESSAGE']),
+  responseCode: z.number().min(500).optional(),
+});
 
 interface MailerSettings {
   SMTP_URL: string;
@@ -34,11 +41,12 @@ export function createMailer({
   ]) {
     url.searchParams.set(option, String(SMTP_TIMEOUT_MS));
   }
-  const transport = createTransport(url.href);
 
   return {
     async sendMail({to, subject, text, html}, attachedJpegs = []) {
-      await transport.sendMail({
+      // All functions share one bundle, so a static import would slow every cold start.
+      const {createTransport}: typeof Nodemailer = require('nodemailer');
+      await createTransport(url.href).sendMail({
         from: MAIL_FROM,
         to: {name: '', address: to},
         subject: subject.replace(/\s+/g, ' '),
@@ -51,4 +59,12 @@ export function createMailer({
       });
     },
   };
+}
+
+/**
+ * True for an error of `sendMail` that rejects the envelope or the content permanently.
+ * A connection or login failure is not one: the same message succeeds after a repair.
+ */
+export function isPermanentRejection(error: unknown): boolean {
+  return permanentRejectionSchema.safeParse(error).success;
 }

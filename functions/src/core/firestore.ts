@@ -4,11 +4,16 @@ import type {
   DocumentReference,
   Firestore,
   Query,
+  QueryDocumentSnapshot,
   WithFieldValue,
 } from 'firebase-admin/firestore';
 import {createHash} from 'node:crypto';
+import pMap from 'p-map';
 import type {z} from 'zod';
 import type {Transaction} from './transaction';
+
+const PAGE_SIZE = 100;
+const WRITE_CONCURRENCY = 20;
 
 /** A Transaction or a WriteBatch. */
 export interface Writer {
@@ -53,7 +58,36 @@ export async function loadRequiredDocument<Model>(
   return model;
 }
 
-export async function deleteDocuments(query: Query<unknown>): Promise<void> {
-  const {docs} = await query.select().get();
-  await Promise.all(docs.map(({ref}) => ref.delete()));
+/**
+ * Yields the results of `query` in non-empty pages. The cursor is the last
+ * snapshot, so a `select` on `query` must keep its range and order fields.
+ */
+export async function* readPages<Model>(
+  query: Query<Model>,
+): AsyncGenerator<QueryDocumentSnapshot<Model>[]> {
+  const pageQuery = query.limit(PAGE_SIZE);
+  let page = (await pageQuery.get()).docs;
+  while (page.length === PAGE_SIZE) {
+    yield page;
+    page = (await pageQuery.startAfter(page.at(-1)).get()).docs;
+  }
+  if (page.length > 0) {
+    yield page;
+  }
+}
+
+/** Holds one page of `query` in memory. Rejects at the first failure. */
+export async function writeEachDocument<Model>(
+  query: Query<Model>,
+  writeDocument: (snapshot: QueryDocumentSnapshot<Model>) => Promise<unknown>,
+): Promise<void> {
+  for await (const page of readPages(query)) {
+    await pMap(page, writeDocument, {concurrency: WRITE_CONCURRENCY});
+  }
+}
+
+/** `query` has equality filters only. */
+export function deleteDocuments(query: Query<unknown>): Promise<void> {
+  // Not a WriteBatch: its 10 MiB limit counts the size of each deleted document.
+  return writeEachDocument(query.select(), ({ref}) => ref.delete());
 }

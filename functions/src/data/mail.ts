@@ -17,7 +17,10 @@ const outgoingMailSchema = z.object({
   attachedPhotoUrl: defaultToNull(z.string()),
   /** The report that is forwarded once the SMTP server accepts the message. */
   problemReportId: defaultToNull(idSchema),
+  attemptCount: z.number().default(0),
+  firstAttemptAt: defaultToNull(instantSchema),
   nextAttemptAt: instantSchema.nullable(),
+  outcome: defaultToNull(z.enum(['accepted', 'rejected', 'expired'])),
   /** TTL field. */
   deleteAt: z.custom<Timestamp>().nullable(),
 });

@@ -1,22 +1,22 @@
 import {Timestamp} from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
-import {z} from 'zod';
 import type {MailMessage} from '../../../domain/schemas/mail';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '../../../domain/time';
+import {isPermanentRejection} from '../clients/mailer';
 import type {Dependencies} from '../core/dependencies';
 import type {Writer} from '../core/firestore';
-import {processEachDocument} from '../core/jobs';
+import {getBackoffDelayMs, processEachDocument} from '../core/jobs';
 import {runTransaction, type Transaction} from '../core/transaction';
 import {getOutgoingMailRef, type OutgoingMail} from '../data/mail';
 import {loadAttachedJpegs} from '../data/photos';
 import {getProblemReportsRef} from '../data/support';
 import {renderMail} from './renderMail';
 
-const REJECTION_RETRY_DELAY_MS = HOUR_MS;
-
-/** Also the lease on an attempt, so it exceeds the SMTP timeouts. */
-const RETRY_DELAY_MS = MINUTE_MS;
+/** From the first attempt. A failure after it is final. */
+const MAX_MAIL_AGE_MS = 3 * DAY_MS;
 const RETENTION_MS = 7 * DAY_MS;
+const MIN_REPORT_RETRY_DELAY_MS = HOUR_MS;
+const MAX_REPORT_AGE_MS = 30 * DAY_MS;
 
 interface NewMail {
   id: string;
@@ -26,10 +26,10 @@ interface NewMail {
   problemReportId?: string;
 }
 
-const recipientRejectionSchema = z.object({
-  command: z.literal('RCPT TO'),
-  responseCode: z.number().min(500),
-});
+interface ClaimedMail extends OutgoingMail {
+  message: MailMessage;
+  firstAttemptAt: number;
+}
 
 /** The message is sent after `writer` commits. `id` is unique to its cause. */
 export function queueMail(
@@ -41,8 +41,11 @@ export function queueMail(
     attachedPhotoUrl: null,
     problemReportId: null,
     ...mail,
+    attemptCount: 0,
+    firstAttemptAt: null,
     // In the past, so that clock skew between instances cannot delay the first attempt.
-    nextAttemptAt: getCurrentTimeMs() - RETRY_DELAY_MS,
+    nextAttemptAt: getCurrentTimeMs() - MINUTE_MS,
+    outcome: null,
     deleteAt: null,
   });
 }
@@ -51,21 +54,11 @@ export async function deliverMail(
   dependencies: Dependencies,
   mailId: string,
 ): Promise<void> {
-  const {firestore, mailer, getCurrentTimeMs} = dependencies;
+  const {firestore, getCurrentTimeMs} = dependencies;
   const mail = await claimAttempt(dependencies, mailId);
-  if (!mail?.message) {
+  const outcome = mail && (await attemptDelivery(dependencies, mail));
+  if (!mail || !outcome) {
     return;
-  }
-  const jpegs = await loadAttachedJpegs(firestore, mail.attachedPhotoUrl);
-  let isAccepted = true;
-  try {
-    await mailer.sendMail(renderMail(mail.message), jpegs);
-  } catch (error) {
-    logger.warn(`SMTP delivery of mail ${mailId} failed`, error);
-    if (!recipientRejectionSchema.safeParse(error).success) {
-      return;
-    }
-    isAccepted = false;
   }
   await runTransaction(firestore, async transaction => {
     if (mail.problemReportId) {
@@ -73,12 +66,13 @@ export async function deliverMail(
         transaction,
         dependencies,
         mail.problemReportId,
-        isAccepted,
+        outcome === 'accepted',
       );
     }
     transaction.update(getOutgoingMailRef(firestore).doc(mailId), {
       message: null,
       nextAttemptAt: null,
+      outcome,
       deleteAt: Timestamp.fromMillis(getCurrentTimeMs() + RETENTION_MS),
     });
   });
@@ -93,23 +87,60 @@ export function retryPendingMail(dependencies: Dependencies): Promise<void> {
   return processEachDocument(dependencies, dueMail, deliverMail);
 }
 
-/** Returns null when delivery has finished or another attempt holds the lease. */
+/**
+ * Schedules the next attempt, which is also the lease on this one: the shortest
+ * backoff exceeds the SMTP timeouts. Returns null when the mail is not due.
+ */
 function claimAttempt(
   {firestore, getCurrentTimeMs}: Dependencies,
   mailId: string,
-): Promise<OutgoingMail | null> {
+): Promise<ClaimedMail | null> {
   const mailRef = getOutgoingMailRef(firestore).doc(mailId);
   return runTransaction(firestore, async transaction => {
     const mail = (await transaction.get(mailRef)).data();
     const nowMs = getCurrentTimeMs();
-    if (!mail || mail.nextAttemptAt === null || mail.nextAttemptAt > nowMs) {
+    if (
+      !mail?.message ||
+      mail.nextAttemptAt === null ||
+      mail.nextAttemptAt > nowMs
+    ) {
       return null;
     }
-    transaction.update(mailRef, {nextAttemptAt: nowMs + RETRY_DELAY_MS});
-    return mail;
+    const attemptCount = mail.attemptCount + 1;
+    const attempt = {
+      attemptCount,
+      firstAttemptAt: mail.firstAttemptAt ?? nowMs,
+      nextAttemptAt: nowMs + getBackoffDelayMs(attemptCount),
+    };
+    transaction.update(mailRef, attempt);
+    return {...mail, ...attempt, message: mail.message};
   });
 }
 
+/** Returns null when the mail is to be retried. */
+async function attemptDelivery(
+  {firestore, mailer, getCurrentTimeMs}: Dependencies,
+  {id, message, attachedPhotoUrl, attemptCount, firstAttemptAt}: ClaimedMail,
+): Promise<OutgoingMail['outcome']> {
+  try {
+    const jpegs = await loadAttachedJpegs(firestore, attachedPhotoUrl);
+    await mailer.sendMail(renderMail(message), jpegs);
+    return 'accepted';
+  } catch (error) {
+    if (isPermanentRejection(error)) {
+      logger.error(`Mail ${id} was rejected permanently`, error);
+      return 'rejected';
+    }
+    if (getCurrentTimeMs() - firstAttemptAt >= MAX_MAIL_AGE_MS) {
+      logger.error(`Mail ${id} expired after ${attemptCount} attempts`, error);
+      return 'expired';
+    }
+    logger.warn(`Attempt ${attemptCount} of mail ${id} failed`, error);
+    return null;
+  }
+}
+
+/** An undelivered report is forwarded again, because the operator can correct `problemReportEmail`. */
 async function recordReportDelivery(
   transaction: Transaction,
   {firestore, getCurrentTimeMs}: Dependencies,
@@ -122,10 +153,12 @@ async function recordReportDelivery(
     return;
   }
   const nowMs = getCurrentTimeMs();
-  transaction.update(
-    reportRef,
-    isAccepted
-      ? {state: 'forwarded', forwardedAt: nowMs}
-      : {nextForwardAt: nowMs + REJECTION_RETRY_DELAY_MS},
-  );
+  const ageMs = nowMs - report.createdAt;
+  if (isAccepted) {
+    transaction.update(reportRef, {state: 'forwarded', forwardedAt: nowMs});
+  } else if (ageMs < MAX_REPORT_AGE_MS) {
+    transaction.update(reportRef, {
+      nextForwardAt: nowMs + Math.max(ageMs, MIN_REPORT_RETRY_DELAY_MS),
+    });
+  }
 }

@@ -1,4 +1,5 @@
 import type {Dependencies} from '../core/dependencies';
+import {deleteDocuments, writeEachDocument} from '../core/firestore';
 import {
   getPaymentMethodsRef,
   getPaymentsRef,
@@ -10,13 +11,10 @@ export async function erasePayments(
   {firestore}: Dependencies,
   userId: string,
 ): Promise<void> {
-  const {docs} = await getPaymentsRef(firestore)
-    .where('userId', '==', userId)
-    .select()
-    .get();
-  await Promise.all([
-    ...docs.map(({ref}) => ref.update({method: null})),
-    firestore.recursiveDelete(getPaymentMethodsRef(firestore, userId)),
-    firestore.recursiveDelete(getUserCouponsRef(firestore, userId)),
-  ]);
+  await writeEachDocument(
+    getPaymentsRef(firestore).where('userId', '==', userId).select(),
+    ({ref}) => ref.update({method: null}),
+  );
+  await deleteDocuments(getPaymentMethodsRef(firestore, userId));
+  await deleteDocuments(getUserCouponsRef(firestore, userId));
 }

@@ -1,17 +1,16 @@
 import {isHoldingBike} from '../../../domain/ride/rideState';
 import type {Dependencies} from '../core/dependencies';
+import {writeEachDocument} from '../core/firestore';
 import {getRidesRef} from '../data/rides';
 
-/** Rides stay as financial records, without where the rider went. */
+/** Rides stay as financial records, without positions or photos. */
 export async function eraseRides(
   {firestore}: Dependencies,
   userId: string,
 ): Promise<void> {
-  const {docs} = await getRidesRef(firestore)
-    .where('userId', '==', userId)
-    .get();
-  await Promise.all(
-    docs.map(ride =>
+  await writeEachDocument(
+    getRidesRef(firestore).where('userId', '==', userId),
+    ride =>
       ride.ref.update({
         // The bike of a failed ride returns to this position when its lock is idle.
         startPosition: isHoldingBike(ride.data())
@@ -22,6 +21,5 @@ export async function eraseRides(
         startPhotoUrl: null,
         endPhotoUrl: null,
       }),
-    ),
   );
 }

@@ -1,5 +1,5 @@
 import type {Dependencies} from '../core/dependencies';
-import {deleteDocuments} from '../core/firestore';
+import {deleteDocuments, writeEachDocument} from '../core/firestore';
 import {getOutgoingMailRef} from '../data/mail';
 import {
   getFeedbackRef,
@@ -16,11 +16,11 @@ export async function eraseSupportData(
   email: string,
 ): Promise<void> {
   const tickets = getTicketsRef(firestore).where('userId', '==', userId);
-  for (const {id, ref} of (await tickets.select().get()).docs) {
-    // Messages are found only through their ticket, so a repeat needs them deleted first.
-    await firestore.recursiveDelete(getTicketMessagesRef(firestore, id));
+  await writeEachDocument(tickets.select(), async ({id, ref}) => {
+    // Messages are found only through their ticket, so a retry requires that they are deleted first.
+    await deleteDocuments(getTicketMessagesRef(firestore, id));
     await ref.delete();
-  }
+  });
   await Promise.all(
     [
       getProblemReportsRef(firestore).where('userId', '==', userId),

@@ -109,9 +109,9 @@ it('deletes the Auth user', async () => {
 });
 
 it('finishes from the schedule after an interruption', async () => {
-  jest
-    .spyOn(server.firestore, 'recursiveDelete')
-    .mockRejectedValueOnce(new Error('Injected fault'));
+  jest.spyOn(server.firestore, 'collectionGroup').mockImplementationOnce(() => {
+    throw new Error('Injected fault');
+  });
   await expect(eraseAccount(server.dependencies, USER_ID)).rejects.toThrow(
     'Injected fault',
   );

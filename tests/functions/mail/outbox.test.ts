@@ -1,13 +1,17 @@
 import type {MailMessage} from '../../../domain/schemas/mail';
-import {MINUTE_MS} from '../../../domain/time';
+import {DAY_MS, MINUTE_MS} from '../../../domain/time';
+import {loadRequiredDocument} from '../../../functions/src/core/firestore';
+import {getOutgoingMailRef} from '../../../functions/src/data/mail';
 import {
   deliverMail,
   queueMail,
   retryPendingMail,
 } from '../../../functions/src/mail/outbox';
+import {captureLoggedErrors} from '../../support/server/loggedErrors';
 import {setUpServer} from '../../support/server/server';
 
 const server = setUpServer();
+const loggedErrors = captureLoggedErrors();
 
 async function queueAndDeliverMail(overrides: Partial<MailMessage> = {}) {
   const batch = server.firestore.batch();
@@ -26,10 +30,15 @@ async function queueAndDeliverMail(overrides: Partial<MailMessage> = {}) {
   await deliverMail(server.dependencies, 'mail-1');
 }
 
-async function retryMailAfterRecovery() {
-  server.smtp.setFault(null);
-  server.clock.advanceTime(MINUTE_MS);
+async function retryMailAfter(delayMs: number) {
+  server.clock.advanceTime(delayMs);
   await retryPendingMail(server.dependencies);
+}
+
+function readStoredMail() {
+  return loadRequiredDocument(
+    getOutgoingMailRef(server.firestore).doc('mail-1'),
+  );
 }
 
 it('sends once when the trigger fires twice', async () => {
@@ -39,22 +48,82 @@ it('sends once when the trigger fires twice', async () => {
   expect(server.smtp.messages).toHaveLength(1);
 });
 
-it('sends on recovery a message that failed while SMTP was down', async () => {
+it.each(['unavailable', 'invalid_login'] as const)(
+  'retries after the SMTP fault %s',
+  async fault => {
+    server.smtp.setFault(fault);
+    await queueAndDeliverMail();
+    server.smtp.setFault(null);
+
+    await retryMailAfter(MINUTE_MS);
+
+    expect(server.smtp.messages).toHaveLength(1);
+  },
+);
+
+it('doubles the delay after each failed attempt', async () => {
   server.smtp.setFault('unavailable');
   await queueAndDeliverMail();
 
-  await retryMailAfterRecovery();
+  const attemptCounts = [];
+  for (let minute = 1; minute <= 7; minute += 1) {
+    await retryMailAfter(MINUTE_MS);
+    attemptCounts.push((await readStoredMail()).attemptCount);
+  }
 
-  expect(server.smtp.messages).toHaveLength(1);
+  expect(attemptCounts).toEqual([2, 2, 3, 3, 3, 3, 4]);
 });
 
-it('does not retry a recipient that the server rejected permanently', async () => {
-  server.smtp.setFault('unknown_recipient');
+it.each(['unknown_recipient', 'rejected_content'] as const)(
+  'ends as rejected with one logged error after the SMTP fault %s',
+  async fault => {
+    server.smtp.setFault(fault);
+    await queueAndDeliverMail();
+
+    await retryMailAfter(DAY_MS);
+
+    expect(await readStoredMail()).toMatchObject({
+      outcome: 'rejected',
+      attemptCount: 1,
+      message: null,
+    });
+    expect(loggedErrors).toEqual(['Mail mail-1 was rejected permanently']);
+  },
+);
+
+it('ends as expired with one logged error when it still fails after 3 days', async () => {
+  server.smtp.setFault('unavailable');
   await queueAndDeliverMail();
 
-  await retryMailAfterRecovery();
+  await retryMailAfter(3 * DAY_MS);
+  await retryMailAfter(DAY_MS);
 
-  expect(server.smtp.messages).toHaveLength(0);
+  expect(await readStoredMail()).toMatchObject({
+    outcome: 'expired',
+    message: null,
+  });
+  expect(loggedErrors).toEqual(['Mail mail-1 expired after 2 attempts']);
+});
+
+it('sends a pending mail stored by release 1.0.0', async () => {
+  await server.firestore.doc('outgoingMail/mail-1').set({
+    id: 'mail-1',
+    userId: 'rider',
+    message: {
+      to: 'rider@example.com',
+      subject: 'Subject',
+      heading: 'Heading',
+      paragraphs: [],
+    },
+    attachedPhotoUrl: null,
+    problemReportId: null,
+    nextAttemptAt: 0,
+    deleteAt: null,
+  });
+
+  await retryPendingMail(server.dependencies);
+
+  expect(server.smtp.messages).toHaveLength(1);
 });
 
 it('escapes markup in the HTML part', async () => {

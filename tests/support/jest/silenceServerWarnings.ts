@@ -2,5 +2,5 @@
 jest.mock('firebase-functions/logger', () => ({
   debug: jest.fn(),
   warn: jest.fn(),
-  error: console.error,
+  error: (...args: unknown[]) => console.error(...args),
 }));

@@ -6,7 +6,12 @@ import type {ReceivedMail} from './inbox';
 import {testAddresses} from './testAddresses';
 
 /** With `lost_reply` the message is delivered and the client still gets an error. */
-type SmtpFault = 'unavailable' | 'unknown_recipient' | 'lost_reply';
+type SmtpFault =
+  | 'unavailable'
+  | 'invalid_login'
+  | 'unknown_recipient'
+  | 'rejected_content'
+  | 'lost_reply';
 
 export async function startSmtpServer() {
   const messages: ParsedMail[] = [];
@@ -23,14 +28,24 @@ export async function startSmtpServer() {
       faultsBySessionId.set(session.id, fault);
       reply(fault === 'unavailable' ? createSmtpError(421) : null);
     },
-    onAuth: ({username}, _session, reply) => reply(null, {user: username}),
+    onAuth({username}, session, reply) {
+      const fault = faultsBySessionId.get(session.id);
+      reply(fault === 'invalid_login' ? createSmtpError(535) : null, {
+        user: username,
+      });
+    },
     onRcptTo(_address, session, reply) {
       const fault = faultsBySessionId.get(session.id);
       reply(fault === 'unknown_recipient' ? createSmtpError(550) : null);
     },
     async onData(stream, session, reply) {
-      messages.push(await simpleParser(stream));
+      const message = await simpleParser(stream);
       const fault = faultsBySessionId.get(session.id);
+      if (fault === 'rejected_content') {
+        reply(createSmtpError(554));
+        return;
+      }
+      messages.push(message);
       reply(fault === 'lost_reply' ? createSmtpError(451) : null);
     },
   });
