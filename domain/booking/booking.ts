@@ -105,6 +105,11 @@ export function isBookingMember(booking: Booking, userId: string): boolean {
   );
 }
 
+/** Members never outnumber the bikes, so only a former member's ride can exceed `quantity`. */
+export function hasFormerMembers({leftAtByUserId = {}}: Booking): boolean {
+  return Object.keys(leftAtByUserId).length > 0;
+}
+
 /** The organizer takes one of the bikes. */
 export function getMaxInviteCount({quantity}: {quantity: number}): number {
   return quantity - 1;

@@ -3,6 +3,7 @@ import {
   formatCount,
   formatInstant,
 } from '../localization/format';
+import {moment} from '../moment';
 import type {Booking, BookingTerms} from '../schemas/booking';
 import type {ReceiptLine} from '../schemas/receipt';
 
@@ -33,6 +34,41 @@ export function formatWindowEnd({
   return kind === 'half_day'
     ? formatInstant(windowEnd, 'dayTime', timezone)
     : `the end of ${formatInstant(windowEnd - 1, 'day', timezone)}`;
+}
+
+/**
+ * An exclusive deadline in `timezone`: "17:00 today", "midnight tonight", "Sat 17:00" or
+ * "midnight on Saturday night", and with its date from a week ahead.
+ */
+export function formatDeadline(
+  deadlineMs: number,
+  timezone: string,
+  nowMs: number,
+): string {
+  // Midnight belongs to the day that it ends.
+  const lastInstantMs = deadlineMs - 1;
+  const dayOffset = moment
+    .tz(lastInstantMs, timezone)
+    .startOf('day')
+    .diff(moment.tz(nowMs, timezone).startOf('day'), 'days');
+  const time = formatInstant(deadlineMs, 'time', timezone);
+  const isMidnight = !moment
+    .tz(lastInstantMs, timezone)
+    .isSame(deadlineMs, 'day');
+  if (dayOffset === 0) {
+    return isMidnight ? 'midnight tonight' : `${time} today`;
+  }
+  if (dayOffset === 1) {
+    return isMidnight ? 'midnight tomorrow night' : `${time} tomorrow`;
+  }
+  if (dayOffset > 1 && dayOffset < 7) {
+    return isMidnight
+      ? `midnight on ${moment.tz(lastInstantMs, timezone).format('dddd')} night`
+      : formatInstant(deadlineMs, 'weekdayTime', timezone);
+  }
+  return isMidnight
+    ? `the end of ${formatInstant(lastInstantMs, 'day', timezone)}`
+    : formatInstant(deadlineMs, 'dayTime', timezone);
 }
 
 /** "Half day", "Full day" or "3 days". */

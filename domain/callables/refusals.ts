@@ -14,6 +14,7 @@ export type CommonRefusalReason =
   | 'unauthenticated'
   | 'invalid_input'
   | 'rate_limited'
+  | 'server_busy'
   | 'account_not_found'
   | 'fleet_not_found';
 

@@ -75,11 +75,19 @@ export const bookingSchema = bookingTermsSchema.extend({
   /** Set when a declined prepayment cancelled the booking, which no invitee can read. */
   declineReason: defaultToNull(z.string()),
   isPaid: z.boolean(),
+  /** Absent while unpaid. A paid booking without it was paid at `createdAt`. */
+  paidAt: instantSchema.optional(),
   /** The organizer, and each invitee with an account who has not declined. */
   riderUserIds: z.array(idSchema),
   /** The subset of `riderUserIds` that has not answered the invite. */
   pendingUserIds: z.array(idSchema),
+  /** When each invitee last accepted. A member without an entry joined at `createdAt`. */
+  acceptedAtByUserId: z.record(idSchema, instantSchema).optional(),
+  /** When each former member declined or was removed, if that was inside the window. */
+  leftAtByUserId: z.record(idSchema, instantSchema).optional(),
+  /** The open rides that started under this booking. */
   openRideIds: z.array(idSchema),
+  /** Includes covered rides that did not start under this booking. */
   endedRideCount: z.number().int().nonnegative(),
   /** True once a lock refused to open or could not be reached. A cancelled unlock does not count. */
   hasFailedUnlock: z.boolean(),
@@ -89,9 +97,6 @@ export const bookingSchema = bookingTermsSchema.extend({
 });
 export type Booking = z.infer<typeof bookingSchema>;
 export type BookingState = Booking['state'];
-
-/** What a ride copies from its booking at the start. */
-export type BookedRideTerms = Pick<Booking, 'organizerId' | 'windowEnd'>;
 
 /** `bookings/{bookingId}/riders/{inviteId}` */
 export const bookingRiderSchema = z.object({

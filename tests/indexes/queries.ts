@@ -18,6 +18,7 @@ export const QUERIES_BY_FILE: Record<string, string[][]> = {
     ['bikes', 'type ==', 'status in', 'reservedUntil <='],
   ],
   'functions/src/bookings/claimInvites.ts': [['group:riders', 'email ==', 'userId ==', 'windowEnd >']],
+  'functions/src/bookings/coverage.ts': [['rides', 'bookingId ==']],
   'functions/src/bookings/eraseBookings.ts': [
     ['bookings', 'organizerId =='],
     ['group:riders', 'userId =='],
@@ -26,6 +27,7 @@ export const QUERIES_BY_FILE: Record<string, string[][]> = {
   'functions/src/bookings/insertBooking.ts': [['bookings', 'organizerId ==', 'isPaid ==', 'state in', 'windowEnd >']],
   'functions/src/bookings/roster.ts': [['riders', 'inviteState !=']],
   'functions/src/data/bookings.ts': [
+    ['bookings', 'riderUserIds array-contains', 'fleetId ==', 'bikeType ==', 'state in', 'windowEnd >'],
     ['bookings', 'organizerId ==', 'state in'],
   ],
   'functions/src/data/payments.ts': [

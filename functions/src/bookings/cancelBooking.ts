@@ -6,7 +6,7 @@ import type {CallableInput} from '../../../domain/callables';
 import type {Booking} from '../../../domain/schemas/booking';
 import type {Dependencies} from '../core/dependencies';
 import {createRequestError} from '../core/requestError';
-import {runTransaction, type Transaction} from '../core/transaction';
+import {runTransaction} from '../core/transaction';
 import {loadOrganizedBooking} from '../data/bookings';
 import {
   createCancellationNotification,
@@ -34,7 +34,7 @@ export function cancelBooking(
     if (booking.state === 'cancelled') {
       return;
     }
-    await assertCancellable(transaction, dependencies, booking);
+    await assertCancellable(dependencies, booking);
     const {riders} = await loadRoster(transaction, firestore, booking);
     const areInvitesValid = !getInviteBlocker(booking, getCurrentTimeMs());
     const invitees = await loadInvitees(
@@ -56,14 +56,13 @@ export function cancelBooking(
 }
 
 async function assertCancellable(
-  transaction: Transaction,
   dependencies: Dependencies,
   booking: Booking,
 ): Promise<void> {
   const rule = getCancellationRule(booking, dependencies.getCurrentTimeMs());
   const isCancellable =
     rule === 'if_no_bike_available'
-      ? (await countAvailableBikes(dependencies, booking, 1, transaction)) === 0
+      ? (await countAvailableBikes(dependencies, booking, 1)) === 0
       : rule === 'allowed';
   if (!isCancellable) {
     throw createRequestError(

@@ -1,4 +1,5 @@
 import {
+  type DocumentSnapshot,
   FieldValue,
   type Firestore,
   type Query,
@@ -19,6 +20,7 @@ import type {Bike, BikeStatus} from '../../../domain/schemas/fleet';
 import {DAY_MS} from '../../../domain/time';
 import type {Dependencies} from '../core/dependencies';
 import {getTypedCollection} from '../core/firestore';
+import {createRequestError} from '../core/requestError';
 import type {Transaction} from '../core/transaction';
 import {getBikesRef} from '../data/fleets';
 
@@ -41,11 +43,12 @@ const bookedWeekSchema = z.object({
   /** TTL field. */
   deleteAt: z.custom<Timestamp>(),
 });
+type BookedWeek = z.infer<typeof bookedWeekSchema>;
 
 type BikePool = Pick<Booking, 'fleetId' | 'bikeType'>;
 type PoolWindow = BikePool & BookingWindow;
 
-/** Needs no read, so it fits the write phase of any transaction. */
+/** Reads nothing, so concurrent adjustments do not conflict. */
 export function adjustBookedCapacity(
   transaction: Transaction,
   firestore: Firestore,
@@ -71,64 +74,62 @@ export function adjustBookedCapacity(
 export async function countBookableBikes(
   dependencies: Dependencies,
   poolWindow: PoolWindow,
-  transaction?: Transaction,
 ): Promise<number> {
-  const {firestore, getCurrentTimeMs} = dependencies;
-  const nowMs = getCurrentTimeMs();
-  const remainingWindow = {
-    ...poolWindow,
-    windowStart: Math.max(poolWindow.windowStart, nowMs),
-  };
-  const bookedQuantity = getPeakBookedQuantity(
-    await loadBookedWindows(firestore, remainingWindow, transaction),
-    remainingWindow,
-  );
-  // Outside the transaction, which would otherwise lock these bikes against every ride.
-  const serviceableCount = await countBikes(
-    getBikesQuery(firestore, poolWindow, SERVICEABLE_STATUSES),
-    bookedQuantity + MAX_BOOKING_QUANTITY,
-  );
-  const unbookedCount = Math.max(0, serviceableCount - bookedQuantity);
-  if (poolWindow.windowStart > nowMs + BIKE_HOLD_LEAD_MS) {
-    return unbookedCount;
-  }
-
-  // So close to the window, a bike that is in use may not be back in time.
-  const neededCount = await countNeededBikes(
-    dependencies,
-    poolWindow,
-    nowMs,
-    transaction,
-  );
-  const availableCount = await countAvailableBikes(
-    dependencies,
-    poolWindow,
-    neededCount + MAX_BOOKING_QUANTITY,
-  );
-  return Math.min(unbookedCount, Math.max(0, availableCount - neededCount));
+  return (await loadCapacity(dependencies, poolWindow)).remainingCount;
 }
 
-/** The bikes booked from now until the lead time after `latestStartMs` that no booked ride has taken yet. */
-export async function countNeededBikes(
-  {firestore, getCurrentTimeMs}: Dependencies,
-  pool: BikePool,
-  latestStartMs: number,
-  transaction?: Transaction,
-): Promise<number> {
-  const holdWindow = {
-    ...pool,
-    windowStart: getCurrentTimeMs(),
-    // windowEnd is exclusive, and a window exactly one lead time away counts.
-    windowEnd: latestStartMs + BIKE_HOLD_LEAD_MS + 1,
-  };
-  const windows = await loadBookedWindows(firestore, holdWindow, transaction);
-  return getPeakBookedQuantity(
-    windows.map(totals => ({
-      ...totals,
-      quantity: totals.quantity - totals.openRideCount,
-    })),
-    holdWindow,
-  );
+/**
+ * Adds `booking` to the totals, or throws `booking_capacity_exceeded`. The commit fails
+ * if a week's totals have changed since they were read; see `retryOnConflict`.
+ */
+export async function reserveCapacity(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  booking: Booking,
+): Promise<void> {
+  const {remainingCount, weeks} = await loadCapacity(dependencies, booking);
+  if (booking.quantity > remainingCount) {
+    throw createRequestError(
+      'booking_capacity_exceeded',
+      `Quantity ${booking.quantity} exceeds the ${remainingCount} bikes that remain`,
+      {remainingCount},
+    );
+  }
+  // These writes carry the preconditions, which a merge cannot. The merge then sets deleteAt.
+  const deleteAt = Timestamp.fromMillis(booking.windowEnd);
+  for (const {ref, updateTime} of weeks) {
+    if (updateTime) {
+      transaction.update(ref, {deleteAt}, {lastUpdateTime: updateTime});
+    } else {
+      transaction.create(ref, {windows: {}, deleteAt});
+    }
+  }
+  adjustBookedCapacity(transaction, dependencies.firestore, booking, {
+    quantityDelta: booking.quantity,
+  });
+}
+
+/**
+ * Throws `bike_needed_for_booking` when taking `bike` by `latestStartMs` would leave too
+ * few for bookings. It locks nothing, so simultaneous starts can each pass it.
+ */
+export async function assertBikeNotNeededByBookings(
+  dependencies: Dependencies,
+  bike: Pick<Bike, 'fleetId' | 'type'>,
+  latestStartMs = dependencies.getCurrentTimeMs(),
+): Promise<void> {
+  const pool = {fleetId: bike.fleetId, bikeType: bike.type};
+  const neededCount = await countNeededBikes(dependencies, pool, latestStartMs);
+  if (
+    neededCount > 0 &&
+    (await countAvailableBikes(dependencies, pool, neededCount + 1)) <=
+      neededCount
+  ) {
+    throw createRequestError(
+      'bike_needed_for_booking',
+      `Bookings need every available bike of type ${bike.type} in fleet ${bike.fleetId}`,
+    );
+  }
 }
 
 /** Includes each bike whose reservation has expired. */
@@ -136,46 +137,97 @@ export async function countAvailableBikes(
   {firestore, getCurrentTimeMs}: Dependencies,
   pool: BikePool,
   maxCount: number,
-  transaction?: Transaction,
 ): Promise<number> {
-  const availableCount = await countBikes(
-    getBikesQuery(firestore, pool, ['available']),
-    maxCount,
-    transaction,
-  );
-  if (availableCount === maxCount) {
-    return availableCount;
-  }
   const reservedBikes = getBikesQuery(firestore, pool, ['reserved']);
-  const expiredCount = await countBikes(
-    reservedBikes.where('reservedUntil', '<=', getCurrentTimeMs()),
-    maxCount - availableCount,
-    transaction,
-  );
-  return availableCount + expiredCount;
+  const [availableCount, expiredCount] = await Promise.all([
+    countBikes(getBikesQuery(firestore, pool, ['available']), maxCount),
+    countBikes(
+      reservedBikes.where('reservedUntil', '<=', getCurrentTimeMs()),
+      maxCount,
+    ),
+  ]);
+  return Math.min(maxCount, availableCount + expiredCount);
 }
 
-/** Stops at `maxCount`, which bounds the cost and the bikes that `transaction` locks. */
-async function countBikes(
-  bikes: Query<Bike, Bike>,
-  maxCount: number,
-  transaction?: Transaction,
-): Promise<number> {
-  const countQuery = bikes.limit(maxCount).count();
-  return (await (transaction?.get(countQuery) ?? countQuery.get())).data()
-    .count;
-}
-
-async function loadBookedWindows(
-  firestore: Firestore,
+async function loadCapacity(
+  dependencies: Dependencies,
   poolWindow: PoolWindow,
-  transaction?: Transaction,
 ) {
-  const weeks = await Promise.all(
-    getWeekIndexes(poolWindow)
-      .map(weekIndex => getBookedWeekRef(firestore, poolWindow, weekIndex))
-      .map(weekRef => transaction?.get(weekRef) ?? weekRef.get()),
+  const {firestore, getCurrentTimeMs} = dependencies;
+  const nowMs = getCurrentTimeMs();
+  const remainingWindow = {
+    ...poolWindow,
+    windowStart: Math.max(poolWindow.windowStart, nowMs),
+  };
+  // Within the lead time, a bike that is in use may not be returned by windowStart.
+  const isImminent = poolWindow.windowStart <= nowMs + BIKE_HOLD_LEAD_MS;
+  const [weeks, neededCount] = await Promise.all([
+    loadBookedWeeks(firestore, remainingWindow),
+    isImminent ? countNeededBikes(dependencies, poolWindow, nowMs) : 0,
+  ]);
+  const bookedQuantity = getPeakBookedQuantity(
+    getBookedWindows(weeks),
+    remainingWindow,
   );
+  const [serviceableCount, availableCount] = await Promise.all([
+    countBikes(
+      getBikesQuery(firestore, poolWindow, SERVICEABLE_STATUSES),
+      bookedQuantity + MAX_BOOKING_QUANTITY,
+    ),
+    isImminent
+      ? countAvailableBikes(
+          dependencies,
+          poolWindow,
+          neededCount + MAX_BOOKING_QUANTITY,
+        )
+      : Infinity,
+  ]);
+  const remainingCount = Math.min(
+    serviceableCount - bookedQuantity,
+    availableCount - neededCount,
+  );
+  return {remainingCount: Math.max(0, remainingCount), weeks};
+}
+
+/** The bikes booked from now until the lead time after `latestStartMs` that no booked ride has taken yet. */
+async function countNeededBikes(
+  {firestore, getCurrentTimeMs}: Dependencies,
+  pool: BikePool,
+  latestStartMs: number,
+): Promise<number> {
+  const holdWindow = {
+    ...pool,
+    windowStart: getCurrentTimeMs(),
+    // windowEnd is exclusive, and a window exactly one lead time away counts.
+    windowEnd: latestStartMs + BIKE_HOLD_LEAD_MS + 1,
+  };
+  const weeks = await loadBookedWeeks(firestore, holdWindow);
+  return getPeakBookedQuantity(
+    getBookedWindows(weeks).map(totals => ({
+      ...totals,
+      quantity: totals.quantity - totals.openRideCount,
+    })),
+    holdWindow,
+  );
+}
+
+/** Stops at `maxCount`, which bounds the cost. In a transaction it would lock the bikes against every ride. */
+async function countBikes(
+  bikes: Query<unknown>,
+  maxCount: number,
+): Promise<number> {
+  return (await bikes.limit(maxCount).count().get()).data().count;
+}
+
+function loadBookedWeeks(firestore: Firestore, poolWindow: PoolWindow) {
+  return Promise.all(
+    getWeekIndexes(poolWindow).map(weekIndex =>
+      getBookedWeekRef(firestore, poolWindow, weekIndex).get(),
+    ),
+  );
+}
+
+function getBookedWindows(weeks: DocumentSnapshot<BookedWeek, BookedWeek>[]) {
   // A window that touches several weeks has the same entry in each.
   const windowsByKey = new Map(
     weeks.flatMap(week => Object.entries(week.data()?.windows ?? {})),

@@ -7,6 +7,7 @@ import {
 } from '../../../domain/schemas/booking';
 import type {Checkout} from '../../../domain/schemas/receipt';
 import type {User} from '../../../domain/schemas/user';
+import {retryOnConflict} from '../core/contention';
 import type {Dependencies} from '../core/dependencies';
 import {consumeRateLimit} from '../core/rateLimit';
 import {createRequestError} from '../core/requestError';
@@ -17,7 +18,7 @@ import {verifyDefaultPaymentMethod} from '../payments/paymentMethods';
 import {quoteCheckout} from '../payments/settlement';
 import {loadInvitees, queueFirstInvites} from './bookingNotifications';
 import {settleBooking} from './bookingSettlement';
-import {adjustBookedCapacity, countBookableBikes} from './capacity';
+import {reserveCapacity} from './capacity';
 import {createRiderDocument} from './findInvitee';
 import {loadBookingOffer} from './loadBookingOffer';
 import {getRiderIdFields} from './roster';
@@ -48,45 +49,44 @@ export async function insertBooking(
   );
   const bookingRef = getBookingRef(firestore, bookingId);
 
-  await runTransaction(firestore, async transaction => {
-    if ((await transaction.get(bookingRef)).exists) {
-      return;
-    }
-    await assertCapacity(transaction, dependencies, booking);
-    await assertBelowUnpaidLimit(transaction, dependencies, booking);
-    const checkout =
-      booking.payMode === 'prepaid'
-        ? await settleBooking(transaction, dependencies, booking)
-        : await quoteCheckout(dependencies, userId, {
-            subtotalCents: booking.priceCents,
-            operator: booking.operator,
-          });
-    assertCheckoutIsPayable(checkout, organizer, request);
-    await consumeRateLimit(
-      transaction,
-      dependencies,
-      'emails',
-      userId,
-      riders.length,
-    );
+  await retryOnConflict(() =>
+    runTransaction(firestore, async transaction => {
+      if ((await transaction.get(bookingRef)).exists) {
+        return;
+      }
+      await reserveCapacity(transaction, dependencies, booking);
+      await assertBelowUnpaidLimit(transaction, dependencies, booking);
+      const checkout =
+        booking.payMode === 'prepaid'
+          ? await settleBooking(transaction, dependencies, booking)
+          : await quoteCheckout(dependencies, userId, {
+              subtotalCents: booking.priceCents,
+              operator: booking.operator,
+            });
+      assertCheckoutIsPayable(checkout, organizer, request);
+      await consumeRateLimit(
+        transaction,
+        dependencies,
+        'emails',
+        userId,
+        riders.length,
+      );
 
-    if (booking.payMode === 'prepaid') {
-      transaction.create(bookingRef, booking);
-    } else {
-      const invitees = await loadInvitees(firestore, riders);
-      queueFirstInvites(transaction, dependencies, booking, invitees);
-      transaction.create(bookingRef, {
-        ...booking,
-        ...getRiderIdFields(userId, riders),
-      });
-    }
-    for (const rider of riders) {
-      transaction.create(getRiderRef(firestore, rider.id), rider);
-    }
-    adjustBookedCapacity(transaction, firestore, booking, {
-      quantityDelta: booking.quantity,
-    });
-  });
+      if (booking.payMode === 'prepaid') {
+        transaction.create(bookingRef, booking);
+      } else {
+        const invitees = await loadInvitees(firestore, riders);
+        queueFirstInvites(transaction, dependencies, booking, invitees);
+        transaction.create(bookingRef, {
+          ...booking,
+          ...getRiderIdFields(userId, riders),
+        });
+      }
+      for (const rider of riders) {
+        transaction.create(getRiderRef(firestore, rider.id), rider);
+      }
+    }),
+  );
 }
 
 async function assertCanPay(
@@ -102,25 +102,6 @@ async function assertCanPay(
   }
   if (payMode === 'at_unlock') {
     await verifyDefaultPaymentMethod(dependencies, organizer);
-  }
-}
-
-async function assertCapacity(
-  transaction: Transaction,
-  dependencies: Dependencies,
-  booking: Booking,
-): Promise<void> {
-  const remainingCount = await countBookableBikes(
-    dependencies,
-    booking,
-    transaction,
-  );
-  if (booking.quantity > remainingCount) {
-    throw createRequestError(
-      'booking_capacity_exceeded',
-      `Quantity ${booking.quantity} exceeds the ${remainingCount} bikes that remain`,
-      {remainingCount},
-    );
   }
 }
 

@@ -9,6 +9,8 @@ import {deriveDocumentId, getTypedCollection} from '../core/firestore';
 import {createRequestError} from '../core/requestError';
 import type {Transaction} from '../core/transaction';
 
+const MAX_RIDER_BOOKING_COUNT = 50;
+
 export function getBookingsRef(firestore: Firestore) {
   return getTypedCollection(firestore, 'bookings', bookingSchema);
 }
@@ -38,36 +40,45 @@ export function getRiderRef(firestore: Firestore, inviteId: string) {
   return getRidersRef(firestore, getInviteBookingId(inviteId)).doc(inviteId);
 }
 
-/** A booking for which `isAuthorized` is false gets the same refusal as a missing one. */
-export async function loadAuthorizedBooking(
-  transaction: Transaction,
+/** The bookings of one fleet and type that list `userId` and end after `instantMs`, by `windowEnd`. */
+export function getRiderBookingsQuery(
   firestore: Firestore,
-  bookingId: string,
-  isAuthorized: (booking: Booking) => boolean,
-): Promise<Booking> {
-  const bookingRef = getBookingRef(firestore, bookingId);
-  const booking = (await transaction.get(bookingRef)).data();
-  if (!booking || !isAuthorized(booking)) {
-    throw createRequestError(
-      'booking_not_found',
-      `No booking ${bookingId} for the caller`,
-    );
-  }
-  return booking;
+  {
+    userId,
+    fleetId,
+    bikeType,
+  }: Pick<Booking, 'fleetId' | 'bikeType'> & {userId: string},
+  instantMs: number,
+) {
+  return getBookingsRef(firestore)
+    .where('riderUserIds', 'array-contains', userId)
+    .where('fleetId', '==', fleetId)
+    .where('bikeType', '==', bikeType)
+    .where('state', 'in', ['confirmed', 'active', 'completed'])
+    .where('windowEnd', '>', instantMs)
+    .limit(MAX_RIDER_BOOKING_COUNT);
 }
 
-export function loadOrganizedBooking(
+/** Also the refusal for a booking that exists but is not the caller's. */
+export function createBookingNotFoundError(bookingId: string) {
+  return createRequestError(
+    'booking_not_found',
+    `No booking ${bookingId} for the caller`,
+  );
+}
+
+export async function loadOrganizedBooking(
   transaction: Transaction,
   firestore: Firestore,
   userId: string,
   bookingId: string,
 ): Promise<Booking> {
-  return loadAuthorizedBooking(
-    transaction,
-    firestore,
-    bookingId,
-    booking => booking.organizerId === userId,
-  );
+  const bookingRef = getBookingRef(firestore, bookingId);
+  const booking = (await transaction.get(bookingRef)).data();
+  if (booking?.organizerId !== userId) {
+    throw createBookingNotFoundError(bookingId);
+  }
+  return booking;
 }
 
 /** True while `userId` organizes a booking that can still charge or refund them. */

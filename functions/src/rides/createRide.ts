@@ -1,17 +1,15 @@
 import type {CallableInput} from '../../../domain/callables';
 import {isBikeHeldBy} from '../../../domain/ride/reservation';
 import {createRideDocument} from '../../../domain/ride/rideDocument';
-import type {Bike} from '../../../domain/schemas/fleet';
-import type {Reservation} from '../../../domain/schemas/reservation';
 import type {Ride} from '../../../domain/schemas/ride';
 import {
-  assertBikeNotNeededByBookings,
+  findStartBooking,
+  payForBookedStart,
   recordBookedStart,
-} from '../bookings/bookingRides';
-import {payForBookedStart} from '../bookings/payForBookedStart';
+} from '../bookings/bookedStart';
+import {assertBikeNotNeededByBookings} from '../bookings/capacity';
 import type {Dependencies} from '../core/dependencies';
 import {createRequestError} from '../core/requestError';
-import type {Transaction} from '../core/transaction';
 import {getPhotoRef} from '../data/photos';
 import {getOpenRideRef, getRideRef} from '../data/rides';
 import {verifyDefaultPaymentMethod} from '../payments/paymentMethods';
@@ -27,12 +25,6 @@ import {
   loadStartContext,
 } from './startEligibility';
 
-interface RideStart {
-  ride: Ride;
-  bike: Bike;
-  activeReservation: Reservation | null;
-}
-
 /** Resolves with null when another request claimed the bike or the rider first. */
 export async function createRide(
   dependencies: Dependencies,
@@ -46,7 +38,11 @@ export async function createRide(
     await loadStartContext(firestore, userId, input);
   const {fleet, bike} = documents;
 
-  const isBooked = bookingId !== null;
+  const startBooking = await findStartBooking(dependencies, userId, {
+    bookingId,
+    bike,
+  });
+  const isBooked = startBooking !== null;
   const conditions = {
     user,
     fleet,
@@ -62,9 +58,10 @@ export async function createRide(
       `Fleet ${fleet.id} requires a startPhotoId`,
     );
   }
-  if (isBooked) {
-    await payForBookedStart(dependencies, userId, {bookingId, bike});
-  } else {
+  const paidBooking =
+    startBooking &&
+    (await payForBookedStart(dependencies, userId, startBooking));
+  if (!isBooked) {
     await verifyDefaultPaymentMethod(dependencies, user);
   }
 
@@ -83,15 +80,25 @@ export async function createRide(
       loadReservationHold(transaction, dependencies, userId),
       assertCanStillStart(transaction, firestore, conditions),
     ]);
-    const ride = await applyBookings(transaction, dependencies, {
-      ride: {
-        ...onDemandRide,
-        bookingId,
-        faultWaiver: isWaiverOffered ? 'offered' : null,
-      },
-      bike,
-      activeReservation: hold?.isActive ? hold.reservation : null,
-    });
+    const ride: Ride = {
+      ...onDemandRide,
+      ...(paidBooking && {
+        bookingId: paidBooking.booking.id,
+        payerUserId: paidBooking.booking.organizerId,
+        bookingWindowEnd: paidBooking.booking.windowEnd,
+      }),
+      faultWaiver: isWaiverOffered ? 'offered' : null,
+    };
+    // Same `fleetId` and `type`: the available count is unchanged.
+    const isExchange =
+      hold?.isActive &&
+      hold.reservation.fleetId === bike.fleetId &&
+      hold.reservation.bikeType === bike.type;
+    if (paidBooking) {
+      recordBookedStart(transaction, dependencies, paidBooking, rideId);
+    } else if (!isExchange) {
+      await assertBikeNotNeededByBookings(dependencies, bike);
+    }
     if (hold) {
       releaseReservation(transaction, firestore, hold, bike);
     }
@@ -99,35 +106,4 @@ export async function createRide(
     transaction.create(getRideRef(firestore, rideId), ride);
     return ride;
   });
-}
-
-/** Adds a booked ride to its booking, or checks that no booking needs `bike`. */
-async function applyBookings(
-  transaction: Transaction,
-  dependencies: Dependencies,
-  {ride, bike, activeReservation}: RideStart,
-): Promise<Ride> {
-  const {userId, bookingId} = ride;
-  if (bookingId === null) {
-    // Same `fleetId` and `type`: the available count is unchanged.
-    const isExchange =
-      activeReservation?.fleetId === bike.fleetId &&
-      activeReservation.bikeType === bike.type;
-    if (!isExchange) {
-      await assertBikeNotNeededByBookings(transaction, dependencies, bike);
-    }
-    return ride;
-  }
-  const terms = await recordBookedStart(
-    transaction,
-    dependencies,
-    userId,
-    {bookingId, bike},
-    ride.id,
-  );
-  return {
-    ...ride,
-    payerUserId: terms.organizerId,
-    bookingWindowEnd: terms.windowEnd,
-  };
 }

@@ -23,6 +23,7 @@ const MESSAGES: MessageTable<RequestFailure['reason']> = {
   invalid_input: 'Something you entered isn’t valid. Check it and try again.',
   rate_limited: ({retryAfterSeconds = 60}) =>
     `Too many tries. Try again in ${formatDelay(retryAfterSeconds)}.`,
+  server_busy: 'Anyspoke is very busy. Try again in a moment.',
   account_not_found: 'This account no longer exists.',
   fleet_not_found: 'This fleet isn’t available to you.',
   ...accountMessages,

@@ -1,9 +1,5 @@
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import {StyleSheet, View} from 'react-native';
-import {
-  formatDistance,
-  formatInstant,
-} from '../../../domain/localization/format';
+import {formatDistance} from '../../../domain/localization/format';
 import {Button} from '../../components/controls/Button';
 import {Banner} from '../../components/feedback/Banner';
 import {spacing} from '../../constants/theme';
@@ -11,7 +7,7 @@ import {
   type BikeActionsInput,
   useBikeActions,
 } from '../../hooks/map/useBikeActions';
-import {ImminentBookingBanner} from '../bookings/ImminentBookingBanner';
+import {BikeBookingBanner} from '../bookings/BikeBookingBanner';
 
 interface BikeActionsProps extends BikeActionsInput {
   distanceMeters: number | null;
@@ -48,14 +44,7 @@ export function BikeActions({distanceMeters, ...input}: BikeActionsProps) {
   return (
     <>
       {blocker && <Banner tone="warning" {...blocker} />}
-      {!blocker && booking && (
-        <Banner
-          tone="success"
-          icon={CalendarCheck}
-          message={`Included in your booking until ${formatInstant(booking.windowEnd, 'dayTime', input.fleet.timezone)}`}
-        />
-      )}
-      {!blocker && !booking && <ImminentBookingBanner bike={input.bike} />}
+      {!blocker && <BikeBookingBanner bike={input.bike} />}
       {!blocker && reservationRefusal && (
         <Banner tone="error" {...reservationRefusal} />
       )}

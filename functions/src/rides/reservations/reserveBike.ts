@@ -6,7 +6,7 @@ import {
 import type {Bike} from '../../../../domain/schemas/fleet';
 import type {Reservation} from '../../../../domain/schemas/reservation';
 import {MINUTE_MS} from '../../../../domain/time';
-import {assertBikeNotNeededByBookings} from '../../bookings/bookingRides';
+import {assertBikeNotNeededByBookings} from '../../bookings/capacity';
 import type {Dependencies} from '../../core/dependencies';
 import {deriveDocumentId} from '../../core/firestore';
 import {consumeRateLimit} from '../../core/rateLimit';
@@ -96,12 +96,7 @@ async function insertReservation(
     );
   }
   await consumeRateLimit(transaction, dependencies, 'reservations', userId);
-  await assertBikeNotNeededByBookings(
-    transaction,
-    dependencies,
-    bike,
-    expiresAt,
-  );
+  await assertBikeNotNeededByBookings(dependencies, bike, expiresAt);
 
   if (previous) {
     releaseReservation(transaction, firestore, previous, bike);

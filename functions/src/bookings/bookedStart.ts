@@ -1,0 +1,211 @@
+import type {Timestamp} from 'firebase-admin/firestore';
+import {
+  getUnlockBlocker,
+  hasFormerMembers,
+  isBookingMember,
+} from '../../../domain/booking/booking';
+import type {Booking} from '../../../domain/schemas/booking';
+import type {Bike} from '../../../domain/schemas/fleet';
+import type {Dependencies} from '../core/dependencies';
+import {deriveDocumentId, loadRequiredDocument} from '../core/firestore';
+import {createRequestError} from '../core/requestError';
+import {runTransaction, type Transaction} from '../core/transaction';
+import {
+  createBookingNotFoundError,
+  getBookingRef,
+  getRiderBookingsQuery,
+} from '../data/bookings';
+import {getOutgoingMailRef} from '../data/mail';
+import {loadUser} from '../data/users';
+import {retryDeclinedPayment} from '../payments/chargePayment';
+import {
+  createDeclineNotification,
+  queueBookingNotification,
+} from './bookingNotifications';
+import {settleBooking} from './bookingSettlement';
+import {adjustBookedCapacity} from './capacity';
+import {countCoveredOpenRides} from './coverage';
+
+/** A booking that allowed a start in its version of `updateTime`. */
+export interface StartBooking {
+  booking: Booking;
+  updateTime: Timestamp | undefined;
+}
+
+interface StartRequest {
+  /** The booking that the rider chose. */
+  bookingId: string | null;
+  bike: Pick<Bike, 'fleetId' | 'type'>;
+}
+
+/** The booking that the rider chose, else a paid one, else null. Throws when the chosen one allows no start. */
+export async function findStartBooking(
+  dependencies: Dependencies,
+  userId: string,
+  {bookingId, bike}: StartRequest,
+): Promise<StartBooking | null> {
+  const {firestore, getCurrentTimeMs} = dependencies;
+  const pool = {fleetId: bike.fleetId, bikeType: bike.type};
+  if (bookingId !== null) {
+    return authorizeStart(dependencies, userId, {...pool, id: bookingId});
+  }
+  const {docs} = await getRiderBookingsQuery(
+    firestore,
+    {...pool, userId},
+    getCurrentTimeMs(),
+  ).get();
+  for (const document of docs) {
+    const booking = document.data();
+    if (
+      booking.isPaid &&
+      isBookingMember(booking, userId) &&
+      !(await findStartBlocker(dependencies, booking))
+    ) {
+      return {booking, updateTime: document.updateTime};
+    }
+  }
+  return null;
+}
+
+/**
+ * Charges the organizer if the booking is unpaid, and returns the paid booking.
+ * Concurrent starts share one settlement, whose id is the booking's.
+ */
+export async function payForBookedStart(
+  dependencies: Dependencies,
+  userId: string,
+  startBooking: StartBooking,
+): Promise<StartBooking> {
+  const {booking} = startBooking;
+  if (booking.isPaid) {
+    return startBooking;
+  }
+  await settleOpenBooking(dependencies, booking.id);
+
+  const outcome = await retryDeclinedPayment(dependencies, booking.id);
+  const message = `The payment of booking ${booking.id} is ${outcome.state}`;
+  switch (outcome.state) {
+    case 'paid':
+      await getBookingRef(dependencies.firestore, booking.id).update({
+        isPaid: true,
+        paidAt: dependencies.getCurrentTimeMs(),
+      });
+      return authorizeStart(dependencies, userId, booking);
+    case 'pending':
+      throw createRequestError('processor_timeout', message);
+    case 'cancelled':
+      throw createRequestError('booking_cancelled', message);
+    case 'declined':
+      await notifyOrganizer(dependencies, booking, outcome.declineReason);
+      throw createRequestError(
+        userId === booking.organizerId
+          ? 'card_declined'
+          : 'organizer_payment_failed',
+        message,
+        {declineReason: outcome.declineReason},
+      );
+  }
+}
+
+/** The commit fails if the booking has changed since `updateTime`; see `retryOnConflict`. */
+export function recordBookedStart(
+  transaction: Transaction,
+  {firestore}: Dependencies,
+  {booking, updateTime}: StartBooking,
+  rideId: string,
+): void {
+  transaction.update(
+    getBookingRef(firestore, booking.id),
+    {state: 'active', openRideIds: [...booking.openRideIds, rideId]},
+    {lastUpdateTime: updateTime},
+  );
+  adjustBookedCapacity(transaction, firestore, booking, {
+    openRideCountDelta: 1,
+  });
+}
+
+async function authorizeStart(
+  dependencies: Dependencies,
+  userId: string,
+  {id, fleetId, bikeType}: Pick<Booking, 'id' | 'fleetId' | 'bikeType'>,
+): Promise<StartBooking> {
+  const snapshot = await getBookingRef(dependencies.firestore, id).get();
+  const booking = snapshot.data();
+  if (!booking || !isBookingMember(booking, userId)) {
+    throw createBookingNotFoundError(id);
+  }
+  if (fleetId !== booking.fleetId || bikeType !== booking.bikeType) {
+    throw createRequestError(
+      'booking_bike_mismatch',
+      `Booking ${id} is for type ${booking.bikeType} in fleet ${booking.fleetId}`,
+    );
+  }
+  const blocker = await findStartBlocker(dependencies, booking);
+  if (blocker) {
+    throw createRequestError(blocker, `Booking ${id} allows no start`);
+  }
+  return {booking, updateTime: snapshot.updateTime};
+}
+
+async function findStartBlocker(dependencies: Dependencies, booking: Booking) {
+  const coveredRideCount = hasFormerMembers(booking)
+    ? await countCoveredOpenRides(dependencies, booking)
+    : 0;
+  return getUnlockBlocker(
+    {...booking, quantity: booking.quantity - coveredRideCount},
+    dependencies.getCurrentTimeMs(),
+  );
+}
+
+/** Locks the booking, so that a concurrent cancellation either precedes the settlement or reverses it. */
+function settleOpenBooking(
+  dependencies: Dependencies,
+  bookingId: string,
+): Promise<void> {
+  const {firestore} = dependencies;
+  return runTransaction(firestore, async transaction => {
+    const booking = await loadRequiredDocument(
+      getBookingRef(firestore, bookingId),
+      transaction,
+    );
+    if (booking.state === 'cancelled') {
+      throw createRequestError(
+        'booking_cancelled',
+        `Booking ${bookingId} is cancelled`,
+      );
+    }
+    await settleBooking(transaction, dependencies, booking);
+  });
+}
+
+/** Once for each payment method, however many riders try to unlock. */
+async function notifyOrganizer(
+  dependencies: Dependencies,
+  booking: Booking,
+  declineReason: string,
+): Promise<void> {
+  const {firestore} = dependencies;
+  const organizer = await loadUser(firestore, booking.organizerId);
+  const notificationId = deriveDocumentId(
+    'decline',
+    booking.id,
+    String(organizer.defaultPaymentMethodId),
+  );
+  const notification = createDeclineNotification(
+    notificationId,
+    booking,
+    organizer,
+    declineReason,
+  );
+  await runTransaction(firestore, async transaction => {
+    const mailRef = getOutgoingMailRef(firestore).doc(notificationId);
+    if (!(await transaction.get(mailRef)).exists) {
+      queueBookingNotification(
+        transaction,
+        dependencies,
+        booking,
+        notification,
+      );
+    }
+  });
+}

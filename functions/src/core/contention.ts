@@ -1,0 +1,46 @@
+import {delay, random} from 'es-toolkit';
+import {GrpcStatus} from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
+import {z} from 'zod';
+import {SECOND_MS} from '../../../domain/time';
+import {createRequestError} from './requestError';
+
+const RETRY_TIMEOUT_MS = 25 * SECOND_MS;
+const FIRST_BACKOFF_MS = 50;
+const MAX_BACKOFF_MS = SECOND_MS;
+
+const conflictErrorSchema = z.object({
+  code: z.literal([
+    GrpcStatus.ABORTED,
+    GrpcStatus.ALREADY_EXISTS,
+    GrpcStatus.FAILED_PRECONDITION,
+  ]),
+});
+
+/**
+ * Repeats `runAttempt`, with random backoff, while its commit conflicts with another
+ * request's. Throws `server_busy` after `RETRY_TIMEOUT_MS`.
+ *
+ * Transactions that read and write one document deadlock for seconds. A read outside the
+ * transaction and a write with a `lastUpdateTime` precondition fail at once instead.
+ */
+export async function retryOnConflict<Result>(
+  runAttempt: () => Promise<Result>,
+): Promise<Result> {
+  const deadlineMs = performance.now() + RETRY_TIMEOUT_MS;
+  for (let backoffMs = FIRST_BACKOFF_MS; ; backoffMs *= 2) {
+    try {
+      return await runAttempt();
+    } catch (error) {
+      if (!conflictErrorSchema.safeParse(error).success) {
+        throw error;
+      }
+      if (performance.now() > deadlineMs) {
+        const message = `Every commit conflicted for ${RETRY_TIMEOUT_MS} ms`;
+        logger.error(message, error);
+        throw createRequestError('server_busy', message);
+      }
+      await delay(random(Math.min(backoffMs, MAX_BACKOFF_MS)));
+    }
+  }
+}

@@ -1,0 +1,97 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import {calculateMaxBookingTotal} from '../../../domain/booking/booking';
+import {formatDeadline} from '../../../domain/booking/bookingFormat';
+import {formatInstant} from '../../../domain/localization/format';
+import type {Booking} from '../../../domain/schemas/booking';
+import type {Bike} from '../../../domain/schemas/fleet';
+import {Banner} from '../../components/feedback/Banner';
+import {useInviteResponse} from '../../hooks/bookings/useInviteResponse';
+import {
+  useBookingTime,
+  useImminentBooking,
+} from '../../hooks/bookings/useOpenBookings';
+import {useUnlockableBooking} from '../../hooks/bookings/useUnlockableBooking';
+import {useMoneyFormat, useUser} from '../../hooks/useUser';
+
+interface BikeBookingBannerProps {
+  bike: Bike;
+}
+
+interface BookingProps {
+  booking: Booking;
+}
+
+/** What the rider's bookings and invites mean for a start of `bike`. */
+export function BikeBookingBanner({bike}: BikeBookingBannerProps) {
+  const userId = useUser().id;
+  const nowMs = useBookingTime();
+  const pool = {fleetId: bike.fleetId, bikeType: bike.type};
+  const booking = useUnlockableBooking(pool);
+  const imminentBooking = useImminentBooking(pool, nowMs);
+
+  if (booking) {
+    return isChargedAtUnlock(booking, userId) ? (
+      <UnlockChargeNote booking={booking} />
+    ) : (
+      <Banner
+        tone="success"
+        icon={CalendarCheck}
+        message={`Included in your booking until ${formatDeadline(booking.windowEnd, booking.timezone, nowMs)}`}
+      />
+    );
+  }
+  if (!imminentBooking) {
+    return null;
+  }
+  if (imminentBooking.pendingUserIds.includes(userId)) {
+    return <InviteOffer booking={imminentBooking} />;
+  }
+  const {isPaid, windowStart, timezone} = imminentBooking;
+  const startTime = formatInstant(windowStart, 'time', timezone);
+  return (
+    <Banner
+      tone="warning"
+      message={
+        isPaid
+          ? `Your booking starts at ${startTime}. If you start now, you pay the usual rate until then.`
+          : `Your booking starts at ${startTime} and isn’t paid yet. If you start now, you pay for the whole ride.`
+      }
+    />
+  );
+}
+
+/** Renders nothing unless unlocking under `booking` charges the user. */
+export function UnlockChargeNote({booking}: BookingProps) {
+  const userId = useUser().id;
+  const formatCents = useMoneyFormat();
+
+  return (
+    isChargedAtUnlock(booking, userId) && (
+      <Banner
+        icon={CalendarCheck}
+        message={`Unlocking pays for your booking: ${formatCents(calculateMaxBookingTotal(booking))}, less your coupons and credit.`}
+      />
+    )
+  );
+}
+
+function InviteOffer({booking}: BookingProps) {
+  const {isReady, sendResponse} = useInviteResponse(booking.id);
+
+  return (
+    <Banner
+      tone="warning"
+      icon={CalendarCheck}
+      message={`${booking.organizerName} booked a bike for you. Accept first, or you pay for this ride.`}
+      action={
+        isReady
+          ? {label: 'Accept invite', onPress: () => sendResponse('accepted')}
+          : undefined
+      }
+    />
+  );
+}
+
+function isChargedAtUnlock(booking: Booking, userId: string): boolean {
+  return !booking.isPaid && booking.organizerId === userId;
+}
