@@ -4,15 +4,16 @@ import {usePermission} from './usePermission';
 import {useServices} from './useServices';
 
 /** The phone's latest fix; null without the location permission or before the first fix. */
-export function usePositionFix(): PositionFix | null {
+export function usePositionFix(isEnabled = true): PositionFix | null {
   const {location} = useServices();
-  const isPermitted = usePermission('location').status === 'granted';
+  const isWatching =
+    usePermission('location').status === 'granted' && isEnabled;
   const [fix, setFix] = useState<PositionFix | null>(null);
 
   useEffect(
-    () => (isPermitted ? location.watchPosition(setFix) : undefined),
-    [isPermitted, location],
+    () => (isWatching ? location.watchPosition(setFix) : undefined),
+    [isWatching, location],
   );
 
-  return isPermitted ? fix : null;
+  return isWatching ? fix : null;
 }

@@ -18,6 +18,8 @@ interface ListRowProps {
   badge?: BadgeProps | null;
   /** Replaces the chevron. A control here is reachable only if the row has no `onPress`. */
   trailing?: ReactNode;
+  /** Rendered below the subtitle. */
+  children?: ReactNode;
   onPress?(): void;
 }
 
@@ -30,6 +32,7 @@ export function ListRow({
   valueColor,
   badge,
   trailing,
+  children,
   onPress,
 }: ListRowProps) {
   const isLargeText = useIsLargeText();
@@ -54,6 +57,7 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {children}
         {badge && (
           <View style={styles.badge}>
             <Badge {...badge} />

@@ -17,7 +17,8 @@ import {parseDocuments, watchQuery} from './snapshots';
 const PAGE_SIZE = 20;
 
 /** The order value and the id of the last document of the previous page. */
-export type PageCursor = [orderValue: number, documentId: string] | null;
+export type PageCursor =
+  [orderValue: number | string, documentId: string] | null;
 
 export interface Page<Item> {
   items: Item[];
