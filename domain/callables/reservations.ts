@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {idSchema, instantSchema} from '../schemas/common';
+import {emptySchema, idSchema, instantSchema} from '../schemas/common';
 import {bikeKeySchema} from '../schemas/fleet';
 import {reservationSchema} from '../schemas/reservation';
 
@@ -14,6 +14,10 @@ export const reservationCallables = {
   cancelReservation: {
     input: z.object({reservationId: idSchema}),
     output: z.void(),
+  },
+  getServerTime: {
+    input: emptySchema,
+    output: z.object({serverTimeMs: instantSchema}),
   },
 };
 

@@ -1,5 +1,5 @@
 import type {HoursEntry} from '../schemas/fleet';
-import {getOpeningStatus} from './fleetHours';
+import {getClosingTime, getOpeningStatus} from './fleetHours';
 
 const [SUNDAY, MONDAY, FRIDAY, SATURDAY] = [0, 1, 5, 6] as const;
 const OPEN = {isOpen: true, nextOpenAt: null};
@@ -106,5 +106,46 @@ describe('daylight saving', () => {
     expect(getStatusAt('2027-03-28T01:00+01:00', hours)).toEqual(
       buildClosedStatus('2027-03-28T03:30+02:00'),
     );
+  });
+});
+
+describe('getClosingTime', () => {
+  function getClosingTimeOnMonday(hours: HoursEntry[]) {
+    return getClosingTime(
+      {hours, timezone: 'Europe/Berlin'},
+      Date.parse('2027-05-10T17:58+02:00'),
+    );
+  }
+
+  it('returns the end of the current entry', () => {
+    expect(
+      getClosingTimeOnMonday([
+        {weekday: MONDAY, open: '20:00', close: '22:00'},
+        {weekday: MONDAY, open: '07:00', close: '17:59'},
+      ]),
+    ).toBe(Date.parse('2027-05-10T17:59+02:00'));
+  });
+
+  it('joins adjacent entries', () => {
+    expect(
+      getClosingTimeOnMonday([
+        {weekday: MONDAY, open: '18:00', close: '02:00'},
+        {weekday: MONDAY, open: '07:00', close: '18:00'},
+      ]),
+    ).toBe(Date.parse('2027-05-11T02:00+02:00'));
+  });
+
+  it('returns null without entries', () => {
+    expect(getClosingTimeOnMonday([])).toBeNull();
+  });
+
+  it('returns null when the entries cover the whole week', () => {
+    const hours = [0, 1, 2, 3, 4, 5, 6].map(weekday => ({
+      weekday,
+      open: '00:00',
+      close: '24:00',
+    }));
+
+    expect(getClosingTimeOnMonday(hours)).toBeNull();
   });
 });

@@ -39,6 +39,7 @@ import {createLocationShare} from './rides/locationShares/createLocationShare';
 import {revokeLocationShare} from './rides/locationShares/revokeLocationShare';
 import {reconcileRides} from './rides/reconcileRides';
 import {cancelReservation} from './rides/reservations/cancelReservation';
+import {getServerTime} from './rides/reservations/reservations';
 import {reserveBike} from './rides/reservations/reserveBike';
 import {startRide} from './rides/startRide';
 import {submitRideEvent} from './rides/submitRideEvent';
@@ -77,6 +78,7 @@ export const callableHandlers: {[Name in CallableName]: CallableHandler<Name>} =
     getBookingQuote,
     getCardProcessorName,
     getRideSession,
+    getServerTime,
     inviteRider,
     payOutstandingBalance,
     removePaymentMethod,

@@ -1,9 +1,25 @@
 import {useCallback, useEffect, useState} from 'react';
+import {SECOND_MS} from '../../domain/time';
+import {useGetServerTimeMutation} from '../redux/api/reservationsApi';
+import {selectIsOnline} from '../redux/features/deviceSlice';
+import {
+  selectServerClockOffsetMs,
+  serverClockMeasured,
+} from '../redux/features/reservations/reservationSlice';
 import {useAppForeground} from './useAppForeground';
 import {useServices} from './useServices';
+import {useAppDispatch, useAppSelector} from './useStore';
+
+/** The age of `serverTimeMs` in a slower reply is unknown, as after a suspension of the app. */
+const MAX_MEASUREMENT_DURATION_MS = 15 * SECOND_MS;
+
+/** The estimate of the server's time in epoch milliseconds. The caller re-renders every `intervalMs`. */
+export function useCurrentTime(intervalMs: number): number {
+  return usePhoneTime(intervalMs) + useAppSelector(selectServerClockOffsetMs);
+}
 
 /** The phone's time in epoch milliseconds. The caller re-renders every `intervalMs`. */
-export function useCurrentTime(intervalMs: number): number {
+export function usePhoneTime(intervalMs: number): number {
   const {clock} = useServices();
   const [nowMs, setNowMs] = useState(() => clock.getCurrentTimeMs());
   const updateTime = useCallback(
@@ -19,4 +35,28 @@ export function useCurrentTime(intervalMs: number): number {
   useAppForeground(updateTime);
 
   return nowMs;
+}
+
+/** Measures `serverClockOffsetMs` at launch, on each reconnection and on each return to the foreground. */
+export function useServerClockSync(): void {
+  const dispatch = useAppDispatch();
+  const {clock} = useServices();
+  const isOnline = useAppSelector(selectIsOnline);
+  const [getServerTime] = useGetServerTimeMutation();
+
+  const measureOffset = useCallback(async () => {
+    const sentAt = clock.getCurrentTimeMs();
+    const {data} = await getServerTime({});
+    const receivedAt = clock.getCurrentTimeMs();
+    if (data && receivedAt - sentAt <= MAX_MEASUREMENT_DURATION_MS) {
+      dispatch(serverClockMeasured(data.serverTimeMs - receivedAt));
+    }
+  }, [clock, dispatch, getServerTime]);
+
+  useEffect(() => {
+    if (isOnline) {
+      measureOffset();
+    }
+  }, [isOnline, measureOffset]);
+  useAppForeground(measureOffset);
 }

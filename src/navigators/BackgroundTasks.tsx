@@ -9,6 +9,7 @@ import {useRideReminder} from '../hooks/ride/useRideReminder';
 import {useRideSync} from '../hooks/ride/useRideSync';
 import {useSharePositionUpdates} from '../hooks/ride/useSharePositionUpdates';
 import {useFeedbackSync} from '../hooks/support/useFeedbackSync';
+import {useServerClockSync} from '../hooks/useCurrentTime';
 
 /** Work that runs on every screen. A leaf, so that its updates re-render no screen. */
 export function BackgroundTasks() {
@@ -19,6 +20,7 @@ export function BackgroundTasks() {
   useRideReminder();
   useSharePositionUpdates();
   useReservationSync();
+  useServerClockSync();
   useBookingSync();
   useBookingReminders();
   useFeedbackSync();

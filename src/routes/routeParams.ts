@@ -4,9 +4,14 @@ import type {Position} from '../../domain/schemas/common';
 import type {BikeKey, BikeType} from '../../domain/schemas/fleet';
 import type {ScreenName} from './screenName';
 
+export interface SelectedBike extends BikeKey {
+  /** True when the camera has read the bike's QR code. */
+  isScanned?: boolean;
+}
+
 interface MapParams {
   /** Opens the Bike Sheet. */
-  bike?: BikeKey;
+  bike?: SelectedBike;
   /** Zooms in on this position. */
   center?: Position;
   /** Selects the fleet chip and the type filter. */

@@ -6,6 +6,7 @@ const rules = setUpRules();
 describe.each([
   'accountDeletions',
   'adjustments',
+  'bikeClaims',
   'cardRefunds',
   'coupons',
   'jobFailures',

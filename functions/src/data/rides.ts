@@ -1,14 +1,15 @@
 import {Filter, type Firestore} from 'firebase-admin/firestore';
 import {z} from 'zod';
 import {idSchema} from '../../../domain/schemas/common';
+import type {BikeKey} from '../../../domain/schemas/fleet';
 import {locationShareSchema} from '../../../domain/schemas/locationShare';
 import {reservationSchema} from '../../../domain/schemas/reservation';
 import {type Ride, rideSchema} from '../../../domain/schemas/ride';
-import {getTypedCollection} from '../core/firestore';
+import {deriveDocumentId, getTypedCollection} from '../core/firestore';
 import {createRequestError} from '../core/requestError';
 import type {Transaction} from '../core/transaction';
 
-const openRideSchema = z.object({rideId: idSchema});
+const ridePointerSchema = z.object({rideId: idSchema});
 
 export function getRidesRef(firestore: Firestore) {
   return getTypedCollection(firestore, 'rides', rideSchema);
@@ -20,7 +21,19 @@ export function getRideRef(firestore: Firestore, rideId: string) {
 
 /** Exists while the user has an open ride. Creating it is what limits a user to one. */
 export function getOpenRideRef(firestore: Firestore, userId: string) {
-  return getTypedCollection(firestore, 'openRides', openRideSchema).doc(userId);
+  return getTypedCollection(firestore, 'openRides', ridePointerSchema).doc(
+    userId,
+  );
+}
+
+/** Names the latest ride on a bike. It is outside `fleets/`, which operator tools write. */
+export function getBikeClaimRef(
+  firestore: Firestore,
+  {fleetId, bikeId}: BikeKey,
+) {
+  return getTypedCollection(firestore, 'bikeClaims', ridePointerSchema).doc(
+    deriveDocumentId(fleetId, bikeId),
+  );
 }
 
 /** Another user's ride gets the same refusal as a missing one. */

@@ -11,7 +11,7 @@ import {assertBikeNotNeededByBookings} from '../bookings/capacity';
 import type {Dependencies} from '../core/dependencies';
 import {createRequestError} from '../core/requestError';
 import {getPhotoRef} from '../data/photos';
-import {getOpenRideRef, getRideRef} from '../data/rides';
+import {getBikeClaimRef, getOpenRideRef, getRideRef} from '../data/rides';
 import {verifyDefaultPaymentMethod} from '../payments/paymentMethods';
 import {claimBike} from './claimBike';
 import {canOfferFaultWaiver} from './faultWaiverLimit';
@@ -103,6 +103,7 @@ export async function createRide(
       releaseReservation(transaction, firestore, hold, bike);
     }
     transaction.create(getOpenRideRef(firestore, userId), {rideId});
+    transaction.set(getBikeClaimRef(firestore, input), {rideId});
     transaction.create(getRideRef(firestore, rideId), ride);
     return ride;
   });

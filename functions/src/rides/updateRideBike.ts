@@ -5,8 +5,9 @@ import {isHoldingBike} from '../../../domain/ride/rideState';
 import type {Ride} from '../../../domain/schemas/ride';
 import type {Transaction} from '../core/transaction';
 import {getBikeRef} from '../data/fleets';
+import {isLatestRideOnBike} from './bikeClaims';
 
-/** Updates the bike to match `nextRide`. */
+/** Updates the bike to match `nextRide`, unless a newer ride has claimed it. */
 export async function updateRideBike(
   transaction: Transaction,
   firestore: Firestore,
@@ -18,20 +19,26 @@ export async function updateRideBike(
     return;
   }
   const bikeRef = getBikeRef(firestore, nextRide);
-  const bike = (await transaction.get(bikeRef)).data();
-  // An operator can remove a bike, or take it out of service, during a ride.
-  if (!bike) {
+  const [bike, isLatestRide] = await Promise.all([
+    transaction.get(bikeRef),
+    isLatestRideOnBike(transaction, firestore, nextRide),
+  ]);
+  // An operator can delete a bike during a ride.
+  if (!bike.exists || !isLatestRide) {
     return;
   }
+  // Unlike `data`, `get` does not parse the document, which an operator can have made invalid.
+  const storedStatus = bike.get('status');
   if (isHoldingBike(previousRide)) {
-    const status =
-      bike.status === 'maintenance' ? bike.status : bikeState.status;
-    transaction.update(bikeRef, {...bikeState, status});
+    transaction.update(bikeRef, {
+      ...bikeState,
+      status: storedStatus === 'maintenance' ? 'maintenance' : bikeState.status,
+    });
     return;
   }
-  // A position that is reported late locates the bike, unless its next ride has begun.
+  // A position that is reported after the release applies only to a bike without one.
   const {lat, lng, geohash} = bikeState;
-  if (bike.status === 'available' && bike.geohash === null) {
+  if (storedStatus === 'available' && !bike.get('geohash')) {
     transaction.update(bikeRef, {lat, lng, geohash});
   }
 }

@@ -16,10 +16,12 @@ interface SheetProps {
   /** Pinned below the scrolling content; with large text, it scrolls too. */
   footer?: ReactNode;
   backdropOpacity?: number;
+  maxHeight?: number;
   children?: ReactNode;
   onClose(): void;
   /** Called after the closing animation. iOS cannot present another modal or the camera before then. */
   onHidden?(): void;
+  onHeightChange?(height: number): void;
 }
 
 export function Sheet({
@@ -29,9 +31,11 @@ export function Sheet({
   leading,
   footer,
   backdropOpacity,
+  maxHeight,
   children,
   onClose,
   onHidden,
+  onHeightChange,
 }: SheetProps) {
   const insets = useSafeAreaInsets();
   const isLargeText = useIsLargeText();
@@ -43,7 +47,14 @@ export function Sheet({
       backdropOpacity={backdropOpacity}
       onClose={onClose}
       onHidden={onHidden}>
-      <View style={[styles.sheet, {paddingBottom: insets.bottom + spacing.md}]}>
+      <View
+        onLayout={({nativeEvent}) =>
+          onHeightChange?.(nativeEvent.layout.height)
+        }
+        style={[
+          styles.sheet,
+          {maxHeight, paddingBottom: insets.bottom + spacing.md},
+        ]}>
         <View style={styles.header}>
           {!isLargeText && leading}
           <View style={styles.titles}>

@@ -13,7 +13,7 @@ import {
   type RequestFailure,
 } from '../../redux/api/requestFailure';
 import {showFailureToast} from '../requestToasts';
-import {useCurrentTime} from '../useCurrentTime';
+import {usePhoneTime} from '../useCurrentTime';
 import {useRequestId} from '../useRequestId';
 import {useServices} from '../useServices';
 
@@ -31,7 +31,7 @@ export function useCodeEntry({
 }: CodeEntryOptions) {
   const {clock} = useServices();
   const {requestId} = useRequestId();
-  const nowMs = useCurrentTime(SECOND_MS);
+  const nowMs = usePhoneTime(SECOND_MS);
   const [sentAt, setSentAt] = useState(nowMs);
   const [code, setCode] = useState('');
   const [isVerifying, setIsVerifying] = useState(false);

@@ -4,10 +4,7 @@ import type {Reservation} from '../../../domain/schemas/reservation';
 import {HOUR_MS, SECOND_MS} from '../../../domain/time';
 import {convertToRequestFailure} from '../../redux/api/requestFailure';
 import {useCancelReservationMutation} from '../../redux/api/reservationsApi';
-import {
-  reservationDismissed,
-  selectServerClockOffsetMs,
-} from '../../redux/features/reservations/reservationSlice';
+import {reservationDismissed} from '../../redux/features/reservations/reservationSlice';
 import {ScreenName} from '../../routes/screenName';
 import {useBookingTime, useImminentBooking} from '../bookings/useOpenBookings';
 import {useUnlockableBooking} from '../bookings/useUnlockableBooking';
@@ -18,7 +15,7 @@ import {useStartBlocker} from '../map/useStartBlocker';
 import {showResultToast} from '../requestToasts';
 import {useAppNavigation, useTabNavigation} from '../useAppNavigation';
 import {useCurrentTime} from '../useCurrentTime';
-import {useAppDispatch, useAppSelector} from '../useStore';
+import {useAppDispatch} from '../useStore';
 
 const EXPIRY_BANNER_DURATION_MS = HOUR_MS;
 
@@ -34,8 +31,7 @@ export function useReservationCard(reservation: Reservation) {
   const {fleet} = useFleet(fleetId);
   const {value: bike, status: bikeStatus} = useBike(reservation);
   const {position, distanceMeters, isFarAway} = useBikeDistance(bike);
-  const nowMs =
-    useCurrentTime(SECOND_MS) + useAppSelector(selectServerClockOffsetMs);
+  const nowMs = useCurrentTime(SECOND_MS);
   const isBooked = booking !== null;
   const blocker = useStartBlocker({bike, fleet, isBooked, nowMs});
   // The stored copy of the bike can be older than the reservation.

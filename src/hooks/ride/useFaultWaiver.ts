@@ -10,7 +10,7 @@ import type {ProblemCategory} from '../../../domain/schemas/support';
 import {SECOND_MS} from '../../../domain/time';
 import {queueRideEvent} from '../../redux/features/ride/rideQueue';
 import {selectLockClockOffsetMs} from '../../redux/features/ride/selectors';
-import {useCurrentTime} from '../useCurrentTime';
+import {usePhoneTime} from '../useCurrentTime';
 import {useAppDispatch, useAppSelector} from '../useStore';
 
 export type FaultWaiverControls = ReturnType<typeof useFaultWaiver>;
@@ -18,7 +18,7 @@ export type FaultWaiverControls = ReturnType<typeof useFaultWaiver>;
 export function useFaultWaiver(ride: Ride, position: Position | null) {
   const dispatch = useAppDispatch();
   const lockTimeMs =
-    useCurrentTime(SECOND_MS) + useAppSelector(selectLockClockOffsetMs);
+    usePhoneTime(SECOND_MS) + useAppSelector(selectLockClockOffsetMs);
   const positions = [position];
   const canEndForFree = canEndWithFaultWaiver(ride, {
     lockTimeMs: lockTimeMs + COMMAND_LIFETIME_MS,

@@ -6,7 +6,7 @@ import {
 } from '../../../domain/geo/geofence';
 import {getUsablePosition} from '../../../domain/ride/rideEnd';
 import {SECOND_MS} from '../../../domain/time';
-import {useCurrentTime} from '../useCurrentTime';
+import {usePhoneTime} from '../useCurrentTime';
 import {usePositionFix} from '../usePositionFix';
 import {useRideGeometry} from './useRide';
 
@@ -18,7 +18,7 @@ export type ParkingStatus = ReturnType<typeof useParkingStatus>;
 export function useParkingStatus() {
   const geometry = useRideGeometry();
   const fix = usePositionFix();
-  const checkedAt = useCurrentTime(FIX_AGE_CHECK_INTERVAL_MS);
+  const checkedAt = usePhoneTime(FIX_AGE_CHECK_INTERVAL_MS);
   const position =
     fix && getUsablePosition(fix, Math.max(checkedAt, fix.measuredAt))
       ? fix

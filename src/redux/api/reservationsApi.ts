@@ -8,6 +8,7 @@ export const {
   useWatchReservationQuery,
   useReserveBikeMutation,
   useCancelReservationMutation,
+  useGetServerTimeMutation,
 } = baseApi.injectEndpoints({
   endpoints: build => ({
     watchReservation: build.query(
@@ -21,5 +22,6 @@ export const {
     cancelReservation: build.mutation(
       defineCallableEndpoint('cancelReservation'),
     ),
+    getServerTime: build.mutation(defineCallableEndpoint('getServerTime')),
   }),
 });

@@ -23,6 +23,7 @@ interface BikeSheetProps {
   isVisible: boolean;
   onClose(): void;
   onHidden(): void;
+  onHeightChange?(height: number): void;
 }
 
 export function BikeSheet({bikeKey, ...sheetProps}: BikeSheetProps) {

@@ -65,6 +65,7 @@ export function buildValidRequests(ids: DocumentIds = MISSING_IDS): {
     findBikeByCode: {code: '04217'},
     getBookingQuote: draft,
     getCardProcessorName: {},
+    getServerTime: {},
     getRideSession: {rideId: ids.openRideId},
     inviteRider: {requestId, bookingId, email},
     payOutstandingBalance: {},

@@ -1,4 +1,5 @@
 import type {Firestore} from 'firebase-admin/firestore';
+import type {CallableOutput} from '../../../../domain/callables';
 import {
   getReservationStatus,
   isBikeHeldBy,
@@ -66,4 +67,11 @@ export function eraseReservation(
       releaseReservation(transaction, dependencies.firestore, hold);
     }
   });
+}
+
+/** No job expires a reservation: each phone compares `reservedUntil` with this time. */
+export async function getServerTime({
+  getCurrentTimeMs,
+}: Dependencies): Promise<CallableOutput<'getServerTime'>> {
+  return {serverTimeMs: getCurrentTimeMs()};
 }

@@ -1,16 +1,23 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {Reservation} from '../../../../domain/schemas/reservation';
+import {SECOND_MS} from '../../../../domain/time';
+
+/** A smaller change of the offset is network latency. */
+const MIN_OFFSET_CHANGE_MS = SECOND_MS;
 
 interface ReservationState {
   reservation: Reservation | null;
   dismissedReservationId: string | null;
-  /** The server's time less the phone's, measured when this phone last reserved a bike. */
+  /** Stored, because the bike and the fleet access that show a revocation cannot be read offline. */
+  revokedReservationId: string | null;
+  /** The server's time less the phone's; see `useCurrentTime`. */
   serverClockOffsetMs: number;
 }
 
 const initialState: ReservationState = {
   reservation: null,
   dismissedReservationId: null,
+  revokedReservationId: null,
   serverClockOffsetMs: 0,
 };
 
@@ -24,21 +31,38 @@ export const reservationSlice = createSlice({
     reservationDismissed(state, {payload: id}: PayloadAction<string>) {
       state.dismissedReservationId = id;
     },
+    reservationChecked(
+      state,
+      {payload}: PayloadAction<{id: string; isRevoked: boolean}>,
+    ) {
+      state.revokedReservationId = payload.isRevoked ? payload.id : null;
+    },
     serverClockMeasured(state, {payload: offsetMs}: PayloadAction<number>) {
-      state.serverClockOffsetMs = offsetMs;
-      // By a wrong phone clock, a snapshot that precedes the reply looks expired.
-      state.dismissedReservationId = null;
+      if (
+        Math.abs(offsetMs - state.serverClockOffsetMs) >= MIN_OFFSET_CHANGE_MS
+      ) {
+        state.serverClockOffsetMs = offsetMs;
+      }
     },
   },
   selectors: {
-    /** Includes an expired reservation until the rider dismisses it. */
+    /** Includes an expired or revoked reservation until the rider dismisses it. */
     selectReservation: ({reservation, dismissedReservationId}) =>
       reservation?.id === dismissedReservationId ? null : reservation,
+    selectIsReservationRevoked: ({reservation, revokedReservationId}) =>
+      reservation?.id === revokedReservationId,
     selectServerClockOffsetMs: state => state.serverClockOffsetMs,
   },
 });
 
-export const {reservationReceived, reservationDismissed, serverClockMeasured} =
-  reservationSlice.actions;
-export const {selectReservation, selectServerClockOffsetMs} =
-  reservationSlice.selectors;
+export const {
+  reservationReceived,
+  reservationDismissed,
+  reservationChecked,
+  serverClockMeasured,
+} = reservationSlice.actions;
+export const {
+  selectReservation,
+  selectIsReservationRevoked,
+  selectServerClockOffsetMs,
+} = reservationSlice.selectors;

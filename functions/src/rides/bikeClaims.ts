@@ -1,0 +1,41 @@
+import type {Firestore} from 'firebase-admin/firestore';
+import {isHoldingBike} from '../../../domain/ride/rideState';
+import type {BikeKey} from '../../../domain/schemas/fleet';
+import type {Ride} from '../../../domain/schemas/ride';
+import type {Transaction} from '../core/transaction';
+import {getBikeClaimRef, getRideRef, getRidesRef} from '../data/rides';
+
+/** A ride whose lock was stuck also matches the query, although it holds no bike. */
+const MAX_UNRELEASED_RIDE_COUNT = 20;
+
+/** False once a newer ride has claimed the bike. A ride of release 1.0.0 wrote no claim. */
+export async function isLatestRideOnBike(
+  transaction: Transaction,
+  firestore: Firestore,
+  ride: Ride,
+): Promise<boolean> {
+  const claim = (
+    await transaction.get(getBikeClaimRef(firestore, ride))
+  ).data();
+  return claim === undefined || claim.rideId === ride.id;
+}
+
+/** True while a ride holds the bike, whatever its `status` is. `latestRideId` is from the bike's claim. */
+export async function isBikeHeldByRide(
+  firestore: Firestore,
+  {fleetId, bikeId}: BikeKey,
+  latestRideId: string | undefined,
+): Promise<boolean> {
+  if (latestRideId) {
+    const ride = (await getRideRef(firestore, latestRideId).get()).data();
+    return ride !== undefined && isHoldingBike(ride);
+  }
+  // A ride of release 1.0.0 wrote no claim.
+  const {docs} = await getRidesRef(firestore)
+    .where('fleetId', '==', fleetId)
+    .where('bikeId', '==', bikeId)
+    .where('isLockReleased', '==', false)
+    .limit(MAX_UNRELEASED_RIDE_COUNT)
+    .get();
+  return docs.some(snapshot => isHoldingBike(snapshot.data()));
+}
