@@ -29,9 +29,12 @@ it('applies coupons, then tax, then the wallet, then the card', () => {
     appliedCoupons: [{code: 'FIVE', discountCents: 500}],
     discountCents: 500,
     taxCents: 133,
+    isTaxIncluded: false,
     totalCents: 1633,
     walletCents: 300,
     cardCents: 1333,
+    waivedCents: 0,
+    topUpCents: 0,
   });
 });
 
@@ -164,4 +167,94 @@ it.each([
     calculateTestCheckout({coupons: [{...fiveDollars, ...terms}]})
       .discountCents,
   ).toBe(expectedCents);
+});
+
+describe('with pricesIncludeTax', () => {
+  it.each([
+    [388, 21, 67],
+    [3, 20, 1],
+    [1200, 20, 200],
+    [400, 0, 0],
+  ])(
+    'finds in %i at %d percent a tax of %i',
+    (subtotalCents, taxRatePct, expectedCents) => {
+      const operator = buildOperator({taxRatePct, pricesIncludeTax: true});
+
+      expect(calculateTestCheckout({subtotalCents, operator})).toMatchObject({
+        totalCents: subtotalCents,
+        taxCents: expectedCents,
+      });
+    },
+  );
+
+  it('takes the tax from the subtotal after coupons', () => {
+    const operator = buildOperator({taxRatePct: 20, pricesIncludeTax: true});
+
+    expect(
+      calculateTestCheckout({operator, coupons: [fiveDollars]}),
+    ).toMatchObject({totalCents: 1500, taxCents: 250});
+  });
+});
+
+describe('a card amount below the minimum', () => {
+  it('waives 7 of a total of 130 with a wallet of 123', () => {
+    expect(
+      calculateTestCheckout({subtotalCents: 130, walletBalanceCents: 123}),
+    ).toMatchObject({walletCents: 123, cardCents: 0, waivedCents: 7});
+  });
+
+  it('does not include the minimum itself', () => {
+    expect(calculateTestCheckout({subtotalCents: 50})).toMatchObject({
+      cardCents: 50,
+      waivedCents: 0,
+    });
+  });
+
+  it('follows minimumChargeCents', () => {
+    expect(
+      calculateTestCheckout({subtotalCents: 299, minimumChargeCents: 300})
+        .waivedCents,
+    ).toBe(299);
+  });
+
+  it('is raised to the minimum when canWaive is false', () => {
+    expect(
+      calculateTestCheckout({
+        subtotalCents: 130,
+        walletBalanceCents: 123,
+        canWaive: false,
+      }),
+    ).toMatchObject({walletCents: 80, cardCents: 50, topUpCents: 43});
+  });
+});
+
+describe('among coupons that give the same discount', () => {
+  it.each([
+    [false, 130, [2000, 300], ['OFF300']],
+    [true, 130, [2000, 300], ['OFF300']],
+    [true, 550, [500, 400, 100], ['OFF500', 'OFF100']],
+    [true, 130, [2000, 100, 50], ['OFF100', 'OFF50']],
+    [true, 130, [2000, 100], ['OFF2000']],
+  ])(
+    'with allowsStacking %s, a subtotal of %i and values %j, uses %j',
+    (allowsStacking, subtotalCents, values, expectedCodes) => {
+      const {appliedCoupons} = calculateTestCheckout({
+        subtotalCents,
+        operator: buildOperator({allowsStacking}),
+        coupons: values.map(amountOffCents =>
+          buildCoupon({code: `OFF${amountOffCents}`, amountOffCents}),
+        ),
+      });
+
+      expect(appliedCoupons.map(({code}) => code)).toEqual(expectedCodes);
+    },
+  );
+
+  it('keeps a 100% coupon when a fixed amount pays the subtotal', () => {
+    const coupons = [buildCoupon({code: 'FREE', percentOff: 100}), fiveDollars];
+
+    expect(
+      calculateTestCheckout({subtotalCents: 130, coupons}).appliedCoupons,
+    ).toEqual([{code: 'FIVE', discountCents: 130}]);
+  });
 });

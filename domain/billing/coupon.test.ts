@@ -4,6 +4,12 @@ import {normalizeCouponCode} from './coupon';
 it.each([
   ' spring10 ',
   'Spring-10',
+  '#SPRING10',
+  '(spring10)',
+  'ＳＰＲＩＮＧ１０',
+  '「ｓｐｒｉｎｇ１０」',
+  '«SPRING10»!',
+  '**SPRING10**',
   'SPRING 10\n',
   '“SPRING10”.',
   '\u200Bspring_10',

@@ -3,9 +3,15 @@ import type {CouponState, CouponTerms, UserCoupon} from '../schemas/coupon';
 /** Unused and unexpired coupons a user may hold, which bounds a checkout's reads. */
 export const MAX_SAVED_COUPON_COUNT = 25;
 
-/** " spring-10 " → "SPRING10". Removes the separators and quotes that pasted text carries. */
+/** " #spring-10 " → "SPRING10". NFKC converts full-width characters; separators and punctuation are removed. */
 export function normalizeCouponCode(input: string): string {
-  return input.replace(/[\s\u200B-\u201F"'.,_-]/g, '').toUpperCase();
+  return input
+    .normalize('NFKC')
+    .replace(
+      /[\s\u00AD\u200B-\u206F\u3001-\u301F«»"'`()[\]{}<>#*!?:;.,_-]/g,
+      '',
+    )
+    .toUpperCase();
 }
 
 export function isCouponExpired(

@@ -5,7 +5,23 @@ const PERCENT_DIVISOR = 100 * PERCENT_SCALE;
 /** Rounds half-up in integer arithmetic: in floating point, 0.35% of 1000 is below 3.5. */
 export function calculatePercentage(cents: number, percent: number): number {
   const scaledCents = cents * Math.round(percent * PERCENT_SCALE);
-  return Math.floor((scaledCents + PERCENT_DIVISOR / 2) / PERCENT_DIVISOR);
+  return divideHalfUp(scaledCents, PERCENT_DIVISOR);
+}
+
+/** The tax within `grossCents`, rounded half-up. */
+export function calculateIncludedTax(
+  grossCents: number,
+  percent: number,
+): number {
+  const scaledPercent = Math.round(percent * PERCENT_SCALE);
+  return divideHalfUp(
+    grossCents * scaledPercent,
+    PERCENT_DIVISOR + scaledPercent,
+  );
+}
+
+function divideHalfUp(dividend: number, divisor: number): number {
+  return Math.floor((dividend + divisor / 2) / divisor);
 }
 
 export function sumCents(amounts: number[]): number {

@@ -1,4 +1,4 @@
-import {buildReceipt} from '../../tests/support/builders/payment';
+import {buildReceipt, buildRefund} from '../../tests/support/builders/payment';
 import type {Receipt} from '../schemas/receipt';
 import {
   formatTripPeriod,
@@ -7,7 +7,7 @@ import {
 } from './receipt';
 
 function buildRefunds(cardCents: number, isPending = false) {
-  return [{id: 'refund-1', walletCents: 0, cardCents, isPending, createdAt: 0}];
+  return [buildRefund({cardCents, isPending})];
 }
 
 it.each<[ReceiptStatus, Partial<Receipt>]>([

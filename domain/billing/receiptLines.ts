@@ -1,30 +1,129 @@
-import {formatMoney} from '../localization/format';
+import {formatBikeType, formatCount, formatMoney} from '../localization/format';
 import type {Pricing} from '../schemas/fleet';
-import type {ReceiptLine} from '../schemas/receipt';
+import type {ReceiptLine} from '../schemas/receiptLine';
 import type {RideCost} from './rideCost';
 
-/** The lines sum to `costCents`. */
+export const FAULT_WAIVER_LABEL = 'Faulty bike';
+
+export interface ReceiptText {
+  label: string;
+  detail?: string;
+}
+
+type LineOfKind<Kind extends ReceiptLine['kind']> = ReceiptLine & {kind: Kind};
+
+/** `cost` was calculated with `pricing`. The lines sum to `costCents`. */
 export function getRideCostLines(
-  {unlockFeeCents, perMinuteCents}: Pricing,
+  pricing: Pricing & {tariff?: {description: string} | null},
   {billableMinutes, uncappedCents, costCents}: RideCost,
-  currency: string,
-  timeLabel = 'Ride time',
+  timeKind: 'ride_time' | 'late_time' = 'ride_time',
 ): ReceiptLine[] {
+  const {unlockFeeCents, perMinuteCents, dailyCapCents, tariff} = pricing;
   const lines: ReceiptLine[] = [];
   if (unlockFeeCents > 0) {
-    lines.push({label: 'Unlock fee', cents: unlockFeeCents});
+    lines.push({kind: 'unlock_fee', cents: unlockFeeCents});
   }
   lines.push({
-    label: timeLabel,
-    detail: `${billableMinutes} min × ${formatMoney(perMinuteCents, currency)}`,
-    cents: billableMinutes * perMinuteCents,
+    kind: timeKind,
+    minuteCount: billableMinutes,
+    rate: tariff ? {tariffDescription: tariff.description} : {perMinuteCents},
+    cents: uncappedCents - unlockFeeCents,
   });
-  if (costCents < uncappedCents) {
+  if (dailyCapCents !== null && costCents < uncappedCents) {
     lines.push({
-      label: 'Daily cap',
-      detail: `${formatMoney(costCents, currency)} (capped from ${formatMoney(uncappedCents, currency)})`,
+      kind: 'daily_cap',
+      dailyCapCents,
+      cappedCents: costCents,
       cents: costCents - uncappedCents,
     });
   }
   return lines;
+}
+
+export function formatReceiptLine(
+  line: ReceiptLine,
+  currency: string,
+): ReceiptText {
+  switch (line.kind) {
+    case 'unlock_fee':
+      return {label: 'Unlock fee'};
+    case 'ride_time':
+      return {label: 'Ride time', detail: formatTimeDetail(line, currency)};
+    case 'late_time':
+      return {label: 'Late time', detail: formatTimeDetail(line, currency)};
+    case 'daily_cap':
+      return {label: 'Daily cap', detail: formatCapDetail(line, currency)};
+    case 'out_of_area_fee':
+      return {label: 'Out-of-area fee'};
+    case 'fault_waiver':
+      return {
+        label: FAULT_WAIVER_LABEL,
+        detail: 'You reported a problem, so this ride is free',
+      };
+    case 'late_fault_waiver':
+      return {
+        label: FAULT_WAIVER_LABEL,
+        detail: 'Your report arrived after this bill, so all of it is returned',
+      };
+    case 'booking_coverage':
+      return {
+        label: 'Included in booking',
+        detail: line.minuteCount ? `${line.minuteCount} min` : undefined,
+      };
+    case 'booking':
+      return {
+        label: formatBookingLabel(line),
+        detail: `${line.quantity} × ${formatBikeType(line.bikeType)}`,
+      };
+    case 'invited_rider':
+      return {
+        label: line.person
+          ? `Ridden by ${line.person.name}`
+          : 'Ridden by an invited rider',
+      };
+    case 'paid_by_organizer':
+      return {
+        label: line.person
+          ? `Extra charges paid by ${line.person.name}`
+          : 'Extra charges paid by the organizer',
+      };
+    case undefined:
+      return {label: line.label, detail: line.detail};
+  }
+}
+
+function formatTimeDetail(
+  {minuteCount, rate}: LineOfKind<'ride_time' | 'late_time'>,
+  currency: string,
+): string {
+  return 'perMinuteCents' in rate
+    ? `${minuteCount} min × ${formatMoney(rate.perMinuteCents, currency)}`
+    : `${minuteCount} min · ${rate.tariffDescription}`;
+}
+
+function formatCapDetail(
+  {dailyCapCents, cappedCents, cents}: LineOfKind<'daily_cap'>,
+  currency: string,
+): string {
+  const cap = formatMoney(dailyCapCents, currency);
+  const capped = formatMoney(cappedCents, currency);
+  const uncapped = formatMoney(cappedCents - cents, currency);
+  if (cappedCents <= dailyCapCents) {
+    return `${capped} (capped from ${uncapped})`;
+  }
+  const dayCount = cappedCents / dailyCapCents;
+  return Number.isInteger(dayCount)
+    ? `${formatCount(dayCount, 'day')} × ${cap} (capped from ${uncapped})`
+    : `${capped} at up to ${cap} a day (capped from ${uncapped})`;
+}
+
+function formatBookingLabel({
+  bookingKind,
+  dayCount,
+}: LineOfKind<'booking'>): string {
+  return {
+    half_day: 'Booking, half day',
+    full_day: 'Booking, full day',
+    multi_day: `Booking, ${formatCount(dayCount, 'day')}`,
+  }[bookingKind];
 }

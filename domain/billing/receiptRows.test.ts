@@ -1,9 +1,9 @@
-import {buildReceipt} from '../../tests/support/builders/payment';
+import {buildReceipt, buildRefund} from '../../tests/support/builders/payment';
 import {getCheckoutRows} from './receiptRows';
 
 it('lists lines, coupons and tax above the total, and wallet and card below it', () => {
   const receipt = buildReceipt({
-    lines: [{label: 'Ride time', cents: 2000}],
+    lines: [{kind: 'unlock_fee', cents: 2000}],
     appliedCoupons: [{code: 'FIVE', discountCents: 500}],
     taxRatePct: 8.875,
     taxCents: 133,
@@ -14,7 +14,7 @@ it('lists lines, coupons and tax above the total, and wallet and card below it',
 
   expect(getCheckoutRows(receipt)).toEqual({
     charges: [
-      {label: 'Ride time', cents: 2000},
+      {label: 'Unlock fee', cents: 2000},
       {label: 'Coupon FIVE', cents: -500},
       {label: 'Sales tax (8.875%)', cents: 133},
     ],
@@ -36,19 +36,77 @@ it('lists a refund by its destination', () => {
   const receipt = buildReceipt({
     walletCents: 100,
     cardCents: 300,
-    refunds: [
-      {
-        id: 'refund-1',
-        walletCents: 100,
-        cardCents: 300,
-        isPending: true,
-        createdAt: 0,
-      },
-    ],
+    refunds: [buildRefund({walletCents: 100, cardCents: 300, isPending: true})],
   });
 
   expect(getCheckoutRows(receipt).payments.slice(2)).toEqual([
     {label: 'Refund to wallet', cents: -100},
     {label: 'Refund to Visa •••• 4242', detail: 'On its way', cents: -300},
   ]);
+});
+
+it('lists included tax below the total, and not among the charges', () => {
+  const receipt = buildReceipt({
+    taxLabel: 'VAT',
+    taxRatePct: 20,
+    taxCents: 67,
+    isTaxIncluded: true,
+  });
+
+  expect(getCheckoutRows(receipt)).toMatchObject({
+    charges: [{label: 'Ride time', cents: 400}],
+    payments: [{label: 'Includes VAT (20%)', cents: 67}, {cents: 400}],
+  });
+});
+
+it('gives a waived amount its own row', () => {
+  const receipt = buildReceipt({
+    walletCents: 393,
+    cardCents: 0,
+    waivedCents: 7,
+  });
+
+  expect(getCheckoutRows(receipt).payments).toEqual([
+    {label: 'Wallet credit', cents: 393},
+    {label: 'Waived', detail: 'Too small to charge to a card', cents: 7},
+  ]);
+});
+
+it('lists the part of a minimum charge that went to the wallet', () => {
+  const receipt = buildReceipt({
+    walletCents: 350,
+    cardCents: 50,
+    topUpCents: 43,
+  });
+
+  expect(getCheckoutRows(receipt).payments).toMatchObject([
+    {label: 'Wallet credit', cents: 393},
+    {label: 'Visa •••• 4242', cents: 50},
+    {label: 'Added to your wallet', cents: -43},
+  ]);
+});
+
+it('lists a cancelled debt apart from a waived amount', () => {
+  const receipt = buildReceipt({
+    cardCents: 0,
+    waivedCents: 400,
+    refunds: [buildRefund({debtCents: 380})],
+  });
+
+  expect(getCheckoutRows(receipt).payments).toMatchObject([
+    {label: 'Waived', cents: 20},
+    {label: 'Cancelled by the operator', cents: 380},
+  ]);
+});
+
+it('lists a failed card refund as a refund to the wallet', () => {
+  const receipt = buildReceipt({
+    refunds: [buildRefund({cardCents: 400, hasFailed: true})],
+  });
+
+  expect(getCheckoutRows(receipt).payments.at(-1)).toEqual({
+    label: 'Refund to wallet',
+    detail: 'Visa •••• 4242 couldn’t receive it',
+    cents: -400,
+  });
 });

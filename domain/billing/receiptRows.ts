@@ -1,58 +1,111 @@
-import type {Checkout, Receipt, ReceiptLine} from '../schemas/receipt';
+import type {Checkout, Receipt} from '../schemas/receipt';
+import {sumCents} from './money';
+import {formatReceiptLine, type ReceiptText} from './receiptLines';
+
+export interface ReceiptRow extends ReceiptText {
+  cents: number;
+}
 
 /** The rows of a receipt or a quote, in display order. */
 export interface ReceiptRows {
-  /** Lines, coupons and tax. They sum to `total`. */
-  charges: ReceiptLine[];
-  total: ReceiptLine;
-  /** The wallet and card amounts, which sum to `total`, and then any refunds. */
-  payments: ReceiptLine[];
+  /** Lines, coupons and added tax. They sum to `total`. */
+  charges: ReceiptRow[];
+  total: ReceiptRow;
+  /** Included tax, then the sources of payment, which sum to `total`, then refunds. */
+  payments: ReceiptRow[];
 }
 
 type ItemizedCheckout = Checkout &
-  Pick<Receipt, 'lines' | 'taxLabel' | 'taxRatePct' | 'paymentMethodLabel'> &
+  Pick<
+    Receipt,
+    'lines' | 'taxLabel' | 'taxRatePct' | 'currency' | 'paymentMethodLabel'
+  > &
   Partial<Pick<Receipt, 'paymentState' | 'refunds' | 'reversedAt'>>;
-
-const CARD_DETAILS: Record<Receipt['paymentState'], string | undefined> = {
-  pending: 'Processing',
-  paid: undefined,
-  declined: 'Declined',
-  cancelled: 'Not charged',
-};
 
 /** Serves the screen and the email. Takes a receipt, or a quote that is not settled yet. */
 export function getCheckoutRows(checkout: ItemizedCheckout): ReceiptRows {
-  const {paymentState = 'paid', refunds = [], reversedAt} = checkout;
-  const cardLabel = checkout.paymentMethodLabel ?? 'Card';
+  const {taxLabel, taxRatePct, taxCents, isTaxIncluded} = checkout;
+  const lineRows = checkout.lines.map(line => ({
+    ...formatReceiptLine(line, checkout.currency),
+    cents: line.cents,
+  }));
   const couponRows = checkout.appliedCoupons.map(({code, discountCents}) => ({
     label: `Coupon ${code}`,
-    detail: reversedAt ? 'Returned to your promotions' : undefined,
+    detail: checkout.reversedAt ? 'Returned to your promotions' : undefined,
     cents: -discountCents,
   }));
-  const taxRow = {
-    label: `${checkout.taxLabel} (${checkout.taxRatePct}%)`,
-    cents: checkout.taxCents,
-  };
-  const refundRows = refunds.flatMap(refund => [
-    {label: 'Refund to wallet', cents: -refund.walletCents},
-    {
-      label: `Refund to ${cardLabel}`,
-      detail: refund.isPending ? 'On its way' : undefined,
-      cents: -refund.cardCents,
-    },
-  ]);
+  const addedTaxRows = isTaxIncluded
+    ? []
+    : [{label: `${taxLabel} (${taxRatePct}%)`, cents: taxCents}];
+  const includedTaxRows = isTaxIncluded
+    ? [{label: `Includes ${taxLabel} (${taxRatePct}%)`, cents: taxCents}]
+    : [];
+  const paymentRows = [...getSourceRows(checkout), ...getRefundRows(checkout)];
 
   return {
-    charges: [...checkout.lines, ...couponRows, taxRow],
+    charges: [...lineRows, ...couponRows, ...addedTaxRows],
     total: {label: 'Total', cents: checkout.totalCents},
     payments: [
-      {label: 'Wallet credit', cents: checkout.walletCents},
-      {
-        label: cardLabel,
-        detail: CARD_DETAILS[paymentState],
-        cents: checkout.cardCents,
-      },
-      ...refundRows,
-    ].filter(row => row.cents !== 0),
+      ...includedTaxRows,
+      ...paymentRows.filter(row => row.cents !== 0),
+    ],
   };
+}
+
+function getSourceRows(checkout: ItemizedCheckout): ReceiptRow[] {
+  const {refunds = [], walletCents, topUpCents, waivedCents} = checkout;
+  const cancelledCents = sumCents(refunds.map(refund => refund.debtCents));
+  return [
+    {label: 'Wallet credit', cents: walletCents + topUpCents},
+    {
+      label: checkout.paymentMethodLabel ?? 'Card',
+      detail: formatCardDetail(checkout),
+      cents: checkout.cardCents,
+    },
+    {
+      label: 'Added to your wallet',
+      detail: 'What is left of the smallest possible card payment',
+      cents: -topUpCents,
+    },
+    {
+      label: 'Waived',
+      detail: 'Too small to charge to a card',
+      cents: waivedCents - cancelledCents,
+    },
+    {label: 'Cancelled by the operator', cents: cancelledCents},
+  ];
+}
+
+function formatCardDetail({
+  paymentState = 'paid',
+  reversedAt,
+}: ItemizedCheckout): string | undefined {
+  return {
+    pending: 'Processing',
+    paid: undefined,
+    declined: 'Declined',
+    cancelled: reversedAt
+      ? 'Not charged'
+      : 'Never confirmed, and won’t be charged again',
+  }[paymentState];
+}
+
+function getRefundRows({
+  refunds = [],
+  paymentMethodLabel,
+}: ItemizedCheckout): ReceiptRow[] {
+  return refunds.flatMap(({walletCents, cardCents, isPending, hasFailed}) => [
+    {label: 'Refund to wallet', cents: -walletCents},
+    hasFailed
+      ? {
+          label: 'Refund to wallet',
+          detail: `${paymentMethodLabel} couldn’t receive it`,
+          cents: -cardCents,
+        }
+      : {
+          label: `Refund to ${paymentMethodLabel}`,
+          detail: isPending ? 'On its way' : undefined,
+          cents: -cardCents,
+        },
+  ]);
 }

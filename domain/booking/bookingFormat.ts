@@ -5,7 +5,7 @@ import {
 } from '../localization/format';
 import {moment} from '../moment';
 import type {Booking, BookingTerms} from '../schemas/booking';
-import type {ReceiptLine} from '../schemas/receipt';
+import type {ReceiptLine} from '../schemas/receiptLine';
 
 /** In fleet time: "Sat 15 May, 13:00–17:00", "Sat 15 May, all day" or "Sat 15 May – Mon 17 May". */
 export function formatBookingWindow({
@@ -93,8 +93,11 @@ export function formatBookedBikes({
 
 export function getBookingLine(terms: BookingTerms): ReceiptLine {
   return {
-    label: `Booking, ${formatBookingLength(terms).toLowerCase()}`,
-    detail: formatBookedBikes(terms),
+    kind: 'booking',
+    bookingKind: terms.kind,
+    dayCount: terms.dayCount,
+    quantity: terms.quantity,
+    bikeType: terms.bikeType,
     cents: terms.priceCents,
   };
 }

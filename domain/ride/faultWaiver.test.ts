@@ -111,7 +111,7 @@ describe('decideFaultWaiver', () => {
       chargedFeeCents: 500,
     });
 
-    expect(getRideBills(finishedRideSchema.parse(ride), 'USD')).toMatchObject({
+    expect(getRideBills(finishedRideSchema.parse(ride))).toMatchObject({
       riderBill: {lines: [{cents: 0}, {cents: 30}, {cents: -30}]},
       organizerBill: null,
     });

@@ -11,19 +11,19 @@ function getBookedBills(endMinute: number, overrides: Partial<Ride>) {
     endedAt: RIDE_STARTED_AT + endMinute * MINUTE_MS,
     ...overrides,
   });
-  return getRideBills(finishedRideSchema.parse(ride), 'USD');
+  return getRideBills(finishedRideSchema.parse(ride));
 }
 
 it('charges nobody for a booked ride inside its window', () => {
   expect(getBookedBills(60, {payerUserId: 'organizer'})).toMatchObject({
-    riderBill: {lines: [{label: 'Included in booking', cents: 0}]},
+    riderBill: {lines: [{kind: 'booking_coverage', cents: 0}]},
     organizerBill: null,
   });
 });
 
 it('puts the late time of an organizer on their own bill', () => {
   expect(getBookedBills(70, {})).toMatchObject({
-    riderBill: {lines: [{cents: 0}, {label: 'Late time', cents: 300}]},
+    riderBill: {lines: [{cents: 0}, {kind: 'late_time', cents: 300}]},
     organizerBill: null,
   });
 });
@@ -39,8 +39,8 @@ it('bills the late time and the fee of an invited rider to the organizer', () =>
     organizerBill: {
       userId: 'organizer',
       lines: [
-        {label: 'Late time', cents: 300},
-        {label: 'Out-of-area fee', cents: 500},
+        {kind: 'late_time', cents: 300},
+        {kind: 'out_of_area_fee', cents: 500},
       ],
     },
   });

@@ -8,6 +8,7 @@ import {
 } from './common';
 import {bikeTypeSchema} from './fleet';
 import {paymentStateSchema} from './payment';
+import {receiptLineSchema} from './receiptLine';
 
 export const checkoutSchema = z.object({
   appliedCoupons: z.array(
@@ -15,20 +16,19 @@ export const checkoutSchema = z.object({
   ),
   discountCents: centsSchema,
   taxCents: centsSchema,
-  /** Equals `walletCents + cardCents`. */
+  /** True when `taxCents` is part of the prices, and not added to them. */
+  isTaxIncluded: z.boolean().default(false),
+  /** Equals `walletCents + cardCents + waivedCents`. */
   totalCents: centsSchema,
-  walletCents: centsSchema,
+  /** The wallet credit that was spent, less `topUpCents`, so it can be negative. */
+  walletCents: z.number().int(),
   cardCents: centsSchema,
+  /** A card amount below the processor's minimum, and any debt that the operator cancelled. */
+  waivedCents: centsSchema.default(0),
+  /** What raised `cardCents` to the processor's minimum. The wallet gets it once the card has paid. */
+  topUpCents: centsSchema.default(0),
 });
 export type Checkout = z.infer<typeof checkoutSchema>;
-
-const receiptLineSchema = z.object({
-  label: z.string(),
-  detail: z.string().optional(),
-  /** Negative for a cap or a waiver. */
-  cents: z.number().int(),
-});
-export type ReceiptLine = z.infer<typeof receiptLineSchema>;
 
 const tripSchema = z.object({
   fleetName: z.string(),
@@ -46,15 +46,19 @@ const receiptRefundSchema = z.object({
   id: idSchema,
   walletCents: centsSchema,
   cardCents: centsSchema,
-  /** True until the processor has confirmed the refund of `cardCents`. */
+  /** The unpaid amount that was cancelled. */
+  debtCents: centsSchema.default(0),
+  /** True until the refund of `cardCents` has succeeded or failed. */
   isPending: z.boolean(),
+  /** True when the card could not receive `cardCents`, which went to the wallet instead. */
+  hasFailed: z.boolean().default(false),
   createdAt: instantSchema,
 });
 export type ReceiptRefund = z.infer<typeof receiptRefundSchema>;
 
 /**
  * `receipts/{receiptId}`, with the id of its ride or booking.
- * The sum of `lines`, less `discountCents`, plus `taxCents` equals `totalCents`.
+ * The sum of `lines`, less `discountCents`, plus any added tax equals `totalCents`.
  */
 export const receiptSchema = checkoutSchema.extend({
   id: idSchema,

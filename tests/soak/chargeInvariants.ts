@@ -34,6 +34,7 @@ export function findWrongAmounts(
     const actualCents =
       getNetChargedCents(state, receiptId) +
       (receipt?.walletCents ?? 0) +
+      (receipt?.waivedCents ?? 0) +
       (receipt?.isOutstanding ? receipt.cardCents : 0);
     return actualCents === expectedCents
       ? []

@@ -27,9 +27,9 @@ export function summarizeRun(
       'with coupons': receipt => receipt.discountCents > 0,
       'with credit': receipt => receipt.walletCents > 0,
       'with late time': ({lines}) =>
-        lines.some(line => line.label === 'Late time'),
+        lines.some(line => line.kind === 'late_time'),
       'with a fee': ({lines}) =>
-        lines.some(line => line.label === 'Out-of-area fee'),
+        lines.some(line => line.kind === 'out_of_area_fee'),
       unpaid: receipt => receipt.isOutstanding,
     }),
     'Reservations, charges, refunds, emails': `${getCount('reservations')}, ${charges.length}, ${refunds.length}, ${outgoingMail.length}`,

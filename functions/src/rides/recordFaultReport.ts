@@ -1,6 +1,6 @@
 import {FieldValue} from 'firebase-admin/firestore';
-import {FAULT_WAIVER_LABEL, getRideBills} from '../../../domain/ride/rideBills';
-import type {ReceiptLine} from '../../../domain/schemas/receipt';
+import {getRideBills} from '../../../domain/ride/rideBills';
+import type {ReceiptLine} from '../../../domain/schemas/receiptLine';
 import {finishedRideSchema, type Ride} from '../../../domain/schemas/ride';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
@@ -9,11 +9,7 @@ import {getReceiptRef} from '../data/payments';
 import {reverseSettlement} from '../payments/reversal';
 import {queueRideProblemReport} from '../support/problemReports';
 
-const REFUND_LINE: ReceiptLine = {
-  label: FAULT_WAIVER_LABEL,
-  detail: 'Your report arrived after this bill, so all of it is returned',
-  cents: 0,
-};
+const REFUND_LINE: ReceiptLine = {kind: 'late_fault_waiver', cents: 0};
 
 /** The writes for a ride whose `faultCategory` has just been set. */
 export async function recordFaultReport(
@@ -41,10 +37,9 @@ async function refundRide(
   dependencies: Dependencies,
   settledRide: Ride,
 ): Promise<void> {
-  const {configuration, firestore} = dependencies;
+  const {firestore} = dependencies;
   const {riderBill, organizerBill} = getRideBills(
     finishedRideSchema.parse(settledRide),
-    configuration.CURRENCY,
   );
   // When the organizer has a bill, the rider's has no charge.
   const {receiptId} = organizerBill ?? riderBill;

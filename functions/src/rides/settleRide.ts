@@ -22,7 +22,7 @@ export async function settleRide(
   knownRide: Ride,
   {isPhoneSynced = false} = {},
 ): Promise<Ride> {
-  const {configuration, firestore, getCurrentTimeMs} = dependencies;
+  const {firestore, getCurrentTimeMs} = dependencies;
   const isAwaitingPhone =
     !isPhoneSynced && getCurrentTimeMs() < getEarliestSettlementTime(knownRide);
   if (!isSettlementDue(knownRide) || isAwaitingPhone) {
@@ -35,10 +35,7 @@ export async function settleRide(
       return storedRide;
     }
     const ride = finishedRideSchema.parse(storedRide);
-    const {riderBill, organizerBill} = getRideBills(
-      ride,
-      configuration.CURRENCY,
-    );
+    const {riderBill, organizerBill} = getRideBills(ride);
     const [totalCents] = await Promise.all([
       settleBill(transaction, dependencies, ride, riderBill),
       organizerBill &&

@@ -1,8 +1,10 @@
 import {StyleSheet, View} from 'react-native';
 import Svg, {Line} from 'react-native-svg';
-import type {ReceiptRows} from '../../../domain/billing/receiptRows';
+import type {
+  ReceiptRow,
+  ReceiptRows,
+} from '../../../domain/billing/receiptRows';
 import {formatMoney} from '../../../domain/localization/format';
-import type {ReceiptLine} from '../../../domain/schemas/receipt';
 import {colors, radii, spacing} from '../../constants/theme';
 import {CheckoutRow} from './CheckoutRow';
 import {DetailRow} from './DetailRow';
@@ -17,7 +19,7 @@ export function CheckoutPanel({
   rows: {charges, total, payments},
   currency,
 }: CheckoutPanelProps) {
-  function renderRow(row: ReceiptLine, index: number) {
+  function renderRow(row: ReceiptRow, index: number) {
     return <CheckoutRow key={index} row={row} currency={currency} />;
   }
 

@@ -1,11 +1,11 @@
 import {StyleSheet, View} from 'react-native';
+import type {ReceiptRow} from '../../../domain/billing/receiptRows';
 import {formatMoney} from '../../../domain/localization/format';
-import type {ReceiptLine} from '../../../domain/schemas/receipt';
 import {spacing} from '../../constants/theme';
 import {Text, useIsLargeText} from './Text';
 
 interface CheckoutRowProps {
-  row: ReceiptLine;
+  row: ReceiptRow;
   currency: string;
 }
 

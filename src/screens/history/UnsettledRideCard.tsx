@@ -1,10 +1,11 @@
 import {sumCents} from '../../../domain/billing/money';
+import {FAULT_WAIVER_LABEL} from '../../../domain/billing/receiptLines';
 import {
   formatBikeType,
   formatInstant,
   formatMoney,
 } from '../../../domain/localization/format';
-import {FAULT_WAIVER_LABEL, getRideBills} from '../../../domain/ride/rideBills';
+import {getRideBills} from '../../../domain/ride/rideBills';
 import type {FinishedRide} from '../../../domain/schemas/ride';
 import {Card} from '../../components/layout/Card';
 import {DetailRow} from '../../components/layout/DetailRow';
@@ -17,7 +18,7 @@ interface UnsettledRideCardProps {
 export function UnsettledRideCard({ride}: UnsettledRideCardProps) {
   const {currency} = useUser();
   const {startedAt, endedAt, timezone} = ride;
-  const {lines} = getRideBills(ride, currency).riderBill;
+  const {lines} = getRideBills(ride).riderBill;
   const subtotalCents = sumCents(lines.map(line => line.cents));
 
   return (

@@ -59,8 +59,8 @@ describe('charges', () => {
     const ride = await rideUntilMinute('organizer', 370);
 
     expect((await readReceipt(server, ride.id)).lines).toMatchObject([
-      {label: 'Included in booking', cents: 0},
-      {label: 'Late time', cents: 300},
+      {kind: 'booking_coverage', cents: 0},
+      {kind: 'late_time', cents: 300},
     ]);
   });
 

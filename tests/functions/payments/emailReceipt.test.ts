@@ -37,7 +37,7 @@ it('sends every row as plain text', async () => {
 
   expect(server.smtp.messages[0]?.text).toContain(
     [
-      'Ride time: $20.00',
+      'Ride time · 1 min × $20.00: $20.00',
       'Coupon FIVE: −$5.00',
       'State & city tax (8.875%): $1.33',
       'Total: $16.33',

@@ -61,7 +61,7 @@ it('adds a confirmed fee outside the daily cap', async () => {
 
   const receipt = await readReceipt(server, ride.id);
   expect(receipt.lines.at(-1)).toMatchObject({
-    label: 'Out-of-area fee',
+    kind: 'out_of_area_fee',
     cents: 500,
   });
   expect(receipt.totalCents).toBe(2000);

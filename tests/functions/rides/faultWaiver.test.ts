@@ -63,9 +63,9 @@ it('costs nothing outside parking, uses no coupon or credit, and says why', asyn
   const coupons = await getUserCouponsRef(server.firestore, 'rider').get();
   expect(await readReceipt(server, ride.id)).toMatchObject({
     lines: [
-      {label: 'Unlock fee', cents: 100},
-      {label: 'Ride time', cents: 90},
-      {label: 'Faulty bike', cents: -190},
+      {kind: 'unlock_fee', cents: 100},
+      {kind: 'ride_time', cents: 90},
+      {kind: 'fault_waiver', cents: -190},
     ],
     totalCents: 0,
     walletCents: 0,
@@ -213,7 +213,7 @@ describe("when the lock's log is read before the phone syncs", () => {
     await finishPendingPayments(server);
 
     expect(await readReceipt(server, ride.id)).toMatchObject({
-      lines: [{cents: 100}, {cents: 60}, {label: 'Faulty bike'}],
+      lines: [{cents: 100}, {cents: 60}, {kind: 'late_fault_waiver'}],
       refunds: [{cardCents: 160, isPending: false}],
     });
     await expectMoneyInvariants(server);

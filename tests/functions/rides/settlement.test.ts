@@ -54,9 +54,9 @@ it('caps a 90-minute ride with 10 minutes paused from 2,500 to 1,500', async () 
 
   expect(endedRide).toMatchObject({pausedSeconds: 600, totalCents: 1500});
   expect((await readReceipt(server, ride.id)).lines).toMatchObject([
-    {label: 'Unlock fee', cents: 100},
-    {label: 'Ride time', cents: 2400},
-    {label: 'Daily cap', cents: -1000},
+    {kind: 'unlock_fee', cents: 100},
+    {kind: 'ride_time', cents: 2400},
+    {kind: 'daily_cap', cents: -1000},
   ]);
 });
 

@@ -1,6 +1,7 @@
 import type {Coupon} from '../../../domain/schemas/coupon';
 import type {LedgerEntry} from '../../../domain/schemas/payment';
-import type {Receipt} from '../../../domain/schemas/receipt';
+import type {Receipt, ReceiptRefund} from '../../../domain/schemas/receipt';
+import type {ReceiptLine} from '../../../domain/schemas/receiptLine';
 
 const STARTED_AT = Date.parse('2027-05-10T07:00:00Z');
 const ENDED_AT = Date.parse('2027-05-10T07:10:00Z');
@@ -14,6 +15,30 @@ export function buildCoupon(overrides: Partial<Coupon> = {}): Coupon {
     amountOffCents: null,
     validUntil: Date.parse('2099-06-15T12:00:00Z'),
     minSpendCents: null,
+    ...overrides,
+  };
+}
+
+/** One minute that costs `cents`. */
+export function buildRideTimeLine(cents: number): ReceiptLine {
+  return {
+    kind: 'ride_time',
+    minuteCount: 1,
+    rate: {perMinuteCents: cents},
+    cents,
+  };
+}
+
+/** A completed refund. Set its amounts. */
+export function buildRefund(overrides: Partial<ReceiptRefund>): ReceiptRefund {
+  return {
+    id: 'refund-1',
+    walletCents: 0,
+    cardCents: 0,
+    debtCents: 0,
+    isPending: false,
+    hasFailed: false,
+    createdAt: ENDED_AT,
     ...overrides,
   };
 }
@@ -35,15 +60,18 @@ export function buildReceipt(overrides: Partial<Receipt> = {}): Receipt {
       startedAt: STARTED_AT,
       endedAt: ENDED_AT,
     },
-    lines: [{label: 'Ride time', cents: 400}],
+    lines: [buildRideTimeLine(400)],
     appliedCoupons: [],
     discountCents: 0,
     taxLabel: 'Sales tax',
     taxRatePct: 0,
     taxCents: 0,
+    isTaxIncluded: false,
     totalCents: 400,
     walletCents: 0,
     cardCents: 400,
+    waivedCents: 0,
+    topUpCents: 0,
     currency: 'USD',
     paymentState: 'paid',
     paymentMethodLabel: 'Visa •••• 4242',

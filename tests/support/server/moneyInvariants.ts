@@ -107,14 +107,14 @@ function assertReceiptInvariants(
         receipt.refunds.some(refund => refund.isPending),
       false,
     ],
-    'lines less discount plus tax equal totalCents': [
+    'lines less discount plus added tax equal totalCents': [
       sumCents(receipt.lines.map(line => line.cents)) -
         discountCents +
-        receipt.taxCents,
+        (receipt.isTaxIncluded ? 0 : receipt.taxCents),
       totalCents,
     ],
-    'walletCents plus cardCents equal totalCents': [
-      receipt.walletCents + receipt.cardCents,
+    'walletCents, cardCents and waivedCents sum to totalCents': [
+      receipt.walletCents + receipt.cardCents + receipt.waivedCents,
       totalCents,
     ],
     'the wallet entries offset walletCents less refunds': [

@@ -15,7 +15,7 @@ import {
   writeSettlement,
 } from '../../../functions/src/payments/settlement';
 import {buildOperator} from '../builders/fleet';
-import {buildReceipt} from '../builders/payment';
+import {buildReceipt, buildRideTimeLine} from '../builders/payment';
 import type {TestBackend} from './backend';
 
 interface Order extends Partial<SettlementRequest> {
@@ -35,7 +35,7 @@ export function settleOrder(
       bookingId: null,
       operator: buildOperator(),
       trip: buildReceipt().trip,
-      lines: [{label: 'Ride time', cents: subtotalCents}],
+      lines: [buildRideTimeLine(subtotalCents)],
       couponTimeMs: dependencies.getCurrentTimeMs(),
       ...overrides,
     });

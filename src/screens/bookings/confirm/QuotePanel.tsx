@@ -20,6 +20,7 @@ export function QuotePanel({
     lines: [getBookingLine(terms)],
     taxLabel: terms.operator.taxLabel,
     taxRatePct: terms.operator.taxRatePct,
+    currency,
     paymentMethodLabel,
   });
 
