@@ -74,7 +74,7 @@ service cloud.firestore {
 
       match /{collectionId}/{documentId} {
         allow read: if isSignedIn()
-          && collectionId in ['bikes', 'parkingAreas', 'pricing']
+          && collectionId in ['bikes', 'parkingAreas', 'pricing', 'zones']
           && isFleetVisible(get(/databases/$(database)/documents/fleets/$(fleetId)).data);
       }
     }

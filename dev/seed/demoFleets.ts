@@ -5,12 +5,22 @@ import type {
   HoursEntry,
   Operator,
   Pricing,
+  Zone,
 } from '../../domain/schemas/fleet';
 import {createGeofence} from './createGeofence';
 import {DEMO_CITY_CENTER, DEMO_CITY_TIMEZONE} from './demoCityCenter';
 
+const OPERATOR_DEFAULTS = {
+  pricesIncludeTax: false,
+  legalName: null,
+  address: null,
+  taxId: null,
+  supportPhone: null,
+};
+
 export const DEMO_OPERATORS: Operator[] = [
   {
+    ...OPERATOR_DEFAULTS,
     id: 'sunwheel',
     name: 'Sunwheel',
     taxLabel: 'Sales tax',
@@ -18,6 +28,7 @@ export const DEMO_OPERATORS: Operator[] = [
     allowsStacking: false,
   },
   {
+    ...OPERATOR_DEFAULTS,
     id: 'pedalworks',
     name: 'Pedalworks',
     taxLabel: 'Rental tax',
@@ -25,11 +36,24 @@ export const DEMO_OPERATORS: Operator[] = [
     allowsStacking: true,
   },
   {
+    ...OPERATOR_DEFAULTS,
     id: 'haulo',
     name: 'Haulo',
     taxLabel: 'City tax',
     taxRatePct: 10.25,
     allowsStacking: false,
+  },
+  {
+    id: 'loopa',
+    name: 'Loopa',
+    taxLabel: 'Sales tax',
+    taxRatePct: 10,
+    pricesIncludeTax: true,
+    allowsStacking: false,
+    legalName: 'Loopa Mobility LLC',
+    address: '100 Example Street, Portland, OR 97214',
+    taxId: '00-0000000',
+    supportPhone: '+15035550177',
   },
 ];
 
@@ -37,7 +61,11 @@ export interface FleetPlan {
   fleet: Fleet;
   pricing: Pricing[];
   bikeCount: number;
+  /** 0 for a free-floating fleet. */
   parkingAreaCount: number;
+  zones?: Pick<Zone, 'name' | 'kind' | 'speedLimitKph' | 'polygon'>[];
+  /** The range on a full battery, when the fleet's bikes report a range. */
+  maxRangeMeters?: number;
   /** The fleet's bike codes count up from this number. */
   firstBikeCode: number;
 }
@@ -53,7 +81,10 @@ const FLEET_DEFAULTS = {
 
 const RIDER_BENEFITS = {reservationMinutes: 10, faultWaiverSeconds: 180};
 
-/** Two fleets that are always open, one closed at `nowMs`, one that requires ID and one private. */
+/**
+ * Two fleets that are always open, one closed at `nowMs`, one that requires ID, one
+ * private, and one free-floating with a tariff and zones.
+ */
 export function getDemoFleetPlans(nowMs: number): FleetPlan[] {
   return [
     {
@@ -151,6 +182,48 @@ export function getDemoFleetPlans(nowMs: number): FleetPlan[] {
       parkingAreaCount: 10,
       firstBikeCode: 5001,
     },
+    {
+      fleet: {
+        ...FLEET_DEFAULTS,
+        id: 'loopa-south',
+        operatorId: 'loopa',
+        name: 'Loopa South',
+        outOfAreaFeeCents: 0,
+        // prettier-ignore
+        boundary: createGeofence(DEMO_CITY_CENTER, [[-900, -1700], [1500, -1600], [1600, -300], [500, -60], [-800, -140]]),
+      },
+      pricing: [
+        createPricing('loopa-south', 'ebike', 0, {
+          ...RIDER_BENEFITS,
+          unlockFeeCents: 0,
+          tariff: {
+            description: '$2 per 15 min',
+            segments: [
+              {
+                startMinute: 0,
+                endMinute: null,
+                intervalMinutes: 15,
+                cents: 200,
+              },
+            ],
+          },
+          dailyCapCents: 2400,
+          halfDayCents: null,
+          fullDayCents: null,
+          perExtraDayCents: null,
+        }),
+      ],
+      // prettier-ignore
+      zones: [
+        {name: 'Rose Garden', kind: 'no_parking', speedLimitKph: null, polygon: createGeofence(DEMO_CITY_CENTER, [[80, -460], [380, -480], [400, -220], [100, -200]])},
+        {name: 'Market Hall', kind: 'no_riding', speedLimitKph: null, polygon: createGeofence(DEMO_CITY_CENTER, [[-340, -460], [-160, -460], [-160, -280], [-340, -280]])},
+        {name: 'Old Town', kind: 'slow', speedLimitKph: 12, polygon: createGeofence(DEMO_CITY_CENTER, [[-300, -1000], [450, -1050], [480, -600], [-260, -560]])},
+      ],
+      maxRangeMeters: 60_000,
+      bikeCount: 40,
+      parkingAreaCount: 0,
+      firstBikeCode: 6001,
+    },
   ];
 }
 
@@ -165,6 +238,7 @@ function createPricing(
     bikeType,
     unlockFeeCents: 100,
     perMinuteCents,
+    tariff: null,
     dailyCapCents: perMinuteCents * 100,
     halfDayCents: perMinuteCents * 50,
     fullDayCents: perMinuteCents * 75,

@@ -1,15 +1,12 @@
 import {offsetPosition} from '../../domain/geo/bounds';
 import {encodeCell, getParkingAreaCells} from '../../domain/geo/cells';
-import {
-  getGeofenceBounds,
-  getGeofenceDistanceMeters,
-} from '../../domain/geo/geofence';
+import {getGeofenceBounds, isInsideGeofence} from '../../domain/geo/geofence';
 import type {Position} from '../../domain/schemas/common';
 import type {
   Bike,
   BikeStatus,
-  Geofence,
   ParkingArea,
+  Zone,
 } from '../../domain/schemas/fleet';
 import {DAY_MS} from '../../domain/time';
 import {createRectangle} from './createGeofence';
@@ -57,7 +54,7 @@ export function generateFleet(
   const centers = Array.from({length: parkingAreaCount}, (_, index) =>
     index === 0 && firstAreaCenter
       ? firstAreaCenter
-      : getRandomPosition(fleet.boundary, getRandom),
+      : getRandomPosition(plan, getRandom),
   );
 
   const parkingAreas = centers.map((center, index): ParkingArea => {
@@ -71,19 +68,28 @@ export function generateFleet(
     };
   });
 
+  const zones = (plan.zones ?? []).map((zone, index): Zone => ({
+    ...zone,
+    id: `${fleet.id}-zone-${index + 1}`,
+    fleetId: fleet.id,
+    cells: getParkingAreaCells(zone.polygon),
+  }));
+
   const bikes = Array.from({length: bikeCount}, (_, index): Bike => {
     const qrCode = String(firstBikeCode + index).padStart(5, '0');
     const type = getCyclicItem(pricing, index % 5).bikeType;
     const status = getInitialStatus(index);
     // The first bike has its area to itself, so that it has a pin of its own.
-    const center = getCyclicItem(
-      index === 0 ? centers : centers.slice(1),
-      index,
-    );
-    const position = offsetPosition(center, {
-      eastMeters: (getRandom() - 0.5) * 50,
-      northMeters: (getRandom() - 0.5) * 30,
-    });
+    const bikeCenters = index === 0 ? centers : centers.slice(1);
+    const position =
+      parkingAreaCount === 0
+        ? getRandomPosition(plan, getRandom)
+        : offsetPosition(getCyclicItem(bikeCenters, index), {
+            eastMeters: (getRandom() - 0.5) * 50,
+            northMeters: (getRandom() - 0.5) * 30,
+          });
+    const batteryPct =
+      type === 'bike' ? null : Math.round(15 + getRandom() * 85);
     return {
       id: `bike-${qrCode}`,
       fleetId: fleet.id,
@@ -92,7 +98,11 @@ export function generateFleet(
       ...(status === 'in_use'
         ? {lat: null, lng: null, geohash: null, lockState: 'unlocked'}
         : {...position, geohash: encodeCell(position), lockState: 'locked'}),
-      batteryPct: type === 'bike' ? null : Math.round(15 + getRandom() * 85),
+      batteryPct,
+      rangeMeters:
+        batteryPct && plan.maxRangeMeters
+          ? (plan.maxRangeMeters * batteryPct) / 100
+          : null,
       lockBatteryPct:
         index % 4 === 3 ? null : Math.round(40 + getRandom() * 60),
       lastServicedAt:
@@ -105,7 +115,7 @@ export function generateFleet(
     };
   });
 
-  return {fleet, pricing, parkingAreas, bikes};
+  return {fleet, pricing, parkingAreas, zones, bikes};
 }
 
 function getInitialStatus(bikeIndex: number): BikeStatus {
@@ -117,18 +127,21 @@ function getInitialStatus(bikeIndex: number): BikeStatus {
   return statusesByRemainder[bikeIndex % 20] ?? 'available';
 }
 
-function getRandomPosition(
-  geofence: Geofence,
-  getRandom: () => number,
-): Position {
-  const {south, west, north, east} = getGeofenceBounds(geofence);
+/** Inside the boundary and outside each zone that forbids parking. */
+function getRandomPosition(plan: FleetPlan, getRandom: () => number): Position {
+  const {fleet, zones = []} = plan;
+  const {south, west, north, east} = getGeofenceBounds(fleet.boundary);
   const position = {
     lat: south + getRandom() * (north - south),
     lng: west + getRandom() * (east - west),
   };
-  return getGeofenceDistanceMeters(position, geofence) === 0
-    ? position
-    : getRandomPosition(geofence, getRandom);
+  const isAllowed =
+    isInsideGeofence(position, fleet.boundary) &&
+    zones.every(
+      ({kind, polygon}) =>
+        kind === 'slow' || !isInsideGeofence(position, polygon),
+    );
+  return isAllowed ? position : getRandomPosition(plan, getRandom);
 }
 
 function getCyclicItem<Item>(items: Item[], index: number): Item {

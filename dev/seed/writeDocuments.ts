@@ -5,6 +5,7 @@ import type {
   Operator,
   ParkingArea,
   Pricing,
+  Zone,
 } from '../../domain/schemas/fleet';
 import type {User} from '../../domain/schemas/user';
 import {
@@ -14,6 +15,7 @@ import {
   getOperatorSettingsRef,
   getParkingAreasRef,
   getPricingRef,
+  getZonesRef,
 } from '../../functions/src/data/fleets';
 import {getUserEmailRef, getUserRef} from '../../functions/src/data/users';
 import {LOCK_GATEWAY_KEY, LOCK_MASTER_KEY} from '../backend/serverEnvironment';
@@ -22,6 +24,7 @@ export interface FleetDocuments {
   fleet: Fleet;
   pricing: Pricing[];
   parkingAreas: ParkingArea[];
+  zones?: Zone[];
   bikes: Bike[];
 }
 
@@ -47,7 +50,7 @@ const BATCH_SIZE = 500;
 
 export async function writeFleet(
   firestore: Firestore,
-  {fleet, pricing, parkingAreas, bikes}: FleetDocuments,
+  {fleet, pricing, parkingAreas, zones = [], bikes}: FleetDocuments,
 ): Promise<void> {
   const fleetBatch = firestore.batch();
   fleetBatch.set(getFleetsRef(firestore).doc(fleet.id), fleet);
@@ -56,6 +59,9 @@ export async function writeFleet(
   }
   for (const area of parkingAreas) {
     fleetBatch.set(getParkingAreasRef(firestore, fleet.id).doc(area.id), area);
+  }
+  for (const zone of zones) {
+    fleetBatch.set(getZonesRef(firestore, fleet.id).doc(zone.id), zone);
   }
   await fleetBatch.commit();
 

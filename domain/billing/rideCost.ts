@@ -1,5 +1,6 @@
 import type {Pricing} from '../schemas/fleet';
 import {DAY_MS, MINUTE_MS} from '../time';
+import {calculateTimeCents, getNextBlockMinute, type TimeRate} from './tariff';
 
 export interface RideTimeline {
   startedAt: number;
@@ -14,19 +15,23 @@ export interface RideCost {
   costCents: number;
 }
 
-type RidePricing = Pick<
-  Pricing,
-  'unlockFeeCents' | 'perMinuteCents' | 'dailyCapCents'
->;
+interface PriceRise {
+  /** The riding time that remains at the current cost. */
+  delayMs: number;
+  increaseCents: number;
+}
+
+type RidePricing = TimeRate & Pick<Pricing, 'unlockFeeCents' | 'dailyCapCents'>;
 
 /**
  * The cap applies to each 24 h period from `startedAt`. Time is rounded up once:
  * a period's minutes are the rounded running total at its end less that at its start.
  */
 export function calculateRideCost(
-  {unlockFeeCents, perMinuteCents, dailyCapCents}: RidePricing,
+  pricing: RidePricing,
   timeline: RideTimeline,
 ): RideCost {
+  const {unlockFeeCents, dailyCapCents} = pricing;
   const {startedAt, endedAt} = timeline;
   const periodCount = Math.max(1, Math.ceil((endedAt - startedAt) / DAY_MS));
   const cost = {billableMinutes: 0, uncappedCents: 0, costCents: 0};
@@ -37,12 +42,37 @@ export function calculateRideCost(
     );
     const periodCents =
       (index === 0 ? unlockFeeCents : 0) +
-      (totalMinutes - cost.billableMinutes) * perMinuteCents;
+      calculateTimeCents(pricing, totalMinutes) -
+      calculateTimeCents(pricing, cost.billableMinutes);
     cost.billableMinutes = totalMinutes;
     cost.uncappedCents += periodCents;
     cost.costCents += Math.min(periodCents, dailyCapCents ?? Infinity);
   }
   return cost;
+}
+
+/** Null when the cost rises each minute, no longer rises, or is at the daily cap. */
+export function getNextPriceRise(
+  pricing: RidePricing,
+  timeline: RideTimeline,
+): PriceRise | null {
+  const {startedAt, endedAt, pauses} = timeline;
+  const {billableMinutes, costCents} = calculateRideCost(pricing, timeline);
+  const blockMinute = getNextBlockMinute(pricing, billableMinutes);
+  if (blockMinute === null) {
+    return null;
+  }
+  const delayMs = blockMinute * MINUTE_MS - getRidingMs(timeline);
+  const nextCost = calculateRideCost(pricing, {
+    startedAt,
+    endedAt: endedAt + delayMs + 1,
+    pauses: pauses.map(pause => ({
+      ...pause,
+      endedAt: pause.endedAt ?? endedAt,
+    })),
+  });
+  const increaseCents = nextCost.costCents - costCents;
+  return increaseCents > 0 ? {delayMs, increaseCents} : null;
 }
 
 export function getRidingMs(timeline: RideTimeline): number {

@@ -5,7 +5,7 @@ import type {
   BookingTerms,
   BookingWindow,
 } from '../schemas/booking';
-import type {Pricing} from '../schemas/fleet';
+import type {BookingPrices} from '../schemas/fleet';
 import type {User} from '../schemas/user';
 import {HOUR_MS} from '../time';
 
@@ -13,7 +13,7 @@ import {HOUR_MS} from '../time';
 export const BIKE_HOLD_LEAD_MS = HOUR_MS;
 
 export function calculateBookingPrice(
-  pricing: Pick<Pricing, 'halfDayCents' | 'fullDayCents' | 'perExtraDayCents'>,
+  pricing: BookingPrices,
   {kind, dayCount, quantity}: Pick<Booking, 'kind' | 'dayCount' | 'quantity'>,
 ): number {
   const centsPerBike = {

@@ -10,6 +10,7 @@ import {
   centsSchema,
   emailSchema,
   emptySchema,
+  externalIdSchema,
   idSchema,
 } from '../schemas/common';
 import {bikeTypeSchema, pricingSchema} from '../schemas/fleet';
@@ -17,7 +18,7 @@ import {checkoutSchema} from '../schemas/receipt';
 
 /** What the rider chooses, before any price is known. */
 export const bookingDraftSchema = z.object({
-  fleetId: idSchema,
+  fleetId: externalIdSchema,
   bikeType: bikeTypeSchema,
   quantity: quantitySchema,
   period: bookingPeriodSchema,

@@ -16,7 +16,9 @@ export type CommonRefusalReason =
   | 'rate_limited'
   | 'server_busy'
   | 'account_not_found'
-  | 'fleet_not_found';
+  | 'fleet_not_found'
+  | 'fleet_unavailable'
+  | 'pricing_unavailable';
 
 export type RefusalReason =
   | CommonRefusalReason

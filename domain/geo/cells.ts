@@ -1,8 +1,7 @@
 import {sortBy} from 'es-toolkit';
 import ngeohash from 'ngeohash';
 import type {Bounds, Position} from '../schemas/common';
-import type {Geofence} from '../schemas/fleet';
-import type {RideGeometry} from '../schemas/ride';
+import type {FleetGeometry, Geofence} from '../schemas/fleet';
 import {expandBounds} from './bounds';
 import {GEOFENCE_TOLERANCE_METERS, getGeofenceBounds} from './geofence';
 
@@ -71,9 +70,9 @@ export function getSurroundingCells(cell: string): string[] {
   return [cell, ...ngeohash.neighbors(cell)];
 }
 
-/** False when the fleet may have a parking area at `position` that `geometry` lacks. */
+/** False when the fleet may have a parking area or zone at `position` that `geometry` lacks. */
 export function coversPosition(
-  {cells}: Pick<RideGeometry, 'cells'>,
+  {cells}: Pick<FleetGeometry, 'cells'>,
   position: Position,
 ): boolean {
   return cells === null || cells.includes(encodeCell(position));

@@ -1,17 +1,31 @@
+import {clamp} from 'es-toolkit';
 import type {MultiPolygon, Polygon} from 'geojson';
-import {getDistanceFromLine, isPointInPolygon} from 'geolib';
+import {isPointInPolygon} from 'geolib';
 import {type Bounds, type Position, positionSchema} from '../schemas/common';
-import type {Geofence, ParkingArea} from '../schemas/fleet';
+import type {Geofence, ParkingArea, Zone} from '../schemas/fleet';
+import {getOffset} from './bounds';
 
 /** GPS error exceeds the size of a typical bay, so near counts as inside. */
 export const GEOFENCE_TOLERANCE_METERS = 20;
 
 type ParkingGeometry = Pick<ParkingArea, 'id' | 'polygon'>;
+type ZoneGeometry = Pick<Zone, 'id' | 'kind' | 'polygon'>;
 
 export type EndLocation =
   | {kind: 'parking_area'; parkingAreaId: string}
   | {kind: 'out_of_area'}
-  | {kind: 'outside_boundary'};
+  | {kind: 'outside_boundary'}
+  /** In a `no_parking` or `no_riding` zone. */
+  | {kind: 'no_parking_zone'; zoneId: string}
+  /** The geometry is invalid here, so the ride can end without a fee. */
+  | {kind: 'fee_exempt'};
+
+/** From a position to the nearest point of one edge. */
+export interface EdgeOffset {
+  eastMeters: number;
+  northMeters: number;
+  distanceMeters: number;
+}
 
 export function convertGeoJsonToGeofence(
   geometry: Polygon | MultiPolygon,
@@ -27,10 +41,12 @@ export function convertGeoJsonToGeofence(
   };
 }
 
+/** `GEOFENCE_TOLERANCE_METERS` favours the rider at every edge. */
 export function classifyEndLocation(
   position: Position,
   boundary: Geofence,
   parkingAreas: ParkingGeometry[],
+  zones: ZoneGeometry[] = [],
 ): EndLocation {
   if (
     getGeofenceDistanceMeters(position, boundary) > GEOFENCE_TOLERANCE_METERS
@@ -38,8 +54,17 @@ export function classifyEndLocation(
     return {kind: 'outside_boundary'};
   }
   const nearest = findNearestParkingArea(position, parkingAreas);
-  return nearest && nearest.distanceMeters <= GEOFENCE_TOLERANCE_METERS
-    ? {kind: 'parking_area', parkingAreaId: nearest.parkingArea.id}
+  if (nearest && nearest.distanceMeters <= GEOFENCE_TOLERANCE_METERS) {
+    return {kind: 'parking_area', parkingAreaId: nearest.parkingArea.id};
+  }
+  const zone = zones.find(
+    ({kind, polygon}) =>
+      kind !== 'slow' &&
+      isInsideGeofence(position, polygon) &&
+      getEdgeDistanceMeters(position, polygon) > GEOFENCE_TOLERANCE_METERS,
+  );
+  return zone
+    ? {kind: 'no_parking_zone', zoneId: zone.id}
     : {kind: 'out_of_area'};
 }
 
@@ -65,20 +90,9 @@ export function getGeofenceDistanceMeters(
   position: Position,
   geofence: Geofence,
 ): number {
-  if (isInsideGeofence(position, geofence)) {
-    return 0;
-  }
-  let distanceMeters = Infinity;
-  for (const {points} of geofence.polygons.flatMap(({rings}) => rings)) {
-    points.forEach((point, index) => {
-      const previousPoint = points.at(index - 1) ?? point;
-      distanceMeters = Math.min(
-        distanceMeters,
-        getDistanceFromLine(position, previousPoint, point),
-      );
-    });
-  }
-  return distanceMeters;
+  return isInsideGeofence(position, geofence)
+    ? 0
+    : getEdgeDistanceMeters(position, geofence);
 }
 
 export function getGeofenceBounds({polygons}: Geofence): Bounds {
@@ -95,11 +109,58 @@ export function getGeofenceBounds({polygons}: Geofence): Bounds {
     );
 }
 
-function isInsideGeofence(position: Position, {polygons}: Geofence): boolean {
+export function isInsideGeofence(
+  position: Position,
+  {polygons}: Geofence,
+): boolean {
   return polygons.some(
     ({rings: [outline, ...holes]}) =>
       outline !== undefined &&
       isPointInPolygon(position, outline.points) &&
       !holes.some(hole => isPointInPolygon(position, hole.points)),
+  );
+}
+
+/** One offset for each edge of `geofence`, holes included. */
+export function getEdgeOffsets(
+  position: Position,
+  {polygons}: Geofence,
+): EdgeOffset[] {
+  return polygons
+    .flatMap(({rings}) => rings)
+    .flatMap(({points}) =>
+      points.map((point, index) =>
+        getEdgeOffset(position, points.at(index - 1) ?? point, point),
+      ),
+    );
+}
+
+function getEdgeOffset(
+  position: Position,
+  edgeStart: Position,
+  edgeEnd: Position,
+): EdgeOffset {
+  const start = getOffset(position, edgeStart);
+  const end = getOffset(position, edgeEnd);
+  const deltaEast = end.eastMeters - start.eastMeters;
+  const deltaNorth = end.northMeters - start.northMeters;
+  const squaredLength = deltaEast ** 2 + deltaNorth ** 2;
+  const dotProduct =
+    -start.eastMeters * deltaEast - start.northMeters * deltaNorth;
+  const fraction =
+    squaredLength === 0 ? 0 : clamp(dotProduct / squaredLength, 0, 1);
+  const eastMeters = start.eastMeters + fraction * deltaEast;
+  const northMeters = start.northMeters + fraction * deltaNorth;
+  return {
+    eastMeters,
+    northMeters,
+    distanceMeters: Math.hypot(eastMeters, northMeters),
+  };
+}
+
+function getEdgeDistanceMeters(position: Position, geofence: Geofence): number {
+  return getEdgeOffsets(position, geofence).reduce(
+    (minimum, {distanceMeters}) => Math.min(minimum, distanceMeters),
+    Infinity,
   );
 }

@@ -54,6 +54,13 @@ export function formatDistance(distanceMeters: number): string {
     : `${(distanceMeters / 1000).toFixed(1)} km`;
 }
 
+/** 13_700 → "13 km". Rounds down, because a range is an estimate that riders rely on. */
+export function formatRange(rangeMeters: number): string {
+  return rangeMeters < 1000
+    ? formatDistance(rangeMeters)
+    : `${Math.floor(rangeMeters / 1000)} km`;
+}
+
 /** (1, 'bike') → "1 bike"; (3, 'bike') → "3 bikes". */
 export function formatCount(count: number, singularNoun: string): string {
   return `${count} ${singularNoun}${count === 1 ? '' : 's'}`;

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {MAX_NAME_LENGTH} from '../limits';
-import {defaultToNull, idSchema} from './common';
+import {defaultToNull, externalIdSchema, idSchema} from './common';
 
 const MAX_CREDIT_CENTS = 1_000_000;
 
@@ -13,7 +13,7 @@ export const adjustmentSchema = z.discriminatedUnion('type', [
     userId: idSchema,
     amountCents: amountSchema.max(MAX_CREDIT_CENTS),
     description: z.string().trim().min(1).max(MAX_NAME_LENGTH),
-    operatorId: defaultToNull(idSchema),
+    operatorId: defaultToNull(externalIdSchema),
   }),
   z.object({
     type: z.literal('partial_refund'),

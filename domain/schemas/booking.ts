@@ -1,6 +1,12 @@
 import {z} from 'zod';
 import {MAX_BOOKING_QUANTITY} from '../limits';
-import {centsSchema, defaultToNull, idSchema, instantSchema} from './common';
+import {
+  centsSchema,
+  defaultToNull,
+  externalIdSchema,
+  idSchema,
+  instantSchema,
+} from './common';
 import {bikeTypeSchema, operatorSchema} from './fleet';
 
 const bookingKindSchema = z.enum(['half_day', 'full_day', 'multi_day']);
@@ -50,7 +56,7 @@ export const CLOSED_BOOKING_STATES = ['completed', 'cancelled'] as const;
 
 /** What is booked and at what price, as a quote states it. */
 export const bookingTermsSchema = bookingWindowSchema.extend({
-  fleetId: idSchema,
+  fleetId: externalIdSchema,
   fleetName: z.string(),
   timezone: z.string(),
   /** A copy, so that a charge at unlock uses the quoted tax rate. */

@@ -4,6 +4,22 @@ import {MAX_TEXT_LENGTH} from '../limits';
 /** Safe as one segment of a Firestore path or of a URL. */
 export const idSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,127}$/);
 
+const MAX_DOCUMENT_ID_BYTES = 1500;
+
+/**
+ * The id of an operator, fleet, bike, parking area or zone: any id that Firestore
+ * allows. Encode it in a URL, and join it to another id only with `/`.
+ */
+export const externalIdSchema = z
+  .string()
+  .max(MAX_DOCUMENT_ID_BYTES)
+  .regex(/^(?!\.\.?$|__.*__$)[^/\uD800-\uDFFF]+$/u, {abort: true})
+  .refine(id => getUtf8Length(id) <= MAX_DOCUMENT_ID_BYTES);
+
+function getUtf8Length(text: string): number {
+  return encodeURI(text).replace(/%../g, '_').length;
+}
+
 export const centsSchema = z.number().int().nonnegative();
 
 /** Epoch milliseconds. */
@@ -51,6 +67,11 @@ export const textSchema = z
  */
 export function defaultToNull<Schema extends z.ZodType>(schema: Schema) {
   return schema.nullish().transform(value => value ?? null);
+}
+
+/** A field that is null after parsing when it is absent, null or invalid. */
+export function catchToNull<Schema extends z.ZodType>(schema: Schema) {
+  return defaultToNull(schema).catch(null);
 }
 
 export const emptySchema = z.object({});

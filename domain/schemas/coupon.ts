@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {
   centsSchema,
   defaultToNull,
+  externalIdSchema,
   idSchema,
   instantSchema,
   percentSchema,
@@ -12,7 +13,7 @@ export const couponSchema = z.object({
   /** As `normalizeCouponCode` returns it. */
   code: z.string(),
   /** Null when every operator accepts the coupon. */
-  operatorId: defaultToNull(idSchema),
+  operatorId: defaultToNull(externalIdSchema),
   percentOff: defaultToNull(percentSchema),
   amountOffCents: defaultToNull(centsSchema),
   /** Inclusive. */

@@ -1,5 +1,11 @@
 import {z} from 'zod';
-import {centsSchema, defaultToNull, idSchema, instantSchema} from './common';
+import {
+  centsSchema,
+  defaultToNull,
+  externalIdSchema,
+  idSchema,
+  instantSchema,
+} from './common';
 
 export const paymentMethodKindSchema = z.enum([
   'card',
@@ -83,7 +89,7 @@ export const ledgerEntrySchema = z.object({
   receiptId: defaultToNull(idSchema),
   rideId: defaultToNull(idSchema),
   bookingId: defaultToNull(idSchema),
-  operatorId: defaultToNull(idSchema),
+  operatorId: defaultToNull(externalIdSchema),
   createdAt: instantSchema,
 });
 export type LedgerEntry = z.infer<typeof ledgerEntrySchema>;

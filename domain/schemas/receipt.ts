@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {
   centsSchema,
   defaultToNull,
+  externalIdSchema,
   idSchema,
   instantSchema,
   percentSchema,
@@ -67,7 +68,7 @@ export const receiptSchema = checkoutSchema.extend({
   /** Null on a booking's own receipt. */
   rideId: defaultToNull(idSchema),
   bookingId: defaultToNull(idSchema),
-  operatorId: idSchema,
+  operatorId: externalIdSchema,
   operatorName: z.string(),
   trip: tripSchema,
   lines: z.array(receiptLineSchema),

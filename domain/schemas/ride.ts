@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {
   centsSchema,
   defaultToNull,
+  externalIdSchema,
   idSchema,
   instantSchema,
   positionSchema,
@@ -54,10 +55,10 @@ export const rideSchema = z.object({
   userId: idSchema,
   /** The rider, or the organizer of the ride's booking. */
   payerUserId: idSchema,
-  fleetId: idSchema,
+  fleetId: externalIdSchema,
   fleetName: z.string(),
   timezone: z.string(),
-  bikeId: idSchema,
+  bikeId: externalIdSchema,
   bikeCode: z.string(),
   bikeType: bikeTypeSchema,
   bleId: z.string(),
@@ -89,7 +90,7 @@ export const rideSchema = z.object({
   endPhotoUrl: defaultToNull(z.string()),
   startPosition: defaultToNull(positionSchema),
   endPosition: defaultToNull(positionSchema),
-  endParkingAreaId: defaultToNull(idSchema),
+  endParkingAreaId: defaultToNull(externalIdSchema),
   endReason: defaultToNull(
     z.enum(['locked', 'stuck_lock', 'pause_timeout', 'cancelled']),
   ),

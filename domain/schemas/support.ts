@@ -1,5 +1,10 @@
 import {z} from 'zod';
-import {defaultToNull, idSchema, instantSchema} from './common';
+import {
+  defaultToNull,
+  externalIdSchema,
+  idSchema,
+  instantSchema,
+} from './common';
 
 export const problemCategorySchema = z.enum(
   ['brakes', 'tires', 'gears', 'battery', 'lock', 'lights', 'seat', 'other'],
@@ -11,10 +16,10 @@ export type ProblemCategory = z.infer<typeof problemCategorySchema>;
 export const problemReportSchema = z.object({
   id: idSchema,
   userId: idSchema,
-  operatorId: idSchema,
-  fleetId: idSchema,
+  operatorId: externalIdSchema,
+  fleetId: externalIdSchema,
   fleetName: z.string(),
-  bikeId: idSchema,
+  bikeId: externalIdSchema,
   bikeCode: z.string(),
   /** Null for a report made from the Bike Sheet. */
   rideId: defaultToNull(idSchema),
@@ -35,8 +40,8 @@ export type ProblemReport = z.infer<typeof problemReportSchema>;
 export const feedbackSchema = z.object({
   rideId: idSchema,
   userId: idSchema,
-  fleetId: idSchema,
-  bikeId: idSchema,
+  fleetId: externalIdSchema,
+  bikeId: externalIdSchema,
   stars: z.number().int().min(1, 'Choose 1 to 5 stars.').max(5),
   tags: z
     .array(problemCategorySchema)

@@ -1,6 +1,12 @@
 import {z} from 'zod';
 import {MAX_NAME_LENGTH} from '../limits';
-import {centsSchema, defaultToNull, idSchema, instantSchema} from './common';
+import {
+  centsSchema,
+  defaultToNull,
+  externalIdSchema,
+  idSchema,
+  instantSchema,
+} from './common';
 
 /** A typed or pasted name. Each run of whitespace becomes one space. */
 export function createNameSchema(emptyMessage: string) {
@@ -51,7 +57,7 @@ export const userEmailSchema = z.object({userId: idSchema});
 /** `users/{userId}/fleetAccess/{fleetId}` */
 export const fleetAccessSchema = z.object({
   userId: idSchema,
-  fleetId: idSchema,
+  fleetId: externalIdSchema,
   grantedAt: instantSchema,
 });
 

@@ -8,6 +8,7 @@ const FLEET_PATH_SUFFIXES = [
   '/bikes/bike-1',
   '/parkingAreas/area-1',
   '/pricing/ebike',
+  '/zones/zone-1',
 ];
 const publicPaths = FLEET_PATH_SUFFIXES.map(suffix => `fleets/public${suffix}`);
 const privatePaths = FLEET_PATH_SUFFIXES.map(

@@ -14,9 +14,9 @@ interface ExpectedBill {
 }
 
 const BOOKING_CENTS_BY_KIND = {
-  half_day: PRICING.halfDayCents,
-  full_day: PRICING.fullDayCents,
-  multi_day: PRICING.fullDayCents + PRICING.perExtraDayCents,
+  half_day: Number(PRICING.halfDayCents),
+  full_day: Number(PRICING.fullDayCents),
+  multi_day: Number(PRICING.fullDayCents) + Number(PRICING.perExtraDayCents),
 };
 
 /** What each user owes according to the locks' logs and the riders' requests. */

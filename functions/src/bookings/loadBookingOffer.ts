@@ -9,31 +9,28 @@ import {
 } from '../../../domain/booking/bookingWindow';
 import type {BookingDraft} from '../../../domain/callables/bookings';
 import type {BookingTerms} from '../../../domain/schemas/booking';
+import {isBookable} from '../../../domain/schemas/fleet';
 import type {Dependencies} from '../core/dependencies';
-import {loadRequiredDocument} from '../core/firestore';
 import {createRequestError} from '../core/requestError';
-import {
-  getOperatorRef,
-  getPricingRef,
-  loadAccessibleFleet,
-} from '../data/fleets';
+import {loadFleet, loadOperator, loadPricing} from '../fleets/loadDocuments';
 import {findInvitee} from './findInvitee';
 
 /** Checks and prices `draft`. Capacity and payment are left to the caller. */
 export async function loadBookingOffer(
-  {firestore, getCurrentTimeMs}: Dependencies,
+  dependencies: Dependencies,
   userId: string,
   {fleetId, bikeType, quantity, period, payMode, riderEmails}: BookingDraft,
 ) {
-  const [fleet, pricingSnapshot] = await Promise.all([
-    loadAccessibleFleet(firestore, userId, fleetId),
-    getPricingRef(firestore, fleetId, bikeType).get(),
+  const {firestore, getCurrentTimeMs} = dependencies;
+  const fleet = await loadFleet(dependencies, userId, fleetId);
+  const [operator, pricing] = await Promise.all([
+    loadOperator(dependencies, fleet),
+    loadPricing(dependencies, fleetId, bikeType),
   ]);
-  const pricing = pricingSnapshot.data();
-  if (!pricing) {
+  if (!isBookable(pricing)) {
     throw createRequestError(
       'booking_type_not_offered',
-      `Fleet ${fleetId} has no pricing for bikeType ${bikeType}`,
+      `Fleet ${fleetId} has no booking prices for bikeType ${bikeType}`,
     );
   }
   const blocker = getPeriodBlocker(period, fleet, getCurrentTimeMs());
@@ -50,12 +47,9 @@ export async function loadBookingOffer(
     );
   }
 
-  const [operator, invitees] = await Promise.all([
-    loadRequiredDocument(getOperatorRef(firestore, fleet.operatorId)),
-    Promise.all(
-      riderEmails.map(email => findInvitee(firestore, userId, fleet, email)),
-    ),
-  ]);
+  const invitees = await Promise.all(
+    riderEmails.map(email => findInvitee(firestore, userId, fleet, email)),
+  );
   const size = {kind: period.kind, dayCount: getDayCount(period), quantity};
   const terms: BookingTerms = {
     ...size,

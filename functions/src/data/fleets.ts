@@ -1,21 +1,49 @@
-import type {Firestore} from 'firebase-admin/firestore';
+// `data()` of these references throws a ZodError for an invalid document. Handlers
+// read them through ../fleets/, which refuses with a reason and mails the operator.
+import type {
+  CollectionReference,
+  DocumentData,
+  DocumentSnapshot,
+  Firestore,
+  WithFieldValue,
+} from 'firebase-admin/firestore';
+import type {z} from 'zod';
+import {catchToNull, externalIdSchema} from '../../../domain/schemas/common';
 import {
   type BikeKey,
   bikeSchema,
   type BikeType,
   type Fleet,
   fleetSchema,
+  getPathIds,
   operatorSchema,
   operatorSettingsSchema,
   parkingAreaSchema,
   pricingSchema,
+  zoneSchema,
 } from '../../../domain/schemas/fleet';
-import {getTypedCollection} from '../core/firestore';
 import {createRequestError} from '../core/requestError';
 import {getFleetAccessRef} from './users';
 
+const lenientFleetSchema = fleetSchema
+  .pick({id: true, name: true, private: true})
+  .extend({operatorId: catchToNull(externalIdSchema)});
+const lenientBikeSchema = bikeSchema.omit({type: true, bleId: true});
+const lenientOperatorSchema = operatorSchema.omit({
+  taxRatePct: true,
+  pricesIncludeTax: true,
+});
+
 export function getOperatorRef(firestore: Firestore, operatorId: string) {
-  return getTypedCollection(firestore, 'operators', operatorSchema).doc(
+  return getCollection(firestore, 'operators', operatorSchema).doc(operatorId);
+}
+
+/** Omits the strict fields, so `data()` never throws. */
+export function getLenientOperatorRef(
+  firestore: Firestore,
+  operatorId: string,
+) {
+  return getCollection(firestore, 'operators', lenientOperatorSchema).doc(
     operatorId,
   );
 }
@@ -24,31 +52,61 @@ export function getOperatorSettingsRef(
   firestore: Firestore,
   operatorId: string,
 ) {
-  return getTypedCollection(
+  return getCollection(
     firestore,
     'operatorSettings',
     operatorSettingsSchema,
   ).doc(operatorId);
 }
 
+/** The server's copy of the settings with which the operator's latest ride started. */
+export function getSettingsBackupRef(firestore: Firestore, operatorId: string) {
+  return getCollection(
+    firestore,
+    'operatorSettingsBackups',
+    operatorSettingsSchema,
+  ).doc(operatorId);
+}
+
 export function getFleetsRef(firestore: Firestore) {
-  return getTypedCollection(firestore, 'fleets', fleetSchema);
+  return getCollection(firestore, 'fleets', fleetSchema);
+}
+
+/** Omits the strict fields or parses them to null, so `data()` never throws. */
+export function getLenientFleetRef(firestore: Firestore, fleetId: string) {
+  return getCollection(firestore, 'fleets', lenientFleetSchema).doc(fleetId);
 }
 
 export function getBikesRef(firestore: Firestore, fleetId: string) {
-  return getTypedCollection(firestore, `fleets/${fleetId}/bikes`, bikeSchema);
+  return getCollection(firestore, `fleets/${fleetId}/bikes`, bikeSchema);
 }
 
 export function getBikeRef(firestore: Firestore, {fleetId, bikeId}: BikeKey) {
   return getBikesRef(firestore, fleetId).doc(bikeId);
 }
 
+/** Omits the strict fields, so `data()` never throws. */
+export function getLenientBikeRef(
+  firestore: Firestore,
+  {fleetId, bikeId}: BikeKey,
+) {
+  return getCollection(
+    firestore,
+    `fleets/${fleetId}/bikes`,
+    lenientBikeSchema,
+  ).doc(bikeId);
+}
+
 export function getParkingAreasRef(firestore: Firestore, fleetId: string) {
-  return getTypedCollection(
+  return getCollection(
     firestore,
     `fleets/${fleetId}/parkingAreas`,
     parkingAreaSchema,
   );
+}
+
+export function getZonesRef(firestore: Firestore, fleetId: string) {
+  return getCollection(firestore, `fleets/${fleetId}/zones`, zoneSchema);
 }
 
 export function getPricingRef(
@@ -56,17 +114,22 @@ export function getPricingRef(
   fleetId: string,
   bikeType: BikeType,
 ) {
-  return getTypedCollection(
+  return getCollection(
     firestore,
     `fleets/${fleetId}/pricing`,
     pricingSchema,
   ).doc(bikeType);
 }
 
+/** The input of a schema for a snapshot that was read without a converter. */
+export function getDataWithPathIds(snapshot: DocumentSnapshot): DocumentData {
+  return {...snapshot.data(), ...getPathIds(snapshot.ref.path)};
+}
+
 export async function canAccessFleet(
   firestore: Firestore,
   userId: string,
-  fleet: Fleet,
+  fleet: Pick<Fleet, 'id' | 'private'>,
 ): Promise<boolean> {
   return (
     !fleet.private ||
@@ -88,4 +151,15 @@ export async function loadAccessibleFleet(
     );
   }
   return fleet;
+}
+
+function getCollection<Model extends DocumentData>(
+  firestore: Firestore,
+  path: string,
+  schema: z.ZodType<Model>,
+): CollectionReference<Model, Model> {
+  return firestore.collection(path).withConverter<Model, Model>({
+    toFirestore: (model: WithFieldValue<Model>) => model,
+    fromFirestore: snapshot => schema.parse(getDataWithPathIds(snapshot)),
+  });
 }

@@ -26,6 +26,10 @@ const MESSAGES: MessageTable<RequestFailure['reason']> = {
   server_busy: 'Anyspoke is very busy. Try again in a moment.',
   account_not_found: 'This account no longer exists.',
   fleet_not_found: 'This fleet isn’t available to you.',
+  fleet_unavailable:
+    'This fleet is unavailable until its operator corrects its details. Try another fleet.',
+  pricing_unavailable:
+    'This type of bike is unavailable until its operator corrects its price. Try another bike.',
   ...accountMessages,
   ...authMessages,
   ...bikeMessages,

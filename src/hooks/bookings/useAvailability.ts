@@ -10,7 +10,11 @@ import {
   type BookingPeriod,
   bookingPeriodSchema,
 } from '../../../domain/schemas/booking';
-import type {Fleet, Pricing} from '../../../domain/schemas/fleet';
+import {
+  type Fleet,
+  isBookable,
+  type Pricing,
+} from '../../../domain/schemas/fleet';
 import {getFailureMessage} from '../../constants/refusalMessages';
 import {useGetBookingQuoteQuery} from '../../redux/api/bookingsApi';
 
@@ -62,7 +66,7 @@ function checkSelection({
   quantity,
   nowMs,
 }: Selection): BookingAvailability {
-  if (!fleet || !pricing) {
+  if (!fleet || !isBookable(pricing)) {
     return {kind: 'incomplete', message: 'Choose a fleet and a bike type.'};
   }
   const issue = bookingPeriodSchema.safeParse(period).error?.issues[0];

@@ -5,6 +5,7 @@ import {
   type QueryDocumentSnapshot,
 } from 'firebase/firestore';
 import type {z} from 'zod';
+import {getPathIds} from '../../../domain/schemas/fleet';
 import type {Unsubscribe} from '../../services/device';
 
 export interface SnapshotObserver<Value> {
@@ -20,7 +21,10 @@ export function parseDocuments<Model>(
   schema: z.ZodType<Model>,
 ): Model[] {
   return documents.flatMap(document => {
-    const result = schema.safeParse(document.data());
+    const result = schema.safeParse({
+      ...document.data(),
+      ...getPathIds(document.ref.path),
+    });
     if (!result.success) {
       console.warn(`Invalid document ${document.ref.path}:`, result.error);
     }

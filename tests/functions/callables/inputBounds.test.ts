@@ -37,7 +37,7 @@ it('bounds every string, number, array and object of every input', () => {
   expect(unboundedFields.map(({path}) => path)).toEqual([]);
 });
 
-it.each(['a/b', 'a\\b', 'a%2Fb', '..', '__name__', ''])(
+it.each(['a/b', '.', '..', '__name__', ''])(
   'refuses %j in every id field',
   id => {
     const acceptingFields = ID_FIELDS.filter(({schema}) =>

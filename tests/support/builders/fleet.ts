@@ -7,6 +7,8 @@ import type {
   Operator,
   ParkingArea,
   Pricing,
+  Tariff,
+  Zone,
 } from '../../../domain/schemas/fleet';
 
 /** Charges no tax. */
@@ -16,7 +18,12 @@ export function buildOperator(overrides: Partial<Operator> = {}): Operator {
     name: 'Test Operator',
     taxLabel: 'Sales tax',
     taxRatePct: 0,
+    pricesIncludeTax: false,
     allowsStacking: false,
+    legalName: null,
+    address: null,
+    taxId: null,
+    supportPhone: null,
     ...overrides,
   };
 }
@@ -44,12 +51,24 @@ export function buildPricing(overrides: Partial<Pricing> = {}): Pricing {
     bikeType: 'ebike',
     unlockFeeCents: 100,
     perMinuteCents: 30,
+    tariff: null,
     dailyCapCents: 1500,
     halfDayCents: 1200,
     fullDayCents: 2500,
     perExtraDayCents: 1500,
     reservationMinutes: null,
     faultWaiverSeconds: null,
+    ...overrides,
+  };
+}
+
+/** 100 cents for each started 15 minutes. */
+export function buildTariff(overrides: Partial<Tariff> = {}): Tariff {
+  return {
+    description: '$1 per 15 min',
+    segments: [
+      {startMinute: 0, endMinute: null, intervalMinutes: 15, cents: 100},
+    ],
     ...overrides,
   };
 }
@@ -63,6 +82,21 @@ export function buildParkingArea(
     id: 'area-1',
     fleetId: 'fleet-1',
     name: 'Test Square',
+    polygon,
+    cells: getParkingAreaCells(polygon),
+    ...overrides,
+  };
+}
+
+/** A no-parking zone, 200 m square around `DEMO_CITY_CENTER`. */
+export function buildZone(overrides: Partial<Zone> = {}): Zone {
+  const polygon = overrides.polygon ?? createRectangle(DEMO_CITY_CENTER, 200);
+  return {
+    id: 'zone-1',
+    fleetId: 'fleet-1',
+    name: 'Test Park',
+    kind: 'no_parking',
+    speedLimitKph: null,
     polygon,
     cells: getParkingAreaCells(polygon),
     ...overrides,
@@ -85,6 +119,7 @@ export function buildBike(overrides: Partial<Bike> = {}): Bike {
     lng,
     geohash: lat === null || lng === null ? null : encodeCell({lat, lng}),
     batteryPct: 80,
+    rangeMeters: null,
     lockState: 'locked',
     lockBatteryPct: 90,
     lastServicedAt: null,

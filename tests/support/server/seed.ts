@@ -9,6 +9,7 @@ import type {
   Operator,
   ParkingArea,
   Pricing,
+  Zone,
 } from '../../../domain/schemas/fleet';
 import type {User} from '../../../domain/schemas/user';
 import {getFleetAccessRef} from '../../../functions/src/data/users';
@@ -18,6 +19,7 @@ import {
   buildOperator,
   buildParkingArea,
   buildPricing,
+  buildZone,
 } from '../builders/fleet';
 import {buildUser} from '../builders/user';
 import type {TestBackend} from './backend';
@@ -28,6 +30,7 @@ interface FleetOverrides {
   /** Applies to every bike type. */
   pricing?: Partial<Pricing>;
   parkingAreas?: Partial<ParkingArea>[];
+  zones?: Partial<Zone>[];
   bikes?: Partial<Bike>[];
 }
 
@@ -45,12 +48,15 @@ export async function seedFleet(
   const parkingAreas = (overrides.parkingAreas ?? [{}]).map(area =>
     buildParkingArea({fleetId, ...area}),
   );
+  const zones = (overrides.zones ?? []).map(zone =>
+    buildZone({fleetId, ...zone}),
+  );
   const pricing = [...new Set(bikes.map(bike => bike.type))].map(bikeType =>
     buildPricing({fleetId, bikeType, ...overrides.pricing}),
   );
   await writeOperator(firestore, operator, addresses.lockGatewayUrl);
-  await writeFleet(firestore, {fleet, pricing, parkingAreas, bikes});
-  return {operator, fleet, bikes, parkingAreas};
+  await writeFleet(firestore, {fleet, pricing, parkingAreas, zones, bikes});
+  return {operator, fleet, bikes, parkingAreas, zones};
 }
 
 export async function seedUser(

@@ -7,7 +7,11 @@ import {
   getStartDateRange,
   HALF_DAY_HOURS,
 } from '../../../../domain/booking/bookingWindow';
-import type {Fleet, Pricing} from '../../../../domain/schemas/fleet';
+import {
+  type Fleet,
+  isBookable,
+  type Pricing,
+} from '../../../../domain/schemas/fleet';
 import {OptionCard} from '../../../components/controls/OptionCard';
 import {SectionTitle} from '../../../components/layout/SectionTitle';
 import type {BookingFormControl} from '../../../hooks/bookings/useNewBooking';
@@ -39,11 +43,13 @@ export function PeriodFields({
     control,
     name: 'period',
   }).field;
-  const descriptions = pricing && {
-    half_day: `${formatCents(pricing.halfDayCents)} a bike for ${HALF_DAY_HOURS} hours`,
-    full_day: `${formatCents(pricing.fullDayCents)} a bike until midnight`,
-    multi_day: `${formatCents(pricing.fullDayCents)} a bike, then ${formatCents(pricing.perExtraDayCents)} a day`,
-  };
+  const descriptions = isBookable(pricing)
+    ? {
+        half_day: `${formatCents(pricing.halfDayCents)} a bike for ${HALF_DAY_HOURS} hours`,
+        full_day: `${formatCents(pricing.fullDayCents)} a bike until midnight`,
+        multi_day: `${formatCents(pricing.fullDayCents)} a bike, then ${formatCents(pricing.perExtraDayCents)} a day`,
+      }
+    : null;
 
   return (
     <>

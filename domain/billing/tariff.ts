@@ -1,0 +1,104 @@
+import {minBy, sumBy} from 'es-toolkit';
+import {formatMoney} from '../localization/format';
+import type {Tariff, TariffSegment} from '../schemas/fleet';
+
+/** The part of a Pricing that prices time. Release 1.0.0 stored no `tariff`. */
+export interface TimeRate {
+  perMinuteCents: number;
+  tariff?: Tariff | null;
+}
+
+/**
+ * A segment charges at each minute `startMinute + k × intervalMinutes` that is
+ * below both `billableMinutes` and its `endMinute`. Overlapping segments add up.
+ */
+export function calculateTimeCents(
+  rate: TimeRate,
+  billableMinutes: number,
+): number {
+  return sumBy(
+    getSegments(rate),
+    segment => segment.cents * getChargeCount(segment, billableMinutes),
+  );
+}
+
+/**
+ * The minute of the first charge that `billableMinutes` does not include. Null when
+ * there is none, or when that charge continues a per-minute segment.
+ */
+export function getNextBlockMinute(
+  rate: TimeRate,
+  billableMinutes: number,
+): number | null {
+  const nextCharges = getSegments(rate).flatMap(segment => {
+    const {startMinute, intervalMinutes, cents} = segment;
+    const chargeCount = getChargeCount(segment, billableMinutes);
+    return cents > 0 && chargeCount < getChargeCount(segment, Infinity)
+      ? {
+          minute: startMinute + chargeCount * intervalMinutes,
+          isBlock: intervalMinutes !== 1 || chargeCount === 0,
+        }
+      : [];
+  });
+  const nextCharge = minBy(nextCharges, ({minute}) => minute);
+  return nextCharge?.isBlock ? nextCharge.minute : null;
+}
+
+/** "$0.30 a minute". A tariff reads as its `description`, or else as its segments. */
+export function formatRate(rate: TimeRate, currency: string): string {
+  const segmentTexts = getSegments(rate).map(segment =>
+    formatSegment(segment, formatMoney(segment.cents, currency)),
+  );
+  return (
+    rate.tariff?.description ?? (segmentTexts.join(' · ') || 'No time charge')
+  );
+}
+
+function getSegments({perMinuteCents, tariff}: TimeRate): TariffSegment[] {
+  return (
+    tariff?.segments ?? [
+      {
+        startMinute: 0,
+        endMinute: null,
+        intervalMinutes: 1,
+        cents: perMinuteCents,
+      },
+    ]
+  );
+}
+
+function getChargeCount(
+  {startMinute, endMinute, intervalMinutes}: TariffSegment,
+  billableMinutes: number,
+): number {
+  const segmentMinutes =
+    Math.min(billableMinutes, endMinute ?? Infinity) - startMinute;
+  if (segmentMinutes <= 0) {
+    return 0;
+  }
+  return intervalMinutes === 0
+    ? 1
+    : Math.ceil(segmentMinutes / intervalMinutes);
+}
+
+function formatSegment(
+  {startMinute, endMinute, intervalMinutes}: TariffSegment,
+  price: string,
+): string {
+  if (intervalMinutes === 0) {
+    if (startMinute > 0) {
+      return `${price} once after ${startMinute} min`;
+    }
+    return endMinute === null
+      ? `${price} a ride`
+      : `${price} for the first ${endMinute} min`;
+  }
+  const rate =
+    intervalMinutes === 1
+      ? `${price} a minute`
+      : `${price} per ${intervalMinutes} min`;
+  if (endMinute !== null) {
+    return `${rate} from ${startMinute} to ${endMinute} min`;
+  }
+  return startMinute === 0 ? rate : `${rate} after ${startMinute} min`;
+}

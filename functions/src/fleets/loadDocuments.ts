@@ -1,0 +1,142 @@
+// Each loader takes one round trip for a valid document. For an invalid one it mails
+// the operator and throws a refusal, so call it before anything is claimed or charged.
+import {isEqual} from 'es-toolkit';
+import type {
+  BikeKey,
+  BikeType,
+  Fleet,
+  Operator,
+  OperatorSettings,
+  Pricing,
+} from '../../../domain/schemas/fleet';
+import type {Dependencies} from '../core/dependencies';
+import {createRequestError} from '../core/requestError';
+import {
+  getBikeRef,
+  getFleetsRef,
+  getOperatorRef,
+  getOperatorSettingsRef,
+  getPricingRef,
+  getSettingsBackupRef,
+} from '../data/fleets';
+import {getFleetAccessRef} from '../data/users';
+import {reportInvalidDocument, validateDocument} from './invalidDocuments';
+
+/** A private fleet without FleetAccess gets the same refusal as a missing one. */
+export async function loadFleet(
+  dependencies: Dependencies,
+  userId: string,
+  fleetId: string,
+): Promise<Fleet> {
+  const {firestore} = dependencies;
+  const [snapshot, accessSnapshot] = await Promise.all([
+    getFleetsRef(firestore).doc(fleetId).get(),
+    getFleetAccessRef(firestore, userId, fleetId).get(),
+  ]);
+  const isAccessible =
+    snapshot.get('private') === false || accessSnapshot.exists;
+  if (!snapshot.exists || !isAccessible) {
+    throw createRequestError(
+      'fleet_not_found',
+      `No fleet ${fleetId} for userId ${userId}`,
+    );
+  }
+  const fleet = await validateDocument(dependencies, snapshot);
+  if (!fleet) {
+    throw createUnavailableError(snapshot.ref.path);
+  }
+  return fleet;
+}
+
+export async function loadOperator(
+  dependencies: Dependencies,
+  {id, operatorId}: Pick<Fleet, 'id' | 'operatorId'>,
+): Promise<Operator> {
+  const snapshot = await getOperatorRef(
+    dependencies.firestore,
+    operatorId,
+  ).get();
+  if (!snapshot.exists) {
+    await reportInvalidDocument(dependencies, `fleets/${id}`, [
+      {path: ['operatorId'], message: `${snapshot.ref.path} does not exist`},
+    ]);
+  }
+  const operator = await validateDocument(dependencies, snapshot);
+  if (!operator) {
+    throw createUnavailableError(snapshot.ref.path);
+  }
+  return operator;
+}
+
+/** Null when the fleet does not offer `bikeType`. */
+export async function loadPricing(
+  dependencies: Dependencies,
+  fleetId: string,
+  bikeType: BikeType,
+): Promise<Pricing | null> {
+  const snapshot = await getPricingRef(
+    dependencies.firestore,
+    fleetId,
+    bikeType,
+  ).get();
+  const pricing = await validateDocument(dependencies, snapshot);
+  if (snapshot.exists && !pricing) {
+    throw createRequestError(
+      'pricing_unavailable',
+      `Document ${snapshot.ref.path} is invalid`,
+    );
+  }
+  return pricing;
+}
+
+/** `bike` is null when its document is missing or invalid. */
+export async function loadBike(dependencies: Dependencies, bikeKey: BikeKey) {
+  const bikeSnapshot = await getBikeRef(dependencies.firestore, bikeKey).get();
+  return {
+    bike: await validateDocument(dependencies, bikeSnapshot),
+    bikeSnapshot,
+  };
+}
+
+/** For a new ride. Writes the backup only when the settings have changed. */
+export async function loadAndBackUpSettings(
+  dependencies: Dependencies,
+  operatorId: string,
+): Promise<OperatorSettings> {
+  const {firestore} = dependencies;
+  const [snapshot, backupSnapshot] = await Promise.all([
+    getOperatorSettingsRef(firestore, operatorId).get(),
+    getSettingsBackupRef(firestore, operatorId).get(),
+  ]);
+  const settings = await validateDocument(dependencies, snapshot);
+  if (!settings) {
+    throw createUnavailableError(snapshot.ref.path);
+  }
+  if (!isEqual(settings, backupSnapshot.data())) {
+    await backupSnapshot.ref.set(settings);
+  }
+  return settings;
+}
+
+/** For an existing ride, whose lock must stay reachable when the settings become invalid. */
+export async function loadSettingsOrBackup(
+  dependencies: Dependencies,
+  operatorId: string,
+): Promise<OperatorSettings> {
+  const {firestore} = dependencies;
+  const snapshot = await getOperatorSettingsRef(firestore, operatorId).get();
+  const settings =
+    (await validateDocument(dependencies, snapshot)) ??
+    (await getSettingsBackupRef(firestore, operatorId).get()).data();
+  if (!settings) {
+    throw createUnavailableError(snapshot.ref.path);
+  }
+  return settings;
+}
+
+function createUnavailableError(path: string) {
+  return createRequestError(
+    'fleet_unavailable',
+    `Document ${path} is missing or invalid`,
+  );
+}
