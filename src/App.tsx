@@ -5,6 +5,7 @@ import Toast from 'react-native-toast-message';
 import {Provider} from 'react-redux';
 import {PersistGate} from 'redux-persist/integration/react';
 import {ErrorBoundary} from './components/feedback/ErrorBoundary';
+import {PendingRequestsProvider} from './components/layout/PendingRequests';
 import {toastConfig} from './config/toast';
 import {colors} from './constants/theme';
 import {ServicesContext} from './hooks/useServices';
@@ -26,7 +27,9 @@ export function App({services, store, persistor}: AppProps) {
             <PersistGate persistor={persistor}>
               {/* Inside the store's provider, so that a render error keeps the ride. */}
               <ErrorBoundary>
-                <RootNavigator />
+                <PendingRequestsProvider>
+                  <RootNavigator />
+                </PendingRequestsProvider>
               </ErrorBoundary>
             </PersistGate>
           </Provider>

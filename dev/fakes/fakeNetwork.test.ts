@@ -69,6 +69,16 @@ describe('wrapFetch', () => {
     expect(baseFetch).not.toHaveBeenCalled();
   });
 
+  it('delivers a held reply only when the mode changes', async () => {
+    const {network, wrappedFetch} = setUpNetwork('holding_replies');
+    const request = wrappedFetch(CALLABLE_URL);
+    expect(await getPromiseState(request)).toBe('pending');
+
+    network.setMode('online');
+
+    expect(await (await request).text()).toBe('reply');
+  });
+
   it('sends the request and then rejects when losing replies', async () => {
     const {baseFetch, wrappedFetch} = setUpNetwork('losing_replies');
 

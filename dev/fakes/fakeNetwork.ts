@@ -5,9 +5,10 @@ import {createEmitter} from './emitter';
  * - `offline`: requests fail at once. The only mode that the phone detects.
  * - `unresponsive`: requests are not sent, and fail when the mode changes.
  * - `losing_replies`: requests reach the server, then fail.
+ * - `holding_replies`: requests reach the server, and their replies arrive when the mode changes.
  */
 export type NetworkMode =
-  'online' | 'offline' | 'unresponsive' | 'losing_replies';
+  'online' | 'offline' | 'unresponsive' | 'losing_replies' | 'holding_replies';
 
 type Fetch = (
   input: RequestInfo | URL,
@@ -30,6 +31,10 @@ export function createFakeNetwork(serverUrls: string[]): FakeNetwork {
 
   function isOnline() {
     return currentMode !== 'offline';
+  }
+
+  function waitForModeChange() {
+    return new Promise<void>(resolve => modeChangeCallbacks.push(resolve));
   }
 
   return {
@@ -56,8 +61,15 @@ export function createFakeNetwork(serverUrls: string[]): FakeNetwork {
       ) {
         return baseFetch(input, init);
       }
+      if (currentMode === 'holding_replies') {
+        const [response] = await Promise.all([
+          baseFetch(input, init),
+          waitForModeChange(),
+        ]);
+        return response;
+      }
       if (currentMode === 'unresponsive') {
-        await new Promise<void>(resolve => modeChangeCallbacks.push(resolve));
+        await waitForModeChange();
       } else if (currentMode === 'losing_replies') {
         const response = await baseFetch(input, init);
         // An unread body keeps the connection open.

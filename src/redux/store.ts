@@ -20,6 +20,7 @@ import {rideAttemptSlice} from './features/ride/rideAttemptSlice';
 import {rideGeometrySlice} from './features/ride/rideGeometrySlice';
 import {rideSlice} from './features/ride/rideSlice';
 import {sessionSlice} from './features/sessionSlice';
+import {storedRequestsSlice} from './features/storedRequestsSlice';
 import {pendingFeedbackSlice} from './features/support/pendingFeedbackSlice';
 import {
   createPersistence,
@@ -42,6 +43,7 @@ function createRootReducer(persistSlice: PersistSlice) {
     ride: persistSlice(rideSlice, {version: 1}),
     rideGeometry: persistSlice(rideGeometrySlice, {version: 1}),
     rideAttempt: resetOnUserDataCleared(rideAttemptSlice.reducer),
+    storedRequests: persistSlice(storedRequestsSlice, {version: 1}),
     pendingFeedback: persistSlice(pendingFeedbackSlice, {version: 1}),
   });
 }
@@ -73,6 +75,7 @@ export function createAppStore(services: Services) {
   return {store, persistor};
 }
 
+export type AppStore = ReturnType<typeof createAppStore>['store'];
 export type RootState = ReturnType<ReturnType<typeof createRootReducer>>;
 export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;
 export type AppThunk<Result = void> = ThunkAction<

@@ -50,7 +50,7 @@ export interface ButtonAction {
   onPress(): unknown;
 }
 
-interface ButtonProps extends ButtonAction {
+export interface ButtonProps extends ButtonAction {
   /** The `panel` variants are for white backgrounds. */
   variant?: keyof typeof PALETTES;
   size?: 'regular' | 'compact';

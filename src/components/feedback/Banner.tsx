@@ -15,6 +15,8 @@ interface BannerProps {
   icon?: IconComponent;
   title?: string;
   message: string;
+  /** Whether a screen reader speaks `message` when it appears. Errors are by default. */
+  isAnnounced?: boolean;
   action?: ButtonAction;
   maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
@@ -26,12 +28,12 @@ export function Banner({
   icon: Icon = TONE_ICONS[tone],
   title,
   message,
+  isAnnounced = tone === 'error',
   action,
   maxFontSizeMultiplier,
   style,
   onDismiss,
 }: BannerProps) {
-  const isError = tone === 'error';
   const isLargeText = useIsLargeText();
   const isActionInline =
     action !== undefined &&
@@ -39,7 +41,7 @@ export function Banner({
     !isLargeText &&
     !title &&
     !onDismiss;
-  useAnnouncement(isError ? message : null);
+  useAnnouncement(isAnnounced ? message : null);
 
   return (
     <View
@@ -51,7 +53,7 @@ export function Banner({
       <View style={styles.row}>
         <View
           accessible
-          role={isError ? 'alert' : 'status'}
+          role={isAnnounced ? 'alert' : 'status'}
           style={styles.content}>
           <Icon color={colors[tone]} size={sizes.icon} />
           <View style={styles.text}>

@@ -5,6 +5,7 @@ import {colors, radii, spacing} from '../../constants/theme';
 import {Button} from '../controls/Button';
 import {IconDisc} from '../illustrations/IconDisc';
 import {ModalContainer} from '../layout/ModalContainer';
+import {useIsRequestPending} from '../layout/PendingRequests';
 import {Text} from '../layout/Text';
 import {type IconComponent, TONE_ICONS} from '../types';
 import {useAnnouncement} from './useAnnouncement';
@@ -42,6 +43,7 @@ export function Dialog({
   onHidden,
 }: DialogProps) {
   const insets = useSafeAreaInsets();
+  const isRequestPending = useIsRequestPending();
   useAnnouncement(isVisible ? error : null);
 
   return (
@@ -94,12 +96,14 @@ export function Dialog({
             <Button
               label={confirmLabel}
               variant={isDestructive ? 'panelDestructive' : 'primary'}
+              isLoading={isRequestPending}
               onPress={onConfirm}
             />
             {cancelLabel !== null && (
               <Button
                 label={cancelLabel}
                 variant="panelSecondary"
+                isDisabled={isRequestPending}
                 onPress={onCancel}
               />
             )}

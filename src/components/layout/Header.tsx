@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {sizes, spacing} from '../../constants/theme';
 import {IconButton} from '../controls/IconButton';
+import {useIsRequestPending} from './PendingRequests';
 import {Text} from './Text';
 
 interface HeaderProps {
@@ -12,11 +13,18 @@ interface HeaderProps {
 }
 
 export function Header({title, right, onBack}: HeaderProps) {
+  const isRequestPending = useIsRequestPending();
+
   return (
     <View style={styles.header}>
       <View style={styles.side}>
         {onBack && (
-          <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />
+          <IconButton
+            icon={ChevronLeft}
+            label="Back"
+            isDisabled={isRequestPending}
+            onPress={onBack}
+          />
         )}
       </View>
       {title !== '' && (

@@ -3,6 +3,7 @@ import {KeyboardAvoidingView, StyleSheet} from 'react-native';
 import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, spacing} from '../../constants/theme';
+import {useIsRequestPending} from './PendingRequests';
 
 const ANIMATION_DURATION_MS = 220;
 
@@ -25,6 +26,13 @@ export function ModalContainer({
   onHidden,
 }: ModalContainerProps) {
   const insets = useSafeAreaInsets();
+  const isRequestPending = useIsRequestPending();
+
+  function requestClose() {
+    if (!isRequestPending) {
+      onClose();
+    }
+  }
 
   return (
     <Modal
@@ -38,15 +46,15 @@ export function ModalContainer({
       backdropColor={colors.overlay}
       backdropOpacity={backdropOpacity}
       statusBarTranslucent
-      onBackdropPress={onClose}
-      onBackButtonPress={onClose}
+      onBackdropPress={requestClose}
+      onBackButtonPress={requestClose}
       onModalHide={onHidden}
       style={styles.modal}>
       {/* The library's avoidKeyboard option has no effect on Android. */}
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
-        onAccessibilityEscape={onClose}
+        onAccessibilityEscape={requestClose}
         style={[
           styles.content,
           styles[position],

@@ -5,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, radii, spacing} from '../../constants/theme';
 import {IconButton} from '../controls/IconButton';
 import {ModalContainer} from './ModalContainer';
+import {useIsRequestPending} from './PendingRequests';
 import {Text, useIsLargeText} from './Text';
 
 interface SheetProps {
@@ -39,6 +40,7 @@ export function Sheet({
 }: SheetProps) {
   const insets = useSafeAreaInsets();
   const isLargeText = useIsLargeText();
+  const isRequestPending = useIsRequestPending();
 
   return (
     <ModalContainer
@@ -74,6 +76,7 @@ export function Sheet({
             icon={X}
             label="Close"
             color="textSecondary"
+            isDisabled={isRequestPending}
             onPress={onClose}
           />
         </View>

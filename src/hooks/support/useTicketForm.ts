@@ -1,40 +1,38 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
 import {ticketFormSchema} from '../../../domain/callables/support';
-import {getFailureMessage} from '../../constants/refusalMessages';
-import {useCreateTicketMutation} from '../../redux/api/supportApi';
 import {ScreenName} from '../../routes/screenName';
 import {useAppNavigation, useRouteParams} from '../useAppNavigation';
-import {useDiscardGuard} from '../useDiscardGuard';
-import {useRequestId} from '../useRequestId';
+import {
+  type CallableDraft,
+  useCallableSubmit,
+  useStoredRequest,
+} from '../useSubmit';
 
 export function useTicketForm() {
   const rideId = useRouteParams<ScreenName.NewTicket>()?.rideId;
   const navigation = useAppNavigation();
-  const {deriveRequestId} = useRequestId();
-  const [createTicket, {error}] = useCreateTicketMutation();
+  const storageKey = `createTicket:${rideId ?? ''}`;
+  const storedRequest =
+    useStoredRequest<CallableDraft<'createTicket'>>(storageKey);
   const {control, formState, handleSubmit, setFocus} = useForm({
     resolver: zodResolver(ticketFormSchema),
-    defaultValues: {subject: rideId ? 'Help with a ride' : '', body: ''},
+    defaultValues: storedRequest?.draft ?? {
+      subject: rideId ? 'Help with a ride' : '',
+      body: '',
+    },
   });
-  const discardGuard = useDiscardGuard(formState.isDirty);
+  const submission = useCallableSubmit('createTicket', {
+    storageKey,
+    hasUnsavedInput: formState.isDirty,
+    onSuccess: ticket => navigation.replace(ScreenName.TicketThread, ticket),
+  });
 
   return {
     control,
+    submission,
     hasAttachedRide: rideId !== undefined,
-    discardGuard,
-    errorMessage: error ? getFailureMessage(error) : null,
     focusBody: () => setFocus('body'),
-    submitForm: handleSubmit(async values => {
-      const {data} = await createTicket({
-        ...values,
-        requestId: deriveRequestId(values),
-        rideId,
-      });
-      if (data) {
-        discardGuard.allowRemoval();
-        navigation.replace(ScreenName.TicketThread, {ticketId: data.ticketId});
-      }
-    }),
+    submitForm: handleSubmit(values => submission.submit({...values, rideId})),
   };
 }

@@ -1,14 +1,18 @@
 import {FirebaseError} from 'firebase/app';
 import {FunctionsError} from 'firebase/functions';
+import {TimeoutError} from 'p-timeout';
 import type {Refusal, RefusalValues} from '../../../domain/callables/refusals';
 
 /** Failures that the app detects without an answer from the server. */
 export type TransportFailureReason =
   'no_connection' | 'no_reply' | 'unexpected';
 
+/** What `useSubmit` reports in place of `no_connection` and `no_reply`. */
+type SubmitFailureReason = 'not_sent' | 'outcome_unknown';
+
 /** The error of every request: a server refusal or a transport failure. */
 export interface RequestFailure extends RefusalValues {
-  reason: Refusal['reason'] | TransportFailureReason;
+  reason: Refusal['reason'] | TransportFailureReason | SubmitFailureReason;
 }
 
 // The Functions SDK reports a network failure as `internal`.
@@ -25,7 +29,10 @@ export function convertToRequestFailure(error: unknown): RequestFailure {
   if (isRequestFailure(details)) {
     return details;
   }
-  if (error instanceof FirebaseError && NO_REPLY_CODES.includes(error.code)) {
+  if (
+    error instanceof TimeoutError ||
+    (error instanceof FirebaseError && NO_REPLY_CODES.includes(error.code))
+  ) {
     return {reason: 'no_reply'};
   }
   console.warn('Request failed with an unexpected error:', error);
@@ -33,14 +40,16 @@ export function convertToRequestFailure(error: unknown): RequestFailure {
 }
 
 /**
- * True when the server has not judged the request, which may or may not have
- * been applied: repeat it with the same id. A call whose token refresh failed is
+ * True when the server gave no definite response, so the request may or may not have
+ * been applied: retry it with the same id. A call whose token refresh failed is
  * sent without a token, so `unauthenticated` is transient too.
  */
 export function isTransientFailure({reason}: RequestFailure): boolean {
   return [
     'no_connection',
     'no_reply',
+    'not_sent',
+    'outcome_unknown',
     'unexpected',
     'unauthenticated',
   ].includes(reason);

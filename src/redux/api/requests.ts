@@ -1,5 +1,6 @@
 import type {BaseQueryApi} from '@reduxjs/toolkit/query';
 import {httpsCallable} from 'firebase/functions';
+import pTimeout from 'p-timeout';
 import type {
   CallableName,
   CallableOutput,
@@ -38,11 +39,11 @@ export function defineRequestEndpoint<Result, Argument = void>(
         return {error: {reason: 'no_connection'}};
       }
       try {
-        return {
-          data: await rejectAfterTimeout(
-            sendRequest(getThunkExtra(api), argument),
-          ),
-        };
+        // On a connection that delivers no data, a Firestore request stays pending for minutes.
+        const data = await pTimeout(sendRequest(getThunkExtra(api), argument), {
+          milliseconds: REQUEST_TIMEOUT_MS,
+        });
+        return {data};
       } catch (error) {
         return {error: convertToRequestFailure(error)};
       }
@@ -54,13 +55,4 @@ export function defineCallableEndpoint<Name extends CallableName>(name: Name) {
   return defineRequestEndpoint(({firebase}, request: CallableRequest<Name>) =>
     callFunction(firebase, name, request),
   );
-}
-
-/** On a connection that delivers no data, a Firestore request stays pending for minutes. */
-function rejectAfterTimeout<Result>(request: Promise<Result>): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    const failure: RequestFailure = {reason: 'no_reply'};
-    const timer = setTimeout(() => reject(failure), REQUEST_TIMEOUT_MS);
-    request.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
 }

@@ -1,29 +1,23 @@
 import Paperclip from 'lucide-react-native/icons/paperclip';
-import {Button} from '../../components/controls/Button';
 import {Banner} from '../../components/feedback/Banner';
-import {DiscardDialog} from '../../components/forms/DiscardDialog';
 import {FormTextField} from '../../components/forms/FormTextField';
+import {SubmitFooter} from '../../components/forms/SubmitFooter';
 import {Screen} from '../../components/layout/Screen';
 import {useTicketForm} from '../../hooks/support/useTicketForm';
 
 export function NewTicketScreen() {
-  const {
-    control,
-    hasAttachedRide,
-    discardGuard,
-    errorMessage,
-    focusBody,
-    submitForm,
-  } = useTicketForm();
+  const {control, hasAttachedRide, submission, focusBody, submitForm} =
+    useTicketForm();
 
   return (
     <Screen
       title="New ticket"
       footer={
-        <>
-          {errorMessage && <Banner tone="error" message={errorMessage} />}
-          <Button label="Send ticket" onPress={submitForm} />
-        </>
+        <SubmitFooter
+          submission={submission}
+          label="Send ticket"
+          onPress={submitForm}
+        />
       }>
       {hasAttachedRide && (
         <Banner icon={Paperclip} message="Your ride’s details are attached." />
@@ -44,7 +38,6 @@ export function NewTicketScreen() {
         hint="We reply here and by email. Never send your card number."
         multiline
       />
-      <DiscardDialog guard={discardGuard} />
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import {
   fillField,
   launchApp,
   pressButton,
+  pressHardwareBack,
   pressTab,
 } from '../../support/app/app';
 import {setUpBackend} from '../../support/server/backend';
@@ -23,13 +24,14 @@ const backend = setUpBackend();
 beforeEach(() => seedUser(backend));
 
 async function fillTicketForm() {
-  await launchApp(backend, {userId: 'rider'});
+  const device = await launchApp(backend, {userId: 'rider'});
   await pressTab('Profile');
   await pressButton(/^Support/);
   await screen.findByText('No tickets yet');
   await pressButton('New ticket');
   await fillField('Subject', 'Charged twice');
   await fillField('How can we help?', 'I see two charges.');
+  return device;
 }
 
 async function openThread(ticketId: string) {
@@ -49,6 +51,18 @@ it('lists a new ticket as open', async () => {
   expect(
     await screen.findByRole('button', {name: /Charged twice/}),
   ).toHaveTextContent(/Open/);
+});
+
+it('ignores Back while a ticket is in flight', async () => {
+  const device = await fillTicketForm();
+  device.network.setMode('holding_replies');
+  await pressButton('Send ticket');
+  await screen.findByRole('button', {name: 'Back', disabled: true});
+
+  pressHardwareBack();
+  device.network.setMode('online');
+
+  expect(await screen.findByText('I see two charges.')).toBeOnTheScreen();
 });
 
 it('asks before it discards a typed ticket', async () => {

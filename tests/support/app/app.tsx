@@ -1,4 +1,5 @@
 import {
+  act,
   cleanupAsync,
   configure,
   fireEvent,
@@ -8,6 +9,7 @@ import {
 } from '@testing-library/react-native';
 import {deleteApp} from 'firebase/app';
 import {getReactNativePersistence} from 'firebase/auth';
+import {BackHandler} from 'react-native';
 import {createFakeComponents} from '../../../dev/fakes/fakeComponents';
 import {createFakeDevice, type FakeDevice} from '../../../dev/fakes/fakeDevice';
 import {App} from '../../../src/App';
@@ -17,6 +19,12 @@ import type {StorageService} from '../../../src/services/device';
 import type {TestBackend} from '../server/backend';
 import {connectFirebaseClient} from './firebaseClient';
 
+export const UNKNOWN_OUTCOME_TEXT =
+  'No reply yet, so this may have gone through. It’s safe to try again.';
+export const NOT_SENT_TEXT =
+  'You’re offline, so nothing was sent. Reconnect and try again.';
+
+const backHandlers = new Set<() => unknown>();
 const unwrappedFetch = globalThis.fetch;
 let runningClient: FirebaseClient | null = null;
 let latestStore: ReturnType<typeof createAppStore>['store'];
@@ -26,6 +34,11 @@ configure({asyncUtilTimeout: 20_000});
 beforeAll(() => {
   // Listeners update the app at times that no act() scope can anticipate.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  // Jest loads the iOS BackHandler, which ignores its listeners.
+  BackHandler.addEventListener = (_eventName, handler) => {
+    backHandlers.add(handler);
+    return {remove: () => backHandlers.delete(handler)};
+  };
 });
 afterEach(closeApp);
 
@@ -106,6 +119,13 @@ export function pressButton(name: string | RegExp): Promise<void> {
 
 export function pressTab(name: string): Promise<void> {
   return pressControl('tab', name);
+}
+
+/** Android's Back button: the newest handler that returns true consumes the press. */
+export function pressHardwareBack(): void {
+  act(() => {
+    [...backHandlers].reverse().some(handler => handler());
+  });
 }
 
 export async function fillField(

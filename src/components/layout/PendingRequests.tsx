@@ -1,0 +1,40 @@
+import {noop} from 'es-toolkit';
+import {
+  createContext,
+  type PropsWithChildren,
+  useContext,
+  useLayoutEffect,
+  useReducer,
+} from 'react';
+
+const IsPendingContext = createContext(false);
+const ChangeCountContext = createContext<(change: number) => void>(noop);
+
+/** Counts the submits in flight, for which every sheet, dialog and Back button waits. */
+export function PendingRequestsProvider({children}: PropsWithChildren) {
+  const [pendingCount, changeCount] = useReducer(
+    (count: number, change: number) => count + change,
+    0,
+  );
+  return (
+    <ChangeCountContext value={changeCount}>
+      <IsPendingContext value={pendingCount > 0}>{children}</IsPendingContext>
+    </ChangeCountContext>
+  );
+}
+
+/** Counts one request while `isPending`. */
+export function usePendingRequest(isPending: boolean): void {
+  const changeCount = useContext(ChangeCountContext);
+  useLayoutEffect(() => {
+    if (!isPending) {
+      return;
+    }
+    changeCount(1);
+    return () => changeCount(-1);
+  }, [changeCount, isPending]);
+}
+
+export function useIsRequestPending(): boolean {
+  return useContext(IsPendingContext);
+}
