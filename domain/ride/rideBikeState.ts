@@ -2,6 +2,9 @@ import {encodeCell} from '../geo/cells';
 import type {Position} from '../schemas/common';
 import type {Bike} from '../schemas/fleet';
 import type {Ride} from '../schemas/ride';
+import {DAY_MS} from '../time';
+
+const MAX_FAULT_AGE_MS = 7 * DAY_MS;
 
 type BikeState = Pick<Bike, 'status' | 'lockState' | 'lat' | 'lng' | 'geohash'>;
 
@@ -23,6 +26,15 @@ export function getRideBikeState(ride: Ride): BikeState {
   }
   const lockState = state === 'paused' ? 'locked' : 'unknown';
   return createBikeState('reserved', lockState, null);
+}
+
+/** The bike's `lastFault`, unless it is older than `lastServicedAt` or `MAX_FAULT_AGE_MS`. */
+export function getRecentFault(
+  {lastFault, lastServicedAt}: Pick<Bike, 'lastFault' | 'lastServicedAt'>,
+  nowMs: number,
+) {
+  const cutoffMs = Math.max(lastServicedAt ?? 0, nowMs - MAX_FAULT_AGE_MS);
+  return lastFault && lastFault.reportedAt >= cutoffMs ? lastFault : null;
 }
 
 function createBikeState(

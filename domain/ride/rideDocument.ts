@@ -47,6 +47,8 @@ export function createRideDocument({
     unlockMethod: null,
     endPhotoUrl: null,
     startPosition: lat === null || lng === null ? null : {lat, lng},
+    lockPosition: null,
+    phonePosition: null,
     endPosition: null,
     endParkingAreaId: null,
     endReason: null,

@@ -13,6 +13,7 @@ import {
   percentSchema,
   positionSchema,
 } from './common';
+import {problemCategorySchema} from './support';
 
 const MAX_DISPLAY_TEXT_LENGTH = 300;
 /** Keeps the cost of any ride a safe integer. */
@@ -186,6 +187,15 @@ export const bikeSchema = z.object({
     .catch('maintenance'),
   /** Set while a reservation holds the bike; see `getBikeStatus`. */
   reservedUntil: catchToNull(instantSchema),
+  /** Written by the server after a waived return or a failed unlock; see `getRecentFault`. */
+  lastFault: z
+    .object({
+      category: problemCategorySchema,
+      reportedAt: instantSchema,
+      rideId: z.string(),
+    })
+    .optional()
+    .catch(undefined),
   /** The name that the lock advertises over Bluetooth. */
   bleId: z.string().min(1).max(MAX_DISPLAY_TEXT_LENGTH),
 });

@@ -9,9 +9,8 @@ import {
 } from './common';
 import {
   bikeTypeSchema,
-  geofenceSchema,
+  fleetGeometrySchema,
   operatorSchema,
-  parkingAreaSchema,
   pricingSchema,
 } from './fleet';
 import {
@@ -89,6 +88,8 @@ export const rideSchema = z.object({
   startPhotoUrl: defaultToNull(z.string()),
   endPhotoUrl: defaultToNull(z.string()),
   startPosition: defaultToNull(positionSchema),
+  lockPosition: defaultToNull(positionSchema),
+  phonePosition: defaultToNull(positionSchema),
   endPosition: defaultToNull(positionSchema),
   endParkingAreaId: defaultToNull(externalIdSchema),
   endReason: defaultToNull(
@@ -155,10 +156,5 @@ export const rideEventSchema = z.discriminatedUnion('kind', [
 ]);
 export type RideEvent = z.infer<typeof rideEventSchema>;
 
-export const rideGeometrySchema = z.object({
-  boundary: geofenceSchema,
-  parkingAreas: z.array(parkingAreaSchema),
-  /** The cells whose parking areas are included; null for the whole fleet. */
-  cells: z.array(z.string()).nullable(),
-});
+export const rideGeometrySchema = fleetGeometrySchema;
 export type RideGeometry = z.infer<typeof rideGeometrySchema>;

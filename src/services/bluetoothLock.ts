@@ -1,6 +1,10 @@
 /** Why a message was not exchanged. `no_reply` is an unknown outcome. */
 export type BluetoothFailureReason =
-  'unauthorized' | 'powered_off' | 'lock_not_found' | 'no_reply';
+  | 'unauthorized'
+  | 'powered_off'
+  | 'location_off'
+  | 'lock_not_found'
+  | 'no_reply';
 
 export type BluetoothExchangeResult =
   | {kind: 'reply'; message: string}

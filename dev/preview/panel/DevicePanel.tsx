@@ -27,6 +27,7 @@ const BLUETOOTH_OPTIONS: Record<string, BluetoothFailureReason | null> = {
   On: null,
   Off: 'powered_off',
   Unauthorized: 'unauthorized',
+  'Location off': 'location_off',
   'No lock': 'lock_not_found',
   'No reply': 'no_reply',
 };

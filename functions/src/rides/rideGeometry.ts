@@ -26,14 +26,26 @@ export async function loadRideGeometry(
   ]);
   if (areaCount.data().count <= MAX_WHOLE_FLEET_AREA_COUNT) {
     const {docs} = await areasRef.get();
-    return {boundary, parkingAreas: docs.map(area => area.data()), cells: null};
+    return {
+      boundary,
+      parkingAreas: docs.map(area => area.data()),
+      cells: null,
+      zones: [],
+      feeExemptCells: [],
+    };
   }
   if (!startPosition) {
-    return {boundary, parkingAreas: [], cells: []};
+    return {
+      boundary,
+      parkingAreas: [],
+      cells: [],
+      zones: [],
+      feeExemptCells: [],
+    };
   }
   const cells = getSurroundingCells(encodeCell(startPosition));
   const parkingAreas = await loadParkingAreas(firestore, fleetId, cells);
-  return {boundary, parkingAreas, cells};
+  return {boundary, parkingAreas, cells, zones: [], feeExemptCells: []};
 }
 
 export async function loadEndLocation(

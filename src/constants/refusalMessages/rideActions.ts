@@ -8,6 +8,8 @@ const LOCK_MESSAGES: Record<LockFailureReason, string> = {
   bluetooth_unauthorized:
     'Anyspoke needs Bluetooth access to reach the lock without a signal. Allow it in Settings.',
   bluetooth_powered_off: 'Bluetooth is off. Turn it on and try again.',
+  bluetooth_location_off:
+    'This phone needs Location on to find the lock. Turn it on and try again.',
   bluetooth_lock_not_found:
     'We couldn’t find the lock. Stand next to the bike and try again.',
   bluetooth_no_reply:

@@ -1,9 +1,7 @@
 import {useMemo} from 'react';
 import {coversPosition} from '../../../domain/geo/cells';
-import {
-  classifyEndLocation,
-  findNearestParkingArea,
-} from '../../../domain/geo/geofence';
+import {classifyPosition} from '../../../domain/geo/fleetGeometry';
+import {findNearestParkingArea} from '../../../domain/geo/geofence';
 import {getUsablePosition} from '../../../domain/ride/rideEnd';
 import {SECOND_MS} from '../../../domain/time';
 import {usePhoneTime} from '../useCurrentTime';
@@ -38,11 +36,7 @@ export function useParkingStatus() {
     return {
       geometry,
       position,
-      location: classifyEndLocation(
-        position,
-        geometry.boundary,
-        nearest ? [nearest.parkingArea] : [],
-      ),
+      location: classifyPosition(position, geometry),
       nearest,
       isCovered: coversPosition(geometry, position),
     };

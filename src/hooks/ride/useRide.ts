@@ -1,3 +1,4 @@
+import type {Position} from '../../../domain/schemas/common';
 import type {Ride, RideGeometry} from '../../../domain/schemas/ride';
 import {syncRideEvents} from '../../redux/features/ride/rideQueue';
 import {rejectedEventDismissed} from '../../redux/features/ride/rideSlice';
@@ -18,6 +19,14 @@ export function useLatestRide(): Ride | null {
 /** The ride that is unlocking, active or paused, with its queued events applied. */
 export function useOpenRide(): Ride | null {
   return useAppSelector(selectOpenRide);
+}
+
+/** Null unless the open ride is paused at a known position. */
+export function usePausedBikePosition(): Position | null {
+  const ride = useOpenRide();
+  return ride?.state === 'paused'
+    ? (ride.lockPosition ?? ride.phonePosition)
+    : null;
 }
 
 /** The boundary and parking areas cached for the latest ride; available offline. */

@@ -40,11 +40,9 @@ export function ParkingMap({
   );
   const areas = useMemo(() => {
     const drawnBounds = expandBounds(bounds, DRAWING_MARGIN_METERS);
-    const boundary: MapArea = {
-      id: 'boundary',
-      kind: 'boundary',
-      geofence: geometry.boundary,
-    };
+    const boundaries: MapArea[] = geometry.boundary
+      ? [{id: 'boundary', kind: 'boundary', geofence: geometry.boundary}]
+      : [];
     const parkingAreas = geometry.parkingAreas
       .filter(({polygon}) =>
         intersectBounds(getGeofenceBounds(polygon), drawnBounds),
@@ -54,7 +52,7 @@ export function ParkingMap({
         kind: 'parking',
         geofence: polygon,
       }));
-    return [boundary, ...parkingAreas];
+    return [...boundaries, ...parkingAreas];
   }, [bounds, geometry]);
 
   useEffect(() => mapRef.current?.showBounds(bounds), [bounds]);

@@ -1,5 +1,5 @@
 import type {CommandEvent} from '../../../../domain/callables/rides';
-import {classifyEndLocation} from '../../../../domain/geo/geofence';
+import {classifyPosition} from '../../../../domain/geo/fleetGeometry';
 import {
   COMMAND_LIFETIME_MS,
   createLockRequest,
@@ -93,9 +93,7 @@ function findEndBlocker(
       endDetails.position ??
       (await dispatch(exchangeMessage(ride, null))).position;
     const location =
-      geometry &&
-      position &&
-      classifyEndLocation(position, geometry.boundary, geometry.parkingAreas);
+      geometry && position && classifyPosition(position, geometry);
     return getEndBlocker(location, {
       outOfAreaFeeCents: ride.outOfAreaFeeCents,
       confirmedFeeCents: endDetails.confirmedFeeCents,
