@@ -2,6 +2,7 @@ import {formatBikeType, formatCount, formatMoney} from '../localization/format';
 import type {Pricing} from '../schemas/fleet';
 import type {ReceiptLine} from '../schemas/receiptLine';
 import type {RideCost} from './rideCost';
+import {formatRate} from './tariff';
 
 export const FAULT_WAIVER_LABEL = 'Faulty bike';
 
@@ -14,7 +15,7 @@ type LineOfKind<Kind extends ReceiptLine['kind']> = ReceiptLine & {kind: Kind};
 
 /** `cost` was calculated with `pricing`. The lines sum to `costCents`. */
 export function getRideCostLines(
-  pricing: Pricing & {tariff?: {description: string} | null},
+  pricing: Pricing,
   {billableMinutes, uncappedCents, costCents}: RideCost,
   timeKind: 'ride_time' | 'late_time' = 'ride_time',
 ): ReceiptLine[] {
@@ -26,7 +27,7 @@ export function getRideCostLines(
   lines.push({
     kind: timeKind,
     minuteCount: billableMinutes,
-    rate: tariff ? {tariffDescription: tariff.description} : {perMinuteCents},
+    rate: {perMinuteCents, tariff},
     cents: uncappedCents - unlockFeeCents,
   });
   if (dailyCapCents !== null && costCents < uncappedCents) {
@@ -96,9 +97,9 @@ function formatTimeDetail(
   {minuteCount, rate}: LineOfKind<'ride_time' | 'late_time'>,
   currency: string,
 ): string {
-  return 'perMinuteCents' in rate
+  return !rate.tariff
     ? `${minuteCount} min × ${formatMoney(rate.perMinuteCents, currency)}`
-    : `${minuteCount} min · ${rate.tariffDescription}`;
+    : `${minuteCount} min · ${formatRate(rate, currency)}`;
 }
 
 function formatCapDetail(

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {bookingTermsSchema} from './booking';
 import {centsSchema, idSchema} from './common';
-import {bikeTypeSchema} from './fleet';
+import {bikeTypeSchema, tariffSchema} from './fleet';
 
 const countSchema = z.number().int().nonnegative();
 
@@ -21,10 +21,10 @@ export const receiptLineSchema = z.union([
   amountSchema.extend({
     kind: z.enum(['ride_time', 'late_time']),
     minuteCount: countSchema,
-    rate: z.union([
-      z.object({perMinuteCents: centsSchema}),
-      z.object({tariffDescription: z.string()}),
-    ]),
+    rate: z.object({
+      perMinuteCents: centsSchema,
+      tariff: tariffSchema.nullish(),
+    }),
   }),
   amountSchema.extend({
     kind: z.literal('daily_cap'),
