@@ -1,5 +1,6 @@
 const NATIVE_LIBRARIES = {
   group: [
+    '@google/react-native-make-payment',
     '@react-native-async-storage/*',
     '@react-native-community/*',
     '@rnw-community/*',

@@ -4,6 +4,7 @@ const ES_MODULE_PACKAGES = [
   '@react-navigation',
   '@rnw-community',
   '@firebase',
+  '@google',
   '@hookform',
   '@reduxjs',
   'firebase',

@@ -18,6 +18,7 @@ import {createNativeReminders} from './services/native/notifications/reminders';
 import {createNativeRideNotification} from './services/native/notifications/rideNotification';
 import {createNativePermissions} from './services/native/permissions';
 import {createNativePlatformPay} from './services/native/platformPay';
+import {createPlatformPayButton} from './services/native/PlatformPayButton';
 import {QrScanner} from './services/native/scanner/QrScanner';
 import {createNativeStorage} from './services/native/storage';
 
@@ -50,6 +51,7 @@ export function createNativeServices(settings: AppSettings): Services {
     storage,
     CardEntryPage,
     MapView,
+    PlatformPayButton: createPlatformPayButton(settings.platformPay),
     QrScanner,
   };
 }

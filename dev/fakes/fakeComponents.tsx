@@ -1,6 +1,7 @@
 import type {Services} from '../../src/services';
 import {FakeCardEntryPage} from './components/FakeCardEntryPage';
 import {FakeMapView} from './components/FakeMapView';
+import {FakePlatformPayButton} from './components/FakePlatformPayButton';
 import {FakeQrScanner} from './components/FakeQrScanner';
 import type {FakeDevice} from './fakeDevice';
 
@@ -10,11 +11,12 @@ export function createFakeComponents({
   scanner,
 }: Pick<FakeDevice, 'map' | 'scanner'>): Pick<
   Services,
-  'CardEntryPage' | 'MapView' | 'QrScanner'
+  'CardEntryPage' | 'MapView' | 'PlatformPayButton' | 'QrScanner'
 > {
   return {
     CardEntryPage: FakeCardEntryPage,
     MapView: props => <FakeMapView {...props} map={map} />,
+    PlatformPayButton: FakePlatformPayButton,
     QrScanner: props => <FakeQrScanner {...props} scanner={scanner} />,
   };
 }

@@ -87,11 +87,19 @@ it.each(Object.values(fonts))('contains the font %s', font => {
   );
 });
 
-it('sets RNScreensFragmentFactory before super.onCreate', () => {
-  expect(
-    readFileSync(
-      `${MAIN_DIRECTORY}/java/com/anyspoke/app/MainActivity.kt`,
-      'utf8',
-    ),
-  ).toMatch(/RNScreensFragmentFactory\(\)\s+super\.onCreate/);
+describe('MainActivity', () => {
+  const source = readFileSync(
+    `${MAIN_DIRECTORY}/java/com/anyspoke/app/MainActivity.kt`,
+    'utf8',
+  );
+
+  it('sets RNScreensFragmentFactory before super.onCreate', () => {
+    expect(source).toMatch(/RNScreensFragmentFactory\(\)\s+super\.onCreate/);
+  });
+
+  it('moves the task to the background on an unhandled Back', () => {
+    expect(source).toMatch(
+      /override fun invokeDefaultOnBackPressed\(\) \{\s+moveTaskToBack\(true\)\s+\}/,
+    );
+  });
 });

@@ -10,7 +10,7 @@ const PLATFORMS = ['android', 'ios'] as const;
 type Platform = (typeof PLATFORMS)[number];
 
 const OUTPUT_DIRECTORY = 'build/native';
-const ANDROID_ONLY_PACKAGE = 'react-native-vision-camera-barcode-scanner';
+const ANDROID_ONLY_PACKAGES = ['@google/react-native-make-payment', 'react-native-vision-camera-barcode-scanner'];
 
 const HERMES_COMPILER_PATHS: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
@@ -53,7 +53,7 @@ function checkAutolinking(): void {
   for (const [name, {platforms}] of Object.entries(dependencies)) {
     for (const platform of PLATFORMS) {
       const isExpected =
-        platform === 'android' || name !== ANDROID_ONLY_PACKAGE;
+        platform === 'android' || !ANDROID_ONLY_PACKAGES.includes(name);
       if (Boolean(platforms[platform]) !== isExpected) {
         reportFailure(
           `${name} must ${isExpected ? '' : 'not '}be linked on ${platform}`,

@@ -27,7 +27,7 @@ it.each([
     'android/app/src/main/java/com/anyspoke/app/MainApplication.kt',
     'jsMainModulePath = "dev/index"',
   ],
-  ['ios/Anyspoke/SceneDelegate.swift', 'forBundleRoot: "dev/index"'],
+  ['ios/Anyspoke/AppDelegate.swift', 'forBundleRoot: "dev/index"'],
 ])('%s requests dev/index from Metro', (path, expectedSource) => {
   expect(readFileSync(path, 'utf8')).toContain(expectedSource);
 });

@@ -1,11 +1,13 @@
 import {existsSync, readFileSync} from 'node:fs';
 import * as plist from 'simple-plist';
+import {codegenConfig} from '../../package.json';
 import {fonts} from '../../src/constants/theme';
 
 interface XcodeProject {
   pbxFileReferenceSection(): Record<string, string | {path: string}>;
   pbxResourcesBuildPhaseObj(): {files: {comment: string}[]};
   pbxSourcesBuildPhaseObj(): {files: {comment: string}[]};
+  getBuildProperty(name: string, configuration: string, target: string): string[];
 }
 
 const project: XcodeProject = require('xcode')
@@ -53,6 +55,36 @@ it('compiles the scene delegate that Info.plist names', () => {
     project.pbxSourcesBuildPhaseObj().files.map(({comment}) => comment),
   ).toContain('SceneDelegate.swift in Sources');
 });
+
+it('creates the React Native factory only in AppDelegate', () => {
+  const fileNames = ['AppDelegate.swift', 'SceneDelegate.swift'].filter(name =>
+    readFileSync(`ios/Anyspoke/${name}`, 'utf8').includes('RCTReactNativeFactory('),
+  );
+
+  expect(fileNames).toEqual(['AppDelegate.swift']);
+});
+
+// The payments pod declares no framework, and references PassKit symbols that iOS 15 lacks.
+it.each(['Debug', 'Release'])('links PassKit weakly in %s', configuration => {
+  const flags = project.getBuildProperty('OTHER_LDFLAGS', configuration, 'Anyspoke');
+
+  expect(flags.join(' ')).toContain('"-weak_framework" PassKit');
+});
+
+it('raises the deployment target of every pod target in post_install', () => {
+  expect(readFileSync('ios/Podfile', 'utf8')).toMatch(
+    /react_native_post_install\(.*\s+raise_deployment_targets\(installer\)/,
+  );
+});
+
+it.each(Object.entries(codegenConfig.ios.componentProvider))(
+  'compiles the native component %s from %s',
+  (_componentName, className) => {
+    expect(
+      project.pbxSourcesBuildPhaseObj().files.map(({comment}) => comment),
+    ).toContain(`${className}.mm in Sources`);
+  },
+);
 
 it('takes its entitlements from the settings', () => {
   expect(readPlist('Anyspoke.entitlements')).toEqual({

@@ -18,7 +18,7 @@ import type {
   ReminderService,
   RideNotificationService,
 } from './notifications';
-import type {CardEntryPageProps, PlatformPayService} from './payments';
+import type {CardEntryPageProps, PlatformPayButtonProps, PlatformPayService} from './payments';
 
 /** Everything outside the app's own code. An entry point passes it to <App>. */
 export interface Services {
@@ -39,5 +39,6 @@ export interface Services {
   storage: StorageService;
   CardEntryPage: ComponentType<CardEntryPageProps>;
   MapView: ComponentType<MapViewProps>;
+  PlatformPayButton: ComponentType<PlatformPayButtonProps>;
   QrScanner: ComponentType<QrScannerProps>;
 }

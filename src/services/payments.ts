@@ -10,6 +10,13 @@ export interface CardEntryPageProps {
 
 export type PlatformPayProvider = 'apple_pay' | 'google_pay';
 
+/** The provider's own button, which both brands require. */
+export interface PlatformPayButtonProps {
+  provider: PlatformPayProvider;
+  isDisabled: boolean;
+  onPress(): void;
+}
+
 /** The total on the native sheet, which rejects zero. It is not charged. */
 export const SHEET_TOTAL_CENTS = 1;
 

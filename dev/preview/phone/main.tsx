@@ -8,6 +8,7 @@ import {
   DEVELOPMENT_FIREBASE_OPTIONS,
 } from '../../backend/connectEmulators';
 import {createClockClient} from '../../clock/clockClient';
+import {FakePlatformPayButton} from '../../fakes/components/FakePlatformPayButton';
 import {addresses} from '../backendAddresses';
 import {renderPage} from '../renderPage';
 import {PreviewMapView} from './map/PreviewMapView';
@@ -32,6 +33,7 @@ const services: Services = {
   firebase,
   CardEntryPage: PreviewCardEntryPage,
   MapView: props => <PreviewMapView {...props} device={device} />,
+  PlatformPayButton: FakePlatformPayButton,
   QrScanner: props => <PreviewQrScanner {...props} scanner={device.scanner} />,
 };
 

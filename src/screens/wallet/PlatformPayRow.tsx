@@ -1,9 +1,9 @@
-import SmartphoneNfc from 'lucide-react-native/icons/smartphone-nfc';
-import {ActivityIndicator} from 'react-native';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {PAYMENT_METHOD_KIND_LABELS} from '../../../domain/billing/paymentMethod';
-import {ListRow} from '../../components/controls/ListRow';
 import {usePendingPress} from '../../components/controls/usePendingPress';
-import {colors} from '../../constants/theme';
+import {Text} from '../../components/layout/Text';
+import {colors, spacing} from '../../constants/theme';
+import {useServices} from '../../hooks/useServices';
 import {useMoneyFormat} from '../../hooks/useUser';
 import {
   type PlatformPayProvider,
@@ -16,20 +16,27 @@ interface PlatformPayRowProps {
 }
 
 export function PlatformPayRow({provider, onPress}: PlatformPayRowProps) {
+  const {PlatformPayButton} = useServices();
   const formatCents = useMoneyFormat();
   const {isPending, handlePress} = usePendingPress(onPress);
 
   return (
-    <ListRow
-      icon={SmartphoneNfc}
-      title={PAYMENT_METHOD_KIND_LABELS[provider]}
-      subtitle={`It shows ${formatCents(SHEET_TOTAL_CENTS)} to check your card. You aren’t charged.`}
-      trailing={
-        isPending && (
-          <ActivityIndicator aria-label="Adding" color={colors.primary} />
-        )
-      }
-      onPress={handlePress}
-    />
+    <View style={styles.row}>
+      <PlatformPayButton
+        provider={provider}
+        isDisabled={isPending}
+        onPress={handlePress}
+      />
+      <Text color="textSecondary" align="center">
+        {`${PAYMENT_METHOD_KIND_LABELS[provider]} shows ${formatCents(SHEET_TOTAL_CENTS)} to check your card. You aren’t charged.`}
+      </Text>
+      {isPending && (
+        <ActivityIndicator aria-label="Adding" color={colors.primary} />
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {gap: spacing.sm},
+});

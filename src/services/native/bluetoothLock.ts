@@ -1,8 +1,11 @@
-import {BleManager, type Device, State} from 'react-native-ble-plx';
+import {delay} from 'es-toolkit';
+import pLimit from 'p-limit';
+import {type BleError, BleErrorCode, BleManager, type Device, ScanMode, State} from 'react-native-ble-plx';
 import {decodeFrames, encodeFrames} from '../../../domain/lock/lockFraming';
 import {SECOND_MS} from '../../../domain/time';
 import type {
   BluetoothExchangeResult,
+  BluetoothFailureReason,
   BluetoothLockService,
 } from '../bluetoothLock';
 import type {Unsubscribe} from '../device';
@@ -20,40 +23,66 @@ const STATE_TIMEOUT_MS = 3 * SECOND_MS;
 const SCAN_TIMEOUT_MS = 8 * SECOND_MS;
 const CONNECTION_TIMEOUT_MS = 8 * SECOND_MS;
 const REPLY_TIMEOUT_MS = 15 * SECOND_MS;
+/** On Android, `cancelConnection` resolves before the GATT client has closed. */
+const RECONNECT_DELAY_MS = 500;
+
+const SCAN_FAILURE_REASONS: Partial<Record<BleErrorCode, BluetoothFailureReason>> = {
+  [BleErrorCode.BluetoothPoweredOff]: 'powered_off',
+  [BleErrorCode.BluetoothUnauthorized]: 'unauthorized',
+  [BleErrorCode.LocationServicesDisabled]: 'location_off',
+};
+
+type ScanResult =
+  | {kind: 'found'; deviceId: string}
+  | {kind: 'failure'; reason: BluetoothFailureReason};
 
 export function createNativeBluetoothLock(): BluetoothLockService {
-  // Constructing a BleManager shows the iOS permission prompt, so it waits for the first use.
+  // Constructing a BleManager shows the iOS permission prompt, so it is deferred to the first use.
   let manager: BleManager | undefined;
-  // Android throttles an app after five scans in 30 s, so a lock is scanned for once.
-  const deviceIdsByBleId = new Map<string, string>();
+  // Android throttles an app after five scans in 30 s, so each scan result is cached.
+  const scanResultsByBleId = new Map<string, ScanResult>();
+  // connectToDevice cancels an existing connection to the same device.
+  const runExclusively = pLimit(1);
+  let reconnectDelay = Promise.resolve();
+
+  async function exchangeMessage(
+    bleId: string,
+    message: string,
+  ): Promise<BluetoothExchangeResult> {
+    manager ??= new BleManager();
+    const state = await waitForAdapterState(manager);
+    if (state !== State.PoweredOn) {
+      const isUnauthorized = state === State.Unauthorized;
+      return {
+        kind: 'failure',
+        reason: isUnauthorized ? 'unauthorized' : 'powered_off',
+      };
+    }
+
+    await reconnectDelay;
+    const scanResult =
+      scanResultsByBleId.get(bleId) ?? (await scanForLock(manager, bleId));
+    if (scanResult.kind === 'failure') {
+      return scanResult;
+    }
+    const device = await connectToLock(manager, scanResult.deviceId);
+    if (!device) {
+      scanResultsByBleId.delete(bleId);
+      return {kind: 'failure', reason: 'lock_not_found'};
+    }
+    scanResultsByBleId.set(bleId, scanResult);
+
+    const reply = await exchangeFrames(device, message).catch(logFailure);
+    await device.cancelConnection().catch(logFailure);
+    reconnectDelay = delay(RECONNECT_DELAY_MS);
+    return reply === null
+      ? {kind: 'failure', reason: 'no_reply'}
+      : {kind: 'reply', message: reply};
+  }
 
   return {
-    async exchangeMessage(bleId, message): Promise<BluetoothExchangeResult> {
-      manager ??= new BleManager();
-      const state = await waitForAdapterState(manager);
-      if (state !== State.PoweredOn) {
-        const isUnauthorized = state === State.Unauthorized;
-        return {
-          kind: 'failure',
-          reason: isUnauthorized ? 'unauthorized' : 'powered_off',
-        };
-      }
-
-      const deviceId =
-        deviceIdsByBleId.get(bleId) ?? (await scanForLock(manager, bleId));
-      const device = deviceId && (await connectToLock(manager, deviceId));
-      if (!device) {
-        deviceIdsByBleId.delete(bleId);
-        return {kind: 'failure', reason: 'lock_not_found'};
-      }
-      deviceIdsByBleId.set(bleId, device.id);
-
-      const reply = await exchangeFrames(device, message).catch(logFailure);
-      await device.cancelConnection().catch(logFailure);
-      return reply === null
-        ? {kind: 'failure', reason: 'no_reply'}
-        : {kind: 'reply', message: reply};
-    },
+    exchangeMessage: (bleId, message) =>
+      runExclusively(exchangeMessage, bleId, message),
   };
 }
 
@@ -70,24 +99,32 @@ function waitForAdapterState(manager: BleManager): Promise<State | null> {
 }
 
 /** `device.id` differs between phones, so a lock is matched by its advertised name. */
-function scanForLock(
+async function scanForLock(
   manager: BleManager,
   bleId: string,
-): Promise<string | null> {
-  return waitForValue<string>(SCAN_TIMEOUT_MS, resolve => {
+): Promise<ScanResult> {
+  // Android's default mode, LowPower, scans for about a tenth of the time.
+  const options = {scanMode: ScanMode.LowLatency};
+  const result = await waitForValue<ScanResult>(SCAN_TIMEOUT_MS, resolve => {
+    function handleError(error: BleError): void {
+      logFailure(error);
+      const reason = SCAN_FAILURE_REASONS[error.errorCode] ?? 'lock_not_found';
+      resolve({kind: 'failure', reason});
+    }
     manager
-      .startDeviceScan([SERVICE_UUID], {}, (error, device) => {
+      .startDeviceScan([SERVICE_UUID], options, (error, device) => {
         if (error) {
-          resolve(logFailure(error));
+          handleError(error);
         } else if (device?.localName === bleId) {
-          resolve(device.id);
+          resolve({kind: 'found', deviceId: device.id});
         }
       })
-      .catch(error => resolve(logFailure(error)));
+      .catch(handleError);
     return () => {
       manager.stopDeviceScan().catch(logFailure);
     };
   });
+  return result ?? {kind: 'failure', reason: 'lock_not_found'};
 }
 
 function connectToLock(

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import {setAppState} from '../../../tests/support/app/nativeSystem';
 import {createNativeConnectivity} from './connectivity';
 
 type StateListener = (state: {isConnected: boolean | null}) => void;
@@ -7,6 +8,7 @@ const mockListeners = new Set<StateListener>();
 
 jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
+  refresh: jest.fn(),
   addEventListener(listener: StateListener) {
     mockListeners.add(listener);
     return () => mockListeners.delete(listener);
@@ -33,6 +35,18 @@ it('treats an unknown state as online', () => {
   emitState(null);
 
   expect(listener).toHaveBeenCalledWith(true);
+});
+
+it('reports a change that happened in the background when the app becomes active', () => {
+  const listener = jest.fn();
+  createNativeConnectivity().watchConnectivity(listener);
+  emitState(false);
+  setAppState('background');
+  jest.mocked(NetInfo.refresh).mockImplementation(() => emitState(true));
+
+  setAppState('active');
+
+  expect(listener.mock.calls).toEqual([[false], [true]]);
 });
 
 it('stops reporting after unsubscribing', () => {

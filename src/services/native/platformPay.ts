@@ -10,7 +10,7 @@ import {z} from 'zod';
 import type {PlatformPaySettings} from '../../config/appSettings';
 import {type PlatformPayService, SHEET_TOTAL_CENTS} from '../payments';
 
-const SUPPORTED_NETWORKS = [
+export const SUPPORTED_NETWORKS = [
   SupportedNetworkEnum.Visa,
   SupportedNetworkEnum.Mastercard,
   SupportedNetworkEnum.Amex,

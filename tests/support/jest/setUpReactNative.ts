@@ -5,6 +5,21 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// Tests run as iOS, where Modal calls onDismiss after it is hidden. The preset's mock does not.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const PresetModal = jest.requireActual(
+    '@react-native/jest-preset/jest/mocks/Modal',
+  ).default;
+  class Modal extends PresetModal {
+    componentDidUpdate(previousProps: {visible: boolean}) {
+      if (previousProps.visible && !this.props.visible) {
+        this.props.onDismiss?.();
+      }
+    }
+  }
+  return {__esModule: true, default: Modal};
+});
+
 // React's development build captures a stack for each element, and Jest's limit is 100 frames.
 Error.stackTraceLimit = 10;
 
