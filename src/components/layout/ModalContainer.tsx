@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {KeyboardAvoidingView, StyleSheet} from 'react-native';
+import {KeyboardAvoidingView, Platform, StyleSheet} from 'react-native';
 import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, spacing} from '../../constants/theme';
@@ -48,7 +48,8 @@ export function ModalContainer({
       statusBarTranslucent
       onBackdropPress={requestClose}
       onBackButtonPress={requestClose}
-      onModalHide={onHidden}
+      // iOS cannot present a modal until the native dismissal, which follows onModalHide.
+      {...(Platform.OS === 'ios' ? {onDismiss: onHidden} : {onModalHide: onHidden})}
       style={styles.modal}>
       {/* The library's avoidKeyboard option has no effect on Android. */}
       <KeyboardAvoidingView

@@ -2,13 +2,18 @@ import {fireEvent, render, screen} from '@testing-library/react-native';
 import type {PlatformPayProvider} from '../payments';
 import {createPlatformPayButton} from './PlatformPayButton';
 
-// The library's JavaScript runs; only its native module is mocked.
+// The libraries' JavaScript runs; only their native modules are mocked.
 jest.mock('@google/react-native-make-payment', () => {
   require('react-native').NativeModules.GooglePayButtonConstantsModule = {
     loadConstants: () => ({Themes: {Light: 2}, Types: {Plain: 8}}),
   };
   return jest.requireActual('@google/react-native-make-payment');
 });
+jest.mock('@rnw-community/react-native-payments', () => {
+  require('react-native').NativeModules.Payments = {};
+  return jest.requireActual('@rnw-community/react-native-payments');
+});
+jest.mock('validator/es/lib/isDecimal', () => jest.fn());
 
 const PlatformPayButton = createPlatformPayButton({
   countryCode: 'DE',

@@ -29,7 +29,6 @@ const RECONNECT_DELAY_MS = 500;
 const SCAN_FAILURE_REASONS: Partial<Record<BleErrorCode, BluetoothFailureReason>> = {
   [BleErrorCode.BluetoothPoweredOff]: 'powered_off',
   [BleErrorCode.BluetoothUnauthorized]: 'unauthorized',
-  [BleErrorCode.LocationServicesDisabled]: 'location_off',
 };
 
 type ScanResult =

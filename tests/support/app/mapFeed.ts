@@ -58,6 +58,7 @@ export async function mountMapFeed(backend: TestBackend) {
     firebase,
     CardEntryPage: renderNothing,
     MapView: renderNothing,
+    PlatformPayButton: renderNothing,
     QrScanner: renderNothing,
   });
   await waitUntil(() => persistor.getState().bootstrapped);
