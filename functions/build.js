@@ -5,7 +5,7 @@ require('esbuild').buildSync({
   bundle: true,
   packages: 'external',
   platform: 'node',
-  target: 'node20',
+  target: 'node24',
   sourcemap: true,
   logLevel: 'info',
 });

@@ -31,6 +31,11 @@ export function startFunctionsBuild({
       .map(([name, value]) => `${name}=${value}\n`)
       .join(''),
   );
+  // Without this file the emulator prompts for each deployment parameter.
+  writeFileSync(
+    path.join(outputDirectory, '.env.local'),
+    'MAX_INSTANCE_COUNT=10\nWARM_INSTANCE_COUNT=1\n',
+  );
   return startProcess({
     name: `functions-build-${basePort}`,
     command: path.join(PROJECT_DIRECTORY, 'node_modules/.bin/esbuild'),

@@ -10,7 +10,10 @@ const PLATFORMS = ['android', 'ios'] as const;
 type Platform = (typeof PLATFORMS)[number];
 
 const OUTPUT_DIRECTORY = 'build/native';
-const ANDROID_ONLY_PACKAGES = ['@google/react-native-make-payment', 'react-native-vision-camera-barcode-scanner'];
+const ANDROID_ONLY_PACKAGES = [
+  '@google/react-native-make-payment',
+  'react-native-vision-camera-barcode-scanner',
+];
 
 const HERMES_COMPILER_PATHS: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',

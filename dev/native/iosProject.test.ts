@@ -7,7 +7,11 @@ interface XcodeProject {
   pbxFileReferenceSection(): Record<string, string | {path: string}>;
   pbxResourcesBuildPhaseObj(): {files: {comment: string}[]};
   pbxSourcesBuildPhaseObj(): {files: {comment: string}[]};
-  getBuildProperty(name: string, configuration: string, target: string): string[];
+  getBuildProperty(
+    name: string,
+    configuration: string,
+    target: string,
+  ): string[];
 }
 
 const project: XcodeProject = require('xcode')
@@ -58,7 +62,9 @@ it('compiles the scene delegate that Info.plist names', () => {
 
 it('creates the React Native factory only in AppDelegate', () => {
   const fileNames = ['AppDelegate.swift', 'SceneDelegate.swift'].filter(name =>
-    readFileSync(`ios/Anyspoke/${name}`, 'utf8').includes('RCTReactNativeFactory('),
+    readFileSync(`ios/Anyspoke/${name}`, 'utf8').includes(
+      'RCTReactNativeFactory(',
+    ),
   );
 
   expect(fileNames).toEqual(['AppDelegate.swift']);
@@ -66,7 +72,11 @@ it('creates the React Native factory only in AppDelegate', () => {
 
 // The payments pod declares no framework, and references PassKit symbols that iOS 15 lacks.
 it.each(['Debug', 'Release'])('links PassKit weakly in %s', configuration => {
-  const flags = project.getBuildProperty('OTHER_LDFLAGS', configuration, 'Anyspoke');
+  const flags = project.getBuildProperty(
+    'OTHER_LDFLAGS',
+    configuration,
+    'Anyspoke',
+  );
 
   expect(flags.join(' ')).toContain('"-weak_framework" PassKit');
 });

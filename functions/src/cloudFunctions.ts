@@ -4,11 +4,13 @@ import {
   onDocumentUpdated,
 } from 'firebase-functions/firestore';
 import {
+  type CallableOptions,
   type CallableRequest,
   onCall,
   onRequest,
 } from 'firebase-functions/https';
 import type {GlobalOptions} from 'firebase-functions/options';
+import {defineInt} from 'firebase-functions/params';
 import {onSchedule} from 'firebase-functions/scheduler';
 import {
   type CallableName,
@@ -28,29 +30,53 @@ import {
 } from './handlers';
 import {serveLinks} from './links/serveLinks';
 
+// Deployment reads both parameters from functions/.env.<project id>.
+const MAX_INSTANCE_COUNT = defineInt('MAX_INSTANCE_COUNT', {
+  description: 'Maximum instances of each function',
+  default: 10,
+});
+const WARM_INSTANCE_COUNT = defineInt('WARM_INSTANCE_COUNT', {
+  description: 'Idle instances of each function between scan and unlock',
+  default: 1,
+});
+
 const FUNCTION_OPTIONS = {
   region: FUNCTIONS_REGION,
   memory: '512MiB',
+  maxInstances: MAX_INSTANCE_COUNT,
   secrets: SECRET_NAMES,
 } satisfies GlobalOptions;
 
+const CALLABLE_OPTIONS: Partial<Record<CallableName, CallableOptions>> = {
+  findBikeByCode: {minInstances: WARM_INSTANCE_COUNT},
+  startRide: {minInstances: WARM_INSTANCE_COUNT},
+  submitRideEvent: {minInstances: WARM_INSTANCE_COUNT},
+  // Decoding a progressive JPEG of MAX_INPUT_PIXELS takes up to 200 MB.
+  uploadPhoto: {memory: '1GiB', concurrency: 4},
+};
+
+/** `timeoutSeconds` is a trigger's maximum, and covers four times `JOB_TIME_BUDGET_MS`. */
+const BACKGROUND_OPTIONS = {...FUNCTION_OPTIONS, timeoutSeconds: 540};
+
 const SCHEDULE_OPTIONS = {
-  ...FUNCTION_OPTIONS,
+  ...BACKGROUND_OPTIONS,
   schedule: 'every 1 minutes',
-  timeoutSeconds: 300,
+  maxInstances: 1,
 };
 
 /** Each key is deployed as one Cloud Function. */
 export function createCloudFunctions(getDependencies: () => Dependencies) {
   return {
     ...mapValues(callableHandlers, (_handler, name) =>
-      onCall<unknown>(FUNCTION_OPTIONS, request =>
-        runCallable(
-          getDependencies(),
-          name,
-          identifyCaller(name, request),
-          request.data,
-        ),
+      onCall<unknown>(
+        {...FUNCTION_OPTIONS, ...CALLABLE_OPTIONS[name]},
+        request =>
+          runCallable(
+            getDependencies(),
+            name,
+            identifyCaller(name, request),
+            request.data,
+          ),
       ),
     ),
     ...mapValues(triggers, trigger => createTrigger(getDependencies, trigger)),
@@ -98,7 +124,7 @@ function createTrigger(
   {event, collectionPath, handler}: Trigger,
 ) {
   const options = {
-    ...FUNCTION_OPTIONS,
+    ...BACKGROUND_OPTIONS,
     document: `${collectionPath}/{documentId}` as const,
     retry: true,
   };

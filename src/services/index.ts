@@ -18,7 +18,11 @@ import type {
   ReminderService,
   RideNotificationService,
 } from './notifications';
-import type {CardEntryPageProps, PlatformPayButtonProps, PlatformPayService} from './payments';
+import type {
+  CardEntryPageProps,
+  PlatformPayButtonProps,
+  PlatformPayService,
+} from './payments';
 
 /** Everything outside the app's own code. An entry point passes it to <App>. */
 export interface Services {

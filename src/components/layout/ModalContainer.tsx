@@ -49,7 +49,9 @@ export function ModalContainer({
       onBackdropPress={requestClose}
       onBackButtonPress={requestClose}
       // iOS cannot present a modal until the native dismissal, which follows onModalHide.
-      {...(Platform.OS === 'ios' ? {onDismiss: onHidden} : {onModalHide: onHidden})}
+      {...(Platform.OS === 'ios'
+        ? {onDismiss: onHidden}
+        : {onModalHide: onHidden})}
       style={styles.modal}>
       {/* The library's avoidKeyboard option has no effect on Android. */}
       <KeyboardAvoidingView

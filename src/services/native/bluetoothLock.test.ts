@@ -83,8 +83,7 @@ it('exchanges a message in 20-byte frames at the minimum MTU', async () => {
 
   const result = await sendRequest();
 
-  expect(requestFrames.map(frame => frame.length)).toEqual([
-20, 20, 20, 6]);
+  expect(requestFrames.map(frame => frame.length)).toEqual([20, 20, 20, 6]);
   expect(result).toEqual({kind: 'reply', message: REPLY});
 });
 

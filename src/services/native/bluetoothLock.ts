@@ -1,6 +1,13 @@
 import {delay} from 'es-toolkit';
 import pLimit from 'p-limit';
-import {type BleError, BleErrorCode, BleManager, type Device, ScanMode, State} from 'react-native-ble-plx';
+import {
+  type BleError,
+  BleErrorCode,
+  BleManager,
+  type Device,
+  ScanMode,
+  State,
+} from 'react-native-ble-plx';
 import {decodeFrames, encodeFrames} from '../../../domain/lock/lockFraming';
 import {SECOND_MS} from '../../../domain/time';
 import type {
@@ -26,7 +33,9 @@ const REPLY_TIMEOUT_MS = 15 * SECOND_MS;
 /** On Android, `cancelConnection` resolves before the GATT client has closed. */
 const RECONNECT_DELAY_MS = 500;
 
-const SCAN_FAILURE_REASONS: Partial<Record<BleErrorCode, BluetoothFailureReason>> = {
+const SCAN_FAILURE_REASONS: Partial<
+  Record<BleErrorCode, BluetoothFailureReason>
+> = {
   [BleErrorCode.BluetoothPoweredOff]: 'powered_off',
   [BleErrorCode.BluetoothUnauthorized]: 'unauthorized',
 };
