@@ -1,6 +1,7 @@
-import {minBy, sumBy} from 'es-toolkit';
+import {minBy, sortBy, sumBy, uniq} from 'es-toolkit';
 import {formatMoney} from '../localization/format';
 import type {Tariff, TariffSegment} from '../schemas/fleet';
+import {DAY_MS, MINUTE_MS} from '../time';
 
 /** The part of a Pricing that prices time. Release 1.0.0 stored no `tariff`. */
 export interface TimeRate {
@@ -46,12 +47,16 @@ export function getNextBlockMinute(
 
 /** "$0.30 a minute". A tariff reads as its `description`, or else as its segments. */
 export function formatRate(rate: TimeRate, currency: string): string {
-  const segmentTexts = getSegments(rate).map(segment =>
-    formatSegment(segment, formatMoney(segment.cents, currency)),
+  if (rate.tariff?.description) {
+    return rate.tariff.description;
+  }
+  const segmentTexts = sortBy(getSegments(rate), ['startMinute']).map(
+    segment =>
+      segment.startMinute < DAY_MS / MINUTE_MS
+        ? formatSegment(segment, formatMoney(segment.cents, currency))
+        : 'further charges after 24 hours',
   );
-  return (
-    rate.tariff?.description ?? (segmentTexts.join(' · ') || 'No time charge')
-  );
+  return uniq(segmentTexts).join(' · ') || 'No time charge';
 }
 
 function getSegments({perMinuteCents, tariff}: TimeRate): TariffSegment[] {

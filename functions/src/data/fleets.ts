@@ -3,8 +3,8 @@
 import type {
   CollectionReference,
   DocumentData,
-  DocumentSnapshot,
   Firestore,
+  FirestoreDataConverter,
   WithFieldValue,
 } from 'firebase-admin/firestore';
 import type {z} from 'zod';
@@ -81,6 +81,12 @@ export function getBikesRef(firestore: Firestore, fleetId: string) {
   return getCollection(firestore, `fleets/${fleetId}/bikes`, bikeSchema);
 }
 
+export function getAllBikesQuery(firestore: Firestore) {
+  return firestore
+    .collectionGroup('bikes')
+    .withConverter(createConverter(bikeSchema));
+}
+
 export function getBikeRef(firestore: Firestore, {fleetId, bikeId}: BikeKey) {
   return getBikesRef(firestore, fleetId).doc(bikeId);
 }
@@ -121,11 +127,6 @@ export function getPricingRef(
   ).doc(bikeType);
 }
 
-/** The input of a schema for a snapshot that was read without a converter. */
-export function getDataWithPathIds(snapshot: DocumentSnapshot): DocumentData {
-  return {...snapshot.data(), ...getPathIds(snapshot.ref.path)};
-}
-
 export async function canAccessFleet(
   firestore: Firestore,
   userId: string,
@@ -158,8 +159,15 @@ function getCollection<Model extends DocumentData>(
   path: string,
   schema: z.ZodType<Model>,
 ): CollectionReference<Model, Model> {
-  return firestore.collection(path).withConverter<Model, Model>({
+  return firestore.collection(path).withConverter(createConverter(schema));
+}
+
+function createConverter<Model extends DocumentData>(
+  schema: z.ZodType<Model>,
+): FirestoreDataConverter<Model, Model> {
+  return {
     toFirestore: (model: WithFieldValue<Model>) => model,
-    fromFirestore: snapshot => schema.parse(getDataWithPathIds(snapshot)),
-  });
+    fromFirestore: snapshot =>
+      schema.parse({...snapshot.data(), ...getPathIds(snapshot.ref.path)}),
+  };
 }

@@ -1,6 +1,7 @@
 // Each loader takes one round trip for a valid document. For an invalid one it mails
 // the operator and throws a refusal, so call it before anything is claimed or charged.
 import {isEqual} from 'es-toolkit';
+import type {Firestore} from 'firebase-admin/firestore';
 import type {
   BikeKey,
   BikeType,
@@ -28,14 +29,12 @@ export async function loadFleet(
   userId: string,
   fleetId: string,
 ): Promise<Fleet> {
-  const {firestore} = dependencies;
-  const [snapshot, accessSnapshot] = await Promise.all([
-    getFleetsRef(firestore).doc(fleetId).get(),
-    getFleetAccessRef(firestore, userId, fleetId).get(),
-  ]);
-  const isAccessible =
-    snapshot.get('private') === false || accessSnapshot.exists;
-  if (!snapshot.exists || !isAccessible) {
+  const snapshot = await loadAccessibleFleetSnapshot(
+    dependencies.firestore,
+    userId,
+    fleetId,
+  );
+  if (!snapshot) {
     throw createRequestError(
       'fleet_not_found',
       `No fleet ${fleetId} for userId ${userId}`,
@@ -46,6 +45,22 @@ export async function loadFleet(
     throw createUnavailableError(snapshot.ref.path);
   }
   return fleet;
+}
+
+/** Null when the fleet is missing, or is not public and `userId` has no FleetAccess. */
+export async function loadAccessibleFleetSnapshot(
+  firestore: Firestore,
+  userId: string | null,
+  fleetId: string,
+) {
+  const [snapshot, accessSnapshot] = await Promise.all([
+    getFleetsRef(firestore).doc(fleetId).get(),
+    userId ? getFleetAccessRef(firestore, userId, fleetId).get() : null,
+  ]);
+  // As in firestore.rules, any value of `private` but false is private.
+  const isAccessible =
+    snapshot.get('private') === false || accessSnapshot?.exists;
+  return snapshot.exists && isAccessible ? snapshot : null;
 }
 
 export async function loadOperator(

@@ -4,7 +4,11 @@ import {useCallback, useRef, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {Keyboard} from 'react-native';
 import {bikeCallables} from '../../../domain/callables/bikes';
-import {parseBikeCode} from '../../../domain/fleet/bikeCode';
+import {
+  getCodeSpellings,
+  isSameCode,
+  parseBikeCode,
+} from '../../../domain/fleet/bikeCode';
 import type {Bike} from '../../../domain/schemas/fleet';
 import {SECOND_MS} from '../../../domain/time';
 import {getFailureMessage} from '../../constants/refusalMessages';
@@ -42,9 +46,9 @@ export function useScanner() {
     }, [clearErrors]),
   );
 
-  function openBike(bike: Bike) {
+  function openBike(bike: Bike, isScanned = false) {
     form.reset();
-    openTab(ScreenName.Map, {bike: getBikeKey(bike)});
+    openTab(ScreenName.Map, {bike: {...getBikeKey(bike), isScanned}});
   }
 
   function showError(message: string) {
@@ -52,8 +56,8 @@ export function useScanner() {
     form.setError('code', {message});
   }
 
-  async function openBikeByCode(code: string) {
-    if (code === openRide?.bikeCode) {
+  async function openBikeByCode(code: string, source: 'camera' | 'keyboard') {
+    if (openRide && getCodeSpellings(code).includes(openRide.bikeCode)) {
       form.reset();
       navigation.navigate(ScreenName.ActiveRide);
       return;
@@ -72,7 +76,11 @@ export function useScanner() {
     Keyboard.dismiss();
     const [firstBike, secondBike] = data.bikes;
     if (firstBike && !secondBike) {
-      openBike(firstBike);
+      // Another spelling can match another bike, so only `isSameCode` proves that the rider is at it.
+      openBike(
+        firstBike,
+        source === 'camera' && isSameCode(code, firstBike.qrCode),
+      );
     } else {
       setBikeChoices(data.bikes);
     }
@@ -96,7 +104,7 @@ export function useScanner() {
     }
     // After a failed look-up, the field's button repeats it.
     form.reset({code}, {keepDefaultValues: true});
-    openBikeByCode(code);
+    openBikeByCode(value, 'camera');
   }
 
   return {
@@ -105,7 +113,7 @@ export function useScanner() {
     isLoading,
     bikeChoices,
     handleCodeScanned,
-    submitCode: form.handleSubmit(({code}) => openBikeByCode(code)),
+    submitCode: form.handleSubmit(({code}) => openBikeByCode(code, 'keyboard')),
     openBike,
     clearBikeChoices: () => setBikeChoices(null),
   };

@@ -1,61 +1,141 @@
 import {StyleSheet, View} from 'react-native';
+import {formatRate} from '../../../domain/billing/tariff';
+import {formatWindowEnd} from '../../../domain/booking/bookingFormat';
+import {formatMoney} from '../../../domain/localization/format';
+import type {Booking} from '../../../domain/schemas/booking';
 import type {Operator, Pricing} from '../../../domain/schemas/fleet';
 import {Card} from '../../components/layout/Card';
 import {Divider} from '../../components/layout/Divider';
 import {Text} from '../../components/layout/Text';
 import {spacing} from '../../constants/theme';
-import {useMoneyFormat} from '../../hooks/useUser';
-import {PricingOffers} from './PricingOffers';
+import {useUser} from '../../hooks/useUser';
+
+/** A longer rate needs more than one `heading` line at a width of 320 pt. */
+const MAX_HEADING_LENGTH = 24;
 
 interface BikeRateProps {
   pricing: Pricing;
   operator: Operator;
+  /** The booking that the ride would use. */
+  booking?: Booking | null;
 }
 
-export function BikeRate({pricing, operator}: BikeRateProps) {
-  const formatCents = useMoneyFormat();
-  const {unlockFeeCents, perMinuteCents, dailyCapCents} = pricing;
-  const rates = [
-    {
-      label: 'Unlock',
-      value: unlockFeeCents === 0 ? 'Free' : formatCents(unlockFeeCents),
-    },
-    {label: 'Per minute', value: formatCents(perMinuteCents)},
-    {
-      label: 'Daily cap',
-      value: dailyCapCents === null ? 'None' : formatCents(dailyCapCents),
-    },
-  ];
+export function BikeRate({pricing, operator, booking}: BikeRateProps) {
+  const {currency} = useUser();
+
+  function renderPrice() {
+    const rate = formatRate(pricing, currency);
+    if (booking) {
+      const terms = `Until ${formatWindowEnd(booking)}, then ${rate}`;
+      return <RateSummary title="Included" terms={terms} />;
+    }
+    return pricing.tariff ? (
+      <RateSummary title={rate} terms={formatTariffTerms(pricing, currency)} />
+    ) : (
+      <RateColumns pricing={pricing} currency={currency} />
+    );
+  }
 
   return (
     <Card style={styles.card}>
-      <View style={styles.rates}>
-        {rates.map(({label, value}) => (
-          <View
-            key={label}
-            accessible
-            aria-label={`${label}: ${value}`}
-            style={styles.rate}>
-            <Text variant="heading">{value}</Text>
-            <Text variant="caption" color="textSecondary">
-              {label}
-            </Text>
-          </View>
-        ))}
-      </View>
+      {renderPrice()}
       <Divider />
-      <PricingOffers pricing={pricing} />
-      <Text variant="caption" color="textSecondary" align="center">
-        {operator.taxRatePct > 0
-          ? `${operator.name} adds ${operator.taxRatePct}% ${operator.taxLabel}`
-          : `Operated by ${operator.name}`}
+      <Text color="textSecondary" align="center">
+        {formatTaxTerms(operator)}
       </Text>
     </Card>
   );
 }
 
+interface RateSummaryProps {
+  title: string;
+  terms: string;
+}
+
+function RateSummary({title, terms}: RateSummaryProps) {
+  return (
+    <View accessible>
+      <Text
+        variant={title.length > MAX_HEADING_LENGTH ? 'rowTitle' : 'heading'}
+        align="center">
+        {title}
+      </Text>
+      <Text color="textSecondary" align="center">
+        {terms}
+      </Text>
+    </View>
+  );
+}
+
+interface RateColumnsProps {
+  pricing: Pricing;
+  currency: string;
+}
+
+function RateColumns({pricing, currency}: RateColumnsProps) {
+  const {unlockFeeCents, perMinuteCents, dailyCapCents} = pricing;
+  const columns = [
+    {
+      label: 'Unlock',
+      value:
+        unlockFeeCents === 0 ? 'Free' : formatMoney(unlockFeeCents, currency),
+    },
+    {label: 'Per minute', value: formatMoney(perMinuteCents, currency)},
+    {
+      label: 'Daily cap',
+      value:
+        dailyCapCents === null ? 'None' : formatMoney(dailyCapCents, currency),
+    },
+  ];
+
+  return (
+    <View style={styles.columns}>
+      {columns.map(({label, value}) => (
+        <View
+          key={label}
+          accessible
+          aria-label={`${label}: ${value}`}
+          style={styles.column}>
+          <Text variant="heading">{value}</Text>
+          <Text variant="caption" color="textSecondary">
+            {label}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** Does not mention a null `dailyCapCents`, because the tariff can have its own maximum. */
+function formatTariffTerms(
+  {unlockFeeCents, dailyCapCents}: Pricing,
+  currency: string,
+): string {
+  const unlockTerms =
+    unlockFeeCents === 0
+      ? 'Free unlock'
+      : `${formatMoney(unlockFeeCents, currency)} to unlock`;
+  return dailyCapCents === null
+    ? unlockTerms
+    : `${unlockTerms} · Daily cap ${formatMoney(dailyCapCents, currency)}`;
+}
+
+function formatTaxTerms({
+  name,
+  taxLabel,
+  taxRatePct,
+  pricesIncludeTax,
+}: Operator): string {
+  if (taxRatePct === 0) {
+    return `Operated by ${name}`;
+  }
+  return pricesIncludeTax
+    ? `Includes ${taxRatePct}% ${taxLabel} · ${name}`
+    : `${name} adds ${taxRatePct}% ${taxLabel}`;
+}
+
 const styles = StyleSheet.create({
   card: {gap: spacing.xs, padding: spacing.sm, paddingBottom: spacing.xs},
-  rates: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs},
-  rate: {flexGrow: 1, alignItems: 'center'},
+  columns: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs},
+  column: {flexGrow: 1, alignItems: 'center'},
 });

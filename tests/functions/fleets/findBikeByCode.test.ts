@@ -1,5 +1,8 @@
 import {HOUR_MS} from '../../../domain/time';
-import {findBikeByCode} from '../../../functions/src/fleets/findBikeByCode';
+import {
+  findBikeByCode,
+  loadBikeMatches,
+} from '../../../functions/src/fleets/findBikeByCode';
 import {expectRefusal} from '../../support/server/refusals';
 import {seedFleet, seedFleetAccess} from '../../support/server/seed';
 import {setUpServer} from '../../support/server/server';
@@ -21,16 +24,67 @@ it('returns the bike of each operator that uses the code', async () => {
   expect(await findFleetIds('04217')).toEqual(['fleet-1', 'fleet-2']);
 });
 
-it('does not match a code without its leading zero', async () => {
-  await seedFleet(server);
-
-  await expectRefusal(findFleetIds('4217'), 'bike_code_unknown');
-});
-
-it.each(['04-217', 'AB-1'])('finds the hyphenated code %s', async code => {
-  await seedFleet(server, {bikes: [{qrCode: '04217'}, {qrCode: 'AB-1'}]});
+it.each([
+  ['https://bikes.example/?n=04217', '04217'],
+  ['sw 1002', 'SW-1002'],
+  ['1007', '01007'],
+  ['#01007', '01007'],
+])('resolves %j to the bike %s', async (code, qrCode) => {
+  await seedFleet(server, {bikes: [{qrCode}]});
 
   expect(await findFleetIds(code)).toEqual(['fleet-1']);
+});
+
+it('returns only the exact match when other spellings match too', async () => {
+  await seedFleet(server);
+  await seedFleet(server, {fleet: {id: 'exact'}, bikes: [{qrCode: '4217'}]});
+
+  expect(await findFleetIds('4217')).toEqual(['exact']);
+});
+
+it('ignores an exact match in an inaccessible fleet', async () => {
+  await seedFleet(server);
+  await seedFleet(server, {
+    fleet: {id: 'exact', private: true},
+    bikes: [{qrCode: '4217'}],
+  });
+
+  expect(await findFleetIds('4217')).toEqual(['fleet-1']);
+});
+
+it('matches only public fleets for a null userId', async () => {
+  await seedFleet(server);
+  await seedFleet(server, {fleet: {id: 'private', private: true}});
+
+  expect(
+    await loadBikeMatches(server.dependencies, null, '04217'),
+  ).toMatchObject([{fleet: {id: 'fleet-1'}}]);
+});
+
+it('takes fleetId from the path, not from the field', async () => {
+  await seedFleet(server, {bikes: []});
+  await seedFleet(server, {
+    fleet: {id: 'private', private: true},
+    bikes: [{fleetId: 'fleet-1'}],
+  });
+
+  await expectRefusal(findFleetIds('04217'), 'bike_code_unknown');
+});
+
+it('refuses a bike of an invalid fleet with fleet_unavailable', async () => {
+  await seedFleet(server, {fleet: {timezone: 'Pacific Time'}});
+
+  await expectRefusal(findFleetIds('04217'), 'fleet_unavailable');
+});
+
+it("skips another operator's invalid fleet with the same code", async () => {
+  await seedFleet(server);
+  await seedFleet(server, {
+    operator: {id: 'operator-2'},
+    fleet: {id: 'fleet-2', timezone: 'Pacific Time'},
+  });
+
+  expect(await findFleetIds('04217')).toEqual(['fleet-1']);
 });
 
 it('refuses a private bike exactly as it refuses an unknown code', async () => {
