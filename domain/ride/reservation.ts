@@ -1,16 +1,18 @@
-import type {Bike, BikeKey} from '../schemas/fleet';
+import {getClosingTime} from '../fleet/fleetHours';
+import type {Bike, BikeKey, Fleet, Pricing} from '../schemas/fleet';
 import type {Reservation} from '../schemas/reservation';
+import {MINUTE_MS} from '../time';
 
-/** `revoked`: the operator has removed the bike or changed its status. */
-type ReservationStatus = 'active' | 'expired' | 'revoked';
-
-export function isSameBike({fleetId, bikeId}: BikeKey, bike: Bike): boolean {
+export function isSameBike(
+  {fleetId, bikeId}: BikeKey,
+  bike: Pick<Bike, 'fleetId' | 'id'>,
+): boolean {
   return fleetId === bike.fleetId && bikeId === bike.id;
 }
 
 /** A bike's document never names a rider, so `reservedUntil` is what links it to `reservation`. */
 export function isBikeHeldBy(
-  bike: Bike,
+  bike: Pick<Bike, 'fleetId' | 'id' | 'status' | 'reservedUntil'>,
   reservation: Reservation | null,
 ): boolean {
   return (
@@ -21,17 +23,19 @@ export function isBikeHeldBy(
   );
 }
 
-/** `bike` is null when it does not exist, and undefined when its current state is unknown. */
-export function getReservationStatus(
-  reservation: Reservation,
-  bike: Bike | null | undefined,
+/**
+ * The `expiresAt` of a reservation made at `nowMs`; null without `reservationMinutes`.
+ * It is at most the closing time, after which the start would be refused.
+ */
+export function getReservationExpiry(
+  fleet: Pick<Fleet, 'hours' | 'timezone'>,
+  {reservationMinutes}: Pick<Pricing, 'reservationMinutes'>,
   nowMs: number,
-): ReservationStatus {
-  if (nowMs >= reservation.expiresAt) {
-    return 'expired';
-  }
-  if (bike === undefined) {
-    return 'active';
-  }
-  return bike && isBikeHeldBy(bike, reservation) ? 'active' : 'revoked';
+): number | null {
+  return reservationMinutes === null
+    ? null
+    : Math.min(
+        nowMs + reservationMinutes * MINUTE_MS,
+        getClosingTime(fleet, nowMs) ?? Infinity,
+      );
 }

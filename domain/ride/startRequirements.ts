@@ -53,3 +53,39 @@ export function getStartBlocker({
   }
   return null;
 }
+
+/** Beyond this distance the rider cannot see the bike. */
+const MAX_START_DISTANCE_METERS = 100;
+
+/** What the main button does: unlock, open the photo step, or ask for confirmation before that step. */
+export type StartStep = 'unlock' | 'photo' | 'confirm_far' | 'confirm_unknown';
+
+interface StartStepInput {
+  /** From the phone to the bike. Null when either position is unknown. */
+  distanceMeters: number | null;
+  accuracyMeters: number;
+  isScanned: boolean;
+  isReservedByUser: boolean;
+  requiresPhotos: boolean;
+}
+
+export function getStartStep({
+  distanceMeters,
+  accuracyMeters,
+  isScanned,
+  isReservedByUser,
+  requiresPhotos,
+}: StartStepInput): StartStep {
+  if ((distanceMeters ?? 0) - accuracyMeters > MAX_START_DISTANCE_METERS) {
+    return 'confirm_far';
+  }
+  if (isScanned) {
+    return requiresPhotos ? 'photo' : 'unlock';
+  }
+  if (distanceMeters === null || accuracyMeters > MAX_START_DISTANCE_METERS) {
+    return 'confirm_unknown';
+  }
+  const isAtReservedBike =
+    isReservedByUser && distanceMeters <= MAX_START_DISTANCE_METERS;
+  return isAtReservedBike && !requiresPhotos ? 'unlock' : 'photo';
+}

@@ -52,7 +52,10 @@ export type RootStackParamList = {
   [ScreenName.Privacy]: undefined;
   [ScreenName.DeleteAccount]: undefined;
 
-  [ScreenName.StartRide]: BikeKey & {bookingId: string | null};
+  [ScreenName.StartRide]: BikeKey & {
+ bookingId: string | null;
+ /** Skips the photo step. */
+ shouldUnlock?: boolean};
   [ScreenName.ActiveRide]: undefined;
   [ScreenName.EndRide]: undefined;
   [ScreenName.Feedback]: {rideId: string};

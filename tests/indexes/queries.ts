@@ -54,6 +54,7 @@ export const QUERIES_BY_FILE: Record<string, string[][]> = {
     ['cardRefunds', 'reconcileAt <='],
   ],
   'functions/src/payments/removePaymentMethod.ts': [['paymentMethods', 'createdAt desc']],
+  'functions/src/rides/reservations/reserveBike.ts': [['reservations', 'fleetId ==', 'bikeId ==', 'expiresAt ==']],
   'functions/src/rides/bikeClaims.ts': [['rides', 'fleetId ==', 'bikeId ==', 'isLockReleased ==']],
   'functions/src/rides/eraseRides.ts': [['rides', 'userId ==']],
   'functions/src/rides/faultWaiverLimit.ts': [

@@ -3,6 +3,7 @@ import {z} from 'zod';
 import {RATE_LIMITS, type RateLimitName} from '../../../domain/limits';
 import {instantSchema} from '../../../domain/schemas/common';
 import {SECOND_MS} from '../../../domain/time';
+import {retryOnConflict} from './contention';
 import type {Dependencies} from './dependencies';
 import {deriveDocumentId, getTypedCollection} from './firestore';
 import {createRequestError} from './requestError';
@@ -22,22 +23,9 @@ export async function assertWithinRateLimit(
   subject: string,
   useCount = 1,
 ): Promise<number[]> {
-  const {maxCount, windowMs} = RATE_LIMITS[name];
   const limitRef = getRateLimitRef(firestore, name, subject);
   const storedUses = (await transaction.get(limitRef)).data()?.usedAt ?? [];
-  const nowMs = getCurrentTimeMs();
-  const usedAt = storedUses.filter(instant => instant > nowMs - windowMs);
-
-  const excessCount = usedAt.length + useCount - maxCount;
-  if (excessCount > 0) {
-    const retryAt = (usedAt[excessCount - 1] ?? nowMs) + windowMs;
-    throw createRequestError(
-      'rate_limited',
-      `Rate limit ${name} allows ${maxCount} uses in ${windowMs} ms`,
-      {retryAfterSeconds: Math.ceil((retryAt - nowMs) / SECOND_MS)},
-    );
-  }
-  return usedAt;
+  return checkUses(name, storedUses, getCurrentTimeMs(), useCount);
 }
 
 /** Checks the limit and records `useCount` uses, which count only if `transaction` commits. */
@@ -55,22 +43,61 @@ export async function consumeRateLimit(
     subject,
     useCount,
   );
-  const nowMs = dependencies.getCurrentTimeMs();
-  transaction.set(getRateLimitRef(dependencies.firestore, name, subject), {
-    usedAt: [...usedAt, ...Array<number>(useCount).fill(nowMs)],
-    deleteAt: Timestamp.fromMillis(nowMs + RATE_LIMITS[name].windowMs),
-  });
+  transaction.set(
+    getRateLimitRef(dependencies.firestore, name, subject),
+    addUses(name, usedAt, dependencies.getCurrentTimeMs(), useCount),
+  );
 }
 
-/** Consumes one use in a transaction of its own, so that it counts even if the request is then refused. */
+/** Consumes one use in a commit of its own, so that it counts even if the request is then refused. */
 export function commitRateLimitUse(
-  dependencies: Dependencies,
+  {firestore, getCurrentTimeMs}: Dependencies,
   name: RateLimitName,
   subject: string,
 ): Promise<void> {
-  return runTransaction(dependencies.firestore, transaction =>
-    consumeRateLimit(transaction, dependencies, name, subject),
-  );
+  const limitRef = getRateLimitRef(firestore, name, subject);
+  return retryOnConflict(async () => {
+    const snapshot = await limitRef.get();
+    const nowMs = getCurrentTimeMs();
+    const usedAt = checkUses(name, snapshot.data()?.usedAt ?? [], nowMs, 1);
+    const usage = addUses(name, usedAt, nowMs, 1);
+    await (snapshot.exists
+      ? limitRef.update(usage, {lastUpdateTime: snapshot.updateTime})
+      : limitRef.create(usage));
+  });
+}
+
+function checkUses(
+  name: RateLimitName,
+  storedUses: number[],
+  nowMs: number,
+  useCount: number,
+): number[] {
+  const {maxCount, windowMs} = RATE_LIMITS[name];
+  const usedAt = storedUses.filter(instant => instant > nowMs - windowMs);
+
+  const excessCount = usedAt.length + useCount - maxCount;
+  if (excessCount > 0) {
+    const retryAt = (usedAt[excessCount - 1] ?? nowMs) + windowMs;
+    throw createRequestError(
+      'rate_limited',
+      `Rate limit ${name} allows ${maxCount} uses in ${windowMs} ms`,
+      {retryAfterSeconds: Math.ceil((retryAt - nowMs) / SECOND_MS)},
+    );
+  }
+  return usedAt;
+}
+
+function addUses(
+  name: RateLimitName,
+  usedAt: number[],
+  nowMs: number,
+  useCount: number,
+) {
+  return {
+    usedAt: [...usedAt, ...Array<number>(useCount).fill(nowMs)],
+    deleteAt: Timestamp.fromMillis(nowMs + RATE_LIMITS[name].windowMs),
+  };
 }
 
 function getRateLimitRef(

@@ -49,23 +49,31 @@ export async function loadDefaultPaymentMethod(
  * Asks the processor for a zero-amount authorization. Throws
  * `payment_method_required`, `card_declined` or `processor_timeout`.
  */
-export async function verifyDefaultPaymentMethod(
-  {firestore, cardProcessor}: Dependencies,
-  user: User,
+export async function verifyPaymentMethod(
+  {cardProcessor}: Dependencies,
+  userId: string,
+  method: Payment['method'],
 ): Promise<void> {
-  const method = await loadDefaultPaymentMethod(firestore, user);
   if (!method) {
     throw createRequestError(
       'payment_method_required',
-      `No default payment method for userId ${user.id}`,
+      `No default payment method for userId ${userId}`,
     );
   }
   // A reused key would repeat an earlier decline, and a verification moves no money.
   const response = await cardProcessor.verifyMethod(randomUUID(), {
-    customerId: user.id,
+    customerId: userId,
     token: method.token,
   });
   if (response.status !== 'approved') {
     throw createProcessorRefusal(response);
   }
+}
+
+export async function verifyDefaultPaymentMethod(
+  dependencies: Dependencies,
+  user: User,
+): Promise<void> {
+  const method = await loadDefaultPaymentMethod(dependencies.firestore, user);
+  await verifyPaymentMethod(dependencies, user.id, method);
 }

@@ -1,12 +1,27 @@
-import type {Firestore} from 'firebase-admin/firestore';
+import type {DocumentSnapshot, Firestore} from 'firebase-admin/firestore';
 import {isHoldingBike} from '../../../domain/ride/rideState';
-import type {BikeKey} from '../../../domain/schemas/fleet';
+import type {Bike} from '../../../domain/schemas/fleet';
 import type {Ride} from '../../../domain/schemas/ride';
 import type {Transaction} from '../core/transaction';
 import {getBikeClaimRef, getRideRef, getRidesRef} from '../data/rides';
 
 /** A ride whose lock was stuck also matches the query, although it holds no bike. */
 const MAX_UNRELEASED_RIDE_COUNT = 20;
+
+type ClaimSnapshot = DocumentSnapshot<{rideId: string}>;
+
+/** The commit fails if another ride has claimed the bike since `claimSnapshot`. */
+export function recordLatestRide(
+  transaction: Transaction,
+  {ref, updateTime}: ClaimSnapshot,
+  rideId: string,
+): void {
+  if (updateTime) {
+    transaction.update(ref, {rideId}, {lastUpdateTime: updateTime});
+  } else {
+    transaction.create(ref, {rideId});
+  }
+}
 
 /** False once a newer ride has claimed the bike. A ride of release 1.0.0 wrote no claim. */
 export async function isLatestRideOnBike(
@@ -20,12 +35,13 @@ export async function isLatestRideOnBike(
   return claim === undefined || claim.rideId === ride.id;
 }
 
-/** True while a ride holds the bike, whatever its `status` is. `latestRideId` is from the bike's claim. */
+/** True while a ride holds the bike, whatever its `status` is. */
 export async function isBikeHeldByRide(
   firestore: Firestore,
-  {fleetId, bikeId}: BikeKey,
-  latestRideId: string | undefined,
+  {fleetId, id: bikeId}: Bike,
+  claimSnapshot: ClaimSnapshot,
 ): Promise<boolean> {
+  const latestRideId = claimSnapshot.data()?.rideId;
   if (latestRideId) {
     const ride = (await getRideRef(firestore, latestRideId).get()).data();
     return ride !== undefined && isHoldingBike(ride);

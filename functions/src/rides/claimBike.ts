@@ -1,69 +1,62 @@
-import {
-  type DocumentSnapshot,
-  type Firestore,
-  GrpcStatus,
+import type {
+  DocumentData,
+  DocumentSnapshot,
+  Firestore,
 } from 'firebase-admin/firestore';
-import {z} from 'zod';
-import type {Bike, BikeKey} from '../../../domain/schemas/fleet';
+import {isSameBike} from '../../../domain/ride/reservation';
+import type {StartConditions} from '../../../domain/ride/startRequirements';
+import type {Reservation} from '../../../domain/schemas/reservation';
+import type {User} from '../../../domain/schemas/user';
 import {createRequestError} from '../core/requestError';
-import {runTransaction, type Transaction} from '../core/transaction';
-
-const MAX_CLAIM_COUNT = 3;
+import type {Transaction} from '../core/transaction';
+import {getReservationRef} from '../data/rides';
+import {getUserRef} from '../data/users';
+import {releaseReservation} from './reservations/reservations';
+import {assertCanStart, type StartContext} from './startEligibility';
 
 interface BikeClaim {
-  /** The bike as it was when it was found available. */
-  bikeSnapshot: DocumentSnapshot<Bike, Bike>;
-  /** Null holds the bike until it is released. */
+  context: StartContext;
+  conditions: StartConditions;
+  /** Null for a ride, which holds the bike until its lock is released. */
   reservedUntil: number | null;
 }
 
-const conflictErrorSchema = z.object({
-  code: z.literal([GrpcStatus.FAILED_PRECONDITION, GrpcStatus.ALREADY_EXISTS]),
-});
-
 /**
- * Reserves the bike and commits the writes of `writeHolder` atomically. Resolves with
- * null when the bike has changed, or a document that `writeHolder` creates exists.
- *
- * The transaction does not read the bike: competing readers would deadlock on the
- * write for seconds, whereas a failed precondition rejects each later claim at once.
+ * Sets the bike's status to `reserved`, and releases and returns the user's previous
+ * reservation. The commit fails if the bike has changed; see `retryOnConflict`.
  */
-export async function claimBike<Holder>(
+export async function claimBike(
+  transaction: Transaction,
   firestore: Firestore,
-  {bikeSnapshot, reservedUntil}: BikeClaim,
-  writeHolder: (transaction: Transaction) => Promise<Holder>,
-): Promise<Holder | null> {
-  try {
-    return await runTransaction(firestore, async transaction => {
-      const holder = await writeHolder(transaction);
-      transaction.update(
-        bikeSnapshot.ref,
-        {status: 'reserved', reservedUntil},
-        {lastUpdateTime: bikeSnapshot.updateTime},
-      );
-      return holder;
-    });
-  } catch (error) {
-    if (conflictErrorSchema.safeParse(error).success) {
-      return null;
-    }
-    throw error;
-  }
-}
+  {context: {bike, bikeSnapshot}, conditions, reservedUntil}: BikeClaim,
+): Promise<Reservation | null> {
+  const userId = conditions.user.id;
+  // Two `get` calls would take two round trips, because the first one begins the transaction.
+  const [userSnapshot, reservationSnapshot] = (await transaction.getAll<
+    unknown,
+    DocumentData
+  >(getUserRef(firestore, userId), getReservationRef(firestore, userId))) as [
+    DocumentSnapshot<User>,
+    DocumentSnapshot<Reservation>,
+  ];
+  const user = userSnapshot.data();
+  const reservation = reservationSnapshot.data() ?? null;
 
-/** Repeats a lost claim, so that its checks name the cause or a battery update is ignored. */
-export async function retryClaim<Holder>(
-  {bikeId}: BikeKey,
-  attemptClaim: () => Promise<Holder | null>,
-): Promise<Holder> {
-  for (let claimCount = 0; claimCount < MAX_CLAIM_COUNT; claimCount += 1) {
-    const holder = await attemptClaim();
-    if (holder) {
-      return holder;
-    }
+  // The account or its last payment method can be deleted during the card verification.
+  if (!user) {
+    throw createRequestError('account_not_found', `No user ${userId}`);
   }
-  throw createRequestError(
-    'bike_unavailable',
-    `Bike ${bikeId} changed during each of ${MAX_CLAIM_COUNT} claims`,
+  assertCanStart({...conditions, user});
+
+  if (reservation && isSameBike(reservation, bike)) {
+    transaction.delete(reservationSnapshot.ref);
+  } else if (reservation) {
+    await releaseReservation(transaction, firestore, reservation);
+  }
+  transaction.update(
+    bikeSnapshot.ref,
+    {status: 'reserved', reservedUntil},
+    {lastUpdateTime: bikeSnapshot.updateTime},
   );
+  return reservation;
 }

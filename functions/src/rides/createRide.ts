@@ -1,6 +1,9 @@
 import type {CallableInput} from '../../../domain/callables';
+import type {RideSession} from '../../../domain/callables/rides';
 import {isBikeHeldBy} from '../../../domain/ride/reservation';
 import {createRideDocument} from '../../../domain/ride/rideDocument';
+import type {Bike} from '../../../domain/schemas/fleet';
+import type {Reservation} from '../../../domain/schemas/reservation';
 import type {Ride} from '../../../domain/schemas/ride';
 import {
   findStartBooking,
@@ -10,45 +13,57 @@ import {
 import {assertBikeNotNeededByBookings} from '../bookings/capacity';
 import type {Dependencies} from '../core/dependencies';
 import {createRequestError} from '../core/requestError';
+import {runTransaction} from '../core/transaction';
 import {getPhotoRef} from '../data/photos';
-import {getBikeClaimRef, getOpenRideRef, getRideRef} from '../data/rides';
-import {verifyDefaultPaymentMethod} from '../payments/paymentMethods';
+import {getOpenRideRef, getRideRef} from '../data/rides';
+import {verifyPaymentMethod} from '../payments/paymentMethods';
+import {recordLatestRide} from './bikeClaims';
 import {claimBike} from './claimBike';
-import {canOfferFaultWaiver} from './faultWaiverLimit';
-import {
-  loadReservationHold,
-  releaseReservation,
-} from './reservations/reservations';
+import {hasFaultWaiverLeft} from './faultWaiverLimit';
+import {loadRideSession} from './getRideSession';
+import {isReservationActive} from './reservations/reservations';
 import {
   assertCanStart,
-  assertCanStillStart,
   loadStartContext,
+  loadStartTerms,
 } from './startEligibility';
 
-/** Resolves with null when another request claimed the bike or the rider first. */
-export async function createRide(
-  dependencies: Dependencies,
-  userId: string,
-  rideId: string,
-  input: CallableInput<'startRide'>,
-): Promise<Ride | null> {
-  const {firestore, getCurrentTimeMs} = dependencies;
-  const {bookingId, startPhotoId} = input;
-  const {user, bikeSnapshot, reservation, ...documents} =
-    await loadStartContext(firestore, userId, input);
-  const {fleet, bike} = documents;
+export interface StartRequest extends CallableInput<'startRide'> {
+  userId: string;
+  rideId: string;
+}
 
-  const startBooking = await findStartBooking(dependencies, userId, {
-    bookingId,
-    bike,
-  });
-  const isBooked = startBooking !== null;
+type AuthorizedStart = Awaited<ReturnType<typeof authorizeStart>>;
+
+/** Checks every requirement in two round trips, and claims and charges nothing. */
+export async function authorizeStart(
+  dependencies: Dependencies,
+  request: StartRequest,
+) {
+  const {firestore, getCurrentTimeMs} = dependencies;
+  const {userId, rideId, bookingId, startPhotoId} = request;
+  const [context, rideSnapshot, hasWaiverLeft] = await Promise.all([
+    loadStartContext(dependencies, userId, request),
+    getRideRef(firestore, rideId).get(),
+    hasFaultWaiverLeft(dependencies, userId),
+  ]);
+  if (rideSnapshot.exists) {
+    throw new Error(`Ride ${rideId} exists already`);
+  }
+  const {user, fleet, bike} = context;
+  const [terms, startBooking, [capacityCheck]] = await Promise.all([
+    loadStartTerms(dependencies, context),
+    findStartBooking(dependencies, userId, {bookingId, bike}),
+    // Whether this refusal applies depends on the other two results.
+    Promise.allSettled([assertBikeNotNeededByBookings(dependencies, bike)]),
+  ]);
+
   const conditions = {
     user,
     fleet,
     bike,
-    isBooked,
-    isReservedByUser: isBikeHeldBy(bike, reservation),
+    isBooked: startBooking !== null,
+    isReservedByUser: isBikeHeldBy(bike, terms.reservation),
     nowMs: getCurrentTimeMs(),
   };
   assertCanStart(conditions);
@@ -58,53 +73,88 @@ export async function createRide(
       `Fleet ${fleet.id} requires a startPhotoId`,
     );
   }
+  if (
+    capacityCheck.status === 'rejected' &&
+    !startBooking &&
+    !(await isBikeExchange(dependencies, terms.reservation, bike))
+  ) {
+    throw capacityCheck.reason;
+  }
+  return {request, context, terms, conditions, startBooking, hasWaiverLeft};
+}
+
+/** Pays for the booking or verifies the card, then claims the bike in two round trips. */
+export async function createRide(
+  dependencies: Dependencies,
+  start: AuthorizedStart,
+): Promise<RideSession> {
+  const {firestore} = dependencies;
+  const {context, terms, conditions, startBooking} = start;
+  const {userId, rideId} = start.request;
   const paidBooking =
     startBooking &&
     (await payForBookedStart(dependencies, userId, startBooking));
-  if (!isBooked) {
-    await verifyDefaultPaymentMethod(dependencies, user);
+  if (!paidBooking) {
+    await verifyPaymentMethod(dependencies, userId, terms.paymentMethod);
   }
 
-  const onDemandRide = createRideDocument({
-    ...documents,
-    id: rideId,
-    userId,
-    startPhotoUrl:
-      startPhotoId && getPhotoRef(firestore, userId, startPhotoId).path,
-    nowMs: getCurrentTimeMs(),
-  });
-  const isWaiverOffered = await canOfferFaultWaiver(firestore, onDemandRide);
-  const claim = {bikeSnapshot, reservedUntil: null};
-  return claimBike(firestore, claim, async transaction => {
-    const [hold] = await Promise.all([
-      loadReservationHold(transaction, dependencies, userId),
-      assertCanStillStart(transaction, firestore, conditions),
-    ]);
-    const ride: Ride = {
-      ...onDemandRide,
-      ...(paidBooking && {
-        bookingId: paidBooking.booking.id,
-        payerUserId: paidBooking.booking.organizerId,
-        bookingWindowEnd: paidBooking.booking.windowEnd,
-      }),
-      faultWaiver: isWaiverOffered ? 'offered' : null,
-    };
-    // Same `fleetId` and `type`: the available count is unchanged.
-    const isExchange =
-      hold?.isActive &&
-      hold.reservation.fleetId === bike.fleetId &&
-      hold.reservation.bikeType === bike.type;
-    if (paidBooking) {
-      recordBookedStart(transaction, dependencies, paidBooking, rideId);
-    } else if (!isExchange) {
-      await assertBikeNotNeededByBookings(dependencies, bike);
-    }
-    if (hold) {
-      releaseReservation(transaction, firestore, hold, bike);
-    }
-    transaction.create(getOpenRideRef(firestore, userId), {rideId});
-    transaction.set(getBikeClaimRef(firestore, input), {rideId});
-    transaction.create(getRideRef(firestore, rideId), ride);
-    return ride;
-  });
+  const ride = buildRide(dependencies, start);
+  const [session] = await Promise.all([
+    loadRideSession(dependencies, ride),
+    runTransaction(firestore, async transaction => {
+      await claimBike(transaction, firestore, {
+        context,
+        conditions,
+        reservedUntil: null,
+      });
+      recordLatestRide(transaction, context.claimSnapshot, rideId);
+      if (paidBooking) {
+        recordBookedStart(transaction, dependencies, paidBooking, rideId);
+      }
+      transaction.create(getOpenRideRef(firestore, userId), {rideId});
+      transaction.create(getRideRef(firestore, rideId), ride);
+    }),
+  ]);
+  return session;
+}
+
+/** True when the start releases a bike of the same `fleetId` and `type`, so the available count is unchanged. */
+async function isBikeExchange(
+  dependencies: Dependencies,
+  reservation: Reservation | null,
+  bike: Bike,
+): Promise<boolean> {
+  return (
+    reservation?.fleetId === bike.fleetId &&
+    reservation.bikeType === bike.type &&
+    isReservationActive(dependencies, reservation)
+  );
+}
+
+function buildRide(
+  {firestore, getCurrentTimeMs}: Dependencies,
+  {request, context, terms, startBooking, hasWaiverLeft}: AuthorizedStart,
+): Ride {
+  const {userId, rideId, startPhotoId} = request;
+  const {operator, pricing} = terms;
+  const isWaiverOffered = hasWaiverLeft && pricing.faultWaiverSeconds !== null;
+  return {
+    ...createRideDocument({
+      id: rideId,
+      userId,
+      fleet: context.fleet,
+      bike: context.bike,
+      operator,
+      pricing,
+      startPhotoUrl:
+        startPhotoId && getPhotoRef(firestore, userId, startPhotoId).path,
+      nowMs: getCurrentTimeMs(),
+    }),
+    ...(startBooking && {
+      bookingId: startBooking.booking.id,
+      payerUserId: startBooking.booking.organizerId,
+      bookingWindowEnd: startBooking.booking.windowEnd,
+    }),
+    faultWaiver: isWaiverOffered ? 'offered' : null,
+  };
 }

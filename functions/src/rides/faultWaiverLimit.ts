@@ -2,20 +2,18 @@ import type {Firestore} from 'firebase-admin/firestore';
 import {MAX_DAILY_FAULT_WAIVER_COUNT} from '../../../domain/limits';
 import type {Ride} from '../../../domain/schemas/ride';
 import {DAY_MS} from '../../../domain/time';
+import type {Dependencies} from '../core/dependencies';
 import {getRidesRef} from '../data/rides';
 
-/** Decided when `ride` is created, so that the phone knows the answer offline. */
-export async function canOfferFaultWaiver(
-  firestore: Firestore,
-  {userId, pricing, createdAt}: Ride,
+/** Read when a ride is created, so that the phone has the result offline. */
+export async function hasFaultWaiverLeft(
+  {firestore, getCurrentTimeMs}: Dependencies,
+  userId: string,
 ): Promise<boolean> {
-  if (pricing.faultWaiverSeconds === null) {
-    return false;
-  }
   const waivedRides = await getLaterRidesQuery(
     firestore,
     userId,
-    createdAt - DAY_MS,
+    getCurrentTimeMs() - DAY_MS,
   )
     .where('faultWaiver', 'in', ['pending', 'granted'])
     .limit(MAX_DAILY_FAULT_WAIVER_COUNT)

@@ -3,7 +3,7 @@ import type {RideSession} from '../../../domain/callables/rides';
 import type {Ride} from '../../../domain/schemas/ride';
 import type {Dependencies} from '../core/dependencies';
 import {loadOwnRide} from '../data/rides';
-import {loadRideGeometry} from './rideGeometry';
+import {loadBoundary, loadStartAreas} from '../fleets/loadGeometry';
 import {loadRideLock} from './rideLock';
 
 /** Restores what `startRide` returned, after a lost reply or a reinstalled app. */
@@ -20,10 +20,11 @@ export async function loadRideSession(
   dependencies: Dependencies,
   ride: Ride,
 ): Promise<RideSession> {
-  const [{tokens}, geometry] = await Promise.all([
+  const [{tokens}, boundary, areas] = await Promise.all([
     loadRideLock(dependencies, ride),
-    loadRideGeometry(dependencies.firestore, ride),
+    loadBoundary(dependencies, ride.fleetId),
+    loadStartAreas(dependencies, ride.fleetId, ride.startPosition),
   ]);
   const serverTimeMs = dependencies.getCurrentTimeMs();
-  return {ride, tokens, geometry, serverTimeMs};
+  return {ride, tokens, geometry: {boundary, ...areas}, serverTimeMs};
 }

@@ -1,48 +1,82 @@
-import type {Firestore} from 'firebase-admin/firestore';
 import {
   getStartBlocker,
   type StartConditions,
 } from '../../../domain/ride/startRequirements';
 import type {BikeKey} from '../../../domain/schemas/fleet';
-import {loadRequiredDocument} from '../core/firestore';
+import type {Dependencies} from '../core/dependencies';
 import {createRequestError} from '../core/requestError';
-import type {Transaction} from '../core/transaction';
 import {
-  getBikeRef,
-  getOperatorRef,
-  getPricingRef,
-  loadAccessibleFleet,
-} from '../data/fleets';
-import {getReservationRef} from '../data/rides';
+  getBikeClaimRef,
+  getOpenRideRef,
+  getReservationRef,
+} from '../data/rides';
 import {loadUser} from '../data/users';
+import {
+  loadAndBackUpSettings,
+  loadBike,
+  loadFleet,
+  loadOperator,
+  loadPricing,
+} from '../fleets/loadDocuments';
+import {loadDefaultPaymentMethod} from '../payments/paymentMethods';
+import {isBikeHeldByRide} from './bikeClaims';
 
-/** The documents that decide whether `userId` may take a bike, and at what price. */
+export type StartContext = Awaited<ReturnType<typeof loadStartContext>>;
+
+/** Round trip 1 of a start or a reservation: the documents whose ids are in the request. */
 export async function loadStartContext(
-  firestore: Firestore,
+  dependencies: Dependencies,
   userId: string,
   bikeKey: BikeKey,
 ) {
-  const [user, fleet, bikeSnapshot] = await Promise.all([
-    loadUser(firestore, userId),
-    loadAccessibleFleet(firestore, userId, bikeKey.fleetId),
-    getBikeRef(firestore, bikeKey).get(),
-  ]);
-  const bike = bikeSnapshot.data();
-  const [operator, pricingSnapshot, reservationSnapshot] = await Promise.all([
-    loadRequiredDocument(getOperatorRef(firestore, fleet.operatorId)),
-    bike && getPricingRef(firestore, fleet.id, bike.type).get(),
-    // Read after the bike, so that it includes the reservation that the bike shows.
-    getReservationRef(firestore, userId).get(),
-  ]);
-  const pricing = pricingSnapshot?.data();
-  if (!bike || !pricing) {
+  const {firestore} = dependencies;
+  const [user, fleet, {bike, bikeSnapshot}, claimSnapshot, openRideSnapshot] =
+    await Promise.all([
+      loadUser(firestore, userId),
+      loadFleet(dependencies, userId, bikeKey.fleetId),
+      loadBike(dependencies, bikeKey),
+      getBikeClaimRef(firestore, bikeKey).get(),
+      getOpenRideRef(firestore, userId).get(),
+    ]);
+  if (openRideSnapshot.exists) {
+    throw createRequestError(
+      'ride_in_progress',
+      `userId ${userId} has an open ride`,
+    );
+  }
+  if (!bike) {
     throw createRequestError(
       'bike_unavailable',
-      `No bike ${bikeKey.bikeId} with pricing in fleet ${fleet.id}`,
+      `No valid bike ${bikeKey.bikeId} in fleet ${fleet.id}`,
+    );
+  }
+  return {user, fleet, bike, bikeSnapshot, claimSnapshot};
+}
+
+/** Round trip 2: the documents whose ids are in the `StartContext`. */
+export async function loadStartTerms(
+  dependencies: Dependencies,
+  {user, fleet, bike, claimSnapshot}: StartContext,
+) {
+  const {firestore} = dependencies;
+  const [operator, pricing, paymentMethod, reservationSnapshot, isHeldByRide] =
+    await Promise.all([
+      loadOperator(dependencies, fleet),
+      loadPricing(dependencies, fleet.id, bike.type),
+      loadDefaultPaymentMethod(firestore, user),
+      // Read after the bike, so that it includes the reservation that set `reservedUntil`.
+      getReservationRef(firestore, user.id).get(),
+      isBikeHeldByRide(firestore, bike, claimSnapshot),
+      loadAndBackUpSettings(dependencies, fleet.operatorId),
+    ]);
+  if (!pricing || isHeldByRide) {
+    throw createRequestError(
+      'bike_unavailable',
+      `Bike ${bike.id} of fleet ${fleet.id} has no pricing, or a ride holds it`,
     );
   }
   const reservation = reservationSnapshot.data() ?? null;
-  return {user, fleet, operator, pricing, bike, bikeSnapshot, reservation};
+  return {operator, pricing, paymentMethod, reservation};
 }
 
 export function assertCanStart(conditions: StartConditions): void {
@@ -53,14 +87,4 @@ export function assertCanStart(conditions: StartConditions): void {
       `userId ${conditions.user.id} cannot start a ride: ${blocker}`,
     );
   }
-}
-
-/** The account or its last card can be removed while the processor answers. */
-export async function assertCanStillStart(
-  transaction: Transaction,
-  firestore: Firestore,
-  conditions: StartConditions,
-): Promise<void> {
-  const user = await loadUser(firestore, conditions.user.id, transaction);
-  assertCanStart({...conditions, user});
 }

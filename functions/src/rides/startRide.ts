@@ -1,17 +1,17 @@
 import type {CallableInput} from '../../../domain/callables';
 import type {RideSession} from '../../../domain/callables/rides';
 import {isRideOpen} from '../../../domain/ride/rideState';
-import type {BikeKey} from '../../../domain/schemas/fleet';
-import type {Ride} from '../../../domain/schemas/ride';
+import {retryOnConflict} from '../core/contention';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
+import {commitRateLimitUse} from '../core/rateLimit';
 import {createRequestError} from '../core/requestError';
 import {getOpenRideRef, getRideRef} from '../data/rides';
-import {retryClaim} from './claimBike';
-import {createRide} from './createRide';
+import {authorizeStart, createRide, type StartRequest} from './createRide';
 import {loadRideSession} from './getRideSession';
 import {reconcileRide} from './reconcileRides';
 
+/** A repeated `requestId`, or a new request for the bike of the user's open ride, returns that ride. */
 export async function startRide(
   dependencies: Dependencies,
   userId: string,
@@ -19,37 +19,62 @@ export async function startRide(
 ): Promise<RideSession> {
   const {firestore} = dependencies;
   const rideId = deriveDocumentId('ride', userId, input.requestId);
-  const ride = await retryClaim(input, async () => {
+  const request = {...input, userId, rideId};
+  try {
+    return await startNewRide(dependencies, request);
+  } catch (error) {
+    // An earlier or simultaneous request of this user takes precedence over any refusal.
     const [rideSnapshot, openRideSnapshot] = await Promise.all([
       getRideRef(firestore, rideId).get(),
       getOpenRideRef(firestore, userId).get(),
     ]);
+    const ride = rideSnapshot.data();
     const openRideId = openRideSnapshot.data()?.rideId;
-    return (
-      rideSnapshot.data() ??
-      (await findOpenRideOnBike(dependencies, openRideId, input)) ??
-      createRide(dependencies, userId, rideId, input)
-    );
-  });
-  return loadRideSession(dependencies, ride);
+    if (ride) {
+      return loadRideSession(dependencies, ride);
+    }
+    if (openRideId) {
+      return startWithOpenRide(dependencies, request, openRideId);
+    }
+    throw error;
+  }
 }
 
-/** Throws `ride_in_progress` when the user's open ride is on another bike. */
-async function findOpenRideOnBike(
+function startNewRide(
   dependencies: Dependencies,
-  rideId: string | undefined,
-  {fleetId, bikeId}: BikeKey,
-): Promise<Ride | null> {
-  // The lock may have ended that ride without the server receiving the acknowledgement.
-  const ride = rideId ? await reconcileRide(dependencies, rideId) : null;
-  if (!ride || !isRideOpen(ride)) {
-    return null;
+  request: StartRequest,
+): Promise<RideSession> {
+  // One use covers all attempts. It is committed before the card verification, so a decline counts.
+  const rateLimitUse = commitRateLimitUse(
+    dependencies,
+    'startAndReserveRequests',
+    request.userId,
+  );
+  return retryOnConflict(async () => {
+    const [start] = await Promise.all([
+      authorizeStart(dependencies, request),
+      rateLimitUse,
+    ]);
+    return createRide(dependencies, start);
+  });
+}
+
+/** Throws `ride_in_progress` when the open ride is on another bike. */
+async function startWithOpenRide(
+  dependencies: Dependencies,
+  request: StartRequest,
+  openRideId: string,
+): Promise<RideSession> {
+  // The lock's log can hold an `end` acknowledgement that the server has not received.
+  const ride = await reconcileRide(dependencies, openRideId);
+  if (!isRideOpen(ride)) {
+    return startNewRide(dependencies, request);
   }
-  if (ride.fleetId !== fleetId || ride.bikeId !== bikeId) {
+  if (ride.fleetId !== request.fleetId || ride.bikeId !== request.bikeId) {
     throw createRequestError(
       'ride_in_progress',
       `userId ${ride.userId} has the open ride ${ride.id}`,
     );
   }
-  return ride;
+  return loadRideSession(dependencies, ride);
 }

@@ -4,7 +4,7 @@ import {getRideBikeState} from '../../../domain/ride/rideBikeState';
 import {isHoldingBike} from '../../../domain/ride/rideState';
 import type {Ride} from '../../../domain/schemas/ride';
 import type {Transaction} from '../core/transaction';
-import {getBikeRef} from '../data/fleets';
+import {getLenientBikeRef} from '../data/fleets';
 import {isLatestRideOnBike} from './bikeClaims';
 
 /** Updates the bike to match `nextRide`, unless a newer ride has claimed it. */
@@ -18,27 +18,26 @@ export async function updateRideBike(
   if (isDeepStrictEqual(bikeState, getRideBikeState(previousRide))) {
     return;
   }
-  const bikeRef = getBikeRef(firestore, nextRide);
-  const [bike, isLatestRide] = await Promise.all([
+  const bikeRef = getLenientBikeRef(firestore, nextRide);
+  const [bikeSnapshot, isLatestRide] = await Promise.all([
     transaction.get(bikeRef),
     isLatestRideOnBike(transaction, firestore, nextRide),
   ]);
+  const bike = bikeSnapshot.data();
   // An operator can delete a bike during a ride.
-  if (!bike.exists || !isLatestRide) {
+  if (!bike || !isLatestRide) {
     return;
   }
-  // Unlike `data`, `get` does not parse the document, which an operator can have made invalid.
-  const storedStatus = bike.get('status');
   if (isHoldingBike(previousRide)) {
     transaction.update(bikeRef, {
       ...bikeState,
-      status: storedStatus === 'maintenance' ? 'maintenance' : bikeState.status,
+      status: bike.status === 'maintenance' ? 'maintenance' : bikeState.status,
     });
     return;
   }
   // A position that is reported after the release applies only to a bike without one.
   const {lat, lng, geohash} = bikeState;
-  if (storedStatus === 'available' && !bike.get('geohash')) {
+  if (bike.status === 'available' && bike.geohash === null) {
     transaction.update(bikeRef, {lat, lng, geohash});
   }
 }

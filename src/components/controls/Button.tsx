@@ -28,6 +28,7 @@ const PALETTES = {
   secondary: {fill: 'transparent', border: 'border', label: 'text'},
   destructive: {fill: 'transparent', border: 'error', label: 'error'},
   link: {fill: 'transparent', border: 'transparent', label: 'primary'},
+  quiet: {fill: 'transparent', border: 'transparent', label: 'textSecondary'},
   panelSecondary: {
     fill: 'panelMuted',
     border: 'panelMuted',
@@ -35,6 +36,8 @@ const PALETTES = {
   },
   panelDestructive: {fill: 'panelError', border: 'panelError', label: 'text'},
 } satisfies Record<string, ButtonPalette>;
+
+const BORDERLESS_VARIANTS = ['link', 'quiet'];
 
 // Translucent yellow on navy renders as olive, so a disabled primary button is grey.
 const DISABLED_PRIMARY_PALETTE: ButtonPalette = {
@@ -64,7 +67,7 @@ export interface ButtonProps extends ButtonAction {
 export function Button({
   label,
   variant = 'primary',
-  size = variant === 'link' ? 'compact' : 'regular',
+  size = BORDERLESS_VARIANTS.includes(variant) ? 'compact' : 'regular',
   icon: Icon,
   isLoading = false,
   isDisabled = false,
@@ -92,7 +95,7 @@ export function Button({
           backgroundColor: colors[palette.fill],
           borderColor: colors[palette.border],
         },
-        variant === 'link' && styles.link,
+        BORDERLESS_VARIANTS.includes(variant) && styles.link,
         isDisabled && variant !== 'primary' && styles.disabled,
         style,
       ]}>

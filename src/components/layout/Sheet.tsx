@@ -65,7 +65,6 @@ export function Sheet({
             </Text>
             {subtitle ? (
               <Text
-                variant="caption"
                 color="textSecondary"
                 maxFontSizeMultiplier={1.4}>
                 {subtitle}

@@ -1,100 +1,145 @@
 import {useState} from 'react';
 import {getBikeStatus} from '../../../domain/fleet/bikeStatus';
-import type {Bike, Fleet, Pricing} from '../../../domain/schemas/fleet';
+import {getStartStep} from '../../../domain/ride/startRequirements';
+import type {Bike, BikeStatus} from '../../../domain/schemas/fleet';
+import type {Reservation} from '../../../domain/schemas/reservation';
 import {getFailureMessage} from '../../constants/refusalMessages';
 import {ScreenName} from '../../routes/screenName';
 import {useUnlockableBooking} from '../bookings/useUnlockableBooking';
-import {useReserveBike} from '../reservations/useReserveBike';
-import {useStartFixes} from '../ride/useStartFixes';
+import {
+  useCancelReservation,
+  useReserveBike,
+} from '../reservations/useReservationRequests';
+import {useStartBlockerActions, useStartRefusal} from '../ride/useStartRefusal';
 import {useAppNavigation} from '../useAppNavigation';
 import {useUser} from '../useUser';
 import {formatClosure} from './bikeLabels';
 import {getBikeKey} from './mapBikes';
+import type {BikeDistance} from './useBikeDistance';
+import type {BikeOffer} from './useBikeSheet';
 import {type AppStartBlocker, useStartBlocker} from './useStartBlocker';
 
+const UNAVAILABLE_MESSAGES: Partial<Record<BikeStatus, string>> = {
+  reserved: 'This bike is reserved.',
+  maintenance: 'This bike is in repair.',
+};
+
 export interface BikeActionsInput {
-  bike: Bike;
-  fleet: Fleet;
-  pricing: Pricing;
-  /** Start asks for confirmation first. */
-  isFarAway: boolean;
+  offer: BikeOffer;
+  distance: BikeDistance;
+  /** The rider's own reservation of this bike. */
+  reservation: Reservation | null;
+  isScanned: boolean;
+  isBookingSkipped: boolean;
   nowMs: number;
 }
 
+/** The booking that a start of `bike` uses. Only an unpaid one can be skipped: the server applies a paid one anyway. */
+export function useBookingChoice(bike: Bike, isBookingSkipped: boolean) {
+  const booking = useUnlockableBooking({
+    fleetId: bike.fleetId,
+    bikeType: bike.type,
+  });
+  const isSkippable = booking !== null && !booking.isPaid;
+  return {
+    booking: isSkippable && isBookingSkipped ? null : booking,
+    isSkippable,
+  };
+}
+
 export function useBikeActions({
-  bike,
-  fleet,
-  pricing,
-  isFarAway,
+  offer: {bike, fleet, pricing},
+  distance,
+  reservation,
+  isScanned,
+  isBookingSkipped,
   nowMs,
 }: BikeActionsInput) {
   const navigation = useAppNavigation();
-  const fixes = useStartFixes();
-  const user = useUser();
-  const booking = useUnlockableBooking({
-    fleetId: fleet.id,
-    bikeType: bike.type,
-  });
-  const isReserved = getBikeStatus(bike, nowMs) === 'reserved';
-  const blocker = useStartBlocker({
-    bike,
-    fleet,
-    isBooked: booking !== null,
-    nowMs,
-  });
-  const {reserveBike, refusal} = useReserveBike(getBikeKey(bike));
-  const [isConfirming, setIsConfirming] = useState(false);
+  const blockerActions = useStartBlockerActions();
+  const {idStatus} = useUser();
+  const {booking} = useBookingChoice(bike, isBookingSkipped);
+  const isBooked = booking !== null;
+  const blocker = useStartBlocker({bike, fleet, isBooked, nowMs});
+  const reserving = useReserveBike();
+  const cancellation = useCancelReservation();
+  const refusal = useStartRefusal(
+    reservation ? cancellation.failure : reserving.failure,
+  );
+  const [isStartRequested, setIsStartRequested] = useState(false);
 
-  function startRide() {
-    setIsConfirming(false);
+  const bikeKey = getBikeKey(bike);
+  const step = getStartStep({
+    ...distance,
+    isScanned,
+    isReservedByUser: reservation !== null,
+    requiresPhotos: fleet.requiresPhotos,
+  });
+  const needsConfirmation = step === 'confirm_far' || step === 'confirm_unknown';
+  const blockerMessages: Partial<Record<AppStartBlocker, string | null>> = {
+    bike_unavailable: UNAVAILABLE_MESSAGES[getBikeStatus(bike, nowMs)],
+    fleet_closed: formatClosure(fleet, nowMs),
+    id_required:
+      idStatus === 'pending' ? 'Your ID is still being checked.' : null,
+    no_connection: 'You need a connection to start a ride.',
+  };
+
+  function openStartScreen(shouldUnlock: boolean) {
+    setIsStartRequested(false);
     navigation.navigate(ScreenName.StartRide, {
-      ...getBikeKey(bike),
+      ...bikeKey,
       bookingId: booking?.id ?? null,
+      shouldUnlock,
     });
   }
 
   function requestStart() {
-    if (blocker === 'id_required') {
-      fixes.id_required?.onPress();
-    } else if (isFarAway) {
-      setIsConfirming(true);
+    if (blocker) {
+      blockerActions[blocker]?.onPress();
+    } else if (needsConfirmation) {
+      setIsStartRequested(true);
     } else {
-      startRide();
+      openStartScreen(step === 'unlock');
     }
   }
 
-  const isIdPending = user.idStatus === 'pending';
-  const messages: Partial<Record<AppStartBlocker, string | null>> = {
-    bike_unavailable: isReserved ? 'This bike is reserved.' : null,
-    fleet_closed: formatClosure(fleet, nowMs),
-    id_required: isIdPending ? 'Your ID is still being checked.' : null,
-    no_connection: 'You need a connection to start a ride.',
-  };
-
+  const needsPaymentMethod = blocker === 'payment_method_required';
   return {
-    booking,
-    blocker: blocker && {
-      message: messages[blocker] ?? getFailureMessage({reason: blocker}),
-      action: fixes[blocker],
-    },
-    isStartDisabled: blocker !== null && blocker !== 'id_required',
-    isConfirming: isConfirming && blocker === null,
+    isBooked,
+    needsPaymentMethod,
+    /** Null for `payment_method_required`, which the main button resolves. */
+    blocker:
+      blocker && !needsPaymentMethod
+        ? {
+            message:
+              blockerMessages[blocker] ?? getFailureMessage({reason: blocker}),
+            action: blockerActions[blocker],
+          }
+        : null,
+    refusal,
+    isStartDisabled:
+      blocker !== null && blocker !== 'id_required' && !needsPaymentMethod,
+    isUnlockOffered: blocker === null && step === 'unlock',
+    confirmationStep:
+      isStartRequested && needsConfirmation && blocker === null ? step : null,
     isReserveOffered:
       pricing.reservationMinutes !== null &&
       blocker === null &&
-      booking === null &&
-      !isReserved,
-    reservationRefusal: refusal,
-    reserveBike,
+      !isBooked &&
+      !reservation,
+    isReserving: reserving.isPending,
+    isCancelling: cancellation.isPending,
+    reserveBike: () => reserving.submit(bikeKey),
+    cancelReservation: cancellation.submit,
     requestStart,
-    confirmStart: startRide,
-    cancelStart: () => setIsConfirming(false),
+    openPhotoStep: () => openStartScreen(false),
+    cancelStart: () => setIsStartRequested(false),
     openBooking: () =>
       navigation.navigate(ScreenName.NewBooking, {
         fleetId: fleet.id,
         bikeType: bike.type,
       }),
     openProblemReport: () =>
-      navigation.navigate(ScreenName.ReportProblem, getBikeKey(bike)),
+      navigation.navigate(ScreenName.ReportProblem, bikeKey),
   };
 }

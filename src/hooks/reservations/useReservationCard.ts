@@ -1,99 +1,100 @@
 import {useEffect, useState} from 'react';
-import {getReservationStatus} from '../../../domain/ride/reservation';
+import {isBikeHeldBy} from '../../../domain/ride/reservation';
+import {getStartStep} from '../../../domain/ride/startRequirements';
 import type {Reservation} from '../../../domain/schemas/reservation';
-import {HOUR_MS, SECOND_MS} from '../../../domain/time';
-import {convertToRequestFailure} from '../../redux/api/requestFailure';
-import {useCancelReservationMutation} from '../../redux/api/reservationsApi';
-import {reservationDismissed} from '../../redux/features/reservations/reservationSlice';
+import {SECOND_MS} from '../../../domain/time';
+import {
+  reservationChecked,
+  reservationDismissed,
+  selectIsReservationRevoked,
+} from '../../redux/features/reservations/reservationSlice';
 import {ScreenName} from '../../routes/screenName';
-import {useBookingTime, useImminentBooking} from '../bookings/useOpenBookings';
+import {useImminentBooking} from '../bookings/useOpenBookings';
 import {useUnlockableBooking} from '../bookings/useUnlockableBooking';
-import {useBike} from '../map/useBike';
 import {useBikeDistance} from '../map/useBikeDistance';
-import {useFleet} from '../map/useFleet';
+import {useBikeOffer} from '../map/useBikeSheet';
 import {useStartBlocker} from '../map/useStartBlocker';
-import {showResultToast} from '../requestToasts';
+import {showFailureToast} from '../requestToasts';
 import {useAppNavigation, useTabNavigation} from '../useAppNavigation';
 import {useCurrentTime} from '../useCurrentTime';
-import {useAppDispatch} from '../useStore';
-
-const EXPIRY_BANNER_DURATION_MS = HOUR_MS;
+import {useAppDispatch, useAppSelector} from '../useStore';
+import {useCancelReservation} from './useReservationRequests';
 
 export function useReservationCard(reservation: Reservation) {
   const {id, fleetId, bikeId, expiresAt} = reservation;
   const navigation = useAppNavigation();
   const openTab = useTabNavigation();
   const dispatch = useAppDispatch();
-  const [sendCancellation] = useCancelReservationMutation();
+  const nowMs = useCurrentTime(SECOND_MS);
+  const isRevoked = useAppSelector(selectIsReservationRevoked);
+  const cancellation = useCancelReservation(showFailureToast);
   const [isConfirming, setIsConfirming] = useState(false);
   const booking = useUnlockableBooking(reservation);
-  const imminentBooking = useImminentBooking(reservation, useBookingTime());
-  const {fleet} = useFleet(fleetId);
-  const {value: bike, status: bikeStatus} = useBike(reservation);
-  const {position, distanceMeters, isFarAway} = useBikeDistance(bike);
-  const nowMs = useCurrentTime(SECOND_MS);
+  const imminentBooking = useImminentBooking(reservation, nowMs);
+  const {bike, fleet, status} = useBikeOffer(reservation);
+  const distance = useBikeDistance(bike);
   const isBooked = booking !== null;
   const blocker = useStartBlocker({bike, fleet, isBooked, nowMs});
-  // The stored copy of the bike can be older than the reservation.
-  const liveBike = bikeStatus === 'ready' ? bike : undefined;
-  const isOutdated = nowMs > expiresAt + EXPIRY_BANNER_DURATION_MS;
 
+  const isExpired = nowMs >= expiresAt;
+  // With any other status, `bike` can be a stored copy that is older than the reservation.
+  const isLive = status === 'ready';
+  const isHeld = Boolean(fleet && bike && isBikeHeldBy(bike, reservation));
   useEffect(() => {
-    if (isOutdated) {
-      dispatch(reservationDismissed(id));
+    if (isLive && !isExpired) {
+      dispatch(reservationChecked({id, isRevoked: !isHeld}));
     }
-  }, [dispatch, id, isOutdated]);
+  }, [dispatch, id, isExpired, isHeld, isLive]);
+
+  // The Bike Sheet shows a blocker's action, an unpaid booking's charge and an unanswered invite.
+  const needsBikeSheet =
+    blocker || (booking ? !booking.isPaid : imminentBooking);
+  const step = needsBikeSheet
+    ? null
+    : getStartStep({
+        ...distance,
+        isScanned: false,
+        isReservedByUser: true,
+        requiresPhotos: fleet?.requiresPhotos ?? true,
+      });
 
   function showBike() {
-    openTab(ScreenName.Map, {
-      bike: {fleetId, bikeId},
-      center: position ?? undefined,
-    });
+    openTab(ScreenName.Map, {bike: {fleetId, bikeId}});
   }
 
-  function openStartScreen() {
+  function openStartScreen(shouldUnlock: boolean) {
     setIsConfirming(false);
     navigation.navigate(ScreenName.StartRide, {
       fleetId,
       bikeId,
       bookingId: booking?.id ?? null,
+      shouldUnlock,
     });
   }
 
   function requestStart() {
-    // The Bike Sheet explains each of these and offers its remedy.
-    if (blocker || (imminentBooking && !isBooked)) {
+    if (step === null) {
       showBike();
-    } else if (isFarAway) {
-      setIsConfirming(true);
+    } else if (step === 'unlock' || step === 'photo') {
+      openStartScreen(step === 'unlock');
     } else {
-      openStartScreen();
+      setIsConfirming(true);
     }
   }
 
-  async function cancelReservation() {
-    const {error} = await sendCancellation({reservationId: id});
-    // The reply to an earlier request can have been lost.
-    const isAlreadyCancelled =
-      error &&
-      convertToRequestFailure(error).reason === 'reservation_not_found';
-    showResultToast(
-      isAlreadyCancelled ? null : error,
-      'Reservation cancelled.',
-    );
-  }
-
   return {
-    status: getReservationStatus(reservation, liveBike, nowMs),
-    remainingMs: expiresAt - nowMs,
-    distanceMeters,
+    isExpired,
+    isRevoked,
+    distanceMeters: distance.distanceMeters,
+    step,
     isBooked,
     isConfirming,
+    isCancelling: cancellation.isPending,
     showBike,
     requestStart,
-    confirmStart: openStartScreen,
+    openPhotoStep: () => openStartScreen(false),
     cancelStart: () => setIsConfirming(false),
-    cancelReservation,
+    cancelReservation: () => cancellation.submit(id),
     dismissBanner: () => dispatch(reservationDismissed(id)),
   };
 }

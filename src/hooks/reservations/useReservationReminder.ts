@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {formatBikeName} from '../../../domain/localization/format';
 import {MINUTE_MS} from '../../../domain/time';
-import {selectServerClockOffsetMs} from '../../redux/features/reservations/reservationSlice';
+import {selectIsReservationRevoked, selectServerClockOffsetMs} from '../../redux/features/reservations/reservationSlice';
 import type {Reminder} from '../../services/notifications';
 import {useAppSelector} from '../useStore';
 import {useReservation} from './useReservation';
@@ -10,10 +10,11 @@ const LEAD_TIME_MINUTES = 2;
 
 export function useReservationReminder(): Reminder | null {
   const reservation = useReservation();
+  const isRevoked = useAppSelector(selectIsReservationRevoked);
   const offsetMs = useAppSelector(selectServerClockOffsetMs);
 
   return useMemo(() => {
-    if (!reservation) {
+    if (!reservation || isRevoked) {
       return null;
     }
     const {bikeType, bikeCode, expiresAt} = reservation;
@@ -24,5 +25,5 @@ export function useReservationReminder(): Reminder | null {
       target: {kind: 'map'},
       triggerAt: expiresAt - LEAD_TIME_MINUTES * MINUTE_MS - offsetMs,
     };
-  }, [offsetMs, reservation]);
+  }, [isRevoked, offsetMs, reservation]);
 }

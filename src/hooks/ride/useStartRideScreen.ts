@@ -1,83 +1,91 @@
-import {useEffect} from 'react';
-import {getFailureMessage} from '../../constants/refusalMessages';
+import {useFocusEffect} from '@react-navigation/native';
 import type {RequestFailure} from '../../redux/api/requestFailure';
 import {queuePhoto} from '../../redux/features/photos/photoQueue';
+import {performRideAction} from '../../redux/features/ride/performRideAction';
+import {startingChanged} from '../../redux/features/ride/rideAttemptSlice';
+import {startRide} from '../../redux/features/ride/rideSession';
 import {ScreenName} from '../../routes/screenName';
-import {useBike} from '../map/useBike';
-import {useFleet} from '../map/useFleet';
+import {useBikeOffer} from '../map/useBikeSheet';
 import {
   useAppNavigation,
   useRouteParams,
   useTabNavigation,
 } from '../useAppNavigation';
-import {combineStatuses} from '../useLoadStatus';
 import {usePhotoCapture} from '../usePhotoCapture';
 import {useAppDispatch} from '../useStore';
+import {type CallableDraft, useSubmit} from '../useSubmit';
 import {useOpenRide} from './useRide';
-import {useStartFixes} from './useStartFixes';
-import {useStartRide} from './useStartRide';
+import {useStartRefusal} from './useStartRefusal';
 
-/** Refusals that a retry on this bike would only repeat. */
-const BIKE_REFUSAL_REASONS: RequestFailure['reason'][] = [
+/** Refusals that a retry with the same route parameters would repeat. */
+const FINAL_REASONS: RequestFailure['reason'][] = [
   'bike_unavailable',
   'bike_needed_for_booking',
   'booking_bike_mismatch',
+  'booking_cancelled',
+  'booking_ended',
+  'booking_not_found',
   'fleet_closed',
   'fleet_not_found',
+  'fleet_unavailable',
+  'pricing_unavailable',
 ];
 
 export function useStartRideScreen() {
-  const {fleetId, bikeId, bookingId} = useRouteParams<ScreenName.StartRide>();
+  const {fleetId, bikeId, bookingId, shouldUnlock} =
+    useRouteParams<ScreenName.StartRide>();
   const navigation = useAppNavigation();
   const openTab = useTabNavigation();
   const dispatch = useAppDispatch();
-  const bike = useBike({fleetId, bikeId});
-  const {fleet, pricing, status, retry} = useFleet(fleetId);
+  const {offer, status, retry} = useBikeOffer({fleetId, bikeId});
   const capture = usePhotoCapture('back');
-  const fixes = useStartFixes();
-  const {startRide, isStarting, failure} = useStartRide();
+  const {submit, isPending, failure} = useSubmit(sendStart, {
+    // Not in `sendStart`: a reply that arrives after the rider has left must not open the lock.
+    onSuccess: () => dispatch(performRideAction({action: 'unlock'}, 'network')),
+  });
+  const refusal = useStartRefusal(failure);
   const openRide = useOpenRide();
   const hasStarted =
     openRide?.fleetId === fleetId && openRide.bikeId === bikeId;
 
-  // Follows the ride and not the reply, which can be lost after the server has started the ride.
-  useEffect(() => {
-    if (hasStarted && !isStarting) {
+  useFocusEffect(() => {
+    if (shouldUnlock) {
+      navigation.setParams({shouldUnlock: false});
+      unlockBike();
+    } else if (hasStarted && !isPending) {
+      // Depends on the ride and not on the reply, which can be lost after the commit.
       navigation.replace(ScreenName.ActiveRide);
     }
-  }, [hasStarted, isStarting, navigation]);
+  });
+
+  async function sendStart(
+    draft: CallableDraft<'startRide'>,
+    requestId: string,
+  ) {
+    dispatch(startingChanged(true));
+    try {
+      await dispatch(startRide({...draft, requestId}));
+    } finally {
+      dispatch(startingChanged(false));
+    }
+  }
 
   function unlockBike() {
     const {photo} = capture;
-    startRide({
-      fleetId,
-      bikeId,
-      bookingId,
-      startPhotoId: photo?.photoId ?? null,
-    });
+    submit({fleetId, bikeId, bookingId, startPhotoId: photo?.photoId ?? null});
     if (photo) {
       dispatch(queuePhoto('ride_start', photo));
     }
   }
 
-  const bikePricing = pricing.find(
-    ({bikeType}) => bikeType === bike.value?.type,
-  );
   return {
-    offer:
-      bike.value && fleet && bikePricing
-        ? {bike: bike.value, fleet, pricing: bikePricing}
-        : null,
+    offer,
     bookingId,
-    status: combineStatuses(status, bike.status),
+    status,
     capture,
-    isStarting,
-    refusal: failure && {
-      message: getFailureMessage(failure),
-      action: fixes[failure.reason],
-    },
-    needsAnotherBike:
-      failure !== null && BIKE_REFUSAL_REASONS.includes(failure.reason),
+    isStarting: isPending || shouldUnlock === true,
+    refusal,
+    needsAnotherBike: failure !== null && FINAL_REASONS.includes(failure.reason),
     retry,
     unlockBike,
     findAnotherBike: () => openTab(ScreenName.Map),

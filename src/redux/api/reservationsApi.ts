@@ -6,8 +6,6 @@ import {defineCallableEndpoint} from './requests';
 
 export const {
   useWatchReservationQuery,
-  useReserveBikeMutation,
-  useCancelReservationMutation,
   useGetServerTimeMutation,
 } = baseApi.injectEndpoints({
   endpoints: build => ({
@@ -17,10 +15,6 @@ export const {
         (firestore, userId: string) => doc(firestore, 'reservations', userId),
         {isDenialFailure: true},
       ),
-    ),
-    reserveBike: build.mutation(defineCallableEndpoint('reserveBike')),
-    cancelReservation: build.mutation(
-      defineCallableEndpoint('cancelReservation'),
     ),
     getServerTime: build.mutation(defineCallableEndpoint('getServerTime')),
   }),

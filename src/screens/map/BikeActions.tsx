@@ -1,5 +1,9 @@
 import {StyleSheet, View} from 'react-native';
-import {formatDistance} from '../../../domain/localization/format';
+import {
+  formatBikeName,
+  formatDistance,
+} from '../../../domain/localization/format';
+import {isBookable} from '../../../domain/schemas/fleet';
 import {Button} from '../../components/controls/Button';
 import {Banner} from '../../components/feedback/Banner';
 import {spacing} from '../../constants/theme';
@@ -7,76 +11,73 @@ import {
   type BikeActionsInput,
   useBikeActions,
 } from '../../hooks/map/useBikeActions';
-import {BikeBookingBanner} from '../bookings/BikeBookingBanner';
+import type {NearestParking} from '../../hooks/map/useBikeSheet';
+import {formatBikeLocation} from './ReturnParking';
+
+type Actions = ReturnType<typeof useBikeActions>;
 
 interface BikeActionsProps extends BikeActionsInput {
-  distanceMeters: number | null;
+  nearestParking: NearestParking;
 }
 
-export function BikeActions({distanceMeters, ...input}: BikeActionsProps) {
-  const actions = useBikeActions(input);
-  const {blocker, booking, reservationRefusal} = actions;
+interface StartConfirmationProps extends BikeActionsProps {
+  actions: Actions;
+}
 
-  if (actions.isConfirming && distanceMeters !== null) {
-    // "Not yet" takes the position of Start, so a double tap does not confirm.
-    return (
-      <>
-        <Banner
-          tone="warning"
-          title={`This bike is ${formatDistance(distanceMeters)} away`}
-          message={
-            booking
-              ? 'It unlocks straight away.'
-              : 'It unlocks straight away and you pay from then.'
-          }
-        />
-        <Button label="Not yet" onPress={actions.cancelStart} />
-        <Button
-          label="Start anyway"
-          variant="secondary"
-          size="compact"
-          onPress={actions.confirmStart}
-        />
-      </>
-    );
+export function BikeActions(props: BikeActionsProps) {
+  const {offer, reservation} = props;
+  const actions = useBikeActions(props);
+  const {blocker, refusal} = actions;
+
+  if (actions.confirmationStep) {
+    return <StartConfirmation {...props} actions={actions} />;
   }
 
   return (
     <>
       {blocker && <Banner tone="warning" {...blocker} />}
-      {!blocker && <BikeBookingBanner bike={input.bike} />}
-      {!blocker && reservationRefusal && (
-        <Banner tone="error" {...reservationRefusal} />
-      )}
-      <View style={styles.buttonRow}>
+      {refusal && <Banner {...refusal} />}
+      <View style={styles.buttons}>
         {actions.isReserveOffered && (
           <Button
             label="Reserve"
             variant="secondary"
+            isLoading={actions.isReserving}
             style={styles.button}
             onPress={actions.reserveBike}
           />
         )}
+        {reservation && (
+          <Button
+            label="Cancel"
+            accessibilityLabel="Cancel reservation"
+            variant="secondary"
+            isLoading={actions.isCancelling}
+            style={styles.button}
+            onPress={() => actions.cancelReservation(reservation.id)}
+          />
+        )}
         <Button
-          label="Start ride"
+          label={getMainLabel(actions)}
           isDisabled={actions.isStartDisabled}
-          style={styles.button}
+          style={styles.mainButton}
           onPress={actions.requestStart}
         />
       </View>
-      <View style={styles.buttonRow}>
-        <Button
-          label="Book"
-          variant="secondary"
-          size="compact"
-          style={styles.button}
-          onPress={actions.openBooking}
-        />
+      <View style={styles.links}>
+        {actions.isUnlockOffered && (
+          <Button
+            label="Take a photo first"
+            variant="link"
+            onPress={actions.openPhotoStep}
+          />
+        )}
+        {isBookable(offer.pricing) && (
+          <Button label="Book" variant="quiet" onPress={actions.openBooking} />
+        )}
         <Button
           label="Report problem"
-          variant="secondary"
-          size="compact"
-          style={styles.button}
+          variant="quiet"
           onPress={actions.openProblemReport}
         />
       </View>
@@ -84,7 +85,67 @@ export function BikeActions({distanceMeters, ...input}: BikeActionsProps) {
   );
 }
 
+function StartConfirmation({
+  offer: {bike},
+  distance: {distanceMeters},
+  nearestParking,
+  actions,
+}: StartConfirmationProps) {
+  const isFar =
+    actions.confirmationStep === 'confirm_far' && distanceMeters !== null;
+  const lines = [
+    nearestParking && formatBikeLocation(nearestParking),
+    formatUnlockWarning(actions.isBooked),
+  ];
+
+  // "Not yet" has the position of the main button, so a double tap does not confirm.
+  return (
+    <>
+      <Banner
+        tone="warning"
+        isAnnounced
+        title={
+          isFar
+            ? `This bike is ${formatDistance(distanceMeters)} away`
+            : `Are you at ${formatBikeName(bike.type, bike.qrCode)}?`
+        }
+        message={lines.filter(Boolean).join('\n')}
+      />
+      <Button label="Not yet" onPress={actions.cancelStart} />
+      <View style={styles.links}>
+        <Button
+          label={isFar ? 'Start anyway' : 'Yes, I’m at this bike'}
+          variant="link"
+          onPress={actions.openPhotoStep}
+        />
+      </View>
+    </>
+  );
+}
+
+export function formatUnlockWarning(isBooked: boolean): string {
+  return isBooked
+    ? 'Once you unlock it, anyone nearby can take it.'
+    : 'Once you unlock it, you pay and anyone nearby can take it.';
+}
+
+function getMainLabel({needsPaymentMethod, isUnlockOffered}: Actions): string {
+  if (needsPaymentMethod) {
+    return 'Add payment and ride';
+  }
+  return isUnlockOffered ? 'Unlock bike' : 'Start ride';
+}
+
 const styles = StyleSheet.create({
-  buttonRow: {flexDirection: 'row', gap: spacing.sm},
-  button: {flexGrow: 1, flexShrink: 1},
+  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  button: {flexGrow: 1},
+  mainButton: {flexGrow: 2, flexShrink: 1},
+  // The touch target of a link already extends above and below its label.
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
+    columnGap: spacing.xs,
+    margin: -spacing.sm,
+  },
 });

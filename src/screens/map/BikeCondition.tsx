@@ -3,19 +3,22 @@ import BatteryLow from 'lucide-react-native/icons/battery-low';
 import BatteryMedium from 'lucide-react-native/icons/battery-medium';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Wrench from 'lucide-react-native/icons/wrench';
 import ZapOff from 'lucide-react-native/icons/zap-off';
 import {StyleSheet, View} from 'react-native';
+import {formatBattery, isBatteryLow} from '../../../domain/fleet/battery';
 import {
   formatServiceAge,
   type Freshness,
   getFreshness,
 } from '../../../domain/fleet/freshness';
+import {formatAge, formatProblemCategory} from '../../../domain/localization/format';
+import {getRecentFault} from '../../../domain/ride/rideBikeState';
 import type {Bike} from '../../../domain/schemas/fleet';
 import {type ColorName, spacing} from '../../constants/theme';
 import {BikeFact} from './BikeFact';
 
-const LOW_BATTERY_PCT = 20;
 const MEDIUM_BATTERY_PCT = 50;
 
 const FRESHNESS_COLORS: Record<Freshness, ColorName> = {
@@ -37,10 +40,16 @@ interface BikeConditionProps {
 
 export function BikeCondition({bike, nowMs}: BikeConditionProps) {
   const {batteryPct, lockBatteryPct, lockState, lastServicedAt} = bike;
+  const fault = getRecentFault(bike, nowMs);
+  const battery = formatBattery(bike);
 
   return (
     <View style={styles.facts}>
-      {batteryPct === null ? (
+      {fault && (
+        <BikeFact icon={TriangleAlert} color="warning" isEmphasized
+          text={`${formatProblemCategory(fault.category)}: problem reported ${formatAge(fault.reportedAt, nowMs)}`} />
+      )}
+      {battery === null ? (
         <BikeFact
           icon={ZapOff}
           text={bike.type === 'bike' ? 'Pedal only' : 'No battery data'}
@@ -48,14 +57,14 @@ export function BikeCondition({bike, nowMs}: BikeConditionProps) {
       ) : (
         <BikeFact
           {...getBatteryAppearance(batteryPct)}
-          text={`Battery ${Math.round(batteryPct)}%`}
+          text={bike.rangeMeters ? battery : `Battery ${battery}`}
         />
       )}
-      <BikeFact
+      {!fault && <BikeFact
         icon={Wrench}
         color={FRESHNESS_COLORS[getFreshness(lastServicedAt, nowMs)]}
         text={formatServiceAge(lastServicedAt, nowMs)}
-      />
+      />}
       <BikeFact
         icon={lockState === 'unlocked' ? LockOpen : Lock}
         text={LOCK_STATE_LABELS[lockState]}
@@ -70,8 +79,11 @@ export function BikeCondition({bike, nowMs}: BikeConditionProps) {
   );
 }
 
-function getBatteryAppearance(chargePct: number) {
-  if (chargePct < LOW_BATTERY_PCT) {
+function getBatteryAppearance(chargePct: number | null) {
+  if (chargePct === null) {
+    return {icon: BatteryMedium};
+  }
+  if (isBatteryLow(chargePct)) {
     return {icon: BatteryLow, color: 'error'} as const;
   }
   return chargePct < MEDIUM_BATTERY_PCT
@@ -80,5 +92,5 @@ function getBatteryAppearance(chargePct: number) {
 }
 
 const styles = StyleSheet.create({
-  facts: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  facts: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs},
 });

@@ -7,33 +7,32 @@ interface BikeFactProps {
   icon: IconComponent;
   color?: ColorName;
   text: string;
-  caption?: string;
+  /** Applies `color` to the text too. */
+  isEmphasized?: boolean;
 }
 
 export function BikeFact({
   icon: Icon,
   color = 'textSecondary',
   text,
-  caption,
+  isEmphasized = false,
 }: BikeFactProps) {
   return (
     <View accessible style={styles.fact}>
       <View>
         <Icon color={colors[color]} size={sizes.icon} />
       </View>
-      <View style={styles.text}>
-        <Text>{text}</Text>
-        {caption ? (
-          <Text variant="caption" color="textSecondary">
-            {caption}
-          </Text>
-        ) : null}
-      </View>
+      <Text
+        variant={isEmphasized ? 'bodyStrong' : 'body'}
+        color={isEmphasized ? color : 'text'}
+        style={styles.text}>
+        {text}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  fact: {flexShrink: 1, minWidth: '40%', flexDirection: 'row', gap: spacing.xs},
+  fact: {flexShrink: 1, flexDirection: 'row', gap: spacing.xs},
   text: {flexShrink: 1},
 });

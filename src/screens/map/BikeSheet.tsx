@@ -1,45 +1,57 @@
+import TimerIcon from 'lucide-react-native/icons/timer';
+import {useState} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {
   formatBikeName,
   formatDistance,
 } from '../../../domain/localization/format';
-import type {BikeKey, Fleet} from '../../../domain/schemas/fleet';
+import type {Fleet} from '../../../domain/schemas/fleet';
 import {AsyncContent} from '../../components/feedback/AsyncContent';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {BIKE_TYPE_ICONS} from '../../components/illustrations/BikeTypeIcon';
 import {IconDisc} from '../../components/illustrations/IconDisc';
 import {Sheet} from '../../components/layout/Sheet';
+import {spacing} from '../../constants/theme';
 import {formatFleetName} from '../../hooks/map/bikeLabels';
 import {useBikeSheet} from '../../hooks/map/useBikeSheet';
+import type {SelectedBike} from '../../routes/routeParams';
+import {ReservationCountdown} from '../reservations/ReservationCountdown';
 import {BikeActions} from './BikeActions';
 import {BikeCondition} from './BikeCondition';
-import {BikeRate} from './BikeRate';
+import {BikeFact} from './BikeFact';
+import {BikePrice} from './BikePrice';
+import {ClosingTime, PricingOffers} from './PricingOffers';
 import {ReturnParking} from './ReturnParking';
 
 /** Keeps the selected pin and its streets readable. */
 const BACKDROP_OPACITY = 0.25;
+/** The height above the sheet in which the map shows the selected pin. */
+const MIN_VISIBLE_MAP_HEIGHT = 86;
 
 interface BikeSheetProps {
-  bikeKey: BikeKey;
+  bikeKey: SelectedBike;
   isVisible: boolean;
   onClose(): void;
   onHidden(): void;
   onHeightChange?(height: number): void;
 }
 
-export function BikeSheet({bikeKey, ...sheetProps}: BikeSheetProps) {
-  const {
-    offer,
-    nearestParking,
-    distanceMeters,
-    isFarAway,
-    nowMs,
-    status,
-    retry,
-  } = useBikeSheet(bikeKey);
+export function BikeSheet({bikeKey, ...modalProps}: BikeSheetProps) {
+  const {offer, nearestParking, distance, reservation, nowMs, status, retry} =
+    useBikeSheet(bikeKey);
+  const [isBookingSkipped, setIsBookingSkipped] = useState(false);
+  const {height} = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const sheetProps = {
+    ...modalProps,
+    backdropOpacity: BACKDROP_OPACITY,
+    maxHeight: height - insets.top - MIN_VISIBLE_MAP_HEIGHT,
+  };
 
   if (!offer) {
     return (
-      <Sheet {...sheetProps} backdropOpacity={BACKDROP_OPACITY} title="Bike">
+      <Sheet {...sheetProps} title="Bike">
         <AsyncContent status={status} hasContent={false} onRetry={retry}>
           <EmptyState
             illustration="bike"
@@ -51,36 +63,52 @@ export function BikeSheet({bikeKey, ...sheetProps}: BikeSheetProps) {
     );
   }
 
-  const {bike, fleet, pricing} = offer;
+  const {bike, fleet} = offer;
   return (
     <Sheet
       {...sheetProps}
-      backdropOpacity={BACKDROP_OPACITY}
       title={formatBikeName(bike.type, bike.qrCode)}
-      subtitle={formatSubtitle(fleet, distanceMeters)}
+      subtitle={formatSubtitle(fleet, distance.distanceMeters)}
       leading={<IconDisc icon={BIKE_TYPE_ICONS[bike.type]} />}
       footer={
         <BikeActions
-          bike={bike}
-          fleet={fleet}
-          pricing={pricing}
-          distanceMeters={distanceMeters}
-          isFarAway={isFarAway}
+          offer={offer}
+          distance={distance}
+          reservation={reservation}
+          nearestParking={nearestParking}
+          isScanned={bikeKey.isScanned ?? false}
+          isBookingSkipped={isBookingSkipped}
           nowMs={nowMs}
         />
       }>
-      {/* Offline, the footer says so already. */}
-      <AsyncContent
-        status={status === 'error' ? 'error' : 'ready'}
-        hasContent
-        onRetry={retry}>
-        <BikeRate pricing={pricing} operator={fleet.operator} />
-        <BikeCondition bike={bike} nowMs={nowMs} />
-        <ReturnParking
-          nearestParking={nearestParking}
-          outOfAreaFeeCents={fleet.outOfAreaFeeCents}
+      <View style={styles.content}>
+        {/* The footer has the banner for status `offline`. */}
+        <AsyncContent
+          status={status === 'error' ? 'error' : 'ready'}
+          hasContent
+          onRetry={retry}
         />
-      </AsyncContent>
+        {reservation && (
+          <View style={styles.reservation}>
+            <BikeFact icon={TimerIcon} color="primary" text="Reserved for you" isEmphasized />
+            <ReservationCountdown expiresAt={reservation.expiresAt} variant="heading" />
+          </View>
+        )}
+        <BikePrice
+          offer={offer}
+          isBookingSkipped={isBookingSkipped}
+          onSkipChange={setIsBookingSkipped}
+        />
+        <View style={styles.facts}>
+          <BikeCondition bike={bike} nowMs={nowMs} />
+          <ClosingTime fleet={fleet} nowMs={nowMs} />
+          <ReturnParking
+            nearestParking={nearestParking}
+            outOfAreaFeeCents={fleet.outOfAreaFeeCents}
+          />
+        </View>
+        <PricingOffers offer={offer} isBookingSkipped={isBookingSkipped} nowMs={nowMs} />
+      </View>
     </Sheet>
   );
 }
@@ -90,3 +118,14 @@ function formatSubtitle(fleet: Fleet, distanceMeters: number | null): string {
     ? formatFleetName(fleet)
     : `${formatFleetName(fleet)} · ${formatDistance(distanceMeters)} away`;
 }
+
+const styles = StyleSheet.create({
+  content: {gap: spacing.sm},
+  facts: {gap: spacing.xs},
+  reservation: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+});

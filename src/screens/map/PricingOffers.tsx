@@ -1,28 +1,85 @@
+import Clock from 'lucide-react-native/icons/clock';
+import {getBikeStatus} from '../../../domain/fleet/bikeStatus';
+import {getClosingTime} from '../../../domain/fleet/fleetHours';
 import {MAX_DAILY_FAULT_WAIVER_COUNT} from '../../../domain/limits';
-import type {Pricing} from '../../../domain/schemas/fleet';
+import {formatInstant} from '../../../domain/localization/format';
+import {getReservationExpiry} from '../../../domain/ride/reservation';
+import type {Fleet, Pricing} from '../../../domain/schemas/fleet';
+import {HOUR_MS} from '../../../domain/time';
 import {Text} from '../../components/layout/Text';
+import {useBookingChoice} from '../../hooks/map/useBikeActions';
+import type {BikeOffer} from '../../hooks/map/useBikeSheet';
+import {BikeFact} from './BikeFact';
+
+const CLOSING_LEAD_MS = HOUR_MS;
 
 interface PricingOffersProps {
-  pricing: Pricing;
+  offer: BikeOffer;
+  isBookingSkipped: boolean;
+  nowMs: number;
 }
 
-export function PricingOffers({pricing}: PricingOffersProps) {
-  const {reservationMinutes, faultWaiverSeconds} = pricing;
-  const offers = [
-    reservationMinutes && `Reserve free for ${reservationMinutes} min`,
-    faultWaiverSeconds &&
-      `Faulty? End free within ${formatDuration(faultWaiverSeconds)} (${MAX_DAILY_FAULT_WAIVER_COUNT} a day)`,
-  ].filter(Boolean);
+interface ClosingTimeProps {
+  fleet: Fleet;
+  nowMs: number;
+}
+
+/** The free reservation and the faulty-bike waiver, for an on-demand start of an available bike. */
+export function PricingOffers({
+  offer,
+  isBookingSkipped,
+  nowMs,
+}: PricingOffersProps) {
+  const {booking} = useBookingChoice(offer.bike, isBookingSkipped);
+  const sentences = [
+    formatReservationOffer(offer, nowMs),
+    formatWaiverOffer(offer.pricing),
+  ].filter(sentence => sentence !== null);
 
   return (
-    offers.length > 0 && (
-      <Text variant="caption" color="success" align="center">
-        {offers.join('\n')}
+    !booking &&
+    getBikeStatus(offer.bike, nowMs) === 'available' &&
+    sentences.length > 0 && (
+      <Text variant="caption" color="textSecondary">
+        {sentences.join(' ')}
       </Text>
     )
   );
 }
 
-function formatDuration(seconds: number): string {
-  return seconds % 60 === 0 ? `${seconds / 60} min` : `${seconds} s`;
+/** Renders only within `CLOSING_LEAD_MS` before the fleet closes. */
+export function ClosingTime({fleet, nowMs}: ClosingTimeProps) {
+  const closingAt = getClosingTime(fleet, nowMs) ?? Infinity;
+
+  return (
+    closingAt > nowMs &&
+    closingAt <= nowMs + CLOSING_LEAD_MS && (
+      <BikeFact
+        icon={Clock}
+        color="warning"
+        text={`Closes at ${formatInstant(closingAt, 'time', fleet.timezone)}. Start before then.`}
+      />
+    )
+  );
+}
+
+export function formatWaiverOffer({faultWaiverSeconds}: Pricing): string | null {
+  if (faultWaiverSeconds === null) {
+    return null;
+  }
+  const duration =
+    faultWaiverSeconds % 60 === 0
+      ? `${faultWaiverSeconds / 60} min`
+      : `${faultWaiverSeconds} s`;
+  return `Return a faulty bike within ${duration} and pay nothing, up to ${MAX_DAILY_FAULT_WAIVER_COUNT} times a day.`;
+}
+
+function formatReservationOffer({fleet, pricing}: BikeOffer, nowMs: number) {
+  const expiresAt = getReservationExpiry(fleet, pricing, nowMs);
+  if (expiresAt === null || expiresAt <= nowMs) {
+    return null;
+  }
+  return expiresAt === getClosingTime(fleet, nowMs)
+    ? `Reserve free until ${formatInstant(expiresAt, 'time', fleet.timezone)}.`
+    : `Reserve free for ${pricing.reservationMinutes} min.`;
 }

@@ -1,3 +1,4 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
 import SquareParking from 'lucide-react-native/icons/square-parking';
 import {GEOFENCE_TOLERANCE_METERS} from '../../../domain/geo/geofence';
 import {formatDistance} from '../../../domain/localization/format';
@@ -10,6 +11,7 @@ interface ReturnParkingProps {
   outOfAreaFeeCents: number;
 }
 
+/** Where the bike stands, and where a ride can end. */
 export function ReturnParking({
   nearestParking,
   outOfAreaFeeCents,
@@ -17,25 +19,28 @@ export function ReturnParking({
   const formatCents = useMoneyFormat();
 
   return (
-    <BikeFact
-      icon={SquareParking}
-      color="success"
-      text={formatNearestParking(nearestParking)}
-      caption={
-        outOfAreaFeeCents > 0
-          ? `Any of this fleet’s parking areas is free. Elsewhere in its boundary costs ${formatCents(outOfAreaFeeCents)}.`
-          : 'Anywhere inside this fleet’s boundary is free.'
-      }
-    />
+    <>
+      {nearestParking && (
+        <BikeFact icon={MapPin} text={formatBikeLocation(nearestParking)} />
+      )}
+      <BikeFact
+        icon={SquareParking}
+        color="success"
+        text={
+          outOfAreaFeeCents > 0
+            ? `Leave it in any of this fleet’s parking areas, or pay ${formatCents(outOfAreaFeeCents)}`
+            : 'Park anywhere in the zone'
+        }
+      />
+    </>
   );
 }
 
-function formatNearestParking(nearestParking: NearestParking): string {
-  if (!nearestParking) {
-    return 'Return to a parking area';
-  }
-  const {parkingArea, distanceMeters} = nearestParking;
+export function formatBikeLocation({
+  parkingArea,
+  distanceMeters,
+}: NonNullable<NearestParking>): string {
   return distanceMeters <= GEOFENCE_TOLERANCE_METERS
-    ? `Return to ${parkingArea.name}`
-    : `Return to ${parkingArea.name}, ${formatDistance(distanceMeters)} from the bike`;
+    ? `Parked at ${parkingArea.name}`
+    : `Parked ${formatDistance(distanceMeters)} from ${parkingArea.name}`;
 }

@@ -4,8 +4,8 @@ import {
   formatBikeName,
   formatDistance,
 } from '../../../domain/localization/format';
-import {formatTimer} from '../../../domain/ride/rideProgress';
 import type {Reservation} from '../../../domain/schemas/reservation';
+import {HOUR_MS, MINUTE_MS} from '../../../domain/time';
 import {Button} from '../../components/controls/Button';
 import {ButtonRow} from '../../components/controls/ButtonRow';
 import {TabBarAccessory} from '../../components/controls/TabBarAccessory';
@@ -16,46 +16,43 @@ import {BIKE_TYPE_ICONS} from '../../components/illustrations/BikeTypeIcon';
 import {IconDisc} from '../../components/illustrations/IconDisc';
 import {Card} from '../../components/layout/Card';
 import {Text} from '../../components/layout/Text';
-import {TimerText} from '../../components/layout/TimerText';
 import {spacing} from '../../constants/theme';
 import {useReservation} from '../../hooks/reservations/useReservation';
 import {useReservationCard} from '../../hooks/reservations/useReservationCard';
+import {useCurrentTime} from '../../hooks/useCurrentTime';
+import {formatUnlockWarning} from '../map/BikeActions';
+import {ReservationCountdown} from './ReservationCountdown';
+
+const EXPIRY_BANNER_DURATION_MS = HOUR_MS;
 
 interface ReservationCardProps {
   reservation: Reservation;
 }
 
 function ReservationCard({reservation}: ReservationCardProps) {
-  const {
-    status,
-    remainingMs,
-    distanceMeters,
-    isBooked,
-    isConfirming,
-    ...actions
-  } = useReservationCard(reservation);
+  const {isExpired, isRevoked, distanceMeters, step, ...card} = useReservationCard(reservation);
   const bikeName = formatBikeName(reservation.bikeType, reservation.bikeCode);
 
-  if (status !== 'active') {
-    const isExpired = status === 'expired';
+  if (isExpired || isRevoked) {
     return (
       <Banner
         tone="warning"
         icon={TimerOff}
-        title={isExpired ? 'Reservation expired' : 'Reservation ended'}
-        message={`${bikeName} is no longer ${isExpired ? 'held for you' : 'available'}.`}
+        title={isRevoked ? 'Reservation ended' : 'Reservation expired'}
+        message={isRevoked ? `${bikeName} is no longer available.` : `${bikeName} is no longer held for you.`}
         maxFontSizeMultiplier={1.3}
-        onDismiss={actions.dismissBanner}
+        onDismiss={card.dismissBanner}
       />
     );
   }
 
-  const remainingTime = formatTimer(remainingMs);
+  const isUnlockOffered = step === 'unlock';
+  const isFar = step === 'confirm_far';
   return (
     <Card style={styles.card}>
       <Touchable
         accessibilityHint="Shows the bike on the map"
-        onPress={actions.showBike}
+        onPress={card.showBike}
         style={styles.summary}>
         <IconDisc icon={BIKE_TYPE_ICONS[reservation.bikeType]} size={40} />
         <View style={styles.labels}>
@@ -63,7 +60,6 @@ function ReservationCard({reservation}: ReservationCardProps) {
             {bikeName}
           </Text>
           <Text
-            variant="caption"
             color="textSecondary"
             maxFontSizeMultiplier={1.3}>
             {distanceMeters === null
@@ -71,12 +67,7 @@ function ReservationCard({reservation}: ReservationCardProps) {
               : `Reserved · ${formatDistance(distanceMeters)} away`}
           </Text>
         </View>
-        <TimerText
-          value={remainingTime}
-          variant="title"
-          color="primary"
-          accessibilityLabel={`${remainingTime} left`}
-        />
+        <ReservationCountdown expiresAt={reservation.expiresAt} variant="title" />
       </Touchable>
       <ButtonRow>
         <Button
@@ -84,28 +75,26 @@ function ReservationCard({reservation}: ReservationCardProps) {
           size="compact"
           label="Cancel"
           accessibilityLabel="Cancel reservation"
-          onPress={actions.cancelReservation}
+ isLoading={card.isCancelling}
+          onPress={card.cancelReservation}
         />
         <Button
           size="compact"
-          label="Start"
-          accessibilityLabel="Start reserved bike"
-          onPress={actions.requestStart}
+          label={isUnlockOffered ? 'Unlock' : 'Start'}
+ accessibilityLabel={isUnlockOffered ? 'Unlock reserved bike' : 'Start reserved bike'}
+          onPress={card.requestStart}
         />
       </ButtonRow>
+      {isUnlockOffered && <Button variant="link" label="Take a photo first" style={styles.link} onPress={card.openPhotoStep} />}
       <Dialog
-        isVisible={isConfirming}
+        isVisible={card.isConfirming}
         icon={BIKE_TYPE_ICONS[reservation.bikeType]}
-        title="You’re not at the bike yet"
-        message={
-          isBooked
-            ? 'Once you unlock it, anyone nearby can take it.'
-            : 'Once you unlock it, you pay and anyone nearby can take it.'
-        }
-        confirmLabel="Start anyway"
+        title={isFar ? 'You’re not at the bike yet' : `Are you at ${bikeName}?`}
+        message={formatUnlockWarning(card.isBooked)}
+        confirmLabel={isFar ? 'Start anyway' : 'Yes, I’m at this bike'}
         cancelLabel="Not yet"
-        onConfirm={actions.confirmStart}
-        onCancel={actions.cancelStart}
+        onConfirm={card.openPhotoStep}
+        onCancel={card.cancelStart}
       />
     </Card>
   );
@@ -113,9 +102,10 @@ function ReservationCard({reservation}: ReservationCardProps) {
 
 export function ReservationPanel() {
   const reservation = useReservation();
+  const nowMs = useCurrentTime(MINUTE_MS);
 
   return (
-    reservation && (
+    reservation && nowMs < reservation.expiresAt + EXPIRY_BANNER_DURATION_MS && (
       <TabBarAccessory>
         <ReservationCard key={reservation.id} reservation={reservation} />
       </TabBarAccessory>
@@ -132,4 +122,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
   },
   labels: {flex: 1},
+  link: {marginBottom: -spacing.sm},
 });

@@ -1,72 +1,63 @@
 import type {Firestore} from 'firebase-admin/firestore';
 import type {CallableOutput} from '../../../../domain/callables';
-import {
-  getReservationStatus,
-  isBikeHeldBy,
-  isSameBike,
-} from '../../../../domain/ride/reservation';
-import type {Bike} from '../../../../domain/schemas/fleet';
+import {isBikeHeldBy} from '../../../../domain/ride/reservation';
 import type {Reservation} from '../../../../domain/schemas/reservation';
 import type {Dependencies} from '../../core/dependencies';
 import {runTransaction, type Transaction} from '../../core/transaction';
-import {getBikeRef} from '../../data/fleets';
+import {
+  canAccessFleet,
+  getFleetsRef,
+  getLenientBikeRef,
+} from '../../data/fleets';
 import {getReservationRef} from '../../data/rides';
-
-interface ReservationHold {
-  reservation: Reservation;
-  bike: Bike | null;
-  isActive: boolean;
-}
-
-/** Null when the user has no reservation. */
-export async function loadReservationHold(
-  transaction: Transaction,
-  {firestore, getCurrentTimeMs}: Dependencies,
-  userId: string,
-): Promise<ReservationHold | null> {
-  const reservationRef = getReservationRef(firestore, userId);
-  const reservation = (await transaction.get(reservationRef)).data();
-  if (!reservation) {
-    return null;
-  }
-  const bikeRef = getBikeRef(firestore, reservation);
-  const bike = (await transaction.get(bikeRef)).data() ?? null;
-
-  return {
-    reservation,
-    bike,
-    isActive:
-      getReservationStatus(reservation, bike, getCurrentTimeMs()) === 'active',
-  };
-}
-
-/** Leaves `claimedBike` to `claimBike`, whose precondition fails after an earlier write. */
-export function releaseReservation(
-  transaction: Transaction,
-  firestore: Firestore,
-  {reservation, bike}: ReservationHold,
-  claimedBike?: Bike,
-): void {
-  transaction.delete(getReservationRef(firestore, reservation.userId));
-  const isClaimed = claimedBike && isSameBike(reservation, claimedBike);
-  if (bike && isBikeHeldBy(bike, reservation) && !isClaimed) {
-    transaction.update(getBikeRef(firestore, reservation), {
-      status: 'available',
-      reservedUntil: null,
-    });
-  }
-}
+import {validateDocument} from '../../fleets/invalidDocuments';
 
 export function eraseReservation(
-  dependencies: Dependencies,
+  {firestore}: Dependencies,
   userId: string,
 ): Promise<void> {
-  return runTransaction(dependencies.firestore, async transaction => {
-    const hold = await loadReservationHold(transaction, dependencies, userId);
-    if (hold) {
-      releaseReservation(transaction, dependencies.firestore, hold);
+  const reservationRef = getReservationRef(firestore, userId);
+  return runTransaction(firestore, async transaction => {
+    const reservation = (await transaction.get(reservationRef)).data();
+    if (reservation) {
+      await releaseReservation(transaction, firestore, reservation);
     }
   });
+}
+
+/** Deletes `reservation`, and makes its bike available if it still holds that bike. */
+export async function releaseReservation(
+  transaction: Transaction,
+  firestore: Firestore,
+  reservation: Reservation,
+): Promise<void> {
+  const bikeRef = getLenientBikeRef(firestore, reservation);
+  const bike = (await transaction.get(bikeRef)).data();
+  transaction.delete(getReservationRef(firestore, reservation.userId));
+  if (bike && isBikeHeldBy(bike, reservation)) {
+    transaction.update(bikeRef, {status: 'available', reservedUntil: null});
+  }
+}
+
+/** False after `expiresAt`, and once the operator has changed the bike's status or revoked the fleet access. */
+export async function isReservationActive(
+  dependencies: Dependencies,
+  reservation: Reservation,
+): Promise<boolean> {
+  const {firestore, getCurrentTimeMs} = dependencies;
+  if (getCurrentTimeMs() >= reservation.expiresAt) {
+    return false;
+  }
+  const [bikeSnapshot, fleetSnapshot] = await Promise.all([
+    getLenientBikeRef(firestore, reservation).get(),
+    getFleetsRef(firestore).doc(reservation.fleetId).get(),
+  ]);
+  const bike = bikeSnapshot.data();
+  const fleet = await validateDocument(dependencies, fleetSnapshot);
+  if (!bike || !fleet || !isBikeHeldBy(bike, reservation)) {
+    return false;
+  }
+  return canAccessFleet(firestore, reservation.userId, fleet);
 }
 
 /** No job expires a reservation: each phone compares `reservedUntil` with this time. */

@@ -1,26 +1,28 @@
 import type {CallableInput, CallableOutput} from '../../../../domain/callables';
 import {
-  getReservationStatus,
+  getReservationExpiry,
+  isBikeHeldBy,
   isSameBike,
 } from '../../../../domain/ride/reservation';
-import type {Bike} from '../../../../domain/schemas/fleet';
+import type {StartConditions} from '../../../../domain/ride/startRequirements';
 import type {Reservation} from '../../../../domain/schemas/reservation';
-import {MINUTE_MS} from '../../../../domain/time';
 import {assertBikeNotNeededByBookings} from '../../bookings/capacity';
+import {retryOnConflict} from '../../core/contention';
 import type {Dependencies} from '../../core/dependencies';
 import {deriveDocumentId} from '../../core/firestore';
-import {consumeRateLimit} from '../../core/rateLimit';
+import {commitRateLimitUse, consumeRateLimit} from '../../core/rateLimit';
 import {createRequestError} from '../../core/requestError';
-import type {Transaction} from '../../core/transaction';
+import {runTransaction} from '../../core/transaction';
 import {assertNoRideInProgress, getReservationRef} from '../../data/rides';
-import {verifyDefaultPaymentMethod} from '../../payments/paymentMethods';
-import {claimBike, retryClaim} from '../claimBike';
+import {verifyPaymentMethod} from '../../payments/paymentMethods';
+import {claimBike} from '../claimBike';
 import {
   assertCanStart,
-  assertCanStillStart,
   loadStartContext,
+  loadStartTerms,
+  type StartContext,
 } from '../startEligibility';
-import {loadReservationHold, releaseReservation} from './reservations';
+import {isReservationActive} from './reservations';
 
 /** A repeat, or a new request for the bike that the user holds, returns the first reservation. */
 export async function reserveBike(
@@ -28,32 +30,37 @@ export async function reserveBike(
   userId: string,
   input: CallableInput<'reserveBike'>,
 ): Promise<CallableOutput<'reserveBike'>> {
-  const reservation = await retryClaim(input, () =>
+  // The `reservations` limit counts only successes, so it does not bound declined verifications.
+  await commitRateLimitUse(dependencies, 'startAndReserveRequests', userId);
+  const reservation = await retryOnConflict(() =>
     findOrCreateReservation(dependencies, userId, input),
   );
   return {reservation, serverTimeMs: dependencies.getCurrentTimeMs()};
 }
 
-/** Resolves with null when another request changed the bike first. */
 async function findOrCreateReservation(
   dependencies: Dependencies,
   userId: string,
   {requestId, ...bikeKey}: CallableInput<'reserveBike'>,
-): Promise<Reservation | null> {
-  const {firestore, getCurrentTimeMs} = dependencies;
+): Promise<Reservation> {
   const id = deriveDocumentId('reservation', userId, requestId);
-  const {user, fleet, bike, bikeSnapshot, pricing, reservation} =
-    await loadStartContext(firestore, userId, bikeKey);
-  const nowMs = getCurrentTimeMs();
+  const context = await loadStartContext(dependencies, userId, bikeKey);
+  const {user, fleet, bike} = context;
+  const {pricing, paymentMethod, reservation} = await loadStartTerms(
+    dependencies,
+    context,
+  );
+  const nowMs = dependencies.getCurrentTimeMs();
   if (
     reservation &&
     (reservation.id === id ||
-      getReservationStatus(reservation, bike, nowMs) === 'active')
+      (isBikeHeldBy(bike, reservation) && nowMs < reservation.expiresAt))
   ) {
     return reservation;
   }
 
-  if (pricing.reservationMinutes === null) {
+  const expiresAt = getReservationExpiry(fleet, pricing, nowMs);
+  if (expiresAt === null) {
     throw createRequestError(
       'reservation_not_offered',
       `Fleet ${fleet.id} has no reservationMinutes for type ${bike.type}`,
@@ -61,46 +68,64 @@ async function findOrCreateReservation(
   }
   const conditions = {user, fleet, bike, isBooked: false, nowMs};
   assertCanStart(conditions);
-  await verifyDefaultPaymentMethod(dependencies, user);
+  await assertBikeNotNeededByBookings(dependencies, bike, expiresAt);
+  await verifyPaymentMethod(dependencies, userId, paymentMethod);
 
-  const expiresAt = getCurrentTimeMs() + pricing.reservationMinutes * MINUTE_MS;
-  const claim = {bikeSnapshot, reservedUntil: expiresAt};
-  return claimBike(firestore, claim, async transaction => {
-    await assertCanStillStart(transaction, firestore, conditions);
-    return insertReservation(transaction, dependencies, bike, {
-      ...bikeKey,
-      id,
-      userId,
-      bikeCode: bike.qrCode,
-      bikeType: bike.type,
-      expiresAt,
-    });
+  return insertReservation(dependencies, context, conditions, {
+    ...bikeKey,
+    id,
+    userId,
+    bikeCode: bike.qrCode,
+    bikeType: bike.type,
+    expiresAt,
   });
 }
 
 async function insertReservation(
-  transaction: Transaction,
   dependencies: Dependencies,
-  bike: Bike,
+  context: StartContext,
+  conditions: StartConditions,
   reservation: Reservation,
 ): Promise<Reservation> {
   const {firestore} = dependencies;
-  const {userId, expiresAt} = reservation;
-  await assertNoRideInProgress(transaction, firestore, userId);
-  const previous = await loadReservationHold(transaction, dependencies, userId);
-  // After a simultaneous request for the same bike, the claim fails and its retry finds that reservation.
-  if (previous?.isActive && !isSameBike(previous.reservation, bike)) {
-    throw createRequestError(
-      'reservation_exists',
-      `userId ${userId} has reserved bike ${previous.reservation.bikeId}`,
-    );
-  }
-  await consumeRateLimit(transaction, dependencies, 'reservations', userId);
-  await assertBikeNotNeededByBookings(dependencies, bike, expiresAt);
+  const {userId, fleetId, bikeId, expiresAt} = reservation;
+  const reservationRef = getReservationRef(firestore, userId);
+  // Reservations that end at closing time share `expiresAt`, so a revoked one would match `reservedUntil` again.
+  const revokedReservations = await reservationRef.parent
+    .where('fleetId', '==', fleetId)
+    .where('bikeId', '==', bikeId)
+    .where('expiresAt', '==', expiresAt)
+    .get();
 
-  if (previous) {
-    releaseReservation(transaction, firestore, previous, bike);
-  }
-  transaction.set(getReservationRef(firestore, userId), reservation);
-  return reservation;
+  return runTransaction(firestore, async transaction => {
+    for (const {ref, updateTime} of revokedReservations.docs) {
+      transaction.update(
+        ref,
+        {expiresAt: conditions.nowMs},
+        {lastUpdateTime: updateTime},
+      );
+    }
+    const [previousReservation] = await Promise.all([
+      claimBike(transaction, firestore, {
+        context,
+        conditions,
+        reservedUntil: expiresAt,
+      }),
+      assertNoRideInProgress(transaction, firestore, userId),
+    ]);
+    // After a simultaneous request for the same bike, the commit fails and the retry returns that reservation.
+    if (
+      previousReservation &&
+      !isSameBike(previousReservation, context.bike) &&
+      (await isReservationActive(dependencies, previousReservation))
+    ) {
+      throw createRequestError(
+        'reservation_exists',
+        `userId ${userId} has reserved bike ${previousReservation.bikeId}`,
+      );
+    }
+    await consumeRateLimit(transaction, dependencies, 'reservations', userId);
+    transaction.set(reservationRef, reservation);
+    return reservation;
+  });
 }

@@ -1,4 +1,3 @@
-import {v4 as createUuid} from 'uuid';
 import type {CallableRequest} from '../../../../domain/callables';
 import type {RideSession} from '../../../../domain/callables/rides';
 import type {Ride} from '../../../../domain/schemas/ride';
@@ -11,23 +10,18 @@ import {syncRideEvents} from './rideQueue';
 import {rideReceived} from './rideSlice';
 import {selectOpenRide, selectRideGeometry} from './selectors';
 
-export type StartRideRequest = Omit<CallableRequest<'startRide'>, 'requestId'>;
-
 /**
  * Resolves once the ride and its tokens are stored. A repeat after a lost reply is
  * safe with a new request id: the server returns the rider's open ride on that bike.
  */
-export function startRide(request: StartRideRequest): AppThunk<Promise<Ride>> {
+export function startRide(request: CallableRequest<'startRide'>): AppThunk<Promise<Ride>> {
   return async (dispatch, _getState, {firebase}) => {
     // The server must first learn that the previous ride is over.
     const syncFailure = await dispatch(syncRideEvents());
     if (syncFailure) {
       throw syncFailure;
     }
-    const session = await callFunction(firebase, 'startRide', {
-      ...request,
-      requestId: createUuid(),
-    });
+    const session = await callFunction(firebase, 'startRide', request);
     await dispatch(storeRideSession(session));
     return session.ride;
   };

@@ -1,37 +1,35 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import {formatWindowEnd} from '../../../../domain/booking/bookingFormat';
+import {formatRate} from '../../../../domain/billing/tariff';
+import {formatDeadline} from '../../../../domain/booking/bookingFormat';
+import type {Booking} from '../../../../domain/schemas/booking';
 import type {Pricing} from '../../../../domain/schemas/fleet';
 import {ListRow} from '../../../components/controls/ListRow';
-import {Banner} from '../../../components/feedback/Banner';
-import {useOpenBookings} from '../../../hooks/bookings/useOpenBookings';
-import {useMoneyFormat, useUser} from '../../../hooks/useUser';
+import {Text} from '../../../components/layout/Text';
+import {useBookingTime} from '../../../hooks/bookings/useOpenBookings';
+import {useUser} from '../../../hooks/useUser';
+import {UnlockChargeNote} from '../../bookings/BikeBookingBanner';
 
 interface BookedRideTermsProps {
-  bookingId: string;
+  booking: Booking;
   pricing: Pricing;
 }
 
-export function BookedRideTerms({bookingId, pricing}: BookedRideTermsProps) {
-  const user = useUser();
-  const formatCents = useMoneyFormat();
-  const booking = useOpenBookings().value?.find(({id}) => id === bookingId);
+export function BookedRideTerms({booking, pricing}: BookedRideTermsProps) {
+  const {currency} = useUser();
+  const nowMs = useBookingTime();
+  const deadline = formatDeadline(booking.windowEnd, booking.timezone, nowMs);
 
   return (
     <>
       <ListRow
         icon={CalendarCheck}
         iconColor="success"
-        title="Included in your booking"
-        subtitle={
-          booking &&
-          `Until ${formatWindowEnd(booking)}, then ${formatCents(pricing.perMinuteCents)} a minute`
-        }
-      />
-      {booking && !booking.isPaid && booking.organizerId === user.id && (
-        <Banner
-          message={`Unlocking pays for the booking: ${formatCents(booking.priceCents)} before coupons and tax.`}
-        />
-      )}
+        title="Included in your booking">
+        <Text color="textSecondary">
+          {`Until ${deadline}, then ${formatRate(pricing, currency)}`}
+        </Text>
+      </ListRow>
+      <UnlockChargeNote booking={booking} />
     </>
   );
 }

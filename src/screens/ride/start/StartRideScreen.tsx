@@ -1,16 +1,29 @@
 import Camera from 'lucide-react-native/icons/camera';
+import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import {formatBikeName} from '../../../../domain/localization/format';
 import {Button} from '../../../components/controls/Button';
 import {AsyncContent} from '../../../components/feedback/AsyncContent';
 import {Banner} from '../../../components/feedback/Banner';
 import {EmptyState} from '../../../components/feedback/EmptyState';
-import {PhotoField} from '../../../components/forms/PhotoField';
+import {type PhotoCapture, PhotoField} from '../../../components/forms/PhotoField';
 import {Screen} from '../../../components/layout/Screen';
+import {Text} from '../../../components/layout/Text';
+import {useOpenBookings} from '../../../hooks/bookings/useOpenBookings';
+import {useBookingChoice} from '../../../hooks/map/useBikeActions';
+import type {BikeOffer} from '../../../hooks/map/useBikeSheet';
 import {useStartRideScreen} from '../../../hooks/ride/useStartRideScreen';
 import {BikeRate} from '../../map/BikeRate';
+import {formatWaiverOffer} from '../../map/PricingOffers';
+import {LockProgress} from '../LockProgress';
 import {BookedRideTerms} from './BookedRideTerms';
 import {DefaultMethodRow} from './DefaultMethodRow';
+
+interface PhotoStepProps {
+  offer: BikeOffer;
+  bookingId: string | null;
+  capture: PhotoCapture;
+}
 
 export function StartRideScreen() {
   const start = useStartRideScreen();
@@ -36,7 +49,7 @@ export function StartRideScreen() {
       </Screen>
     );
   }
-  const {bike, fleet, pricing} = offer;
+  const {bike, fleet} = offer;
 
   function getMainAction() {
     if (start.needsAnotherBike) {
@@ -55,12 +68,38 @@ export function StartRideScreen() {
       title={formatBikeName(bike.type, bike.qrCode)}
       footer={
         <>
-          {refusal && <Banner tone="error" {...refusal} />}
+          {refusal && <Banner {...refusal} maxFontSizeMultiplier={1.4} />}
           <Button isLoading={start.isStarting} {...getMainAction()} />
         </>
       }>
-      {bookingId ? (
-        <BookedRideTerms bookingId={bookingId} pricing={pricing} />
+      {start.isStarting ? (
+        <LockProgress
+          icon={Lock}
+          title="Starting your ride"
+          message="Stand next to the bike."
+        />
+      ) : (
+        <PhotoStep offer={offer} bookingId={bookingId} capture={capture} />
+      )}
+    </Screen>
+  );
+}
+
+function PhotoStep({
+  offer: {bike, fleet, pricing},
+  bookingId,
+  capture,
+}: PhotoStepProps) {
+  const chosenBooking = useOpenBookings().value?.find(({id}) => id === bookingId);
+  // Without a `bookingId`, the server applies a paid booking whose window has opened meanwhile.
+  const paidBooking = useBookingChoice(bike, true).booking;
+  const booking = chosenBooking ?? paidBooking;
+  const waiverOffer = formatWaiverOffer(pricing);
+
+  return (
+    <>
+      {booking ? (
+        <BookedRideTerms booking={booking} pricing={pricing} />
       ) : (
         <BikeRate pricing={pricing} operator={fleet.operator} />
       )}
@@ -70,7 +109,12 @@ export function StartRideScreen() {
         capture={capture}
         isOptional={!fleet.requiresPhotos}
       />
-      {!bookingId && <DefaultMethodRow />}
-    </Screen>
+      {!booking && <DefaultMethodRow />}
+      {!booking && waiverOffer && (
+        <Text variant="caption" color="textSecondary" align="center">
+          {waiverOffer}
+        </Text>
+      )}
+    </>
   );
 }

@@ -1,11 +1,42 @@
+import {useState} from 'react';
 import type {ButtonAction} from '../../components/controls/Button';
+import {getFailureMessage} from '../../constants/refusalMessages';
 import type {RequestFailure} from '../../redux/api/requestFailure';
 import {ScreenName} from '../../routes/screenName';
 import {useAppNavigation, useTabNavigation} from '../useAppNavigation';
 import {useUser} from '../useUser';
 
-/** For each reason that blocks a start, the action with which the rider can remove it. */
-export function useStartFixes(): Partial<
+const PAYMENT_METHOD_REASONS: RequestFailure['reason'][] = [
+  'card_declined',
+  'payment_method_required',
+];
+
+/** Banner props for a failed start or reservation. Null once another payment method has replaced the refused one. */
+export function useStartRefusal(failure: RequestFailure | null) {
+  const actions = useStartBlockerActions();
+  const methodId = useUser().defaultPaymentMethodId;
+  const [refused, setRefused] = useState({failure, methodId});
+  if (refused.failure !== failure) {
+    setRefused({failure, methodId});
+  }
+
+  if (
+    !failure ||
+    (PAYMENT_METHOD_REASONS.includes(failure.reason) &&
+      refused.methodId !== methodId)
+  ) {
+    return null;
+  }
+  return {
+    tone: failure.reason === 'outcome_unknown' ? 'warning' : 'error',
+    isAnnounced: true,
+    message: getFailureMessage(failure),
+    action: actions[failure.reason],
+  } as const;
+}
+
+/** For each reason that blocks a start, the action that resolves it. */
+export function useStartBlockerActions(): Partial<
   Record<RequestFailure['reason'], ButtonAction>
 > {
   const navigation = useAppNavigation();

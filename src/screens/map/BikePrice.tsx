@@ -1,0 +1,53 @@
+import Clock from 'lucide-react-native/icons/clock';
+import {StyleSheet} from 'react-native';
+import {formatRate} from '../../../domain/billing/tariff';
+import {Button} from '../../components/controls/Button';
+import {spacing} from '../../constants/theme';
+import {useBookingChoice} from '../../hooks/map/useBikeActions';
+import type {BikeOffer} from '../../hooks/map/useBikeSheet';
+import {useUser} from '../../hooks/useUser';
+import {BikeBookingBanner} from '../bookings/BikeBookingBanner';
+import {BikeFact} from './BikeFact';
+import {BikeRate} from './BikeRate';
+
+interface BikePriceProps {
+  offer: BikeOffer;
+  isBookingSkipped: boolean;
+  onSkipChange(isBookingSkipped: boolean): void;
+}
+
+/** The booking that a start uses, or else the on-demand rate. */
+export function BikePrice({
+  offer: {bike, fleet, pricing},
+  isBookingSkipped,
+  onSkipChange,
+}: BikePriceProps) {
+  const {currency} = useUser();
+  const {booking, isSkippable} = useBookingChoice(bike, isBookingSkipped);
+
+  return (
+    <>
+      {(booking || !isSkippable) && <BikeBookingBanner bike={bike} />}
+      {booking ? (
+        <BikeFact
+          icon={Clock}
+          text={`Extra time: ${formatRate(pricing, currency)}`}
+        />
+      ) : (
+        <BikeRate pricing={pricing} operator={fleet.operator} />
+      )}
+      {isSkippable && (
+        <Button
+          variant="link"
+          label={booking ? 'Ride without the booking' : 'Use your booking'}
+          style={styles.link}
+          onPress={() => onSkipChange(!isBookingSkipped)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: {alignSelf: 'flex-start', marginVertical: -spacing.sm},
+});

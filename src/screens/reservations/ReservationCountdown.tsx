@@ -1,0 +1,28 @@
+import {formatTimer} from '../../../domain/ride/rideProgress';
+import {SECOND_MS} from '../../../domain/time';
+import {TimerText} from '../../components/layout/TimerText';
+import type {TextVariant} from '../../constants/theme';
+import {useCurrentTime} from '../../hooks/useCurrentTime';
+
+interface ReservationCountdownProps {
+  expiresAt: number;
+  variant: TextVariant;
+}
+
+/** A leaf, so that each second re-renders only the digits. */
+export function ReservationCountdown({
+  expiresAt,
+  variant,
+}: ReservationCountdownProps) {
+  const nowMs = useCurrentTime(SECOND_MS);
+  const remainingTime = formatTimer(Math.max(0, expiresAt - nowMs));
+
+  return (
+    <TimerText
+      value={remainingTime}
+      variant={variant}
+      color="primary"
+      accessibilityLabel={`${remainingTime} left`}
+    />
+  );
+}
