@@ -1,6 +1,6 @@
 import {buildBike, buildFleet} from '../../tests/support/builders/fleet';
 import {buildUser} from '../../tests/support/builders/user';
-import {getStartBlocker} from './startRequirements';
+import {getStartBlocker, getStartStep} from './startRequirements';
 
 const conditions = {
   user: buildUser(),
@@ -10,7 +10,7 @@ const conditions = {
   nowMs: 1000,
 };
 
-it('needs a payment method only for an on-demand ride', () => {
+it('requires a payment method only for an on-demand ride', () => {
   expect(getStartBlocker(conditions)).toBeNull();
   expect(getStartBlocker({...conditions, isBooked: false})).toBe(
     'payment_method_required',
@@ -23,7 +23,7 @@ it.each([
   ['rejected', 'id_required'],
   ['verified', null],
 ] as const)(
-  'answers idStatus %s at a fleet that requires an ID with %s',
+  'maps idStatus %s to the blocker %s when requiresId is true',
   (idStatus, expected) => {
     const blocker = getStartBlocker({
       ...conditions,
@@ -35,10 +35,36 @@ it.each([
   },
 );
 
-it('names an unavailable bike before a step that the rider could take', () => {
+it('returns bike_unavailable before payment_method_required', () => {
   const bike = buildBike({status: 'in_use'});
 
   expect(getStartBlocker({...conditions, bike, isBooked: false})).toBe(
     'bike_unavailable',
   );
+});
+
+it.each([
+  ['photo', {}],
+  ['unlock', {isScanned: true}],
+  ['unlock', {isScanned: true, distanceMeters: null}],
+  ['photo', {isScanned: true, requiresPhotos: true}],
+  ['unlock', {isReservedByUser: true, distanceMeters: 100}],
+  ['photo', {isReservedByUser: true, distanceMeters: 101}],
+  ['photo', {isReservedByUser: true, requiresPhotos: true}],
+  ['confirm_far', {distanceMeters: 111}],
+  ['confirm_far', {isScanned: true, distanceMeters: 1500}],
+  ['confirm_unknown', {distanceMeters: null}],
+  ['confirm_unknown', {isReservedByUser: true, distanceMeters: null}],
+  ['confirm_unknown', {distanceMeters: 1500, accuracyMeters: 3000}],
+])('returns the start step %s for %j', (expectedStep, overrides) => {
+  const step = getStartStep({
+    distanceMeters: 5,
+    accuracyMeters: 10,
+    isScanned: false,
+    isReservedByUser: false,
+    requiresPhotos: false,
+    ...overrides,
+  });
+
+  expect(step).toBe(expectedStep);
 });

@@ -53,9 +53,10 @@ export type RootStackParamList = {
   [ScreenName.DeleteAccount]: undefined;
 
   [ScreenName.StartRide]: BikeKey & {
- bookingId: string | null;
- /** Skips the photo step. */
- shouldUnlock?: boolean};
+    bookingId: string | null;
+    /** Skips the photo step. */
+    shouldUnlock?: boolean;
+  };
   [ScreenName.ActiveRide]: undefined;
   [ScreenName.EndRide]: undefined;
   [ScreenName.Feedback]: {rideId: string};

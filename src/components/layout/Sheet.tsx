@@ -64,9 +64,7 @@ export function Sheet({
               {title}
             </Text>
             {subtitle ? (
-              <Text
-                color="textSecondary"
-                maxFontSizeMultiplier={1.4}>
+              <Text color="textSecondary" maxFontSizeMultiplier={1.4}>
                 {subtitle}
               </Text>
             ) : null}

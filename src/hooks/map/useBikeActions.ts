@@ -75,7 +75,8 @@ export function useBikeActions({
     isReservedByUser: reservation !== null,
     requiresPhotos: fleet.requiresPhotos,
   });
-  const needsConfirmation = step === 'confirm_far' || step === 'confirm_unknown';
+  const needsConfirmation =
+    step === 'confirm_far' || step === 'confirm_unknown';
   const blockerMessages: Partial<Record<AppStartBlocker, string | null>> = {
     bike_unavailable: UNAVAILABLE_MESSAGES[getBikeStatus(bike, nowMs)],
     fleet_closed: formatClosure(fleet, nowMs),

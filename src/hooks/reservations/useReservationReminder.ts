@@ -1,7 +1,10 @@
 import {useMemo} from 'react';
 import {formatBikeName} from '../../../domain/localization/format';
 import {MINUTE_MS} from '../../../domain/time';
-import {selectIsReservationRevoked, selectServerClockOffsetMs} from '../../redux/features/reservations/reservationSlice';
+import {
+  selectIsReservationRevoked,
+  selectServerClockOffsetMs,
+} from '../../redux/features/reservations/reservationSlice';
 import type {Reminder} from '../../services/notifications';
 import {useAppSelector} from '../useStore';
 import {useReservation} from './useReservation';

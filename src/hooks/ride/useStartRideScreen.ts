@@ -85,7 +85,8 @@ export function useStartRideScreen() {
     capture,
     isStarting: isPending || shouldUnlock === true,
     refusal,
-    needsAnotherBike: failure !== null && FINAL_REASONS.includes(failure.reason),
+    needsAnotherBike:
+      failure !== null && FINAL_REASONS.includes(failure.reason),
     retry,
     unlockBike,
     findAnotherBike: () => openTab(ScreenName.Map),

@@ -13,7 +13,10 @@ import {
   type Freshness,
   getFreshness,
 } from '../../../domain/fleet/freshness';
-import {formatAge, formatProblemCategory} from '../../../domain/localization/format';
+import {
+  formatAge,
+  formatProblemCategory,
+} from '../../../domain/localization/format';
 import {getRecentFault} from '../../../domain/ride/rideBikeState';
 import type {Bike} from '../../../domain/schemas/fleet';
 import {type ColorName, spacing} from '../../constants/theme';
@@ -46,8 +49,12 @@ export function BikeCondition({bike, nowMs}: BikeConditionProps) {
   return (
     <View style={styles.facts}>
       {fault && (
-        <BikeFact icon={TriangleAlert} color="warning" isEmphasized
-          text={`${formatProblemCategory(fault.category)}: problem reported ${formatAge(fault.reportedAt, nowMs)}`} />
+        <BikeFact
+          icon={TriangleAlert}
+          color="warning"
+          isEmphasized
+          text={`${formatProblemCategory(fault.category)}: problem reported ${formatAge(fault.reportedAt, nowMs)}`}
+        />
       )}
       {battery === null ? (
         <BikeFact
@@ -60,11 +67,13 @@ export function BikeCondition({bike, nowMs}: BikeConditionProps) {
           text={bike.rangeMeters ? battery : `Battery ${battery}`}
         />
       )}
-      {!fault && <BikeFact
-        icon={Wrench}
-        color={FRESHNESS_COLORS[getFreshness(lastServicedAt, nowMs)]}
-        text={formatServiceAge(lastServicedAt, nowMs)}
-      />}
+      {!fault && (
+        <BikeFact
+          icon={Wrench}
+          color={FRESHNESS_COLORS[getFreshness(lastServicedAt, nowMs)]}
+          text={formatServiceAge(lastServicedAt, nowMs)}
+        />
+      )}
       <BikeFact
         icon={lockState === 'unlocked' ? LockOpen : Lock}
         text={LOCK_STATE_LABELS[lockState]}
@@ -92,5 +101,10 @@ function getBatteryAppearance(chargePct: number | null) {
 }
 
 const styles = StyleSheet.create({
-  facts: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs},
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
 });

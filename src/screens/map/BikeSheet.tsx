@@ -90,8 +90,16 @@ export function BikeSheet({bikeKey, ...modalProps}: BikeSheetProps) {
         />
         {reservation && (
           <View style={styles.reservation}>
-            <BikeFact icon={TimerIcon} color="primary" text="Reserved for you" isEmphasized />
-            <ReservationCountdown expiresAt={reservation.expiresAt} variant="heading" />
+            <BikeFact
+              icon={TimerIcon}
+              color="primary"
+              text="Reserved for you"
+              isEmphasized
+            />
+            <ReservationCountdown
+              expiresAt={reservation.expiresAt}
+              variant="heading"
+            />
           </View>
         )}
         <BikePrice
@@ -107,7 +115,11 @@ export function BikeSheet({bikeKey, ...modalProps}: BikeSheetProps) {
             outOfAreaFeeCents={fleet.outOfAreaFeeCents}
           />
         </View>
-        <PricingOffers offer={offer} isBookingSkipped={isBookingSkipped} nowMs={nowMs} />
+        <PricingOffers
+          offer={offer}
+          isBookingSkipped={isBookingSkipped}
+          nowMs={nowMs}
+        />
       </View>
     </Sheet>
   );

@@ -63,7 +63,9 @@ export function ClosingTime({fleet, nowMs}: ClosingTimeProps) {
   );
 }
 
-export function formatWaiverOffer({faultWaiverSeconds}: Pricing): string | null {
+export function formatWaiverOffer({
+  faultWaiverSeconds,
+}: Pricing): string | null {
   if (faultWaiverSeconds === null) {
     return null;
   }

@@ -30,7 +30,8 @@ interface ReservationCardProps {
 }
 
 function ReservationCard({reservation}: ReservationCardProps) {
-  const {isExpired, isRevoked, distanceMeters, step, ...card} = useReservationCard(reservation);
+  const {isExpired, isRevoked, distanceMeters, step, ...card} =
+    useReservationCard(reservation);
   const bikeName = formatBikeName(reservation.bikeType, reservation.bikeCode);
 
   if (isExpired || isRevoked) {
@@ -39,7 +40,11 @@ function ReservationCard({reservation}: ReservationCardProps) {
         tone="warning"
         icon={TimerOff}
         title={isRevoked ? 'Reservation ended' : 'Reservation expired'}
-        message={isRevoked ? `${bikeName} is no longer available.` : `${bikeName} is no longer held for you.`}
+        message={
+          isRevoked
+            ? `${bikeName} is no longer available.`
+            : `${bikeName} is no longer held for you.`
+        }
         maxFontSizeMultiplier={1.3}
         onDismiss={card.dismissBanner}
       />
@@ -59,15 +64,16 @@ function ReservationCard({reservation}: ReservationCardProps) {
           <Text variant="bodyStrong" maxFontSizeMultiplier={1.3}>
             {bikeName}
           </Text>
-          <Text
-            color="textSecondary"
-            maxFontSizeMultiplier={1.3}>
+          <Text color="textSecondary" maxFontSizeMultiplier={1.3}>
             {distanceMeters === null
               ? 'Reserved for you'
               : `Reserved · ${formatDistance(distanceMeters)} away`}
           </Text>
         </View>
-        <ReservationCountdown expiresAt={reservation.expiresAt} variant="title" />
+        <ReservationCountdown
+          expiresAt={reservation.expiresAt}
+          variant="title"
+        />
       </Touchable>
       <ButtonRow>
         <Button
@@ -75,17 +81,26 @@ function ReservationCard({reservation}: ReservationCardProps) {
           size="compact"
           label="Cancel"
           accessibilityLabel="Cancel reservation"
- isLoading={card.isCancelling}
+          isLoading={card.isCancelling}
           onPress={card.cancelReservation}
         />
         <Button
           size="compact"
           label={isUnlockOffered ? 'Unlock' : 'Start'}
- accessibilityLabel={isUnlockOffered ? 'Unlock reserved bike' : 'Start reserved bike'}
+          accessibilityLabel={
+            isUnlockOffered ? 'Unlock reserved bike' : 'Start reserved bike'
+          }
           onPress={card.requestStart}
         />
       </ButtonRow>
-      {isUnlockOffered && <Button variant="link" label="Take a photo first" style={styles.link} onPress={card.openPhotoStep} />}
+      {isUnlockOffered && (
+        <Button
+          variant="link"
+          label="Take a photo first"
+          style={styles.link}
+          onPress={card.openPhotoStep}
+        />
+      )}
       <Dialog
         isVisible={card.isConfirming}
         icon={BIKE_TYPE_ICONS[reservation.bikeType]}
@@ -105,7 +120,8 @@ export function ReservationPanel() {
   const nowMs = useCurrentTime(MINUTE_MS);
 
   return (
-    reservation && nowMs < reservation.expiresAt + EXPIRY_BANNER_DURATION_MS && (
+    reservation &&
+    nowMs < reservation.expiresAt + EXPIRY_BANNER_DURATION_MS && (
       <TabBarAccessory>
         <ReservationCard key={reservation.id} reservation={reservation} />
       </TabBarAccessory>

@@ -40,7 +40,7 @@ it('returns to the Bike Sheet, ready to start, after adding a card', async () =>
   await seedFleet(backend);
   await launchAppAtTabs(backend);
   await pressButton(/E-bike 04217/);
-  await pressButton('Add');
+  await pressButton('Add payment and ride');
 
   await enterCard(TEST_CARDS.visa);
 

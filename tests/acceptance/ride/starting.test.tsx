@@ -1,11 +1,18 @@
-import {screen} from '@testing-library/react-native';
-import {pressButton, restartApp} from '../../support/app/app';
+import {screen, waitFor} from '@testing-library/react-native';
+import {createFakeDevice, type FakeDevice} from '../../../dev/fakes/fakeDevice';
+import {
+  launchApp,
+  pressButton,
+  pressTab,
+  restartApp,
+} from '../../support/app/app';
 import {
   launchRiderApp,
   openStartScreen,
   unlockBike,
   waitForRideState,
 } from '../../support/app/rideScreens';
+import {enterCard} from '../../support/app/walletScreens';
 import {setUpBackend} from '../../support/server/backend';
 import {configureLock} from '../../support/server/lockSimulator';
 import {
@@ -15,23 +22,110 @@ import {
   TEST_CARDS,
 } from '../../support/server/payments';
 import {DEFAULT_BLE_ID} from '../../support/server/rideScenario';
+import {seedFleet, seedUser} from '../../support/server/seed';
 
 const backend = setUpBackend();
 
-it('shows the decline reason, and unlocks on Try again with another card', async () => {
-  await launchRiderApp(backend);
-  await seedCard(backend, 'rider', TEST_CARDS.frozen);
-  await openStartScreen();
+describe('after a decline', () => {
+  const DECLINE_TEXT = 'The card was declined. The bank has frozen it.';
 
-  await pressButton('Unlock bike');
-  await screen.findByText('The card was declined. The bank has frozen it.');
-  await seedCard(backend, 'rider', TEST_CARDS.mastercard);
-  await pressButton('Try again');
+  beforeEach(async () => {
+    await launchRiderApp(backend);
+    await seedCard(backend, 'rider', TEST_CARDS.frozen);
+    await openStartScreen();
+    await pressButton('Unlock bike');
+    await screen.findByText(DECLINE_TEXT);
+  });
 
-  expect(await screen.findByText('Riding')).toBeOnTheScreen();
+  it('clears the decline when the default card changes', async () => {
+    await seedCard(backend, 'rider', TEST_CARDS.mastercard);
+
+    await screen.findByRole('button', {name: 'Unlock bike'});
+    expect(screen.queryByText(DECLINE_TEXT)).not.toBeOnTheScreen();
+  });
+
+  it('unlocks with another card', async () => {
+    await seedCard(backend, 'rider', TEST_CARDS.mastercard);
+
+    await pressButton('Unlock bike');
+
+    expect(await screen.findByText('Riding')).toBeOnTheScreen();
+  });
 });
 
-it('starts no ride when the card processor does not answer, and unlocks on Try again', async () => {
+describe('after a scan', () => {
+  async function scanBike({scanner}: FakeDevice) {
+    await pressTab('Scan');
+    await waitFor(() => {
+      scanner.scanCode('https://bikes.example/04217');
+      expect(screen.getByText('Report problem')).toBeOnTheScreen();
+    });
+  }
+
+  it('unlocks from the Bike Sheet', async () => {
+    await scanBike(await launchRiderApp(backend));
+
+    await pressButton('Unlock bike');
+
+    expect(await screen.findByText('Riding')).toBeOnTheScreen();
+  });
+
+  it('opens the photo step from "Take a photo first"', async () => {
+    await scanBike(await launchRiderApp(backend));
+
+    await pressButton('Take a photo first');
+
+    expect(
+      await screen.findByText('Bike before the ride (optional)'),
+    ).toBeOnTheScreen();
+  });
+
+  it('returns to the scanned bike after "Add payment and ride"', async () => {
+    await Promise.all([seedFleet(backend), seedUser(backend)]);
+    await scanBike(await launchApp(backend, {userId: 'rider'}));
+
+    await pressButton('Add payment and ride');
+    await enterCard(TEST_CARDS.visa);
+
+    expect(
+      await screen.findByRole('button', {name: 'Unlock bike'}),
+    ).toBeEnabled();
+  });
+});
+
+describe('for a typed code with location denied', () => {
+  beforeEach(async () => {
+    const device = createFakeDevice(backend);
+    device.permissions.setStatus('location', 'blocked');
+    await launchRiderApp(backend, {}, device);
+    await openStartScreen();
+  });
+
+  it('asks for confirmation of the bike and its position', async () => {
+    expect(
+      await screen.findByRole('status', {
+        name: /Are you at E-bike 04217\?.*Parked at Test Square/s,
+      }),
+    ).toBeOnTheScreen();
+  });
+
+  it('opens the photo step after the confirmation', async () => {
+    await pressButton('Yes, I’m at this bike');
+
+    expect(await screen.findByText('Unlock bike')).toBeOnTheScreen();
+  });
+});
+
+it('omits the reservation offer from the photo step', async () => {
+  await launchRiderApp(backend, {pricing: {reservationMinutes: 10}});
+
+  await openStartScreen();
+
+  await screen.findByText('Unlock bike');
+  expect(screen.queryByText(/Reserve free/)).not.toBeOnTheScreen();
+});
+
+it('unlocks on Try again after a processor timeout', async () => {
   await launchRiderApp(backend);
   await setProcessorFault(backend, {
     operation: 'verify',
@@ -48,7 +142,7 @@ it('starts no ride when the card processor does not answer, and unlocks on Try a
   expect(await screen.findByText('Riding')).toBeOnTheScreen();
 });
 
-it('says "Bike unavailable." and offers another when someone else took the bike', async () => {
+it('offers another bike after bike_unavailable', async () => {
   await launchRiderApp(backend);
   await openStartScreen();
   await backend.firestore

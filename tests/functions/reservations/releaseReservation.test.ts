@@ -93,11 +93,16 @@ describe('expiry', () => {
 });
 
 describe('cancelling', () => {
-  it('releases the bike, and a repeat changes nothing', async () => {
+  it('releases the bike', async () => {
+    await requestCancellation();
+
+    await expectReleased();
+  });
+
+  it('refuses a repeat with reservation_not_found', async () => {
     await requestCancellation();
 
     await expectRefusal(requestCancellation(), 'reservation_not_found');
-    await expectReleased();
   });
 
   it('refuses a repeat that arrives after the next reservation', async () => {

@@ -1,3 +1,5 @@
+import {getBikeRef} from '../../../functions/src/data/fleets';
+import {getFleetAccessRef} from '../../../functions/src/data/users';
 import {cancelReservation} from '../../../functions/src/rides/reservations/cancelReservation';
 import {seedCard, TEST_CARDS} from '../../support/server/payments';
 import {expectRefusal} from '../../support/server/refusals';
@@ -6,7 +8,7 @@ import {
   requestReservation,
   RESERVABLE_FLEET,
 } from '../../support/server/reservations';
-import {requestRide} from '../../support/server/rides';
+import {DEFAULT_BIKE_KEY, requestRide} from '../../support/server/rides';
 import {
   collectChargedCents,
   loadDefaultBike,
@@ -15,7 +17,7 @@ import {
   seedRideScenario,
   setMinute,
 } from '../../support/server/rideScenario';
-import {seedFleet, seedUser} from '../../support/server/seed';
+import {seedFleet, seedFleetAccess, seedUser} from '../../support/server/seed';
 import {setUpServer} from '../../support/server/server';
 
 const server = setUpServer();
@@ -28,7 +30,7 @@ async function collectRefusalReasons(requests: Promise<unknown>[]) {
   );
 }
 
-it('holds the bike for reservationMinutes, free and without naming the rider', async () => {
+it('changes only status and reservedUntil of the bike', async () => {
   const bike = await loadDefaultBike(server);
 
   await requestReservation(server);
@@ -38,7 +40,39 @@ it('holds the bike for reservationMinutes, free and without naming the rider', a
     status: 'reserved',
     reservedUntil: Date.parse('2027-05-10T08:10:00Z'),
   });
+});
+
+it('charges nothing', async () => {
+  await requestReservation(server);
+
   expect(await collectChargedCents(server)).toEqual([]);
+});
+
+describe('in a fleet that closes at 08:05', () => {
+  const closingFleet = {
+    ...RESERVABLE_FLEET,
+    fleet: {hours: [{weekday: 1, open: '07:00', close: '08:05'}]},
+  };
+
+  beforeEach(() => seedFleet(server, closingFleet));
+
+  it('sets expiresAt to the closing time', async () => {
+    expect((await requestReservation(server)).expiresAt).toBe(
+      Date.parse('2027-05-10T08:05:00Z'),
+    );
+  });
+
+  it('refuses the holder of a revoked reservation after another rider has reserved its bike', async () => {
+    await seedRiderWithCard(server, 'other');
+    await requestReservation(server);
+    await getBikeRef(server.firestore, DEFAULT_BIKE_KEY).update({
+      status: 'available',
+    });
+    setMinute(server, 1);
+    await requestReservation(server, 'other');
+
+    await expectRefusal(requestRide(server), 'bike_unavailable');
+  });
 });
 
 describe('requirements', () => {
@@ -89,6 +123,18 @@ describe('limits', () => {
     await requestReservation(server, 'rider', SECOND_BIKE);
 
     await expectRefusal(requestReservation(server), 'reservation_exists');
+  });
+
+  it('ignores a reservation in a fleet to which the rider has lost access', async () => {
+    await seedFleet(server, {
+      ...RESERVABLE_FLEET,
+      fleet: {id: 'fleet-2', private: true},
+    });
+    await seedFleetAccess(server, 'rider', 'fleet-2');
+    await requestReservation(server, 'rider', {fleetId: 'fleet-2'});
+    await getFleetAccessRef(server.firestore, 'rider', 'fleet-2').delete();
+
+    expect((await requestReservation(server)).fleetId).toBe('fleet-1');
   });
 
   it('allows three an hour, expired and cancelled ones included', async () => {

@@ -1,9 +1,16 @@
 import {getBikesRef} from '../../../functions/src/data/fleets';
 import {rideMessages} from '../../../src/constants/refusalMessages/rides';
+import {
+  bookBikes,
+  buildBikeList,
+  seedBookingFixture,
+} from '../../support/server/bookings';
+import {buildStart, HALF_DAY_PERIOD} from '../../support/server/bookedRides';
 import {requestRide} from '../../support/server/rides';
 import {
   seedRiderWithCard,
   seedRideScenario,
+  setMinute,
 } from '../../support/server/rideScenario';
 import {seedFleet} from '../../support/server/seed';
 import {setUpServer} from '../../support/server/server';
@@ -23,12 +30,33 @@ async function countOutcomes(requests: Promise<unknown>[]) {
   return counts;
 }
 
+async function seedRiders(riderCount: number): Promise<string[]> {
+  const userIds = Array.from(
+    {length: riderCount},
+    (_, index) => `rider-${index}`,
+  );
+  await Promise.all(userIds.map(userId => seedRiderWithCard(server, userId)));
+  return userIds;
+}
+
+it('starts 60 of 60 simultaneous rides on different bikes while a booking is open', async () => {
+  await seedBookingFixture(server, {bikes: buildBikeList(65)});
+  await bookBikes(server, {period: HALF_DAY_PERIOD, quantity: 5});
+  const userIds = await seedRiders(60);
+  setMinute(server, 130);
+
+  const counts = await countOutcomes(
+    userIds.map((userId, index) =>
+      requestRide(server, userId, buildStart(index + 1, null)),
+    ),
+  );
+
+  expect(counts).toEqual({started: 60});
+});
+
 it('gives one bike to exactly one of 50 simultaneous riders', async () => {
   await seedFleet(server);
-  const userIds = Array.from({length: 50}, (_, index) => `rider-${index}`);
-  for (const userId of userIds) {
-    await seedRiderWithCard(server, userId);
-  }
+  const userIds = await seedRiders(50);
 
   const counts = await countOutcomes(
     userIds.map(userId => requestRide(server, userId)),

@@ -1,3 +1,5 @@
+import {consumeRateLimit} from '../../../functions/src/core/rateLimit';
+import {runTransaction} from '../../../functions/src/core/transaction';
 import {getPhotoRef} from '../../../functions/src/data/photos';
 import {getRidesRef} from '../../../functions/src/data/rides';
 import {getUserRef} from '../../../functions/src/data/users';
@@ -91,7 +93,26 @@ it('leaves the bike available when the card is declined', async () => {
   expect((await loadDefaultBike(server)).status).toBe('available');
 });
 
-it('creates no ride when the processor does not answer', async () => {
+it('refuses the 31st start in an hour, counting declined ones', async () => {
+  await seedRideScenario(server);
+  await seedCard(server, 'rider', TEST_CARDS.frozen);
+  await runTransaction(server.firestore, transaction =>
+    consumeRateLimit(
+      transaction,
+      server.dependencies,
+      'startAndReserveRequests',
+      'rider',
+      29,
+    ),
+  );
+  await expectRefusal(requestRide(server), 'card_declined');
+
+  await expectRefusal(requestRide(server), 'rate_limited', {
+    retryAfterSeconds: 3600,
+  });
+});
+
+it('creates no ride when the card verification times out', async () => {
   await seedRideScenario(server);
   await setProcessorFault(server, {operation: 'verify', kind: 'server_error'});
 
@@ -100,7 +121,7 @@ it('creates no ride when the processor does not answer', async () => {
   expect((await getRidesRef(server.firestore).get()).size).toBe(0);
 });
 
-it('names the start photo before it is uploaded', async () => {
+it('stores startPhotoUrl before the photo is uploaded', async () => {
   await seedRideScenario(server, {fleet: {requiresPhotos: true}});
 
   const {ride} = await requestRide(server, 'rider', {startPhotoId: 'photo-1'});
@@ -121,7 +142,17 @@ it('returns the first ride for a repeated request id, also after it has ended', 
   expect(repeat.ride).toMatchObject({id: ride.id, state: 'ended'});
 });
 
-it('reveals nothing to another user who repeats a request id', async () => {
+it('returns the first ride for a repeated request id after the fleet has become invalid', async () => {
+  await seedRideScenario(server);
+  const {ride} = await requestRide(server, 'rider', {requestId: 'request-1'});
+  await server.firestore.doc('fleets/fleet-1').update({timezone: 'Mars'});
+
+  const repeat = await requestRide(server, 'rider', {requestId: 'request-1'});
+
+  expect(repeat.ride.id).toBe(ride.id);
+});
+
+it('does not return the ride to another user with the same request id', async () => {
   await seedRideScenario(server);
   await seedRiderWithCard(server, 'other');
   await requestRide(server, 'rider', {requestId: 'request-1'});

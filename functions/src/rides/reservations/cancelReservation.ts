@@ -23,4 +23,3 @@ export function cancelReservation(
     await releaseReservation(transaction, firestore, reservation);
   });
 }
-

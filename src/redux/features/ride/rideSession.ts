@@ -14,7 +14,9 @@ import {selectOpenRide, selectRideGeometry} from './selectors';
  * Resolves once the ride and its tokens are stored. A repeat after a lost reply is
  * safe with a new request id: the server returns the rider's open ride on that bike.
  */
-export function startRide(request: CallableRequest<'startRide'>): AppThunk<Promise<Ride>> {
+export function startRide(
+  request: CallableRequest<'startRide'>,
+): AppThunk<Promise<Ride>> {
   return async (dispatch, _getState, {firebase}) => {
     // The server must first learn that the previous ride is over.
     const syncFailure = await dispatch(syncRideEvents());

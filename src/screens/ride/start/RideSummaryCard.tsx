@@ -22,7 +22,9 @@ export function RideSummaryCard({ride}: RideSummaryCardProps) {
       <View style={styles.column}>
         <RideCost ride={ride} variant="heading" color="primary" />
         <Text variant="caption" color="textSecondary" align="center">
-          {ride.operator.pricesIncludeTax ? 'Before fees' : 'Before fees and tax'}
+          {ride.operator.pricesIncludeTax
+            ? 'Before fees'
+            : 'Before fees and tax'}
         </Text>
       </View>
     </Card>

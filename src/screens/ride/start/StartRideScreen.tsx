@@ -6,7 +6,10 @@ import {Button} from '../../../components/controls/Button';
 import {AsyncContent} from '../../../components/feedback/AsyncContent';
 import {Banner} from '../../../components/feedback/Banner';
 import {EmptyState} from '../../../components/feedback/EmptyState';
-import {type PhotoCapture, PhotoField} from '../../../components/forms/PhotoField';
+import {
+  type PhotoCapture,
+  PhotoField,
+} from '../../../components/forms/PhotoField';
 import {Screen} from '../../../components/layout/Screen';
 import {Text} from '../../../components/layout/Text';
 import {useOpenBookings} from '../../../hooks/bookings/useOpenBookings';
@@ -90,7 +93,9 @@ function PhotoStep({
   bookingId,
   capture,
 }: PhotoStepProps) {
-  const chosenBooking = useOpenBookings().value?.find(({id}) => id === bookingId);
+  const chosenBooking = useOpenBookings().value?.find(
+    ({id}) => id === bookingId,
+  );
   // Without a `bookingId`, the server applies a paid booking whose window has opened meanwhile.
   const paidBooking = useBookingChoice(bike, true).booking;
   const booking = chosenBooking ?? paidBooking;
