@@ -7,7 +7,7 @@ import {retryOnConflict} from './contention';
 import type {Dependencies} from './dependencies';
 import {deriveDocumentId, getTypedCollection} from './firestore';
 import {createRequestError} from './requestError';
-import {runTransaction, type Transaction} from './transaction';
+import type {Transaction} from './transaction';
 
 const rateLimitSchema = z.object({
   usedAt: z.array(instantSchema),

@@ -16,10 +16,10 @@ import {useOpenBookings} from '../../../hooks/bookings/useOpenBookings';
 import {useBookingChoice} from '../../../hooks/map/useBikeActions';
 import type {BikeOffer} from '../../../hooks/map/useBikeSheet';
 import {useStartRideScreen} from '../../../hooks/ride/useStartRideScreen';
+import {UnlockChargeNote} from '../../bookings/BikeBookingBanner';
 import {BikeRate} from '../../map/BikeRate';
 import {formatWaiverOffer} from '../../map/PricingOffers';
 import {LockProgress} from '../LockProgress';
-import {BookedRideTerms} from './BookedRideTerms';
 import {DefaultMethodRow} from './DefaultMethodRow';
 
 interface PhotoStepProps {
@@ -103,11 +103,8 @@ function PhotoStep({
 
   return (
     <>
-      {booking ? (
-        <BookedRideTerms booking={booking} pricing={pricing} />
-      ) : (
-        <BikeRate pricing={pricing} operator={fleet.operator} />
-      )}
+      <BikeRate pricing={pricing} operator={fleet.operator} booking={booking} />
+      {booking && <UnlockChargeNote booking={booking} />}
       <PhotoField
         label="Bike before the ride"
         hint="Show the whole bike, so earlier damage isn’t put down to you."
