@@ -35,6 +35,7 @@ service cloud.firestore {
       function isValidProfile(user) {
         return user.name is string
           && user.name.size() <= 100
+          && (user.name == resource.data.name || user.name.matches('.*\\p{L}.*'))
           && (user.phone == null || user.phone.matches('[+][1-9][0-9]{1,14}'))
           && user.notifPrefs.size() == 4
           && user.notifPrefs.ride is bool

@@ -43,7 +43,18 @@ it('turns line breaks and repeated spaces in a name into single spaces', () => {
 });
 
 it.each([
+  ['\u202ETest\u200B Rider\u0000', 'Test Rider'],
+  ['李', '李'],
+  ['علی\u200Cرضا', 'علی\u200Cرضا'],
+])('keeps only the spelling of name case %#', (name, expected) => {
+  expect(parseContactInfo({name}).data?.name).toBe(expected);
+});
+
+it.each([
   [' ', 'Enter your name.'],
+  ['\u200B', 'Enter your name.'],
+  ['\u200D\u3164', 'Enter your name.'],
+  ['.', 'Enter your name.'],
   ['x'.repeat(101), 'Use at most 100 characters.'],
 ])('rejects name case %#', (name, message) => {
   expect(parseContactInfo({name}).error?.issues).toMatchObject([{message}]);

@@ -4,7 +4,7 @@ import {
   parsePhoneNumberFromString,
 } from 'libphonenumber-js/min';
 import {z} from 'zod';
-import {createNameSchema} from '../schemas/user';
+import {createNameSchema} from '../schemas/typedText';
 
 const MAX_PHONE_INPUT_LENGTH = 50;
 const INVALID_PHONE_MESSAGE =

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {emptySchema, idSchema} from '../schemas/common';
-import {createNameSchema} from '../schemas/user';
+import {createNameSchema} from '../schemas/typedText';
 
 export const signatureSchema = z.object({
   signedName: createNameSchema('Type your full name to sign.'),

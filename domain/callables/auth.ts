@@ -2,9 +2,13 @@ import {z} from 'zod';
 import {emailCodeSchema} from '../account/emailCode';
 import {emailSchema, idSchema} from '../schemas/common';
 
-export const codeRequestSchema = z.object({email: emailSchema});
+export const codeRequestFormSchema = z.object({email: emailSchema});
 
-const codeSubmissionSchema = codeRequestSchema.extend({
+const codeRequestSchema = codeRequestFormSchema.extend({
+  requestId: idSchema.nullish(),
+});
+
+const codeSubmissionSchema = codeRequestFormSchema.extend({
   code: emailCodeSchema,
   requestId: idSchema,
 });

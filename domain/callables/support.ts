@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {defaultToNull, idSchema, textSchema} from '../schemas/common';
 import {bikeKeySchema} from '../schemas/fleet';
 import {feedbackSchema, problemCategorySchema} from '../schemas/support';
+import {hasVisibleText, normalizeLine} from '../schemas/typedText';
 
 const MAX_SUBJECT_LENGTH = 100;
 
@@ -11,20 +12,20 @@ export const feedbackFormSchema = feedbackSchema
 
 export const problemFormSchema = z
   .object({category: problemCategorySchema, text: textSchema})
-  .refine(({category, text}) => category !== 'other' || text !== '', {
+  .refine(({category, text}) => category !== 'other' || hasVisibleText(text), {
     path: ['text'],
     message: 'Tell us what’s wrong.',
   });
 
 export const messageFormSchema = z.object({
-  body: textSchema.min(1, 'Write a message.'),
+  body: textSchema.refine(hasVisibleText, 'Write a message.'),
 });
 
 export const ticketFormSchema = z.object({
   subject: z
     .string()
-    .overwrite(subject => subject.replace(/\s+/g, ' ').trim())
-    .min(1, 'Enter a subject.')
+    .overwrite(normalizeLine)
+    .refine(hasVisibleText, 'Enter a subject.')
     .max(MAX_SUBJECT_LENGTH, 'Use at most 100 characters.'),
   ...messageFormSchema.shape,
 });
@@ -46,6 +47,7 @@ export const supportCallables = {
     input: ticketFormSchema.extend({
       requestId: idSchema,
       rideId: defaultToNull(idSchema),
+      bookingId: defaultToNull(idSchema),
     }),
     output: z.object({ticketId: idSchema}),
   },

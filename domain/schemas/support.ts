@@ -24,6 +24,8 @@ export const problemReportSchema = z.object({
   /** Null for a report made from the Bike Sheet. */
   rideId: defaultToNull(idSchema),
   category: problemCategorySchema,
+  /** True for a feedback note without issue tags, whose `category` is `other`. */
+  isNote: z.boolean().optional(),
   text: z.string(),
   photoUrl: defaultToNull(z.string()),
   state: z.enum(['sent', 'forwarded', 'resolved']),
@@ -50,37 +52,3 @@ export const feedbackSchema = z.object({
   createdAt: instantSchema,
 });
 export type Feedback = z.infer<typeof feedbackSchema>;
-
-/** A copy of the fields that identify a ride to the rider and to staff. */
-export const attachedRideSchema = z.object({
-  id: idSchema,
-  fleetName: z.string(),
-  bikeCode: z.string(),
-  createdAt: instantSchema,
-});
-export type AttachedRide = z.infer<typeof attachedRideSchema>;
-
-/** `tickets/{ticketId}` */
-export const ticketSchema = z.object({
-  id: idSchema,
-  userId: idSchema,
-  subject: z.string(),
-  state: z.enum(['open', 'answered', 'closed']),
-  ride: defaultToNull(attachedRideSchema),
-  createdAt: instantSchema,
-  /** The time of the last message or state change. */
-  updatedAt: instantSchema,
-});
-export type Ticket = z.infer<typeof ticketSchema>;
-
-/** `tickets/{ticketId}/messages/{messageId}` */
-export const ticketMessageSchema = z.object({
-  id: idSchema,
-  ticketId: idSchema,
-  from: z.enum(['user', 'staff']),
-  body: z.string(),
-  createdAt: instantSchema,
-  /** Set on a staff message by the trigger that notifies the rider. */
-  notifiedAt: defaultToNull(instantSchema),
-});
-export type TicketMessage = z.infer<typeof ticketMessageSchema>;

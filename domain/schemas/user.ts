@@ -1,5 +1,4 @@
 import {z} from 'zod';
-import {MAX_NAME_LENGTH} from '../limits';
 import {
   centsSchema,
   defaultToNull,
@@ -7,15 +6,6 @@ import {
   idSchema,
   instantSchema,
 } from './common';
-
-/** A typed or pasted name. Each run of whitespace becomes one space. */
-export function createNameSchema(emptyMessage: string) {
-  return z
-    .string()
-    .overwrite(text => text.replace(/\s+/g, ' ').trim())
-    .min(1, emptyMessage)
-    .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`);
-}
 
 export const notificationCategorySchema = z.enum([
   'ride',

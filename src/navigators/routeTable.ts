@@ -3,9 +3,9 @@ import type {OnboardingStep} from '../../domain/account/user';
 import type {RootStackParamList} from '../routes/routeParams';
 import {ScreenName} from '../routes/screenName';
 import {AgreementScreen} from '../screens/auth/AgreementScreen';
+import {CodeEntryScreen} from '../screens/auth/CodeEntryScreen';
 import {ContactInfoScreen} from '../screens/auth/ContactInfoScreen';
 import {SafetyWalkthroughScreen} from '../screens/auth/SafetyWalkthroughScreen';
-import {SignInCodeScreen} from '../screens/auth/SignInCodeScreen';
 import {SignInScreen} from '../screens/auth/SignInScreen';
 import {ConfirmBookingScreen} from '../screens/bookings/confirm/ConfirmBookingScreen';
 import {BookingDetailScreen} from '../screens/bookings/detail/BookingDetailScreen';
@@ -15,7 +15,6 @@ import {ReceiptScreen} from '../screens/history/ReceiptScreen';
 import {NearbyBikesScreen} from '../screens/map/NearbyBikesScreen';
 import {NotificationSettingsScreen} from '../screens/notifications/NotificationSettingsScreen';
 import {NotificationsScreen} from '../screens/notifications/NotificationsScreen';
-import {ChangeEmailCodeScreen} from '../screens/profile/ChangeEmailCodeScreen';
 import {ChangeEmailScreen} from '../screens/profile/ChangeEmailScreen';
 import {DeleteAccountScreen} from '../screens/profile/DeleteAccountScreen';
 import {EditProfileScreen} from '../screens/profile/EditProfileScreen';
@@ -46,7 +45,7 @@ export type RouteTable = Partial<
 
 export const signInRoutes: RouteTable = {
   [ScreenName.SignIn]: SignInScreen,
-  [ScreenName.SignInCode]: SignInCodeScreen,
+  [ScreenName.CodeEntry]: CodeEntryScreen,
   [ScreenName.Privacy]: PrivacyScreen,
 };
 
@@ -80,7 +79,7 @@ export const mainRoutes: RouteTable = {
 
   [ScreenName.EditProfile]: EditProfileScreen,
   [ScreenName.ChangeEmail]: ChangeEmailScreen,
-  [ScreenName.ChangeEmailCode]: ChangeEmailCodeScreen,
+  [ScreenName.CodeEntry]: CodeEntryScreen,
   [ScreenName.IdVerification]: IdVerificationScreen,
   [ScreenName.SafetyTips]: SafetyTipsScreen,
   [ScreenName.SignedAgreement]: SignedAgreementScreen,

@@ -1,3 +1,4 @@
+import {delay} from 'es-toolkit';
 import type {StorageService} from '../services/device';
 
 const READ_RETRY_DELAY_MS = 300;
@@ -11,9 +12,7 @@ export function createGuardedStorage(storage: StorageService) {
   const unreadKeys = new Set<string>();
 
   async function retryRead(key: string): Promise<string | null> {
-    await new Promise<void>(resolve =>
-      setTimeout(resolve, READ_RETRY_DELAY_MS),
-    );
+    await delay(READ_RETRY_DELAY_MS);
     try {
       return await storage.getItem(key);
     } catch (error) {

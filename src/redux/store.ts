@@ -19,8 +19,10 @@ import {reservationSlice} from './features/reservations/reservationSlice';
 import {rideAttemptSlice} from './features/ride/rideAttemptSlice';
 import {rideGeometrySlice} from './features/ride/rideGeometrySlice';
 import {rideSlice} from './features/ride/rideSlice';
+import {sentCodeSlice} from './features/sentCodeSlice';
 import {sessionSlice} from './features/sessionSlice';
 import {storedRequestsSlice} from './features/storedRequestsSlice';
+import {messageDraftsSlice} from './features/support/messageDraftsSlice';
 import {pendingFeedbackSlice} from './features/support/pendingFeedbackSlice';
 import {
   createPersistence,
@@ -43,6 +45,8 @@ function createRootReducer(persistSlice: PersistSlice) {
     ride: persistSlice(rideSlice, {version: 1}),
     rideGeometry: persistSlice(rideGeometrySlice, {version: 1}),
     rideAttempt: resetOnUserDataCleared(rideAttemptSlice.reducer),
+    sentCode: persistSlice(sentCodeSlice, {version: 1}),
+    messageDrafts: persistSlice(messageDraftsSlice, {version: 1}),
     storedRequests: persistSlice(storedRequestsSlice, {version: 1}),
     pendingFeedback: persistSlice(pendingFeedbackSlice, {version: 1}),
   });

@@ -2,6 +2,7 @@ import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {BookingDraft} from '../../domain/callables/bookings';
 import type {Position} from '../../domain/schemas/common';
 import type {BikeKey, BikeType} from '../../domain/schemas/fleet';
+import type {SentCode} from '../redux/features/sentCodeSlice';
 import type {ScreenName} from './screenName';
 
 export interface SelectedBike extends BikeKey {
@@ -18,6 +19,13 @@ interface MapParams {
   filter?: {fleetId: string; bikeType: BikeType};
 }
 
+export interface NewTicketParams {
+  rideId?: string | null;
+  bookingId?: string | null;
+  /** Prefills the Subject field. */
+  subject?: string;
+}
+
 export type TabParamList = {
   [ScreenName.Map]: MapParams | undefined;
   [ScreenName.Trips]: {section: 'bookings' | 'history'} | undefined;
@@ -30,7 +38,7 @@ export type RootStackParamList = {
   [ScreenName.Tabs]: NavigatorScreenParams<TabParamList> | undefined;
 
   [ScreenName.SignIn]: undefined;
-  [ScreenName.SignInCode]: {email: string};
+  [ScreenName.CodeEntry]: SentCode;
   [ScreenName.ContactInfo]: undefined;
   [ScreenName.Agreement]: undefined;
   [ScreenName.SafetyWalkthrough]: undefined;
@@ -44,7 +52,6 @@ export type RootStackParamList = {
 
   [ScreenName.EditProfile]: undefined;
   [ScreenName.ChangeEmail]: undefined;
-  [ScreenName.ChangeEmailCode]: {email: string};
   [ScreenName.IdVerification]: {isForRide: true} | undefined;
   [ScreenName.NotificationSettings]: undefined;
   [ScreenName.SignedAgreement]: undefined;
@@ -65,7 +72,7 @@ export type RootStackParamList = {
 
   [ScreenName.Notifications]: undefined;
   [ScreenName.Tickets]: undefined;
-  [ScreenName.NewTicket]: {rideId: string} | undefined;
+  [ScreenName.NewTicket]: NewTicketParams | undefined;
   [ScreenName.TicketThread]: {ticketId: string};
   [ScreenName.ReportProblem]: BikeKey;
   [ScreenName.ProblemReport]: {reportId: string};

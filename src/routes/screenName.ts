@@ -1,7 +1,7 @@
 export enum ScreenName {
   // Onboarding
   SignIn = 'SignIn',
-  SignInCode = 'SignInCode',
+  CodeEntry = 'CodeEntry',
   ContactInfo = 'ContactInfo',
   Agreement = 'Agreement',
   SafetyWalkthrough = 'SafetyWalkthrough',
@@ -40,7 +40,6 @@ export enum ScreenName {
   // Profile
   EditProfile = 'EditProfile',
   ChangeEmail = 'ChangeEmail',
-  ChangeEmailCode = 'ChangeEmailCode',
   IdVerification = 'IdVerification',
   NotificationSettings = 'NotificationSettings',
   SignedAgreement = 'SignedAgreement',

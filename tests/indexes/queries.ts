@@ -114,6 +114,7 @@ export const QUERIES_BY_FILE: Record<string, string[][]> = {
     ['parkingAreas', 'cells array-contains-any'],
   ],
   'src/redux/api/supportApi.ts': [
+    ['problemReports', 'userId ==', 'createdAt desc'],
     ['tickets', 'userId ==', 'updatedAt desc'],
     ['messages', 'createdAt desc'],
   ],

@@ -29,6 +29,7 @@ describe('users/{userId}', () => {
 
   it.each([
     {name: 'New Name'},
+    {name: '李明'},
     {phone: '+15035550142'},
     {phone: null},
     {'notifPrefs.promotions': true},
@@ -47,6 +48,7 @@ describe('users/{userId}', () => {
 
   it.each([
     ['a name of 101 characters', {name: 'x'.repeat(101)}],
+    ['a name without a letter', {name: '\u200B.'}],
     ['a name that is not a string', {name: 5}],
     ['a phone that is not E.164', {phone: '503 555 0142'}],
     ['a preference that is not a boolean', {'notifPrefs.ride': 'no'}],

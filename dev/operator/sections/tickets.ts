@@ -3,7 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {z} from 'zod';
 import {messageFormSchema} from '../../../domain/callables/support';
 import {idSchema} from '../../../domain/schemas/common';
-import type {Ticket} from '../../../domain/schemas/support';
+import type {Ticket} from '../../../domain/schemas/ticket';
 import {
   getTicketMessagesRef,
   getTicketsRef,
@@ -53,7 +53,7 @@ export const ticketSection: OperatorSection = {
 
 async function loadTicketForm(
   firestore: Firestore,
-  {id, userId, subject, state, ride}: Ticket,
+  {id, userId, subject, state, ride, booking}: Ticket,
 ): Promise<OperatorForm> {
   const user = (await getUserRef(firestore, userId).get()).data();
   const {docs} = await getTicketMessagesRef(firestore, id)
@@ -65,6 +65,7 @@ async function loadTicketForm(
   return {
     title: `${subject} (${state})`,
     details: [
+      ...(booking ? [`Booking ${booking.id}: ${booking.fleetName}`] : []),
       ...(ride
         ? [`Ride ${ride.id}: ${ride.fleetName}, bike ${ride.bikeCode}`]
         : []),

@@ -22,6 +22,8 @@ const codeRecordSchema = z.object({
       redeemedByRequestId: idSchema.nullable(),
     }),
   ),
+  /** The request whose mail SMTP accepted. */
+  sentByRequestId: idSchema.nullish(),
   failedAttemptCount: z.number().int(),
   /** TTL field. */
   deleteAt: z.custom<Timestamp>(),

@@ -9,7 +9,7 @@ import {sendEmailCode} from './sendEmailCode';
 export async function requestEmailChange(
   dependencies: Dependencies,
   userId: string,
-  {email}: CallableInput<'requestEmailChange'>,
+  {email, requestId}: CallableInput<'requestEmailChange'>,
 ): Promise<void> {
   const user = await loadUser(dependencies.firestore, userId);
   if (user.email === email) {
@@ -19,5 +19,5 @@ export async function requestEmailChange(
     );
   }
   await commitRateLimitUse(dependencies, 'emails', userId);
-  await sendEmailCode(dependencies, {email, userId});
+  await sendEmailCode(dependencies, {email, userId}, requestId);
 }

@@ -17,15 +17,22 @@ import {type CodeScope, getCodeRecordRef, hashCode} from './emailCodes';
 /**
  * The new code replaces the previous one, resets the attempts and counts against
  * the hourly limit only once SMTP has accepted it. An outage therefore neither
- * locks the rider out nor grants more guesses.
+ * locks the rider out nor grants more guesses. A repeated `requestId` sends nothing.
  */
 export async function sendEmailCode(
   dependencies: Dependencies,
   scope: CodeScope,
+  requestId: string | null = null,
 ): Promise<void> {
   const {configuration, firestore, getCurrentTimeMs} = dependencies;
   const {email} = scope;
   const recordRef = getCodeRecordRef(firestore, scope);
+  if (
+    requestId &&
+    (await recordRef.get()).data()?.sentByRequestId === requestId
+  ) {
+    return;
+  }
   const code = generateCode();
   const storedCode = {
     hash: hashCode(configuration, scope, code),
@@ -66,6 +73,7 @@ export async function sendEmailCode(
     );
     transaction.set(recordRef, {
       codes: [storedCode],
+      sentByRequestId: requestId,
       failedAttemptCount: 0,
       deleteAt,
     });

@@ -11,10 +11,10 @@ import {sendEmailCode} from './sendEmailCode';
 export async function requestSignInCode(
   dependencies: Dependencies,
   ipAddress: string,
-  {email}: CallableInput<'requestSignInCode'>,
+  {email, requestId}: CallableInput<'requestSignInCode'>,
 ): Promise<void> {
   await commitRateLimitUse(dependencies, 'signInCodesPerIpAddress', ipAddress);
-  await sendEmailCode(dependencies, {email, userId: null});
+  await sendEmailCode(dependencies, {email, userId: null}, requestId);
 }
 
 export async function verifySignInCode(

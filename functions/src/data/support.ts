@@ -2,9 +2,11 @@ import type {Firestore} from 'firebase-admin/firestore';
 import {
   feedbackSchema,
   problemReportSchema,
+} from '../../../domain/schemas/support';
+import {
   ticketMessageSchema,
   ticketSchema,
-} from '../../../domain/schemas/support';
+} from '../../../domain/schemas/ticket';
 import {getTypedCollection} from '../core/firestore';
 
 export function getFeedbackRef(firestore: Firestore) {

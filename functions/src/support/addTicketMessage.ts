@@ -15,8 +15,9 @@ export async function addTicketMessage(
 ): Promise<void> {
   const {firestore, getCurrentTimeMs} = dependencies;
   const ticketRef = getTicketsRef(firestore).doc(ticketId);
+  // The id includes `body`, so that an edit after a lost reply is not dropped as a repeat.
   const messageRef = getTicketMessagesRef(firestore, ticketId).doc(
-    deriveDocumentId('ticketMessage', userId, requestId),
+    deriveDocumentId('ticketMessage', userId, requestId, body),
   );
   await runTransaction(firestore, async transaction => {
     const ticket = (await transaction.get(ticketRef)).data();

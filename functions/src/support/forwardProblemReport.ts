@@ -54,14 +54,18 @@ function createReportMessage(report: ProblemReport, to: string): MailMessage {
   const category = formatProblemCategory(report.category);
   return {
     to,
-    subject: `Problem with bike ${report.bikeCode}: ${category}`,
-    heading: 'A rider reported a problem',
+    subject: report.isNote
+      ? `Note about bike ${report.bikeCode}`
+      : `Problem with bike ${report.bikeCode}: ${category}`,
+    heading: report.isNote
+      ? 'A rider left a note'
+      : 'A rider reported a problem',
     paragraphs: [
       report.text || 'The rider added no details.',
       `Reference: ${report.id}`,
     ],
     rows: [
-      {label: 'Problem', value: category},
+      ...(report.isNote ? [] : [{label: 'Problem', value: category}]),
       {label: 'Bike', value: report.bikeCode},
       {label: 'Fleet', value: report.fleetName},
     ],

@@ -1,7 +1,7 @@
 import type {LinkTarget} from '../../../domain/links';
 import {idSchema} from '../../../domain/schemas/common';
 import type {MailMessage} from '../../../domain/schemas/mail';
-import type {Ticket, TicketMessage} from '../../../domain/schemas/support';
+import type {Ticket, TicketMessage} from '../../../domain/schemas/ticket';
 import type {User} from '../../../domain/schemas/user';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';

@@ -31,7 +31,7 @@ export function queueRideProblemReport(
   writer: Writer,
   dependencies: Dependencies,
   ride: Ride,
-  problem: Pick<ProblemReport, 'id' | 'category' | 'text'>,
+  problem: Pick<ProblemReport, 'id' | 'category' | 'isNote' | 'text'>,
 ): void {
   queueProblemReport(writer, dependencies, {
     ...problem,

@@ -2,6 +2,7 @@ import type {CallableInput} from '../../../domain/callables';
 import {formatProblemCategory} from '../../../domain/localization/format';
 import {isRideOpen} from '../../../domain/ride/rideState';
 import type {Feedback} from '../../../domain/schemas/support';
+import {hasVisibleText} from '../../../domain/schemas/typedText';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
 import {createRequestError} from '../core/requestError';
@@ -44,10 +45,11 @@ export async function submitFeedback(
     }
     transaction.set(feedbackRef, feedback);
     const [category] = feedback.tags;
-    if (category) {
+    if (category || hasVisibleText(note)) {
       queueRideProblemReport(transaction, dependencies, ride, {
         id: deriveDocumentId('feedbackReport', rideId),
-        category,
+        category: category ?? 'other',
+        isNote: !category,
         text: formatReportText(feedback),
       });
     }
@@ -55,6 +57,9 @@ export async function submitFeedback(
 }
 
 function formatReportText({stars, tags, note}: Feedback): string {
+  if (tags.length === 0) {
+    return `Written after a ride rated ${stars} of 5.\n\n${note}`;
+  }
   const issues = tags.map(formatProblemCategory).join(', ');
   return `Flagged after a ride rated ${stars} of 5: ${issues}.\n\n${note}`.trim();
 }

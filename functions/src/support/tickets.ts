@@ -1,8 +1,10 @@
+import type {Booking} from '../../../domain/schemas/booking';
 import {
+  attachedBookingSchema,
   type AttachedRide,
   attachedRideSchema,
   type TicketMessage,
-} from '../../../domain/schemas/support';
+} from '../../../domain/schemas/ticket';
 import type {Dependencies} from '../core/dependencies';
 import type {Writer} from '../core/firestore';
 import {getTicketMessagesRef, getTicketsRef} from '../data/support';
@@ -15,12 +17,13 @@ interface NewTicket {
   /** The first message, shown as the rider's. */
   body: string;
   ride: AttachedRide | null;
+  booking?: Booking | null;
 }
 
 export function queueTicket(
   writer: Writer,
   dependencies: Dependencies,
-  {id, userId, subject, body, ride}: NewTicket,
+  {id, userId, subject, body, ride, booking = null}: NewTicket,
 ): void {
   const nowMs = dependencies.getCurrentTimeMs();
   writer.set(getTicketsRef(dependencies.firestore).doc(id), {
@@ -28,8 +31,9 @@ export function queueTicket(
     userId,
     subject,
     state: 'open',
-    // Parsing drops the other fields of a whole ride document.
+    // Parsing drops the other fields of a whole document.
     ride: attachedRideSchema.nullable().parse(ride),
+    booking: attachedBookingSchema.nullable().parse(booking),
     createdAt: nowMs,
     updatedAt: nowMs,
   });

@@ -28,6 +28,7 @@ export function Chip({
     <Touchable
       aria-label={accessibilityLabel}
       aria-selected={isSelected}
+      isRepeatable
       onPress={onPress}
       style={[
         styles.chip,

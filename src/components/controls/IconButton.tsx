@@ -23,6 +23,7 @@ interface IconButtonProps {
   color?: ColorName;
   badge?: number | 'dot';
   isDisabled?: boolean;
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   onPress(): unknown;
 }
@@ -36,6 +37,7 @@ export function IconButton({
     : 'text',
   badge = 0,
   isDisabled = false,
+  isRepeatable,
   style,
   onPress,
 }: IconButtonProps) {
@@ -46,6 +48,7 @@ export function IconButton({
       aria-label={label}
       aria-busy={isPending}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={handlePress}
       style={[
         styles.button,

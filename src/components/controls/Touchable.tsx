@@ -6,19 +6,37 @@ import {
   type ViewStyle,
 } from 'react-native';
 import {opacities, sizes} from '../../constants/theme';
+import {useBlockTaps} from '../layout/TapShield';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
+  /** True for a control that stays in position and is tapped in quick succession. The default for every role but button. */
+  isRepeatable?: boolean;
   onPress(): void;
 }
 
 /** Base of every control: the button role, the minimum touch target and the pressed state. */
-export function Touchable({style, onPress, ...pressableProps}: TouchableProps) {
+export function Touchable({
+  role = 'button',
+  isRepeatable = role !== 'button',
+  style,
+  onPress,
+  ...pressableProps
+}: TouchableProps) {
+  const blockTaps = useBlockTaps();
+
+  function handlePress() {
+    if (!isRepeatable) {
+      blockTaps();
+    }
+    onPress();
+  }
+
   return (
     <Pressable
-      role="button"
+      role={role}
       style={({pressed}) => [styles.target, style, pressed && styles.pressed]}
-      onPress={() => onPress()}
+      onPress={handlePress}
       {...pressableProps}
     />
   );

@@ -30,6 +30,7 @@ export function Stepper({
         icon={Minus}
         label={`Decrease ${label}`}
         variant="filled"
+        isRepeatable
         isDisabled={value <= min}
         onPress={() => onChange(value - 1)}
       />
@@ -45,6 +46,7 @@ export function Stepper({
         icon={Plus}
         label={`Increase ${label}`}
         variant="filled"
+        isRepeatable
         isDisabled={value >= max}
         onPress={() => onChange(value + 1)}
       />

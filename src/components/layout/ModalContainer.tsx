@@ -1,9 +1,11 @@
-import type {ReactNode} from 'react';
+import {noop} from 'es-toolkit';
+import {type ReactNode, useEffect} from 'react';
 import {KeyboardAvoidingView, Platform, StyleSheet} from 'react-native';
 import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, spacing} from '../../constants/theme';
 import {useIsRequestPending} from './PendingRequests';
+import {TapShield, useBlockTaps, useIsBlockingTaps} from './TapShield';
 
 const ANIMATION_DURATION_MS = 220;
 
@@ -27,6 +29,14 @@ export function ModalContainer({
 }: ModalContainerProps) {
   const insets = useSafeAreaInsets();
   const isRequestPending = useIsRequestPending();
+  const isBlockingTaps = useIsBlockingTaps();
+  const blockTaps = useBlockTaps();
+
+  useEffect(() => {
+    if (isVisible) {
+      blockTaps();
+    }
+  }, [blockTaps, isVisible]);
 
   function requestClose() {
     if (!isRequestPending) {
@@ -46,7 +56,8 @@ export function ModalContainer({
       backdropColor={colors.overlay}
       backdropOpacity={backdropOpacity}
       statusBarTranslucent
-      onBackdropPress={requestClose}
+      // The shield slides in with the content, so it does not cover the backdrop at first.
+      onBackdropPress={isBlockingTaps ? noop : requestClose}
       onBackButtonPress={requestClose}
       // iOS cannot present a modal until the native dismissal, which follows onModalHide.
       {...(Platform.OS === 'ios'
@@ -65,6 +76,7 @@ export function ModalContainer({
         ]}>
         {children}
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }

@@ -18,6 +18,9 @@ import {photoMessages, supportMessages} from './support';
 const MESSAGES: MessageTable<RequestFailure['reason']> = {
   no_connection: 'You’re offline. Check your connection and try again.',
   no_reply: 'We couldn’t reach Anyspoke. Try again.',
+  not_sent: 'You’re offline, so nothing was sent. Reconnect and try again.',
+  outcome_unknown:
+    'No reply yet, so this may have gone through. It’s safe to try again.',
   unexpected: 'Something went wrong. Try again.',
   unauthenticated: 'We couldn’t confirm that it’s you. Try again.',
   invalid_input: 'Something you entered isn’t valid. Check it and try again.',

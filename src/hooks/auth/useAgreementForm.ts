@@ -3,8 +3,7 @@ import {useController, useForm} from 'react-hook-form';
 import {z} from 'zod';
 import {CURRENT_AGREEMENT_VERSION} from '../../../domain/account/user';
 import {signatureSchema} from '../../../domain/callables/account';
-import {getFailureMessage} from '../../constants/refusalMessages';
-import {useSignAgreementMutation} from '../../redux/api/accountApi';
+import {useCallableSubmit} from '../useSubmit';
 import {useUser} from '../useUser';
 
 const formSchema = signatureSchema.extend({
@@ -13,7 +12,7 @@ const formSchema = signatureSchema.extend({
 
 export function useAgreementForm(onInvalid: () => void) {
   const user = useUser();
-  const [signAgreement, {error}] = useSignAgreementMutation();
+  const submission = useCallableSubmit('signAgreement');
   const {control, handleSubmit} = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {signedName: '', isAccepted: false},
@@ -23,10 +22,10 @@ export function useAgreementForm(onInvalid: () => void) {
     control,
     acceptance: useController({control, name: 'isAccepted'}),
     hasSignedEarlierVersion: user.agreementVersion !== null,
-    errorMessage: error && getFailureMessage(error),
+    submission,
     submitSignature: handleSubmit(
       ({signedName}) =>
-        signAgreement({version: CURRENT_AGREEMENT_VERSION, signedName}),
+        submission.submit({version: CURRENT_AGREEMENT_VERSION, signedName}),
       onInvalid,
     ),
   };

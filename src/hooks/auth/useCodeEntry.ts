@@ -1,90 +1,103 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {
   CODE_RESEND_DELAY_MS,
   emailCodeSchema,
 } from '../../../domain/account/emailCode';
-import type {CodeSubmission} from '../../../domain/callables/auth';
 import {SECOND_MS} from '../../../domain/time';
 import {showToast} from '../../config/toast';
-import {getFailureMessage} from '../../constants/refusalMessages';
-import {
-  convertToRequestFailure,
-  isTransientFailure,
-  type RequestFailure,
-} from '../../redux/api/requestFailure';
+import {signInWithCode} from '../../redux/api/authApi';
+import {isTransientFailure} from '../../redux/api/requestFailure';
+import {callFunction} from '../../redux/api/requests';
+import {sentCodeChanged} from '../../redux/features/sentCodeSlice';
+import {ScreenName} from '../../routes/screenName';
 import {showFailureToast} from '../requestToasts';
+import {useAppNavigation, useRouteParams} from '../useAppNavigation';
 import {usePhoneTime} from '../useCurrentTime';
-import {useRequestId} from '../useRequestId';
 import {useServices} from '../useServices';
+import {useAppDispatch} from '../useStore';
+import {useCallableSubmit, useSubmit} from '../useSubmit';
+import {CODE_REQUEST_CALLABLES} from './useCodeRequestForm';
 
-export interface CodeEntryOptions {
-  email: string;
-  requestCode(email: string): Promise<unknown>;
-  verifyCode(submission: CodeSubmission): Promise<unknown>;
-}
-
-/** The code step of a sign-in or an email change. It mounts when a code has just been sent. */
-export function useCodeEntry({
-  email,
-  requestCode,
-  verifyCode,
-}: CodeEntryOptions) {
-  const {clock} = useServices();
-  const {requestId} = useRequestId();
-  const nowMs = usePhoneTime(SECOND_MS);
-  const [sentAt, setSentAt] = useState(nowMs);
+/** The code step of a sign-in or an email change. */
+export function useCodeEntry() {
+  const {purpose, email, sentAt, requestId} = useSentCode();
+  const navigation = useAppNavigation();
+  const {clock, firebase} = useServices();
+  const elapsedMs = Math.max(0, usePhoneTime(SECOND_MS) - sentAt);
   const [code, setCode] = useState('');
-  const [isVerifying, setIsVerifying] = useState(false);
-  const [failure, setFailure] = useState<RequestFailure | null>(null);
-  const isComplete = emailCodeSchema.safeParse(code).success;
-  const resendDelayMs = CODE_RESEND_DELAY_MS - Math.max(0, nowMs - sentAt);
+
+  const verification = useSubmit(
+    (submittedCode: string) => {
+      const request = {email, code: submittedCode, requestId};
+      return purpose === 'sign_in'
+        ? signInWithCode(firebase, request)
+        : callFunction(firebase, 'confirmEmailChange', request);
+    },
+    {
+      onSuccess() {
+        if (purpose === 'email_change') {
+          showToast({tone: 'success', message: 'Email address changed.'});
+          navigation.popTo(ScreenName.EditProfile);
+        }
+      },
+      onFailure(failure) {
+        if (!isTransientFailure(failure)) {
+          setCode('');
+        }
+      },
+    },
+  );
+  const resend = useCallableSubmit(CODE_REQUEST_CALLABLES[purpose], {
+    successMessage: 'We sent you a new code.',
+    onSuccess: restartEntry,
+    onFailure(failure) {
+      // A failed send may have been delivered, so it starts the server's resend delay too.
+      if (failure.reason === 'code_not_sent') {
+        restartEntry();
+      }
+      showFailureToast(failure);
+    },
+  });
 
   function changeCode(newCode: string) {
     setCode(newCode);
-    setFailure(null);
-  }
-
-  async function submitCode(submittedCode: string) {
-    setIsVerifying(true);
-    setFailure(null);
-    try {
-      await verifyCode({email, code: submittedCode, requestId});
-    } catch (error) {
-      const newFailure = convertToRequestFailure(error);
-      setFailure(newFailure);
-      if (!isTransientFailure(newFailure)) {
-        setCode('');
-      }
-    } finally {
-      setIsVerifying(false);
+    if (verification.failure) {
+      verification.reset();
     }
   }
 
-  async function resendCode() {
-    try {
-      await requestCode(email);
-      setSentAt(clock.getCurrentTimeMs());
-      changeCode('');
-      showToast({tone: 'success', message: 'We sent you a new code.'});
-    } catch (error) {
-      const resendFailure = convertToRequestFailure(error);
-      // A failed send may have been delivered, so it starts the server's resend delay too.
-      if (resendFailure.reason === 'code_not_sent') {
-        setSentAt(clock.getCurrentTimeMs());
-      }
-      showFailureToast(resendFailure);
-    }
+  function restartEntry() {
+    navigation.setParams({sentAt: clock.getCurrentTimeMs()});
+    changeCode('');
   }
 
   return {
+    email,
     code,
-    isComplete,
-    isVerifying,
-    canRetry: failure !== null && isComplete,
-    errorMessage: failure && getFailureMessage(failure),
-    resendDelaySeconds: Math.max(0, Math.ceil(resendDelayMs / SECOND_MS)),
+    verification,
+    submitLabel: purpose === 'sign_in' ? 'Sign in' : 'Confirm',
+    isComplete: emailCodeSchema.safeParse(code).success,
+    isResending: resend.isPending,
+    resendDelaySeconds: Math.ceil(
+      (CODE_RESEND_DELAY_MS - elapsedMs) / SECOND_MS,
+    ),
     changeCode,
-    submitCode,
-    resendCode,
+    resendCode: () => resend.submit({email}),
   };
+}
+
+/** Returns the route's parameters, and keeps them stored until the rider leaves the screen. */
+function useSentCode() {
+  const sentCode = useRouteParams<ScreenName.CodeEntry>();
+  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+
+  useEffect(() => {
+    dispatch(sentCodeChanged(sentCode));
+    return navigation.addListener('blur', () =>
+      dispatch(sentCodeChanged(null)),
+    );
+  }, [dispatch, navigation, sentCode]);
+
+  return sentCode;
 }

@@ -10,6 +10,7 @@ import {showFailureToast} from '../requestToasts';
 import {useListener} from '../useListener';
 import {usePagedList} from '../usePagedList';
 import {useAppDispatch} from '../useStore';
+import {useSubmit} from '../useSubmit';
 import {useUser} from '../useUser';
 
 export function useNotifications() {
@@ -27,12 +28,9 @@ export function useNotifications() {
       }
       dispatch(linkReceived(target));
     },
-    async markAllNotificationsRead() {
-      const {error} = await markAllNotificationsRead(userId);
-      if (error) {
-        showFailureToast(error);
-      }
-    },
+    markAllRead: useSubmit(() => markAllNotificationsRead(userId).unwrap(), {
+      onFailure: showFailureToast,
+    }),
   };
 }
 

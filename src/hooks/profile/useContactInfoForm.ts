@@ -1,11 +1,12 @@
 import {zodResolver} from '@hookform/resolvers/zod';
+import {pickBy} from 'es-toolkit';
 import {useForm} from 'react-hook-form';
 import {
   createContactInfoSchema,
   formatPhone,
 } from '../../../domain/account/contactInfo';
-import {getFailureMessage} from '../../constants/refusalMessages';
-import {useUpdateUserMutation} from '../../redux/api/userApi';
+import {useUpdateUserMutation, type UserChanges} from '../../redux/api/userApi';
+import {useSubmit} from '../useSubmit';
 import {useUser} from '../useUser';
 
 const contactInfoSchema = createContactInfoSchema(
@@ -14,28 +15,33 @@ const contactInfoSchema = createContactInfoSchema(
 
 export type ContactInfoForm = ReturnType<typeof useContactInfoForm>;
 
-export function useContactInfoForm(onSaved?: () => void) {
-  const user = useUser();
-  const [updateUser, {error, isLoading}] = useUpdateUserMutation();
+/** Writes only the edited fields; the others follow changes from another phone. */
+export function useContactInfoForm(options?: {
+  successMessage: string;
+  onSuccess(): void;
+}) {
+  const {id: userId, name, phone} = useUser();
+  const [updateUser] = useUpdateUserMutation();
   const {control, formState, handleSubmit, setFocus} = useForm({
     resolver: zodResolver(contactInfoSchema),
-    defaultValues: {
-      name: user.name,
-      phone: user.phone ? formatPhone(user.phone) : '',
-    },
+    values: {name, phone: phone ? formatPhone(phone) : ''},
+    resetOptions: {keepDirtyValues: true},
   });
+  const {dirtyFields, isDirty} = formState;
+  const submission = useSubmit(
+    (changes: UserChanges) => updateUser({userId, changes}).unwrap(),
+    {...options, hasUnsavedInput: isDirty},
+  );
 
   return {
     control,
+    submission,
+    isDirty,
     setFocus,
-    isSaving: isLoading,
-    hasUnsavedChanges: formState.isDirty,
-    errorMessage: error && getFailureMessage(error),
-    saveContactInfo: handleSubmit(async changes => {
-      const result = await updateUser({userId: user.id, changes});
-      if (!result.error) {
-        onSaved?.();
-      }
-    }),
+    saveContactInfo: handleSubmit(values =>
+      submission.submit(
+        pickBy(values, (_value, field) => field in dirtyFields),
+      ),
+    ),
   };
 }

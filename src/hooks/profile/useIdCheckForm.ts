@@ -1,53 +1,52 @@
 import {useState} from 'react';
-import {getFailureMessage} from '../../constants/refusalMessages';
-import {useSubmitIdCheckMutation} from '../../redux/api/accountApi';
-import {useUploadPhotoMutation} from '../../redux/api/photosApi';
+import type {CapturedPhoto} from '../../../domain/schemas/photo';
+import {callFunction} from '../../redux/api/requests';
 import {usePhotoCapture} from '../usePhotoCapture';
-import {useRequestId} from '../useRequestId';
+import {useServices} from '../useServices';
+import {useSubmit} from '../useSubmit';
 
 export type IdUploadStep = 'front' | 'selfie' | 'submission';
 
 export function useIdCheckForm() {
+  const {firebase} = useServices();
   const frontCapture = usePhotoCapture('back');
   const selfieCapture = usePhotoCapture('front');
-  const {requestId} = useRequestId();
-  const [uploadPhoto] = useUploadPhotoMutation();
-  const [submitIdCheck] = useSubmitIdCheckMutation();
+  // After a success it stays set until the new `idStatus` replaces the form.
   const [uploadStep, setUploadStep] = useState<IdUploadStep | null>(null);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const frontPhoto = frontCapture.photo;
-  const selfiePhoto = selfieCapture.photo;
+  const front = frontCapture.photo;
+  const selfie = selfieCapture.photo;
 
-  /** After a success `uploadStep` stays set until the new `idStatus` replaces the form. */
-  async function submitPhotos() {
-    if (!frontPhoto || !selfiePhoto) {
-      return;
-    }
-    setErrorMessage(null);
-    try {
+  const submission = useSubmit(
+    async (photos: Record<'front' | 'selfie', CapturedPhoto>, requestId) => {
       setUploadStep('front');
-      await uploadPhoto({...frontPhoto, kind: 'id_front'}).unwrap();
+      await callFunction(firebase, 'uploadPhoto', {
+        ...photos.front,
+        kind: 'id_front',
+      });
       setUploadStep('selfie');
-      await uploadPhoto({...selfiePhoto, kind: 'id_selfie'}).unwrap();
+      await callFunction(firebase, 'uploadPhoto', {
+        ...photos.selfie,
+        kind: 'id_selfie',
+      });
       setUploadStep('submission');
-      await submitIdCheck({
+      await callFunction(firebase, 'submitIdCheck', {
         requestId,
-        frontPhotoId: frontPhoto.photoId,
-        selfiePhotoId: selfiePhoto.photoId,
-      }).unwrap();
-    } catch (error) {
-      setUploadStep(null);
-      setErrorMessage(getFailureMessage(error));
-    }
-  }
+        frontPhotoId: photos.front.photoId,
+        selfiePhotoId: photos.selfie.photoId,
+      });
+    },
+    {
+      hasUnsavedInput: Boolean(front ?? selfie) && uploadStep === null,
+      onFailure: () => setUploadStep(null),
+    },
+  );
 
   return {
     frontCapture,
     selfieCapture,
-    hasAnyPhoto: frontPhoto !== null || selfiePhoto !== null,
-    hasBothPhotos: frontPhoto !== null && selfiePhoto !== null,
-    uploadStep,
-    errorMessage,
-    submitPhotos,
+    submission,
+    uploadStep: submission.failure ? null : uploadStep,
+    hasBothPhotos: front !== null && selfie !== null,
+    submitPhotos: () => front && selfie && submission.submit({front, selfie}),
   };
 }

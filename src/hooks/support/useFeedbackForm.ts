@@ -1,12 +1,12 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useRef} from 'react';
+import {useRef, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import type {ScrollView} from 'react-native';
 import {feedbackFormSchema} from '../../../domain/callables/support';
 import {feedbackQueued} from '../../redux/features/support/pendingFeedbackSlice';
 import {ScreenName} from '../../routes/screenName';
 import {useAppNavigation, useRouteParams} from '../useAppNavigation';
-import {useDiscardGuard} from '../useDiscardGuard';
+import {useRemovalGuard} from '../useRemovalGuard';
 import {useAppDispatch} from '../useStore';
 
 export function useFeedbackForm() {
@@ -18,21 +18,25 @@ export function useFeedbackForm() {
     resolver: zodResolver(feedbackFormSchema),
     defaultValues: {stars: 0, tags: [], note: ''},
   });
-  const discardGuard = useDiscardGuard(Boolean(formState.dirtyFields.note));
+  const [isQueued, setIsQueued] = useState(false);
+  const discardPrompt = useRemovalGuard({
+    hasUnsavedInput: Boolean(formState.dirtyFields.note) && !isQueued,
+  });
 
   function openReceipt() {
     navigation.replace(ScreenName.Receipt, {receiptId: rideId});
   }
 
   return {
+    rideId,
     control,
     scrollRef,
-    discardGuard,
+    discardPrompt,
     openReceipt,
     submitForm: handleSubmit(
       values => {
         dispatch(feedbackQueued({...values, rideId}));
-        discardGuard.allowRemoval();
+        setIsQueued(true);
         openReceipt();
       },
       errors => errors.stars && scrollRef.current?.scrollTo({y: 0}),

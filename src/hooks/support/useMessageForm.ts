@@ -1,40 +1,38 @@
-import {zodResolver} from '@hookform/resolvers/zod';
-import {useController, useForm} from 'react-hook-form';
 import {messageFormSchema} from '../../../domain/callables/support';
-import {getFailureMessage} from '../../constants/refusalMessages';
-import {useAddTicketMessageMutation} from '../../redux/api/supportApi';
-import {useDiscardGuard} from '../useDiscardGuard';
-import {useRequestId} from '../useRequestId';
+import {
+  messageDraftChanged,
+  selectMessageDraft,
+} from '../../redux/features/support/messageDraftsSlice';
+import {useAppDispatch, useAppSelector} from '../useStore';
+import {useCallableSubmit} from '../useSubmit';
 
+/** The text is stored for each ticket, so leaving the thread loses nothing. */
 export function useMessageForm(ticketId: string) {
-  const {deriveRequestId, renewRequestId} = useRequestId();
-  const [addTicketMessage] = useAddTicketMessageMutation();
-  const {control, getValues, handleSubmit, reset, setError} = useForm({
-    resolver: zodResolver(messageFormSchema),
-    defaultValues: {body: ''},
-  });
-  const {field, fieldState} = useController({control, name: 'body'});
-  const hasDraft = field.value.trim() !== '';
-  const discardGuard = useDiscardGuard(hasDraft);
-
-  const submitForm = handleSubmit(async ({body}) => {
-    const requestId = deriveRequestId({body});
-    const {error} = await addTicketMessage({ticketId, requestId, body});
-    if (error) {
-      setError('body', {message: getFailureMessage(error)});
-      return;
-    }
+  const dispatch = useAppDispatch();
+  const body = useAppSelector(state => selectMessageDraft(state, ticketId));
+  const {data: message, error} = messageFormSchema.safeParse({body});
+  const submission = useCallableSubmit('addTicketMessage', {
+    storageKey: `addTicketMessage/${ticketId}`,
     // Keeps what the rider typed while the request was in flight.
-    reset({body: getValues('body').replace(body, '').trimStart()});
-    renewRequestId();
+    onSuccess: (_result, draft) =>
+      storeBody(body.replace(draft.body, '').trimStart()),
   });
+
+  function storeBody(newBody: string) {
+    dispatch(messageDraftChanged({ticketId, body: newBody}));
+  }
 
   return {
-    body: field.value,
-    hasDraft,
-    discardGuard,
-    errorMessage: fieldState.error?.message,
-    changeBody: field.onChange,
-    submitForm,
+    body,
+    canSend: message !== undefined && !submission.isPending,
+    errorMessage:
+      (body.trim() && error?.issues[0]?.message) || submission.errorMessage,
+    changeBody(newBody: string) {
+      storeBody(newBody);
+      if (newBody === '' && submission.failure) {
+        submission.resolveRequest();
+      }
+    },
+    sendMessage: () => message && submission.submit({...message, ticketId}),
   };
 }

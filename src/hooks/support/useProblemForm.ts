@@ -4,61 +4,60 @@ import {useForm} from 'react-hook-form';
 import type {ScrollView} from 'react-native';
 import type {z} from 'zod';
 import {problemFormSchema} from '../../../domain/callables/support';
-import {getFailureMessage} from '../../constants/refusalMessages';
-import {useUploadPhotoMutation} from '../../redux/api/photosApi';
-import {useReportProblemMutation} from '../../redux/api/supportApi';
+import {callFunction} from '../../redux/api/requests';
 import {ScreenName} from '../../routes/screenName';
 import {useBike} from '../map/useBike';
 import {useAppNavigation, useRouteParams} from '../useAppNavigation';
-import {useDiscardGuard} from '../useDiscardGuard';
 import {usePhotoCapture} from '../usePhotoCapture';
-import {useRequestId} from '../useRequestId';
+import {useServices} from '../useServices';
+import {useStoredRequest, useSubmit} from '../useSubmit';
+
+type ProblemDraft = z.output<typeof problemFormSchema>;
 
 export function useProblemForm() {
   const bikeKey = useRouteParams<ScreenName.ReportProblem>();
   const {value: bike} = useBike(bikeKey);
   const navigation = useAppNavigation();
-  const {deriveRequestId} = useRequestId();
+  const {firebase} = useServices();
   const scrollRef = useRef<ScrollView>(null);
   const capture = usePhotoCapture('back');
-  const [uploadPhoto] = useUploadPhotoMutation();
-  const [reportProblem] = useReportProblemMutation();
-  const {control, formState, handleSubmit, setError} = useForm({
+  const storageKey = `reportProblem/${bikeKey.fleetId}/${bikeKey.bikeId}`;
+  const storedDraft = useStoredRequest<ProblemDraft>(storageKey)?.draft;
+  const {control, formState, handleSubmit} = useForm({
     resolver: zodResolver(problemFormSchema),
-    defaultValues: {text: ''},
+    defaultValues: storedDraft ?? {text: ''},
   });
-  const discardGuard = useDiscardGuard(
-    Boolean(formState.dirtyFields.text || capture.photo),
-  );
-
-  async function sendReport(values: z.output<typeof problemFormSchema>) {
-    const {photo} = capture;
-    const content = {...values, photoId: photo?.photoId};
-    try {
+  const {photo} = capture;
+  const submission = useSubmit(
+    async (draft: ProblemDraft, requestId) => {
       if (photo) {
-        await uploadPhoto({...photo, kind: 'problem'}).unwrap();
+        await callFunction(firebase, 'uploadPhoto', {
+          ...photo,
+          kind: 'problem',
+        });
       }
-      const {reportId} = await reportProblem({
-        ...content,
+      return callFunction(firebase, 'reportProblem', {
+        ...draft,
         ...bikeKey,
-        requestId: deriveRequestId(content),
-      }).unwrap();
-      discardGuard.allowRemoval();
-      navigation.replace(ScreenName.ProblemReport, {reportId});
-    } catch (error) {
-      setError('root', {message: getFailureMessage(error)});
-    }
-  }
+        photoId: photo?.photoId,
+        requestId,
+      });
+    },
+    {
+      storageKey,
+      hasUnsavedInput: Boolean(formState.dirtyFields.text || photo),
+      onSuccess: report => navigation.replace(ScreenName.ProblemReport, report),
+    },
+  );
 
   return {
     bike,
     control,
     capture,
     scrollRef,
-    discardGuard,
-    errorMessage: formState.errors.root?.message,
+    submission,
     submitForm: handleSubmit(
-      sendReport,
+      submission.submit,
       errors => errors.category && scrollRef.current?.scrollTo({y: 0}),
     ),
   };

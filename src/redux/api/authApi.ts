@@ -1,44 +1,22 @@
 import {signInWithCustomToken, signOut} from 'firebase/auth';
 import type {CodeSubmission} from '../../../domain/callables/auth';
+import type {FirebaseClient} from '../../config/firebase';
 import {removeLockTokens} from '../features/ride/lockTokens';
 import {userDataCleared} from '../persistence';
 import type {AppThunk} from '../store';
-import {baseApi} from './baseApi';
-import {
-  callFunction,
-  defineCallableEndpoint,
-  defineRequestEndpoint,
-} from './requests';
+import {callFunction} from './requests';
 
-export const {
-  useRequestSignInCodeMutation,
-  useSignInMutation,
-  useRequestEmailChangeMutation,
-  useConfirmEmailChangeMutation,
-} = baseApi.injectEndpoints({
-  endpoints: build => ({
-    requestSignInCode: build.mutation(
-      defineCallableEndpoint('requestSignInCode'),
-    ),
-    signIn: build.mutation(
-      defineRequestEndpoint(async ({firebase}, submission: CodeSubmission) => {
-        const {customToken} = await callFunction(
-          firebase,
-          'verifySignInCode',
-          submission,
-        );
-        await signInWithCustomToken(firebase.auth, customToken);
-        return null;
-      }),
-    ),
-    requestEmailChange: build.mutation(
-      defineCallableEndpoint('requestEmailChange'),
-    ),
-    confirmEmailChange: build.mutation(
-      defineCallableEndpoint('confirmEmailChange'),
-    ),
-  }),
-});
+export async function signInWithCode(
+  firebase: FirebaseClient,
+  submission: CodeSubmission,
+): Promise<void> {
+  const {customToken} = await callFunction(
+    firebase,
+    'verifySignInCode',
+    submission,
+  );
+  await signInWithCustomToken(firebase.auth, customToken);
+}
 
 /** Signs out and removes the user's data from the phone, queued ride events included. Works offline. */
 export function endSession(): AppThunk<Promise<void>> {

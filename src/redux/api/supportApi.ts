@@ -1,30 +1,32 @@
 import {collection, doc, query, where} from 'firebase/firestore';
+import {problemReportSchema} from '../../../domain/schemas/support';
 import {
-  problemReportSchema,
   ticketMessageSchema,
   ticketSchema,
-} from '../../../domain/schemas/support';
+} from '../../../domain/schemas/ticket';
 import {baseApi} from './baseApi';
 import {defineDocumentListener} from './listeners';
 import {definePagedListEndpoint} from './pagedLists';
-import {defineCallableEndpoint} from './requests';
 
 export const {
-  useAddTicketMessageMutation,
-  useCreateTicketMutation,
+  useListProblemReportsInfiniteQuery,
   useListTicketMessagesInfiniteQuery,
   useListTicketsInfiniteQuery,
-  useReportProblemMutation,
-  useSubmitFeedbackMutation,
   useWatchProblemReportQuery,
   useWatchTicketQuery,
 } = baseApi.injectEndpoints({
   endpoints: build => ({
-    submitFeedback: build.mutation(defineCallableEndpoint('submitFeedback')),
-    reportProblem: build.mutation(defineCallableEndpoint('reportProblem')),
-    createTicket: build.mutation(defineCallableEndpoint('createTicket')),
-    addTicketMessage: build.mutation(
-      defineCallableEndpoint('addTicketMessage'),
+    listProblemReports: build.infiniteQuery(
+      definePagedListEndpoint({
+        name: 'problemReports',
+        schema: problemReportSchema,
+        orderField: 'createdAt',
+        getQuery: (firestore, userId) =>
+          query(
+            collection(firestore, 'problemReports'),
+            where('userId', '==', userId),
+          ),
+      }),
     ),
     watchProblemReport: build.query(
       defineDocumentListener(

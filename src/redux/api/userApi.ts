@@ -1,4 +1,5 @@
 import {doc, runTransaction} from 'firebase/firestore';
+import {idCheckSchema} from '../../../domain/schemas/idCheck';
 import {
   type NotificationCategory,
   type User,
@@ -8,12 +9,14 @@ import {baseApi} from './baseApi';
 import {defineDocumentListener} from './listeners';
 import {defineRequestEndpoint} from './requests';
 
+export type UserChanges = Partial<
+  Pick<User, 'name' | 'phone'> &
+    Record<`notifPrefs.${NotificationCategory}`, boolean>
+>;
+
 interface UserUpdate {
   userId: string;
-  changes: Partial<
-    Pick<User, 'name' | 'phone'> &
-      Record<`notifPrefs.${NotificationCategory}`, boolean>
-  >;
+  changes: UserChanges;
 }
 
 export const userApi = baseApi.injectEndpoints({
@@ -23,6 +26,11 @@ export const userApi = baseApi.injectEndpoints({
         userSchema,
         (firestore, userId: string) => doc(firestore, 'users', userId),
         {isDenialFailure: true},
+      ),
+    ),
+    watchIdCheck: build.query(
+      defineDocumentListener(idCheckSchema, (firestore, userId: string) =>
+        doc(firestore, 'idChecks', userId),
       ),
     ),
     updateUser: build.mutation(
@@ -42,4 +50,12 @@ export const userApi = baseApi.injectEndpoints({
   }),
 });
 
-export const {useWatchUserQuery, useUpdateUserMutation} = userApi;
+export const {useWatchUserQuery, useWatchIdCheckQuery, useUpdateUserMutation} =
+  userApi;
+
+/** Has the effect of the snapshot that reports the deleted document, which ends the session. */
+export function markUserDeleted(userId: string) {
+  return userApi.util.updateQueryData('watchUser', userId, listener => {
+    listener.value = null;
+  });
+}

@@ -2,11 +2,11 @@ import {useCallback, useEffect, useRef} from 'react';
 import {Keyboard, type ScrollView} from 'react-native';
 import {AGREEMENT} from '../../../domain/account/agreement';
 import {CURRENT_AGREEMENT_VERSION} from '../../../domain/account/user';
-import {Button} from '../../components/controls/Button';
 import {Banner} from '../../components/feedback/Banner';
 import {Checkbox} from '../../components/forms/Checkbox';
 import {FieldError} from '../../components/forms/FieldError';
 import {FormTextField} from '../../components/forms/FormTextField';
+import {SubmitFooter} from '../../components/forms/SubmitFooter';
 import {Divider} from '../../components/layout/Divider';
 import {LegalSections} from '../../components/layout/LegalSections';
 import {useAgreementForm} from '../../hooks/auth/useAgreementForm';
@@ -35,10 +35,13 @@ export function AgreementScreen() {
       step="agreement"
       title={AGREEMENT.title}
       description={`Version ${CURRENT_AGREEMENT_VERSION}. Read it, then sign at the end.`}
-      errorMessage={form.errorMessage}
       scrollRef={scrollRef}
       footer={
-        <Button label="Sign and continue" onPress={form.submitSignature} />
+        <SubmitFooter
+          submission={form.submission}
+          label="Sign and continue"
+          onPress={form.submitSignature}
+        />
       }>
       {form.hasSignedEarlierVersion && (
         <Banner message="We’ve updated the agreement. Sign the new version to keep riding." />

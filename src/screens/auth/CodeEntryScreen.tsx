@@ -5,30 +5,21 @@ import {CodeField} from '../../components/forms/CodeField';
 import {Screen} from '../../components/layout/Screen';
 import {Text} from '../../components/layout/Text';
 import {sizes, spacing} from '../../constants/theme';
-import {
-  type CodeEntryOptions,
-  useCodeEntry,
-} from '../../hooks/auth/useCodeEntry';
+import {useCodeEntry} from '../../hooks/auth/useCodeEntry';
 
-interface CodeEntryScreenProps extends CodeEntryOptions {
-  submitLabel: string;
-}
-
-export function CodeEntryScreen({
-  submitLabel,
-  ...options
-}: CodeEntryScreenProps) {
-  const entry = useCodeEntry(options);
+export function CodeEntryScreen() {
+  const {verification, ...entry} = useCodeEntry();
+  const canRetry = verification.failure !== null && entry.isComplete;
 
   return (
     <Screen
       title=""
       footer={
         <Button
-          label={entry.canRetry ? 'Try again' : submitLabel}
+          label={canRetry ? 'Try again' : entry.submitLabel}
           isDisabled={!entry.isComplete}
-          isLoading={entry.isVerifying}
-          onPress={() => entry.submitCode(entry.code)}
+          isLoading={verification.isPending}
+          onPress={() => verification.submit(entry.code)}
         />
       }>
       <View style={styles.introduction}>
@@ -37,17 +28,17 @@ export function CodeEntryScreen({
         </Text>
         <Text color="textSecondary">
           Enter the code we sent to{' '}
-          <Text variant="bodyStrong">{options.email}</Text>. It works for{' '}
+          <Text variant="bodyStrong">{entry.email}</Text>. It works for{' '}
           {CODE_LIFETIME_MINUTES} minutes.
         </Text>
       </View>
       <CodeField
         label="Code"
         value={entry.code}
-        error={entry.errorMessage}
+        error={verification.errorMessage}
         autoFocus
         onChangeText={entry.changeCode}
-        onComplete={entry.submitCode}
+        onComplete={verification.submit}
       />
       <View style={styles.resend}>
         <Text color="textSecondary">No email? Check your spam folder.</Text>
@@ -59,6 +50,7 @@ export function CodeEntryScreen({
           <Button
             variant="link"
             label="Resend code"
+            isLoading={entry.isResending}
             onPress={entry.resendCode}
           />
         )}

@@ -1,26 +1,19 @@
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/controls/Button';
-import {usePendingPress} from '../../components/controls/usePendingPress';
 import {FormTextField} from '../../components/forms/FormTextField';
+import {SubmitFooter} from '../../components/forms/SubmitFooter';
 import {spacing} from '../../constants/theme';
-import {
-  type CodeRequestActions,
-  useCodeRequestForm,
-} from '../../hooks/auth/useCodeRequestForm';
+import {useCodeRequestForm} from '../../hooks/auth/useCodeRequestForm';
+import type {CodePurpose} from '../../redux/features/sentCodeSlice';
 
-interface CodeRequestFormProps extends CodeRequestActions {
+interface CodeRequestFormProps {
+  purpose: CodePurpose;
   label: string;
   hint: string;
 }
 
-export function CodeRequestForm({
-  label,
-  hint,
-  ...actions
-}: CodeRequestFormProps) {
-  const form = useCodeRequestForm(actions);
-  // One guard for the return key and the button.
-  const {isPending, handlePress} = usePendingPress(form.submitEmail);
+export function CodeRequestForm({purpose, label, hint}: CodeRequestFormProps) {
+  const form = useCodeRequestForm(purpose);
 
   return (
     <View style={styles.form}>
@@ -35,9 +28,13 @@ export function CodeRequestForm({
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="send"
-        onSubmitEditing={handlePress}
+        onSubmitEditing={() => form.submitEmail()}
       />
-      <Button label="Send code" isLoading={isPending} onPress={handlePress} />
+      <SubmitFooter
+        submission={form.submission}
+        label="Send code"
+        onPress={form.submitEmail}
+      />
       {form.mayHaveCode && (
         <Button
           variant="link"

@@ -1,4 +1,4 @@
-import {Button} from '../../components/controls/Button';
+import {SubmitFooter} from '../../components/forms/SubmitFooter';
 import {useContactInfoForm} from '../../hooks/profile/useContactInfoForm';
 import {ContactInfoFields} from '../profile/ContactInfoFields';
 import {OnboardingScreen} from './OnboardingScreen';
@@ -11,11 +11,11 @@ export function ContactInfoScreen() {
       step="contact_info"
       title="About you"
       description="Tell us once, and it works with every operator."
-      errorMessage={form.errorMessage}
       footer={
-        <Button
+        <SubmitFooter
+          submission={form.submission}
           label="Continue"
-          isLoading={form.isSaving}
+
           onPress={form.saveContactInfo}
         />
       }>

@@ -4,7 +4,6 @@ import {
   ONBOARDING_STEPS,
   type OnboardingStep,
 } from '../../../domain/account/user';
-import {Banner} from '../../components/feedback/Banner';
 import {ProgressBar} from '../../components/feedback/ProgressBar';
 import {Screen} from '../../components/layout/Screen';
 import {Text} from '../../components/layout/Text';
@@ -16,7 +15,6 @@ interface OnboardingScreenProps {
   step: OnboardingStep;
   title: string;
   description?: string;
-  errorMessage?: string;
   footer: ReactNode;
   scrollRef?: Ref<ScrollView>;
   children: ReactNode;
@@ -26,7 +24,6 @@ export function OnboardingScreen({
   step,
   title,
   description,
-  errorMessage,
   footer,
   scrollRef,
   children,
@@ -41,12 +38,7 @@ export function OnboardingScreen({
       title={isNewRider ? `Step ${stepNumber} of ${stepCount}` : ''}
       headerRight={<SignOutButton />}
       scrollRef={scrollRef}
-      footer={
-        <>
-          {errorMessage && <Banner tone="error" message={errorMessage} />}
-          {footer}
-        </>
-      }>
+      footer={footer}>
       {isNewRider && (
         <ProgressBar label="Account setup" progress={stepNumber / stepCount} />
       )}

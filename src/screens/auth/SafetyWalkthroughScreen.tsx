@@ -1,22 +1,20 @@
-import {Button} from '../../components/controls/Button';
-import {getFailureMessage} from '../../constants/refusalMessages';
-import {useCompleteSafetyWalkthroughMutation} from '../../redux/api/accountApi';
+import {SubmitFooter} from '../../components/forms/SubmitFooter';
+import {useCallableSubmit} from '../../hooks/useSubmit';
 import {OnboardingScreen} from './OnboardingScreen';
 import {SafetyCarousel, useSafetyCarousel} from './SafetyCarousel';
 
 export function SafetyWalkthroughScreen() {
-  const [completeWalkthrough, {error}] = useCompleteSafetyWalkthroughMutation();
+  const submission = useCallableSubmit('completeSafetyWalkthrough');
   const {cardIndex, setCardIndex, action} = useSafetyCarousel({
     label: 'Start riding',
-    onPress: () => completeWalkthrough({}),
+    onPress: () => submission.submit({}),
   });
 
   return (
     <OnboardingScreen
       step="safety"
       title="Ride safely"
-      errorMessage={error && getFailureMessage(error)}
-      footer={<Button {...action} />}>
+      footer={<SubmitFooter submission={submission} {...action} />}>
       <SafetyCarousel cardIndex={cardIndex} onChange={setCardIndex} />
     </OnboardingScreen>
   );

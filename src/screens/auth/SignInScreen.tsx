@@ -9,25 +9,20 @@ import {Screen} from '../../components/layout/Screen';
 import {Text} from '../../components/layout/Text';
 import {spacing} from '../../constants/theme';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useRequestSignInCodeMutation} from '../../redux/api/authApi';
 import {ScreenName} from '../../routes/screenName';
 import {CodeRequestForm} from './CodeRequestForm';
 
 export function SignInScreen() {
   const navigation = useAppNavigation();
   const illustrationWidth = useIllustrationWidth();
-  const [requestSignInCode] = useRequestSignInCodeMutation();
 
   return (
     <Screen
       footer={
         <CodeRequestForm
+          purpose="sign_in"
           label="Email"
           hint="New or returning, we’ll email you a code."
-          requestCode={email => requestSignInCode({email}).unwrap()}
-          openCodeEntry={email =>
-            navigation.navigate(ScreenName.SignInCode, {email})
-          }
         />
       }>
       <View style={styles.topBar}>

@@ -41,7 +41,10 @@ export function ReceiptDetails({receipt}: ReceiptDetailsProps) {
           Last emailed {formatInstant(emailedAt, 'dateTime')}
         </Text>
       )}
-      <GetHelpButton rideId={ownRideId} />
+      <GetHelpButton
+        rideId={ownRideId}
+        bookingId={ownRideId ? null : receipt.bookingId}
+      />
     </>
   );
 }

@@ -1,15 +1,17 @@
-import {Fragment} from 'react';
+import {Fragment, useEffect, useState} from 'react';
 import {
   type NotificationCategory,
   notificationCategorySchema,
 } from '../../../domain/schemas/user';
-import {Banner} from '../../components/feedback/Banner';
+import {FieldError} from '../../components/forms/FieldError';
 import {SwitchRow} from '../../components/forms/SwitchRow';
 import {Card} from '../../components/layout/Card';
 import {Divider} from '../../components/layout/Divider';
 import {Screen} from '../../components/layout/Screen';
 import {Text} from '../../components/layout/Text';
-import {useNotificationSettings} from '../../hooks/notifications/useNotificationSettings';
+import {useSubmit} from '../../hooks/useSubmit';
+import {useUser} from '../../hooks/useUser';
+import {useUpdateUserMutation} from '../../redux/api/userApi';
 import {NotificationPermissionBanner} from './NotificationPermissionBanner';
 
 const CATEGORY_TEXTS: Record<
@@ -23,27 +25,14 @@ const CATEGORY_TEXTS: Record<
 };
 
 export function NotificationSettingsScreen() {
-  const {errorMessage, getPreference, setPreference} =
-    useNotificationSettings();
-
   return (
-    <Screen
-      title="Notifications"
-      footer={
-        errorMessage && (
-          <Banner tone="error" title="Not saved" message={errorMessage} />
-        )
-      }>
+    <Screen title="Notifications">
       <NotificationPermissionBanner />
       <Card>
         {notificationCategorySchema.options.map((category, index) => (
           <Fragment key={category}>
             {index > 0 && <Divider />}
-            <SwitchRow
-              {...CATEGORY_TEXTS[category]}
-              value={getPreference(category)}
-              onChange={isEnabled => setPreference(category, isEnabled)}
-            />
+            <CategorySwitch category={category} />
           </Fragment>
         ))}
       </Card>
@@ -53,5 +42,33 @@ export function NotificationSettingsScreen() {
         declined payments.
       </Text>
     </Screen>
+  );
+}
+
+/** Shows the rider's choice until the user document changes or the save fails. */
+function CategorySwitch({category}: {category: NotificationCategory}) {
+  const {id: userId, notifPrefs} = useUser();
+  const savedValue = notifPrefs[category];
+  const [value, setValue] = useState(savedValue);
+  const [updateUser] = useUpdateUserMutation();
+  const {submit, draft, errorMessage} = useSubmit(
+    (isEnabled: boolean) =>
+      updateUser({
+        userId,
+        changes: {[`notifPrefs.${category}`]: isEnabled},
+      }).unwrap(),
+    {onSuccess: (_result, isEnabled) => setValue(isEnabled)},
+  );
+  useEffect(() => setValue(savedValue), [savedValue]);
+
+  return (
+    <>
+      <SwitchRow
+        {...CATEGORY_TEXTS[category]}
+        value={draft ?? value}
+        onChange={submit}
+      />
+      <FieldError message={errorMessage} />
+    </>
   );
 }

@@ -12,12 +12,8 @@ import {ScreenName} from '../../routes/screenName';
 import {NotificationRow} from './NotificationRow';
 
 export function NotificationsScreen() {
-  const {
-    notifications,
-    hasUnreadNotifications,
-    openNotification,
-    markAllNotificationsRead,
-  } = useNotifications();
+  const {notifications, hasUnreadNotifications, openNotification, markAllRead} =
+    useNotifications();
   const navigation = useAppNavigation();
   const nowMs = useCurrentTime(MINUTE_MS);
 
@@ -41,7 +37,8 @@ export function NotificationsScreen() {
           <Button
             variant="secondary"
             label="Mark all as read"
-            onPress={markAllNotificationsRead}
+            isLoading={markAllRead.isPending}
+            onPress={markAllRead.submit}
           />
         )
       }>

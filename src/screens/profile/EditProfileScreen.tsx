@@ -1,12 +1,9 @@
 import {Button} from '../../components/controls/Button';
-import {Banner} from '../../components/feedback/Banner';
-import {DiscardDialog} from '../../components/forms/DiscardDialog';
+import {SubmitFooter} from '../../components/forms/SubmitFooter';
 import {TextField} from '../../components/forms/TextField';
 import {Screen} from '../../components/layout/Screen';
-import {showToast} from '../../config/toast';
 import {useContactInfoForm} from '../../hooks/profile/useContactInfoForm';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useUser} from '../../hooks/useUser';
 import {ScreenName} from '../../routes/screenName';
 import {ContactInfoFields} from './ContactInfoFields';
@@ -14,30 +11,21 @@ import {ContactInfoFields} from './ContactInfoFields';
 export function EditProfileScreen() {
   const {email} = useUser();
   const navigation = useAppNavigation();
-  const form = useContactInfoForm(handleSaved);
-  const guard = useDiscardGuard(form.hasUnsavedChanges);
-
-  function handleSaved() {
-    showToast({tone: 'success', message: 'Profile saved.'});
-    guard.allowRemoval();
-    navigation.goBack();
-  }
+  const form = useContactInfoForm({
+    successMessage: 'Profile saved.',
+    onSuccess: () => navigation.goBack(),
+  });
 
   return (
     <Screen
       title="Edit profile"
       footer={
-        <>
-          {form.errorMessage && (
-            <Banner tone="error" message={form.errorMessage} />
-          )}
-          <Button
-            label="Save"
-            isDisabled={!form.hasUnsavedChanges}
-            isLoading={form.isSaving}
-            onPress={form.saveContactInfo}
-          />
-        </>
+        <SubmitFooter
+          submission={form.submission}
+          label="Save"
+          isDisabled={!form.isDirty && !form.submission.failure}
+          onPress={form.saveContactInfo}
+        />
       }>
       <ContactInfoFields form={form} />
       <TextField
@@ -54,7 +42,6 @@ export function EditProfileScreen() {
           />
         }
       />
-      <DiscardDialog guard={guard} />
     </Screen>
   );
 }

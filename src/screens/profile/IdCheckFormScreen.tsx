@@ -1,14 +1,12 @@
-import {Button} from '../../components/controls/Button';
 import {Banner} from '../../components/feedback/Banner';
-import {DiscardDialog} from '../../components/forms/DiscardDialog';
 import {PhotoField} from '../../components/forms/PhotoField';
+import {SubmitFooter} from '../../components/forms/SubmitFooter';
 import {Screen} from '../../components/layout/Screen';
 import {Text} from '../../components/layout/Text';
 import {useIdCheckForm} from '../../hooks/profile/useIdCheckForm';
-import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useListener} from '../../hooks/useListener';
 import {useUser} from '../../hooks/useUser';
-import {useWatchIdCheckQuery} from '../../redux/api/accountApi';
+import {useWatchIdCheckQuery} from '../../redux/api/userApi';
 import {IdUploadProgress} from './IdUploadProgress';
 
 interface IdCheckFormScreenProps {
@@ -21,18 +19,15 @@ export function IdCheckFormScreen({
   isRetry,
 }: IdCheckFormScreenProps) {
   const form = useIdCheckForm();
-  const guard = useDiscardGuard(form.hasAnyPhoto);
 
   return (
     <Screen
       title="ID verification"
       footer={
         <>
-          {form.errorMessage && (
-            <Banner tone="error" message={form.errorMessage} />
-          )}
           {form.uploadStep && <IdUploadProgress step={form.uploadStep} />}
-          <Button
+          <SubmitFooter
+            submission={form.submission}
             label="Submit for review"
             isDisabled={!form.hasBothPhotos}
             isLoading={form.uploadStep !== null}
@@ -58,7 +53,6 @@ export function IdCheckFormScreen({
         hint="Face the camera in good light, without sunglasses or a helmet."
         capture={form.selfieCapture}
       />
-      <DiscardDialog guard={guard} />
     </Screen>
   );
 }

@@ -2,19 +2,22 @@ import {Controller} from 'react-hook-form';
 import {Button} from '../../components/controls/Button';
 import {Banner} from '../../components/feedback/Banner';
 import {useAnnouncement} from '../../components/feedback/useAnnouncement';
-import {DiscardDialog} from '../../components/forms/DiscardDialog';
 import {FormTextField} from '../../components/forms/FormTextField';
+import {DiscardDialog} from '../../components/forms/SubmitFooter';
+import {DetailRow} from '../../components/layout/DetailRow';
 import {Divider} from '../../components/layout/Divider';
 import {Screen} from '../../components/layout/Screen';
 import {Text} from '../../components/layout/Text';
 import {describeRideEnd} from '../../constants/rideEndMessages';
 import {useLatestRide} from '../../hooks/ride/useRide';
 import {useFeedbackForm} from '../../hooks/support/useFeedbackForm';
+import {useMoneyFormat} from '../../hooks/useUser';
+import {useReceipt} from '../../hooks/wallet/useReceipt';
 import {FeedbackTags} from './FeedbackTags';
 import {StarRating} from './StarRating';
 
 export function FeedbackScreen() {
-  const {control, scrollRef, discardGuard, openReceipt, submitForm} =
+  const {rideId, control, scrollRef, discardPrompt, openReceipt, submitForm} =
     useFeedbackForm();
 
   return (
@@ -25,6 +28,7 @@ export function FeedbackScreen() {
       headerRight={<Button variant="link" label="Skip" onPress={openReceipt} />}
       footer={<Button label="Send feedback" onPress={submitForm} />}>
       <RideEndBanner />
+      <RideTotal rideId={rideId} />
       <Text role="heading" variant="largeTitle" align="center">
         How was your ride?
       </Text>
@@ -52,9 +56,10 @@ export function FeedbackScreen() {
         name="note"
         label="Note (optional)"
         placeholder="Tell us more"
+        hint="We pass it on to the operator, without your name."
         multiline
       />
-      <DiscardDialog guard={discardGuard} />
+      <DiscardDialog {...discardPrompt} />
     </Screen>
   );
 }
@@ -65,4 +70,20 @@ function RideEndBanner() {
   const banner = endReason ? describeRideEnd(endReason) : null;
   useAnnouncement(banner?.message);
   return banner && <Banner {...banner} />;
+}
+
+/** Keeps its height until the receipt exists, so that the stars do not move. */
+function RideTotal({rideId}: {rideId: string}) {
+  const {value: receipt, status} = useReceipt(rideId);
+  const formatCents = useMoneyFormat();
+  const placeholder = status === 'offline' ? 'Once online' : 'Calculating…';
+
+  return (
+    <DetailRow
+      isEmphasized
+      label="Ride total"
+      value={receipt ? formatCents(receipt.totalCents) : placeholder}
+      valueColor={receipt ? 'text' : 'textSecondary'}
+    />
+  );
 }

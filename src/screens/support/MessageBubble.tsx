@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {formatInstant} from '../../../domain/localization/format';
-import type {TicketMessage} from '../../../domain/schemas/support';
+import type {TicketMessage} from '../../../domain/schemas/ticket';
 import {Text} from '../../components/layout/Text';
 import {colors, radii, spacing} from '../../constants/theme';
 

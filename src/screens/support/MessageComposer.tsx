@@ -1,8 +1,7 @@
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import {StyleSheet, TextInput, View} from 'react-native';
-import type {Ticket} from '../../../domain/schemas/support';
+import type {Ticket} from '../../../domain/schemas/ticket';
 import {IconButton} from '../../components/controls/IconButton';
-import {DiscardDialog} from '../../components/forms/DiscardDialog';
 import {FieldError} from '../../components/forms/FieldError';
 import {Text} from '../../components/layout/Text';
 import {colors, radii, sizes, spacing, typography} from '../../constants/theme';
@@ -16,8 +15,9 @@ interface MessageComposerProps {
 }
 
 export function MessageComposer({ticket}: MessageComposerProps) {
-  const {body, hasDraft, discardGuard, errorMessage, changeBody, submitForm} =
-    useMessageForm(ticket.id);
+  const {body, canSend, errorMessage, changeBody, sendMessage} = useMessageForm(
+    ticket.id,
+  );
 
   return (
     <>
@@ -40,14 +40,13 @@ export function MessageComposer({ticket}: MessageComposerProps) {
           style={styles.input}
         />
         <IconButton
-          variant={hasDraft ? 'primary' : 'filled'}
+          variant={canSend ? 'primary' : 'filled'}
           icon={SendHorizontal}
           label="Send message"
-          isDisabled={!hasDraft}
-          onPress={submitForm}
+          isDisabled={!canSend}
+          onPress={sendMessage}
         />
       </View>
-      <DiscardDialog guard={discardGuard} />
     </>
   );
 }

@@ -1,7 +1,8 @@
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import {FlatList, StyleSheet} from 'react-native';
+import {formatBookingWindow} from '../../../domain/booking/bookingFormat';
 import {formatInstant} from '../../../domain/localization/format';
-import type {AttachedRide} from '../../../domain/schemas/support';
+import type {Ticket} from '../../../domain/schemas/ticket';
 import {Button} from '../../components/controls/Button';
 import {ListRow} from '../../components/controls/ListRow';
 import {spacing} from '../../constants/theme';
@@ -10,12 +11,11 @@ import {MessageBubble} from './MessageBubble';
 
 interface MessageListProps {
   messages: ReturnType<typeof useTicketThread>['messages'];
-  /** Shown above the first message. */
-  ride: AttachedRide | null;
+  ticket?: Ticket;
 }
 
 /** Inverted, so that the newest message stays beside the composer when the keyboard opens. */
-export function MessageList({messages, ride}: MessageListProps) {
+export function MessageList({messages, ticket}: MessageListProps) {
   return (
     <FlatList
       inverted
@@ -34,24 +34,32 @@ export function MessageList({messages, ride}: MessageListProps) {
             onPress={messages.loadMore}
           />
         ) : (
-          ride && <AttachedRideRow ride={ride} />
+          ticket && <AttachmentRow ticket={ticket} />
         )
       }
     />
   );
 }
 
-interface AttachedRideRowProps {
-  ride: AttachedRide;
-}
-
-function AttachedRideRow({ride}: AttachedRideRowProps) {
+/** The ride or the booking that the ticket is about. */
+function AttachmentRow({ticket: {ride, booking}}: {ticket: Ticket}) {
+  if (ride) {
+    return (
+      <ListRow
+        icon={Paperclip}
+        title={`Ride on bike ${ride.bikeCode}`}
+        subtitle={`${ride.fleetName} · ${formatInstant(ride.createdAt, 'dateTime')}`}
+      />
+    );
+  }
   return (
-    <ListRow
-      icon={Paperclip}
-      title={`Ride on bike ${ride.bikeCode}`}
-      subtitle={`${ride.fleetName} · ${formatInstant(ride.createdAt, 'dateTime')}`}
-    />
+    booking && (
+      <ListRow
+        icon={Paperclip}
+        title={`Booking with ${booking.fleetName}`}
+        subtitle={formatBookingWindow(booking)}
+      />
+    )
   );
 }
 

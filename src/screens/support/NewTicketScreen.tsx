@@ -6,7 +6,7 @@ import {Screen} from '../../components/layout/Screen';
 import {useTicketForm} from '../../hooks/support/useTicketForm';
 
 export function NewTicketScreen() {
-  const {control, hasAttachedRide, submission, focusBody, submitForm} =
+  const {control, attachmentMessage, submission, focusBody, submitForm} =
     useTicketForm();
 
   return (
@@ -19,8 +19,8 @@ export function NewTicketScreen() {
           onPress={submitForm}
         />
       }>
-      {hasAttachedRide && (
-        <Banner icon={Paperclip} message="Your ride’s details are attached." />
+      {attachmentMessage && (
+        <Banner icon={Paperclip} message={attachmentMessage} />
       )}
       <FormTextField
         control={control}

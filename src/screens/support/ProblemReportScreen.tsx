@@ -50,10 +50,7 @@ export function ProblemReportScreen() {
             <Card>
               <ReportProgress report={report} />
               <Divider />
-              <Text variant="bodyStrong">
-                {formatProblemCategory(report.category)} · Bike{' '}
-                {report.bikeCode}
-              </Text>
+              <Text variant="bodyStrong">{formatReportTitle(report)} </Text>
               {report.text !== '' && (
                 <Text color="textSecondary">{report.text}</Text>
               )}
@@ -69,6 +66,16 @@ export function ProblemReportScreen() {
       </AsyncContent>
     </Screen>
   );
+}
+
+export function formatReportTitle({
+  isNote,
+  category,
+  bikeCode,
+}: ProblemReport): string {
+  return isNote
+    ? `Note · Bike ${bikeCode}`
+    : `${formatProblemCategory(category)} · Bike ${bikeCode}`;
 }
 
 function useProblemReport() {

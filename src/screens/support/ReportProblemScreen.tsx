@@ -1,35 +1,27 @@
 import {Controller} from 'react-hook-form';
-import {Button} from '../../components/controls/Button';
-import {Banner} from '../../components/feedback/Banner';
-import {DiscardDialog} from '../../components/forms/DiscardDialog';
 import {FieldError} from '../../components/forms/FieldError';
 import {FormTextField} from '../../components/forms/FormTextField';
 import {PhotoField} from '../../components/forms/PhotoField';
 import {ProblemCategoryChips} from '../../components/forms/ProblemCategoryChips';
+import {SubmitFooter} from '../../components/forms/SubmitFooter';
 import {Screen} from '../../components/layout/Screen';
 import {Text} from '../../components/layout/Text';
 import {useProblemForm} from '../../hooks/support/useProblemForm';
 
 export function ReportProblemScreen() {
-  const {
-    bike,
-    control,
-    capture,
-    scrollRef,
-    discardGuard,
-    errorMessage,
-    submitForm,
-  } = useProblemForm();
+  const {bike, control, capture, scrollRef, submission, submitForm} =
+    useProblemForm();
 
   return (
     <Screen
       title="Report a problem"
       scrollRef={scrollRef}
       footer={
-        <>
-          {errorMessage && <Banner tone="error" message={errorMessage} />}
-          <Button label="Send report" onPress={submitForm} />
-        </>
+        <SubmitFooter
+          submission={submission}
+          label="Send report"
+          onPress={submitForm}
+        />
       }>
       <Text role="heading" variant="heading">
         What’s wrong with {bike ? `bike ${bike.qrCode}` : 'this bike'}?
@@ -55,7 +47,6 @@ export function ReportProblemScreen() {
         multiline
       />
       <PhotoField label="Photo" capture={capture} isOptional />
-      <DiscardDialog guard={discardGuard} />
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import {spacing} from '../../constants/theme';
 import {useTicketThread} from '../../hooks/support/useTicketThread';
 import {MessageComposer} from './MessageComposer';
 import {MessageList} from './MessageList';
-import {TicketHeading} from './TicketHeading';
+import {SupportHeading} from './SupportCard';
 
 export function TicketThreadScreen() {
   const {ticket, messages, status, retry} = useTicketThread();
@@ -28,12 +28,12 @@ export function TicketThreadScreen() {
       isScrollable={false}
       contentStyle={styles.content}
       footer={ticket && <MessageComposer key={ticket.id} ticket={ticket} />}>
-      {ticket && <TicketHeading ticket={ticket} />}
+      {ticket && <SupportHeading title={ticket.subject} state={ticket.state} />}
       <AsyncContent
         status={status}
         hasContent={messages.items.length > 0}
         onRetry={retry}>
-        <MessageList messages={messages} ride={ticket?.ride ?? null} />
+        <MessageList messages={messages} ticket={ticket} />
       </AsyncContent>
     </Screen>
   );

@@ -1,17 +1,29 @@
+import {useState} from 'react';
+import {formatInstant} from '../../../domain/localization/format';
 import {Button} from '../../components/controls/Button';
+import {TextTabs} from '../../components/controls/TextTabs';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {PagedList} from '../../components/layout/PagedList';
 import {Screen} from '../../components/layout/Screen';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {usePagedList} from '../../hooks/usePagedList';
 import {useUser} from '../../hooks/useUser';
-import {useListTicketsInfiniteQuery} from '../../redux/api/supportApi';
+import {
+  useListProblemReportsInfiniteQuery,
+  useListTicketsInfiniteQuery,
+} from '../../redux/api/supportApi';
 import {ScreenName} from '../../routes/screenName';
-import {TicketCard} from './TicketCard';
+import {formatReportTitle} from './ProblemReportScreen';
+import {SupportCard} from './SupportCard';
+
+const SECTIONS = [
+  {value: 'tickets', label: 'Tickets'},
+  {value: 'reports', label: 'Reports'},
+] as const;
 
 export function TicketsScreen() {
-  const tickets = usePagedList(useListTicketsInfiniteQuery(useUser().id));
   const navigation = useAppNavigation();
+  const [section, setSection] = useState<'tickets' | 'reports'>('tickets');
 
   return (
     <Screen
@@ -23,26 +35,64 @@ export function TicketsScreen() {
           onPress={() => navigation.navigate(ScreenName.NewTicket)}
         />
       }>
-      <PagedList
-        list={tickets}
-        renderItem={ticket => (
-          <TicketCard
-            ticket={ticket}
-            onPress={() =>
-              navigation.navigate(ScreenName.TicketThread, {
-                ticketId: ticket.id,
-              })
-            }
-          />
-        )}
-        empty={
-          <EmptyState
-            illustration="support"
-            title="No tickets yet"
-            message="Need help with a ride, a charge or your account? Write to us."
-          />
-        }
-      />
+      <TextTabs tabs={SECTIONS} value={section} onChange={setSection} />
+      {section === 'tickets' ? <TicketList /> : <ReportList />}
     </Screen>
+  );
+}
+
+function TicketList() {
+  const tickets = usePagedList(useListTicketsInfiniteQuery(useUser().id));
+  const {navigate} = useAppNavigation();
+
+  return (
+    <PagedList
+      list={tickets}
+      renderItem={({id, subject, state, updatedAt}) => (
+        <SupportCard
+          title={subject}
+          state={state}
+          caption={`Updated ${formatInstant(updatedAt, 'dateTime')}`}
+          onPress={() => navigate(ScreenName.TicketThread, {ticketId: id})}
+        />
+      )}
+      empty={
+        <EmptyState
+          illustration="support"
+          title="No tickets yet"
+          message="Need help with a ride, a charge or your account? Write to us."
+        />
+      }
+    />
+  );
+}
+
+function ReportList() {
+  const reports = usePagedList(
+    useListProblemReportsInfiniteQuery(useUser().id),
+  );
+  const {navigate} = useAppNavigation();
+
+  return (
+    <PagedList
+      list={reports}
+      renderItem={report => (
+        <SupportCard
+          title={formatReportTitle(report)}
+          state={report.state}
+          caption={`${report.fleetName} · ${formatInstant(report.createdAt, 'dateTime')}`}
+          onPress={() =>
+            navigate(ScreenName.ProblemReport, {reportId: report.id})
+          }
+        />
+      )}
+      empty={
+        <EmptyState
+          illustration="bike"
+          title="No reports yet"
+          message="Something wrong with a bike? Open it on the map and choose Report problem."
+        />
+      }
+    />
   );
 }

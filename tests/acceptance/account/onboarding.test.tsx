@@ -72,18 +72,26 @@ it('offers a resend only after 30 seconds', async () => {
   ).toBeEnabled();
 });
 
-it('keeps the code and signs in on retry after a lost reply', async () => {
+it('accepts the code after a restart within 10 minutes', async () => {
   const {email} = await seedUser(backend);
   const device = await launchApp(backend);
   const code = await requestCodeInApp(backend, email);
-  device.network.setMode('losing_replies');
-  await fillField('Code', code);
-  await screen.findByText('We couldn’t reach Anyspoke. Try again.');
+  backend.clock.advanceTime(599 * SECOND_MS);
 
-  device.network.setMode('online');
-  await pressButton('Try again');
+  await restartApp(backend, device);
+  await fillField('Code', code);
 
   await expectMapTab();
+});
+
+it('opens the email form after a restart once the code has expired', async () => {
+  const device = await launchApp(backend);
+  await requestCodeInApp(backend, 'rider@example.com');
+  backend.clock.advanceTime(600 * SECOND_MS);
+
+  await restartApp(backend, device);
+
+  expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
 });
 
 it('accepts the emailed code when the reply to its request was lost', async () => {
@@ -121,6 +129,17 @@ it('requires both the typed name and the checkbox', async () => {
     await screen.findByText('Type your full name to sign.'),
   ).toBeOnTheScreen();
   expect(screen.getByText('Check the box to agree.')).toBeOnTheScreen();
+});
+
+it('refuses "." as a signature', async () => {
+  const user = await seedUser(backend, {agreementVersion: null});
+  await launchApp(backend, {userId: user.id});
+
+  await completeAgreement('.');
+
+  expect(
+    await screen.findByText('Type your full name to sign.'),
+  ).toBeOnTheScreen();
 });
 
 it('asks only for a new signature when the agreement version changes', async () => {

@@ -105,13 +105,15 @@ it('cancels the ride reminder when the rider turns off Rides', async () => {
   await waitFor(() => expect(reminders.getReminders('ride')).toEqual([]));
 });
 
-it('reverts a toggle whose save failed, and says so', async () => {
+it('reverts a toggle whose save failed', async () => {
   const {network} = await openSettings();
   network.setMode('offline');
 
   await pressControl('switch', 'Rides');
 
-  expect(await screen.findByRole('alert')).toHaveTextContent(/Not saved/);
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    /nothing was sent/,
+  );
   expect(screen.getByRole('switch', {name: 'Rides'})).toBeChecked();
 });
 

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {MINUTE_MS} from '../../../domain/time';
 import {
   fillField,
   pressButton,
@@ -23,7 +24,28 @@ async function openFeedback() {
   return device;
 }
 
-it('leads to the receipt and mails flagged issues to the operator', async () => {
+it('shows the total of the receipt', async () => {
+  await launchAppInRide(backend);
+  backend.clock.advanceTime(10 * MINUTE_MS);
+
+  await endRide();
+
+  expect(await screen.findByText('$4.00')).toBeOnTheScreen();
+});
+
+it('opens the receipt without a prompt after sending a note', async () => {
+  await openFeedback();
+  await pressControl('radio', '4 stars');
+  await fillField('Note (optional)', 'It squeaks.');
+
+  await pressButton('Send feedback');
+
+  expect(
+    await screen.findByRole('heading', {name: 'Receipt'}),
+  ).toBeOnTheScreen();
+});
+
+it('mails flagged issues to the operator', async () => {
   await openFeedback();
 
   await pressControl('radio', '2 stars');
@@ -32,9 +54,6 @@ it('leads to the receipt and mails flagged issues to the operator', async () => 
   await fillField('Note (optional)', 'It squeaks.');
   await pressButton('Send feedback');
 
-  expect(
-    await screen.findByRole('heading', {name: 'Receipt'}),
-  ).toBeOnTheScreen();
   expect((await waitForMail(backend, OPERATOR_EMAIL)).text).toContain(
     'Flagged after a ride rated 2 of 5: Brakes, Lights.\n\nIt squeaks.',
   );
@@ -60,7 +79,7 @@ it('asks before Skip discards a typed note', async () => {
   ).toBeOnTheScreen();
 });
 
-it('keeps feedback given offline across a restart, and sends it after the ride syncs', async () => {
+it('sends feedback that was queued offline before a restart', async () => {
   const device = await launchAppInRide(backend);
   device.network.setMode('offline');
   await pressButton('End ride');

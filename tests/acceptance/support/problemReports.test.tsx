@@ -1,7 +1,13 @@
 import {withFunctionTriggersDisabled} from '@firebase/rules-unit-testing';
 import {screen} from '@testing-library/react-native';
 import {forwardPendingReports} from '../../../functions/src/support/forwardProblemReport';
-import {fillField, launchApp, pressButton} from '../../support/app/app';
+import {
+  fillField,
+  launchApp,
+  pressButton,
+  pressTab,
+  UNKNOWN_OUTCOME_TEXT,
+} from '../../support/app/app';
 import {setUpBackend} from '../../support/server/backend';
 import {waitForMail} from '../../support/server/inbox';
 import {submitOperatorAction} from '../../support/server/operatorPage';
@@ -53,30 +59,31 @@ it("delivers the text and the photo to the operator's inbox", async () => {
   expect(await screen.findByText('Report forwarded')).toBeOnTheScreen();
 });
 
-it('keeps the form after a lost reply and files one report on retry', async () => {
-  const device = await fillReportForm();
-  device.network.setMode('losing_replies');
-  await pressButton('Send report');
-  await screen.findByText('We couldn’t reach Anyspoke. Try again.');
+it('lists a report under Support with its state', async () => {
+  await sendReport(backend);
+  await launchApp(backend, {userId: 'rider'});
+  await pressTab('Profile');
+  await pressButton(/^Support/);
+  await pressTab('Reports');
+  await screen.findByText('Forwarded');
 
-  device.network.setMode('online');
-  await pressButton('Send report');
+  await pressButton(/Brakes · Bike 04217/);
 
-  await screen.findByText('Report forwarded');
-  expect(await readReports(backend)).toHaveLength(1);
+  expect(await screen.findByText('The rear brake slips.')).toBeOnTheScreen();
 });
 
-it('files the text that was edited after a lost reply', async () => {
+it('files one report with the text that was edited after a lost reply', async () => {
   const device = await fillReportForm();
   device.network.setMode('losing_replies');
   await pressButton('Send report');
-  await screen.findByText('We couldn’t reach Anyspoke. Try again.');
+  await screen.findByText(UNKNOWN_OUTCOME_TEXT);
 
   device.network.setMode('online');
   await fillField('Details', 'Both brakes slip.');
   await pressButton('Send report');
 
   expect(await screen.findByText('Both brakes slip.')).toBeOnTheScreen();
+  expect(await readReports(backend)).toHaveLength(1);
 });
 
 it('opens a resolved report from its notification', async () => {

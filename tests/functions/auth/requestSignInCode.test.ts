@@ -19,6 +19,15 @@ it('does not store the plain code', async () => {
   );
 });
 
+it('sends no second code when requestId is repeated', async () => {
+  await requestCode(server, {requestId: 'request-1'});
+  server.clock.advanceTime(30 * SECOND_MS);
+
+  await requestCode(server, {requestId: 'request-1'});
+
+  expect(server.smtp.messages).toHaveLength(1);
+});
+
 describe('rate limits', () => {
   it('allows one code in 30 seconds for an email address', async () => {
     await requestCode(server);

@@ -15,9 +15,13 @@ export function getLastCode(server: TestServer): string {
 
 export async function requestCode(
   server: TestServer,
-  {email = DEFAULT_EMAIL, ipAddress = DEFAULT_IP_ADDRESS} = {},
+  {
+    email = DEFAULT_EMAIL,
+    ipAddress = DEFAULT_IP_ADDRESS,
+    requestId = String(randomUUID()),
+  } = {},
 ): Promise<string> {
-  await requestSignInCode(server.dependencies, ipAddress, {email});
+  await requestSignInCode(server.dependencies, ipAddress, {email, requestId});
   return getLastCode(server);
 }
 

@@ -75,7 +75,11 @@ export const OTHER_ID_PATHS = [
   // Compared only after the emailed code has matched.
   'confirmEmailChange.requestId',
   'verifySignInCode.requestId',
+  // Compared only with the code record of the same address.
+  'requestEmailChange.requestId',
+  'requestSignInCode.requestId',
   // Each has a test of its own.
+  'createTicket.bookingId',
   'respondToInvite.inviteId',
   'submitRideEvent.event.acknowledgement.rideId',
 ];

@@ -52,12 +52,32 @@ function seedPhoto(userId: string, kind: PhotoKind) {
 }
 
 describe('reportProblem', () => {
-  it('returns the first report when the request is repeated', async () => {
-    await sendReport(server);
-    const id = await sendReport(server, {category: 'seat'});
+  it('leaves a forwarded report unchanged when the request is repeated', async () => {
+    await runForwarding(await sendReport(server));
+
+    const id = await sendReport(server);
+
+    expect(await readReports(server)).toMatchObject([{id, state: 'forwarded'}]);
+  });
+
+  it('forwards the same report again when the request is repeated with an edit', async () => {
+    await runForwarding(await sendReport(server));
+    server.clock.advanceTime(MINUTE_MS);
+
+    await runForwarding(await sendReport(server, {category: 'seat'}));
+
+    expect(await readReports(server)).toMatchObject([{category: 'seat'}]);
+    expect(server.smtp.messages).toHaveLength(2);
+  });
+
+  it('keeps the photo when the request is repeated without it', async () => {
+    await seedPhoto('rider', 'problem');
+    await sendReport(server, {photoId: 'photo-1'});
+
+    await sendReport(server, {text: 'Both brakes slip.'});
 
     expect(await readReports(server)).toMatchObject([
-      {id, category: 'brakes', state: 'sent'},
+      {photoUrl: expect.any(String)},
     ]);
   });
 

@@ -1,9 +1,13 @@
 import {parseCallableInput} from '../../../functions/src/core/callable';
+import {retryPendingMail} from '../../../functions/src/mail/outbox';
+import {forwardPendingReports} from '../../../functions/src/support/forwardProblemReport';
 import {submitFeedback} from '../../../functions/src/support/submitFeedback';
+import {waitForMail} from '../../support/server/inbox';
 import {expectRefusal} from '../../support/server/refusals';
-import {seedUser} from '../../support/server/seed';
+import {seedFleet, seedUser} from '../../support/server/seed';
 import {setUpServer} from '../../support/server/server';
 import {
+  OPERATOR_EMAIL,
   readFeedback,
   readReports,
   seedEndedRide,
@@ -36,10 +40,25 @@ it('stores the rating and the trimmed note with the bike', async () => {
   ]);
 });
 
-it('reports nothing to the operator without tags', async () => {
+it('reports nothing to the operator without tags or a note', async () => {
   await sendFeedback({stars: 1});
 
   expect(await readReports(server)).toEqual([]);
+});
+
+it('mails a note without tags to the operator', async () => {
+  await seedFleet(server);
+  await sendFeedback({note: 'The bell is loose.'});
+
+  await forwardPendingReports(server.dependencies);
+  await retryPendingMail(server.dependencies);
+
+  expect(await waitForMail(server, OPERATOR_EMAIL)).toMatchObject({
+    subject: 'Note about bike 04217',
+    text: expect.stringContaining(
+      'Written after a ride rated 4 of 5.\n\nThe bell is loose.',
+    ),
+  });
 });
 
 it('reports every distinct tag and the note in one problem report', async () => {

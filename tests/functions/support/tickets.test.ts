@@ -1,5 +1,8 @@
+import type {Booking} from '../../../domain/schemas/booking';
 import {MINUTE_MS} from '../../../domain/time';
+import {getBookingRef} from '../../../functions/src/data/bookings';
 import {getTicketsRef} from '../../../functions/src/data/support';
+import {buildBooking} from '../../support/builders/booking';
 import {expectRefusal} from '../../support/server/refusals';
 import {seedUser} from '../../support/server/seed';
 import {INITIAL_TIME_MS, setUpServer} from '../../support/server/server';
@@ -16,6 +19,15 @@ const server = setUpServer();
 beforeEach(() =>
   Promise.all([seedUser(server), seedUser(server, {id: 'other'})]),
 );
+
+function seedBooking(overrides: Partial<Booking>) {
+  const booking = buildBooking({
+    id: 'booking-1',
+    organizerId: 'rider',
+    ...overrides,
+  });
+  return getBookingRef(server.firestore, booking.id).set(booking);
+}
 
 describe('createTicket', () => {
   it("opens a ticket with the rider's first message", async () => {
@@ -60,12 +72,54 @@ describe('createTicket', () => {
     );
   });
 
-  it('returns the first ticket when the request is repeated', async () => {
-    await sendTicket(server);
-    const id = await sendTicket(server, {subject: 'Edited'});
+  it.each(['rider', 'other'])(
+    'attaches a booking of which %s is a member',
+    async userId => {
+      await seedBooking({riderUserIds: ['rider', 'other']});
 
-    expect(await readTickets(server)).toMatchObject([
-      {id, subject: 'Charged twice'},
+      await sendTicket(server, {bookingId: 'booking-1'}, userId);
+
+      expect(await readTickets(server)).toMatchObject([
+        {booking: {id: 'booking-1', fleetName: 'Test Fleet'}},
+      ]);
+    },
+  );
+
+  it.each(['booking-1', 'booking-missing'])(
+    'refuses %s to a user who is not its member',
+    async bookingId => {
+      await seedBooking({riderUserIds: ['rider']});
+
+      await expectRefusal(
+        sendTicket(server, {bookingId}, 'other'),
+        'booking_not_found',
+      );
+    },
+  );
+
+  it('adds no message when the request is repeated', async () => {
+    const ticketId = await sendTicket(server);
+    await sendTicket(server);
+
+    expect(await readMessages(server, ticketId)).toHaveLength(1);
+  });
+
+  it('updates the subject when the request is repeated with an edit', async () => {
+    const id = await sendTicket(server);
+    await sendTicket(server, {subject: 'Edited'});
+
+    expect(await readTickets(server)).toMatchObject([{id, subject: 'Edited'}]);
+  });
+
+  it('adds an edited body once, as the next message', async () => {
+    const ticketId = await sendTicket(server);
+    server.clock.advanceTime(MINUTE_MS);
+    await sendTicket(server, {body: 'I see three charges.'});
+    await sendTicket(server, {body: 'I see three charges.'});
+
+    expect(await readMessages(server, ticketId)).toMatchObject([
+      {body: 'I see two charges.'},
+      {body: 'I see three charges.'},
     ]);
   });
 

@@ -1,0 +1,52 @@
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {Button} from '../controls/Button';
+import {Chip} from '../controls/Chip';
+import {Checkbox} from '../forms/Checkbox';
+import {Stepper} from '../forms/Stepper';
+import {Sheet} from './Sheet';
+import {TapShieldProvider} from './TapShield';
+
+const wrapper = TapShieldProvider;
+
+function countShields() {
+  return screen.queryAllByTestId('tap-shield', {includeHiddenElements: true})
+    .length;
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+it.each([
+  [349, 1],
+  [350, 0],
+])('%d ms after a button press, renders %d shields', (elapsedMs, count) => {
+  render(<Button label="End ride" onPress={jest.fn()} />, {wrapper});
+
+  fireEvent.press(screen.getByRole('button'));
+  act(() => jest.advanceTimersByTime(elapsedMs));
+
+  expect(countShields()).toBe(count);
+});
+
+it('shields both the screen and a sheet that opens', () => {
+  render(<Sheet isVisible title="E-bike" onClose={jest.fn()} />, {wrapper});
+
+  expect(countShields()).toBe(2);
+});
+
+it.each([
+  ['Brakes', <Chip label="Brakes" onPress={jest.fn()} />],
+  ['Agree', <Checkbox label="Agree" isChecked onChange={jest.fn()} />],
+  [
+    'Increase Bikes',
+    <Stepper label="Bikes" value={1} min={1} max={9} onChange={jest.fn()} />,
+  ],
+])(
+  'renders no shield after a press on the repeatable control %s',
+  (label, control) => {
+    render(control, {wrapper});
+
+    fireEvent.press(screen.getByLabelText(label));
+
+    expect(countShields()).toBe(0);
+  },
+);
