@@ -12,16 +12,24 @@ import {
   getServerEnvironment,
 } from './serverEnvironment';
 
+interface LocalOptions {
+  currency?: string;
+  getCurrentTimeMs?(): number;
+}
+
 /** The server's dependencies, for calling handlers outside the Functions emulator. */
 export function createLocalDependencies(
   addresses: BackendAddresses,
-  getCurrentTimeMs = () => readClockTimeMs(getClockPath(addresses.basePort)),
+  {
+    currency,
+    getCurrentTimeMs = () => readClockTimeMs(getClockPath(addresses.basePort)),
+  }: LocalOptions = {},
 ): Dependencies {
   Object.assign(process.env, getEmulatorEnvironment(addresses));
   return createDependencies(
     initializeApp({projectId: addresses.projectId}, addresses.projectId),
     parseConfiguration({
-      ...getServerEnvironment(addresses),
+      ...getServerEnvironment(addresses, currency),
       ...DEVELOPMENT_SECRETS,
     }),
     getCurrentTimeMs,

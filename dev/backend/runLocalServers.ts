@@ -1,5 +1,5 @@
 // Entry point of the process that hosts the card processor, the lock gateway
-// and the operator page. Its one argument is the backend's base port.
+// and the operator page. Its arguments are the backend's base port and currency.
 import {once} from 'node:events';
 import {createCardProcessorSimulator} from '../cardProcessor/simulator';
 import {clockSettingSchema} from '../clock/clockClient';
@@ -16,7 +16,9 @@ import {createLocalDependencies} from './localDependencies';
 const addresses = getBackendAddresses(Number(process.argv[2]));
 const {basePort, host, ports} = addresses;
 const clockPath = getClockPath(basePort);
-const dependencies = createLocalDependencies(addresses);
+const dependencies = createLocalDependencies(addresses, {
+  currency: process.argv[3],
+});
 
 const cardProcessor = createCardProcessorSimulator();
 const lockGateway = createLockGatewaySimulator(dependencies.getCurrentTimeMs);

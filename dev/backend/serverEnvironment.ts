@@ -1,4 +1,6 @@
 import {FUNCTIONS_REGION} from '../../domain/callables';
+import type {Position} from '../../domain/schemas/common';
+import {DEMO_CITY_CENTER} from '../seed/demoCityCenter';
 import type {BackendAddresses} from './addresses';
 
 export const SMTP_USER = 'anyspoke';
@@ -11,16 +13,24 @@ export const DEVELOPMENT_SECRETS = {
   SIGN_IN_CODE_SECRET: 'development-sign-in-code-secret-0123456789',
 };
 
+export interface BackendSettings {
+  currency: string;
+  /** The rider's first position in the preview. */
+  startPosition: Position;
+}
+
+export const DEFAULT_BACKEND_SETTINGS: BackendSettings = {
+  currency: 'USD',
+  startPosition: DEMO_CITY_CENTER,
+};
+
 /** The configuration that points the functions at the local servers. */
-export function getServerEnvironment({
-  projectId,
-  host,
-  ports,
-  functionsUrl,
-  cardProcessorUrl,
-}: BackendAddresses) {
+export function getServerEnvironment(
+  {projectId, host, ports, functionsUrl, cardProcessorUrl}: BackendAddresses,
+  currency = DEFAULT_BACKEND_SETTINGS.currency,
+) {
   return {
-    CURRENCY: 'USD',
+    CURRENCY: currency,
     MAIL_FROM: 'Anyspoke <no-reply@anyspoke.example>',
     SMTP_URL: `smtp://${SMTP_USER}@${host}:${ports.smtp}`,
     CARD_PROCESSOR_NAME: 'Sandbox Payments',

@@ -4,13 +4,18 @@ import {startPreview} from '../preview/startPreview';
 import type {BackendAddresses} from './addresses';
 import {assertPortsFree, assertPrerequisites} from './prerequisites';
 import {combineProcesses, type RunningProcess, startProcess} from './processes';
-import {DEVELOPMENT_SECRETS, SMTP_USER} from './serverEnvironment';
+import {
+  DEFAULT_BACKEND_SETTINGS,
+  DEVELOPMENT_SECRETS,
+  SMTP_USER,
+} from './serverEnvironment';
 import {startEmulators, startFunctionsBuild} from './startEmulators';
 import {createTemporaryDirectory} from './temporaryDirectory';
 
 /** Starts the emulators, the local servers and the preview, with an empty database. */
 export async function startBackend(
   addresses: BackendAddresses,
+  {currency, startPosition} = DEFAULT_BACKEND_SETTINGS,
 ): Promise<RunningProcess> {
   assertPrerequisites();
   await assertPortsFree(addresses.host, addresses.ports);
@@ -18,10 +23,10 @@ export async function startBackend(
   writeClockSetting(getClockPath(addresses.basePort), SYSTEM_TIME);
   const functionsBuild = await startFunctionsBuild(addresses);
   const servers = await Promise.all([
-    startEmulators(addresses),
+    startEmulators(addresses, currency),
     startMailServer(addresses),
-    startLocalServers(addresses),
-    startPreview(addresses),
+    startLocalServers(addresses, currency),
+    startPreview(addresses, startPosition),
   ]);
   return combineProcesses([functionsBuild, ...servers]);
 }
@@ -45,7 +50,7 @@ function startMailServer({basePort, host, ports}: BackendAddresses) {
   });
 }
 
-function startLocalServers({basePort}: BackendAddresses) {
+function startLocalServers({basePort}: BackendAddresses, currency: string) {
   return startProcess({
     name: `local-servers-${basePort}`,
     command: process.execPath,
@@ -54,6 +59,7 @@ function startLocalServers({basePort}: BackendAddresses) {
       'watch',
       'dev/backend/runLocalServers.ts',
       String(basePort),
+      currency,
     ],
     readyPattern: /Local servers are listening/,
   });

@@ -54,6 +54,7 @@ export function startFunctionsBuild({
 
 export function startEmulators(
   addresses: BackendAddresses,
+  currency: string,
 ): Promise<RunningProcess> {
   const configurationPath = writeEmulatorConfiguration(addresses);
   const stateDirectory = createCliStateDirectory();
@@ -74,7 +75,7 @@ export function startEmulators(
     readyPattern: /All emulators ready/,
     cwd: stateDirectory,
     env: {
-      ...getServerEnvironment(addresses),
+      ...getServerEnvironment(addresses, currency),
       CLOCK_PATH: getClockPath(addresses.basePort),
       METADATA_SERVER_DETECTION: 'none',
       NO_UPDATE_NOTIFIER: '1',

@@ -9,6 +9,9 @@ declare global {
   }
 
   interface ImportMeta {
-    readonly env: {VITE_BACKEND_BASE_PORT: string};
+    readonly env: {
+      VITE_BACKEND_BASE_PORT: string;
+      VITE_START_POSITION?: string;
+    };
   }
 }

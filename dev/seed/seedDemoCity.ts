@@ -1,13 +1,45 @@
 import type {Dependencies} from '../../functions/src/core/dependencies';
 import {getFleetAccessRef} from '../../functions/src/data/users';
+import {
+  type BackendSettings,
+  DEFAULT_BACKEND_SETTINGS,
+} from '../backend/serverEnvironment';
 import {DEMO_CITY_CENTER} from './demoCityCenter';
+import {DEMO_COUPONS} from './demoCoupons';
 import {DEMO_OPERATORS, getDemoFleetPlans} from './demoFleets';
 import {createDemoRider} from './demoRiders';
 import {generateFleet} from './generateFleet';
 import {seedDemoPayments} from './seedDemoPayments';
 import {writeFleet, writeOperator, writeUser} from './writeDocuments';
 
-/** Bike 01001 stands in a parking area at `DEMO_CITY_CENTER`. */
+const CODE_COLUMN_WIDTH = 11;
+
+/** What `npm run dev` runs on. */
+export interface City extends BackendSettings {
+  /** The bike that stands at `startPosition`. */
+  startBikeCode: string;
+  /** Printed once the backend is running. */
+  summary: string;
+  seedDocuments(
+    dependencies: Dependencies,
+    lockGatewayUrl: string,
+  ): Promise<unknown>;
+}
+
+export const DEMO_CITY: City = {
+  ...DEFAULT_BACKEND_SETTINGS,
+  startBikeCode: '01001',
+  summary: [
+    'Promo codes:\n',
+    ...DEMO_COUPONS.map(
+      ({code, description}) =>
+        `  ${code.padEnd(CODE_COLUMN_WIDTH)}${description}`,
+    ),
+    '\nThe demo rider also has past rides and a private fleet. Loopa South has block pricing and zones.',
+  ].join('\n'),
+  seedDocuments: seedDemoCity,
+};
+
 export async function seedDemoCity(
   dependencies: Dependencies,
   lockGatewayUrl: string,

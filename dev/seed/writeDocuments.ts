@@ -1,4 +1,5 @@
-import type {Firestore} from 'firebase-admin/firestore';
+import {chunk, kebabCase} from 'es-toolkit';
+import type {CollectionReference, Firestore} from 'firebase-admin/firestore';
 import type {
   Bike,
   Fleet,
@@ -41,7 +42,7 @@ export async function writeOperator(
       lockGatewayUrl,
       lockGatewayKey: LOCK_GATEWAY_KEY,
       lockMasterKey: LOCK_MASTER_KEY,
-      problemReportEmail: `repairs@${operator.id}.example`,
+      problemReportEmail: `repairs@${kebabCase(operator.id)}.example`,
     })
     .commit();
 }
@@ -52,25 +53,29 @@ export async function writeFleet(
   firestore: Firestore,
   {fleet, pricing, parkingAreas, zones = [], bikes}: FleetDocuments,
 ): Promise<void> {
-  const fleetBatch = firestore.batch();
-  fleetBatch.set(getFleetsRef(firestore).doc(fleet.id), fleet);
+  const batch = firestore.batch();
+  batch.set(getFleetsRef(firestore).doc(fleet.id), fleet);
   for (const entry of pricing) {
-    fleetBatch.set(getPricingRef(firestore, fleet.id, entry.bikeType), entry);
+    batch.set(getPricingRef(firestore, fleet.id, entry.bikeType), entry);
   }
-  for (const area of parkingAreas) {
-    fleetBatch.set(getParkingAreasRef(firestore, fleet.id).doc(area.id), area);
-  }
-  for (const zone of zones) {
-    fleetBatch.set(getZonesRef(firestore, fleet.id).doc(zone.id), zone);
-  }
-  await fleetBatch.commit();
+  await batch.commit();
+  await Promise.all([
+    writeCollection(getParkingAreasRef(firestore, fleet.id), parkingAreas),
+    writeCollection(getZonesRef(firestore, fleet.id), zones),
+    writeCollection(getBikesRef(firestore, fleet.id), bikes),
+  ]);
+}
 
-  for (let index = 0; index < bikes.length; index += BATCH_SIZE) {
-    const bikeBatch = firestore.batch();
-    for (const bike of bikes.slice(index, index + BATCH_SIZE)) {
-      bikeBatch.set(getBikesRef(firestore, fleet.id).doc(bike.id), bike);
+async function writeCollection<Model extends {id: string}>(
+  collection: CollectionReference<Model>,
+  models: Model[],
+): Promise<void> {
+  for (const batchModels of chunk(models, BATCH_SIZE)) {
+    const batch = collection.firestore.batch();
+    for (const model of batchModels) {
+      batch.set(collection.doc(model.id), model);
     }
-    await bikeBatch.commit();
+    await batch.commit();
   }
 }
 

@@ -1,6 +1,6 @@
 import {offsetPosition} from '../../../domain/geo/bounds';
 import type {FakeLocation} from '../../fakes/fakeLocation';
-import {DEMO_CITY_CENTER} from '../../seed/demoCityCenter';
+import {START_POSITION} from '../startPosition';
 import {OptionGroup} from './OptionGroup';
 
 interface LocationSectionProps {
@@ -14,7 +14,7 @@ const STEP_OPTIONS = {
   West: {eastMeters: -STEP_METERS},
   East: {eastMeters: STEP_METERS},
 };
-const POSITION_OPTIONS = {'City centre': DEMO_CITY_CENTER, 'No fix': null};
+const POSITION_OPTIONS = {'City centre': START_POSITION, 'No fix': null};
 
 export function LocationSection({location}: LocationSectionProps) {
   const position = location.getPosition();
@@ -32,9 +32,7 @@ export function LocationSection({location}: LocationSectionProps) {
         label={`Move ${STEP_METERS} m`}
         options={STEP_OPTIONS}
         onSelect={step =>
-          location.setPosition(
-            offsetPosition(position ?? DEMO_CITY_CENTER, step),
-          )
+          location.setPosition(offsetPosition(position ?? START_POSITION, step))
         }
       />
       <OptionGroup

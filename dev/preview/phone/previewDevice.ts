@@ -3,8 +3,10 @@ import type {BackendAddresses} from '../../backend/addresses';
 import type {BaseClock} from '../../fakes/fakeClock';
 import {createFakeDevice, type FakeDevice} from '../../fakes/fakeDevice';
 import {PERMISSIONS} from '../../fakes/fakePermissions';
+import {START_POSITION} from '../startPosition';
 
-const CONTROLS_KEY = 'deviceControls';
+/** Includes the start position, so that a tab does not restore its position in another city. */
+const CONTROLS_KEY = `deviceControls:${START_POSITION.lat},${START_POSITION.lng}`;
 
 type DeviceControls = ReturnType<typeof readControls>;
 
@@ -19,6 +21,7 @@ export function createPreviewDevice(
     storage: createLocalStorage('storage:'),
     keychain: createLocalStorage('keychain:'),
   });
+  device.location.setPosition(START_POSITION);
   const savedControls = sessionStorage.getItem(CONTROLS_KEY);
   if (savedControls !== null) {
     applyControls(device, JSON.parse(savedControls));

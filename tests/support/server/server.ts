@@ -47,10 +47,9 @@ export async function startServer(
     cardProcessorUrl: processorListener.url,
     lockGatewayUrl: gatewayListener.url,
   };
-  const dependencies = createLocalDependencies(
-    addresses,
-    clock.getCurrentTimeMs,
-  );
+  const dependencies = createLocalDependencies(addresses, {
+    getCurrentTimeMs: clock.getCurrentTimeMs,
+  });
   const {firestore} = dependencies;
 
   return {

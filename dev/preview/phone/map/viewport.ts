@@ -1,6 +1,6 @@
 import {getBoundsCenter, offsetPosition} from '../../../../domain/geo/bounds';
 import type {Bounds, Position} from '../../../../domain/schemas/common';
-import {DEMO_CITY_CENTER} from '../../../seed/demoCityCenter';
+import {START_POSITION} from '../../startPosition';
 
 /** `x` grows to the east and `y` to the south. */
 export interface Point {
@@ -21,18 +21,18 @@ export interface Viewport extends Size {
 
 const MIN_METERS_PER_PIXEL = 0.1;
 const MAX_METERS_PER_PIXEL = 500;
-const UNIT_OFFSET = offsetPosition(DEMO_CITY_CENTER, {
+const UNIT_OFFSET = offsetPosition(START_POSITION, {
   eastMeters: 1,
   northMeters: 1,
 });
-const LAT_PER_METER = UNIT_OFFSET.lat - DEMO_CITY_CENTER.lat;
-const LNG_PER_METER = UNIT_OFFSET.lng - DEMO_CITY_CENTER.lng;
+const LAT_PER_METER = UNIT_OFFSET.lat - START_POSITION.lat;
+const LNG_PER_METER = UNIT_OFFSET.lng - START_POSITION.lng;
 
-/** An equirectangular projection to meters from the demo city's centre. */
+/** An equirectangular projection to meters from `START_POSITION`. */
 export function projectPosition({lat, lng}: Position): Point {
   return {
-    x: (lng - DEMO_CITY_CENTER.lng) / LNG_PER_METER,
-    y: (DEMO_CITY_CENTER.lat - lat) / LAT_PER_METER,
+    x: (lng - START_POSITION.lng) / LNG_PER_METER,
+    y: (START_POSITION.lat - lat) / LAT_PER_METER,
   };
 }
 
@@ -51,7 +51,7 @@ export function convertPixelToPosition(
   {origin, metersPerPixel}: Viewport,
   {x, y}: Point,
 ): Position {
-  return offsetPosition(DEMO_CITY_CENTER, {
+  return offsetPosition(START_POSITION, {
     eastMeters: origin.x + x * metersPerPixel,
     northMeters: -(origin.y + y * metersPerPixel),
   });
