@@ -94,7 +94,7 @@ function StartConfirmation({
   const isFar =
     actions.confirmationStep === 'confirm_far' && distanceMeters !== null;
   const lines = [
-    nearestParking && formatBikeLocation(nearestParking),
+    !isFar && nearestParking && formatBikeLocation(nearestParking),
     formatUnlockWarning(actions.isBooked),
   ];
 

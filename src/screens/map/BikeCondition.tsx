@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
   facts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: spacing.md,
+    columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
 });

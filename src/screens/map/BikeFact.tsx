@@ -1,7 +1,7 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Text} from '../../components/layout/Text';
 import type {IconComponent} from '../../components/types';
-import {type ColorName, colors, sizes, spacing} from '../../constants/theme';
+import {type ColorName, colors, sizes, spacing, typography} from '../../constants/theme';
 
 interface BikeFactProps {
   icon: IconComponent;
@@ -17,9 +17,11 @@ export function BikeFact({
   text,
   isEmphasized = false,
 }: BikeFactProps) {
+  const lineHeight = typography.body.lineHeight * useWindowDimensions().fontScale;
+
   return (
     <View accessible style={styles.fact}>
-      <View>
+      <View style={[styles.icon, {height: lineHeight}]}>
         <Icon color={colors[color]} size={sizes.icon} />
       </View>
       <Text
@@ -33,6 +35,8 @@ export function BikeFact({
 }
 
 const styles = StyleSheet.create({
-  fact: {flexShrink: 1, flexDirection: 'row', gap: spacing.xs},
+  // In a wrapping row, `minWidth` aligns the facts in two columns.
+  fact: {minWidth: '45%', flexShrink: 1, flexDirection: 'row', gap: spacing.xs},
+  icon: {justifyContent: 'center'},
   text: {flexShrink: 1},
 });

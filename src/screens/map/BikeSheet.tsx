@@ -28,6 +28,8 @@ import {ReturnParking} from './ReturnParking';
 const BACKDROP_OPACITY = 0.25;
 /** The height above the sheet in which the map shows the selected pin. */
 const MIN_VISIBLE_MAP_HEIGHT = 86;
+/** On a narrower screen the icon would wrap the subtitle. */
+const MIN_WIDTH_FOR_ICON = 360;
 
 interface BikeSheetProps {
   bikeKey: SelectedBike;
@@ -41,7 +43,7 @@ export function BikeSheet({bikeKey, ...modalProps}: BikeSheetProps) {
   const {offer, nearestParking, distance, reservation, nowMs, status, retry} =
     useBikeSheet(bikeKey);
   const [isBookingSkipped, setIsBookingSkipped] = useState(false);
-  const {height} = useWindowDimensions();
+  const {width, height} = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const sheetProps = {
     ...modalProps,
@@ -69,7 +71,7 @@ export function BikeSheet({bikeKey, ...modalProps}: BikeSheetProps) {
       {...sheetProps}
       title={formatBikeName(bike.type, bike.qrCode)}
       subtitle={formatSubtitle(fleet, distance.distanceMeters)}
-      leading={<IconDisc icon={BIKE_TYPE_ICONS[bike.type]} />}
+      leading={width >= MIN_WIDTH_FOR_ICON && <IconDisc icon={BIKE_TYPE_ICONS[bike.type]} />}
       footer={
         <BikeActions
           offer={offer}
@@ -107,8 +109,8 @@ export function BikeSheet({bikeKey, ...modalProps}: BikeSheetProps) {
           isBookingSkipped={isBookingSkipped}
           onSkipChange={setIsBookingSkipped}
         />
+        <BikeCondition bike={bike} nowMs={nowMs} />
         <View style={styles.facts}>
-          <BikeCondition bike={bike} nowMs={nowMs} />
           <ClosingTime fleet={fleet} nowMs={nowMs} />
           <ReturnParking
             nearestParking={nearestParking}
@@ -139,5 +141,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.sm,
+    marginVertical: -spacing.xs,
   },
 });

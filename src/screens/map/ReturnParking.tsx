@@ -28,7 +28,7 @@ export function ReturnParking({
         color="success"
         text={
           outOfAreaFeeCents > 0
-            ? `Leave it in any of this fleet’s parking areas, or pay ${formatCents(outOfAreaFeeCents)}`
+            ? `Free to leave in this fleet’s parking.\nElsewhere in the zone costs ${formatCents(outOfAreaFeeCents)}.`
             : 'Park anywhere in the zone'
         }
       />

@@ -138,5 +138,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
   },
   labels: {flex: 1},
-  link: {marginBottom: -spacing.sm},
+  link: {marginVertical: -spacing.sm},
 });

@@ -42,7 +42,7 @@ it('shows the rate, the condition and the parking area', async () => {
     'Lock battery 90%',
     'Serviced 3 days ago',
     'Parked at Test Square',
-    'Leave it in any of this fleet’s parking areas, or pay $5.00',
+    'Free to leave in this fleet’s parking. Elsewhere in the zone costs $5.00.',
   ]) {
     expect(await screen.findByText(text)).toBeOnTheScreen();
   }

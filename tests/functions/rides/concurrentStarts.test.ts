@@ -35,7 +35,9 @@ async function seedRiders(riderCount: number): Promise<string[]> {
     {length: riderCount},
     (_, index) => `rider-${index}`,
   );
-  await Promise.all(userIds.map(userId => seedRiderWithCard(server, userId)));
+  for (const userId of userIds) {
+    await seedRiderWithCard(server, userId);
+  }
   return userIds;
 }
 

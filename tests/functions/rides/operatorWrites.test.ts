@@ -22,12 +22,10 @@ import {setUpServer} from '../../support/server/server';
 
 const server = setUpServer();
 
-beforeEach(() =>
-  Promise.all([
-    seedRideScenario(server, RESERVABLE_FLEET),
-    seedRiderWithCard(server, 'other'),
-  ]),
-);
+beforeEach(async () => {
+  await seedRideScenario(server, RESERVABLE_FLEET);
+  await seedRiderWithCard(server, 'other');
+});
 
 function setBikeAvailable() {
   return getBikeRef(server.firestore, DEFAULT_BIKE_KEY).update({
