@@ -1,9 +1,11 @@
 import {useState} from 'react';
 import {getBikeStatus} from '../../../domain/fleet/bikeStatus';
+import {RATE_LIMITS} from '../../../domain/limits';
 import {getStartStep} from '../../../domain/ride/startRequirements';
 import type {Bike, BikeStatus} from '../../../domain/schemas/fleet';
 import type {Reservation} from '../../../domain/schemas/reservation';
-import {getFailureMessage} from '../../constants/refusalMessages';
+import {formatDelay, getFailureMessage} from '../../constants/refusalMessages';
+import type {RequestFailure} from '../../redux/api/requestFailure';
 import {ScreenName} from '../../routes/screenName';
 import {useUnlockableBooking} from '../bookings/useUnlockableBooking';
 import {
@@ -65,6 +67,7 @@ export function useBikeActions({
   const cancellation = useCancelReservation();
   const refusal = useStartRefusal(
     reservation ? cancellation.failure : reserving.failure,
+    getReservationFailureMessage,
   );
   const [isStartRequested, setIsStartRequested] = useState(false);
 
@@ -143,4 +146,10 @@ export function useBikeActions({
     openProblemReport: () =>
       navigation.navigate(ScreenName.ReportProblem, bikeKey),
   };
+}
+
+function getReservationFailureMessage(failure: RequestFailure): string {
+  return failure.reason === 'rate_limited' && failure.retryAfterSeconds
+    ? `You can reserve ${RATE_LIMITS.reservations.maxCount} times an hour. Try again in ${formatDelay(failure.retryAfterSeconds)}.`
+    : getFailureMessage(failure);
 }

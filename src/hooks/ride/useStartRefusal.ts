@@ -12,7 +12,10 @@ const PAYMENT_METHOD_REASONS: RequestFailure['reason'][] = [
 ];
 
 /** Banner props for a failed start or reservation. Null once another payment method has replaced the refused one. */
-export function useStartRefusal(failure: RequestFailure | null) {
+export function useStartRefusal(
+  failure: RequestFailure | null,
+  getMessage: (failure: RequestFailure) => string = getFailureMessage,
+) {
   const actions = useStartBlockerActions();
   const methodId = useUser().defaultPaymentMethodId;
   const [refused, setRefused] = useState({failure, methodId});
@@ -30,7 +33,7 @@ export function useStartRefusal(failure: RequestFailure | null) {
   return {
     tone: failure.reason === 'outcome_unknown' ? 'warning' : 'error',
     isAnnounced: true,
-    message: getFailureMessage(failure),
+    message: getMessage(failure),
     action: actions[failure.reason],
   } as const;
 }

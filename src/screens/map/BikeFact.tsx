@@ -1,7 +1,13 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Text} from '../../components/layout/Text';
 import type {IconComponent} from '../../components/types';
-import {type ColorName, colors, sizes, spacing, typography} from '../../constants/theme';
+import {
+  type ColorName,
+  colors,
+  sizes,
+  spacing,
+  typography,
+} from '../../constants/theme';
 
 interface BikeFactProps {
   icon: IconComponent;
@@ -17,7 +23,8 @@ export function BikeFact({
   text,
   isEmphasized = false,
 }: BikeFactProps) {
-  const lineHeight = typography.body.lineHeight * useWindowDimensions().fontScale;
+  const lineHeight =
+    typography.body.lineHeight * useWindowDimensions().fontScale;
 
   return (
     <View accessible style={styles.fact}>

@@ -71,7 +71,11 @@ export function BikeSheet({bikeKey, ...modalProps}: BikeSheetProps) {
       {...sheetProps}
       title={formatBikeName(bike.type, bike.qrCode)}
       subtitle={formatSubtitle(fleet, distance.distanceMeters)}
-      leading={width >= MIN_WIDTH_FOR_ICON && <IconDisc icon={BIKE_TYPE_ICONS[bike.type]} />}
+      leading={
+        width >= MIN_WIDTH_FOR_ICON && (
+          <IconDisc icon={BIKE_TYPE_ICONS[bike.type]} />
+        )
+      }
       footer={
         <BikeActions
           offer={offer}

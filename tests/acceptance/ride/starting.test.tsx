@@ -102,10 +102,10 @@ describe('for a typed code with location denied', () => {
   });
 
   it('asks for confirmation of the bike and its position', async () => {
+    await screen.findByText('Are you at E-bike 04217?');
+
     expect(
-      await screen.findByRole('status', {
-        name: /Are you at E-bike 04217\?.*Parked at Test Square/s,
-      }),
+      await screen.findByText(/^Parked at Test Square\s+Once you unlock it/),
     ).toBeOnTheScreen();
   });
 

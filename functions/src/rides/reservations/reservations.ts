@@ -11,6 +11,7 @@ import {
 } from '../../data/fleets';
 import {getReservationRef} from '../../data/rides';
 import {validateDocument} from '../../fleets/invalidDocuments';
+import {loadBike} from '../../fleets/loadDocuments';
 
 export function eraseReservation(
   {firestore}: Dependencies,
@@ -48,11 +49,10 @@ export async function isReservationActive(
   if (getCurrentTimeMs() >= reservation.expiresAt) {
     return false;
   }
-  const [bikeSnapshot, fleetSnapshot] = await Promise.all([
-    getLenientBikeRef(firestore, reservation).get(),
+  const [{bike}, fleetSnapshot] = await Promise.all([
+    loadBike(dependencies, reservation),
     getFleetsRef(firestore).doc(reservation.fleetId).get(),
   ]);
-  const bike = bikeSnapshot.data();
   const fleet = await validateDocument(dependencies, fleetSnapshot);
   if (!bike || !fleet || !isBikeHeldBy(bike, reservation)) {
     return false;
