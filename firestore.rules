@@ -96,7 +96,9 @@ service cloud.firestore {
 
     match /bookings/{bookingId} {
       allow read: if isSignedIn()
-        && (request.auth.uid in resource.data.riderUserIds || isUser(resource.data.organizerId));
+        && (request.auth.uid in resource.data.riderUserIds
+          || isUser(resource.data.organizerId)
+          || request.auth.uid in resource.data.get('declinedUserIds', []));
 
       match /riders/{riderId} {
         allow read: if isSignedIn()

@@ -1,4 +1,4 @@
-import {HOUR_MS, SECOND_MS} from './time';
+import {DAY_MS, HOUR_MS, SECOND_MS} from './time';
 
 export const MAX_TEXT_LENGTH = 2000;
 export const MAX_NAME_LENGTH = 100;
@@ -21,6 +21,7 @@ export const RATE_LIMITS = {
   emails: {maxCount: 60, windowMs: HOUR_MS},
   photos: {maxCount: 60, windowMs: HOUR_MS},
   locationShares: {maxCount: 20, windowMs: HOUR_MS},
+  noShowBookings: {maxCount: 2, windowMs: 30 * DAY_MS},
   ticketsAndReports: {maxCount: 20, windowMs: HOUR_MS},
   ticketMessages: {maxCount: 60, windowMs: HOUR_MS},
   reservations: {maxCount: 3, windowMs: HOUR_MS},

@@ -5,6 +5,7 @@ import {HOUR_MS} from '../time';
 import {
   calculateBookingPrice,
   calculateMaxBookingTotal,
+  chooseUnlockableBooking,
   getBookingState,
   getCancellationRule,
   getPeakBookedQuantity,
@@ -32,6 +33,27 @@ it('rounds the tax of the largest total half-up', () => {
   });
 
   expect(calculateMaxBookingTotal(booking)).toBe(1307);
+});
+
+it('adds no tax to the largest total when pricesIncludeTax is true', () => {
+  const operator = buildOperator({taxRatePct: 20, pricesIncludeTax: true});
+
+  expect(calculateMaxBookingTotal(buildBooking({operator}))).toBe(1200);
+});
+
+describe('chooseUnlockableBooking', () => {
+  const unpaid = buildBooking({id: 'unpaid', isPaid: false});
+  const paid = buildBooking({id: 'paid'});
+
+  it.each([
+    ['prefers a paid booking', [unpaid, paid], undefined, 'paid'],
+    ['prefers the chosen booking', [unpaid, paid], 'unpaid', 'unpaid'],
+    ['falls back to an unpaid booking', [unpaid], 'paid', 'unpaid'],
+  ])('%s', (_title, bookings, chosenId, expectedId) => {
+    expect(
+      chooseUnlockableBooking(bookings, 'organizer', chosenId, windowStart)?.id,
+    ).toBe(expectedId);
+  });
 });
 
 describe('getPeakBookedQuantity', () => {

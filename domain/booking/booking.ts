@@ -7,10 +7,13 @@ import type {
 } from '../schemas/booking';
 import type {BookingPrices} from '../schemas/fleet';
 import type {User} from '../schemas/user';
-import {HOUR_MS} from '../time';
+import {DAY_MS, HOUR_MS, MINUTE_MS} from '../time';
 
 /** How long before its window a booking's bikes are withheld from on-demand riders. */
 export const BIKE_HOLD_LEAD_MS = HOUR_MS;
+
+export const UNLOCK_DEADLINE_DELAY_MS = DAY_MS;
+const CANCELLATION_GRACE_MS = 10 * MINUTE_MS;
 
 export function calculateBookingPrice(
   pricing: BookingPrices,
@@ -29,7 +32,9 @@ export function calculateMaxBookingTotal({
   priceCents,
   operator,
 }: BookingTerms): number {
-  return priceCents + calculatePercentage(priceCents, operator.taxRatePct);
+  return operator.pricesIncludeTax
+    ? priceCents
+    : priceCents + calculatePercentage(priceCents, operator.taxRatePct);
 }
 
 /** The largest quantity that `bookings` hold at one instant of the window. */
@@ -88,8 +93,31 @@ export function isConfirmedOrActive(state: BookingState): boolean {
   return state === 'confirmed' || state === 'active';
 }
 
-/** The stored state, except that a finished booking is `completed` before the scheduled job writes that state. */
+/** The instant at which an unpaid booking that nobody has unlocked is cancelled. */
+export function getUnlockDeadline({
+  windowStart,
+  windowEnd,
+}: BookingWindow): number {
+  return Math.min(windowStart + UNLOCK_DEADLINE_DELAY_MS, windowEnd);
+}
+
+/** The instant until which a booking without a ride can be cancelled unconditionally. */
+export function getRefundDeadline(
+  {windowStart}: BookingWindow,
+  createdAt: number,
+): number {
+  return Math.max(windowStart, createdAt + CANCELLATION_GRACE_MS);
+}
+
+/** The stored state, or the closed state that the scheduled job is about to write. */
 export function getBookingState(booking: Booking, nowMs: number): BookingState {
+  if (
+    booking.state === 'confirmed' &&
+    !booking.isPaid &&
+    nowMs >= getUnlockDeadline(booking)
+  ) {
+    return 'cancelled';
+  }
   const isFinished =
     isConfirmedOrActive(booking.state) &&
     booking.windowEnd <= nowMs &&
@@ -117,7 +145,7 @@ export function getMaxInviteCount({quantity}: {quantity: number}): number {
 
 /** Why no rider can be invited to `booking` or join it, or null. */
 export function getInviteBlocker(booking: Booking, nowMs: number) {
-  if (booking.state === 'cancelled') {
+  if (getBookingState(booking, nowMs) === 'cancelled') {
     return 'booking_cancelled';
   }
   if (booking.state === 'completed' || booking.windowEnd <= nowMs) {
@@ -138,6 +166,25 @@ export function getUnlockBlocker(booking: Booking, nowMs: number) {
   return booking.openRideIds.length >= booking.quantity
     ? 'booking_bikes_in_use'
     : null;
+}
+
+/** The booking that a start by `userId` uses: `chosenBookingId`, else a paid one, else an unpaid one. */
+export function chooseUnlockableBooking(
+  bookings: Booking[],
+  userId: string,
+  chosenBookingId: string | undefined,
+  nowMs: number,
+): Booking | null {
+  const candidates = bookings.filter(
+    booking =>
+      isBookingMember(booking, userId) && !getUnlockBlocker(booking, nowMs),
+  );
+  return (
+    candidates.find(({id}) => id === chosenBookingId) ??
+    candidates.find(({isPaid}) => isPaid) ??
+    candidates[0] ??
+    null
+  );
 }
 
 /**
@@ -170,6 +217,9 @@ export function getCancellationRule(
   if (state === 'cancelled' || hasRideBegun) {
     return 'refused';
   }
+  if (nowMs < getRefundDeadline(booking, booking.createdAt)) {
+    return 'allowed';
+  }
   if (state === 'completed') {
     // An at-unlock booking without a ride is refunded when it completes.
     const isRefundDue =
@@ -180,7 +230,5 @@ export function getCancellationRule(
     booking.payMode === 'at_unlock' ||
     !booking.isPaid ||
     booking.hasFailedUnlock;
-  return isRefundable || nowMs < booking.windowStart
-    ? 'allowed'
-    : 'if_no_bike_available';
+  return isRefundable ? 'allowed' : 'if_no_bike_available';
 }

@@ -52,9 +52,7 @@ export function formatDeadline(
     .startOf('day')
     .diff(moment.tz(nowMs, timezone).startOf('day'), 'days');
   const time = formatInstant(deadlineMs, 'time', timezone);
-  const isMidnight = !moment
-    .tz(lastInstantMs, timezone)
-    .isSame(deadlineMs, 'day');
+  const isMidnight = isStartOfDay(deadlineMs, timezone);
   if (dayOffset === 0) {
     return isMidnight ? 'midnight tonight' : `${time} today`;
   }
@@ -66,9 +64,21 @@ export function formatDeadline(
       ? `midnight on ${moment.tz(lastInstantMs, timezone).format('dddd')} night`
       : formatInstant(deadlineMs, 'weekdayTime', timezone);
   }
-  return isMidnight
-    ? `the end of ${formatInstant(lastInstantMs, 'day', timezone)}`
+  return formatDeadlineDate(deadlineMs, timezone);
+}
+
+/** For text that is read later, such as mail: "Sat 15 May, 17:00" or "the end of Sat 15 May". */
+export function formatDeadlineDate(
+  deadlineMs: number,
+  timezone: string,
+): string {
+  return isStartOfDay(deadlineMs, timezone)
+    ? `the end of ${formatInstant(deadlineMs - 1, 'day', timezone)}`
     : formatInstant(deadlineMs, 'dayTime', timezone);
+}
+
+function isStartOfDay(instantMs: number, timezone: string): boolean {
+  return !moment.tz(instantMs - 1, timezone).isSame(instantMs, 'day');
 }
 
 /** "Half day", "Full day" or "3 days". */

@@ -1,3 +1,4 @@
+import {difference} from 'es-toolkit';
 import {z} from 'zod';
 import {bookingDraftSchema} from '../callables/bookings';
 import {formatCount} from '../localization/format';
@@ -29,15 +30,18 @@ export function createBookingFormSchema(organizerEmail: string) {
 
 export function createInviteFormSchema(
   organizerEmail: string,
-  freeBikeCount: number,
+  {
+    invitedEmails,
+    freeBikeCount,
+  }: {invitedEmails: string[]; freeBikeCount: number},
 ) {
   return z.object({
     riderEmails: createInviteeListSchema(organizerEmail).pipe(
       z
         .array(z.string())
         .min(1, 'Enter another rider’s email address.')
-        .max(
-          freeBikeCount,
+        .refine(
+          emails => difference(emails, invitedEmails).length <= freeBikeCount,
           `There is room for ${formatCount(freeBikeCount, 'more rider')}.`,
         ),
     ),

@@ -1,7 +1,7 @@
 import type {Booking} from '../schemas/booking';
 import {HOUR_MS, MINUTE_MS} from '../time';
 import {isBookingMember, isConfirmedOrActive} from './booking';
-import {formatBookingWindow, formatWindowEnd} from './bookingFormat';
+import {formatBookingWindow, formatDeadline} from './bookingFormat';
 
 /** iOS keeps 64 scheduled notifications for an app, and each booking has two. */
 const MAX_BOOKING_COUNT = 25;
@@ -20,6 +20,7 @@ export function getBookingReminders(bookings: Booking[], userId: string) {
       const leadMs =
         booking.kind === 'half_day' ? HALF_DAY_LEAD_MS : WHOLE_DAY_LEAD_MS;
       const target = {kind: 'booking', id: booking.id} as const;
+      const endReminderAt = booking.windowEnd - leadMs.end;
       return [
         {
           id: `${booking.id}-start`,
@@ -31,9 +32,9 @@ export function getBookingReminders(bookings: Booking[], userId: string) {
         {
           id: `${booking.id}-end`,
           title: 'Your booking ends soon',
-          body: `End your ride by ${formatWindowEnd(booking)}. Later time is charged by the minute.`,
+          body: `End your ride by ${formatDeadline(booking.windowEnd, booking.timezone, endReminderAt)}. Later time is charged at the usual rate.`,
           target,
-          triggerAt: booking.windowEnd - leadMs.end,
+          triggerAt: endReminderAt,
         },
       ];
     });

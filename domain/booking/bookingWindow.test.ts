@@ -114,3 +114,13 @@ it('offers the half hours at which the fleet is open', () => {
     '10:00',
   ]);
 });
+
+it('offers no start time that daylight saving skips', () => {
+  const startTimes = getHalfDayStartTimes(
+    '2027-03-28',
+    {hours: [], timezone: 'Europe/Berlin'},
+    Date.parse('2027-03-01T00:00:00Z'),
+  );
+
+  expect(startTimes.slice(3, 5)).toEqual(['01:30', '03:00']);
+});

@@ -20,9 +20,13 @@ export function addDays(date: string, dayCount: number): string {
   return moment.utc(date).add(dayCount, 'days').format(DATE_PATTERN);
 }
 
+export function getLocalDate(instantMs: number, timezone: string): string {
+  return moment.tz(instantMs, timezone).format(DATE_PATTERN);
+}
+
 /** The first and the last date on which a booking made at `nowMs` can start. */
 export function getStartDateRange(timezone: string, nowMs: number) {
-  const minDate = moment.tz(nowMs, timezone).format(DATE_PATTERN);
+  const minDate = getLocalDate(nowMs, timezone);
   return {minDate, maxDate: addDays(minDate, MAX_BOOKING_ADVANCE_DAYS)};
 }
 
@@ -72,6 +76,13 @@ export function getPeriodBlocker(
     (dayCount < 2 || dayCount > MAX_BOOKING_DAY_COUNT)
   ) {
     return 'booking_day_count_invalid';
+  }
+  // moment moves a time that daylight saving skips to the next valid one.
+  if (
+    isHalfDay &&
+    moment.tz(windowStart, fleet.timezone).format('HH:mm') !== period.startTime
+  ) {
+    return 'booking_time_skipped';
   }
   const {nextOpenAt} = getOpeningStatus(fleet, Math.max(windowStart, nowMs));
   return nextOpenAt !== null && (isHalfDay || nextOpenAt >= windowEnd)

@@ -42,6 +42,8 @@ const bookingQuoteSchema = z.object({
 });
 export type BookingQuote = z.infer<typeof bookingQuoteSchema>;
 
+const inviteResponseSchema = z.enum(['accepted', 'declined']);
+
 export const bookingCallables = {
   getBookingQuote: {input: bookingDraftSchema, output: bookingQuoteSchema},
   createBooking: {
@@ -65,9 +67,11 @@ export const bookingCallables = {
   respondToInvite: {
     input: z.object({
       inviteId: idSchema,
-      response: z.enum(['accepted', 'declined']),
+      response: inviteResponseSchema,
+      /** True when opening the emailed link sent the response, which then leaves a declined invite declined. */
+      isImplicit: z.boolean().optional(),
     }),
-    output: z.object({bookingId: idSchema}),
+    output: z.object({bookingId: idSchema, inviteState: inviteResponseSchema}),
   },
   claimInvites: {input: emptySchema, output: z.void()},
 };
@@ -86,6 +90,7 @@ export type BookingRefusalReason =
   | 'booking_not_started'
   | 'booking_outside_hours'
   | 'booking_payment_pending'
+  | 'booking_time_skipped'
   | 'booking_too_far_ahead'
   | 'booking_total_changed'
   | 'booking_type_not_offered'
@@ -94,6 +99,7 @@ export type BookingRefusalReason =
   | 'invite_not_found'
   | 'invitee_is_organizer'
   | 'invitee_without_access'
+  | 'no_show_limit_reached'
   | 'organizer_payment_failed'
   | 'pending_booking_limit_reached'
   | 'unpaid_booking_limit_reached';

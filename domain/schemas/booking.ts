@@ -7,7 +7,7 @@ import {
   idSchema,
   instantSchema,
 } from './common';
-import {bikeTypeSchema, operatorSchema} from './fleet';
+import {bikeTypeSchema, fleetSchema, operatorSchema} from './fleet';
 
 const bookingKindSchema = z.enum(['half_day', 'full_day', 'multi_day']);
 export type BookingKind = z.infer<typeof bookingKindSchema>;
@@ -59,6 +59,9 @@ export const bookingTermsSchema = bookingWindowSchema.extend({
   fleetId: externalIdSchema,
   fleetName: z.string(),
   timezone: z.string(),
+  /** Copies for display; a start checks the fleet's. Absent from bookings of release 1.0.0. */
+  hours: fleetSchema.shape.hours.optional(),
+  requiresId: z.boolean().optional(),
   /** A copy, so that a charge at unlock uses the quoted tax rate. */
   operator: operatorSchema,
   bikeType: bikeTypeSchema,
@@ -74,6 +77,8 @@ export type BookingTerms = z.infer<typeof bookingTermsSchema>;
 /** `bookings/{bookingId}`. Its receipt and its payment have the same id. */
 export const bookingSchema = bookingTermsSchema.extend({
   id: idSchema,
+  /** Lets the app match the booking to a request whose reply was lost. */
+  requestId: idSchema.optional(),
   organizerId: idSchema,
   organizerName: z.string(),
   /** `active` while a ride is open, and from the end of the first ride. */
@@ -87,6 +92,8 @@ export const bookingSchema = bookingTermsSchema.extend({
   riderUserIds: z.array(idSchema),
   /** The subset of `riderUserIds` that has not answered the invite. */
   pendingUserIds: z.array(idSchema),
+  /** These can read the booking, so that they can answer again. */
+  declinedUserIds: z.array(idSchema).optional(),
   /** When each invitee last accepted. A member without an entry joined at `createdAt`. */
   acceptedAtByUserId: z.record(idSchema, instantSchema).optional(),
   /** When each former member declined or was removed, if that was inside the window. */
@@ -97,6 +104,8 @@ export const bookingSchema = bookingTermsSchema.extend({
   endedRideCount: z.number().int().nonnegative(),
   /** True once a lock refused to open or could not be reached. A cancelled unlock does not count. */
   hasFailedUnlock: z.boolean(),
+  /** True when the booking was cancelled because nobody unlocked by `getUnlockDeadline`. */
+  isNoShow: z.boolean().optional(),
   createdAt: instantSchema,
   /** When the booking was completed or cancelled. */
   closedAt: defaultToNull(instantSchema),

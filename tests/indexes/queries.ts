@@ -12,6 +12,7 @@ export const QUERIES_BY_FILE: Record<string, string[][]> = {
   'functions/src/bookings/bookingJobs.ts': [
     ['bookings', 'state =='],
     ['bookings', 'state in', 'openRideIds ==', 'windowEnd <='],
+    ['bookings', 'state ==', 'isPaid ==', 'windowStart <='],
   ],
   'functions/src/bookings/capacity.ts': [
     ['bikes', 'type ==', 'status in'],

@@ -5,7 +5,11 @@ const rules = setUpRules();
 
 const BOOKING_PATH = 'bookings/booking-1';
 const RIDER_PATH = `${BOOKING_PATH}/riders/first`;
-const booking = {organizerId: 'organizer', riderUserIds: ['first', 'second']};
+const booking = {
+  organizerId: 'organizer',
+  riderUserIds: ['first', 'second'],
+  declinedUserIds: ['declined'],
+};
 
 beforeEach(() =>
   rules.seedDocuments({
@@ -15,7 +19,7 @@ beforeEach(() =>
 );
 
 describe('bookings/{bookingId}', () => {
-  it.each(['organizer', 'first'])('allows a read by %s', userId =>
+  it.each(['organizer', 'first', 'declined'])('allows a read by %s', userId =>
     assertSucceeds(rules.connectClient(userId).doc(BOOKING_PATH).get()),
   );
 
@@ -23,7 +27,7 @@ describe('bookings/{bookingId}', () => {
     assertFails(rules.connectClient(userId).doc(BOOKING_PATH).get()),
   );
 
-  it.each(['organizer', 'first', 'other', null])(
+  it.each(['organizer', 'first', 'declined', 'other', null])(
     'denies every write by %s',
     userId => rules.assertWritesDenied(userId, BOOKING_PATH, booking),
   );

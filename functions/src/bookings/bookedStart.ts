@@ -6,10 +6,11 @@ import {
 } from '../../../domain/booking/booking';
 import type {Booking} from '../../../domain/schemas/booking';
 import type {Bike} from '../../../domain/schemas/fleet';
+import {runContendedTransaction} from '../core/contention';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId, loadRequiredDocument} from '../core/firestore';
 import {createRequestError} from '../core/requestError';
-import {runTransaction, type Transaction} from '../core/transaction';
+import type {Transaction} from '../core/transaction';
 import {
   createBookingNotFoundError,
   getBookingRef,
@@ -18,10 +19,7 @@ import {
 import {getOutgoingMailRef} from '../data/mail';
 import {loadUser} from '../data/users';
 import {retryDeclinedPayment} from '../payments/chargePayment';
-import {
-  createDeclineNotification,
-  queueBookingNotification,
-} from './bookingNotifications';
+import {queueDeclineNotification} from './bookingNotifications';
 import {settleBooking} from './bookingSettlement';
 import {adjustBookedCapacity} from './capacity';
 import {countCoveredOpenRides} from './coverage';
@@ -163,7 +161,7 @@ function settleOpenBooking(
   bookingId: string,
 ): Promise<void> {
   const {firestore} = dependencies;
-  return runTransaction(firestore, async transaction => {
+  return runContendedTransaction(firestore, async transaction => {
     const booking = await loadRequiredDocument(
       getBookingRef(firestore, bookingId),
       transaction,
@@ -191,21 +189,14 @@ async function notifyOrganizer(
     booking.id,
     String(organizer.defaultPaymentMethodId),
   );
-  const notification = createDeclineNotification(
-    notificationId,
-    booking,
-    organizer,
-    declineReason,
-  );
-  await runTransaction(firestore, async transaction => {
+  await runContendedTransaction(firestore, async transaction => {
     const mailRef = getOutgoingMailRef(firestore).doc(notificationId);
     if (!(await transaction.get(mailRef)).exists) {
-      queueBookingNotification(
-        transaction,
-        dependencies,
-        booking,
-        notification,
-      );
+      queueDeclineNotification(transaction, dependencies, booking, {
+        id: notificationId,
+        organizer,
+        declineReason,
+      });
     }
   });
 }

@@ -1,10 +1,17 @@
-import {getBookingState} from '../../../domain/booking/booking';
+import {
+  getBookingState,
+  UNLOCK_DEADLINE_DELAY_MS,
+} from '../../../domain/booking/booking';
+import type {Booking} from '../../../domain/schemas/booking';
 import type {Dependencies} from '../core/dependencies';
 import {loadRequiredDocument} from '../core/firestore';
 import {processEachDocument} from '../core/jobs';
-import {runTransaction} from '../core/transaction';
+import {recordRateLimitUse} from '../core/rateLimit';
+import {runTransaction, type Transaction} from '../core/transaction';
 import {getBookingRef, getBookingsRef} from '../data/bookings';
 import {reverseSettlement} from '../payments/reversal';
+import {cancelAndNotify} from './cancelBooking';
+import {countCoveredOpenRides} from './coverage';
 import {finishPrepayment} from './finishPrepayment';
 
 export function finishPendingPrepayments(
@@ -18,17 +25,25 @@ export function finishPendingPrepayments(
   return processEachDocument(dependencies, pendingBookings, finishPrepayment);
 }
 
-export function completeFinishedBookings(
+/** Stores the closed state of each booking that has finished or passed its unlock deadline. */
+export async function completeFinishedBookings(
   dependencies: Dependencies,
 ): Promise<void> {
-  const finishedBookings = getBookingsRef(dependencies.firestore)
+  const bookingsRef = getBookingsRef(dependencies.firestore);
+  const nowMs = dependencies.getCurrentTimeMs();
+  const finishedBookings = bookingsRef
     .where('state', 'in', ['confirmed', 'active'])
     .where('openRideIds', '==', [])
-    .where('windowEnd', '<=', dependencies.getCurrentTimeMs());
-  return processEachDocument(dependencies, finishedBookings, completeBooking);
+    .where('windowEnd', '<=', nowMs);
+  const overdueBookings = bookingsRef
+    .where('state', '==', 'confirmed')
+    .where('isPaid', '==', false)
+    .where('windowStart', '<=', nowMs - UNLOCK_DEADLINE_DELAY_MS);
+  await processEachDocument(dependencies, finishedBookings, closeBooking);
+  await processEachDocument(dependencies, overdueBookings, closeBooking);
 }
 
-function completeBooking(
+function closeBooking(
   dependencies: Dependencies,
   bookingId: string,
 ): Promise<void> {
@@ -41,10 +56,34 @@ function completeBooking(
     if (state === booking.state) {
       return;
     }
-    // An at-unlock booking is settled before the lock opens, which it may never have done.
-    if (booking.payMode === 'at_unlock' && booking.endedRideCount === 0) {
-      await reverseSettlement(transaction, dependencies, bookingId);
+    if (state === 'completed') {
+      await completeBooking(transaction, dependencies, booking);
+      return;
     }
-    transaction.update(bookingRef, {state, closedAt: getCurrentTimeMs()});
+    await cancelAndNotify(transaction, dependencies, booking, {isNoShow: true});
+    await recordRateLimitUse(
+      transaction,
+      dependencies,
+      'noShowBookings',
+      booking.organizerId,
+    );
+  });
+}
+
+async function completeBooking(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  booking: Booking,
+): Promise<void> {
+  // An at-unlock booking is settled before the lock opens, which it may never have done.
+  if (booking.payMode === 'at_unlock' && booking.endedRideCount === 0) {
+    if ((await countCoveredOpenRides(dependencies, booking)) > 0) {
+      return;
+    }
+    await reverseSettlement(transaction, dependencies, booking.id);
+  }
+  transaction.update(getBookingRef(dependencies.firestore, booking.id), {
+    state: 'completed',
+    closedAt: dependencies.getCurrentTimeMs(),
   });
 }

@@ -1,49 +1,38 @@
-import type {Firestore} from 'firebase-admin/firestore';
+import {compact} from 'es-toolkit';
+import {
+  getRefundDeadline,
+  getUnlockDeadline,
+} from '../../../domain/booking/booking';
+import {
+  formatPickupInstruction,
+  formatUnlockHours,
+  ID_REQUIREMENT,
+} from '../../../domain/booking/bookingConditions';
 import {
   formatBookedBikes,
   formatBookingWindow,
+  formatDeadlineDate,
 } from '../../../domain/booking/bookingFormat';
-import type {Booking, BookingRider} from '../../../domain/schemas/booking';
+import type {Booking} from '../../../domain/schemas/booking';
+import type {MailMessage} from '../../../domain/schemas/mail';
 import type {User} from '../../../domain/schemas/user';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId, type Writer} from '../core/firestore';
-import {getUserRef} from '../data/users';
 import {queueMail} from '../mail/outbox';
 import {formatLinkUrl} from '../mail/renderMail';
 import {queueNotification} from '../notifications/queueNotification';
-
-/** `user` is null while no account has the rider's address. */
-interface Invitee {
-  rider: BookingRider;
-  user: User | null;
-}
 
 interface BookingNotification {
   /** Unique to its cause. */
   id: string;
   email: string;
+  /** Null sends only the mail. */
   user: User | null;
   title: string;
   body: string;
-  /** Adds the invite's link. */
-  inviteId?: string;
-}
-
-export async function loadInvitee(
-  firestore: Firestore,
-  rider: BookingRider,
-): Promise<Invitee> {
-  const user = rider.userId
-    ? (await getUserRef(firestore, rider.userId).get()).data()
-    : null;
-  return {rider, user: user ?? null};
-}
-
-export function loadInvitees(
-  firestore: Firestore,
-  riders: BookingRider[],
-): Promise<Invitee[]> {
-  return Promise.all(riders.map(rider => loadInvitee(firestore, rider)));
+  /** These two appear only in the mail. */
+  extraParagraphs?: string[];
+  link?: MailMessage['link'];
 }
 
 export function getBookingRows(booking: Booking) {
@@ -54,63 +43,29 @@ export function getBookingRows(booking: Booking) {
   ];
 }
 
-export function createInviteNotification(
-  id: string,
-  {organizerName}: Booking,
-  {rider, user}: Invitee,
-): BookingNotification {
-  return {
-    id,
-    email: rider.email,
-    user,
-    title: 'You’re invited to a group ride',
-    body: `${organizerName} booked a bike for you on Anyspoke and is paying for it.`,
-    inviteId: rider.id,
-  };
+/** Where, when and with what a rider can unlock. */
+export function getUnlockParagraphs(booking: Booking, nowMs: number): string[] {
+  return compact([
+    `${formatPickupInstruction(booking)}. The app’s map shows where they are.`,
+    formatUnlockHours(booking, nowMs),
+    booking.requiresId && ID_REQUIREMENT,
+  ]);
 }
 
-export function createCancellationNotification(
-  booking: Booking,
-  {rider, user}: Invitee,
-): BookingNotification {
-  return {
-    id: deriveDocumentId('cancellation', rider.id, String(rider.invitedAt)),
-    email: user?.email ?? rider.email,
-    user,
-    title: 'Your group ride was cancelled',
-    body: `${booking.organizerName} cancelled the bike booked for you for ${formatBookingWindow(booking)}.`,
-  };
-}
-
-export function createDeclineNotification(
-  id: string,
-  {payMode}: Booking,
-  organizer: User,
-  declineReason: string,
-): BookingNotification {
-  const consequence =
-    payMode === 'prepaid'
-      ? 'The bikes were not booked and nothing was charged.'
-      : 'Nobody can unlock a booked bike until you choose another card in your Wallet.';
-  return {
-    id,
-    email: organizer.email,
-    user: organizer,
-    title: 'Your booking payment was declined',
-    body: `${declineReason} ${consequence}`,
-  };
-}
-
-/** Sends an email, and a notification too when the recipient has an account. */
 export function queueBookingNotification(
   writer: Writer,
   dependencies: Dependencies,
   booking: Booking,
-  {id, email, user, title, body, inviteId}: BookingNotification,
+  {
+    id,
+    email,
+    user,
+    title,
+    body,
+    extraParagraphs = [],
+    link,
+  }: BookingNotification,
 ): void {
-  const target = inviteId
-    ? ({kind: 'invite', id: inviteId} as const)
-    : ({kind: 'booking', id: booking.id} as const);
   queueMail(writer, dependencies, {
     id,
     userId: booking.organizerId,
@@ -118,15 +73,9 @@ export function queueBookingNotification(
       to: email,
       subject: title,
       heading: title,
-      paragraphs: [body],
+      paragraphs: [body, ...extraParagraphs],
       rows: getBookingRows(booking),
-      ...(inviteId && {
-        paragraphs: [body, `Sign in to the app as ${email} to join.`],
-        link: {
-          label: 'Open the invite',
-          url: formatLinkUrl(dependencies, target),
-        },
-      }),
+      ...(link && {link}),
     },
   });
   if (user) {
@@ -135,25 +84,81 @@ export function queueBookingNotification(
       category: 'booking',
       title,
       body,
-      target,
+      // Never the invite's link, which accepts by being opened.
+      target: {kind: 'booking', id: booking.id},
       mentionedUserId: booking.organizerId,
     });
   }
 }
 
-/** The invites of a booking that has just been confirmed. */
-export function queueFirstInvites(
+export function queueConfirmationMail(
   writer: Writer,
   dependencies: Dependencies,
   booking: Booking,
-  invitees: Invitee[],
+  organizer: User,
 ): void {
-  for (const invitee of invitees) {
-    const notification = createInviteNotification(
-      invitee.rider.id,
-      booking,
-      invitee,
-    );
-    queueBookingNotification(writer, dependencies, booking, notification);
+  const {id, payMode, timezone, createdAt} = booking;
+  queueBookingNotification(writer, dependencies, booking, {
+    id: deriveDocumentId('confirmation', id),
+    email: organizer.email,
+    user: null,
+    title: 'Your booking is confirmed',
+    body:
+      payMode === 'prepaid'
+        ? `It’s paid for. You can cancel for a full refund until ${formatDeadlineDate(getRefundDeadline(booking, createdAt), timezone)}.`
+        : `You pay at the first unlock. If nobody unlocks by ${formatDeadlineDate(getUnlockDeadline(booking), timezone)}, it’s cancelled at no cost.`,
+    extraParagraphs: getUnlockParagraphs(booking, createdAt),
+    link: getBookingLink(dependencies, booking),
+  });
+}
+
+export function queueOrganizerCancellation(
+  writer: Writer,
+  dependencies: Dependencies,
+  booking: Booking,
+  organizer: User,
+): void {
+  queueBookingNotification(writer, dependencies, booking, {
+    id: deriveDocumentId('cancellation', booking.id),
+    email: organizer.email,
+    user: booking.isNoShow ? organizer : null,
+    title: 'Your booking was cancelled',
+    body: getCancellationBody(booking),
+    link: getBookingLink(dependencies, booking),
+  });
+}
+
+export function queueDeclineNotification(
+  writer: Writer,
+  dependencies: Dependencies,
+  booking: Booking,
+  decline: {id: string; organizer: User; declineReason: string},
+): void {
+  const {id, organizer, declineReason} = decline;
+  queueBookingNotification(writer, dependencies, booking, {
+    id,
+    email: organizer.email,
+    user: organizer,
+    title: 'Your booking payment was declined',
+    body:
+      booking.payMode === 'prepaid'
+        ? `${declineReason} The bikes were not booked and nothing was charged.`
+        : `${declineReason} Nobody can unlock a booked bike until you choose another card in your Wallet.`,
+  });
+}
+
+function getCancellationBody({isNoShow, isPaid, payMode}: Booking): string {
+  if (isNoShow) {
+    return 'Nobody unlocked a bike in time, so the bikes were released. You pay nothing.';
   }
+  return isPaid || payMode === 'prepaid'
+    ? 'Everything you paid goes back to where it came from. A card refund can take a few days to appear.'
+    : 'You pay nothing.';
+}
+
+function getBookingLink(dependencies: Dependencies, {id}: Booking) {
+  return {
+    label: 'Open the booking',
+    url: formatLinkUrl(dependencies, {kind: 'booking', id}),
+  };
 }

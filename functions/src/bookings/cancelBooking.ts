@@ -1,20 +1,17 @@
-import {
-  getCancellationRule,
-  getInviteBlocker,
-} from '../../../domain/booking/booking';
+import {getCancellationRule} from '../../../domain/booking/booking';
 import type {CallableInput} from '../../../domain/callables';
 import type {Booking} from '../../../domain/schemas/booking';
+import {runContendedTransaction} from '../core/contention';
 import type {Dependencies} from '../core/dependencies';
 import {createRequestError} from '../core/requestError';
-import {runTransaction} from '../core/transaction';
+import type {Transaction} from '../core/transaction';
 import {loadOrganizedBooking} from '../data/bookings';
-import {
-  createCancellationNotification,
-  loadInvitees,
-  queueBookingNotification,
-} from './bookingNotifications';
+import {loadUser} from '../data/users';
+import {queueOrganizerCancellation} from './bookingNotifications';
 import {writeCancellation} from './bookingSettlement';
 import {countAvailableBikes} from './capacity';
+import {countCoveredOpenRides} from './coverage';
+import {loadInvitees, queueInviteeCancellation} from './inviteeNotifications';
 import {loadRoster} from './roster';
 
 export function cancelBooking(
@@ -22,37 +19,44 @@ export function cancelBooking(
   userId: string,
   {bookingId}: CallableInput<'cancelBooking'>,
 ): Promise<void> {
-  const {firestore, getCurrentTimeMs} = dependencies;
+  const {firestore} = dependencies;
 
-  return runTransaction(firestore, async transaction => {
+  return runContendedTransaction(firestore, async transaction => {
     const booking = await loadOrganizedBooking(
       transaction,
       firestore,
       userId,
       bookingId,
     );
-    if (booking.state === 'cancelled') {
-      return;
-    }
-    await assertCancellable(dependencies, booking);
-    const {riders} = await loadRoster(transaction, firestore, booking);
-    const areInvitesValid = !getInviteBlocker(booking, getCurrentTimeMs());
-    const invitees = await loadInvitees(
-      firestore,
-      areInvitesValid ? riders : [],
-    );
-    await writeCancellation(transaction, dependencies, booking);
-
-    for (const invitee of invitees) {
-      const notification = createCancellationNotification(booking, invitee);
-      queueBookingNotification(
-        transaction,
-        dependencies,
-        booking,
-        notification,
-      );
+    if (booking.state !== 'cancelled') {
+      await assertCancellable(dependencies, booking);
+      await cancelAndNotify(transaction, dependencies, booking);
     }
   });
+}
+
+/** Invitees are notified only if they have been invited and the window has not ended. */
+export async function cancelAndNotify(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  storedBooking: Booking,
+  changes: Partial<Booking> = {},
+): Promise<void> {
+  const {firestore, getCurrentTimeMs} = dependencies;
+  const booking = {...storedBooking, ...changes};
+  const areInvitesValid =
+    booking.state !== 'pending_payment' &&
+    booking.windowEnd > getCurrentTimeMs();
+  const [organizer, riders] = await Promise.all([
+    loadUser(firestore, booking.organizerId),
+    areInvitesValid ? loadRoster(transaction, firestore, booking.id) : [],
+    writeCancellation(transaction, dependencies, booking, changes),
+  ]);
+
+  queueOrganizerCancellation(transaction, dependencies, booking, organizer);
+  for (const invitee of await loadInvitees(firestore, riders)) {
+    queueInviteeCancellation(transaction, dependencies, booking, invitee);
+  }
 }
 
 async function assertCancellable(
@@ -60,14 +64,14 @@ async function assertCancellable(
   booking: Booking,
 ): Promise<void> {
   const rule = getCancellationRule(booking, dependencies.getCurrentTimeMs());
-  const isCancellable =
+  const isAllowed =
     rule === 'if_no_bike_available'
       ? (await countAvailableBikes(dependencies, booking, 1)) === 0
       : rule === 'allowed';
-  if (!isCancellable) {
+  if (!isAllowed || (await countCoveredOpenRides(dependencies, booking)) > 0) {
     throw createRequestError(
       'booking_not_cancellable',
-      `The cancellation rule of booking ${booking.id} is ${rule}`,
+      `Booking ${booking.id} has the cancellation rule ${rule}, or covers an open ride`,
     );
   }
 }

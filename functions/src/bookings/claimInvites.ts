@@ -1,10 +1,10 @@
 import {getInviteBlocker} from '../../../domain/booking/booking';
+import {runContendedTransaction} from '../core/contention';
 import type {Dependencies} from '../core/dependencies';
 import {loadRequiredDocument} from '../core/firestore';
-import {runTransaction} from '../core/transaction';
 import {getBookingRef, getRiderRef} from '../data/bookings';
 import {loadUser} from '../data/users';
-import {loadRoster} from './roster';
+import {saveRider} from './roster';
 
 const CLAIM_BATCH_SIZE = 20;
 
@@ -26,12 +26,13 @@ export async function claimInvites(
 }
 
 function claimInvite(
-  {firestore, getCurrentTimeMs}: Dependencies,
+  dependencies: Dependencies,
   userId: string,
   inviteId: string,
 ): Promise<void> {
+  const {firestore, getCurrentTimeMs} = dependencies;
   const riderRef = getRiderRef(firestore, inviteId);
-  return runTransaction(firestore, async transaction => {
+  return runContendedTransaction(firestore, async transaction => {
     const rider = (await transaction.get(riderRef)).data();
     if (!rider) {
       return;
@@ -45,7 +46,6 @@ function claimInvite(
       transaction.update(riderRef, {userId});
       return;
     }
-    const roster = await loadRoster(transaction, firestore, booking);
-    roster.saveRider({...rider, userId});
+    await saveRider(transaction, dependencies, booking, {...rider, userId});
   });
 }

@@ -1,5 +1,5 @@
 import {uniqBy} from 'es-toolkit';
-import {FieldPath, FieldValue, type Firestore} from 'firebase-admin/firestore';
+import {FieldValue, type Firestore} from 'firebase-admin/firestore';
 import {
   getPeakBookedQuantity,
   hasFormerMembers,
@@ -16,7 +16,7 @@ import {loadRequiredDocument} from '../core/firestore';
 import type {Transaction} from '../core/transaction';
 import {
   getBookingRef,
-  getBookingsRef,
+  getLeftBookingsQuery,
   getRiderBookingsQuery,
 } from '../data/bookings';
 import {getOpenRideRef, getRideRef, getRidesRef} from '../data/rides';
@@ -72,9 +72,7 @@ async function loadCoveringBookings(
   const nowMs = getCurrentTimeMs();
   const snapshots = await Promise.all([
     getRiderBookingsQuery(firestore, ride, ride.createdAt).get(),
-    getBookingsRef(firestore)
-      .where(new FieldPath('leftAtByUserId', ride.userId), '>', ride.createdAt)
-      .get(),
+    getLeftBookingsQuery(firestore, ride.userId, ride.createdAt).get(),
   ]);
   const bookings = uniqBy(
     snapshots.flatMap(({docs}) => docs.map(document => document.data())),

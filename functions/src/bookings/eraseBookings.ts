@@ -1,4 +1,4 @@
-import {Filter} from 'firebase-admin/firestore';
+import {FieldValue, Filter} from 'firebase-admin/firestore';
 import {bookingRiderSchema} from '../../../domain/schemas/booking';
 import type {Dependencies} from '../core/dependencies';
 import {
@@ -7,8 +7,13 @@ import {
   writeEachDocument,
 } from '../core/firestore';
 import {runTransaction} from '../core/transaction';
-import {getBookingRef, getBookingsRef, getRidersRef} from '../data/bookings';
-import {loadRoster} from './roster';
+import {
+  getBookingRef,
+  getBookingsRef,
+  getLeftBookingsQuery,
+  getRidersRef,
+} from '../data/bookings';
+import {deleteRider} from './roster';
 
 /** Keeps the user's bookings as financial records, without a name or invitees. */
 export async function eraseBookings(
@@ -18,6 +23,12 @@ export async function eraseBookings(
 ): Promise<void> {
   const {firestore} = dependencies;
   await eraseInvites(dependencies, userId, email);
+  await writeEachDocument(getLeftBookingsQuery(firestore, userId, 0), ({ref}) =>
+    ref.update({
+      [`acceptedAtByUserId.${userId}`]: FieldValue.delete(),
+      [`leftAtByUserId.${userId}`]: FieldValue.delete(),
+    }),
+  );
   await writeEachDocument(
     getBookingsRef(firestore).where('organizerId', '==', userId).select(),
     async ({id, ref}) => {
@@ -26,16 +37,20 @@ export async function eraseBookings(
         organizerName: '',
         riderUserIds: [],
         pendingUserIds: [],
+        declinedUserIds: [],
+        acceptedAtByUserId: {},
+        leftAtByUserId: {},
       });
     },
   );
 }
 
 async function eraseInvites(
-  {firestore}: Dependencies,
+  dependencies: Dependencies,
   userId: string,
   email: string,
 ): Promise<void> {
+  const {firestore} = dependencies;
   const invites = firestore
     .collectionGroup('riders')
     .where(
@@ -45,13 +60,13 @@ async function eraseInvites(
       ),
     );
   await writeEachDocument(invites, async document => {
-    const {id, bookingId} = bookingRiderSchema.parse(document.data());
+    const rider = bookingRiderSchema.parse(document.data());
     await runTransaction(firestore, async transaction => {
       const booking = await loadRequiredDocument(
-        getBookingRef(firestore, bookingId),
+        getBookingRef(firestore, rider.bookingId),
         transaction,
       );
-      (await loadRoster(transaction, firestore, booking)).deleteRider(id);
+      await deleteRider(transaction, dependencies, booking, rider);
     });
   });
 }

@@ -1,34 +1,34 @@
-import type {Booking} from '../../../domain/schemas/booking';
+import type {Booking, BookingRider} from '../../../domain/schemas/booking';
+import {runContendedTransaction} from '../core/contention';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId, loadRequiredDocument} from '../core/firestore';
-import {runTransaction, type Transaction} from '../core/transaction';
+import type {Transaction} from '../core/transaction';
 import {getBookingRef} from '../data/bookings';
 import {loadUser} from '../data/users';
 import {chargePayment} from '../payments/chargePayment';
 import {
-  createDeclineNotification,
-  loadInvitees,
-  queueBookingNotification,
-  queueFirstInvites,
+  queueConfirmationMail,
+  queueDeclineNotification,
 } from './bookingNotifications';
 import {writeCancellation} from './bookingSettlement';
+import {cancelAndNotify} from './cancelBooking';
+import {loadInvitees, queueInvite} from './inviteeNotifications';
 import {getRiderIdFields, loadRoster} from './roster';
 
-/** Charges a `pending_payment` booking and applies the outcome. Idempotent; returns the stored booking. */
+/** Charges a booking, and applies the outcome if it is `pending_payment`. Idempotent. */
 export async function finishPrepayment(
   dependencies: Dependencies,
   bookingId: string,
-): Promise<Booking> {
+) {
   const {firestore, getCurrentTimeMs} = dependencies;
   const bookingRef = getBookingRef(firestore, bookingId);
-  const storedBooking = await loadRequiredDocument(bookingRef);
-  if (storedBooking.state !== 'pending_payment') {
-    return storedBooking;
-  }
 
   const outcome = await chargePayment(dependencies, bookingId);
-  await runTransaction(firestore, async transaction => {
-    const booking = await loadRequiredDocument(bookingRef, transaction);
+  await runContendedTransaction(firestore, async transaction => {
+    const [booking, riders] = await Promise.all([
+      loadRequiredDocument(bookingRef, transaction),
+      loadRoster(transaction, firestore, bookingId),
+    ]);
     if (booking.state !== 'pending_payment') {
       return;
     }
@@ -39,30 +39,44 @@ export async function finishPrepayment(
         booking,
         outcome.declineReason,
       );
-    } else if (booking.windowEnd <= getCurrentTimeMs()) {
-      await writeCancellation(transaction, dependencies, booking);
+    } else if (
+      outcome.state === 'cancelled' ||
+      booking.windowEnd <= getCurrentTimeMs()
+    ) {
+      await cancelAndNotify(transaction, dependencies, booking);
     } else if (outcome.state === 'paid') {
-      await confirmBooking(transaction, dependencies, booking);
+      transaction.update(bookingRef, {
+        state: 'confirmed',
+        isPaid: true,
+        paidAt: getCurrentTimeMs(),
+      });
+      await announceBooking(transaction, dependencies, booking, riders);
     }
   });
-  return loadRequiredDocument(bookingRef);
+  return outcome;
 }
 
-async function confirmBooking(
+/** For a booking that has just been confirmed: lists it for its invitees, and mails them and the organizer. */
+export async function announceBooking(
   transaction: Transaction,
   dependencies: Dependencies,
   booking: Booking,
+  riders: BookingRider[],
 ): Promise<void> {
   const {firestore} = dependencies;
-  const {riders} = await loadRoster(transaction, firestore, booking);
-  const invitees = await loadInvitees(firestore, riders);
+  const [organizer, invitees] = await Promise.all([
+    loadUser(firestore, booking.organizerId),
+    loadInvitees(firestore, riders),
+  ]);
 
-  transaction.update(getBookingRef(firestore, booking.id), {
-    ...getRiderIdFields(booking.organizerId, riders),
-    state: 'confirmed',
-    isPaid: true,
-  });
-  queueFirstInvites(transaction, dependencies, booking, invitees);
+  transaction.update(
+    getBookingRef(firestore, booking.id),
+    getRiderIdFields(booking.organizerId, riders),
+  );
+  queueConfirmationMail(transaction, dependencies, booking, organizer);
+  for (const invitee of invitees) {
+    queueInvite(transaction, dependencies, booking, invitee);
+  }
 }
 
 async function cancelDeclinedBooking(
@@ -77,12 +91,9 @@ async function cancelDeclinedBooking(
     declineReason,
     riderUserIds: [],
   });
-  const notificationId = deriveDocumentId('decline', booking.id);
-  const notification = createDeclineNotification(
-    notificationId,
-    booking,
+  queueDeclineNotification(transaction, dependencies, booking, {
+    id: deriveDocumentId('decline', booking.id),
     organizer,
     declineReason,
-  );
-  queueBookingNotification(transaction, dependencies, booking, notification);
+  });
 }

@@ -7,86 +7,76 @@ import {
 } from '../../../domain/schemas/booking';
 import type {Checkout} from '../../../domain/schemas/receipt';
 import type {User} from '../../../domain/schemas/user';
-import {retryOnConflict} from '../core/contention';
+import {runContendedTransaction} from '../core/contention';
 import type {Dependencies} from '../core/dependencies';
-import {consumeRateLimit} from '../core/rateLimit';
+import {consumeRateLimit, isWithinRateLimit} from '../core/rateLimit';
 import {createRequestError} from '../core/requestError';
-import {runTransaction, type Transaction} from '../core/transaction';
+import type {Transaction} from '../core/transaction';
 import {getBookingRef, getBookingsRef, getRiderRef} from '../data/bookings';
-import {loadUser} from '../data/users';
 import {verifyDefaultPaymentMethod} from '../payments/paymentMethods';
 import {quoteCheckout} from '../payments/settlement';
-import {loadInvitees, queueFirstInvites} from './bookingNotifications';
 import {settleBooking} from './bookingSettlement';
 import {reserveCapacity} from './capacity';
 import {createRiderDocument} from './findInvitee';
+import {announceBooking} from './finishPrepayment';
 import {loadBookingOffer} from './loadBookingOffer';
-import {getRiderIdFields} from './roster';
 
 type BookingRequest = CallableInput<'createBooking'>;
 
-/** One transaction takes the capacity and, for a prepaid booking, the coupons and the wallet. */
+/**
+ * One transaction takes the capacity and, for a prepaid booking, the coupons and the
+ * wallet. Returns the stored booking if `bookingId` exists.
+ */
 export async function insertBooking(
   dependencies: Dependencies,
   userId: string,
   bookingId: string,
   request: BookingRequest,
-): Promise<void> {
+): Promise<Booking> {
   const {firestore, getCurrentTimeMs} = dependencies;
-  const organizer = await loadUser(firestore, userId);
-  const offer = await loadBookingOffer(dependencies, userId, request);
+  const {organizer, terms, invitees} = await loadBookingOffer(
+    dependencies,
+    userId,
+    request,
+  );
   await assertCanPay(dependencies, organizer, request);
 
   const nowMs = getCurrentTimeMs();
-  const booking = createBookingDocument(
-    bookingId,
-    offer.terms,
-    organizer,
-    nowMs,
-  );
-  const riders = offer.invitees.map(invitee =>
+  const booking = {
+    ...createBookingDocument(bookingId, terms, organizer, nowMs),
+    requestId: request.requestId,
+  };
+  const riders = invitees.map(invitee =>
     createRiderDocument(booking, invitee, nowMs),
   );
   const bookingRef = getBookingRef(firestore, bookingId);
 
-  await retryOnConflict(() =>
-    runTransaction(firestore, async transaction => {
-      if ((await transaction.get(bookingRef)).exists) {
-        return;
-      }
-      await reserveCapacity(transaction, dependencies, booking);
-      await assertBelowUnpaidLimit(transaction, dependencies, booking);
-      const checkout =
-        booking.payMode === 'prepaid'
-          ? await settleBooking(transaction, dependencies, booking)
-          : await quoteCheckout(dependencies, userId, {
-              subtotalCents: booking.priceCents,
-              operator: booking.operator,
-            });
-      assertCheckoutIsPayable(checkout, organizer, request);
-      await consumeRateLimit(
-        transaction,
-        dependencies,
-        'emails',
-        userId,
-        riders.length,
-      );
+  return runContendedTransaction(firestore, async transaction => {
+    const storedBooking = (await transaction.get(bookingRef)).data();
+    if (storedBooking) {
+      return storedBooking;
+    }
+    const [checkout] = await Promise.all([
+      booking.payMode === 'prepaid'
+        ? settleBooking(transaction, dependencies, booking)
+        : quoteCheckout(dependencies, userId, {
+            subtotalCents: booking.priceCents,
+            operator: booking.operator,
+          }),
+      applyUserLimits(transaction, dependencies, booking, riders.length),
+      reserveCapacity(transaction, dependencies, booking),
+    ]);
+    assertCheckoutIsPayable(checkout, organizer, request);
 
-      if (booking.payMode === 'prepaid') {
-        transaction.create(bookingRef, booking);
-      } else {
-        const invitees = await loadInvitees(firestore, riders);
-        queueFirstInvites(transaction, dependencies, booking, invitees);
-        transaction.create(bookingRef, {
-          ...booking,
-          ...getRiderIdFields(userId, riders),
-        });
-      }
-      for (const rider of riders) {
-        transaction.create(getRiderRef(firestore, rider.id), rider);
-      }
-    }),
-  );
+    transaction.create(bookingRef, booking);
+    for (const rider of riders) {
+      transaction.create(getRiderRef(firestore, rider.id), rider);
+    }
+    if (booking.payMode === 'at_unlock') {
+      await announceBooking(transaction, dependencies, booking, riders);
+    }
+    return booking;
+  });
 }
 
 async function assertCanPay(
@@ -105,25 +95,51 @@ async function assertCanPay(
   }
 }
 
-/** Only unanswered prepayments count against a booking that is paid at once. */
-async function assertBelowUnpaidLimit(
+async function applyUserLimits(
   transaction: Transaction,
+  dependencies: Dependencies,
+  booking: Booking,
+  inviteCount: number,
+): Promise<void> {
+  const {organizerId, payMode} = booking;
+  // Also locks a document of the organizer, which serializes their bookings for the unlocked query below.
+  await consumeRateLimit(
+    transaction,
+    dependencies,
+    'emails',
+    organizerId,
+    inviteCount,
+  );
+  await assertBelowUnpaidLimit(dependencies, booking);
+  if (
+    payMode === 'at_unlock' &&
+    !(await isWithinRateLimit(
+      transaction,
+      dependencies,
+      'noShowBookings',
+      organizerId,
+    ))
+  ) {
+    throw createRequestError(
+      'no_show_limit_reached',
+      `User ${organizerId} has reached the limit noShowBookings`,
+    );
+  }
+}
+
+/** Only pending prepayments count against a prepaid booking. */
+async function assertBelowUnpaidLimit(
   {firestore, getCurrentTimeMs}: Dependencies,
   {organizerId, payMode}: Booking,
 ): Promise<void> {
   const isPrepaid = payMode === 'prepaid';
-  const unpaidBookings = await transaction.get(
-    getBookingsRef(firestore)
-      .where('organizerId', '==', organizerId)
-      .where('isPaid', '==', false)
-      .where(
-        'state',
-        'in',
-        isPrepaid ? ['pending_payment'] : OPEN_BOOKING_STATES,
-      )
-      .where('windowEnd', '>', getCurrentTimeMs())
-      .limit(MAX_UNPAID_BOOKING_COUNT),
-  );
+  const unpaidBookings = await getBookingsRef(firestore)
+    .where('organizerId', '==', organizerId)
+    .where('isPaid', '==', false)
+    .where('state', 'in', isPrepaid ? ['pending_payment'] : OPEN_BOOKING_STATES)
+    .where('windowEnd', '>', getCurrentTimeMs())
+    .limit(MAX_UNPAID_BOOKING_COUNT)
+    .get();
   if (unpaidBookings.size >= MAX_UNPAID_BOOKING_COUNT) {
     throw createRequestError(
       isPrepaid

@@ -1,18 +1,18 @@
 import type {CallableInput} from '../../../domain/callables';
+import {runContendedTransaction} from '../core/contention';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
 import {consumeRateLimit} from '../core/rateLimit';
-import {runTransaction} from '../core/transaction';
-import {loadOrganizedBooking} from '../data/bookings';
-import {loadAccessibleFleet} from '../data/fleets';
-import {getOutgoingMailRef} from '../data/mail';
 import {
-  createInviteNotification,
-  loadInvitee,
-  queueBookingNotification,
-} from './bookingNotifications';
+  deriveInviteId,
+  getRiderRef,
+  loadOrganizedBooking,
+} from '../data/bookings';
+import {getOutgoingMailRef} from '../data/mail';
+import {loadFleet} from '../fleets/loadDocuments';
 import {createRiderDocument, findInvitee} from './findInvitee';
-import {assertAcceptsRiders, loadRoster} from './roster';
+import {loadInvitee, queueInvite} from './inviteeNotifications';
+import {assertAcceptsRiders, saveRider} from './roster';
 
 /** Also sends the invite again to a rider who declined or has not answered. */
 export function inviteRider(
@@ -23,7 +23,7 @@ export function inviteRider(
   const {firestore, getCurrentTimeMs} = dependencies;
   const notificationId = deriveDocumentId('invite', userId, requestId, email);
 
-  return runTransaction(firestore, async transaction => {
+  return runContendedTransaction(firestore, async transaction => {
     const booking = await loadOrganizedBooking(
       transaction,
       firestore,
@@ -32,16 +32,15 @@ export function inviteRider(
     );
     const mailRef = getOutgoingMailRef(firestore).doc(notificationId);
     const isRepeatedRequest = (await transaction.get(mailRef)).exists;
-    const roster = await loadRoster(transaction, firestore, booking);
-    const hasAccepted = roster.riders.some(
-      rider => rider.email === email && rider.inviteState === 'accepted',
-    );
+    const riderRef = getRiderRef(firestore, deriveInviteId(bookingId, email));
+    const hasAccepted =
+      (await transaction.get(riderRef)).data()?.inviteState === 'accepted';
     if (isRepeatedRequest || hasAccepted) {
       return;
     }
 
     assertAcceptsRiders(booking, getCurrentTimeMs());
-    const fleet = await loadAccessibleFleet(firestore, userId, booking.fleetId);
+    const fleet = await loadFleet(dependencies, userId, booking.fleetId);
     const rider = createRiderDocument(
       booking,
       await findInvitee(firestore, userId, fleet, email),
@@ -50,12 +49,7 @@ export function inviteRider(
     const invitee = await loadInvitee(firestore, rider);
     await consumeRateLimit(transaction, dependencies, 'emails', userId);
 
-    roster.saveRider(rider);
-    const notification = createInviteNotification(
-      notificationId,
-      booking,
-      invitee,
-    );
-    queueBookingNotification(transaction, dependencies, booking, notification);
+    await saveRider(transaction, dependencies, booking, rider);
+    queueInvite(transaction, dependencies, booking, invitee, notificationId);
   });
 }

@@ -12,6 +12,7 @@ import type {BookingTerms} from '../../../domain/schemas/booking';
 import {isBookable} from '../../../domain/schemas/fleet';
 import type {Dependencies} from '../core/dependencies';
 import {createRequestError} from '../core/requestError';
+import {loadUser} from '../data/users';
 import {loadFleet, loadOperator, loadPricing} from '../fleets/loadDocuments';
 import {findInvitee} from './findInvitee';
 
@@ -22,10 +23,16 @@ export async function loadBookingOffer(
   {fleetId, bikeType, quantity, period, payMode, riderEmails}: BookingDraft,
 ) {
   const {firestore, getCurrentTimeMs} = dependencies;
-  const fleet = await loadFleet(dependencies, userId, fleetId);
-  const [operator, pricing] = await Promise.all([
+  const [organizer, fleet] = await Promise.all([
+    loadUser(firestore, userId),
+    loadFleet(dependencies, userId, fleetId),
+  ]);
+  const [operator, pricing, invitees] = await Promise.all([
     loadOperator(dependencies, fleet),
     loadPricing(dependencies, fleetId, bikeType),
+    Promise.all(
+      riderEmails.map(email => findInvitee(firestore, userId, fleet, email)),
+    ),
   ]);
   if (!isBookable(pricing)) {
     throw createRequestError(
@@ -47,9 +54,6 @@ export async function loadBookingOffer(
     );
   }
 
-  const invitees = await Promise.all(
-    riderEmails.map(email => findInvitee(firestore, userId, fleet, email)),
-  );
   const size = {kind: period.kind, dayCount: getDayCount(period), quantity};
   const terms: BookingTerms = {
     ...size,
@@ -57,10 +61,12 @@ export async function loadBookingOffer(
     fleetId,
     fleetName: fleet.name,
     timezone: fleet.timezone,
+    hours: fleet.hours,
+    requiresId: fleet.requiresId,
     operator,
     bikeType,
     payMode,
     priceCents: calculateBookingPrice(pricing, size),
   };
-  return {terms, invitees, fleet, pricing};
+  return {terms, organizer, invitees, fleet, pricing};
 }

@@ -1,15 +1,15 @@
 import type {CallableInput} from '../../../domain/callables';
+import {runContendedTransaction} from '../core/contention';
 import type {Dependencies} from '../core/dependencies';
-import {runTransaction} from '../core/transaction';
-import {getInviteBookingId, loadOrganizedBooking} from '../data/bookings';
 import {
-  createCancellationNotification,
-  loadInvitee,
-  queueBookingNotification,
-} from './bookingNotifications';
-import {assertAcceptsRiders, loadRoster} from './roster';
+  getInviteBookingId,
+  getRiderRef,
+  loadOrganizedBooking,
+} from '../data/bookings';
+import {loadInvitee, queueInviteeCancellation} from './inviteeNotifications';
+import {assertAcceptsRiders, deleteRider} from './roster';
 
-/** A ride that the rider has open continues under the booking. */
+/** A ride that the rider started under the booking continues under it. */
 export function removeRider(
   dependencies: Dependencies,
   userId: string,
@@ -17,7 +17,7 @@ export function removeRider(
 ): Promise<void> {
   const {firestore, getCurrentTimeMs} = dependencies;
 
-  return runTransaction(firestore, async transaction => {
+  return runContendedTransaction(firestore, async transaction => {
     const booking = await loadOrganizedBooking(
       transaction,
       firestore,
@@ -25,19 +25,17 @@ export function removeRider(
       getInviteBookingId(inviteId),
     );
     assertAcceptsRiders(booking, getCurrentTimeMs());
-    const roster = await loadRoster(transaction, firestore, booking);
-    const rider = roster.riders.find(({id}) => id === inviteId);
-    const invitee = rider && (await loadInvitee(firestore, rider));
+    const rider = (
+      await transaction.get(getRiderRef(firestore, inviteId))
+    ).data();
+    if (!rider) {
+      return;
+    }
 
-    roster.deleteRider(inviteId);
-    if (invitee) {
-      const notification = createCancellationNotification(booking, invitee);
-      queueBookingNotification(
-        transaction,
-        dependencies,
-        booking,
-        notification,
-      );
+    await deleteRider(transaction, dependencies, booking, rider);
+    if (rider.inviteState !== 'declined') {
+      const invitee = await loadInvitee(firestore, rider);
+      queueInviteeCancellation(transaction, dependencies, booking, invitee);
     }
   });
 }

@@ -1,24 +1,24 @@
 import {formatBookingWindow} from '../../../domain/booking/bookingFormat';
 import type {CallableInput, CallableOutput} from '../../../domain/callables';
+import {runContendedTransaction} from '../core/contention';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId, loadRequiredDocument} from '../core/firestore';
 import {createRequestError} from '../core/requestError';
-import {runTransaction} from '../core/transaction';
 import {getBookingRef, getRiderRef} from '../data/bookings';
 import {loadUser} from '../data/users';
 import {queueNotification} from '../notifications/queueNotification';
-import {assertAcceptsRiders, loadRoster} from './roster';
+import {assertAcceptsRiders, saveRider} from './roster';
 
 /** A rider who declined can accept again while one of the bikes has no rider. */
 export async function respondToInvite(
   dependencies: Dependencies,
   userId: string,
-  {inviteId, response}: CallableInput<'respondToInvite'>,
+  {inviteId, response, isImplicit}: CallableInput<'respondToInvite'>,
 ): Promise<CallableOutput<'respondToInvite'>> {
   const {firestore, getCurrentTimeMs} = dependencies;
   const user = await loadUser(firestore, userId);
 
-  return runTransaction(firestore, async transaction => {
+  return runContendedTransaction(firestore, async transaction => {
     const riderRef = getRiderRef(firestore, inviteId);
     const rider = (await transaction.get(riderRef)).data();
     if (!rider) {
@@ -35,20 +35,37 @@ export async function respondToInvite(
       transaction,
     );
     assertAcceptsRiders(booking, getCurrentTimeMs());
-    const roster = await loadRoster(transaction, firestore, booking);
-    const organizer = await loadUser(firestore, booking.organizerId);
+    const inviteState =
+      isImplicit && rider.inviteState === 'declined' ? 'declined' : response;
+    const [organizer] = await Promise.all([
+      loadUser(firestore, booking.organizerId),
+      saveRider(transaction, dependencies, booking, {
+        ...rider,
+        userId,
+        inviteState,
+      }),
+    ]);
 
-    roster.saveRider({...rider, userId, inviteState: response});
-    if (rider.inviteState !== response) {
+    if (rider.inviteState !== inviteState) {
+      const window = formatBookingWindow(booking);
+      const texts = {
+        accepted: {
+          title: 'Invite accepted',
+          body: `${rider.email} accepted your invite for ${window}.`,
+        },
+        declined: {
+          title: 'Invite declined',
+          body: `${rider.email} declined your invite for ${window}.`,
+        },
+      };
       queueNotification(transaction, dependencies, organizer, {
-        id: deriveDocumentId('inviteResponse', inviteId, response),
+        ...texts[inviteState],
+        id: deriveDocumentId('inviteResponse', inviteId, inviteState),
         category: 'booking',
-        title: `Invite ${response}`,
-        body: `${rider.email} ${response} your invite for ${formatBookingWindow(booking)}.`,
         target: {kind: 'booking', id: booking.id},
         mentionedUserId: userId,
       });
     }
-    return {bookingId: booking.id};
+    return {bookingId: booking.id, inviteState};
   });
 }

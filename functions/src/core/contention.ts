@@ -1,9 +1,10 @@
 import {delay, random} from 'es-toolkit';
-import {GrpcStatus} from 'firebase-admin/firestore';
+import {type Firestore, GrpcStatus} from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import {z} from 'zod';
 import {SECOND_MS} from '../../../domain/time';
 import {createRequestError} from './requestError';
+import {runTransaction, type Transaction} from './transaction';
 
 const RETRY_TIMEOUT_MS = 25 * SECOND_MS;
 const FIRST_BACKOFF_MS = 50;
@@ -43,4 +44,12 @@ export async function retryOnConflict<Result>(
       await delay(random(Math.min(backoffMs, MAX_BACKOFF_MS)));
     }
   }
+}
+
+/** For a transaction on documents that several users write. */
+export function runContendedTransaction<Result>(
+  firestore: Firestore,
+  runBody: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  return retryOnConflict(() => runTransaction(firestore, runBody));
 }

@@ -18,14 +18,13 @@ const rateLimitSchema = z.object({
 /** Throws `rate_limited` unless `useCount` more uses fit. Returns the uses in the window. */
 export async function assertWithinRateLimit(
   transaction: Transaction,
-  {firestore, getCurrentTimeMs}: Dependencies,
+  dependencies: Dependencies,
   name: RateLimitName,
   subject: string,
   useCount = 1,
 ): Promise<number[]> {
-  const limitRef = getRateLimitRef(firestore, name, subject);
-  const storedUses = (await transaction.get(limitRef)).data()?.usedAt ?? [];
-  return checkUses(name, storedUses, getCurrentTimeMs(), useCount);
+  const usedAt = await loadUses(transaction, dependencies, name, subject);
+  return checkUses(name, usedAt, dependencies.getCurrentTimeMs(), useCount);
 }
 
 /** Checks the limit and records `useCount` uses, which count only if `transaction` commits. */
@@ -65,6 +64,44 @@ export function commitRateLimitUse(
       ? limitRef.update(usage, {lastUpdateTime: snapshot.updateTime})
       : limitRef.create(usage));
   });
+}
+
+/** For an allowance, whose exhaustion changes the result instead of refusing the request. */
+export async function isWithinRateLimit(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  name: RateLimitName,
+  subject: string,
+): Promise<boolean> {
+  const usedAt = await loadUses(transaction, dependencies, name, subject);
+  return usedAt.length < RATE_LIMITS[name].maxCount;
+}
+
+/** Records one use, even beyond the limit. */
+export async function recordRateLimitUse(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  name: RateLimitName,
+  subject: string,
+): Promise<void> {
+  const usedAt = await loadUses(transaction, dependencies, name, subject);
+  transaction.set(
+    getRateLimitRef(dependencies.firestore, name, subject),
+    addUses(name, usedAt, dependencies.getCurrentTimeMs(), 1),
+  );
+}
+
+/** The uses inside the window. */
+async function loadUses(
+  transaction: Transaction,
+  {firestore, getCurrentTimeMs}: Dependencies,
+  name: RateLimitName,
+  subject: string,
+): Promise<number[]> {
+  const limitRef = getRateLimitRef(firestore, name, subject);
+  const storedUses = (await transaction.get(limitRef)).data()?.usedAt ?? [];
+  const windowStart = getCurrentTimeMs() - RATE_LIMITS[name].windowMs;
+  return storedUses.filter(instant => instant > windowStart);
 }
 
 function checkUses(

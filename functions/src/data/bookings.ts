@@ -59,6 +59,19 @@ export function getRiderBookingsQuery(
     .limit(MAX_RIDER_BOOKING_COUNT);
 }
 
+/** The bookings that `userId` left after `instantMs`. Uses the automatic index of the map's entry. */
+export function getLeftBookingsQuery(
+  firestore: Firestore,
+  userId: string,
+  instantMs: number,
+) {
+  return getBookingsRef(firestore).where(
+    `leftAtByUserId.${userId}`,
+    '>',
+    instantMs,
+  );
+}
+
 /** Also the refusal for a booking that exists but is not the caller's. */
 export function createBookingNotFoundError(bookingId: string) {
   return createRequestError(

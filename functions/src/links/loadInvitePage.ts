@@ -1,6 +1,9 @@
 import {getInviteBlocker} from '../../../domain/booking/booking';
 import {formatAppUrl} from '../../../domain/links';
-import {getBookingRows} from '../bookings/bookingNotifications';
+import {
+  getBookingRows,
+  getUnlockParagraphs,
+} from '../bookings/bookingNotifications';
 import type {Dependencies} from '../core/dependencies';
 import {loadRequiredDocument} from '../core/firestore';
 import {getBookingRef, getRiderRef} from '../data/bookings';
@@ -24,7 +27,7 @@ export async function loadInvitePage(
     case 'booking_cancelled':
       return {
         heading: 'This ride was cancelled',
-        paragraphs: ['The organizer cancelled the booking.'],
+        paragraphs: ['The booking was cancelled.'],
       };
     case 'booking_ended':
       return {
@@ -35,6 +38,7 @@ export async function loadInvitePage(
       return {
         heading: `${booking.organizerName} invited you to ride`,
         paragraphs: [
+          ...getUnlockParagraphs(booking, getCurrentTimeMs()),
           'No app yet? Install Anyspoke on your phone and sign in with the address that got the invite. It will be waiting under Trips.',
         ],
         rows: getBookingRows(booking),

@@ -27,10 +27,13 @@ export const bookingMessages: MessageTable<BookingRefusalReason> = {
   booking_outside_hours: 'The fleet is closed then. Choose another time.',
   booking_payment_pending:
     'We’re still confirming the payment for this booking. Try again in a minute.',
+  booking_time_skipped:
+    'The clocks change that night and skip that time. Choose another.',
   booking_too_far_ahead: `You can book up to ${MAX_BOOKING_ADVANCE_DAYS} days ahead.`,
   booking_total_changed:
     'The total has changed, so nothing was booked or charged. Check it and confirm again.',
-  booking_type_not_offered: 'This fleet doesn’t offer that bike type.',
+  booking_type_not_offered:
+    'This fleet doesn’t take bookings for that bike type.',
   invite_for_other_account: 'This invite was sent to another email address.',
   invite_limit_reached:
     'Every bike in this booking has a rider. The organizer takes one of them.',
@@ -38,6 +41,8 @@ export const bookingMessages: MessageTable<BookingRefusalReason> = {
   invitee_is_organizer: 'One bike is already yours. Invite the other riders.',
   invitee_without_access: ({email = 'That rider'}) =>
     `${email} doesn’t have access to this private fleet.`,
+  no_show_limit_reached:
+    'Two of your bookings went unused in the last 30 days, so this one has to be paid now. Choose Pay now.',
   organizer_payment_failed: ({declineReason}) =>
     [
       'The organizer’s card couldn’t be charged.',

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {skipToken} from '@reduxjs/toolkit/query';
 import {calculateBookingPrice} from '../../../domain/booking/booking';
 import {formatBookingWindow} from '../../../domain/booking/bookingFormat';
@@ -17,6 +18,10 @@ import {
 } from '../../../domain/schemas/fleet';
 import {getFailureMessage} from '../../constants/refusalMessages';
 import {useGetBookingQuoteQuery} from '../../redux/api/bookingsApi';
+import {
+  convertToRequestFailure,
+  isTransientFailure,
+} from '../../redux/api/requestFailure';
 
 interface Selection {
   fleet: Fleet | undefined;
@@ -31,11 +36,12 @@ export type BookingAvailability = {remainingCount?: number} & (
   | {kind: 'bookable'; windowLabel: string; priceCents: number}
 );
 
-/** Judges the form as it is filled in. `remainingCount` is absent until the server has answered. */
+/** Validates `selection`. `remainingCount` is absent until the server has responded. */
 export function useAvailability(selection: Selection): BookingAvailability {
   const {pricing, period, quantity} = selection;
   const availability = checkSelection(selection);
-  const {currentData: quote} = useGetBookingQuoteQuery(
+  const isFocused = useIsFocused();
+  const {currentData: quote, error} = useGetBookingQuoteQuery(
     pricing && availability.kind === 'bookable'
       ? {
           fleetId: pricing.fleetId,
@@ -47,7 +53,16 @@ export function useAvailability(selection: Selection): BookingAvailability {
           riderEmails: [],
         }
       : skipToken,
+    // Refetches on each return from Confirm, where the capacity may have changed.
+    {skip: !isFocused, refetchOnMountOrArgChange: true},
   );
+  if (
+    availability.kind === 'bookable' &&
+    error &&
+    !isTransientFailure(convertToRequestFailure(error))
+  ) {
+    return {kind: 'refused', message: getFailureMessage(error)};
+  }
   const remainingCount = quote?.remainingCount;
   if (remainingCount !== undefined && quantity > remainingCount) {
     const message = getFailureMessage({

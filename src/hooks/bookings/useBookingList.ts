@@ -1,7 +1,4 @@
-import {
-  useClaimInvitesQuery,
-  useListClosedBookingsInfiniteQuery,
-} from '../../redux/api/bookingsApi';
+import {useListClosedBookingsInfiniteQuery} from '../../redux/api/bookingsApi';
 import {combineStatuses} from '../useLoadStatus';
 import {usePagedList} from '../usePagedList';
 import {useUser} from '../useUser';
@@ -12,11 +9,6 @@ export function useBookingList() {
   const openBookings = useOpenBookings();
   const closedBookings = usePagedList(
     useListClosedBookingsInfiniteQuery(userId),
-  );
-  // Invites that predate the account then arrive through the listener.
-  useClaimInvitesQuery(
-    {},
-    {skip: openBookings.status === 'offline', refetchOnMountOrArgChange: true},
   );
   // A booking that has just closed can be in both results for a moment.
   const upcomingBookings = (openBookings.value ?? []).filter(

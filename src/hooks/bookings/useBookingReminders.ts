@@ -1,7 +1,9 @@
 import {useEffect} from 'react';
 import {getBookingReminders} from '../../../domain/booking/bookingReminders';
+import {selectServerClockOffsetMs} from '../../redux/features/reservations/reservationSlice';
 import {usePermission} from '../usePermission';
 import {useServices} from '../useServices';
+import {useAppSelector} from '../useStore';
 import {useUser} from '../useUser';
 import {useOpenBookings} from './useOpenBookings';
 
@@ -10,6 +12,7 @@ export function useBookingReminders(): void {
   const {id: userId, notifPrefs} = useUser();
   const {value: bookings} = useOpenBookings();
   const {status: permissionStatus} = usePermission('notifications');
+  const clockOffsetMs = useAppSelector(selectServerClockOffsetMs);
   const isEnabled = notifPrefs.booking;
 
   // Depends on permissionStatus, because iOS can reject a reminder scheduled without the permission.
@@ -20,10 +23,15 @@ export function useBookingReminders(): void {
     reminders
       .replaceReminders(
         'booking',
-        isEnabled ? getBookingReminders(bookings, userId) : [],
+        getBookingReminders(isEnabled ? bookings : [], userId).map(
+          reminder => ({
+            ...reminder,
+            triggerAt: reminder.triggerAt - clockOffsetMs,
+          }),
+        ),
       )
       .catch(error =>
         console.warn('Scheduling the booking reminders failed:', error),
       );
-  }, [bookings, isEnabled, permissionStatus, reminders, userId]);
+  }, [bookings, clockOffsetMs, isEnabled, permissionStatus, reminders, userId]);
 }

@@ -1,13 +1,11 @@
+import {useState} from 'react';
 import {getMaxInviteCount} from '../../../domain/booking/booking';
 import type {Booking, BookingRider} from '../../../domain/schemas/booking';
-import {
-  useInviteRiderMutation,
-  useRemoveRiderMutation,
-  useWatchRidersQuery,
-} from '../../redux/api/bookingsApi';
-import {showResultToast} from '../requestToasts';
+import {showToast} from '../../config/toast';
+import {useWatchRidersQuery} from '../../redux/api/bookingsApi';
+import {showFailureToast} from '../requestToasts';
 import {useListener} from '../useListener';
-import {useRequestId} from '../useRequestId';
+import {useCallableSubmit} from '../useSubmit';
 
 /** The organizer's view of the invitees. */
 export function useBookingRiders(booking: Booking) {
@@ -15,26 +13,49 @@ export function useBookingRiders(booking: Booking) {
   const {value: riders} = useListener(
     useWatchRidersQuery({bookingId, inviteeId: null}),
   );
-  const {requestId, renewRequestId} = useRequestId();
-  const [inviteRider] = useInviteRiderMutation();
-  const [sendRemoval] = useRemoveRiderMutation();
+  const invitedEmails = (riders ?? [])
+    .filter(({inviteState}) => inviteState !== 'declined')
+    .map(({email}) => email);
+  const resend = useCallableSubmit('inviteRider', {
+    onSuccess: (_result, {email}) =>
+      showToast({tone: 'success', message: `Invite sent to ${email}.`}),
+    onFailure: showFailureToast,
+  });
 
   return {
     riders: riders ?? [],
+    invitedEmails,
     freeBikeCount: riders
-      ? getMaxInviteCount(booking) -
-        riders.filter(({inviteState}) => inviteState !== 'declined').length
+      ? getMaxInviteCount(booking) - invitedEmails.length
       : 0,
-    async resendInvite({email}: BookingRider) {
-      const {error} = await inviteRider({requestId, bookingId, email});
-      if (!error) {
-        renewRequestId();
-      }
-      showResultToast(error, `Invite sent to ${email}.`);
+    resendingEmail: resend.draft?.email,
+    resendInvite: ({email}: BookingRider) => resend.submit({bookingId, email}),
+  };
+}
+
+export function useRiderRemoval() {
+  // Outlives `isVisible`, so that the dialog keeps its text while it closes.
+  const [rider, setRider] = useState<BookingRider>();
+  const [isVisible, setIsVisible] = useState(false);
+  const submission = useCallableSubmit('removeRider', {
+    successMessage: rider && `Removed ${rider.email}.`,
+    onSuccess: () => setIsVisible(false),
+  });
+
+  return {
+    rider,
+    promptRemoval(selectedRider: BookingRider) {
+      setRider(selectedRider);
+      setIsVisible(true);
     },
-    async removeRider({id, email}: BookingRider) {
-      const {error} = await sendRemoval({inviteId: id});
-      showResultToast(error, `Removed ${email}.`);
+    prompt: {
+      isVisible,
+      error: submission.errorMessage,
+      onConfirm: () => rider && submission.submit({inviteId: rider.id}),
+      onCancel() {
+        submission.reset();
+        setIsVisible(false);
+      },
     },
   };
 }

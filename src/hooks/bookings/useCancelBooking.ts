@@ -1,24 +1,22 @@
 import {useState} from 'react';
-import {getFailureMessage} from '../../constants/refusalMessages';
-import {useCancelBookingMutation} from '../../redux/api/bookingsApi';
+import {useCallableSubmit} from '../useSubmit';
 
 export function useCancelBooking(bookingId: string) {
-  const [isPromptVisible, setIsPromptVisible] = useState(false);
-  const [sendCancellation, {error, reset}] = useCancelBookingMutation();
+  const [isVisible, setIsVisible] = useState(false);
+  const submission = useCallableSubmit('cancelBooking', {
+    onSuccess: () => setIsVisible(false),
+  });
 
   return {
-    isPromptVisible,
-    errorMessage: error && getFailureMessage(error),
-    showPrompt() {
-      reset();
-      setIsPromptVisible(true);
-    },
-    hidePrompt: () => setIsPromptVisible(false),
-    async cancelBooking() {
-      const result = await sendCancellation({bookingId});
-      if (!result.error) {
-        setIsPromptVisible(false);
-      }
+    showPrompt: () => setIsVisible(true),
+    prompt: {
+      isVisible,
+      error: submission.errorMessage,
+      onConfirm: () => submission.submit({bookingId}),
+      onCancel() {
+        submission.reset();
+        setIsVisible(false);
+      },
     },
   };
 }

@@ -1,11 +1,7 @@
 import {useFocusEffect} from '@react-navigation/native';
-import {useCallback} from 'react';
+import {useCallback, useState} from 'react';
 import type {Checkout} from '../../../domain/schemas/receipt';
-import {getFailureMessage} from '../../constants/refusalMessages';
-import {
-  useCreateBookingMutation,
-  useGetBookingQuoteQuery,
-} from '../../redux/api/bookingsApi';
+import {useGetBookingQuoteQuery} from '../../redux/api/bookingsApi';
 import {
   convertToRequestFailure,
   isTransientFailure,
@@ -16,23 +12,43 @@ import {
   useRouteParams,
   useTabNavigation,
 } from '../useAppNavigation';
-import {useRequestId} from '../useRequestId';
+import {useCallableSubmit} from '../useSubmit';
 import {useUser} from '../useUser';
 import {usePaymentMethods} from '../wallet/usePaymentMethods';
+
+/** Omits quantity, time and payMode, so that an edited draft for the same trip keeps the `requestId` of an unknown outcome. */
+export function getBookingStorageKey(
+  fleetId: string,
+  startDate: string,
+): string {
+  return `createBooking/${fleetId}/${startDate}`;
+}
 
 export function useConfirmBooking() {
   const navigation = useAppNavigation();
   const openTab = useTabNavigation();
   const {draft} = useRouteParams<ScreenName.ConfirmBooking>();
   const {defaultPaymentMethodId} = useUser();
-  const {requestId, renewRequestId} = useRequestId();
+  const [failedMethodId, setFailedMethodId] = useState(defaultPaymentMethodId);
   const {
     currentData: quote,
     error: quoteError,
     isFetching,
     refetch,
   } = useGetBookingQuoteQuery(draft);
-  const [createBooking, {error: bookingError}] = useCreateBookingMutation();
+  const submission = useCallableSubmit('createBooking', {
+    storageKey: getBookingStorageKey(draft.fleetId, draft.period.startDate),
+    onSuccess(result) {
+      openTab(ScreenName.Trips, {section: 'bookings'});
+      navigation.navigate(ScreenName.BookingDetail, result);
+    },
+    onFailure(failure) {
+      setFailedMethodId(defaultPaymentMethodId);
+      if (!isTransientFailure(failure)) {
+        refetch();
+      }
+    },
+  });
 
   // Coupons, credit and capacity can change while another screen is open.
   useFocusEffect(
@@ -41,50 +57,34 @@ export function useConfirmBooking() {
     }, [refetch]),
   );
 
-  async function confirmBooking({totalCents, cardCents}: Checkout) {
-    const {data, error} = await createBooking({
-      ...draft,
-      requestId,
-      expectedTotalCents: totalCents,
-      expectedCardCents: cardCents,
-    });
-    if (!navigation.isFocused()) {
-      return;
-    }
-    if (data) {
-      openTab(ScreenName.Trips, {section: 'bookings'});
-      navigation.navigate(ScreenName.BookingDetail, data);
-    } else if (isRefusal(error)) {
-      // The same id would return the same decline.
-      renewRequestId();
-      refetch();
-    }
-  }
-
+  const isDeclineOutdated =
+    submission.failure?.reason === 'card_declined' &&
+    failedMethodId !== defaultPaymentMethodId;
   const needsCard =
     draft.payMode === 'at_unlock' || (quote?.checkout.cardCents ?? 0) > 0;
   return {
     riderEmails: draft.riderEmails,
     quote,
     quoteError,
-    isQuoteRefused: quoteError !== undefined && isRefusal(quoteError),
+    isQuoteRefused:
+      quoteError !== undefined &&
+      !isTransientFailure(convertToRequestFailure(quoteError)),
     isQuoteLoading: isFetching,
     reloadQuote: refetch,
     needsCard,
     isCardMissing: needsCard && defaultPaymentMethodId === null,
     paymentMethod: usePaymentMethods().defaultMethod,
-    bookingErrorMessage: bookingError && getBookingErrorMessage(bookingError),
-    confirmBooking,
+    submission: isDeclineOutdated
+      ? {...submission, errorMessage: null}
+      : submission,
+    confirmBooking({totalCents, cardCents}: Checkout) {
+      submission.submit({
+        ...draft,
+        expectedTotalCents: totalCents,
+        expectedCardCents: cardCents,
+      });
+    },
   };
 }
 
-/** Without a refusal the outcome is unknown, and only this screen's requestId makes a retry safe. */
-function getBookingErrorMessage(error: unknown): string {
-  return isRefusal(error)
-    ? getFailureMessage(error)
-    : 'No reply, so this may be booked. Try again here: you won’t pay twice.';
-}
-
-function isRefusal(error: unknown): boolean {
-  return !isTransientFailure(convertToRequestFailure(error));
-}
+export type BookingConfirmation = ReturnType<typeof useConfirmBooking>;

@@ -1,39 +1,47 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
 import {createInviteFormSchema} from '../../../domain/booking/bookingForms';
-import {getFailureMessage} from '../../constants/refusalMessages';
-import {useInviteRiderMutation} from '../../redux/api/bookingsApi';
-import {useRequestId} from '../useRequestId';
+import {callFunction} from '../../redux/api/requests';
+import {useServices} from '../useServices';
+import {useSubmit} from '../useSubmit';
 import {useUser} from '../useUser';
 
 export function useInviteForm(
   bookingId: string,
-  freeBikeCount: number,
+  roster: {invitedEmails: string[]; freeBikeCount: number},
   onSent: () => void,
 ) {
-  const {requestId, renewRequestId} = useRequestId();
-  const [inviteRider] = useInviteRiderMutation();
-  const {control, handleSubmit, reset, setError, setValue} = useForm({
-    resolver: zodResolver(
-      createInviteFormSchema(useUser().email, freeBikeCount),
-    ),
+  const {firebase} = useServices();
+  const {control, handleSubmit, reset} = useForm({
+    resolver: zodResolver(createInviteFormSchema(useUser().email, roster)),
     defaultValues: {riderEmails: ''},
   });
-
-  const sendInvites = handleSubmit(async ({riderEmails}) => {
-    for (const [index, email] of riderEmails.entries()) {
-      const {error} = await inviteRider({requestId, bookingId, email});
-      if (error) {
-        // The field keeps the addresses that have not been invited.
-        setValue('riderEmails', riderEmails.slice(index).join(', '));
-        setError('riderEmails', {message: getFailureMessage(error)});
-        return;
+  const submission = useSubmit(
+    async (emails: string[], requestId) => {
+      for (const [index, email] of emails.entries()) {
+        // After a failure, the field keeps the addresses that have not been invited.
+        reset({riderEmails: emails.slice(index).join(', ')});
+        await callFunction(firebase, 'inviteRider', {
+          requestId,
+          bookingId,
+          email,
+        });
       }
-    }
-    renewRequestId();
-    reset();
-    onSent();
-  });
+    },
+    {
+      storageKey: `inviteRider/${bookingId}`,
+      onSuccess() {
+        reset({riderEmails: ''});
+        onSent();
+      },
+    },
+  );
 
-  return {control, sendInvites};
+  return {
+    control,
+    submission,
+    sendInvites: handleSubmit(({riderEmails}) =>
+      submission.submit(riderEmails),
+    ),
+  };
 }

@@ -1,40 +1,36 @@
-import {useCallback, useEffect} from 'react';
+import {useEffect, useEffectEvent} from 'react';
 import {showToast} from '../../config/toast';
-import {useRespondToInviteMutation} from '../../redux/api/bookingsApi';
-import {convertToRequestFailure} from '../../redux/api/requestFailure';
 import {linkReceived} from '../../redux/features/linkSlice';
 import {ScreenName} from '../../routes/screenName';
 import {useSignOut} from '../auth/useSignOut';
 import {useAppNavigation, useRouteParams} from '../useAppNavigation';
 import {useAppDispatch} from '../useStore';
+import {useCallableSubmit} from '../useSubmit';
 
-/** Accepts the invite of the route, then replaces the screen with the booking. */
+/** Accepts the invite of the route unless it was declined, then replaces the screen with the booking. */
 export function useInviteLink() {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const {inviteId} = useRouteParams<ScreenName.Invite>();
   const {signOut} = useSignOut();
-  const [respondToInvite, {data: acceptance, error}] =
-    useRespondToInviteMutation();
+  const {submit, failure} = useCallableSubmit('respondToInvite', {
+    onSuccess({bookingId, inviteState}) {
+      if (inviteState === 'accepted') {
+        showToast({tone: 'success', message: 'Invite accepted.'});
+      }
+      navigation.replace(ScreenName.BookingDetail, {bookingId});
+    },
+  });
 
-  const acceptInvite = useCallback(
-    () => respondToInvite({inviteId, response: 'accepted'}),
-    [inviteId, respondToInvite],
-  );
-  useEffect(() => {
-    acceptInvite();
-  }, [acceptInvite]);
-
-  useEffect(() => {
-    if (acceptance) {
-      showToast({tone: 'success', message: 'Invite accepted.'});
-      navigation.replace(ScreenName.BookingDetail, acceptance);
-    }
-  }, [acceptance, navigation]);
+  function openInvite() {
+    submit({inviteId, response: 'accepted', isImplicit: true});
+  }
+  const onLinkOpened = useEffectEvent(openInvite);
+  useEffect(() => onLinkOpened(), [inviteId]);
 
   return {
-    failure: error && convertToRequestFailure(error),
-    acceptInvite,
+    failure,
+    openInvite,
     async switchAccount() {
       if (await signOut()) {
         // Signing out clears the pending link.

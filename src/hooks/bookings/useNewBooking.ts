@@ -1,14 +1,17 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
+import {getMaxInviteCount} from '../../../domain/booking/booking';
 import {createBookingFormSchema} from '../../../domain/booking/bookingForms';
+import type {BookingDraft} from '../../../domain/callables/bookings';
+import {isBookable} from '../../../domain/schemas/fleet';
 import {MINUTE_MS} from '../../../domain/time';
 import {ScreenName} from '../../routes/screenName';
 import {useFleet} from '../map/useFleet';
 import {useAppNavigation, useRouteParams} from '../useAppNavigation';
 import {useCurrentTime} from '../useCurrentTime';
-import {useDiscardGuard} from '../useDiscardGuard';
+import {useRemovalGuard} from '../useRemovalGuard';
 import {useUser} from '../useUser';
 import {useAvailability} from './useAvailability';
 import {useFleetChoices} from './useFleetChoices';
@@ -33,12 +36,16 @@ export function useNewBooking() {
     control,
     name: ['fleetId', 'bikeType', 'quantity', 'period', 'riderEmails'],
   });
+  const [missingRidersStep, setMissingRidersStep] = useState<
+    'prompt' | 'confirmed'
+  >();
   const fleets = useFleetChoices(preselection?.fleetId);
   const {fleet, pricing: fleetPricing, status, retry} = useFleet(fleetId);
-  const pricing = fleetPricing.find(entry => entry.bikeType === bikeType);
+  const bookablePricing = fleetPricing.filter(isBookable);
+  const pricing = bookablePricing.find(entry => entry.bikeType === bikeType);
 
   const fallbackFleetId = fleet ? undefined : fleets[0]?.id;
-  const fallbackBikeType = pricing ? undefined : fleetPricing[0]?.bikeType;
+  const fallbackBikeType = pricing ? undefined : bookablePricing[0]?.bikeType;
   useEffect(() => {
     if (fallbackFleetId) {
       setValue('fleetId', fallbackFleetId);
@@ -56,11 +63,15 @@ export function useNewBooking() {
     nowMs,
   });
 
+  function openConfirmation(draft: BookingDraft) {
+    navigation.navigate(ScreenName.ConfirmBooking, {draft});
+  }
+
   return {
     control,
     fleets,
     fleet,
-    bikeTypes: fleetPricing.map(entry => entry.bikeType),
+    bikeTypes: bookablePricing.map(entry => entry.bikeType),
     pricing,
     status,
     retry,
@@ -68,10 +79,24 @@ export function useNewBooking() {
     availability,
     hasRiders: quantity > 1 || riderEmails !== '',
     // Confirming removes this screen from beneath, while it is not focused.
-    discardGuard: useDiscardGuard(isFocused && riderEmails.trim() !== ''),
+    discardPrompt: useRemovalGuard({
+      hasUnsavedInput: isFocused && riderEmails.trim() !== '',
+    }),
     reviewBooking: handleSubmit(draft =>
-      navigation.navigate(ScreenName.ConfirmBooking, {draft}),
+      draft.riderEmails.length < getMaxInviteCount(draft)
+        ? setMissingRidersStep('prompt')
+        : openConfirmation(draft),
     ),
+    missingRidersPrompt: {
+      isVisible: missingRidersStep === 'prompt',
+      onConfirm: () => setMissingRidersStep('confirmed'),
+      onCancel: () => setMissingRidersStep(undefined),
+      onHidden() {
+        if (missingRidersStep === 'confirmed') {
+          handleSubmit(openConfirmation)();
+        }
+      },
+    },
   };
 }
 

@@ -2,7 +2,10 @@ import {useEffect} from 'react';
 import {isBookingImminent} from '../../../domain/booking/booking';
 import type {Booking} from '../../../domain/schemas/booking';
 import {SECOND_MS} from '../../../domain/time';
-import {useWatchOpenBookingsQuery} from '../../redux/api/bookingsApi';
+import {
+  useClaimInvitesMutation,
+  useWatchOpenBookingsQuery,
+} from '../../redux/api/bookingsApi';
 import {
   openBookingsReceived,
   selectStoredBookings,
@@ -43,10 +46,21 @@ export function useImminentBooking(
   );
 }
 
-/** Stores the open bookings for a start without a connection. */
+/** Attaches the invites that predate the user's address, and stores the open bookings for an offline launch. */
 export function useBookingSync(): void {
   const dispatch = useAppDispatch();
-  const bookings = useListener(useWatchOpenBookingsQuery(useUser().id)).value;
+  const {id: userId, email} = useUser();
+  const {value: bookings, status} = useListener(
+    useWatchOpenBookingsQuery(userId),
+  );
+  const [claimInvites] = useClaimInvitesMutation();
+  const isConnected = status === 'ready';
+
+  useEffect(() => {
+    if (isConnected) {
+      claimInvites({});
+    }
+  }, [claimInvites, email, isConnected]);
 
   useEffect(() => {
     if (bookings) {

@@ -39,12 +39,7 @@ export const {
   useWatchBookingQuery,
   useWatchRidersQuery,
   useGetBookingQuoteQuery,
-  useClaimInvitesQuery,
-  useCreateBookingMutation,
-  useCancelBookingMutation,
-  useInviteRiderMutation,
-  useRemoveRiderMutation,
-  useRespondToInviteMutation,
+  useClaimInvitesMutation,
 } = baseApi.injectEndpoints({
   endpoints: build => ({
     watchOpenBookings: build.query(
@@ -69,7 +64,7 @@ export const {
       ...defineDocumentListener(bookingSchema, (firestore, bookingId: string) =>
         doc(firestore, 'bookings', bookingId),
       ),
-      // Declining stops the listener, so accepting afterwards needs a new one.
+      // A rider's removal stops the listener, so a later invite needs a new one.
       keepUnusedDataFor: 0,
     }),
     /** Only the organizer may read every rider; an invitee passes `inviteeId`. */
@@ -91,11 +86,6 @@ export const {
       ...defineCallableEndpoint('getBookingQuote'),
       keepUnusedDataFor: 0,
     }),
-    claimInvites: build.query(defineCallableEndpoint('claimInvites')),
-    createBooking: build.mutation(defineCallableEndpoint('createBooking')),
-    cancelBooking: build.mutation(defineCallableEndpoint('cancelBooking')),
-    inviteRider: build.mutation(defineCallableEndpoint('inviteRider')),
-    removeRider: build.mutation(defineCallableEndpoint('removeRider')),
-    respondToInvite: build.mutation(defineCallableEndpoint('respondToInvite')),
+    claimInvites: build.mutation(defineCallableEndpoint('claimInvites')),
   }),
 });

@@ -4,6 +4,8 @@ import type {Booking} from '../../../domain/schemas/booking';
 interface BookingSliceState {
   /** Absent until the first server snapshot, which differs from having no bookings. */
   openBookings?: Booking[];
+  /** The booking whose Unlock or Scan the rider pressed last. */
+  chosenBookingId?: string;
 }
 
 const initialState: BookingSliceState = {};
@@ -15,9 +17,16 @@ export const bookingSlice = createSlice({
     openBookingsReceived(state, {payload}: PayloadAction<Booking[]>) {
       state.openBookings = payload;
     },
+    bookingChosen(state, {payload}: PayloadAction<string | undefined>) {
+      state.chosenBookingId = payload;
+    },
   },
-  selectors: {selectStoredBookings: state => state.openBookings},
+  selectors: {
+    selectStoredBookings: state => state.openBookings,
+    selectChosenBookingId: state => state.chosenBookingId,
+  },
 });
 
-export const {openBookingsReceived} = bookingSlice.actions;
-export const {selectStoredBookings} = bookingSlice.selectors;
+export const {openBookingsReceived, bookingChosen} = bookingSlice.actions;
+export const {selectStoredBookings, selectChosenBookingId} =
+  bookingSlice.selectors;

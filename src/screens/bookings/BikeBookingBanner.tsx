@@ -76,7 +76,7 @@ export function UnlockChargeNote({booking}: BookingProps) {
 }
 
 function InviteOffer({booking}: BookingProps) {
-  const {isReady, sendResponse} = useInviteResponse(booking.id);
+  const {isReady, isAccepting, acceptInvite} = useInviteResponse(booking.id);
 
   return (
     <Banner
@@ -85,7 +85,10 @@ function InviteOffer({booking}: BookingProps) {
       message={`${booking.organizerName} booked a bike for you. Accept first, or you pay for this ride.`}
       action={
         isReady
-          ? {label: 'Accept invite', onPress: () => sendResponse('accepted')}
+          ? {
+              label: isAccepting ? 'Accepting…' : 'Accept invite',
+              onPress: acceptInvite,
+            }
           : undefined
       }
     />

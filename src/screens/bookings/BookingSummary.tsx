@@ -1,9 +1,11 @@
+import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
   formatBookedBikes,
   formatBookingLength,
   formatBookingWindow,
 } from '../../../domain/booking/bookingFormat';
+import {moment} from '../../../domain/moment';
 import type {BookingTerms} from '../../../domain/schemas/booking';
 import {Badge, type BadgeProps} from '../../components/feedback/Badge';
 import {BIKE_TYPE_ICONS} from '../../components/illustrations/BikeTypeIcon';
@@ -17,13 +19,21 @@ interface BookingSummaryProps {
   terms: BookingTerms;
   badge?: BadgeProps;
   organizerName?: string;
+  /** Rendered below the window. */
+  children?: ReactNode;
 }
 
 export function BookingSummary({
   terms,
   badge,
   organizerName,
+  children,
 }: BookingSummaryProps) {
+  const length = formatBookingLength(terms);
+  const isPhoneInFleetTime =
+    moment(terms.windowStart).utcOffset() ===
+    moment.tz(terms.windowStart, terms.timezone).utcOffset();
+
   return (
     <Card>
       {badge && (
@@ -37,9 +47,10 @@ export function BookingSummary({
           {formatBookingWindow(terms)}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {formatBookingLength(terms)}, in the fleet’s local time
+          {isPhoneInFleetTime ? length : `${length}, in the fleet’s local time`}
         </Text>
       </View>
+      {children}
       <Divider />
       <DetailRow label="Bikes" value={formatBookedBikes(terms)} />
       <DetailRow label="Fleet" value={terms.fleetName} />

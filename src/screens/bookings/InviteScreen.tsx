@@ -19,7 +19,7 @@ const FINAL_REFUSAL_TITLES: Partial<Record<string, string>> = {
 export function InviteScreen() {
   const {email} = useUser();
   const openTab = useTabNavigation();
-  const {failure, acceptInvite, switchAccount} = useInviteLink();
+  const {failure, openInvite, switchAccount} = useInviteLink();
 
   function getFailureContent(
     reason: string,
@@ -45,10 +45,10 @@ export function InviteScreen() {
           },
         }
       : {
-          illustration: reason === 'no_connection' ? 'offline' : 'error',
+          illustration: reason === 'not_sent' ? 'offline' : 'error',
           title: 'We couldn’t open this invite',
           message,
-          action: {label: 'Try again', onPress: acceptInvite},
+          action: {label: 'Try again', onPress: openInvite},
         };
   }
 

@@ -1,5 +1,6 @@
 import {
   getBookingState,
+  isBookingMember,
   isConfirmedOrActive,
 } from '../../../domain/booking/booking';
 import type {Booking, BookingState} from '../../../domain/schemas/booking';
@@ -19,7 +20,10 @@ export function getBookingBadge(
   nowMs: number,
 ): BadgeProps {
   const state = getBookingState(booking, nowMs);
-  const isInvited =
-    booking.pendingUserIds.includes(userId) && isConfirmedOrActive(state);
-  return isInvited ? {label: 'Invited', tone: 'primary'} : BADGES[state];
+  if (!isConfirmedOrActive(state) || isBookingMember(booking, userId)) {
+    return BADGES[state];
+  }
+  return booking.pendingUserIds.includes(userId)
+    ? {label: 'Invited', tone: 'primary'}
+    : {label: 'You declined', tone: 'neutral'};
 }

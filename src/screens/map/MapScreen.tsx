@@ -7,6 +7,7 @@ import {mapColors, spacing} from '../../constants/theme';
 import {useMapScreen} from '../../hooks/map/useMapScreen';
 import {useServices} from '../../hooks/useServices';
 import {NotificationsButton} from '../notifications/NotificationsButton';
+import {BookingPickupBanner} from '../bookings/BookingPickupBanner';
 import {BikeChoiceSheet} from './BikeChoiceSheet';
 import {BikeSheet} from './BikeSheet';
 import {BikeTypeFilter} from './BikeTypeFilter';
@@ -49,6 +50,7 @@ export function MapScreen() {
           <BikeTypeFilter value={map.bikeType} onChange={map.selectBikeType} />
           <NotificationsButton />
         </View>
+        <BookingPickupBanner />
         <MapBanners
           feed={feed}
           closure={map.closure}

@@ -1,5 +1,6 @@
 import {TextTabs} from '../../components/controls/TextTabs';
 import {Screen} from '../../components/layout/Screen';
+import {useOpenBookings} from '../../hooks/bookings/useOpenBookings';
 import {useRouteParams, useTabNavigation} from '../../hooks/useAppNavigation';
 import {ScreenName} from '../../routes/screenName';
 import {BookingList} from '../bookings/BookingList';
@@ -12,7 +13,9 @@ const SECTIONS = [
 
 export function TripsScreen() {
   const openTab = useTabNavigation();
-  const section = useRouteParams<ScreenName.Trips>()?.section ?? 'bookings';
+  const defaultSection =
+    useOpenBookings().value?.length === 0 ? 'history' : 'bookings';
+  const section = useRouteParams<ScreenName.Trips>()?.section ?? defaultSection;
 
   return (
     <Screen title="Trips" isScrollable={false}>

@@ -5,16 +5,18 @@ import {enterBikeCode} from '../../support/app/rideScreens';
 import {buildFullDay, NOON_TIMEZONE} from '../../support/builders/bookingDates';
 import {setUpBackend} from '../../support/server/backend';
 import {
+  answerInvite,
   bookBikes,
   bookForGroup,
   seedBookingFixture,
 } from '../../support/server/bookings';
 import {seedCard} from '../../support/server/payments';
 import {collectChargedCents} from '../../support/server/rideScenario';
+import {seedUser} from '../../support/server/seed';
 
 const backend = setUpBackend();
 
-it('charges a booking at Unlock, and bills capped late time as its own line', async () => {
+it('charges an at-unlock booking and its capped late time', async () => {
   await seedBookingFixture(backend, {
     fleet: {timezone: NOON_TIMEZONE},
     bikes: [{}],
@@ -26,7 +28,7 @@ it('charges a booking at Unlock, and bills capped late time as its own line', as
 
   await pressButton('Unlock');
   await pressButton(/^E-bike 04217/);
-  await screen.findByText(/Included in your booking/);
+  await screen.findByText(/Unlocking pays for your booking: \$25.00/);
   await pressButton('Start ride');
   await pressButton('Unlock bike');
   await screen.findByRole('button', {name: 'Pause'});
@@ -39,15 +41,56 @@ it('charges a booking at Unlock, and bills capped late time as its own line', as
   expect(await collectChargedCents(backend)).toEqual([2500, 1500]);
 });
 
-it('warns on the Bike Sheet that an unanswered invite does not cover the ride', async () => {
+it('offers a new account its invite on the Bike Sheet', async () => {
   await seedBookingFixture(backend, {fleet: {timezone: NOON_TIMEZONE}});
-  await seedCard(backend, 'invitee');
-  await bookForGroup(backend, {period: buildFullDay(0)});
-  await launchApp(backend, {userId: 'invitee'});
+  await bookForGroup(backend, {
+    period: buildFullDay(0),
+    riderEmails: ['newcomer@example.com'],
+  });
+  await seedUser(backend, {id: 'newcomer'});
+  await launchApp(backend, {userId: 'newcomer'});
 
   await enterBikeCode('00001');
+  await pressButton('Accept invite');
 
   expect(
-    await screen.findByText(/Accept your invite.*you pay for the whole ride/),
+    await screen.findByText('Included in your booking until midnight tonight'),
   ).toBeOnTheScreen();
+});
+
+describe("Unlock on a friend's prepaid booking, with an own unpaid booking", () => {
+  beforeEach(async () => {
+    await seedBookingFixture(backend, {
+      fleet: {timezone: NOON_TIMEZONE, name: 'Harbour'},
+    });
+    await seedCard(backend, 'invitee');
+    await bookBikes(
+      backend,
+      {period: buildFullDay(0), payMode: 'at_unlock'},
+      'invitee',
+    );
+    const bookingId = await bookForGroup(backend, {
+      period: {kind: 'half_day', startDate: '2027-05-10', startTime: '12:00'},
+    });
+    await answerInvite(backend, bookingId, 'accepted');
+    await launchApp(backend, {userId: 'invitee'});
+    await pressTab('Trips');
+    await pressButton(/12:00–16:00/);
+    await pressButton('Unlock');
+  });
+
+  it('opens the map with the pickup instruction', async () => {
+    await screen.findByText('Tap its pin or scan its code.');
+
+    expect(screen.getByText('Pick up any Harbour e-bike')).toBeOnTheScreen();
+  });
+
+  it("starts under the friend's booking", async () => {
+    await enterBikeCode('00001');
+    await pressButton('Start ride');
+    await pressButton('Unlock bike');
+
+    await screen.findByRole('button', {name: 'Pause'});
+    expect(await collectChargedCents(backend)).toEqual([2400]);
+  });
 });

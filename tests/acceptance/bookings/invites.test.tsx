@@ -1,6 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import {createFakeDevice} from '../../../dev/fakes/fakeDevice';
 import {cancelBooking} from '../../../functions/src/bookings/cancelBooking';
+import {inviteRider} from '../../../functions/src/bookings/inviteRider';
+import {removeRider} from '../../../functions/src/bookings/removeRider';
 import {getBookingRef} from '../../../functions/src/data/bookings';
 import {launchApp, pressButton, pressTab} from '../../support/app/app';
 import {
@@ -10,7 +12,9 @@ import {
 import {buildFullDay, NOON_TIMEZONE} from '../../support/builders/bookingDates';
 import {setUpBackend} from '../../support/server/backend';
 import {
+  answerInvite,
   bookForGroup,
+  getInviteId,
   readInvite,
   seedBookingFixture,
 } from '../../support/server/bookings';
@@ -29,10 +33,10 @@ async function readInviteUrl(email = 'invitee@example.com'): Promise<string> {
   return /href="([^"]+)"/.exec(html)?.[1] ?? '';
 }
 
-async function launchAppFromUrl(url: string, userId?: string) {
+function launchAppFromUrl(url: string, userId?: string) {
   const device = createFakeDevice(backend);
   device.links.openUrl(url);
-  await launchApp(backend, {device, userId});
+  return launchApp(backend, {device, userId});
 }
 
 it('accepts the emailed link through sign-in and onboarding, and shows Unlock inside the window', async () => {
@@ -51,7 +55,7 @@ it('accepts the emailed link through sign-in and onboarding, and shows Unlock in
   });
 });
 
-it('accepts a link in the running app, and lets the rider decline afterwards', async () => {
+it('declines an accepted invite after confirmation', async () => {
   const bookingId = await bookForGroup(backend, {period: buildFullDay(1)});
   const device = await launchApp(backend, {userId: 'invitee'});
   await screen.findByRole('tab', {name: 'Trips'});
@@ -59,11 +63,67 @@ it('accepts a link in the running app, and lets the rider decline afterwards', a
   device.links.openUrl(await readInviteUrl());
   await screen.findByText('Unlock appears here when the booking starts.');
   await pressButton('Decline invite');
+  await pressButton('Yes, decline');
 
   expect(await screen.findByText('No bookings yet')).toBeOnTheScreen();
   expect(await readInvite(backend, bookingId)).toMatchObject({
     inviteState: 'declined',
   });
+});
+
+describe('a declined invite', () => {
+  let bookingId: string;
+
+  beforeEach(async () => {
+    bookingId = await bookForGroup(backend, {period: buildFullDay(1)});
+    await answerInvite(backend, bookingId, 'declined');
+  });
+
+  async function expectUnchangedInvite() {
+    await screen.findByRole('button', {name: 'Accept invite'});
+    expect(
+      screen.getByRole('button', {name: 'Decline invite'}),
+    ).toBeOnTheScreen();
+    expect(await readInvite(backend, bookingId)).toMatchObject({
+      inviteState: 'declined',
+    });
+  }
+
+  it('shows Accept and Decline from its notification', async () => {
+    await launchApp(backend, {userId: 'invitee'});
+
+    await pressButton(/^(Alerts|Notifications)/);
+    await pressButton(/invited to a group ride/);
+
+    await expectUnchangedInvite();
+  });
+
+  it('shows Accept and Decline from its emailed link', async () => {
+    await launchAppFromUrl(await readInviteUrl(), 'invitee');
+
+    await expectUnchangedInvite();
+  });
+});
+
+it('opens the booking from the link after a removal and a new invite', async () => {
+  const {dependencies} = backend;
+  const bookingId = await bookForGroup(backend, {period: buildFullDay(0)});
+  const url = await readInviteUrl();
+  const device = await launchAppFromUrl(url, 'invitee');
+  await screen.findByRole('button', {name: 'Unlock'});
+  await removeRider(dependencies, 'organizer', {
+    inviteId: getInviteId(bookingId),
+  });
+  await screen.findByText('This booking isn’t available');
+  await inviteRider(dependencies, 'organizer', {
+    requestId: 'request-1',
+    bookingId,
+    email: 'invitee@example.com',
+  });
+
+  device.links.openUrl(url);
+
+  expect(await screen.findByRole('button', {name: 'Unlock'})).toBeOnTheScreen();
 });
 
 it('lists an invite that predates the account, without the link', async () => {

@@ -1,3 +1,4 @@
+import {MINUTE_MS} from '../../../domain/time';
 import {cancelBooking} from '../../../functions/src/bookings/cancelBooking';
 import {
   bookBikes,
@@ -29,7 +30,7 @@ async function cancelAndRefundBooking(bookingId: string, userId = 'organizer') {
   await finishPendingPayments(server);
 }
 
-it('returns card, wallet, coupon and capacity once, however often it is sent', async () => {
+it('reverses a booking once for repeated requests', async () => {
   await seedCouponAndCredit(server);
   const bookingId = await bookBikes(server);
   await bookBikes(server, {payMode: 'at_unlock'});
@@ -69,7 +70,7 @@ it('refunds a charge that lands after the cancellation', async () => {
   });
 });
 
-it('tells the invitees', async () => {
+it('mails the invitees', async () => {
   await cancelAndRefundBooking(await bookForGroup(server));
 
   expect(await readQueuedSubjects(server, 'invitee@example.com')).toContain(
@@ -106,4 +107,41 @@ it('refunds inside the window when no bike is available', async () => {
   await cancelAndRefundBooking(bookingId);
 
   expect(await readMoneyState(server)).toMatchObject({refunds: [2500]});
+});
+
+it('mails the organizer a confirmation and a cancellation', async () => {
+  await cancelAndRefundBooking(await bookBikes(server));
+
+  expect(await readQueuedSubjects(server, 'organizer@example.com')).toEqual(
+    expect.arrayContaining([
+      'Your booking is confirmed',
+      'Your booking was cancelled',
+    ]),
+  );
+});
+
+describe('a booking made inside its window', () => {
+  let bookingId: string;
+
+  beforeEach(async () => {
+    server.clock.setTime(WINDOW_START);
+    bookingId = await bookBikes(server);
+  });
+
+  it('is refunded within 10 minutes', async () => {
+    server.clock.advanceTime(10 * MINUTE_MS - 1);
+
+    await cancelAndRefundBooking(bookingId);
+
+    expect(await readMoneyState(server)).toMatchObject({refunds: [2500]});
+  });
+
+  it('is not cancellable after 10 minutes', async () => {
+    server.clock.advanceTime(10 * MINUTE_MS);
+
+    await expectRefusal(
+      cancelAndRefundBooking(bookingId),
+      'booking_not_cancellable',
+    );
+  });
 });

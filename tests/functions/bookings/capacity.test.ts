@@ -1,14 +1,18 @@
+import {countBy, range} from 'es-toolkit';
 import type {BookingPeriod} from '../../../domain/schemas/booking';
+import {createBooking} from '../../../functions/src/bookings/createBooking';
 import {getBookingsRef} from '../../../functions/src/data/bookings';
 import {
   bookBikes,
   buildBikeList,
+  prepareBookingRequest,
   quoteBooking,
   readMoneyState,
   seedBookingFixture,
 } from '../../support/server/bookings';
 import {seedCard} from '../../support/server/payments';
-import {expectRefusal} from '../../support/server/refusals';
+import {expectRefusal, getRefusalReason} from '../../support/server/refusals';
+import {seedRiderWithCard} from '../../support/server/rideScenario';
 import {setUpServer} from '../../support/server/server';
 
 const server = setUpServer();
@@ -53,6 +57,31 @@ it('confirms and charges one of two simultaneous bookings of 3 out of 4 bikes', 
   ]);
   expect(await readMoneyState(server)).toMatchObject({charges: [7500]});
 });
+
+it.each([
+  [20, {booked: 20}],
+  [7, {booked: 7, booking_capacity_exceeded: 13}],
+])(
+  'resolves 20 simultaneous bookings of %i bikes as %j',
+  async (bikeCount, expectedCounts) => {
+    await seedBookingFixture(server, {bikes: buildBikeList(bikeCount)});
+    const userIds = range(20).map(index => `user-${index}`);
+    await Promise.all(userIds.map(userId => seedRiderWithCard(server, userId)));
+    const request = await prepareBookingRequest(server);
+
+    const outcomes = await Promise.all(
+      userIds.map(userId =>
+        createBooking(server.dependencies, userId, request).then(
+          () => 'booked',
+          getRefusalReason,
+        ),
+      ),
+    );
+
+    expect(countBy(outcomes, String)).toEqual(expectedCounts);
+    expect((await readMoneyState(server)).charges).toHaveLength(bikeCount);
+  },
+);
 
 it('lets adjacent windows share the same bikes', async () => {
   await seedBookingFixture(server);

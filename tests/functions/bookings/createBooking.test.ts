@@ -1,5 +1,6 @@
 import {finishPendingPrepayments} from '../../../functions/src/bookings/bookingJobs';
 import {createBooking} from '../../../functions/src/bookings/createBooking';
+import {getOutgoingMailRef} from '../../../functions/src/data/mail';
 import {
   bookBikes,
   bookForGroup,
@@ -67,6 +68,16 @@ it('books and charges once for a repeated requestId', async () => {
   expect(await readMoneyState(server)).toMatchObject({charges: [10000]});
 });
 
+it('returns the booking for a repeated requestId after its window has passed', async () => {
+  const request = await prepareBookingRequest(server);
+  const result = await createBooking(server.dependencies, 'organizer', request);
+  server.clock.setTime(Date.parse('2027-05-16T00:00:00Z'));
+
+  expect(
+    await createBooking(server.dependencies, 'organizer', request),
+  ).toEqual(result);
+});
+
 it.each([
   ['price', () => seedFleet(server, {pricing: {fullDayCents: 2600}})],
   ['card amount', () => seedWalletCredit(server, 'organizer', 300)],
@@ -110,6 +121,58 @@ it('refuses a user with an unpaid balance', async () => {
   await expectRefusal(bookBikes(server, {}, 'debtor'), 'balance_outstanding');
 });
 
+it('adds no tax to a price that includes it', async () => {
+  await seedFleet(server, {operator: {taxRatePct: 20, pricesIncludeTax: true}});
+
+  expect((await quoteBooking(server)).checkout).toMatchObject({
+    totalCents: 2500,
+    taxCents: 417,
+  });
+});
+
+it('waives a card amount below the minimum charge', async () => {
+  await seedWalletCredit(server, 'organizer', 2493);
+
+  const bookingId = await bookBikes(server);
+
+  expect(await readBooking(server, bookingId)).toMatchObject({isPaid: true});
+  expect(await readMoneyState(server)).toMatchObject({
+    charges: [],
+    walletBalanceCents: 0,
+  });
+});
+
+it('refuses a bike type whose booking prices are null', async () => {
+  await seedFleet(server, {
+    pricing: {halfDayCents: null, fullDayCents: null, perExtraDayCents: null},
+  });
+
+  await expectRefusal(bookBikes(server), 'booking_type_not_offered');
+});
+
+describe.each([
+  ['fleets/fleet-1', 'timezone', 'America/Los Angeles', 'fleet_unavailable'],
+  ['fleets/fleet-1/pricing/ebike', 'fullDayCents', -1, 'pricing_unavailable'],
+  ['operators/operator-1', 'taxRatePct', 'high', 'fleet_unavailable'],
+] as const)('with %s holding an invalid %s', (path, field, value, reason) => {
+  it(`refuses with ${reason}, and mails the field to the operator`, async () => {
+    const request = await prepareBookingRequest(server, {
+      period: {kind: 'half_day', startDate: '2027-05-15', startTime: '09:00'},
+    });
+    await server.firestore.doc(path).update({[field]: value});
+
+    await expectRefusal(
+      createBooking(server.dependencies, 'organizer', request),
+      reason,
+    );
+
+    const {docs} = await getOutgoingMailRef(server.firestore).get();
+    expect(docs.map(mail => JSON.stringify(mail.data().message))).toEqual([
+      expect.stringContaining(field),
+    ]);
+  });
+});
+
 describe('a declined prepayment', () => {
   beforeEach(() => seedCard(server, 'organizer', TEST_CARDS.insufficientFunds));
 
@@ -141,7 +204,7 @@ describe('a declined prepayment', () => {
   });
 });
 
-describe('an unanswered prepayment', () => {
+describe('a prepayment whose reply is lost', () => {
   let bookingId: string;
 
   beforeEach(async () => {

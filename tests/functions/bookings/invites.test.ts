@@ -102,6 +102,20 @@ describe('respondToInvite', () => {
     );
   });
 
+  it('leaves a declined invite declined when isImplicit is true', async () => {
+    await answerInvite(server, bookingId, 'declined');
+
+    await respondToInvite(server.dependencies, 'invitee', {
+      inviteId: getInviteId(bookingId),
+      response: 'accepted',
+      isImplicit: true,
+    });
+
+    expect(await readInvite(server, bookingId)).toMatchObject({
+      inviteState: 'declined',
+    });
+  });
+
   it('refuses an account with another email', () =>
     expectRefusal(
       respondToInvite(server.dependencies, 'organizer', {
@@ -193,6 +207,16 @@ describe('removeRider', () => {
     );
   });
 
+  it('removes a declined rider from declinedUserIds', async () => {
+    await answerInvite(server, bookingId, 'declined');
+
+    await removeInvitee();
+
+    expect(await readBooking(server, bookingId)).toMatchObject({
+      declinedUserIds: [],
+    });
+  });
+
   it('refuses a caller who is not the organizer', () =>
     expectRefusal(removeInvitee('invitee'), 'booking_not_found'));
 });
@@ -222,6 +246,17 @@ describe('eraseBookings', () => {
     });
     await expect(readInvite(server, bookingId)).rejects.toThrow(
       'does not exist',
+    );
+  });
+
+  it('leaves no user id of a member who is erased inside the window', async () => {
+    server.clock.setTime(Date.parse('2027-05-15T12:00:00Z'));
+    await answerInvite(server, bookingId, 'accepted');
+
+    await eraseBookings(server.dependencies, 'invitee', 'invitee@example.com');
+
+    expect(JSON.stringify(await readBooking(server, bookingId))).not.toContain(
+      'invitee',
     );
   });
 

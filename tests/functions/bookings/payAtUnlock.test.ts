@@ -1,3 +1,4 @@
+import {DAY_MS} from '../../../domain/time';
 import {completeFinishedBookings} from '../../../functions/src/bookings/bookingJobs';
 import {
   bookHalfDayForGroup,
@@ -5,6 +6,8 @@ import {
   cancelUnlock,
 } from '../../support/server/bookedRides';
 import {
+  bookBikes,
+  quoteBooking,
   readBooking,
   readMoneyState,
   readQueuedSubjects,
@@ -69,7 +72,7 @@ it('never charges an unused booking', async () => {
   await completeBooking();
 
   expect(await readBooking(server, bookingId)).toMatchObject({
-    state: 'completed',
+    state: 'cancelled',
   });
   expect(await collectChargedCents(server)).toEqual([]);
 });
@@ -131,6 +134,7 @@ describe('a declined card', () => {
       .get();
     expect(notifications.size).toBe(1);
     expect(await readQueuedSubjects(server, 'organizer@example.com')).toEqual([
+      'Your booking is confirmed',
       title,
     ]);
   });
@@ -155,4 +159,84 @@ describe('a declined card', () => {
       savedCoupons: ['SAVE5'],
     });
   });
+});
+
+describe('a multi-day booking that nobody unlocks', () => {
+  const DEADLINE_MS = Date.parse('2027-05-16T00:00:00Z');
+  const LATER_PERIOD = {kind: 'full_day', startDate: '2027-07-01'} as const;
+  let multiDayBookingId: string;
+
+  beforeEach(async () => {
+    multiDayBookingId = await bookBikes(server, {
+      period: {
+        kind: 'multi_day',
+        startDate: '2027-05-15',
+        endDate: '2027-05-20',
+      },
+      payMode: 'at_unlock',
+    });
+  });
+
+  function runJobAt(instantMs: number) {
+    server.clock.setTime(instantMs);
+    return completeFinishedBookings(server.dependencies);
+  }
+
+  it.each([
+    [-1, 'confirmed'],
+    [0, 'cancelled'],
+  ])('is, at windowStart + 24 h + %i ms, %s', async (offsetMs, state) => {
+    await runJobAt(DEADLINE_MS + offsetMs);
+
+    expect(await readBooking(server, multiDayBookingId)).toMatchObject({state});
+  });
+
+  it('releases its capacity', async () => {
+    await runJobAt(DEADLINE_MS);
+
+    expect(
+      await quoteBooking(server, {
+        period: {kind: 'full_day', startDate: '2027-05-18'},
+      }),
+    ).toMatchObject({remainingCount: 4});
+  });
+
+  it('is reported to the organizer by mail', async () => {
+    await runJobAt(DEADLINE_MS);
+
+    expect(await readQueuedSubjects(server, 'organizer@example.com')).toContain(
+      'Your booking was cancelled',
+    );
+  });
+
+  it('as the second no-show, blocks payMode at_unlock', async () => {
+    await completeBooking();
+    await runJobAt(DEADLINE_MS);
+
+    await expectRefusal(
+      bookBikes(server, {period: LATER_PERIOD, payMode: 'at_unlock'}),
+      'no_show_limit_reached',
+    );
+  });
+
+  it.each([
+    ['prepaid', 0],
+    ['at_unlock', 30],
+  ] as const)(
+    'as the second no-show, allows payMode %s after %i days',
+    async (payMode, dayCount) => {
+      await completeBooking();
+      await runJobAt(DEADLINE_MS);
+      server.clock.advanceTime(dayCount * DAY_MS);
+
+      const laterBookingId = await bookBikes(server, {
+        period: LATER_PERIOD,
+        payMode,
+      });
+
+      expect(await readBooking(server, laterBookingId)).toMatchObject({
+        state: 'confirmed',
+      });
+    },
+  );
 });

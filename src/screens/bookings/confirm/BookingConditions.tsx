@@ -1,65 +1,65 @@
-import {formatWindowEnd} from '../../../../domain/booking/bookingFormat';
+import {compact} from 'es-toolkit';
+import {Fragment} from 'react';
+import {formatRate} from '../../../../domain/billing/tariff';
+import {
+  formatPickupInstruction,
+  ID_REQUIREMENT,
+} from '../../../../domain/booking/bookingConditions';
+import {formatDeadline} from '../../../../domain/booking/bookingFormat';
 import type {BookingQuote} from '../../../../domain/callables/bookings';
-import {formatInstant} from '../../../../domain/localization/format';
-import type {BookingTerms} from '../../../../domain/schemas/booking';
 import {Card} from '../../../components/layout/Card';
 import {Text} from '../../../components/layout/Text';
 import {useBookingTime} from '../../../hooks/bookings/useOpenBookings';
-import {useMoneyFormat} from '../../../hooks/useUser';
+import {useMoneyFormat, useUser} from '../../../hooks/useUser';
+
+const CANCELLATION_TERMS = {
+  at_unlock: 'Cancel for free any time before the first unlock.',
+  prepaid:
+    'Cancel before the start, or within 10 minutes of booking, for a full refund. After that, only if no bike is available or one won’t unlock. A booking that has been ridden can’t be cancelled.',
+};
 
 interface BookingConditionsProps {
   quote: BookingQuote;
 }
 
 export function BookingConditions({
-  quote: {terms, pricing, outOfAreaFeeCents, requiresId},
+  quote: {terms, pricing, outOfAreaFeeCents},
 }: BookingConditionsProps) {
   const formatCents = useMoneyFormat();
-  const nowMs = useBookingTime();
-  const cap =
-    pricing.dailyCapCents === null
-      ? ''
-      : `, up to ${formatCents(pricing.dailyCapCents)} a day`;
+  const rate = formatRate(pricing, useUser().currency);
+  const end = formatDeadline(terms.windowEnd, terms.timezone, useBookingTime());
+  const sections = [
+    {
+      title: formatPickupInstruction(terms),
+      sentences: [
+        'The map shows where they are when your booking starts.',
+        terms.requiresId && ID_REQUIREMENT,
+      ],
+    },
+    {title: 'Cancellation', sentences: [CANCELLATION_TERMS[terms.payMode]]},
+    {
+      title: 'Extra charges',
+      sentences: [
+        pricing.dailyCapCents === null
+          ? `Riding after ${end} costs ${rate}.`
+          : `Riding after ${end} costs ${rate}, up to ${formatCents(pricing.dailyCapCents)} a day.`,
+        outOfAreaFeeCents > 0 &&
+          `Ending a ride outside a parking area costs ${formatCents(outOfAreaFeeCents)}.`,
+        terms.quantity > 1 && 'You pay this for your riders too.',
+      ],
+    },
+  ];
 
   return (
     <Card>
-      <Text role="heading" variant="rowTitle">
-        Cancellation
-      </Text>
-      <Text color="textSecondary">{formatCancellationTerms(terms, nowMs)}</Text>
-      <Text role="heading" variant="rowTitle">
-        Extra charges
-      </Text>
-      <Text color="textSecondary">
-        {`Riding after ${formatWindowEnd(terms)} costs ${formatCents(pricing.perMinuteCents)} a minute${cap}.`}
-        {outOfAreaFeeCents > 0 &&
-          ` Ending a ride outside a parking area costs ${formatCents(outOfAreaFeeCents)}.`}
-        {terms.quantity > 1 && ' You pay this for your riders too.'}
-      </Text>
-      {requiresId && (
-        <>
+      {sections.map(({title, sentences}) => (
+        <Fragment key={title}>
           <Text role="heading" variant="rowTitle">
-            ID required
+            {title}
           </Text>
-          <Text color="textSecondary">
-            Each rider needs a verified ID to unlock a bike in this fleet.
-          </Text>
-        </>
-      )}
+          <Text color="textSecondary">{compact(sentences).join(' ')}</Text>
+        </Fragment>
+      ))}
     </Card>
   );
-}
-
-function formatCancellationTerms(
-  {payMode, windowStart, timezone}: BookingTerms,
-  nowMs: number,
-): string {
-  if (payMode === 'at_unlock') {
-    return 'Cancel for free any time before the first unlock.';
-  }
-  const lateTerms =
-    'you get a refund only if nobody has ridden and no bike is available or one won’t unlock.';
-  return nowMs < windowStart
-    ? `Cancel before ${formatInstant(windowStart, 'dayTime', timezone)} for a full refund. After that, ${lateTerms}`
-    : `This booking starts right away, so ${lateTerms}`;
 }

@@ -1,30 +1,30 @@
 import type {BookingQuote} from '../../../../domain/callables/bookings';
 import {Button} from '../../../components/controls/Button';
 import {Banner} from '../../../components/feedback/Banner';
+import {SubmitFooter} from '../../../components/forms/SubmitFooter';
 import {getFailureMessage} from '../../../constants/refusalMessages';
+import type {BookingConfirmation} from '../../../hooks/bookings/useConfirmBooking';
+import {useBookingTime} from '../../../hooks/bookings/useOpenBookings';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useMoneyFormat} from '../../../hooks/useUser';
 import {AddPaymentMethodButton} from '../../wallet/AddPaymentMethodButton';
+import {BookingCaveats} from '../BookingCaveats';
 
 interface ConfirmBookingFooterProps {
   quote: BookingQuote;
-  isQuoteLoading: boolean;
-  isCardMissing: boolean;
-  errorMessage: string | undefined;
-  onConfirm(): unknown;
+  confirmation: BookingConfirmation;
 }
 
 export function ConfirmBookingFooter({
   quote: {terms, checkout, remainingCount},
-  isQuoteLoading,
-  isCardMissing,
-  errorMessage,
-  onConfirm,
+  confirmation: {submission, isCardMissing, isQuoteLoading, confirmBooking},
 }: ConfirmBookingFooterProps) {
   const navigation = useAppNavigation();
   const formatCents = useMoneyFormat();
+  const nowMs = useBookingTime();
 
-  if (terms.quantity > remainingCount) {
+  // An unresolved request may itself have taken the bikes, and repeating it returns that booking.
+  if (terms.quantity > remainingCount && !submission.draft) {
     return (
       <>
         <Banner
@@ -38,25 +38,25 @@ export function ConfirmBookingFooter({
       </>
     );
   }
-  if (isCardMissing) {
-    return <AddPaymentMethodButton />;
-  }
   const isCardChargedNow =
     terms.payMode === 'prepaid' && checkout.cardCents > 0;
   return (
     <>
-      {errorMessage !== undefined && (
-        <Banner tone="error" message={errorMessage} />
+      <BookingCaveats terms={terms} createdAt={nowMs} nowMs={nowMs} />
+      {isCardMissing ? (
+        <AddPaymentMethodButton />
+      ) : (
+        <SubmitFooter
+          submission={submission}
+          label={
+            isCardChargedNow
+              ? `Book and pay ${formatCents(checkout.cardCents)}`
+              : 'Confirm booking'
+          }
+          isDisabled={isQuoteLoading}
+          onPress={() => confirmBooking(checkout)}
+        />
       )}
-      <Button
-        label={
-          isCardChargedNow
-            ? `Book and pay ${formatCents(checkout.cardCents)}`
-            : 'Confirm booking'
-        }
-        isDisabled={isQuoteLoading}
-        onPress={onConfirm}
-      />
     </>
   );
 }

@@ -6,6 +6,7 @@ import {ListRow} from '../../../components/controls/ListRow';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {Spinner} from '../../../components/feedback/Spinner';
 import {Screen} from '../../../components/layout/Screen';
+import {useIsLargeText} from '../../../components/layout/Text';
 import {getFailureMessage} from '../../../constants/refusalMessages';
 import {useConfirmBooking} from '../../../hooks/bookings/useConfirmBooking';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
@@ -19,6 +20,7 @@ const TITLE = 'Confirm booking';
 
 export function ConfirmBookingScreen() {
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   const confirmation = useConfirmBooking();
   const {quote, quoteError, riderEmails, paymentMethod} = confirmation;
 
@@ -49,18 +51,12 @@ export function ConfirmBookingScreen() {
   const paymentMethodLabel = paymentMethod
     ? formatPaymentMethod(paymentMethod)
     : null;
+  const footer = (
+    <ConfirmBookingFooter quote={quote} confirmation={confirmation} />
+  );
+  // With large text the footer is taller than the screen, so it scrolls with the content.
   return (
-    <Screen
-      title={TITLE}
-      footer={
-        <ConfirmBookingFooter
-          quote={quote}
-          isQuoteLoading={confirmation.isQuoteLoading}
-          isCardMissing={confirmation.isCardMissing}
-          errorMessage={confirmation.bookingErrorMessage}
-          onConfirm={() => confirmation.confirmBooking(quote.checkout)}
-        />
-      }>
+    <Screen title={TITLE} footer={!isLargeText && footer}>
       <BookingSummary terms={quote.terms} />
       {riderEmails.length > 0 && (
         <ListRow
@@ -79,6 +75,7 @@ export function ConfirmBookingScreen() {
         />
       )}
       <BookingConditions quote={quote} />
+      {isLargeText && footer}
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
+import {formatPaymentMethod} from '../../../../domain/billing/paymentMethod';
 import {getUnlockBlocker} from '../../../../domain/booking/booking';
-import {formatWindowEnd} from '../../../../domain/booking/bookingFormat';
+import {formatDeadline} from '../../../../domain/booking/bookingFormat';
 import type {Booking} from '../../../../domain/schemas/booking';
 import type {Receipt} from '../../../../domain/schemas/receipt';
 import {Banner} from '../../../components/feedback/Banner';
@@ -7,6 +8,7 @@ import {getFailureMessage} from '../../../constants/refusalMessages';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {usePermission} from '../../../hooks/usePermission';
 import {useUser} from '../../../hooks/useUser';
+import {usePaymentMethods} from '../../../hooks/wallet/usePaymentMethods';
 import {ScreenName} from '../../../routes/screenName';
 
 interface BookingStatusBannerProps {
@@ -23,6 +25,10 @@ export function BookingStatusBanner({
 }: BookingStatusBannerProps) {
   const navigation = useAppNavigation();
   const reminderPermission = useReminderPermission();
+  const {defaultMethod} = usePaymentMethods();
+  const hasMethodChanged =
+    defaultMethod &&
+    formatPaymentMethod(defaultMethod) !== receipt?.paymentMethodLabel;
   const blocker = getUnlockBlocker(booking, nowMs);
 
   switch (blocker) {
@@ -38,7 +44,7 @@ export function BookingStatusBanner({
       return booking.openRideIds.length === 0 ? null : (
         <Banner
           tone="warning"
-          message="The booking is over and a bike is still out. Late time is charged by the minute."
+          message="The booking is over and a bike is still out. Late time is charged at the usual rate."
         />
       );
     case 'booking_payment_pending':
@@ -66,7 +72,7 @@ export function BookingStatusBanner({
     case 'booking_bikes_in_use':
       return <Banner message={getFailureMessage({reason: blocker})} />;
     case null:
-      return receipt?.paymentState === 'declined' ? (
+      return receipt?.paymentState === 'declined' && !hasMethodChanged ? (
         <Banner
           tone="error"
           title="Your card was declined"
@@ -79,7 +85,7 @@ export function BookingStatusBanner({
       ) : (
         <Banner
           tone="success"
-          message={`Ride as often as you like until ${formatWindowEnd(booking)}.`}
+          message={`Ride as often as you like until ${formatDeadline(booking.windowEnd, booking.timezone, nowMs)}.`}
         />
       );
   }

@@ -33,7 +33,7 @@ export function CancelBookingButton({
         />
       )}
       <Dialog
-        isVisible={cancellation.isPromptVisible}
+        {...cancellation.prompt}
         isDestructive
         title="Cancel this booking?"
         message={
@@ -41,11 +41,8 @@ export function CancelBookingButton({
             ? `It has started, so you can cancel only if no bike is available. ${refundMessage}`
             : refundMessage
         }
-        error={cancellation.errorMessage}
         confirmLabel="Yes, cancel it"
-        cancelLabel="Keep booking"
-        onConfirm={cancellation.cancelBooking}
-        onCancel={cancellation.hidePrompt}>
+        cancelLabel="Keep booking">
         {receipt && <RefundRows receipt={receipt} />}
       </Dialog>
     </>

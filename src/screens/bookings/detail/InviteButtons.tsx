@@ -1,29 +1,28 @@
 import {Button} from '../../../components/controls/Button';
-import {useInviteResponse} from '../../../hooks/bookings/useInviteResponse';
+import {ButtonRow} from '../../../components/controls/ButtonRow';
+import type {InviteResponse} from '../../../hooks/bookings/useInviteResponse';
 
 interface InviteButtonsProps {
-  bookingId: string;
-  hasAccepted: boolean;
+  response: InviteResponse;
 }
 
-export function InviteButtons({bookingId, hasAccepted}: InviteButtonsProps) {
-  const {isReady, sendResponse} = useInviteResponse(bookingId);
-
+export function InviteButtons({response}: InviteButtonsProps) {
   return (
-    <>
-      {!hasAccepted && (
-        <Button
-          label="Accept invite"
-          isDisabled={!isReady}
-          onPress={() => sendResponse('accepted')}
-        />
-      )}
+    <ButtonRow>
       <Button
-        variant={hasAccepted ? 'destructive' : 'secondary'}
-        label="Decline invite"
-        isDisabled={!isReady}
-        onPress={() => sendResponse('declined')}
+        variant="secondary"
+        label="Decline"
+        accessibilityLabel="Decline invite"
+        isDisabled={!response.isReady || response.isAccepting}
+        onPress={response.promptDecline}
       />
-    </>
+      <Button
+        label="Accept"
+        accessibilityLabel="Accept invite"
+        isDisabled={!response.isReady}
+        isLoading={response.isAccepting}
+        onPress={response.acceptInvite}
+      />
+    </ButtonRow>
   );
 }

@@ -1,4 +1,4 @@
-import {Button} from '../../../components/controls/Button';
+import {SubmitFooter} from '../../../components/forms/SubmitFooter';
 import {Sheet} from '../../../components/layout/Sheet';
 import {useInviteForm} from '../../../hooks/bookings/useInviteForm';
 import {RiderEmailsField} from '../RiderEmailsField';
@@ -6,6 +6,7 @@ import {RiderEmailsField} from '../RiderEmailsField';
 interface InviteSheetProps {
   isVisible: boolean;
   bookingId: string;
+  invitedEmails: string[];
   freeBikeCount: number;
   onClose(): void;
 }
@@ -13,21 +14,32 @@ interface InviteSheetProps {
 export function InviteSheet({
   isVisible,
   bookingId,
-  freeBikeCount,
   onClose,
+  ...roster
 }: InviteSheetProps) {
-  const {control, sendInvites} = useInviteForm(
+  const {control, submission, sendInvites} = useInviteForm(
     bookingId,
-    freeBikeCount,
+    roster,
     onClose,
   );
+
+  function closeSheet() {
+    submission.reset();
+    onClose();
+  }
 
   return (
     <Sheet
       isVisible={isVisible}
       title="Add riders"
-      footer={<Button label="Send invites" onPress={sendInvites} />}
-      onClose={onClose}>
+      footer={
+        <SubmitFooter
+          submission={submission}
+          label="Send invites"
+          onPress={sendInvites}
+        />
+      }
+      onClose={closeSheet}>
       <RiderEmailsField control={control} name="riderEmails" />
     </Sheet>
   );

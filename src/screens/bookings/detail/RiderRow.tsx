@@ -15,13 +15,15 @@ const BADGES: Record<BookingRider['inviteState'], BadgeProps> = {
 interface RiderRowProps {
   rider: BookingRider;
   isEditable: boolean;
-  onResend(): unknown;
+  isResending: boolean;
+  onResend(): void;
   onRemove(): void;
 }
 
 export function RiderRow({
   rider: {email, inviteState},
   isEditable,
+  isResending,
   onResend,
   onRemove,
 }: RiderRowProps) {
@@ -40,6 +42,7 @@ export function RiderRow({
               variant="link"
               label="Invite again"
               accessibilityLabel={`Invite again: ${email}`}
+              isLoading={isResending}
               onPress={onResend}
             />
           )}

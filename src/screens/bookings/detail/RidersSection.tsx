@@ -1,11 +1,14 @@
 import {useState} from 'react';
 import {getInviteBlocker} from '../../../../domain/booking/booking';
 import {formatCount} from '../../../../domain/localization/format';
-import type {Booking, BookingRider} from '../../../../domain/schemas/booking';
+import type {Booking} from '../../../../domain/schemas/booking';
 import {Dialog} from '../../../components/feedback/Dialog';
 import {SectionTitle} from '../../../components/layout/SectionTitle';
 import {Text} from '../../../components/layout/Text';
-import {useBookingRiders} from '../../../hooks/bookings/useBookingRiders';
+import {
+  useBookingRiders,
+  useRiderRemoval,
+} from '../../../hooks/bookings/useBookingRiders';
 import {InviteSheet} from './InviteSheet';
 import {RiderRow} from './RiderRow';
 
@@ -15,23 +18,12 @@ interface RidersSectionProps {
 }
 
 export function RidersSection({booking, nowMs}: RidersSectionProps) {
-  const {riders, freeBikeCount, resendInvite, removeRider} =
+  const {riders, invitedEmails, freeBikeCount, resendingEmail, resendInvite} =
     useBookingRiders(booking);
-  const [visibleModal, setVisibleModal] = useState<'invite' | 'removal' | null>(
-    null,
-  );
-  const [riderToRemove, setRiderToRemove] = useState<BookingRider | null>(null);
+  const removal = useRiderRemoval();
+  const [isInviteSheetVisible, setIsInviteSheetVisible] = useState(false);
   const isEditable = !getInviteBlocker(booking, nowMs);
   const canInvite = isEditable && freeBikeCount > 0;
-
-  function promptRemoval(rider: BookingRider) {
-    setRiderToRemove(rider);
-    setVisibleModal('removal');
-  }
-
-  function closeModal() {
-    setVisibleModal(null);
-  }
 
   if (!canInvite && riders.length === 0) {
     return null;
@@ -42,7 +34,10 @@ export function RidersSection({booking, nowMs}: RidersSectionProps) {
         title="Riders"
         action={
           canInvite
-            ? {label: 'Add riders', onPress: () => setVisibleModal('invite')}
+            ? {
+                label: 'Add riders',
+                onPress: () => setIsInviteSheetVisible(true),
+              }
             : undefined
         }
       />
@@ -51,8 +46,9 @@ export function RidersSection({booking, nowMs}: RidersSectionProps) {
           key={rider.id}
           rider={rider}
           isEditable={isEditable}
+          isResending={rider.email === resendingEmail}
           onResend={() => resendInvite(rider)}
-          onRemove={() => promptRemoval(rider)}
+          onRemove={() => removal.promptRemoval(rider)}
         />
       ))}
       {canInvite && (
@@ -62,20 +58,19 @@ export function RidersSection({booking, nowMs}: RidersSectionProps) {
         </Text>
       )}
       <InviteSheet
-        isVisible={visibleModal === 'invite'}
+        isVisible={isInviteSheetVisible}
         bookingId={booking.id}
+        invitedEmails={invitedEmails}
         freeBikeCount={freeBikeCount}
-        onClose={closeModal}
+        onClose={() => setIsInviteSheetVisible(false)}
       />
-      {riderToRemove && (
+      {removal.rider && (
         <Dialog
-          isVisible={visibleModal === 'removal'}
+          {...removal.prompt}
           isDestructive
           title="Remove this rider?"
-          message={`${riderToRemove.email} won’t be able to unlock a bike. The bike stays booked, so you can invite someone else.`}
+          message={`${removal.rider.email} won’t be able to unlock a bike. The bike stays booked, so you can invite someone else.`}
           confirmLabel="Remove rider"
-          onConfirm={() => removeRider(riderToRemove).then(closeModal)}
-          onCancel={closeModal}
         />
       )}
     </>

@@ -5,6 +5,8 @@ import type {Booking} from '../../../../domain/schemas/booking';
 import {Button} from '../../../components/controls/Button';
 import {spacing} from '../../../constants/theme';
 import {useTabNavigation} from '../../../hooks/useAppNavigation';
+import {useAppDispatch} from '../../../hooks/useStore';
+import {bookingChosen} from '../../../redux/features/bookingSlice';
 import {ScreenName} from '../../../routes/screenName';
 
 interface UnlockButtonsProps {
@@ -12,9 +14,20 @@ interface UnlockButtonsProps {
 }
 
 export function UnlockButtons({
-  booking: {fleetId, bikeType},
+  booking: {id, fleetId, bikeType},
 }: UnlockButtonsProps) {
+  const dispatch = useAppDispatch();
   const openTab = useTabNavigation();
+
+  function openScanner() {
+    dispatch(bookingChosen(id));
+    openTab(ScreenName.Scan);
+  }
+
+  function openMap() {
+    dispatch(bookingChosen(id));
+    openTab(ScreenName.Map, {filter: {fleetId, bikeType}});
+  }
 
   return (
     <View style={styles.row}>
@@ -24,13 +37,13 @@ export function UnlockButtons({
         accessibilityLabel="Scan a bike"
         icon={ScanLine}
         style={styles.scan}
-        onPress={() => openTab(ScreenName.Scan)}
+        onPress={openScanner}
       />
       <Button
         label="Unlock"
         icon={LockOpen}
         style={styles.unlock}
-        onPress={() => openTab(ScreenName.Map, {filter: {fleetId, bikeType}})}
+        onPress={openMap}
       />
     </View>
   );

@@ -10,7 +10,7 @@ import {ChipRow} from './ChipRow';
 
 interface BikeFieldsProps {
   control: BookingFormControl;
-  fleets: Fleet[];
+  fleets: Pick<Fleet, 'id' | 'name' | 'private'>[];
   bikeTypes: BikeType[];
 }
 

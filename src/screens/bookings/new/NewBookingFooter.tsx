@@ -8,11 +8,13 @@ import {useMoneyFormat} from '../../../hooks/useUser';
 
 interface NewBookingFooterProps {
   availability: BookingAvailability;
+  isTaxIncluded: boolean;
   onReview(): unknown;
 }
 
 export function NewBookingFooter({
   availability,
+  isTaxIncluded,
   onReview,
 }: NewBookingFooterProps) {
   const formatCents = useMoneyFormat();
@@ -31,7 +33,9 @@ export function NewBookingFooter({
         <View accessible style={styles.summary}>
           <Text color="textSecondary">{availability.windowLabel}</Text>
           <Text variant="bodyStrong">
-            {`${formatCents(availability.priceCents)} + tax`}
+            {isTaxIncluded
+              ? formatCents(availability.priceCents)
+              : `${formatCents(availability.priceCents)} + tax`}
           </Text>
         </View>
       )}

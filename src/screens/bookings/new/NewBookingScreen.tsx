@@ -1,6 +1,9 @@
+import Users from 'lucide-react-native/icons/users';
 import {AsyncContent} from '../../../components/feedback/AsyncContent';
+import {Banner} from '../../../components/feedback/Banner';
+import {Dialog} from '../../../components/feedback/Dialog';
 import {EmptyState} from '../../../components/feedback/EmptyState';
-import {DiscardDialog} from '../../../components/forms/DiscardDialog';
+import {DiscardDialog} from '../../../components/forms/SubmitFooter';
 import {Screen} from '../../../components/layout/Screen';
 import {useNewBooking} from '../../../hooks/bookings/useNewBooking';
 import {BikeFields} from './BikeFields';
@@ -11,22 +14,24 @@ import {PeriodFields} from './PeriodFields';
 
 export function NewBookingScreen() {
   const form = useNewBooking();
-  const {control, fleet, fleets, availability} = form;
+  const {control, fleet, fleets, pricing, availability} = form;
 
   return (
     <Screen
       title="Book a bike"
       footer={
-        fleet && (
+        fleet &&
+        pricing && (
           <NewBookingFooter
             availability={availability}
+            isTaxIncluded={fleet.operator.pricesIncludeTax}
             onReview={form.reviewBooking}
           />
         )
       }>
       <AsyncContent
         status={form.status}
-        hasContent={fleet !== undefined}
+        hasContent={fleets.length > 0}
         onRetry={form.retry}>
         {fleets.length === 0 && (
           <EmptyState
@@ -35,17 +40,27 @@ export function NewBookingScreen() {
             message="Fleets appear here as soon as an operator opens one to you."
           />
         )}
-        {fleet && (
-          <>
-            <BikeFields
-              control={control}
-              fleets={fleets}
-              bikeTypes={form.bikeTypes}
+        {fleets.length > 0 && (
+          <BikeFields
+            control={control}
+            fleets={fleets}
+            bikeTypes={form.bikeTypes}
+          />
+        )}
+        {fleets.length > 0 &&
+          form.bikeTypes.length === 0 &&
+          form.status === 'ready' && (
+            <Banner
+              tone="warning"
+              message="This fleet isn’t taking bookings. Choose another, or unlock a bike from the map."
             />
+          )}
+        {fleet && pricing && (
+          <>
             <PeriodFields
               control={control}
               fleet={fleet}
-              pricing={form.pricing}
+              pricing={pricing}
               nowMs={form.nowMs}
             />
             <GroupFields
@@ -57,7 +72,15 @@ export function NewBookingScreen() {
           </>
         )}
       </AsyncContent>
-      <DiscardDialog guard={form.discardGuard} />
+      <Dialog
+        {...form.missingRidersPrompt}
+        icon={Users}
+        title="Who rides the other bikes?"
+        message="You can unlock only one bike. Each rider needs their own phone and Anyspoke account, and an invite from you."
+        confirmLabel="Invite them later"
+        cancelLabel="Change booking"
+      />
+      <DiscardDialog {...form.discardPrompt} />
     </Screen>
   );
 }

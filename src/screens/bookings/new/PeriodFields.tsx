@@ -7,11 +7,7 @@ import {
   getStartDateRange,
   HALF_DAY_HOURS,
 } from '../../../../domain/booking/bookingWindow';
-import {
-  type Fleet,
-  isBookable,
-  type Pricing,
-} from '../../../../domain/schemas/fleet';
+import type {BookingPrices, Fleet} from '../../../../domain/schemas/fleet';
 import {OptionCard} from '../../../components/controls/OptionCard';
 import {SectionTitle} from '../../../components/layout/SectionTitle';
 import type {BookingFormControl} from '../../../hooks/bookings/useNewBooking';
@@ -28,7 +24,7 @@ const KINDS = [
 interface PeriodFieldsProps {
   control: BookingFormControl;
   fleet: Fleet;
-  pricing: Pricing | undefined;
+  pricing: BookingPrices;
   nowMs: number;
 }
 
@@ -43,13 +39,11 @@ export function PeriodFields({
     control,
     name: 'period',
   }).field;
-  const descriptions = isBookable(pricing)
-    ? {
-        half_day: `${formatCents(pricing.halfDayCents)} a bike for ${HALF_DAY_HOURS} hours`,
-        full_day: `${formatCents(pricing.fullDayCents)} a bike until midnight`,
-        multi_day: `${formatCents(pricing.fullDayCents)} a bike, then ${formatCents(pricing.perExtraDayCents)} a day`,
-      }
-    : null;
+  const descriptions = {
+    half_day: `${formatCents(pricing.halfDayCents)} a bike for ${HALF_DAY_HOURS} hours`,
+    full_day: `${formatCents(pricing.fullDayCents)} a bike until midnight`,
+    multi_day: `${formatCents(pricing.fullDayCents)} a bike, then ${formatCents(pricing.perExtraDayCents)} a day`,
+  };
 
   return (
     <>
@@ -58,7 +52,7 @@ export function PeriodFields({
         <OptionCard
           key={kind}
           title={title}
-          description={descriptions?.[kind]}
+          description={descriptions[kind]}
           isSelected={kind === period.kind}
           onPress={() => onChange(changePeriodKind(period, kind))}
         />

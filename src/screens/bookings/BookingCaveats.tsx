@@ -1,0 +1,85 @@
+import {compact} from 'es-toolkit';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Clock from 'lucide-react-native/icons/clock';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import IdCard from 'lucide-react-native/icons/id-card';
+import {StyleSheet, View} from 'react-native';
+import {
+  formatCancellationDeadline,
+  formatFirstDayRemainder,
+  formatUnlockHours,
+} from '../../../domain/booking/bookingConditions';
+import type {BookingTerms} from '../../../domain/schemas/booking';
+import {Button} from '../../components/controls/Button';
+import {Text, useIsLargeText} from '../../components/layout/Text';
+import {colors, radii, sizes, spacing} from '../../constants/theme';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useUser} from '../../hooks/useUser';
+import {ScreenName} from '../../routes/screenName';
+
+interface BookingCaveatsProps {
+  terms: BookingTerms;
+  /** When the booking was or would be made; null omits the cancellation deadline. */
+  createdAt: number | null;
+  nowMs: number;
+}
+
+/** What can keep the rider from riding or from a refund. */
+export function BookingCaveats({terms, createdAt, nowMs}: BookingCaveatsProps) {
+  const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
+  const {idStatus} = useUser();
+  const hours = formatUnlockHours(terms, nowMs);
+  const remainder = formatFirstDayRemainder(terms, nowMs);
+  const caveats = compact([
+    hours && {Icon: Clock, text: hours},
+    remainder && {Icon: Hourglass, text: remainder},
+    terms.requiresId &&
+      idStatus === 'pending' && {
+        Icon: IdCard,
+        text: 'You can’t unlock until your ID check is done.',
+      },
+    terms.requiresId &&
+      (idStatus === 'none' || idStatus === 'rejected') && {
+        Icon: IdCard,
+        text: 'You need a verified ID to unlock.',
+        action: {
+          label: 'Verify ID',
+          onPress: () => navigation.navigate(ScreenName.IdVerification),
+        },
+      },
+    createdAt !== null && {
+      Icon: CalendarX,
+      text: formatCancellationDeadline(terms, createdAt, nowMs),
+    },
+  ]);
+
+  return (
+    caveats.length > 0 && (
+      <View style={styles.panel}>
+        {caveats.map(({Icon, text, action}) => (
+          <View key={text} style={isLargeText ? styles.column : styles.row}>
+            {!isLargeText && <Icon color={colors.warning} size={sizes.icon} />}
+            <Text style={!isLargeText && styles.text}>{text}</Text>
+            {action && <Button variant="link" {...action} />}
+          </View>
+        ))}
+      </View>
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderWidth: 1,
+    borderRadius: radii.md,
+    borderColor: colors.warning,
+    backgroundColor: colors.warningSurface,
+  },
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  column: {alignItems: 'flex-start', paddingVertical: spacing.xs},
+  text: {flex: 1},
+});

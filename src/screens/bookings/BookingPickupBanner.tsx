@@ -1,0 +1,45 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import {getUnlockBlocker} from '../../../domain/booking/booking';
+import {formatPickupInstruction} from '../../../domain/booking/bookingConditions';
+import type {Booking} from '../../../domain/schemas/booking';
+import {Banner} from '../../components/feedback/Banner';
+import {
+  useBookingTime,
+  useOpenBookings,
+} from '../../hooks/bookings/useOpenBookings';
+import {useOpenRide} from '../../hooks/ride/useRide';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {
+  bookingChosen,
+  selectChosenBookingId,
+} from '../../redux/features/bookingSlice';
+
+/** On the map, after Unlock on a booking. */
+export function BookingPickupBanner() {
+  const chosenBookingId = useAppSelector(selectChosenBookingId);
+  const booking = useOpenBookings().value?.find(
+    ({id}) => id === chosenBookingId,
+  );
+  const openRide = useOpenRide();
+
+  return booking && !openRide && <PickupInstruction booking={booking} />;
+}
+
+/** A separate component, so that its timer runs only while a booking is chosen. */
+function PickupInstruction({booking}: {booking: Booking}) {
+  const dispatch = useAppDispatch();
+  const nowMs = useBookingTime();
+
+  return (
+    !getUnlockBlocker(booking, nowMs) && (
+      <Banner
+        tone="success"
+        icon={CalendarCheck}
+        title={formatPickupInstruction(booking)}
+        message="Tap its pin or scan its code."
+        maxFontSizeMultiplier={1.3}
+        onDismiss={() => dispatch(bookingChosen(undefined))}
+      />
+    )
+  );
+}

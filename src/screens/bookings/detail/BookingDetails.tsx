@@ -1,0 +1,126 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import {
+  getCancellationRule,
+  getInviteBlocker,
+  isBookingMember,
+} from '../../../../domain/booking/booking';
+import {formatPickupInstruction} from '../../../../domain/booking/bookingConditions';
+import type {Booking} from '../../../../domain/schemas/booking';
+import type {Receipt} from '../../../../domain/schemas/receipt';
+import {Button} from '../../../components/controls/Button';
+import {ListRow} from '../../../components/controls/ListRow';
+import {Banner} from '../../../components/feedback/Banner';
+import {Text} from '../../../components/layout/Text';
+import type {InviteResponse} from '../../../hooks/bookings/useInviteResponse';
+import {useTabNavigation} from '../../../hooks/useAppNavigation';
+import {ScreenName} from '../../../routes/screenName';
+import {GetHelpButton} from '../../history/GetHelpButton';
+import {BookingCaveats} from '../BookingCaveats';
+import {BookingSummary} from '../BookingSummary';
+import {getBookingBadge} from '../getBookingBadge';
+import {BookingStatusBanner} from './BookingStatusBanner';
+import {CancelBookingButton} from './CancelBookingButton';
+import {PaymentSection} from './PaymentSection';
+import {RidersSection} from './RidersSection';
+
+interface BookingDetailsProps {
+  booking: Booking;
+  /** Undefined while it loads. */
+  receipt: Receipt | null | undefined;
+  inviteResponse: InviteResponse;
+  userId: string;
+  nowMs: number;
+}
+
+export function BookingDetails({
+  booking,
+  receipt,
+  inviteResponse,
+  userId,
+  nowMs,
+}: BookingDetailsProps) {
+  const openTab = useTabNavigation();
+  const {fleetId, bikeType} = booking;
+  const isOrganizer = booking.organizerId === userId;
+  const isMember = isBookingMember(booking, userId);
+  const isOpen = !getInviteBlocker(booking, nowMs);
+  const isRefundDue =
+    isOrganizer &&
+    booking.hasFailedUnlock &&
+    getCancellationRule(booking, nowMs) === 'allowed';
+  const hasDeadline =
+    booking.state === 'confirmed' &&
+    (booking.payMode === 'prepaid'
+      ? isOrganizer && !isRefundDue
+      : !booking.isPaid);
+
+  return (
+    <>
+      {isMember && (
+        <BookingStatusBanner
+          booking={booking}
+          receipt={receipt}
+          nowMs={nowMs}
+        />
+      )}
+      {isRefundDue && (
+        <Banner
+          tone="warning"
+          title="A bike didn’t unlock"
+          message="Nobody has ridden, so you can cancel for a full refund."
+        />
+      )}
+      <BookingSummary
+        terms={booking}
+        badge={getBookingBadge(booking, userId, nowMs)}
+        organizerName={isOrganizer ? undefined : booking.organizerName}>
+        {isOpen && (
+          <BookingCaveats
+            terms={booking}
+            createdAt={hasDeadline ? booking.createdAt : null}
+            nowMs={nowMs}
+          />
+        )}
+      </BookingSummary>
+      {isOpen && (
+        <ListRow
+          icon={MapPin}
+          title={formatPickupInstruction(booking)}
+          onPress={() =>
+            openTab(ScreenName.Map, {filter: {fleetId, bikeType}})
+          }>
+          <Text variant="bodyStrong" color="primary">
+            See on map
+          </Text>
+        </ListRow>
+      )}
+      {isOrganizer && booking.quantity > 1 && (
+        <RidersSection booking={booking} nowMs={nowMs} />
+      )}
+      {isOrganizer && receipt !== undefined && (
+        <>
+          <PaymentSection booking={booking} receipt={receipt} nowMs={nowMs} />
+          <CancelBookingButton
+            booking={booking}
+            receipt={receipt}
+            nowMs={nowMs}
+          />
+        </>
+      )}
+      {!isOrganizer && isOpen && (
+        <Text color="textSecondary">
+          The organizer pays for your bike, so you don’t need a card.
+        </Text>
+      )}
+      {!isOrganizer && isOpen && isMember && (
+        <Button
+          variant="destructive"
+          label="Decline invite"
+          isDisabled={!inviteResponse.isReady}
+          onPress={inviteResponse.promptDecline}
+        />
+      )}
+      {isMember && <GetHelpButton bookingId={booking.id} />}
+    </>
+  );
+}
