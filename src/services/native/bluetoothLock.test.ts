@@ -115,6 +115,7 @@ it('scans in the LowLatency mode', async () => {
 });
 
 it.each([
+  ['LocationServicesDisabled', 'location_off'],
   ['BluetoothUnauthorized', 'unauthorized'],
   ['ScanStartFailed', 'lock_not_found'],
 ] as const)('maps the scan error %s to %s', async (errorName, reason) => {

@@ -15,7 +15,7 @@ import type {
   BluetoothFailureReason,
   BluetoothLockService,
 } from '../bluetoothLock';
-import type {Unsubscribe} from '../device';
+import {waitForValue} from './waitForValue';
 
 // Hermes provides these globals, and React Native's types omit them.
 declare function atob(base64: string): string;
@@ -38,6 +38,8 @@ const SCAN_FAILURE_REASONS: Partial<
 > = {
   [BleErrorCode.BluetoothPoweredOff]: 'powered_off',
   [BleErrorCode.BluetoothUnauthorized]: 'unauthorized',
+  // Before Android 12, a scan requires location services.
+  [BleErrorCode.LocationServicesDisabled]: 'location_off',
 };
 
 type ScanResult =
@@ -179,22 +181,6 @@ async function writeFrames(device: Device, message: string): Promise<void> {
       btoa(frame),
     );
   }
-}
-
-/** Resolves with the first value, or with null after `timeoutMs`, and unsubscribes. */
-function waitForValue<Value>(
-  timeoutMs: number,
-  subscribe: (resolve: (value: Value | null) => void) => Unsubscribe,
-): Promise<Value | null> {
-  let timer: ReturnType<typeof setTimeout>;
-  let unsubscribe: Unsubscribe | undefined;
-  return new Promise<Value | null>(resolve => {
-    timer = setTimeout(() => resolve(null), timeoutMs);
-    unsubscribe = subscribe(resolve);
-  }).finally(() => {
-    clearTimeout(timer);
-    unsubscribe?.();
-  });
 }
 
 function logFailure(error: unknown): null {

@@ -6,6 +6,7 @@ import {AppState, Platform} from 'react-native';
 import type {PositionFix} from '../../../domain/schemas/common';
 import {SECOND_MS} from '../../../domain/time';
 import type {LocationService, Unsubscribe} from '../device';
+import {waitForValue} from './waitForValue';
 
 type FixListener = (fix: PositionFix) => void;
 
@@ -103,20 +104,14 @@ export function createNativeLocation(): LocationService {
     return fix !== null && fix.accuracyMeters <= TARGET_ACCURACY_METERS;
   }
 
-  function waitForAccurateFix(): Promise<void> {
-    return new Promise(resolve => {
-      const timeoutId = setTimeout(stopWaiting, FIX_TIMEOUT_MS);
-      const removeListener = addListener(() => {
+  function waitForAccurateFix(): Promise<PositionFix | null> {
+    return waitForValue<PositionFix>(FIX_TIMEOUT_MS, resolve =>
+      addListener(fix => {
         if (hasAccurateFix()) {
-          stopWaiting();
+          resolve(fix);
         }
-      });
-      function stopWaiting(): void {
-        clearTimeout(timeoutId);
-        removeListener();
-        resolve();
-      }
-    });
+      }),
+    );
   }
 
   // A restart recovers a watch that iOS paused, or that started with location services off.
