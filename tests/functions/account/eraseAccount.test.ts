@@ -1,3 +1,4 @@
+import {Query} from 'firebase-admin/firestore';
 import {CURRENT_AGREEMENT_VERSION} from '../../../domain/account/user';
 import {deleteAccount} from '../../../functions/src/account/deleteAccount';
 import {
@@ -6,14 +7,16 @@ import {
 } from '../../../functions/src/account/eraseAccount';
 import {signAgreement} from '../../../functions/src/account/onboarding';
 import {cancelBooking} from '../../../functions/src/bookings/cancelBooking';
+import {getRidesRef} from '../../../functions/src/data/rides';
 import {createLocationShare} from '../../../functions/src/rides/locationShares/createLocationShare';
 import {answerInvite, bookBikes} from '../../support/server/bookings';
 import {submitIdPhotos} from '../../support/server/idCheck';
 import {finishPendingPayments, seedCard} from '../../support/server/payments';
-import {findDocumentPaths} from '../../support/server/readDocuments';
+import {findDocumentPaths, readDocuments} from '../../support/server/readDocuments';
 import {endRide, startActiveRide} from '../../support/server/rides';
 import {seedRiderWithCard} from '../../support/server/rideScenario';
 import {seedFleet, seedFleetAccess, seedUser} from '../../support/server/seed';
+import {seedPaidRides} from '../../support/server/seedPaidRides';
 import {setUpServer} from '../../support/server/server';
 import {sendReport, sendTicket} from '../../support/server/supportRequests';
 
@@ -119,4 +122,36 @@ it('finishes from the schedule after an interruption', async () => {
   await retryAccountDeletions(server.dependencies);
 
   expect(await findDocumentPaths(server, IDENTITY_PATTERN)).toEqual([]);
+});
+
+describe('with more rides than one page', () => {
+  beforeEach(async () => {
+    await seedRiderWithCard(server, USER_ID);
+    await seedPaidRides(server, USER_ID, 120);
+    await deleteAccount(server.dependencies, USER_ID);
+  });
+
+  it('leaves no position in any ride', async () => {
+    await eraseAccount(server.dependencies, USER_ID);
+
+    const rides = await readDocuments(
+      getRidesRef(server.firestore).where('userId', '==', USER_ID),
+    );
+    expect(rides).toHaveLength(121);
+    expect(
+      rides.find(ride => JSON.stringify(ride).includes('"lat"')),
+    ).toBeUndefined();
+  });
+
+  it('reads at most 100 documents in one query', async () => {
+    const getSnapshot = jest.spyOn(Query.prototype, 'get');
+
+    await eraseAccount(server.dependencies, USER_ID);
+
+    const snapshots = await Promise.all(
+      getSnapshot.mock.results.map(({value}) => value),
+    );
+    getSnapshot.mockRestore();
+    expect(Math.max(...snapshots.map(({size}) => size))).toBe(100);
+  });
 });
