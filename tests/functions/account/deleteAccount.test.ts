@@ -22,14 +22,24 @@ function requestDeletion() {
   return deleteAccount(server.dependencies, 'rider');
 }
 
-it('closes the account and frees its address, also when repeated', async () => {
-  await requestDeletion();
+it('deletes the user document', async () => {
   await requestDeletion();
 
   await expectRefusal(loadUser(server.firestore, 'rider'), 'account_not_found');
+});
+
+it('deletes the email mapping', async () => {
+  await requestDeletion();
+
   expect(
     await findUserIdByEmail(server.firestore, 'rider@example.com'),
   ).toBeNull();
+});
+
+it('is idempotent', async () => {
+  await requestDeletion();
+
+  await expect(requestDeletion()).resolves.toBeUndefined();
 });
 
 it('is refused during a ride', async () => {

@@ -1,6 +1,6 @@
 import bikePhoto from '../../../dev/fakes/photos/bike.json';
 import type {PhotoKind} from '../../../domain/schemas/photo';
-import {HOUR_MS, MINUTE_MS} from '../../../domain/time';
+import {DAY_MS, HOUR_MS, MINUTE_MS} from '../../../domain/time';
 import {getOperatorSettingsRef} from '../../../functions/src/data/fleets';
 import {getProblemReportsRef} from '../../../functions/src/data/support';
 import {retryPendingMail} from '../../../functions/src/mail/outbox';
@@ -10,6 +10,7 @@ import {
   forwardProblemReport,
 } from '../../../functions/src/support/forwardProblemReport';
 import {notifyReportResolved} from '../../../functions/src/support/notifyReportResolved';
+import {captureLoggedErrors} from '../../support/server/loggedErrors';
 import {expectRefusal} from '../../support/server/refusals';
 import {seedFleet, seedFleetAccess, seedUser} from '../../support/server/seed';
 import {INITIAL_TIME_MS, setUpServer} from '../../support/server/server';
@@ -203,6 +204,7 @@ describe('forwarding', () => {
 });
 
 describe("after SMTP has rejected the operator's address", () => {
+  const loggedErrors = captureLoggedErrors();
   let reportId: string;
 
   beforeEach(async () => {
@@ -228,6 +230,21 @@ describe("after SMTP has rejected the operator's address", () => {
       {to: {text: 'new@example.com'}},
     ]);
     expect(await readReports(server)).toMatchObject([{state: 'forwarded'}]);
+  });
+
+  it('is mailed again at doubling intervals until it is 30 days old', async () => {
+    const attemptDays = [];
+    for (let day = 8; day <= 64; day += 8) {
+      const errorCount = loggedErrors.length;
+      server.clock.advanceTime(8 * DAY_MS);
+      await forwardPendingReports(server.dependencies);
+      await retryPendingMail(server.dependencies);
+      if (loggedErrors.length > errorCount) {
+        attemptDays.push(day);
+      }
+    }
+
+    expect(attemptDays).toEqual([8, 16, 32]);
   });
 
   it('is not mailed again once resolved', async () => {
