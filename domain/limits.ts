@@ -17,6 +17,7 @@ export const RATE_LIMITS = {
   signInCodesPerIpAddress: {maxCount: 100, windowMs: HOUR_MS},
   rejectedCouponCodes: {maxCount: 20, windowMs: HOUR_MS},
   bikeCodeLookups: {maxCount: 60, windowMs: HOUR_MS},
+  bikePagesPerIpAddress: {maxCount: 100, windowMs: HOUR_MS},
   startAndReserveRequests: {maxCount: 30, windowMs: HOUR_MS},
   emails: {maxCount: 60, windowMs: HOUR_MS},
   photos: {maxCount: 60, windowMs: HOUR_MS},

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {bikeCodeSchema} from './fleet/bikeCode';
 import {idSchema} from './schemas/common';
 
 /** What a link, a notification or a reminder opens. */
@@ -7,12 +8,15 @@ export const linkTargetSchema = z.union([
     kind: z.enum(['receipt', 'booking', 'invite', 'share', 'ticket', 'report']),
     id: idSchema,
   }),
+  z.object({kind: z.literal('bike'), id: bikeCodeSchema}),
   z.object({kind: z.enum(['map', 'ride', 'wallet', 'promotions', 'id-check'])}),
 ]);
 export type LinkTarget = z.infer<typeof linkTargetSchema>;
 
 export function formatLinkPath(target: LinkTarget): string {
-  return 'id' in target ? `${target.kind}/${target.id}` : target.kind;
+  return 'id' in target
+    ? `${target.kind}/${encodeURIComponent(target.id)}`
+    : target.kind;
 }
 
 export function formatAppUrl(target: LinkTarget): string {
@@ -23,6 +27,8 @@ export function formatAppUrl(target: LinkTarget): string {
 export function parseLink(url: string): LinkTarget | null {
   const segments = url
     .replace(/[?#].*$/, '')
+    // A space in a bike code is the only character of a valid id that a URL encodes.
+    .replaceAll('%20', ' ')
     .split('/')
     .filter(segment => segment !== '');
   return (

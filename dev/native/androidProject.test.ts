@@ -43,7 +43,7 @@ it('declares the foreground service with the type location', () => {
   });
 });
 
-it('opens app URLs and verified invite links in the running activity', () => {
+it('opens app URLs and verified sticker and invite links in the running activity', () => {
   expect(application.activity).toMatchObject({
     launchMode: 'singleTask',
     'intent-filter': [
@@ -51,7 +51,11 @@ it('opens app URLs and verified invite links in the running activity', () => {
       {data: {scheme: 'anyspoke'}},
       {
         autoVerify: 'true',
-        data: {scheme: 'https', host: '${linkHost}', pathPrefix: '/invite/'},
+        data: [
+          {scheme: 'https', host: '${linkHost}'},
+          {pathPrefix: '/bike/'},
+          {pathPrefix: '/invite/'},
+        ],
       },
     ],
   });

@@ -17,7 +17,7 @@ import {
   type CallableOutput,
   FUNCTIONS_REGION,
 } from '../../domain/callables';
-import {parseCallableInput} from './core/callable';
+import {getClientAddress, parseCallableInput} from './core/callable';
 import {SECRET_NAMES} from './core/configuration';
 import type {Dependencies} from './core/dependencies';
 import {createRequestError} from './core/requestError';
@@ -105,10 +105,7 @@ function identifyCaller(
   {auth, rawRequest}: CallableRequest<unknown>,
 ): string {
   if (PUBLIC_CALLABLE_NAMES.includes(name)) {
-    // Google's front end appends the client address. Earlier entries, which
-    // rawRequest.ip reads, are set by the caller.
-    const forwardedAddresses = rawRequest.header('x-forwarded-for')?.split(',');
-    return forwardedAddresses?.at(-1)?.trim() ?? 'unknown';
+    return getClientAddress(rawRequest);
   }
   if (auth?.token.firebase.sign_in_provider !== 'custom') {
     throw createRequestError(

@@ -9,6 +9,8 @@ import {ScreenName} from '../routes/screenName';
 
 export function getLinkAction(target: LinkTarget): NavigationAction {
   switch (target.kind) {
+    case 'bike':
+      return openScreen(ScreenName.BikeLink, {code: target.id});
     case 'booking':
       return openScreen(ScreenName.BookingDetail, {bookingId: target.id});
     case 'id-check':

@@ -12,6 +12,7 @@ import {BookingDetailScreen} from '../screens/bookings/detail/BookingDetailScree
 import {InviteScreen} from '../screens/bookings/InviteScreen';
 import {NewBookingScreen} from '../screens/bookings/new/NewBookingScreen';
 import {ReceiptScreen} from '../screens/history/ReceiptScreen';
+import {BikeLinkScreen} from '../screens/map/BikeLinkScreen';
 import {NearbyBikesScreen} from '../screens/map/NearbyBikesScreen';
 import {NotificationSettingsScreen} from '../screens/notifications/NotificationSettingsScreen';
 import {NotificationsScreen} from '../screens/notifications/NotificationsScreen';
@@ -59,6 +60,7 @@ export const onboardingRoutes: Record<OnboardingStep, RouteTable> = {
 
 export const mainRoutes: RouteTable = {
   [ScreenName.Tabs]: TabNavigator,
+  [ScreenName.BikeLink]: BikeLinkScreen,
   [ScreenName.NearbyBikes]: NearbyBikesScreen,
 
   [ScreenName.StartRide]: StartRideScreen,

@@ -48,6 +48,7 @@ export type RootStackParamList = {
   [ScreenName.BookingDetail]: {bookingId: string};
   [ScreenName.Invite]: {inviteId: string};
 
+  [ScreenName.BikeLink]: {code: string};
   [ScreenName.NearbyBikes]: undefined;
 
   [ScreenName.EditProfile]: undefined;

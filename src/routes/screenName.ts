@@ -15,6 +15,7 @@ export enum ScreenName {
   Profile = 'Profile',
 
   // Map
+  BikeLink = 'BikeLink',
   NearbyBikes = 'NearbyBikes',
 
   // Ride

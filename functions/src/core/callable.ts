@@ -1,3 +1,4 @@
+import type {Request} from 'firebase-functions/https';
 import {
   type CallableInput,
   type CallableName,
@@ -30,4 +31,11 @@ export function parseCallableInput<Name extends CallableName>(
   }
   // TypeScript does not relate the schema's output to the type parameter.
   return result.data as CallableInput<Name>;
+}
+
+export function getClientAddress(request: Request): string {
+  // Google's front end appends the client address. Earlier entries, which
+  // request.ip reads, are set by the caller.
+  const forwardedAddresses = request.header('x-forwarded-for')?.split(',');
+  return forwardedAddresses?.at(-1)?.trim() ?? 'unknown';
 }

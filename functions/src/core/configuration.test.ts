@@ -24,3 +24,15 @@ it('removes the trailing slash of a base URL', () => {
 
   expect(configuration.LINK_BASE_URL).toBe('https://links.example');
 });
+
+it.each([undefined, ''])('accepts the store link %p', APP_STORE_URL => {
+  expect(() =>
+    parseConfiguration({...environment, APP_STORE_URL}),
+  ).not.toThrow();
+});
+
+it('rejects a store link that is not an https URL', () => {
+  expect(() =>
+    parseConfiguration({...environment, PLAY_STORE_URL: 'market://details'}),
+  ).toThrow('Missing or invalid configuration: PLAY_STORE_URL');
+});

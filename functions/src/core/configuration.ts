@@ -8,6 +8,12 @@ const secretsSchema = z.object({
 
 const baseUrlSchema = z.url().transform(url => url.replace(/\/+$/, ''));
 
+/** Empty until the app is in that store. */
+const storeUrlSchema = z
+  .url({protocol: /^https$/})
+  .or(z.literal(''))
+  .default('');
+
 const configurationSchema = secretsSchema.extend({
   CURRENCY: z.string().regex(/^[A-Z]{3}$/),
   MAIL_FROM: z.string().min(1),
@@ -17,6 +23,8 @@ const configurationSchema = secretsSchema.extend({
   LINK_BASE_URL: baseUrlSchema,
   APPLE_TEAM_ID: z.string().min(1),
   ANDROID_CERTIFICATE_SHA256: z.string().min(1),
+  APP_STORE_URL: storeUrlSchema,
+  PLAY_STORE_URL: storeUrlSchema,
 });
 
 export type Configuration = z.infer<typeof configurationSchema>;

@@ -8,7 +8,7 @@ export function getAppleAssociation({APPLE_TEAM_ID}: Configuration) {
       details: [
         {
           appIDs: [`${APPLE_TEAM_ID}.${APPLICATION_ID}`],
-          components: [{'/': '/invite/*'}],
+          components: [{'/': '/bike/*'}, {'/': '/invite/*'}],
         },
       ],
     },

@@ -1,10 +1,12 @@
 import {ACCOUNT_DELETION} from '../../../domain/account/accountDeletion';
 import type {LegalDocument} from '../../../domain/account/agreement';
 import {PRIVACY_POLICY} from '../../../domain/account/privacyPolicy';
-import {formatAppUrl, parseLink} from '../../../domain/links';
+import {formatAppUrl, type LinkTarget, parseLink} from '../../../domain/links';
+import type {Configuration} from '../core/configuration';
 import type {Dependencies} from '../core/dependencies';
 import {type PageContent, renderMailHtml} from '../mail/renderMail';
 import {getAndroidAssociation, getAppleAssociation} from './appAssociations';
+import {loadBikePage} from './loadBikePage';
 import {loadInvitePage} from './loadInvitePage';
 
 interface LinkResponse {
@@ -29,6 +31,7 @@ const CARD_ENTRY_PAGE = {
 export async function getLinkResponse(
   dependencies: Dependencies,
   path: string,
+  clientAddress: string,
 ): Promise<LinkResponse> {
   const {configuration} = dependencies;
   switch (path.replace(/\/$/, '')) {
@@ -43,29 +46,47 @@ export async function getLinkResponse(
     case '/card-entry':
       return createPageResponse(200, CARD_ENTRY_PAGE);
   }
-  const page = await loadTargetPage(dependencies, path);
-  return page
-    ? createPageResponse(200, page)
+  const target = parseLink(path);
+  return target
+    ? getTargetResponse(dependencies, target, clientAddress)
     : createPageResponse(404, NOT_FOUND_PAGE);
 }
 
-async function loadTargetPage(
+/** Only a sticker and an invite reach people without the app, so only they have store links. */
+async function getTargetResponse(
   dependencies: Dependencies,
-  path: string,
-): Promise<PageContent | null> {
-  const target = parseLink(path);
-  if (target?.kind === 'invite') {
-    return loadInvitePage(dependencies, target.id);
+  target: LinkTarget,
+  clientAddress: string,
+): Promise<LinkResponse> {
+  const storeLinks = getStoreLinks(dependencies.configuration);
+  if (target.kind === 'bike') {
+    const {status, page} = await loadBikePage(
+      dependencies,
+      target.id,
+      clientAddress,
+    );
+    return createPageResponse(status, {...page, storeLinks});
   }
-  return (
-    target && {
-      heading: 'Continue in the app',
-      paragraphs: [
-        'Open this page on your phone to continue in the Anyspoke app.',
-      ],
-      link: {label: 'Open in Anyspoke', url: formatAppUrl(target)},
-    }
-  );
+  if (target.kind === 'invite') {
+    const page = await loadInvitePage(dependencies, target.id);
+    return page
+      ? createPageResponse(200, {...page, storeLinks})
+      : createPageResponse(404, NOT_FOUND_PAGE);
+  }
+  return createPageResponse(200, {
+    heading: 'Continue in the app',
+    paragraphs: [
+      'Open this page on your phone to continue in the Anyspoke app.',
+    ],
+    link: {label: 'Open in Anyspoke', url: formatAppUrl(target)},
+  });
+}
+
+function getStoreLinks({APP_STORE_URL, PLAY_STORE_URL}: Configuration) {
+  return [
+    {label: 'Get it for iPhone', url: APP_STORE_URL},
+    {label: 'Get it for Android', url: PLAY_STORE_URL},
+  ].filter(({url}) => url !== '');
 }
 
 function createJsonResponse(value: unknown): LinkResponse {

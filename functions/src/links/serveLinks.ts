@@ -1,5 +1,6 @@
 import type {Response} from 'express';
 import type {Request} from 'firebase-functions/https';
+import {getClientAddress} from '../core/callable';
 import type {Dependencies} from '../core/dependencies';
 import {getLinkResponse} from './getLinkResponse';
 
@@ -10,7 +11,7 @@ const RESPONSE_HEADERS = {
   'X-Content-Type-Options': 'nosniff',
 };
 
-/** Serves the root of `LINK_BASE_URL`. No request writes anything. */
+/** Serves the root of `LINK_BASE_URL`. No request changes a rider's data. */
 export async function serveLinks(
   dependencies: Dependencies,
   request: Request,
@@ -19,6 +20,7 @@ export async function serveLinks(
   const {status, contentType, body} = await getLinkResponse(
     dependencies,
     request.path,
+    getClientAddress(request),
   );
   response.status(status).set(RESPONSE_HEADERS).type(contentType).send(body);
 }

@@ -5,10 +5,13 @@ import type {RenderedMail} from '../clients/mailer';
 import type {Dependencies} from '../core/dependencies';
 
 type MailContent = Omit<MailMessage, 'to' | 'subject'>;
+type Link = NonNullable<MailMessage['link']>;
 
-/** A public web page, which shares the frame of a mail. */
+/** A public web page, which shares the HTML layout of a mail. */
 export interface PageContent extends MailContent {
   sections?: {heading: string; paragraphs: string[]}[];
+  /** Shown before `link`, which then becomes the secondary action. */
+  storeLinks?: Link[];
 }
 
 // Mail clients drop style sheets, so every style is inline.
@@ -23,7 +26,9 @@ const STYLES = {
   table:
     'width:100%;border-collapse:collapse;color:#081041;overflow-wrap:break-word',
   emphasizedRow: 'border-top:1px dashed #6B7280;font-weight:bold',
-  link: 'display:inline-block;padding:15px 30px;border-radius:15px;background:#FED428;color:#081041;font-weight:bold;text-decoration:none',
+  link: 'display:inline-block;padding:15px 30px;border-radius:15px;background:#FED428;color:#081041;font-weight:bold;text-decoration:none;text-align:center',
+  secondaryLink:
+    'display:block;padding:10px;color:#081041;font-weight:bold;text-align:center',
 };
 
 export function renderMail(message: MailMessage): RenderedMail {
@@ -57,6 +62,7 @@ export function renderMailHtml({
   sections = [],
   rows = [],
   link,
+  storeLinks = [],
 }: PageContent): string {
   const textElements = [
     ...paragraphs.map(renderParagraph),
@@ -68,11 +74,15 @@ export function renderMailHtml({
   const rowElements = rows.map(
     ({label, value, isEmphasized}) =>
       `<tr style="${isEmphasized ? STYLES.emphasizedRow : ''}">` +
-      `<td>${escapeHtml(label)}</td><td align="right" valign="top" style="${getValueStyle(value)}">${escapeHtml(value)}</td></tr>`,
+      `<td valign="top">${escapeHtml(label)}</td><td align="right" valign="top" style="${getValueStyle(value)}">${escapeHtml(value)}</td></tr>`,
   );
-  const linkElement = link
-    ? `<p><a href="${escapeHtml(link.url)}" style="${STYLES.link}">${escapeHtml(link.label)}</a></p>`
-    : '';
+  const linkStyle = storeLinks.length > 0 ? STYLES.secondaryLink : STYLES.link;
+  const linkElements = [
+    ...storeLinks.map(storeLink =>
+      renderLink(storeLink, `${STYLES.link};display:block`),
+    ),
+    link ? renderLink(link, linkStyle) : '',
+  ];
   return `<!doctype html>
 <html lang="en">
 <head>
@@ -86,10 +96,14 @@ export function renderMailHtml({
 <h1 style="${STYLES.heading}">${escapeHtml(heading)}</h1>
 ${textElements.join('\n')}
 <table role="presentation" cellpadding="5" style="${STYLES.table}">${rowElements.join('')}</table>
-${linkElement}
+${linkElements.join('\n')}
 </div>
 </body>
 </html>`;
+}
+
+function renderLink({label, url}: Link, style: string): string {
+  return `<p><a href="${escapeHtml(url)}" style="${style}">${escapeHtml(label)}</a></p>`;
 }
 
 function renderParagraph(text: string): string {
@@ -101,7 +115,7 @@ function getValueStyle(value: string): string {
   return value.includes(' ') ? '' : 'white-space:nowrap';
 }
 
-/** The URL of `target` for an email. `serveLinks` answers it. */
+/** The URL of `target` for an email. `serveLinks` serves it. */
 export function formatLinkUrl(
   {configuration}: Dependencies,
   target: LinkTarget,

@@ -19,7 +19,7 @@ export async function uploadPhoto(
   if (await findPhotoKind(firestore, userId, photoId)) {
     return;
   }
-  // Counted before decoding, so that invalid photos use up the limit too.
+  // Counted before decoding, so that invalid photos also consume the rate limit.
   await commitRateLimitUse(dependencies, 'photos', userId);
   const jpeg = await sanitizeJpeg(Buffer.from(jpegBase64, 'base64'));
 

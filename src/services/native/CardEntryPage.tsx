@@ -28,7 +28,7 @@ export function CardEntryPage({
   }
 
   function handleError({nativeEvent}: {nativeEvent: {url: string}}): void {
-    // Android loads returnUrl regardless when handleRequest does not answer in time.
+    // Android loads returnUrl regardless when handleRequest times out.
     if (!nativeEvent.url.startsWith(returnUrl)) {
       onLoadError();
     }

@@ -40,7 +40,7 @@ export function createNativePermissions(): PermissionService {
       } else {
         blockedPermissions.delete(permission);
       }
-      // While the radio is off, iOS answers a granted Bluetooth request with `unavailable`.
+      // While the radio is off, iOS resolves a granted Bluetooth request with `unavailable`.
       return getPermissionStatus(permission);
     },
     openSettings: () => openSettings('application'),

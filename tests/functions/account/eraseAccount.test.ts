@@ -12,7 +12,10 @@ import {createLocationShare} from '../../../functions/src/rides/locationShares/c
 import {answerInvite, bookBikes} from '../../support/server/bookings';
 import {submitIdPhotos} from '../../support/server/idCheck';
 import {finishPendingPayments, seedCard} from '../../support/server/payments';
-import {findDocumentPaths, readDocuments} from '../../support/server/readDocuments';
+import {
+  findDocumentPaths,
+  readDocuments,
+} from '../../support/server/readDocuments';
 import {endRide, startActiveRide} from '../../support/server/rides';
 import {seedRiderWithCard} from '../../support/server/rideScenario';
 import {seedFleet, seedFleetAccess, seedUser} from '../../support/server/seed';

@@ -15,10 +15,15 @@ export async function seedPaidRides(
   rideCount: number,
 ): Promise<void> {
   const {firestore} = backend;
-  const {id: rideId} = await endRide(backend, await startActiveRide(backend, userId));
+  const {id: rideId} = await endRide(
+    backend,
+    await startActiveRide(backend, userId),
+  );
   await finishPendingPayments(backend);
   const ride = await loadRequiredDocument(getRideRef(firestore, rideId));
-  const payment = await loadRequiredDocument(getPaymentsRef(firestore).doc(rideId));
+  const payment = await loadRequiredDocument(
+    getPaymentsRef(firestore).doc(rideId),
+  );
 
   const ids = range(1, rideCount).map(index => `${rideId}-${index}`);
   for (const batchIds of chunk(ids, RIDES_PER_BATCH)) {

@@ -63,7 +63,9 @@
                 <action android:name="android.intent.action.VIEW" />
                 <category android:name="android.intent.category.DEFAULT" />
                 <category android:name="android.intent.category.BROWSABLE" />
-                <data android:scheme="https" android:host="${linkHost}" android:pathPrefix="/invite/" />
+                <data android:scheme="https" android:host="${linkHost}" />
+                <data android:pathPrefix="/bike/" />
+                <data android:pathPrefix="/invite/" />
             </intent-filter>
         </activity>
 

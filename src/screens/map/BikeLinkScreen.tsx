@@ -1,0 +1,64 @@
+import {EmptyState} from '../../components/feedback/EmptyState';
+import {Spinner} from '../../components/feedback/Spinner';
+import {Screen} from '../../components/layout/Screen';
+import {Text} from '../../components/layout/Text';
+import {getFailureMessage} from '../../constants/refusalMessages';
+import {useBikeChoices} from '../../hooks/map/useBikeChoices';
+import {useBikeLink} from '../../hooks/map/useBikeLink';
+import {useTabNavigation} from '../../hooks/useAppNavigation';
+import {
+  isTransientFailure,
+  type RequestFailure,
+} from '../../redux/api/requestFailure';
+import {ScreenName} from '../../routes/screenName';
+import {BikeRow} from './BikeRow';
+
+/** Opens for the link on a bike's sticker. */
+export function BikeLinkScreen() {
+  const {code, bikes, failure, openBike, retryLookup} = useBikeLink();
+  const choices = useBikeChoices(bikes);
+  const hasChoices = bikes.length > 1 && choices.length > 0;
+
+  return (
+    <Screen title={`Bike ${code}`}>
+      {failure && <LookupFailure failure={failure} onRetry={retryLookup} />}
+      {!failure && !hasChoices && <Spinner />}
+      {hasChoices && (
+        <>
+          <Text color="textSecondary">
+            Several fleets use this code. Which bike is it?
+          </Text>
+          {choices.map(choice => (
+            <BikeRow
+              key={`${choice.fleet.id}/${choice.bike.id}`}
+              {...choice}
+              onPress={() => openBike(choice.bike)}
+            />
+          ))}
+        </>
+      )}
+    </Screen>
+  );
+}
+
+interface LookupFailureProps {
+  failure: RequestFailure;
+  onRetry(): unknown;
+}
+
+function LookupFailure({failure, onRetry}: LookupFailureProps) {
+  const openTab = useTabNavigation();
+
+  return (
+    <EmptyState
+      illustration={failure.reason === 'no_connection' ? 'offline' : 'error'}
+      title="We couldn’t open this bike"
+      message={getFailureMessage(failure)}
+      action={
+        isTransientFailure(failure)
+          ? {label: 'Try again', onPress: onRetry}
+          : {label: 'Find a bike', onPress: () => openTab(ScreenName.Map)}
+      }
+    />
+  );
+}
