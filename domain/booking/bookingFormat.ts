@@ -25,17 +25,6 @@ export function formatBookingWindow({
   }
 }
 
-/** "Sat 15 May, 17:00", or "the end of Sat 15 May" for a window of whole days. */
-export function formatWindowEnd({
-  kind,
-  windowEnd,
-  timezone,
-}: Pick<Booking, 'kind' | 'windowEnd' | 'timezone'>): string {
-  return kind === 'half_day'
-    ? formatInstant(windowEnd, 'dayTime', timezone)
-    : `the end of ${formatInstant(windowEnd - 1, 'day', timezone)}`;
-}
-
 /**
  * An exclusive deadline in `timezone`: "17:00 today", "midnight tonight", "Sat 17:00" or
  * "midnight on Saturday night", and with its date from a week ahead.

@@ -33,7 +33,6 @@ export function useConfirmBooking() {
   const {
     currentData: quote,
     error: quoteError,
-    isFetching,
     refetch,
   } = useGetBookingQuoteQuery(draft);
   const submission = useCallableSubmit('createBooking', {
@@ -69,7 +68,6 @@ export function useConfirmBooking() {
     isQuoteRefused:
       quoteError !== undefined &&
       !isTransientFailure(convertToRequestFailure(quoteError)),
-    isQuoteLoading: isFetching,
     reloadQuote: refetch,
     needsCard,
     isCardMissing: needsCard && defaultPaymentMethodId === null,

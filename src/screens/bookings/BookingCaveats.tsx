@@ -22,10 +22,17 @@ interface BookingCaveatsProps {
   /** When the booking was or would be made; null omits the cancellation deadline. */
   createdAt: number | null;
   nowMs: number;
+  /** Draws a warning border, for use outside a card. */
+  isFramed?: boolean;
 }
 
 /** What can keep the rider from riding or from a refund. */
-export function BookingCaveats({terms, createdAt, nowMs}: BookingCaveatsProps) {
+export function BookingCaveats({
+  terms,
+  createdAt,
+  nowMs,
+  isFramed = false,
+}: BookingCaveatsProps) {
   const navigation = useAppNavigation();
   const isLargeText = useIsLargeText();
   const {idStatus} = useUser();
@@ -56,12 +63,18 @@ export function BookingCaveats({terms, createdAt, nowMs}: BookingCaveatsProps) {
 
   return (
     caveats.length > 0 && (
-      <View style={styles.panel}>
+      <View style={[styles.list, isFramed && styles.frame]}>
         {caveats.map(({Icon, text, action}) => (
           <View key={text} style={isLargeText ? styles.column : styles.row}>
             {!isLargeText && <Icon color={colors.warning} size={sizes.icon} />}
             <Text style={!isLargeText && styles.text}>{text}</Text>
-            {action && <Button variant="link" {...action} />}
+            {action && (
+              <Button
+                variant="link"
+                style={!isLargeText && styles.action}
+                {...action}
+              />
+            )}
           </View>
         ))}
       </View>
@@ -70,8 +83,8 @@ export function BookingCaveats({terms, createdAt, nowMs}: BookingCaveatsProps) {
 }
 
 const styles = StyleSheet.create({
-  panel: {
-    gap: spacing.xs,
+  list: {gap: spacing.xs},
+  frame: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderWidth: 1,
@@ -82,4 +95,6 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   column: {alignItems: 'flex-start', paddingVertical: spacing.xs},
   text: {flex: 1},
+  // Keeps the 44-point target without making its row taller than the others.
+  action: {marginVertical: -spacing.sm},
 });

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {formatRate} from '../../../domain/billing/tariff';
-import {formatWindowEnd} from '../../../domain/booking/bookingFormat';
+import {formatDeadline} from '../../../domain/booking/bookingFormat';
 import {formatMoney} from '../../../domain/localization/format';
 import type {Booking} from '../../../domain/schemas/booking';
 import type {Operator, Pricing} from '../../../domain/schemas/fleet';
@@ -8,6 +8,7 @@ import {Card} from '../../components/layout/Card';
 import {Divider} from '../../components/layout/Divider';
 import {Text} from '../../components/layout/Text';
 import {spacing} from '../../constants/theme';
+import {useBookingTime} from '../../hooks/bookings/useOpenBookings';
 import {useUser} from '../../hooks/useUser';
 
 /** A longer rate needs more than one `heading` line at a width of 320 pt. */
@@ -22,11 +23,12 @@ interface BikeRateProps {
 
 export function BikeRate({pricing, operator, booking}: BikeRateProps) {
   const {currency} = useUser();
+  const nowMs = useBookingTime();
 
   function renderPrice() {
     const rate = formatRate(pricing, currency);
     if (booking) {
-      const terms = `Until ${formatWindowEnd(booking)}, then ${rate}`;
+      const terms = `Until ${formatDeadline(booking.windowEnd, booking.timezone, nowMs)}, then ${rate}`;
       return <RateSummary title="Included" terms={terms} />;
     }
     return pricing.tariff ? (

@@ -45,9 +45,8 @@ async function startBookingForTomorrow() {
   return device;
 }
 
-async function pressPayButton() {
-  await screen.findByRole('button', {name: /Book and pay/, disabled: false});
-  await pressButton(/Book and pay/);
+function pressPayButton() {
+  return pressButton(/Book and pay/);
 }
 
 it('books a half-day for a pasted list of riders, with coupon, wallet and card', async () => {

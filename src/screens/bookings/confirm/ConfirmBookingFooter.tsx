@@ -17,7 +17,7 @@ interface ConfirmBookingFooterProps {
 
 export function ConfirmBookingFooter({
   quote: {terms, checkout, remainingCount},
-  confirmation: {submission, isCardMissing, isQuoteLoading, confirmBooking},
+  confirmation: {submission, isCardMissing, confirmBooking},
 }: ConfirmBookingFooterProps) {
   const navigation = useAppNavigation();
   const formatCents = useMoneyFormat();
@@ -53,7 +53,6 @@ export function ConfirmBookingFooter({
               ? `Book and pay ${formatCents(checkout.cardCents)}`
               : 'Confirm booking'
           }
-          isDisabled={isQuoteLoading}
           onPress={() => confirmBooking(checkout)}
         />
       )}
