@@ -13,18 +13,19 @@ import {setUpServer} from '../../support/server/server';
 const server = setUpServer();
 const loggedErrors = captureLoggedErrors();
 
+const MESSAGE: MailMessage = {
+  to: 'rider@example.com',
+  subject: 'Subject',
+  heading: 'Heading',
+  paragraphs: [],
+};
+
 async function queueAndDeliverMail(overrides: Partial<MailMessage> = {}) {
   const batch = server.firestore.batch();
   queueMail(batch, server.dependencies, {
     id: 'mail-1',
     userId: 'rider',
-    message: {
-      to: 'rider@example.com',
-      subject: 'Subject',
-      heading: 'Heading',
-      paragraphs: [],
-      ...overrides,
-    },
+    message: {...MESSAGE, ...overrides},
   });
   await batch.commit();
   await deliverMail(server.dependencies, 'mail-1');
@@ -109,12 +110,7 @@ it('sends a pending mail stored by release 1.0.0', async () => {
   await server.firestore.doc('outgoingMail/mail-1').set({
     id: 'mail-1',
     userId: 'rider',
-    message: {
-      to: 'rider@example.com',
-      subject: 'Subject',
-      heading: 'Heading',
-      paragraphs: [],
-    },
+    message: MESSAGE,
     attachedPhotoUrl: null,
     problemReportId: null,
     nextAttemptAt: 0,
