@@ -20,7 +20,9 @@ const dependencies = createLocalDependencies(addresses, {
   currency: process.argv[3],
 });
 
-const cardProcessor = createCardProcessorSimulator();
+const cardProcessor = createCardProcessorSimulator(
+  dependencies.getCurrentTimeMs,
+);
 const lockGateway = createLockGatewaySimulator(dependencies.getCurrentTimeMs);
 lockGateway.app.all('/simulator/clock', ({method, body}, response) => {
   if (method === 'POST') {

@@ -1,69 +1,90 @@
 import express from 'express';
 import {isDeepStrictEqual} from 'node:util';
 import {z} from 'zod';
+import {DAY_MS} from '../../domain/time';
 import type {ProcessorEndpoint} from '../../functions/src/clients/cardProcessor';
 import {DEVELOPMENT_SECRETS} from '../backend/serverEnvironment';
-import type {FaultSelector, Operation} from './faults';
+import {
+  cancelAuthentication,
+  createCharge,
+  createRefund,
+  findCharge,
+  findRefund,
+} from './chargeOperations';
+import type {Fault, FaultSelector, Operation} from './faults';
 import {
   type ApiRequest,
-  createCharge,
   createDecline,
-  createRefund,
   createSession,
+  deleteToken,
   saveToken,
   verifyMethod,
-} from './operations';
-import type {ProcessorState} from './processorState';
+} from './methodOperations';
+import type {HttpResult, ProcessorState} from './processorState';
 
 const DEFAULT_DECLINE_REASON = 'Insufficient funds.';
+const IDEMPOTENCY_KEY_LIFETIME_MS = DAY_MS;
+const SERVER_ERROR: HttpResult = {status: 503, body: {error: 'Server error'}};
 
 interface Route {
-  endpoint: ProcessorEndpoint;
   operation: Operation;
   applyRequest(state: ProcessorState, request: ApiRequest): object;
 }
 
-const ROUTES: Route[] = [
-  {
-    endpoint: 'card-sessions',
-    operation: 'session',
-    applyRequest: createSession,
+const ROUTES: Record<ProcessorEndpoint, Route> = {
+  'card-sessions': {operation: 'session', applyRequest: createSession},
+  'payment-methods': {operation: 'save', applyRequest: saveToken},
+  'payment-method-deletions': {operation: 'delete', applyRequest: deleteToken},
+  verifications: {operation: 'verify', applyRequest: verifyMethod},
+  charges: {operation: 'charge', applyRequest: createCharge},
+  'charge-lookups': {operation: 'lookup', applyRequest: findCharge},
+  'authentication-cancellations': {
+    operation: 'lookup',
+    applyRequest: cancelAuthentication,
   },
-  {endpoint: 'payment-methods', operation: 'save', applyRequest: saveToken},
-  {endpoint: 'verifications', operation: 'verify', applyRequest: verifyMethod},
-  {endpoint: 'charges', operation: 'charge', applyRequest: createCharge},
-  {endpoint: 'refunds', operation: 'refund', applyRequest: createRefund},
-];
+  refunds: {operation: 'refund', applyRequest: createRefund},
+  'refund-lookups': {operation: 'lookup', applyRequest: findRefund},
+};
 
 export function createApiRouter(
   state: ProcessorState,
   selectFault: FaultSelector,
+  getCurrentTimeMs: () => number,
 ) {
   const router = express.Router().use(requireApiKey, express.json());
 
-  for (const {endpoint, operation, applyRequest} of ROUTES) {
+  for (const [endpoint, route] of Object.entries(ROUTES)) {
     router.post(`/${endpoint}`, (request, response) => {
       const idempotencyKey = request.header('Idempotency-Key') ?? '';
-      const fault = selectFault({operation, idempotencyKey});
+      const fault = selectFault({operation: route.operation, idempotencyKey});
       if (fault?.kind === 'timeout') {
         return;
       }
-      if (fault?.kind === 'server_error') {
+      if (fault?.kind === 'unavailable') {
         response.sendStatus(503);
         return;
       }
 
-      const origin = `${request.protocol}://${request.host}`;
-      const apiRequest = {body: request.body, idempotencyKey, origin};
-      const {status, result} = getIdempotentResult(state, apiRequest, () =>
-        fault?.kind === 'decline'
-          ? createDecline(fault.declineReason ?? DEFAULT_DECLINE_REASON)
-          : applyRequest(state, apiRequest),
+      const apiRequest = {
+        body: request.body,
+        idempotencyKey,
+        origin: `${request.protocol}://${request.host}`,
+        nowMs: getCurrentTimeMs(),
+      };
+      const {
+        status,
+        body,
+        isReplayed = false,
+      } = getIdempotentResult(state, apiRequest, () =>
+        runRoute(state, route, apiRequest, fault),
       );
       if (fault?.kind === 'lost_reply') {
         response.destroy();
       } else {
-        response.status(status).json(result);
+        response
+          .status(status)
+          .set('Idempotent-Replayed', String(isReplayed))
+          .json(body);
       }
     });
   }
@@ -83,31 +104,54 @@ function requireApiKey(
   }
 }
 
-/** A repeated idempotency key returns the stored result without calling `getResult`. */
+function runRoute(
+  state: ProcessorState,
+  {operation, applyRequest}: Route,
+  request: ApiRequest,
+  fault: Fault | null,
+): HttpResult {
+  if (fault?.kind === 'server_error') {
+    return SERVER_ERROR;
+  }
+  // A declined look-up would misreport the charge that it is about.
+  if (fault?.kind === 'decline' && operation !== 'lookup') {
+    return {
+      status: 200,
+      body: createDecline(fault.declineReason ?? DEFAULT_DECLINE_REASON),
+    };
+  }
+  const body = applyRequest(state, request);
+  return fault?.kind === 'late_server_error'
+    ? SERVER_ERROR
+    : {status: 200, body};
+}
+
+/** For 24 hours, a repeated key returns the stored result, a 5xx included, without calling `getResult`. */
 function getIdempotentResult(
   {requestsByIdempotencyKey}: ProcessorState,
-  {body, idempotencyKey}: ApiRequest,
-  getResult: () => object,
-): {status: number; result: object} {
+  {body, idempotencyKey, nowMs}: ApiRequest,
+  getResult: () => HttpResult,
+): HttpResult & {isReplayed?: boolean} {
   if (idempotencyKey === '') {
-    return {status: 400, result: {error: 'Missing Idempotency-Key header'}};
+    return {status: 400, body: {error: 'Missing Idempotency-Key header'}};
   }
   const stored = requestsByIdempotencyKey.get(idempotencyKey);
-  if (stored) {
+  if (stored && nowMs < stored.expiresAt) {
     return isDeepStrictEqual(stored.body, body)
-      ? {status: 200, result: stored.result}
+      ? {...stored.result, isReplayed: true}
       : {
           status: 409,
-          result: {error: 'Idempotency-Key was used with another body'},
+          body: {error: 'Idempotency-Key was used with another body'},
         };
   }
   try {
     const result = getResult();
-    requestsByIdempotencyKey.set(idempotencyKey, {body, result});
-    return {status: 200, result};
+    const expiresAt = nowMs + IDEMPOTENCY_KEY_LIFETIME_MS;
+    requestsByIdempotencyKey.set(idempotencyKey, {body, result, expiresAt});
+    return result;
   } catch (error) {
     if (error instanceof z.ZodError) {
-      return {status: 400, result: {error: z.prettifyError(error)}};
+      return {status: 400, body: {error: z.prettifyError(error)}};
     }
     throw error;
   }

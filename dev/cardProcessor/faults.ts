@@ -6,18 +6,18 @@ export const operationSchema = z.enum([
   'refund',
   'save',
   'session',
+  'lookup',
+  'delete',
 ]);
 export type Operation = z.infer<typeof operationSchema>;
 
-/**
- * `decline` answers with a decline, `timeout` never answers, and `server_error`
- * answers 503; none of them applies the request. `lost_reply` applies it and
- * then drops the connection.
- */
+/** docs/card-processor.md describes each kind. */
 export const faultKindSchema = z.enum([
   'decline',
   'timeout',
+  'unavailable',
   'server_error',
+  'late_server_error',
   'lost_reply',
 ]);
 

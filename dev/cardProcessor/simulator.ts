@@ -1,28 +1,47 @@
 import express from 'express';
 import {createApiRouter} from './apiRouter';
-import {createCardPageRouter} from './cardPageRouter';
+import {getRefundStatus} from './chargeOperations';
 import {createFaultInjector, type FaultRule, faultRuleSchema} from './faults';
+import {
+  createAuthenticationPageRouter,
+  createCardPageRouter,
+} from './pageRouters';
 import {type Charge, createProcessorState, type Refund} from './processorState';
 
 export interface ProcessorReport {
+  /** The charges and refunds that have moved money. */
   charges: Charge[];
   refunds: Refund[];
+  /** The cards that have a reusable token. */
+  savedCards: {customerId: string; last4: string}[];
   faultRules: FaultRule[];
 }
 
 /** An in-memory card processor. `simulatorClient.ts` reaches the same controls over HTTP. */
-export function createCardProcessorSimulator() {
+export function createCardProcessorSimulator(getCurrentTimeMs: () => number) {
   const state = createProcessorState();
   const {selectFault, getFaultRules, ...faultControls} = createFaultInjector();
 
   function getReport(): ProcessorReport {
-    const {charges, refunds} = state;
-    return {charges, refunds, faultRules: getFaultRules()};
+    const nowMs = getCurrentTimeMs();
+    return {
+      charges: state.chargeRecords
+        .filter(record => record.result.status === 'approved')
+        .map(record => record.charge),
+      refunds: state.refundRecords
+        .filter(record => getRefundStatus(record, nowMs) === 'approved')
+        .map(record => record.refund),
+      savedCards: [...state.cardsByReusableToken.values()].map(
+        ({customerId, card}) => ({customerId, last4: card.number.slice(-4)}),
+      ),
+      faultRules: getFaultRules(),
+    };
   }
 
   const app = express()
-    .use('/v1', createApiRouter(state, selectFault))
+    .use('/v1', createApiRouter(state, selectFault, getCurrentTimeMs))
     .use('/card-entry', createCardPageRouter(state))
+    .use('/authentication', createAuthenticationPageRouter(state))
     .get('/simulator/state', (_request, response) => {
       response.json(getReport());
     })

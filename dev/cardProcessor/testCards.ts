@@ -1,3 +1,5 @@
+import {DAY_MS} from '../../domain/time';
+
 /** The only card numbers that the local processor accepts. */
 export const TEST_CARDS = {
   visa: '4242 4242 4242 4242',
@@ -5,7 +7,13 @@ export const TEST_CARDS = {
   insufficientFunds: '4000 0000 0000 9995',
   frozen: '4000 0000 0000 0341',
   reportedLost: '4000 0000 0000 9987',
+  threeDSecure: '4000 0027 6000 3184',
+  pendingRefund: '4000 0000 0000 7726',
+  failedRefund: '4000 0000 0000 5126',
 };
+
+/** Exceeds the lifetime of an idempotency key, as a bank's refund does. */
+export const PENDING_REFUND_DURATION_MS = 2 * DAY_MS;
 
 /** Every test card expires in December of this year. */
 export const TEST_CARD_EXPIRY_YEAR = 2040;
@@ -15,6 +23,10 @@ export interface TestCard {
   brand: string;
   description: string;
   declines?: {operations: ('save' | 'verify' | 'charge')[]; reason: string};
+  /** Every charge needs 3-D Secure. */
+  requiresAuthentication?: boolean;
+  /** A refund is pending for `PENDING_REFUND_DURATION_MS`, and then has this status. */
+  delayedRefundStatus?: 'approved' | 'failed';
 }
 
 const VISA: TestCard = {
@@ -53,6 +65,24 @@ export const TEST_CARD_LIST: TestCard[] = [
     brand: 'Visa',
     description: 'Declined when added',
     declines: {operations: ['save'], reason: 'It was reported lost.'},
+  },
+  {
+    number: TEST_CARDS.threeDSecure,
+    brand: 'Visa',
+    description: 'Needs confirmation for every charge',
+    requiresAuthentication: true,
+  },
+  {
+    number: TEST_CARDS.pendingRefund,
+    brand: 'Visa',
+    description: 'Refunds arrive after two days',
+    delayedRefundStatus: 'approved',
+  },
+  {
+    number: TEST_CARDS.failedRefund,
+    brand: 'Visa',
+    description: 'Refunds fail after two days',
+    delayedRefundStatus: 'failed',
   },
 ];
 

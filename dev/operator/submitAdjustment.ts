@@ -6,7 +6,7 @@ import {getAdjustmentRef} from '../../functions/src/data/payments';
 const POLL_INTERVAL_MS = 100;
 const RESULT_TIMEOUT_MS = 30_000;
 
-/** Writes the adjustment as an operator tool does, and throws unless its trigger applies it. */
+/** Writes the adjustment as an operator tool does, and throws unless its trigger applies or defers it. */
 export async function submitAdjustment(
   {firestore}: Dependencies,
   adjustmentId: string,
@@ -19,7 +19,7 @@ export async function submitAdjustment(
   const deadlineMs = Date.now() + RESULT_TIMEOUT_MS;
   while (Date.now() < deadlineMs) {
     const result = await adjustmentRef.get();
-    if (result.get('state') === 'applied') {
+    if (['applied', 'deferred'].includes(result.get('state'))) {
       return;
     }
     if (result.get('state') === 'rejected') {

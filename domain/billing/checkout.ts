@@ -17,7 +17,7 @@ export interface PaymentSources {
 
 export interface CheckoutInput extends PaymentSources {
   subtotalCents: number;
-  operator: Operator & {pricesIncludeTax?: boolean};
+  operator: Operator;
   /** The user's saved coupons, eligible or not. */
   coupons: CouponTerms[];
   nowMs: number;

@@ -13,6 +13,11 @@ function buildRefunds(cardCents: number, isPending = false) {
 it.each<[ReceiptStatus, Partial<Receipt>]>([
   ['paid', {}],
   ['free', {totalCents: 0, cardCents: 0}],
+  ['free', {totalCents: 30, cardCents: 0, waivedCents: 30}],
+  [
+    'cancelled',
+    {cardCents: 0, waivedCents: 400, refunds: [buildRefund({debtCents: 400})]},
+  ],
   ['declined', {paymentState: 'declined'}],
   ['cancelled', {paymentState: 'pending', reversedAt: 1}],
   ['refund_pending', {refunds: buildRefunds(400, true)}],

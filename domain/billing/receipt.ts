@@ -2,8 +2,8 @@ import {formatBikeType, formatInstant} from '../localization/format';
 import type {Receipt} from '../schemas/receipt';
 import {sumCents} from './money';
 
-/** Bounds a query. An unpaid balance blocks new rides, so only a group booking leaves several. */
-export const MAX_OUTSTANDING_RECEIPT_COUNT = 25;
+/** Bounds a query for a user's receipts that are unpaid or await the processor. */
+export const MAX_OPEN_RECEIPT_COUNT = 50;
 
 export type ReceiptStatus =
   | Receipt['paymentState']
@@ -23,26 +23,38 @@ export const RECEIPT_STATUS_LABELS: Record<ReceiptStatus, string> = {
   refunded: 'Refunded',
 };
 
-/** The wallet and card amounts less their refunds, pending ones included. */
-export function getRefundableAmounts({
+/** What the receipt has taken from the wallet, before refunds. */
+export function getWalletDebitCents({
+  paymentState,
   walletCents,
-  cardCents,
-  refunds,
-}: Receipt) {
+  topUpCents,
+}: Receipt): number {
+  return paymentState === 'paid' ? walletCents : walletCents + topUpCents;
+}
+
+/** What the wallet and the card have paid, less their refunds, pending ones included. */
+export function getRefundableAmounts(receipt: Receipt) {
+  const {paymentState, refunds} = receipt;
+  const walletCents =
+    getWalletDebitCents(receipt) -
+    sumCents(refunds.map(refund => refund.walletCents));
+  const cardCents =
+    (paymentState === 'paid' ? receipt.cardCents : 0) -
+    sumCents(refunds.map(refund => refund.cardCents));
+  // A negative walletCents is card money that the rider already holds as a top-up.
   return {
-    walletCents:
-      walletCents - sumCents(refunds.map(refund => refund.walletCents)),
-    cardCents: cardCents - sumCents(refunds.map(refund => refund.cardCents)),
+    walletCents: Math.max(0, walletCents),
+    cardCents: cardCents + Math.min(0, walletCents),
   };
 }
 
 export function getReceiptStatus(receipt: Receipt): ReceiptStatus {
-  const {paymentState, reversedAt, refunds, totalCents} = receipt;
+  const {paymentState, reversedAt, refunds, totalCents, waivedCents} = receipt;
   if (paymentState !== 'paid') {
     return reversedAt === null ? paymentState : 'cancelled';
   }
-  if (totalCents === 0) {
-    return reversedAt === null ? 'free' : 'cancelled';
+  if (totalCents === waivedCents) {
+    return reversedAt === null && refunds.length === 0 ? 'free' : 'cancelled';
   }
   if (refunds.length === 0) {
     return 'paid';

@@ -1,4 +1,4 @@
-import {buildPricing} from '../../tests/support/builders/fleet';
+import {buildPricing, buildTariff} from '../../tests/support/builders/fleet';
 import type {Pricing} from '../schemas/fleet';
 import {type ReceiptLine, receiptLineSchema} from '../schemas/receiptLine';
 import {MINUTE_MS} from '../time';
@@ -24,6 +24,12 @@ it('shows the cap as a deduction, so that the lines sum to the capped cost', () 
 it('omits an unlock fee of zero and a cap that was not reached', () => {
   expect(getRideRows(10, {unlockFeeCents: 0})).toEqual([
     {label: 'Ride time', detail: '10 min × $0.30', cents: 300},
+  ]);
+});
+
+it('names the tariff on its time line', () => {
+  expect(getRideRows(40, {unlockFeeCents: 0, tariff: buildTariff()})).toEqual([
+    {label: 'Ride time', detail: '40 min · $1 per 15 min', cents: 300},
   ]);
 });
 

@@ -97,9 +97,9 @@ function formatTimeDetail(
   {minuteCount, rate}: LineOfKind<'ride_time' | 'late_time'>,
   currency: string,
 ): string {
-  return !rate.tariff
-    ? `${minuteCount} min × ${formatMoney(rate.perMinuteCents, currency)}`
-    : `${minuteCount} min · ${formatRate(rate, currency)}`;
+  return rate.tariff
+    ? `${minuteCount} min · ${formatRate(rate, currency)}`
+    : `${minuteCount} min × ${formatMoney(rate.perMinuteCents, currency)}`;
 }
 
 function formatCapDetail(

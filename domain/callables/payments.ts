@@ -45,6 +45,10 @@ export const paymentCallables = {
   setDefaultPaymentMethod: {input: paymentMethodKeySchema, output: z.void()},
   removePaymentMethod: {input: paymentMethodKeySchema, output: z.void()},
   payOutstandingBalance: {input: emptySchema, output: z.void()},
+  finishPaymentAuthentication: {
+    input: z.object({receiptId: idSchema}),
+    output: z.void(),
+  },
   saveCoupon: {
     input: requestSchema.extend(couponFormSchema.shape),
     output: z.void(),
@@ -55,14 +59,24 @@ export const paymentCallables = {
   },
 };
 
+/** The processor's 3-D Secure page for the payment of one receipt. */
+export interface PaymentAuthentication {
+  receiptId: string;
+  url: string;
+  /** The page redirects to a URL with this prefix when it has finished. */
+  returnUrl: string;
+}
+
 export type PaymentRefusalReason =
   | 'payment_method_required'
   | 'balance_outstanding'
   | 'card_declined'
+  | 'authentication_required'
   | 'processor_timeout'
   | 'card_token_invalid'
   | 'payment_method_not_found'
   | 'payment_method_limit_reached'
+  | 'payment_method_needed_by_booking'
   | 'coupon_not_found'
   | 'coupon_expired'
   | 'coupon_already_saved'

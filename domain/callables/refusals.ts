@@ -3,7 +3,7 @@ import type {AuthRefusalReason} from './auth';
 import type {BikeRefusalReason} from './bikes';
 import type {BookingRefusalReason} from './bookings';
 import type {LocationShareRefusalReason} from './locationShares';
-import type {PaymentRefusalReason} from './payments';
+import type {PaymentAuthentication, PaymentRefusalReason} from './payments';
 import type {PhotoRefusalReason} from './photos';
 import type {ReservationRefusalReason} from './reservations';
 import type {RideRefusalReason} from './rides';
@@ -37,6 +37,8 @@ export type RefusalReason =
 export interface RefusalValues {
   /** The card processor's explanation, written for riders. */
   declineReason?: string;
+  /** Set with `authentication_required`. */
+  authentication?: PaymentAuthentication;
   retryAfterSeconds?: number;
   /** Attempts or bikes that remain. */
   remainingCount?: number;

@@ -40,6 +40,15 @@ export const paymentStateSchema = z.enum([
   'cancelled',
 ]);
 
+const chargeDetailsSchema = z.object({
+  reference: z.string(),
+  operator: z.object({id: externalIdSchema, name: z.string()}),
+  description: z.string(),
+  /** Where the 3-D Secure page redirects to. Null when the payer is not present. */
+  returnUrl: z.string().nullable(),
+});
+export type ChargeDetails = z.infer<typeof chargeDetailsSchema>;
+
 /** `payments/{receiptId}`: the card amount of one receipt. */
 export const paymentSchema = z.object({
   id: idSchema,
@@ -50,8 +59,12 @@ export const paymentSchema = z.object({
   /** The processor's idempotency key is `id:attemptNumber`. */
   attemptNumber: z.number().int().positive(),
   attemptStartedAt: instantSchema,
+  /** When the processor first reported the attempt as pending or awaiting 3-D Secure. */
+  acceptedAt: defaultToNull(instantSchema),
   /** Copied for each attempt, so that removing the card does not affect the attempt. */
   method: defaultToNull(z.object({token: z.string(), label: z.string()})),
+  /** Null in an attempt of release 1.0.0, whose key must be repeated with the same body. */
+  details: defaultToNull(chargeDetailsSchema),
   /** The processor's id of the approved charge. */
   chargeId: defaultToNull(z.string()),
   /** When reconciliation repeats the request. Null unless `state` is `pending`. */
@@ -69,8 +82,22 @@ export const cardRefundSchema = z.object({
   amountCents: centsSchema,
   /** The processor's idempotency key is `id:attemptNumber`. */
   attemptNumber: z.number().int().positive(),
-  /** When reconciliation repeats the request. Null once the processor has confirmed it. */
+  /** Both are null in an attempt of release 1.0.0. */
+  attemptStartedAt: defaultToNull(instantSchema),
+  reference: defaultToNull(z.string()),
+  /** When the processor first reported the attempt as pending. */
+  acceptedAt: defaultToNull(instantSchema),
+  /** When reconciliation repeats the request. Null once the refund has succeeded or failed. */
   reconcileAt: defaultToNull(instantSchema),
+  createdAt: instantSchema,
+});
+export type CardRefund = z.infer<typeof cardRefundSchema>;
+
+/** `tokenDeletions/{deletionId}`: exists until the processor has deleted the token. */
+export const tokenDeletionSchema = z.object({
+  userId: idSchema,
+  token: z.string(),
+  reconcileAt: instantSchema,
   createdAt: instantSchema,
 });
 
@@ -82,7 +109,7 @@ export const ledgerEntrySchema = z.object({
   source: z.enum(['wallet', 'card', 'coupon']),
   /** The card's label or the coupon's code. */
   sourceLabel: defaultToNull(z.string()),
-  /** Negative for a charge and for a coupon that was returned. */
+  /** Negative for a charge, except for its top-up, and for a coupon that was returned. */
   amountCents: z.number().int(),
   /** The fleet's name, or the operator's note on a credit. */
   description: z.string(),
@@ -90,6 +117,10 @@ export const ledgerEntrySchema = z.object({
   rideId: defaultToNull(idSchema),
   bookingId: defaultToNull(idSchema),
   operatorId: defaultToNull(externalIdSchema),
+  /** From the receipt, so that the entry shows the receipt's date. */
+  trip: defaultToNull(
+    z.object({startedAt: instantSchema, timezone: z.string()}),
+  ),
   createdAt: instantSchema,
 });
 export type LedgerEntry = z.infer<typeof ledgerEntrySchema>;

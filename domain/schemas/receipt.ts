@@ -56,6 +56,10 @@ const receiptRefundSchema = z.object({
   createdAt: instantSchema,
 });
 export type ReceiptRefund = z.infer<typeof receiptRefundSchema>;
+export type RefundAmounts = Pick<
+  ReceiptRefund,
+  'id' | 'walletCents' | 'cardCents' | 'debtCents'
+>;
 
 /**
  * `receipts/{receiptId}`, with the id of its ride or booking.
@@ -72,6 +76,8 @@ export const receiptSchema = checkoutSchema.extend({
   operatorName: z.string(),
   trip: tripSchema,
   lines: z.array(receiptLineSchema),
+  /** Another user whose name is in `lines`. Their account deletion removes it. */
+  mentionedUserId: defaultToNull(idSchema),
   taxLabel: z.string(),
   taxRatePct: percentSchema,
   currency: z.string(),
@@ -84,6 +90,8 @@ export const receiptSchema = checkoutSchema.extend({
   /** False for a booking that has not been paid. */
   isInHistory: z.boolean(),
   refunds: z.array(receiptRefundSchema),
+  /** Derived from `refunds`, for queries. */
+  hasPendingRefund: z.boolean().default(false),
   /** When every part was returned to its source. */
   reversedAt: defaultToNull(instantSchema),
   emailedAt: defaultToNull(instantSchema),

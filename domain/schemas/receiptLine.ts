@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {bookingTermsSchema} from './booking';
-import {centsSchema, idSchema} from './common';
+import {centsSchema, defaultToNull, idSchema} from './common';
 import {bikeTypeSchema, tariffSchema} from './fleet';
 
 const countSchema = z.number().int().nonnegative();
@@ -23,7 +23,7 @@ export const receiptLineSchema = z.union([
     minuteCount: countSchema,
     rate: z.object({
       perMinuteCents: centsSchema,
-      tariff: tariffSchema.nullish(),
+      tariff: defaultToNull(tariffSchema),
     }),
   }),
   amountSchema.extend({

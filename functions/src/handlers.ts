@@ -14,6 +14,7 @@ import {
 import {cancelBooking} from './bookings/cancelBooking';
 import {claimInvites} from './bookings/claimInvites';
 import {createBooking} from './bookings/createBooking';
+import {finishPaymentAuthentication} from './bookings/finishPaymentAuthentication';
 import {getBookingQuote} from './bookings/getBookingQuote';
 import {inviteRider} from './bookings/inviteRider';
 import {removeRider} from './bookings/removeRider';
@@ -24,14 +25,14 @@ import {findBikeByCode} from './fleets/findBikeByCode';
 import {deliverMail, retryPendingMail} from './mail/outbox';
 import {applyAdjustment} from './payments/applyAdjustment';
 import {createCardSession, getCardProcessorName} from './payments/cardEntry';
-import {chargePayment} from './payments/chargePayment';
+import {chargeNewPayment} from './payments/chargePayment';
 import {emailReceipt} from './payments/emailReceipt';
 import {payOutstandingBalance} from './payments/payOutstandingBalance';
 import {reconcilePayments} from './payments/reconcilePayments';
-import {sendCardRefund} from './payments/refunds';
 import {removePaymentMethod} from './payments/removePaymentMethod';
 import {saveCoupon} from './payments/saveCoupon';
 import {savePaymentMethod} from './payments/savePaymentMethod';
+import {sendCardRefund} from './payments/sendCardRefund';
 import {setDefaultPaymentMethod} from './payments/setDefaultPaymentMethod';
 import {uploadPhoto} from './photos/uploadPhoto';
 import {getRideSession} from './rides/getRideSession';
@@ -75,6 +76,7 @@ export const callableHandlers: {[Name in CallableName]: CallableHandler<Name>} =
     deleteAccount,
     emailReceipt,
     findBikeByCode,
+    finishPaymentAuthentication,
     getBookingQuote,
     getCardProcessorName,
     getRideSession,
@@ -126,7 +128,7 @@ export const triggers: Record<string, Trigger> = {
   chargePayment: {
     event: 'created',
     collectionPath: 'payments',
-    handler: chargePayment,
+    handler: chargeNewPayment,
   },
   deliverMail: {
     event: 'created',

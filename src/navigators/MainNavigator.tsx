@@ -4,6 +4,7 @@ import {getLinkAction} from '../config/deepLinks';
 import {useAppDispatch, useAppSelector} from '../hooks/useStore';
 import {linkOpened, selectPendingLinkTarget} from '../redux/features/linkSlice';
 import type {RootStackParamList} from '../routes/routeParams';
+import {PaymentAuthenticationModal} from '../screens/wallet/PaymentAuthenticationModal';
 import {mainRoutes} from './routeTable';
 import {StackNavigator} from './StackNavigator';
 
@@ -21,10 +22,13 @@ export function MainNavigator() {
   }, [dispatch, isReady, navigationRef, pendingTarget]);
 
   return (
-    <StackNavigator
-      ref={navigationRef}
-      routes={mainRoutes}
-      onReady={() => setIsReady(true)}
-    />
+    <>
+      <StackNavigator
+        ref={navigationRef}
+        routes={mainRoutes}
+        onReady={() => setIsReady(true)}
+      />
+      <PaymentAuthenticationModal />
+    </>
   );
 }

@@ -14,6 +14,7 @@ import {deviceSlice} from './features/deviceSlice';
 import {linkSlice} from './features/linkSlice';
 import {mapCacheSlice} from './features/map/mapCacheSlice';
 import {mapViewSlice} from './features/map/mapViewSlice';
+import {paymentAuthenticationSlice} from './features/paymentAuthenticationSlice';
 import {photoQueueSlice} from './features/photos/photoQueueSlice';
 import {reservationSlice} from './features/reservations/reservationSlice';
 import {rideAttemptSlice} from './features/ride/rideAttemptSlice';
@@ -40,6 +41,9 @@ function createRootReducer(persistSlice: PersistSlice) {
     session: persistSlice(sessionSlice, {version: 1}),
     mapCache: persistSlice(mapCacheSlice, {version: 1, throttleMs: 500}),
     mapView: persistSlice(mapViewSlice, {version: 1}),
+    paymentAuthentication: resetOnUserDataCleared(
+      paymentAuthenticationSlice.reducer,
+    ),
     photoQueue: persistSlice(photoQueueSlice, {version: 1}),
     reservation: persistSlice(reservationSlice, {version: 1}),
     ride: persistSlice(rideSlice, {version: 1}),

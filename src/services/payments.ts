@@ -1,4 +1,4 @@
-/** Hosts the card processor's page, so card numbers never enter the app. */
+/** Hosts the card processor's card form or 3-D Secure page, so card numbers never enter the app. */
 export interface CardEntryPageProps {
   url: string;
   /** The page redirects to a URL with this prefix when it has finished. */

@@ -3,8 +3,15 @@ import type {AddressInfo} from 'node:net';
 import path from 'node:path';
 import {DEVELOPMENT_SECRETS} from '../../dev/backend/serverEnvironment';
 import {createCardProcessorSimulator} from '../../dev/cardProcessor/simulator';
-import {submitCardForm} from '../../dev/cardProcessor/submitCardForm';
-import {TEST_CARDS} from '../../dev/cardProcessor/testCards';
+import {
+  submitAuthenticationForm,
+  submitCardForm,
+} from '../../dev/cardProcessor/submitCardForm';
+import {
+  PENDING_REFUND_DURATION_MS,
+  TEST_CARDS,
+} from '../../dev/cardProcessor/testCards';
+import {createFakeClock} from '../../dev/fakes/fakeClock';
 import {PLATFORM_PAY_TEST_TOKEN} from '../../dev/fakes/fakePlatformPay';
 
 /** A processor in test mode, and the test data that it accepts. */
@@ -14,9 +21,21 @@ export interface CardProcessorTarget {
   approvedCardNumber: string;
   /** Can be saved; each charge is declined. */
   declinedCardNumber: string;
+  /** Each charge needs 3-D Secure. */
+  threeDSecureCardNumber: string;
+  /** A refund is pending at first, and then succeeds or fails, respectively. */
+  pendingRefundCardNumber: string;
+  failedRefundCardNumber: string;
   googlePayToken: string;
   /** Completes the hosted page and returns the URL that it redirects to. */
   submitCardForm(pageUrl: string, cardNumber: string): Promise<string>;
+  /** Passes or fails the 3-D Secure challenge, and returns the URL that its page redirects to. */
+  submitAuthenticationForm(
+    pageUrl: string,
+    answer: 'confirm' | 'reject',
+  ): Promise<string>;
+  /** Resolves when every pending refund has succeeded or failed. */
+  waitForRefunds(): unknown;
   stop?(): unknown;
 }
 
@@ -29,15 +48,23 @@ export async function loadCardProcessorTarget(): Promise<CardProcessorTarget> {
 }
 
 async function startLocalProcessor(): Promise<CardProcessorTarget> {
-  const server = createCardProcessorSimulator().app.listen(0, '127.0.0.1');
+  const clock = createFakeClock({getCurrentTimeMs: () => 0});
+  const server = createCardProcessorSimulator(
+    clock.getCurrentTimeMs,
+  ).app.listen(0, '127.0.0.1');
   await once(server, 'listening');
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     apiKey: DEVELOPMENT_SECRETS.CARD_PROCESSOR_KEY,
     approvedCardNumber: TEST_CARDS.visa,
     declinedCardNumber: TEST_CARDS.insufficientFunds,
+    threeDSecureCardNumber: TEST_CARDS.threeDSecure,
+    pendingRefundCardNumber: TEST_CARDS.pendingRefund,
+    failedRefundCardNumber: TEST_CARDS.failedRefund,
     googlePayToken: PLATFORM_PAY_TEST_TOKEN,
     submitCardForm,
+    submitAuthenticationForm,
+    waitForRefunds: () => clock.advanceTime(PENDING_REFUND_DURATION_MS),
     stop: () => server.close().closeAllConnections(),
   };
 }

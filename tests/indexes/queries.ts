@@ -48,11 +48,15 @@ export const QUERIES_BY_FILE: Record<string, string[][]> = {
     ['group:bikes', 'qrCode in'],
   ],
   'functions/src/mail/outbox.ts': [['outgoingMail', 'nextAttemptAt <=']],
-  'functions/src/payments/erasePayments.ts': [['payments', 'userId ==']],
-  'functions/src/payments/payOutstandingBalance.ts': [['receipts', 'userId ==', 'isOutstanding ==']],
+  'functions/src/payments/erasePayments.ts': [
+    ['payments', 'userId =='],
+    ['receipts', 'mentionedUserId =='],
+  ],
   'functions/src/payments/reconcilePayments.ts': [
     ['payments', 'reconcileAt <='],
+    ['adjustments', 'state =='],
     ['cardRefunds', 'reconcileAt <='],
+    ['tokenDeletions', 'reconcileAt <='],
   ],
   'functions/src/payments/removePaymentMethod.ts': [['paymentMethods', 'createdAt desc']],
   'functions/src/rides/reservations/reserveBike.ts': [['reservations', 'fleetId ==', 'bikeId ==', 'expiresAt ==']],
@@ -108,6 +112,8 @@ export const QUERIES_BY_FILE: Record<string, string[][]> = {
   'src/redux/api/paymentMethodsApi.ts': [['paymentMethods', 'createdAt asc']],
   'src/redux/api/receiptsApi.ts': [
     ['receipts', 'userId ==', 'id =='],
+    ['receipts', 'userId ==', 'paymentState =='],
+    ['receipts', 'userId ==', 'hasPendingRefund =='],
     ['receipts', 'userId ==', 'isOutstanding =='],
   ],
   'src/redux/api/ridesApi.ts': [

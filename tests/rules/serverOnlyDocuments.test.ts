@@ -16,6 +16,7 @@ describe.each([
   'payments',
   'rateLimits',
   'signInCodes',
+  'tokenDeletions',
   'userEmails',
   'unlistedCollection',
   'users/owner/unlistedCollection',

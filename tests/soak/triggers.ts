@@ -1,6 +1,6 @@
 import {deliverMail} from '../../functions/src/mail/outbox';
-import {chargePayment} from '../../functions/src/payments/chargePayment';
-import {sendCardRefund} from '../../functions/src/payments/refunds';
+import {chargeNewPayment} from '../../functions/src/payments/chargePayment';
+import {sendCardRefund} from '../../functions/src/payments/sendCardRefund';
 import {retryOnContention} from '../support/server/retryOnContention';
 import {createRandomSource} from './random';
 import type {SoakContext} from './soakContext';
@@ -9,7 +9,7 @@ const REDELIVERY_RATE = 0.1;
 
 /** A new document has a positive `dueField`, which keeps each listener's result small. */
 const CREATION_TRIGGERS = [
-  {path: 'payments', dueField: 'reconcileAt', handler: chargePayment},
+  {path: 'payments', dueField: 'reconcileAt', handler: chargeNewPayment},
   {path: 'cardRefunds', dueField: 'reconcileAt', handler: sendCardRefund},
   {path: 'outgoingMail', dueField: 'nextAttemptAt', handler: deliverMail},
 ];

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {Pressable, Text, TextInput, View} from 'react-native';
 import type {CardEntryPageProps} from '../../../src/services/payments';
 
-/** Submits the card processor's form without a web view. */
+/** Submits the card processor's card form or 3-D Secure form without a web view. */
 export function FakeCardEntryPage({
   url,
   onReturn,
@@ -10,11 +10,11 @@ export function FakeCardEntryPage({
 }: CardEntryPageProps) {
   const [cardNumber, setCardNumber] = useState('');
 
-  async function submitForm() {
+  async function submitForm(fieldName: string, value: string) {
     const response = await fetch(url, {
       method: 'POST',
       headers: {'Content-Type': 'application/x-www-form-urlencoded'},
-      body: `cardNumber=${encodeURIComponent(cardNumber)}`,
+      body: `${fieldName}=${encodeURIComponent(value)}`,
       redirect: 'manual',
     }).catch(() => null);
     const redirectUrl = response?.headers.get('Location');
@@ -25,6 +25,15 @@ export function FakeCardEntryPage({
     }
   }
 
+  if (url.includes('/authentication/')) {
+    return (
+      <Pressable
+        accessibilityRole="button"
+        onPress={() => submitForm('answer', 'confirm')}>
+        <Text>Confirm payment</Text>
+      </Pressable>
+    );
+  }
   return (
     <View>
       <TextInput
@@ -32,7 +41,9 @@ export function FakeCardEntryPage({
         value={cardNumber}
         onChangeText={setCardNumber}
       />
-      <Pressable accessibilityRole="button" onPress={submitForm}>
+      <Pressable
+        accessibilityRole="button"
+        onPress={() => submitForm('cardNumber', cardNumber)}>
         <Text>Save card</Text>
       </Pressable>
     </View>

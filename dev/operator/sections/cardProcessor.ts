@@ -78,7 +78,7 @@ function createSelectField(
 ): FormField {
   const options = values.map(value => ({
     value,
-    label: value.replace('_', ' '),
+    label: value.replace(/_/g, ' '),
   }));
   return {kind: 'select', name, label, options};
 }

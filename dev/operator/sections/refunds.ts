@@ -65,6 +65,7 @@ async function loadRefundForm(
   receipt: Receipt,
 ): Promise<OperatorForm> {
   const {currency, totalCents, trip} = receipt;
+  const unpaidCents = receipt.isOutstanding ? receipt.cardCents : 0;
   const user = (await getUserRef(firestore, receipt.userId).get()).data();
   const {walletCents, cardCents} = getRefundableAmounts(receipt);
   const status = RECEIPT_STATUS_LABELS[getReceiptStatus(receipt)];
@@ -72,7 +73,7 @@ async function loadRefundForm(
     title: `${user?.email ?? 'Deleted account'}: ${formatTripKind(receipt)}`,
     details: [
       `${trip.fleetName}, ${formatTripPeriod(trip)}`,
-      `${status}. Total ${formatMoney(totalCents, currency)}, of which ${formatMoney(walletCents + cardCents, currency)} is not refunded.`,
+      `${status}. Total ${formatMoney(totalCents, currency)}, of which ${formatMoney(walletCents + cardCents, currency)} is refundable and ${formatMoney(unpaidCents, currency)} is unpaid.`,
     ],
     fields: [
       {kind: 'hidden', name: 'receiptId', value: receipt.id},

@@ -90,6 +90,7 @@ export async function payForBookedStart(
       });
       return authorizeStart(dependencies, userId, booking);
     case 'pending':
+    case 'requires_authentication':
       throw createRequestError('processor_timeout', message);
     case 'cancelled':
       throw createRequestError('booking_cancelled', message);

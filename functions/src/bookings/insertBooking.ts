@@ -114,10 +114,10 @@ async function applyUserLimits(
   if (
     payMode === 'at_unlock' &&
     !(await isWithinRateLimit(
-      transaction,
       dependencies,
       'noShowBookings',
       organizerId,
+      transaction,
     ))
   ) {
     throw createRequestError(

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {DEFAULT_MINIMUM_CHARGE_CENTS} from '../../../domain/billing/checkout';
 
 const secretsSchema = z.object({
   SMTP_PASSWORD: z.string().min(1),
@@ -20,6 +21,11 @@ const configurationSchema = secretsSchema.extend({
   SMTP_URL: z.url({protocol: /^smtps?$/}),
   CARD_PROCESSOR_NAME: z.string().min(1),
   CARD_PROCESSOR_URL: baseUrlSchema,
+  MINIMUM_CHARGE_CENTS: z.coerce
+    .number()
+    .int()
+    .positive()
+    .default(DEFAULT_MINIMUM_CHARGE_CENTS),
   LINK_BASE_URL: baseUrlSchema,
   APPLE_TEAM_ID: z.string().min(1),
   ANDROID_CERTIFICATE_SHA256: z.string().min(1),

@@ -23,7 +23,7 @@ export async function assertWithinRateLimit(
   subject: string,
   useCount = 1,
 ): Promise<number[]> {
-  const usedAt = await loadUses(transaction, dependencies, name, subject);
+  const usedAt = await loadUses(dependencies, name, subject, transaction);
   return checkUses(name, usedAt, dependencies.getCurrentTimeMs(), useCount);
 }
 
@@ -67,14 +67,25 @@ export function commitRateLimitUse(
 }
 
 /** For an allowance, whose exhaustion changes the result instead of refusing the request. */
-export async function isWithinRateLimit(
-  transaction: Transaction,
+export async function countRemainingUses(
   dependencies: Dependencies,
   name: RateLimitName,
   subject: string,
+  transaction?: Transaction,
+): Promise<number> {
+  const usedAt = await loadUses(dependencies, name, subject, transaction);
+  return Math.max(0, RATE_LIMITS[name].maxCount - usedAt.length);
+}
+
+export async function isWithinRateLimit(
+  dependencies: Dependencies,
+  name: RateLimitName,
+  subject: string,
+  transaction?: Transaction,
 ): Promise<boolean> {
-  const usedAt = await loadUses(transaction, dependencies, name, subject);
-  return usedAt.length < RATE_LIMITS[name].maxCount;
+  return (
+    (await countRemainingUses(dependencies, name, subject, transaction)) > 0
+  );
 }
 
 /** Records one use, even beyond the limit. */
@@ -84,7 +95,7 @@ export async function recordRateLimitUse(
   name: RateLimitName,
   subject: string,
 ): Promise<void> {
-  const usedAt = await loadUses(transaction, dependencies, name, subject);
+  const usedAt = await loadUses(dependencies, name, subject, transaction);
   transaction.set(
     getRateLimitRef(dependencies.firestore, name, subject),
     addUses(name, usedAt, dependencies.getCurrentTimeMs(), 1),
@@ -93,13 +104,14 @@ export async function recordRateLimitUse(
 
 /** The uses inside the window. */
 async function loadUses(
-  transaction: Transaction,
   {firestore, getCurrentTimeMs}: Dependencies,
   name: RateLimitName,
   subject: string,
+  transaction?: Transaction,
 ): Promise<number[]> {
   const limitRef = getRateLimitRef(firestore, name, subject);
-  const storedUses = (await transaction.get(limitRef)).data()?.usedAt ?? [];
+  const snapshot = await (transaction?.get(limitRef) ?? limitRef.get());
+  const storedUses = snapshot.data()?.usedAt ?? [];
   const windowStart = getCurrentTimeMs() - RATE_LIMITS[name].windowMs;
   return storedUses.filter(instant => instant > windowStart);
 }

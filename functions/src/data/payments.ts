@@ -6,9 +6,11 @@ import {
   ledgerEntrySchema,
   paymentMethodSchema,
   paymentSchema,
+  tokenDeletionSchema,
 } from '../../../domain/schemas/payment';
-import {receiptSchema} from '../../../domain/schemas/receipt';
-import {getTypedCollection} from '../core/firestore';
+import {type Receipt, receiptSchema} from '../../../domain/schemas/receipt';
+import {getTypedCollection, loadRequiredDocument} from '../core/firestore';
+import {createRequestError} from '../core/requestError';
 import type {Transaction} from '../core/transaction';
 
 export function getReceiptsRef(firestore: Firestore) {
@@ -19,8 +21,63 @@ export function getReceiptRef(firestore: Firestore, receiptId: string) {
   return getReceiptsRef(firestore).doc(receiptId);
 }
 
+/** Another user's receipt gets the same refusal as a missing one. */
+export async function loadOwnReceipt(
+  firestore: Firestore,
+  userId: string,
+  receiptId: string,
+  transaction?: Transaction,
+): Promise<Receipt> {
+  const receiptRef = getReceiptRef(firestore, receiptId);
+  const receipt = (
+    await (transaction?.get(receiptRef) ?? receiptRef.get())
+  ).data();
+  if (receipt?.userId !== userId) {
+    throw createRequestError(
+      'receipt_not_found',
+      `No receipt ${receiptId} for userId ${userId}`,
+    );
+  }
+  return receipt;
+}
+
+export function getOutstandingReceiptsQuery(
+  firestore: Firestore,
+  userId: string,
+) {
+  return getReceiptsRef(firestore)
+    .where('userId', '==', userId)
+    .where('isOutstanding', '==', true);
+}
+
 export function getPaymentsRef(firestore: Firestore) {
   return getTypedCollection(firestore, 'payments', paymentSchema);
+}
+
+export function getPaymentRef(firestore: Firestore, receiptId: string) {
+  return getPaymentsRef(firestore).doc(receiptId);
+}
+
+export function getPendingPaymentsQuery(firestore: Firestore, userId: string) {
+  return getPaymentsRef(firestore)
+    .where('userId', '==', userId)
+    .where('state', '==', 'pending');
+}
+
+export async function loadReceiptAndPayment(
+  transaction: Transaction,
+  firestore: Firestore,
+  receiptId: string,
+) {
+  const [receipt, payment] = await Promise.all([
+    loadRequiredDocument(getReceiptRef(firestore, receiptId), transaction),
+    loadRequiredDocument(getPaymentRef(firestore, receiptId), transaction),
+  ]);
+  return {receipt, payment};
+}
+
+export function getTokenDeletionsRef(firestore: Firestore) {
+  return getTypedCollection(firestore, 'tokenDeletions', tokenDeletionSchema);
 }
 
 export function getCardRefundsRef(firestore: Firestore) {
@@ -28,8 +85,12 @@ export function getCardRefundsRef(firestore: Firestore) {
 }
 
 /** Untyped, because an invalid adjustment must be read in order to be rejected. */
+export function getAdjustmentsRef(firestore: Firestore) {
+  return firestore.collection('adjustments');
+}
+
 export function getAdjustmentRef(firestore: Firestore, adjustmentId: string) {
-  return firestore.collection('adjustments').doc(adjustmentId);
+  return getAdjustmentsRef(firestore).doc(adjustmentId);
 }
 
 export function getPaymentMethodsRef(firestore: Firestore, userId: string) {
@@ -80,14 +141,14 @@ export async function hasOpenPayment(
   userId: string,
 ): Promise<boolean> {
   const queries: Query<unknown>[] = [
-    getPaymentsRef(firestore).where('state', '==', 'pending'),
-    getCardRefundsRef(firestore).where('reconcileAt', '>', 0),
-    getReceiptsRef(firestore).where('isOutstanding', '==', true),
+    getPendingPaymentsQuery(firestore, userId),
+    getCardRefundsRef(firestore)
+      .where('userId', '==', userId)
+      .where('reconcileAt', '>', 0),
+    getOutstandingReceiptsQuery(firestore, userId),
   ];
   const snapshots = await Promise.all(
-    queries.map(query =>
-      transaction.get(query.where('userId', '==', userId).limit(1)),
-    ),
+    queries.map(query => transaction.get(query.limit(1))),
   );
   return snapshots.some(snapshot => !snapshot.empty);
 }

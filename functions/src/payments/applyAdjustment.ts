@@ -6,7 +6,7 @@ import {
 import type {Dependencies} from '../core/dependencies';
 import {getAdjustmentRef} from '../data/payments';
 import {grantCredit} from './grantCredit';
-import {AdjustmentError} from './ledger';
+import {AdjustmentError, PendingChargeError} from './ledger';
 import {refundReceiptInFull, refundReceiptInPart} from './refundReceipt';
 
 /** Applies the credit or refund that an operator tool wrote, once, and records the result. */
@@ -24,6 +24,11 @@ export async function applyAdjustment(
   try {
     await executeAdjustment(dependencies, adjustmentId, fields);
   } catch (error) {
+    if (error instanceof PendingChargeError) {
+      // reconcilePayments calls this function again.
+      await adjustmentRef.update({state: 'deferred'});
+      return;
+    }
     if (!(error instanceof AdjustmentError)) {
       throw error;
     }

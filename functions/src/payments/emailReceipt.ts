@@ -12,10 +12,9 @@ import type {Receipt} from '../../../domain/schemas/receipt';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
 import {consumeRateLimit} from '../core/rateLimit';
-import {createRequestError} from '../core/requestError';
 import {runTransaction} from '../core/transaction';
 import {getOutgoingMailRef} from '../data/mail';
-import {getReceiptRef} from '../data/payments';
+import {getReceiptRef, loadOwnReceipt} from '../data/payments';
 import {loadUser} from '../data/users';
 import {queueMail} from '../mail/outbox';
 import {formatLinkUrl} from '../mail/renderMail';
@@ -30,13 +29,12 @@ export function emailReceipt(
   const mailId = deriveDocumentId('receiptMail', userId, requestId);
 
   return runTransaction(firestore, async transaction => {
-    const receipt = (await transaction.get(receiptRef)).data();
-    if (receipt?.userId !== userId) {
-      throw createRequestError(
-        'receipt_not_found',
-        `No receipt ${receiptId} for userId ${userId}`,
-      );
-    }
+    const receipt = await loadOwnReceipt(
+      firestore,
+      userId,
+      receiptId,
+      transaction,
+    );
     const mail = await transaction.get(
       getOutgoingMailRef(firestore).doc(mailId),
     );

@@ -7,6 +7,7 @@ import {getLedgerRef} from '../data/payments';
 import {getUserRef} from '../data/users';
 import {queueNotification} from '../notifications/queueNotification';
 import {AdjustmentError, writeLedgerEntry} from './ledger';
+import {applyWalletToDebts, loadDebts} from './outstandingBalance';
 
 interface CreditRequest extends Pick<
   LedgerEntry,
@@ -44,12 +45,22 @@ export async function grantCredit(
       receiptId: null,
       rideId: null,
       bookingId: null,
+      trip: null,
     });
+    await applyWalletToDebts(
+      transaction,
+      dependencies,
+      {id: userId, walletBalanceCents: user.walletBalanceCents + amountCents},
+      await loadDebts(transaction, firestore, user),
+    );
     queueNotification(transaction, dependencies, user, {
       id,
       category: type === 'goodwill' ? 'support' : 'promotions',
       title: `${formatMoney(amountCents, user.currency)} added to your wallet`,
-      body: 'It goes towards your next ride or booking.',
+      body:
+        user.outstandingBalanceCents > 0
+          ? 'It goes towards your unpaid balance first.'
+          : 'It goes towards your next ride or booking.',
       target: {kind: 'wallet'},
     });
   });

@@ -1,7 +1,6 @@
 import type {Firestore} from 'firebase-admin/firestore';
-import {randomUUID} from 'node:crypto';
 import {formatPaymentMethod} from '../../../domain/billing/paymentMethod';
-import type {Payment} from '../../../domain/schemas/payment';
+import type {Payment, PaymentMethod} from '../../../domain/schemas/payment';
 import type {User} from '../../../domain/schemas/user';
 import type {Dependencies} from '../core/dependencies';
 import {createRequestError} from '../core/requestError';
@@ -9,21 +8,23 @@ import type {Transaction} from '../core/transaction';
 import {getPaymentMethodsRef} from '../data/payments';
 import {createProcessorRefusal} from './processorRefusal';
 
-export async function assertPaymentMethodExists(
+export async function loadPaymentMethod(
   transaction: Transaction,
   firestore: Firestore,
   userId: string,
   paymentMethodId: string,
-): Promise<void> {
-  const method = await transaction.get(
-    getPaymentMethodsRef(firestore, userId).doc(paymentMethodId),
+): Promise<PaymentMethod> {
+  const methodRef = getPaymentMethodsRef(firestore, userId).doc(
+    paymentMethodId,
   );
-  if (!method.exists) {
+  const method = (await transaction.get(methodRef)).data();
+  if (!method) {
     throw createRequestError(
       'payment_method_not_found',
       `No payment method ${paymentMethodId} for userId ${userId}`,
     );
   }
+  return method;
 }
 
 export async function loadDefaultPaymentMethod(
@@ -40,6 +41,13 @@ export async function loadDefaultPaymentMethod(
   const method = (
     await (transaction?.get(methodRef) ?? methodRef.get())
   ).data();
+  return copyPaymentMethod(method);
+}
+
+/** The part of `method` that a payment stores. */
+export function copyPaymentMethod(
+  method: PaymentMethod | undefined,
+): Payment['method'] {
   return method
     ? {token: method.token, label: formatPaymentMethod(method)}
     : null;
@@ -60,8 +68,7 @@ export async function verifyPaymentMethod(
       `No default payment method for userId ${userId}`,
     );
   }
-  // A reused key would repeat an earlier decline, and a verification moves no money.
-  const response = await cardProcessor.verifyMethod(randomUUID(), {
+  const response = await cardProcessor.verifyMethod({
     customerId: userId,
     token: method.token,
   });

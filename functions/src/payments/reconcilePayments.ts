@@ -1,11 +1,18 @@
 import type {Query} from 'firebase-admin/firestore';
 import type {Dependencies} from '../core/dependencies';
 import {processEachDocument} from '../core/jobs';
-import {getCardRefundsRef, getPaymentsRef} from '../data/payments';
+import {
+  getAdjustmentsRef,
+  getCardRefundsRef,
+  getPaymentsRef,
+  getTokenDeletionsRef,
+} from '../data/payments';
+import {applyAdjustment} from './applyAdjustment';
 import {chargePayment} from './chargePayment';
-import {sendCardRefund} from './refunds';
+import {sendCardRefund} from './sendCardRefund';
+import {sendTokenDeletion} from './tokenDeletion';
 
-/** Repeats each charge and refund whose outcome is unknown, with its original idempotency key. */
+/** Continues each charge, adjustment, refund and token deletion that has no final outcome. */
 export async function reconcilePayments(
   dependencies: Dependencies,
 ): Promise<void> {
@@ -20,7 +27,17 @@ export async function reconcilePayments(
   );
   await processEachDocument(
     dependencies,
+    getAdjustmentsRef(firestore).where('state', '==', 'deferred'),
+    applyAdjustment,
+  );
+  await processEachDocument(
+    dependencies,
     getDueQuery(getCardRefundsRef(firestore)),
     sendCardRefund,
+  );
+  await processEachDocument(
+    dependencies,
+    getDueQuery(getTokenDeletionsRef(firestore)),
+    sendTokenDeletion,
   );
 }

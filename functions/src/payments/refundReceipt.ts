@@ -3,11 +3,10 @@ import {getRefundableAmounts} from '../../../domain/billing/receipt';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
 import {runTransaction, type Transaction} from '../core/transaction';
-import {getPaymentsRef, getReceiptRef} from '../data/payments';
-import {getUserRef} from '../data/users';
-import {AdjustmentError} from './ledger';
-import {writeRefund} from './refunds';
-import {reverseSettlement} from './reversal';
+import {AdjustmentError, PendingChargeError} from './ledger';
+import {notifyRefund} from './paymentNotifications';
+import {applyRefundToDebts, writeRefund} from './refunds';
+import {findSettlement, type StoredSettlement, writeReversal} from './reversal';
 
 interface PartialRefundRequest {
   requestId: string;
@@ -15,7 +14,7 @@ interface PartialRefundRequest {
   amountCents: number;
 }
 
-/** Refunds a paid receipt to the card first and then to the wallet, once for each `requestId`. */
+/** Applies the refund once for each `requestId`. */
 export function refundReceiptInPart(
   dependencies: Dependencies,
   {requestId, receiptId, amountCents}: PartialRefundRequest,
@@ -23,39 +22,59 @@ export function refundReceiptInPart(
   const {firestore} = dependencies;
   const id = deriveDocumentId('refund', receiptId, requestId);
   return runTransaction(firestore, async transaction => {
-    const payment = await transaction.get(
-      getPaymentsRef(firestore).doc(receiptId),
-    );
-    const {receipt, hasAccount} = await loadRefundTarget(
-      transaction,
-      firestore,
-      receiptId,
-    );
-    if (receipt.refunds.some(refund => refund.id === id)) {
+    const settlement = await loadSettlement(transaction, firestore, receiptId);
+    if (settlement.receipt.refunds.some(refund => refund.id === id)) {
       return;
     }
-    if (receipt.paymentState !== 'paid') {
-      throw new AdjustmentError(
-        `Expected paymentState "paid", received "${receipt.paymentState}"`,
+    const {payment, user} = settlement;
+    const refund = {id, ...splitRefund(amountCents, settlement)};
+    const receipt = writeRefund(
+      transaction,
+      dependencies,
+      {receipt: settlement.receipt, chargeId: payment?.chargeId ?? null},
+      refund,
+    );
+    if (user) {
+      notifyRefund(transaction, dependencies, {user, receipt}, refund);
+      await applyRefundToDebts(
+        transaction,
+        dependencies,
+        {user, receipt},
+        refund.walletCents,
       );
     }
-    const refundable = getRefundableAmounts(receipt);
-    const maxCents =
-      refundable.cardCents + (hasAccount ? refundable.walletCents : 0);
-    if (amountCents > maxCents) {
-      throw new AdjustmentError(
-        `Expected amountCents of at most ${maxCents}, received ${amountCents}`,
-      );
-    }
-
-    const cardCents = Math.min(amountCents, refundable.cardCents);
-    writeRefund(transaction, dependencies, receipt, {
-      id,
-      chargeId: payment.data()?.chargeId ?? null,
-      cardCents,
-      walletCents: amountCents - cardCents,
-    });
   });
+}
+
+/** Reduces the debt or refunds the card first, and then refunds the wallet. */
+function splitRefund(amountCents: number, {receipt, user}: StoredSettlement) {
+  const {paymentState, isOutstanding} = receipt;
+  if (paymentState === 'pending') {
+    throw new PendingChargeError(
+      `The charge of receipt ${receipt.id} is pending`,
+    );
+  }
+  if (paymentState !== 'paid' && !isOutstanding) {
+    throw new AdjustmentError(
+      `Expected a paid receipt or a declined ride, received paymentState "${paymentState}"`,
+    );
+  }
+  const refundable = getRefundableAmounts(receipt);
+  const owedCents = isOutstanding ? receipt.cardCents - receipt.topUpCents : 0;
+  const maxCents =
+    owedCents + refundable.cardCents + (user ? refundable.walletCents : 0);
+  if (amountCents > maxCents) {
+    throw new AdjustmentError(
+      `Expected amountCents of at most ${maxCents}, received ${amountCents}`,
+    );
+  }
+  const debtCents = Math.min(amountCents, owedCents);
+  const cardCents = Math.min(amountCents, refundable.cardCents);
+  return {
+    debtCents,
+    cardCents,
+    walletCents: amountCents - debtCents - cardCents,
+  };
 }
 
 /** Also returns the coupons and cancels a ride's unpaid amount. */
@@ -65,13 +84,9 @@ export function refundReceiptInFull(
 ): Promise<void> {
   const {firestore} = dependencies;
   return runTransaction(firestore, async transaction => {
-    await reverseSettlement(transaction, dependencies, receiptId);
-    const {receipt, hasAccount} = await loadRefundTarget(
-      transaction,
-      firestore,
-      receiptId,
-    );
-    if (!hasAccount) {
+    const settlement = await loadSettlement(transaction, firestore, receiptId);
+    const {receipt, user} = settlement;
+    if (!user) {
       throw new AdjustmentError(
         `User ${receipt.userId} is deleted: use a partial_refund for the card amount`,
       );
@@ -80,19 +95,18 @@ export function refundReceiptInFull(
     if (receipt.rideId === null && receipt.paymentState !== 'paid') {
       throw new AdjustmentError(`Booking ${receiptId} is not paid`);
     }
+    await writeReversal(transaction, dependencies, settlement);
   });
 }
 
-async function loadRefundTarget(
+async function loadSettlement(
   transaction: Transaction,
   firestore: Firestore,
   receiptId: string,
-) {
-  const receiptRef = getReceiptRef(firestore, receiptId);
-  const receipt = (await transaction.get(receiptRef)).data();
-  if (!receipt) {
+): Promise<StoredSettlement> {
+  const settlement = await findSettlement(transaction, firestore, receiptId);
+  if (!settlement) {
     throw new AdjustmentError(`No receipt ${receiptId}`);
   }
-  const user = await transaction.get(getUserRef(firestore, receipt.userId));
-  return {receipt, hasAccount: user.exists};
+  return settlement;
 }

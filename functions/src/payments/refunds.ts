@@ -1,42 +1,33 @@
-import * as logger from 'firebase-functions/logger';
-import type {Receipt, ReceiptRefund} from '../../../domain/schemas/receipt';
+import type {Receipt, RefundAmounts} from '../../../domain/schemas/receipt';
+import type {User} from '../../../domain/schemas/user';
 import type {Dependencies} from '../core/dependencies';
-import {loadRequiredDocument} from '../core/firestore';
-import {runTransaction, type Transaction} from '../core/transaction';
-import {getCardRefundsRef, getReceiptRef} from '../data/payments';
-import {writeReceiptEntry} from './ledger';
-import {getReconciliationTime} from './reconciliationDelay';
+import type {Transaction} from '../core/transaction';
+import {getCardRefundsRef} from '../data/payments';
+import {getAttemptKey, getReconciliationTime} from './attempts';
+import {updateReceipt, writeReceiptEntry} from './ledger';
+import {applyWalletToDebts, loadDebts} from './outstandingBalance';
 
-interface RefundRequest extends Pick<
-  ReceiptRefund,
-  'id' | 'walletCents' | 'cardCents'
-> {
-  /** Null when the card has not been charged, which leaves only `walletCents` to refund. */
+interface RefundTarget {
+  receipt: Receipt;
+  /** Null when the card has not been charged. `cardCents` is then 0. */
   chargeId: string | null;
 }
 
-/** Credits the wallet at once. The card amount is sent after `transaction` commits. */
+/** Credits the wallet at once, and queues the card amount. Returns the updated receipt. */
 export function writeRefund(
   transaction: Transaction,
   dependencies: Dependencies,
-  receipt: Receipt,
-  request: RefundRequest,
-): void {
+  {receipt, chargeId}: RefundTarget,
+  amounts: RefundAmounts,
+): Receipt {
   const {firestore, getCurrentTimeMs} = dependencies;
-  const {id, chargeId, walletCents} = request;
-  const cardCents = chargeId === null ? 0 : request.cardCents;
-  if (walletCents + cardCents === 0) {
-    return;
+  const {id, walletCents, cardCents, debtCents} = amounts;
+  if (walletCents + cardCents + debtCents === 0) {
+    return receipt;
   }
   const createdAt = getCurrentTimeMs();
   const isPending = chargeId !== null && cardCents > 0;
 
-  transaction.update(getReceiptRef(firestore, receipt.id), {
-    refunds: [
-      ...receipt.refunds,
-      {id, walletCents, cardCents, isPending, createdAt},
-    ],
-  });
   writeReceiptEntry(transaction, dependencies, receipt, {
     type: 'refund',
     source: 'wallet',
@@ -45,70 +36,51 @@ export function writeRefund(
   });
   if (isPending) {
     transaction.create(getCardRefundsRef(firestore).doc(id), {
+      ...createRefundAttempt(id, 1, createdAt),
       id,
       userId: receipt.userId,
       receiptId: receipt.id,
       chargeId,
       amountCents: cardCents,
-      attemptNumber: 1,
-      reconcileAt: getReconciliationTime(createdAt),
       createdAt,
     });
   }
+  return updateReceipt(transaction, dependencies, receipt, {
+    cardCents: receipt.cardCents - debtCents,
+    waivedCents: receipt.waivedCents + debtCents,
+    refunds: [
+      ...receipt.refunds,
+      {...amounts, isPending, hasFailed: false, createdAt},
+    ],
+  });
 }
 
-/** Idempotent. A refund stays pending, and is repeated, until the processor approves it. */
-export async function sendCardRefund(
-  dependencies: Dependencies,
-  refundId: string,
-): Promise<void> {
-  const {firestore, cardProcessor, getCurrentTimeMs} = dependencies;
-  const refundRef = getCardRefundsRef(firestore).doc(refundId);
-  const {receiptId, chargeId, amountCents, attemptNumber, reconcileAt} =
-    await loadRequiredDocument(refundRef);
-  if (reconcileAt === null) {
-    return;
-  }
-  const response = await cardProcessor.createRefund(
-    `${refundId}:${attemptNumber}`,
-    {
-      chargeId,
-      amountCents,
-    },
-  );
-  if (response.status === 'declined') {
-    logger.warn(`Refund ${refundId} was declined: ${response.declineReason}`);
-  }
+export function createRefundAttempt(
+  id: string,
+  attemptNumber: number,
+  nowMs: number,
+) {
+  return {
+    attemptNumber,
+    attemptStartedAt: nowMs,
+    acceptedAt: null,
+    reference: getAttemptKey({id, attemptNumber}),
+    reconcileAt: getReconciliationTime(nowMs),
+  };
+}
 
-  await runTransaction(firestore, async transaction => {
-    const refund = await loadRequiredDocument(refundRef, transaction);
-    if (refund.reconcileAt === null || refund.attemptNumber !== attemptNumber) {
-      return;
-    }
-    if (response.status !== 'approved') {
-      transaction.update(refundRef, {
-        // The same key would only repeat the decline.
-        attemptNumber: attemptNumber + (response.status === 'declined' ? 1 : 0),
-        reconcileAt: getReconciliationTime(
-          getCurrentTimeMs(),
-          refund.createdAt,
-        ),
-      });
-      return;
-    }
-    const receiptRef = getReceiptRef(firestore, receiptId);
-    const receipt = await loadRequiredDocument(receiptRef, transaction);
-    transaction.update(refundRef, {reconcileAt: null});
-    transaction.update(receiptRef, {
-      refunds: receipt.refunds.map(entry =>
-        entry.id === refundId ? {...entry, isPending: false} : entry,
-      ),
-    });
-    writeReceiptEntry(transaction, dependencies, receipt, {
-      type: 'refund',
-      source: 'card',
-      sourceLabel: receipt.paymentMethodLabel,
-      amountCents,
-    });
-  });
+/** Pays the user's debts after `transaction` has updated `receipt` and credited `walletCents`. */
+export async function applyRefundToDebts(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  {user, receipt}: {user: User; receipt: Receipt},
+  walletCents: number,
+): Promise<void> {
+  const debts = await loadDebts(transaction, dependencies.firestore, user);
+  await applyWalletToDebts(
+    transaction,
+    dependencies,
+    {id: user.id, walletBalanceCents: user.walletBalanceCents + walletCents},
+    debts.map(debt => (debt.id === receipt.id ? receipt : debt)),
+  );
 }

@@ -2,7 +2,7 @@ import type {CallableInput} from '../../../domain/callables';
 import type {Dependencies} from '../core/dependencies';
 import {runTransaction} from '../core/transaction';
 import {getUserRef} from '../data/users';
-import {assertPaymentMethodExists} from './paymentMethods';
+import {loadPaymentMethod} from './paymentMethods';
 
 export function setDefaultPaymentMethod(
   {firestore}: Dependencies,
@@ -10,12 +10,7 @@ export function setDefaultPaymentMethod(
   {paymentMethodId}: CallableInput<'setDefaultPaymentMethod'>,
 ): Promise<void> {
   return runTransaction(firestore, async transaction => {
-    await assertPaymentMethodExists(
-      transaction,
-      firestore,
-      userId,
-      paymentMethodId,
-    );
+    await loadPaymentMethod(transaction, firestore, userId, paymentMethodId);
     transaction.update(getUserRef(firestore, userId), {
       defaultPaymentMethodId: paymentMethodId,
     });

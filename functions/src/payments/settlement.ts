@@ -3,6 +3,7 @@ import {
   type CheckoutInput,
 } from '../../../domain/billing/checkout';
 import {sumCents} from '../../../domain/billing/money';
+import {getWalletDebitCents} from '../../../domain/billing/receipt';
 import type {Operator} from '../../../domain/schemas/fleet';
 import type {Payment} from '../../../domain/schemas/payment';
 import {
@@ -10,28 +11,33 @@ import {
   checkoutSchema,
   type Receipt,
 } from '../../../domain/schemas/receipt';
-import type {User} from '../../../domain/schemas/user';
 import type {Dependencies} from '../core/dependencies';
+import {consumeRateLimit, isWithinRateLimit} from '../core/rateLimit';
 import type {Transaction} from '../core/transaction';
 import {
-  getPaymentsRef,
+  getPaymentMethodsRef,
   getReceiptRef,
   getUsableCouponsQuery,
   getUserCouponsRef,
 } from '../data/payments';
 import {loadUser} from '../data/users';
+import {type ChargeOptions, writeChargeAttempt} from './chargeAttempt';
 import {writeReceiptEntry} from './ledger';
-import {loadDefaultPaymentMethod} from './paymentMethods';
-import {getReconciliationTime} from './reconciliationDelay';
+import {copyPaymentMethod} from './paymentMethods';
 
-export interface SettlementRequest extends Pick<
-  Receipt,
-  'userId' | 'rideId' | 'bookingId' | 'trip' | 'lines'
-> {
+export interface SettlementRequest
+  extends
+    ChargeOptions,
+    Pick<Receipt, 'userId' | 'rideId' | 'bookingId' | 'trip' | 'lines'> {
   receiptId: string;
   operator: Operator;
-  /** The instant at which coupon expiry is judged: for a ride, its `endedAt`. */
+  /** The instant at which coupon expiry is evaluated: for a ride, its `endedAt`. */
   couponTimeMs: number;
+}
+
+interface Settlement extends Checkout {
+  /** The payment that this call has written, for `sendCharge`. Null when no card is needed or the receipt existed. */
+  payment: Payment | null;
 }
 
 /** What a settlement of `subtotalCents` would charge now. Writes nothing. */
@@ -40,9 +46,8 @@ export async function quoteCheckout(
   userId: string,
   order: Pick<CheckoutInput, 'subtotalCents' | 'operator'>,
 ): Promise<Checkout> {
-  const user = await loadUser(dependencies.firestore, userId);
   const nowMs = dependencies.getCurrentTimeMs();
-  return loadCheckout(dependencies, user, {...order, nowMs});
+  return (await loadCheckout(dependencies, userId, {...order, nowMs})).checkout;
 }
 
 /** Writes the receipt, consumes coupons and wallet credit, and queues the card payment. Idempotent by `receiptId`. */
@@ -50,28 +55,27 @@ export async function writeSettlement(
   transaction: Transaction,
   dependencies: Dependencies,
   request: SettlementRequest,
-): Promise<Checkout> {
+): Promise<Settlement> {
   const {firestore, getCurrentTimeMs} = dependencies;
-  const {receiptId, userId, operator, lines} = request;
+  const {receiptId, userId, operator, lines, isPayerPresent} = request;
   const receiptRef = getReceiptRef(firestore, receiptId);
-  const storedReceipt = (await transaction.get(receiptRef)).data();
-  if (storedReceipt) {
-    return checkoutSchema.parse(storedReceipt);
+  const subtotalCents = sumCents(lines.map(line => line.cents));
+  const order = {subtotalCents, operator, nowMs: request.couponTimeMs};
+  const [storedReceipt, {user, checkout}, methods] = await Promise.all([
+    transaction.get(receiptRef),
+    loadCheckout(dependencies, userId, order, transaction),
+    // Reading only the default method would need a second round trip, after the user.
+    transaction.get(getPaymentMethodsRef(firestore, userId)),
+  ]);
+  if (storedReceipt.exists) {
+    return {...checkoutSchema.parse(storedReceipt.data()), payment: null};
   }
 
-  const user = await loadUser(firestore, userId, transaction);
-  const subtotalCents = sumCents(lines.map(line => line.cents));
-  const [checkout, defaultMethod] = await Promise.all([
-    loadCheckout(
-      dependencies,
-      user,
-      {subtotalCents, operator, nowMs: request.couponTimeMs},
-      transaction,
-    ),
-    loadDefaultPaymentMethod(firestore, user, transaction),
-  ]);
+  const defaultMethod = methods.docs.find(
+    ({id}) => id === user.defaultPaymentMethodId,
+  );
   const needsCard = checkout.cardCents > 0;
-  const method = needsCard ? defaultMethod : null;
+  const method = needsCard ? copyPaymentMethod(defaultMethod?.data()) : null;
 
   const receipt: Receipt = {
     ...checkout,
@@ -83,6 +87,8 @@ export async function writeSettlement(
     operatorName: operator.name,
     trip: request.trip,
     lines,
+    mentionedUserId:
+      lines.find(line => 'person' in line)?.person?.userId ?? null,
     taxLabel: operator.taxLabel,
     taxRatePct: operator.taxRatePct,
     currency: user.currency,
@@ -92,6 +98,7 @@ export async function writeSettlement(
     isOutstanding: false,
     isInHistory: request.rideId !== null || !needsCard,
     refunds: [],
+    hasPendingRefund: false,
     reversedAt: null,
     emailedAt: null,
     createdAt: getCurrentTimeMs(),
@@ -99,22 +106,39 @@ export async function writeSettlement(
 
   transaction.create(receiptRef, receipt);
   consumeCouponsAndWallet(transaction, dependencies, receipt);
-  if (needsCard) {
-    queuePayment(transaction, dependencies, receipt, method);
+  if (checkout.waivedCents > 0) {
+    await consumeRateLimit(transaction, dependencies, 'waivedCharges', userId);
   }
-  return checkout;
+  const attempt = {attemptNumber: 1, method, isPayerPresent};
+  return {
+    ...checkout,
+    payment: needsCard
+      ? writeChargeAttempt(transaction, dependencies, receipt, attempt)
+      : null,
+  };
 }
 
 async function loadCheckout(
-  {firestore}: Dependencies,
-  {id, walletBalanceCents}: User,
+  dependencies: Dependencies,
+  userId: string,
   order: Pick<CheckoutInput, 'subtotalCents' | 'operator' | 'nowMs'>,
   transaction?: Transaction,
-): Promise<Checkout> {
-  const query = getUsableCouponsQuery(firestore, id, order.nowMs);
-  const {docs} = await (transaction?.get(query) ?? query.get());
-  const coupons = docs.map(coupon => coupon.data());
-  return calculateCheckout({...order, coupons, walletBalanceCents});
+) {
+  const {configuration, firestore} = dependencies;
+  const couponsQuery = getUsableCouponsQuery(firestore, userId, order.nowMs);
+  const [user, coupons, canWaive] = await Promise.all([
+    loadUser(firestore, userId, transaction),
+    transaction?.get(couponsQuery) ?? couponsQuery.get(),
+    isWithinRateLimit(dependencies, 'waivedCharges', userId, transaction),
+  ]);
+  const checkout = calculateCheckout({
+    ...order,
+    coupons: coupons.docs.map(coupon => coupon.data()),
+    walletBalanceCents: user.walletBalanceCents,
+    minimumChargeCents: configuration.MINIMUM_CHARGE_CENTS,
+    canWaive,
+  });
+  return {user, checkout};
 }
 
 function consumeCouponsAndWallet(
@@ -139,27 +163,6 @@ function consumeCouponsAndWallet(
     type: 'charge',
     source: 'wallet',
     sourceLabel: null,
-    amountCents: -receipt.walletCents,
-  });
-}
-
-function queuePayment(
-  transaction: Transaction,
-  {firestore}: Dependencies,
-  {id, userId, cardCents, currency, createdAt}: Receipt,
-  method: Payment['method'],
-): void {
-  transaction.create(getPaymentsRef(firestore).doc(id), {
-    id,
-    userId,
-    amountCents: cardCents,
-    currency,
-    state: 'pending',
-    attemptNumber: 1,
-    attemptStartedAt: createdAt,
-    method,
-    chargeId: null,
-    reconcileAt: getReconciliationTime(createdAt),
-    createdAt,
+    amountCents: -getWalletDebitCents(receipt),
   });
 }

@@ -5,7 +5,6 @@ export type MissingReceiptReason =
   | 'ride_open'
   | 'ride_failed'
   | 'awaiting_sync'
-  | 'awaiting_review'
   | 'paid_by_organizer'
   | 'preparing';
 
@@ -24,5 +23,5 @@ export function useMissingReceiptReason(ride: Ride): MissingReceiptReason {
   if (ride.payerUserId !== ride.userId) {
     return 'paid_by_organizer';
   }
-  return ride.isSettlementHeld ? 'awaiting_review' : 'preparing';
+  return 'preparing';
 }

@@ -1,14 +1,11 @@
 import {useState} from 'react';
+import {v4 as createUuid} from 'uuid';
 import {parseCardEntryToken} from '../../../domain/billing/paymentMethod';
 import {getFailureMessage} from '../../constants/refusalMessages';
 import {useCreateCardSessionQuery} from '../../redux/api/paymentMethodsApi';
-import {
-  convertToRequestFailure,
-  isTransientFailure,
-} from '../../redux/api/requestFailure';
+import {convertToRequestFailure} from '../../redux/api/requestFailure';
 import {useAppNavigation} from '../useAppNavigation';
 import {useLoadStatus} from '../useLoadStatus';
-import {useRequestId} from '../useRequestId';
 import {useSavePaymentMethod} from './useSavePaymentMethod';
 
 /** The Add payment method and Add card screens. */
@@ -16,39 +13,33 @@ const OPEN_SCREEN_COUNT = 2;
 
 export function useCardEntry() {
   const navigation = useAppNavigation();
-  const {requestId, renewRequestId} = useRequestId();
-  const {currentData: session, isError} = useCreateCardSessionQuery({
-    requestId,
-  });
-  const {saveToken, saveState} = useSavePaymentMethod(OPEN_SCREEN_COUNT);
+  const [requestId, setRequestId] = useState(() => createUuid());
+  const {currentData: session, error} = useCreateCardSessionQuery({requestId});
+  const save = useSavePaymentMethod(OPEN_SCREEN_COUNT);
   const [hasPageFailed, setHasPageFailed] = useState(false);
   const status = useLoadStatus({
     hasLoaded: session !== undefined,
-    hasFailed: isError || hasPageFailed,
+    hasFailed: error !== undefined || hasPageFailed,
   });
 
   function restartSession() {
-    saveState.reset();
+    save.reset();
     setHasPageFailed(false);
-    renewRequestId();
+    setRequestId(createUuid());
   }
 
-  /** After an unknown outcome, the same token is sent again and nothing is retyped. */
-  function getSaveFailure() {
-    const {error, originalArgs} = saveState;
-    if (!error || !originalArgs) {
+  function getFailure() {
+    if (error && convertToRequestFailure(error).reason === 'rate_limited') {
+      return {title: 'Card not added', message: getFailureMessage(error)};
+    }
+    if (!save.errorMessage) {
       return null;
     }
-    const failure = convertToRequestFailure(error);
-    const canRepeat =
-      isTransientFailure(failure) || failure.reason === 'processor_timeout';
     return {
-      message: getFailureMessage(failure),
-      action: canRepeat
-        ? {
-            label: 'Try again',
-            onPress: () => saveToken('card', originalArgs.token),
-          }
+      title: save.isOutcomeUnknown ? 'Checking your card' : 'Card not added',
+      message: save.errorMessage,
+      action: save.repeatSave
+        ? {label: 'Try again', onPress: save.repeatSave}
         : {label: 'Try another card', onPress: restartSession},
     };
   }
@@ -56,8 +47,9 @@ export function useCardEntry() {
   return {
     session: hasPageFailed ? undefined : session,
     status,
-    isSaving: saveState.isLoading || saveState.isSuccess,
-    saveFailure: getSaveFailure(),
+    isSaving: save.isSaving,
+    isOutcomeUnknown: save.isOutcomeUnknown,
+    failure: getFailure(),
     restartSession,
     handleLoadError: () => setHasPageFailed(true),
     handleReturn(returnUrl: string) {
@@ -65,7 +57,7 @@ export function useCardEntry() {
       if (token === null) {
         navigation.goBack();
       } else {
-        saveToken('card', token);
+        save.saveToken('card', token);
       }
     },
   };

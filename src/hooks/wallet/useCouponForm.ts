@@ -4,30 +4,24 @@ import {Keyboard} from 'react-native';
 import {couponFormSchema} from '../../../domain/callables/payments';
 import {showToast} from '../../config/toast';
 import {getFailureMessage} from '../../constants/refusalMessages';
-import {useSaveCouponMutation} from '../../redux/api/walletApi';
-import {useRequestId} from '../useRequestId';
+import {useCallableSubmit} from '../useSubmit';
 
 export function useCouponForm() {
-  const [saveCoupon, {isLoading}] = useSaveCouponMutation();
-  const {requestId, renewRequestId} = useRequestId();
   const {control, handleSubmit, reset, setError} = useForm({
     resolver: zodResolver(couponFormSchema),
     defaultValues: {code: ''},
   });
-
-  return {
-    control,
-    isSaving: isLoading,
-    saveCode: handleSubmit(async ({code}) => {
-      const {error} = await saveCoupon({requestId, code});
-      if (error) {
-        setError('code', {message: getFailureMessage(error)});
-        return;
-      }
-      renewRequestId();
+  const {submit, isPending} = useCallableSubmit('saveCoupon', {
+    // With a new requestId, the retry of a saved code would be refused as a duplicate.
+    storageKey: 'saveCoupon',
+    onSuccess(_result, {code}) {
       reset();
       Keyboard.dismiss();
       showToast({tone: 'success', message: `${code} is saved.`});
-    }),
-  };
+    },
+    onFailure: failure =>
+      setError('code', {message: getFailureMessage(failure)}),
+  });
+
+  return {control, isSaving: isPending, saveCode: handleSubmit(submit)};
 }

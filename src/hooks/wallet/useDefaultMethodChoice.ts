@@ -1,24 +1,23 @@
-import {useSetDefaultPaymentMethodMutation} from '../../redux/api/paymentMethodsApi';
 import {showFailureToast} from '../requestToasts';
+import {useCallableSubmit} from '../useSubmit';
 import {useUser} from '../useUser';
 
 export function useDefaultMethodChoice() {
   const {defaultPaymentMethodId} = useUser();
-  const [setDefaultPaymentMethod, {isLoading, originalArgs}] =
-    useSetDefaultPaymentMethodMutation();
+  const {submit, draft, isOutcomeUnknown} = useCallableSubmit(
+    'setDefaultPaymentMethod',
+    {
+      onFailure: showFailureToast,
+    },
+  );
 
   return {
     /** Follows the rider's choice while it is being saved. */
-    defaultMethodId: isLoading
-      ? originalArgs?.paymentMethodId
-      : defaultPaymentMethodId,
-    async chooseDefaultMethod(paymentMethodId: string) {
-      if (isLoading || paymentMethodId === defaultPaymentMethodId) {
-        return;
-      }
-      const {error} = await setDefaultPaymentMethod({paymentMethodId});
-      if (error) {
-        showFailureToast(error);
+    defaultMethodId: draft?.paymentMethodId ?? defaultPaymentMethodId,
+    chooseDefaultMethod(paymentMethodId: string) {
+      // After an unknown outcome, only a new submit stops the retries of the previous choice.
+      if (paymentMethodId !== defaultPaymentMethodId || isOutcomeUnknown) {
+        submit({paymentMethodId});
       }
     },
   };

@@ -1,26 +1,29 @@
-import {useWatchOutstandingReceiptsQuery} from '../../redux/api/receiptsApi';
-import {usePayOutstandingBalanceMutation} from '../../redux/api/walletApi';
-import {showResultToast} from '../requestToasts';
+import {sortBy} from 'es-toolkit';
+import type {Receipt} from '../../../domain/schemas/receipt';
+import {useWatchOpenReceiptsQuery} from '../../redux/api/receiptsApi';
+import {showFailureToast} from '../requestToasts';
 import {useListener} from '../useListener';
+import {useCallableSubmit} from '../useSubmit';
 import {useUser} from '../useUser';
 
+/** The receipts that are unpaid or have a pending charge or refund, newest first. */
+export function useOpenReceipts(): Receipt[] {
+  const {value = []} = useListener(useWatchOpenReceiptsQuery(useUser().id));
+  return sortBy(value, [receipt => -receipt.createdAt]);
+}
+
 export function useOutstandingBalance() {
-  const user = useUser();
-  const {value: receipts = []} = useListener(
-    useWatchOutstandingReceiptsQuery(user.id),
-  );
-  const [payOutstandingBalance] = usePayOutstandingBalanceMutation();
+  const debts = useOpenReceipts().filter(receipt => receipt.isOutstanding);
+  const {submit, isPending} = useCallableSubmit('payOutstandingBalance', {
+    successMessage: 'Paid. You’re ready to ride.',
+    onFailure: showFailureToast,
+  });
 
   return {
-    amountCents: user.outstandingBalanceCents,
-    hasPaymentMethod: user.defaultPaymentMethodId !== null,
-    declinedReceipt: receipts.find(
-      receipt => receipt.paymentState === 'declined',
-    ),
-    isProcessing: receipts.some(receipt => receipt.paymentState === 'pending'),
-    async payBalance() {
-      const {error} = await payOutstandingBalance({});
-      showResultToast(error, 'Paid. You’re ready to ride.');
-    },
+    declinedReceipt: debts.find(debt => debt.paymentState === 'declined'),
+    /** Its attempt must end before another method can be charged. */
+    pendingReceipt: debts.find(debt => debt.paymentState === 'pending'),
+    isPaying: isPending,
+    payBalance: () => submit({}),
   };
 }

@@ -1,6 +1,5 @@
 import {useEffect, useState} from 'react';
 import {PAYMENT_METHOD_KIND_LABELS} from '../../../domain/billing/paymentMethod';
-import {getFailureMessage} from '../../constants/refusalMessages';
 import type {PlatformPayProvider} from '../../services/payments';
 import {useServices} from '../useServices';
 import {useUser} from '../useUser';
@@ -12,7 +11,7 @@ const OPEN_SCREEN_COUNT = 1;
 export function usePlatformPay() {
   const {platformPay} = useServices();
   const {currency} = useUser();
-  const {saveToken, saveState} = useSavePaymentMethod(OPEN_SCREEN_COUNT);
+  const save = useSavePaymentMethod(OPEN_SCREEN_COUNT);
   const [provider, setProvider] = useState<PlatformPayProvider | null>(null);
   const [sheetError, setSheetError] = useState<string>();
 
@@ -21,12 +20,12 @@ export function usePlatformPay() {
   }, [platformPay]);
 
   async function addProvider(kind: PlatformPayProvider) {
-    saveState.reset();
+    save.reset();
     setSheetError(undefined);
     try {
       const token = await platformPay.requestPaymentToken(currency);
       if (token !== null) {
-        await saveToken(kind, token);
+        save.saveToken(kind, token);
       }
     } catch {
       setSheetError(
@@ -37,9 +36,8 @@ export function usePlatformPay() {
 
   return {
     provider,
-    errorMessage: saveState.error
-      ? getFailureMessage(saveState.error)
-      : sheetError,
+    isSaving: save.isSaving,
+    errorMessage: save.errorMessage ?? sheetError,
     addProvider,
   };
 }

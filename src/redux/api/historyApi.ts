@@ -1,19 +1,21 @@
+import {isEqual} from 'es-toolkit';
 import {
   collection,
   doc,
   type Firestore,
   limit,
   orderBy,
+  type Query,
   query,
   where,
 } from 'firebase/firestore';
-import {ledgerEntrySchema} from '../../../domain/schemas/payment';
+import {z} from 'zod';
 import {receiptSchema} from '../../../domain/schemas/receipt';
 import {rideSchema} from '../../../domain/schemas/ride';
 import {baseApi, getThunkExtra} from './baseApi';
 import {defineDocumentListener, defineQueryListener} from './listeners';
 import {definePagedListEndpoint} from './pagedLists';
-import {getReceiptsQuery} from './receiptsApi';
+import {getOpenReceiptsQuery, getReceiptsQuery} from './receiptsApi';
 import {watchQuery} from './snapshots';
 
 const MAX_UNSETTLED_RIDE_COUNT = 10;
@@ -29,32 +31,25 @@ const receiptList = definePagedListEndpoint({
     ),
 });
 
-function watchNewLedgerEntries(
-  firestore: Firestore,
-  userId: string,
-  onNewEntry: () => void,
-) {
-  let newestEntryId: string | null | undefined;
-  return watchQuery(
-    query(
-      collection(firestore, 'users', userId, 'ledger'),
-      orderBy('createdAt', 'desc'),
-      limit(1),
-    ),
-    ledgerEntrySchema,
-    {
-      onValue([entry]) {
-        const previousEntryId = newestEntryId;
-        newestEntryId = entry?.id ?? null;
-        if (
-          previousEntryId !== undefined &&
-          previousEntryId !== newestEntryId
-        ) {
-          onNewEntry();
-        }
-      },
-      onError: onNewEntry,
+/** Calls `onChange` whenever the results differ from the previous snapshot's. */
+function watchResultChanges(firestoreQuery: Query, onChange: () => void) {
+  let previousResults: unknown[] | undefined;
+  return watchQuery(firestoreQuery, z.unknown(), {
+    onValue(results) {
+      if (previousResults && !isEqual(previousResults, results)) {
+        onChange();
+      }
+      previousResults = results;
     },
+    onError: onChange,
+  });
+}
+
+function getNewestLedgerEntryQuery(firestore: Firestore, userId: string) {
+  return query(
+    collection(firestore, 'users', userId, 'ledger'),
+    orderBy('createdAt', 'desc'),
+    limit(1),
   );
 }
 
@@ -66,18 +61,23 @@ export const {
   endpoints: build => ({
     listReceipts: build.infiniteQuery({
       ...receiptList,
-      // The list follows only its newest receipt. A ledger entry reveals that an older one was paid or refunded.
+      // The list follows only its newest receipt. An older one changes only while it is open, or with a ledger entry.
       async onCacheEntryAdded(
         ...[userId, lifecycle]: Parameters<typeof receiptList.onCacheEntryAdded>
       ) {
         const {firestore} = getThunkExtra(lifecycle).firebase;
-        const unsubscribe = watchNewLedgerEntries(firestore, userId, () =>
-          lifecycle.dispatch(
-            baseApi.util.invalidateTags(receiptList.providesTags),
+        const subscriptions = [
+          getOpenReceiptsQuery(firestore, userId),
+          getNewestLedgerEntryQuery(firestore, userId),
+        ].map(watchedQuery =>
+          watchResultChanges(watchedQuery, () =>
+            lifecycle.dispatch(
+              baseApi.util.invalidateTags(receiptList.providesTags),
+            ),
           ),
         );
         await receiptList.onCacheEntryAdded(userId, lifecycle);
-        unsubscribe();
+        subscriptions.forEach(unsubscribe => unsubscribe());
       },
     }),
     watchUnsettledRides: build.query(

@@ -11,9 +11,6 @@ export const {
   useWatchPaymentMethodsQuery,
   useGetCardProcessorNameQuery,
   useCreateCardSessionQuery,
-  useSavePaymentMethodMutation,
-  useSetDefaultPaymentMethodMutation,
-  useRemovePaymentMethodMutation,
 } = baseApi.injectEndpoints({
   endpoints: build => ({
     watchPaymentMethods: build.query(
@@ -31,14 +28,5 @@ export const {
     }),
     // A query, because one requestId always returns the same session.
     createCardSession: build.query(defineCallableEndpoint('createCardSession')),
-    savePaymentMethod: build.mutation(
-      defineCallableEndpoint('savePaymentMethod'),
-    ),
-    setDefaultPaymentMethod: build.mutation(
-      defineCallableEndpoint('setDefaultPaymentMethod'),
-    ),
-    removePaymentMethod: build.mutation(
-      defineCallableEndpoint('removePaymentMethod'),
-    ),
   }),
 });

@@ -1,15 +1,16 @@
 import {
+  and,
   collection,
   type Firestore,
   limit,
+  or,
   query,
   where,
 } from 'firebase/firestore';
-import {MAX_OUTSTANDING_RECEIPT_COUNT} from '../../../domain/billing/receipt';
+import {MAX_OPEN_RECEIPT_COUNT} from '../../../domain/billing/receipt';
 import {receiptSchema} from '../../../domain/schemas/receipt';
 import {baseApi} from './baseApi';
 import {defineQueryListener} from './listeners';
-import {defineCallableEndpoint} from './requests';
 
 interface ReceiptKey {
   userId: string;
@@ -23,33 +24,38 @@ export function getReceiptsQuery(firestore: Firestore, userId: string) {
   );
 }
 
-export const {
-  useWatchReceiptQuery,
-  useWatchOutstandingReceiptsQuery,
-  useEmailReceiptMutation,
-} = baseApi.injectEndpoints({
-  endpoints: build => ({
-    // A query, because the rules deny a listener on a document that does not exist yet.
-    watchReceipt: build.query(
-      defineQueryListener(
-        receiptSchema,
-        (firestore, {userId, receiptId}: ReceiptKey) =>
-          query(
-            getReceiptsQuery(firestore, userId),
-            where('id', '==', receiptId),
-            limit(1),
-          ),
+export function getOpenReceiptsQuery(firestore: Firestore, userId: string) {
+  return query(
+    collection(firestore, 'receipts'),
+    and(
+      where('userId', '==', userId),
+      or(
+        where('isOutstanding', '==', true),
+        where('paymentState', '==', 'pending'),
+        where('hasPendingRefund', '==', true),
       ),
     ),
-    watchOutstandingReceipts: build.query(
-      defineQueryListener(receiptSchema, (firestore, userId: string) =>
-        query(
-          getReceiptsQuery(firestore, userId),
-          where('isOutstanding', '==', true),
-          limit(MAX_OUTSTANDING_RECEIPT_COUNT),
+    limit(MAX_OPEN_RECEIPT_COUNT),
+  );
+}
+
+export const {useWatchReceiptQuery, useWatchOpenReceiptsQuery} =
+  baseApi.injectEndpoints({
+    endpoints: build => ({
+      // A query, because the rules deny a listener on a document that does not exist yet.
+      watchReceipt: build.query(
+        defineQueryListener(
+          receiptSchema,
+          (firestore, {userId, receiptId}: ReceiptKey) =>
+            query(
+              getReceiptsQuery(firestore, userId),
+              where('id', '==', receiptId),
+              limit(1),
+            ),
         ),
       ),
-    ),
-    emailReceipt: build.mutation(defineCallableEndpoint('emailReceipt')),
-  }),
-});
+      watchOpenReceipts: build.query(
+        defineQueryListener(receiptSchema, getOpenReceiptsQuery),
+      ),
+    }),
+  });

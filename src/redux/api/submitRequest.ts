@@ -2,6 +2,7 @@ import {delay, once} from 'es-toolkit';
 import {v4 as createUuid} from 'uuid';
 import {MINUTE_MS, SECOND_MS} from '../../../domain/time';
 import {selectIsOnline} from '../features/deviceSlice';
+import {authenticatePayment} from '../features/paymentAuthenticationSlice';
 import {
   requestResolved,
   requestStored,
@@ -13,6 +14,7 @@ import {
   isTransientFailure,
   type RequestFailure,
 } from './requestFailure';
+import {callFunction} from './requests';
 
 const REPLY_TIMEOUT_MS = 10 * SECOND_MS;
 const FIRST_RETRY_DELAY_MS = 2 * SECOND_MS;
@@ -35,7 +37,7 @@ interface Submission<Result> {
   onOutcome(outcome: Outcome<Result>): void;
 }
 
-/** Sends a request, and retries it with the same id while it has no reply. */
+/** Sends a request, and retries it with the same id while it has no reply and after 3-D Secure. */
 export function submitRequest<Result>({
   draft,
   storageKey,
@@ -44,7 +46,7 @@ export function submitRequest<Result>({
   sendRequest,
   onOutcome,
 }: Submission<Result>): AppThunk<Promise<void>> {
-  return async (dispatch, getState, {clock, flushStorage}) => {
+  return async (dispatch, getState, {clock, firebase, flushStorage}) => {
     if (!selectIsOnline(getState())) {
       onOutcome(
         wasOutcomeUnknown ? UNKNOWN_OUTCOME : {failure: {reason: 'not_sent'}},
@@ -79,6 +81,25 @@ export function submitRequest<Result>({
     }
     if (signal.aborted) {
       return;
+    }
+    if ('failure' in outcome && outcome.failure.authentication) {
+      const {receiptId} = outcome.failure.authentication;
+      await dispatch(authenticatePayment(outcome.failure.authentication));
+      return dispatch(
+        submitRequest({
+          draft,
+          storageKey,
+          wasOutcomeUnknown: true,
+          signal,
+          async sendRequest() {
+            await callFunction(firebase, 'finishPaymentAuthentication', {
+              receiptId,
+            });
+            return sendRequest(requestId);
+          },
+          onOutcome,
+        }),
+      );
     }
     if (storageKey && isDefinite(outcome)) {
       dispatch(requestResolved(storageKey));

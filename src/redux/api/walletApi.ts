@@ -8,45 +8,36 @@ import {ledgerEntrySchema} from '../../../domain/schemas/payment';
 import {baseApi} from './baseApi';
 import {defineQueryListener} from './listeners';
 import {definePagedListEndpoint} from './pagedLists';
-import {defineCallableEndpoint} from './requests';
 
 interface CouponFilter {
   userId: string;
   states: CouponState[];
 }
 
-export const {
-  useListLedgerEntriesInfiniteQuery,
-  useWatchCouponsQuery,
-  useSaveCouponMutation,
-  usePayOutstandingBalanceMutation,
-} = baseApi.injectEndpoints({
-  endpoints: build => ({
-    listLedgerEntries: build.infiniteQuery(
-      definePagedListEndpoint({
-        name: 'ledger',
-        schema: ledgerEntrySchema,
-        orderField: 'createdAt',
-        getQuery: (firestore, userId) =>
-          collection(firestore, 'users', userId, 'ledger'),
-      }),
-    ),
-    watchCoupons: build.query(
-      defineQueryListener(
-        userCouponSchema,
-        (firestore, {userId, states}: CouponFilter) =>
-          query(
-            collection(firestore, 'users', userId, 'coupons'),
-            where('state', 'in', states),
-            // Latest expiry first, so the limit drops only expired coupons from the saved ones.
-            orderBy('validUntil', 'desc'),
-            limit(MAX_SAVED_COUPON_COUNT),
-          ),
+export const {useListLedgerEntriesInfiniteQuery, useWatchCouponsQuery} =
+  baseApi.injectEndpoints({
+    endpoints: build => ({
+      listLedgerEntries: build.infiniteQuery(
+        definePagedListEndpoint({
+          name: 'ledger',
+          schema: ledgerEntrySchema,
+          orderField: 'createdAt',
+          getQuery: (firestore, userId) =>
+            collection(firestore, 'users', userId, 'ledger'),
+        }),
       ),
-    ),
-    saveCoupon: build.mutation(defineCallableEndpoint('saveCoupon')),
-    payOutstandingBalance: build.mutation(
-      defineCallableEndpoint('payOutstandingBalance'),
-    ),
-  }),
-});
+      watchCoupons: build.query(
+        defineQueryListener(
+          userCouponSchema,
+          (firestore, {userId, states}: CouponFilter) =>
+            query(
+              collection(firestore, 'users', userId, 'coupons'),
+              where('state', 'in', states),
+              // Latest expiry first, so the limit drops only expired coupons from the saved ones.
+              orderBy('validUntil', 'desc'),
+              limit(MAX_SAVED_COUPON_COUNT),
+            ),
+        ),
+      ),
+    }),
+  });

@@ -44,15 +44,17 @@ function formatPaymentSplit({
   discountCents,
   walletCents,
   cardCents,
+  waivedCents,
   currency,
 }: Receipt): string {
-  if (discountCents === 0 && walletCents === 0) {
+  if (discountCents === 0 && walletCents === 0 && waivedCents === 0) {
     return '';
   }
   return Object.entries({
     Coupon: -discountCents,
     Wallet: walletCents,
     Card: cardCents,
+    Waived: waivedCents,
   })
     .filter(([, cents]) => cents !== 0)
     .map(([label, cents]) => `${label}\u00A0${formatMoney(cents, currency)}`)

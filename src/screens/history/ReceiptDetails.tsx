@@ -5,7 +5,9 @@ import type {Receipt} from '../../../domain/schemas/receipt';
 import {Button} from '../../components/controls/Button';
 import {Banner} from '../../components/feedback/Banner';
 import {Text} from '../../components/layout/Text';
-import {useEmailReceipt} from '../../hooks/history/useEmailReceipt';
+import {showFailureToast} from '../../hooks/requestToasts';
+import {useCallableSubmit} from '../../hooks/useSubmit';
+import {useUser} from '../../hooks/useUser';
 import {OutstandingBalanceCard} from '../wallet/OutstandingBalanceCard';
 import {GetHelpButton} from './GetHelpButton';
 import {ReceiptCard} from './ReceiptCard';
@@ -16,13 +18,18 @@ interface ReceiptDetailsProps {
 
 export function ReceiptDetails({receipt}: ReceiptDetailsProps) {
   const {id, rideId, isOutstanding, emailedAt} = receipt;
-  const sendReceipt = useEmailReceipt(id);
+  const {email} = useUser();
+  const emailSubmission = useCallableSubmit('emailReceipt', {
+    storageKey: `emailReceipt/${id}`,
+    successMessage: `Receipt sent to ${email}.`,
+    onFailure: showFailureToast,
+  });
   // An organizer's receipt for another rider's late time has an id of its own.
   const ownRideId = rideId === id ? rideId : null;
 
   return (
     <>
-      {isOutstanding && <OutstandingBalanceCard />}
+      <OutstandingBalanceCard isVisible={isOutstanding} />
       {!isOutstanding && getReceiptStatus(receipt) === 'declined' && (
         <Banner
           tone="error"
@@ -34,7 +41,8 @@ export function ReceiptDetails({receipt}: ReceiptDetailsProps) {
         variant="secondary"
         icon={Mail}
         label="Email receipt"
-        onPress={sendReceipt}
+        isLoading={emailSubmission.isPending}
+        onPress={() => emailSubmission.submit({receiptId: id})}
       />
       {emailedAt !== null && (
         <Text variant="caption" color="textSecondary" align="center">

@@ -1,5 +1,8 @@
 import {sumCents} from '../../../domain/billing/money';
-import {FAULT_WAIVER_LABEL} from '../../../domain/billing/receiptLines';
+import {
+  FAULT_WAIVER_LABEL,
+  formatReceiptLine,
+} from '../../../domain/billing/receiptLines';
 import {
   formatBikeType,
   formatInstant,
@@ -20,11 +23,18 @@ export function UnsettledRideCard({ride}: UnsettledRideCardProps) {
   const {startedAt, endedAt, timezone} = ride;
   const {lines} = getRideBills(ride).riderBill;
   const subtotalCents = sumCents(lines.map(line => line.cents));
+  const feeLine = lines.find(line => line.kind === 'out_of_area_fee');
 
   return (
     <Card>
       {ride.faultWaiver === 'granted' && (
         <DetailRow label={FAULT_WAIVER_LABEL} value="No charge" />
+      )}
+      {feeLine && (
+        <DetailRow
+          label={formatReceiptLine(feeLine, currency).label}
+          value={formatMoney(feeLine.cents, currency)}
+        />
       )}
       {subtotalCents > 0 && (
         <DetailRow

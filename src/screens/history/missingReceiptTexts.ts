@@ -27,13 +27,6 @@ export const MISSING_RECEIPT_TEXTS: Record<
       'The meter has stopped. Your receipt follows once your phone reaches us, and the wait costs nothing.',
     tone: 'warning',
   },
-  awaiting_review: {
-    illustration: 'support',
-    title: 'Under review',
-    message:
-      'The meter has stopped. The operator checks this ride before anything is charged.',
-    tone: 'warning',
-  },
   paid_by_organizer: {
     illustration: 'calendar',
     title: 'Nothing to pay',

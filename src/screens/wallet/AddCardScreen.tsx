@@ -18,13 +18,12 @@ export function AddCardScreen() {
       </Screen>
     );
   }
-  if (entry.saveFailure) {
+  if (entry.failure) {
     return (
       <Screen title={TITLE}>
         <EmptyState
-          illustration="error"
-          title="Card not added"
-          {...entry.saveFailure}
+          illustration={entry.isOutcomeUnknown ? 'wallet' : 'error'}
+          {...entry.failure}
         />
       </Screen>
     );

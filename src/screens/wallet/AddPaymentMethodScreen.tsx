@@ -11,7 +11,7 @@ import {ProcessorNote} from './ProcessorNote';
 
 export function AddPaymentMethodScreen() {
   const navigation = useAppNavigation();
-  const {provider, errorMessage, addProvider} = usePlatformPay();
+  const {provider, isSaving, errorMessage, addProvider} = usePlatformPay();
 
   return (
     <Screen title="Add a way to pay">
@@ -28,6 +28,7 @@ export function AddPaymentMethodScreen() {
       {provider && (
         <PlatformPayRow
           provider={provider}
+          isSaving={isSaving}
           onPress={() => addProvider(provider)}
         />
       )}

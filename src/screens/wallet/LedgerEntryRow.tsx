@@ -18,15 +18,21 @@ interface LedgerEntryRowProps {
 export function LedgerEntryRow({entry}: LedgerEntryRowProps) {
   const navigation = useAppNavigation();
   const formatCents = useMoneyFormat();
-  const {amountCents, receiptId, description, sourceLabel} = entry;
+  const {type, amountCents, receiptId, description, sourceLabel} = entry;
   const isCredit = amountCents > 0;
-  const date = formatInstant(entry.createdAt, 'date');
+  const amount = formatCents(amountCents);
+  // A coupon moves no money, so its amount stays out of the column of amounts.
+  const isCoupon = type === 'coupon';
+  const couponText = isCredit
+    ? `${sourceLabel} took ${amount} off`
+    : `${sourceLabel} is back in Promotions`;
+  const sourceText = isCoupon ? couponText : (sourceLabel ?? 'Wallet');
 
   return (
     <ListRow
       {...getIconAndTitle(entry)}
-      subtitle={`${description}\n${date} · ${sourceLabel ?? 'Wallet'}`}
-      value={`${isCredit ? '+' : ''}${formatCents(amountCents)}`}
+      subtitle={`${description}\n${formatEntryDate(entry)} · ${sourceText}`}
+      value={isCoupon ? undefined : `${isCredit ? '+' : ''}${amount}`}
       valueColor={isCredit ? 'success' : 'text'}
       onPress={
         receiptId
@@ -37,9 +43,25 @@ export function LedgerEntryRow({entry}: LedgerEntryRowProps) {
   );
 }
 
+/** What paid for a ride has the date that History shows for it. */
+function formatEntryDate({
+  type,
+  amountCents,
+  rideId,
+  trip,
+  createdAt,
+}: LedgerEntry): string {
+  const isPayment = type === 'charge' || (type === 'coupon' && amountCents > 0);
+  const instantMs = trip && rideId && isPayment ? trip.startedAt : createdAt;
+  return formatInstant(instantMs, 'date', trip?.timezone);
+}
+
 function getIconAndTitle({type, source, amountCents, rideId}: LedgerEntry) {
   switch (type) {
     case 'charge':
+      if (amountCents > 0) {
+        return {icon: Wallet, title: 'Added to wallet'};
+      }
       return {
         icon: source === 'card' ? CreditCard : Wallet,
         title: rideId ? 'Ride' : 'Booking',

@@ -12,13 +12,19 @@ import {
 
 interface PlatformPayRowProps {
   provider: PlatformPayProvider;
+  isSaving: boolean;
   onPress(): Promise<void>;
 }
 
-export function PlatformPayRow({provider, onPress}: PlatformPayRowProps) {
+export function PlatformPayRow({
+  provider,
+  isSaving,
+  onPress,
+}: PlatformPayRowProps) {
   const {PlatformPayButton} = useServices();
   const formatCents = useMoneyFormat();
-  const {isPending, handlePress} = usePendingPress(onPress);
+  const {isPending: isSheetOpen, handlePress} = usePendingPress(onPress);
+  const isPending = isSheetOpen || isSaving;
 
   return (
     <View style={styles.row}>

@@ -3,34 +3,42 @@ import {PagedList} from '../../components/layout/PagedList';
 import {SectionTitle} from '../../components/layout/SectionTitle';
 import {usePagedList} from '../../hooks/usePagedList';
 import {useUser} from '../../hooks/useUser';
+import {useOpenReceipts} from '../../hooks/wallet/useOutstandingBalance';
 import {useListLedgerEntriesInfiniteQuery} from '../../redux/api/walletApi';
 import {BalanceCard} from './BalanceCard';
 import {LedgerEntryRow} from './LedgerEntryRow';
+import {OpenReceiptRow} from './OpenReceiptRow';
 import {OutstandingBalanceCard} from './OutstandingBalanceCard';
 import {PaymentMethodsLink} from './PaymentMethodsLink';
 
 export function WalletSection() {
-  const {outstandingBalanceCents} = useUser();
-  const ledger = usePagedList(useListLedgerEntriesInfiniteQuery(useUser().id));
+  const {id: userId, outstandingBalanceCents} = useUser();
+  const openReceipts = useOpenReceipts();
+  const ledger = usePagedList(useListLedgerEntriesInfiniteQuery(userId));
 
   return (
     <PagedList
       list={ledger}
       header={
         <>
-          {outstandingBalanceCents > 0 && <OutstandingBalanceCard />}
+          <OutstandingBalanceCard isVisible={outstandingBalanceCents > 0} />
           <BalanceCard />
           <PaymentMethodsLink />
           <SectionTitle title="Activity" />
+          {openReceipts.map(receipt => (
+            <OpenReceiptRow key={receipt.id} receipt={receipt} />
+          ))}
         </>
       }
       renderItem={entry => <LedgerEntryRow entry={entry} />}
       empty={
-        <EmptyState
-          illustration="wallet"
-          title="No activity yet"
-          message="Every charge, refund and credit will be listed here."
-        />
+        openReceipts.length === 0 && (
+          <EmptyState
+            illustration="wallet"
+            title="No activity yet"
+            message="Every charge, refund and credit will be listed here."
+          />
+        )
       }
     />
   );

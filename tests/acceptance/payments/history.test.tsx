@@ -9,9 +9,13 @@ import {buildRide, RIDE_STARTED_AT} from '../../support/builders/ride';
 import {setUpBackend} from '../../support/server/backend';
 import {waitForMail} from '../../support/server/inbox';
 import {submitOperatorAction} from '../../support/server/operatorPage';
+import {reconcilePaymentsAfter} from '../../support/server/payments';
 import {seedRiderWithCard} from '../../support/server/rideScenario';
 import {seedFleet} from '../../support/server/seed';
-import {settleAndChargeOrder} from '../../support/server/settlement';
+import {
+  settleAndChargeOrder,
+  settleOrder,
+} from '../../support/server/settlement';
 
 const backend = setUpBackend();
 
@@ -61,18 +65,31 @@ it('shows a refund of an older ride while History is open', async () => {
   ).toHaveTextContent('Refund to Visa •••• 4242−$1.50');
 });
 
-it('shows a ride that awaits review, and its receipt once it is settled', async () => {
+it('shows Declined when the pending charge of an older ride is declined', async () => {
+  backend.cardProcessor.setFault({operation: 'charge', kind: 'unavailable'});
+  await settleOrder(backend);
+  backend.clock.advanceTime(1000);
+  await settleOrder(backend, {receiptId: 'ride-2', subtotalCents: 0});
+  await launchAppAtTabs(backend, 'Trips', 'History');
+  await expectText('Processing');
+
+  backend.cardProcessor.setFault({operation: 'charge', kind: 'decline'});
+  await reconcilePaymentsAfter(backend, MINUTE_MS);
+
+  await expectText('Declined');
+});
+
+it('shows an unsettled ride, and its receipt once it is settled', async () => {
   const ride = buildRide({
     state: 'ending',
     endedAt: RIDE_STARTED_AT + 10 * MINUTE_MS,
   });
   const rideRef = getRideRef(backend.firestore, ride.id);
-  await rideRef.set({...ride, isSettlementHeld: true});
-  await launchAppAtTabs(backend, 'Trips', 'History');
-  await pressButton(/Under review/);
-  await expectText(/checks this ride before anything is charged/);
-
   await rideRef.set(ride);
+  await launchAppAtTabs(backend, 'Trips', 'History');
+  await pressButton(/Preparing your receipt/);
+  await expectText(/The meter has stopped/);
+
   await settleRide(backend.dependencies, ride);
 
   await expectText('10 min × $0.30');
@@ -84,7 +101,6 @@ it.each([
     {
       state: 'ending',
       endedAt: RIDE_STARTED_AT + MINUTE_MS,
-      isSettlementHeld: true,
       bookingId: 'booking-1',
       payerUserId: 'organizer',
     },

@@ -1,7 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {formatInstant} from '../../../domain/localization/format';
 import {loadUser} from '../../../functions/src/data/users';
-import {pressButton, pressControl} from '../../support/app/app';
+import {fillField, pressButton, pressControl} from '../../support/app/app';
 import {
   enterCard,
   expectText,
@@ -22,8 +22,9 @@ const backend = setUpBackend();
 beforeEach(() => seedUser(backend));
 
 async function openAddPaymentMethod() {
-  await launchAppAtTabs(backend, 'Wallet');
+  const device = await launchAppAtTabs(backend, 'Wallet');
   await pressButton('Add payment method');
+  return device;
 }
 
 it("adds a card on the named processor's page and returns to the screen that asked", async () => {
@@ -76,7 +77,7 @@ it('shows why a card was declined', async () => {
   await expectText('The card was declined. It was reported lost.');
 });
 
-it('saves the card without retyping after the reply is lost', async () => {
+it('saves the card without retyping after the processor’s reply is lost', async () => {
   await setProcessorFault(backend, {
     operation: 'save',
     kind: 'lost_reply',
@@ -88,6 +89,18 @@ it('saves the card without retyping after the reply is lost', async () => {
   await pressButton('Try again');
 
   await expectText('Visa •••• 4242');
+});
+
+it('shows the card when the reply to Add card is lost', async () => {
+  const device = await openAddPaymentMethod();
+  await pressButton(/Credit or debit card/);
+  await fillField('Card number', TEST_CARDS.visa);
+  device.network.setMode('losing_replies');
+
+  await pressButton('Save card');
+
+  await expectText('Visa •••• 4242');
+  expect(screen.queryByText('Card not added')).not.toBeOnTheScreen();
 });
 
 it('adds Apple Pay', async () => {

@@ -21,6 +21,12 @@ export const DOCUMENT_ID_ROWS: [
   ['createLocationShare', 'rideId', 'openRideId', 'ride_not_found'],
   ['createTicket', 'rideId', 'endedRideId', 'ride_not_found'],
   ['emailReceipt', 'receiptId', 'receiptId', 'receipt_not_found'],
+  [
+    'finishPaymentAuthentication',
+    'receiptId',
+    'receiptId',
+    'receipt_not_found',
+  ],
   ['getBookingQuote', 'fleetId', 'fleetId', 'fleet_not_found'],
   ['getRideSession', 'rideId', 'openRideId', 'ride_not_found'],
   ['inviteRider', 'bookingId', 'bookingId', 'booking_not_found'],

@@ -94,13 +94,21 @@ it.each([
 });
 
 it('does not apply a rejected refund when the trigger is delivered again', async () => {
-  await settleOrder(server);
   await writeAdjustment(PARTIAL_REFUND);
-  await finishPendingPayments(server);
+  await settleAndChargeOrder(server);
 
   await runTrigger();
 
   expect(await readRefundedAmounts()).toEqual([]);
+});
+
+it('defers a partial refund until a pending charge has its outcome', async () => {
+  await settleOrder(server);
+
+  expect(await writeAdjustment(PARTIAL_REFUND)).toMatchObject({
+    state: 'deferred',
+  });
+  expect(await readRefundedAmounts()).toEqual([300]);
 });
 
 it('rejects a full refund of an unpaid booking', async () => {

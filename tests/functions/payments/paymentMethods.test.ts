@@ -1,21 +1,33 @@
 import {PLATFORM_PAY_TEST_TOKEN} from '../../../dev/fakes/fakePlatformPay';
 import {enterTestCard} from '../../../dev/seed/addTestCard';
+import {MINUTE_MS} from '../../../domain/time';
 import {loadRequiredDocument} from '../../../functions/src/core/firestore';
+import {getBookingRef} from '../../../functions/src/data/bookings';
 import {
   getPaymentMethodsRef,
   getPaymentsRef,
 } from '../../../functions/src/data/payments';
 import {getOpenRideRef} from '../../../functions/src/data/rides';
 import {loadUser} from '../../../functions/src/data/users';
+import {createCardSession} from '../../../functions/src/payments/cardEntry';
 import {erasePayments} from '../../../functions/src/payments/erasePayments';
 import {verifyDefaultPaymentMethod} from '../../../functions/src/payments/paymentMethods';
 import {removePaymentMethod} from '../../../functions/src/payments/removePaymentMethod';
 import {savePaymentMethod} from '../../../functions/src/payments/savePaymentMethod';
-import {seedCard, TEST_CARDS} from '../../support/server/payments';
+import {buildBooking} from '../../support/builders/booking';
+import {
+  reconcilePaymentsAfter,
+  seedCard,
+  TEST_CARDS,
+} from '../../support/server/payments';
 import {expectRefusal} from '../../support/server/refusals';
 import {seedUser} from '../../support/server/seed';
 import {setUpServer} from '../../support/server/server';
-import {settleAndChargeOrder} from '../../support/server/settlement';
+import {
+  readReceipt,
+  settleAndChargeOrder,
+  settleOrder,
+} from '../../support/server/settlement';
 
 const server = setUpServer();
 
@@ -30,6 +42,10 @@ async function readDefaultMethodId() {
   return (await loadUser(server.firestore, 'rider')).defaultPaymentMethodId;
 }
 
+function getProcessorCards() {
+  return server.cardProcessor.getReport().savedCards.map(card => card.last4);
+}
+
 function removeMethod(paymentMethodId: string) {
   return removePaymentMethod(server.dependencies, 'rider', {paymentMethodId});
 }
@@ -41,7 +57,62 @@ async function verifyMethod() {
   );
 }
 
+it('refuses a 21st card session within an hour', async () => {
+  const createSession = (index: number) =>
+    createCardSession(server.dependencies, 'rider', {
+      requestId: `request-${index}`,
+    });
+  for (let index = 0; index < 20; index += 1) {
+    await createSession(index);
+  }
+
+  await expectRefusal(createSession(20), 'rate_limited');
+});
+
 describe('savePaymentMethod', () => {
+  it('refuses a 21st token within an hour, refused ones included', async () => {
+    const saveToken = (index: number) =>
+      savePaymentMethod(server.dependencies, 'rider', {
+        requestId: `request-${index}`,
+        kind: 'card',
+        token: 'unknown',
+      });
+    for (let index = 0; index < 20; index += 1) {
+      await expectRefusal(saveToken(index), 'card_token_invalid');
+    }
+
+    await expectRefusal(saveToken(20), 'rate_limited');
+  });
+
+  it('succeeds when it is repeated after a stored server error', async () => {
+    server.cardProcessor.setFault({
+      operation: 'save',
+      kind: 'server_error',
+      count: 1,
+    });
+    const saveToken = () =>
+      savePaymentMethod(server.dependencies, 'rider', {
+        requestId: 'request-1',
+        kind: 'google_pay',
+        token: PLATFORM_PAY_TEST_TOKEN,
+      });
+    await expectRefusal(saveToken(), 'processor_timeout');
+
+    await saveToken();
+
+    expect(await readMethods()).toHaveLength(1);
+  });
+
+  it('deletes the earlier token of a card that is added twice', async () => {
+    await seedCard(server, 'rider');
+    await seedCard(server, 'rider');
+
+    await reconcilePaymentsAfter(server, MINUTE_MS);
+
+    expect(getProcessorCards()).toEqual(['4242']);
+    expect(await settleAndChargeOrder(server)).toEqual({state: 'paid'});
+  });
+
   it('stores the brand and last four digits, and no card number', async () => {
     const id = await seedCard(server, 'rider', TEST_CARDS.mastercard);
 
@@ -124,6 +195,42 @@ describe('removePaymentMethod', () => {
     expect(await readMethods()).toEqual([]);
   });
 
+  it('deletes the method at the processor, and retries after a failure', async () => {
+    server.cardProcessor.setFault({
+      operation: 'delete',
+      kind: 'server_error',
+      count: 1,
+    });
+    await removeMethod(await seedCard(server, 'rider'));
+    await reconcilePaymentsAfter(server, MINUTE_MS);
+    expect(getProcessorCards()).toEqual(['4242']);
+
+    await reconcilePaymentsAfter(server, MINUTE_MS);
+
+    expect(getProcessorCards()).toEqual([]);
+  });
+
+  it('keeps the token at the processor while a payment on it is pending', async () => {
+    const paymentMethodId = await seedCard(server, 'rider');
+    server.cardProcessor.setFault({operation: 'charge', kind: 'unavailable'});
+    await settleOrder(server);
+    await removeMethod(paymentMethodId);
+
+    await reconcilePaymentsAfter(server, MINUTE_MS);
+
+    expect(getProcessorCards()).toEqual(['4242']);
+  });
+
+  it('refuses the last method while a booking is open', async () => {
+    const booking = buildBooking({organizerId: 'rider', state: 'confirmed'});
+    await getBookingRef(server.firestore, booking.id).set(booking);
+
+    await expectRefusal(
+      removeMethod(await seedCard(server, 'rider')),
+      'payment_method_needed_by_booking',
+    );
+  });
+
   describe('during a ride', () => {
     beforeEach(() =>
       getOpenRideRef(server.firestore, 'rider').set({rideId: 'ride-1'}),
@@ -168,14 +275,52 @@ describe('verifyDefaultPaymentMethod', () => {
   });
 });
 
-it('erases every card token of a deleted account and keeps its payments', async () => {
-  await seedCard(server, 'rider');
-  await settleAndChargeOrder(server);
+describe('erasePayments', () => {
+  beforeEach(() => seedCard(server, 'rider'));
 
-  await erasePayments(server.dependencies, 'rider');
+  it('erases every card token and keeps the payments', async () => {
+    await settleAndChargeOrder(server);
 
-  expect(await readMethods()).toEqual([]);
-  expect(
-    await loadRequiredDocument(getPaymentsRef(server.firestore).doc('ride-1')),
-  ).toMatchObject({amountCents: 400, method: null});
+    await erasePayments(server.dependencies, 'rider');
+
+    expect(await readMethods()).toEqual([]);
+    expect(
+      await loadRequiredDocument(
+        getPaymentsRef(server.firestore).doc('ride-1'),
+      ),
+    ).toMatchObject({amountCents: 400, method: null});
+  });
+
+  it('deletes the methods at the processor', async () => {
+    await erasePayments(server.dependencies, 'rider');
+
+    expect(getProcessorCards()).toEqual([]);
+  });
+
+  it('leaves a failed deletion at the processor to the job', async () => {
+    server.cardProcessor.setFault({
+      operation: 'delete',
+      kind: 'server_error',
+      count: 1,
+    });
+    await erasePayments(server.dependencies, 'rider');
+    expect(getProcessorCards()).toEqual(['4242']);
+
+    await reconcilePaymentsAfter(server, MINUTE_MS);
+
+    expect(getProcessorCards()).toEqual([]);
+  });
+
+  it("removes the user's name from another user's receipt", async () => {
+    const person = {userId: 'friend', name: 'Test Friend'};
+    await settleOrder(server, {
+      lines: [{kind: 'invited_rider', person, cents: 0}],
+    });
+
+    await erasePayments(server.dependencies, 'friend');
+
+    expect((await readReceipt(server)).lines).toEqual([
+      {kind: 'invited_rider', person: null, cents: 0},
+    ]);
+  });
 });

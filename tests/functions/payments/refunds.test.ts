@@ -1,18 +1,24 @@
+import {FieldValue} from 'firebase-admin/firestore';
+import {DAY_MS, HOUR_MS} from '../../../domain/time';
 import {loadUser} from '../../../functions/src/data/users';
 import {
   refundReceiptInFull,
   refundReceiptInPart,
 } from '../../../functions/src/payments/refundReceipt';
+import {captureLoggedErrors} from '../../support/server/loggedErrors';
 import {
   expectMoneyInvariants,
   finishPendingPayments,
+  reconcilePaymentsAfter,
   seedCard,
   seedCoupon,
   seedWalletCredit,
+  TEST_CARDS,
 } from '../../support/server/payments';
 import {seedUser} from '../../support/server/seed';
 import {setUpServer} from '../../support/server/server';
 import {
+  expectNotificationAndMail,
   readLedgerSummary,
   readReceipt,
   sendPendingRefunds,
@@ -65,6 +71,28 @@ describe('a reversal', () => {
       'refund card 250',
       'refund wallet 100',
     ]);
+    await expectMoneyInvariants(server);
+  });
+
+  it('sends a notification and a mail', async () => {
+    await settleAndChargeOrder(server);
+
+    await reverseOrder();
+
+    await expectNotificationAndMail(
+      server,
+      'Refund from Test Fleet',
+      '$2.50 is on its way to Visa •••• 4242. Your bank can take a few days to show it. $1.00 is back in your wallet.',
+    );
+  });
+
+  it('makes no new attempt for a charge that was never applied', async () => {
+    await settleOrder(server);
+    await reverseOrder();
+
+    await reconcilePaymentsAfter(server, DAY_MS);
+
+    expect(server.cardProcessor.getReport().charges).toEqual([]);
     await expectMoneyInvariants(server);
   });
 
@@ -168,6 +196,48 @@ describe('a partial refund', () => {
     expect(getRefundedAmounts()).toEqual([100]);
   });
 
+  it.each([
+    'lost_reply',
+    'late_server_error',
+    'server_error',
+    'unavailable',
+  ] as const)(
+    'is sent once when three days pass after the fault %s',
+    async kind => {
+      server.cardProcessor.setFault({operation: 'refund', kind, count: 1});
+      await refundAmount(100);
+      await sendPendingRefunds(server.dependencies, 'ride-1');
+
+      await reconcilePaymentsAfter(server, 3 * DAY_MS);
+      await reconcilePaymentsAfter(server, HOUR_MS);
+
+      expect(getRefundedAmounts()).toEqual([100]);
+      await expectMoneyInvariants(server);
+    },
+  );
+
+  it('is sent once when release 1.0.0 left it pending', async () => {
+    await refundAmount(100);
+    const [refundRef] = await server.firestore
+      .collection('cardRefunds')
+      .listDocuments();
+    await refundRef?.update({
+      reference: FieldValue.delete(),
+      attemptStartedAt: FieldValue.delete(),
+    });
+    server.cardProcessor.setFault({
+      operation: 'refund',
+      kind: 'lost_reply',
+      count: 1,
+    });
+    await sendPendingRefunds(server.dependencies, 'ride-1');
+
+    await reconcilePaymentsAfter(server, 3 * DAY_MS);
+
+    expect(getRefundedAmounts()).toEqual([100]);
+    await expectMoneyInvariants(server);
+  });
+
   it('cannot exceed what remains', async () => {
     await refundAmount(300);
 
@@ -182,6 +252,75 @@ describe('a partial refund', () => {
     await finishPendingPayments(server);
 
     expect(getRefundedAmounts()).toEqual([100, 150]);
+    await expectMoneyInvariants(server);
+  });
+});
+
+describe('a refund that the bank delays', () => {
+  const loggedErrors = captureLoggedErrors();
+
+  async function refundCard(cardNumber: string) {
+    await seedCard(server, 'rider', cardNumber);
+    await settleAndChargeOrder(server);
+    await refundAmount(200);
+    await sendPendingRefunds(server.dependencies, 'ride-1');
+  }
+
+  it('is pending after a day', async () => {
+    await refundCard(TEST_CARDS.pendingRefund);
+
+    await reconcilePaymentsAfter(server, DAY_MS);
+
+    expect((await readReceipt(server)).hasPendingRefund).toBe(true);
+  });
+
+  it('reaches the card once', async () => {
+    await refundCard(TEST_CARDS.pendingRefund);
+
+    await reconcilePaymentsAfter(server, DAY_MS);
+    await reconcilePaymentsAfter(server, DAY_MS);
+
+    expect(getRefundedAmounts()).toEqual([200]);
+    await expectMoneyInvariants(server);
+  });
+
+  describe('and that then fails', () => {
+    beforeEach(async () => {
+      await refundCard(TEST_CARDS.failedRefund);
+      await reconcilePaymentsAfter(server, 2 * DAY_MS);
+      await reconcilePaymentsAfter(server, DAY_MS);
+    });
+
+    it('goes to the wallet', async () => {
+      expect(
+        (await loadUser(server.firestore, 'rider')).walletBalanceCents,
+      ).toBe(200);
+      await expectMoneyInvariants(server);
+    });
+
+    it('sends a notification and a mail', () =>
+      expectNotificationAndMail(
+        server,
+        'Your refund went to your wallet',
+        'Visa •••• 5126 couldn’t receive your refund of $2.00 from Test Fleet, so we added it to your wallet.',
+      ));
+
+    it('logs one error', () => {
+      expect(loggedErrors).toEqual([expect.stringContaining('"failed"')]);
+    });
+
+    it('cannot be refunded again', () =>
+      expect(refundAmount(151, 'request-2')).rejects.toThrow('at most 150'));
+  });
+
+  it('goes to the wallet after three declines', async () => {
+    server.cardProcessor.setFault({operation: 'refund', kind: 'decline'});
+    await refundCard(TEST_CARDS.visa);
+
+    await reconcilePaymentsAfter(server, HOUR_MS);
+    await reconcilePaymentsAfter(server, HOUR_MS);
+
+    expect(await readLedgerSummary(server)).toContain('refund wallet 200');
     await expectMoneyInvariants(server);
   });
 });

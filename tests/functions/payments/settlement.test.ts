@@ -1,4 +1,6 @@
-import {HOUR_MS} from '../../../domain/time';
+import {DAY_MS, HOUR_MS} from '../../../domain/time';
+import {loadUser} from '../../../functions/src/data/users';
+import {refundReceiptInFull} from '../../../functions/src/payments/refundReceipt';
 import {quoteCheckout} from '../../../functions/src/payments/settlement';
 import {buildOperator} from '../../support/builders/fleet';
 import {
@@ -112,4 +114,78 @@ it('lists a booking in History only once it is paid', async () => {
   await finishPendingPayments(server);
 
   expect((await readReceipt(server, 'booking-1')).isInHistory).toBe(true);
+});
+
+describe('a card amount below the minimum', () => {
+  function getChargedAmounts() {
+    return server.cardProcessor
+      .getReport()
+      .charges.map(charge => charge.amountCents);
+  }
+
+  async function readWalletCents() {
+    return (await loadUser(server.firestore, 'rider')).walletBalanceCents;
+  }
+
+  it('is waived: 7 of a total of 130 with a wallet of 123', async () => {
+    await seedWalletCredit(server, 'rider', 123);
+
+    await settleAndChargeOrder(server, {subtotalCents: 130});
+
+    expect(await readReceipt(server)).toMatchObject({
+      waivedCents: 7,
+      paymentState: 'paid',
+    });
+    expect(getChargedAmounts()).toEqual([]);
+  });
+
+  describe('after four waivers', () => {
+    beforeEach(async () => {
+      for (const index of [1, 2, 3, 4]) {
+        await settleOrder(server, {
+          receiptId: `waived-${index}`,
+          subtotalCents: 30,
+        });
+      }
+    });
+
+    it('is charged as 50, and the difference goes to the wallet', async () => {
+      await seedWalletCredit(server, 'rider', 123);
+
+      await settleAndChargeOrder(server, {subtotalCents: 130});
+
+      expect(getChargedAmounts()).toEqual([50]);
+      expect(await readWalletCents()).toBe(43);
+      await expectMoneyInvariants(server);
+    });
+
+    it('adds nothing to the wallet when the card is declined', async () => {
+      server.cardProcessor.setFault({operation: 'charge', kind: 'decline'});
+
+      await settleAndChargeOrder(server, {subtotalCents: 30});
+
+      expect(await readWalletCents()).toBe(0);
+      await expectMoneyInvariants(server);
+    });
+
+    it('is refunded without the difference that the wallet holds', async () => {
+      await settleAndChargeOrder(server, {subtotalCents: 30});
+
+      await refundReceiptInFull(server.dependencies, 'ride-1');
+      await finishPendingPayments(server);
+
+      expect((await readReceipt(server)).refunds).toMatchObject([
+        {cardCents: 30, walletCents: 0},
+      ]);
+      await expectMoneyInvariants(server);
+    });
+
+    it('is waived again 30 days later', async () => {
+      server.clock.advanceTime(30 * DAY_MS);
+
+      expect((await settleOrder(server, {subtotalCents: 30})).waivedCents).toBe(
+        30,
+      );
+    });
+  });
 });

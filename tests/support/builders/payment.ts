@@ -24,7 +24,7 @@ export function buildRideTimeLine(cents: number): ReceiptLine {
   return {
     kind: 'ride_time',
     minuteCount: 1,
-    rate: {perMinuteCents: cents},
+    rate: {perMinuteCents: cents, tariff: null},
     cents,
   };
 }
@@ -61,6 +61,7 @@ export function buildReceipt(overrides: Partial<Receipt> = {}): Receipt {
       endedAt: ENDED_AT,
     },
     lines: [buildRideTimeLine(400)],
+    mentionedUserId: null,
     appliedCoupons: [],
     discountCents: 0,
     taxLabel: 'Sales tax',
@@ -79,6 +80,7 @@ export function buildReceipt(overrides: Partial<Receipt> = {}): Receipt {
     isOutstanding: false,
     isInHistory: true,
     refunds: [],
+    hasPendingRefund: false,
     reversedAt: null,
     emailedAt: null,
     createdAt: ENDED_AT,
@@ -102,6 +104,7 @@ export function buildLedgerEntry(
     rideId: 'ride-1',
     bookingId: null,
     operatorId: 'operator-1',
+    trip: {startedAt: STARTED_AT, timezone: 'UTC'},
     createdAt: ENDED_AT,
     ...overrides,
   };

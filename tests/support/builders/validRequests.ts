@@ -63,6 +63,7 @@ export function buildValidRequests(ids: DocumentIds = MISSING_IDS): {
     deleteAccount: {},
     emailReceipt: {requestId, receiptId: ids.receiptId},
     findBikeByCode: {code: '04217'},
+    finishPaymentAuthentication: {receiptId: ids.receiptId},
     getBookingQuote: draft,
     getCardProcessorName: {},
     getServerTime: {},

@@ -2,10 +2,10 @@ import type {Firestore} from 'firebase-admin/firestore';
 import assert from 'node:assert/strict';
 import type {ProcessorReport} from '../../../dev/cardProcessor/simulator';
 import {createSimulatorClient} from '../../../dev/cardProcessor/simulatorClient';
+import {DEFAULT_MINIMUM_CHARGE_CENTS} from '../../../domain/billing/checkout';
 import {sumCents} from '../../../domain/billing/money';
-import {getRefundableAmounts} from '../../../domain/billing/receipt';
 import type {LedgerEntry} from '../../../domain/schemas/payment';
-import type {Receipt} from '../../../domain/schemas/receipt';
+import type {Receipt, ReceiptRefund} from '../../../domain/schemas/receipt';
 import type {User} from '../../../domain/schemas/user';
 import {
   getLedgerRef,
@@ -89,6 +89,7 @@ async function assertUserInvariants(
     assertReceiptInvariants(
       receipt,
       entries.filter(entry => entry.receiptId === receipt.id),
+      charges.filter(charge => charge.reference.startsWith(`${receipt.id}:`)),
     );
   }
 }
@@ -96,10 +97,17 @@ async function assertUserInvariants(
 function assertReceiptInvariants(
   receipt: Receipt,
   entries: LedgerEntry[],
+  charges: ProcessorReport['charges'],
 ): void {
   const {totalCents, discountCents, paymentState, reversedAt} = receipt;
-  const refundable = getRefundableAmounts(receipt);
-  const retainedCardCents = paymentState === 'paid' ? refundable.cardCents : 0;
+  const isPaid = paymentState === 'paid';
+  const walletEntryCents = sumEntries(entries, 'wallet');
+  const cardEntryCents = sumEntries(entries, 'card');
+  const sumRefunds = (getCents: (refund: ReceiptRefund) => number) =>
+    sumCents(receipt.refunds.map(getCents));
+  const failedCents = sumRefunds(refund =>
+    refund.hasFailed ? refund.cardCents : 0,
+  );
 
   assertEqualPairs(`receipt ${receipt.id}`, {
     'no charge or refund is pending': [
@@ -117,20 +125,32 @@ function assertReceiptInvariants(
       receipt.walletCents + receipt.cardCents + receipt.waivedCents,
       totalCents,
     ],
-    'the wallet entries offset walletCents less refunds': [
-      sumEntries(entries, 'wallet') + refundable.walletCents,
-      0,
-    ],
+    'the wallet entries offset walletCents less refunds, with a top-up only once paid':
+      [
+        walletEntryCents +
+          receipt.walletCents +
+          (isPaid ? 0 : receipt.topUpCents),
+        sumRefunds(refund => refund.walletCents) + failedCents,
+      ],
     'the card entries offset the charge less refunds': [
-      sumEntries(entries, 'card') + retainedCardCents,
-      0,
+      cardEntryCents + (isPaid ? receipt.cardCents : 0),
+      sumRefunds(refund => refund.cardCents) - failedCents,
+    ],
+    'the processor has one charge for a paid card amount, and otherwise none': [
+      charges.length,
+      isPaid && receipt.cardCents > 0 ? 1 : 0,
+    ],
+    'only a cancelled debt or an amount below the minimum is waived': [
+      receipt.waivedCents - sumRefunds(refund => refund.debtCents) <
+        DEFAULT_MINIMUM_CHARGE_CENTS,
+      true,
     ],
     'the coupon entries equal the discount': [
       sumEntries(entries, 'coupon'),
       reversedAt === null ? discountCents : 0,
     ],
     'a reversal returns everything': [
-      reversedAt === null ? 0 : refundable.walletCents + retainedCardCents,
+      reversedAt === null ? 0 : walletEntryCents + cardEntryCents,
       0,
     ],
   });

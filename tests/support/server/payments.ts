@@ -5,12 +5,13 @@ import {TEST_CARDS} from '../../../dev/cardProcessor/testCards';
 import {addTestCard} from '../../../dev/seed/addTestCard';
 import type {Coupon} from '../../../domain/schemas/coupon';
 import {getCouponRef} from '../../../functions/src/data/payments';
+import {MAX_RECONCILIATION_DELAY_MS} from '../../../functions/src/payments/attempts';
 import {grantCredit} from '../../../functions/src/payments/grantCredit';
 import {reconcilePayments} from '../../../functions/src/payments/reconcilePayments';
-import {MAX_RECONCILIATION_DELAY_MS} from '../../../functions/src/payments/reconciliationDelay';
 import {saveCoupon} from '../../../functions/src/payments/saveCoupon';
 import {buildCoupon} from '../builders/payment';
 import type {TestBackend} from './backend';
+import type {TestServer} from './server';
 
 export {TEST_CARDS};
 export {expectMoneyInvariants} from './moneyInvariants';
@@ -84,4 +85,13 @@ export async function finishPendingPayments({
         passNumber * MAX_RECONCILIATION_DELAY_MS,
     });
   }
+}
+
+/** Advances the clock of the server and the processor, and then runs the job once. */
+export function reconcilePaymentsAfter(
+  {clock, dependencies}: Pick<TestServer, 'clock' | 'dependencies'>,
+  durationMs: number,
+): Promise<void> {
+  clock.advanceTime(durationMs);
+  return reconcilePayments(dependencies);
 }

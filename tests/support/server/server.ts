@@ -33,7 +33,7 @@ export async function startServer(
   firestorePort = testAddresses.ports.firestore,
 ) {
   const clock = createFakeClock({getCurrentTimeMs: () => INITIAL_TIME_MS});
-  const cardProcessor = createCardProcessorSimulator();
+  const cardProcessor = createCardProcessorSimulator(clock.getCurrentTimeMs);
   const lockGateway = createLockGatewaySimulator(clock.getCurrentTimeMs);
   const [processorListener, gatewayListener, smtp] = await Promise.all([
     startHttpListener(cardProcessor.app),

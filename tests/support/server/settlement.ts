@@ -8,8 +8,10 @@ import {
   getLedgerRef,
   getReceiptRef,
 } from '../../../functions/src/data/payments';
+import {getNotificationsRef} from '../../../functions/src/data/users';
+import {retryPendingMail} from '../../../functions/src/mail/outbox';
 import {chargePayment} from '../../../functions/src/payments/chargePayment';
-import {sendCardRefund} from '../../../functions/src/payments/refunds';
+import {sendCardRefund} from '../../../functions/src/payments/sendCardRefund';
 import {
   type SettlementRequest,
   writeSettlement,
@@ -27,8 +29,8 @@ export function settleOrder(
   {dependencies, firestore}: TestBackend,
   {receiptId = 'ride-1', subtotalCents = 400, ...overrides}: Order = {},
 ) {
-  return runTransaction(firestore, async transaction => {
-    const checkout = await writeSettlement(transaction, dependencies, {
+  return runTransaction(firestore, transaction =>
+    writeSettlement(transaction, dependencies, {
       receiptId,
       userId: 'rider',
       rideId: receiptId,
@@ -38,9 +40,8 @@ export function settleOrder(
       lines: [buildRideTimeLine(subtotalCents)],
       couponTimeMs: dependencies.getCurrentTimeMs(),
       ...overrides,
-    });
-    return checkout;
-  });
+    }),
+  );
 }
 
 export async function settleAndChargeOrder(
@@ -84,4 +85,20 @@ export async function readLedgerSummary(
     .map(entry => entry.data())
     .map(({type, source, amountCents}) => `${type} ${source} ${amountCents}`)
     .sort();
+}
+
+/** Asserts that the rider has exactly one notification and one mail with `title`, both with `body`. */
+export async function expectNotificationAndMail(
+  {dependencies, firestore, readMail}: TestBackend,
+  title: string,
+  body: string,
+): Promise<void> {
+  await retryPendingMail(dependencies);
+  const {docs} = await getNotificationsRef(firestore, 'rider')
+    .where('title', '==', title)
+    .get();
+  const messages = (await readMail()).filter(({subject}) => subject === title);
+
+  expect(docs.map(notification => notification.data().body)).toEqual([body]);
+  expect(messages).toMatchObject([{text: expect.stringContaining(body)}]);
 }

@@ -1,6 +1,5 @@
 import {createHash} from 'node:crypto';
 import {z} from 'zod';
-import {sumCents} from '../../domain/billing/money';
 import {paymentMethodKindSchema} from '../../domain/schemas/payment';
 import type {ProcessorResponse} from '../../functions/src/clients/cardProcessor';
 import {PLATFORM_PAY_TEST_TOKEN} from '../fakes/fakePlatformPay';
@@ -20,11 +19,11 @@ export interface ApiRequest {
   idempotencyKey: string;
   /** The scheme, host and port at which the processor was reached. */
   origin: string;
+  nowMs: number;
 }
 
 const customerSchema = z.object({customerId: z.string().min(1)});
-const tokenSchema = customerSchema.extend({token: z.string().min(1)});
-const amountSchema = z.number().int().positive();
+export const tokenSchema = customerSchema.extend({token: z.string().min(1)});
 
 export function createDecline(declineReason: string) {
   return {status: 'declined' as const, declineReason};
@@ -75,71 +74,38 @@ export function saveToken(
   };
 }
 
-export function verifyMethod(
-  state: ProcessorState,
+export function deleteToken(
+  {cardsByReusableToken}: ProcessorState,
   {body}: ApiRequest,
-): ProcessorResponse<'verifications'> {
-  const result = authorizeCard(state, tokenSchema.parse(body), 'verify');
-  return 'status' in result ? result : {status: 'approved'};
-}
-
-export function createCharge(
-  state: ProcessorState,
-  {body, idempotencyKey}: ApiRequest,
-): ProcessorResponse<'charges'> {
-  const {token, ...charge} = tokenSchema
-    .extend({amountCents: amountSchema, currency: z.string().length(3)})
-    .parse(body);
-  const result = authorizeCard(state, {...charge, token}, 'charge');
-  if ('status' in result) {
-    return result;
+): ProcessorResponse<'payment-method-deletions'> {
+  const request = tokenSchema.parse(body);
+  if (findCard(cardsByReusableToken, request)) {
+    cardsByReusableToken.delete(request.token);
   }
-  const id = createProcessorId('charge');
-  state.charges.push({
-    ...charge,
-    id,
-    idempotencyKey,
-    last4: result.number.slice(-4),
-  });
-  return {status: 'approved', chargeId: id};
-}
-
-export function createRefund(
-  {charges, refunds}: ProcessorState,
-  {body}: ApiRequest,
-): ProcessorResponse<'refunds'> {
-  const {chargeId, amountCents} = z
-    .object({chargeId: z.string(), amountCents: amountSchema})
-    .parse(body);
-  const charge = charges.find(({id}) => id === chargeId);
-  const refundedCents = sumCents(
-    refunds
-      .filter(refund => refund.chargeId === chargeId)
-      .map(refund => refund.amountCents),
-  );
-  if (!charge || refundedCents + amountCents > charge.amountCents) {
-    return createDecline('The refund exceeds what remains of the charge.');
-  }
-  refunds.push({chargeId, amountCents, customerId: charge.customerId});
   return {status: 'approved'};
 }
 
-/** Returns the card, or a decline. */
-function authorizeCard(
-  state: ProcessorState,
-  request: z.infer<typeof tokenSchema>,
+export function verifyMethod(
+  {cardsByReusableToken}: ProcessorState,
+  {body}: ApiRequest,
+): ProcessorResponse<'verifications'> {
+  const card = findCard(cardsByReusableToken, tokenSchema.parse(body));
+  return findDecline(card, 'verify') ?? {status: 'approved'};
+}
+
+export function findDecline(
+  card: TestCard | undefined,
   operation: 'verify' | 'charge',
 ) {
-  const card = findCard(state.cardsByReusableToken, request);
   if (!card) {
     return createDecline('It is no longer on file. Add it again.');
   }
   return card.declines?.operations.includes(operation)
     ? createDecline(card.declines.reason)
-    : card;
+    : null;
 }
 
-function findCard(
+export function findCard(
   cardsByToken: Map<string, CustomerCard>,
   {customerId, token}: z.infer<typeof tokenSchema>,
 ): TestCard | undefined {

@@ -1,4 +1,6 @@
 import escapeHtml from 'escape-html';
+import {formatMoney} from '../../domain/localization/format';
+import type {Charge} from './processorState';
 import {TEST_CARD_EXPIRY_YEAR, TEST_CARD_LIST} from './testCards';
 
 const STYLE_SHEET = `
@@ -55,6 +57,22 @@ ${testCardButtons.join('\n')}
 <script>${FORM_SCRIPT}</script>`);
 }
 
+export function renderAuthenticationForm({
+  amountCents,
+  currency,
+  last4,
+  operator,
+  description = '',
+}: Charge): string {
+  return renderPage(`
+<h2>Pay ${formatMoney(amountCents, currency)} to ${escapeHtml(operator?.name ?? 'Anyspoke')}? <small>${escapeHtml(description)}</small></h2>
+<p>This page stands in for the 3-D Secure check of the card that ends in ${last4}.</p>
+<form method="post">
+  <p><button class="submit" name="answer" value="confirm">Confirm payment</button></p>
+  <p><button name="answer" value="reject">Reject payment</button></p>
+</form>`);
+}
+
 /** A parent page cannot observe its iframe's redirect, so it receives the URL as a message. */
 export function renderFramedReturn(returnUrl: string): string {
   return renderPage(`
@@ -66,9 +84,7 @@ window.parent.postMessage({returnUrl}, '*');
 }
 
 export function renderExpiredSession(): string {
-  return renderPage(
-    '<p>This page has expired. Go back and add your card again.</p>',
-  );
+  return renderPage('<p>This page has expired. Go back and try again.</p>');
 }
 
 function renderPage(content: string): string {
@@ -77,7 +93,7 @@ function renderPage(content: string): string {
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
-<title>Add a card</title>
+<title>Sandbox Payments</title>
 <style>${STYLE_SHEET}</style>
 </head>
 <body>

@@ -1,0 +1,154 @@
+import * as logger from 'firebase-functions/logger';
+import type {CardRefund} from '../../../domain/schemas/payment';
+import type {ProcessorResponse} from '../clients/cardProcessor';
+import type {Dependencies} from '../core/dependencies';
+import {loadRequiredDocument} from '../core/firestore';
+import {runTransaction, type Transaction} from '../core/transaction';
+import {getCardRefundsRef, getReceiptRef} from '../data/payments';
+import {getUserRef} from '../data/users';
+import {
+  type AttemptResult,
+  getAttemptKey,
+  getReconciliationTime,
+  MAX_RECONCILIATION_DELAY_MS,
+  resolveAttempt,
+} from './attempts';
+import {updateReceipt, writeReceiptEntry} from './ledger';
+import {notifyFailedRefund} from './paymentNotifications';
+import {applyRefundToDebts, createRefundAttempt} from './refunds';
+
+/** A decline can be temporary, such as one for the merchant's balance. */
+const MAX_DECLINED_ATTEMPT_COUNT = 3;
+
+type RefundResult = AttemptResult<ProcessorResponse<'refunds'>>;
+
+/** Idempotent. A refund that the card cannot receive goes to the wallet. */
+export async function sendCardRefund(
+  dependencies: Dependencies,
+  refundId: string,
+): Promise<void> {
+  const {firestore, getCurrentTimeMs} = dependencies;
+  const refundRef = getCardRefundsRef(firestore).doc(refundId);
+  const sentRefund = await loadRequiredDocument(refundRef);
+  if (sentRefund.reconcileAt === null) {
+    return;
+  }
+  const {status} = await requestRefund(dependencies, sentRefund);
+
+  const destination = await runTransaction(firestore, async transaction => {
+    const refund = await loadRequiredDocument(refundRef, transaction);
+    if (
+      refund.reconcileAt === null ||
+      refund.attemptNumber !== sentRefund.attemptNumber
+    ) {
+      return null;
+    }
+    const retryFields = getRetryFields(refund, status, getCurrentTimeMs());
+    transaction.update(refundRef, retryFields ?? {reconcileAt: null});
+    return retryFields
+      ? null
+      : finishRefund(transaction, dependencies, refund, status !== 'approved');
+  });
+  if (destination === 'wallet' || destination === 'none') {
+    const remedy =
+      destination === 'wallet'
+        ? 'It was credited to the wallet.'
+        : 'The account is deleted, so repay it outside the processor.';
+    logger.error(
+      `Refund ${refundId} of amountCents ${sentRefund.amountCents} for chargeId ${sentRefund.chargeId} ended with status "${status}". ${remedy}`,
+    );
+  }
+}
+
+function requestRefund(
+  {cardProcessor, getCurrentTimeMs}: Dependencies,
+  refund: CardRefund,
+): Promise<RefundResult> {
+  const {chargeId, amountCents} = refund;
+  const key = getAttemptKey(refund);
+  return resolveAttempt<ProcessorResponse<'refunds'>>({
+    ageMs: getCurrentTimeMs() - (refund.attemptStartedAt ?? refund.createdAt),
+    isAccepted: refund.acceptedAt !== null,
+    sendRequest: () =>
+      cardProcessor.createRefund(key, {
+        chargeId,
+        amountCents,
+        reference: refund.reference ?? undefined,
+      }),
+    findResult: () => cardProcessor.findRefund({chargeId, reference: key}),
+  });
+}
+
+/** Null when `status` is final. */
+function getRetryFields(
+  {id, attemptNumber, acceptedAt, createdAt}: CardRefund,
+  status: RefundResult['status'],
+  nowMs: number,
+): Partial<CardRefund> | null {
+  const reconcileAt = getReconciliationTime(nowMs, createdAt);
+  const nextAttempt = createRefundAttempt(id, attemptNumber + 1, nowMs);
+  switch (status) {
+    case 'unknown':
+      return {reconcileAt};
+    case 'pending':
+      return {reconcileAt, acceptedAt: acceptedAt ?? nowMs};
+    case 'not_found':
+      return {...nextAttempt, reconcileAt};
+    case 'declined':
+      return attemptNumber < MAX_DECLINED_ATTEMPT_COUNT
+        ? {...nextAttempt, reconcileAt: nowMs + MAX_RECONCILIATION_DELAY_MS}
+        : null;
+    case 'approved':
+    case 'failed':
+    case 'invalid_request':
+      return null;
+  }
+}
+
+/** Returns where the money went. */
+async function finishRefund(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  refund: CardRefund,
+  hasFailed: boolean,
+): Promise<'card' | 'wallet' | 'none'> {
+  const {firestore} = dependencies;
+  const {id, userId, receiptId, amountCents} = refund;
+  const storedReceipt = await loadRequiredDocument(
+    getReceiptRef(firestore, receiptId),
+    transaction,
+  );
+  const receipt = updateReceipt(transaction, dependencies, storedReceipt, {
+    refunds: storedReceipt.refunds.map(entry =>
+      entry.id === id ? {...entry, isPending: false, hasFailed} : entry,
+    ),
+  });
+  if (!hasFailed) {
+    writeReceiptEntry(transaction, dependencies, receipt, {
+      type: 'refund',
+      source: 'card',
+      sourceLabel: receipt.paymentMethodLabel,
+      amountCents,
+    });
+    return 'card';
+  }
+
+  const user = (await transaction.get(getUserRef(firestore, userId))).data();
+  if (!user) {
+    return 'none';
+  }
+  writeReceiptEntry(transaction, dependencies, receipt, {
+    type: 'refund',
+    source: 'wallet',
+    sourceLabel: null,
+    amountCents,
+  });
+  notifyFailedRefund(transaction, dependencies, {user, receipt}, refund);
+  await applyRefundToDebts(
+    transaction,
+    dependencies,
+    {user, receipt},
+    amountCents,
+  );
+  return 'wallet';
+}

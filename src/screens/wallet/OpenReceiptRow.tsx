@@ -1,0 +1,56 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import {sumCents} from '../../../domain/billing/money';
+import {formatInstant, formatMoney} from '../../../domain/localization/format';
+import type {Receipt} from '../../../domain/schemas/receipt';
+import {ListRow} from '../../components/controls/ListRow';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {ScreenName} from '../../routes/screenName';
+import {getReceiptBadge} from '../history/receiptBadge';
+
+interface OpenReceiptRowProps {
+  receipt: Receipt;
+}
+
+/** A debt, a pending charge or a pending refund. The ledger gets its entry once money has moved. */
+export function OpenReceiptRow({receipt}: OpenReceiptRowProps) {
+  const navigation = useAppNavigation();
+  const {id: receiptId, trip, paymentMethodLabel} = receipt;
+  const {icon, title, status, amountCents, instantMs} = getOpenAmount(receipt);
+  const date = formatInstant(instantMs, 'date', trip.timezone);
+
+  return (
+    <ListRow
+      icon={icon}
+      title={title}
+      subtitle={`${trip.fleetName}\n${date} · ${paymentMethodLabel ?? 'No card'}`}
+      value={formatMoney(amountCents, receipt.currency)}
+      valueColor={status === 'declined' ? 'error' : 'textSecondary'}
+      badge={getReceiptBadge(status)}
+      onPress={() => navigation.navigate(ScreenName.Receipt, {receiptId})}
+    />
+  );
+}
+
+function getOpenAmount(receipt: Receipt) {
+  const {rideId, trip, paymentState} = receipt;
+  const pendingRefunds = receipt.refunds.filter(refund => refund.isPending);
+  if (pendingRefunds[0]) {
+    return {
+      icon: Undo2,
+      title: 'Refund',
+      status: 'refund_pending' as const,
+      amountCents: sumCents(pendingRefunds.map(refund => refund.cardCents)),
+      instantMs: pendingRefunds[0].createdAt,
+    };
+  }
+  const chargeTitle = rideId ? 'Ride' : 'Booking';
+  return {
+    icon: paymentState === 'declined' ? CircleAlert : CreditCard,
+    title: receipt.isOutstanding ? 'Unpaid ride' : chargeTitle,
+    status: paymentState,
+    amountCents: receipt.cardCents,
+    instantMs: rideId ? trip.startedAt : receipt.createdAt,
+  };
+}

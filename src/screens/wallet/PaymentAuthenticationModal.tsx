@@ -1,0 +1,69 @@
+import X from 'lucide-react-native/icons/x';
+import {useState} from 'react';
+import {Modal} from 'react-native';
+import type {PaymentAuthentication} from '../../../domain/callables/payments';
+import {IconButton} from '../../components/controls/IconButton';
+import {EmptyState} from '../../components/feedback/EmptyState';
+import {Screen} from '../../components/layout/Screen';
+import {useServices} from '../../hooks/useServices';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {
+  authenticationPageClosed,
+  selectAuthenticationPage,
+} from '../../redux/features/paymentAuthenticationSlice';
+
+/** Covers whichever screen's request needs 3-D Secure. That request continues when this closes. */
+export function PaymentAuthenticationModal() {
+  const dispatch = useAppDispatch();
+  const page = useAppSelector(selectAuthenticationPage);
+
+  function closePage() {
+    dispatch(authenticationPageClosed());
+  }
+
+  if (!page) {
+    return null;
+  }
+  return (
+    <Modal
+      animationType="slide"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={closePage}>
+      <Screen
+        title="Confirm with your bank"
+        isScrollable={false}
+        headerRight={
+          <IconButton icon={X} label="Cancel payment" onPress={closePage} />
+        }>
+        <AuthenticationPage page={page} onReturn={closePage} />
+      </Screen>
+    </Modal>
+  );
+}
+
+interface AuthenticationPageProps {
+  page: PaymentAuthentication;
+  onReturn(): void;
+}
+
+function AuthenticationPage({page, onReturn}: AuthenticationPageProps) {
+  const {CardEntryPage} = useServices();
+  const [hasFailed, setHasFailed] = useState(false);
+
+  return hasFailed ? (
+    <EmptyState
+      illustration="error"
+      title="Your bank’s page didn’t load"
+      message="Check your connection and try again."
+      action={{label: 'Try again', onPress: () => setHasFailed(false)}}
+    />
+  ) : (
+    <CardEntryPage
+      url={page.url}
+      returnUrl={page.returnUrl}
+      onReturn={onReturn}
+      onLoadError={() => setHasFailed(true)}
+    />
+  );
+}
