@@ -17,7 +17,13 @@ const PIN_DIRECTORY = 'src/assets/markers/images';
 const ANDROID_RESOURCE_DIRECTORY = 'android/app/src/main/res';
 const IOS_ASSET_DIRECTORY = 'ios/Anyspoke/Images.xcassets';
 
-const PIN_TONES: PinTone[] = ['available', 'reserved', 'unavailable', 'stale'];
+const PIN_TONES: PinTone[] = [
+  'available',
+  'lowBattery',
+  'reserved',
+  'unavailable',
+  'stale',
+];
 const SCALES_BY_SUFFIX = {'': 1, '@2x': 2, '@3x': 3};
 const SCALES_BY_DENSITY = {mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4};
 

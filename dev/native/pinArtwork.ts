@@ -26,6 +26,9 @@ const BIKE_TYPE_GLYPHS: Record<BikeType, string> = {
 /** A badge repeats the tone, so that colour is not its only signal. */
 const TONE_BADGE_GLYPHS: Record<PinTone, string | null> = {
   available: null,
+  lowBattery: `
+    <rect x="-5" y="-2.8" width="8.6" height="5.6" rx="1" stroke-width="1.2"/>
+    <path d="M5.2-0.8V0.8M-2.9-0.9V0.9" stroke-width="1.4"/>`,
   reserved: '<path d="M0-4V0L3 2"/>',
   unavailable: '<path d="M-2.8-2.8 2.8 2.8M2.8-2.8-2.8 2.8"/>',
   stale: '<path d="M-2.3-2A2.3 2.3 0 1 1 1 0Q0 0.5 0 1.4M0 4V4.1"/>',

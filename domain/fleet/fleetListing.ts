@@ -1,81 +1,87 @@
-import {sortBy} from 'es-toolkit';
+import {sortBy, uniq} from 'es-toolkit';
 import {getDistance} from 'geolib';
 import {
-  expandBounds,
   getBoundsCenter,
   getBoundsDistanceMeters,
   intersectBounds,
 } from '../geo/bounds';
 import {getCellCenter, getCellsInBounds} from '../geo/cells';
-import {getGeofenceBounds} from '../geo/geofence';
 import type {Bounds, Position} from '../schemas/common';
 import type {Fleet, Operator} from '../schemas/fleet';
+import type {District, FleetSummary} from '../schemas/fleetSummary';
 
-/** A ride may end just outside the boundary, so bikes are sought there too. */
-const BOUNDARY_MARGIN_METERS = 100;
+const MAX_VISIBLE_FLEET_COUNT = 30;
 
 export interface FleetListing extends Fleet {
   operator: Operator;
-  /** Contains the boundary and every position at which a ride can end. */
-  bounds: Bounds;
 }
 
-/** The unit in which the map requests and stores data. */
-export interface FleetCell {
-  fleetId: string;
-  cell: string;
-}
-
-/** Sorted by name. Omits a fleet whose operator is missing, since it has no tax rate. */
-export function createFleetListings(
-  fleets: Fleet[],
-  operators: Operator[],
-): FleetListing[] {
-  const operatorsById = new Map(operators.map(entry => [entry.id, entry]));
-  return fleets
-    .flatMap(fleet => {
-      const operator = operatorsById.get(fleet.operatorId);
-      const bounds = expandBounds(
-        getGeofenceBounds(fleet.boundary),
-        BOUNDARY_MARGIN_METERS,
-      );
-      return operator ? [{...fleet, operator, bounds}] : [];
-    })
-    .sort((first, second) => first.name.localeCompare(second.name));
-}
-
-export function sortFleetsByDistance(
-  fleets: FleetListing[],
+export function findNearestDistrict(
+  {districts}: FleetSummary,
   position: Position,
-): FleetListing[] {
-  return sortBy(fleets, [
-    ({bounds}) => getBoundsDistanceMeters(position, bounds),
-  ]);
-}
-
-/** Nearest to the centre of `bounds` first. */
-export function getFleetsInBounds(
-  fleets: FleetListing[],
-  bounds: Bounds,
-): FleetListing[] {
-  return sortFleetsByDistance(
-    fleets.filter(fleet => intersectBounds(fleet.bounds, bounds)),
-    getBoundsCenter(bounds),
+): District {
+  return districts.reduce((nearest, district) =>
+    getBoundsDistanceMeters(position, district.bounds) <
+    getBoundsDistanceMeters(position, nearest.bounds)
+      ? district
+      : nearest,
   );
 }
 
-/** The cells of `bounds` that each fleet covers, nearest to the centre first. */
-export function getFleetCells(
-  fleets: FleetListing[],
+/** 0 inside the bounds of a district. */
+export function getFleetDistanceMeters(
+  fleet: FleetSummary,
+  position: Position,
+): number {
+  return getBoundsDistanceMeters(
+    position,
+    findNearestDistrict(fleet, position).bounds,
+  );
+}
+
+export function sortFleetsByDistance(
+  fleets: FleetSummary[],
+  position: Position,
+): FleetSummary[] {
+  return sortBy(fleets, [fleet => getFleetDistanceMeters(fleet, position)]);
+}
+
+/** The `MAX_VISIBLE_FLEET_COUNT` nearest to the centre of `bounds`, nearest first. */
+export function getFleetsInBounds(
+  fleets: FleetSummary[],
   bounds: Bounds,
-): FleetCell[] {
+): FleetSummary[] {
+  return sortFleetsByDistance(
+    fleets.filter(fleet => getOverlaps(fleet, bounds).length > 0),
+    getBoundsCenter(bounds),
+  ).slice(0, MAX_VISIBLE_FLEET_COUNT);
+}
+
+/** Identifies the unit in which the map reads and stores bikes, parking areas and zones. */
+export function createCellKey(fleetId: string, cell: string): string {
+  return `${fleetId}/${cell}`;
+}
+
+/** `cell` is empty when `key` is only an id. */
+export function parseCellKey(key: string) {
+  const [fleetId = '', cell = ''] = key.split('/');
+  return {fleetId, cell};
+}
+
+/** The keys of the cells of `bounds` that each fleet covers, nearest to the centre first. */
+export function getCellKeys(fleets: FleetSummary[], bounds: Bounds): string[] {
   const center = getBoundsCenter(bounds);
-  const fleetCells = fleets.flatMap(fleet => {
-    const overlap = intersectBounds(fleet.bounds, bounds);
-    const cells = overlap ? getCellsInBounds(overlap) : [];
-    return cells.map(cell => ({fleetId: fleet.id, cell}));
-  });
-  return sortBy(fleetCells, [
-    ({cell}) => getDistance(center, getCellCenter(cell)),
-  ]);
+  const fleetCells = fleets.flatMap(fleet =>
+    uniq(getOverlaps(fleet, bounds).flatMap(getCellsInBounds)).map(cell => ({
+      key: createCellKey(fleet.id, cell),
+      distanceMeters: getDistance(center, getCellCenter(cell)),
+    })),
+  );
+  return sortBy(fleetCells, ['distanceMeters']).map(({key}) => key);
+}
+
+function getOverlaps({districts}: FleetSummary, bounds: Bounds): Bounds[] {
+  return districts.flatMap(
+    district => intersectBounds(district.bounds, bounds) ?? [],
+  );
 }

@@ -46,12 +46,17 @@ export function formatAge(instantMs: number, nowMs: number): string {
   return moment(Math.min(instantMs, nowMs)).from(nowMs);
 }
 
-/** 84 → "80 m"; 2040 → "2.0 km". */
+/** 84 → "80 m"; 2040 → "2.0 km"; 312_400 → "312 km". */
 export function formatDistance(distanceMeters: number): string {
   const roundedMeters = Math.max(10, Math.round(distanceMeters / 10) * 10);
   return roundedMeters < 1000
     ? `${roundedMeters} m`
-    : `${(distanceMeters / 1000).toFixed(1)} km`;
+    : `${(distanceMeters / 1000).toFixed(distanceMeters < 100_000 ? 1 : 0)} km`;
+}
+
+/** 15 → "15 km/h". */
+export function formatSpeed(speedKph: number): string {
+  return `${Math.round(speedKph)} km/h`;
 }
 
 /** 13_700 → "13 km". Rounds down, because a range is an estimate that riders rely on. */

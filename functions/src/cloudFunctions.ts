@@ -2,6 +2,7 @@ import {mapValues} from 'es-toolkit';
 import {
   onDocumentCreated,
   onDocumentUpdated,
+  onDocumentWritten,
 } from 'firebase-functions/firestore';
 import {
   type CallableOptions,
@@ -127,7 +128,12 @@ function createTrigger(
   };
   const handleEvent = ({params}: {params: {documentId: string}}) =>
     handler(getDependencies(), params.documentId, params);
-  return event === 'created'
-    ? onDocumentCreated(options, handleEvent)
-    : onDocumentUpdated(options, handleEvent);
+  switch (event) {
+    case 'created':
+      return onDocumentCreated(options, handleEvent);
+    case 'updated':
+      return onDocumentUpdated(options, handleEvent);
+    case 'written':
+      return onDocumentWritten(options, handleEvent);
+  }
 }

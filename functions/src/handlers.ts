@@ -22,6 +22,10 @@ import {respondToInvite} from './bookings/respondToInvite';
 import type {CallableHandler} from './core/callable';
 import type {Dependencies} from './core/dependencies';
 import {findBikeByCode} from './fleets/findBikeByCode';
+import {
+  backfillFleetSummaries,
+  updateFleetSummary,
+} from './fleets/fleetSummaries';
 import {deliverMail, retryPendingMail} from './mail/outbox';
 import {applyAdjustment} from './payments/applyAdjustment';
 import {createCardSession, getCardProcessorName} from './payments/cardEntry';
@@ -104,7 +108,7 @@ export const callableHandlers: {[Name in CallableName]: CallableHandler<Name>} =
   };
 
 export interface Trigger {
-  event: 'created' | 'updated';
+  event: 'created' | 'updated' | 'written';
   collectionPath: string;
   /** Delivery is at-least-once, so a handler rereads the document and is idempotent. */
   handler(
@@ -160,6 +164,11 @@ export const triggers: Record<string, Trigger> = {
     collectionPath: 'cardRefunds',
     handler: sendCardRefund,
   },
+  updateFleetSummary: {
+    event: 'written',
+    collectionPath: 'fleets',
+    handler: updateFleetSummary,
+  },
 };
 
 /** Each runs once a minute and processes the documents that are due. */
@@ -175,4 +184,5 @@ export const scheduledJobs: Record<
   retryAccountDeletions,
   forwardPendingReports,
   retryPendingMail,
+  backfillFleetSummaries,
 };

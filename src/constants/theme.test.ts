@@ -67,6 +67,20 @@ describe('theme contrast', () => {
     },
   );
 
+  it.each([
+    ['street', 'ground'],
+    ['street', 'park'],
+    ['street', 'water'],
+    ['majorStreet', 'ground'],
+  ] as const)(
+    'the map colour %s on %s has a contrast of 3',
+    (foreground, background) => {
+      expect(
+        calculateContrast(mapColors[foreground], mapColors[background]),
+      ).toBeGreaterThanOrEqual(3);
+    },
+  );
+
   it.each(Object.entries(mapColors.pin))(
     'the %s pin on the map meets WCAG AA',
     (_tone, pinColor) => {

@@ -41,24 +41,57 @@ export type ColorName = keyof typeof colors;
 
 export const mapColors = {
   ground: '#111947',
-  street: '#262F66',
-  majorStreet: '#3A4482',
-  water: '#0A2F63',
-  park: '#123B4A',
-  label: '#A0A3BD',
-  boundaryStroke: '#FED428',
-  /** Blue, because overlapping yellow fills turn the navy ground grey. */
-  boundaryFill: 'rgba(76, 141, 255, 0.04)',
-  parkingStroke: '#4ADE80',
-  parkingFill: 'rgba(74, 222, 128, 0.25)',
+  /** At least 3:1 against `ground`, `water` and `park`, to stay legible in sunlight. */
+  street: '#6C76B5',
+  majorStreet: '#858FC9',
+  /** Buildings and railways. */
+  structure: '#1C2557',
+  water: '#08265A',
+  park: '#0C2B33',
+  label: '#E4E6F5',
   rider: '#4C8DFF',
   riderHalo: 'rgba(76, 141, 255, 0.28)',
   /** Pin fills; each takes an icon in `colors.onPrimary`. */
   pin: {
     available: '#FED428',
+    lowBattery: '#FFA64D',
     reserved: '#8AB4FF',
     unavailable: '#F87171',
     stale: '#A0A3BD',
+  },
+} as const;
+
+export const mapAreaStyles = {
+  // The fill is blue, because overlapping yellow fills turn the navy ground grey.
+  boundary: {
+    strokeColor: '#FED428',
+    fillColor: 'rgba(76, 141, 255, 0.04)',
+    strokeWidth: 2,
+    zIndex: 0,
+  },
+  slow: {
+    strokeColor: '#7DD3FC',
+    fillColor: 'rgba(125, 211, 252, 0.16)',
+    strokeWidth: 1,
+    zIndex: 1,
+  },
+  no_parking: {
+    strokeColor: '#F87171',
+    fillColor: 'rgba(248, 113, 113, 0.18)',
+    strokeWidth: 2,
+    zIndex: 2,
+  },
+  no_riding: {
+    strokeColor: '#F87171',
+    fillColor: 'rgba(220, 38, 38, 0.5)',
+    strokeWidth: 4,
+    zIndex: 3,
+  },
+  parking: {
+    strokeColor: '#4ADE80',
+    fillColor: 'rgba(74, 222, 128, 0.35)',
+    strokeWidth: 2,
+    zIndex: 4,
   },
 } as const;
 

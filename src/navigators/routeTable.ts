@@ -13,6 +13,7 @@ import {InviteScreen} from '../screens/bookings/InviteScreen';
 import {NewBookingScreen} from '../screens/bookings/new/NewBookingScreen';
 import {ReceiptScreen} from '../screens/history/ReceiptScreen';
 import {BikeLinkScreen} from '../screens/map/BikeLinkScreen';
+import {FleetListScreen} from '../screens/map/FleetListScreen';
 import {NearbyBikesScreen} from '../screens/map/NearbyBikesScreen';
 import {NotificationSettingsScreen} from '../screens/notifications/NotificationSettingsScreen';
 import {NotificationsScreen} from '../screens/notifications/NotificationsScreen';
@@ -62,6 +63,7 @@ export const mainRoutes: RouteTable = {
   [ScreenName.Tabs]: TabNavigator,
   [ScreenName.BikeLink]: BikeLinkScreen,
   [ScreenName.NearbyBikes]: NearbyBikesScreen,
+  [ScreenName.FleetList]: FleetListScreen,
 
   [ScreenName.StartRide]: StartRideScreen,
   [ScreenName.ActiveRide]: ActiveRideScreen,

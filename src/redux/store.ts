@@ -2,6 +2,7 @@ import {
   combineReducers,
   configureStore,
   createListenerMiddleware,
+  isAnyOf,
   type ThunkAction,
   type ThunkDispatch,
   type UnknownAction,
@@ -9,12 +10,16 @@ import {
 import {persistStore} from 'redux-persist';
 import type {Services} from '../services';
 import {baseApi, type ThunkExtra} from './api/baseApi';
+import {CellListeners} from './api/cellListeners';
+import {listenerRetryRequested} from './api/listeners';
 import {bookingSlice} from './features/bookingSlice';
 import {deviceSlice} from './features/deviceSlice';
 import {linkSlice} from './features/linkSlice';
 import {mapCacheSlice} from './features/map/mapCacheSlice';
+import {mapFeedSlice} from './features/map/mapFeedSlice';
 import {mapViewSlice} from './features/map/mapViewSlice';
 import {paymentAuthenticationSlice} from './features/paymentAuthenticationSlice';
+import {migrateMapCacheToVersion2} from './features/map/migrateMapCache';
 import {photoQueueSlice} from './features/photos/photoQueueSlice';
 import {reservationSlice} from './features/reservations/reservationSlice';
 import {rideAttemptSlice} from './features/ride/rideAttemptSlice';
@@ -39,7 +44,12 @@ function createRootReducer(persistSlice: PersistSlice) {
     device: deviceSlice.reducer,
     link: persistSlice(linkSlice, {version: 1}),
     session: persistSlice(sessionSlice, {version: 1}),
-    mapCache: persistSlice(mapCacheSlice, {version: 1, throttleMs: 500}),
+    mapCache: persistSlice(mapCacheSlice, {
+      version: 2,
+      migrations: {2: migrateMapCacheToVersion2},
+      throttleMs: 500,
+    }),
+    mapFeed: mapFeedSlice.reducer,
     mapView: persistSlice(mapViewSlice, {version: 1}),
     paymentAuthentication: resetOnUserDataCleared(
       paymentAuthenticationSlice.reducer,
@@ -58,14 +68,29 @@ function createRootReducer(persistSlice: PersistSlice) {
 
 export function createAppStore(services: Services) {
   const persistence = createPersistence(services.storage);
+  const cellListeners: CellListeners = new CellListeners(
+    services.firebase,
+    action => {
+      store.dispatch(action);
+    },
+  );
   const extraArgument: ThunkExtra = {
     ...services,
+    cellListeners,
     flushStorage: (): Promise<void> => persistence.flushStorage(persistor),
   };
   const listeners = createListenerMiddleware({extra: extraArgument});
   listeners.startListening({
     actionCreator: userDataCleared,
     effect: persistence.removeUnreadItems,
+  });
+  listeners.startListening({
+    matcher: isAnyOf(userDataCleared, baseApi.util.resetApiState),
+    effect: () => cellListeners.closeAllListeners(),
+  });
+  listeners.startListening({
+    actionCreator: listenerRetryRequested,
+    effect: () => cellListeners.restartFailedListeners(),
   });
   const store = configureStore({
     reducer: createRootReducer(persistence.persistSlice),

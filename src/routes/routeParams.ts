@@ -1,6 +1,5 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {BookingDraft} from '../../domain/callables/bookings';
-import type {Position} from '../../domain/schemas/common';
 import type {BikeKey, BikeType} from '../../domain/schemas/fleet';
 import type {SentCode} from '../redux/features/sentCodeSlice';
 import type {ScreenName} from './screenName';
@@ -10,13 +9,17 @@ export interface SelectedBike extends BikeKey {
   isScanned?: boolean;
 }
 
+/** A null field matches everything. */
+export interface MapFilter {
+  fleetId: string | null;
+  bikeType: BikeType | null;
+}
+
 interface MapParams {
   /** Opens the Bike Sheet. */
   bike?: SelectedBike;
-  /** Zooms in on this position. */
-  center?: Position;
   /** Selects the fleet chip and the type filter. */
-  filter?: {fleetId: string; bikeType: BikeType};
+  filter?: MapFilter;
 }
 
 export interface NewTicketParams {
@@ -49,7 +52,8 @@ export type RootStackParamList = {
   [ScreenName.Invite]: {inviteId: string};
 
   [ScreenName.BikeLink]: {code: string};
-  [ScreenName.NearbyBikes]: undefined;
+  [ScreenName.NearbyBikes]: MapFilter;
+  [ScreenName.FleetList]: undefined;
 
   [ScreenName.EditProfile]: undefined;
   [ScreenName.ChangeEmail]: undefined;

@@ -17,6 +17,7 @@ export enum ScreenName {
   // Map
   BikeLink = 'BikeLink',
   NearbyBikes = 'NearbyBikes',
+  FleetList = 'FleetList',
 
   // Ride
   StartRide = 'StartRide',

@@ -1,16 +1,19 @@
 import type {Ref} from 'react';
 import type {StyleProp, ViewStyle} from 'react-native';
 import type {Bounds, Position} from '../../domain/schemas/common';
-import type {BikeType, Geofence} from '../../domain/schemas/fleet';
+import type {BikeType, Geofence, ZoneKind} from '../../domain/schemas/fleet';
 
-/** `stale` is the grey pin of a stored bike. */
-export type PinTone = 'available' | 'reserved' | 'unavailable' | 'stale';
+/** `lowBattery` is an available bike too. `stale` is the grey pin of a stored bike. */
+export type PinTone =
+  'available' | 'lowBattery' | 'reserved' | 'unavailable' | 'stale';
 
 export type MapMarkerAppearance =
   | {kind: 'bike'; bikeType: BikeType; tone: PinTone; isPrivate: boolean}
   | {kind: 'selectedBike'; bikeType: BikeType}
+  | {kind: 'ownBike'; bikeType: BikeType; distanceLabel: string | null}
   | {kind: 'cluster'; bikeCount: number; tone: PinTone}
   | {kind: 'fleet'; name: string; bikeCount: number | null; isPrivate: boolean}
+  | {kind: 'zone'; zoneKind: ZoneKind; speedLimitKph: number | null}
   | {kind: 'rider'};
 
 export interface MapMarker {
@@ -22,7 +25,7 @@ export interface MapMarker {
 
 export interface MapArea {
   id: string;
-  kind: 'boundary' | 'parking';
+  kind: 'boundary' | 'parking' | ZoneKind;
   geofence: Geofence;
 }
 
@@ -34,7 +37,7 @@ export interface MapViewHandle {
 export interface MapViewProps {
   ref?: Ref<MapViewHandle>;
   initialBounds: Bounds;
-  /** A marker re-renders only when its object identity changes. */
+  /** A marker re-renders only when its value changes. */
   markers: MapMarker[];
   areas: MapArea[];
   showsUserLocation: boolean;
@@ -44,4 +47,6 @@ export interface MapViewProps {
   /** Called once the map is laid out, and after each pan or zoom. */
   onBoundsChange?(bounds: Bounds): void;
   onMarkerPress?(markerId: string): void;
+  /** Called for a press beside the markers; `findAreasAt` finds the pressed areas. */
+  onPress?(position: Position): void;
 }

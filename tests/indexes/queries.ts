@@ -83,7 +83,6 @@ export const QUERIES_BY_FILE: Record<string, string[][]> = {
   ],
   'functions/src/support/forwardProblemReport.ts': [['problemReports', 'nextForwardAt <=']],
   'src/redux/api/bikesApi.ts': [
-    ['bikes', 'geohash >=', 'geohash <='],
     ['bikes', 'type ==', 'status =='],
     ['bikes', 'status ==', 'reservedUntil <='],
     ['bikes', 'type ==', 'status ==', 'reservedUntil <='],
@@ -95,8 +94,7 @@ export const QUERIES_BY_FILE: Record<string, string[][]> = {
     ['riders', 'email asc'],
   ],
   'src/redux/api/fleetsApi.ts': [
-    ['fleets', 'private =='],
-    ['parkingAreas', 'cells array-contains-any'],
+    ['fleetSummaries', 'private ==', 'namePrefixes array-contains', 'sortName asc'],
   ],
   'src/redux/api/historyApi.ts': [
     ['receipts', 'userId ==', 'isInHistory ==', 'createdAt desc'],
@@ -104,6 +102,12 @@ export const QUERIES_BY_FILE: Record<string, string[][]> = {
     ['rides', 'userId ==', 'state =='],
   ],
   'src/redux/api/locationSharesApi.ts': [['locationShares', 'userId ==', 'rideId ==', 'active ==']],
+  'src/redux/api/mapSources.ts': [
+    ['fleetSummaries', 'private ==', 'regions array-contains-any'],
+    ['bikes', 'geohash >=', 'geohash <='],
+    ['parkingAreas', 'cells array-contains-any'],
+    ['zones', 'cells array-contains-any'],
+  ],
   'src/redux/api/notificationStream.ts': [['notifications', 'createdAt desc']],
   'src/redux/api/notificationsApi.ts': [
     ['notifications', 'createdAt desc'],

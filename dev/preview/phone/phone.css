@@ -46,16 +46,7 @@
   padding: 0;
   border: 0;
   background: none;
-  translate: -50% -50%;
   cursor: pointer;
-}
-
-.marker.pin {
-  translate: -50% -100%;
-}
-
-.marker[data-kind='selectedBike'] {
-  z-index: 1;
 }
 
 /* react-native-web ignores thumbColor on a checked Switch. */

@@ -10,8 +10,8 @@ import {useAppSelector} from '../useStore';
 
 /** The preselected or last chosen fleet first, then the others by distance from the map's view. */
 export function useFleetChoices(preselectedFleetId: string | undefined) {
-  const {fleets} = useFleets();
   const viewBounds = useAppSelector(selectViewBounds);
+  const {fleets} = useFleets(viewBounds, [preselectedFleetId]);
   const lastChosenFleetId = useAppSelector(selectLastChosenFleetId);
   const firstFleetId = preselectedFleetId ?? lastChosenFleetId;
   return sortBy(

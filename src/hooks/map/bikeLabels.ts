@@ -1,6 +1,6 @@
 import {getOpeningStatus} from '../../../domain/fleet/fleetHours';
-import {formatInstant} from '../../../domain/localization/format';
-import type {Fleet} from '../../../domain/schemas/fleet';
+import {formatInstant, formatSpeed} from '../../../domain/localization/format';
+import type {Fleet, Zone} from '../../../domain/schemas/fleet';
 import type {Availability} from './mapBikes';
 
 export const AVAILABILITY_LABELS: Record<Availability, string> = {
@@ -11,14 +11,32 @@ export const AVAILABILITY_LABELS: Record<Availability, string> = {
   closed: 'Fleet closed',
 };
 
-export function formatFleetName(fleet: Fleet): string {
+export function formatFleetName(
+  fleet: Pick<Fleet, 'name' | 'private'>,
+): string {
   return fleet.private ? `${fleet.name} (private)` : fleet.name;
 }
 
 /** "Closed · next open Tue 07:00" in fleet time; null while `fleet` is open. */
-export function formatClosure(fleet: Fleet, nowMs: number): string | null {
+export function formatClosure(
+  fleet: Pick<Fleet, 'hours' | 'timezone'>,
+  nowMs: number,
+): string | null {
   const {nextOpenAt} = getOpeningStatus(fleet, nowMs);
   return nextOpenAt === null
     ? null
     : `Closed · next open ${formatInstant(nextOpenAt, 'weekdayTime', fleet.timezone)}`;
+}
+
+export function formatZoneRule({kind, speedLimitKph}: Zone): string {
+  switch (kind) {
+    case 'no_parking':
+      return 'No parking';
+    case 'no_riding':
+      return 'No riding';
+    case 'slow':
+      return speedLimitKph === null
+        ? 'Slow zone'
+        : `Slow zone, ${formatSpeed(speedLimitKph)}`;
+  }
 }

@@ -1,17 +1,24 @@
-import {sortBy} from 'es-toolkit';
-import type {FleetListing} from '../../../domain/fleet/fleetListing';
+import {compact, sortBy} from 'es-toolkit';
+import {isBatteryLow} from '../../../domain/fleet/battery';
+import {findNearestDistrict} from '../../../domain/fleet/fleetListing';
 import {
   getBoundsCenter,
   getBoundsDiagonalMeters,
   intersectBounds,
 } from '../../../domain/geo/bounds';
-import {formatBikeName, formatCount} from '../../../domain/localization/format';
+import {
+  formatBikeName,
+  formatCount,
+  formatDistance,
+} from '../../../domain/localization/format';
 import type {Bounds, Position} from '../../../domain/schemas/common';
-import type {BikeKey} from '../../../domain/schemas/fleet';
+import type {FleetSummary} from '../../../domain/schemas/fleetSummary';
+import type {Reservation} from '../../../domain/schemas/reservation';
+import type {Ride} from '../../../domain/schemas/ride';
 import type {MapMarker, PinTone} from '../../services/mapView';
 import type {BikeCluster} from './bikeClusters';
 import {AVAILABILITY_LABELS, formatFleetName} from './bikeLabels';
-import type {Availability, MapBike} from './mapBikes';
+import {type Availability, getMapBikeId, type MapBike} from './mapBikes';
 
 const PIN_TONES: Record<Availability, PinTone> = {
   available: 'available',
@@ -64,6 +71,9 @@ function createBikeMarker({
   availability,
   isStale,
 }: MapBike): MapMarker {
+  const hasLowBattery =
+    availability === 'available' && isBatteryLow(bike.batteryPct);
+  const liveTone = hasLowBattery ? 'lowBattery' : PIN_TONES[availability];
   return {
     id,
     position,
@@ -71,63 +81,79 @@ function createBikeMarker({
       formatBikeName(bike.type, bike.qrCode),
       formatFleetName(fleet),
       isStale ? 'May be stale' : AVAILABILITY_LABELS[availability],
+      ...(hasLowBattery ? ['Low battery'] : []),
     ].join(', '),
     appearance: {
       kind: 'bike',
       bikeType: bike.type,
-      tone: isStale ? 'stale' : PIN_TONES[availability],
+      tone: isStale ? 'stale' : liveTone,
       isPrivate: fleet.private,
     },
   };
 }
 
-/** Replaces the marker of the cluster that contains the bike with the selected pin. */
-export function highlightBike(
-  markers: MapMarker[],
-  clusters: BikeCluster[],
-  {fleetId, bikeId}: BikeKey,
-): MapMarker[] {
-  const isSelected = ({bike}: MapBike) =>
-    bike.fleetId === fleetId && bike.id === bikeId;
-  const cluster = clusters.find(({bikes}) => bikes.some(isSelected));
-  const bikeType = cluster?.bikes.find(isSelected)?.bike.type;
-  return markers.map(marker =>
-    bikeType && marker.id === cluster?.id
-      ? {...marker, appearance: {kind: 'selectedBike', bikeType}}
-      : marker,
-  );
+export function createSelectedMarker(mapBike: MapBike): MapMarker {
+  return {
+    ...createBikeMarker(mapBike),
+    appearance: {kind: 'selectedBike', bikeType: mapBike.bike.type},
+  };
 }
 
-/** One label for each of `fleets`, with the fleet's id. `bikeCounts` has the same order. */
+export function createOwnBikeMarker(
+  rental: Ride | Reservation,
+  position: Position,
+  distanceMeters: number | null,
+): MapMarker {
+  const {bikeType, bikeCode} = rental;
+  const distanceLabel =
+    distanceMeters === null ? null : `${formatDistance(distanceMeters)} away`;
+  return {
+    id: getMapBikeId(rental),
+    position,
+    accessibilityLabel: compact([
+      'Your bike',
+      formatBikeName(bikeType, bikeCode),
+      distanceLabel,
+    ]).join(', '),
+    appearance: {kind: 'ownBike', bikeType, distanceLabel},
+  };
+}
+
+/** One label for each of `fleets`, with the fleet's id, in its district nearest to the view's centre. */
 export function createFleetMarkers(
-  fleets: FleetListing[],
-  bikeCounts: (number | undefined)[],
+  fleets: FleetSummary[],
+  bikeCountsByFleetId: Record<string, number | null>,
   viewBounds: Bounds,
 ): MapMarker[] {
+  const districts = fleets.map(fleet => ({
+    fleet,
+    ...findNearestDistrict(fleet, getBoundsCenter(viewBounds)),
+  }));
+  // Small districts come first, since a displaced label can still lie inside a large one.
+  const smallestFirst = sortBy(districts, [
+    ({bounds}) => getBoundsDiagonalMeters(bounds),
+  ]);
   const markers: MapMarker[] = [];
-  // Small fleets come first, since a displaced label can still lie inside a large one.
-  sortBy(fleets, [({bounds}) => getBoundsDiagonalMeters(bounds)]).forEach(
-    fleet => {
-      const bikeCount = bikeCounts[fleets.indexOf(fleet)] ?? null;
-      const center = getBoundsCenter(
-        intersectBounds(fleet.bounds, viewBounds) ?? fleet.bounds,
-      );
-      markers.push({
-        id: fleet.id,
-        position: findLabelPosition(center, markers, viewBounds),
-        accessibilityLabel:
-          bikeCount === null
-            ? formatFleetName(fleet)
-            : `${formatFleetName(fleet)}, ${formatCount(bikeCount, 'bike')}`,
-        appearance: {
-          kind: 'fleet',
-          name: fleet.name,
-          bikeCount,
-          isPrivate: fleet.private,
-        },
-      });
-    },
-  );
+  for (const {fleet, bounds} of smallestFirst) {
+    const bikeCount = bikeCountsByFleetId[fleet.id] ?? null;
+    const center = getBoundsCenter(
+      intersectBounds(bounds, viewBounds) ?? bounds,
+    );
+    markers.push({
+      id: fleet.id,
+      position: findLabelPosition(center, markers, viewBounds),
+      accessibilityLabel:
+        bikeCount === null
+          ? formatFleetName(fleet)
+          : `${formatFleetName(fleet)}, ${formatCount(bikeCount, 'bike')}`,
+      appearance: {
+        kind: 'fleet',
+        name: fleet.name,
+        bikeCount,
+        isPrivate: fleet.private,
+      },
+    });
+  }
   return markers;
 }
 

@@ -1,3 +1,4 @@
+import {skipToken} from '@reduxjs/toolkit/query';
 import type {Bike, BikeKey} from '../../../domain/schemas/fleet';
 import {useWatchBikeQuery} from '../../redux/api/bikesApi';
 import {selectStoredBike} from '../../redux/features/map/mapCacheSlice';
@@ -5,14 +6,18 @@ import {type Listener, useListener} from '../useListener';
 import {useAppSelector} from '../useStore';
 
 /**
- * The live bike, or its stored copy until the server answers. The value is null
+ * The live bike, or its stored copy until the server responds. The value is null
  * when the bike does not exist or the rider may not use its fleet.
  */
-export function useBike({fleetId, bikeId}: BikeKey): Listener<Bike | null> {
-  const listener = useListener(useWatchBikeQuery({fleetId, bikeId}));
+export function useBike(bikeKey: BikeKey | null): Listener<Bike | null> {
+  const listener = useListener(
+    useWatchBikeQuery(
+      bikeKey ? {fleetId: bikeKey.fleetId, bikeId: bikeKey.bikeId} : skipToken,
+    ),
+  );
   const value = useAppSelector(state =>
-    listener.value === undefined
-      ? selectStoredBike(state, {fleetId, bikeId})
+    bikeKey && listener.value === undefined
+      ? selectStoredBike(state, bikeKey)
       : listener.value,
   );
   return {...listener, value};

@@ -1,15 +1,16 @@
-import {sortBy} from 'es-toolkit';
+import {sortBy, uniq} from 'es-toolkit';
 import {getDistance} from 'geolib';
 import {getBikeStatus} from '../../../domain/fleet/bikeStatus';
 import type {Bike} from '../../../domain/schemas/fleet';
 import {useCurrentTime} from '../useCurrentTime';
 import {usePositionFix} from '../usePositionFix';
 import {AVAILABILITY_INTERVAL_MS, getBikePosition} from './mapBikes';
-import {useFleets} from './useFleets';
+import {useFleetDocuments} from './useFleetDocuments';
 
 /** `bikes` with their fleet and distance: available ones first, then nearest first. */
 export function useBikeChoices(bikes: Bike[]) {
-  const {fleets} = useFleets();
+  const fleetIds = uniq(bikes.map(({fleetId}) => fleetId));
+  const fleets = useFleetDocuments('summaries', fleetIds).documents;
   const fix = usePositionFix();
   const nowMs = useCurrentTime(AVAILABILITY_INTERVAL_MS);
 

@@ -1,6 +1,6 @@
 import {renderHook} from '@testing-library/react-native';
 import {DEMO_CITY_CENTER} from '../../../dev/seed/demoCityCenter';
-import {createFleetListings} from '../../../domain/fleet/fleetListing';
+import {createFleetSummary} from '../../../domain/fleet/fleetSummary';
 import {
   createBounds,
   getEnclosingBounds,
@@ -9,11 +9,7 @@ import {
 import type {Bounds} from '../../../domain/schemas/common';
 import type {Bike} from '../../../domain/schemas/fleet';
 import {buildCity} from '../../../tests/support/builders/city';
-import {
-  buildBike,
-  buildFleet,
-  buildOperator,
-} from '../../../tests/support/builders/fleet';
+import {buildBike, buildFleet} from '../../../tests/support/builders/fleet';
 import {createMapBikes} from './mapBikes';
 import {useBikeClusters} from './useBikeClusters';
 
@@ -26,17 +22,14 @@ function buildBikeAt(qrCode: string, eastMeters: number) {
 
 function renderClusters(initialBikes: Bike[], viewBounds: Bounds) {
   const context = {
-    fleets: createFleetListings([buildFleet()], [buildOperator()]),
+    fleets: [createFleetSummary(buildFleet())],
     closedFleetIds: [],
     nowMs: 0,
   };
   const {result, rerender} = renderHook(
     (documents: Bike[]) =>
       useBikeClusters(
-        createMapBikes(
-          [{fleetId: 'fleet-1', documents, isStale: false}],
-          context,
-        ),
+        createMapBikes([{documents, isStale: false}], context),
         viewBounds,
       ),
     {initialProps: initialBikes},

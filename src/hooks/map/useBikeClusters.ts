@@ -1,10 +1,6 @@
-import {useMemo, useRef} from 'react';
-import type {Bounds} from '../../../domain/schemas/common';
-import {
-  type BikeCluster,
-  type ClusterPoint,
-  createBikeClusters,
-} from './bikeClusters';
+import {useMemo, useState} from 'react';
+import type {Bounds, Position} from '../../../domain/schemas/common';
+import {type BikeCluster, createBikeClusters} from './bikeClusters';
 import type {MapBike} from './mapBikes';
 
 /**
@@ -16,28 +12,38 @@ export function useBikeClusters(
   bikes: MapBike[],
   viewBounds: Bounds | null,
 ): BikeCluster[] {
-  const previousRef = useRef({
-    viewBounds,
-    points: new Map<string, ClusterPoint>(),
-  });
+  const bikesByKey = useMemo(
+    () => new Map(bikes.map(bike => [getPointKey(bike), bike])),
+    [bikes],
+  );
+  const [positionsByKey, setPositionsByKey] = useState(
+    new Map<string, Position>(),
+  );
+  const [previousBounds, setPreviousBounds] = useState(viewBounds);
+
+  const isSameView = viewBounds === previousBounds;
+  const arrivals = [...bikesByKey].filter(([key]) => !positionsByKey.has(key));
+  if (!isSameView || arrivals.length > 0) {
+    setPreviousBounds(viewBounds);
+    setPositionsByKey(
+      new Map([
+        ...[...positionsByKey].filter(
+          ([key]) => isSameView || bikesByKey.has(key),
+        ),
+        ...arrivals.map(([key, {position}]) => [key, position] as const),
+      ]),
+    );
+  }
 
   return useMemo(() => {
-    const previous = previousRef.current;
-    const bikesByKey = new Map(bikes.map(bike => [getPointKey(bike), bike]));
-    const points = new Map<string, ClusterPoint>();
-    for (const [key, {position}] of previous.points) {
-      if (previous.viewBounds === viewBounds || bikesByKey.has(key)) {
-        points.set(key, {position, bike: null});
-      }
-    }
-    for (const [key, bike] of bikesByKey) {
-      points.set(key, {position: bike.position, bike});
-    }
-    previousRef.current = {viewBounds, points};
-    return viewBounds && bikes.length > 0
-      ? createBikeClusters([...points.values()], viewBounds)
+    const points = [...positionsByKey].map(([key, position]) => ({
+      position,
+      bike: bikesByKey.get(key) ?? null,
+    }));
+    return viewBounds && points.length > 0
+      ? createBikeClusters(points, viewBounds)
       : [];
-  }, [bikes, viewBounds]);
+  }, [bikesByKey, positionsByKey, viewBounds]);
 }
 
 function getPointKey({id, position}: MapBike): string {

@@ -1,8 +1,4 @@
 import {useMemo} from 'react';
-import {
-  type FleetListing,
-  getFleetCells,
-} from '../../../domain/fleet/fleetListing';
 import {createBounds} from '../../../domain/geo/bounds';
 import {findNearestParkingArea} from '../../../domain/geo/geofence';
 import {isSameBike} from '../../../domain/ride/reservation';
@@ -15,7 +11,7 @@ import {AVAILABILITY_INTERVAL_MS} from './mapBikes';
 import {useBike} from './useBike';
 import {useBikeDistance} from './useBikeDistance';
 import {useFleet} from './useFleet';
-import {PARKING_AREA_SOURCE, useFleetDocuments} from './useFleetDocuments';
+import {useFleetAreas} from './useFleetAreas';
 
 const PARKING_SEARCH_RADIUS_METERS = 300;
 
@@ -27,7 +23,7 @@ export function useBikeSheet(bikeKey: BikeKey) {
   const nowMs = useCurrentTime(AVAILABILITY_INTERVAL_MS);
   const {bike, fleet, ...offerState} = useBikeOffer(bikeKey);
   const distance = useBikeDistance(bike);
-  const nearestParking = useNearestParking(fleet, distance.position);
+  const nearestParking = useNearestParking(fleet?.id, distance.position);
   const reservation = useActiveReservation();
 
   return {
@@ -58,22 +54,15 @@ export function useBikeOffer(bikeKey: BikeKey) {
 }
 
 function useNearestParking(
-  fleet: FleetListing | undefined,
+  fleetId: string | undefined,
   position: Position | null,
 ) {
-  const fleetCells = useMemo(
-    () =>
-      fleet && position
-        ? getFleetCells(
-            [fleet],
-            createBounds(position, PARKING_SEARCH_RADIUS_METERS),
-          )
-        : [],
-    [fleet, position],
+  const {parkingAreas} = useFleetAreas(
+    fleetId,
+    position && createBounds(position, PARKING_SEARCH_RADIUS_METERS),
   );
-  const {documents} = useFleetDocuments(PARKING_AREA_SOURCE, fleetCells);
   return useMemo(
-    () => position && findNearestParkingArea(position, documents),
-    [documents, position],
+    () => position && findNearestParkingArea(position, parkingAreas),
+    [parkingAreas, position],
   );
 }

@@ -1,77 +1,96 @@
+import {uniq} from 'es-toolkit';
 import {useMemo} from 'react';
 import {getOpeningStatus} from '../../../domain/fleet/fleetHours';
 import {
-  type FleetListing,
-  getFleetCells,
+  getCellKeys,
   getFleetsInBounds,
 } from '../../../domain/fleet/fleetListing';
 import {getAreaInCells} from '../../../domain/geo/cells';
 import type {Bounds} from '../../../domain/schemas/common';
+import type {FleetSummary} from '../../../domain/schemas/fleetSummary';
+import type {MapFilter} from '../../routes/routeParams';
+import {combineStatuses} from '../useLoadStatus';
 import {createMapBikes} from './mapBikes';
-import {
-  BIKE_SOURCE,
-  PRICING_SOURCE,
-  useFleetDocuments,
-} from './useFleetDocuments';
+import {useFleetDocuments} from './useFleetDocuments';
 
 /** About 2.3 × 4.6 km at 45° latitude. A larger area downloads no bikes. */
 const MAX_AREA_IN_CELLS = 20;
-const MAX_FLEET_COUNT = 30;
 
 interface BikeRequest {
-  fleets: FleetListing[];
+  fleets: FleetSummary[];
+  /** Null reads nothing. */
   bounds: Bounds | null;
+  filter: MapFilter;
   nowMs: number;
   /** False releases the listeners. */
   isActive: boolean;
 }
 
-/** The live bikes and the pricing of the fleets in `bounds`, by one listener for each cell. */
+/** The live bikes in the cells of `bounds` that match `filter`, with their operators and pricing. */
 export function useBikesInBounds({
   fleets: allFleets,
   bounds,
+  filter: {fleetId, bikeType},
   nowMs,
   isActive,
 }: BikeRequest) {
   const isAreaTooLarge =
     bounds !== null && getAreaInCells(bounds) > MAX_AREA_IN_CELLS;
-  const fleets = useMemo(
+  const fleets = useMemo(() => {
+    const matchingFleets = allFleets.filter(({id}) => id === (fleetId ?? id));
+    return bounds ? getFleetsInBounds(matchingFleets, bounds) : [];
+  }, [allFleets, bounds, fleetId]);
+  const closedFleetIds = useMemo(
     () =>
-      bounds
-        ? getFleetsInBounds(allFleets, bounds).slice(0, MAX_FLEET_COUNT)
-        : [],
-    [allFleets, bounds],
-  );
-  const closedFleets = useMemo(
-    () => fleets.filter(fleet => !getOpeningStatus(fleet, nowMs).isOpen),
+      fleets
+        .filter(fleet => !getOpeningStatus(fleet, nowMs).isOpen)
+        .map(({id}) => id),
     [fleets, nowMs],
   );
-  const [fleetCells, pricingScopes] = useMemo(
-    () =>
-      bounds && !isAreaTooLarge
-        ? [getFleetCells(fleets, bounds), fleets.map(({id}) => ({fleetId: id}))]
-        : [[], []],
-    [bounds, fleets, isAreaTooLarge],
-  );
 
-  const {snapshots, status} = useFleetDocuments(
-    BIKE_SOURCE,
-    fleetCells,
+  const detailedFleets = isAreaTooLarge ? [] : fleets;
+  const cells = useFleetDocuments(
+    'bikes',
+    bounds ? getCellKeys(detailedFleets, bounds) : [],
     isActive,
   );
-  const pricing = useFleetDocuments(PRICING_SOURCE, pricingScopes, isActive);
+  const operators = useFleetDocuments(
+    'operators',
+    uniq(detailedFleets.map(({operatorId}) => operatorId)),
+    isActive,
+  );
+  const pricing = useFleetDocuments(
+    'pricing',
+    uniq(cells.documents.map(bike => bike.fleetId)),
+    isActive,
+  );
+
   const bikes = useMemo(() => {
-    const closedFleetIds = closedFleets.map(({id}) => id);
-    return createMapBikes(snapshots, {fleets, closedFleetIds, nowMs});
-  }, [closedFleets, fleets, nowMs, snapshots]);
+    // A fleet without a valid operator has no tax rate, so its bikes cannot be started.
+    const validFleets = fleets.filter(({operatorId}) =>
+      operators.documents.some(({id}) => id === operatorId),
+    );
+    return createMapBikes(cells.snapshots, {
+      fleets: validFleets,
+      closedFleetIds,
+      nowMs,
+    }).filter(({bike}) => bike.type === (bikeType ?? bike.type));
+  }, [
+    bikeType,
+    cells.snapshots,
+    closedFleetIds,
+    fleets,
+    nowMs,
+    operators.documents,
+  ]);
 
   return {
     fleets,
-    closedFleets,
-    fleetCells,
+    closedFleetIds,
     bikes,
-    pricing,
-    status,
+    operators: operators.documents,
+    pricing: pricing.documents,
+    status: combineStatuses(cells.status, operators.status, pricing.status),
     isAreaTooLarge,
   };
 }

@@ -1,26 +1,29 @@
 import {useMemo} from 'react';
+import type {FleetListing} from '../../../domain/fleet/fleetListing';
 import {combineStatuses} from '../useLoadStatus';
-import {PRICING_SOURCE, useFleetDocuments} from './useFleetDocuments';
-import {useFleets} from './useFleets';
+import {useFleetDocuments} from './useFleetDocuments';
 
 /**
- * One fleet with the pricing of each of its bike types; the stored copy while
- * offline. With status `ready`, an undefined `fleet` is one that the rider may not use.
+ * One fleet with its operator and pricing; the stored copy while offline. With status
+ * `ready`, `fleet` is undefined when the rider may not use it or a document is invalid.
  */
 export function useFleet(fleetId: string | null) {
-  const {fleets, status, retry} = useFleets();
-  const fleet = fleets.find(({id}) => id === fleetId);
-  const accessibleFleetId = fleet?.id;
-  const scopes = useMemo(
-    () => (accessibleFleetId ? [{fleetId: accessibleFleetId}] : []),
-    [accessibleFleetId],
+  const fleets = useFleetDocuments('fleets', fleetId ? [fleetId] : []);
+  const [fleet] = fleets.documents;
+  const operators = useFleetDocuments(
+    'operators',
+    fleet ? [fleet.operatorId] : [],
   );
-  const pricing = useFleetDocuments(PRICING_SOURCE, scopes);
+  const [operator] = operators.documents;
+  const pricing = useFleetDocuments('pricing', fleet ? [fleet.id] : []);
 
   return {
-    fleet,
+    fleet: useMemo(
+      (): FleetListing | undefined => fleet && operator && {...fleet, operator},
+      [fleet, operator],
+    ),
     pricing: pricing.documents,
-    status: combineStatuses(status, pricing.status),
-    retry,
+    status: combineStatuses(fleets.status, operators.status, pricing.status),
+    retry: fleets.retry,
   };
 }

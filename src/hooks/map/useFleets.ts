@@ -1,79 +1,76 @@
-import {useMemo} from 'react';
-import {createFleetListings} from '../../../domain/fleet/fleetListing';
+import {compact, sortBy, uniq, uniqBy} from 'es-toolkit';
+import {useEffect, useMemo} from 'react';
+import {getSearchRegions} from '../../../domain/fleet/fleetSummary';
+import type {Bounds} from '../../../domain/schemas/common';
 import {
-  fleetsApi,
+  applyFleetAccess,
   useWatchFleetAccessQuery,
-  useWatchOperatorsQuery,
-  useWatchPublicFleetsQuery,
 } from '../../redux/api/fleetsApi';
-import {selectStoredFleets} from '../../redux/features/map/mapCacheSlice';
+import {
+  selectGrantedFleetIds,
+  selectLatestRegionSummaries,
+} from '../../redux/features/map/mapCacheSlice';
 import {useListener} from '../useListener';
-import {combineStatuses, useLoadStatus} from '../useLoadStatus';
-import {useAppSelector} from '../useStore';
+import {combineStatuses} from '../useLoadStatus';
+import {useAppDispatch, useAppSelector} from '../useStore';
 import {useUser} from '../useUser';
-import {useIsFeedOnline} from './useIsFeedOnline';
-import {useQueries} from './useQueries';
+import {useFleetDocuments} from './useFleetDocuments';
 
 /**
- * Every fleet that the rider may use, with its operator. Until the server has
- * answered, `fleets` is the stored copy and `isStored` is true.
+ * The summaries of the public fleets near `bounds`, of the rider's private fleets and
+ * of `extraFleetIds`, sorted by name; the stored copy until the server responds.
  */
-export function useFleets() {
-  const operators = useListener(useWatchOperatorsQuery());
-  const publicFleets = useListener(useWatchPublicFleetsQuery());
-  const privateFleets = usePrivateFleets();
-  const storedFleets = useAppSelector(selectStoredFleets);
-  const isOnline = useIsFeedOnline();
-
-  const liveFleets = useMemo(
-    () =>
-      operators.value &&
-      publicFleets.value &&
-      privateFleets.value &&
-      createFleetListings(
-        [...publicFleets.value, ...privateFleets.value],
-        operators.value,
-      ),
-    [operators.value, privateFleets.value, publicFleets.value],
+export function useFleets(
+  bounds: Bounds | null,
+  extraFleetIds: (string | null | undefined)[] = [],
+) {
+  const access = useFleetAccess();
+  const nearby = useFleetDocuments(
+    'regionSummaries',
+    bounds ? [getSearchRegions(bounds).join()] : [],
+  );
+  // The rules prove access one fleet at a time, so no query can list private fleets.
+  const byId = useFleetDocuments(
+    'summaries',
+    uniq([...access.fleetIds, ...compact(extraFleetIds)]),
+  );
+  // Keeps the pins on the map while a pan crosses into a region that has not loaded.
+  const previousFleets = useAppSelector(state =>
+    nearby.snapshots.length === 0
+      ? selectLatestRegionSummaries(state)
+      : undefined,
   );
 
+  const fleets = useMemo(() => {
+    const summaries = [
+      ...nearby.documents,
+      ...byId.documents,
+      ...(previousFleets ?? []),
+    ];
+    return sortBy(
+      uniqBy(summaries, ({id}) => id),
+      ['sortName'],
+    );
+  }, [byId.documents, nearby.documents, previousFleets]);
+
   return {
-    fleets: liveFleets ?? storedFleets,
-    isStored: liveFleets === undefined,
-    status: combineStatuses(
-      isOnline ? 'ready' : 'offline',
-      operators.status,
-      publicFleets.status,
-      privateFleets.status,
-    ),
-    retry: publicFleets.retry,
+    fleets,
+    status: combineStatuses(access.status, nearby.status, byId.status),
+    retry: nearby.retry,
   };
 }
 
-// The rules prove access one fleet at a time, so no query can list private fleets.
-function usePrivateFleets() {
-  const grants = useListener(useWatchFleetAccessQuery(useUser().id));
-  const fleetIds = useMemo(
-    () => grants.value?.map(({fleetId}) => fleetId) ?? [],
-    [grants.value],
+function useFleetAccess() {
+  const dispatch = useAppDispatch();
+  const {value: grants, status} = useListener(
+    useWatchFleetAccessQuery(useUser().id),
   );
-  const listeners = useQueries(fleetsApi.endpoints.watchGrantedFleet, fleetIds);
-  const hasLoaded =
-    grants.value !== undefined &&
-    listeners.every(listener => listener?.value !== undefined);
-  const hasFailed =
-    grants.status === 'error' ||
-    listeners.some(listener => listener?.hasFailed);
 
-  const fleets = useMemo(
-    () =>
-      listeners.flatMap(listener =>
-        listener?.value?.private ? [listener.value] : [],
-      ),
-    [listeners],
-  );
-  return {
-    value: hasLoaded ? fleets : undefined,
-    status: useLoadStatus({hasLoaded, hasFailed}),
-  };
+  useEffect(() => {
+    if (grants) {
+      dispatch(applyFleetAccess(grants.map(({fleetId}) => fleetId)));
+    }
+  }, [dispatch, grants]);
+
+  return {fleetIds: useAppSelector(selectGrantedFleetIds), status};
 }

@@ -1,40 +1,41 @@
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
-import type {FleetListing} from '../../../domain/fleet/fleetListing';
-import {
-  createBounds,
-  getBoundsCenter,
-  getBoundsDiagonalMeters,
-} from '../../../domain/geo/bounds';
-import type {Bounds, Position} from '../../../domain/schemas/common';
+import {findNearestDistrict} from '../../../domain/fleet/fleetListing';
+import {createBounds, getBoundsCenter} from '../../../domain/geo/bounds';
+import type {Bounds} from '../../../domain/schemas/common';
+import type {FleetSummary} from '../../../domain/schemas/fleetSummary';
 import {showToast} from '../../config/toast';
+import {useWatchFirstPublicFleetQuery} from '../../redux/api/fleetsApi';
+import {selectGrantedFleetIds} from '../../redux/features/map/mapCacheSlice';
 import {
   selectLastChosenFleetId,
   selectViewBounds,
   viewBoundsChanged,
 } from '../../redux/features/map/mapViewSlice';
 import type {MapViewHandle} from '../../services/mapView';
+import {useListener} from '../useListener';
 import {usePermission} from '../usePermission';
 import {useServices} from '../useServices';
 import {useAppDispatch, useAppSelector} from '../useStore';
+import {useFleetDocuments} from './useFleetDocuments';
 
 const RIDER_VIEW_RADIUS_METERS = 400;
 const FLEET_VIEW_RADIUS_METERS = 600;
-/** From the top of the view to a point between the filters and the Bike Sheet. */
-const SELECTED_PIN_TOP_RATIO = 0.3;
 
-/** Opens on the rider's position, or without one on the last chosen of `fleets`. */
-export function useMapCamera(fleets: FleetListing[]) {
+/** Opens on the rider's position, or without one on the last chosen fleet. */
+export function useMapCamera() {
   const {location} = useServices();
   const dispatch = useAppDispatch();
   const viewBounds = useAppSelector(selectViewBounds);
   const hasView = viewBounds !== null;
-  const lastChosenFleetId = useAppSelector(selectLastChosenFleetId);
   const {status, requestPermission, enablePermission} =
     usePermission('location');
   const [isFirstLaunch] = useState(!hasView);
+  // The last `status` whose permission request or position request has finished.
+  const [handledStatus, setHandledStatus] = useState<typeof status>();
   const mapRef = useRef<MapViewHandle>(null);
   const hasTargetRef = useRef(false);
   const isLocationDenied = status === 'requestable' || status === 'blocked';
+  const isLocating = !status || status !== handledStatus;
 
   function moveCamera(bounds: Bounds) {
     if (mapRef.current) {
@@ -45,26 +46,10 @@ export function useMapCamera(fleets: FleetListing[]) {
     }
   }
 
-  /** After this, a fix or a fleet list that arrives late does not move the camera. */
+  /** After this, a fix or a fallback fleet that arrives late does not move the camera. */
   function showBounds(bounds: Bounds) {
     hasTargetRef.current = true;
     moveCamera(bounds);
-  }
-
-  /** Keeps the zoom level, unless the view's diagonal exceeds `maxDiagonalMeters`. */
-  function showAboveSheet({lat, lng}: Position, maxDiagonalMeters = Infinity) {
-    if (!viewBounds) {
-      return;
-    }
-    const scale = Math.min(
-      1,
-      maxDiagonalMeters / getBoundsDiagonalMeters(viewBounds),
-    );
-    const height = (viewBounds.north - viewBounds.south) * scale;
-    const width = (viewBounds.east - viewBounds.west) * scale;
-    const north = lat + height * SELECTED_PIN_TOP_RATIO;
-    const west = lng - width / 2;
-    showBounds({north, west, south: north - height, east: west + width});
   }
 
   async function locateRider() {
@@ -90,19 +75,19 @@ export function useMapCamera(fleets: FleetListing[]) {
         showBounds(createBounds(fix, RIDER_VIEW_RADIUS_METERS));
       }
     }
+    setHandledStatus(status);
   });
   useEffect(() => {
     handlePermissionStatus();
   }, [status]);
 
-  const lastChosenFleet = fleets.find(({id}) => id === lastChosenFleetId);
-  const fallbackFleet = hasView
-    ? isLocationDenied && lastChosenFleet
-    : (lastChosenFleet ?? fleets[0]);
-  const hasFallbackFleet = Boolean(fallbackFleet);
+  const lastChosenFleet = useLastChosenFleet(isLocationDenied);
+  const defaultFleet = useDefaultFleet(!hasView && !isLocating);
+  const fallbackFleet = lastChosenFleet ?? defaultFleet;
+  const hasFallbackFleet = fallbackFleet !== undefined;
   const showFallbackFleet = useEffectEvent(() => {
     if (fallbackFleet && !hasTargetRef.current) {
-      moveCamera(getFleetView(fallbackFleet));
+      moveCamera(getFleetView(fallbackFleet, viewBounds));
     }
   });
   useEffect(() => showFallbackFleet(), [hasFallbackFleet]);
@@ -110,15 +95,41 @@ export function useMapCamera(fleets: FleetListing[]) {
   return {
     mapRef,
     isLocationDenied,
+    isAwaitingFirstView: !hasView && isLocating,
     showsUserLocation: status === 'granted',
     showBounds,
-    showAboveSheet,
-    showFleet: (fleet: FleetListing) => showBounds(getFleetView(fleet)),
+    showFleet: (fleet: FleetSummary) =>
+      showBounds(getFleetView(fleet, viewBounds)),
     locateRider,
     handleBoundsChange: (bounds: Bounds) => dispatch(viewBoundsChanged(bounds)),
   };
 }
 
-function getFleetView({bounds}: FleetListing): Bounds {
-  return createBounds(getBoundsCenter(bounds), FLEET_VIEW_RADIUS_METERS);
+/** The choice at launch; a later one moves the camera through the fleet filter. */
+function useLastChosenFleet(isNeeded: boolean): FleetSummary | undefined {
+  const [fleetId] = useState(useAppSelector(selectLastChosenFleetId));
+  return useFleetDocuments('summaries', isNeeded && fleetId ? [fleetId] : [])
+    .documents[0];
+}
+
+/** One of the rider's private fleets, or else the first public fleet by name. */
+function useDefaultFleet(isNeeded: boolean): FleetSummary | undefined {
+  const grantedFleetIds = useAppSelector(selectGrantedFleetIds);
+  const privateFleets = useFleetDocuments(
+    'summaries',
+    isNeeded ? grantedFleetIds : [],
+  );
+  const publicFleets = useListener(
+    useWatchFirstPublicFleetQuery(undefined, {skip: !isNeeded}),
+  );
+  return privateFleets.documents[0] ?? publicFleets.value?.[0];
+}
+
+/** The district of `fleet` that is nearest to `viewBounds`; any district without a view. */
+function getFleetView(fleet: FleetSummary, viewBounds: Bounds | null): Bounds {
+  const origin = viewBounds ? getBoundsCenter(viewBounds) : {lat: 0, lng: 0};
+  return createBounds(
+    findNearestDistrict(fleet, origin).center,
+    FLEET_VIEW_RADIUS_METERS,
+  );
 }

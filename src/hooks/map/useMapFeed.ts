@@ -1,35 +1,32 @@
-import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
-import {sortBy} from 'es-toolkit';
-import {useMemo, useRef} from 'react';
-import type {FleetCell, FleetListing} from '../../../domain/fleet/fleetListing';
-import {getAreaInCells} from '../../../domain/geo/cells';
+import {skipToken} from '@reduxjs/toolkit/query';
+import {compact, sortBy, uniqBy} from 'es-toolkit';
+import {useMemo} from 'react';
+import {getFleetsInBounds} from '../../../domain/fleet/fleetListing';
 import type {Bounds} from '../../../domain/schemas/common';
-import type {BikeType, ParkingArea} from '../../../domain/schemas/fleet';
+import type {FleetSummary} from '../../../domain/schemas/fleetSummary';
 import {MINUTE_MS} from '../../../domain/time';
-import {bikesApi} from '../../redux/api/bikesApi';
-import type {MapArea, MapMarker} from '../../services/mapView';
+import {useCountAvailableBikesQuery} from '../../redux/api/bikesApi';
+import type {MapFilter} from '../../routes/routeParams';
 import {combineStatuses} from '../useLoadStatus';
-import {createClusterMarker, createFleetMarkers} from './mapMarkers';
+import {createMapBikes} from './mapBikes';
+import {
+  createClusterMarker,
+  createFleetMarkers,
+  createSelectedMarker,
+} from './mapMarkers';
 import {useBikeClusters} from './useBikeClusters';
 import {useBikesInBounds} from './useBikesInBounds';
-import {PARKING_AREA_SOURCE, useFleetDocuments} from './useFleetDocuments';
+import {useMapOutlines} from './useFleetAreas';
 import {useFleets} from './useFleets';
-import {useFleetStorage} from './useFleetStorage';
-import {useQueries} from './useQueries';
+import type {MapFocus} from './useMapFocus';
 
-/** In a larger view a parking outline covers only a few points. */
-const MAX_PARKING_VIEW_AREA_IN_CELLS = 10;
-const NO_CELLS: FleetCell[] = [];
-
-/** A null field matches everything. */
-export interface MapFilter {
-  fleetId: string | null;
-  bikeType: BikeType | null;
-}
+/** The status bar and the fleet chips cover at least this part of the view, so it is not read. */
+const COVERED_TOP_RATIO = 0.1;
 
 interface MapFeedRequest {
   viewBounds: Bounds | null;
   filter: MapFilter;
+  focus: MapFocus;
   nowMs: number;
   /** False releases the listeners of the view. */
   isActive: boolean;
@@ -39,107 +36,94 @@ export type MapFeed = ReturnType<typeof useMapFeed>;
 
 /** What the map draws in `viewBounds`: bikes, or one count for each fleet when zoomed out. */
 export function useMapFeed(request: MapFeedRequest) {
-  const {viewBounds, filter, nowMs, isActive} = request;
-  const directory = useFleets();
-  useFleetStorage(directory.isStored ? null : directory.fleets, viewBounds);
-
-  const selectedFleet = directory.fleets.find(({id}) => id === filter.fleetId);
-  const fleets = useMemo(
-    () => (selectedFleet ? [selectedFleet] : directory.fleets),
-    [directory.fleets, selectedFleet],
+  const {viewBounds, filter, focus, nowMs, isActive} = request;
+  // With a focused bike the chips can be hidden.
+  const isTopCovered = focus.fleetId === null;
+  const bounds = useMemo(
+    () =>
+      viewBounds && isTopCovered ? getUncoveredBounds(viewBounds) : viewBounds,
+    [isTopCovered, viewBounds],
   );
-  const view = useBikesInBounds({fleets, bounds: viewBounds, nowMs, isActive});
-  const showsParking =
-    viewBounds && getAreaInCells(viewBounds) <= MAX_PARKING_VIEW_AREA_IN_CELLS;
-  const parking = useFleetDocuments(
-    PARKING_AREA_SOURCE,
-    showsParking ? view.fleetCells : NO_CELLS,
+  const {fleets, status, retry} = useFleets(viewBounds, [
+    filter.fleetId,
+    focus.fleetId,
+  ]);
+  const selectedFleet = fleets.find(({id}) => id === filter.fleetId);
+
+  const view = useBikesInBounds({
+    fleets,
+    bounds: focus.hasOpenRide ? null : bounds,
+    filter: {...filter, fleetId: selectedFleet?.id ?? null},
+    nowMs,
+    isActive,
+  });
+  const outlines = useMapOutlines(
+    focus.fleetId && bounds
+      ? getFleetsInBounds(
+          fleets.filter(({id}) => id === focus.fleetId),
+          bounds,
+        )
+      : view.fleets,
+    bounds,
     isActive,
   );
 
-  const bikes = useMemo(
-    () =>
-      view.bikes.filter(
-        ({bike}) => filter.bikeType === null || bike.type === filter.bikeType,
-      ),
-    [filter.bikeType, view.bikes],
+  const [selectedMarker] = createMapBikes(
+    [{documents: compact([focus.selectedBike]), isStale: false}],
+    {fleets, closedFleetIds: view.closedFleetIds, nowMs},
+  ).map(createSelectedMarker);
+  const selectedId = selectedMarker?.id;
+  const ownId = focus.ownMarker?.id;
+  const otherBikes = useMemo(
+    () => view.bikes.filter(({id}) => id !== selectedId && id !== ownId),
+    [ownId, selectedId, view.bikes],
   );
-  const clusters = useBikeClusters(bikes, viewBounds);
+  const clusters = useBikeClusters(otherBikes, viewBounds);
+  const clusterMarkers = useMemo(
+    () => clusters.map(createClusterMarker),
+    [clusters],
+  );
   const fleetMarkers = useFleetMarkers(
-    view.isAreaTooLarge ? view.fleets : null,
+    view.isAreaTooLarge ? view.fleets : [],
     request,
   );
-  const markers = useStableMarkers(
-    useMemo(
-      () => fleetMarkers ?? clusters.map(createClusterMarker),
-      [clusters, fleetMarkers],
-    ),
-  );
-  const areas = useMemo(
-    () => createMapAreas(view.fleets, parking.documents),
-    [parking.documents, view.fleets],
-  );
+  const bikeMarkers = [
+    ...uniqBy(compact([focus.ownMarker, selectedMarker]), ({id}) => id),
+    ...clusterMarkers,
+    ...fleetMarkers,
+  ];
 
   return {
-    fleets: directory.fleets,
+    fleets,
     selectedFleet,
     fleetsInView: view.fleets,
-    closedFleets: view.closedFleets,
+    closedFleetIds: view.closedFleetIds,
     clusters,
-    markers,
-    areas,
-    status: combineStatuses(directory.status, view.status, parking.status),
-    retry: directory.retry,
+    hasBikes: bikeMarkers.length > 0,
+    // The native map removes and adds a child that changes its index.
+    markers: sortBy([...bikeMarkers, ...outlines.zoneSigns], ['id']),
+    outlines,
+    status: combineStatuses(status, view.status, outlines.status),
+    retry,
   };
 }
 
+function getUncoveredBounds(bounds: Bounds): Bounds {
+  const {north, south} = bounds;
+  return {...bounds, north: north - (north - south) * COVERED_TOP_RATIO};
+}
+
 function useFleetMarkers(
-  fleets: FleetListing[] | null,
-  {viewBounds, filter: {bikeType}, isActive}: MapFeedRequest,
+  fleets: FleetSummary[],
+  {viewBounds, filter: {bikeType}, nowMs, isActive}: MapFeedRequest,
 ) {
-  const countRequests = useMemo(
-    () => fleets?.map(({id}) => ({fleetId: id, bikeType})) ?? [],
-    [bikeType, fleets],
+  const fleetIds = fleets.map(({id}) => id).sort();
+  // The query argument changes once a minute, which repeats the count.
+  const minuteStartMs = nowMs - (nowMs % MINUTE_MS);
+  const {data: bikeCounts = {}} = useCountAvailableBikesQuery(
+    isActive && fleets.length > 0
+      ? {fleetIds, bikeType, nowMs: minuteStartMs}
+      : skipToken,
   );
-  const bikeCounts = useQueries(
-    bikesApi.endpoints.countAvailableBikes,
-    countRequests,
-    {isActive, pollingIntervalMs: MINUTE_MS},
-  );
-  return useMemo(
-    () =>
-      fleets &&
-      viewBounds &&
-      createFleetMarkers(fleets, bikeCounts, viewBounds),
-    [bikeCounts, fleets, viewBounds],
-  );
-}
-
-/** Keeps the identity of each unchanged marker, so that the map does not re-render it. */
-function useStableMarkers(markers: MapMarker[]): MapMarker[] {
-  const markersByIdRef = useRef<Record<string, MapMarker>>({});
-  return useMemo(() => {
-    markersByIdRef.current = copyWithStructuralSharing(
-      markersByIdRef.current,
-      Object.fromEntries(markers.map(marker => [marker.id, marker])),
-    );
-    // A pan must not change the order: the native map removes and adds a child that moves.
-    return sortBy(Object.values(markersByIdRef.current), ['id']);
-  }, [markers]);
-}
-
-function createMapAreas(
-  fleets: FleetListing[],
-  parkingAreas: ParkingArea[],
-): MapArea[] {
-  // A parking area is in the snapshot of each cell that it touches.
-  const areasById = new Map<string, MapArea>();
-  for (const {id, boundary} of fleets) {
-    areasById.set(id, {id, kind: 'boundary', geofence: boundary});
-  }
-  for (const area of parkingAreas) {
-    const id = `${area.fleetId}/${area.id}`;
-    areasById.set(id, {id, kind: 'parking', geofence: area.polygon});
-  }
-  return sortBy([...areasById.values()], ['id']);
+  return viewBounds ? createFleetMarkers(fleets, bikeCounts, viewBounds) : [];
 }

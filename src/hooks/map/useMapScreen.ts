@@ -1,14 +1,20 @@
 import {useIsFocused} from '@react-navigation/native';
+import {getDistance} from 'geolib';
 import {useEffect, useEffectEvent, useState} from 'react';
-import type {FleetListing} from '../../../domain/fleet/fleetListing';
+import {getFleetDistanceMeters} from '../../../domain/fleet/fleetListing';
 import {
   expandBounds,
   getBoundsCenter,
   getBoundsDiagonalMeters,
-  getBoundsDistanceMeters,
 } from '../../../domain/geo/bounds';
-import type {Bounds} from '../../../domain/schemas/common';
-import type {Bike, BikeType} from '../../../domain/schemas/fleet';
+import type {Bounds, Position} from '../../../domain/schemas/common';
+import type {
+  Bike,
+  BikeType,
+  ParkingArea,
+  Zone,
+} from '../../../domain/schemas/fleet';
+import type {FleetSummary} from '../../../domain/schemas/fleetSummary';
 import {
   fleetChosen,
   selectViewBounds,
@@ -19,18 +25,21 @@ import {useCurrentTime} from '../useCurrentTime';
 import {useAppDispatch, useAppSelector} from '../useStore';
 import type {BikeCluster} from './bikeClusters';
 import {formatClosure} from './bikeLabels';
-import {AVAILABILITY_INTERVAL_MS, getBikePosition} from './mapBikes';
-import {highlightBike} from './mapMarkers';
+import {findAreasAt} from './mapAreas';
+import {AVAILABILITY_INTERVAL_MS, NO_FILTER} from './mapBikes';
 import {useMapCamera} from './useMapCamera';
-import {type MapFeed, type MapFilter, useMapFeed} from './useMapFeed';
+import {type MapFeed, useMapFeed} from './useMapFeed';
+import {useMapFocus} from './useMapFocus';
 import {useMapSelection} from './useMapSelection';
+import {usePinFraming} from './usePinFraming';
 
-const BIKE_VIEW_DIAGONAL_METERS = 500;
 const CLUSTER_VIEW_MARGIN_METERS = 50;
 /** Zooming in would not separate bikes that are closer together. */
 const MIN_CLUSTER_DIAGONAL_METERS = 80;
+/** Of the view's width: at least 22 points, so the smallest parking area is a 44-point target. */
+const PRESS_TOLERANCE_RATIO = 0.07;
 
-export interface Closure {
+export interface ClosedFleetBanner {
   title?: string;
   message: string;
 }
@@ -38,44 +47,47 @@ export interface Closure {
 export function useMapScreen() {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const params = useRouteParams<ScreenName.Map>();
-  const isFocused = useIsFocused();
+  const filterParam = useRouteParams<ScreenName.Map>()?.filter;
+  const isActive = useIsFocused();
   const nowMs = useCurrentTime(AVAILABILITY_INTERVAL_MS);
   const viewBounds = useAppSelector(selectViewBounds);
-  const [filter, setFilter] = useState<MapFilter>({
-    fleetId: null,
-    bikeType: null,
-  });
+  const viewWidthMeters = viewBounds && getWidthMeters(viewBounds);
+  const [filter, setFilter] = useState(NO_FILTER);
   const [bikeChoices, setBikeChoices] = useState<Bike[] | null>(null);
-  const feed = useMapFeed({viewBounds, filter, nowMs, isActive: isFocused});
-  const camera = useMapCamera(feed.fleets);
-  const selection = useMapSelection();
+  const [pressedAreas, setPressedAreas] = useState<(ParkingArea | Zone)[]>([]);
 
-  function selectFleet(fleet: FleetListing | null) {
-    setFilter(current => ({...current, fleetId: fleet?.id ?? null}));
-    if (fleet) {
-      dispatch(fleetChosen(fleet.id));
-      if (!viewBounds || !isCenterInFleet(viewBounds, fleet)) {
-        camera.showFleet(fleet);
+  const selection = useMapSelection();
+  const focus = useMapFocus(selection.sheetBikeKey ?? null, isActive);
+  const feed = useMapFeed({viewBounds, filter, focus, nowMs, isActive});
+  const camera = useMapCamera();
+  const framing = usePinFraming({
+    focus,
+    isSheetVisible: selection.isSheetVisible,
+    viewWidthMeters,
+    showBounds: camera.showBounds,
+  });
+  const {selectedFleet} = feed;
+
+  useEffect(() => {
+    if (filterParam) {
+      setFilter(filterParam);
+    }
+  }, [filterParam]);
+
+  // The summary of a distant fleet loads after `filter` has changed.
+  const showSelectedFleet = useEffectEvent(() => {
+    if (selectedFleet) {
+      dispatch(fleetChosen(selectedFleet.id));
+      if (!viewBounds || !isCenterInFleet(viewBounds, selectedFleet)) {
+        camera.showFleet(selectedFleet);
       }
     }
-  }
-
-  function selectBikeType(bikeType: BikeType | null) {
-    setFilter(current => ({...current, bikeType}));
-  }
-
-  function selectBike(bike: Bike) {
-    const position = getBikePosition(bike);
-    selection.selectBike(bike);
-    if (position) {
-      camera.showAboveSheet(position);
-    }
-  }
+  });
+  useEffect(() => showSelectedFleet(), [filter, selectedFleet?.id]);
 
   function openCluster({bikes, bounds}: BikeCluster) {
     if (bikes.length === 1) {
-      selectBike(bikes[0].bike);
+      selection.selectBike(bikes[0].bike);
     } else if (getBoundsDiagonalMeters(bounds) < MIN_CLUSTER_DIAGONAL_METERS) {
       setBikeChoices(bikes.map(({bike}) => bike));
     } else {
@@ -84,73 +96,84 @@ export function useMapScreen() {
   }
 
   function handleMarkerPress(markerId: string) {
-    const cluster = feed.clusters.find(({id}) => id === markerId);
-    const fleet = feed.fleets.find(({id}) => id === markerId);
+    const isPressed = ({id}: {id: string}) => id === markerId;
+    const cluster = feed.clusters.find(isPressed);
+    const fleet = feed.fleets.find(isPressed);
+    const zoneSign = feed.outlines.zoneSigns.find(isPressed);
+    setPressedAreas(zoneSign ? [zoneSign.zone] : []);
     if (cluster) {
       openCluster(cluster);
     } else if (fleet) {
       camera.showFleet(fleet);
+    } else if (markerId === focus.ownMarker?.id) {
+      selection.openOwnBike();
     }
   }
 
-  const applyFilterParam = useEffectEvent(({fleetId, bikeType}: MapFilter) => {
-    selectFleet(feed.fleets.find(({id}) => id === fleetId) ?? null);
-    selectBikeType(bikeType);
-  });
-  useEffect(() => {
-    if (params?.filter) {
-      applyFilterParam(params.filter);
-    }
-  }, [params?.filter]);
+  function handleMapPress(position: Position) {
+    const toleranceMeters = (viewWidthMeters ?? 0) * PRESS_TOLERANCE_RATIO;
+    setPressedAreas(findAreasAt(position, feed.outlines, toleranceMeters));
+  }
 
-  const showAboveSheet = useEffectEvent(camera.showAboveSheet);
-  useEffect(() => {
-    if (params?.center) {
-      applyFilterParam({fleetId: null, bikeType: null});
-      showAboveSheet(params.center, BIKE_VIEW_DIAGONAL_METERS);
-    }
-  }, [params?.center]);
+  function handleBoundsChange(bounds: Bounds) {
+    setPressedAreas([]);
+    camera.handleBoundsChange(bounds);
+  }
 
   return {
     viewBounds,
-    closure: viewBounds && getClosure(feed, viewBounds, nowMs),
-    markers: selection.sheetBikeKey
-      ? highlightBike(feed.markers, feed.clusters, selection.sheetBikeKey)
-      : feed.markers,
     feed,
     camera,
+    framing,
     selection,
+    hasOpenRide: focus.hasOpenRide,
+    closedFleetBanner:
+      viewBounds && !focus.hasOpenRide
+        ? getClosedFleetBanner(feed, viewBounds, nowMs)
+        : null,
     bikeType: filter.bikeType,
     bikeChoices,
-    selectBike,
-    selectFleet,
-    selectBikeType,
+    pressedAreas,
+    selectFleet: (fleetId: string | null) => setFilter({...filter, fleetId}),
+    selectBikeType: (bikeType: BikeType | null) =>
+      setFilter({...filter, bikeType}),
     handleMarkerPress,
+    handleMapPress,
+    handleBoundsChange,
     clearBikeChoices: () => setBikeChoices(null),
-    openNearbyBikes: () => navigation.navigate(ScreenName.NearbyBikes),
+    clearPressedAreas: () => setPressedAreas([]),
+    openFleetList: () => navigation.navigate(ScreenName.FleetList),
+    openNearbyBikes: () =>
+      navigation.navigate(ScreenName.NearbyBikes, {
+        ...filter,
+        fleetId: selectedFleet?.id ?? null,
+      }),
   };
 }
 
-/** Describes the chosen fleet; without one, a closed fleet unless it is only at the edge of the view. */
-function getClosure(
-  {selectedFleet, closedFleets, fleetsInView}: MapFeed,
+/** Describes `selectedFleet`; without one, a closed fleet unless it is only at the edge of the view. */
+function getClosedFleetBanner(
+  {selectedFleet, closedFleetIds, fleetsInView}: MapFeed,
   viewBounds: Bounds,
   nowMs: number,
-): Closure | null {
-  const areAllClosed = closedFleets.length === fleetsInView.length;
+): ClosedFleetBanner | null {
+  const areAllClosed = closedFleetIds.length === fleetsInView.length;
   const fleet =
     selectedFleet ??
-    closedFleets.find(
-      entry => areAllClosed || isCenterInFleet(viewBounds, entry),
-    );
+    fleetsInView
+      .filter(({id}) => closedFleetIds.includes(id))
+      .find(entry => areAllClosed || isCenterInFleet(viewBounds, entry));
   const message = fleet && formatClosure(fleet, nowMs);
   return message
     ? {title: selectedFleet ? undefined : fleet.name, message}
     : null;
 }
 
-function isCenterInFleet(viewBounds: Bounds, fleet: FleetListing): boolean {
-  return (
-    getBoundsDistanceMeters(getBoundsCenter(viewBounds), fleet.bounds) === 0
-  );
+function isCenterInFleet(viewBounds: Bounds, fleet: FleetSummary): boolean {
+  return getFleetDistanceMeters(fleet, getBoundsCenter(viewBounds)) === 0;
+}
+
+function getWidthMeters(bounds: Bounds): number {
+  const center = getBoundsCenter(bounds);
+  return 2 * getDistance(center, {lat: center.lat, lng: bounds.east});
 }

@@ -5,14 +5,20 @@ import {calculateRideQuote} from '../../../domain/billing/rideQuote';
 import {createBounds, getBoundsCenter} from '../../../domain/geo/bounds';
 import type {Position} from '../../../domain/schemas/common';
 import {selectViewBounds} from '../../redux/features/map/mapViewSlice';
+import type {MapFilter} from '../../routes/routeParams';
 import {ScreenName} from '../../routes/screenName';
-import {useTabNavigation} from '../useAppNavigation';
+import {useRouteParams, useTabNavigation} from '../useAppNavigation';
 import {useCurrentTime} from '../useCurrentTime';
 import {combineStatuses} from '../useLoadStatus';
 import {usePositionFix} from '../usePositionFix';
 import {useAppSelector} from '../useStore';
 import {useSavedCoupons} from '../wallet/usePromotions';
-import {AVAILABILITY_INTERVAL_MS, getBikeKey, type MapBike} from './mapBikes';
+import {
+  AVAILABILITY_INTERVAL_MS,
+  getBikeKey,
+  type MapBike,
+  NO_FILTER,
+} from './mapBikes';
 import {useBikesInBounds} from './useBikesInBounds';
 import {useFleets} from './useFleets';
 
@@ -28,22 +34,27 @@ export function useNearbyBikes() {
   const openTab = useTabNavigation();
   const nowMs = useCurrentTime(AVAILABILITY_INTERVAL_MS);
   const coupons = useSavedCoupons();
-  const [sortOrder, setSortOrder] = useState<'nearest' | 'cheapest'>('nearest');
+  const mapFilter = useRouteParams<ScreenName.NearbyBikes>();
+  const [filter, setFilter] = useState(mapFilter);
+  const [sortOrder, setSortOrder] = useState<'cheapest' | 'nearest'>(
+    'cheapest',
+  );
   const [durationMinutes, setDurationMinutes] = useState(15);
   const {origin, isOriginMapCenter} = useOrigin();
-  const search = useBikeSearch(origin, nowMs);
+  const search = useBikeSearch(origin, filter, nowMs);
 
   const offers = search.bikes.flatMap(mapBike => {
     const {bike, fleet} = mapBike;
+    const operator = search.operators.find(({id}) => id === fleet.operatorId);
     const pricing = search.pricing.find(
       ({fleetId, bikeType}) => fleetId === fleet.id && bikeType === bike.type,
     );
-    if (!pricing) {
+    if (!operator || !pricing) {
       return [];
     }
     const quote = calculateRideQuote({
       pricing,
-      operator: fleet.operator,
+      operator,
       coupons: coupons.value ?? [],
       durationMinutes,
       nowMs,
@@ -54,20 +65,27 @@ export function useNearbyBikes() {
     sortOrder === 'cheapest'
       ? sortBy(offers, [({quote}) => quote.totalCents])
       : offers;
+  // A filter that was cleared here is cleared on the map too.
+  const mapParams = filter === mapFilter ? {} : {filter};
 
   return {
     offers: sortedOffers.slice(0, MAX_BIKE_COUNT),
     radiusMeters: search.radiusMeters,
     isOriginMapCenter,
+    /** Coupons are not stored on the phone, since a ride can have used one. */
+    includesCoupons: coupons.value !== undefined,
+    filterFleet: search.fleets.find(({id}) => id === filter.fleetId),
+    filterBikeType: filter.bikeType,
+    clearFilter: () => setFilter(NO_FILTER),
     status: combineStatuses(search.status, coupons.status),
     retry: coupons.retry,
     sortOrder,
     setSortOrder,
     durationMinutes,
     setDurationMinutes,
-    openMap: () => openTab(ScreenName.Map),
-    openBike: ({bike, position}: MapBike) =>
-      openTab(ScreenName.Map, {bike: getBikeKey(bike), center: position}),
+    openMap: () => openTab(ScreenName.Map, mapParams),
+    openBike: ({bike}: MapBike) =>
+      openTab(ScreenName.Map, {...mapParams, bike: getBikeKey(bike)}),
   };
 }
 
@@ -87,8 +105,11 @@ function useOrigin() {
 }
 
 /** The bikes around `origin` that can be started now, nearest first. */
-function useBikeSearch(origin: Position | null, nowMs: number) {
-  const {fleets, status: fleetsStatus} = useFleets();
+function useBikeSearch(
+  origin: Position | null,
+  filter: MapFilter,
+  nowMs: number,
+) {
   const [widenedOrigin, setWidenedOrigin] = useState<Position | null>(null);
   const isWidened = origin === widenedOrigin;
   const radiusMeters = isWidened ? WIDE_RADIUS_METERS : NEAR_RADIUS_METERS;
@@ -96,20 +117,30 @@ function useBikeSearch(origin: Position | null, nowMs: number) {
     () => origin && createBounds(origin, radiusMeters),
     [origin, radiusMeters],
   );
-  const area = useBikesInBounds({fleets, bounds, nowMs, isActive: true});
-  const status = combineStatuses(
-    fleetsStatus,
-    area.status,
-    area.pricing.status,
-  );
+  const {fleets, status: fleetsStatus} = useFleets(bounds, [filter.fleetId]);
+  const area = useBikesInBounds({
+    fleets,
+    bounds,
+    filter,
+    nowMs,
+    isActive: true,
+  });
+  const status = combineStatuses(fleetsStatus, area.status);
 
   const bikes = origin
     ? getAvailableBikes(area.bikes, origin, radiusMeters)
     : [];
-  if (status === 'ready' && bikes.length < MIN_BIKE_COUNT && !isWidened) {
+  if (status !== 'loading' && bikes.length < MIN_BIKE_COUNT && !isWidened) {
     setWidenedOrigin(origin);
   }
-  return {bikes, pricing: area.pricing.documents, radiusMeters, status};
+  return {
+    fleets,
+    bikes,
+    operators: area.operators,
+    pricing: area.pricing,
+    radiusMeters,
+    status,
+  };
 }
 
 function getAvailableBikes(
@@ -124,5 +155,5 @@ function getAvailableBikes(
       distanceMeters: getDistance(origin, bike.position),
     }))
     .filter(({distanceMeters}) => distanceMeters <= radiusMeters);
-  return sortBy(bikesInRadius, [({distanceMeters}) => distanceMeters]);
+  return sortBy(bikesInRadius, ['distanceMeters']);
 }

@@ -1,9 +1,11 @@
 import {createApi, fakeBaseQuery} from '@reduxjs/toolkit/query/react';
 import type {Services} from '../../services';
+import type {CellListeners} from './cellListeners';
 import type {RequestFailure} from './requestFailure';
 
 /** The third argument of every thunk. */
 export interface ThunkExtra extends Services {
+  cellListeners: CellListeners;
   /** Resolves once the persisted slices are on disk; rejects when a write failed. */
   flushStorage(): Promise<void>;
 }

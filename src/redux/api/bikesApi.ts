@@ -1,3 +1,4 @@
+import {zipObject} from 'es-toolkit';
 import {
   collection,
   doc,
@@ -6,70 +7,70 @@ import {
   query,
   where,
 } from 'firebase/firestore';
-import {groupConsecutiveCells} from '../../../domain/geo/cells';
 import {
   type BikeKey,
   bikeSchema,
   type BikeType,
 } from '../../../domain/schemas/fleet';
 import {baseApi} from './baseApi';
-import {defineCellListener} from './cellListeners';
 import {defineDocumentListener} from './listeners';
 import {defineCallableEndpoint, defineRequestEndpoint} from './requests';
 
 interface BikeCountRequest {
-  fleetId: string;
+  fleetIds: string[];
   /** Null counts every type. */
   bikeType: BikeType | null;
+  nowMs: number;
 }
 
-export const bikesApi = baseApi.injectEndpoints({
+const bikesApi = baseApi.injectEndpoints({
   endpoints: build => ({
     watchBike: build.query({
       ...defineDocumentListener(
-        bikeSchema,
+        // An invalid bike is unavailable, which a retry would not change.
+        bikeSchema.nullable().catch(null),
         (firestore, {fleetId, bikeId}: BikeKey) =>
           doc(getBikesRef(firestore, fleetId), bikeId),
       ),
       // Revoking access stops the listener, so a new grant must not reuse it.
       keepUnusedDataFor: 0,
     }),
-    watchCellBikes: build.query(
-      defineCellListener({
-        schema: bikeSchema,
-        groupCells: groupConsecutiveCells,
-        getQuery: (firestore, fleetId, cells) =>
-          query(
-            getBikesRef(firestore, fleetId),
-            where('geohash', '>=', cells[0]),
-            where('geohash', '<=', cells.at(-1)),
-          ),
-        isInCell: ({geohash}, cell) => geohash === cell,
-      }),
-    ),
     countAvailableBikes: build.query(
-      defineRequestEndpoint(({clock, firebase}, request: BikeCountRequest) =>
-        countAvailableBikes(
-          firebase.firestore,
-          request,
-          clock.getCurrentTimeMs(),
-        ),
+      defineRequestEndpoint(({firebase}, request: BikeCountRequest) =>
+        countBikesByFleetId(firebase.firestore, request),
       ),
     ),
     findBikeByCode: build.mutation(defineCallableEndpoint('findBikeByCode')),
   }),
 });
 
-export const {useWatchBikeQuery, useFindBikeByCodeMutation} = bikesApi;
+export const {
+  useWatchBikeQuery,
+  useCountAvailableBikesQuery,
+  useFindBikeByCodeMutation,
+} = bikesApi;
 
 function getBikesRef(firestore: Firestore, fleetId: string) {
   return collection(firestore, 'fleets', fleetId, 'bikes');
 }
 
+/** The count of a fleet whose query fails is null, which leaves the other fleets unaffected. */
+async function countBikesByFleetId(
+  firestore: Firestore,
+  request: BikeCountRequest,
+): Promise<Record<string, number | null>> {
+  const counts = await Promise.all(
+    request.fleetIds.map(fleetId =>
+      countAvailableBikes(firestore, fleetId, request).catch(() => null),
+    ),
+  );
+  return zipObject(request.fleetIds, counts);
+}
+
 async function countAvailableBikes(
   firestore: Firestore,
-  {fleetId, bikeType}: BikeCountRequest,
-  nowMs: number,
+  fleetId: string,
+  {bikeType, nowMs}: BikeCountRequest,
 ): Promise<number> {
   const bikes = query(
     getBikesRef(firestore, fleetId),

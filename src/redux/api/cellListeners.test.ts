@@ -2,7 +2,10 @@ import {onSnapshot} from 'firebase/firestore';
 import type {Bike} from '../../../domain/schemas/fleet';
 import {createOfflineStore} from '../../../tests/support/app/offlineStore';
 import {buildBike} from '../../../tests/support/builders/fleet';
-import {bikesApi} from './bikesApi';
+import {selectFeedEntries} from '../features/map/mapFeedSlice';
+import {userDataCleared} from '../persistence';
+import type {AppStore} from '../store';
+import {applyFleetAccess, setVisibleCells} from './fleetsApi';
 import {listenerRetryRequested} from './listeners';
 
 jest.mock('firebase/firestore', () => ({
@@ -10,91 +13,120 @@ jest.mock('firebase/firestore', () => ({
   onSnapshot: jest.fn(),
 }));
 
-const CELLS = ['u4pru0', 'u4pru1'];
-const bike = {...buildBike(), geohash: 'u4pru0'};
+const KEYS = ['fleet-1/u4pru0', 'fleet-1/u4pru1'];
+const bike = buildBike({geohash: 'u4pru0'});
+const subscribe = onSnapshot as jest.Mock;
+const unsubscribe = jest.fn();
+let store: AppStore;
 
+beforeEach(async () => {
+  ({store} = await createOfflineStore());
+  jest.useFakeTimers().clearAllMocks();
+  subscribe.mockReturnValue(unsubscribe);
+  showKeys(KEYS);
+});
 afterEach(() => jest.useRealTimers());
 
-async function startCellListeners() {
-  const {store} = await createOfflineStore();
-  jest.useFakeTimers();
-  const unsubscribe = jest.fn();
-  const subscribe = (onSnapshot as jest.Mock)
-    .mockClear()
-    .mockReturnValue(unsubscribe);
-  const {initiate, select} = bikesApi.endpoints.watchCellBikes;
-  const requestCell = (cell: string) =>
-    store.dispatch(initiate({fleetId: bike.fleetId, cell}));
-  const subscriptions = new Map(CELLS.map(cell => [cell, requestCell(cell)]));
-  await jest.advanceTimersByTimeAsync(1);
-  const [, , onNext, onError] = subscribe.mock.lastCall;
-  return {
-    subscribe,
-    unsubscribe,
-    requestCell,
-    async releaseCell(cell: string) {
-      subscriptions.get(cell)?.unsubscribe();
-      await jest.advanceTimersByTimeAsync(30_000);
-    },
-    getBikes: (cell: string) =>
-      select({fleetId: bike.fleetId, cell})(store.getState()).data?.value,
-    requestRetry: () => store.dispatch(listenerRetryRequested()),
-    emitError: onError,
-    emitBike(type: 'added' | 'modified', data: Bike) {
-      const doc = {id: data.id, data: () => data};
-      onNext({
-        metadata: {fromCache: false},
-        docs: [doc],
-        docChanges: () => [{type, doc}],
-      });
-    },
-  };
+function showKeys(keys: string[], viewId = 'map') {
+  store.dispatch(setVisibleCells(viewId, {source: 'bikes', keys}));
 }
 
-it('reads consecutive cells with one Firestore listener', async () => {
-  const listeners = await startCellListeners();
+function getEntries() {
+  return selectFeedEntries(store.getState(), 'bikes', KEYS);
+}
 
-  expect(listeners.subscribe).toHaveBeenCalledTimes(1);
+function emitBike(data: Bike) {
+  const [, , onNext] = subscribe.mock.lastCall;
+  const doc = {
+    id: data.id,
+    ref: {path: `fleets/fleet-1/bikes/${data.id}`},
+    data: () => data,
+  };
+  onNext({
+    metadata: {fromCache: false},
+    docs: [doc],
+    docChanges: () => [{type: 'modified', doc}],
+  });
+}
+
+it('reads consecutive cells with one Firestore listener', () => {
+  expect(subscribe).toHaveBeenCalledTimes(1);
 });
 
-it('moves a bike between the cells of one batch', async () => {
-  const listeners = await startCellListeners();
-  const movedBike = {...bike, geohash: 'u4pru1'};
-  listeners.emitBike('added', bike);
+it('shares a listener between two views', () => {
+  showKeys(KEYS, 'list');
 
-  listeners.emitBike('modified', movedBike);
-
-  expect(CELLS.map(listeners.getBikes)).toEqual([[], [movedBike]]);
+  expect(subscribe).toHaveBeenCalledTimes(1);
 });
 
-it('serves a cell that is requested again from its open batch', async () => {
-  const listeners = await startCellListeners();
-  listeners.emitBike('added', bike);
-  await listeners.releaseCell('u4pru0');
+it('moves a bike between the cells of one listener', () => {
+  emitBike(bike);
 
-  listeners.requestCell('u4pru0');
-  await jest.advanceTimersByTimeAsync(1);
+  emitBike({...bike, geohash: 'u4pru1'});
 
-  expect(listeners.getBikes('u4pru0')).toEqual([bike]);
-  expect(listeners.subscribe).toHaveBeenCalledTimes(1);
+  expect(getEntries()).toMatchObject([
+    {documents: []},
+    {documents: [{id: 'bike-04217'}]},
+  ]);
 });
 
-it('stops a batch when its last cell is released', async () => {
-  const listeners = await startCellListeners();
+it('keeps the entry of a cell that a snapshot does not change', () => {
+  emitBike(bike);
+  const [, unchangedEntry] = getEntries();
 
-  await listeners.releaseCell('u4pru0');
-  expect(listeners.unsubscribe).not.toHaveBeenCalled();
+  emitBike({...bike, batteryPct: 10});
 
-  await listeners.releaseCell('u4pru1');
-  expect(listeners.unsubscribe).toHaveBeenCalledTimes(1);
+  expect(getEntries()[1]).toBe(unchangedEntry);
 });
 
-it('restarts a failed batch as one listener', async () => {
-  const listeners = await startCellListeners();
-  listeners.emitError();
+it('keeps a listener whose cell is visible again within 30 s', () => {
+  showKeys([]);
+  jest.advanceTimersByTime(29_000);
 
-  listeners.requestRetry();
-  await jest.advanceTimersByTimeAsync(1);
+  showKeys(KEYS);
+  emitBike(bike);
+  jest.advanceTimersByTime(60_000);
 
-  expect(listeners.subscribe).toHaveBeenCalledTimes(2);
+  expect(unsubscribe).not.toHaveBeenCalled();
+});
+
+it('keeps a listener while one of its cells is visible', () => {
+  showKeys(KEYS.slice(1));
+  jest.advanceTimersByTime(30_000);
+
+  expect(unsubscribe).not.toHaveBeenCalled();
+});
+
+it('closes a listener 30 s after its last cell leaves the view', () => {
+  showKeys([]);
+  jest.advanceTimersByTime(30_000);
+
+  expect(unsubscribe).toHaveBeenCalledTimes(1);
+});
+
+it('closes every listener on userDataCleared', () => {
+  store.dispatch(userDataCleared());
+
+  expect(unsubscribe).toHaveBeenCalledTimes(1);
+});
+
+it('sets hasFailed after 15 s without a snapshot', () => {
+  jest.advanceTimersByTime(15_000);
+
+  expect(getEntries()).toEqual([{hasFailed: true}, {hasFailed: true}]);
+});
+
+it('restarts a failed listener on listenerRetryRequested', () => {
+  const [, , , onError] = subscribe.mock.lastCall;
+  onError();
+
+  store.dispatch(listenerRetryRequested());
+
+  expect(subscribe).toHaveBeenCalledTimes(2);
+});
+
+it('restarts the listeners of a fleet whose FleetAccess changes', () => {
+  store.dispatch(applyFleetAccess(['fleet-1']));
+
+  expect(subscribe).toHaveBeenCalledTimes(2);
 });

@@ -1,105 +1,149 @@
-import {weakMapMemoize} from '@reduxjs/toolkit';
-import type {Firestore, Query} from 'firebase/firestore';
-import type {z} from 'zod';
-import type {FleetCell} from '../../../domain/fleet/fleetListing';
+import type {UnknownAction} from '@reduxjs/toolkit';
+import {difference, isEqual, uniq} from 'es-toolkit';
+import {parseCellKey} from '../../../domain/fleet/fleetListing';
+import {SECOND_MS} from '../../../domain/time';
+import type {FirebaseClient} from '../../config/firebase';
 import type {Unsubscribe} from '../../services/device';
-import {defineListener} from './listeners';
-import {type SnapshotObserver, watchQuery} from './snapshots';
+import {
+  listenerClosed,
+  listenerFailed,
+  type Snapshot,
+  snapshotsReceived,
+  type SourceKeys,
+  type SourceName,
+} from '../features/map/mapFeedSlice';
+import {FIRST_SNAPSHOT_TIMEOUT_MS} from './listeners';
+import {MAP_SOURCES} from './mapSources';
 
-interface CellQuery<Model> {
-  schema: z.ZodType<Model>;
-  /** Splits `cells` into batches, each of which one query can read. */
-  groupCells(cells: string[]): string[][];
-  getQuery(firestore: Firestore, fleetId: string, cells: string[]): Query;
-  isInCell(document: Model, cell: string): boolean;
-}
+/** A listener stays open this long after its last key leaves the view, so a pan back reads nothing. */
+const CLOSE_DELAY_MS = 30 * SECOND_MS;
 
-interface Batch<Model> {
-  cells: string[];
-  /** Undefined until the first server snapshot. */
-  documents?: Model[];
+interface Listener extends SourceKeys {
+  hasFailed: boolean;
+  /** Set while none of `keys` is visible. */
+  closeTimer?: ReturnType<typeof setTimeout>;
+  firstSnapshotTimer: ReturnType<typeof setTimeout>;
   unsubscribe: Unsubscribe;
 }
 
-/**
- * An endpoint whose value follows one cell of a fleet. Cells that are requested
- * together share Firestore listeners, each of which costs the rules' look-ups.
- */
-export function defineCellListener<Model>(cellQuery: CellQuery<Model>) {
-  const getCellWatcher = weakMapMemoize(
-    (firestore: Firestore, fleetId: string) =>
-      createCellWatcher(cellQuery, firestore, fleetId),
-  );
-  return defineListener<Model[], FleetCell>(
-    (firestore, {fleetId, cell}, observer) =>
-      getCellWatcher(firestore, fleetId).watchCell(cell, observer),
-  );
-}
+/** Keeps a Firestore listener open for each visible key, and dispatches its snapshots. One for each store. */
+export class CellListeners {
+  private readonly viewsById = new Map<string, SourceKeys>();
+  private listeners: Listener[] = [];
 
-/** A batch stays open while any of its cells has an observer, so a pan reads no cell twice. */
-function createCellWatcher<Model>(
-  {schema, groupCells, getQuery, isInCell}: CellQuery<Model>,
-  firestore: Firestore,
-  fleetId: string,
-) {
-  const observersByCell = new Map<string, SnapshotObserver<Model[]>>();
-  const batchesByCell = new Map<string, Batch<Model>>();
+  constructor(
+    private readonly firebase: FirebaseClient,
+    private readonly dispatch: (action: UnknownAction) => void,
+  ) {}
 
-  function notifyObserver(cell: string) {
-    const documents = batchesByCell.get(cell)?.documents;
-    if (documents) {
-      observersByCell
-        .get(cell)
-        ?.onValue(documents.filter(document => isInCell(document, cell)));
+  /** Replaces the keys that `viewId` shows. Views that show the same key share its listener. */
+  setVisibleCells(viewId: string, {source, keys}: SourceKeys): void {
+    if (keys.length > 0) {
+      this.viewsById.set(viewId, {source, keys});
+    } else {
+      this.viewsById.delete(viewId);
+    }
+    this.updateListeners(source);
+  }
+
+  restartFailedListeners(): void {
+    this.restartListeners(this.listeners.filter(({hasFailed}) => hasFailed));
+  }
+
+  /** Makes Firestore evaluate the rules again, after a grant or a revocation. */
+  restartFleetListeners(fleetIds: string[]): void {
+    this.restartListeners(
+      this.listeners.filter(({keys}) =>
+        keys.some(key => fleetIds.includes(parseCellKey(key).fleetId)),
+      ),
+    );
+  }
+
+  closeAllListeners(): void {
+    this.viewsById.clear();
+    this.listeners.forEach(listener => this.closeListener(listener));
+  }
+
+  private restartListeners(listeners: Listener[]): void {
+    listeners.forEach(listener => this.closeListener(listener));
+    listeners.forEach(({source}) => this.updateListeners(source));
+  }
+
+  private updateListeners(source: SourceName): void {
+    const hasSource = (entry: SourceKeys) => entry.source === source;
+    const views = [...this.viewsById.values()].filter(hasSource);
+    const visibleKeys = uniq(views.flatMap(({keys}) => keys));
+    const listeners = this.listeners.filter(hasSource);
+
+    for (const listener of listeners) {
+      if (listener.keys.some(key => visibleKeys.includes(key))) {
+        clearTimeout(listener.closeTimer);
+        listener.closeTimer = undefined;
+      } else if (listener.hasFailed) {
+        this.closeListener(listener);
+      } else {
+        listener.closeTimer ??= setTimeout(
+          () => this.closeListener(listener),
+          CLOSE_DELAY_MS,
+        );
+      }
+    }
+
+    const newKeys = difference(
+      visibleKeys,
+      listeners.flatMap(({keys}) => keys),
+    );
+    for (const keys of MAP_SOURCES[source].groupKeys(newKeys)) {
+      this.openListener(source, keys);
     }
   }
 
-  function startBatch(cells: string[]) {
-    const batch: Batch<Model> = {
-      cells,
-      unsubscribe: watchQuery(getQuery(firestore, fleetId, cells), schema, {
-        onValue(documents) {
-          batch.documents = documents;
-          cells.forEach(notifyObserver);
+  private openListener<Source extends SourceName>(
+    source: Source,
+    keys: string[],
+  ): void {
+    const {watchBatch, filterDocuments} = MAP_SOURCES[source];
+    let previousSnapshots: Snapshot[] = [];
+    const reportFailure = () => {
+      listener.hasFailed = true;
+      this.dispatch(listenerFailed({source, keys}));
+    };
+    const listener: Listener = {
+      source,
+      keys,
+      hasFailed: false,
+      firstSnapshotTimer: setTimeout(reportFailure, FIRST_SNAPSHOT_TIMEOUT_MS),
+      unsubscribe: watchBatch(this.firebase.firestore, keys, {
+        onValue: documents => {
+          clearTimeout(listener.firstSnapshotTimer);
+          listener.hasFailed = false;
+          const snapshots = keys.map(key => ({
+            key,
+            documents: filterDocuments(documents, key),
+          }));
+          const changedSnapshots = snapshots.filter(
+            (snapshot, index) => !isEqual(snapshot, previousSnapshots[index]),
+          );
+          previousSnapshots = snapshots;
+          if (changedSnapshots.length > 0) {
+            this.dispatch(
+              snapshotsReceived({source, snapshots: changedSnapshots}),
+            );
+          }
         },
-        onError() {
-          stopBatch(batch);
-          cells.forEach(cell => observersByCell.get(cell)?.onError());
-        },
+        onError: reportFailure,
       }),
     };
-    cells.forEach(cell => batchesByCell.set(cell, batch));
+    this.listeners.push(listener);
   }
 
-  function stopBatch({cells, unsubscribe}: Batch<Model>) {
-    unsubscribe();
-    cells.forEach(cell => batchesByCell.delete(cell));
-  }
-
-  function startMissingBatches() {
-    const newCells = [...observersByCell.keys()].filter(
-      cell => !batchesByCell.has(cell),
+  private closeListener(listener: Listener): void {
+    clearTimeout(listener.closeTimer);
+    clearTimeout(listener.firstSnapshotTimer);
+    listener.unsubscribe();
+    this.listeners = this.listeners.filter(entry => entry !== listener);
+    this.dispatch(
+      listenerClosed({source: listener.source, keys: listener.keys}),
     );
-    groupCells(newCells).forEach(startBatch);
   }
-
-  function watchCell(
-    cell: string,
-    observer: SnapshotObserver<Model[]>,
-  ): Unsubscribe {
-    observersByCell.set(cell, observer);
-    notifyObserver(cell);
-    // The other cells of the view are requested before this timer fires.
-    const timer = setTimeout(startMissingBatches, 0);
-    return () => {
-      clearTimeout(timer);
-      observersByCell.delete(cell);
-      const batch = batchesByCell.get(cell);
-      if (batch?.cells.every(batchCell => !observersByCell.has(batchCell))) {
-        stopBatch(batch);
-      }
-    };
-  }
-
-  return {watchCell};
 }

@@ -1,92 +1,112 @@
-import {collection, doc, onSnapshot, query, where} from 'firebase/firestore';
+import {xor} from 'es-toolkit';
 import {
-  fleetSchema,
-  operatorSchema,
-  parkingAreaSchema,
-  pricingSchema,
-} from '../../../domain/schemas/fleet';
+  collection,
+  documentId,
+  type Firestore,
+  limit,
+  onSnapshot,
+  orderBy,
+  query,
+  where,
+} from 'firebase/firestore';
+import {
+  type FleetSummary,
+  fleetSummarySchema,
+} from '../../../domain/schemas/fleetSummary';
 import {fleetAccessSchema} from '../../../domain/schemas/user';
-import {baseApi} from './baseApi';
-import {defineCellListener} from './cellListeners';
 import {
-  defineDocumentListener,
-  defineListener,
-  defineQueryListener,
-} from './listeners';
+  fleetAccessChanged,
+  selectGrantedFleetIds,
+} from '../features/map/mapCacheSlice';
+import type {SourceKeys} from '../features/map/mapFeedSlice';
+import type {AppThunk} from '../store';
+import {baseApi} from './baseApi';
+import {defineListener, defineQueryListener} from './listeners';
+import {loadPage, type Page, type PageCursor} from './pagedLists';
+import {defineRequestEndpoint} from './requests';
 
-/** Firestore's limit for the values of `array-contains-any`. */
-const MAX_DISJUNCTION_COUNT = 30;
-
-export const fleetsApi = baseApi.injectEndpoints({
+export const {
+  useWatchFleetAccessQuery,
+  useWatchIsFirestoreConnectedQuery,
+  useWatchFirstPublicFleetQuery,
+  useListPublicFleetsInfiniteQuery,
+} = baseApi.injectEndpoints({
   endpoints: build => ({
-    watchOperators: build.query(
-      defineQueryListener(operatorSchema, (firestore, _argument: void) =>
-        collection(firestore, 'operators'),
-      ),
+    watchFleetAccess: build.query(
+      defineQueryListener(fleetAccessSchema, getFleetAccessRef),
     ),
     watchIsFirestoreConnected: build.query(
-      defineListener<boolean, void>((firestore, _argument, observer) =>
-        // The SDK shares this query with watchOperators, so it adds no reads.
+      defineListener<boolean, string>((firestore, userId, observer) =>
+        // The SDK shares this query with watchFleetAccess, so it adds no reads.
         onSnapshot(
-          collection(firestore, 'operators'),
+          getFleetAccessRef(firestore, userId),
           {includeMetadataChanges: true},
           ({metadata}) => observer.onValue(!metadata.fromCache),
           observer.onError,
         ),
       ),
     ),
-    watchPublicFleets: build.query(
-      defineQueryListener(fleetSchema, (firestore, _argument: void) =>
-        query(collection(firestore, 'fleets'), where('private', '==', false)),
+    watchFirstPublicFleet: build.query(
+      defineQueryListener(fleetSummarySchema, (firestore, _argument: void) =>
+        query(getPublicFleetsQuery(firestore, ''), limit(1)),
       ),
     ),
-    watchFleetAccess: build.query(
-      defineQueryListener(fleetAccessSchema, (firestore, userId: string) =>
-        collection(firestore, 'users', userId, 'fleetAccess'),
+    listPublicFleets: build.infiniteQuery<
+      Page<FleetSummary>,
+      string,
+      PageCursor
+    >({
+      ...defineRequestEndpoint(
+        (
+          {firebase},
+          {
+            queryArg: namePrefix,
+            pageParam: cursor,
+          }: {queryArg: string; pageParam: PageCursor},
+        ) =>
+          loadPage(getPublicFleetsQuery(firebase.firestore, namePrefix), {
+            schema: fleetSummarySchema,
+            cursorField: 'sortName',
+            cursor,
+          }),
       ),
-    ),
-    watchGrantedFleet: build.query({
-      ...defineDocumentListener(
-        // An invalid fleet is omitted, as in a query, so that it hides no others.
-        fleetSchema.nullable().catch(null),
-        (firestore, fleetId: string) => doc(firestore, 'fleets', fleetId),
-      ),
-      // Revoking access stops the listener, so a new grant must not reuse it.
-      keepUnusedDataFor: 0,
+      providesTags: ['PagedList'],
+      infiniteQueryOptions: {
+        initialPageParam: null,
+        getNextPageParam: page => page.nextCursor,
+      },
     }),
-    watchPricing: build.query(
-      defineQueryListener(
-        pricingSchema,
-        (firestore, {fleetId}: {fleetId: string}) =>
-          collection(firestore, 'fleets', fleetId, 'pricing'),
-      ),
-    ),
-    watchCellParkingAreas: build.query(
-      defineCellListener({
-        schema: parkingAreaSchema,
-        groupCells: chunkCells,
-        getQuery: (firestore, fleetId, cells) =>
-          query(
-            collection(firestore, 'fleets', fleetId, 'parkingAreas'),
-            where('cells', 'array-contains-any', cells),
-          ),
-        isInCell: ({cells}, cell) => cells.includes(cell),
-      }),
-    ),
   }),
 });
 
-export const {
-  useWatchOperatorsQuery,
-  useWatchIsFirestoreConnectedQuery,
-  useWatchPublicFleetsQuery,
-  useWatchFleetAccessQuery,
-} = fleetsApi;
+export function setVisibleCells(viewId: string, cells: SourceKeys): AppThunk {
+  return (_dispatch, _getState, {cellListeners}) =>
+    cellListeners.setVisibleCells(viewId, cells);
+}
 
-function chunkCells(cells: string[]): string[][] {
-  const chunks = [];
-  for (let index = 0; index < cells.length; index += MAX_DISJUNCTION_COUNT) {
-    chunks.push(cells.slice(index, index + MAX_DISJUNCTION_COUNT));
-  }
-  return chunks;
+export function applyFleetAccess(grantedFleetIds: string[]): AppThunk {
+  return (dispatch, getState, {cellListeners}) => {
+    const changedFleetIds = xor(
+      selectGrantedFleetIds(getState()),
+      grantedFleetIds,
+    );
+    if (changedFleetIds.length > 0) {
+      dispatch(fleetAccessChanged(grantedFleetIds));
+      cellListeners.restartFleetListeners(changedFleetIds);
+    }
+  };
+}
+
+function getFleetAccessRef(firestore: Firestore, userId: string) {
+  return collection(firestore, 'users', userId, 'fleetAccess');
+}
+
+function getPublicFleetsQuery(firestore: Firestore, namePrefix: string) {
+  return query(
+    collection(firestore, 'fleetSummaries'),
+    where('private', '==', false),
+    where('namePrefixes', 'array-contains', namePrefix),
+    orderBy('sortName'),
+    orderBy(documentId()),
+  );
 }

@@ -18,7 +18,7 @@ import {
 } from './snapshots';
 
 // Firestore reports no error for a connection that delivers no data.
-const FIRST_SNAPSHOT_TIMEOUT_MS = 15 * SECOND_MS;
+export const FIRST_SNAPSHOT_TIMEOUT_MS = 15 * SECOND_MS;
 
 export interface ListenerState<Value> {
   /** Undefined until the first server snapshot; kept after a failure. */

@@ -34,11 +34,38 @@ interface PagedListOptions<Item> {
   getQuery(firestore: Firestore, ownerId: string): Query;
 }
 
+interface PageRequest<Item> {
+  schema: z.ZodType<Item>;
+  cursorField: keyof Item & string;
+  cursor: PageCursor;
+}
+
 interface CacheLifecycle<Item> {
   extra: unknown;
   dispatch: ThunkDispatch<unknown, unknown, UnknownAction>;
   cacheEntryRemoved: Promise<void>;
   getCacheEntry(): {data?: {pages: Page<Item>[]}};
+}
+
+/** `orderedQuery` is ordered by `cursorField` and then by document id. */
+export async function loadPage<Item>(
+  orderedQuery: Query,
+  {schema, cursorField, cursor}: PageRequest<Item>,
+): Promise<Page<Item>> {
+  const {docs} = await getDocsFromServer(
+    query(
+      orderedQuery,
+      ...(cursor ? [startAfter(...cursor)] : []),
+      limit(PAGE_SIZE),
+    ),
+  );
+  const lastDocument = docs[PAGE_SIZE - 1];
+  return {
+    items: parseDocuments(docs, schema),
+    nextCursor: lastDocument
+      ? [lastDocument.get(cursorField), lastDocument.id]
+      : null,
+  };
 }
 
 /**
@@ -64,22 +91,13 @@ export function definePagedListEndpoint<Item>({
   const pageRequest = defineRequestEndpoint<
     Page<Item>,
     {queryArg: string; pageParam: PageCursor}
-  >(async ({firebase}, {queryArg: ownerId, pageParam: cursor}) => {
-    const {docs} = await getDocsFromServer(
-      query(
-        getOrderedQuery(firebase.firestore, ownerId),
-        ...(cursor ? [startAfter(...cursor)] : []),
-        limit(PAGE_SIZE),
-      ),
-    );
-    const lastDocument = docs[PAGE_SIZE - 1];
-    return {
-      items: parseDocuments(docs, schema),
-      nextCursor: lastDocument
-        ? [lastDocument.get(orderField), lastDocument.id]
-        : null,
-    };
-  });
+  >(({firebase}, {queryArg: ownerId, pageParam: cursor}) =>
+    loadPage(getOrderedQuery(firebase.firestore, ownerId), {
+      schema,
+      cursorField: orderField,
+      cursor,
+    }),
+  );
 
   return {
     ...pageRequest,

@@ -1,17 +1,26 @@
+import Battery from 'lucide-react-native/icons/battery-medium';
+import BatteryLow from 'lucide-react-native/icons/battery-low';
+import IdCard from 'lucide-react-native/icons/id-card';
+import {StyleSheet, View} from 'react-native';
+import {formatBattery, isBatteryLow} from '../../../domain/fleet/battery';
 import {
   formatBikeName,
   formatDistance,
 } from '../../../domain/localization/format';
-import type {Bike, Fleet} from '../../../domain/schemas/fleet';
+import type {Bike} from '../../../domain/schemas/fleet';
+import type {FleetSummary} from '../../../domain/schemas/fleetSummary';
 import {ListRow} from '../../components/controls/ListRow';
-import type {BadgeProps} from '../../components/feedback/Badge';
+import {Badge} from '../../components/feedback/Badge';
 import {BIKE_TYPE_ICONS} from '../../components/illustrations/BikeTypeIcon';
+import {Text} from '../../components/layout/Text';
+import {colors, sizes, spacing} from '../../constants/theme';
 import {AVAILABILITY_LABELS, formatFleetName} from '../../hooks/map/bikeLabels';
 import type {Availability} from '../../hooks/map/mapBikes';
+import {useUser} from '../../hooks/useUser';
 
 interface BikeRowProps {
   bike: Bike;
-  fleet: Fleet;
+  fleet: FleetSummary;
   availability: Availability;
   distanceMeters: number | null;
   price?: string;
@@ -29,35 +38,64 @@ export function BikeRow({
   couponCodes = [],
   onPress,
 }: BikeRowProps) {
-  const details = [
-    distanceMeters !== null && formatDistance(distanceMeters),
-    bike.batteryPct !== null && `${Math.round(bike.batteryPct)}% battery`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  const {idStatus} = useUser();
+  const isAvailable = availability === 'available';
 
   return (
     <ListRow
       icon={BIKE_TYPE_ICONS[bike.type]}
-      iconColor={availability === 'available' ? 'primary' : 'textSecondary'}
+      iconColor={isAvailable ? 'primary' : 'textSecondary'}
       title={formatBikeName(bike.type, bike.qrCode)}
-      subtitle={[details, formatFleetName(fleet)].filter(Boolean).join('\n')}
       value={price}
       valueColor="primary"
-      badge={getBadge(availability, couponCodes)}
-      onPress={onPress}
-    />
+      onPress={onPress}>
+      <Text color="textSecondary">
+        {distanceMeters === null
+          ? formatFleetName(fleet)
+          : `${formatDistance(distanceMeters)} · ${formatFleetName(fleet)}`}
+      </Text>
+      <BatteryLine bike={bike} />
+      <View style={styles.badges}>
+        {!isAvailable && <Badge label={AVAILABILITY_LABELS[availability]} />}
+        {fleet.requiresId && idStatus !== 'verified' && (
+          <Badge label="Needs ID" tone="info" icon={IdCard} />
+        )}
+        {couponCodes.length > 0 && (
+          <Badge label={`With ${couponCodes.join(' + ')}`} tone="success" />
+        )}
+      </View>
+    </ListRow>
   );
 }
 
-function getBadge(
-  availability: Availability,
-  couponCodes: string[],
-): BadgeProps | null {
-  if (availability !== 'available') {
-    return {label: AVAILABILITY_LABELS[availability]};
+function BatteryLine({bike}: Pick<BikeRowProps, 'bike'>) {
+  const text = formatBattery(bike);
+  if (text === null) {
+    return null;
   }
-  return couponCodes.length > 0
-    ? {label: `With ${couponCodes.join(' + ')}`, tone: 'success'}
-    : null;
+  const isLow = isBatteryLow(bike.batteryPct);
+  const Icon = isLow ? BatteryLow : Battery;
+  const color = isLow ? 'error' : 'textSecondary';
+  return (
+    <View style={styles.battery}>
+      <Icon color={colors[color]} size={sizes.icon} />
+      <Text
+        color={color}
+        aria-label={isLow ? `Low battery: ${text}` : `Battery: ${text}`}
+        style={styles.batteryText}>
+        {text}
+      </Text>
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  battery: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+  batteryText: {flexShrink: 1},
+  badges: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xs,
+    marginTop: spacing.xs,
+  },
+});

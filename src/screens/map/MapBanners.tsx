@@ -5,21 +5,21 @@ import {StyleSheet, View} from 'react-native';
 import {Banner} from '../../components/feedback/Banner';
 import {spacing} from '../../constants/theme';
 import type {MapFeed} from '../../hooks/map/useMapFeed';
-import type {Closure} from '../../hooks/map/useMapScreen';
+import type {ClosedFleetBanner} from '../../hooks/map/useMapScreen';
 
 /** Three banners at a larger scale would cover a small phone's map. */
-const MAX_FONT_SCALE = 1.3;
+export const MAX_FONT_SCALE = 1.3;
 
 interface MapBannersProps {
   feed: MapFeed;
-  closure: Closure | null;
+  closedFleetBanner: ClosedFleetBanner | null;
   isLocationDenied: boolean;
   onEnableLocation(): unknown;
 }
 
 export function MapBanners({
   feed,
-  closure,
+  closedFleetBanner,
   isLocationDenied,
   onEnableLocation,
 }: MapBannersProps) {
@@ -43,11 +43,11 @@ export function MapBanners({
           action={{label: 'Try again', onPress: feed.retry}}
         />
       )}
-      {closure && (
+      {closedFleetBanner && (
         <Banner
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           icon={Clock}
-          {...closure}
+          {...closedFleetBanner}
         />
       )}
       {isLocationDenied && (

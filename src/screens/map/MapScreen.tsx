@@ -1,18 +1,17 @@
-import List from 'lucide-react-native/icons/list';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {IconButton} from '../../components/controls/IconButton';
-import {mapColors, spacing} from '../../constants/theme';
+import {mapColors, sizes, spacing} from '../../constants/theme';
 import {useMapScreen} from '../../hooks/map/useMapScreen';
 import {useServices} from '../../hooks/useServices';
 import {NotificationsButton} from '../notifications/NotificationsButton';
 import {BookingPickupBanner} from '../bookings/BookingPickupBanner';
+import {AreaBanners} from './AreaBanners';
 import {BikeChoiceSheet} from './BikeChoiceSheet';
 import {BikeSheet} from './BikeSheet';
 import {BikeTypeFilter} from './BikeTypeFilter';
 import {FleetChips} from './FleetChips';
 import {MapBanners} from './MapBanners';
+import {MapButtons} from './MapButtons';
 import {MapHint} from './MapHint';
 import {MapScrim} from './MapScrim';
 
@@ -20,62 +19,81 @@ export function MapScreen() {
   const {MapView} = useServices();
   const insets = useSafeAreaInsets();
   const map = useMapScreen();
-  const {feed, camera, selection, viewBounds} = map;
+  const {feed, camera, framing, selection, viewBounds, hasOpenRide} = map;
 
   return (
-    <View style={styles.screen}>
+    <View style={styles.screen} onLayout={framing.handleMapLayout}>
       {viewBounds && (
         <MapView
           ref={camera.mapRef}
           style={StyleSheet.absoluteFill}
           initialBounds={viewBounds}
-          markers={map.markers}
-          areas={feed.areas}
+          markers={feed.markers}
+          areas={feed.outlines.areas}
           showsUserLocation={camera.showsUserLocation}
           isInteractive
-          onBoundsChange={camera.handleBoundsChange}
+          onBoundsChange={map.handleBoundsChange}
           onMarkerPress={map.handleMarkerPress}
+          onPress={map.handleMapPress}
         />
       )}
 
-      <MapScrim />
-      <View style={[styles.top, {paddingTop: insets.top + spacing.xs}]}>
-        <FleetChips
-          fleets={feed.fleets}
-          selectedFleet={feed.selectedFleet}
-          viewBounds={viewBounds}
-          onSelect={map.selectFleet}
-        />
+      <MapScrim hasFilters={!hasOpenRide && !framing.hidesControls} />
+      <View
+        style={[
+          styles.controls,
+          {paddingTop: insets.top + spacing.xs},
+          framing.hidesControls && styles.hidden,
+        ]}
+        onLayout={framing.handleControlsLayout}>
+        {!hasOpenRide && (
+          <FleetChips
+            fleets={feed.fleets}
+            selectedFleetId={feed.selectedFleet?.id}
+            viewBounds={viewBounds}
+            onSelect={map.selectFleet}
+            onOpenFleetList={map.openFleetList}
+          />
+        )}
         <View style={styles.filterRow}>
-          <BikeTypeFilter value={map.bikeType} onChange={map.selectBikeType} />
+          <View style={styles.typeFilter}>
+            {!hasOpenRide && (
+              <BikeTypeFilter
+                value={map.bikeType}
+                onChange={map.selectBikeType}
+              />
+            )}
+          </View>
           <NotificationsButton />
         </View>
         <BookingPickupBanner />
         <MapBanners
           feed={feed}
-          closure={map.closure}
+          closedFleetBanner={map.closedFleetBanner}
           isLocationDenied={camera.isLocationDenied}
           onEnableLocation={camera.locateRider}
         />
+      </View>
+      {!hasOpenRide && !selection.isSheetVisible && (
         <MapHint
           feed={feed}
           viewBounds={viewBounds}
+          isLoading={feed.status === 'loading' || camera.isAwaitingFirstView}
           onShowFleet={camera.showFleet}
+          onOpenFleetList={map.openFleetList}
         />
-      </View>
+      )}
 
-      <View style={styles.buttons}>
-        <IconButton
-          icon={List}
-          label="Nearby bikes"
-          variant="floating"
-          onPress={map.openNearbyBikes}
+      <View style={styles.bottom}>
+        <AreaBanners
+          areas={map.pressedAreas}
+          fleets={feed.fleets}
+          onDismiss={map.clearPressedAreas}
         />
-        <IconButton
-          icon={LocateFixed}
-          label="Show my position"
-          variant="floating"
-          onPress={camera.locateRider}
+        <MapButtons
+          showsNearbyButton={!hasOpenRide}
+          onOpenNearbyBikes={map.openNearbyBikes}
+          onLocate={camera.locateRider}
         />
       </View>
 
@@ -84,7 +102,7 @@ export function MapScreen() {
           bikes={map.bikeChoices}
           title={`${map.bikeChoices.length} bikes here`}
           subtitle="Match the code on the bike"
-          onChoose={map.selectBike}
+          onChoose={selection.selectBike}
           onHidden={map.clearBikeChoices}
         />
       )}
@@ -94,6 +112,7 @@ export function MapScreen() {
           isVisible={selection.isSheetVisible}
           onClose={selection.clearSelection}
           onHidden={selection.handleSheetHidden}
+          onHeightChange={framing.setSheetHeight}
         />
       )}
     </View>
@@ -102,19 +121,21 @@ export function MapScreen() {
 
 const styles = StyleSheet.create({
   screen: {flex: 1, backgroundColor: mapColors.ground},
-  top: {pointerEvents: 'box-none'},
+  controls: {pointerEvents: 'box-none'},
+  hidden: {opacity: 0},
   filterRow: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.xs,
     pointerEvents: 'box-none',
   },
-  buttons: {
+  typeFilter: {flex: 1, flexDirection: 'row', pointerEvents: 'box-none'},
+  bottom: {
     position: 'absolute',
+    left: spacing.gutter,
     right: spacing.gutter,
-    bottom: spacing.gutter,
+    bottom: sizes.tabBarDiscOverhang + spacing.xs,
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },

@@ -3,16 +3,21 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 import {colors} from '../../constants/theme';
 
-const SCRIM_HEIGHT = 150;
+// In points, below the status bar.
+const FILTERS_HEIGHT = 150;
+const MIN_HEIGHT = 15;
+
+interface MapScrimProps {
+  hasFilters: boolean;
+}
 
 /** Fades the pins beneath the status bar and the filters, so that both stay legible. */
-export function MapScrim() {
+export function MapScrim({hasFilters}: MapScrimProps) {
   const insets = useSafeAreaInsets();
+  const height = insets.top + (hasFilters ? FILTERS_HEIGHT : MIN_HEIGHT);
 
   return (
-    <View
-      aria-hidden
-      style={[styles.scrim, {height: insets.top + SCRIM_HEIGHT}]}>
+    <View aria-hidden style={[styles.scrim, {height}]}>
       <Svg width="100%" height="100%">
         <Defs>
           <LinearGradient id="mapScrim" x1="0" y1="0" x2="0" y2="1">

@@ -1,9 +1,15 @@
+import {compact} from 'es-toolkit';
+import ListFilter from 'lucide-react-native/icons/list-filter';
 import {ScrollView, StyleSheet} from 'react-native';
-import {formatDistance} from '../../../domain/localization/format';
+import {
+  formatBikeType,
+  formatDistance,
+} from '../../../domain/localization/format';
 import {Chip} from '../../components/controls/Chip';
 import {ChipGroup} from '../../components/controls/ChipGroup';
 import {TextTabs} from '../../components/controls/TextTabs';
 import {AsyncContent} from '../../components/feedback/AsyncContent';
+import {Banner} from '../../components/feedback/Banner';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {Screen} from '../../components/layout/Screen';
 import {Text} from '../../components/layout/Text';
@@ -14,14 +20,18 @@ import {BikeRow} from './BikeRow';
 
 const DURATIONS_IN_MINUTES = [15, 30, 60];
 const SORT_TABS = [
-  {value: 'nearest', label: 'Nearest'},
   {value: 'cheapest', label: 'Cheapest'},
+  {value: 'nearest', label: 'Nearest'},
 ] as const;
 
 export function NearbyBikesScreen() {
   const formatCents = useMoneyFormat();
   const nearby = useNearbyBikes();
-  const {offers} = nearby;
+  const {offers, filterFleet, filterBikeType} = nearby;
+  const filterLabel = compact([
+    filterFleet?.name,
+    filterBikeType && formatBikeType(filterBikeType),
+  ]).join(' · ');
 
   return (
     <Screen title="Nearby bikes" isScrollable={false}>
@@ -41,12 +51,23 @@ export function NearbyBikesScreen() {
             />
           ))}
         </ChipGroup>
-        <Text variant="caption" color="textSecondary">
-          Prices are for {nearby.durationMinutes} minutes, after tax and your
-          coupons.
-          {nearby.isOriginMapCenter &&
-            ' Distances are from the center of the map.'}
+        <Text color="textSecondary">
+          {nearby.includesCoupons
+            ? `Prices are for ${nearby.durationMinutes} minutes, after tax and your coupons.`
+            : `Prices are for ${nearby.durationMinutes} minutes, after tax and before any coupons.`}
         </Text>
+        {nearby.isOriginMapCenter && (
+          <Text color="textSecondary">
+            Distances are from the center of the map.
+          </Text>
+        )}
+        {filterLabel !== '' && (
+          <Banner
+            icon={ListFilter}
+            message={`Only: ${filterLabel}`}
+            action={{label: 'Show all', onPress: nearby.clearFilter}}
+          />
+        )}
         <AsyncContent
           status={nearby.status}
           hasContent={offers.length > 0}

@@ -1,15 +1,15 @@
 import {range} from 'es-toolkit';
-import {createGeofence, type Offset} from '../../../dev/seed/createGeofence';
 import {DEMO_CITY_CENTER} from '../../../dev/seed/demoCityCenter';
 import {offsetPosition} from '../../../domain/geo/bounds';
 import {encodeCell, getCellCenter} from '../../../domain/geo/cells';
 import {getBikeRef} from '../../../functions/src/data/fleets';
+import {updateFleetSummary} from '../../../functions/src/fleets/fleetSummaries';
 import {
   createView,
   type MountedMapFeed,
   mountMapFeed,
 } from '../../support/app/mapFeed';
-import {buildCity} from '../../support/builders/city';
+import {buildCity, createCircle} from '../../support/builders/city';
 import {setUpBackend} from '../../support/server/backend';
 import {seedFleet} from '../../support/server/seed';
 import {INITIAL_TIME_MS} from '../../support/server/server';
@@ -25,19 +25,67 @@ beforeEach(async () => {
 });
 afterEach(() => feed.unmount());
 
-function createCircle(pointCount: number, center = DEMO_CITY_CENTER) {
-  return createGeofence(
-    center,
-    Array.from({length: pointCount}, (_, index): Offset => {
-      const angle = (2 * Math.PI * index) / pointCount;
-      return [2000 * Math.cos(angle), 2000 * Math.sin(angle)];
-    }),
-  );
+/** Does not return before the summary exists, which the trigger would write later. */
+async function seedSummarizedFleet(overrides: Parameters<typeof seedFleet>[1]) {
+  const {fleet} = await seedFleet(backend, overrides);
+  await updateFleetSummary(backend.dependencies, fleet.id);
 }
+
+it('reads no document of a fleet in another city', async () => {
+  const boundary = createCircle(
+    offsetPosition(DEMO_CITY_CENTER, {eastMeters: 100_000}),
+    8,
+  );
+  await seedSummarizedFleet({
+    fleet: {id: 'distant', boundary},
+    operator: {id: 'operator-2'},
+    bikes: [],
+  });
+  await seedSummarizedFleet({});
+
+  const {fleetReadCount} = await feed.showView(
+    createView(DEMO_CITY_CENTER, 1000),
+  );
+
+  // The empty FleetAccess query, and one summary, fleet, operator and pricing.
+  expect(fleetReadCount).toBe(5);
+});
+
+it.each([
+  ['operators/operator-2', {taxRatePct: 'high'}],
+  [
+    'fleets/fleet-2',
+    {
+      timezone: 'America/Los Angeles',
+      hours: [{weekday: 1, open: '06:00', close: '22:00'}],
+    },
+  ],
+  ['fleets/fleet-2', {boundary: {polygons: []}}],
+  ['fleets/fleet-2/bikes/bike-20001', {type: 'scooter'}],
+])(
+  'shows only the bikes of the other fleet when %s has %j',
+  async (path, changes) => {
+    jest.spyOn(console, 'warn').mockImplementation();
+    await seedSummarizedFleet({});
+    await seedSummarizedFleet({
+      operator: {id: 'operator-2'},
+      fleet: {id: 'fleet-2'},
+      bikes: [{qrCode: '20001'}],
+    });
+    await backend.firestore.doc(path).update(changes);
+    await updateFleetSummary(backend.dependencies, 'fleet-2');
+
+    const {markers} = await feed.showView(createView(DEMO_CITY_CENTER, 1000));
+
+    expect(markers).toMatchObject([
+      {accessibilityLabel: 'E-bike 04217, Test Fleet, Available'},
+    ]);
+  },
+);
 
 it('reads only the new cell after a pan', async () => {
   const nextCellCenter = offsetPosition(CELL_CENTER, {eastMeters: 860});
-  await seedFleet(backend, {
+  await seedSummarizedFleet({
     parkingAreas: [],
     bikes: [
       ...['1', '2', '3', '4', '5'].map(qrCode => ({qrCode, ...CELL_CENTER})),
@@ -50,23 +98,23 @@ it('reads only the new cell after a pan', async () => {
     createView(offsetPosition(CELL_CENTER, {eastMeters: 430}), 200),
   );
 
-  // Two bikes and one empty parking query.
-  expect(readCount).toBe(3);
+  // Two bikes, and the empty queries for parking areas and zones.
+  expect(readCount).toBe(4);
 });
 
-it('reads no bikes or pricing of a fleet outside the view', async () => {
-  await seedFleet(backend, buildCity(100, 1000));
+it('reads only the summary of a fleet outside the view', async () => {
+  await seedSummarizedFleet(buildCity(100, 1000));
 
   const {readCount} = await feed.showView(
     createView(offsetPosition(DEMO_CITY_CENTER, {eastMeters: 5000}), 1000),
   );
 
-  // The operator, the fleet and the empty FleetAccess query.
-  expect(readCount).toBe(3);
+  // The summary and the empty FleetAccess query.
+  expect(readCount).toBe(2);
 });
 
 it('counts the available bikes instead of reading them when zoomed out', async () => {
-  await seedFleet(backend, {
+  await seedSummarizedFleet({
     bikes: [{qrCode: '1'}, {qrCode: '2'}, {qrCode: '3', status: 'maintenance'}],
   });
 
@@ -81,7 +129,7 @@ it('counts the available bikes instead of reading them when zoomed out', async (
 });
 
 it('counts a reserved bike only after its reservation has expired', async () => {
-  await seedFleet(backend, {
+  await seedSummarizedFleet({
     bikes: [
       {
         qrCode: '1',
@@ -103,7 +151,7 @@ it('counts a reserved bike only after its reservation has expired', async () => 
 });
 
 it('changes one marker for each update of a bike', async () => {
-  await seedFleet(backend, buildCity(200, 800));
+  await seedSummarizedFleet(buildCity(200, 800));
   await feed.showView(createView(DEMO_CITY_CENTER, 1000));
   const bikeRef = getBikeRef(backend.firestore, {
     fleetId: 'fleet-1',
@@ -121,10 +169,10 @@ it('changes one marker for each update of a bike', async () => {
 });
 
 it('stores at most 240 kB of 1.4 MB of boundaries', async () => {
-  const boundary = createCircle(2000);
+  const boundary = createCircle(DEMO_CITY_CENTER, 2000);
   await Promise.all(
     range(14).map(index =>
-      seedFleet(backend, {fleet: {id: `fleet-${index}`, boundary}, bikes: []}),
+      seedSummarizedFleet({fleet: {id: `fleet-${index}`, boundary}, bikes: []}),
     ),
   );
 

@@ -1,20 +1,33 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {range} from 'es-toolkit';
 import {getApp} from 'firebase/app';
 import {disableNetwork, enableNetwork, getFirestore} from 'firebase/firestore';
+import {FlatList, ScrollView} from 'react-native';
 import {createFakeDevice, type FakeDevice} from '../../../dev/fakes/fakeDevice';
 import {createRectangle} from '../../../dev/seed/createGeofence';
+import {createFleetSummary} from '../../../domain/fleet/fleetSummary';
+import {getFleetSummaryRef} from '../../../functions/src/data/fleetSummaries';
 import {getFleetAccessRef} from '../../../functions/src/data/users';
 import {
+  fillField,
   launchApp,
   pressButton,
   pressControl,
   restartApp,
 } from '../../support/app/app';
-import {expectNoPin, findPin} from '../../support/app/map';
+import {
+  expectAreas,
+  expectMarkers,
+  expectNoPin,
+  findPin,
+  flushAppStorage,
+} from '../../support/app/map';
+import {buildFleet} from '../../support/builders/fleet';
 import {setUpBackend} from '../../support/server/backend';
 import {seedCard} from '../../support/server/payments';
 import {getPositionEast} from '../../support/server/rideScenario';
 import {seedFleet, seedFleetAccess, seedUser} from '../../support/server/seed';
+import {phoneStorage} from '../storedFormats/version1.json';
 
 const backend = setUpBackend();
 let device: FakeDevice;
@@ -41,35 +54,37 @@ function seedCampusFleet(eastMeters: number, isPrivate: boolean) {
   });
 }
 
-function readMapCache() {
-  return device.storage.getItem('persist:mapCache');
+async function waitForStoredBike(bikeCode: string) {
+  await findPin(bikeCode);
+  await flushAppStorage();
 }
 
-function waitForStoredBike(bikeCode: string) {
-  return waitFor(async () =>
-    expect(await readMapCache()).toContain(`bike-${bikeCode}`),
-  );
-}
-
-it('shows the next opening of a closed fleet in fleet time and disables Start', async () => {
-  await seedCard(backend, 'rider');
-  await seedFleet(backend, {
-    fleet: {
-      timezone: 'Asia/Tokyo',
-      hours: [{weekday: 2, open: '07:00', close: '19:00'}],
-    },
+describe('a closed fleet', () => {
+  beforeEach(async () => {
+    await seedCard(backend, 'rider');
+    await seedFleet(backend, {
+      fleet: {
+        timezone: 'Asia/Tokyo',
+        hours: [{weekday: 2, open: '07:00', close: '19:00'}],
+      },
+    });
+    backend.clock.setTime(Date.parse('2027-05-10T21:00+09:00'));
+    await openMap();
   });
-  backend.clock.setTime(Date.parse('2027-05-10T21:00+09:00'));
 
-  await openMap();
+  it('has a banner with the next opening in fleet time', async () => {
+    expect(
+      await screen.findByText('Closed · next open Tue 07:00'),
+    ).toBeOnTheScreen();
+  });
 
-  expect(
-    await screen.findByText('Closed · next open Tue 07:00'),
-  ).toBeOnTheScreen();
-  await pressButton('E-bike 04217, Test Fleet, Fleet closed');
-  expect(
-    await screen.findByRole('button', {name: 'Start ride'}),
-  ).toBeDisabled();
+  it('disables Start', async () => {
+    await pressButton('E-bike 04217, Test Fleet, Fleet closed');
+
+    expect(
+      await screen.findByRole('button', {name: 'Start ride'}),
+    ).toBeDisabled();
+  });
 });
 
 it('hides a private fleet and its bikes from a rider without FleetAccess', async () => {
@@ -84,33 +99,92 @@ it('hides a private fleet and its bikes from a rider without FleetAccess', async
   expect(screen.queryByText('Uni Campus')).not.toBeOnTheScreen();
 });
 
-it('follows a grant, a revocation and a new grant without a restart', async () => {
+it('removes a fleet that turns private', async () => {
   await seedFleet(backend);
-  await seedCampusFleet(300, true);
+  await seedCampusFleet(300, false);
   await openMap();
-  await findPin('04217');
+  await findPin('90001');
 
-  await seedFleetAccess(backend, 'rider', 'campus');
+  await backend.firestore.doc('fleets/campus').update({private: true});
+
+  await expectMarkers(['E-bike 04217, Test Fleet, Available']);
+  expect(screen.queryByText('Uni Campus')).not.toBeOnTheScreen();
+});
+
+describe('after FleetAccess is revoked', () => {
+  beforeEach(async () => {
+    await seedCampusFleet(300, true);
+    await seedFleetAccess(backend, 'rider', 'campus');
+    await openMap();
+    await waitForStoredBike('90001');
+    await getFleetAccessRef(backend.firestore, 'rider', 'campus').delete();
+    await expectNoPin('90001');
+  });
+
+  it('removes the stored copy of the fleet', async () => {
+    await flushAppStorage();
+
+    expect(await device.storage.getItem('persist:mapCache')).not.toContain(
+      'campus',
+    );
+  });
+
+  it('shows the bikes again on a new grant', async () => {
+    await seedFleetAccess(backend, 'rider', 'campus');
+
+    await expectMarkers(['E-bike 90001, Uni Campus (private), Available']);
+  });
+});
+
+it('draws the boundary, the parking areas and the zones', async () => {
+  await seedFleet(backend, {zones: [{}]});
+
+  await openMap();
+
+  await expectAreas([
+    'boundary-fleet-1',
+    'parking-fleet-1/area-1',
+    'no_parking-fleet-1/zone-1',
+  ]);
+});
+
+it('marks each kind of zone with its own sign', async () => {
+  await seedFleet(backend, {
+    bikes: [],
+    zones: [
+      {id: 'a'},
+      {id: 'b', kind: 'no_riding'},
+      {id: 'c', kind: 'slow', speedLimitKph: 8},
+    ],
+  });
+
+  await openMap();
+
+  await expectMarkers(['No parking', 'No riding', 'Slow zone, 8 km/h']);
+});
+
+it('explains the zone of a pressed sign', async () => {
+  await seedFleet(backend, {zones: [{}]});
+  await openMap();
+
+  await pressButton('No parking');
+
   expect(
-    await screen.findByRole('button', {name: 'Uni Campus (private)'}),
-  ).toBeOnTheScreen();
-  await waitForStoredBike('90001');
-
-  await getFleetAccessRef(backend.firestore, 'rider', 'campus').delete();
-  await expectNoPin('90001');
-  await waitFor(async () =>
-    expect(await readMapCache()).not.toContain('campus'),
-  );
-
-  await seedFleetAccess(backend, 'rider', 'campus');
-  expect(
-    await screen.findByRole('button', {
-      name: 'E-bike 90001, Uni Campus (private), Available',
-    }),
+    await screen.findByText('Test Fleet rides can’t end here.'),
   ).toBeOnTheScreen();
 });
 
-it('draws the boundary and the parking areas, and filters pins by type', async () => {
+it('marks the pin of a bike with a low battery', async () => {
+  await seedFleet(backend, {bikes: [{batteryPct: 19}]});
+
+  await openMap();
+
+  expect(
+    await screen.findByTestId('map-marker-bike-lowBattery'),
+  ).toHaveAccessibleName('E-bike 04217, Test Fleet, Available, Low battery');
+});
+
+it('filters the pins by bike type', async () => {
   await seedFleet(backend, {
     bikes: [{}, {qrCode: '70001', type: 'cargo', ...getPositionEast(300)}],
   });
@@ -119,15 +193,111 @@ it('draws the boundary and the parking areas, and filters pins by type', async (
 
   await pressControl('radio', 'Cargo bike');
 
-  await expectNoPin('04217');
-  expect(await findPin('70001')).toBeOnTheScreen();
-  expect(screen.getByTestId('map-area-boundary-fleet-1')).toBeOnTheScreen();
-  expect(
-    await screen.findByTestId('map-area-parking-fleet-1/area-1'),
-  ).toBeOnTheScreen();
+  await expectMarkers(['Cargo bike 70001, Test Fleet, Available']);
 });
 
-it('opens on the last chosen fleet with a prompt when location is denied', async () => {
+it('moves to the nearer of two distant districts on a press of the chip', async () => {
+  const polygons = [-30_000, 5000].flatMap(
+    eastMeters => createRectangle(getPositionEast(eastMeters), 1000).polygons,
+  );
+  await seedFleet(backend, {
+    fleet: {boundary: {polygons}},
+    bikes: [getPositionEast(5000)],
+  });
+  await openMap();
+
+  await pressButton('Test Fleet');
+
+  expect(await findPin('04217')).toBeOnTheScreen();
+});
+
+it('scrolls the chip of the chosen fleet into view', async () => {
+  await seedFleet(backend);
+  await openMap();
+  fireEvent(await screen.findByRole('button', {name: 'Test Fleet'}), 'layout', {
+    nativeEvent: {layout: {x: 530}},
+  });
+
+  await pressButton('Test Fleet');
+
+  await waitFor(() =>
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({x: 500}),
+  );
+});
+
+describe('far from any fleet', () => {
+  beforeEach(async () => {
+    const boundary = createRectangle(getPositionEast(-300_000), 1000);
+    await Promise.all(
+      range(20).map(index =>
+        getFleetSummaryRef(backend.firestore, `city-${index}`).set(
+          createFleetSummary(
+            buildFleet({id: `city-${index}`, name: `City ${index}`, boundary}),
+          ),
+        ),
+      ),
+    );
+    await seedCampusFleet(300_000, false);
+    await openMap();
+    await pressButton('Choose a fleet');
+    await screen.findByText('City 0');
+  });
+
+  it('lists the fleets in pages of 20', async () => {
+    const getRowCount = () =>
+      screen.UNSAFE_getByType(FlatList).props.data.length;
+    expect(getRowCount()).toBe(20);
+
+    await pressButton('Show more');
+
+    await waitFor(() => expect(getRowCount()).toBe(21));
+  });
+
+  it('moves to a fleet that is found by name', async () => {
+    await fillField('Fleet name', 'camp');
+
+    await pressButton('Uni Campus');
+
+    expect(await findPin('90001')).toBeOnTheScreen();
+  });
+});
+
+it('opens on a public fleet at the first launch with location denied', async () => {
+  await seedCampusFleet(300_000, false);
+  device.permissions.setStatus('location', 'blocked');
+
+  await openMap();
+
+  expect(await findPin('90001')).toBeOnTheScreen();
+});
+
+it('opens the settings from the prompt when location is blocked', async () => {
+  device.permissions.setStatus('location', 'blocked');
+  await openMap();
+
+  await pressButton('Enable');
+
+  expect(device.permissions.getOpenSettingsCount()).toBe(1);
+});
+
+it('shows the map cache of release 1.0.0 offline', async () => {
+  await openMap();
+  await screen.findByText('No fleets here');
+  await flushAppStorage();
+  device.network.setMode('offline');
+  await device.storage.setItem(
+    'persist:mapCache',
+    phoneStorage['persist:mapCache'],
+  );
+
+  await restartApp(backend, device);
+
+  await pressButton('E-bike 00002, Test Fleet, May be stale');
+  expect(await screen.findByLabelText('Unlock: $1.00')).toBeOnTheScreen();
+  await expectAreas(['boundary-fleet-1', 'parking-fleet-1/area-1']);
+});
+
+it('opens on the last chosen fleet when location is denied', async () => {
   await seedFleet(backend);
   await seedCampusFleet(20_000, false);
   await openMap();
@@ -135,36 +305,40 @@ it('opens on the last chosen fleet with a prompt when location is denied', async
   await findPin('90001');
   await pressButton('Show my position');
   await expectNoPin('90001');
-  await waitForStoredBike('90001');
+  await flushAppStorage();
 
   device.permissions.setStatus('location', 'blocked');
   await restartApp(backend, device);
 
   expect(await findPin('90001')).toBeOnTheScreen();
-  await pressButton('Enable');
-  expect(device.permissions.getOpenSettingsCount()).toBe(1);
 });
 
-it('shows stored bikes in grey after an offline cold start, and live ones on reconnect', async () => {
-  await seedFleet(backend);
-  await openMap();
-  await waitForStoredBike('04217');
+describe('after an offline restart', () => {
+  beforeEach(async () => {
+    await seedFleet(backend);
+    await openMap();
+    await waitForStoredBike('04217');
+    device.network.setMode('offline');
+    await restartApp(backend, device);
+    await screen.findByText('Offline – availability may be stale');
+  });
 
-  device.network.setMode('offline');
-  await restartApp(backend, device);
+  it('shows the stored bikes in grey', async () => {
+    expect(
+      await screen.findByTestId('map-marker-bike-stale'),
+    ).toBeOnTheScreen();
+  });
 
-  expect(
-    await screen.findByText('Offline – availability may be stale'),
-  ).toBeOnTheScreen();
-  expect(await screen.findByTestId('map-marker-bike-stale')).toBeOnTheScreen();
+  it('shows live bikes on reconnection', async () => {
+    device.network.setMode('online');
 
-  device.network.setMode('online');
-  expect(
-    await screen.findByTestId('map-marker-bike-available'),
-  ).toBeOnTheScreen();
+    expect(
+      await screen.findByTestId('map-marker-bike-available'),
+    ).toBeOnTheScreen();
+  });
 });
 
-it('shows bikes in grey while Firestore is disconnected and the phone is online', async () => {
+it('shows bikes in grey only while Firestore is disconnected on an online phone', async () => {
   await seedFleet(backend);
   await openMap();
   await screen.findByTestId('map-marker-bike-available');
@@ -183,29 +357,31 @@ it('shows bikes in grey while Firestore is disconnected and the phone is online'
   ).toBeOnTheScreen();
 });
 
-it('keeps stale bikes after a listener error, and recovers on retry', async () => {
-  const {fleet} = await seedFleet(backend);
-  await openMap();
-  await waitForStoredBike('04217');
-  device.network.setMode('offline');
-  // The fleet stays listed, but the rules deny its bikes without their parent document.
-  await backend.firestore.doc('fleets/moved').set(fleet);
-  await backend.firestore.doc('fleets/fleet-1').delete();
-  await restartApp(backend, device);
-  device.network.setMode('online');
+describe('after a listener error', () => {
+  beforeEach(async () => {
+    await seedFleet(backend);
+    await openMap();
+    await waitForStoredBike('04217');
+    // Without the trigger the summary stays public, while the rules deny the bikes.
+    await backend.functions.stop();
+    await backend.firestore.doc('fleets/fleet-1').update({private: true});
+    await restartApp(backend, device);
+    await screen.findByText('Couldn’t refresh – availability may be stale');
+  });
 
-  expect(
-    await screen.findByText('Couldn’t refresh – availability may be stale'),
-  ).toBeOnTheScreen();
-  expect(screen.getByTestId('map-marker-bike-stale')).toBeOnTheScreen();
+  it('keeps the stored bikes in grey', async () => {
+    expect(
+      await screen.findByTestId('map-marker-bike-stale'),
+    ).toBeOnTheScreen();
+  });
 
-  await backend.firestore
-    .batch()
-    .set(backend.firestore.doc('fleets/fleet-1'), fleet)
-    .delete(backend.firestore.doc('fleets/moved'))
-    .commit();
-  await pressButton('Try again');
-  expect(
-    await screen.findByTestId('map-marker-bike-available'),
-  ).toBeOnTheScreen();
+  it('shows live bikes after Try again', async () => {
+    await backend.firestore.doc('fleets/fleet-1').update({private: false});
+
+    await pressButton('Try again');
+
+    expect(
+      await screen.findByTestId('map-marker-bike-available'),
+    ).toBeOnTheScreen();
+  });
 });

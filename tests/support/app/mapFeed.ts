@@ -1,3 +1,4 @@
+import {intersectionWith, isEqual, sumBy} from 'es-toolkit';
 import {deleteApp} from 'firebase/app';
 import {createElement, useLayoutEffect} from 'react';
 import {Provider} from 'react-redux';
@@ -5,18 +6,24 @@ import {create} from 'react-test-renderer';
 import {createFakeDevice} from '../../../dev/fakes/fakeDevice';
 import {getEnclosingBounds, offsetPosition} from '../../../domain/geo/bounds';
 import type {Bounds, Position} from '../../../domain/schemas/common';
+import {NO_FILTER} from '../../../src/hooks/map/mapBikes';
 import {type MapFeed, useMapFeed} from '../../../src/hooks/map/useMapFeed';
 import {UserContext} from '../../../src/hooks/useUser';
 import {baseApi} from '../../../src/redux/api/baseApi';
-import type {ListenerState} from '../../../src/redux/api/listeners';
-import {createAppStore} from '../../../src/redux/store';
+import {createAppStore, type RootState} from '../../../src/redux/store';
 import type {MapMarker} from '../../../src/services/mapView';
 import {buildUser} from '../builders/user';
 import type {TestBackend} from '../server/backend';
 import {waitUntil} from '../waitUntil';
 import {connectFirebaseClient} from './firebaseClient';
 
-const NO_FILTER = {fleetId: null, bikeType: null};
+const NO_FOCUS = {
+  fleetId: null,
+  selectedBike: null,
+  ownMarker: null,
+  hasOpenRide: false,
+};
+const CELL_SOURCES = ['bikes', 'parkingAreas', 'zones'];
 /** The emulator scans the whole fleet for each query, which takes minutes in a large city. */
 const LOAD_TIMEOUT_MS = 600_000;
 const INDEX_ENTRIES_PER_COUNT_READ = 1000;
@@ -24,6 +31,14 @@ const RENDERER_OPTIONS = {
   createNodeMock: () => null,
   unstable_isConcurrent: true,
 };
+
+interface QueryResult {
+  id: string;
+  /** FleetAccess, summaries, fleets, operators and pricing. */
+  isFleetData: boolean;
+  readCount: number;
+  byteCount: number;
+}
 
 export type MountedMapFeed = Awaited<ReturnType<typeof mountMapFeed>>;
 
@@ -38,7 +53,7 @@ export function createView(center: Position, widthMeters: number): Bounds {
 
 /** The markers that mount, re-render or unmount. A replaced marker counts once. */
 function countChangedMarkers(before: MapMarker[], after: MapMarker[]): number {
-  const unchangedCount = after.filter(marker => before.includes(marker)).length;
+  const unchangedCount = intersectionWith(after, before, isEqual).length;
   return Math.max(before.length, after.length) - unchangedCount;
 }
 
@@ -64,7 +79,7 @@ export async function mountMapFeed(backend: TestBackend) {
   await waitUntil(() => persistor.getState().bootstrapped);
 
   const nowMs = device.clock.getCurrentTimeMs();
-  const countedRequestIds = new Set<string | undefined>();
+  let countedIds: string[] = [];
   let commits: {feed: MapFeed; viewBounds: Bounds; committedAt: number}[] = [];
   const renderer = create(createElement(renderNothing), RENDERER_OPTIONS);
 
@@ -72,6 +87,7 @@ export async function mountMapFeed(backend: TestBackend) {
     const feed = useMapFeed({
       viewBounds,
       filter: NO_FILTER,
+      focus: NO_FOCUS,
       nowMs,
       isActive: true,
     });
@@ -81,13 +97,12 @@ export async function mountMapFeed(backend: TestBackend) {
     return null;
   }
 
-  /** The reads of the queries that have started since the last call. */
-  function countNewReads(): number {
-    const queries = Object.values(store.getState().api.queries).filter(
-      query => !countedRequestIds.has(query?.requestId),
-    );
-    queries.forEach(query => countedRequestIds.add(query?.requestId));
-    return queries.reduce((total, query) => total + countReads(query?.data), 0);
+  /** The results that have arrived since the last call. */
+  function takeNewResults(): QueryResult[] {
+    const results = listQueryResults(store.getState());
+    const newResults = results.filter(({id}) => !countedIds.includes(id));
+    countedIds = results.map(({id}) => id);
+    return newResults;
   }
 
   return {
@@ -109,10 +124,14 @@ export async function mountMapFeed(backend: TestBackend) {
           ),
         LOAD_TIMEOUT_MS,
       );
-      const firstPins = commits.find(({feed}) => feed.markers.length > 0);
+      const firstPins = commits.find(({feed}) => feed.hasBikes);
+      const results = takeNewResults();
+      const fleetResults = results.filter(({isFleetData}) => isFleetData);
       return {
         ...loaded.feed,
-        readCount: countNewReads(),
+        readCount: sumBy(results, result => result.readCount),
+        fleetReadCount: sumBy(fleetResults, result => result.readCount),
+        fleetByteCount: sumBy(fleetResults, result => result.byteCount),
         firstPinsMs: (firstPins ?? loaded).committedAt - startedAt,
         allPinsMs: loaded.committedAt - startedAt,
       };
@@ -151,18 +170,38 @@ function hasLoaded({status, markers}: MapFeed): boolean {
 }
 
 /**
- * `data` is a count or a listener's state. Firestore bills an empty result as one
- * read. Each cell counts as its own query, which is an upper bound for a batch.
+ * Firestore bills an empty result as one read. Each cell counts as its own query,
+ * which is an upper bound for a listener on several.
  */
-function countReads(data: unknown): number {
-  if (typeof data === 'number') {
-    // The second query counts expired reservations.
-    return Math.max(1, Math.ceil(data / INDEX_ENTRIES_PER_COUNT_READ)) + 1;
-  }
-  const value = (data as ListenerState<unknown> | undefined)?.value;
-  if (typeof value === 'boolean') {
-    // The connection listener shares the operators' query.
-    return 0;
-  }
-  return Array.isArray(value) ? Math.max(1, value.length) : 1;
+function listQueryResults({api, mapFeed, mapCache}: RootState): QueryResult[] {
+  const listenerResults = Object.entries(mapFeed).flatMap(([source, entries]) =>
+    Object.entries<{documents?: object[]}>(entries).map(
+      ([key, {documents = []}]) => ({
+        id: `${source}/${key}`,
+        isFleetData: !CELL_SOURCES.includes(source),
+        readCount: Math.max(1, documents.length),
+        byteCount: Buffer.byteLength(JSON.stringify(documents)),
+      }),
+    ),
+  );
+  const countResults = Object.values(api.queries)
+    .filter(query => query?.endpointName === 'countAvailableBikes')
+    .map(query => ({
+      id: String(query?.requestId),
+      isFleetData: false,
+      // The second query counts expired reservations.
+      readCount: sumBy(
+        Object.values(query?.data ?? {}).map(Number),
+        count =>
+          Math.max(1, Math.ceil(count / INDEX_ENTRIES_PER_COUNT_READ)) + 1,
+      ),
+      byteCount: 0,
+    }));
+  const accessResult = {
+    id: 'fleetAccess',
+    isFleetData: true,
+    readCount: Math.max(1, mapCache.grantedFleetIds.length),
+    byteCount: 0,
+  };
+  return [...listenerResults, ...countResults, accessResult];
 }

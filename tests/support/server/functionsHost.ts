@@ -12,7 +12,11 @@ import {
 } from '../../../functions/src/handlers';
 import {retryOnContention} from './retryOnContention';
 
-const CHANGE_TYPES = {created: 'added', updated: 'modified'};
+const CHANGE_TYPES = {
+  created: ['added'],
+  updated: ['modified'],
+  written: ['added', 'modified', 'removed'],
+};
 
 /** Runs the callables and the triggers in this process, on `dependencies`. */
 export async function startFunctionsHost(dependencies: Dependencies) {
@@ -96,7 +100,7 @@ function watchTriggerEvents(
         resolve(unsubscribe);
         snapshot
           .docChanges()
-          .filter(({type}) => type === CHANGE_TYPES[event])
+          .filter(({type}) => CHANGE_TYPES[event].includes(type))
           .forEach(({doc}) => onEvent(doc.ref));
       }, reject);
   });

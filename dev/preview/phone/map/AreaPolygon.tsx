@@ -1,32 +1,32 @@
-import {memo} from 'react';
-import {mapColors} from '../../../../src/constants/theme';
+import {mapAreaStyles} from '../../../../src/constants/theme';
 import type {MapArea} from '../../../../src/services/mapView';
-import {projectPosition} from './viewport';
+import {convertPositionToPixel, type Viewport} from './viewport';
 
 interface AreaPolygonProps {
   area: MapArea;
+  viewport: Viewport;
 }
 
-const AREA_COLORS = {
-  boundary: {fill: mapColors.boundaryFill, stroke: mapColors.boundaryStroke},
-  parking: {fill: mapColors.parkingFill, stroke: mapColors.parkingStroke},
-};
-
-export const AreaPolygon = memo(({area}: AreaPolygonProps) => {
+export function AreaPolygon({area, viewport}: AreaPolygonProps) {
+  const {fillColor, strokeColor, strokeWidth} = mapAreaStyles[area.kind];
   const pathData = area.geofence.polygons
     .flatMap(({rings}) => rings)
-    .map(({points}) => points.map(projectPosition).map(({x, y}) => `${x} ${y}`))
+    .map(({points}) =>
+      points
+        .map(point => convertPositionToPixel(viewport, point))
+        .map(({x, y}) => `${x} ${y}`),
+    )
     .map(vertices => `M${vertices.join('L')}Z`)
     .join('');
   return (
     <path
       data-testid={`map-area-${area.kind}-${area.id}`}
       d={pathData}
+      fill={fillColor}
       fillRule="evenodd"
-      strokeWidth={2}
+      stroke={strokeColor}
+      strokeWidth={strokeWidth}
       strokeLinejoin="round"
-      vectorEffect="non-scaling-stroke"
-      {...AREA_COLORS[area.kind]}
     />
   );
-});
+}

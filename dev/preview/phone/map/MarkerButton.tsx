@@ -1,5 +1,7 @@
 import {
   getPinImageName,
+  hasPinImage,
+  MARKER_LAYOUTS,
   PIN_SIZE,
   type PinAppearance,
 } from '../../../../src/assets/markers/pinVariant';
@@ -20,15 +22,16 @@ export function MarkerButton({marker, viewport, onPress}: MarkerButtonProps) {
     return null;
   }
   const {appearance} = marker;
-  const isPin = appearance.kind === 'bike' || appearance.kind === 'rider';
+  const {anchor, zIndex} = MARKER_LAYOUTS[appearance.kind];
+  const translate = `${-100 * anchor.x}% ${-100 * anchor.y}%`;
   return (
     <button
       aria-label={marker.accessibilityLabel}
-      className={appearance.kind === 'fleet' ? 'marker' : 'marker pin'}
+      className="marker"
       data-kind={appearance.kind}
-      style={{left: x, top: y}}
+      style={{left: x, top: y, translate, zIndex}}
       onClick={() => onPress?.(marker.id)}>
-      {isPin ? (
+      {hasPinImage(appearance) ? (
         <img
           alt=""
           draggable={false}

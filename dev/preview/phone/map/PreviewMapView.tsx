@@ -1,6 +1,7 @@
+import {sortBy} from 'es-toolkit';
 import {useMemo, useState} from 'react';
 import {type LayoutChangeEvent, View} from 'react-native';
-import {mapColors} from '../../../../src/constants/theme';
+import {mapAreaStyles, mapColors} from '../../../../src/constants/theme';
 import type {MapViewProps} from '../../../../src/services/mapView';
 import type {FakeDevice} from '../../../fakes/fakeDevice';
 import {useFakeMap} from '../../../fakes/useFakeMap';
@@ -41,10 +42,11 @@ export function PreviewMapView({device, ...props}: PreviewMapViewProps) {
   const {dragOffset, gestureProps} = useMapGestures({
     viewport: settledViewport,
     onViewportChange: changed => setRequestedBounds(getViewportBounds(changed)),
+    onPress: props.onPress,
     onPositionPick: device.location.setPosition,
   });
   const viewport = panViewport(settledViewport, dragOffset);
-  const {origin, metersPerPixel} = viewport;
+  const areas = sortBy(props.areas, [({kind}) => mapAreaStyles[kind].zIndex]);
 
   function handleLayout({nativeEvent: {layout}}: LayoutChangeEvent) {
     // A screen that the navigator hides measures 0 by 0.
@@ -58,13 +60,14 @@ export function PreviewMapView({device, ...props}: PreviewMapViewProps) {
       <div className="fill map" {...(props.isInteractive && gestureProps)}>
         <svg aria-hidden className="fill">
           <rect width="100%" height="100%" fill={mapColors.ground} />
-          <g
-            transform={`scale(${1 / metersPerPixel}) translate(${-origin.x} ${-origin.y})`}>
-            <StreetGrid metersPerPixel={metersPerPixel} />
-            {props.areas.map(area => (
-              <AreaPolygon key={`${area.kind}-${area.id}`} area={area} />
-            ))}
-          </g>
+          <StreetGrid viewport={viewport} />
+          {areas.map(area => (
+            <AreaPolygon
+              key={`${area.kind}-${area.id}`}
+              area={area}
+              viewport={viewport}
+            />
+          ))}
           {props.showsUserLocation && (
             <UserLocationDot location={device.location} viewport={viewport} />
           )}

@@ -1,11 +1,16 @@
-import {memo, useId} from 'react';
+import {useId} from 'react';
+import type {Position} from '../../../../domain/schemas/common';
 import {mapColors} from '../../../../src/constants/theme';
+import {START_POSITION} from '../../startPosition';
+import {convertPositionToPixel, type Viewport} from './viewport';
 
 interface StreetGridProps {
-  metersPerPixel: number;
+  viewport: Viewport;
 }
 
-// Lengths are in meters from the demo city's centre.
+/** The city repeats at this interval, so that a fleet at any coordinates has streets. */
+const TILE_SIZE_DEGREES = 0.125;
+// Lengths are in meters from the centre of a tile.
 const CITY_RADIUS = 12_000;
 const BLOCK_WIDTH = 120;
 const BLOCK_HEIGHT = 80;
@@ -37,35 +42,50 @@ const PARKS = PARK_BLOCKS.map(
 ).join('');
 
 /** An invented city, unrelated to the real streets at these coordinates. */
-export const StreetGrid = memo(({metersPerPixel}: StreetGridProps) => {
+export function StreetGrid({viewport}: StreetGridProps) {
   const patternId = useId();
+  const {center, metersPerPixel} = viewport;
+  const {x, y} = convertPositionToPixel(viewport, getTileCenter(center));
   return (
-    <g fill="none" transform="rotate(-14)">
+    <g
+      fill="none"
+      transform={`translate(${x} ${y}) scale(${1 / metersPerPixel}) rotate(-14)`}>
       <pattern
         id={patternId}
         width={2 * BLOCK_WIDTH}
         height={2 * BLOCK_HEIGHT}
         patternUnits="userSpaceOnUse">
-        <path d={BUILDINGS} fill={mapColors.street} opacity={0.3} />
+        <path d={BUILDINGS} fill={mapColors.structure} opacity={0.35} />
       </pattern>
       {metersPerPixel < MAX_DETAILED_METERS_PER_PIXEL && (
         <>
           <circle r={CITY_RADIUS} fill={`url(#${patternId})`} />
-          <path d={STREETS} stroke={mapColors.street} strokeWidth={9} />
+          <path d={STREETS} stroke={mapColors.street} strokeWidth={4} />
         </>
       )}
       <path
         d={PARKS}
         fill={mapColors.park}
         stroke={mapColors.street}
-        strokeWidth={9}
+        strokeWidth={4}
       />
       <path d={RIVER} stroke={mapColors.park} strokeWidth={170} />
       <path d={RIVER} stroke={mapColors.water} strokeWidth={120} />
-      <path d={MAJOR_STREETS} stroke={mapColors.majorStreet} strokeWidth={17} />
+      <path d={MAJOR_STREETS} stroke={mapColors.majorStreet} strokeWidth={10} />
     </g>
   );
-});
+}
+
+function getTileCenter({lat, lng}: Position): Position {
+  const roundToTile = (degrees: number, originDegrees: number) =>
+    originDegrees +
+    Math.round((degrees - originDegrees) / TILE_SIZE_DEGREES) *
+      TILE_SIZE_DEGREES;
+  return {
+    lat: roundToTile(lat, START_POSITION.lat),
+    lng: roundToTile(lng, START_POSITION.lng),
+  };
+}
 
 function createGridPath(columnWidth: number, rowHeight: number): string {
   let pathData = '';

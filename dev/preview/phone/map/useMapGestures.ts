@@ -11,6 +11,8 @@ import {
 interface MapGestureSettings {
   viewport: Viewport;
   onViewportChange(viewport: Viewport): void;
+  /** Called on a click beside the markers. */
+  onPress?(position: Position): void;
   /** Called on a right-click or an Alt-click. */
   onPositionPick(position: Position): void;
 }
@@ -24,6 +26,7 @@ const ZOOM_FACTORS_BY_KEY: Record<string, number> = {'+': 2, '=': 2, '-': 0.5};
 export function useMapGestures({
   viewport,
   onViewportChange,
+  onPress,
   onPositionPick,
 }: MapGestureSettings) {
   const dragStart = useRef<Point | null>(null);
@@ -59,12 +62,16 @@ export function useMapGestures({
         setDragOffset(offset);
       }
     },
-    onPointerUp() {
-      clearDragStart();
+    onPointerUp(event) {
+      const isOnMarker =
+        event.target instanceof Element && event.target.closest('.marker');
       if (dragOffset) {
         onViewportChange(panViewport(viewport, dragOffset));
         setDragOffset(null);
+      } else if (dragStart.current && !isOnMarker && !event.altKey) {
+        onPress?.(convertPixelToPosition(viewport, dragStart.current));
       }
+      clearDragStart();
     },
     onPointerLeave: clearDragStart,
     onWheel(event) {

@@ -1,6 +1,10 @@
-import {getBoundsCenter, offsetPosition} from '../../../../domain/geo/bounds';
+import {clamp} from 'es-toolkit';
+import {
+  getBoundsCenter,
+  getOffset,
+  offsetPosition,
+} from '../../../../domain/geo/bounds';
 import type {Bounds, Position} from '../../../../domain/schemas/common';
-import {START_POSITION} from '../../startPosition';
 
 /** `x` grows to the east and `y` to the south. */
 export interface Point {
@@ -13,63 +17,44 @@ export interface Size {
   height: number;
 }
 
-/** The size is in pixels; `origin` is the top left corner in projected meters. */
+/** An equirectangular projection around `center`. The size is in pixels. */
 export interface Viewport extends Size {
-  origin: Point;
+  center: Position;
   metersPerPixel: number;
 }
 
 const MIN_METERS_PER_PIXEL = 0.1;
 const MAX_METERS_PER_PIXEL = 500;
-const UNIT_OFFSET = offsetPosition(START_POSITION, {
-  eastMeters: 1,
-  northMeters: 1,
-});
-const LAT_PER_METER = UNIT_OFFSET.lat - START_POSITION.lat;
-const LNG_PER_METER = UNIT_OFFSET.lng - START_POSITION.lng;
-
-/** An equirectangular projection to meters from `START_POSITION`. */
-export function projectPosition({lat, lng}: Position): Point {
-  return {
-    x: (lng - START_POSITION.lng) / LNG_PER_METER,
-    y: (START_POSITION.lat - lat) / LAT_PER_METER,
-  };
-}
 
 export function convertPositionToPixel(
-  {origin, metersPerPixel}: Viewport,
+  {center, metersPerPixel, width, height}: Viewport,
   position: Position,
 ): Point {
-  const {x, y} = projectPosition(position);
+  const {eastMeters, northMeters} = getOffset(center, position);
   return {
-    x: (x - origin.x) / metersPerPixel,
-    y: (y - origin.y) / metersPerPixel,
+    x: width / 2 + eastMeters / metersPerPixel,
+    y: height / 2 - northMeters / metersPerPixel,
   };
 }
 
 export function convertPixelToPosition(
-  {origin, metersPerPixel}: Viewport,
+  {center, metersPerPixel, width, height}: Viewport,
   {x, y}: Point,
 ): Position {
-  return offsetPosition(START_POSITION, {
-    eastMeters: origin.x + x * metersPerPixel,
-    northMeters: -(origin.y + y * metersPerPixel),
+  return offsetPosition(center, {
+    eastMeters: (x - width / 2) * metersPerPixel,
+    northMeters: (height / 2 - y) * metersPerPixel,
   });
 }
 
 /** The smallest viewport of `size` that contains `bounds`. */
 export function fitViewport(bounds: Bounds, {width, height}: Size): Viewport {
-  const center = projectPosition(getBoundsCenter(bounds));
+  const center = getBoundsCenter(bounds);
+  const corner = getOffset(center, {lat: bounds.north, lng: bounds.east});
   const metersPerPixel = clampScale(
-    Math.max(
-      (bounds.east - bounds.west) / LNG_PER_METER / width,
-      (bounds.north - bounds.south) / LAT_PER_METER / height,
-    ),
+    2 * Math.max(corner.eastMeters / width, corner.northMeters / height),
   );
-  return panViewport(
-    {width, height, metersPerPixel, origin: center},
-    {x: width / 2, y: height / 2},
-  );
+  return {width, height, center, metersPerPixel};
 }
 
 export function getViewportBounds(viewport: Viewport): Bounds {
@@ -86,14 +71,11 @@ export function getViewportBounds(viewport: Viewport): Bounds {
 
 /** Moves the map's content by `offset` pixels. */
 export function panViewport(viewport: Viewport, offset: Point): Viewport {
-  const {origin, metersPerPixel} = viewport;
-  return {
-    ...viewport,
-    origin: {
-      x: origin.x - offset.x * metersPerPixel,
-      y: origin.y - offset.y * metersPerPixel,
-    },
-  };
+  const center = convertPixelToPosition(viewport, {
+    x: viewport.width / 2 - offset.x,
+    y: viewport.height / 2 - offset.y,
+  });
+  return {...viewport, center};
 }
 
 /** Magnifies the map's content by `factor` around the pixel `anchor`. */
@@ -104,16 +86,14 @@ export function zoomViewport(
 ): Viewport {
   return panViewport(
     {
-      ...panViewport(viewport, {x: -anchor.x, y: -anchor.y}),
+      ...viewport,
+      center: convertPixelToPosition(viewport, anchor),
       metersPerPixel: clampScale(viewport.metersPerPixel / factor),
     },
-    anchor,
+    {x: anchor.x - viewport.width / 2, y: anchor.y - viewport.height / 2},
   );
 }
 
 function clampScale(metersPerPixel: number): number {
-  return Math.min(
-    Math.max(metersPerPixel, MIN_METERS_PER_PIXEL),
-    MAX_METERS_PER_PIXEL,
-  );
+  return clamp(metersPerPixel, MIN_METERS_PER_PIXEL, MAX_METERS_PER_PIXEL);
 }

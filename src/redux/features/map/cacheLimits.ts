@@ -1,38 +1,60 @@
 import type {Geofence} from '../../../../domain/schemas/fleet';
+import type {Snapshot, SourceName} from './mapFeedSlice';
 
 /**
  * Characters of JSON for each part of the map cache. redux-persist serializes
  * twice, which adds up to a fifth, so the stored row stays under 1 MB.
  */
-export const MAX_JSON_LENGTHS = {
-  fleets: 200_000,
-  bikes: 400_000,
+export const MAX_JSON_LENGTHS: Record<SourceName, number> = {
+  regionSummaries: 100_000,
+  operators: 15_000,
+  summaries: 20_000,
+  fleets: 130_000,
+  pricing: 30_000,
+  bikes: 340_000,
   parkingAreas: 100_000,
-  pricing: 20_000,
+  zones: 90_000,
 };
 
 const MAX_BOUNDARY_POINT_COUNT = 500;
 
-/** Keeps items in order, and skips each one that would exceed `maxJsonLength`. */
-export function takeItemsWithinJsonLength<Item extends {jsonLength: number}>(
-  items: Item[],
+export interface StoredSnapshot<
+  Source extends SourceName = SourceName,
+> extends Snapshot<Source> {
+  jsonLength: number;
+}
+
+export function createStoredSnapshot({
+  key,
+  documents,
+}: Snapshot): StoredSnapshot {
+  const snapshot = {
+    key,
+    documents: documents.map(document =>
+      'boundary' in document
+        ? {...document, boundary: downsampleBoundary(document.boundary)}
+        : document,
+    ),
+    jsonLength: Number.MAX_SAFE_INTEGER,
+  };
+  return {...snapshot, jsonLength: JSON.stringify(snapshot).length};
+}
+
+/** Keeps `snapshots` in order, and skips each one that would exceed `maxJsonLength`. */
+export function takeWithinJsonLength(
+  snapshots: StoredSnapshot[],
   maxJsonLength: number,
-): Item[] {
+): StoredSnapshot[] {
   let remainingLength = maxJsonLength;
-  return items.filter(({jsonLength}) => {
+  return snapshots.filter(({jsonLength}) => {
     const isWithinLimit = jsonLength <= remainingLength;
     remainingLength -= isWithinLimit ? jsonLength : 0;
     return isWithinLimit;
   });
 }
 
-export function addJsonLength<Item extends object>(item: Item) {
-  const placeholder = {...item, jsonLength: Number.MAX_SAFE_INTEGER};
-  return {...item, jsonLength: JSON.stringify(placeholder).length};
-}
-
 /** Keeps every nth point. The result is only for drawing, never for a geofence check. */
-export function downsampleBoundary({polygons}: Geofence): Geofence {
+function downsampleBoundary({polygons}: Geofence): Geofence {
   const pointCount = polygons
     .flatMap(({rings}) => rings)
     .reduce((count, {points}) => count + points.length, 0);

@@ -1,140 +1,87 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import type {FleetListing} from '../../../../domain/fleet/fleetListing';
-import type {
-  Bike,
-  BikeKey,
-  ParkingArea,
-  Pricing,
-} from '../../../../domain/schemas/fleet';
+import {difference, mapValues, uniqBy} from 'es-toolkit';
+import {parseCellKey} from '../../../../domain/fleet/fleetListing';
+import type {BikeKey} from '../../../../domain/schemas/fleet';
 import {
-  addJsonLength,
-  downsampleBoundary,
+  createStoredSnapshot,
   MAX_JSON_LENGTHS,
-  takeItemsWithinJsonLength,
+  type StoredSnapshot,
+  takeWithinJsonLength,
 } from './cacheLimits';
+import {snapshotsReceived, type SourceName} from './mapFeedSlice';
 
-/** What one listener covers: a cell of a fleet, or without `cell` the whole fleet. */
-export interface ListenerScope {
-  fleetId: string;
-  cell?: string;
-}
+/** Most recently received first. */
+type StoredSnapshots = {[Source in SourceName]: StoredSnapshot<Source>[]};
 
-export interface Snapshot<Model> extends ListenerScope {
-  documents: Model[];
-}
-
-type StoredSnapshot<Model> = Snapshot<Model> & {jsonLength: number};
-
-/** The copy that the map shows until the server answers. Most relevant first. */
+/** The copy that the map shows until the server responds. */
 interface MapCacheState {
-  fleets: FleetListing[];
-  bikes: StoredSnapshot<Bike>[];
-  parkingAreas: StoredSnapshot<ParkingArea>[];
-  pricing: StoredSnapshot<Pricing>[];
+  /** One property, because redux-persist waits `throttleMs` for each changed property. */
+  snapshots: StoredSnapshots;
+  grantedFleetIds: string[];
 }
 
 const initialState: MapCacheState = {
-  fleets: [],
-  bikes: [],
-  parkingAreas: [],
-  pricing: [],
+  snapshots: mapValues(MAX_JSON_LENGTHS, () => []),
+  grantedFleetIds: [],
 };
 
 export const mapCacheSlice = createSlice({
   name: 'mapCache',
   initialState,
   reducers: {
-    /** Takes every fleet that the rider may use, and removes the data of all others. */
-    fleetsReceived(state, {payload: fleets}: PayloadAction<FleetListing[]>) {
-      const fleetIds = new Set(fleets.map(({id}) => id));
-      const isAccessible = ({fleetId}: ListenerScope) => fleetIds.has(fleetId);
-      state.fleets = takeItemsWithinJsonLength(
-        fleets.map(({boundary, ...fleet}) =>
-          addJsonLength({...fleet, boundary: downsampleBoundary(boundary)}),
+    /** Removes the snapshots of each fleet whose FleetAccess is revoked. */
+    fleetAccessChanged(state, {payload: fleetIds}: PayloadAction<string[]>) {
+      const revokedFleetIds = difference(state.grantedFleetIds, fleetIds);
+      const isRetained = ({key}: StoredSnapshot) =>
+        !revokedFleetIds.includes(parseCellKey(key).fleetId);
+      Object.assign(
+        state.snapshots,
+        mapValues(MAX_JSON_LENGTHS, (_, source) =>
+          state.snapshots[source].filter(isRetained),
         ),
-        MAX_JSON_LENGTHS.fleets,
       );
-      state.bikes = state.bikes.filter(isAccessible);
-      state.parkingAreas = state.parkingAreas.filter(isAccessible);
-      state.pricing = state.pricing.filter(isAccessible);
-    },
-    bikesReceived(state, {payload}: PayloadAction<Snapshot<Bike>[]>) {
-      state.bikes = mergeSnapshots(
-        payload,
-        state.bikes,
-        MAX_JSON_LENGTHS.bikes,
-      );
-    },
-    parkingAreasReceived(
-      state,
-      {payload}: PayloadAction<Snapshot<ParkingArea>[]>,
-    ) {
-      state.parkingAreas = mergeSnapshots(
-        payload,
-        state.parkingAreas,
-        MAX_JSON_LENGTHS.parkingAreas,
-      );
-    },
-    pricingReceived(state, {payload}: PayloadAction<Snapshot<Pricing>[]>) {
-      state.pricing = mergeSnapshots(
-        payload,
-        state.pricing,
-        MAX_JSON_LENGTHS.pricing,
-      );
+      state.grantedFleetIds = fleetIds;
     },
   },
+  extraReducers: builder =>
+    builder.addCase(
+      snapshotsReceived,
+      (state, {payload: {source, snapshots}}) => {
+        const snapshotsBySource: Record<SourceName, StoredSnapshot[]> =
+          state.snapshots;
+        const newestFirst = [
+          ...snapshots.map(createStoredSnapshot),
+          ...snapshotsBySource[source],
+        ];
+        snapshotsBySource[source] = takeWithinJsonLength(
+          uniqBy(newestFirst, ({key}) => key),
+          MAX_JSON_LENGTHS[source],
+        );
+      },
+    ),
   selectors: {
-    selectStoredFleets: state => state.fleets,
-    selectStoredBikes: state => state.bikes,
-    selectStoredParkingAreas: state => state.parkingAreas,
-    selectStoredPricing: state => state.pricing,
+    selectGrantedFleetIds: state => state.grantedFleetIds,
+    selectLatestRegionSummaries: state =>
+      state.snapshots.regionSummaries[0]?.documents,
     selectStoredBike: (state, {fleetId, bikeId}: BikeKey) =>
-      state.bikes
-        .filter(snapshot => snapshot.fleetId === fleetId)
+      state.snapshots.bikes
+        .filter(({key}) => parseCellKey(key).fleetId === fleetId)
         .flatMap(({documents}) => documents)
         .find(({id}) => id === bikeId),
   },
 });
 
+export const {fleetAccessChanged} = mapCacheSlice.actions;
 export const {
-  fleetsReceived,
-  bikesReceived,
-  parkingAreasReceived,
-  pricingReceived,
-} = mapCacheSlice.actions;
-export const {
-  selectStoredFleets,
-  selectStoredBikes,
-  selectStoredParkingAreas,
-  selectStoredPricing,
+  selectGrantedFleetIds,
+  selectLatestRegionSummaries,
   selectStoredBike,
 } = mapCacheSlice.selectors;
 
-export function getScopeKey({fleetId, cell = ''}: ListenerScope): string {
-  return `${fleetId}/${cell}`;
-}
-
-// One bike's update resends every snapshot in view, of which only one has changed.
-const jsonLengthsByDocuments = new WeakMap<object, number>();
-
-function mergeSnapshots<Model>(
-  receivedSnapshots: Snapshot<Model>[],
-  storedSnapshots: StoredSnapshot<Model>[],
-  maxJsonLength: number,
-): StoredSnapshot<Model>[] {
-  const receivedKeys = new Set(receivedSnapshots.map(getScopeKey));
-  const newSnapshots = receivedSnapshots.map(snapshot => {
-    const jsonLength =
-      jsonLengthsByDocuments.get(snapshot.documents) ??
-      addJsonLength(snapshot).jsonLength;
-    jsonLengthsByDocuments.set(snapshot.documents, jsonLength);
-    return {...snapshot, jsonLength};
-  });
-  const olderSnapshots = storedSnapshots.filter(
-    snapshot => !receivedKeys.has(getScopeKey(snapshot)),
-  );
-  return takeItemsWithinJsonLength(
-    [...newSnapshots, ...olderSnapshots],
-    maxJsonLength,
-  );
+export function selectStoredSnapshots<Source extends SourceName>(
+  {mapCache}: {mapCache: MapCacheState},
+  source: Source,
+  keys: string[],
+): StoredSnapshot<Source>[] {
+  return mapCache.snapshots[source].filter(({key}) => keys.includes(key));
 }

@@ -1,23 +1,10 @@
 import {memo} from 'react';
 import {Polygon} from 'react-native-maps';
-import {mapColors} from '../../../constants/theme';
+import {mapAreaStyles} from '../../../constants/theme';
 import type {MapArea} from '../../mapView';
 import {convertPositionToLatLng} from './coordinates';
 
 type AreaPolygonsProps = Pick<MapArea, 'kind' | 'geofence'>;
-
-const POLYGON_STYLES = {
-  boundary: {
-    strokeColor: mapColors.boundaryStroke,
-    fillColor: mapColors.boundaryFill,
-    zIndex: 0,
-  },
-  parking: {
-    strokeColor: mapColors.parkingStroke,
-    fillColor: mapColors.parkingFill,
-    zIndex: 1,
-  },
-};
 
 export const AreaPolygons = memo(({kind, geofence}: AreaPolygonsProps) =>
   geofence.polygons.map(({rings}, index) => {
@@ -31,8 +18,7 @@ export const AreaPolygons = memo(({kind, geofence}: AreaPolygonsProps) =>
           key={`${index}:${JSON.stringify(holes)}`}
           coordinates={outline}
           holes={holes}
-          strokeWidth={2}
-          {...POLYGON_STYLES[kind]}
+          {...mapAreaStyles[kind]}
         />
       )
     );

@@ -1,6 +1,7 @@
+import {useIsFocused} from '@react-navigation/native';
 import {act, renderAsync, screen} from '@testing-library/react-native';
 import {createRef, type PropsWithChildren, type Ref} from 'react';
-import {AccessibilityInfo} from 'react-native';
+import {AccessibilityInfo, Image, View} from 'react-native';
 import GoogleMap, {Marker, Polygon} from 'react-native-maps';
 import {setPlatform} from '../../../../tests/support/app/nativeSystem';
 import type {
@@ -11,6 +12,7 @@ import type {
 } from '../../mapView';
 import {MapView} from './MapView';
 
+const mockMarkerHandle = {redraw: jest.fn()};
 const mockMapHandle = {
   animateToRegion: jest.fn(),
   getMapBoundaries: async () => ({
@@ -19,20 +21,27 @@ const mockMapHandle = {
   }),
 };
 
+jest.mock('@react-navigation/native', () => ({useIsFocused: jest.fn()}));
+
 jest.mock('react-native-maps', () => {
   const {useImperativeHandle} = require('react');
-  const {View} = require('react-native');
   return {
     __esModule: true,
     PROVIDER_GOOGLE: 'google',
-    Marker: jest.fn(({children}: PropsWithChildren) => children),
+    Marker: jest.fn(function MockMarker({
+      ref,
+      children,
+    }: PropsWithChildren<{ref: Ref<object>}>) {
+      useImperativeHandle(ref, () => mockMarkerHandle);
+      return children;
+    }),
     Polygon: jest.fn(() => null),
     default: function MockMap({
       ref,
       children,
     }: PropsWithChildren<{ref: Ref<object>}>) {
       useImperativeHandle(ref, () => mockMapHandle);
-      return <View>{children}</View>;
+      return children;
     },
   };
 });
@@ -65,27 +74,41 @@ function buildMarker(
 
 function buildMap(props: Partial<MapViewProps>) {
   return (
-    <MapView
-      initialBounds={BOUNDS}
-      markers={[]}
-      areas={[]}
-      showsUserLocation
-      isInteractive
-      {...props}
-    />
+    <View>
+      <MapView
+        initialBounds={BOUNDS}
+        markers={[]}
+        areas={[]}
+        showsUserLocation
+        isInteractive
+        {...props}
+      />
+    </View>
   );
 }
 
 async function renderMap(props: Partial<MapViewProps> = {}) {
   await renderAsync(buildMap(props));
-  return screen.UNSAFE_getByType(GoogleMap).props;
+  return getMapProps();
 }
 
 function getMarkerRenders() {
   return jest.mocked(Marker).mock.calls.map(([props]) => props);
 }
 
-beforeEach(() => jest.clearAllMocks());
+async function setFocus(isFocused: boolean, props: Partial<MapViewProps> = {}) {
+  jest.mocked(useIsFocused).mockReturnValue(isFocused);
+  await screen.rerenderAsync(buildMap(props));
+}
+
+function getMapProps() {
+  return screen.UNSAFE_getByType(GoogleMap).props;
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.mocked(useIsFocused).mockReturnValue(true);
+});
 
 describe('camera', () => {
   it('opens a Google map at initialBounds', async () => {
@@ -132,43 +155,126 @@ describe('camera', () => {
     const ref = createRef<MapViewHandle>();
     const map = await renderMap({ref});
 
-    ref.current?.showBounds(BOUNDS);
+    await act(async () => ref.current?.showBounds(BOUNDS));
     expect(mockMapHandle.animateToRegion).not.toHaveBeenCalled();
 
-    map.onMapReady();
+    await act(async () => map.onMapReady());
     expect(mockMapHandle.animateToRegion.mock.calls).toEqual([[REGION]]);
   });
 });
 
-describe('markers', () => {
+describe('without focus', () => {
   it.each([
-    ['ios', 'icon'],
-    ['android', 'image'],
-  ] as const)('passes the bundled pin on %s as %s', async (os, propName) => {
-    setPlatform(os);
+    ['android', 0],
+    ['ios', 1],
+  ] as const)(
+    'on %s the number of native maps is %i',
+    async (os, expectedCount) => {
+      setPlatform(os);
+      await renderMap();
+
+      await setFocus(false);
+
+      expect(screen.UNSAFE_queryAllByType(GoogleMap)).toHaveLength(
+        expectedCount,
+      );
+    },
+  );
+
+  it('keeps the camera for the next mount on Android', async () => {
+    setPlatform('android');
+    const map = await renderMap();
+    await act(async () => map.onMapReady());
+    await act(async () =>
+      getMapProps().onRegionChangeComplete({...REGION, latitude: 50}),
+    );
+
+    await setFocus(false);
+    await setFocus(true);
+
+    expect(getMapProps().initialRegion).toEqual({...REGION, latitude: 50});
+  });
+
+  it('keeps a showBounds call for the next mount on Android', async () => {
+    setPlatform('android');
+    const ref = createRef<MapViewHandle>();
+    await renderMap({ref});
+    await setFocus(false, {ref});
+
+    await act(async () =>
+      ref.current?.showBounds({...BOUNDS, south: 49, north: 51}),
+    );
+    await setFocus(true, {ref});
+
+    expect(getMapProps().initialRegion).toEqual({...REGION, latitude: 50});
+  });
+});
+
+it.each([
+  ['press', [[{lat: 1, lng: 2}]]],
+  ['marker-press', []],
+])('for the action %s calls onPress with %j', async (action, expectedCalls) => {
+  const onPress = jest.fn();
+  const map = await renderMap({onPress});
+
+  map.onPress({nativeEvent: {action, coordinate: {latitude: 1, longitude: 2}}});
+
+  expect(onPress.mock.calls).toEqual(expectedCalls);
+});
+
+describe('markers', () => {
+  it('passes the bundled pin as image on Android', async () => {
+    setPlatform('android');
 
     await renderMap({markers: [buildMarker('bike-1')]});
 
     expect(getMarkerRenders()).toMatchObject([
       {
         coordinate: {latitude: 11, longitude: 22},
-        [propName]: {
-          testUri: expect.stringContaining('cargo-reserved-private.png'),
-        },
+        image: {testUri: expect.stringContaining('cargo-reserved-private.png')},
       },
     ]);
   });
 
+  it.each<[MapMarkerAppearance, string]>([
+    [BIKE, 'cargo-reserved-private.png'],
+    [{kind: 'rider'}, 'rider.png'],
+  ])(
+    'draws %j as a fixed-size child view on iOS',
+    async (appearance, expectedFileName) => {
+      setPlatform('ios');
+
+      await renderMap({markers: [buildMarker('pin', appearance)]});
+
+      expect(getMarkerRenders()[0]?.children).toHaveProperty('props', {
+        collapsable: false,
+        style: {width: 52, height: 56},
+        children: expect.anything(),
+      });
+      expect(screen.UNSAFE_getByType(Image).props.source.testUri).toContain(
+        expectedFileName,
+      );
+    },
+  );
+
+  it('redraws a pin on iOS once its image has loaded', async () => {
+    setPlatform('ios');
+    await renderMap({markers: [buildMarker('bike-1')]});
+
+    screen.UNSAFE_getByType(Image).props.onLoad();
+
+    expect(mockMarkerHandle.redraw).toHaveBeenCalledTimes(1);
+  });
+
   it('re-renders only the changed one of 200 markers', async () => {
-    const markers = Array.from({length: 199}, (_, index) =>
-      buildMarker(`bike-${index}`),
-    );
-    await renderMap({markers: [...markers, buildMarker('changed')]});
+    const buildMarkers = () =>
+      Array.from({length: 199}, (_, index) => buildMarker(`bike-${index}`));
+    await renderMap({markers: [...buildMarkers(), buildMarker('changed')]});
     jest.mocked(Marker).mockClear();
 
     await screen.rerenderAsync(
       buildMap({
-        markers: [...markers, buildMarker('changed')],
+        markers: [...buildMarkers(), buildMarker('changed', {kind: 'rider'})],
         onMarkerPress: jest.fn(),
       }),
     );

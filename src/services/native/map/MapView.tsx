@@ -1,6 +1,11 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useImperativeHandle, useRef, useState} from 'react';
-import {AccessibilityInfo} from 'react-native';
-import GoogleMap, {PROVIDER_GOOGLE} from 'react-native-maps';
+import {AccessibilityInfo, Platform} from 'react-native';
+import GoogleMap, {
+  type MapPressEvent,
+  PROVIDER_GOOGLE,
+  type Region,
+} from 'react-native-maps';
 import type {Bounds} from '../../../../domain/schemas/common';
 import {mapColors} from '../../../constants/theme';
 import type {MapViewProps} from '../../mapView';
@@ -13,45 +18,89 @@ import {
 import {MAP_STYLE} from './mapStyle';
 import {MarkerView} from './MarkerView';
 
-export function MapView({
-  ref,
-  initialBounds,
+interface Camera {
+  bounds: Bounds;
+  /** True from `showBounds` until the map reports its next region. */
+  isPending: boolean;
+}
+
+interface MountedMapProps extends Omit<MapViewProps, 'ref' | 'initialBounds'> {
+  camera: Camera;
+  onCameraChange(camera: Camera): void;
+}
+
+/**
+ * On Android the navigator detaches a screen that loses focus. When it is attached
+ * again, react-native-maps' MapView.onAttachedToWindow creates a second renderer
+ * without destroying the first, and restores no markers if the map was not ready.
+ * So the native map is mounted only during focus, and `camera` outlives it.
+ */
+export function MapView({ref, initialBounds, ...props}: MapViewProps) {
+  const isFocused = useIsFocused();
+  const [camera, setCamera] = useState({
+    bounds: initialBounds,
+    isPending: false,
+  });
+
+  useImperativeHandle(ref, () => ({
+    showBounds: bounds => setCamera({bounds, isPending: true}),
+  }));
+
+  if (Platform.OS === 'android' && !isFocused) {
+    return null;
+  }
+  return <MountedMap {...props} camera={camera} onCameraChange={setCamera} />;
+}
+
+function MountedMap({
+  camera,
   markers,
   areas,
   showsUserLocation,
   isInteractive,
   style,
+  onCameraChange,
   onBoundsChange,
   onMarkerPress,
-}: MapViewProps) {
+  onPress,
+}: MountedMapProps) {
   const mapRef = useRef<GoogleMap>(null);
-  const isReadyRef = useRef(false);
-  const pendingBoundsRef = useRef<Bounds | null>(null);
+  const [initialRegion] = useState(convertBoundsToRegion(camera.bounds));
+  const [isReady, setIsReady] = useState(false);
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
 
-  function showBounds(bounds: Bounds): void {
-    // The native map drops a camera command that arrives before it is ready.
-    if (isReadyRef.current) {
-      mapRef.current?.animateToRegion(convertBoundsToRegion(bounds));
-    } else {
-      pendingBoundsRef.current = bounds;
+  // The native map drops a camera command that arrives before it is ready.
+  useEffect(() => {
+    if (isReady && camera.isPending) {
+      mapRef.current?.animateToRegion(convertBoundsToRegion(camera.bounds));
     }
-  }
+  }, [camera, isReady]);
 
   function handleMapReady(): void {
-    isReadyRef.current = true;
+    setIsReady(true);
     // onRegionChangeComplete is not guaranteed for the initial region.
     mapRef.current?.getMapBoundaries().then(
       boundingBox => onBoundsChange?.(convertBoundingBoxToBounds(boundingBox)),
       error => console.warn('getMapBoundaries failed', error),
     );
-    if (pendingBoundsRef.current) {
-      showBounds(pendingBoundsRef.current);
-      pendingBoundsRef.current = null;
+  }
+
+  function handleRegionChange(region: Region): void {
+    const bounds = convertRegionToBounds(region);
+    onBoundsChange?.(bounds);
+    if (isReady) {
+      onCameraChange({bounds, isPending: false});
     }
   }
 
-  useImperativeHandle(ref, () => ({showBounds}));
+  function handlePress({
+    nativeEvent: {action, coordinate},
+  }: MapPressEvent): void {
+    // The press event of a marker bubbles to the map.
+    if (action !== 'marker-press') {
+      onPress?.({lat: coordinate.latitude, lng: coordinate.longitude});
+    }
+  }
 
   return (
     <GoogleMap
@@ -60,7 +109,7 @@ export function MapView({
       provider={PROVIDER_GOOGLE}
       customMapStyle={MAP_STYLE}
       loadingBackgroundColor={mapColors.ground}
-      initialRegion={convertBoundsToRegion(initialBounds)}
+      initialRegion={initialRegion}
       showsUserLocation={showsUserLocation}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
@@ -71,13 +120,12 @@ export function MapView({
       showsMyLocationButton={false}
       toolbarEnabled={false}
       onMapReady={handleMapReady}
-      onRegionChangeComplete={region =>
-        onBoundsChange?.(convertRegionToBounds(region))
-      }
+      onRegionChangeComplete={handleRegionChange}
+      onPress={handlePress}
       // One handler on the map keeps callbacks out of the memoized markers' props.
       onMarkerPress={({nativeEvent}) => onMarkerPress?.(nativeEvent.id)}>
       {areas.map(({id, kind, geofence}) => (
-        <AreaPolygons key={id} kind={kind} geofence={geofence} />
+        <AreaPolygons key={`${kind}:${id}`} kind={kind} geofence={geofence} />
       ))}
       {markers.map(marker => (
         <MarkerView

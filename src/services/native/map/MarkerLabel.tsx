@@ -11,7 +11,8 @@ import {
   typography,
 } from '../../../constants/theme';
 import type {MapMarkerAppearance} from '../../mapView';
-import {SelectedPin} from './SelectedPin';
+import {OwnBikePin, SelectedPin} from './BikePins';
+import {ZoneSign} from './ZoneSign';
 
 interface MarkerLabelProps {
   appearance: Exclude<MapMarkerAppearance, PinAppearance>;
@@ -26,6 +27,12 @@ const MAX_DISPLAYED_COUNT = 99;
 export function MarkerLabel({appearance}: MarkerLabelProps) {
   if (appearance.kind === 'selectedBike') {
     return <SelectedPin bikeType={appearance.bikeType} />;
+  }
+  if (appearance.kind === 'ownBike') {
+    return <OwnBikePin {...appearance} />;
+  }
+  if (appearance.kind === 'zone') {
+    return <ZoneSign {...appearance} />;
   }
   if (appearance.kind === 'cluster') {
     const {bikeCount, tone} = appearance;

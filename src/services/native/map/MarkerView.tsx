@@ -1,7 +1,13 @@
-import {memo} from 'react';
-import {Platform} from 'react-native';
-import {Marker} from 'react-native-maps';
+import {isEqual} from 'es-toolkit';
+import {memo, useRef} from 'react';
+import {Image, Platform, View} from 'react-native';
+import {type MapMarker as NativeMarker, Marker} from 'react-native-maps';
 import {getPinImage} from '../../../assets/markers/pinImages';
+import {
+  hasPinImage,
+  MARKER_LAYOUTS,
+  PIN_SIZE,
+} from '../../../assets/markers/pinVariant';
 import type {MapMarker} from '../../mapView';
 import {convertPositionToLatLng} from './coordinates';
 import {MarkerLabel} from './MarkerLabel';
@@ -11,44 +17,50 @@ interface MarkerViewProps {
   isScreenReaderEnabled: boolean;
 }
 
-const CENTER_ANCHOR = {x: 0.5, y: 0.5};
-const TIP_ANCHOR = {x: 0.5, y: 1};
-
+/** Re-renders only when the value of `marker` changes. */
 export const MarkerView = memo(
   ({marker, isScreenReaderEnabled}: MarkerViewProps) => {
+    const markerRef = useRef<NativeMarker>(null);
     const {appearance} = marker;
     const commonProps = {
+      ...MARKER_LAYOUTS[appearance.kind],
       identifier: marker.id,
       coordinate: convertPositionToLatLng(marker.position),
       // Google Maps announces only a marker's title, and also shows a title in a callout.
       title: isScreenReaderEnabled ? marker.accessibilityLabel : undefined,
     };
 
-    if (appearance.kind !== 'bike' && appearance.kind !== 'rider') {
+    // On iOS, `image` and `icon` load through [RCTBridge currentBridge], which is nil.
+    if (Platform.OS === 'android' && hasPinImage(appearance)) {
       return (
         <Marker
-          // The map captures the label once, so a changed label needs a new marker.
-          key={JSON.stringify(appearance)}
           {...commonProps}
-          // A centred cluster would lie under the head of a pin just south of it.
-          anchor={appearance.kind === 'fleet' ? CENTER_ANCHOR : TIP_ANCHOR}
-          zIndex={appearance.kind === 'selectedBike' ? 2 : 1}
-          // Android stops tracking after the label is drawn; iOS would redraw it every frame.
-          tracksViewChanges={Platform.OS === 'android'}>
-          <MarkerLabel appearance={appearance} />
-        </Marker>
+          image={getPinImage(appearance)}
+          tracksViewChanges={false}
+        />
       );
     }
-
-    const image = getPinImage(appearance);
     return (
       <Marker
+        // The map captures the child view once, so a changed view needs a new marker.
+        key={JSON.stringify(appearance)}
+        ref={markerRef}
         {...commonProps}
-        // Only iOS implements `icon`; there `image` creates a view for each marker.
-        {...(Platform.OS === 'ios' ? {icon: image} : {image})}
-        anchor={TIP_ANCHOR}
-        tracksViewChanges={false}
-      />
+        // Android stops tracking after the view is drawn; iOS would redraw it every frame.
+        tracksViewChanges={Platform.OS === 'android'}>
+        {hasPinImage(appearance) ? (
+          <View collapsable={false} style={PIN_SIZE}>
+            <Image
+              source={getPinImage(appearance)}
+              style={PIN_SIZE}
+              onLoad={() => markerRef.current?.redraw()}
+            />
+          </View>
+        ) : (
+          <MarkerLabel appearance={appearance} />
+        )}
+      </Marker>
     );
   },
+  isEqual,
 );

@@ -15,7 +15,7 @@ export const MAP_STYLE: MapStyleElement[] = [
   createGeometryRule('road', mapColors.street),
   createGeometryRule('road.arterial', mapColors.majorStreet),
   createGeometryRule('road.highway', mapColors.majorStreet),
-  createGeometryRule('transit.line', mapColors.street),
+  createGeometryRule('transit.line', mapColors.structure),
   createGeometryRule('water', mapColors.water),
 ];
 

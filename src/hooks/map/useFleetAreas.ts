@@ -1,0 +1,72 @@
+import {uniqBy} from 'es-toolkit';
+import {useMemo} from 'react';
+import {createCellKey, getCellKeys} from '../../../domain/fleet/fleetListing';
+import {getAreaInCells, getCellsInBounds} from '../../../domain/geo/cells';
+import type {Bounds} from '../../../domain/schemas/common';
+import type {FleetSummary} from '../../../domain/schemas/fleetSummary';
+import {combineStatuses} from '../useLoadStatus';
+import {createMapAreas, createZoneSigns, getAreaId} from './mapAreas';
+import {useFleetDocuments} from './useFleetDocuments';
+
+/** In a larger view a parking outline covers only a few points. */
+const MAX_DETAILED_AREA_IN_CELLS = 10;
+
+/** The parking areas and zones of one fleet in the cells of `bounds`. */
+export function useFleetAreas(
+  fleetId: string | undefined,
+  bounds: Bounds | null,
+) {
+  return useCellAreas(
+    fleetId && bounds
+      ? getCellsInBounds(bounds).map(cell => createCellKey(fleetId, cell))
+      : [],
+    true,
+  );
+}
+
+/** The boundaries of `fleets`, and in a small enough view their parking areas and zones. */
+export function useMapOutlines(
+  fleets: FleetSummary[],
+  bounds: Bounds | null,
+  isActive: boolean,
+) {
+  const boundaries = useFleetDocuments(
+    'fleets',
+    fleets.map(({id}) => id),
+    isActive,
+  );
+  const isDetailed =
+    bounds && getAreaInCells(bounds) <= MAX_DETAILED_AREA_IN_CELLS;
+  const {parkingAreas, zones, status} = useCellAreas(
+    isDetailed ? getCellKeys(fleets, bounds) : [],
+    isActive,
+  );
+
+  return {
+    parkingAreas,
+    zones,
+    areas: useMemo(
+      () => createMapAreas(boundaries.documents, {parkingAreas, zones}),
+      [boundaries.documents, parkingAreas, zones],
+    ),
+    zoneSigns: useMemo(
+      () => (bounds ? createZoneSigns(zones, bounds) : []),
+      [bounds, zones],
+    ),
+    status: combineStatuses(boundaries.status, status),
+  };
+}
+
+function useCellAreas(cellKeys: string[], isActive: boolean) {
+  const parkingAreas = useFleetDocuments('parkingAreas', cellKeys, isActive);
+  const zones = useFleetDocuments('zones', cellKeys, isActive);
+  // An area is in the snapshot of each cell that it touches.
+  return {
+    parkingAreas: useMemo(
+      () => uniqBy(parkingAreas.documents, getAreaId),
+      [parkingAreas.documents],
+    ),
+    zones: useMemo(() => uniqBy(zones.documents, getAreaId), [zones.documents]),
+    status: combineStatuses(parkingAreas.status, zones.status),
+  };
+}
