@@ -18,7 +18,9 @@ import {
 } from '../data/bookings';
 import {getOutgoingMailRef} from '../data/mail';
 import {loadUser} from '../data/users';
+import type {ChargeOptions} from '../payments/chargeAttempt';
 import {retryDeclinedPayment} from '../payments/chargePayment';
+import {createChargeRefusal} from '../payments/processorRefusal';
 import {queueDeclineNotification} from './bookingNotifications';
 import {settleBooking} from './bookingSettlement';
 import {adjustBookedCapacity} from './capacity';
@@ -78,32 +80,33 @@ export async function payForBookedStart(
   if (booking.isPaid) {
     return startBooking;
   }
-  await settleOpenBooking(dependencies, booking.id);
+  const isPayerPresent = userId === booking.organizerId;
+  await settleOpenBooking(dependencies, booking.id, {isPayerPresent});
 
-  const outcome = await retryDeclinedPayment(dependencies, booking.id);
-  const message = `The payment of booking ${booking.id} is ${outcome.state}`;
-  switch (outcome.state) {
-    case 'paid':
-      await getBookingRef(dependencies.firestore, booking.id).update({
-        isPaid: true,
-        paidAt: dependencies.getCurrentTimeMs(),
-      });
-      return authorizeStart(dependencies, userId, booking);
-    case 'pending':
-    case 'requires_authentication':
-      throw createRequestError('processor_timeout', message);
-    case 'cancelled':
-      throw createRequestError('booking_cancelled', message);
-    case 'declined':
-      await notifyOrganizer(dependencies, booking, outcome.declineReason);
-      throw createRequestError(
-        userId === booking.organizerId
-          ? 'card_declined'
-          : 'organizer_payment_failed',
-        message,
-        {declineReason: outcome.declineReason},
-      );
+  const outcome = await retryDeclinedPayment(dependencies, booking.id, {
+    isPayerPresent,
+  });
+  if (outcome.state === 'paid') {
+    await getBookingRef(dependencies.firestore, booking.id).update({
+      isPaid: true,
+      paidAt: dependencies.getCurrentTimeMs(),
+    });
+    return authorizeStart(dependencies, userId, booking);
   }
+  const message = `The payment of booking ${booking.id} is ${outcome.state}`;
+  if (outcome.state === 'cancelled') {
+    throw createRequestError('booking_cancelled', message);
+  }
+  if (outcome.state === 'declined') {
+    const {declineReason} = outcome;
+    await notifyOrganizer(dependencies, booking, declineReason);
+    if (!isPayerPresent) {
+      throw createRequestError('organizer_payment_failed', message, {
+        declineReason,
+      });
+    }
+  }
+  throw createChargeRefusal(outcome);
 }
 
 /** The commit fails if the booking has changed since `updateTime`; see `retryOnConflict`. */
@@ -160,6 +163,7 @@ async function findStartBlocker(dependencies: Dependencies, booking: Booking) {
 function settleOpenBooking(
   dependencies: Dependencies,
   bookingId: string,
+  options: ChargeOptions,
 ): Promise<void> {
   const {firestore} = dependencies;
   return runContendedTransaction(firestore, async transaction => {
@@ -173,7 +177,7 @@ function settleOpenBooking(
         `Booking ${bookingId} is cancelled`,
       );
     }
-    await settleBooking(transaction, dependencies, booking);
+    await settleBooking(transaction, dependencies, booking, options);
   });
 }
 

@@ -143,7 +143,7 @@ export function queueDeclineNotification(
     body:
       booking.payMode === 'prepaid'
         ? `${declineReason} The bikes were not booked and nothing was charged.`
-        : `${declineReason} Nobody can unlock a booked bike until you choose another card in your Wallet.`,
+        : `${declineReason} Your riders can’t unlock until it’s paid. Choose another card in your Wallet, or unlock the first bike yourself.`,
   });
 }
 

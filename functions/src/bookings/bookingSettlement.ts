@@ -3,6 +3,7 @@ import type {Booking} from '../../../domain/schemas/booking';
 import type {Dependencies} from '../core/dependencies';
 import type {Transaction} from '../core/transaction';
 import {getBookingRef} from '../data/bookings';
+import type {ChargeOptions} from '../payments/chargeAttempt';
 import {reverseSettlement} from '../payments/reversal';
 import {writeSettlement} from '../payments/settlement';
 import {adjustBookedCapacity} from './capacity';
@@ -11,8 +12,10 @@ export function settleBooking(
   transaction: Transaction,
   dependencies: Dependencies,
   booking: Booking,
+  options: ChargeOptions,
 ) {
   return writeSettlement(transaction, dependencies, {
+    ...options,
     receiptId: booking.id,
     userId: booking.organizerId,
     rideId: null,

@@ -1,11 +1,16 @@
 import type {Booking, BookingRider} from '../../../domain/schemas/booking';
+import type {Payment} from '../../../domain/schemas/payment';
 import {runContendedTransaction} from '../core/contention';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId, loadRequiredDocument} from '../core/firestore';
 import type {Transaction} from '../core/transaction';
 import {getBookingRef} from '../data/bookings';
 import {loadUser} from '../data/users';
-import {chargePayment} from '../payments/chargePayment';
+import {
+  type ChargeOutcome,
+  chargePayment,
+  sendCharge,
+} from '../payments/chargePayment';
 import {
   queueConfirmationMail,
   queueDeclineNotification,
@@ -15,15 +20,18 @@ import {cancelAndNotify} from './cancelBooking';
 import {loadInvitees, queueInvite} from './inviteeNotifications';
 import {getRiderIdFields, loadRoster} from './roster';
 
-/** Charges a booking, and applies the outcome if it is `pending_payment`. Idempotent. */
+/** Charges a booking, and applies the outcome if it is `pending_payment`. Idempotent. `newPayment` saves a read. */
 export async function finishPrepayment(
   dependencies: Dependencies,
   bookingId: string,
-) {
+  newPayment: Payment | null = null,
+): Promise<ChargeOutcome> {
   const {firestore, getCurrentTimeMs} = dependencies;
   const bookingRef = getBookingRef(firestore, bookingId);
 
-  const outcome = await chargePayment(dependencies, bookingId);
+  const outcome = await (newPayment
+    ? sendCharge(dependencies, newPayment)
+    : chargePayment(dependencies, bookingId));
   await runContendedTransaction(firestore, async transaction => {
     const [booking, riders] = await Promise.all([
       loadRequiredDocument(bookingRef, transaction),

@@ -5,6 +5,7 @@ import {
   type Booking,
   OPEN_BOOKING_STATES,
 } from '../../../domain/schemas/booking';
+import type {Payment} from '../../../domain/schemas/payment';
 import type {Checkout} from '../../../domain/schemas/receipt';
 import type {User} from '../../../domain/schemas/user';
 import {runContendedTransaction} from '../core/contention';
@@ -32,7 +33,7 @@ export async function insertBooking(
   userId: string,
   bookingId: string,
   request: BookingRequest,
-): Promise<Booking> {
+): Promise<{booking: Booking; payment: Payment | null}> {
   const {firestore, getCurrentTimeMs} = dependencies;
   const {organizer, terms, invitees} = await loadBookingOffer(
     dependencies,
@@ -54,15 +55,10 @@ export async function insertBooking(
   return runContendedTransaction(firestore, async transaction => {
     const storedBooking = (await transaction.get(bookingRef)).data();
     if (storedBooking) {
-      return storedBooking;
+      return {booking: storedBooking, payment: null};
     }
-    const [checkout] = await Promise.all([
-      booking.payMode === 'prepaid'
-        ? settleBooking(transaction, dependencies, booking)
-        : quoteCheckout(dependencies, userId, {
-            subtotalCents: booking.priceCents,
-            operator: booking.operator,
-          }),
+    const [{payment, ...checkout}] = await Promise.all([
+      checkOutBooking(transaction, dependencies, booking),
       applyUserLimits(transaction, dependencies, booking, riders.length),
       reserveCapacity(transaction, dependencies, booking),
     ]);
@@ -75,8 +71,26 @@ export async function insertBooking(
     if (booking.payMode === 'at_unlock') {
       await announceBooking(transaction, dependencies, booking, riders);
     }
-    return booking;
+    return {booking, payment};
   });
+}
+
+/** Settles a prepaid booking, and only quotes an at-unlock one. */
+async function checkOutBooking(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  booking: Booking,
+) {
+  if (booking.payMode === 'prepaid') {
+    return settleBooking(transaction, dependencies, booking, {
+      isPayerPresent: true,
+    });
+  }
+  const checkout = await quoteCheckout(dependencies, booking.organizerId, {
+    subtotalCents: booking.priceCents,
+    operator: booking.operator,
+  });
+  return {...checkout, payment: null};
 }
 
 async function assertCanPay(

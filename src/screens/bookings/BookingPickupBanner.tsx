@@ -1,8 +1,10 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import {StyleSheet} from 'react-native';
 import {getUnlockBlocker} from '../../../domain/booking/booking';
 import {formatPickupInstruction} from '../../../domain/booking/bookingConditions';
 import type {Booking} from '../../../domain/schemas/booking';
 import {Banner} from '../../components/feedback/Banner';
+import {spacing} from '../../constants/theme';
 import {
   useBookingTime,
   useOpenBookings,
@@ -38,8 +40,13 @@ function PickupInstruction({booking}: {booking: Booking}) {
         title={formatPickupInstruction(booking)}
         message="Tap its pin or scan its code."
         maxFontSizeMultiplier={1.3}
+        style={styles.banner}
         onDismiss={() => dispatch(bookingChosen(undefined))}
       />
     )
   );
 }
+
+const styles = StyleSheet.create({
+  banner: {marginHorizontal: spacing.gutter, marginTop: spacing.xs},
+});

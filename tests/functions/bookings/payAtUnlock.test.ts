@@ -1,3 +1,4 @@
+import {submitAuthenticationForm} from '../../../dev/cardProcessor/submitCardForm';
 import {DAY_MS} from '../../../domain/time';
 import {completeFinishedBookings} from '../../../functions/src/bookings/bookingJobs';
 import {
@@ -99,6 +100,24 @@ it('charges once when the reply is lost and the rider tries again', async () => 
   await requestBookedRide('organizer');
 
   expect(await collectChargedCents(server)).toEqual([2400]);
+});
+
+describe('a card that needs 3-D Secure', () => {
+  beforeEach(() => seedCard(server, 'organizer', TEST_CARDS.threeDSecure));
+
+  it("is declined at an invitee's start", () =>
+    expectRefusal(requestBookedRide('invitee'), 'organizer_payment_failed'));
+
+  it("is charged once after the challenge at the organizer's start", async () => {
+    const url = await requestBookedRide('organizer').catch(
+      error => error.details.authentication.url,
+    );
+    await submitAuthenticationForm(url, 'confirm');
+
+    await requestBookedRide('organizer');
+
+    expect(await collectChargedCents(server)).toEqual([2400]);
+  });
 });
 
 describe('a declined card', () => {
