@@ -74,6 +74,7 @@ runScript(async () => {
   await assertPortsFree(addresses.host, {metro: METRO_PORT});
   await startBackend(addresses, city);
   const dependencies = createLocalDependencies(addresses, city);
+  console.info('Writing the city and starting Metro…');
   await Promise.all([
     city.seedDocuments(dependencies, addresses.lockGatewayUrl),
     startMetro(addresses),

@@ -46,7 +46,11 @@ export function getNextBlockMinute(
 }
 
 /** "$0.30 a minute". A tariff reads as its `description`, or else as its segments. */
-export function formatRate(rate: TimeRate, currency: string): string {
+export function formatRate(
+  rate: TimeRate,
+  currency: string,
+  segmentSeparator = ' · ',
+): string {
   if (rate.tariff?.description) {
     return rate.tariff.description;
   }
@@ -56,7 +60,7 @@ export function formatRate(rate: TimeRate, currency: string): string {
         ? formatSegment(segment, formatMoney(segment.cents, currency))
         : 'further charges after 24 hours',
   );
-  return uniq(segmentTexts).join(' · ') || 'No time charge';
+  return uniq(segmentTexts).join(segmentSeparator) || 'No time charge';
 }
 
 function getSegments({perMinuteCents, tariff}: TimeRate): TariffSegment[] {

@@ -18,6 +18,7 @@ import {problemCategorySchema} from './support';
 const MAX_DISPLAY_TEXT_LENGTH = 300;
 /** Keeps the cost of any ride a safe integer. */
 const MAX_PRICE_CENTS = 100_000_000;
+const MAX_KEY_LENGTH = 4096;
 const MAX_SEGMENT_COUNT = 200;
 const MAX_RANGE_METERS = 1_000_000;
 const MAX_SPEED_KPH = 100;
@@ -25,6 +26,8 @@ const MAX_SPEED_KPH = 100;
 const TIMEZONES_BY_LOWERCASE_NAME = new Map(
   moment.tz.names().map(name => [name.toLowerCase(), name]),
 );
+
+const keySchema = z.string().min(1).max(MAX_KEY_LENGTH);
 
 const priceSchema = centsSchema.max(MAX_PRICE_CENTS);
 
@@ -55,11 +58,11 @@ export type Operator = z.infer<typeof operatorSchema>;
 export const operatorSettingsSchema = z.object({
   operatorId: externalIdSchema,
   lockGatewayUrl: z.url({protocol: /^https?$/}),
-  lockGatewayKey: z.string().min(1),
+  lockGatewayKey: keySchema,
   /** The secret from which each lock's signing key is derived. */
-  lockMasterKey: z.string().min(1),
+  lockMasterKey: keySchema,
   /** Receives all mail to the operator. */
-  problemReportEmail: z.string().trim().includes('@'),
+  problemReportEmail: catchToNull(z.string().trim().includes('@')),
 });
 export type OperatorSettings = z.infer<typeof operatorSettingsSchema>;
 

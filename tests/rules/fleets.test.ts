@@ -51,6 +51,23 @@ describe.each(privatePaths)('%s', path => {
     rules.assertWritesDenied('member', path, {private: false}));
 });
 
+describe.each([{private: null}, {private: 'false'}, {private: 0}, {}])(
+  'a fleet with %j',
+  fleet => {
+    beforeEach(() => rules.seedDocuments({'fleets/private': fleet}));
+
+    it('denies a read of its bikes by a user without FleetAccess', () =>
+      assertFails(
+        rules.connectClient('other').collection('fleets/private/bikes').get(),
+      ));
+
+    it('allows a read of its bikes by a user with FleetAccess', () =>
+      assertSucceeds(
+        rules.connectClient('member').collection('fleets/private/bikes').get(),
+      ));
+  },
+);
+
 describe('queries by a user without FleetAccess', () => {
   it('allows listing the public fleets', () =>
     assertSucceeds(

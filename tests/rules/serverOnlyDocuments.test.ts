@@ -12,6 +12,7 @@ describe.each([
   'jobFailures',
   'openRides',
   'operatorSettings',
+  'operatorSettingsBackups',
   'outgoingMail',
   'payments',
   'rateLimits',

@@ -22,7 +22,6 @@ import {
   pricingSchema,
   zoneSchema,
 } from '../../../domain/schemas/fleet';
-import {createRequestError} from '../core/requestError';
 import {getFleetAccessRef} from './users';
 
 const lenientFleetSchema = fleetSchema
@@ -136,22 +135,6 @@ export async function canAccessFleet(
     !fleet.private ||
     (await getFleetAccessRef(firestore, userId, fleet.id).get()).exists
   );
-}
-
-/** A private fleet without FleetAccess gets the same refusal as a missing one. */
-export async function loadAccessibleFleet(
-  firestore: Firestore,
-  userId: string,
-  fleetId: string,
-): Promise<Fleet> {
-  const fleet = (await getFleetsRef(firestore).doc(fleetId).get()).data();
-  if (!fleet || !(await canAccessFleet(firestore, userId, fleet))) {
-    throw createRequestError(
-      'fleet_not_found',
-      `No fleet ${fleetId} for userId ${userId}`,
-    );
-  }
-  return fleet;
 }
 
 function getCollection<Model extends DocumentData>(

@@ -6,14 +6,11 @@ import {
 } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import {z} from 'zod';
+import {operatorSettingsSchema} from '../../../domain/schemas/fleet';
 import type {MailMessage} from '../../../domain/schemas/mail';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
-import {
-  getLenientFleetRef,
-  getOperatorSettingsRef,
-  getSettingsBackupRef,
-} from '../data/fleets';
+import {getLenientFleetRef, getOperatorSettingsRef} from '../data/fleets';
 import {queueMail} from '../mail/outbox';
 
 const MAX_LISTED_ISSUE_COUNT = 10;
@@ -31,23 +28,26 @@ export async function validateDocument<Model>(
   dependencies: Dependencies,
   snapshot: DocumentSnapshot<Model>,
 ): Promise<Model | null> {
-  const {model, issues} = parseSnapshot(snapshot);
-  if (issues.length > 0) {
-    await reportInvalidDocument(dependencies, snapshot.ref.path, issues);
+  try {
+    return snapshot.data() ?? null;
+  } catch (error) {
+    if (!(error instanceof z.ZodError)) {
+      throw error;
+    }
+    await reportInvalidDocument(dependencies, snapshot.ref.path, error.issues);
+    return null;
   }
-  return model;
 }
 
-/** The address for mail to an operator; null when no valid settings are known. */
+/** The address for mail to an operator, even if its other settings are invalid. */
 export async function loadOperatorEmail(
   firestore: Firestore,
   operatorId: string,
 ): Promise<string | null> {
   const snapshot = await getOperatorSettingsRef(firestore, operatorId).get();
-  const settings =
-    parseSnapshot(snapshot).model ??
-    (await getSettingsBackupRef(firestore, operatorId).get()).data();
-  return settings?.problemReportEmail ?? null;
+  return operatorSettingsSchema.shape.problemReportEmail.parse(
+    snapshot.get('problemReportEmail'),
+  );
 }
 
 /** Sends one mail for each `path` and set of fields, until the outbox deletes its record. */
@@ -81,17 +81,6 @@ export async function reportInvalidDocument(
     if (!alreadyExistsErrorSchema.safeParse(error).success) {
       throw error;
     }
-  }
-}
-
-function parseSnapshot<Model>(snapshot: DocumentSnapshot<Model>) {
-  try {
-    return {model: snapshot.data() ?? null, issues: []};
-  } catch (error) {
-    if (error instanceof z.ZodError) {
-      return {model: null, issues: error.issues};
-    }
-    throw error;
   }
 }
 

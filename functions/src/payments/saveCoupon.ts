@@ -10,7 +10,7 @@ import {loadRequiredDocument} from '../core/firestore';
 import {assertWithinRateLimit, consumeRateLimit} from '../core/rateLimit';
 import {createRequestError} from '../core/requestError';
 import {runTransaction, type Transaction} from '../core/transaction';
-import {getOperatorRef} from '../data/fleets';
+import {getLenientOperatorRef} from '../data/fleets';
 import {
   getCouponRef,
   getUsableCouponsQuery,
@@ -108,5 +108,6 @@ async function loadOperatorName(
 ): Promise<string | null> {
   return operatorId === null
     ? null
-    : (await loadRequiredDocument(getOperatorRef(firestore, operatorId))).name;
+    : (await loadRequiredDocument(getLenientOperatorRef(firestore, operatorId)))
+        .name;
 }

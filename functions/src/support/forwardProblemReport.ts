@@ -2,11 +2,11 @@ import {formatProblemCategory} from '../../../domain/localization/format';
 import type {MailMessage} from '../../../domain/schemas/mail';
 import type {ProblemReport} from '../../../domain/schemas/support';
 import type {Dependencies} from '../core/dependencies';
-import {deriveDocumentId, loadRequiredDocument} from '../core/firestore';
+import {deriveDocumentId} from '../core/firestore';
 import {processEachDocument} from '../core/jobs';
 import {runTransaction} from '../core/transaction';
-import {getOperatorSettingsRef} from '../data/fleets';
 import {getProblemReportsRef} from '../data/support';
+import {loadOperatorEmail} from '../fleets/invalidDocuments';
 import {queueMail} from '../mail/outbox';
 
 /** Queues a mail to the operator's current address. The outbox records the result on the report. */
@@ -21,9 +21,15 @@ export async function forwardProblemReport(
     if (!report || report.nextForwardAt === null) {
       return;
     }
-    const {problemReportEmail} = await loadRequiredDocument(
-      getOperatorSettingsRef(firestore, report.operatorId),
+    const problemReportEmail = await loadOperatorEmail(
+      firestore,
+      report.operatorId,
     );
+    if (!problemReportEmail) {
+      throw new Error(
+        `Operator ${report.operatorId} has no valid problemReportEmail`,
+      );
+    }
 
     transaction.update(reportRef, {nextForwardAt: null});
     if (report.state === 'sent') {

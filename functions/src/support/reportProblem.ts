@@ -4,10 +4,11 @@ import {deriveDocumentId} from '../core/firestore';
 import {consumeRateLimit} from '../core/rateLimit';
 import {createRequestError} from '../core/requestError';
 import {runTransaction} from '../core/transaction';
-import {getBikeRef, loadAccessibleFleet} from '../data/fleets';
+import {getLenientBikeRef} from '../data/fleets';
 import {loadUploadedPhotoPath} from '../data/photos';
 import {getProblemReportsRef} from '../data/support';
 import {loadUser} from '../data/users';
+import {loadFleet} from '../fleets/loadDocuments';
 import {queueProblemReport} from './problemReports';
 
 /** A repeated `requestId` files no second report: edited content replaces the first and is forwarded again. */
@@ -18,8 +19,8 @@ export async function reportProblem(
 ): Promise<CallableOutput<'reportProblem'>> {
   const {firestore} = dependencies;
   const {requestId, fleetId, bikeId, category, text, photoId} = input;
-  const fleet = await loadAccessibleFleet(firestore, userId, fleetId);
-  const bike = (await getBikeRef(firestore, input).get()).data();
+  const fleet = await loadFleet(dependencies, userId, fleetId);
+  const bike = (await getLenientBikeRef(firestore, input).get()).data();
   if (!bike) {
     throw createRequestError(
       'bike_not_found',

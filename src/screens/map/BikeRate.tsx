@@ -26,13 +26,15 @@ export function BikeRate({pricing, operator, booking}: BikeRateProps) {
   const nowMs = useBookingTime();
 
   function renderPrice() {
-    const rate = formatRate(pricing, currency);
     if (booking) {
-      const terms = `Until ${formatDeadline(booking.windowEnd, booking.timezone, nowMs)}, then ${rate}`;
+      const terms = `Until ${formatDeadline(booking.windowEnd, booking.timezone, nowMs)}, then ${formatRate(pricing, currency)}`;
       return <RateSummary title="Included" terms={terms} />;
     }
     return pricing.tariff ? (
-      <RateSummary title={rate} terms={formatTariffTerms(pricing, currency)} />
+      <RateSummary
+        title={formatRate(pricing, currency, '\n')}
+        terms={formatTariffTerms(pricing, currency)}
+      />
     ) : (
       <RateColumns pricing={pricing} currency={currency} />
     );
@@ -58,7 +60,7 @@ function RateSummary({title, terms}: RateSummaryProps) {
   return (
     <View accessible>
       <Text
-        variant={title.length > MAX_HEADING_LENGTH ? 'rowTitle' : 'heading'}
+        variant={title.length > MAX_HEADING_LENGTH ? 'bodyStrong' : 'heading'}
         align="center">
         {title}
       </Text>
