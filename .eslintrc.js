@@ -49,7 +49,7 @@ const APP_LAYERS = ['services', 'redux', 'hooks', 'screens', 'navigators'];
 const SERVER_LAYERS = [
   ...['clients', 'core', 'data'],
   ...['mail', 'notifications', 'photos'],
-  ...['auth', 'payments', 'support', 'fleets'],
+  ...['auth', 'payments', 'fleets', 'support'],
   ...['bookings', 'rides', 'account', 'links'],
 ];
 const TEST_FILES = ['tests/**', '**/*.test.ts', '**/*.test.tsx'];

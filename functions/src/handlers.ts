@@ -26,6 +26,7 @@ import {
   backfillFleetSummaries,
   updateFleetSummary,
 } from './fleets/fleetSummaries';
+import {validateOperator, validatePricing} from './fleets/invalidDocuments';
 import {deliverMail, retryPendingMail} from './mail/outbox';
 import {applyAdjustment} from './payments/applyAdjustment';
 import {createCardSession, getCardProcessorName} from './payments/cardEntry';
@@ -168,6 +169,16 @@ export const triggers: Record<string, Trigger> = {
     event: 'written',
     collectionPath: 'fleets',
     handler: updateFleetSummary,
+  },
+  validateOperator: {
+    event: 'written',
+    collectionPath: 'operators',
+    handler: validateOperator,
+  },
+  validatePricing: {
+    event: 'written',
+    collectionPath: 'fleets/{fleetId}/pricing',
+    handler: validatePricing,
   },
 };
 

@@ -44,6 +44,10 @@ export const QUERIES_BY_FILE: Record<string, string[][]> = {
     ['rides', 'userId ==', 'state in'],
     ['rides', 'payerUserId ==', 'state in'],
   ],
+  'functions/src/fleets/loadGeometry.ts': [
+    ['parkingAreas', 'cells array-contains-any'],
+    ['zones', 'cells array-contains-any'],
+  ],
   'functions/src/fleets/findBikeByCode.ts': [
     ['group:bikes', 'qrCode in'],
   ],

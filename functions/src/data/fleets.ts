@@ -114,16 +114,16 @@ export function getZonesRef(firestore: Firestore, fleetId: string) {
   return getCollection(firestore, `fleets/${fleetId}/zones`, zoneSchema);
 }
 
+export function getFleetPricingRef(firestore: Firestore, fleetId: string) {
+  return getCollection(firestore, `fleets/${fleetId}/pricing`, pricingSchema);
+}
+
 export function getPricingRef(
   firestore: Firestore,
   fleetId: string,
   bikeType: BikeType,
 ) {
-  return getCollection(
-    firestore,
-    `fleets/${fleetId}/pricing`,
-    pricingSchema,
-  ).doc(bikeType);
+  return getFleetPricingRef(firestore, fleetId).doc(bikeType);
 }
 
 export async function canAccessFleet(

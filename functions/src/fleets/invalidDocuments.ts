@@ -10,7 +10,12 @@ import {operatorSettingsSchema} from '../../../domain/schemas/fleet';
 import type {MailMessage} from '../../../domain/schemas/mail';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
-import {getLenientFleetRef, getOperatorSettingsRef} from '../data/fleets';
+import {
+  getFleetPricingRef,
+  getLenientFleetRef,
+  getOperatorRef,
+  getOperatorSettingsRef,
+} from '../data/fleets';
 import {queueMail} from '../mail/outbox';
 
 const MAX_LISTED_ISSUE_COUNT = 10;
@@ -37,6 +42,27 @@ export async function validateDocument<Model>(
     await reportInvalidDocument(dependencies, snapshot.ref.path, error.issues);
     return null;
   }
+}
+
+/** A trigger. The app hides an invalid operator's fleets, so no request would report it. */
+export async function validateOperator(
+  dependencies: Dependencies,
+  operatorId: string,
+): Promise<void> {
+  const operatorRef = getOperatorRef(dependencies.firestore, operatorId);
+  await validateDocument(dependencies, await operatorRef.get());
+}
+
+/** A trigger. The app offers no type whose pricing is invalid, so no request would report it. */
+export async function validatePricing(
+  dependencies: Dependencies,
+  pricingId: string,
+  {fleetId = ''}: Record<string, string>,
+): Promise<void> {
+  const pricingRef = getFleetPricingRef(dependencies.firestore, fleetId).doc(
+    pricingId,
+  );
+  await validateDocument(dependencies, await pricingRef.get());
 }
 
 /** The address for mail to an operator, even if its other settings are invalid. */
