@@ -8,7 +8,6 @@ export const MAX_BOOKING_QUANTITY = 20;
 export const MAX_BOOKING_DAY_COUNT = 30;
 export const MAX_BOOKING_ADVANCE_DAYS = 180;
 export const MAX_UNPAID_BOOKING_COUNT = 2;
-export const MAX_DAILY_FAULT_WAIVER_COUNT = 2;
 
 /** Sliding windows. The subject is a user unless the name says otherwise. */
 export const RATE_LIMITS = {
@@ -28,6 +27,8 @@ export const RATE_LIMITS = {
   noShowBookings: {maxCount: 2, windowMs: 30 * DAY_MS},
   ticketsAndReports: {maxCount: 20, windowMs: HOUR_MS},
   ticketMessages: {maxCount: 60, windowMs: HOUR_MS},
+  faultWaivers: {maxCount: 2, windowMs: DAY_MS},
+  unconfirmedReports: {maxCount: 2, windowMs: 30 * DAY_MS},
   reservations: {maxCount: 3, windowMs: HOUR_MS},
 } as const;
 

@@ -1,3 +1,4 @@
+import type {Position} from '../../domain/schemas/common';
 import type {LockSettings} from './lockSettings';
 
 /** Controls a simulator that runs in another process. */
@@ -16,8 +17,11 @@ export function createLockControlClient(lockGatewayUrl: string) {
   return {
     configureLock: (bleId: string, settings: Partial<LockSettings>) =>
       postControl(`locks/${encodeURIComponent(bleId)}/settings`, settings),
-    resetLock: (bleId: string) =>
-      postControl(`locks/${encodeURIComponent(bleId)}/reset`),
+    configureLocksInRide: (settings: Partial<LockSettings>) =>
+      postControl('rides/settings', settings),
+    closeLocksByHand: () => postControl('rides/close-by-hand'),
+    reportPhonePosition: (position: Position) =>
+      postControl('rides/phone-position', position),
     advanceRideTime: (durationMs: number) =>
       postControl('advance-ride-time', {durationMs}),
   };

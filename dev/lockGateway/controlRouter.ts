@@ -1,5 +1,6 @@
 import {Router} from 'express';
 import {z} from 'zod';
+import {positionSchema} from '../../domain/schemas/common';
 import {lockSettingsSchema} from './lockSettings';
 import type {SimulatedLock} from './simulatedLock';
 
@@ -39,6 +40,25 @@ export function createControlRouter(
 
   router.post('/locks/:bleId/reset', ({params}, response) => {
     locksByBleId.delete(params.bleId);
+    response.sendStatus(204);
+  });
+
+  router.post('/rides/settings', ({body}, response) => {
+    const settings = lockSettingsSchema.partial().parse(body);
+    [...locksByBleId.values()]
+      .filter(lock => lock.getState() !== 'idle')
+      .forEach(lock => lock.configure(settings));
+    response.sendStatus(204);
+  });
+
+  router.post('/rides/close-by-hand', (_request, response) => {
+    locksByBleId.forEach(lock => lock.closeByHand());
+    response.sendStatus(204);
+  });
+
+  router.post('/rides/phone-position', ({body}, response) => {
+    const position = positionSchema.parse(body);
+    locksByBleId.forEach(lock => lock.followPhone(position));
     response.sendStatus(204);
   });
 

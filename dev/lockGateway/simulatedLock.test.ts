@@ -1,9 +1,9 @@
 import {createLockRequest} from '../../domain/lock/lockProtocol';
-import type {LockRequest, RideAction} from '../../domain/schemas/lock';
+import type {RideAction} from '../../domain/schemas/lock';
 import {
   createLockTokens,
   deriveLockKey,
-  verifyAcknowledgement,
+  verifyLockRecord,
 } from '../../functions/src/rides/lockSignatures';
 import {createSimulatedLock, type SimulatedLock} from './simulatedLock';
 
@@ -21,15 +21,20 @@ beforeEach(() => {
 });
 
 function sendCommand(
-  action: RideAction,
+  action: RideAction | null,
   sequenceNumber: number,
-  overrides: Partial<LockRequest> = {},
+  {
+    rideId = 'ride-1',
+    token = TOKENS.unlockToken,
+    expiresAt = nowMs + 20_000,
+  } = {},
 ) {
-  const request = createLockRequest({id: 'ride-1', sequenceNumber}, TOKENS, {
-    action,
-    expiresAt: nowMs + 20_000,
-  });
-  return lock.handleRequest({...request, ...overrides}, 'ble');
+  const request = createLockRequest(
+    {id: rideId, sequenceNumber},
+    {...TOKENS, unlockToken: token},
+    action && {action, expiresAt},
+  );
+  return lock.handleRequest(request, 'ble');
 }
 
 it('opens for a valid token and signs its acknowledgement', () => {
@@ -37,7 +42,7 @@ it('opens for a valid token and signs its acknowledgement', () => {
 
   expect(lock.getState()).toBe('open');
   expect(
-    acknowledgements.map(entry => verifyAcknowledgement(LOCK_KEY, entry)),
+    acknowledgements.map(entry => verifyLockRecord(LOCK_KEY, entry)),
   ).toEqual([true]);
 });
 
@@ -45,7 +50,7 @@ it.each([
   ['with an extended expiry', TOKENS.unlockToken.replace('300000', '900000')],
   ['with an altered signature', `${TOKENS.unlockToken.slice(0, -1)}!`],
   ['of another ride', NEXT_TOKENS.unlockToken],
-  ['for the ride session', TOKENS.rideSessionToken],
+  ['for the ride session', `300000.${TOKENS.rideSessionToken}`],
   [
     'of another bike',
     createLockTokens(
@@ -117,9 +122,7 @@ it('answers an outdated command with the entries that its sender lacks', () => {
 it.each([1000, 31_001])(
   'answers expiresAt=%i with its own time of 1000',
   expiresAt => {
-    const reply = sendCommand('unlock', 0, {
-      command: {action: 'unlock', expiresAt},
-    });
+    const reply = sendCommand('unlock', 0, {expiresAt});
 
     expect(reply).toMatchObject({error: 'invalid_expiry', lockTimeMs: 1000});
   },
@@ -131,11 +134,64 @@ it('does not reveal its position to the token of a finished ride', () => {
   sendCommand('unlock', 0, {rideId: 'ride-2', token: NEXT_TOKENS.unlockToken});
   lock.configure({position: {lat: 1, lng: 2}});
 
-  expect(sendCommand('end', 2, {command: null}).position).toBeNull();
+  expect(sendCommand(null, 2).position).toBeNull();
 });
 
 it('answers a malformed Bluetooth message with invalid_message', () => {
   expect(JSON.parse(lock.handleBluetoothMessage('{')).error).toBe(
     'invalid_message',
   );
+});
+
+it('rejects an overheard request whose action was replaced', () => {
+  sendCommand('unlock', 0);
+  const request = createLockRequest(
+    {id: 'ride-1', sequenceNumber: 1},
+    TOKENS,
+    null,
+  );
+
+  const reply = lock.handleRequest(
+    {...request, command: {action: 'end', expiresAt: 20_000}},
+    'ble',
+  );
+
+  expect(JSON.stringify(request)).not.toContain(TOKENS.rideSessionToken);
+  expect(reply.error).toBe('invalid_token');
+});
+
+it.each(['pause', 'end', 'cancel'] as const)(
+  'signs its refusal to %s in motion',
+  action => {
+    sendCommand('unlock', 0);
+    lock.configure({motion: 'moving'});
+
+    const {refusal} = sendCommand(action, 1);
+
+    expect(refusal?.error).toBe('in_motion');
+    expect(refusal && verifyLockRecord(LOCK_KEY, refusal)).toBe(true);
+  },
+);
+
+it('logs a close by hand as a pause', () => {
+  sendCommand('unlock', 0);
+
+  lock.closeByHand();
+
+  expect(sendCommand(null, 1).acknowledgements).toMatchObject([
+    {action: 'pause', transport: 'manual'},
+  ]);
+});
+
+it('follows the phone until it is parked', () => {
+  sendCommand('unlock', 0);
+
+  lock.followPhone({lat: 1, lng: 1});
+  lock.configure({motion: 'parked'});
+  lock.followPhone({lat: 2, lng: 2});
+
+  expect(sendCommand(null, 1)).toMatchObject({
+    position: {lat: 1, lng: 1},
+    isStationary: true,
+  });
 });

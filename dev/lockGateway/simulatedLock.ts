@@ -1,9 +1,15 @@
-import {COMMAND_LIFETIME_MS} from '../../domain/lock/lockProtocol';
+import {
+  COMMAND_LIFETIME_MS,
+  createLockRequest,
+} from '../../domain/lock/lockProtocol';
+import type {Position} from '../../domain/schemas/common';
 import {
   type LockAcknowledgement,
   type LockCommand,
   type LockError,
+  type LockRefusal,
   type LockReply,
+  lockReplySchema,
   type LockRequest,
   lockRequestSchema,
   type LockTransport,
@@ -12,7 +18,7 @@ import {
 import {
   areSecretsEqual,
   createLockTokens,
-  signAcknowledgement,
+  signLockRecord,
 } from '../../functions/src/rides/lockSignatures';
 import type {LockFault, LockSettings} from './lockSettings';
 
@@ -20,10 +26,15 @@ type LockState = 'idle' | 'open' | 'paused';
 
 const TRANSITIONS: Record<RideAction, {from: LockState[]; to: LockState}> = {
   unlock: {from: ['idle'], to: 'open'},
-  cancel: {from: ['idle'], to: 'idle'},
+  cancel: {from: ['idle', 'open', 'paused'], to: 'idle'},
   pause: {from: ['open'], to: 'paused'},
   resume: {from: ['paused'], to: 'open'},
   end: {from: ['open', 'paused'], to: 'idle'},
+};
+
+const CLOSING_ERRORS: Partial<Record<LockFault, LockError>> = {
+  will_not_close: 'mechanism_fault',
+  closes_by_hand: 'manual_close_required',
 };
 
 /** A later `expiresAt` comes from a clock that runs ahead, and would outlive its sender's wait. */
@@ -38,58 +49,122 @@ export function createSimulatedLock(
 ) {
   const settings: LockSettings = {
     fault: null,
-    position: null,
+    position: 'phone',
+    motion: 'ridden',
     clockOffsetMs: 0,
   };
   const log: LockAcknowledgement[] = [];
   let state: LockState = 'idle';
   let rideOffsetMs = 0;
+  let rideTokenExpiresAt = 0;
+  let parkedAt = 0;
+  let phonePosition: Position | null = null;
 
   function getLockTimeMs() {
     return getCurrentTimeMs() + settings.clockOffsetMs + rideOffsetMs;
+  }
+
+  function getPosition() {
+    return settings.position === 'phone' ? phonePosition : settings.position;
   }
 
   function getRideLog(rideId: string) {
     return log.filter(entry => entry.rideId === rideId);
   }
 
-  function isAuthorized({rideId, token, command}: LockRequest) {
-    const tokens = createLockTokens(lockKey, rideId, getTokenExpiry(token));
-    const isUnlock = command?.action === 'unlock';
-    return areSecretsEqual(
-      token,
-      isUnlock ? tokens.unlockToken : tokens.rideSessionToken,
+  function getCurrentRideId() {
+    return state === 'idle' ? undefined : log.at(-1)?.rideId;
+  }
+
+  function isAuthentic(request: LockRequest) {
+    const {rideId, expectedSequenceNumber, unlockTokenExpiresAt} = request;
+    const {signature} = createLockRequest(
+      {id: rideId, sequenceNumber: expectedSequenceNumber},
+      createLockTokens(lockKey, rideId, unlockTokenExpiresAt),
+      request.command,
     );
+    return areSecretsEqual(request.signature, signature);
   }
 
-  function isCurrentRide(rideId: string) {
-    return state !== 'idle' && log.at(-1)?.rideId === rideId;
+  function logAction(
+    rideId: string,
+    action: RideAction,
+    transport: LockAcknowledgement['transport'],
+  ) {
+    const fields = {
+      rideId,
+      action,
+      sequenceNumber: getRideLog(rideId).length + 1,
+      lockTimeMs: getLockTimeMs(),
+      transport,
+      position: getPosition(),
+    };
+    log.push({...fields, signature: signLockRecord(lockKey, fields)});
+    state = TRANSITIONS[action].to;
+    if (
+      settings.motion === 'parked' &&
+      (state === 'idle' || action === 'resume')
+    ) {
+      settings.motion = 'ridden';
+    }
+    if (state === 'idle') {
+      rideOffsetMs = 0;
+      phonePosition = null;
+    }
   }
 
-  function findCommandError(
-    {rideId, token, expectedSequenceNumber}: LockRequest,
+  function findRequestError(
+    {rideId, expectedSequenceNumber, unlockTokenExpiresAt}: LockRequest,
     {action, expiresAt}: LockCommand,
-    fault: LockFault | null,
   ): LockError | null {
     const nowMs = getLockTimeMs();
-    const {from, to} = TRANSITIONS[action];
-    const isNewRide = state === 'idle' && expectedSequenceNumber === 0;
-    if (expectedSequenceNumber !== getRideLog(rideId).length) {
+    if (
+      action !== 'cancel' &&
+      expectedSequenceNumber !== getRideLog(rideId).length
+    ) {
       return 'sequence_mismatch';
     }
-    if (action === 'unlock' && nowMs >= getTokenExpiry(token)) {
+    if (action === 'unlock' && nowMs >= unlockTokenExpiresAt) {
       return 'token_expired';
     }
-    if (expiresAt <= nowMs || expiresAt > nowMs + MAX_EXPIRY_LEAD_MS) {
-      return 'invalid_expiry';
-    }
-    if (!from.includes(state) || !(isNewRide || isCurrentRide(rideId))) {
+    return expiresAt <= nowMs || expiresAt > nowMs + MAX_EXPIRY_LEAD_MS
+      ? 'invalid_expiry'
+      : null;
+  }
+
+  function findActionError(
+    rideId: string,
+    action: RideAction,
+    fault: LockFault | null,
+  ): LockError | null {
+    const {from, to} = TRANSITIONS[action];
+    const isNewRide = state === 'idle' && getRideLog(rideId).length === 0;
+    if (
+      !from.includes(state) ||
+      !(isNewRide || rideId === getCurrentRideId())
+    ) {
       return 'invalid_state';
     }
-    const isJammed =
-      (fault === 'will_not_open' && to === 'open') ||
-      (fault === 'will_not_close' && state === 'open');
-    return isJammed ? 'mechanism_fault' : null;
+    if (state !== 'open') {
+      return fault === 'will_not_open' && to === 'open'
+        ? 'mechanism_fault'
+        : null;
+    }
+    return settings.motion === 'moving'
+      ? 'in_motion'
+      : ((fault && CLOSING_ERRORS[fault]) ?? null);
+  }
+
+  /** The server issues an unlock token only for a bike that no ride holds. */
+  function endSupersededRide({unlockTokenExpiresAt}: LockRequest) {
+    const rideId = getCurrentRideId();
+    if (
+      rideId &&
+      unlockTokenExpiresAt > rideTokenExpiresAt &&
+      settings.motion !== 'moving'
+    ) {
+      logAction(rideId, 'end', 'manual');
+    }
   }
 
   function performCommand(
@@ -100,27 +175,53 @@ export function createSimulatedLock(
   ): LockError | null {
     const {rideId, expectedSequenceNumber} = request;
     const {action} = command;
-    if (getRideLog(rideId)[expectedSequenceNumber]?.action === action) {
+    const entryIndex = action === 'cancel' ? -1 : expectedSequenceNumber;
+    if (getRideLog(rideId).at(entryIndex)?.action === action) {
       return null;
     }
-    const error = findCommandError(request, command, fault);
+    const requestError = findRequestError(request, command);
+    if (!requestError && action === 'unlock' && expectedSequenceNumber === 0) {
+      endSupersededRide(request);
+    }
+    const error = requestError ?? findActionError(rideId, action, fault);
     if (error) {
       return error;
     }
+    if (action === 'unlock') {
+      rideTokenExpiresAt = request.unlockTokenExpiresAt;
+    }
+    logAction(rideId, action, transport);
+    return null;
+  }
+
+  function createRefusal(
+    rideId: string,
+    {action}: LockCommand,
+    error: LockError,
+  ): LockRefusal {
     const fields = {
       rideId,
       action,
-      sequenceNumber: expectedSequenceNumber + 1,
+      error,
+      sequenceNumber: getRideLog(rideId).length,
       lockTimeMs: getLockTimeMs(),
-      transport,
-      position: settings.position,
+      position: getStatus(rideId).position,
     };
-    log.push({...fields, signature: signAcknowledgement(lockKey, fields)});
-    state = TRANSITIONS[action].to;
-    if (state === 'idle') {
-      rideOffsetMs = 0;
-    }
-    return null;
+    return {...fields, signature: signLockRecord(lockKey, fields)};
+  }
+
+  function getStatus(rideId: string) {
+    const isParked = settings.motion === 'parked';
+    // The token of a finished ride must not locate the next rider.
+    return rideId === getCurrentRideId()
+      ? {
+          position: getPosition(),
+          isStationary: settings.motion === 'no_sensor' ? null : isParked,
+          stationaryMs: isParked
+            ? Math.max(0, getCurrentTimeMs() - parkedAt)
+            : 0,
+        }
+      : {position: null, isStationary: null, stationaryMs: 0};
   }
 
   function handleRequest(
@@ -130,16 +231,17 @@ export function createSimulatedLock(
   ): LockReply {
     const lockTimeMs = getLockTimeMs();
     const request = lockRequestSchema.safeParse(body).data;
-    if (!request || !isAuthorized(request)) {
+    if (!request || !isAuthentic(request)) {
       const error = request ? 'invalid_token' : 'invalid_message';
-      return {error, lockTimeMs, position: null, acknowledgements: []};
+      return lockReplySchema.parse({error, lockTimeMs, acknowledgements: []});
     }
     const {rideId, command, expectedSequenceNumber} = request;
+    const error = command && performCommand(request, command, transport, fault);
     return {
-      error: command && performCommand(request, command, transport, fault),
+      error,
       lockTimeMs,
-      // The token of a finished ride must not locate the next rider.
-      position: isCurrentRide(rideId) ? settings.position : null,
+      ...getStatus(rideId),
+      refusal: command && error && createRefusal(rideId, command, error),
       acknowledgements: getRideLog(rideId).slice(expectedSequenceNumber),
     };
   }
@@ -152,19 +254,29 @@ export function createSimulatedLock(
     getLog: () => [...log],
     getSettings: () => ({...settings}),
     configure(changes: Partial<LockSettings>) {
+      if (changes.motion === 'parked' && settings.motion !== 'parked') {
+        parkedAt = getCurrentTimeMs();
+      }
       Object.assign(settings, changes);
     },
-    /** Moves the clock until the current ride ends, so that the next unlock token is still valid. */
+    closeByHand() {
+      const rideId = getCurrentRideId();
+      if (rideId && state === 'open') {
+        logAction(rideId, 'pause', 'manual');
+      }
+    },
+    followPhone(position: Position) {
+      if (state === 'open' && settings.motion !== 'parked') {
+        phonePosition = position;
+      }
+    },
+    /** Steps the clock until the current ride ends, so that the next unlock token is still valid. */
     advanceRideTime(durationMs: number) {
       if (state !== 'idle') {
         rideOffsetMs += durationMs;
       }
     },
   };
-}
-
-function getTokenExpiry(unlockToken: string): number {
-  return Number(unlockToken.split('.')[0]);
 }
 
 function parseJson(message: string): unknown {

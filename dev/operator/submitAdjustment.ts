@@ -1,3 +1,4 @@
+import type {DocumentReference} from 'firebase-admin/firestore';
 import {setTimeout as sleep} from 'node:timers/promises';
 import type {Adjustment} from '../../domain/schemas/adjustment';
 import type {Dependencies} from '../../functions/src/core/dependencies';
@@ -16,9 +17,16 @@ export async function submitAdjustment(
   if (!(await adjustmentRef.get()).exists) {
     await adjustmentRef.create(adjustment);
   }
+  await waitUntilApplied(adjustmentRef);
+}
+
+/** Throws when the document's trigger rejects it or does not run. */
+export async function waitUntilApplied(
+  reference: DocumentReference,
+): Promise<void> {
   const deadlineMs = Date.now() + RESULT_TIMEOUT_MS;
   while (Date.now() < deadlineMs) {
-    const result = await adjustmentRef.get();
+    const result = await reference.get();
     if (['applied', 'deferred'].includes(result.get('state'))) {
       return;
     }
@@ -28,6 +36,6 @@ export async function submitAdjustment(
     await sleep(POLL_INTERVAL_MS);
   }
   throw new Error(
-    `Adjustment ${adjustmentId} is still pending after ${RESULT_TIMEOUT_MS} ms`,
+    `${reference.path} is still pending after ${RESULT_TIMEOUT_MS} ms`,
   );
 }

@@ -1,35 +1,27 @@
 import {z} from 'zod';
 import {defaultToNull, idSchema, instantSchema} from '../schemas/common';
-import {bikeKeySchema} from '../schemas/fleet';
+import {bikeKeySchema, fleetGeometrySchema} from '../schemas/fleet';
 import {
-  lockCommandSchema,
   lockErrorSchema,
+  lockPositionSchema,
   lockTokensSchema,
   rideActionSchema,
-  sequenceNumberSchema,
 } from '../schemas/lock';
-import {
-  endDetailsSchema,
-  rideEventSchema,
-  rideGeometrySchema,
-  rideSchema,
-} from '../schemas/ride';
+import {rideCommandSchema, rideEventSchema, rideSchema} from '../schemas/ride';
 
 /** Everything that the app needs to finish a ride offline. */
 const rideSessionSchema = z.object({
   ride: rideSchema,
   tokens: lockTokensSchema,
-  geometry: rideGeometrySchema,
+  geometry: fleetGeometrySchema,
   serverTimeMs: instantSchema,
 });
 export type RideSession = z.infer<typeof rideSessionSchema>;
 
 /** Asks the server to command the lock through its gateway. */
-const commandEventSchema = lockCommandSchema.extend({
+const commandEventSchema = rideCommandSchema.extend({
   kind: z.literal('command'),
   action: rideActionSchema.exclude(['cancel']),
-  expectedSequenceNumber: sequenceNumberSchema,
-  endDetails: defaultToNull(endDetailsSchema),
 });
 export type CommandEvent = z.infer<typeof commandEventSchema>;
 
@@ -51,14 +43,19 @@ export const rideCallables = {
       rideId: idSchema,
       event: z.discriminatedUnion('kind', [
         commandEventSchema,
+        z.object({kind: z.literal('lock_read')}),
         ...rideEventSchema.options,
       ]),
     }),
     output: z.object({
       ride: rideSchema,
-      /** Null unless a command reached the lock. */
+      /** Null unless the server reached the lock. */
       lockResult: z
-        .object({error: lockErrorSchema.nullable(), lockTimeMs: instantSchema})
+        .object({
+          error: lockErrorSchema.nullable(),
+          lockTimeMs: instantSchema,
+          position: lockPositionSchema.nullable(),
+        })
         .nullable(),
     }),
   },
@@ -77,4 +74,5 @@ export type RideRefusalReason =
   | 'lock_unreachable'
   | 'fault_waiver_unavailable'
   | 'outside_boundary'
+  | 'no_parking_zone'
   | 'out_of_area_fee_unconfirmed';

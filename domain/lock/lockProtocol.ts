@@ -1,10 +1,7 @@
-import type {
-  LockCommand,
-  LockError,
-  LockRequest,
-  LockTokens,
-  RideAction,
-} from '../schemas/lock';
+import {hmac} from '@noble/hashes/hmac';
+import {sha256} from '@noble/hashes/sha2';
+import {bytesToHex} from '@noble/hashes/utils';
+import type {LockCommand, LockRequest, LockTokens} from '../schemas/lock';
 import type {Ride} from '../schemas/ride';
 import {MINUTE_MS, SECOND_MS} from '../time';
 
@@ -13,34 +10,29 @@ export const UNLOCK_TOKEN_LIFETIME_MS = 5 * MINUTE_MS;
 /** Covers a Bluetooth scan and connection, or a function's cold start. */
 export const COMMAND_LIFETIME_MS = 20 * SECOND_MS;
 
+/** Half of the digest keeps messages short for 20-byte Bluetooth frames. */
+export const SIGNATURE_BYTES = 16;
+
+/** The token is the signing key and is never sent, so an eavesdropper cannot create another request. */
 export function createLockRequest(
-  ride: Pick<Ride, 'id' | 'sequenceNumber'>,
+  {id, sequenceNumber}: Pick<Ride, 'id' | 'sequenceNumber'>,
   {unlockToken, rideSessionToken}: LockTokens,
   command: LockCommand | null,
 ): LockRequest {
+  const token = command?.action === 'unlock' ? unlockToken : rideSessionToken;
+  const fields = [
+    'request',
+    id,
+    sequenceNumber,
+    command?.action,
+    command?.expiresAt,
+  ];
+  const digest = hmac(sha256, token, fields.join('|'));
   return {
-    rideId: ride.id,
-    token: command?.action === 'unlock' ? unlockToken : rideSessionToken,
-    expectedSequenceNumber: ride.sequenceNumber,
-    command,
+    rideId: id,
+    expectedSequenceNumber: sequenceNumber,
+    command: command && {action: command.action, expiresAt: command.expiresAt},
+    unlockTokenExpiresAt: Number(unlockToken.split('.')[0]),
+    signature: bytesToHex(digest.subarray(0, SIGNATURE_BYTES)),
   };
-}
-
-const UNLOCK_FAILURE_REASONS: Partial<
-  Record<LockError, Ride['failureReason']>
-> = {
-  token_expired: 'token_expired',
-  invalid_token: 'lock_did_not_open',
-  invalid_state: 'lock_did_not_open',
-  mechanism_fault: 'lock_did_not_open',
-};
-
-/** Null unless `action` is an `unlock` that can no longer succeed after `error`. */
-export function getUnlockFailureReason(
-  action: RideAction,
-  error: LockError | null,
-): Ride['failureReason'] {
-  return action === 'unlock' && error !== null
-    ? (UNLOCK_FAILURE_REASONS[error] ?? null)
-    : null;
 }

@@ -15,7 +15,9 @@ export function getRideBikeState(ride: Ride): BikeState {
     return createBikeState('maintenance', 'unknown', endPosition);
   }
   if (ride.isLockReleased) {
-    const position = endPosition ?? (state === 'failed' ? startPosition : null);
+    const isUnridden = state === 'failed' || ride.endReason === 'cancelled';
+    const position =
+      endPosition ?? ride.lockPosition ?? (isUnridden ? startPosition : null);
     return createBikeState('available', 'locked', position);
   }
   if (ride.sequenceNumber === 0) {

@@ -2,7 +2,13 @@ import {sumCents} from '../billing/money';
 import {getRideCostLines} from '../billing/receiptLines';
 import type {ReceiptLine} from '../schemas/receiptLine';
 import type {FinishedRide} from '../schemas/ride';
-import {getRideMeter} from './rideMeter';
+import {MINUTE_MS} from '../time';
+import {
+  getBilledPricing,
+  getRideMeter,
+  isUnlockCovered,
+  type RideMeter,
+} from './rideMeter';
 
 export interface RideBill {
   receiptId: string;
@@ -18,22 +24,18 @@ export function getRideBills(ride: FinishedRide): {
   riderBill: RideBill;
   organizerBill: RideBill | null;
 } {
-  const {id, userId, payerUserId, chargedFeeCents} = ride;
-  const bookingLines: ReceiptLine[] = ride.bookingId
-    ? [{kind: 'booking_coverage', cents: 0}]
-    : [];
-  const feeLines: ReceiptLine[] = chargedFeeCents
-    ? [{kind: 'out_of_area_fee', cents: chargedFeeCents}]
-    : [];
-  const chargeLines = [...getTimeLines(ride), ...feeLines];
+  const {id, userId, payerUserId} = ride;
+  const meter = getRideMeter(ride, ride.endedAt);
+  const coverageLines = getCoverageLines(ride, meter);
+  const chargeLines = [...getTimeLines(ride, meter), ...getFeeLines(ride)];
   const isWaived = ride.faultWaiver === 'granted';
   if (isWaived || payerUserId === userId || chargeLines.length === 0) {
     const waiverLines = isWaived ? [createWaiverLine(chargeLines)] : [];
-    const lines = [...bookingLines, ...chargeLines, ...waiverLines];
+    const lines = [...coverageLines, ...chargeLines, ...waiverLines];
     return {riderBill: {receiptId: id, userId, lines}, organizerBill: null};
   }
   return {
-    riderBill: {receiptId: id, userId, lines: bookingLines},
+    riderBill: {receiptId: id, userId, lines: coverageLines},
     organizerBill: {
       receiptId: `${id}-organizer`,
       userId: payerUserId,
@@ -42,20 +44,50 @@ export function getRideBills(ride: FinishedRide): {
   };
 }
 
+/** For a fee whose confirmation arrives after the ride was settled. */
+export function getLateFeeBill(ride: FinishedRide): RideBill {
+  return {
+    receiptId: `${ride.id}-fee`,
+    userId: ride.payerUserId,
+    lines: getFeeLines(ride),
+  };
+}
+
+function getCoverageLines(
+  ride: FinishedRide,
+  {coveredMs, billableMinutes}: RideMeter,
+): ReceiptLine[] {
+  if (coveredMs === 0 && !isUnlockCovered(ride)) {
+    return [];
+  }
+  const minuteCount = Math.round(coveredMs / MINUTE_MS);
+  return [
+    {
+      kind: 'booking_coverage',
+      cents: 0,
+      ...(billableMinutes > 0 && {minuteCount}),
+    },
+  ];
+}
+
+function getTimeLines(ride: FinishedRide, meter: RideMeter): ReceiptLine[] {
+  if (!isUnlockCovered(ride)) {
+    return getRideCostLines(ride.pricing, meter);
+  }
+  return meter.billableMinutes > 0
+    ? getRideCostLines(getBilledPricing(ride), meter, 'late_time')
+    : [];
+}
+
+function getFeeLines({chargedFeeCents}: FinishedRide): ReceiptLine[] {
+  return chargedFeeCents > 0
+    ? [{kind: 'out_of_area_fee', cents: chargedFeeCents}]
+    : [];
+}
+
 function createWaiverLine(chargeLines: ReceiptLine[]): ReceiptLine {
   return {
     kind: 'fault_waiver',
     cents: sumCents(chargeLines.map(line => -line.cents)),
   };
-}
-
-function getTimeLines(ride: FinishedRide): ReceiptLine[] {
-  const cost = getRideMeter(ride, ride.endedAt);
-  if (ride.bookingId === null) {
-    return getRideCostLines(ride.pricing, cost);
-  }
-  const latePricing = {...ride.pricing, unlockFeeCents: 0};
-  return cost.billableMinutes > 0
-    ? getRideCostLines(latePricing, cost, 'late_time')
-    : [];
 }

@@ -1,4 +1,5 @@
-import {decideRideEnd, getUsablePosition} from './rideEnd';
+import {buildRide} from '../../tests/support/builders/ride';
+import {applyEndLocation, getUsablePosition} from './rideEnd';
 
 const POSITION = {lat: 48.85, lng: 2.35};
 
@@ -24,13 +25,10 @@ it.each([
 ])(
   'charges a rider who confirmed %i of a 500 fee %i',
   (confirmedFeeCents, expectedCents) => {
-    const decision = decideRideEnd({
-      phonePosition: POSITION,
-      lockPosition: null,
-      location: {kind: 'out_of_area'},
-      outOfAreaFeeCents: 500,
-      confirmedFeeCents,
-    });
+    const decision = applyEndLocation(
+      {...buildRide(), endReason: 'locked', confirmedFeeCents},
+      {kind: 'out_of_area'},
+    );
 
     expect(decision.chargedFeeCents).toBe(expectedCents);
   },

@@ -1,33 +1,57 @@
+// Rule 4 of docs/rides.md: the bike's position decides where a ride may end, and its fee.
+import {compact, minBy} from 'es-toolkit';
 import {getDistance} from 'geolib';
+import {classifyPosition} from '../geo/fleetGeometry';
 import type {EndLocation} from '../geo/geofence';
-import type {Position, PositionFix} from '../schemas/common';
-import type {LockReply} from '../schemas/lock';
-import type {EndDetails, ReviewReason} from '../schemas/ride';
+import {
+  type Position,
+  type PositionFix,
+  positionSchema,
+} from '../schemas/common';
+import type {FleetGeometry} from '../schemas/fleet';
+import type {EndDetails, LogEntry, Ride} from '../schemas/ride';
 import {SECOND_MS} from '../time';
+import {canEndWithFaultWaiver} from './faultWaiver';
+import {getClosingSequenceNumber, isLockOpen} from './rideState';
 
-const MAX_FIX_AGE_MS = 30 * SECOND_MS;
+export const MAX_FIX_AGE_MS = 30 * SECOND_MS;
 const MAX_FIX_ERROR_METERS = 100;
 /** Two usable fixes of one point differ by at most the sum of their errors. */
 const MAX_POSITION_MISMATCH_METERS = 2 * MAX_FIX_ERROR_METERS;
+const RETURN_RADIUS_METERS = 100;
 
-export type EndBlocker = 'outside_boundary' | 'out_of_area_fee_unconfirmed';
+export const EMPTY_END_DETAILS: EndDetails = {
+  position: null,
+  isAtBike: false,
+  confirmedFeeCents: 0,
+  expectsFaultWaiver: false,
+  endPhotoId: null,
+};
 
-interface FeeTerms {
-  outOfAreaFeeCents: number;
-  confirmedFeeCents: number;
-}
+/** The most favourable to the rider first. */
+const LOCATION_KINDS: EndLocation['kind'][] = [
+  'parking_area',
+  'fee_exempt',
+  'out_of_area',
+  'no_parking_zone',
+  'outside_boundary',
+];
 
-interface EndEvidence extends FeeTerms {
-  phonePosition: Position | null;
+const END_BLOCKERS = [
+  'outside_boundary',
+  'no_parking_zone',
+  'out_of_area_fee_unconfirmed',
+  'fault_waiver_unavailable',
+] as const;
+export type EndBlocker = (typeof END_BLOCKERS)[number];
+
+export type BikeLocation = EndLocation & {position: Position};
+
+/** An `end` command that has not been sent yet. */
+interface EndProposal {
+  endDetails: EndDetails;
+  /** From the lock's latest reply. */
   lockPosition: Position | null;
-  /** The class of `phonePosition ?? lockPosition`; null with neither. */
-  location: EndLocation | null;
-}
-
-interface EndDecision {
-  endParkingAreaId: string | null;
-  chargedFeeCents: number;
-  reviewReasons: ReviewReason[];
 }
 
 /** `nowMs` is by the phone's clock, like the fix. */
@@ -42,56 +66,145 @@ export function getUsablePosition(
   return isUsable ? {lat: fix.lat, lng: fix.lng} : null;
 }
 
-/** A rider who repeats an `end` after its reply was lost may have walked away from the bike. */
-export function omitOutdatedPosition(
-  endDetails: EndDetails | null,
-  {acknowledgements, lockTimeMs}: LockReply,
-): EndDetails | null {
-  const hasEndedEarlier = acknowledgements.some(
-    entry =>
-      entry.action === 'end' && lockTimeMs - entry.lockTimeMs > MAX_FIX_AGE_MS,
+/** `reportedPosition` if it is valid, or else the stored position of a closed lock. */
+export function getLockPosition(
+  ride: Ride,
+  reportedPosition: Position | null,
+): Position | null {
+  return (
+    getValidPosition(reportedPosition) ??
+    (isLockOpen(ride) ? null : ride.lockPosition)
   );
-  return endDetails && hasEndedEarlier
-    ? {...endDetails, position: null}
-    : endDetails;
 }
 
-/** Checked before the `end` command is sent. */
-export function getEndBlocker(
-  location: EndLocation | null,
-  {outOfAreaFeeCents, confirmedFeeCents}: FeeTerms,
-): EndBlocker | null {
-  if (location?.kind === 'outside_boundary') {
-    return 'outside_boundary';
+/** Stores what the phone knew at the pause or end `entry`. */
+export function applyEndDetails(
+  ride: Ride,
+  entry: Pick<LogEntry, 'action' | 'sequenceNumber'>,
+  endDetails: EndDetails | null,
+): Ride {
+  if (!endDetails) {
+    return ride;
   }
-  const isFeeUnconfirmed =
-    location?.kind === 'out_of_area' && confirmedFeeCents < outOfAreaFeeCents;
-  return isFeeUnconfirmed ? 'out_of_area_fee_unconfirmed' : null;
-}
-
-/** Decided after the meter has stopped, when a blocker can only mark the ride for review. */
-export function decideRideEnd(evidence: EndEvidence): EndDecision {
-  const {location, phonePosition, lockPosition} = evidence;
-  const blocker = getEndBlocker(location, evidence);
-  const reviewReasons: ReviewReason[] = [];
-  if (location === null) {
-    reviewReasons.push('no_end_position');
-  }
-  if (blocker !== null) {
-    reviewReasons.push(blocker);
-  }
-  if (
-    phonePosition &&
-    lockPosition &&
-    getDistance(phonePosition, lockPosition) > MAX_POSITION_MISMATCH_METERS
-  ) {
-    reviewReasons.push('position_mismatch');
-  }
-  const isFeeDue = location?.kind === 'out_of_area' && blocker === null;
+  const isEnd = entry.action === 'end';
+  const isFixAtBike =
+    entry.sequenceNumber === getClosingSequenceNumber(ride) ||
+    (isEnd && endDetails.isAtBike && ride.lockPosition === null);
   return {
-    endParkingAreaId:
-      location?.kind === 'parking_area' ? location.parkingAreaId : null,
-    chargedFeeCents: isFeeDue ? evidence.outOfAreaFeeCents : 0,
-    reviewReasons,
+    ...ride,
+    phonePosition:
+      ride.phonePosition ?? (isFixAtBike ? endDetails.position : null),
+    confirmedFeeCents: isEnd
+      ? Math.max(ride.confirmedFeeCents ?? 0, endDetails.confirmedFeeCents)
+      : ride.confirmedFeeCents,
   };
+}
+
+/** `ride` with the positions and the confirmed fee that it would end with. */
+export function applyEndProposal(
+  ride: Ride,
+  {endDetails, lockPosition}: EndProposal,
+): Ride {
+  return applyEndDetails(
+    {...ride, lockPosition: getLockPosition(ride, lockPosition)},
+    {action: 'end', sequenceNumber: ride.sequenceNumber + 1},
+    endDetails,
+  );
+}
+
+/** The positions that the `geometry` of `locateBike` must cover. */
+export function getRidePositions(ride: Ride): Position[] {
+  return compact([ride.lockPosition, ride.phonePosition, ride.startPosition]);
+}
+
+/** The position that decides the end of `ride`, and its class. Null without any position. */
+export function locateBike(
+  ride: Ride,
+  geometry: FleetGeometry,
+): BikeLocation | null {
+  const {lockPosition, phonePosition} = ride;
+  const isMismatch =
+    lockPosition &&
+    phonePosition &&
+    getDistance(lockPosition, phonePosition) > MAX_POSITION_MISMATCH_METERS;
+  const locations = compact([lockPosition, !isMismatch && phonePosition]).map(
+    position => ({
+      ...classifyBikePosition(ride, position, geometry),
+      position,
+    }),
+  );
+  return minBy(locations, ({kind}) => LOCATION_KINDS.indexOf(kind)) ?? null;
+}
+
+/** Checked on the End screen, and again before the `end` command on either transport. */
+export function getEndBlocker(
+  ride: Ride,
+  proposal: EndProposal,
+  geometry: FleetGeometry | null,
+  nowMs: number,
+): EndBlocker | null {
+  const {expectsFaultWaiver, confirmedFeeCents} = proposal.endDetails;
+  // Nobody has to ride a faulty bike to a parking area.
+  if (expectsFaultWaiver) {
+    return canEndWithFaultWaiver(ride, nowMs)
+      ? null
+      : 'fault_waiver_unavailable';
+  }
+  const kind =
+    geometry && locateBike(applyEndProposal(ride, proposal), geometry)?.kind;
+  if (isForbiddenLocation(kind)) {
+    return kind;
+  }
+  return kind === 'out_of_area' && confirmedFeeCents < ride.outOfAreaFeeCents
+    ? 'out_of_area_fee_unconfirmed'
+    : null;
+}
+
+export function isEndBlocker(reason: string | undefined): reason is EndBlocker {
+  return END_BLOCKERS.some(blocker => blocker === reason);
+}
+
+export function isForbiddenLocation(
+  kind: EndLocation['kind'] | null | undefined,
+) {
+  return kind === 'outside_boundary' || kind === 'no_parking_zone';
+}
+
+/** Sets the parking area and the fee of a ride whose meter has stopped. */
+export function applyEndLocation(
+  ride: Ride,
+  location: EndLocation | null,
+): Ride {
+  if (location?.kind === 'parking_area') {
+    return {...ride, endParkingAreaId: location.parkingAreaId};
+  }
+  const isFeeDue =
+    location?.kind === 'out_of_area' &&
+    ride.endReason === 'locked' &&
+    ride.faultWaiver !== 'granted' &&
+    (ride.confirmedFeeCents ?? 0) >= ride.outOfAreaFeeCents;
+  return isFeeDue ? {...ride, chargedFeeCents: ride.outOfAreaFeeCents} : ride;
+}
+
+/** A receiver without a fix reports latitude and longitude 0. */
+function getValidPosition(position: Position | null): Position | null {
+  const validPosition = positionSchema.safeParse(position).data ?? null;
+  return validPosition?.lat === 0 && validPosition.lng === 0
+    ? null
+    : validPosition;
+}
+
+/** A bike that stood where no ride may end can be returned there. */
+function classifyBikePosition(
+  {startPosition}: Ride,
+  position: Position,
+  geometry: FleetGeometry,
+): EndLocation {
+  const location = classifyPosition(position, geometry);
+  const isReturned =
+    location.kind !== 'parking_area' &&
+    startPosition !== null &&
+    getDistance(startPosition, position) <= RETURN_RADIUS_METERS &&
+    isForbiddenLocation(classifyPosition(startPosition, geometry).kind);
+  return isReturned ? {kind: 'fee_exempt'} : location;
 }

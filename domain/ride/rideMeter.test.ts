@@ -1,33 +1,93 @@
 import {buildPricing} from '../../tests/support/builders/fleet';
+import {
+  buildRide,
+  buildUnlockingRide,
+  RIDE_STARTED_AT,
+} from '../../tests/support/builders/ride';
 import {MINUTE_MS} from '../time';
-import {calculateLateCost} from './rideMeter';
+import {getRideMeter} from './rideMeter';
 
-const WINDOW_END = 240 * MINUTE_MS;
+function getInstant(minute: number) {
+  return RIDE_STARTED_AT + minute * MINUTE_MS;
+}
 
-it.each([
-  ['charges nothing inside the window', 100 * MINUTE_MS, 0],
-  ['charges nothing at windowEnd', WINDOW_END, 0],
-  ['rounds late time up to a minute', WINDOW_END + 1, 30],
-  ['adds no unlock fee', WINDOW_END + 10 * MINUTE_MS, 300],
-  ['applies the daily cap', WINDOW_END + 120 * MINUTE_MS, 1500],
-])('%s', (_title, endedAt, expectedCents) => {
-  const cost = calculateLateCost(
-    buildPricing(),
-    {startedAt: 0, endedAt, pauses: []},
-    WINDOW_END,
-  );
+function buildCoverage(...intervals: number[][]) {
+  return intervals.map(([from = 0, to = 0]) => ({
+    startsAt: getInstant(from),
+    endsAt: getInstant(to),
+  }));
+}
 
-  expect(cost.costCents).toBe(expectedCents);
+it('charges nothing before the lock opens', () => {
+  expect(getRideMeter(buildUnlockingRide(), getInstant(3)).costCents).toBe(0);
 });
 
-it('excludes only the part of a pause after windowEnd', () => {
-  const timeline = {
-    startedAt: 0,
-    endedAt: 260 * MINUTE_MS,
-    pauses: [{startedAt: 200 * MINUTE_MS, endedAt: 245 * MINUTE_MS}],
-  };
+it.each([1, 5, 500])(
+  'shows the cost at a pause from minute 5 at minute %i',
+  minute => {
+    const ride = buildRide({
+      pauses: [{startedAt: getInstant(5), endedAt: null}],
+    });
 
-  expect(
-    calculateLateCost(buildPricing(), timeline, WINDOW_END).billableMinutes,
-  ).toBe(15);
+    expect(getRideMeter(ride, getInstant(minute)).costCents).toBe(250);
+  },
+);
+
+it.each([
+  ['nothing up to the end of the coverage', [[0, 240]], 240, 0],
+  ['late time without an unlock fee', [[0, 240]], 250, 300],
+  ['at most the daily cap for late time', [[0, 240]], 360, 1500],
+  [
+    'nothing across consecutive bookings',
+    [
+      [-180, 60],
+      [60, 300],
+    ],
+    239,
+    0,
+  ],
+  [
+    'overlapping bookings as one',
+    [
+      [0, 20],
+      [10, 30],
+    ],
+    40,
+    300,
+  ],
+  [
+    'the gap between two bookings',
+    [
+      [0, 20],
+      [25, 60],
+    ],
+    40,
+    150,
+  ],
+  ['the unlock and the minutes before a booking', [[5, 60]], 40, 250],
+])('charges %s', (_title, intervals, minute, expectedCents) => {
+  const ride = buildRide({coverage: buildCoverage(...intervals)});
+
+  expect(getRideMeter(ride, getInstant(minute)).costCents).toBe(expectedCents);
+});
+
+it('excludes a pause that spans the end of the coverage once', () => {
+  const ride = buildRide({
+    coverage: buildCoverage([0, 240]),
+    pauses: [{startedAt: getInstant(200), endedAt: getInstant(245)}],
+  });
+
+  expect(getRideMeter(ride, getInstant(260)).billableMinutes).toBe(15);
+});
+
+it('starts a tariff at the first minute of late time', () => {
+  const segments = [
+    {startMinute: 0, endMinute: null, intervalMinutes: 15, cents: 100},
+  ];
+  const ride = buildRide({
+    coverage: buildCoverage([0, 240]),
+    pricing: buildPricing({tariff: {description: null, segments}}),
+  });
+
+  expect(getRideMeter(ride, getInstant(256)).costCents).toBe(200);
 });

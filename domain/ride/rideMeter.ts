@@ -1,52 +1,101 @@
+import {sortBy} from 'es-toolkit';
 import {
   calculateRideCost,
-  getPausedMs,
   getRidingMs,
   type RideCost,
   type RideTimeline,
 } from '../billing/rideCost';
+import {getRideCoverage} from '../booking/coverage';
 import type {Pricing} from '../schemas/fleet';
 import type {Ride} from '../schemas/ride';
-import {getLastLockTimeMs} from './rideState';
+import {getLastActionTime} from './rideState';
 
 export interface RideMeter extends RideCost {
   ridingMs: number;
-  pausedMs: number;
+  /** The part of `ridingMs` that bookings paid for. */
+  coveredMs: number;
+  /** The end of the booked time in which the meter stands; null outside booked time. */
+  coveredUntil: number | null;
 }
 
 const IDLE_METER: RideMeter = {
   ridingMs: 0,
-  pausedMs: 0,
+  coveredMs: 0,
+  coveredUntil: null,
   billableMinutes: 0,
   uncappedCents: 0,
   costCents: 0,
 };
 
-/** Time and cost before fees, coupons and tax. `nowMs` is by the lock's clock. */
+/** Time and cost before fees, coupons and added tax. `nowMs` is by the server's clock. */
 export function getRideMeter(ride: Ride, nowMs: number): RideMeter {
-  const {startedAt, pauses, pricing, bookingWindowEnd} = ride;
+  const {startedAt, pauses} = ride;
   if (startedAt === null) {
     return IDLE_METER;
   }
-  const endedAt = ride.endedAt ?? Math.max(nowMs, getLastLockTimeMs(ride));
+  const endedAt = ride.endedAt ?? Math.max(nowMs, getLastActionTime(ride));
   const timeline = {startedAt, endedAt, pauses};
+  const billedTimeline = getBilledTimeline(ride, timeline);
+  const ridingMs = getRidingMs(timeline);
+  const uncoveredAt = getFirstUncoveredTime(ride, endedAt);
   return {
-    ridingMs: getRidingMs(timeline),
-    pausedMs: getPausedMs(timeline),
-    ...(bookingWindowEnd === null
-      ? calculateRideCost(pricing, timeline)
-      : calculateLateCost(pricing, timeline, bookingWindowEnd)),
+    ridingMs,
+    coveredMs: ridingMs - getRidingMs(billedTimeline),
+    coveredUntil: uncoveredAt > endedAt ? uncoveredAt : null,
+    ...calculateRideCost(getBilledPricing(ride), billedTimeline),
   };
 }
 
-/** The cost of a booked ride: its time after `windowEnd`, capped, with no unlock fee. */
-export function calculateLateCost(
-  pricing: Pick<Pricing, 'perMinuteCents' | 'dailyCapCents'>,
-  timeline: RideTimeline,
-  windowEnd: number,
-): RideCost {
-  return calculateRideCost(
-    {...pricing, unlockFeeCents: 0},
-    {...timeline, startedAt: Math.max(timeline.startedAt, windowEnd)},
+/** A booked start keeps its free unlock when the lock opens just after the window. */
+export function isUnlockCovered(ride: Ride): boolean {
+  const startedAt = ride.startedAt ?? ride.createdAt;
+  return (
+    ride.bookingId !== null ||
+    getFirstUncoveredTime(ride, startedAt) > startedAt
   );
+}
+
+export function getBilledPricing(ride: Ride): Pricing {
+  return isUnlockCovered(ride)
+    ? {...ride.pricing, unlockFeeCents: 0}
+    : ride.pricing;
+}
+
+/** `instantMs`, or the end of the consecutive bookings that cover it. */
+export function getFirstUncoveredTime(ride: Ride, instantMs: number): number {
+  return getCoveredIntervals(ride).reduce(
+    (timeMs, {startedAt, endedAt}) =>
+      startedAt <= timeMs ? Math.max(timeMs, endedAt) : timeMs,
+    instantMs,
+  );
+}
+
+function getCoveredIntervals(ride: Ride) {
+  return sortBy(
+    [...ride.coverage, ...getRideCoverage(ride, [])],
+    ['startsAt'],
+  ).map(({startsAt, endsAt}) => ({startedAt: startsAt, endedAt: endsAt}));
+}
+
+/** Treats covered time as paused. The daily cap's periods begin at the first uncovered instant. */
+function getBilledTimeline(
+  ride: Ride,
+  {startedAt, endedAt, pauses}: RideTimeline,
+): RideTimeline {
+  const freeIntervals = sortBy(
+    [...pauses, ...getCoveredIntervals(ride)],
+    ['startedAt'],
+  );
+  const disjointIntervals = [];
+  let freeUntil = startedAt;
+  for (const interval of freeIntervals) {
+    const freeFrom = Math.max(freeUntil, interval.startedAt);
+    freeUntil = Math.max(freeUntil, interval.endedAt ?? endedAt);
+    disjointIntervals.push({startedAt: freeFrom, endedAt: freeUntil});
+  }
+  return {
+    startedAt: getFirstUncoveredTime(ride, startedAt),
+    endedAt,
+    pauses: disjointIntervals,
+  };
 }

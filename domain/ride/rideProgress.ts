@@ -1,13 +1,29 @@
-import type {Ride} from '../schemas/ride';
+import type {EndReason, Ride} from '../schemas/ride';
 import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../time';
-import {getLastLockTimeMs, isRideUnderway} from './rideState';
+import {getLastActionTime, isRideUnderway} from './rideState';
 
 const RIDE_REMINDER_DELAY_MS = HOUR_MS;
 
-/** An hour after the last unlock, pause or resume, by the lock's clock. */
+/** Only an end that the lock acknowledged may say that the bike is locked. */
+const END_REASON_TEXTS: Record<EndReason, string> = {
+  locked: 'Bike locked. The meter has stopped.',
+  cancelled: 'The lock had already opened, so the ride counts until it closed.',
+  stuck_lock: 'The meter has stopped. We’ll tell the operator about the lock.',
+  idle: 'We stopped the meter because the bike hadn’t moved for 30 minutes.',
+  inactivity_timeout:
+    'We stopped the meter after 24 hours without a pause or an end.',
+  pause_timeout: 'Your ride ended because it stayed paused for 24 hours.',
+  operator: 'The operator ended your ride. The meter has stopped.',
+};
+
+export function formatEndReason(endReason: EndReason): string {
+  return END_REASON_TEXTS[endReason];
+}
+
+/** An hour after the last unlock, pause or resume. */
 export function getRideReminderTime(ride: Ride): number | null {
   return isRideUnderway(ride)
-    ? getLastLockTimeMs(ride) + RIDE_REMINDER_DELAY_MS
+    ? getLastActionTime(ride) + RIDE_REMINDER_DELAY_MS
     : null;
 }
 

@@ -7,17 +7,15 @@ import {
   instantSchema,
   positionSchema,
 } from './common';
-import {
-  bikeTypeSchema,
-  fleetGeometrySchema,
-  operatorSchema,
-  pricingSchema,
-} from './fleet';
+import {bikeTypeSchema, operatorSchema, pricingSchema} from './fleet';
 import {
   lockAcknowledgementSchema,
+  lockCommandSchema,
+  lockRefusalSchema,
   lockTransportSchema,
   sequenceNumberSchema,
 } from './lock';
+import {upgradeVersion1Ride} from './rideVersion1';
 import {problemCategorySchema} from './support';
 
 const pauseSchema = z.object({
@@ -31,25 +29,49 @@ const failureReasonSchema = z.enum([
   'lock_did_not_open',
   'token_expired',
 ]);
-export type FailureReason = z.infer<typeof failureReasonSchema>;
 
-const reviewReasonSchema = z.enum([
-  'opened_after_failure',
+const endReasonSchema = z.enum([
+  'locked',
+  'cancelled',
+  'stuck_lock',
+  'idle',
+  'inactivity_timeout',
   'pause_timeout',
-  'unverified_end_time',
-  'incomplete_lock_log',
-  'no_end_photo',
-  'no_end_position',
-  'position_mismatch',
-  'outside_boundary',
-  'out_of_area_fee_unconfirmed',
-  'lock_used_after_end',
-  'fault_waiver_refused',
+  'operator',
 ]);
-export type ReviewReason = z.infer<typeof reviewReasonSchema>;
+export type EndReason = z.infer<typeof endReasonSchema>;
 
-/** `rides/{rideId}` */
-export const rideSchema = z.object({
+/** A verified acknowledgement, without its position. */
+const logEntrySchema = lockAcknowledgementSchema
+  .pick({action: true, sequenceNumber: true, lockTimeMs: true, transport: true})
+  .extend({
+    receivedAt: instantSchema,
+    /** Set when the ride had become idle before this entry closed the lock. */
+    idleAt: defaultToNull(instantSchema),
+  });
+export type LogEntry = z.infer<typeof logEntrySchema>;
+
+/** What the phone knows when the rider pauses or ends. */
+const endDetailsSchema = z.object({
+  /** Null without a usable fix; see `getUsablePosition`. */
+  position: defaultToNull(positionSchema),
+  /** True when the rider confirmed standing at a bike whose lock closed earlier. */
+  isAtBike: z.boolean().default(false),
+  /** The out-of-area fee that the rider accepted; 0 when none was shown. */
+  confirmedFeeCents: centsSchema,
+  /** True when the rider was told that this end is free. */
+  expectsFaultWaiver: z.boolean().default(false),
+  endPhotoId: defaultToNull(idSchema),
+});
+export type EndDetails = z.infer<typeof endDetailsSchema>;
+
+export const rideCommandSchema = lockCommandSchema.extend({
+  expectedSequenceNumber: sequenceNumberSchema,
+  endDetails: defaultToNull(endDetailsSchema),
+});
+export type RideCommand = z.infer<typeof rideCommandSchema>;
+
+const currentRideSchema = z.object({
   id: idSchema,
   userId: idSchema,
   /** The rider, or the organizer of the ride's booking. */
@@ -72,9 +94,11 @@ export const rideSchema = z.object({
   state: z.enum(['unlocking', 'active', 'paused', 'ending', 'ended', 'failed']),
   /** Counts changes, so that the app can order a reply and a snapshot. */
   revision: z.number().int().nonnegative(),
-  /** The number of lock acknowledgements applied. */
+  /** In sequence order. `deriveTimeline` computes the state and the times from it. */
+  log: z.array(logEntrySchema).default([]),
+  /** That of the last entry of `log`. */
   sequenceNumber: sequenceNumberSchema,
-  /** True once the lock has acknowledged `end` or `cancel`. */
+  /** True once the lock has acknowledged `end` or `cancel`, or the operator has released the bike. */
   isLockReleased: z.boolean(),
   createdAt: instantSchema,
   unlockTokenExpiresAt: instantSchema,
@@ -82,61 +106,75 @@ export const rideSchema = z.object({
   endedAt: defaultToNull(instantSchema),
   pauses: z.array(pauseSchema),
   pausedSeconds: z.number().int().nonnegative(),
-  /** True after the warning that the current pause will end the ride. */
-  hasPauseWarning: z.boolean(),
+  /** A stop that the log does not show: a report, a timeout or the operator's. */
+  meterStop: defaultToNull(
+    z.object({stoppedAt: instantSchema, reason: endReasonSchema}),
+  ),
+  /** The first signed failure to close since the lock last opened. */
+  jammedAt: defaultToNull(instantSchema),
+  /** When the gateway last returned a reply. */
+  lockReadAt: defaultToNull(instantSchema),
+  /** Since when, and where, the open lock has not moved. */
+  standstill: defaultToNull(
+    z.object({
+      startedAt: instantSchema,
+      position: defaultToNull(positionSchema),
+    }),
+  ),
+  /** The latest command that got no reply. Its `endDetails` apply if the log shows that it ran. */
+  unansweredCommand: defaultToNull(rideCommandSchema),
+  /** True after the mail that precedes a timeout, until the next log entry. */
+  hasTimeoutWarning: z.boolean().default(false),
+  /** The intervals that bookings paid for, as of the last reconciliation or the settlement. */
+  coverage: z
+    .array(z.object({startsAt: instantSchema, endsAt: instantSchema}))
+    .default([]),
   unlockMethod: defaultToNull(lockTransportSchema),
   startPhotoUrl: defaultToNull(z.string()),
   endPhotoUrl: defaultToNull(z.string()),
   startPosition: defaultToNull(positionSchema),
+  /** Where the lock and the phone were when the lock last closed or jammed. */
   lockPosition: defaultToNull(positionSchema),
   phonePosition: defaultToNull(positionSchema),
   endPosition: defaultToNull(positionSchema),
   endParkingAreaId: defaultToNull(externalIdSchema),
-  endReason: defaultToNull(
-    z.enum(['locked', 'stuck_lock', 'pause_timeout', 'cancelled']),
-  ),
+  endReason: defaultToNull(endReasonSchema),
   failureReason: defaultToNull(failureReasonSchema),
   /** The ticket opened for a lock that did not close. */
   ticketId: defaultToNull(idSchema),
-  /**
-   * Null when the pricing or the daily limit allows no waiver. `pending`: the lock's
-   * log shows an end within the waiver's limits, and the phone has not synced.
-   */
-  faultWaiver: defaultToNull(z.enum(['offered', 'pending', 'granted'])),
+  /** Null when the pricing or `RATE_LIMITS.faultWaivers` allows none. Release 1.0.0's `pending` parses to `offered`. */
+  faultWaiver: defaultToNull(z.enum(['offered', 'granted'])).catch('offered'),
+  /** Null when the rider has reached `RATE_LIMITS.unconfirmedReports`. */
+  reportAllowance: z
+    .enum(['available', 'used'])
+    .nullable()
+    .default('available'),
   /** What the rider reported as wrong with the bike. */
   faultCategory: defaultToNull(problemCategorySchema),
+  /** Null until the phone has reported the end. */
+  confirmedFeeCents: defaultToNull(centsSchema),
   /** The out-of-area fee that applies to this ride. */
   chargedFeeCents: centsSchema,
-  /** The receipt's total; 0 until the ride is settled. */
+  /** The total of the rider's receipts; 0 until the ride is settled. */
   totalCents: centsSchema,
-  reviewReasons: z.array(reviewReasonSchema),
-  /** Set with each new review reason. The operator clears it. */
-  needsReview: z.boolean(),
-  /** True while settlement waits for the review. The operator clears it. */
-  isSettlementHeld: z.boolean(),
+  /** The issues about which the operator has been mailed. */
+  mailedIssues: z.array(z.string()).default([]),
   /** When `reconcileRides` next processes the ride; null when nothing is pending. */
   reconcileAt: defaultToNull(instantSchema),
 });
-export type Ride = z.infer<typeof rideSchema>;
+export type Ride = z.infer<typeof currentRideSchema>;
+
+/** `rides/{rideId}`. Loose, so that a rewrite keeps the review marks of release 1.0.0. */
+export const rideSchema = currentRideSchema
+  .loose()
+  .transform(upgradeVersion1Ride);
 
 /** A ride in state `ending` or `ended`. */
-export const finishedRideSchema = rideSchema.extend({
+export const finishedRideSchema = currentRideSchema.extend({
   startedAt: instantSchema,
   endedAt: instantSchema,
 });
 export type FinishedRide = z.infer<typeof finishedRideSchema>;
-
-/** What the phone knows about the end of a ride. */
-export const endDetailsSchema = z.object({
-  /** Null without a usable fix; see `getUsablePosition`. */
-  position: defaultToNull(positionSchema),
-  /** The out-of-area fee that the rider accepted; 0 when none was shown. */
-  confirmedFeeCents: centsSchema,
-  /** True when the rider was told that this end is free. */
-  expectsFaultWaiver: z.boolean().default(false),
-  endPhotoId: defaultToNull(idSchema),
-});
-export type EndDetails = z.infer<typeof endDetailsSchema>;
 
 /** Something that has happened already, so the app can queue it offline. */
 export const rideEventSchema = z.discriminatedUnion('kind', [
@@ -145,16 +183,23 @@ export const rideEventSchema = z.discriminatedUnion('kind', [
     acknowledgement: lockAcknowledgementSchema,
     endDetails: defaultToNull(endDetailsSchema),
   }),
-  z.object({kind: z.literal('cancellation'), reason: failureReasonSchema}),
+  z.object({kind: z.literal('refusal'), refusal: lockRefusalSchema}),
+  z.object({kind: z.literal('unanswered_command'), command: rideCommandSchema}),
+  z.object({
+    kind: z.literal('cancellation'),
+    /** The phone's estimate of the server's time. Release 1.0.0 sends none. */
+    reportedAt: defaultToNull(instantSchema),
+  }),
   z.object({kind: z.literal('fault_report'), category: problemCategorySchema}),
   z.object({
     kind: z.literal('stuck_lock'),
-    /** The phone's estimate of the lock's time. */
+    /** The phone's estimate of the server's time. */
     reportedAt: instantSchema,
     endDetails: endDetailsSchema,
   }),
 ]);
 export type RideEvent = z.infer<typeof rideEventSchema>;
-
-export const rideGeometrySchema = fleetGeometrySchema;
-export type RideGeometry = z.infer<typeof rideGeometrySchema>;
+export type RiderReport = Extract<
+  RideEvent,
+  {kind: 'cancellation' | 'stuck_lock'}
+>;

@@ -40,6 +40,7 @@ import {savePaymentMethod} from './payments/savePaymentMethod';
 import {sendCardRefund} from './payments/sendCardRefund';
 import {setDefaultPaymentMethod} from './payments/setDefaultPaymentMethod';
 import {uploadPhoto} from './photos/uploadPhoto';
+import {applyOperatorCommand} from './rides/applyOperatorCommand';
 import {getRideSession} from './rides/getRideSession';
 import {createLocationShare} from './rides/locationShares/createLocationShare';
 import {revokeLocationShare} from './rides/locationShares/revokeLocationShare';
@@ -129,6 +130,11 @@ export const triggers: Record<string, Trigger> = {
     event: 'updated',
     collectionPath: 'idChecks',
     handler: applyIdReview,
+  },
+  applyOperatorCommand: {
+    event: 'created',
+    collectionPath: 'operatorCommands',
+    handler: applyOperatorCommand,
   },
   chargePayment: {
     event: 'created',

@@ -3,11 +3,12 @@ import type {Unsubscribe} from '../services/device';
 import {selectIsOnline} from './features/deviceSlice';
 import {uploadQueuedPhoto} from './features/photos/photoQueue';
 import {selectQueuedPhotos} from './features/photos/photoQueueSlice';
-import {syncRideEvents} from './features/ride/rideQueue';
+import {sendShareRevocation, syncRideEvents} from './features/ride/rideQueue';
 import {
   selectHasUnfinishedRide,
   selectIsLockTrafficPending,
   selectQueuedEvents,
+  selectStoppedShares,
 } from './features/ride/selectors';
 import {
   selectNextFeedback,
@@ -23,12 +24,18 @@ interface OfflineQueue<Item> {
   retryDelayMs: number;
 }
 
-/** Drains the ride event, photo and feedback queues whenever the phone is online. */
+/** Drains the ride event, share revocation, photo and feedback queues whenever the phone is online. */
 export function runOfflineQueues(store: AppStore): Unsubscribe {
   const subscriptions = [
     runQueue(store, {
       selectNextItem: state => selectQueuedEvents(state)[0],
       sendItem: () => syncRideEvents(),
+      retryDelayMs: 5 * SECOND_MS,
+    }),
+    runQueue(store, {
+      selectNextItem: state =>
+        selectStoppedShares(state).find(share => !share.isRevoked)?.id,
+      sendItem: sendShareRevocation,
       retryDelayMs: 5 * SECOND_MS,
     }),
     runQueue(store, {

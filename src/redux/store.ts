@@ -7,6 +7,7 @@ import {
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
+import pLimit from 'p-limit';
 import {persistStore} from 'redux-persist';
 import type {Services} from '../services';
 import {baseApi, type ThunkExtra} from './api/baseApi';
@@ -23,8 +24,11 @@ import {migrateMapCacheToVersion2} from './features/map/migrateMapCache';
 import {photoQueueSlice} from './features/photos/photoQueueSlice';
 import {reservationSlice} from './features/reservations/reservationSlice';
 import {rideAttemptSlice} from './features/ride/rideAttemptSlice';
-import {rideGeometrySlice} from './features/ride/rideGeometrySlice';
-import {rideSlice} from './features/ride/rideSlice';
+import {
+  rideGeometryMigrations,
+  rideGeometrySlice,
+} from './features/ride/rideGeometrySlice';
+import {rideMigrations, rideSlice} from './features/ride/rideSlice';
 import {sentCodeSlice} from './features/sentCodeSlice';
 import {sessionSlice} from './features/sessionSlice';
 import {storedRequestsSlice} from './features/storedRequestsSlice';
@@ -56,8 +60,11 @@ function createRootReducer(persistSlice: PersistSlice) {
     ),
     photoQueue: persistSlice(photoQueueSlice, {version: 1}),
     reservation: persistSlice(reservationSlice, {version: 1}),
-    ride: persistSlice(rideSlice, {version: 1}),
-    rideGeometry: persistSlice(rideGeometrySlice, {version: 1}),
+    ride: persistSlice(rideSlice, {version: 2, migrations: rideMigrations}),
+    rideGeometry: persistSlice(rideGeometrySlice, {
+      version: 2,
+      migrations: rideGeometryMigrations,
+    }),
     rideAttempt: resetOnUserDataCleared(rideAttemptSlice.reducer),
     sentCode: persistSlice(sentCodeSlice, {version: 1}),
     messageDrafts: persistSlice(messageDraftsSlice, {version: 1}),
@@ -77,6 +84,7 @@ export function createAppStore(services: Services) {
   const extraArgument: ThunkExtra = {
     ...services,
     cellListeners,
+    runRideSync: pLimit(1),
     flushStorage: (): Promise<void> => persistence.flushStorage(persistor),
   };
   const listeners = createListenerMiddleware({extra: extraArgument});

@@ -64,19 +64,18 @@ export const QUERIES_BY_FILE: Record<string, string[][]> = {
   ],
   'functions/src/payments/removePaymentMethod.ts': [['paymentMethods', 'createdAt desc']],
   'functions/src/rides/reservations/reserveBike.ts': [['reservations', 'fleetId ==', 'bikeId ==', 'expiresAt ==']],
+  'functions/src/rides/applyOperatorCommand.ts': [['rides', 'fleetId ==', 'bikeId ==', 'isLockReleased ==']],
   'functions/src/rides/bikeClaims.ts': [['rides', 'fleetId ==', 'bikeId ==', 'isLockReleased ==']],
   'functions/src/rides/eraseRides.ts': [['rides', 'userId ==']],
-  'functions/src/rides/faultWaiverLimit.ts': [
-    ['rides', 'userId ==', 'createdAt >', 'createdAt desc'],
-    ['rides', 'userId ==', 'faultWaiver in', 'createdAt >', 'createdAt desc'],
-  ],
   'functions/src/rides/locationShares/locationShares.ts': [
     ['locationShares', 'userId =='],
     ['locationShares', 'viewerUserId =='],
     ['locationShares', 'rideId ==', 'active =='],
   ],
-  'functions/src/rides/reconcileRides.ts': [['rides', 'reconcileAt <=', 'reconcileAt asc']],
-  'functions/src/rides/rideGeometry.ts': [['parkingAreas', 'cells array-contains-any']],
+  'functions/src/rides/reconcileRides.ts': [
+    ['rides', 'reconcileAt <=', 'reconcileAt asc'],
+    ['rides', 'isSettlementHeld =='],
+  ],
   'functions/src/support/eraseSupportData.ts': [
     ['tickets', 'userId =='],
     ['problemReports', 'userId =='],

@@ -11,6 +11,7 @@ describe.each([
   'coupons',
   'jobFailures',
   'openRides',
+  'operatorCommands',
   'operatorSettings',
   'operatorSettingsBackups',
   'outgoingMail',

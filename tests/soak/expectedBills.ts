@@ -34,7 +34,7 @@ export function getExpectedBills(
       !state.bookings.find(({id}) => id === booking.id)?.declineReason);
 
   return [
-    ...unlockedRides.map(ride => getRideBill(context, state, ride)),
+    ...unlockedRides.flatMap(ride => getRideBills(context, state, ride)),
     ...context.bookings.filter(isPayable).map(getBookingBill),
   ].filter(bill => bill.subtotalCents > 0);
 }
@@ -64,7 +64,7 @@ function getBookingBill({id, organizerId, fleet, draft}: BookingRecord) {
 }
 
 /** No ride of the run lasts 24 hours, so the cap applies once. */
-function getRideBill(
+function getRideBills(
   context: SoakContext,
   state: FinalState,
   ride: RideRecord,
@@ -74,18 +74,22 @@ function getRideBill(
   const uncappedCents =
     (booking ? 0 : PRICING.unlockFeeCents) +
     Math.ceil(openMs / MINUTE_MS) * PRICING.perMinuteCents;
-  // A confirmed fee is waived when the server reads the lock's log before the phone reports.
-  const isFeeWaived =
-    state.rides.find(({id}) => id === ride.id)?.chargedFeeCents === 0;
   const userId = booking?.organizerId ?? ride.userId;
-  return {
+  const bill = {
     receiptId: userId === ride.userId ? ride.id : `${ride.id}-organizer`,
     userId,
     operator: ride.fleet.operator,
-    subtotalCents:
-      Math.min(uncappedCents, PRICING.dailyCapCents ?? Infinity) +
-      (isFeeWaived ? 0 : ride.confirmedFeeCents),
+    subtotalCents: Math.min(uncappedCents, PRICING.dailyCapCents ?? Infinity),
   };
+  // A fee that syncs after the settlement has its own receipt.
+  const feeBill = {
+    ...bill,
+    receiptId: `${ride.id}-fee`,
+    subtotalCents: ride.confirmedFeeCents,
+  };
+  return state.receipts.some(({id}) => id === feeBill.receiptId)
+    ? [bill, feeBill]
+    : [{...bill, subtotalCents: bill.subtotalCents + feeBill.subtotalCents}];
 }
 
 /** The time after `fromMs` for which the lock was open. */

@@ -31,7 +31,6 @@ export async function checkInvariants(
     'No stuck ride': await findPaths(
       getGroup('rides').where('state', 'not-in', ['ended', 'failed']),
       getGroup('rides').where('reconcileAt', '>', 0),
-      getGroup('rides').where('needsReview', '==', true),
       getGroup('openRides'),
     ),
     'No stuck bike': [

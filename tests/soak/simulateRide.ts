@@ -63,7 +63,7 @@ async function* operateLock(
   if (random.drawBoolean(0.06)) {
     // Without a cancellation, the unlock token expires.
     if (random.drawBoolean(0.5)) {
-      await phone.sendEvent({kind: 'cancellation', reason: 'cancelled'});
+      await phone.sendEvent({kind: 'cancellation', reportedAt: null});
     }
     return;
   }
@@ -85,7 +85,6 @@ async function* operateLock(
   const endDetails = buildEndDetails(
     random.drawBoolean(0.1) ? OUT_OF_AREA_END : {},
   );
-  record.confirmedFeeCents = endDetails.confirmedFeeCents;
   await phone.performAction('end', endDetails);
   if (onlineRate === 0) {
     context.incrementCount('unsynced rides');
@@ -95,6 +94,7 @@ async function* operateLock(
     yield;
   }
   await phone.syncEvents();
+  record.confirmedFeeCents = endDetails.confirmedFeeCents;
 }
 
 /** Such a ride continues past `windowEnd`, so that late time is billed. */

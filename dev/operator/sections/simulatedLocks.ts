@@ -15,6 +15,7 @@ const FAULT_LABELS: Record<LockFault, string> = {
   unreachable: 'Unreachable by network (Bluetooth works)',
   will_not_open: 'Will not open',
   will_not_close: 'Will not close',
+  closes_by_hand: 'Closes only by hand',
   server_error: 'Gateway error',
   lost_reply: 'Gateway loses each reply',
 };
@@ -52,7 +53,7 @@ export const simulatedLockSection: OperatorSection = {
       },
       {
         title: 'Repair a bike',
-        details: ['Resets the lock of a bike that is in maintenance.'],
+        details: ['Clears the lock fault of a bike that is in maintenance.'],
         fields: [BIKE_CODE_FIELD],
         buttons: [{action: 'repairBike', label: 'Return to service'}],
       },
@@ -73,7 +74,7 @@ export const simulatedLockSection: OperatorSection = {
       if (bike.status !== 'maintenance') {
         throw new Error(`Bike ${bike.qrCode} is not in maintenance`);
       }
-      await locks.resetLock(bike.bleId);
+      await locks.configureLock(bike.bleId, {fault: null});
       await bikeRef.update({status: 'available', lockState: 'locked'});
     },
   },

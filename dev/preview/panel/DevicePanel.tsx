@@ -4,6 +4,7 @@ import type {PermissionStatus} from '../../../src/services/device';
 import type {FakeDevice} from '../../fakes/fakeDevice';
 import type {NetworkMode} from '../../fakes/fakeNetwork';
 import {PERMISSIONS} from '../../fakes/fakePermissions';
+import {BikeSection} from './BikeSection';
 import {ClockSection} from './ClockSection';
 import {LocationSection} from './LocationSection';
 import {NotificationSection} from './NotificationSection';
@@ -65,6 +66,7 @@ export function DevicePanel({device, onPermissionChange}: DevicePanelProps) {
         />
       </section>
       <LocationSection location={device.location} />
+      <BikeSection />
       <section>
         <h2>Connections</h2>
         <OptionGroup

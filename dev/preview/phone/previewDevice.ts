@@ -4,6 +4,7 @@ import type {BaseClock} from '../../fakes/fakeClock';
 import {createFakeDevice, type FakeDevice} from '../../fakes/fakeDevice';
 import {PERMISSIONS} from '../../fakes/fakePermissions';
 import {START_POSITION} from '../startPosition';
+import {createLockControlClient} from '../../lockGateway/controlClient';
 
 /** Includes the start position, so that a tab does not restore its position in another city. */
 const CONTROLS_KEY = `deviceControls:${START_POSITION.lat},${START_POSITION.lng}`;
@@ -28,6 +29,12 @@ export function createPreviewDevice(
   }
   window.addEventListener('pagehide', () =>
     sessionStorage.setItem(CONTROLS_KEY, JSON.stringify(readControls(device))),
+  );
+  const locks = createLockControlClient(addresses.lockGatewayUrl);
+  device.location.watchPosition(fix =>
+    locks
+      .reportPhonePosition(fix)
+      .catch(error => console.warn('Moving the simulated lock failed:', error)),
   );
   return device;
 }

@@ -16,7 +16,8 @@ export async function recordBookedRideClose(
     return;
   }
   const bookingRef = getBookingRef(firestore, ride.bookingId);
-  const hasFailed = ride.state === 'failed';
+  // A cancelled ride whose lock opened has used the booking.
+  const hasFailed = ride.startedAt === null;
   // Only a failure depends on the other rides. A group that ends together would deadlock on the lock.
   const booking = await loadRequiredDocument(
     bookingRef,
@@ -36,6 +37,24 @@ export async function recordBookedRideClose(
   adjustBookedCapacity(transaction, firestore, booking, {
     openRideCountDelta: -1,
   });
+}
+
+/** For a failed ride whose log later shows an unlock. False when its booking has been refunded meanwhile. */
+export async function recordLateUnlock(
+  transaction: Transaction,
+  {firestore}: Dependencies,
+  bookingId: string,
+): Promise<boolean> {
+  const bookingRef = getBookingRef(firestore, bookingId);
+  const {state} = await loadRequiredDocument(bookingRef, transaction);
+  if (state === 'cancelled') {
+    return false;
+  }
+  transaction.update(bookingRef, {
+    endedRideCount: FieldValue.increment(1),
+    state: state === 'confirmed' ? 'active' : state,
+  });
+  return true;
 }
 
 /**

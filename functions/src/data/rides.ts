@@ -103,3 +103,8 @@ export function getReservationRef(firestore: Firestore, userId: string) {
 export function getLocationSharesRef(firestore: Firestore) {
   return getTypedCollection(firestore, 'locationShares', locationShareSchema);
 }
+
+/** Untyped, because an invalid command must be readable to be rejected. */
+export function getOperatorCommandsRef(firestore: Firestore) {
+  return firestore.collection('operatorCommands');
+}

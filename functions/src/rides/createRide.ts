@@ -17,9 +17,9 @@ import {runTransaction} from '../core/transaction';
 import {getPhotoRef} from '../data/photos';
 import {getOpenRideRef, getRideRef} from '../data/rides';
 import {verifyPaymentMethod} from '../payments/paymentMethods';
+import {loadAllowances} from './allowances';
 import {recordLatestRide} from './bikeClaims';
 import {claimBike} from './claimBike';
-import {hasFaultWaiverLeft} from './faultWaiverLimit';
 import {loadRideSession} from './getRideSession';
 import {isReservationActive} from './reservations/reservations';
 import {
@@ -42,10 +42,10 @@ export async function authorizeStart(
 ) {
   const {firestore, getCurrentTimeMs} = dependencies;
   const {userId, rideId, bookingId, startPhotoId} = request;
-  const [context, rideSnapshot, hasWaiverLeft] = await Promise.all([
+  const [context, rideSnapshot, allowances] = await Promise.all([
     loadStartContext(dependencies, userId, request),
     getRideRef(firestore, rideId).get(),
-    hasFaultWaiverLeft(dependencies, userId),
+    loadAllowances(dependencies, userId),
   ]);
   if (rideSnapshot.exists) {
     throw new Error(`Ride ${rideId} exists already`);
@@ -80,7 +80,7 @@ export async function authorizeStart(
   ) {
     throw capacityCheck.reason;
   }
-  return {request, context, terms, conditions, startBooking, hasWaiverLeft};
+  return {request, context, terms, conditions, startBooking, allowances};
 }
 
 /** Pays for the booking or verifies the card, then claims the bike in two round trips. */
@@ -133,11 +133,10 @@ async function isBikeExchange(
 
 function buildRide(
   {firestore, getCurrentTimeMs}: Dependencies,
-  {request, context, terms, startBooking, hasWaiverLeft}: AuthorizedStart,
+  {request, context, terms, startBooking, allowances}: AuthorizedStart,
 ): Ride {
   const {userId, rideId, startPhotoId} = request;
   const {operator, pricing} = terms;
-  const isWaiverOffered = hasWaiverLeft && pricing.faultWaiverSeconds !== null;
   return {
     ...createRideDocument({
       id: rideId,
@@ -155,6 +154,7 @@ function buildRide(
       payerUserId: startBooking.booking.organizerId,
       bookingWindowEnd: startBooking.booking.windowEnd,
     }),
-    faultWaiver: isWaiverOffered ? 'offered' : null,
+    ...allowances,
+    ...(pricing.faultWaiverSeconds === null && {faultWaiver: null}),
   };
 }

@@ -16,6 +16,10 @@ export async function eraseRides(
         startPosition: isHoldingBike(ride.data())
           ? ride.data().startPosition
           : null,
+        lockPosition: null,
+        phonePosition: null,
+        standstill: null,
+        unansweredCommand: null,
         endPosition: null,
         endParkingAreaId: null,
         startPhotoUrl: null,

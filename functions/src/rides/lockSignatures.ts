@@ -1,13 +1,12 @@
 import {createHmac, timingSafeEqual} from 'node:crypto';
+import {SIGNATURE_BYTES} from '../../../domain/lock/lockProtocol';
 import type {
   LockAcknowledgement,
+  LockRefusal,
   LockTokens,
 } from '../../../domain/schemas/lock';
 
-/** Half of the digest keeps messages short for 20-byte Bluetooth frames. */
-const SIGNATURE_BYTES = 16;
-
-/** A lock holds only its own key, so one that is broken into opens no other. */
+/** A lock holds only its own key, so a leaked key opens no other lock. */
 export function deriveLockKey(lockMasterKey: string, bleId: string): Buffer {
   return createHmac('sha256', lockMasterKey).update(bleId).digest();
 }
@@ -28,30 +27,29 @@ export function createLockTokens(
   };
 }
 
-export function signAcknowledgement(
+export function signLockRecord(
   lockKey: Buffer,
-  fields: Omit<LockAcknowledgement, 'signature'>,
+  record:
+    Omit<LockAcknowledgement, 'signature'> | Omit<LockRefusal, 'signature'>,
 ): string {
+  const isRefusal = 'error' in record;
   return signFields(lockKey, [
-    'acknowledgement',
-    fields.rideId,
-    fields.action,
-    fields.sequenceNumber,
-    fields.lockTimeMs,
-    fields.transport,
-    fields.position?.lat.toFixed(6) ?? '',
-    fields.position?.lng.toFixed(6) ?? '',
+    isRefusal ? 'refusal' : 'acknowledgement',
+    record.rideId,
+    record.action,
+    record.sequenceNumber,
+    record.lockTimeMs,
+    isRefusal ? record.error : record.transport,
+    record.position?.lat.toFixed(6) ?? '',
+    record.position?.lng.toFixed(6) ?? '',
   ]);
 }
 
-export function verifyAcknowledgement(
+export function verifyLockRecord(
   lockKey: Buffer,
-  acknowledgement: LockAcknowledgement,
+  record: LockAcknowledgement | LockRefusal,
 ): boolean {
-  return areSecretsEqual(
-    acknowledgement.signature,
-    signAcknowledgement(lockKey, acknowledgement),
-  );
+  return areSecretsEqual(record.signature, signLockRecord(lockKey, record));
 }
 
 export function areSecretsEqual(actual: string, expected: string): boolean {

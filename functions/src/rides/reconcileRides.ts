@@ -1,42 +1,93 @@
-import {isHoldingBike} from '../../../domain/ride/rideState';
+import {pick} from 'es-toolkit';
+import {COMMAND_LIFETIME_MS} from '../../../domain/lock/lockProtocol';
+import {isRideOpen} from '../../../domain/ride/rideState';
+import {
+  applyTimeouts,
+  getUnpromptedAction,
+  needsLockRead,
+  stopIdleMeter,
+} from '../../../domain/ride/rideTimeouts';
+import type {LockReply} from '../../../domain/schemas/lock';
 import type {Ride} from '../../../domain/schemas/ride';
+import {loadRideCoverage} from '../bookings/coverage';
 import type {Dependencies} from '../core/dependencies';
 import {loadRequiredDocument} from '../core/firestore';
 import {processEachDocument} from '../core/jobs';
 import {getRideRef, getRidesRef} from '../data/rides';
-import {enforcePauseLimit} from './enforcePauseLimit';
-import {recordAcknowledgements} from './recordAcknowledgements';
-import {releaseLock} from './releaseLock';
-import {loadRideLock} from './rideLock';
+import {
+  applyLockReply,
+  commandLock,
+  loadRideLock,
+  readLock,
+  type RideLock,
+} from './rideLock';
 import {settleRide} from './settleRide';
+import {updateRide} from './updateRide';
 
-/** Finishes whatever a phone, a lock or an earlier request has left undone. */
-export function reconcileRides(dependencies: Dependencies): Promise<void> {
-  return processEachDocument(
-    dependencies,
-    getRidesRef(dependencies.firestore)
-      .where('reconcileAt', '<=', dependencies.getCurrentTimeMs())
-      .orderBy('reconcileAt'),
-    reconcileRide,
-  );
+/** Processes the rides whose `reconcileAt` is due, and those that release 1.0.0 held for review. */
+export async function reconcileRides(
+  dependencies: Dependencies,
+): Promise<void> {
+  const ridesRef = getRidesRef(dependencies.firestore);
+  const dueRides = ridesRef
+    .where('reconcileAt', '<=', dependencies.getCurrentTimeMs())
+    .orderBy('reconcileAt');
+  const heldRides = ridesRef.where('isSettlementHeld', '==', true);
+  await processEachDocument(dependencies, dueRides, reconcileRide);
+  await processEachDocument(dependencies, heldRides, reconcileRide);
 }
 
+/** Reads the lock, applies the timeouts, closes or releases the lock if it may, and settles. */
 export async function reconcileRide(
   dependencies: Dependencies,
   rideId: string,
 ): Promise<Ride> {
-  let ride = await loadRequiredDocument(
-    getRideRef(dependencies.firestore, rideId),
-  );
+  const {firestore, getCurrentTimeMs} = dependencies;
+  const ride = await loadRequiredDocument(getRideRef(firestore, rideId));
   const lock = await loadRideLock(dependencies, ride);
-  const status = isHoldingBike(ride)
-    ? await lock.getLockEvents(ride.sequenceNumber)
-    : null;
-  const acknowledgements = status?.acknowledgements ?? [];
-  ride = await recordAcknowledgements(dependencies, ride, acknowledgements);
-  ride = await enforcePauseLimit(dependencies, ride);
-  if (status) {
-    ride = await releaseLock(dependencies, ride, lock);
-  }
-  return settleRide(dependencies, ride);
+  const [status, bookedIntervals] = await Promise.all([
+    needsLockRead(ride) ? readLock(lock, ride) : null,
+    isRideOpen(ride) ? loadRideCoverage(dependencies, ride) : ride.coverage,
+  ]);
+  const coverage = bookedIntervals.map(each =>
+    pick(each, ['startsAt', 'endsAt']),
+  );
+  const applyStatus = (knownRide: Ride, nowMs: number) =>
+    applyTimeouts(
+      applyLockReply({...knownRide, coverage}, status, nowMs),
+      nowMs,
+    );
+
+  const reply =
+    status &&
+    (await sendUnpromptedCommand(
+      lock,
+      applyStatus(ride, getCurrentTimeMs()),
+      status,
+    ));
+
+  const nextRide = await updateRide(
+    dependencies,
+    ride.id,
+    (storedRide, nowMs) => {
+      const knownRide = applyStatus(storedRide, nowMs);
+      return reply
+        ? stopIdleMeter(applyLockReply(knownRide, reply, nowMs))
+        : knownRide;
+    },
+  );
+  return settleRide(dependencies, nextRide);
+}
+
+/** Returns `status` when no command is due, and null when the command gets no reply. */
+async function sendUnpromptedCommand(
+  lock: RideLock,
+  ride: Ride,
+  status: LockReply,
+): Promise<LockReply | null> {
+  const action = getUnpromptedAction(ride, status);
+  const expiresAt = status.lockTimeMs + COMMAND_LIFETIME_MS;
+  return action
+    ? commandLock(lock, ride.sequenceNumber, {action, expiresAt})
+    : status;
 }

@@ -1,49 +1,70 @@
+import {pick} from 'es-toolkit';
+import {FieldValue} from 'firebase-admin/firestore';
+import {sumCents} from '../../../domain/billing/money';
 import {formatMoney} from '../../../domain/localization/format';
-import {getEarliestSettlementTime} from '../../../domain/ride/faultWaiver';
-import {getRideBills, type RideBill} from '../../../domain/ride/rideBills';
-import {isSettlementDue} from '../../../domain/ride/rideState';
+import {
+  getLateFeeBill,
+  getRideBills,
+  type RideBill,
+} from '../../../domain/ride/rideBills';
+import {getRideMeter} from '../../../domain/ride/rideMeter';
+import {isFreeCancellation} from '../../../domain/ride/rideTimeline';
+import {
+  createRevision,
+  isSettlementDue,
+} from '../../../domain/ride/rideTimeouts';
+import type {ReceiptLine} from '../../../domain/schemas/receiptLine';
 import {
   type FinishedRide,
   finishedRideSchema,
   type Ride,
 } from '../../../domain/schemas/ride';
+import type {User} from '../../../domain/schemas/user';
+import {applyRideCoverage} from '../bookings/coverage';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId, loadRequiredDocument} from '../core/firestore';
 import {runTransaction, type Transaction} from '../core/transaction';
+import {getAdjustmentRef, getReceiptRef} from '../data/payments';
 import {getRideRef} from '../data/rides';
-import {loadUser} from '../data/users';
+import {getUserRef} from '../data/users';
 import {queueNotification} from '../notifications/queueNotification';
+import {reverseSettlement} from '../payments/reversal';
 import {writeSettlement} from '../payments/settlement';
-import {createRevision} from './updateRide';
 
 /** Writes the receipt of a ride whose meter has stopped, once. A trigger then charges the card. */
 export async function settleRide(
   dependencies: Dependencies,
   knownRide: Ride,
-  {isPhoneSynced = false} = {},
 ): Promise<Ride> {
   const {firestore, getCurrentTimeMs} = dependencies;
-  const isAwaitingPhone =
-    !isPhoneSynced && getCurrentTimeMs() < getEarliestSettlementTime(knownRide);
-  if (!isSettlementDue(knownRide) || isAwaitingPhone) {
+  if (!isSettlementDue(knownRide, getCurrentTimeMs())) {
     return knownRide;
   }
   const rideRef = getRideRef(firestore, knownRide.id);
   return runTransaction(firestore, async transaction => {
     const storedRide = await loadRequiredDocument(rideRef, transaction);
-    if (!isSettlementDue(storedRide)) {
+    if (storedRide.state !== 'ending') {
       return storedRide;
     }
-    const ride = finishedRideSchema.parse(storedRide);
+    const coverage = (
+      await applyRideCoverage(transaction, dependencies, storedRide)
+    ).map(interval => pick(interval, ['startsAt', 'endsAt']));
+    const ride = finishedRideSchema.parse({...storedRide, coverage});
     const {riderBill, organizerBill} = getRideBills(ride);
     const [totalCents] = await Promise.all([
-      settleBill(transaction, dependencies, ride, riderBill),
+      settleBill(
+        transaction,
+        dependencies,
+        ride,
+        riderBill,
+        organizerBill?.userId,
+      ),
       organizerBill &&
         settleBill(transaction, dependencies, ride, organizerBill),
     ]);
 
     const endedRide = createRevision(
-      {...ride, state: 'ended', totalCents},
+      {...storedRide, state: 'ended', coverage, totalCents},
       getCurrentTimeMs(),
     );
     transaction.set(rideRef, endedRide);
@@ -51,36 +72,166 @@ export async function settleRide(
   });
 }
 
-/** Returns the total of the receipt. */
+/**
+ * Applies a fact that arrives after the settlement. It can refund time or add the fee
+ * that the rider confirmed; it never bills more time. Returns `nextRide` with its total.
+ */
+export async function correctSettlement(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  previousRide: Ride,
+  nextRide: Ride,
+): Promise<Ride> {
+  if (previousRide.state !== 'ended' || isFree(previousRide)) {
+    return nextRide;
+  }
+  const settledRide = finishedRideSchema.parse(previousRide);
+  const ride = finishedRideSchema.parse(nextRide);
+  const {riderBill, organizerBill} = getRideBills(settledRide);
+  // When the organizer has a bill, the rider's has no charge.
+  const {receiptId} = organizerBill ?? riderBill;
+  if (isFree(ride)) {
+    await refundInFull(transaction, dependencies, receiptId, ride);
+    return nextRide;
+  }
+  const excessCents = getTimeCents(settledRide) - getTimeCents(ride);
+  if (excessCents > 0) {
+    await refundExcess(transaction, dependencies, receiptId, excessCents);
+  }
+  if (ride.chargedFeeCents <= settledRide.chargedFeeCents) {
+    return nextRide;
+  }
+  const feeCents = await settleBill(
+    transaction,
+    dependencies,
+    ride,
+    getLateFeeBill(ride),
+  );
+  return ride.payerUserId === ride.userId
+    ? {...nextRide, totalCents: ride.totalCents + feeCents}
+    : nextRide;
+}
+
+/** Returns the total of the receipt. `otherUserId` is the other party of an invited rider's charge. */
 async function settleBill(
   transaction: Transaction,
   dependencies: Dependencies,
   ride: FinishedRide,
   bill: RideBill,
+  otherUserId = ride.userId,
 ): Promise<number> {
+  const {firestore} = dependencies;
   const {fleetName, timezone, bikeType, bikeCode, startedAt, endedAt} = ride;
-  const [user, checkout] = await Promise.all([
-    loadUser(dependencies.firestore, bill.userId, transaction),
-    writeSettlement(transaction, dependencies, {
-      ...bill,
-      rideId: ride.id,
-      bookingId: ride.bookingId,
-      operator: ride.operator,
-      couponTimeMs: endedAt,
-      trip: {fleetName, timezone, bikeType, bikeCode, startedAt, endedAt},
-    }),
-  ]);
-  const total = formatMoney(checkout.totalCents, user.currency);
+  const user = (
+    await transaction.get(getUserRef(firestore, bill.userId))
+  ).data();
+  // A failed ride does not prevent account deletion, and its log can arrive afterwards.
+  if (!user) {
+    return 0;
+  }
+  const otherUser =
+    otherUserId === user.id
+      ? undefined
+      : (await getUserRef(firestore, otherUserId).get()).data();
+  const isRider = user.id === ride.userId;
+  const {totalCents} = await writeSettlement(transaction, dependencies, {
+    ...bill,
+    lines: otherUser
+      ? [...bill.lines, createPersonLine(otherUser, isRider)]
+      : bill.lines,
+    rideId: ride.id,
+    bookingId: ride.bookingId,
+    operator: ride.operator,
+    couponTimeMs: endedAt,
+    trip: {fleetName, timezone, bikeType, bikeCode, startedAt, endedAt},
+  });
 
+  const total = formatMoney(totalCents, user.currency);
   queueNotification(transaction, dependencies, user, {
     id: deriveDocumentId('rideReceipt', bill.receiptId),
     category: 'ride',
-    title:
-      user.id === ride.userId
-        ? 'Your receipt is ready'
-        : 'Extra charge on your booking',
-    body: `${fleetName}, bike ${bikeCode}: ${total}.`,
+    ...getReceiptText(ride, total, isRider, otherUser),
+    ...(otherUser && {mentionedUserId: otherUser.id}),
     target: {kind: 'receipt', id: bill.receiptId},
   });
-  return checkout.totalCents;
+  return totalCents;
+}
+
+function createPersonLine({id, name}: User, isRiderBill: boolean): ReceiptLine {
+  return {
+    kind: isRiderBill ? 'paid_by_organizer' : 'invited_rider',
+    person: {userId: id, name},
+    cents: 0,
+  };
+}
+
+function getReceiptText(
+  {fleetName, bikeCode}: FinishedRide,
+  total: string,
+  isRiderBill: boolean,
+  otherUser: User | undefined,
+) {
+  const title = isRiderBill
+    ? 'Your receipt is ready'
+    : 'Extra charge on your booking';
+  if (!otherUser) {
+    return {title, body: `${fleetName}, bike ${bikeCode}: ${total}.`};
+  }
+  const body = isRiderBill
+    ? `${otherUser.name} paid the extra charges of your ride on ${fleetName} bike ${bikeCode}.`
+    : `${otherUser.name}’s ride on ${fleetName} bike ${bikeCode} cost ${total} extra.`;
+  return {title, body};
+}
+
+function isFree(ride: Ride): boolean {
+  return ride.faultWaiver === 'granted' || isFreeCancellation(ride);
+}
+
+function getTimeCents(ride: FinishedRide): number {
+  return getRideMeter(ride, ride.endedAt).costCents;
+}
+
+async function refundInFull(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  receiptId: string,
+  {faultWaiver}: Ride,
+): Promise<void> {
+  await reverseSettlement(transaction, dependencies, receiptId);
+  if (faultWaiver === 'granted') {
+    const line: ReceiptLine = {kind: 'late_fault_waiver', cents: 0};
+    transaction.update(getReceiptRef(dependencies.firestore, receiptId), {
+      lines: FieldValue.arrayUnion(line),
+    });
+  }
+}
+
+/** Refunds the share of the total, after coupons and tax, that `excessCents` has of the lines. */
+async function refundExcess(
+  transaction: Transaction,
+  {firestore}: Dependencies,
+  receiptId: string,
+  excessCents: number,
+): Promise<void> {
+  const receipt = (
+    await transaction.get(getReceiptRef(firestore, receiptId))
+  ).data();
+  if (!receipt || receipt.totalCents === 0) {
+    return;
+  }
+  const share = Math.min(
+    1,
+    excessCents / sumCents(receipt.lines.map(line => line.cents)),
+  );
+  transaction.set(
+    getAdjustmentRef(
+      firestore,
+      deriveDocumentId('rideCorrection', receiptId, `${excessCents}`),
+    ),
+    {
+      type: 'partial_refund',
+      receiptId,
+      amountCents: Math.ceil(receipt.totalCents * share),
+    },
+  );
 }

@@ -1,74 +1,141 @@
-import {isDeepStrictEqual} from 'node:util';
-import {getEarliestSettlementTime} from '../../../domain/ride/faultWaiver';
+import {isEqual} from 'es-toolkit';
 import {
-  isHoldingBike,
-  isRideOpen,
-  isRideUnderway,
-  isSettlementDue,
-} from '../../../domain/ride/rideState';
+  applyEndLocation,
+  getRidePositions,
+  locateBike,
+} from '../../../domain/ride/rideEnd';
+import {isRideOpen} from '../../../domain/ride/rideState';
+import {deriveTimeline} from '../../../domain/ride/rideTimeline';
+import {createRevision} from '../../../domain/ride/rideTimeouts';
 import type {Ride} from '../../../domain/schemas/ride';
-import {MINUTE_MS} from '../../../domain/time';
+import {
+  recordBookedRideClose,
+  recordLateUnlock,
+} from '../bookings/bookingRides';
 import type {Dependencies} from '../core/dependencies';
-import {loadRequiredDocument} from '../core/firestore';
-import {runTransaction} from '../core/transaction';
-import {getRideRef} from '../data/rides';
-import {closeRide} from './closeRide';
-import {recordFaultReport} from './recordFaultReport';
+import {deriveDocumentId, loadRequiredDocument} from '../core/firestore';
+import {runTransaction, type Transaction} from '../core/transaction';
+import {getOpenRideRef, getRideRef} from '../data/rides';
+import {loadEndGeometry} from '../fleets/loadGeometry';
+import {queueTicket} from '../support/tickets';
+import {changeWithinAllowances} from './allowances';
+import {recordBikeFault} from './bikeFaults';
+import {endLocationShares} from './locationShares/locationShares';
+import {mailOperator, notifyRider} from './rideMessages';
+import {correctSettlement} from './settleRide';
 import {updateRideBike} from './updateRideBike';
 
-const OPEN_RIDE_INTERVAL_MS = 5 * MINUTE_MS;
-const RETRY_INTERVAL_MS = MINUTE_MS;
-
 /**
- * Stores `getNextRide(ride)`, with every write that follows from the change, in one
- * transaction. An unchanged ride is written only to reschedule it when it is due.
+ * Stores the result of `getNextRide`, with every write that follows from the change, in
+ * one transaction. An unchanged ride is written only to reschedule it when it is due.
  */
 export function updateRide(
   dependencies: Dependencies,
   rideId: string,
-  getNextRide: (ride: Ride) => Ride,
+  getNextRide: (storedRide: Ride, nowMs: number) => Ride,
 ): Promise<Ride> {
   const {firestore, getCurrentTimeMs} = dependencies;
   const rideRef = getRideRef(firestore, rideId);
   return runTransaction(firestore, async transaction => {
-    const ride = await loadRequiredDocument(rideRef, transaction);
-    const changedRide = getNextRide(ride);
+    const storedRide = await loadRequiredDocument(rideRef, transaction);
     const nowMs = getCurrentTimeMs();
-    const isDue = ride.reconcileAt !== null && ride.reconcileAt <= nowMs;
-    if (isDeepStrictEqual(changedRide, ride) && !isDue) {
-      return ride;
+    let ride = await changeWithinAllowances(
+      transaction,
+      dependencies,
+      storedRide,
+      allowedRide => getNextRide(deriveTimeline(allowedRide), nowMs),
+    );
+    const isDue = (storedRide.reconcileAt ?? Infinity) <= nowMs;
+    if (isEqual(ride, storedRide) && !isDue) {
+      return storedRide;
     }
 
-    const nextRide = createRevision(changedRide, nowMs);
-    const isClosing = isRideOpen(ride) && !isRideOpen(nextRide);
+    const location = await loadEndLocation(dependencies, ride);
+    ride = applyEndLocation(ride, location);
+    ride = openStuckLockTicket(transaction, dependencies, ride);
+    ride = await updateBooking(transaction, dependencies, storedRide, ride);
+    ride = await correctSettlement(transaction, dependencies, storedRide, ride);
+    ride = await mailOperator(transaction, dependencies, ride, location);
     await Promise.all([
-      updateRideBike(transaction, firestore, ride, nextRide),
-      isClosing ? closeRide(transaction, dependencies, nextRide) : null,
-      recordFaultReport(transaction, dependencies, ride, nextRide),
+      updateRideBike(transaction, firestore, storedRide, ride),
+      notifyRider(transaction, dependencies, storedRide, ride),
+      isRideOpen(storedRide) &&
+        !isRideOpen(ride) &&
+        closeRide(transaction, dependencies, ride),
     ]);
+    // After `updateRideBike`, whose `status` it can replace.
+    await recordBikeFault(transaction, dependencies, storedRide, ride);
+
+    const nextRide = createRevision(ride, nowMs);
     transaction.set(rideRef, nextRide);
     return nextRide;
   });
 }
 
-/** `ride` as it is stored after a change at `nowMs`. */
-export function createRevision(ride: Ride, nowMs: number): Ride {
-  return {
-    ...ride,
-    revision: ride.revision + 1,
-    reconcileAt: getReconcileTime(ride, nowMs),
-  };
+async function loadEndLocation(dependencies: Dependencies, ride: Ride) {
+  if (ride.endReason === null || ride.endPosition === null) {
+    return null;
+  }
+  const positions = getRidePositions(ride);
+  return locateBike(
+    ride,
+    await loadEndGeometry(dependencies, ride.fleetId, positions),
+  );
 }
 
-function getReconcileTime(ride: Ride, nowMs: number): number | null {
-  if (ride.state === 'unlocking' && nowMs < ride.unlockTokenExpiresAt) {
-    return ride.unlockTokenExpiresAt;
+function openStuckLockTicket(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  ride: Ride,
+): Ride {
+  if (ride.endReason !== 'stuck_lock' || ride.ticketId !== null) {
+    return ride;
   }
-  if (isRideUnderway(ride)) {
-    return nowMs + OPEN_RIDE_INTERVAL_MS;
+  const ticketId = deriveDocumentId('stuckLock', ride.id);
+  queueTicket(transaction, dependencies, {
+    id: ticketId,
+    userId: ride.userId,
+    subject: 'Lock won’t close',
+    body: `The lock of bike ${ride.bikeCode} wouldn’t close when I ended my ride.`,
+    ride,
+  });
+  return {...ride, ticketId};
+}
+
+async function updateBooking(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  previousRide: Ride,
+  ride: Ride,
+): Promise<Ride> {
+  if (ride.bookingId === null || isRideOpen(ride)) {
+    return ride;
   }
-  const hasPendingWork = isHoldingBike(ride) || isSettlementDue(ride);
-  return hasPendingWork
-    ? Math.max(nowMs + RETRY_INTERVAL_MS, getEarliestSettlementTime(ride))
-    : null;
+  if (isRideOpen(previousRide)) {
+    await recordBookedRideClose(transaction, dependencies, ride);
+    return ride;
+  }
+  const isLateUnlock =
+    previousRide.startedAt === null && ride.startedAt !== null;
+  const isRefunded =
+    isLateUnlock &&
+    !(await recordLateUnlock(transaction, dependencies, ride.bookingId));
+  return isRefunded
+    ? {
+        ...ride,
+        bookingId: null,
+        bookingWindowEnd: null,
+        coverage: [],
+        payerUserId: ride.userId,
+      }
+    : ride;
+}
+
+async function closeRide(
+  transaction: Transaction,
+  {firestore}: Dependencies,
+  {id, userId}: Ride,
+): Promise<void> {
+  transaction.delete(getOpenRideRef(firestore, userId));
+  await endLocationShares(transaction, firestore, id);
 }

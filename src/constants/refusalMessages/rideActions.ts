@@ -1,7 +1,7 @@
 import type {
   LockFailureReason,
   RideActionFailure,
-} from '../../redux/features/ride/rideActionFailure';
+} from '../../redux/features/ride/rideAttemptSlice';
 import {getFailureMessage} from '.';
 
 const LOCK_MESSAGES: Record<LockFailureReason, string> = {
@@ -20,6 +20,10 @@ const LOCK_MESSAGES: Record<LockFailureReason, string> = {
     'The lock didn’t open. Move the wheel a little and try again.',
   lock_did_not_close:
     'The lock didn’t close. Check that nothing blocks it and try again.',
+  lock_in_motion:
+    'The bike is moving, so the lock stays open and your ride goes on. Stop, then try again.',
+  lock_closes_by_hand:
+    'This lock closes by hand. Push it shut until it clicks.',
   lock_refused: 'The lock didn’t accept that. Try again.',
 };
 

@@ -18,10 +18,11 @@ export const rideMessages: MessageTable<RideRefusalReason> = {
   ride_event_invalid:
     'We couldn’t verify this step. Your ride is billed from the lock’s own record.',
   lock_unreachable: 'We couldn’t reach the lock over the network.',
-  fault_waiver_unavailable:
-    'It’s too late, or too far from the start, to end this ride for free.',
+  fault_waiver_unavailable: 'It’s too late to end this ride for free.',
   outside_boundary:
     'You’re outside this fleet’s area. Ride back inside to end your ride.',
+  no_parking_zone:
+    'The bike is in a no-parking zone. Move it to an allowed spot to end your ride.',
   out_of_area_fee_unconfirmed:
     'You’re outside a parking area. Move to one, or accept the fee.',
 };

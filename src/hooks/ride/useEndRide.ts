@@ -1,104 +1,167 @@
-import {useState} from 'react';
-import type {WaivedEndBlocker} from '../../../domain/ride/faultWaiver';
-import {type EndBlocker, getEndBlocker} from '../../../domain/ride/rideEnd';
+import {useEffect, useState} from 'react';
+import {
+  canEndWithFaultWaiver,
+  getWaiverOfferDeadline,
+} from '../../../domain/ride/faultWaiver';
+import {
+  applyEndProposal,
+  type EndBlocker,
+  getEndBlocker,
+  isEndBlocker,
+  locateBike,
+} from '../../../domain/ride/rideEnd';
+import type {Position} from '../../../domain/schemas/common';
 import type {Ride} from '../../../domain/schemas/ride';
 import type {ProblemCategory} from '../../../domain/schemas/support';
+import {SECOND_MS} from '../../../domain/time';
 import {queuePhoto} from '../../redux/features/photos/photoQueue';
+import {readLock} from '../../redux/features/ride/lockTransports';
+import {queueRideEvents} from '../../redux/features/ride/rideQueue';
 import {useAppNavigation} from '../useAppNavigation';
+import {useCurrentTime} from '../useCurrentTime';
 import {usePhotoCapture} from '../usePhotoCapture';
 import {useAppDispatch} from '../useStore';
-import {useFaultWaiver} from './useFaultWaiver';
 import {useLockAttempt} from './useLockAttempt';
-import {useParkingStatus} from './useParkingStatus';
+import {type ParkingStatus, useParkingStatus} from './useParkingStatus';
 
-type EndStep = EndBlocker | WaivedEndBlocker | 'fault' | 'photo' | 'locking';
+/** The meter is running, so a prompt waits no longer for the lock's position. */
+const LOCK_READ_TIMEOUT_MS = 5 * SECOND_MS;
+
+type EndStep =
+  EndBlocker | 'locating' | 'position_unknown' | 'fault' | 'photo' | 'locking';
+
+export type EndRideFlow = ReturnType<typeof useEndRide>;
 
 /** The steps of ending a ride: the location and the photo, or the fault; then the lock. */
 export function useEndRide(ride: Ride) {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
+  const nowMs = useCurrentTime(SECOND_MS);
   const parking = useParkingStatus();
+  const lockPosition = useLockPosition(parking);
   const capture = usePhotoCapture('back');
   const lock = useLockAttempt();
-  const waiver = useFaultWaiver(ride, parking.position);
   const [confirmedFeeCents, setConfirmedFeeCents] = useState(0);
-  const request = lock.attempt?.request;
-  const endRequest = request?.action === 'end' ? request : null;
+  const [isAtBike, setIsAtBike] = useState<boolean>();
+  const [expectsFaultWaiver, setExpectsFaultWaiver] = useState(
+    ride.faultCategory !== null && canEndWithFaultWaiver(ride, nowMs),
+  );
+
+  const {geometry, position} = parking;
+  const {attempt} = lock;
+  const choices = {
+    confirmedFeeCents,
+    expectsFaultWaiver,
+    isAtBike: isAtBike ?? false,
+    endPhotoId: capture.photo?.photoId ?? null,
+  };
+  const proposal = {
+    endDetails: {...choices, position},
+    lockPosition: lockPosition ?? null,
+  };
+  const location =
+    geometry && locateBike(applyEndProposal(ride, proposal), geometry);
 
   function getStep(): EndStep {
-    if (!endRequest && waiver.isAccepted) {
-      return waiver.canEndForFree ? 'fault' : 'fault_waiver_unavailable';
+    if (attempt?.request.action === 'end') {
+      // The attempt checks again, with newer positions.
+      const reason = attempt.failure?.reason;
+      return isEndBlocker(reason) ? reason : 'locking';
     }
-    if (!endRequest) {
-      const {outOfAreaFeeCents} = ride;
-      return (
-        getEndBlocker(parking.location, {
-          outOfAreaFeeCents,
-          confirmedFeeCents,
-        }) ?? 'photo'
-      );
+    const blocker = getEndBlocker(ride, proposal, geometry, nowMs);
+    if (expectsFaultWaiver) {
+      return blocker ?? 'fault';
     }
-    // The attempt checks the location again, with a newer fix or with the lock's position.
-    const reason = lock.attempt?.failure?.reason;
-    return reason === 'outside_boundary' ||
-      reason === 'out_of_area_fee_unconfirmed' ||
-      reason === 'fault_waiver_unavailable'
-      ? reason
-      : 'locking';
+    const needsPosition =
+      geometry && position && !location && isAtBike === undefined;
+    if (!blocker && !needsPosition) {
+      return 'photo';
+    }
+    return lockPosition === undefined
+      ? 'locating'
+      : (blocker ?? 'position_unknown');
   }
 
   function confirmFee() {
     setConfirmedFeeCents(ride.outOfAreaFeeCents);
-    if (endRequest) {
-      lock.performAction({
-        ...endRequest,
+    if (attempt?.request.action === 'end') {
+      lock.retryAction(attempt.transport, {
         confirmedFeeCents: ride.outOfAreaFeeCents,
       });
     }
   }
 
   function endRide() {
-    const {photo} = capture;
-    lock.performAction({
-      action: 'end',
-      confirmedFeeCents,
-      expectsFaultWaiver: waiver.isAccepted,
-      endPhotoId: photo?.photoId ?? null,
-    });
-    if (photo) {
-      dispatch(queuePhoto('ride_end', photo));
+    lock.performAction({action: 'end', ...choices});
+    if (capture.photo) {
+      dispatch(queuePhoto('ride_end', capture.photo));
     }
   }
 
-  async function endRideWithFault(category: ProblemCategory) {
-    await waiver.reportFault(category);
-    endRide();
-  }
-
-  function declineWaiver() {
-    lock.dismissAttempt();
-    waiver.declineOffer();
-  }
-
-  function keepRiding() {
-    lock.dismissAttempt();
-    navigation.goBack();
-  }
-
   return {
+    ride,
     step: getStep(),
-    parking,
+    location,
     capture,
     lock,
-    waiver,
+    isInWaiverPeriod: nowMs <= getWaiverOfferDeadline(ride),
     confirmFee,
+    setIsAtBike,
     endRide,
-    endRideWithFault,
-    declineWaiver,
-    keepRiding,
-    reportStuckLock: () =>
-      lock.reportStuckLock(endRequest?.endPhotoId ?? null, {
-        expectsFaultWaiver: endRequest?.expectsFaultWaiver,
-      }),
+    acceptWaiver() {
+      lock.dismissAttempt();
+      setExpectsFaultWaiver(true);
+    },
+    declineWaiver() {
+      lock.dismissAttempt();
+      setExpectsFaultWaiver(false);
+    },
+    /** The report is an event of its own, so that it arrives even when the lock's reply is lost. */
+    async endRideWithFault(category: ProblemCategory) {
+      await dispatch(
+        queueRideEvents(ride.id, [{kind: 'fault_report', category}]),
+      );
+      endRide();
+    },
+    keepRiding() {
+      lock.dismissAttempt();
+      navigation.goBack();
+    },
+    pauseRide() {
+      lock.performAction({action: 'pause'});
+      navigation.goBack();
+    },
   };
+}
+
+/** Undefined while the lock is being read, which repeats when the phone enters another kind of location. */
+function useLockPosition({
+  location,
+}: ParkingStatus): Position | null | undefined {
+  const dispatch = useAppDispatch();
+  const kind = location?.kind ?? null;
+  const [reading, setReading] = useState<{
+    kind: typeof kind;
+    position: Position | null;
+  }>();
+
+  useEffect(() => {
+    let isCurrent = true;
+    const timer = setTimeout(
+      () => setReading({kind, position: null}),
+      LOCK_READ_TIMEOUT_MS,
+    );
+    dispatch(readLock()).then(result => {
+      clearTimeout(timer);
+      if (isCurrent) {
+        setReading({kind, position: result?.position ?? null});
+      }
+    });
+    return () => {
+      isCurrent = false;
+      clearTimeout(timer);
+    };
+  }, [dispatch, kind]);
+
+  return reading?.kind === kind ? reading.position : undefined;
 }

@@ -1,39 +1,95 @@
 import {useState} from 'react';
+import {isEndBlocker} from '../../../domain/ride/rideEnd';
+import type {LockTransport} from '../../../domain/schemas/lock';
+import {showToast} from '../../config/toast';
+import {getRideFailureMessage} from '../../constants/refusalMessages/rideActions';
+import {selectIsOnline} from '../../redux/features/deviceSlice';
+import {
+  performOrReportAction,
+  performRideAction,
+  releaseLock,
+} from '../../redux/features/ride/performRideAction';
+import {
+  attemptCleared,
+  type RideActionRequest,
+  type RideAttempt,
+} from '../../redux/features/ride/rideAttemptSlice';
+import {selectRideAttempt} from '../../redux/features/ride/selectors';
 import {usePermission} from '../usePermission';
 import {useServices} from '../useServices';
-import {useRideAction} from './useRideAction';
+import {useAppDispatch, useAppSelector} from '../useStore';
+import {useOpenRide} from './useRide';
 
 export type LockAttemptControls = ReturnType<typeof useLockAttempt>;
 
-/** `useRideAction` with the Bluetooth permission handled. */
-export function useLockAttempt() {
+/**
+ * The open ride's actions. None rejects: a failure appears on `attempt`.
+ * Without a stored attempt, `interruptedRequest` is offered for a retry.
+ */
+export function useLockAttempt(interruptedRequest?: RideActionRequest) {
+  const dispatch = useAppDispatch();
   const {permissions} = useServices();
-  const {performActionOverBluetooth, ...rideAction} = useRideAction();
-  const {attempt} = rideAction;
+  const isOnline = useAppSelector(selectIsOnline);
   const {status, requestPermission} = usePermission('bluetooth');
   const [hasRequestedPermission, setHasRequestedPermission] = useState(false);
+  const attempt: Omit<RideAttempt, 'id' | 'rideId'> | undefined =
+    useAppSelector(selectRideAttempt) ??
+    (interruptedRequest && {
+      request: interruptedRequest,
+      transport: 'network',
+      isPending: false,
+      isBluetoothOffered: true,
+      failure: isOnline ? null : {reason: 'no_connection'},
+    });
 
-  async function retryActionOverBluetooth() {
-    const newStatus = await requestPermission();
-    setHasRequestedPermission(true);
-    if (newStatus === 'granted') {
-      await performActionOverBluetooth();
+  async function retryAction(
+    transport: LockTransport,
+    changes: Partial<RideActionRequest> = {},
+  ) {
+    const isPermitted = transport === 'network' || (await requestBluetooth());
+    if (attempt && isPermitted) {
+      dispatch(performRideAction({...attempt.request, ...changes}, transport));
     }
   }
 
-  function retryActionOverNetwork() {
-    if (attempt) {
-      rideAction.performAction(attempt.request);
-    }
+  async function requestBluetooth(): Promise<boolean> {
+    const newStatus = await requestPermission();
+    setHasRequestedPermission(true);
+    return newStatus === 'granted';
+  }
+
+  async function reportAction(request: RideActionRequest) {
+    await requestBluetooth();
+    dispatch(performOrReportAction(request));
   }
 
   return {
-    ...rideAction,
+    attempt,
     isBluetoothDenied:
       (hasRequestedPermission && status !== 'granted') ||
       attempt?.failure?.reason === 'bluetooth_unauthorized',
-    retryActionOverBluetooth,
-    retryActionOverNetwork,
+    performAction: (request: RideActionRequest) =>
+      dispatch(performRideAction(request, 'network')),
+    retryAction,
+    dismissAttempt() {
+      dispatch(attemptCleared());
+    },
+    cancelRide: () => reportAction({action: 'cancel'}),
+    canReportStuckLock: useOpenRide()?.state === 'active',
+    // Where the ride cannot end, a working lock only pauses it.
+    reportStuckLock: () =>
+      reportAction(
+        attempt && !isEndBlocker(attempt.failure?.reason)
+          ? attempt.request
+          : {action: 'pause'},
+      ),
+    async releaseLock() {
+      await requestBluetooth();
+      const failure = await dispatch(releaseLock());
+      if (failure) {
+        showToast({tone: 'error', message: getRideFailureMessage(failure)});
+      }
+    },
     openSettings: () => permissions.openSettings(),
   };
 }

@@ -1,14 +1,15 @@
 import {useEffect, useRef} from 'react';
 import {isRideOpen} from '../../../domain/ride/rideState';
+import {selectRideAttempt} from '../../redux/features/ride/selectors';
 import {useServices} from '../useServices';
+import {useAppSelector} from '../useStore';
 import {useLatestRide} from './useRide';
-import {useRideAction} from './useRideAction';
 
 /** Vibrates when the lock confirms a step, and when an attempt fails. */
 export function useLockHaptics(): void {
   const {haptics} = useServices();
   const ride = useLatestRide();
-  const failure = useRideAction().attempt?.failure;
+  const failure = useAppSelector(selectRideAttempt)?.failure;
   const previousRideRef = useRef(ride);
 
   useEffect(() => {

@@ -1,5 +1,6 @@
 import type {Position} from '../../../domain/schemas/common';
-import type {Ride, RideGeometry} from '../../../domain/schemas/ride';
+import type {FleetGeometry} from '../../../domain/schemas/fleet';
+import type {Ride} from '../../../domain/schemas/ride';
 import {syncRideEvents} from '../../redux/features/ride/rideQueue';
 import {rejectedEventDismissed} from '../../redux/features/ride/rideSlice';
 import {
@@ -29,8 +30,8 @@ export function usePausedBikePosition(): Position | null {
     : null;
 }
 
-/** The boundary and parking areas cached for the latest ride; available offline. */
-export function useRideGeometry(): RideGeometry | null {
+/** The boundary, parking areas and zones cached for the latest ride; available offline. */
+export function useRideGeometry(): FleetGeometry | null {
   return useAppSelector(selectRideGeometry);
 }
 

@@ -1,7 +1,7 @@
 import {useCallback, useEffect, useState} from 'react';
 import {getRideMeter, type RideMeter} from '../../../domain/ride/rideMeter';
 import type {Ride} from '../../../domain/schemas/ride';
-import {selectLockClockOffsetMs} from '../../redux/features/ride/selectors';
+import {selectServerClockOffsetMs} from '../../redux/features/reservations/reservationSlice';
 import {useServices} from '../useServices';
 import {useAppSelector} from '../useStore';
 
@@ -14,7 +14,7 @@ export function useRideMeterValue<Value extends string | number | boolean>(
   selectValue: (meter: RideMeter) => Value,
 ): Value {
   const {clock} = useServices();
-  const offsetMs = useAppSelector(selectLockClockOffsetMs);
+  const offsetMs = useAppSelector(selectServerClockOffsetMs);
   const readValue = useCallback(
     () => selectValue(getRideMeter(ride, clock.getCurrentTimeMs() + offsetMs)),
     [clock, offsetMs, ride, selectValue],

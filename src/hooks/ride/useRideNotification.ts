@@ -3,7 +3,7 @@ import {formatBikeName} from '../../../domain/localization/format';
 import {getRideMeter} from '../../../domain/ride/rideMeter';
 import {isRideUnderway} from '../../../domain/ride/rideState';
 import {MINUTE_MS, SECOND_MS} from '../../../domain/time';
-import {selectLockClockOffsetMs} from '../../redux/features/ride/selectors';
+import {selectServerClockOffsetMs} from '../../redux/features/reservations/reservationSlice';
 import {useAppForeground} from '../useAppForeground';
 import {usePermission} from '../usePermission';
 import {useServices} from '../useServices';
@@ -17,7 +17,7 @@ const SAMPLE_INTERVAL_MS = 2 * SECOND_MS;
 export function useRideNotification(): void {
   const {clock, rideNotification} = useServices();
   const formatCents = useMoneyFormat();
-  const offsetMs = useAppSelector(selectLockClockOffsetMs);
+  const offsetMs = useAppSelector(selectServerClockOffsetMs);
   const {status: permissionStatus, requestPermission} =
     usePermission('notifications');
   const ride = useOpenRide();

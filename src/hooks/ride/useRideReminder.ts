@@ -1,6 +1,6 @@
 import {useEffect, useMemo} from 'react';
 import {getRideReminderTime} from '../../../domain/ride/rideProgress';
-import {selectLockClockOffsetMs} from '../../redux/features/ride/selectors';
+import {selectServerClockOffsetMs} from '../../redux/features/reservations/reservationSlice';
 import type {Reminder} from '../../services/notifications';
 import {useReservationReminder} from '../reservations/useReservationReminder';
 import {usePermission} from '../usePermission';
@@ -37,21 +37,21 @@ export function useRideReminder(): void {
 }
 
 function useOpenRideReminder(): Reminder | null {
-  const offsetMs = useAppSelector(selectLockClockOffsetMs);
+  const offsetMs = useAppSelector(selectServerClockOffsetMs);
   const ride = useOpenRide();
-  const lockTimeMs = ride && getRideReminderTime(ride);
+  const reminderTimeMs = ride && getRideReminderTime(ride);
   const text = ride?.state === 'paused' ? PAUSED_TEXT : RUNNING_TEXT;
 
   return useMemo(
     () =>
-      lockTimeMs === null
+      reminderTimeMs === null
         ? null
         : {
             id: 'open-ride',
             ...text,
             target: {kind: 'ride'},
-            triggerAt: lockTimeMs - offsetMs,
+            triggerAt: reminderTimeMs - offsetMs,
           },
-    [lockTimeMs, offsetMs, text],
+    [reminderTimeMs, offsetMs, text],
   );
 }

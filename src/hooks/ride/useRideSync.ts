@@ -1,17 +1,15 @@
-import {useCallback, useEffect} from 'react';
+import {useEffect, useReducer} from 'react';
 import {encodeCell} from '../../../domain/geo/cells';
 import {SECOND_MS} from '../../../domain/time';
 import {useWatchLatestRideQuery} from '../../redux/api/ridesApi';
 import {selectIsOnline} from '../../redux/features/deviceSlice';
-import {requestSettlement} from '../../redux/features/ride/requestSettlement';
-import {syncRideEvents} from '../../redux/features/ride/rideQueue';
-import {recoverRideSession} from '../../redux/features/ride/rideSession';
-import {rideReceived} from '../../redux/features/ride/rideSlice';
+import {readLock} from '../../redux/features/ride/lockTransports';
 import {
-  selectLatestRide,
-  selectQueuedEvents,
-} from '../../redux/features/ride/selectors';
-import {updateRideGeometry} from '../../redux/features/ride/updateRideGeometry';
+  recoverRideSession,
+  updateRideGeometry,
+} from '../../redux/features/ride/rideSession';
+import {rideReceived} from '../../redux/features/ride/rideSlice';
+import {selectIsLockStateUnknown} from '../../redux/features/ride/selectors';
 import {useAppForeground} from '../useAppForeground';
 import {useListener} from '../useListener';
 import {usePermission} from '../usePermission';
@@ -20,15 +18,15 @@ import {useAppDispatch, useAppSelector} from '../useStore';
 import {useUser} from '../useUser';
 import {useOpenRide, useRideGeometry} from './useRide';
 
-const SYNC_RETRY_INTERVAL_MS = 5 * SECOND_MS;
+const MIN_LOCK_CHECK_DELAY_MS = SECOND_MS;
+const MAX_LOCK_CHECK_DELAY_MS = 30 * SECOND_MS;
 const RECOVERY_INTERVAL_MS = 3 * SECOND_MS;
 
 /** Synchronizes the stored ride with the server's, on every screen. */
 export function useRideSync(): void {
   const isOnline = useAppSelector(selectIsOnline);
   useRideListener();
-  useQueueReplay(isOnline);
-  useSettlementRequest(isOnline);
+  useLockCheck(isOnline);
   useSessionRecovery(isOnline);
   useGeometryUpdates(isOnline);
 }
@@ -44,36 +42,33 @@ function useRideListener() {
   }, [dispatch, ride]);
 }
 
-function useQueueReplay(isOnline: boolean) {
+/** Reads the lock's log, with backoff, while the outcome of a command is unknown. */
+function useLockCheck(isOnline: boolean) {
   const dispatch = useAppDispatch();
-  const hasQueuedEvents = useAppSelector(selectQueuedEvents).length > 0;
-  const syncEvents = useCallback(() => dispatch(syncRideEvents()), [dispatch]);
+  const isUnknown = useAppSelector(selectIsLockStateUnknown);
+  const [foregroundCount, countForeground] = useReducer(count => count + 1, 0);
+  useAppForeground(countForeground);
 
+  // Depends on isOnline and foregroundCount, because each change restarts the backoff.
   useEffect(() => {
-    if (!isOnline || !hasQueuedEvents) {
+    if (!isUnknown) {
       return;
     }
-    syncEvents();
-    const timer = setInterval(syncEvents, SYNC_RETRY_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [hasQueuedEvents, isOnline, syncEvents]);
-  useAppForeground(syncEvents);
-}
-
-function useSettlementRequest(isOnline: boolean) {
-  const dispatch = useAppDispatch();
-  const ride = useAppSelector(selectLatestRide);
-  const isQueueEmpty = useAppSelector(selectQueuedEvents).length === 0;
-
-  useEffect(() => {
-    const isAwaitingPhone =
-      ride?.state === 'ending' && ride.faultWaiver === 'pending';
-    if (isAwaitingPhone && isOnline && isQueueEmpty) {
-      dispatch(requestSettlement(ride)).catch(error =>
-        console.warn(`Requesting settlement of ride ${ride.id} failed:`, error),
-      );
+    let isStopped = false;
+    let timer: ReturnType<typeof setTimeout>;
+    async function checkLock(delayMs: number) {
+      await dispatch(readLock());
+      if (!isStopped) {
+        const nextDelayMs = Math.min(2 * delayMs, MAX_LOCK_CHECK_DELAY_MS);
+        timer = setTimeout(() => checkLock(nextDelayMs), delayMs);
+      }
     }
-  }, [dispatch, isOnline, isQueueEmpty, ride]);
+    checkLock(MIN_LOCK_CHECK_DELAY_MS);
+    return () => {
+      isStopped = true;
+      clearTimeout(timer);
+    };
+  }, [dispatch, foregroundCount, isOnline, isUnknown]);
 }
 
 function useSessionRecovery(isOnline: boolean) {

@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 import {SECOND_MS} from '../../../domain/time';
 import {useUpdateSharePositionMutation} from '../../redux/api/locationSharesApi';
-import {selectLockClockOffsetMs} from '../../redux/features/ride/selectors';
+import {selectServerClockOffsetMs} from '../../redux/features/reservations/reservationSlice';
 import {usePermission} from '../usePermission';
 import {useServices} from '../useServices';
 import {useAppSelector} from '../useStore';
@@ -12,7 +12,7 @@ const MIN_WRITE_INTERVAL_MS = 10 * SECOND_MS;
 /** Writes the rider's position to each active share, also while the app is in the background. */
 export function useSharePositionUpdates(): void {
   const {location} = useServices();
-  const offsetMs = useAppSelector(selectLockClockOffsetMs);
+  const offsetMs = useAppSelector(selectServerClockOffsetMs);
   const [updateSharePosition] = useUpdateSharePositionMutation();
   const isPermitted = usePermission('location').status === 'granted';
   // A string, because each write changes the identity of the shares.

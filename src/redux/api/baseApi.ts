@@ -1,4 +1,5 @@
 import {createApi, fakeBaseQuery} from '@reduxjs/toolkit/query/react';
+import type {LimitFunction} from 'p-limit';
 import type {Services} from '../../services';
 import type {CellListeners} from './cellListeners';
 import type {RequestFailure} from './requestFailure';
@@ -6,6 +7,8 @@ import type {RequestFailure} from './requestFailure';
 /** The third argument of every thunk. */
 export interface ThunkExtra extends Services {
   cellListeners: CellListeners;
+  /** Serializes `syncRideEvents`, so that each event is sent once and in order. */
+  runRideSync: LimitFunction;
   /** Resolves once the persisted slices are on disk; rejects when a write failed. */
   flushStorage(): Promise<void>;
 }

@@ -13,7 +13,7 @@ import {
 } from '../../../domain/schemas/locationShare';
 import {baseApi} from './baseApi';
 import {defineDocumentListener, defineQueryListener} from './listeners';
-import {defineCallableEndpoint, defineRequestEndpoint} from './requests';
+import {defineRequestEndpoint} from './requests';
 
 type RideKey = Pick<LocationShare, 'userId' | 'rideId'>;
 type PositionUpdate = Pick<
@@ -22,19 +22,11 @@ type PositionUpdate = Pick<
 >;
 
 export const {
-  useCreateLocationShareMutation,
-  useRevokeLocationShareMutation,
   useUpdateSharePositionMutation,
   useWatchActiveSharesQuery,
   useWatchLocationShareQuery,
 } = baseApi.injectEndpoints({
   endpoints: build => ({
-    createLocationShare: build.mutation(
-      defineCallableEndpoint('createLocationShare'),
-    ),
-    revokeLocationShare: build.mutation(
-      defineCallableEndpoint('revokeLocationShare'),
-    ),
     updateSharePosition: build.mutation(
       defineRequestEndpoint(
         async ({firebase}, {id, ...fields}: PositionUpdate) => {

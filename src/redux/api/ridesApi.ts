@@ -7,8 +7,9 @@ import {
   where,
 } from 'firebase/firestore';
 import {
-  type ParkingArea,
+  type FleetGeometry,
   parkingAreaSchema,
+  zoneSchema,
 } from '../../../domain/schemas/fleet';
 import {rideSchema} from '../../../domain/schemas/ride';
 import type {FirebaseClient} from '../../config/firebase';
@@ -31,16 +32,29 @@ export const {useWatchLatestRideQuery} = baseApi.injectEndpoints({
   }),
 });
 
-export async function loadParkingAreas(
+/** The valid parking areas and zones of `cells`. */
+export async function loadFleetAreas(
   {firestore}: FirebaseClient,
   fleetId: string,
   cells: string[],
-): Promise<ParkingArea[]> {
-  const {docs} = await getDocsFromServer(
-    query(
-      collection(firestore, 'fleets', fleetId, 'parkingAreas'),
-      where('cells', 'array-contains-any', cells),
-    ),
-  );
-  return parseDocuments(docs, parkingAreaSchema);
+): Promise<Omit<FleetGeometry, 'boundary' | 'cells'>> {
+  const loadCollection = (collectionId: string) =>
+    getDocsFromServer(
+      query(
+        collection(firestore, 'fleets', fleetId, collectionId),
+        where('cells', 'array-contains-any', cells),
+      ),
+    );
+  const [areas, zones] = await Promise.all([
+    loadCollection('parkingAreas'),
+    loadCollection('zones'),
+  ]);
+  const parkingAreas = parseDocuments(areas.docs, parkingAreaSchema);
+  return {
+    parkingAreas,
+    zones: parseDocuments(zones.docs, zoneSchema),
+    feeExemptCells: areas.docs
+      .filter(({id}) => !parkingAreas.some(area => area.id === id))
+      .flatMap(area => parkingAreaSchema.shape.cells.parse(area.get('cells'))),
+  };
 }

@@ -1,7 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import {getBikeStatus} from '../../../domain/fleet/bikeStatus';
 import {getClosingTime} from '../../../domain/fleet/fleetHours';
-import {MAX_DAILY_FAULT_WAIVER_COUNT} from '../../../domain/limits';
+import {RATE_LIMITS} from '../../../domain/limits';
 import {formatInstant} from '../../../domain/localization/format';
 import {getReservationExpiry} from '../../../domain/ride/reservation';
 import type {Fleet, Pricing} from '../../../domain/schemas/fleet';
@@ -73,7 +73,7 @@ export function formatWaiverOffer({
     faultWaiverSeconds % 60 === 0
       ? `${faultWaiverSeconds / 60} min`
       : `${faultWaiverSeconds} s`;
-  return `Return a faulty bike within ${duration} and pay nothing, up to ${MAX_DAILY_FAULT_WAIVER_COUNT} times a day.`;
+  return `Return a faulty bike within ${duration} and pay nothing, up to ${RATE_LIMITS.faultWaivers.maxCount} times a day.`;
 }
 
 function formatReservationOffer({fleet, pricing}: BikeOffer, nowMs: number) {

@@ -1,9 +1,10 @@
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
+import Hand from 'lucide-react-native/icons/hand';
 import {Banner} from '../../components/feedback/Banner';
 import {getRideFailureMessage} from '../../constants/refusalMessages/rideActions';
 import type {LockAttemptControls} from '../../hooks/ride/useLockAttempt';
-import type {RideActionFailure} from '../../redux/features/ride/rideActionFailure';
+import type {RideActionFailure} from '../../redux/features/ride/rideAttemptSlice';
 
 const BLUETOOTH_OFFER =
   'Stand next to the bike and use Bluetooth. It works without signal.';
@@ -24,6 +25,15 @@ export function LockAttemptBanner({lock}: LockAttemptBannerProps) {
     return null;
   }
   const {failure, isBluetoothOffered} = attempt;
+  if (failure?.reason === 'lock_closes_by_hand') {
+    return (
+      <Banner
+        icon={Hand}
+        title="Close the lock by hand"
+        message={getRideFailureMessage(failure)}
+      />
+    );
+  }
   if (isBluetoothOffered && lock.isBluetoothDenied) {
     return (
       <Banner

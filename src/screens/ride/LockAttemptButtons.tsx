@@ -1,66 +1,128 @@
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import {useState} from 'react';
 import type {RideAction} from '../../../domain/schemas/lock';
 import {Button, type ButtonAction} from '../../components/controls/Button';
 import {ButtonRow} from '../../components/controls/ButtonRow';
+import {Dialog} from '../../components/feedback/Dialog';
 import type {LockAttemptControls} from '../../hooks/ride/useLockAttempt';
+import {useOpenRide} from '../../hooks/ride/useRide';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {ScreenName} from '../../routes/screenName';
 
-const LOCK_ACTION_TEXTS: Record<RideAction, {verb: string; progress: string}> =
+const ACTION_LABELS: Record<RideAction, {bluetooth: string; progress: string}> =
   {
-    unlock: {verb: 'Unlock', progress: 'Unlocking…'},
-    pause: {verb: 'Pause', progress: 'Pausing…'},
-    resume: {verb: 'Resume', progress: 'Resuming…'},
-    end: {verb: 'Lock', progress: 'Locking…'},
-    cancel: {verb: 'Cancel', progress: 'Cancelling…'},
+    unlock: {bluetooth: 'Unlock via Bluetooth', progress: 'Unlocking…'},
+    pause: {bluetooth: 'Pause via Bluetooth', progress: 'Pausing…'},
+    resume: {bluetooth: 'Resume via Bluetooth', progress: 'Resuming…'},
+    end: {bluetooth: 'Lock via Bluetooth', progress: 'Locking…'},
+    cancel: {bluetooth: 'Cancel via Bluetooth', progress: 'Cancelling…'},
   };
+
+const METER_STOPS_TEXTS = {
+  title: 'End with the lock open?',
+  message:
+    'We’ll try the lock once more. If it stays open, we’ll stop the meter and open a ticket so the operator collects the bike. Leave it somewhere safe.',
+  confirmLabel: 'End and report',
+};
+
+const METER_RUNS_TEXTS = {
+  title: 'The meter keeps running',
+  message:
+    'We’ve taken your word twice in 30 days, so the meter runs until the lock closes or confirms a fault. We’ll try it again, and support can correct your bill.',
+  confirmLabel: 'Open a ticket',
+};
 
 interface LockAttemptButtonsProps {
   lock: LockAttemptControls;
   /** Abandons the attempt. Shown once the attempt is slow or has failed. */
-  exitAction: ButtonAction;
+  exitAction?: ButtonAction;
 }
 
 export function LockAttemptButtons({
   lock,
   exitAction,
 }: LockAttemptButtonsProps) {
-  const {attempt} = lock;
+  const {attempt, retryAction} = lock;
   if (!attempt) {
     return null;
   }
-  const {isPending, isBluetoothOffered} = attempt;
-  const {verb, progress} = LOCK_ACTION_TEXTS[attempt.request.action];
+  const {request, transport, failure, isPending, isBluetoothOffered} = attempt;
+  const labels = ACTION_LABELS[request.action];
+  const networkAction = {
+    label: 'Try again',
+    onPress: () => retryAction('network'),
+  };
+  const closesByHand = failure?.reason === 'lock_closes_by_hand';
 
-  if (isPending && (!isBluetoothOffered || attempt.transport === 'ble')) {
-    return (
-      <Button
-        label={progress}
-        isLoading
-        onPress={lock.retryActionOverNetwork}
-      />
-    );
+  function getMainAction() {
+    if (closesByHand) {
+      return {
+        label: 'I’ve closed it',
+        onPress: () => retryAction(transport, {isAtBike: true}),
+      };
+    }
+    return isBluetoothOffered
+      ? {
+          icon: Bluetooth,
+          label: labels.bluetooth,
+          onPress: () => retryAction('ble'),
+        }
+      : networkAction;
+  }
+
+  if (isPending && (!isBluetoothOffered || transport === 'ble')) {
+    return <Button {...networkAction} label={labels.progress} isLoading />;
   }
   return (
     <>
-      {isBluetoothOffered ? (
-        <Button
-          icon={Bluetooth}
-          label={`${verb} via Bluetooth`}
-          onPress={lock.retryActionOverBluetooth}
-        />
-      ) : (
-        <Button label="Try again" onPress={lock.retryActionOverNetwork} />
-      )}
+      <Button {...getMainAction()} />
       <ButtonRow>
-        {isBluetoothOffered && !isPending && (
-          <Button
-            variant="secondary"
-            size="compact"
-            label="Try again"
-            onPress={lock.retryActionOverNetwork}
-          />
+        {isBluetoothOffered && !isPending && !closesByHand && (
+          <Button variant="secondary" size="compact" {...networkAction} />
         )}
-        <Button variant="secondary" size="compact" {...exitAction} />
+        {exitAction && (
+          <Button variant="secondary" size="compact" {...exitAction} />
+        )}
+        {lock.canReportStuckLock && <StuckLockButton lock={lock} />}
       </ButtonRow>
+    </>
+  );
+}
+
+export function StuckLockButton({lock}: Pick<LockAttemptButtonsProps, 'lock'>) {
+  const navigation = useAppNavigation();
+  const ride = useOpenRide();
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
+  if (!ride) {
+    return null;
+  }
+  const rideId = ride.id;
+  const stopsMeter = ride.jammedAt !== null || ride.reportAllowance !== null;
+
+  async function reportStuckLock() {
+    setIsDialogVisible(false);
+    await lock.reportStuckLock();
+    if (!stopsMeter) {
+      navigation.navigate(ScreenName.NewTicket, {rideId});
+    }
+  }
+
+  return (
+    <>
+      <Button
+        variant="secondary"
+        size="compact"
+        label="Lock won’t close"
+        onPress={() => setIsDialogVisible(true)}
+      />
+      <Dialog
+        isVisible={isDialogVisible}
+        icon={LockOpen}
+        {...(stopsMeter ? METER_STOPS_TEXTS : METER_RUNS_TEXTS)}
+        onConfirm={reportStuckLock}
+        onCancel={() => setIsDialogVisible(false)}
+      />
     </>
   );
 }

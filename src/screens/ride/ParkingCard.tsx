@@ -1,14 +1,20 @@
 import {StyleSheet, View} from 'react-native';
+import type {Position} from '../../../domain/schemas/common';
 import {ListRow} from '../../components/controls/ListRow';
 import {colors, radii} from '../../constants/theme';
 import {useParkingStatus} from '../../hooks/ride/useParkingStatus';
 import {describeParking} from './describeParking';
 import {ParkingMap} from './ParkingMap';
 
+interface ParkingCardProps {
+  /** Shown in place of the phone's position. */
+  bikePosition?: Position;
+}
+
 /** The nearest parking area and its distance. Position updates re-render only this card. */
-export function ParkingCard() {
-  const parking = useParkingStatus();
-  const {geometry, position, nearest} = parking;
+export function ParkingCard({bikePosition}: ParkingCardProps) {
+  const parking = useParkingStatus(bikePosition);
+  const {geometry, position, nearest, allowedSpot} = parking;
   const summary = <ListRow {...describeParking(parking)} />;
 
   if (!geometry || !position) {
@@ -20,7 +26,7 @@ export function ParkingCard() {
       <ParkingMap
         geometry={geometry}
         center={position}
-        distanceMeters={nearest?.distanceMeters ?? 0}
+        distanceMeters={(allowedSpot ?? nearest)?.distanceMeters ?? 0}
       />
     </View>
   );

@@ -7,7 +7,7 @@ import {
 } from '../../../domain/geo/bounds';
 import {getGeofenceBounds} from '../../../domain/geo/geofence';
 import type {Position} from '../../../domain/schemas/common';
-import type {RideGeometry} from '../../../domain/schemas/ride';
+import type {FleetGeometry} from '../../../domain/schemas/fleet';
 import {useServices} from '../../hooks/useServices';
 import type {MapArea, MapViewHandle} from '../../services/mapView';
 
@@ -17,7 +17,7 @@ const RADIUS_TO_DISTANCE_RATIO = 1.4;
 const DRAWING_MARGIN_METERS = 500;
 
 interface ParkingMapProps {
-  geometry: RideGeometry;
+  geometry: FleetGeometry;
   center: Position;
   /** The view includes everything within this distance of `center`. */
   distanceMeters: number;

@@ -111,3 +111,32 @@ it('explains an event that the server rejects, until the rider dismisses it', as
     screen.queryByText('We couldn’t record your unlock'),
   ).not.toBeOnTheScreen();
 });
+
+it('offers Bluetooth at once after a restart while unlocking offline', async () => {
+  const device = await startRideAndLoseNetwork('offline');
+  await screen.findByText('Unlock via Bluetooth');
+
+  await restartApp(backend, device);
+  await pressButton(/Unlock pending/);
+  await pressButton('Unlock via Bluetooth');
+
+  expect(await screen.findByText('Riding')).toBeOnTheScreen();
+});
+
+it('checks the lock until it finds that a Resume with a lost reply opened it', async () => {
+  const device = await launchAppInRide(backend);
+  await pressButton('Pause');
+  await screen.findByText('No charge while paused');
+  device.network.setMode('offline');
+  device.bluetoothLock.setFailure('no_reply');
+  await pressButton('Resume');
+  await pressButton('Resume via Bluetooth');
+  await screen.findByText('Checking the lock');
+  await pressButton('Not now');
+  expect(screen.queryByText('No charge while paused')).not.toBeOnTheScreen();
+
+  advanceMinutes(backend, 30);
+  device.bluetoothLock.setFailure(null);
+
+  expect(await screen.findByText('$10.00')).toBeOnTheScreen();
+});

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {createRectangle} from '../../../dev/seed/createGeofence';
 import {pressButton} from '../../support/app/app';
 import {
   advanceMinutes,
@@ -21,7 +22,7 @@ const backend = setUpBackend();
 
 const FEE_PROMPT = 'Ending here adds a $5.00 out-of-area fee.';
 
-it('shows the nearest area and the fee 60 m outside parking, and confirming adds the fee line', async () => {
+it('adds the fee line after the rider confirms it 60 m outside parking', async () => {
   const device = await launchAppInRide(backend);
   moveRiderFromParkingArea(device, 60);
 
@@ -69,7 +70,6 @@ it('submits no position and charges no fee without a GPS fix', async () => {
   expect(await waitForRideState(backend, 'ended')).toMatchObject({
     endPosition: null,
     totalCents: 100,
-    reviewReasons: ['no_end_position'],
   });
 });
 
@@ -82,9 +82,9 @@ it("asks for the fee when only the lock's position is outside parking", async ()
   });
 
   await pressButton('End ride');
-  await pressButton('Lock and end ride');
   await screen.findByText(FEE_PROMPT);
   await pressButton('Accept $5.00 fee');
+  await pressButton('Lock and end ride');
 
   expect(await waitForChargedCents(backend)).toEqual([600]);
 });
@@ -111,4 +111,104 @@ it('stops the meter and never says "locked" when the lock stays open', async () 
   );
   expect(bike?.get('status')).toBe('maintenance');
   expect(ticket?.get('state')).toBe('open');
+});
+
+it.each([
+  ['at Pause', 0, 'Pause'],
+  ['outside the boundary', 3000, 'End ride'],
+])(
+  'stops the meter of a lock that jams %s',
+  async (_title, distanceMeters, button) => {
+    moveRiderFromParkingArea(await launchAppInRide(backend), distanceMeters);
+    await configureLock(backend, DEFAULT_BLE_ID, {fault: 'will_not_close'});
+
+    await pressButton(button);
+    await pressButton('Lock won’t close');
+    await pressButton('End and report');
+
+    expect(await screen.findByText('How was your ride?')).toBeOnTheScreen();
+  },
+);
+
+it('blocks ending from a parking area when the bike is paused outside the boundary', async () => {
+  const device = await launchAppInRide(backend);
+  moveRiderFromParkingArea(device, 3000);
+  await pressButton('Pause');
+  await screen.findByText('Paused');
+  moveRiderFromParkingArea(device, 0);
+
+  await pressButton('End ride');
+
+  expect(
+    await screen.findByText(/The bike is paused outside/),
+  ).toBeOnTheScreen();
+});
+
+it('shows the way out of a no-parking zone offline', async () => {
+  const device = await launchAppInRide(backend, {
+    zones: [
+      {kind: 'no_parking', polygon: createRectangle(getPositionEast(500), 200)},
+    ],
+  });
+  device.network.setMode('offline');
+  device.location.setPosition(getPositionEast(555));
+
+  await pressButton('End ride');
+
+  await screen.findByText('You can’t end your ride here');
+  expect(screen.getByText('Nearest allowed spot: 50 m east')).toBeOnTheScreen();
+});
+
+it('says "Park anywhere in the zone" for a free-floating fleet', async () => {
+  await launchAppInRide(backend, {
+    parkingAreas: [],
+    fleet: {outOfAreaFeeCents: 0},
+  });
+
+  expect(
+    await screen.findByText('Park anywhere in the zone'),
+  ).toBeOnTheScreen();
+});
+
+it('shows a fee that was accepted offline on the waiting receipt', async () => {
+  const device = await launchAppInRide(backend);
+  device.network.setMode('offline');
+  moveRiderFromParkingArea(device, 60);
+
+  await pressButton('End ride');
+  await pressButton('Accept $5.00 fee');
+  await pressButton('Lock and end ride');
+  await pressButton('Lock via Bluetooth');
+  await pressButton('Skip');
+
+  expect(await screen.findByText('Out-of-area fee')).toBeOnTheScreen();
+});
+
+it('opens Feedback when a failed End is retried from Active ride', async () => {
+  const device = await launchAppInRide(backend);
+  device.network.setMode('offline');
+  await pressButton('End ride');
+  await pressButton('Lock and end ride');
+  await screen.findByText('Ride not ended yet');
+
+  await pressButton('Back');
+  await pressButton('Lock via Bluetooth');
+
+  expect(await screen.findByText('How was your ride?')).toBeOnTheScreen();
+});
+
+it('asks the rider to close a lock by hand, and ends where they stand', async () => {
+  await launchAppInRide(backend);
+  const lock = backend.lockGateway.getLock(DEFAULT_BLE_ID);
+  lock.configure({fault: 'closes_by_hand'});
+  await pressButton('End ride');
+  await pressButton('Lock and end ride');
+  await screen.findByText('Close the lock by hand');
+
+  lock.closeByHand();
+  await pressButton('I’ve closed it');
+
+  expect((await waitForRideState(backend, 'ended')).endParkingAreaId).toBe(
+    'area-1',
+  );
 });

@@ -113,3 +113,18 @@ it('rides on, with haptics, when the notification permission is refused', async 
     'success',
   ]);
 });
+
+it('shows the running cost of a tariff with included tax', async () => {
+  const segments = [
+    {startMinute: 0, endMinute: null, intervalMinutes: 15, cents: 100},
+  ];
+  await launchAppInRide(backend, {
+    operator: {taxRatePct: 20, pricesIncludeTax: true},
+    pricing: {tariff: {description: '$1 per 15 min', segments}},
+  });
+
+  advanceMinutes(backend, 16);
+
+  await screen.findByText('$3.00');
+  expect(screen.getByText('$1 per 15 min · tax included')).toBeOnTheScreen();
+});

@@ -94,7 +94,7 @@ it('ends without a required photo when camera access was turned off during the r
   await pressButton('End ride');
   await pressButton('End without a photo');
 
-  expect((await waitForRideState(backend, 'ended')).reviewReasons).toEqual([
+  expect((await waitForRideState(backend, 'ended')).mailedIssues).toEqual([
     'no_end_photo',
   ]);
 });

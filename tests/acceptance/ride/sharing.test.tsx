@@ -60,6 +60,18 @@ describe('the rider', () => {
     expect(await loadShare()).toMatchObject({active: false, lastLat: null});
   });
 
+  it('sends no position after Stop was pressed offline', async () => {
+    const {location, network} = await startSharedRide();
+    network.setMode('offline');
+
+    await pressButton('Stop sharing with viewer@example.com');
+    await waitUntil(() => !location.areBackgroundUpdatesEnabled());
+    network.setMode('online');
+
+    await waitUntil(async () => (await loadShare())?.active === false);
+    expect(location.areBackgroundUpdatesEnabled()).toBe(false);
+  });
+
   it('stops sharing by ending the ride', async () => {
     const {location} = await startSharedRide();
     await pressButton('Back');

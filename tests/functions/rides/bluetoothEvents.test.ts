@@ -4,7 +4,6 @@ import {getPhotoRef} from '../../../functions/src/data/photos';
 import {reconcileRides} from '../../../functions/src/rides/reconcileRides';
 import {expectRefusal} from '../../support/server/refusals';
 import {
-  loadRide,
   requestRide,
   sendCommand,
   startActiveRide,
@@ -15,6 +14,7 @@ import {
   getDefaultLock,
   loadDefaultBike,
   operateOverBluetooth,
+  reconcileAtMinute,
   SECOND_BIKE,
   seedRiderWithCard,
   seedRideScenario,
@@ -124,11 +124,10 @@ describe('a gap in the events while the lock is unreachable', () => {
     return (await submitEvent(server, session.ride, endEvent)).ride;
   }
 
-  it('stops the meter at the signed end and holds the settlement', async () => {
+  it('stops the meter at the signed end and waits for the log', async () => {
     expect(await syncResumeAndEnd()).toMatchObject({
       state: 'ending',
       endedAt: Date.parse('2027-05-10T08:30:00Z'),
-      reviewReasons: ['incomplete_lock_log'],
     });
   });
 
@@ -140,15 +139,21 @@ describe('a gap in the events while the lock is unreachable', () => {
     expect(nextRide.state).toBe('active');
   });
 
-  it('bills the complete log without a review once the lock is reachable', async () => {
-    const {id} = await syncResumeAndEnd();
+  it('bills only the signed interval when the lock stays unreachable for 23 hours', async () => {
+    await syncResumeAndEnd();
+
+    await reconcileAtMinute(server, 30 + 23 * 60);
+
+    expect(await collectChargedCents(server)).toEqual([250]);
+  });
+
+  it('bills the complete log once the lock is reachable', async () => {
+    await syncResumeAndEnd();
 
     getDefaultLock(server).configure({fault: null});
-    setMinute(server, 181);
-    await reconcileRides(server.dependencies);
+    await reconcileAtMinute(server, 240);
 
     expect(await collectChargedCents(server)).toEqual([400]);
-    expect((await loadRide(server, id)).needsReview).toBe(false);
     expect((await loadDefaultBike(server)).status).toBe('available');
   });
 });

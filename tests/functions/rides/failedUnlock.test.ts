@@ -1,4 +1,3 @@
-import {rideReviewSection} from '../../../dev/operator/sections/rideReviews';
 import {SECOND_MS} from '../../../domain/time';
 import {getUserCouponsRef} from '../../../functions/src/data/payments';
 import {reconcileRides} from '../../../functions/src/rides/reconcileRides';
@@ -6,6 +5,7 @@ import {buildBike} from '../../support/builders/fleet';
 import {seedCoupon} from '../../support/server/payments';
 import {expectRefusal} from '../../support/server/refusals';
 import {
+  loadRide,
   requestRide,
   sendCommand,
   startActiveRide,
@@ -15,16 +15,19 @@ import {
   collectChargedCents,
   getDefaultLock,
   loadDefaultBike,
+  loadMailSubjects,
   operateOverBluetooth,
+  reconcileAtMinute,
   SECOND_BIKE,
   seedRideScenario,
   setMinute,
 } from '../../support/server/rideScenario';
 import {setUpServer} from '../../support/server/server';
+import {readReceipt} from '../../support/server/settlement';
 
 const server = setUpServer();
 
-const CANCELLATION = {kind: 'cancellation', reason: 'cancelled'} as const;
+const CANCELLATION = {kind: 'cancellation', reportedAt: null} as const;
 
 beforeEach(() => seedRideScenario(server));
 
@@ -90,74 +93,6 @@ it('keeps the next ride open when the lock of a cancelled ride answers late', as
   await expectRefusal(requestRide(server), 'ride_in_progress');
 });
 
-it('marks a cancelled ride whose lock opened after all', async () => {
-  const session = await requestRide(server);
-  operateOverBluetooth(server, session, 'unlock');
-
-  const {ride} = await submitEvent(server, session.ride, CANCELLATION);
-
-  expect(ride).toMatchObject({
-    state: 'failed',
-    reviewReasons: ['opened_after_failure'],
-  });
-  expect((await loadDefaultBike(server)).status).toBe('reserved');
-});
-
-it('fails and marks a ride that is cancelled because the reply to its unlock was lost', async () => {
-  const activeRide = await startActiveRide(server);
-  setMinute(server, 1);
-
-  const {ride} = await submitEvent(server, activeRide, CANCELLATION);
-
-  expect(ride).toMatchObject({state: 'failed', needsReview: true});
-});
-
-it('frees the bike of a failed ride when the operator closes its lock', async () => {
-  const activeRide = await startActiveRide(server);
-  await submitEvent(server, activeRide, CANCELLATION);
-
-  await rideReviewSection.actions.closeLock?.(server.dependencies, {
-    rideId: activeRide.id,
-  });
-
-  expect(await loadDefaultBike(server)).toEqual(buildBike());
-});
-
-it('lets the operator bill a ride that was taken after its cancellation', async () => {
-  const session = await requestRide(server);
-  operateOverBluetooth(server, session, 'unlock');
-  await submitEvent(server, session.ride, CANCELLATION);
-  setMinute(server, 10);
-  operateOverBluetooth(server, session, 'end');
-  await reconcileRides(server.dependencies);
-  expect(await collectChargedCents(server)).toEqual([]);
-
-  await rideReviewSection.actions.billRide?.(server.dependencies, {
-    rideId: session.ride.id,
-  });
-
-  expect(await collectChargedCents(server)).toEqual([400]);
-});
-
-it('leaves the price to the operator when an opened ride is cancelled after its token expired', async () => {
-  const activeRide = await startActiveRide(server);
-  setMinute(server, 40);
-
-  const {ride} = await submitEvent(server, activeRide, CANCELLATION);
-
-  expect(ride).toMatchObject({state: 'ending', isSettlementHeld: true});
-  expect(await collectChargedCents(server)).toEqual([]);
-});
-
-it('ignores the cancellation of a ride that has been paused', async () => {
-  const activeRide = await startActiveRide(server);
-  await sendCommand(server, activeRide, 'pause');
-
-  const {ride} = await submitEvent(server, activeRide, CANCELLATION);
-
-  expect(ride.state).toBe('paused');
-});
-
 it('fails a network unlock whose token has expired', async () => {
   const {ride} = await requestRide(server);
   setMinute(server, 5);
@@ -165,5 +100,162 @@ it('fails a network unlock whose token has expired', async () => {
   expect(await sendCommand(server, ride, 'unlock')).toMatchObject({
     state: 'failed',
     failureReason: 'token_expired',
+  });
+});
+
+it('shows the next rider that the lock did not open', async () => {
+  getDefaultLock(server).configure({fault: 'will_not_open'});
+
+  await startActiveRide(server);
+
+  expect(await loadDefaultBike(server)).toMatchObject({
+    status: 'available',
+    lastFault: {category: 'lock'},
+  });
+});
+
+describe('a cancellation where the lock has no coverage', () => {
+  beforeEach(() => getDefaultLock(server).configure({fault: 'unreachable'}));
+
+  it('releases the bike with a Bluetooth acknowledgement', async () => {
+    const session = await requestRide(server);
+
+    await submitEvent(
+      server,
+      session.ride,
+      operateOverBluetooth(server, session, 'cancel'),
+    );
+
+    expect(await loadDefaultBike(server)).toEqual(buildBike());
+  });
+
+  it('otherwise mails the operator once', async () => {
+    await submitEvent(server, (await requestRide(server)).ride, CANCELLATION);
+
+    await reconcileAtMinute(server, 10);
+    await reconcileAtMinute(server, 60);
+
+    expect(await loadMailSubjects(server)).toEqual([
+      'Bike 04217: Lock unreachable',
+    ]);
+  });
+
+  it('is retried every 6 hours after 30 days', async () => {
+    const {ride} = await requestRide(server);
+    await submitEvent(server, ride, CANCELLATION);
+
+    await reconcileAtMinute(server, 30 * 1440);
+
+    expect((await loadRide(server, ride.id)).reconcileAt).toBe(
+      Date.parse('2027-06-09T14:00:00Z'),
+    );
+  });
+});
+
+describe('a cancellation whose lock had opened', () => {
+  async function cancelOpenedRide() {
+    return (
+      await submitEvent(server, await startActiveRide(server), CANCELLATION)
+    ).ride;
+  }
+
+  it('closes the lock each time, and is free twice in 30 days', async () => {
+    const results = [];
+    for (const minute of [0, 1, 2, 30 * 1440]) {
+      setMinute(server, minute);
+      results.push([
+        (await cancelOpenedRide()).totalCents,
+        getDefaultLock(server).getState(),
+      ]);
+    }
+
+    expect(results).toEqual([
+      [0, 'idle'],
+      [0, 'idle'],
+      [100, 'idle'],
+      [0, 'idle'],
+    ]);
+  });
+
+  it('closes the lock when the gateway loses every reply', async () => {
+    const {ride} = await requestRide(server);
+    getDefaultLock(server).configure({fault: 'lost_reply'});
+    await expectRefusal(
+      sendCommand(server, ride, 'unlock'),
+      'lock_unreachable',
+    );
+
+    await submitEvent(server, ride, CANCELLATION);
+
+    expect(getDefaultLock(server).getState()).toBe('idle');
+  });
+
+  it('leaves the ride active when the lock is in motion', async () => {
+    getDefaultLock(server).configure({motion: 'moving'});
+
+    expect((await cancelOpenedRide()).state).toBe('active');
+  });
+
+  it('refunds a ride that the server settled before the phone synced', async () => {
+    const ride = await startActiveRide(server);
+    getDefaultLock(server).configure({motion: 'parked'});
+    await reconcileAtMinute(server, 2 * 1440);
+    await collectChargedCents(server);
+
+    await submitEvent(server, ride, CANCELLATION);
+
+    expect((await readReceipt(server, ride.id)).refunds).toMatchObject([
+      {cardCents: 1000},
+    ]);
+  });
+
+  describe('and is unreachable', () => {
+    async function cancelUnreachableRide() {
+      const session = await requestRide(server);
+      operateOverBluetooth(server, session, 'unlock');
+      getDefaultLock(server).configure({fault: 'unreachable'});
+      await submitEvent(server, session.ride, CANCELLATION);
+      getDefaultLock(server).configure({fault: null});
+      return session;
+    }
+
+    it.each([
+      ['ridden', 'open'],
+      ['no_sensor', 'open'],
+      ['parked', 'idle'],
+    ] as const)(
+      'leaves a %s lock %s at the next read',
+      async (motion, expected) => {
+        await cancelUnreachableRide();
+        getDefaultLock(server).configure({motion});
+
+        await reconcileAtMinute(server, 10);
+
+        expect(getDefaultLock(server).getState()).toBe(expected);
+        expect(await collectChargedCents(server)).toEqual([]);
+      },
+    );
+
+    it('bills the log when the rider later ends over Bluetooth', async () => {
+      const session = await cancelUnreachableRide();
+      await reconcileAtMinute(server, 5);
+      setMinute(server, 10);
+      operateOverBluetooth(server, session, 'end');
+
+      await reconcileAtMinute(server, 15);
+
+      expect(await collectChargedCents(server)).toEqual([400]);
+    });
+
+    it('bills the log beyond the allowance', async () => {
+      await cancelOpenedRide();
+      await cancelOpenedRide();
+      await cancelUnreachableRide();
+      getDefaultLock(server).configure({motion: 'parked'});
+
+      await reconcileAtMinute(server, 10);
+
+      expect(await collectChargedCents(server)).toEqual([400]);
+    });
   });
 });

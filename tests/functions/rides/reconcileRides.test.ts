@@ -1,5 +1,3 @@
-import {getOutgoingMailRef} from '../../../functions/src/data/mail';
-import {reconcileRides} from '../../../functions/src/rides/reconcileRides';
 import {
   loadRide,
   requestRide,
@@ -9,8 +7,11 @@ import {
 import {
   collectChargedCents,
   getDefaultLock,
+  getPositionEast,
   loadDefaultBike,
+  loadMailSubjects,
   operateOverBluetooth,
+  reconcileAtMinute,
   seedRideScenario,
   setMinute,
 } from '../../support/server/rideScenario';
@@ -21,8 +22,7 @@ const server = setUpServer();
 beforeEach(() => seedRideScenario(server));
 
 async function reconcileRideAtMinute(minute: number, rideId: string) {
-  setMinute(server, minute);
-  await reconcileRides(server.dependencies);
+  await reconcileAtMinute(server, minute);
   return loadRide(server, rideId);
 }
 
@@ -45,7 +45,7 @@ describe('a ride that is still unlocking', () => {
     expect((await reconcileRideAtMinute(4, ride.id)).state).toBe('unlocking');
   });
 
-  it('fails and frees the bike when its token expires unused', async () => {
+  it('fails and releases the bike when its token expires unused', async () => {
     const {ride} = await requestRide(server);
 
     expect(await reconcileRideAtMinute(5, ride.id)).toMatchObject({
@@ -70,7 +70,7 @@ describe('a ride that is still unlocking', () => {
 
     expect(await reconcileRideAtMinute(60, ride.id)).toMatchObject({
       state: 'unlocking',
-      reconcileAt: Date.parse('2027-05-10T09:01:00Z'),
+      reconcileAt: Date.parse('2027-05-10T09:15:00Z'),
     });
   });
 });
@@ -91,21 +91,20 @@ describe('a ride that was paused at minute 10', () => {
     await reconcileRideAtMinute(WARNING_MINUTE, id);
     const ride = await reconcileRideAtMinute(WARNING_MINUTE + 30, id);
 
-    const {docs} = await getOutgoingMailRef(server.firestore).get();
-    expect(docs.map(mail => mail.data().message?.subject)).toEqual([
+    expect(await loadMailSubjects(server)).toEqual([
       'Your paused ride ends soon',
     ]);
     expect(ride.state).toBe('paused');
   });
 
-  it('ends after 24 hours, marked for review, and frees the bike', async () => {
+  it('ends after 24 hours and releases the bike', async () => {
     const {id} = await startPausedRide();
     await reconcileRideAtMinute(WARNING_MINUTE, id);
 
     expect(await reconcileRideAtMinute(DEADLINE_MINUTE, id)).toMatchObject({
       state: 'ended',
       totalCents: 400,
-      reviewReasons: ['pause_timeout'],
+      endReason: 'pause_timeout',
     });
     expect((await loadDefaultBike(server)).status).toBe('available');
   });
@@ -129,5 +128,97 @@ describe('a ride that was paused at minute 10', () => {
     const {state} = await reconcileRideAtMinute(DEADLINE_MINUTE, ride.id);
 
     expect(state).toBe('active');
+  });
+});
+
+describe('a ride whose phone dies at minute 10', () => {
+  async function abandonRide(motion: 'ridden' | 'parked' | 'no_sensor') {
+    const {id} = await startActiveRide(server);
+    setMinute(server, 10);
+    getDefaultLock(server).configure({motion, position: getPositionEast(0)});
+    await reconcileAtMinute(server, 10);
+    return id;
+  }
+
+  it.each([
+    [39, 'active'],
+    [40, 'paused'],
+  ])('with a stationary lock is at minute %i %s', async (minute, expected) => {
+    const rideId = await abandonRide('parked');
+
+    expect((await reconcileRideAtMinute(minute, rideId)).state).toBe(expected);
+  });
+
+  it('with a stationary lock costs 40 minutes, ends a day later and mails the rider', async () => {
+    const rideId = await abandonRide('parked');
+    await reconcileAtMinute(server, 44);
+
+    const ride = await reconcileRideAtMinute(30 * 1440, rideId);
+
+    expect(ride).toMatchObject({
+      endedAt: Date.parse('2027-05-11T08:40:00Z'),
+      totalCents: 1300,
+    });
+    expect(await loadMailSubjects(server)).toEqual([
+      'We paused your ride',
+      'Your ride has ended',
+    ]);
+  });
+
+  it('restarts the 30 minutes when a stationary lock is 60 m away', async () => {
+    const rideId = await abandonRide('parked');
+    getDefaultLock(server).configure({position: getPositionEast(60)});
+
+    expect((await reconcileRideAtMinute(40, rideId)).state).toBe('active');
+  });
+
+  it('with only an unchanged position stops the meter, leaves the lock open and mails the operator', async () => {
+    const ride = await reconcileRideAtMinute(
+      40,
+      await abandonRide('no_sensor'),
+    );
+
+    expect(ride).toMatchObject({endReason: 'idle', totalCents: 1300});
+    expect(getDefaultLock(server).getState()).toBe('open');
+    expect(await loadMailSubjects(server)).toContain(
+      'Bike 04217: Lock left open',
+    );
+  });
+
+  it('with a ridden lock mails "Still riding?" once after 2 hours', async () => {
+    const rideId = await abandonRide('ridden');
+    await reconcileAtMinute(server, 120);
+
+    expect((await reconcileRideAtMinute(180, rideId)).state).toBe('active');
+    expect(await loadMailSubjects(server)).toEqual(['Still riding?']);
+  });
+
+  it('with a ridden lock stops the meter after 24 hours and leaves the lock open', async () => {
+    const ride = await reconcileRideAtMinute(
+      30 * 1440,
+      await abandonRide('ridden'),
+    );
+
+    expect(ride).toMatchObject({
+      endReason: 'inactivity_timeout',
+      totalCents: 1500,
+    });
+    expect(getDefaultLock(server).getState()).toBe('open');
+  });
+
+  it('with an unreachable lock is billed until the last read', async () => {
+    const rideId = await abandonRide('ridden');
+    getDefaultLock(server).configure({fault: 'unreachable'});
+
+    expect((await reconcileRideAtMinute(1440, rideId)).totalCents).toBe(400);
+  });
+
+  it('is paused when the lock is closed by hand', async () => {
+    const rideId = await abandonRide('ridden');
+    getDefaultLock(server).closeByHand();
+
+    expect((await reconcileRideAtMinute(2 * 1440, rideId)).totalCents).toBe(
+      400,
+    );
   });
 });

@@ -24,6 +24,7 @@ import {
 } from '../../support/server/rides';
 import {
   collectChargedCents,
+  getDefaultLock,
   operateOverBluetooth,
   seedRideScenario,
   setMinute,
@@ -151,4 +152,16 @@ it('keeps the bill and removes the positions when the account is erased', async 
     startPosition: null,
     endPosition: null,
   });
+});
+
+it("bills 400 when the lock's clock is corrected from the year 2000 during the ride", async () => {
+  const lock = getDefaultLock(server);
+  lock.configure({
+    clockOffsetMs: Date.parse('2000-01-01') - server.clock.getCurrentTimeMs(),
+  });
+  const ride = await startActiveRide(server);
+  lock.configure({clockOffsetMs: 0});
+  setMinute(server, 10);
+
+  expect((await endRide(server, ride)).totalCents).toBe(400);
 });

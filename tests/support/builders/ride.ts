@@ -1,14 +1,18 @@
 import {DEMO_CITY_CENTER} from '../../../dev/seed/demoCityCenter';
 import {createRideDocument} from '../../../domain/ride/rideDocument';
 import type {LockAcknowledgement} from '../../../domain/schemas/lock';
-import type {EndDetails, Ride} from '../../../domain/schemas/ride';
+import {
+  type EndDetails,
+  type Ride,
+  rideSchema,
+} from '../../../domain/schemas/ride';
 import {buildBike, buildFleet, buildOperator, buildPricing} from './fleet';
 
 export const RIDE_STARTED_AT = Date.parse('2027-05-10T08:00:00Z');
 
-/** Active since `RIDE_STARTED_AT`, on the default bike. `payerUserId` follows `userId`. */
+/** Active since `RIDE_STARTED_AT`, on the default bike. `payerUserId` follows `userId`, and `log` the times. */
 export function buildRide(overrides: Partial<Ride> = {}): Ride {
-  return {
+  return rideSchema.parse({
     ...buildUnlockingRide(overrides.userId),
     state: 'active',
     sequenceNumber: 1,
@@ -16,7 +20,7 @@ export function buildRide(overrides: Partial<Ride> = {}): Ride {
     unlockMethod: 'network',
     reconcileAt: null,
     ...overrides,
-  };
+  });
 }
 
 export function buildUnlockingRide(userId = 'rider'): Ride {
@@ -54,6 +58,7 @@ export function buildEndDetails(
 ): EndDetails {
   return {
     position: DEMO_CITY_CENTER,
+    isAtBike: false,
     confirmedFeeCents: 0,
     expectsFaultWaiver: false,
     endPhotoId: null,

@@ -2,7 +2,8 @@ import type {BookingDraft} from '../../../domain/callables/bookings';
 import type {Ride} from '../../../domain/schemas/ride';
 import type {TestBackend} from './backend';
 import {answerInvite, bookForGroup} from './bookings';
-import {submitEvent} from './rides';
+import {configureLock} from './lockSimulator';
+import {sendCommand} from './rides';
 
 /** From minute 120 to minute 360 of the test server's clock. */
 export const HALF_DAY_PERIOD = {
@@ -29,9 +30,9 @@ export function buildStart(bikeNumber: number, bookingId: string | null) {
   return {bikeId: `bike-${String(bikeNumber).padStart(5, '0')}`, bookingId};
 }
 
-export function cancelUnlock(backend: TestBackend, ride: Ride) {
-  return submitEvent(backend, ride, {
-    kind: 'cancellation',
-    reason: 'lock_did_not_open',
-  });
+/** Fails `ride` with a lock that refuses to open. */
+export async function cancelUnlock(backend: TestBackend, ride: Ride) {
+  await configureLock(backend, ride.bleId, {fault: 'will_not_open'});
+  await sendCommand(backend, ride, 'unlock');
+  await configureLock(backend, ride.bleId, {fault: null});
 }

@@ -11,6 +11,8 @@ import type {EndDetails, RideEvent} from '../../../domain/schemas/ride';
 import {MINUTE_MS} from '../../../domain/time';
 import {loadRequiredDocument} from '../../../functions/src/core/firestore';
 import {getBikeRef} from '../../../functions/src/data/fleets';
+import {getOutgoingMailRef} from '../../../functions/src/data/mail';
+import {reconcileRides} from '../../../functions/src/rides/reconcileRides';
 import {buildEndDetails} from '../builders/ride';
 import type {TestBackend} from './backend';
 import {finishPendingPayments, readProcessorState, seedCard} from './payments';
@@ -42,6 +44,17 @@ export function setMinute({clock}: TestServer, minute: number): void {
   clock.setTime(INITIAL_TIME_MS + minute * MINUTE_MS);
 }
 
+export function reconcileAtMinute(server: TestServer, minute: number) {
+  setMinute(server, minute);
+  return reconcileRides(server.dependencies);
+}
+
+/** Sorted. */
+export async function loadMailSubjects({firestore}: TestBackend) {
+  const {docs} = await getOutgoingMailRef(firestore).get();
+  return docs.map(mail => mail.data().message?.subject).sort();
+}
+
 /** The default parking area ends 10 m east of the centre, and the boundary 2,000 m. */
 export function getPositionEast(eastMeters: number) {
   return offsetPosition(DEMO_CITY_CENTER, {eastMeters});
@@ -68,7 +81,11 @@ export function operateOverBluetooth(
 ): Extract<RideEvent, {kind: 'acknowledgement'}> {
   const lock = getDefaultLock(server);
   const request = createLockRequest(
-    {id: ride.id, sequenceNumber: lock.getLog().length},
+    {
+      id: ride.id,
+      sequenceNumber: lock.getLog().filter(({rideId}) => rideId === ride.id)
+        .length,
+    },
     tokens,
     {action, expiresAt: server.clock.getCurrentTimeMs() + COMMAND_LIFETIME_MS},
   );

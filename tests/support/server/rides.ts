@@ -52,7 +52,7 @@ export async function sendCommand(
   backend: TestBackend,
   {id}: Ride,
   action: CommandEvent['action'],
-  endDetails: EndDetails | null = null,
+  endDetails = action === 'pause' ? buildEndDetails() : null,
 ): Promise<Ride> {
   const ride = await loadRide(backend, id);
   const sendCommandAt = (timeMs: number) =>

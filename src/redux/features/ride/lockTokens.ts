@@ -3,6 +3,7 @@ import {
   type LockTokens,
   lockTokensSchema,
 } from '../../../../domain/schemas/lock';
+import type {KeychainService} from '../../../services/device';
 import type {AppThunk} from '../../store';
 
 const KEYCHAIN_KEY = 'lockTokens';
@@ -17,14 +18,13 @@ export function storeLockTokens(
     keychain.setItem(KEYCHAIN_KEY, JSON.stringify({rideId, ...tokens}));
 }
 
-export function loadLockTokens(
+export async function loadLockTokens(
+  keychain: KeychainService,
   rideId: string,
-): AppThunk<Promise<LockTokens | null>> {
-  return async (_dispatch, _getState, {keychain}) => {
-    const json = await keychain.getItem(KEYCHAIN_KEY);
-    const tokens = json ? storedTokensSchema.parse(JSON.parse(json)) : null;
-    return tokens?.rideId === rideId ? tokens : null;
-  };
+): Promise<LockTokens | null> {
+  const json = await keychain.getItem(KEYCHAIN_KEY);
+  const tokens = json ? storedTokensSchema.parse(JSON.parse(json)) : null;
+  return tokens?.rideId === rideId ? tokens : null;
 }
 
 export function removeLockTokens(): AppThunk<Promise<void>> {

@@ -1,141 +1,189 @@
-import type {CommandEvent} from '../../../../domain/callables/rides';
-import {classifyPosition} from '../../../../domain/geo/fleetGeometry';
 import {
   COMMAND_LIFETIME_MS,
   createLockRequest,
-  getUnlockFailureReason,
 } from '../../../../domain/lock/lockProtocol';
+import {getEndBlocker} from '../../../../domain/ride/rideEnd';
+import {getReplyEvents} from '../../../../domain/ride/rideEvents';
+import {convertLockTime} from '../../../../domain/ride/rideTimeline';
 import {
-  getWaivedEndBlocker,
-  type WaivedEndBlocker,
-} from '../../../../domain/ride/faultWaiver';
-import {
-  type EndBlocker,
-  getEndBlocker,
-  omitOutdatedPosition,
-} from '../../../../domain/ride/rideEnd';
-import {
-  type LockCommand,
-  type LockError,
   type LockReply,
   lockReplySchema,
+  type LockTransport,
 } from '../../../../domain/schemas/lock';
-import type {EndDetails, Ride} from '../../../../domain/schemas/ride';
+import type {
+  EndDetails,
+  Ride,
+  RideCommand,
+} from '../../../../domain/schemas/ride';
+import {DAY_MS} from '../../../../domain/time';
+import {convertToRequestFailure} from '../../api/requestFailure';
 import type {AppThunk} from '../../store';
-import {estimateLockTime, recordLockTime} from './lockClock';
+import {selectServerClockOffsetMs} from '../reservations/reservationSlice';
 import {loadLockTokens} from './lockTokens';
-import {RideActionError} from './rideActionFailure';
-import {queueRideEvent} from './rideQueue';
-import {selectRideGeometry} from './selectors';
-import {submitRideEvent} from './submitRideEvent';
+import type {RideActionFailure} from './rideAttemptSlice';
+import {
+  type LockResult,
+  queueRideEvents,
+  submitRideEvent,
+  syncRideEvents,
+} from './rideQueue';
+import {lockClockMeasured, unconfirmedRideChanged} from './rideSlice';
+import {
+  selectIsLockUnconfirmed,
+  selectLockClockOffsetMs,
+  selectOpenRide,
+  selectRideGeometry,
+} from './selectors';
 
-type RideCommand = Pick<CommandEvent, 'action' | 'endDetails'>;
+/** After these failures the lock may have performed the command. */
+const UNKNOWN_OUTCOME_REASONS: RideActionFailure['reason'][] = [
+  'bluetooth_no_reply',
+  'lock_unreachable',
+  'no_reply',
+  'unexpected',
+];
 
-/** Resolves with the lock's error, or with null; rejects when the lock gave no reply. */
-type CommandThunk = AppThunk<Promise<LockError | null>>;
-
-export function sendNetworkCommand(
+/** Rejects with a `RideActionFailure` when the lock gave no reply. */
+export function sendLockCommand(
   ride: Ride,
-  command: RideCommand,
-): CommandThunk {
-  return dispatch => {
-    const event: CommandEvent = {
-      ...command,
-      kind: 'command',
-      expectedSequenceNumber: ride.sequenceNumber,
-      expiresAt: dispatch(estimateLockTime()) + COMMAND_LIFETIME_MS,
+  request: Pick<RideCommand, 'action' | 'endDetails'>,
+  transport: LockTransport,
+): AppThunk<Promise<LockResult>> {
+  return async (dispatch, getState, {clock}) => {
+    const {id, sequenceNumber} = ride;
+    const {action, endDetails} = request;
+    if (transport === 'ble' && action === 'end' && endDetails) {
+      await dispatch(assertCanEnd(ride, endDetails));
+    }
+    const lockTimeMs =
+      clock.getCurrentTimeMs() + selectLockClockOffsetMs(getState());
+    const command = {
+      ...request,
+      expectedSequenceNumber: sequenceNumber,
+      expiresAt: lockTimeMs + COMMAND_LIFETIME_MS,
     };
-    return dispatch(submitRideEvent({rideId: ride.id, event}));
-  };
-}
+    const wasUnconfirmed = selectIsLockUnconfirmed(getState());
 
-export function sendBluetoothCommand(
-  ride: Ride,
-  {action, endDetails}: RideCommand,
-): CommandThunk {
-  return async dispatch => {
-    const blocker = endDetails?.expectsFaultWaiver
-      ? await dispatch(findWaivedEndBlocker(ride, endDetails))
-      : endDetails && (await dispatch(findEndBlocker(ride, endDetails)));
-    if (blocker) {
-      throw new RideActionError(blocker);
-    }
-    const expiresAt = dispatch(estimateLockTime()) + COMMAND_LIFETIME_MS;
-    const reply = await dispatch(exchangeMessage(ride, {action, expiresAt}));
-    for (const acknowledgement of reply.acknowledgements) {
-      await dispatch(
-        queueRideEvent(ride.id, {
-          kind: 'acknowledgement',
-          acknowledgement,
-          endDetails:
-            acknowledgement.action === 'end'
-              ? omitOutdatedPosition(endDetails, reply)
-              : null,
-        }),
+    dispatch(unconfirmedRideChanged({id, sequenceNumber}));
+    try {
+      // Over the network, `cancel` is the server's response to a cancellation event.
+      const result = await dispatch(
+        transport === 'ble' || action === 'cancel'
+          ? exchangeBluetoothMessage(ride, command)
+          : submitRideEvent({
+              rideId: id,
+              event: {...command, kind: 'command', action},
+            }),
       );
+      dispatch(unconfirmedRideChanged(null));
+      return result;
+    } catch (error) {
+      const failure = convertToRequestFailure(error);
+      if (
+        !wasUnconfirmed &&
+        !UNKNOWN_OUTCOME_REASONS.includes(failure.reason)
+      ) {
+        dispatch(unconfirmedRideChanged(null));
+      }
+      throw failure;
     }
-    const reason = getUnlockFailureReason(action, reply.error);
-    if (reason) {
-      await dispatch(queueRideEvent(ride.id, {kind: 'cancellation', reason}));
-    }
-    return reply.error;
   };
 }
 
-/** The check that the server makes before a network `end`, on the cached geometry. */
-function findEndBlocker(
-  ride: Ride,
-  endDetails: EndDetails,
-): AppThunk<Promise<EndBlocker | null>> {
+/** Reads the open ride's lock through the gateway, or else over Bluetooth. Null when neither reaches it. */
+export function readLock(): AppThunk<Promise<LockResult>> {
   return async (dispatch, getState) => {
-    const geometry = selectRideGeometry(getState());
-    const position =
-      endDetails.position ??
-      (await dispatch(exchangeMessage(ride, null))).position;
-    const location =
-      geometry && position && classifyPosition(position, geometry);
-    return getEndBlocker(location, {
-      outOfAreaFeeCents: ride.outOfAreaFeeCents,
-      confirmedFeeCents: endDetails.confirmedFeeCents,
-    });
-  };
-}
-
-function findWaivedEndBlocker(
-  ride: Ride,
-  endDetails: EndDetails,
-): AppThunk<Promise<WaivedEndBlocker | null>> {
-  return async dispatch => {
-    const status = await dispatch(exchangeMessage(ride, null));
-    // After a lost reply, the repeated command only fetches the acknowledgement.
-    if (status.acknowledgements.at(-1)?.action === 'end') {
+    const ride = selectOpenRide(getState());
+    const {unconfirmedRide} = getState().ride;
+    if (!ride) {
       return null;
     }
-    return getWaivedEndBlocker(ride, {
-      lockTimeMs: dispatch(estimateLockTime()) + COMMAND_LIFETIME_MS,
-      positions: [endDetails.position, status.position],
-    });
+    const syncFailure = await dispatch(syncRideEvents());
+    const networkResult = syncFailure
+      ? null
+      : await dispatch(
+          submitRideEvent({rideId: ride.id, event: {kind: 'lock_read'}}),
+        ).catch(() => null);
+    const result =
+      networkResult ??
+      (await dispatch(exchangeBluetoothMessage(ride, null)).catch(() => null));
+    // The reply says nothing about a command that was sent during this read.
+    if (result && unconfirmedRide === getState().ride.unconfirmedRide) {
+      dispatch(unconfirmedRideChanged(null));
+    }
+    return result;
   };
 }
 
-function exchangeMessage(
+/** The server's check before a network `end`, on the cached geometry. */
+function assertCanEnd(
+  knownRide: Ride,
+  endDetails: EndDetails,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState, {clock}) => {
+    const status = await dispatch(
+      exchangeBluetoothMessage(knownRide, null),
+    ).catch((failure: RideActionFailure) =>
+      failure.reason === 'bluetooth_no_reply' ? null : Promise.reject(failure),
+    );
+    const ride = selectOpenRide(getState());
+    if (!ride) {
+      return;
+    }
+    const estimateMs =
+      clock.getCurrentTimeMs() + selectServerClockOffsetMs(getState());
+    // The lock's time decides the waiver when the end syncs later, whatever the phone's clock says.
+    const nowMs = status
+      ? convertLockTime(ride, {
+          lockTimeMs: status.lockTimeMs,
+          receivedAt: estimateMs + DAY_MS,
+        })
+      : estimateMs;
+    const proposal = {endDetails, lockPosition: status?.position ?? null};
+    const reason = getEndBlocker(
+      ride,
+      proposal,
+      selectRideGeometry(getState()),
+      nowMs,
+    );
+    if (reason) {
+      throw {reason} satisfies RideActionFailure;
+    }
+  };
+}
+
+/** Queues the signed facts of the reply. */
+function exchangeBluetoothMessage(
   ride: Ride,
-  command: LockCommand | null,
+  command: RideCommand | null,
 ): AppThunk<Promise<LockReply>> {
-  return async (dispatch, _getState, {bluetoothLock}) => {
-    const tokens = await dispatch(loadLockTokens(ride.id));
+  return async (
+    dispatch,
+    _getState,
+    {bluetoothLock, clock, keychain, permissions},
+  ) => {
+    if ((await permissions.getPermissionStatus('bluetooth')) !== 'granted') {
+      throw {reason: 'bluetooth_unauthorized'} satisfies RideActionFailure;
+    }
+    const tokens = await loadLockTokens(keychain, ride.id);
     if (!tokens) {
-      throw new RideActionError('lock_tokens_missing');
+      throw {reason: 'lock_tokens_missing'} satisfies RideActionFailure;
     }
     const result = await bluetoothLock.exchangeMessage(
       ride.bleId,
       JSON.stringify(createLockRequest(ride, tokens, command)),
     );
     if (result.kind === 'failure') {
-      throw new RideActionError(`bluetooth_${result.reason}`);
+      if (result.reason === 'no_reply' && command?.endDetails) {
+        await dispatch(
+          queueRideEvents(ride.id, [{kind: 'unanswered_command', command}]),
+        );
+      }
+      throw {reason: `bluetooth_${result.reason}`} satisfies RideActionFailure;
     }
     const reply = lockReplySchema.parse(JSON.parse(result.message));
-    dispatch(recordLockTime(reply.lockTimeMs));
+    dispatch(lockClockMeasured(reply.lockTimeMs - clock.getCurrentTimeMs()));
+    await dispatch(queueRideEvents(ride.id, getReplyEvents(reply, command)));
     return reply;
   };
 }

@@ -1,10 +1,37 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import type {LockTransport} from '../../../../domain/schemas/lock';
-import type {EndChoices} from './endDetails';
-import {canBluetoothResolve, type RideActionFailure} from './rideActionFailure';
+import {isEndBlocker} from '../../../../domain/ride/rideEnd';
+import type {LockTransport, RideAction} from '../../../../domain/schemas/lock';
+import type {EndDetails} from '../../../../domain/schemas/ride';
+import type {BluetoothFailureReason} from '../../../services/bluetoothLock';
+import type {RequestFailure} from '../../api/requestFailure';
 
-export type RideActionRequest =
-  {action: 'unlock' | 'pause' | 'resume'} | ({action: 'end'} & EndChoices);
+/** Failures of the lock or of the Bluetooth link, not of a request to the server. */
+export type LockFailureReason =
+  | `bluetooth_${BluetoothFailureReason}`
+  | 'lock_tokens_missing'
+  | 'lock_did_not_open'
+  | 'lock_did_not_close'
+  | 'lock_in_motion'
+  | 'lock_closes_by_hand'
+  | 'lock_refused';
+
+export interface RideActionFailure {
+  reason: RequestFailure['reason'] | LockFailureReason;
+}
+
+const MECHANICAL_REASONS: RideActionFailure['reason'][] = [
+  'lock_did_not_open',
+  'lock_did_not_close',
+  'lock_in_motion',
+  'lock_closes_by_hand',
+];
+
+/** An `end` includes what the rider decided on the End screen. */
+export interface RideActionRequest extends Partial<
+  Omit<EndDetails, 'position'>
+> {
+  action: RideAction;
+}
 
 /** The rider's latest action, until it succeeds. */
 export interface RideAttempt {
@@ -51,14 +78,20 @@ export const rideAttemptSlice = createSlice({
         attempt.isBluetoothOffered = true;
       }
     },
-    attemptFailed(
-      {attempt},
-      {payload: failure}: PayloadAction<RideActionFailure>,
+    attemptFinished(
+      state,
+      {payload}: PayloadAction<{id: string; failure: RideActionFailure | null}>,
     ) {
-      if (attempt) {
-        attempt.isPending = false;
-        attempt.isBluetoothOffered ||= canBluetoothResolve(failure);
-        attempt.failure = failure;
+      const {attempt} = state;
+      const {id, failure} = payload;
+      if (attempt?.id === id) {
+        state.attempt = failure && {
+          ...attempt,
+          failure,
+          isPending: false,
+          isBluetoothOffered:
+            attempt.isBluetoothOffered || canBluetoothResolve(failure),
+        };
       }
     },
     attemptCleared(state) {
@@ -67,10 +100,14 @@ export const rideAttemptSlice = createSlice({
   },
 });
 
+function canBluetoothResolve({reason}: RideActionFailure): boolean {
+  return !isEndBlocker(reason) && !MECHANICAL_REASONS.includes(reason);
+}
+
 export const {
   startingChanged,
   attemptStarted,
   bluetoothOffered,
-  attemptFailed,
+  attemptFinished,
   attemptCleared,
 } = rideAttemptSlice.actions;

@@ -1,12 +1,25 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import type {RideGeometry} from '../../../../domain/schemas/ride';
+import type {MigrationManifest} from 'redux-persist';
+import {z} from 'zod';
+import {
+  type FleetGeometry,
+  fleetGeometrySchema,
+} from '../../../../domain/schemas/fleet';
 
 interface RideGeometryState {
   rideId: string | null;
-  geometry: RideGeometry | null;
+  geometry: FleetGeometry | null;
 }
 
 const initialState: RideGeometryState = {rideId: null, geometry: null};
+
+const version1StateSchema = z.object({
+  geometry: fleetGeometrySchema.nullable().catch(null),
+});
+
+export const rideGeometryMigrations: MigrationManifest = {
+  2: state => state && {...state, ...version1StateSchema.parse(state)},
+};
 
 /** Stored apart from the ride, so that queueing an event does not rewrite the polygons. */
 export const rideGeometrySlice = createSlice({

@@ -1,95 +1,105 @@
 import {v4 as createUuid} from 'uuid';
-import {getWaivedEndDeadline} from '../../../../domain/ride/faultWaiver';
-import {
-  canPerformAction,
-  getEventAction,
-} from '../../../../domain/ride/rideState';
+import type {
+  CallableOutput,
+  CallableRequest,
+} from '../../../../domain/callables';
 import type {RideEvent} from '../../../../domain/schemas/ride';
-import type {ThunkExtra} from '../../api/baseApi';
 import {
   convertToRequestFailure,
   isTransientFailure,
   type RequestFailure,
 } from '../../api/requestFailure';
+import {callFunction} from '../../api/requests';
 import type {AppThunk} from '../../store';
 import {selectIsOnline} from '../deviceSlice';
-import {collectEndDetails} from './endDetails';
-import {estimateLockTime} from './lockClock';
-import {rideEventQueued, rideEventRejected, rideEventSynced} from './rideSlice';
-import {selectOpenRide, selectQueuedEvents} from './selectors';
-import {submitRideEvent} from './submitRideEvent';
+import {selectServerClockOffsetMs} from '../reservations/reservationSlice';
+import {
+  lockClockMeasured,
+  type RideEventAction,
+  rideEventQueued,
+  rideEventRejected,
+  rideEventSynced,
+  rideNotFound,
+  rideReceived,
+  shareRevoked,
+} from './rideSlice';
+import {selectQueuedEvents} from './selectors';
 
-type SyncResult = Promise<RequestFailure | null>;
+export type LockResult = CallableOutput<'submitRideEvent'>['lockResult'];
 
-// Keyed by the store's services, because a promise does not belong in its state.
-const pendingSyncs = new WeakMap<ThunkExtra, SyncResult>();
-
-export function queueRideEvent(
-  rideId: string,
-  event: RideEvent,
-): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, {flushStorage}) => {
-    const action = getEventAction(event);
-    dispatch(rideEventQueued({id: createUuid(), rideId, action, event}));
-    // The event has happened either way, and it still syncs from memory.
-    await flushStorage().catch(error =>
-      console.warn(`Storing the ${action} event failed:`, error),
-    );
-  };
-}
-
-export function cancelRide(): AppThunk<Promise<void>> {
-  return queueClosingEvent({kind: 'cancellation', reason: 'cancelled'});
-}
-
-export function reportStuckLock(
-  endPhotoId: string | null,
-  {expectsFaultWaiver = false} = {},
-): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    const ride = selectOpenRide(getState());
-    const lockTimeMs = dispatch(estimateLockTime());
-    // Time spent on a lock that does not close must not forfeit the waiver.
-    const reportedAt =
-      ride && expectsFaultWaiver
-        ? Math.min(lockTimeMs, getWaivedEndDeadline(ride))
-        : lockTimeMs;
-    const endDetails = await dispatch(
-      collectEndDetails({confirmedFeeCents: 0, expectsFaultWaiver, endPhotoId}),
-    );
-    await dispatch(
-      queueClosingEvent({kind: 'stuck_lock', reportedAt, endDetails}),
-    );
-  };
-}
-
-function queueClosingEvent(event: RideEvent): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    const ride = selectOpenRide(getState());
-    if (ride && canPerformAction(ride, getEventAction(event))) {
-      await dispatch(queueRideEvent(ride.id, event));
+/** Calls the server now and stores its answer. Rejects with a `RequestFailure`. */
+export function submitRideEvent(
+  request: CallableRequest<'submitRideEvent'>,
+): AppThunk<Promise<LockResult>> {
+  return async (dispatch, _getState, {clock, firebase}) => {
+    try {
+      const {ride, lockResult} = await callFunction(
+        firebase,
+        'submitRideEvent',
+        request,
+      );
+      if (lockResult) {
+        dispatch(
+          lockClockMeasured(lockResult.lockTimeMs - clock.getCurrentTimeMs()),
+        );
+      }
+      dispatch(rideReceived(ride));
+      return lockResult;
+    } catch (error) {
+      const failure = convertToRequestFailure(error);
+      if (failure.reason === 'ride_not_found') {
+        dispatch(rideNotFound(request.rideId));
+      }
+      throw failure;
     }
+  };
+}
+
+export function queueRideEvents(
+  rideId: string,
+  events: RideEvent[],
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState, {clock, flushStorage}) => {
+    const queuedAt =
+      clock.getCurrentTimeMs() + selectServerClockOffsetMs(getState());
+    for (const event of events) {
+      const action = getEventAction(event);
+      dispatch(
+        rideEventQueued({id: createUuid(), rideId, action, event, queuedAt}),
+      );
+    }
+    // After a failed write the events still sync from memory.
+    await flushStorage().catch(error =>
+      console.warn(`Storing the events of ride ${rideId} failed:`, error),
+    );
   };
 }
 
 /**
- * Sends the queue in order; concurrent calls share one run. Resolves with null when
- * the phone is online and the queue is empty, otherwise with the failure that stopped it.
+ * Sends the queue in order. Resolves with null when the phone is online and the
+ * queue is empty, otherwise with the failure that stopped it.
  */
-export function syncRideEvents(): AppThunk<SyncResult> {
-  return async (dispatch, getState, services) => {
-    if (!selectIsOnline(getState())) {
-      return {reason: 'no_connection'};
+export function syncRideEvents(): AppThunk<Promise<RequestFailure | null>> {
+  return async (dispatch, getState, {runRideSync}) =>
+    selectIsOnline(getState())
+      ? runRideSync(() => dispatch(sendQueuedEvents()))
+      : {reason: 'no_connection'};
+}
+
+export function sendShareRevocation(shareId: string): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, {firebase}) => {
+    try {
+      await callFunction(firebase, 'revokeLocationShare', {shareId});
+    } catch (error) {
+      if (isTransientFailure(convertToRequestFailure(error))) {
+        return;
+      }
     }
-    const sync =
-      pendingSyncs.get(services) ??
-      dispatch(sendQueuedEvents()).finally(() => pendingSyncs.delete(services));
-    pendingSyncs.set(services, sync);
-    return sync;
+    dispatch(shareRevoked(shareId));
   };
 }
 
-function sendQueuedEvents(): AppThunk<SyncResult> {
+function sendQueuedEvents(): AppThunk<Promise<RequestFailure | null>> {
   return async (dispatch, getState) => {
     const [queuedEvent] = selectQueuedEvents(getState());
     if (!queuedEvent) {
@@ -108,4 +118,20 @@ function sendQueuedEvents(): AppThunk<SyncResult> {
     }
     return dispatch(sendQueuedEvents());
   };
+}
+
+function getEventAction(event: RideEvent): RideEventAction {
+  switch (event.kind) {
+    case 'acknowledgement':
+      return event.acknowledgement.action;
+    case 'cancellation':
+      return 'cancel';
+    case 'stuck_lock':
+      return 'end';
+    case 'fault_report':
+      return 'report_fault';
+    case 'refusal':
+    case 'unanswered_command':
+      return 'report_lock_status';
+  }
 }

@@ -1,13 +1,25 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import type {RideEventAction} from '../../../../domain/ride/rideState';
-import type {Ride, RideEvent} from '../../../../domain/schemas/ride';
+import type {MigrationManifest} from 'redux-persist';
+import {z} from 'zod';
+import type {RideAction} from '../../../../domain/schemas/lock';
+import {
+  type Ride,
+  type RideEvent,
+  rideEventSchema,
+  rideSchema,
+} from '../../../../domain/schemas/ride';
 import type {RequestFailure} from '../../api/requestFailure';
+
+export type RideEventAction =
+  RideAction | 'report_fault' | 'report_lock_status';
 
 interface QueuedRideEvent {
   id: string;
   rideId: string;
   action: RideEventAction;
   event: RideEvent;
+  /** The estimate of the server's time. */
+  queuedAt: number;
 }
 
 interface RejectedRideEvent {
@@ -24,6 +36,10 @@ interface RideState {
   rejectedEvents: RejectedRideEvent[];
   /** The lock's time less the phone's, measured at the last reply. */
   lockClockOffsetMs: number;
+  /** The ride as it was before a command that the lock may have performed. */
+  unconfirmedRide: Pick<Ride, 'id' | 'sequenceNumber'> | null;
+  /** No position is sent to these shares, whether or not the server has revoked them yet. */
+  stoppedShares: {id: string; isRevoked: boolean}[];
 }
 
 const initialState: RideState = {
@@ -31,6 +47,22 @@ const initialState: RideState = {
   queuedEvents: [],
   rejectedEvents: [],
   lockClockOffsetMs: 0,
+  unconfirmedRide: null,
+  stoppedShares: [],
+};
+
+const version1StateSchema = z.object({
+  serverRide: rideSchema.nullable(),
+  queuedEvents: z.array(
+    z.looseObject({
+      event: rideEventSchema,
+      queuedAt: z.number().default(Number.MAX_SAFE_INTEGER),
+    }),
+  ),
+});
+
+export const rideMigrations: MigrationManifest = {
+  2: state => state && {...state, ...version1StateSchema.parse(state)},
 };
 
 export const rideSlice = createSlice({
@@ -38,9 +70,13 @@ export const rideSlice = createSlice({
   initialState,
   reducers: {
     rideReceived(state, {payload: ride}: PayloadAction<Ride>) {
-      if (!state.serverRide || isNewerRide(ride, state.serverRide)) {
-        state.serverRide = ride;
+      if (state.serverRide && !isNewerRide(ride, state.serverRide)) {
+        return;
       }
+      if (ride.id !== state.serverRide?.id) {
+        state.stoppedShares = [];
+      }
+      state.serverRide = ride;
     },
     /** Without this, a ride that the server has deleted would stay open on the phone. */
     rideNotFound(state, {payload: rideId}: PayloadAction<string>) {
@@ -50,6 +86,20 @@ export const rideSlice = createSlice({
     },
     lockClockMeasured(state, {payload: offsetMs}: PayloadAction<number>) {
       state.lockClockOffsetMs = offsetMs;
+    },
+    unconfirmedRideChanged(
+      state,
+      {payload}: PayloadAction<RideState['unconfirmedRide']>,
+    ) {
+      state.unconfirmedRide = payload;
+    },
+    shareStopped(state, {payload: id}: PayloadAction<string>) {
+      state.stoppedShares.push({id, isRevoked: false});
+    },
+    shareRevoked(state, {payload: id}: PayloadAction<string>) {
+      for (const share of state.stoppedShares) {
+        share.isRevoked ||= share.id === id;
+      }
     },
     rideEventQueued(state, {payload}: PayloadAction<QueuedRideEvent>) {
       state.queuedEvents.push(payload);
@@ -85,6 +135,9 @@ export const {
   rideReceived,
   rideNotFound,
   lockClockMeasured,
+  unconfirmedRideChanged,
+  shareStopped,
+  shareRevoked,
   rideEventQueued,
   rideEventSynced,
   rideEventRejected,

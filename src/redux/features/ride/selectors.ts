@@ -1,12 +1,12 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {decideFaultWaiver} from '../../../../domain/ride/faultWaiver';
-import {
-  applyRideEvent,
-  canPerformAction,
-  isRideOpen,
-} from '../../../../domain/ride/rideState';
-import type {Ride, RideGeometry} from '../../../../domain/schemas/ride';
+import {getRideCoverage} from '../../../../domain/booking/coverage';
+import {applyEndLocation, locateBike} from '../../../../domain/ride/rideEnd';
+import {applyRideEvent} from '../../../../domain/ride/rideEvents';
+import {canPerformAction, isRideOpen} from '../../../../domain/ride/rideState';
+import type {FleetGeometry} from '../../../../domain/schemas/fleet';
+import type {Ride} from '../../../../domain/schemas/ride';
 import type {RootState} from '../../store';
+import {selectStoredBookings} from '../bookingSlice';
 import type {RideAttempt} from './rideAttemptSlice';
 
 export const selectQueuedEvents = (state: RootState) => state.ride.queuedEvents;
@@ -17,17 +17,35 @@ export const selectRejectedEvents = (state: RootState) =>
 export const selectLockClockOffsetMs = (state: RootState) =>
   state.ride.lockClockOffsetMs;
 
-/** The newest ride, open or finished, with its queued events applied. */
+export const selectStoppedShares = (state: RootState) =>
+  state.ride.stoppedShares;
+
+/** The newest ride, open or finished, as the server will see it once the queue has synced. */
 export const selectLatestRide = createSelector(
-  [(state: RootState) => state.ride.serverRide, selectQueuedEvents],
-  (serverRide, queuedEvents): Ride | null =>
-    serverRide &&
-    queuedEvents
+  [
+    (state: RootState) => state.ride.serverRide,
+    selectQueuedEvents,
+    selectRideGeometry,
+    (state: RootState) => selectStoredBookings(state),
+  ],
+  (serverRide, queuedEvents, geometry, bookings = []): Ride | null => {
+    if (!serverRide || serverRide.state === 'ended') {
+      return serverRide;
+    }
+    const coverage = [
+      ...serverRide.coverage,
+      ...getRideCoverage(serverRide, bookings),
+    ];
+    const ride = queuedEvents
       .filter(({rideId}) => rideId === serverRide.id)
       .reduce(
-        (ride, {event}) => decideFaultWaiver(applyRideEvent(ride, event)),
-        serverRide,
-      ),
+        (result, {event, queuedAt}) => applyRideEvent(result, event, queuedAt),
+        {...serverRide, coverage},
+      );
+    return geometry && ride.endReason
+      ? applyEndLocation(ride, locateBike(ride, geometry))
+      : ride;
+  },
 );
 
 export function selectOpenRide(state: RootState): Ride | null {
@@ -40,9 +58,9 @@ export function selectHasUnfinishedRide(state: RootState): boolean {
   return selectOpenRide(state) !== null || selectQueuedEvents(state).length > 0;
 }
 
-export function selectRideGeometry(state: RootState): RideGeometry | null {
+export function selectRideGeometry(state: RootState): FleetGeometry | null {
   const {rideId, geometry} = state.rideGeometry;
-  return rideId === selectLatestRide(state)?.id ? geometry : null;
+  return rideId === state.ride.serverRide?.id ? geometry : null;
 }
 
 /** Null once the ride has changed since the attempt began, as when a snapshot arrives and the reply does not. */
@@ -54,6 +72,22 @@ export function selectRideAttempt(state: RootState): RideAttempt | null {
     attempt.rideId === ride?.id &&
     canPerformAction(ride, attempt.request.action);
   return isCurrent ? attempt : null;
+}
+
+/** True from the sending of a command until a reply of the lock, or a newer log entry, arrives. */
+export function selectIsLockUnconfirmed(state: RootState): boolean {
+  const ride = selectOpenRide(state);
+  const {unconfirmedRide} = state.ride;
+  return (
+    ride !== null &&
+    ride.id === unconfirmedRide?.id &&
+    ride.sequenceNumber === unconfirmedRide.sequenceNumber
+  );
+}
+
+/** True once the attempt that awaited the lock's reply has failed or been dismissed. */
+export function selectIsLockStateUnknown(state: RootState): boolean {
+  return selectIsLockUnconfirmed(state) && !selectRideAttempt(state)?.isPending;
 }
 
 export const selectIsStartingRide = (state: RootState) =>

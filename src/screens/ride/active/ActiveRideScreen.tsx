@@ -1,4 +1,5 @@
 import {useLatestRide} from '../../../hooks/ride/useRide';
+import {useRideEndTransition} from '../../../hooks/ride/useRideEndTransition';
 import {NoRideView} from '../NoRideView';
 import {FailedUnlockView} from '../start/FailedUnlockView';
 import {UnlockingView} from '../start/UnlockingView';
@@ -7,6 +8,7 @@ import {RidingView} from './RidingView';
 
 export function ActiveRideScreen() {
   const ride = useLatestRide();
+  useRideEndTransition(ride);
   switch (ride?.state) {
     case undefined:
       return <NoRideView />;

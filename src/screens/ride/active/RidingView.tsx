@@ -17,7 +17,7 @@ import {LockAttemptBanner} from '../LockAttemptBanner';
 import {LockAttemptButtons} from '../LockAttemptButtons';
 import {ParkingCard} from '../ParkingCard';
 import {ShareLocationRow} from '../share/ShareLocationRow';
-import {PauseDeadlineBanner} from './PauseDeadlineBanner';
+import {PauseBanner} from './PauseBanner';
 import {RideMeterPanel} from './RideMeterPanel';
 import {SyncBanners} from './SyncBanners';
 
@@ -69,7 +69,7 @@ export function RidingView({ride}: RidingViewProps) {
       footer={footer}>
       <RideMeterPanel ride={ride} />
       <LockAttemptBanner lock={lock} />
-      <PauseDeadlineBanner ride={ride} />
+      <PauseBanner ride={ride} />
       <SyncBanners />
       <LocationPermissionBanner message="Allow location to see the nearest parking area." />
       <ParkingCard />

@@ -1,26 +1,43 @@
+import {uniq} from 'es-toolkit';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import type {RideEventAction} from '../../../../domain/ride/rideState';
 import {Banner} from '../../../components/feedback/Banner';
 import {getFailureMessage} from '../../../constants/refusalMessages';
 import {useRideQueue} from '../../../hooks/ride/useRide';
 import {useAppSelector} from '../../../hooks/useStore';
 import {selectIsOnline} from '../../../redux/features/deviceSlice';
+import type {RideEventAction} from '../../../redux/features/ride/rideSlice';
 
-const EVENT_NOUNS: Record<RideEventAction, string> = {
-  unlock: 'unlock',
-  pause: 'pause',
-  resume: 'resume',
-  end: 'end of ride',
-  cancel: 'cancellation',
-  report_fault: 'problem report',
-};
+const EVENT_TEXTS: Record<RideEventAction, {noun: string; rejection: string}> =
+  {
+    unlock: {noun: 'unlock', rejection: 'We couldn’t record your unlock'},
+    pause: {noun: 'pause', rejection: 'We couldn’t record your pause'},
+    resume: {noun: 'resume', rejection: 'We couldn’t record your resume'},
+    end: {
+      noun: 'end of ride',
+      rejection: 'We couldn’t record your end of ride',
+    },
+    cancel: {
+      noun: 'cancellation',
+      rejection: 'We couldn’t record your cancellation',
+    },
+    report_fault: {
+      noun: 'problem report',
+      rejection: 'We couldn’t record your problem report',
+    },
+    report_lock_status: {
+      noun: 'lock status',
+      rejection: 'We couldn’t record your lock status',
+    },
+  };
 
 /** The ride events that wait to sync, and those that the server rejected. */
 export function SyncBanners() {
   const {queuedEvents, rejectedEvents, dismissRejectedEvent, syncEvents} =
     useRideQueue();
   const isOnline = useAppSelector(selectIsOnline);
-  const queuedNouns = queuedEvents.map(({action}) => EVENT_NOUNS[action]);
+  const queuedNouns = uniq(
+    queuedEvents.map(({action}) => EVENT_TEXTS[action].noun),
+  );
 
   return (
     <>
@@ -28,7 +45,7 @@ export function SyncBanners() {
         <Banner
           key={id}
           tone="error"
-          title={`We couldn’t record your ${EVENT_NOUNS[action]}`}
+          title={EVENT_TEXTS[action].rejection}
           message={getFailureMessage(failure)}
           onDismiss={() => dismissRejectedEvent(id)}
         />

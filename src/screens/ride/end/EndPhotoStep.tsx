@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import type {BikeLocation} from '../../../../domain/ride/rideEnd';
 import type {Ride} from '../../../../domain/schemas/ride';
 import {ListRow} from '../../../components/controls/ListRow';
 import {Banner} from '../../../components/feedback/Banner';
@@ -7,7 +8,7 @@ import {
   PhotoField,
 } from '../../../components/forms/PhotoField';
 import {Screen} from '../../../components/layout/Screen';
-import type {ParkingStatus} from '../../../hooks/ride/useParkingStatus';
+import {useParkingStatus} from '../../../hooks/ride/useParkingStatus';
 import {useMoneyFormat} from '../../../hooks/useUser';
 import {describeParking} from '../describeParking';
 import {RideSummaryCard} from '../start/RideSummaryCard';
@@ -15,7 +16,8 @@ import {EndRideButtons} from './EndRideButtons';
 
 interface EndPhotoStepProps {
   ride: Ride;
-  parking: ParkingStatus;
+  /** Null when the bike's position is unknown. */
+  location: BikeLocation | null;
   capture: PhotoCapture;
   waiverOffer: ReactNode;
   onEnd(): void;
@@ -23,12 +25,31 @@ interface EndPhotoStepProps {
 
 export function EndPhotoStep({
   ride,
-  parking,
+  location,
   capture,
   waiverOffer,
   onEnd,
 }: EndPhotoStepProps) {
   const fee = useMoneyFormat()(ride.outOfAreaFeeCents);
+  const parking = useParkingStatus(location?.position ?? null);
+  const message = describeFee();
+
+  function describeFee(): string | null {
+    if (location?.kind === 'fee_exempt') {
+      return 'You can leave the bike here without a fee.';
+    }
+    if (
+      location?.kind !== 'out_of_area' ||
+      !parking.isCovered ||
+      parking.isFreeFloating
+    ) {
+      return null;
+    }
+    return ride.outOfAreaFeeCents > 0
+      ? `You accepted the ${fee} out-of-area fee.`
+      : 'You’re not in a parking area. This fleet charges no fee for that.';
+  }
+
   const footer = (
     <EndRideButtons
       label="Lock and end ride"
@@ -40,14 +61,8 @@ export function EndPhotoStep({
 
   return (
     <Screen title="End ride" footer={footer}>
-      {parking.location?.kind === 'out_of_area' && parking.isCovered ? (
-        <Banner
-          message={
-            ride.outOfAreaFeeCents > 0
-              ? `You accepted the ${fee} out-of-area fee.`
-              : 'You’re not in a parking area. This fleet charges no fee for that.'
-          }
-        />
+      {message ? (
+        <Banner message={message} />
       ) : (
         <ListRow {...describeParking(parking)} />
       )}

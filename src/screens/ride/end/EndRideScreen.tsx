@@ -1,18 +1,28 @@
-import Wrench from 'lucide-react-native/icons/wrench';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import {isRideUnderway} from '../../../../domain/ride/rideState';
 import type {Ride} from '../../../../domain/schemas/ride';
-import {ListRow} from '../../../components/controls/ListRow';
-import {useEndRide} from '../../../hooks/ride/useEndRide';
-import type {FaultWaiverControls} from '../../../hooks/ride/useFaultWaiver';
+import {Screen} from '../../../components/layout/Screen';
+import {type EndRideFlow, useEndRide} from '../../../hooks/ride/useEndRide';
 import {useLatestRide} from '../../../hooks/ride/useRide';
 import {useRideEndTransition} from '../../../hooks/ride/useRideEndTransition';
+import {useAppSelector} from '../../../hooks/useStore';
+import {selectIsLockStateUnknown} from '../../../redux/features/ride/selectors';
 import {ActiveRideScreen} from '../active/ActiveRideScreen';
+import {LockAttemptBanner} from '../LockAttemptBanner';
+import {LockAttemptButtons} from '../LockAttemptButtons';
+import {LockProgress} from '../LockProgress';
 import {EndPhotoStep} from './EndPhotoStep';
-import {FaultStep} from './FaultStep';
-import {FaultWaiverUnavailableStep} from './FaultWaiverUnavailableStep';
-import {LockingStep} from './LockingStep';
-import {OutOfAreaStep} from './OutOfAreaStep';
-import {OutsideBoundaryStep} from './OutsideBoundaryStep';
+import {
+  FaultStep,
+  FaultWaiverOffer,
+  FaultWaiverUnavailableStep,
+} from './FaultSteps';
+import {
+  ForbiddenLocationStep,
+  OutOfAreaStep,
+  UnknownPositionStep,
+} from './LocationSteps';
 
 export function EndRideScreen() {
   const ride = useLatestRide();
@@ -29,74 +39,56 @@ interface EndRideStepsProps {
 }
 
 function EndRideSteps({ride}: EndRideStepsProps) {
-  const {step, parking, capture, lock, waiver, ...actions} = useEndRide(ride);
-  const waiverOffer = <FaultWaiverOffer waiver={waiver} />;
-  switch (step) {
+  const flow = useEndRide(ride);
+  switch (flow.step) {
+    case 'locating':
+      return (
+        <Screen title="End ride">
+          <LockProgress
+            icon={MapPin}
+            title="Checking where the bike is"
+            message="This takes a few seconds."
+          />
+        </Screen>
+      );
+    case 'position_unknown':
+      return <UnknownPositionStep {...flow} />;
     case 'outside_boundary':
-      return (
-        <OutsideBoundaryStep
-          waiverOffer={waiverOffer}
-          onKeepRiding={actions.keepRiding}
-        />
-      );
+    case 'no_parking_zone':
+      return <ForbiddenLocationStep {...flow} step={flow.step} />;
     case 'out_of_area_fee_unconfirmed':
-      return (
-        <OutOfAreaStep
-          ride={ride}
-          isFeeCertain={
-            parking.isCovered || lock.attempt?.transport === 'network'
-          }
-          waiverOffer={waiverOffer}
-          onConfirm={actions.confirmFee}
-          onKeepRiding={actions.keepRiding}
-        />
-      );
+      return <OutOfAreaStep {...flow} />;
     case 'photo':
       return (
         <EndPhotoStep
-          ride={ride}
-          parking={parking}
-          capture={capture}
-          waiverOffer={waiverOffer}
-          onEnd={actions.endRide}
+          {...flow}
+          waiverOffer={<FaultWaiverOffer {...flow} />}
+          onEnd={flow.endRide}
         />
       );
     case 'fault':
-      return (
-        <FaultStep
-          ride={ride}
-          capture={capture}
-          onEnd={actions.endRideWithFault}
-          onBack={actions.declineWaiver}
-        />
-      );
+      return <FaultStep {...flow} />;
     case 'fault_waiver_unavailable':
-      return (
-        <FaultWaiverUnavailableStep
-          ride={ride}
-          onContinue={actions.declineWaiver}
-        />
-      );
+      return <FaultWaiverUnavailableStep {...flow} />;
     case 'locking':
-      return (
-        <LockingStep lock={lock} onReportStuckLock={actions.reportStuckLock} />
-      );
+      return <LockingStep {...flow} />;
   }
 }
 
-interface FaultWaiverOfferProps {
-  waiver: FaultWaiverControls;
-}
+function LockingStep({lock}: EndRideFlow) {
+  const isLockStateUnknown = useAppSelector(selectIsLockStateUnknown);
+  const failureTitle = isLockStateUnknown
+    ? 'Checking the lock'
+    : 'Ride not ended yet';
 
-function FaultWaiverOffer({waiver}: FaultWaiverOfferProps) {
   return (
-    waiver.isOffered && (
-      <ListRow
-        icon={Wrench}
-        title="Something’s wrong with this bike"
-        subtitle="End here and pay nothing"
-        onPress={waiver.acceptOffer}
+    <Screen title="End ride" footer={<LockAttemptButtons lock={lock} />}>
+      <LockAttemptBanner lock={lock} />
+      <LockProgress
+        icon={LockOpen}
+        title={lock.attempt?.isPending ? 'Locking your bike' : failureTitle}
+        message="Stay with the bike until the lock confirms."
       />
-    )
+    </Screen>
   );
 }

@@ -3,6 +3,7 @@ import {ListRow} from '../../../components/controls/ListRow';
 import {AsyncContent} from '../../../components/feedback/AsyncContent';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {FormTextField} from '../../../components/forms/FormTextField';
+import {SubmitFooter} from '../../../components/forms/SubmitFooter';
 import {Screen} from '../../../components/layout/Screen';
 import {SectionTitle} from '../../../components/layout/SectionTitle';
 import {Text} from '../../../components/layout/Text';
@@ -21,7 +22,7 @@ interface ShareLocationFormProps {
 }
 
 function ShareLocationForm({rideId}: ShareLocationFormProps) {
-  const {control, isSubmitting, shares, submitForm, revokeShare} =
+  const {control, submission, shares, submitForm, stopSharing} =
     useShareLocationForm(rideId);
   const activeShares = shares.value ?? [];
 
@@ -29,9 +30,9 @@ function ShareLocationForm({rideId}: ShareLocationFormProps) {
     <Screen
       title="Share location"
       footer={
-        <Button
+        <SubmitFooter
+          submission={submission}
           label="Start sharing"
-          isLoading={isSubmitting}
           onPress={submitForm}
         />
       }>
@@ -70,7 +71,7 @@ function ShareLocationForm({rideId}: ShareLocationFormProps) {
                 variant="link"
                 label="Stop"
                 accessibilityLabel={`Stop sharing with ${viewerEmail}`}
-                onPress={() => revokeShare(id)}
+                onPress={() => stopSharing(id)}
               />
             }
           />

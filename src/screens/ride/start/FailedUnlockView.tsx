@@ -1,10 +1,13 @@
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import {formatBikeName} from '../../../../domain/localization/format';
+import {isLockOpen} from '../../../../domain/ride/rideState';
+import {isFreeCancellation} from '../../../../domain/ride/rideTimeline';
 import type {Ride} from '../../../../domain/schemas/ride';
 import {Button} from '../../../components/controls/Button';
 import {Banner} from '../../../components/feedback/Banner';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {Screen} from '../../../components/layout/Screen';
+import {useLockAttempt} from '../../../hooks/ride/useLockAttempt';
 import {
   useAppNavigation,
   useTabNavigation,
@@ -19,8 +22,13 @@ interface FailedUnlockViewProps {
 export function FailedUnlockView({ride}: FailedUnlockViewProps) {
   const navigation = useAppNavigation();
   const openTab = useTabNavigation();
+  const lock = useLockAttempt();
   const {fleetId, bikeId} = ride;
   const isCancelled = ride.failureReason === 'cancelled';
+  const isMeterRunning = ride.startedAt !== null && !isFreeCancellation(ride);
+  const message = ride.bookingId
+    ? 'Your booking still stands. You can unlock another bike right away.'
+    : 'You haven’t been charged. You can start another bike right away.';
 
   return (
     <Screen
@@ -42,21 +50,22 @@ export function FailedUnlockView({ride}: FailedUnlockViewProps) {
         </>
       }>
       <SyncBanners />
-      {ride.startedAt !== null && !ride.isLockReleased && (
+      {isLockOpen(ride) && (
         <Banner
           tone="warning"
           title="The lock opened after all"
-          message="Leave the bike for the operator to lock. They may charge you if you ride it."
+          message={
+            isMeterRunning
+              ? 'The meter runs until the lock closes. Close it by hand or via Bluetooth.'
+              : 'Close it if you’re still at the bike. We’ve told the operator.'
+          }
+          action={{label: 'Lock via Bluetooth', onPress: lock.releaseLock}}
         />
       )}
       <EmptyState
         illustration={isCancelled ? 'bike' : 'error'}
         title={isCancelled ? 'Ride cancelled' : 'The bike didn’t unlock'}
-        message={
-          ride.bookingId
-            ? 'Your booking still stands. You can unlock another bike right away.'
-            : 'You haven’t been charged. You can start another bike right away.'
-        }
+        message={isMeterRunning ? undefined : message}
       />
     </Screen>
   );

@@ -1,0 +1,50 @@
+import type {RideAction} from './lock';
+import type {LogEntry, Ride} from './ride';
+
+type StoredRide = Ride & Record<string, unknown>;
+
+/** Release 1.0.0 stored a ride's times and no `log`. Any other ride is returned unchanged. */
+export function upgradeVersion1Ride(ride: StoredRide): Ride {
+  const {sequenceNumber, endedAt, endReason, isSettlementHeld} = ride;
+  if (ride.log.length > 0 || (sequenceNumber === 0 && endedAt === null)) {
+    return ride;
+  }
+  const isCancelled =
+    ride.state === 'failed' ||
+    (isSettlementHeld === true && endReason === 'cancelled');
+  return {
+    ...ride,
+    log: rebuildLog(ride),
+    meterStop:
+      endedAt === null
+        ? null
+        : {stoppedAt: endedAt, reason: endReason ?? 'locked'},
+    hasTimeoutWarning: ride.hasPauseWarning === true,
+    ...(isCancelled && {failureReason: 'cancelled', reportAllowance: 'used'}),
+    // A held ride has no `reconcileAt`; `reconcileRides` finds it by `isSettlementHeld`.
+    ...(isSettlementHeld === true && {isSettlementHeld: false, reconcileAt: 0}),
+  };
+}
+
+function rebuildLog(ride: Ride): LogEntry[] {
+  const {createdAt, startedAt, endedAt, sequenceNumber} = ride;
+  const actions: [RideAction, number | null][] = [['unlock', startedAt]];
+  for (const pause of ride.pauses) {
+    actions.push(['pause', pause.startedAt], ['resume', pause.endedAt]);
+  }
+  if (ride.isLockReleased) {
+    actions[sequenceNumber - 1] = [
+      startedAt === null ? 'cancel' : 'end',
+      endedAt,
+    ];
+  }
+  const clockLagMs = Math.max(0, createdAt - (startedAt ?? createdAt));
+  return actions.slice(0, sequenceNumber).map(([action, timeMs], index) => ({
+    action,
+    sequenceNumber: index + 1,
+    lockTimeMs: timeMs ?? createdAt,
+    transport: (index === 0 && ride.unlockMethod) || 'network',
+    receivedAt: (timeMs ?? createdAt) + clockLagMs,
+    idleAt: null,
+  }));
+}

@@ -1,0 +1,31 @@
+import {formatInstant} from '../../../../domain/localization/format';
+import {
+  getTimeoutDeadline,
+  isPausedWhileIdle,
+} from '../../../../domain/ride/rideTimeouts';
+import type {Ride} from '../../../../domain/schemas/ride';
+import {Banner} from '../../../components/feedback/Banner';
+
+interface PauseBannerProps {
+  ride: Ride;
+}
+
+/** Explains a pause that the server made, or that is about to end the ride. */
+export function PauseBanner({ride}: PauseBannerProps) {
+  const isIdle = isPausedWhileIdle(ride);
+  if (ride.state !== 'paused' || !(isIdle || ride.hasTimeoutWarning)) {
+    return null;
+  }
+  const endTime = formatInstant(
+    getTimeoutDeadline(ride),
+    'weekdayTime',
+    ride.timezone,
+  );
+  return (
+    <Banner
+      tone="warning"
+      title={isIdle ? 'Paused after 30 minutes standing still' : undefined}
+      message={`This ride ends ${endTime} unless you resume it.`}
+    />
+  );
+}
