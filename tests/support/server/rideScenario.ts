@@ -79,7 +79,7 @@ export function operateOverBluetooth(
   action: RideAction,
   endDetails: Partial<EndDetails> = {},
 ): Extract<RideEvent, {kind: 'acknowledgement'}> {
-  const lock = getDefaultLock(server);
+  const lock = server.lockGateway.getLock(ride.bleId);
   const request = createLockRequest(
     {
       id: ride.id,
