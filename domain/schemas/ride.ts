@@ -155,7 +155,7 @@ const currentRideSchema = z.object({
   confirmedFeeCents: defaultToNull(centsSchema),
   /** The out-of-area fee that applies to this ride. */
   chargedFeeCents: centsSchema,
-  /** The total of the rider's receipts; 0 until the ride is settled. */
+  /** The total of the rider's receipts; 0 until the ride is settled, and once it proves free. */
   totalCents: centsSchema,
   /** The issues about which the operator has been mailed. */
   mailedIssues: z.array(z.string()).default([]),

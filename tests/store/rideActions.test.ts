@@ -30,7 +30,9 @@ let phone: RidePhone;
 beforeEach(async () => {
   await seedRideScenario(server);
   phone = await createRidePhone(server);
-  await phone.dispatch(startRide({...DEFAULT_BIKE_KEY, requestId: 'request-1'}));
+  await phone.dispatch(
+    startRide({...DEFAULT_BIKE_KEY, requestId: 'request-1'}),
+  );
 });
 afterEach(() => phone.closeApp());
 

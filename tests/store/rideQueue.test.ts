@@ -39,7 +39,9 @@ let unlockingRide: Ride;
 beforeEach(async () => {
   await seedRideScenario(server);
   phone = await createRidePhone(server);
-  unlockingRide = await phone.dispatch(startRide({...DEFAULT_BIKE_KEY, requestId: 'request-1'}));
+  unlockingRide = await phone.dispatch(
+    startRide({...DEFAULT_BIKE_KEY, requestId: 'request-1'}),
+  );
   phone.network.setMode('offline');
 });
 afterEach(() => phone.closeApp());
@@ -147,7 +149,9 @@ it('syncs an offline cancellation before it starts the next bike', async () => {
   phone.advanceTime(5 * SECOND_MS);
   phone.network.setMode('online');
 
-  await phone.dispatch(startRide({...DEFAULT_BIKE_KEY, ...SECOND_BIKE, requestId: 'request-2'}));
+  await phone.dispatch(
+    startRide({...DEFAULT_BIKE_KEY, ...SECOND_BIKE, requestId: 'request-2'}),
+  );
 
   expect(phone.getRide()).toMatchObject({
     bikeCode: '00002',

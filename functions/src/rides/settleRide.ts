@@ -92,7 +92,7 @@ export async function correctSettlement(
   const {receiptId} = organizerBill ?? riderBill;
   if (isFree(ride)) {
     await refundInFull(transaction, dependencies, receiptId, ride);
-    return nextRide;
+    return {...nextRide, totalCents: 0};
   }
   const excessCents = getTimeCents(settledRide) - getTimeCents(ride);
   if (excessCents > 0) {

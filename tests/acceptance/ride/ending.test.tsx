@@ -5,9 +5,7 @@ import {
   advanceMinutes,
   endRide,
   launchAppInRide,
-  launchRiderApp,
   moveRiderFromParkingArea,
-  unlockBike,
   waitForChargedCents,
   waitForRideState,
 } from '../../support/app/rideScreens';
@@ -60,10 +58,9 @@ it('blocks ending outside the boundary until the rider is back inside', async ()
 });
 
 it('submits no position and charges no fee without a GPS fix', async () => {
-  const device = await launchRiderApp(backend, {parkingAreas: []});
+  const device = await launchAppInRide(backend, {parkingAreas: []});
   await configureLock(backend, DEFAULT_BLE_ID, {position: null});
   device.location.setPosition(null);
-  await unlockBike();
 
   await endRide();
 
@@ -74,9 +71,8 @@ it('submits no position and charges no fee without a GPS fix', async () => {
 });
 
 it("asks for the fee when only the lock's position is outside parking", async () => {
-  const device = await launchRiderApp(backend);
+  const device = await launchAppInRide(backend);
   device.location.setPosition(null);
-  await unlockBike();
   await configureLock(backend, DEFAULT_BLE_ID, {
     position: getPositionEast(500),
   });
