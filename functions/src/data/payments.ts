@@ -1,4 +1,4 @@
-import type {Firestore, Query} from 'firebase-admin/firestore';
+import type {DocumentData, Firestore, Query} from 'firebase-admin/firestore';
 import {MAX_SAVED_COUPON_COUNT} from '../../../domain/billing/coupon';
 import {couponSchema, userCouponSchema} from '../../../domain/schemas/coupon';
 import {
@@ -9,7 +9,7 @@ import {
   tokenDeletionSchema,
 } from '../../../domain/schemas/payment';
 import {type Receipt, receiptSchema} from '../../../domain/schemas/receipt';
-import {getTypedCollection, loadRequiredDocument} from '../core/firestore';
+import {getTypedCollection} from '../core/firestore';
 import {createRequestError} from '../core/requestError';
 import type {Transaction} from '../core/transaction';
 
@@ -69,11 +69,15 @@ export async function loadReceiptAndPayment(
   firestore: Firestore,
   receiptId: string,
 ) {
-  const [receipt, payment] = await Promise.all([
-    loadRequiredDocument(getReceiptRef(firestore, receiptId), transaction),
-    loadRequiredDocument(getPaymentRef(firestore, receiptId), transaction),
-  ]);
-  return {receipt, payment};
+  // One request: a transaction's other reads wait for its first, which returns the transaction id.
+  const [receipt, payment] = await transaction.getAll<unknown, DocumentData>(
+    getReceiptRef(firestore, receiptId),
+    getPaymentRef(firestore, receiptId),
+  );
+  return {
+    receipt: receiptSchema.parse(receipt?.data()),
+    payment: paymentSchema.parse(payment?.data()),
+  };
 }
 
 export function getTokenDeletionsRef(firestore: Firestore) {

@@ -1,23 +1,63 @@
 import {sortBy} from 'es-toolkit';
-import {sortFleetsByDistance} from '../../../domain/fleet/fleetListing';
+import {useEffect, useState} from 'react';
+import {getFleetDistanceMeters} from '../../../domain/fleet/fleetListing';
 import {getBoundsCenter} from '../../../domain/geo/bounds';
+import {isBookable} from '../../../domain/schemas/fleet';
 import {
   selectLastChosenFleetId,
   selectViewBounds,
 } from '../../redux/features/map/mapViewSlice';
+import {useFleet} from '../map/useFleet';
 import {useFleets} from '../map/useFleets';
+import {combineStatuses} from '../useLoadStatus';
 import {useAppSelector} from '../useStore';
+import {useUser} from '../useUser';
 
-/** The preselected or last chosen fleet first, then the others by distance from the map's view. */
+/**
+ * The fleets near the map's view, and the selected one. Until the rider selects a fleet,
+ * that is the nearest one that has booking prices and needs no ID that they lack.
+ */
 export function useFleetChoices(preselectedFleetId: string | undefined) {
+  const {idStatus} = useUser();
   const viewBounds = useAppSelector(selectViewBounds);
-  const {fleets} = useFleets(viewBounds, [preselectedFleetId]);
   const lastChosenFleetId = useAppSelector(selectLastChosenFleetId);
-  const firstFleetId = preselectedFleetId ?? lastChosenFleetId;
-  return sortBy(
-    viewBounds
-      ? sortFleetsByDistance(fleets, getBoundsCenter(viewBounds))
-      : fleets,
-    [({id}) => (id === firstFleetId ? 0 : 1)],
-  );
+  const [selectedFleetId, selectFleet] = useState(preselectedFleetId);
+  // A summary has no prices, so these are found one default at a time.
+  const [unbookableFleetIds, setUnbookableFleetIds] = useState<string[]>([]);
+
+  const summaries = useFleets(viewBounds, [preselectedFleetId]);
+  const fleets = sortBy(summaries.fleets, [
+    ({id}) => id !== preselectedFleetId,
+    ({id}) => unbookableFleetIds.includes(id),
+    ({requiresId}) => requiresId && idStatus !== 'verified',
+    summary =>
+      viewBounds
+        ? getFleetDistanceMeters(summary, getBoundsCenter(viewBounds))
+        : 0,
+    ({id}) => id !== lastChosenFleetId,
+  ]);
+  const fleetId = selectedFleetId ?? fleets[0]?.id ?? null;
+  const {fleet, pricing, status, retry} = useFleet(fleetId);
+  const bookablePricing = fleet ? pricing.filter(isBookable) : [];
+  const isUnbookable =
+    fleetId !== null && status === 'ready' && bookablePricing.length === 0;
+
+  const isDefaultSkipped =
+    isUnbookable && !selectedFleetId && !unbookableFleetIds.includes(fleetId);
+  useEffect(() => {
+    if (isDefaultSkipped) {
+      setUnbookableFleetIds(fleetIds => [...fleetIds, fleetId]);
+    }
+  }, [fleetId, isDefaultSkipped]);
+
+  return {
+    fleets,
+    fleetId,
+    selectFleet,
+    fleet,
+    bookablePricing,
+    isUnbookable,
+    status: combineStatuses(summaries.status, status),
+    retry,
+  };
 }

@@ -5,10 +5,8 @@ import {useForm, useWatch} from 'react-hook-form';
 import {getMaxInviteCount} from '../../../domain/booking/booking';
 import {createBookingFormSchema} from '../../../domain/booking/bookingForms';
 import type {BookingDraft} from '../../../domain/callables/bookings';
-import {isBookable} from '../../../domain/schemas/fleet';
 import {MINUTE_MS} from '../../../domain/time';
 import {ScreenName} from '../../routes/screenName';
-import {useFleet} from '../map/useFleet';
 import {useAppNavigation, useRouteParams} from '../useAppNavigation';
 import {useCurrentTime} from '../useCurrentTime';
 import {useRemovalGuard} from '../useRemovalGuard';
@@ -24,7 +22,7 @@ export function useNewBooking() {
   const {control, handleSubmit, setValue} = useForm({
     resolver: zodResolver(createBookingFormSchema(useUser().email)),
     defaultValues: {
-      fleetId: preselection?.fleetId ?? '',
+      fleetId: '',
       bikeType: preselection?.bikeType ?? 'ebike',
       quantity: 1,
       period: {kind: 'full_day', startDate: ''},
@@ -32,28 +30,26 @@ export function useNewBooking() {
       riderEmails: '',
     },
   });
-  const [fleetId, bikeType, quantity, period, riderEmails] = useWatch({
+  const [bikeType, quantity, period, riderEmails] = useWatch({
     control,
-    name: ['fleetId', 'bikeType', 'quantity', 'period', 'riderEmails'],
+    name: ['bikeType', 'quantity', 'period', 'riderEmails'],
   });
   const [missingRidersStep, setMissingRidersStep] = useState<
     'prompt' | 'confirmed'
   >();
-  const fleets = useFleetChoices(preselection?.fleetId);
-  const {fleet, pricing: fleetPricing, status, retry} = useFleet(fleetId);
-  const bookablePricing = fleetPricing.filter(isBookable);
+  const {bookablePricing, ...fleetChoices} = useFleetChoices(
+    preselection?.fleetId,
+  );
+  const {fleetId, fleet} = fleetChoices;
   const pricing = bookablePricing.find(entry => entry.bikeType === bikeType);
 
-  const fallbackFleetId = fleet ? undefined : fleets[0]?.id;
   const fallbackBikeType = pricing ? undefined : bookablePricing[0]?.bikeType;
   useEffect(() => {
-    if (fallbackFleetId) {
-      setValue('fleetId', fallbackFleetId);
-    }
+    setValue('fleetId', fleetId ?? '');
     if (fallbackBikeType) {
       setValue('bikeType', fallbackBikeType);
     }
-  }, [fallbackBikeType, fallbackFleetId, setValue]);
+  }, [fallbackBikeType, fleetId, setValue]);
 
   const availability = useAvailability({
     fleet,
@@ -68,13 +64,10 @@ export function useNewBooking() {
   }
 
   return {
+    ...fleetChoices,
     control,
-    fleets,
-    fleet,
     bikeTypes: bookablePricing.map(entry => entry.bikeType),
     pricing,
-    status,
-    retry,
     nowMs,
     availability,
     hasRiders: quantity > 1 || riderEmails !== '',

@@ -1,4 +1,5 @@
 import {screen, waitFor} from '@testing-library/react-native';
+import {createRectangle} from '../../../dev/seed/createGeofence';
 import {formatInstant} from '../../../domain/localization/format';
 import {
   fillField,
@@ -22,6 +23,7 @@ import {
   seedCouponAndCredit,
 } from '../../support/server/bookings';
 import {seedCard, TEST_CARDS} from '../../support/server/payments';
+import {getPositionEast} from '../../support/server/rideScenario';
 import {seedFleet} from '../../support/server/seed';
 
 const FLEET = {timezone: NOON_TIMEZONE};
@@ -219,6 +221,25 @@ it('offers no form at a fleet without booking prices', async () => {
   expect(screen.queryByText('Review booking')).not.toBeOnTheScreen();
 });
 
+it('defaults to the nearest fleet that has booking prices and needs no missing ID', async () => {
+  await seedFleet(backend, {fleet: {...FLEET, requiresId: true}});
+  await seedFleet(backend, {
+    fleet: {id: 'fleet-2', name: 'Casual Fleet'},
+    pricing: {fullDayCents: null},
+  });
+  for (const [name, distanceMeters] of [
+    ['Far', 1500],
+    ['Near', 800],
+  ] as const) {
+    const boundary = createRectangle(getPositionEast(distanceMeters), 200);
+    await seedFleet(backend, {fleet: {id: name, name, boundary}});
+  }
+
+  await startBookingForTomorrow();
+
+  expect(screen.getByRole('button', {name: 'Near'})).toBeSelected();
+});
+
 it('opens Trips on History when there are no bookings', async () => {
   await launchApp(backend, {userId: 'organizer'});
 
@@ -246,4 +267,16 @@ it('preselects the fleet and the type of the Bike Sheet', async () => {
     await screen.findByRole('button', {name: 'Cargo bike'}),
   ).toBeSelected();
   expect(screen.getByRole('button', {name: 'Uptown Fleet'})).toBeSelected();
+});
+
+it('books after 3-D Secure', async () => {
+  await seedCard(backend, 'organizer', TEST_CARDS.threeDSecure);
+  await startBookingForTomorrow();
+  await pressButton('Review booking');
+  await pressPayButton();
+
+  await pressButton('Confirm payment');
+
+  await screen.findByText('Confirmed');
+  expect(await readMoneyState(backend)).toMatchObject({charges: [2500]});
 });

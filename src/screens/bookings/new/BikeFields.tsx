@@ -11,11 +11,18 @@ import {ChipRow} from './ChipRow';
 interface BikeFieldsProps {
   control: BookingFormControl;
   fleets: Pick<Fleet, 'id' | 'name' | 'private'>[];
+  fleetId: string | null;
   bikeTypes: BikeType[];
+  onSelectFleet(fleetId: string): void;
 }
 
-export function BikeFields({control, fleets, bikeTypes}: BikeFieldsProps) {
-  const {field: fleetField} = useController({control, name: 'fleetId'});
+export function BikeFields({
+  control,
+  fleets,
+  fleetId,
+  bikeTypes,
+  onSelectFleet,
+}: BikeFieldsProps) {
   const {field: typeField} = useController({control, name: 'bikeType'});
 
   return (
@@ -30,8 +37,8 @@ export function BikeFields({control, fleets, bikeTypes}: BikeFieldsProps) {
             accessibilityLabel={
               fleet.private ? `${fleet.name}, private fleet` : fleet.name
             }
-            isSelected={fleet.id === fleetField.value}
-            onPress={() => fleetField.onChange(fleet.id)}
+            isSelected={fleet.id === fleetId}
+            onPress={() => onSelectFleet(fleet.id)}
           />
         ))}
       </ChipRow>

@@ -6,6 +6,8 @@ import {EmptyState} from '../../../components/feedback/EmptyState';
 import {DiscardDialog} from '../../../components/forms/SubmitFooter';
 import {Screen} from '../../../components/layout/Screen';
 import {useNewBooking} from '../../../hooks/bookings/useNewBooking';
+import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {ScreenName} from '../../../routes/screenName';
 import {BikeFields} from './BikeFields';
 import {GroupFields} from './GroupFields';
 import {NewBookingFooter} from './NewBookingFooter';
@@ -13,6 +15,7 @@ import {PayModeField} from './PayModeField';
 import {PeriodFields} from './PeriodFields';
 
 export function NewBookingScreen() {
+  const navigation = useAppNavigation();
   const form = useNewBooking();
   const {control, fleet, fleets, pricing, availability} = form;
 
@@ -36,25 +39,29 @@ export function NewBookingScreen() {
         {fleets.length === 0 && (
           <EmptyState
             illustration="map"
-            title="No fleets to book yet"
-            message="Fleets appear here as soon as an operator opens one to you."
+            title="No fleets near here"
+            message="Choose the fleet where you’ll be riding, then book one of its bikes."
+            action={{
+              label: 'Choose a fleet',
+              onPress: () => navigation.navigate(ScreenName.FleetList),
+            }}
           />
         )}
         {fleets.length > 0 && (
           <BikeFields
             control={control}
             fleets={fleets}
+            fleetId={form.fleetId}
             bikeTypes={form.bikeTypes}
+            onSelectFleet={form.selectFleet}
           />
         )}
-        {fleets.length > 0 &&
-          form.bikeTypes.length === 0 &&
-          form.status === 'ready' && (
-            <Banner
-              tone="warning"
-              message="This fleet isn’t taking bookings. Choose another, or unlock a bike from the map."
-            />
-          )}
+        {form.isUnbookable && (
+          <Banner
+            tone="warning"
+            message="This fleet isn’t taking bookings. Choose another, or unlock a bike from the map."
+          />
+        )}
         {fleet && pricing && (
           <>
             <PeriodFields
