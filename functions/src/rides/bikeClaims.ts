@@ -5,9 +5,6 @@ import type {Ride} from '../../../domain/schemas/ride';
 import type {Transaction} from '../core/transaction';
 import {getBikeClaimRef, getRideRef, getRidesRef} from '../data/rides';
 
-/** A ride whose lock was stuck also matches the query, although it holds no bike. */
-const MAX_UNRELEASED_RIDE_COUNT = 20;
-
 type ClaimSnapshot = DocumentSnapshot<{rideId: string}>;
 
 /** The commit fails if another ride has claimed the bike since `claimSnapshot`. */
@@ -46,12 +43,12 @@ export async function isBikeHeldByRide(
     const ride = (await getRideRef(firestore, latestRideId).get()).data();
     return ride !== undefined && isHoldingBike(ride);
   }
-  // A ride of release 1.0.0 wrote no claim.
-  const {docs} = await getRidesRef(firestore)
+  // Release 1.0.0 wrote no claim, and let an operator release a closed ride's bike through `status`.
+  const openRides = await getRidesRef(firestore)
     .where('fleetId', '==', fleetId)
     .where('bikeId', '==', bikeId)
-    .where('isLockReleased', '==', false)
-    .limit(MAX_UNRELEASED_RIDE_COUNT)
+    .where('state', 'in', ['unlocking', 'active', 'paused'])
+    .limit(1)
     .get();
-  return docs.some(snapshot => isHoldingBike(snapshot.data()));
+  return !openRides.empty;
 }

@@ -97,6 +97,18 @@ it('hides Book for a type without booking prices', async () => {
   expect(screen.queryByRole('button', {name: 'Book'})).not.toBeOnTheScreen();
 });
 
+it.each([
+  ['bikes/bike-04217', {bleId: null}],
+  ['pricing/ebike', {unlockFeeCents: -1}],
+])('says "Bike unavailable." when %s changes to %j', async (path, fields) => {
+  await seedFleet(backend);
+  await openBikeSheet();
+
+  await backend.firestore.doc(`fleets/fleet-1/${path}`).update(fields);
+
+  expect(await screen.findByText('Bike unavailable.')).toBeOnTheScreen();
+});
+
 it('says that a bike with status maintenance is in repair', async () => {
   await seedFleet(backend, {bikes: [{status: 'maintenance'}]});
   await launchApp(backend, {userId: 'rider'});

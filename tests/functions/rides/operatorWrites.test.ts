@@ -1,7 +1,8 @@
 import {runTransaction} from '../../../functions/src/core/transaction';
 import {getBikeRef} from '../../../functions/src/data/fleets';
-import {getBikeClaimRef} from '../../../functions/src/data/rides';
+import {getBikeClaimRef, getRideRef} from '../../../functions/src/data/rides';
 import {updateRideBike} from '../../../functions/src/rides/updateRideBike';
+import {buildRide} from '../../support/builders/ride';
 import {expectRefusal} from '../../support/server/refusals';
 import {
   requestReservation,
@@ -81,8 +82,9 @@ it('refuses a bike whose status an operator set to available during a version 1 
   await expectRefusal(requestRide(server, 'other'), 'bike_unavailable');
 });
 
-it('starts a bike whose version 1 ride has ended', async () => {
-  await endRide(server, await startVersion1Ride());
+it('starts a bike that an operator set to available after an unreleased version 1 ride', async () => {
+  const ride = buildRide({state: 'failed', isLockReleased: false});
+  await getRideRef(server.firestore, ride.id).set(ride);
 
   expect((await requestRide(server, 'other')).ride.state).toBe('unlocking');
 });
