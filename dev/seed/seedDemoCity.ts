@@ -23,7 +23,7 @@ export interface City extends BackendSettings {
   seedDocuments(
     dependencies: Dependencies,
     lockGatewayUrl: string,
-  ): Promise<unknown>;
+  ): Promise<void>;
 }
 
 export const DEMO_CITY: City = {
@@ -40,7 +40,7 @@ export const DEMO_CITY: City = {
   seedDocuments: seedDemoCity,
 };
 
-export async function seedDemoCity(
+async function seedDemoCity(
   dependencies: Dependencies,
   lockGatewayUrl: string,
 ) {
@@ -65,5 +65,4 @@ export async function seedDemoCity(
   }
 
   await seedDemoPayments(dependencies, rider);
-  return {rider};
 }

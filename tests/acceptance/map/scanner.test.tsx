@@ -65,7 +65,7 @@ it('shows "Bike unavailable." for the URL of a bike in use', async () => {
   expect(screen.getByText('Bike unavailable.')).toBeOnTheScreen();
 });
 
-it('shows the distance of a bike 2 km away and asks before it starts', async () => {
+it('asks for confirmation before starting a bike 2 km away', async () => {
   await seedFleet(backend, {bikes: [getPositionEast(2000)]});
   await openScanner();
   await typeCode(' 04 217 ');
@@ -94,12 +94,21 @@ it('asks which bike it is when two operators use the code', async () => {
   expect(await screen.findByLabelText('Per minute: $0.12')).toBeOnTheScreen();
 });
 
-it('shows only the manual field when the camera is denied, and keeps an unknown code', async () => {
+it('shows only the manual field when the camera is denied', async () => {
   const device = createFakeDevice(backend);
   device.permissions.setStatus('camera', 'requestable');
   device.permissions.setRequestResult('camera', 'blocked');
   await launchApp(backend, {userId: 'rider', device});
+
   await pressTab('Scan');
+
+  expect(await screen.findByText(/^Allow the camera/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Bike code')).toBeOnTheScreen();
+  expect(screen.queryByTestId('qr-scanner')).not.toBeOnTheScreen();
+});
+
+it('keeps an unknown code in the field', async () => {
+  await openScanner();
 
   await typeCode('99999');
 
@@ -107,7 +116,20 @@ it('shows only the manual field when the camera is denied, and keeps an unknown 
     'No bike has this code. Check it and try again.',
   );
   expect(screen.getByLabelText('Bike code')).toHaveDisplayValue('99999');
-  expect(screen.queryByTestId('qr-scanner')).not.toBeOnTheScreen();
+});
+
+it.each([
+  ['https://bikes.example/?n=04217', 'Unlock bike'],
+  ['https://bikes.example/?n=4217', 'Start ride'],
+])('follows a scan of %s for bike 04217 with %j', async (url, buttonName) => {
+  await seedFleet(backend);
+  const device = await openScanner();
+
+  device.scanner.scanCode(url);
+
+  expect(
+    await screen.findByRole('button', {name: buttonName}),
+  ).toBeOnTheScreen();
 });
 
 it('opens the paused ride when the rider scans their own bike offline', async () => {
