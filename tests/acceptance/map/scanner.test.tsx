@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {createFakeDevice} from '../../../dev/fakes/fakeDevice';
+import {deriveDocumentId} from '../../../functions/src/core/firestore';
 import {
   fillField,
   launchApp,
@@ -34,8 +35,9 @@ async function typeCode(code: string) {
 }
 
 async function countLookups() {
-  const {docs} = await backend.firestore.collection('rateLimits').get();
-  return docs.flatMap(document => document.get('usedAt')).length;
+  const limitId = deriveDocumentId('bikeCodeLookups', 'rider');
+  const limit = await backend.firestore.doc(`rateLimits/${limitId}`).get();
+  return limit.get('usedAt').length;
 }
 
 it('looks up a code once when ten frames contain it', async () => {
@@ -89,7 +91,7 @@ it('asks which bike it is when two operators use the code', async () => {
   await typeCode('04217');
   await screen.findByText('Which bike is it?');
 
-  await pressButton(/battery\sOther Fleet/);
+  await pressButton(/^E-bike 04217.*Other Fleet/);
 
   expect(await screen.findByLabelText('Per minute: $0.12')).toBeOnTheScreen();
 });
