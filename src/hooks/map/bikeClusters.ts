@@ -17,7 +17,7 @@ const NOMINAL_VIEW_WIDTH = 390;
 /** Keeps a pin mounted while part of it is in view. */
 const VIEW_MARGIN_RATIO = 0.05;
 
-export interface ClusterPoint {
+interface ClusterPoint {
   position: Position;
   /** Null once the bike has left `position`. */
   bike: MapBike | null;

@@ -23,7 +23,7 @@ import {formatZoneRule} from './bikeLabels';
 const SIGN_COLUMN_COUNT = 4;
 const SIGN_ROW_COUNT = 8;
 
-export interface FleetAreas {
+interface FleetAreas {
   parkingAreas: ParkingArea[];
   zones: Zone[];
 }

@@ -49,14 +49,15 @@ export function useBikesInBounds({
   );
 
   const detailedFleets = isAreaTooLarge ? [] : fleets;
-  const cells = useFleetDocuments(
-    'bikes',
-    bounds ? getCellKeys(detailedFleets, bounds) : [],
-    isActive,
-  );
+  // Requested before the cells, because no pin is drawn without its operator.
   const operators = useFleetDocuments(
     'operators',
     uniq(detailedFleets.map(({operatorId}) => operatorId)),
+    isActive,
+  );
+  const cells = useFleetDocuments(
+    'bikes',
+    bounds ? getCellKeys(detailedFleets, bounds) : [],
     isActive,
   );
   const pricing = useFleetDocuments(

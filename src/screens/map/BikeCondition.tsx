@@ -88,7 +88,7 @@ export function BikeCondition({bike, nowMs}: BikeConditionProps) {
   );
 }
 
-function getBatteryAppearance(chargePct: number | null) {
+export function getBatteryAppearance(chargePct: number | null) {
   if (chargePct === null) {
     return {icon: BatteryMedium};
   }

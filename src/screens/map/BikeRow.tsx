@@ -1,5 +1,3 @@
-import Battery from 'lucide-react-native/icons/battery-medium';
-import BatteryLow from 'lucide-react-native/icons/battery-low';
 import IdCard from 'lucide-react-native/icons/id-card';
 import {StyleSheet, View} from 'react-native';
 import {formatBattery, isBatteryLow} from '../../../domain/fleet/battery';
@@ -17,6 +15,7 @@ import {colors, sizes, spacing} from '../../constants/theme';
 import {AVAILABILITY_LABELS, formatFleetName} from '../../hooks/map/bikeLabels';
 import type {Availability} from '../../hooks/map/mapBikes';
 import {useUser} from '../../hooks/useUser';
+import {getBatteryAppearance} from './BikeCondition';
 
 interface BikeRowProps {
   bike: Bike;
@@ -74,7 +73,7 @@ function BatteryLine({bike}: Pick<BikeRowProps, 'bike'>) {
     return null;
   }
   const isLow = isBatteryLow(bike.batteryPct);
-  const Icon = isLow ? BatteryLow : Battery;
+  const Icon = getBatteryAppearance(bike.batteryPct).icon;
   const color = isLow ? 'error' : 'textSecondary';
   return (
     <View style={styles.battery}>

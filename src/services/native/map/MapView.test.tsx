@@ -293,6 +293,9 @@ describe('markers', () => {
 
   it.each<[string, MapMarkerAppearance]>([
     ['12', {kind: 'cluster', bikeCount: 12, tone: 'available'}],
+    ['15 km/h', {kind: 'zone', zoneKind: 'slow', speedLimitKph: 15}],
+    ['Slow', {kind: 'zone', zoneKind: 'slow', speedLimitKph: null}],
+    ['Your bike', {kind: 'ownBike', bikeType: 'bike', distanceLabel: null}],
     ['99+', {kind: 'cluster', bikeCount: 100, tone: 'stale'}],
     [
       'Campus',

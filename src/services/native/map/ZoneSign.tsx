@@ -1,59 +1,53 @@
 import Bike from 'lucide-react-native/icons/bike';
-import Gauge from 'lucide-react-native/icons/gauge';
 import {StyleSheet, Text, View} from 'react-native';
+import {formatSpeed} from '../../../../domain/localization/format';
 import type {ZoneKind} from '../../../../domain/schemas/fleet';
-import {colors, radii, sizes, typography} from '../../../constants/theme';
+import {colors, mapAreaStyles, radii, sizes, spacing, typography} from '../../../constants/theme';
 
-const SIGN_SIZE = 32;
-const GLYPH_SIZE = 18;
+const DISC_SIZE = 32;
 
 interface ZoneSignProps {
   zoneKind: ZoneKind;
   speedLimitKph: number | null;
 }
 
-/** A road sign: a crossed-out P, a crossed-out bicycle or a speed limit. */
-export function ZoneSign(props: ZoneSignProps) {
+/** A crossed-out P or bicycle. A speed limit is a plate, because a number in a disc is a cluster. */
+export function ZoneSign({zoneKind, speedLimitKph}: ZoneSignProps) {
   return (
     <View collapsable={false} style={styles.target}>
-      <View style={styles.sign}>
-        <SignGlyph {...props} />
-        {props.zoneKind !== 'slow' && <View style={styles.slash} />}
-      </View>
+      {zoneKind === 'slow' ? (
+        <View style={styles.plate}>
+          <Text allowFontScaling={false} numberOfLines={1} style={styles.speed}>
+            {speedLimitKph === null ? 'Slow' : formatSpeed(speedLimitKph)}
+          </Text>
+        </View>
+      ) : (
+        <View style={styles.disc}>
+          {zoneKind === 'no_riding' ? (
+            <Bike color={colors.panelText} size={18} />
+          ) : (
+            <Text allowFontScaling={false} style={styles.letter}>P</Text>
+          )}
+          <View style={styles.slash} />
+        </View>
+      )}
     </View>
   );
 }
 
-function SignGlyph({zoneKind, speedLimitKph}: ZoneSignProps) {
-  if (zoneKind === 'no_riding') {
-    return <Bike color={colors.panelText} size={GLYPH_SIZE} />;
-  }
-  if (zoneKind === 'no_parking') {
-    return (
-      <Text allowFontScaling={false} style={styles.letter}>
-        P
-      </Text>
-    );
-  }
-  return speedLimitKph === null ? (
-    <Gauge color={colors.panelText} size={GLYPH_SIZE} />
-  ) : (
-    <Text allowFontScaling={false} style={styles.speed}>
-      {Math.round(speedLimitKph)}
-    </Text>
-  );
-}
-
 const styles = StyleSheet.create({
-  target: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
+  target: {width: 68, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center'},
+  plate: {
+    paddingHorizontal: spacing.xs,
+    borderRadius: spacing.xs,
+    borderWidth: 1,
+    borderColor: mapAreaStyles.slow.strokeColor,
+    backgroundColor: colors.background,
   },
-  sign: {
-    width: SIGN_SIZE,
-    height: SIGN_SIZE,
+  speed: {...typography.captionStrong, color: colors.text},
+  disc: {
+    width: DISC_SIZE,
+    height: DISC_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.full,
@@ -61,13 +55,6 @@ const styles = StyleSheet.create({
     borderColor: colors.panelError,
     backgroundColor: colors.panel,
   },
-  slash: {
-    position: 'absolute',
-    width: SIGN_SIZE - 4,
-    height: 2,
-    backgroundColor: colors.panelError,
-    transform: [{rotate: '-45deg'}],
-  },
+  slash: {position: 'absolute', width: DISC_SIZE - 4, height: 2, backgroundColor: colors.panelError, transform: [{rotate: '-45deg'}]},
   letter: {...typography.heading, color: colors.panelText},
-  speed: {...typography.heading, fontSize: 14, color: colors.panelText},
 });
