@@ -2,7 +2,14 @@ import Bike from 'lucide-react-native/icons/bike';
 import {StyleSheet, Text, View} from 'react-native';
 import {formatSpeed} from '../../../../domain/localization/format';
 import type {ZoneKind} from '../../../../domain/schemas/fleet';
-import {colors, mapAreaStyles, radii, sizes, spacing, typography} from '../../../constants/theme';
+import {
+  colors,
+  mapAreaStyles,
+  radii,
+  sizes,
+  spacing,
+  typography,
+} from '../../../constants/theme';
 
 const DISC_SIZE = 32;
 
@@ -26,7 +33,9 @@ export function ZoneSign({zoneKind, speedLimitKph}: ZoneSignProps) {
           {zoneKind === 'no_riding' ? (
             <Bike color={colors.panelText} size={18} />
           ) : (
-            <Text allowFontScaling={false} style={styles.letter}>P</Text>
+            <Text allowFontScaling={false} style={styles.letter}>
+              P
+            </Text>
           )}
           <View style={styles.slash} />
         </View>
@@ -36,7 +45,12 @@ export function ZoneSign({zoneKind, speedLimitKph}: ZoneSignProps) {
 }
 
 const styles = StyleSheet.create({
-  target: {width: 68, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center'},
+  target: {
+    width: 68,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   plate: {
     paddingHorizontal: spacing.xs,
     borderRadius: spacing.xs,
@@ -55,6 +69,12 @@ const styles = StyleSheet.create({
     borderColor: colors.panelError,
     backgroundColor: colors.panel,
   },
-  slash: {position: 'absolute', width: DISC_SIZE - 4, height: 2, backgroundColor: colors.panelError, transform: [{rotate: '-45deg'}]},
+  slash: {
+    position: 'absolute',
+    width: DISC_SIZE - 4,
+    height: 2,
+    backgroundColor: colors.panelError,
+    transform: [{rotate: '-45deg'}],
+  },
   letter: {...typography.heading, color: colors.panelText},
 });
