@@ -1,4 +1,5 @@
 // Imports no pricing or checkout function, so that a defect in one cannot cancel out.
+import type {BookingWindow} from '../../domain/schemas/booking';
 import type {Operator} from '../../domain/schemas/fleet';
 import type {LockAcknowledgement} from '../../domain/schemas/lock';
 import {MINUTE_MS} from '../../domain/time';
@@ -70,9 +71,13 @@ function getRideBills(
   ride: RideRecord,
 ) {
   const {booking} = ride;
-  const openMs = getOpenMs(getLockLog(context, ride), booking?.windowEnd ?? 0);
+  const log = getLockLog(context, ride);
+  const freeWindows = getFreeWindows(state, ride);
+  const openMs = getOpenMs(log, freeWindows);
+  const isUnlockFree =
+    booking || isInWindow(log[0]?.lockTimeMs ?? 0, freeWindows);
   const uncappedCents =
-    (booking ? 0 : PRICING.unlockFeeCents) +
+    (isUnlockFree ? 0 : PRICING.unlockFeeCents) +
     Math.ceil(openMs / MINUTE_MS) * PRICING.perMinuteCents;
   const userId = booking?.organizerId ?? ride.userId;
   const bill = {
@@ -92,13 +97,60 @@ function getRideBills(
     : [{...bill, subtotalCents: bill.subtotalCents + feeBill.subtotalCents}];
 }
 
-/** The time after `fromMs` for which the lock was open. */
-function getOpenMs(log: LockAcknowledgement[], fromMs: number): number {
+function getFreeWindows(
+  {bookings}: FinalState,
+  {userId, fleet, booking: startBooking}: RideRecord,
+): BookingWindow[] {
+  const windows = bookings
+    .filter(
+      booking =>
+        booking.isPaid &&
+        booking.state !== 'cancelled' &&
+        booking.fleetId === fleet.id &&
+        booking.riderUserIds.includes(userId) &&
+        !booking.pendingUserIds.includes(userId),
+    )
+    .map(({windowStart, windowEnd, paidAt = 0, acceptedAtByUserId}) => ({
+      windowStart: Math.max(
+        windowStart,
+        paidAt,
+        acceptedAtByUserId?.[userId] ?? 0,
+      ),
+      windowEnd,
+    }));
+  return [
+    ...windows,
+    {windowStart: 0, windowEnd: startBooking?.windowEnd ?? 0},
+  ];
+}
+
+function isInWindow(instantMs: number, windows: BookingWindow[]): boolean {
+  return windows.some(
+    ({windowStart, windowEnd}) =>
+      windowStart <= instantMs && instantMs < windowEnd,
+  );
+}
+
+/** The time outside `freeWindows` for which the lock was open. */
+function getOpenMs(
+  log: LockAcknowledgement[],
+  freeWindows: BookingWindow[],
+): number {
+  const instants = [
+    ...log.map(({lockTimeMs}) => lockTimeMs),
+    ...freeWindows.flatMap(({windowStart, windowEnd}) => [
+      windowStart,
+      windowEnd,
+    ]),
+  ].sort((left, right) => left - right);
   let openMs = 0;
-  for (const [index, {action, lockTimeMs}] of log.entries()) {
-    const closedAt = log[index + 1]?.lockTimeMs ?? lockTimeMs;
-    if (action === 'unlock' || action === 'resume') {
-      openMs += Math.max(0, closedAt - Math.max(lockTimeMs, fromMs));
+  for (const [index, instantMs] of instants.entries()) {
+    const action = log
+      .filter(({lockTimeMs}) => lockTimeMs <= instantMs)
+      .at(-1)?.action;
+    const isOpen = action === 'unlock' || action === 'resume';
+    if (isOpen && !isInWindow(instantMs, freeWindows)) {
+      openMs += (instants[index + 1] ?? instantMs) - instantMs;
     }
   }
   return openMs;

@@ -46,7 +46,18 @@ export async function* simulateRide(
   if (context.rides.some(ride => ride.id === id)) {
     return;
   }
-  const record = {id, userId, fleet, bleId, booking, confirmedFeeCents: 0};
+  // Without a chosen booking, the server can select a paid one.
+  const paidBooking = context.bookings.find(
+    candidate => candidate.id === session.ride.bookingId,
+  );
+  const record = {
+    id,
+    userId,
+    fleet,
+    bleId,
+    booking: booking ?? paidBooking ?? null,
+    confirmedFeeCents: 0,
+  };
   context.rides.push(record);
   yield* operateLock(rider, session, record);
 }
