@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import type {NetworkMode} from '../../../dev/fakes/fakeNetwork';
 import {deleteAccount} from '../../../functions/src/account/deleteAccount';
 import {getAccountDeletionsRef} from '../../../functions/src/account/eraseAccount';
 import {launchApp, pressButton, pressTab} from '../../support/app/app';
@@ -11,12 +12,13 @@ const backend = setUpBackend();
 // Not "rider": a late trigger would delete the Auth user of another test.
 const userId = 'departing';
 
-async function confirmDeletion() {
-  await launchApp(backend, {userId});
+async function confirmDeletion(mode: NetworkMode = 'online') {
+  const {network} = await launchApp(backend, {userId});
   await pressTab('Profile');
   await pressButton('Delete account');
   await screen.findByText('What we keep');
   await pressButton('Delete my account');
+  network.setMode(mode);
   await pressButton('Yes, delete it');
 }
 
@@ -36,6 +38,14 @@ it('deletes the account and returns to Sign in', async () => {
   ).toBeOnTheScreen();
   await waitForErasure();
   expect(await findDocumentPaths(backend, /departing/)).toEqual([]);
+});
+
+it('disables "Keep my account" while the deletion is in flight', async () => {
+  await seedUser(backend, {id: userId});
+
+  await confirmDeletion('unresponsive');
+
+  expect(screen.getByRole('button', {name: 'Keep my account'})).toBeDisabled();
 });
 
 it('gives the reason when a balance is unpaid', async () => {

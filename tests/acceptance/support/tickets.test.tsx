@@ -5,11 +5,15 @@ import {
   fillField,
   launchApp,
   pressButton,
+  pressHardwareBack,
   pressTab,
   restartApp,
+  swipeBack,
   UNKNOWN_OUTCOME_TEXT,
 } from '../../support/app/app';
+import {launchAppInRide} from '../../support/app/rideScreens';
 import {setUpBackend} from '../../support/server/backend';
+import {bookBikes, seedBookingFixture} from '../../support/server/bookings';
 import {waitForMail} from '../../support/server/inbox';
 import {submitOperatorAction} from '../../support/server/operatorPage';
 import {seedUser} from '../../support/server/seed';
@@ -122,6 +126,21 @@ it('does not replace a screen that a link opened while the ticket was in flight'
   expect(await screen.findByText('I see two charges.')).toBeOnTheScreen();
 });
 
+it.each([pressHardwareBack, swipeBack])('returns to the active ride by %p after a slow ticket', async goBack => {
+  const {network} = await launchAppInRide(backend);
+  await pressButton(/help/i);
+  await fillField('How can we help?', 'The lock is stiff.');
+  network.setMode('holding_replies');
+  await pressButton('Send ticket');
+  goBack();
+  network.setMode('online');
+  await screen.findByText('Ride on bike 04217');
+
+  goBack();
+
+  expect(await screen.findByRole('button', {name: 'End ride'})).toBeEnabled();
+});
+
 it('asks before it discards a typed ticket', async () => {
   await fillTicketForm();
 
@@ -146,6 +165,19 @@ it('attaches the ride when help is asked from its receipt', async () => {
   await pressButton('Send ticket');
 
   expect(await screen.findByText('Ride on bike 04217')).toBeOnTheScreen();
+});
+
+it('attaches the booking when help is asked from its receipt', async () => {
+  await seedBookingFixture(backend);
+  const bookingId = await bookBikes(backend);
+  const device = await launchApp(backend, {userId: 'organizer'});
+  device.links.openUrl(`anyspoke://receipt/${bookingId}`);
+
+  await pressButton('Get help with this booking');
+  await fillField('How can we help?', 'Can I start later?');
+  await pressButton('Send ticket');
+
+  expect(await screen.findByText('Booking with Test Fleet')).toBeOnTheScreen();
 });
 
 it("keeps a ticket's draft when a link opens another ticket", async () => {

@@ -9,7 +9,8 @@ import {
 } from '@testing-library/react-native';
 import {deleteApp} from 'firebase/app';
 import {getReactNativePersistence} from 'firebase/auth';
-import {BackHandler} from 'react-native';
+import {BackHandler, Modal} from 'react-native';
+import {ScreenStackItem} from 'react-native-screens';
 import {createFakeComponents} from '../../../dev/fakes/fakeComponents';
 import {createFakeDevice, type FakeDevice} from '../../../dev/fakes/fakeDevice';
 import {App} from '../../../src/App';
@@ -121,11 +122,23 @@ export function pressTab(name: string): Promise<void> {
   return pressControl('tab', name);
 }
 
-/** Android's Back button: the newest handler that returns true consumes the press. */
+/** Android's Back button: an open modal receives it, or else the newest handler that returns true. */
 export function pressHardwareBack(): void {
+  const modal = screen.UNSAFE_queryAllByType(Modal).findLast(({props}) => props.visible);
   act(() => {
-    [...backHandlers].reverse().some(handler => handler());
+    if (modal) {
+      modal.props.onRequestClose();
+    } else {
+      [...backHandlers].reverse().some(handler => handler());
+    }
   });
+}
+
+/** iOS's back swipe, as react-native-screens reports it. The first screen of a stack has none. */
+export function swipeBack(): void {
+  const props = screen.UNSAFE_getAllByType(ScreenStackItem).slice(1).at(-1)?.props;
+  const handler = props?.preventNativeDismiss ? props.onNativeDismissCancelled : props?.onDismissed;
+  act(() => handler?.({nativeEvent: {dismissCount: 1}}));
 }
 
 export async function fillField(

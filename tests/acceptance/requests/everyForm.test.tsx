@@ -1,0 +1,138 @@
+import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {FirebaseError} from 'firebase/app';
+import {runTransaction} from 'firebase/firestore';
+import Modal from 'react-native-modal';
+import {createFakeDevice, type FakeDevice} from '../../../dev/fakes/fakeDevice';
+import type {NetworkMode} from '../../../dev/fakes/fakeNetwork';
+import {
+  NOT_SENT_TEXT,
+  pressButton,
+  pressHardwareBack,
+  swipeBack,
+  UNKNOWN_OUTCOME_TEXT,
+} from '../../support/app/app';
+import {setUpBackend} from '../../support/server/backend';
+import {collectChargedCents} from '../../support/server/rideScenario';
+import {waitUntil} from '../../support/waitUntil';
+import {type FormCase, LISTENER_FORMS, REPLY_FORMS} from './formCases';
+
+jest.mock('firebase/firestore', () => ({
+  ...jest.requireActual('firebase/firestore'),
+  runTransaction: jest.fn(),
+}));
+
+const backend = setUpBackend();
+let device: FakeDevice;
+let requestedUrls: string[];
+
+beforeEach(() => {
+  device = createFakeDevice(backend);
+  requestedUrls = [];
+  const {wrapFetch} = device.network;
+  device.network.wrapFetch = baseFetch => (input, init) => {
+    requestedUrls.push(String(input));
+    return wrapFetch(baseFetch)(input, init);
+  };
+  jest.mocked(runTransaction).mockImplementation(runTransactionOnFakeNetwork);
+});
+
+/** In Node, Firestore uses gRPC, which the fake network does not intercept. */
+function runTransactionOnFakeNetwork(...parameters: unknown[]) {
+  const commit = device.network.wrapFetch(async () => {
+    await jest.requireActual('firebase/firestore').runTransaction(...parameters);
+    return new Response();
+  });
+  return commit(`${backend.addresses.functionsUrl}/updateUser`).then(
+    () => null,
+    error => Promise.reject(new FirebaseError('unavailable', error.message)),
+  );
+}
+
+/** Resolves once the request has reached the fake network. */
+async function submitForm({control, request}: FormCase, mode: NetworkMode) {
+  act(() => device.network.setMode(mode));
+  requestedUrls = [];
+  await pressButton(control);
+  await waitUntil(() => requestedUrls.some(url => url.endsWith(request)));
+}
+
+async function expectNothingSentOffline({control, request, offlineText = NOT_SENT_TEXT, fillLastField}: FormCase) {
+  if (!fillLastField) {
+ await screen.findByRole('button', {name: control, disabled: false});
+}
+  act(() => device.network.setMode('offline'));
+  requestedUrls = [];
+
+  await (fillLastField?.(backend) ?? userEvent.press(await screen.findByRole('button', {name: control})));
+
+  await screen.findAllByText(offlineText);
+  expect(requestedUrls.filter(url => url.endsWith(request))).toEqual([]);
+}
+
+function readOpenViews() {
+  return {
+    headings: screen.queryAllByRole('heading').map(({props}) => String(props.children)),
+    modalCount: screen.UNSAFE_queryAllByType(Modal).filter(({props}) => props.isVisible).length,
+  };
+}
+
+function expectBackToBeIgnored() {
+  const openViews = readOpenViews();
+
+  pressHardwareBack();
+  swipeBack();
+
+  expect(readOpenViews()).toEqual(openViews);
+}
+
+async function expectUnknownOutcome() {
+  await screen.findByText(UNKNOWN_OUTCOME_TEXT);
+  // Ends the retry window, so that no automatic retry races with the next submit.
+  backend.clock.advanceTime(61_000);
+}
+
+async function expectResult({resultText, documentCounts = {}, chargedCents}: FormCase) {
+  await screen.findAllByText(resultText);
+  await backend.functions.waitUntilIdle();
+  await waitFor(() => expect(screen.queryByRole('button', {busy: true})).not.toBeOnTheScreen());
+  for (const [collectionId, count] of Object.entries(documentCounts)) {
+    const {size} = await backend.firestore.collectionGroup(collectionId).get();
+    expect({collectionId, size}).toEqual({collectionId, size: count});
+  }
+  if (chargedCents) {
+    expect(await collectChargedCents(backend)).toEqual(chargedCents);
+  }
+}
+
+describe('after an offline submit, a lost reply, and Back during a slow retry', () => {
+  it.each(REPLY_FORMS)('$name takes effect once', async form => {
+    await form.openForm(backend, device);
+    await expectNothingSentOffline(form);
+
+    await submitForm(form, 'losing_replies');
+    await expectUnknownOutcome();
+
+    await submitForm(form, 'holding_replies');
+    expectBackToBeIgnored();
+    device.network.setMode('online');
+
+    await expectResult(form);
+  });
+});
+
+// A snapshot replaces these forms as soon as the write commits, so their slow request is not delivered.
+describe('after an offline submit, Back during a slow request, and a retry whose reply is lost', () => {
+  it.each(LISTENER_FORMS)('$name takes effect once', async form => {
+    await form.openForm(backend, device);
+    await expectNothingSentOffline(form);
+
+    await submitForm(form, 'unresponsive');
+    expectBackToBeIgnored();
+    device.network.setMode('losing_replies');
+    await expectUnknownOutcome();
+
+    await submitForm(form, 'losing_replies');
+
+    await expectResult(form);
+  });
+});
