@@ -6,7 +6,7 @@ import {Provider} from 'react-redux';
 import {PersistGate} from 'redux-persist/integration/react';
 import {ErrorBoundary} from './components/feedback/ErrorBoundary';
 import {PendingRequestsProvider} from './components/layout/PendingRequests';
-import {TapShieldProvider} from './components/layout/TapShield';
+import {TapBlockerProvider} from './components/layout/TapBlocker';
 import {toastConfig} from './config/toast';
 import {colors} from './constants/theme';
 import {ServicesContext} from './hooks/useServices';
@@ -29,9 +29,9 @@ export function App({services, store, persistor}: AppProps) {
               {/* Inside the store's provider, so that a render error keeps the ride. */}
               <ErrorBoundary>
                 <PendingRequestsProvider>
-                  <TapShieldProvider>
+                  <TapBlockerProvider>
                     <RootNavigator />
-                  </TapShieldProvider>
+                  </TapBlockerProvider>
                 </PendingRequestsProvider>
               </ErrorBoundary>
             </PersistGate>

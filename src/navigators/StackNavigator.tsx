@@ -7,7 +7,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {type Ref, useState} from 'react';
 import {CODE_LIFETIME_MINUTES} from '../../domain/account/emailCode';
 import {MINUTE_MS} from '../../domain/time';
-import {useBlockTaps} from '../components/layout/TapShield';
+import {useBlockTaps} from '../components/layout/TapBlocker';
 import {colors} from '../constants/theme';
 import {useServices} from '../hooks/useServices';
 import {useAppStore} from '../hooks/useStore';

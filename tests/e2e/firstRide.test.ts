@@ -4,6 +4,7 @@ import {launchBrowser, openPhonePage} from '../support/browser/browser';
 import {signUpInBrowser} from '../support/browser/onboarding';
 import {setUpEmulatorBackend} from '../support/server/emulatorBackend';
 import {readProcessorState, TEST_CARDS} from '../support/server/payments';
+import {seedRideScenario} from '../support/server/rideScenario';
 import {seedFleet} from '../support/server/seed';
 
 // Includes the first compilation of the browser preview.
@@ -21,6 +22,10 @@ async function clickButtons(page: Page, ...names: (string | RegExp)[]) {
   for (const name of names) {
     await page.getByRole('button', {name, exact: true}).click();
   }
+}
+
+function doubleTapButton(page: Page, name: string) {
+  return page.getByRole('button', {name, exact: true}).dblclick({delay: 60});
 }
 
 function waitForText(page: Page, text: string) {
@@ -86,3 +91,17 @@ it(
   },
   TEST_TIMEOUT_MS,
 );
+
+it('advances one screen for a double tap on End ride or Send feedback', async () => {
+  await seedRideScenario(backend, {bikes: [{}]});
+  const page = await openPhonePage(browser, backend, {userId: 'rider'});
+  await clickButtons(page, /^E-bike 04217/, 'Start ride', 'Unlock bike');
+
+  await doubleTapButton(page, 'End ride');
+  await clickButtons(page, 'Lock and end ride');
+  await page.getByRole('radio', {name: '5 stars'}).click();
+  await doubleTapButton(page, 'Send feedback');
+
+  await waitForText(page, 'Paid');
+  expect(await page.getByRole('heading').first().textContent()).toBe('Receipt');
+}, TEST_TIMEOUT_MS);

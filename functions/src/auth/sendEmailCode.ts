@@ -16,8 +16,9 @@ import {type CodeScope, getCodeRecordRef, hashCode} from './emailCodes';
 
 /**
  * The new code replaces the previous one, resets the attempts and counts against
- * the hourly limit only once SMTP has accepted it. An outage therefore neither
- * locks the rider out nor grants more guesses. A repeated `requestId` sends nothing.
+ * the hourly limit only once SMTP has accepted it. An SMTP outage therefore neither
+ * exhausts `signInCodesPerEmail` nor resets `failedAttemptCount`.
+ * A repeated `requestId` sends nothing.
  */
 export async function sendEmailCode(
   dependencies: Dependencies,

@@ -7,7 +7,7 @@ import {runTransaction} from '../core/transaction';
 import {getTicketMessagesRef, getTicketsRef} from '../data/support';
 import {queueTicketMessage} from './tickets';
 
-/** A rider's message opens the ticket again, whether it was answered or closed. */
+/** Sets the ticket's `state` to open, also from answered or closed. */
 export async function addTicketMessage(
   dependencies: Dependencies,
   userId: string,

@@ -36,7 +36,7 @@ export async function notifyStaffReply(
     }
 
     transaction.update(replyRef, {notifiedAt: getCurrentTimeMs()});
-    // Triggers are unordered: the rider may have written again, or staff closed the ticket.
+    // Triggers are unordered: a later message or a close can already have changed `state`.
     if (ticket.state !== 'closed' && reply.createdAt >= ticket.updatedAt) {
       transaction.update(ticketRef, {
         state: 'answered',

@@ -6,7 +6,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import {opacities, sizes} from '../../constants/theme';
-import {useBlockTaps} from '../layout/TapShield';
+import {useBlockTaps} from '../layout/TapBlocker';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;

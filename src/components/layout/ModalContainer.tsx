@@ -5,7 +5,7 @@ import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, spacing} from '../../constants/theme';
 import {useIsRequestPending} from './PendingRequests';
-import {TapShield, useBlockTaps, useIsBlockingTaps} from './TapShield';
+import {TapBlocker, useBlockTaps, useIsBlockingTaps} from './TapBlocker';
 
 const ANIMATION_DURATION_MS = 220;
 
@@ -56,7 +56,7 @@ export function ModalContainer({
       backdropColor={colors.overlay}
       backdropOpacity={backdropOpacity}
       statusBarTranslucent
-      // The shield slides in with the content, so it does not cover the backdrop at first.
+      // TapBlocker slides in with the content, so it does not cover the backdrop at first.
       onBackdropPress={isBlockingTaps ? noop : requestClose}
       onBackButtonPress={requestClose}
       // iOS cannot present a modal until the native dismissal, which follows onModalHide.
@@ -76,7 +76,7 @@ export function ModalContainer({
         ]}>
         {children}
       </KeyboardAvoidingView>
-      <TapShield />
+      <TapBlocker />
     </Modal>
   );
 }

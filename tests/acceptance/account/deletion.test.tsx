@@ -28,7 +28,7 @@ function waitForErasure() {
   );
 }
 
-it('deletes the account and returns to Sign in', async () => {
+it('erases every document of the user', async () => {
   await seedUser(backend, {id: userId});
 
   await confirmDeletion();

@@ -25,13 +25,20 @@ async function submitBothPhotos() {
   await pressButton('Submit for review');
 }
 
-it('routes Start to ID verification at a fleet that requires ID, and back to the bike', async () => {
+describe('Start at a fleet with requiresId', () => {
+beforeEach(async () => {
   await seedFleet(backend, {fleet: {requiresId: true}});
   await seedCard(backend, userId);
   await launchApp(backend, {userId});
   await pressButton(/^E-bike 04217/);
-
   await pressButton('Start ride');
+});
+
+it('opens ID verification', async () => {
+expect(await screen.findByRole('heading', {name: 'ID verification'})).toBeOnTheScreen();
+});
+
+it('is enabled after the ID is verified', async () => {
   await submitBothPhotos();
   await screen.findByText('We’re reviewing your ID');
   await submitOperatorAction(backend, 'id-checks/verifyId', {userId});
@@ -43,8 +50,9 @@ it('routes Start to ID verification at a fleet that requires ID, and back to the
     screen.queryByRole('button', {name: 'Verify ID'}),
   ).not.toBeOnTheScreen();
 });
+});
 
-it('shows the reason for a rejection and accepts new photos', async () => {
+it('accepts new photos after a rejection with a reason', async () => {
   await submitIdPhotos(backend, userId);
   await openIdVerification();
 

@@ -72,7 +72,7 @@ describe('during a ride with a queued event', () => {
     return device;
   }
 
-  it('refuses to sign out and keeps the queue', async () => {
+  it('refuses a sign-out that would discard the queue', async () => {
     const device = await pauseRideOffline();
 
     await openSignOutDialog();

@@ -43,18 +43,23 @@ async function openSettings(device = createFakeDevice(backend)) {
   return device;
 }
 
-it("opens a notification's subject and clears the unread mark", async () => {
-  await launchApp(backend, {userId: 'rider'});
-  await sendPromotion();
+describe('pressing a notification', () => {
+  beforeEach(async () => {
+    await launchApp(backend, {userId: 'rider'});
+    await sendPromotion();
+    await pressButton('Alerts, unread');
+    await pressButton(/Spring offer/);
+  });
 
-  await pressButton('Alerts, unread');
-  await pressButton(/Spring offer/);
+  it('opens its target', async () => {
+    expect(await screen.findByRole('tab', {name: 'Promotions', selected: true})).toBeOnTheScreen();
+  });
 
-  expect(
-    await screen.findByRole('tab', {name: 'Promotions', selected: true}),
-  ).toBeOnTheScreen();
-  await pressTab('Map');
-  expect(await screen.findByRole('button', {name: 'Alerts'})).toBeOnTheScreen();
+  it('clears the unread badge', async () => {
+    await pressTab('Map');
+
+    expect(await screen.findByRole('button', {name: 'Alerts'})).toBeOnTheScreen();
+  });
 });
 
 it('marks all notifications as read, beyond the first page too', async () => {

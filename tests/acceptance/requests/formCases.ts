@@ -61,6 +61,12 @@ async function openGroupBooking(backend: AppBackend, device: FakeDevice, userId 
   await launchFromLink(backend, device, `booking/${bookingId}`, userId);
 }
 
+async function openBikeSheet(backend: AppBackend, device: FakeDevice) {
+  const fleet = {...RESERVABLE_FLEET, fleet: {timezone: NOON_TIMEZONE}, bikes: [{}]};
+  await launchRiderApp(backend, fleet, device);
+  await pressButton(/^E-bike 04217/);
+}
+
 async function seedChargedRide(backend: AppBackend, cardNumber: string) {
   await seedUser(backend);
   await seedCard(backend, 'rider', cardNumber);
@@ -122,8 +128,8 @@ export const REPLY_FORMS: FormCase[] = [
   {
     name: 'Report problem', request: 'reportProblem', control: 'Send report', resultText: 'Report forwarded', documentCounts: {problemReports: 1},
     async openForm(backend, device) {
-      await launchRiderApp(backend, {}, device);
-      await pressButtons(/^E-bike 04217/, 'Report problem', 'Brakes');
+      await openBikeSheet(backend, device);
+      await pressButtons('Report problem', 'Brakes');
     },
   },
   {
@@ -144,8 +150,8 @@ export const REPLY_FORMS: FormCase[] = [
   {
     name: 'Book and pay', request: 'createBooking', control: /Book and pay|Try again/, resultText: 'Confirmed', documentCounts: {bookings: 1}, chargedCents: [2500],
     async openForm(backend, device) {
-      await launchRiderApp(backend, {fleet: {timezone: NOON_TIMEZONE}}, device);
-      await pressButtons(/^E-bike 04217/, 'Book', formatInstant(Date.parse(getFleetDate(1)), 'day', 'UTC'), 'Review booking');
+      await openBikeSheet(backend, device);
+      await pressButtons('Book', formatInstant(Date.parse(getFleetDate(1)), 'day', 'UTC'), 'Review booking');
     },
   },
   {
@@ -225,16 +231,13 @@ export const LISTENER_FORMS: FormCase[] = [
   },
   {
     name: 'Reserve', request: 'reserveBike', control: /^Reserve/, offlineText: /offline/i, resultText: /reserved/i, documentCounts: {reservations: 1},
-    async openForm(backend, device) {
-      await launchRiderApp(backend, RESERVABLE_FLEET, device);
-      await pressButton(/^E-bike 04217/);
-    },
+openForm: openBikeSheet,
   },
   {
     name: 'Unlock bike', request: 'startRide', control: /^(Unlock bike|Try again)$/, resultText: /^Cancel/, documentCounts: {rides: 1},
     async openForm(backend, device) {
-      await launchRiderApp(backend, {}, device);
-      await pressButtons(/^E-bike 04217/, 'Start ride');
+      await openBikeSheet(backend, device);
+      await pressButton('Start ride');
     },
   },
 ];

@@ -4,12 +4,12 @@ import {Chip} from '../controls/Chip';
 import {Checkbox} from '../forms/Checkbox';
 import {Stepper} from '../forms/Stepper';
 import {Sheet} from './Sheet';
-import {TapShieldProvider} from './TapShield';
+import {TapBlockerProvider} from './TapBlocker';
 
-const wrapper = TapShieldProvider;
+const wrapper = TapBlockerProvider;
 
-function countShields() {
-  return screen.queryAllByTestId('tap-shield', {includeHiddenElements: true})
+function countBlockers() {
+  return screen.queryAllByTestId('tap-blocker', {includeHiddenElements: true})
     .length;
 }
 
@@ -18,19 +18,19 @@ beforeEach(() => jest.useFakeTimers());
 it.each([
   [349, 1],
   [350, 0],
-])('%d ms after a button press, renders %d shields', (elapsedMs, count) => {
+])('%d ms after a button press, renders %d blockers', (elapsedMs, count) => {
   render(<Button label="End ride" onPress={jest.fn()} />, {wrapper});
 
   fireEvent.press(screen.getByRole('button'));
   act(() => jest.advanceTimersByTime(elapsedMs));
 
-  expect(countShields()).toBe(count);
+  expect(countBlockers()).toBe(count);
 });
 
-it('shields both the screen and a sheet that opens', () => {
+it('blocks taps on the screen beneath and on a sheet that opens', () => {
   render(<Sheet isVisible title="E-bike" onClose={jest.fn()} />, {wrapper});
 
-  expect(countShields()).toBe(2);
+  expect(countBlockers()).toBe(2);
 });
 
 it.each([
@@ -41,12 +41,12 @@ it.each([
     <Stepper label="Bikes" value={1} min={1} max={9} onChange={jest.fn()} />,
   ],
 ])(
-  'renders no shield after a press on the repeatable control %s',
+  'renders no blocker after a press on the repeatable control %s',
   (label, control) => {
     render(control, {wrapper});
 
     fireEvent.press(screen.getByLabelText(label));
 
-    expect(countShields()).toBe(0);
+    expect(countBlockers()).toBe(0);
   },
 );

@@ -10,17 +10,17 @@ import {
 import {StyleSheet, View} from 'react-native';
 
 /** Android's double-tap timeout is 300 ms. */
-const SHIELD_DURATION_MS = 350;
+const BLOCK_DURATION_MS = 350;
 
 const IsBlockingContext = createContext(false);
 const BlockTapsContext = createContext<() => void>(noop);
 
 /**
  * Makes a double tap act once. After a button press, a screen change or the opening
- * of a modal, a transparent view receives every touch for SHIELD_DURATION_MS, so the
+ * of a modal, a transparent view receives every touch for BLOCK_DURATION_MS, so the
  * second tap cannot press a control that has appeared in the same position.
  */
-export function TapShieldProvider({children}: PropsWithChildren) {
+export function TapBlockerProvider({children}: PropsWithChildren) {
   const [blockCount, setBlockCount] = useState(0);
   const blockTaps = useCallback(() => setBlockCount(count => count + 1), []);
 
@@ -29,7 +29,7 @@ export function TapShieldProvider({children}: PropsWithChildren) {
     if (blockCount === 0) {
       return;
     }
-    const timer = setTimeout(() => setBlockCount(0), SHIELD_DURATION_MS);
+    const timer = setTimeout(() => setBlockCount(0), BLOCK_DURATION_MS);
     return () => clearTimeout(timer);
   }, [blockCount]);
 
@@ -37,19 +37,19 @@ export function TapShieldProvider({children}: PropsWithChildren) {
     <BlockTapsContext value={blockTaps}>
       <IsBlockingContext value={blockCount > 0}>
         {children}
-        <TapShield />
+        <TapBlocker />
       </IsBlockingContext>
     </BlockTapsContext>
   );
 }
 
 /** A modal is a separate native window, so it renders its own. */
-export function TapShield() {
+export function TapBlocker() {
   return (
     useIsBlockingTaps() && (
       // React Native removes a view that draws nothing unless collapsable is false.
       <View
-        testID="tap-shield"
+        testID="tap-blocker"
         collapsable={false}
         style={StyleSheet.absoluteFill}
       />
