@@ -56,16 +56,18 @@ async function submitForm({control, request}: FormCase, mode: NetworkMode) {
   await waitUntil(() => requestedUrls.some(url => url.endsWith(request)));
 }
 
-async function expectNothingSentOffline({control, request, offlineText = NOT_SENT_TEXT, fillLastField}: FormCase) {
-  if (!fillLastField) {
- await screen.findByRole('button', {name: control, disabled: false});
-}
+async function expectNothingSentOffline({control, request, isHiddenOffline, fillLastField}: FormCase) {
+  const button = fillLastField ? null : await screen.findByRole('button', {name: control, disabled: false});
   act(() => device.network.setMode('offline'));
   requestedUrls = [];
+  if (isHiddenOffline) {
+    expect(screen.queryByRole('button', {name: control})).not.toBeOnTheScreen();
+    return;
+  }
 
-  await (fillLastField?.(backend) ?? userEvent.press(await screen.findByRole('button', {name: control})));
+  await (button ? userEvent.press(button) : fillLastField?.(backend));
 
-  await screen.findAllByText(offlineText);
+  await screen.findByText(NOT_SENT_TEXT);
   expect(requestedUrls.filter(url => url.endsWith(request))).toEqual([]);
 }
 

@@ -10,7 +10,7 @@ import type {AppBackend} from '../../support/server/backend';
 import {bookForGroup, seedBookingFixture} from '../../support/server/bookings';
 import {waitForEmailCode} from '../../support/server/emailCode';
 import {publishCoupon, seedCard, TEST_CARDS} from '../../support/server/payments';
-import {RESERVABLE_FLEET} from '../../support/server/reservations';
+import {requestReservation, RESERVABLE_FLEET} from '../../support/server/reservations';
 import {seedUser} from '../../support/server/seed';
 import {settleAndChargeOrder} from '../../support/server/settlement';
 import {sendTicket} from '../../support/server/supportRequests';
@@ -21,8 +21,7 @@ export interface FormCase {
   request: string;
   /** The accessible name of the control that submits. */
   control: string | RegExp;
-  /** For a form that disables its control while offline. */
-  offlineText?: RegExp;
+  isHiddenOffline?: boolean;
   resultText: string | RegExp;
   /** The expected number of documents, by collection id. */
   documentCounts?: Record<string, number>;
@@ -219,10 +218,17 @@ export const LISTENER_FORMS: FormCase[] = [
     },
   },
   {
-    name: 'Cancel booking', request: 'cancelBooking', control: 'Yes, cancel it', resultText: 'Refund to Visa •••• 4242', documentCounts: {refunds: 1},
+    name: 'Cancel booking', request: 'cancelBooking', control: 'Yes, cancel it', resultText: 'Refund to Visa •••• 4242', documentCounts: {cardRefunds: 1},
     async openForm(backend, device) {
       await openGroupBooking(backend, device);
       await pressButton('Cancel booking');
+    },
+  },
+  {
+    name: 'Remove rider', request: 'removeRider', control: 'Remove rider', resultText: /room for 2 more riders/, documentCounts: {riders: 0},
+    async openForm(backend, device) {
+      await openGroupBooking(backend, device);
+      await pressButton('Remove invitee@example.com');
     },
   },
   {
@@ -230,8 +236,15 @@ export const LISTENER_FORMS: FormCase[] = [
     openForm: (backend, device) => openGroupBooking(backend, device, 'invitee'),
   },
   {
-    name: 'Reserve', request: 'reserveBike', control: /^Reserve/, offlineText: /offline/i, resultText: /reserved/i, documentCounts: {reservations: 1},
+    name: 'Reserve', request: 'reserveBike', control: 'Reserve', isHiddenOffline: true, resultText: 'Cancel', documentCounts: {reservations: 1},
 openForm: openBikeSheet,
+  },
+  {
+    name: 'Cancel reservation', request: 'cancelReservation', control: 'Cancel reservation', resultText: 'Trips', documentCounts: {reservations: 0},
+    async openForm(backend, device) {
+      await launchRiderApp(backend, RESERVABLE_FLEET, device);
+      await requestReservation(backend);
+    },
   },
   {
     name: 'Unlock bike', request: 'startRide', control: /^(Unlock bike|Try again)$/, resultText: /^Cancel/, documentCounts: {rides: 1},
