@@ -210,6 +210,14 @@ export const LISTENER_FORMS: FormCase[] = [
     },
   },
   {
+    name: 'Remove card', request: 'removePaymentMethod', control: 'Remove', resultText: /No payment methods/, documentCounts: {paymentMethods: 0},
+    async openForm(backend, device) {
+      await openProfileItem(backend, device, 'Payment methods');
+      await seedCard(backend, 'rider');
+      await pressButton('Remove Visa •••• 4242');
+    },
+  },
+  {
     name: 'Pay balance', request: 'payOutstandingBalance', control: 'Pay $4.00', resultText: 'Paid', chargedCents: [400],
     async openForm(backend, device) {
       await seedChargedRide(backend, TEST_CARDS.insufficientFunds);
