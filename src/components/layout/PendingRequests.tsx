@@ -6,6 +6,7 @@ import {
   useLayoutEffect,
   useReducer,
 } from 'react';
+import {BackHandler} from 'react-native';
 
 const IsPendingContext = createContext(false);
 const ChangeCountContext = createContext<(change: number) => void>(noop);
@@ -23,7 +24,7 @@ export function PendingRequestsProvider({children}: PropsWithChildren) {
   );
 }
 
-/** Counts one request while `isPending`. */
+/** While `isPending`, counts one request and consumes Android's Back. */
 export function usePendingRequest(isPending: boolean): void {
   const changeCount = useContext(ChangeCountContext);
   useLayoutEffect(() => {
@@ -31,7 +32,12 @@ export function usePendingRequest(isPending: boolean): void {
       return;
     }
     changeCount(1);
-    return () => changeCount(-1);
+    // On a tab or a first screen, Android's Back removes no route, so usePreventRemove is not called.
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
+    return () => {
+      changeCount(-1);
+      subscription.remove();
+    };
   }, [changeCount, isPending]);
 }
 

@@ -210,7 +210,7 @@ export const LISTENER_FORMS: FormCase[] = [
     },
   },
   {
-    name: 'Remove card', request: 'removePaymentMethod', control: 'Remove', resultText: /No payment methods/, documentCounts: {paymentMethods: 0},
+    name: 'Remove card', request: 'removePaymentMethod', control: 'Remove', resultText: /No payment method/, documentCounts: {paymentMethods: 0},
     async openForm(backend, device) {
       await openProfileItem(backend, device, 'Payment methods');
       await seedCard(backend, 'rider');
