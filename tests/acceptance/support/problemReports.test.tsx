@@ -6,6 +6,7 @@ import {
   launchApp,
   pressButton,
   pressTab,
+  swipeBack,
   UNKNOWN_OUTCOME_TEXT,
 } from '../../support/app/app';
 import {setUpBackend} from '../../support/server/backend';
@@ -57,6 +58,18 @@ it("delivers the text and the photo to the operator's inbox", async () => {
     attachments: [{contentType: 'image/jpeg'}],
   });
   expect(await screen.findByText('Report forwarded')).toBeOnTheScreen();
+});
+
+it('returns to the map by Done after Back during a slow report', async () => {
+  const {network} = await fillReportForm();
+  network.setMode('holding_replies');
+  await pressButton('Send report');
+  swipeBack();
+  network.setMode('online');
+
+  await pressButton('Done');
+
+  expect(await screen.findByRole('tab', {name: 'Map'})).toBeOnTheScreen();
 });
 
 it('lists a report under Support with its state', async () => {
