@@ -92,16 +92,22 @@ it(
   TEST_TIMEOUT_MS,
 );
 
-it('advances one screen for a double tap on End ride or Send feedback', async () => {
-  await seedRideScenario(backend, {bikes: [{}]});
-  const page = await openPhonePage(browser, backend, {userId: 'rider'});
-  await clickButtons(page, /^E-bike 04217/, 'Start ride', 'Unlock bike');
+it(
+  'advances one screen for a double tap on End ride or Send feedback',
+  async () => {
+    await seedRideScenario(backend, {bikes: [{}]});
+    const page = await openPhonePage(browser, backend, {userId: 'rider'});
+    await clickButtons(page, /^E-bike 04217/, 'Start ride', 'Unlock bike');
 
-  await doubleTapButton(page, 'End ride');
-  await clickButtons(page, 'Lock and end ride');
-  await page.getByRole('radio', {name: '5 stars'}).click();
-  await doubleTapButton(page, 'Send feedback');
+    await doubleTapButton(page, 'End ride');
+    await clickButtons(page, 'Lock and end ride');
+    await page.getByRole('radio', {name: '5 stars'}).click();
+    await doubleTapButton(page, 'Send feedback');
 
-  await waitForText(page, 'Paid');
-  expect(await page.getByRole('heading').first().textContent()).toBe('Receipt');
-}, TEST_TIMEOUT_MS);
+    await waitForText(page, 'Paid');
+    expect(await page.getByRole('heading').first().textContent()).toBe(
+      'Receipt',
+    );
+  },
+  TEST_TIMEOUT_MS,
+);

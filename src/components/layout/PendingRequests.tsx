@@ -33,7 +33,10 @@ export function usePendingRequest(isPending: boolean): void {
     }
     changeCount(1);
     // On a tab or a first screen, Android's Back removes no route, so usePreventRemove is not called.
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => true,
+    );
     return () => {
       changeCount(-1);
       subscription.remove();

@@ -26,30 +26,34 @@ async function submitBothPhotos() {
 }
 
 describe('Start at a fleet with requiresId', () => {
-beforeEach(async () => {
-  await seedFleet(backend, {fleet: {requiresId: true}});
-  await seedCard(backend, userId);
-  await launchApp(backend, {userId});
-  await pressButton(/^E-bike 04217/);
-  await pressButton('Start ride');
-});
+  beforeEach(async () => {
+    await seedFleet(backend, {fleet: {requiresId: true}});
+    await seedCard(backend, userId);
+    await launchApp(backend, {userId});
+    await pressButton(/^E-bike 04217/);
+    await pressButton('Start ride');
+  });
 
-it('opens ID verification', async () => {
-expect(await screen.findByRole('heading', {name: 'ID verification'})).toBeOnTheScreen();
-});
+  it('opens ID verification', async () => {
+    expect(
+      await screen.findByRole('heading', {name: 'ID verification'}),
+    ).toBeOnTheScreen();
+  });
 
-it('is enabled after the ID is verified', async () => {
-  await submitBothPhotos();
-  await screen.findByText('We’re reviewing your ID');
-  await submitOperatorAction(backend, 'id-checks/verifyId', {userId});
-  await screen.findByText('You’re verified');
-  await pressButton('Back to the bike');
+  it('is enabled after the ID is verified', async () => {
+    await submitBothPhotos();
+    await screen.findByText('We’re reviewing your ID');
+    await submitOperatorAction(backend, 'id-checks/verifyId', {userId});
+    await screen.findByText('You’re verified');
+    await pressButton('Back to the bike');
 
-  expect(await screen.findByRole('button', {name: 'Start ride'})).toBeEnabled();
-  expect(
-    screen.queryByRole('button', {name: 'Verify ID'}),
-  ).not.toBeOnTheScreen();
-});
+    expect(
+      await screen.findByRole('button', {name: 'Start ride'}),
+    ).toBeEnabled();
+    expect(
+      screen.queryByRole('button', {name: 'Verify ID'}),
+    ).not.toBeOnTheScreen();
+  });
 });
 
 it('accepts new photos after a rejection with a reason', async () => {

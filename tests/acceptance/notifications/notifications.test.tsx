@@ -52,13 +52,17 @@ describe('pressing a notification', () => {
   });
 
   it('opens its target', async () => {
-    expect(await screen.findByRole('tab', {name: 'Promotions', selected: true})).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('tab', {name: 'Promotions', selected: true}),
+    ).toBeOnTheScreen();
   });
 
   it('clears the unread badge', async () => {
     await pressTab('Map');
 
-    expect(await screen.findByRole('button', {name: 'Alerts'})).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', {name: 'Alerts'}),
+    ).toBeOnTheScreen();
   });
 });
 

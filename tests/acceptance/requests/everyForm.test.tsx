@@ -39,7 +39,9 @@ beforeEach(() => {
 /** In Node, Firestore uses gRPC, which the fake network does not intercept. */
 function runTransactionOnFakeNetwork(...parameters: unknown[]) {
   const commit = device.network.wrapFetch(async () => {
-    await jest.requireActual('firebase/firestore').runTransaction(...parameters);
+    await jest
+      .requireActual('firebase/firestore')
+      .runTransaction(...parameters);
     return new Response();
   });
   return commit(`${backend.addresses.functionsUrl}/updateUser`).then(
@@ -56,8 +58,15 @@ async function submitForm({control, request}: FormCase, mode: NetworkMode) {
   await waitUntil(() => requestedUrls.some(url => url.endsWith(request)));
 }
 
-async function expectNothingSentOffline({control, request, isHiddenOffline, fillLastField}: FormCase) {
-  const button = fillLastField ? null : await screen.findByRole('button', {name: control, disabled: false});
+async function expectNothingSentOffline({
+  control,
+  request,
+  isHiddenOffline,
+  fillLastField,
+}: FormCase) {
+  const button = fillLastField
+    ? null
+    : await screen.findByRole('button', {name: control, disabled: false});
   act(() => device.network.setMode('offline'));
   requestedUrls = [];
   if (isHiddenOffline) {
@@ -73,8 +82,12 @@ async function expectNothingSentOffline({control, request, isHiddenOffline, fill
 
 function readOpenViews() {
   return {
-    headings: screen.queryAllByRole('heading').map(({props}) => String(props.children)),
-    modalCount: screen.UNSAFE_queryAllByType(Modal).filter(({props}) => props.isVisible).length,
+    headings: screen
+      .queryAllByRole('heading')
+      .map(({props}) => String(props.children)),
+    modalCount: screen
+      .UNSAFE_queryAllByType(Modal)
+      .filter(({props}) => props.isVisible).length,
   };
 }
 
@@ -93,10 +106,16 @@ async function expectUnknownOutcome() {
   backend.clock.advanceTime(61_000);
 }
 
-async function expectResult({resultText, documentCounts = {}, chargedCents}: FormCase) {
+async function expectResult({
+  resultText,
+  documentCounts = {},
+  chargedCents,
+}: FormCase) {
   await screen.findAllByText(resultText);
   await backend.functions.waitUntilIdle();
-  await waitFor(() => expect(screen.queryByRole('button', {busy: true})).not.toBeOnTheScreen());
+  await waitFor(() =>
+    expect(screen.queryByRole('button', {busy: true})).not.toBeOnTheScreen(),
+  );
   for (const [collectionId, count] of Object.entries(documentCounts)) {
     const {size} = await backend.firestore.collectionGroup(collectionId).get();
     expect({collectionId, size}).toEqual({collectionId, size: count});

@@ -14,6 +14,7 @@ import {receiptSchema} from '../../../domain/schemas/receipt';
 import {reservationSchema} from '../../../domain/schemas/reservation';
 import {rideSchema} from '../../../domain/schemas/ride';
 import * as support from '../../../domain/schemas/support';
+import * as ticket from '../../../domain/schemas/ticket';
 import * as user from '../../../domain/schemas/user';
 import {launchApp} from '../../support/app/app';
 import {setUpBackend} from '../../support/server/backend';
@@ -43,8 +44,8 @@ const SCHEMAS_BY_COLLECTION_IDS: Record<string, z.ZodType> = {
   receipts: receiptSchema,
   reservations: reservationSchema,
   rides: rideSchema,
-  tickets: support.ticketSchema,
-  'tickets/messages': support.ticketMessageSchema,
+  tickets: ticket.ticketSchema,
+  'tickets/messages': ticket.ticketMessageSchema,
   userEmails: user.userEmailSchema,
   users: user.userSchema,
   'users/coupons': coupon.userCouponSchema,

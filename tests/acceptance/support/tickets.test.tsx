@@ -126,20 +126,23 @@ it('does not replace a screen that a link opened while the ticket was in flight'
   expect(await screen.findByText('I see two charges.')).toBeOnTheScreen();
 });
 
-it.each([pressHardwareBack, swipeBack])('returns to the active ride by %p after a slow ticket', async goBack => {
-  const {network} = await launchAppInRide(backend);
-  await pressButton(/help/i);
-  await fillField('How can we help?', 'The lock is stiff.');
-  network.setMode('holding_replies');
-  await pressButton('Send ticket');
-  goBack();
-  network.setMode('online');
-  await screen.findByText('Ride on bike 04217');
+it.each([pressHardwareBack, swipeBack])(
+  'returns to the active ride by %p after a slow ticket',
+  async goBack => {
+    const {network} = await launchAppInRide(backend);
+    await pressButton(/help/i);
+    await fillField('How can we help?', 'The lock is stiff.');
+    network.setMode('holding_replies');
+    await pressButton('Send ticket');
+    goBack();
+    network.setMode('online');
+    await screen.findByText('Ride on bike 04217');
 
-  goBack();
+    goBack();
 
-  expect(await screen.findByRole('button', {name: 'End ride'})).toBeEnabled();
-});
+    expect(await screen.findByRole('button', {name: 'End ride'})).toBeEnabled();
+  },
+);
 
 it('asks before it discards a typed ticket', async () => {
   await fillTicketForm();

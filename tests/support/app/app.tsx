@@ -124,7 +124,9 @@ export function pressTab(name: string): Promise<void> {
 
 /** Android's Back button: an open modal receives it, or else the newest handler that returns true. */
 export function pressHardwareBack(): void {
-  const modal = screen.UNSAFE_queryAllByType(Modal).findLast(({props}) => props.visible);
+  const modal = screen
+    .UNSAFE_queryAllByType(Modal)
+    .findLast(({props}) => props.visible);
   act(() => {
     if (modal) {
       modal.props.onRequestClose();
@@ -136,8 +138,13 @@ export function pressHardwareBack(): void {
 
 /** iOS's back swipe, as react-native-screens reports it. The first screen of a stack has none. */
 export function swipeBack(): void {
-  const props = screen.UNSAFE_getAllByType(ScreenStackItem).slice(1).at(-1)?.props;
-  const handler = props?.preventNativeDismiss ? props.onNativeDismissCancelled : props?.onDismissed;
+  const props = screen
+    .UNSAFE_getAllByType(ScreenStackItem)
+    .slice(1)
+    .at(-1)?.props;
+  const handler = props?.preventNativeDismiss
+    ? props.onNativeDismissCancelled
+    : props?.onDismissed;
   act(() => handler?.({nativeEvent: {dismissCount: 1}}));
 }
 
