@@ -78,7 +78,9 @@ it.each<[ReceiptLine, string, string | undefined]>([
     undefined,
   ],
 ])('formats %j as "%s"', (line, label, detail) => {
-  expect(formatReceiptLine(line, 'USD')).toEqual({label, detail});
+  const text = formatReceiptLine(line, 'USD');
+
+  expect([text.label, text.detail]).toEqual([label, detail]);
 });
 
 it('shows the stored text of a version 1 line', () => {

@@ -9,6 +9,8 @@ export const FAULT_WAIVER_LABEL = 'Faulty bike';
 export interface ReceiptText {
   label: string;
   detail?: string;
+  /** A note is shown without an amount. */
+  isNote?: boolean;
 }
 
 type LineOfKind<Kind extends ReceiptLine['kind']> = ReceiptLine & {kind: Kind};
@@ -81,12 +83,14 @@ export function formatReceiptLine(
         label: line.person
           ? `Ridden by ${line.person.name}`
           : 'Ridden by an invited rider',
+        isNote: true,
       };
     case 'paid_by_organizer':
       return {
         label: line.person
           ? `Extra charges paid by ${line.person.name}`
           : 'Extra charges paid by the organizer',
+        isNote: true,
       };
     case undefined:
       return {label: line.label, detail: line.detail};

@@ -110,3 +110,11 @@ it('lists a failed card refund as a refund to the wallet', () => {
     cents: -400,
   });
 });
+
+it('lists no included tax at a rate of 0', () => {
+  const receipt = buildReceipt({isTaxIncluded: true, taxRatePct: 0});
+
+  expect(getCheckoutRows(receipt).payments).toEqual([
+    {label: 'Visa •••• 4242', cents: 400},
+  ]);
+});

@@ -37,9 +37,10 @@ export function getCheckoutRows(checkout: ItemizedCheckout): ReceiptRows {
   const addedTaxRows = isTaxIncluded
     ? []
     : [{label: `${taxLabel} (${taxRatePct}%)`, cents: taxCents}];
-  const includedTaxRows = isTaxIncluded
-    ? [{label: `Includes ${taxLabel} (${taxRatePct}%)`, cents: taxCents}]
-    : [];
+  const includedTaxRows =
+    isTaxIncluded && taxRatePct > 0
+      ? [{label: `Includes ${taxLabel} (${taxRatePct}%)`, cents: taxCents}]
+      : [];
   const paymentRows = [...getSourceRows(checkout), ...getRefundRows(checkout)];
 
   return {

@@ -1,3 +1,4 @@
+import {partition} from 'es-toolkit';
 import {
   formatTripKind,
   formatTripPeriod,
@@ -64,6 +65,7 @@ function createReceiptMessage(
 ): MailMessage {
   const {trip, currency} = receipt;
   const {charges, total, payments} = getCheckoutRows(receipt);
+  const [notes, amounts] = partition(charges, row => row.isNote === true);
   const date = formatInstant(trip.startedAt, 'date', trip.timezone);
   return {
     to,
@@ -74,10 +76,11 @@ function createReceiptMessage(
         `${trip.fleetName}, operated by ${receipt.operatorName}`,
         formatTripKind(receipt),
         formatTripPeriod(trip),
+        ...notes.map(note => note.label),
       ].join('\n'),
       `Status: ${RECEIPT_STATUS_LABELS[getReceiptStatus(receipt)]}`,
     ],
-    rows: [...charges, total, ...payments].map(row => ({
+    rows: [...amounts, total, ...payments].map(row => ({
       label: row.detail ? `${row.label} · ${row.detail}` : row.label,
       value: formatMoney(row.cents, currency),
       isEmphasized: row === total,

@@ -10,7 +10,7 @@ interface CheckoutRowProps {
 }
 
 export function CheckoutRow({
-  row: {label, detail, cents},
+  row: {label, detail, cents, isNote},
   currency,
 }: CheckoutRowProps) {
   const isLargeText = useIsLargeText();
@@ -21,12 +21,14 @@ export function CheckoutRow({
         <Text color="panelText" style={!isLargeText && styles.label}>
           {label}
         </Text>
-        <Text
-          variant="bodyStrong"
-          align="right"
-          color={cents < 0 ? 'panelSuccess' : 'panelText'}>
-          {formatMoney(cents, currency)}
-        </Text>
+        {!isNote && (
+          <Text
+            variant="bodyStrong"
+            align="right"
+            color={cents < 0 ? 'panelSuccess' : 'panelText'}>
+            {formatMoney(cents, currency)}
+          </Text>
+        )}
       </View>
       {detail ? (
         <Text variant="caption" color="panelTextSecondary">

@@ -31,7 +31,7 @@ export function PaymentAuthenticationModal() {
       navigationBarTranslucent
       onRequestClose={closePage}>
       <Screen
-        title="Confirm with your bank"
+        title="Security check"
         isScrollable={false}
         headerRight={
           <IconButton icon={X} label="Cancel payment" onPress={closePage} />

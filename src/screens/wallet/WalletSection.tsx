@@ -1,6 +1,8 @@
+import {StyleSheet, View} from 'react-native';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {PagedList} from '../../components/layout/PagedList';
 import {SectionTitle} from '../../components/layout/SectionTitle';
+import {spacing} from '../../constants/theme';
 import {usePagedList} from '../../hooks/usePagedList';
 import {useUser} from '../../hooks/useUser';
 import {useOpenReceipts} from '../../hooks/wallet/useOutstandingBalance';
@@ -24,10 +26,12 @@ export function WalletSection() {
           <OutstandingBalanceCard isVisible={outstandingBalanceCents > 0} />
           <BalanceCard />
           <PaymentMethodsLink />
-          <SectionTitle title="Activity" />
-          {openReceipts.map(receipt => (
-            <OpenReceiptRow key={receipt.id} receipt={receipt} />
-          ))}
+          <View style={styles.activity}>
+            <SectionTitle title="Activity" />
+            {openReceipts.map(receipt => (
+              <OpenReceiptRow key={receipt.id} receipt={receipt} />
+            ))}
+          </View>
         </>
       }
       renderItem={entry => <LedgerEntryRow entry={entry} />}
@@ -43,3 +47,7 @@ export function WalletSection() {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  activity: {gap: spacing.sm},
+});

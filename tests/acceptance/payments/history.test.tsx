@@ -32,7 +32,7 @@ it('shows a new rider an empty History whose "Find a bike" button opens the map'
   ).toBeOnTheScreen();
 });
 
-it('opens a receipt from the ledger and emails it', async () => {
+it('emails a receipt on request', async () => {
   await settleAndChargeOrder(backend);
   await launchAppAtTabs(backend, 'Wallet');
   await pressButton(/Test Fleet/);

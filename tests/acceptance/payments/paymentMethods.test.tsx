@@ -27,9 +27,14 @@ async function openAddPaymentMethod() {
   return device;
 }
 
-it("adds a card on the named processor's page and returns to the screen that asked", async () => {
+it('names the card processor', async () => {
   await openAddPaymentMethod();
+
   await expectText(/processed by Sandbox Payments/);
+});
+
+it('returns to Wallet with the card after adding it', async () => {
+  await openAddPaymentMethod();
 
   await enterCard(TEST_CARDS.visa);
 
@@ -52,7 +57,7 @@ it('returns to the Bike Sheet, ready to start, after adding a card', async () =>
 
 it('returns to the booking, ready to pay, after adding a card', async () => {
   await seedFleet(backend, {fleet: {timezone: NOON_TIMEZONE}});
-  await launchAppAtTabs(backend, 'Trips');
+  await launchAppAtTabs(backend, 'Trips', 'Bookings');
   await expectText('No bookings yet');
   await pressButton('Book a bike');
   await pressButton(formatInstant(Date.parse(getFleetDate(0)), 'day', 'UTC'));
@@ -126,7 +131,7 @@ it('changes the default method', async () => {
   );
 });
 
-it('removes a method after asking', async () => {
+it('removes a method after a confirmation', async () => {
   await seedCard(backend, 'rider');
   await launchAppAtTabs(backend, 'Wallet');
   await pressButton(/Payment methods/);

@@ -51,16 +51,23 @@ it('applies only the 500 coupon to a subtotal of 2,000 when the operator disallo
   ]);
 });
 
-it('saves " spring10 " and then refuses "SPRING10" as a duplicate', async () => {
+it('saves "#spring10" as SPRING10', async () => {
   await publishCoupon(backend, {code: 'SPRING10', percentOff: 10});
   await launchAppAtTabs(backend, 'Wallet', 'Promotions');
 
-  await saveCode(' spring10 ');
+  await saveCode('#spring10');
+
   await expectText('SPRING10 is saved.');
+  await expectText('10% off');
+});
+
+it('refuses a code that is already saved', async () => {
+  await seedCoupon(backend, 'rider', {code: 'SPRING10', percentOff: 10});
+  await launchAppAtTabs(backend, 'Wallet', 'Promotions');
+
   await saveCode('SPRING10');
 
   await expectText('You’ve already saved this code.');
-  await expectText('10% off');
 });
 
 it('shows goodwill from the operator in the balance and the ledger', async () => {
@@ -80,7 +87,7 @@ it('shows goodwill from the operator in the balance and the ledger', async () =>
   await expectText(/Sorry about the flat tyre/);
 });
 
-it('shows the decline reason of an unpaid balance and pays it with another card', async () => {
+it('pays a declined ride with another card', async () => {
   await seedCard(backend, 'rider', TEST_CARDS.insufficientFunds);
   await settleAndChargeOrder(backend);
   await launchAppAtTabs(backend, 'Wallet');
