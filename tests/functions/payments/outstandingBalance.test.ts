@@ -20,7 +20,6 @@ import {seedUser} from '../../support/server/seed';
 import {setUpServer} from '../../support/server/server';
 import {
   expectNotificationAndMail,
-  readReceipt,
   settleAndChargeOrder,
   settleOrder,
 } from '../../support/server/settlement';
