@@ -184,6 +184,7 @@ describe('during a ride', () => {
     await expectMarkers([
       'E-bike 00002, Test Fleet, Available',
       'E-bike 20001, Haulo, Available',
+      'No parking',
     ]);
   });
 });
