@@ -21,7 +21,7 @@ const FIRST_RETRY_DELAY_MS = 2 * SECOND_MS;
 /** A later retry could charge or unlock when the rider no longer expects it. */
 const RETRY_WINDOW_MS = MINUTE_MS;
 
-export type Outcome<Result> = {result: Result} | {failure: RequestFailure};
+type Outcome<Result> = {result: Result} | {failure: RequestFailure};
 
 export const UNKNOWN_OUTCOME = {failure: {reason: 'outcome_unknown'}} as const;
 
