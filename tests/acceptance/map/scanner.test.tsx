@@ -91,7 +91,7 @@ it('asks which bike it is when two operators use the code', async () => {
   await typeCode('04217');
   await screen.findByText('Which bike is it?');
 
-  await pressButton(/^E-bike 04217.*Other Fleet/);
+  await pressButton(/· Other Fleet/);
 
   expect(await screen.findByLabelText('Per minute: $0.12')).toBeOnTheScreen();
 });
