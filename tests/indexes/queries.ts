@@ -28,7 +28,7 @@ export const QUERIES_BY_FILE: Record<string, string[][]> = {
   'functions/src/bookings/insertBooking.ts': [['bookings', 'organizerId ==', 'isPaid ==', 'state in', 'windowEnd >']],
   'functions/src/bookings/roster.ts': [['riders', 'inviteState !=']],
   'functions/src/data/bookings.ts': [
-    ['bookings', 'riderUserIds array-contains', 'fleetId ==', 'bikeType ==', 'state in', 'windowEnd >'],
+    ['bookings', 'riderUserIds array-contains', 'fleetId ==', 'bikeType ==', 'state in', 'windowEnd >', 'windowStart <='],
     ['bookings', 'organizerId ==', 'state in'],
   ],
   'functions/src/data/payments.ts': [

@@ -11,6 +11,7 @@ import {
 } from '../../../domain/booking/coverage';
 import type {Booking} from '../../../domain/schemas/booking';
 import type {Ride} from '../../../domain/schemas/ride';
+import {DAY_MS} from '../../../domain/time';
 import type {Dependencies} from '../core/dependencies';
 import {loadRequiredDocument} from '../core/firestore';
 import type {Transaction} from '../core/transaction';
@@ -21,11 +22,16 @@ import {
 } from '../data/bookings';
 import {getOpenRideRef, getRideRef, getRidesRef} from '../data/rides';
 
+/** For an open ride: includes the next 24 hours, so that its running cost stays 0 across consecutive bookings. */
 export async function loadRideCoverage(
   dependencies: Dependencies,
   ride: Ride,
 ): Promise<Coverage[]> {
-  return getRideCoverage(ride, await loadCoveringBookings(dependencies, ride));
+  const untilMs = dependencies.getCurrentTimeMs() + DAY_MS;
+  return getRideCoverage(
+    ride,
+    await loadCoveringBookings(dependencies, ride, untilMs),
+  );
 }
 
 /** For the settlement of `ride`: returns its coverage, and counts it on each covering booking, which prevents their cancellation. */
@@ -34,7 +40,11 @@ export async function applyRideCoverage(
   dependencies: Dependencies,
   ride: Ride,
 ): Promise<Coverage[]> {
-  const candidates = await loadCoveringBookings(dependencies, ride);
+  const candidates = await loadCoveringBookings(
+    dependencies,
+    ride,
+    ride.endedAt ?? dependencies.getCurrentTimeMs(),
+  );
   const bookings = await Promise.all(
     candidates.map(booking =>
       recordCoveredRide(transaction, dependencies.firestore, booking),
@@ -66,12 +76,12 @@ export async function countCoveredOpenRides(
 
 /** Excludes the booking that `ride` started under. */
 async function loadCoveringBookings(
-  {firestore, getCurrentTimeMs}: Dependencies,
+  {firestore}: Dependencies,
   ride: Ride,
+  untilMs: number,
 ): Promise<Booking[]> {
-  const nowMs = getCurrentTimeMs();
   const snapshots = await Promise.all([
-    getRiderBookingsQuery(firestore, ride, ride.createdAt).get(),
+    getRiderBookingsQuery(firestore, ride, ride.createdAt, untilMs).get(),
     getLeftBookingsQuery(firestore, ride.userId, ride.createdAt).get(),
   ]);
   const bookings = uniqBy(
@@ -79,7 +89,7 @@ async function loadCoveringBookings(
     ({id}) => id,
   ).filter(
     booking =>
-      booking.id !== ride.bookingId && isRideCovered(ride, booking, nowMs),
+      booking.id !== ride.bookingId && isRideCovered(ride, booking, untilMs),
   );
   const areFull = await Promise.all(
     bookings.map(booking => isFullDuringRide(firestore, booking, ride)),

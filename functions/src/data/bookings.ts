@@ -40,7 +40,7 @@ export function getRiderRef(firestore: Firestore, inviteId: string) {
   return getRidersRef(firestore, getInviteBookingId(inviteId)).doc(inviteId);
 }
 
-/** The bookings of one fleet and type that list `userId` and end after `instantMs`, by `windowEnd`. */
+/** The bookings of one fleet and type that list `userId` and overlap `fromMs` to `untilMs`, by `windowEnd`. */
 export function getRiderBookingsQuery(
   firestore: Firestore,
   {
@@ -48,14 +48,16 @@ export function getRiderBookingsQuery(
     fleetId,
     bikeType,
   }: Pick<Booking, 'fleetId' | 'bikeType'> & {userId: string},
-  instantMs: number,
+  fromMs: number,
+  untilMs = fromMs,
 ) {
   return getBookingsRef(firestore)
     .where('riderUserIds', 'array-contains', userId)
     .where('fleetId', '==', fleetId)
     .where('bikeType', '==', bikeType)
     .where('state', 'in', ['confirmed', 'active', 'completed'])
-    .where('windowEnd', '>', instantMs)
+    .where('windowEnd', '>', fromMs)
+    .where('windowStart', '<=', untilMs)
     .limit(MAX_RIDER_BOOKING_COUNT);
 }
 

@@ -54,6 +54,17 @@ it('refunds each payment source on cancellation', async () => {
   );
 });
 
+it('opens the map from See on map', async () => {
+  await bookBikes(backend, {period: buildFullDay(1)});
+  await openBooking();
+
+  await pressButton(/Pick up any Test Fleet e-bike.*See on map/);
+
+  expect(
+    await screen.findByRole('tab', {name: 'Map', selected: true}),
+  ).toBeOnTheScreen();
+});
+
 it('invites a rider', async () => {
   await bookBikes(backend, {period: buildFullDay(1), quantity: 2});
   await openBooking();

@@ -5,6 +5,7 @@ import {eraseBookings} from '../../../functions/src/bookings/eraseBookings';
 import {inviteRider} from '../../../functions/src/bookings/inviteRider';
 import {removeRider} from '../../../functions/src/bookings/removeRider';
 import {respondToInvite} from '../../../functions/src/bookings/respondToInvite';
+import {loadInvitePage} from '../../../functions/src/links/loadInvitePage';
 import {
   answerInvite,
   bookForGroup,
@@ -66,6 +67,21 @@ describe('finding an invite without its link', () => {
       pendingUserIds: ['newcomer'],
     });
   });
+});
+
+it("states the fleet's hours and ID requirement on the invite page", async () => {
+  const hours = [{weekday: 6, open: '07:00', close: '19:00'}];
+  await seedFleet(server, {fleet: {hours, requiresId: true}});
+  const inviteId = getInviteId(await bookForGroup(server));
+
+  const page = await loadInvitePage(server.dependencies, inviteId);
+
+  expect(page?.paragraphs).toEqual(
+    expect.arrayContaining([
+      'Unlock from 07:00 until the fleet closes at 19:00.',
+      'Each rider needs a verified ID to unlock.',
+    ]),
+  );
 });
 
 describe('respondToInvite', () => {
