@@ -7,7 +7,7 @@ import {calculateIncludedTax, calculatePercentage, sumCents} from './money';
 
 export const DEFAULT_MINIMUM_CHARGE_CENTS = 50;
 
-export interface PaymentSources {
+interface PaymentSources {
   walletBalanceCents: number;
   /** The least amount that the card processor accepts. */
   minimumChargeCents?: number;
