@@ -58,7 +58,7 @@ export function getStartBlocker({
 const MAX_START_DISTANCE_METERS = 100;
 
 /** What the main button does: unlock, open the photo step, or ask for confirmation before that step. */
-export type StartStep = 'unlock' | 'photo' | 'confirm_far' | 'confirm_unknown';
+type StartStep = 'unlock' | 'photo' | 'confirm_far' | 'confirm_unknown';
 
 interface StartStepInput {
   /** From the phone to the bike. Null when either position is unknown. */
