@@ -58,7 +58,7 @@ it('opens the map from See on map', async () => {
   await bookBikes(backend, {period: buildFullDay(1)});
   await openBooking();
 
-  await pressButton(/Pick up any Test Fleet e-bike.*See on map/);
+  await pressButton('See on map');
 
   expect(
     await screen.findByRole('tab', {name: 'Map', selected: true}),
