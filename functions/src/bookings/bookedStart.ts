@@ -27,7 +27,7 @@ import {adjustBookedCapacity} from './capacity';
 import {countCoveredOpenRides} from './coverage';
 
 /** A booking that allowed a start in its version of `updateTime`. */
-export interface StartBooking {
+interface StartBooking {
   booking: Booking;
   updateTime: Timestamp | undefined;
 }

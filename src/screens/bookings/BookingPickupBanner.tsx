@@ -37,8 +37,7 @@ function PickupInstruction({booking}: {booking: Booking}) {
       <Banner
         tone="success"
         icon={CalendarCheck}
-        title={formatPickupInstruction(booking)}
-        message="Tap its pin or scan its code."
+        message={formatPickupInstruction(booking)}
         maxFontSizeMultiplier={1.3}
         style={styles.banner}
         onDismiss={() => dispatch(bookingChosen(undefined))}

@@ -42,7 +42,7 @@ export function ConfirmBookingFooter({
     terms.payMode === 'prepaid' && checkout.cardCents > 0;
   return (
     <>
-      <BookingCaveats terms={terms} createdAt={nowMs} nowMs={nowMs} />
+      <BookingCaveats isFramed terms={terms} createdAt={nowMs} nowMs={nowMs} />
       {isCardMissing ? (
         <AddPaymentMethodButton />
       ) : (
