@@ -64,17 +64,17 @@ export function stopMeter(
 }
 
 /** Rule 2: the lock of a cancelled ride opened, and the rider did not operate it afterwards. */
-export function isFreeCancellation({
-  failureReason,
-  reportAllowance,
-  log,
-}: Ride): boolean {
+export function isFreeCancellation(ride: Ride): boolean {
   return (
-    failureReason === 'cancelled' &&
-    reportAllowance !== null &&
-    log[0]?.action === 'unlock' &&
-    !log.slice(1).some(isRiderAction)
+    ride.failureReason === 'cancelled' &&
+    ride.reportAllowance !== null &&
+    ride.log[0]?.action === 'unlock' &&
+    !hasRiderActedAfterUnlock(ride)
   );
+}
+
+export function hasRiderActedAfterUnlock({log}: Ride): boolean {
+  return log.slice(1).some(isRiderAction);
 }
 
 /** The time that an entry with `lockTime` would get if it followed the ride's log. */

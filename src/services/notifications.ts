@@ -32,6 +32,8 @@ export interface RideNotificationContent {
   /** For example "E-bike 04217". */
   bikeLabel: string;
   isPaused: boolean;
+  /** True when `isPaused` may be outdated, after a command without a reply. */
+  isLockStateUnknown: boolean;
   /** Time ridden so far, without pauses. */
   riddenMs: number;
   /** For example "$4.00". */

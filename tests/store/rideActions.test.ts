@@ -1,4 +1,6 @@
+import {getRideMeter} from '../../domain/ride/rideMeter';
 import {DAY_MS, MINUTE_MS} from '../../domain/time';
+import {openBookingsReceived} from '../../src/redux/features/bookingSlice';
 import {performRideAction} from '../../src/redux/features/ride/performRideAction';
 import {syncRideEvents} from '../../src/redux/features/ride/rideQueue';
 import {
@@ -15,6 +17,7 @@ import {
   END_REQUEST,
   type RidePhone,
 } from '../support/app/ridePhone';
+import {buildBooking} from '../support/builders/booking';
 import {DEFAULT_BIKE_KEY, requestRide} from '../support/server/rides';
 import {
   getDefaultLock,
@@ -151,6 +154,22 @@ describe('unlocking', () => {
     expect(phone.getRide()?.state).toBe('active');
     expect(phone.select(selectRideGeometry)?.parkingAreas).toHaveLength(1);
   });
+});
+
+it('stops the running cost when a stored booking opens during the ride', async () => {
+  await unlockBike('network');
+  const booking = buildBooking({
+    organizerId: 'rider',
+    riderUserIds: ['rider'],
+    windowStart: INITIAL_TIME_MS + 5 * MINUTE_MS,
+  });
+
+  phone.dispatch(openBookingsReceived([booking]));
+
+  const ride = phone.getRide();
+  expect(
+    ride && getRideMeter(ride, INITIAL_TIME_MS + 40 * MINUTE_MS).costCents,
+  ).toBe(250);
 });
 
 describe('ending offline', () => {

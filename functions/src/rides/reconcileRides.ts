@@ -66,16 +66,12 @@ export async function reconcileRide(
       status,
     ));
 
-  const nextRide = await updateRide(
-    dependencies,
-    ride.id,
-    (storedRide, nowMs) => {
-      const knownRide = applyStatus(storedRide, nowMs);
-      return reply
-        ? stopIdleMeter(applyLockReply(knownRide, reply, nowMs))
-        : knownRide;
-    },
-  );
+  const nextRide = await updateRide(dependencies, ride, (storedRide, nowMs) => {
+    const knownRide = applyStatus(storedRide, nowMs);
+    return reply
+      ? stopIdleMeter(applyLockReply(knownRide, reply, nowMs))
+      : knownRide;
+  });
   return settleRide(dependencies, nextRide);
 }
 

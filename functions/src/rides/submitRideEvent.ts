@@ -14,6 +14,7 @@ import {
   isReportDisproved,
 } from '../../../domain/ride/rideEvents';
 import {isRideOpen} from '../../../domain/ride/rideState';
+import {hasRiderActedAfterUnlock} from '../../../domain/ride/rideTimeline';
 import {hasLogGap} from '../../../domain/ride/rideTimeouts';
 import type {LockReply, RideAction} from '../../../domain/schemas/lock';
 import {
@@ -116,24 +117,16 @@ async function sendCommand(
     action === 'end' ? await assertCanEnd(context, endDetails) : null;
 
   const reply = await commandLock(lock, expectedSequenceNumber, command);
-  const nextRide = await updateRide(
-    dependencies,
-    ride.id,
-    (storedRide, nowMs) => {
-      const knownRide = addEndPhoto(
-        dependencies,
-        applyLockReply(storedRide, status, nowMs),
-        endDetails,
-      );
-      return reply
-        ? applyLockReply(knownRide, reply, nowMs, command)
-        : applyRideEvent(
-            knownRide,
-            {kind: 'unanswered_command', command},
-            nowMs,
-          );
-    },
-  );
+  const nextRide = await updateRide(dependencies, ride, (storedRide, nowMs) => {
+    const knownRide = addEndPhoto(
+      dependencies,
+      applyLockReply(storedRide, status, nowMs),
+      endDetails,
+    );
+    return reply
+      ? applyLockReply(knownRide, reply, nowMs, command)
+      : applyRideEvent(knownRide, {kind: 'unanswered_command', command}, nowMs);
+  });
   if (!reply) {
     await recordUnreachableLock(dependencies, ride);
     throw createRequestError(
@@ -187,7 +180,7 @@ async function recordLockStatus(
   reply: LockReply | null,
 ): Promise<EventResult> {
   const nextRide = reply?.acknowledgements.length
-    ? await updateRide(dependencies, ride.id, (storedRide, nowMs) =>
+    ? await updateRide(dependencies, ride, (storedRide, nowMs) =>
         applyLockReply(storedRide, reply, nowMs),
       )
     : ride;
@@ -203,30 +196,29 @@ async function recordReport(
   const status = ride.isLockReleased ? null : await readLock(lock, ride);
   const readAt = dependencies.getCurrentTimeMs();
   const knownRide = applyLockReply(ride, status, readAt);
-  const reply = knownRide.isLockReleased
-    ? null
-    : await commandLock(lock, knownRide.sequenceNumber, {
-        action: await chooseClosingAction(context, status, report),
-        expiresAt: (status?.lockTimeMs ?? readAt) + COMMAND_LIFETIME_MS,
-      });
+  const action = await chooseClosingAction(
+    {...context, ride: knownRide},
+    status,
+    report,
+  );
+  const expiresAt = (status?.lockTimeMs ?? readAt) + COMMAND_LIFETIME_MS;
+  const reply =
+    action &&
+    (await commandLock(lock, knownRide.sequenceNumber, {action, expiresAt}));
   if (!status && !reply) {
     await recordUnreachableLock(dependencies, ride);
   }
 
-  const nextRide = await updateRide(
-    dependencies,
-    ride.id,
-    (storedRide, nowMs) => {
-      const answeredRide = applyLockReply(
-        applyLockReply(storedRide, status, nowMs),
-        reply,
-        nowMs,
-      );
-      return isReportDisproved(report, reply, nowMs)
-        ? answeredRide
-        : applyEventWithPhoto(dependencies, answeredRide, report, nowMs);
-    },
-  );
+  const nextRide = await updateRide(dependencies, ride, (storedRide, nowMs) => {
+    const answeredRide = applyLockReply(
+      applyLockReply(storedRide, status, nowMs),
+      reply,
+      nowMs,
+    );
+    return isReportDisproved(report, reply, nowMs)
+      ? answeredRide
+      : applyEventWithPhoto(dependencies, answeredRide, report, nowMs);
+  });
   return {ride: nextRide, reply};
 }
 
@@ -235,9 +227,12 @@ async function chooseClosingAction(
   context: RideContext,
   status: LockReply | null,
   report: RiderReport,
-): Promise<RideAction> {
+): Promise<RideAction | null> {
+  if (context.ride.isLockReleased) {
+    return null;
+  }
   if (report.kind === 'cancellation') {
-    return 'cancel';
+    return hasRiderActedAfterUnlock(context.ride) ? null : 'cancel';
   }
   return (await findEndBlocker(context, status, report.endDetails))
     ? 'pause'
@@ -257,7 +252,7 @@ function recordEvent(
       `The ${event.kind} with sequenceNumber ${record.sequenceNumber} of ride ${ride.id} has an invalid signature`,
     );
   }
-  return updateRide(dependencies, ride.id, (storedRide, nowMs) =>
+  return updateRide(dependencies, ride, (storedRide, nowMs) =>
     applyEventWithPhoto(dependencies, storedRide, event, nowMs),
   );
 }

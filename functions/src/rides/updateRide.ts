@@ -23,7 +23,7 @@ import {recordBikeFault} from './bikeFaults';
 import {endLocationShares} from './locationShares/locationShares';
 import {mailOperator, notifyRider} from './rideMessages';
 import {correctSettlement} from './settleRide';
-import {updateRideBike} from './updateRideBike';
+import {loadRideBike, updateRideBike} from './updateRideBike';
 
 /**
  * Stores the result of `getNextRide`, with every write that follows from the change, in
@@ -31,13 +31,16 @@ import {updateRideBike} from './updateRideBike';
  */
 export function updateRide(
   dependencies: Dependencies,
-  rideId: string,
+  knownRide: Ride,
   getNextRide: (storedRide: Ride, nowMs: number) => Ride,
 ): Promise<Ride> {
   const {firestore, getCurrentTimeMs} = dependencies;
-  const rideRef = getRideRef(firestore, rideId);
+  const rideRef = getRideRef(firestore, knownRide.id);
   return runTransaction(firestore, async transaction => {
-    const storedRide = await loadRequiredDocument(rideRef, transaction);
+    const [storedRide, bike] = await Promise.all([
+      loadRequiredDocument(rideRef, transaction),
+      loadRideBike(transaction, firestore, knownRide),
+    ]);
     const nowMs = getCurrentTimeMs();
     let ride = await changeWithinAllowances(
       transaction,
@@ -57,12 +60,12 @@ export function updateRide(
     ride = await correctSettlement(transaction, dependencies, storedRide, ride);
     ride = await mailOperator(transaction, dependencies, ride, location);
     await Promise.all([
-      updateRideBike(transaction, firestore, storedRide, ride),
       notifyRider(transaction, dependencies, storedRide, ride),
       isRideOpen(storedRide) &&
         !isRideOpen(ride) &&
         closeRide(transaction, dependencies, ride),
     ]);
+    updateRideBike(transaction, firestore, bike, storedRide, ride);
     // After `updateRideBike`, whose `status` it can replace.
     await recordBikeFault(transaction, dependencies, storedRide, ride);
 

@@ -22,8 +22,7 @@ const LOCK_MESSAGES: Record<LockFailureReason, string> = {
     'The lock didn’t close. Check that nothing blocks it and try again.',
   lock_in_motion:
     'The bike is moving, so the lock stays open and your ride goes on. Stop, then try again.',
-  lock_closes_by_hand:
-    'This lock closes by hand. Push it shut until it clicks.',
+  lock_closes_by_hand: 'Push the lock shut until it clicks.',
   lock_refused: 'The lock didn’t accept that. Try again.',
 };
 

@@ -4,6 +4,7 @@ import {getRideMeter} from '../../../domain/ride/rideMeter';
 import {isRideUnderway} from '../../../domain/ride/rideState';
 import {MINUTE_MS, SECOND_MS} from '../../../domain/time';
 import {selectServerClockOffsetMs} from '../../redux/features/reservations/reservationSlice';
+import {selectIsLockStateUnknown} from '../../redux/features/ride/selectors';
 import {useAppForeground} from '../useAppForeground';
 import {usePermission} from '../usePermission';
 import {useServices} from '../useServices';
@@ -21,6 +22,7 @@ export function useRideNotification(): void {
   const {status: permissionStatus, requestPermission} =
     usePermission('notifications');
   const ride = useOpenRide();
+  const isLockStateUnknown = useAppSelector(selectIsLockStateUnknown);
   const isUnderway = isRideUnderway(ride);
 
   // Android starts the ride's service only with a notification posted in the foreground,
@@ -56,6 +58,7 @@ export function useRideNotification(): void {
         .showNotification({
           bikeLabel: formatBikeName(ride.bikeType, ride.bikeCode),
           isPaused: ride.state === 'paused',
+          isLockStateUnknown,
           riddenMs: ridingMs,
           formattedCost: formatCents(costCents),
         })
@@ -68,6 +71,7 @@ export function useRideNotification(): void {
     clock,
     foregroundCount,
     formatCents,
+    isLockStateUnknown,
     isUnderway,
     offsetMs,
     permissionStatus,

@@ -43,16 +43,22 @@ export function ParkingMap({
     const boundaries: MapArea[] = geometry.boundary
       ? [{id: 'boundary', kind: 'boundary', geofence: geometry.boundary}]
       : [];
-    const parkingAreas = geometry.parkingAreas
+    const nearbyAreas = [
+      ...geometry.zones,
+      ...geometry.parkingAreas.map(area => ({
+        ...area,
+        kind: 'parking' as const,
+      })),
+    ]
       .filter(({polygon}) =>
         intersectBounds(getGeofenceBounds(polygon), drawnBounds),
       )
-      .map(({id, polygon}): MapArea => ({
-        id: `parking:${id}`,
-        kind: 'parking',
+      .map(({id, kind, polygon}): MapArea => ({
+        id: `${kind}/${id}`,
+        kind,
         geofence: polygon,
       }));
-    return [...boundaries, ...parkingAreas];
+    return [...boundaries, ...nearbyAreas];
   }, [bounds, geometry]);
 
   useEffect(() => mapRef.current?.showBounds(bounds), [bounds]);

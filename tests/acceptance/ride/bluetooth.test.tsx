@@ -134,6 +134,7 @@ it('checks the lock until it finds that a Resume with a lost reply opened it', a
   await screen.findByText('Checking the lock');
   await pressButton('Not now');
   expect(screen.queryByText('No charge while paused')).not.toBeOnTheScreen();
+  expect(device.rideNotification.getContent()?.isLockStateUnknown).toBe(true);
 
   advanceMinutes(backend, 30);
   device.bluetoothLock.setFailure(null);

@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {createRectangle} from '../../../dev/seed/createGeofence';
+import {getRideRef} from '../../../functions/src/data/rides';
 import {pressButton} from '../../support/app/app';
 import {
   advanceMinutes,
@@ -11,6 +12,7 @@ import {
 } from '../../support/app/rideScreens';
 import {setUpBackend} from '../../support/server/backend';
 import {configureLock} from '../../support/server/lockSimulator';
+import {submitOperatorAction} from '../../support/server/operatorPage';
 import {
   DEFAULT_BLE_ID,
   getPositionEast,
@@ -207,4 +209,47 @@ it('asks the rider to close a lock by hand, and ends where they stand', async ()
   expect((await waitForRideState(backend, 'ended')).endParkingAreaId).toBe(
     'area-1',
   );
+});
+
+it('says beforehand that the meter runs on when no report allowance is left', async () => {
+  const device = await launchAppInRide(backend);
+  const {id, revision} = await waitForRideState(backend, 'active');
+  await getRideRef(backend.firestore, id).update({
+    reportAllowance: null,
+    revision: revision + 1,
+  });
+  await configureLock(backend, DEFAULT_BLE_ID, {fault: 'unreachable'});
+  device.bluetoothLock.setFailure('powered_off');
+
+  await pressButton('Pause');
+  await pressButton('Lock won’t close');
+
+  await screen.findByText('The meter keeps running');
+  expect(screen.getByText('Open a ticket')).toBeOnTheScreen();
+});
+
+it('asks whether the rider is at a bike that was locked without a position', async () => {
+  await launchAppInRide(backend);
+  backend.lockGateway.getLock(DEFAULT_BLE_ID).closeByHand();
+
+  await pressButton('End ride');
+  await pressButton('I’m somewhere else');
+  await pressButton('Lock and end ride');
+
+  expect((await waitForRideState(backend, 'ended')).endPosition).toBeNull();
+});
+
+it('tells the rider when the operator page ends the ride', async () => {
+  await launchAppInRide(backend);
+  const {id, fleetId, bikeId} = await waitForRideState(backend, 'active');
+
+  await submitOperatorAction(backend, 'rides/endRide', {
+    rideId: id,
+    fleetId,
+    bikeId,
+  });
+
+  expect(
+    await screen.findByText(/The operator ended your ride/),
+  ).toBeOnTheScreen();
 });

@@ -93,6 +93,15 @@ it('keeps the next ride open when the lock of a cancelled ride answers late', as
   await expectRefusal(requestRide(server), 'ride_in_progress');
 });
 
+it('ignores the cancellation of a ride that its rider has paused', async () => {
+  const activeRide = await startActiveRide(server);
+  await sendCommand(server, activeRide, 'pause');
+
+  const {ride} = await submitEvent(server, activeRide, CANCELLATION);
+
+  expect(ride.state).toBe('paused');
+});
+
 it('fails a network unlock whose token has expired', async () => {
   const {ride} = await requestRide(server);
   setMinute(server, 5);
@@ -101,6 +110,18 @@ it('fails a network unlock whose token has expired', async () => {
     state: 'failed',
     failureReason: 'token_expired',
   });
+});
+
+it('does not accept lock_did_not_open without a signed refusal', async () => {
+  const event = {...CANCELLATION, reason: 'lock_did_not_open'};
+
+  const {ride} = await submitEvent(
+    server,
+    (await requestRide(server)).ride,
+    event,
+  );
+
+  expect(ride.failureReason).toBe('cancelled');
 });
 
 it('shows the next rider that the lock did not open', async () => {

@@ -1,7 +1,10 @@
 import {runTransaction} from '../../../functions/src/core/transaction';
 import {getBikeRef} from '../../../functions/src/data/fleets';
 import {getBikeClaimRef, getRideRef} from '../../../functions/src/data/rides';
-import {updateRideBike} from '../../../functions/src/rides/updateRideBike';
+import {
+  loadRideBike,
+  updateRideBike,
+} from '../../../functions/src/rides/updateRideBike';
 import {buildRide} from '../../support/builders/ride';
 import {expectRefusal} from '../../support/server/refusals';
 import {
@@ -94,8 +97,14 @@ it('ignores a change of a ride after a newer ride has claimed its bike', async (
   const endedRide = await endRide(server, activeRide);
   await startActiveRide(server, 'other');
 
-  await runTransaction(server.firestore, transaction =>
-    updateRideBike(transaction, server.firestore, activeRide, endedRide),
+  await runTransaction(server.firestore, async transaction =>
+    updateRideBike(
+      transaction,
+      server.firestore,
+      await loadRideBike(transaction, server.firestore, activeRide),
+      activeRide,
+      endedRide,
+    ),
   );
 
   expect(await loadDefaultBike(server)).toMatchObject({

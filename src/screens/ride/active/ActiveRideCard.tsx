@@ -14,6 +14,8 @@ import {Text} from '../../../components/layout/Text';
 import {colors, radii, shadows, sizes, spacing} from '../../../constants/theme';
 import {useLatestRide, useRideQueue} from '../../../hooks/ride/useRide';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {useAppSelector} from '../../../hooks/useStore';
+import {selectIsLockStateUnknown} from '../../../redux/features/ride/selectors';
 import {ScreenName} from '../../../routes/screenName';
 import {RideCost} from './RideCost';
 import {RideTimer} from './RideTimer';
@@ -30,6 +32,7 @@ const TITLES: Record<Ride['state'], string> = {
 export function ActiveRideCard() {
   const navigation = useAppNavigation();
   const ride = useLatestRide();
+  const isLockStateUnknown = useAppSelector(selectIsLockStateUnknown);
   const syncStatus = describeSyncStatus(useRideQueue());
   if (!ride || (!isRideOpen(ride) && !syncStatus)) {
     return null;
@@ -51,7 +54,7 @@ export function ActiveRideCard() {
             variant="bodyStrong"
             color="onPrimary"
             maxFontSizeMultiplier={1.3}>
-            {TITLES[ride.state]}
+            {isLockStateUnknown ? 'Checking the lock' : TITLES[ride.state]}
           </Text>
           <Text
             variant="caption"

@@ -65,6 +65,7 @@ export function RideMeterPanel({ride}: RideMeterPanelProps) {
       <Text color="textSecondary" align="center">
         {describeRate()}
         {taxRatePct > 0 &&
+          !isPaused &&
           (pricesIncludeTax ? ' · tax included' : ' · before tax')}
       </Text>
     </View>

@@ -70,14 +70,16 @@ export function createNativeRideNotification(
 async function prepareRideNotification({
   bikeLabel,
   isPaused,
+  isLockStateUnknown,
   riddenMs,
   formattedCost,
 }: RideNotificationContent): Promise<Notification> {
   const nowMs = Date.now();
   const riddenMinutes = Math.floor(riddenMs / MINUTE_MS);
+  const knownState = isPaused ? 'Ride paused' : 'Riding';
   const notification = await prepareNotification('ongoing-ride', {
     id: NOTIFICATION_ID,
-    title: `${isPaused ? 'Ride paused' : 'Riding'} · ${bikeLabel}`,
+    title: `${isLockStateUnknown ? 'Checking the lock' : knownState} · ${bikeLabel}`,
     // The text stops updating when the system suspends the app, so it states its time.
     body: `${riddenMinutes} min · cost as of ${formatInstant(nowMs, 'time')}: ${formattedCost}`,
     target: {kind: 'ride'},
