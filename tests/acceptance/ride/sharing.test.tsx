@@ -56,8 +56,9 @@ describe('the rider', () => {
 
     await pressButton('Stop sharing with viewer@example.com');
 
-    await waitUntil(() => !location.areBackgroundUpdatesEnabled());
-    expect(await loadShare()).toMatchObject({active: false, lastLat: null});
+    await waitUntil(async () => (await loadShare())?.active === false);
+    expect((await loadShare())?.lastLat).toBeNull();
+    expect(location.areBackgroundUpdatesEnabled()).toBe(false);
   });
 
   it('sends no position after Stop was pressed offline', async () => {

@@ -97,6 +97,7 @@ export const selectIsStartingRide = (state: RootState) =>
 export function selectIsLockTrafficPending(state: RootState): boolean {
   return (
     selectIsStartingRide(state) ||
+    selectOpenRide(state)?.state === 'unlocking' ||
     selectRideAttempt(state)?.isPending === true ||
     selectQueuedEvents(state).length > 0
   );
