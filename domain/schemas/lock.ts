@@ -24,8 +24,13 @@ export const lockTokensSchema = z.object({
 });
 export type LockTokens = z.infer<typeof lockTokensSchema>;
 
-/** Unbounded, so that a faulty receiver does not invalidate the message; see `getValidPosition`. */
-export const lockPositionSchema = z.object({lat: z.number(), lng: z.number()});
+const coordinateSchema = z.number().min(-1e12).max(1e12);
+
+/** Accepts impossible coordinates, so that a faulty receiver does not invalidate the message; see `getValidPosition`. */
+export const lockPositionSchema = z.object({
+  lat: coordinateSchema,
+  lng: coordinateSchema,
+});
 
 /** A lock's signed record that it performed an action. */
 export const lockAcknowledgementSchema = z.object({

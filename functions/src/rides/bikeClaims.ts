@@ -3,7 +3,7 @@ import {isHoldingBike} from '../../../domain/ride/rideState';
 import type {Bike} from '../../../domain/schemas/fleet';
 import type {Ride} from '../../../domain/schemas/ride';
 import type {Transaction} from '../core/transaction';
-import {getBikeClaimRef, getRideRef, getRidesRef} from '../data/rides';
+import {getRideRef, getRidesRef} from '../data/rides';
 
 type ClaimSnapshot = DocumentSnapshot<{rideId: string}>;
 
@@ -18,18 +18,6 @@ export function recordLatestRide(
   } else {
     transaction.create(ref, {rideId});
   }
-}
-
-/** False once a newer ride has claimed the bike. A ride of release 1.0.0 wrote no claim. */
-export async function isLatestRideOnBike(
-  transaction: Transaction,
-  firestore: Firestore,
-  ride: Ride,
-): Promise<boolean> {
-  const claim = (
-    await transaction.get(getBikeClaimRef(firestore, ride))
-  ).data();
-  return claim === undefined || claim.rideId === ride.id;
 }
 
 /** True while a ride holds the bike, whatever its `status` is. */

@@ -13,7 +13,7 @@ import {
   recordLateUnlock,
 } from '../bookings/bookingRides';
 import type {Dependencies} from '../core/dependencies';
-import {deriveDocumentId, loadRequiredDocument} from '../core/firestore';
+import {deriveDocumentId} from '../core/firestore';
 import {runTransaction, type Transaction} from '../core/transaction';
 import {getOpenRideRef, getRideRef} from '../data/rides';
 import {loadEndGeometry} from '../fleets/loadGeometry';
@@ -23,7 +23,7 @@ import {recordBikeFault} from './bikeFaults';
 import {endLocationShares} from './locationShares/locationShares';
 import {mailOperator, notifyRider} from './rideMessages';
 import {correctSettlement} from './settleRide';
-import {loadRideBike, updateRideBike} from './updateRideBike';
+import {loadRideWithBike, updateRideBike} from './updateRideBike';
 
 /**
  * Stores the result of `getNextRide`, with every write that follows from the change, in
@@ -37,10 +37,11 @@ export function updateRide(
   const {firestore, getCurrentTimeMs} = dependencies;
   const rideRef = getRideRef(firestore, knownRide.id);
   return runTransaction(firestore, async transaction => {
-    const [storedRide, bike] = await Promise.all([
-      loadRequiredDocument(rideRef, transaction),
-      loadRideBike(transaction, firestore, knownRide),
-    ]);
+    const {ride: storedRide, bike} = await loadRideWithBike(
+      transaction,
+      firestore,
+      knownRide,
+    );
     const nowMs = getCurrentTimeMs();
     let ride = await changeWithinAllowances(
       transaction,

@@ -1,4 +1,9 @@
-import type {Firestore} from 'firebase-admin/firestore';
+import type {
+  DocumentData,
+  DocumentSnapshot,
+  Firestore,
+} from 'firebase-admin/firestore';
+import assert from 'node:assert';
 import {isDeepStrictEqual} from 'node:util';
 import {getRideBikeState} from '../../../domain/ride/rideBikeState';
 import {isHoldingBike} from '../../../domain/ride/rideState';
@@ -6,26 +11,44 @@ import type {Bike} from '../../../domain/schemas/fleet';
 import type {Ride} from '../../../domain/schemas/ride';
 import type {Transaction} from '../core/transaction';
 import {getLenientBikeRef} from '../data/fleets';
-import {isLatestRideOnBike} from './bikeClaims';
+import {getBikeClaimRef, getRideRef} from '../data/rides';
 
-/** Null when an operator has deleted the bike, or a newer ride has claimed it. */
-export async function loadRideBike(
+type StoredBike = Pick<Bike, 'status' | 'geohash'>;
+
+/** `bike` is null when an operator has deleted it, or a newer ride has claimed it. */
+export async function loadRideWithBike(
   transaction: Transaction,
   firestore: Firestore,
-  ride: Ride,
+  knownRide: Ride,
 ) {
-  const [bikeSnapshot, isLatestRide] = await Promise.all([
-    transaction.get(getLenientBikeRef(firestore, ride)),
-    isLatestRideOnBike(transaction, firestore, ride),
-  ]);
-  return isLatestRide ? (bikeSnapshot.data() ?? null) : null;
+  // Separate `get` calls would take two round trips, because the first one begins the transaction.
+  const [rideSnapshot, bikeSnapshot, claimSnapshot] = (await transaction.getAll<
+    unknown,
+    DocumentData
+  >(
+    getRideRef(firestore, knownRide.id),
+    getLenientBikeRef(firestore, knownRide),
+    getBikeClaimRef(firestore, knownRide),
+  )) as [
+    DocumentSnapshot<Ride>,
+    DocumentSnapshot<StoredBike>,
+    DocumentSnapshot<{rideId: string}>,
+  ];
+  const ride = rideSnapshot.data();
+  assert(ride, `Ride ${knownRide.id} does not exist`);
+  // A ride of release 1.0.0 wrote no claim.
+  const latestRideId = claimSnapshot.data()?.rideId ?? ride.id;
+  return {
+    ride,
+    bike: latestRideId === ride.id ? (bikeSnapshot.data() ?? null) : null,
+  };
 }
 
-/** Updates `bike`, the result of `loadRideBike`, to match `nextRide`. */
+/** Updates `bike`, from `loadRideWithBike`, to match `nextRide`. */
 export function updateRideBike(
   transaction: Transaction,
   firestore: Firestore,
-  bike: Pick<Bike, 'status' | 'geohash'> | null,
+  bike: StoredBike | null,
   previousRide: Ride,
   nextRide: Ride,
 ): void {

@@ -37,7 +37,7 @@ function setLockFault(fault: LockFault | null) {
 }
 
 function cancelRide() {
-  return submitEvent(server, ride, {kind: 'cancellation', reason: 'cancelled'});
+  return submitEvent(server, ride, {kind: 'cancellation', reportedAt: null});
 }
 
 /** Returns the amount of each refund at the processor. */

@@ -73,7 +73,10 @@ export const CLIENT_ID_ROWS: [name: CallableName, fields: string[]][] = [
   ['savePaymentMethod', ['requestId']],
   ['startRide', ['requestId', 'startPhotoId']],
   ['submitIdCheck', ['requestId']],
-  ['submitRideEvent', ['event.endDetails.endPhotoId']],
+  [
+    'submitRideEvent',
+    ['event.endDetails.endPhotoId', 'event.command.endDetails.endPhotoId'],
+  ],
   ['uploadPhoto', ['photoId']],
 ];
 
@@ -88,4 +91,5 @@ export const OTHER_ID_PATHS = [
   'createTicket.bookingId',
   'respondToInvite.inviteId',
   'submitRideEvent.event.acknowledgement.rideId',
+  'submitRideEvent.event.refusal.rideId',
 ];

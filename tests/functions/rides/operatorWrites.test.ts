@@ -2,7 +2,7 @@ import {runTransaction} from '../../../functions/src/core/transaction';
 import {getBikeRef} from '../../../functions/src/data/fleets';
 import {getBikeClaimRef, getRideRef} from '../../../functions/src/data/rides';
 import {
-  loadRideBike,
+  loadRideWithBike,
   updateRideBike,
 } from '../../../functions/src/rides/updateRideBike';
 import {buildRide} from '../../support/builders/ride';
@@ -101,7 +101,7 @@ it('ignores a change of a ride after a newer ride has claimed its bike', async (
     updateRideBike(
       transaction,
       server.firestore,
-      await loadRideBike(transaction, server.firestore, activeRide),
+      (await loadRideWithBike(transaction, server.firestore, activeRide)).bike,
       activeRide,
       endedRide,
     ),

@@ -90,13 +90,10 @@ export function selectIsLockStateUnknown(state: RootState): boolean {
   return selectIsLockUnconfirmed(state) && !selectRideAttempt(state)?.isPending;
 }
 
-export const selectIsStartingRide = (state: RootState) =>
-  state.rideAttempt.isStarting;
-
 /** True while an upload would compete with a lock command for a weak connection. */
 export function selectIsLockTrafficPending(state: RootState): boolean {
   return (
-    selectIsStartingRide(state) ||
+    state.rideAttempt.isStarting ||
     selectOpenRide(state)?.state === 'unlocking' ||
     selectRideAttempt(state)?.isPending === true ||
     selectQueuedEvents(state).length > 0
