@@ -64,8 +64,8 @@ export const QUERIES_BY_FILE: Record<string, string[][]> = {
   ],
   'functions/src/payments/removePaymentMethod.ts': [['paymentMethods', 'createdAt desc']],
   'functions/src/rides/reservations/reserveBike.ts': [['reservations', 'fleetId ==', 'bikeId ==', 'expiresAt ==']],
-  'functions/src/rides/applyOperatorCommand.ts': [['rides', 'fleetId ==', 'bikeId ==', 'state in']],
-  'functions/src/rides/bikeClaims.ts': [['rides', 'fleetId ==', 'bikeId ==', 'isLockReleased ==']],
+  'functions/src/rides/applyOperatorCommand.ts': [['rides', 'fleetId ==', 'bikeId ==', 'isLockReleased ==']],
+  'functions/src/rides/bikeClaims.ts': [['rides', 'fleetId ==', 'bikeId ==', 'state in']],
   'functions/src/rides/eraseRides.ts': [['rides', 'userId ==']],
   'functions/src/rides/locationShares/locationShares.ts': [
     ['locationShares', 'userId =='],
