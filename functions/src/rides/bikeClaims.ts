@@ -1,7 +1,6 @@
 import type {DocumentSnapshot, Firestore} from 'firebase-admin/firestore';
 import {isHoldingBike} from '../../../domain/ride/rideState';
 import type {Bike} from '../../../domain/schemas/fleet';
-import type {Ride} from '../../../domain/schemas/ride';
 import type {Transaction} from '../core/transaction';
 import {getRideRef, getRidesRef} from '../data/rides';
 

@@ -153,7 +153,7 @@ it.each([
   {position: OUT_OF_AREA, confirmedFeeCents: 500},
   {position: OUTSIDE_BOUNDARY, confirmedFeeCents: 0},
 ])(
-  'does not judge an end by where the rider repeats it after a lost reply: %j',
+  'ignores the position of an end that is repeated after a lost reply: %j',
   async endDetails => {
     const ride = await startTenMinuteRide();
     getDefaultLock(server).configure({fault: 'lost_reply'});
