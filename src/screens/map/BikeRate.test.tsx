@@ -10,6 +10,10 @@ import {buildUser} from '../../../tests/support/builders/user';
 import {UserContext} from '../../hooks/useUser';
 import {BikeRate} from './BikeRate';
 
+jest.mock('../../hooks/bookings/useOpenBookings', () => ({
+  useBookingTime: () => Date.parse('2027-05-15T14:00:00Z'),
+}));
+
 function renderRate(props: Partial<ComponentProps<typeof BikeRate>> = {}) {
   render(
     <UserContext value={buildUser()}>
