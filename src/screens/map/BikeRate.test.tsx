@@ -55,6 +55,6 @@ it('shows "Included" and the late rate for a booking', () => {
 
   expect(screen.getByText('Included')).toBeOnTheScreen();
   expect(
-    screen.getByText(/^Until .*17:00, then \$1 per 15 min$/),
+    screen.getByText('Until 17:00 today, then $1 per 15 min'),
   ).toBeOnTheScreen();
 });
