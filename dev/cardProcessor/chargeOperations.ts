@@ -95,11 +95,10 @@ export function createRefund(
     ({charge, result}) =>
       charge.id === request.chargeId && result.status === 'approved',
   );
-  const refundedCents = sumCents(
-    refundRecords
-      .filter(record => record.refund.chargeId === request.chargeId)
-      .filter(record => getRefundStatus(record, nowMs) !== 'failed')
-      .map(record => record.refund.amountCents),
+  const refundedCents = getRefundedCents(
+    refundRecords,
+    request.chargeId,
+    nowMs,
   );
   if (
     !chargeRecord ||
@@ -132,7 +131,25 @@ export function findRefund(
     ({refund}) =>
       refund.chargeId === chargeId && refund.reference === reference,
   );
-  return {status: record ? getRefundStatus(record, nowMs) : 'not_found'};
+  return record
+    ? {status: getRefundStatus(record, nowMs)}
+    : {
+        status: 'not_found',
+        refundedCents: getRefundedCents(refundRecords, chargeId, nowMs),
+      };
+}
+
+function getRefundedCents(
+  refundRecords: RefundRecord[],
+  chargeId: string,
+  nowMs: number,
+): number {
+  return sumCents(
+    refundRecords
+      .filter(record => record.refund.chargeId === chargeId)
+      .filter(record => getRefundStatus(record, nowMs) !== 'failed')
+      .map(record => record.refund.amountCents),
+  );
 }
 
 export function getRefundStatus(

@@ -2,11 +2,22 @@ import {getClosingTime, getOpeningStatus} from '../fleet/fleetHours';
 import {formatCount, formatInstant} from '../localization/format';
 import {moment} from '../moment';
 import type {BookingTerms} from '../schemas/booking';
+import type {Fleet} from '../schemas/fleet';
 import {HOUR_MS, MINUTE_MS} from '../time';
 import {getRefundDeadline, getUnlockDeadline} from './booking';
 import {formatDeadline} from './bookingFormat';
 
 // Sentences that Confirm, the booking's detail, its invite page and its mail share.
+
+/** Replaces the copies in `terms` by the values that a start checks, unless `fleet` is unavailable. */
+export function applyFleetConditions<Terms extends BookingTerms>(
+  terms: Terms,
+  fleet: Fleet | undefined,
+): Terms {
+  return fleet
+    ? {...terms, hours: fleet.hours, requiresId: fleet.requiresId}
+    : terms;
+}
 
 export function formatPickupInstruction({
   fleetName,

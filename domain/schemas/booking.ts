@@ -59,7 +59,7 @@ export const bookingTermsSchema = bookingWindowSchema.extend({
   fleetId: externalIdSchema,
   fleetName: z.string(),
   timezone: z.string(),
-  /** Copies for display; a start checks the fleet's. Absent from bookings of release 1.0.0. */
+  /** Copies for display; see `applyFleetConditions`. Absent from bookings of release 1.0.0. */
   hours: fleetSchema.shape.hours.optional(),
   requiresId: z.boolean().optional(),
   /** A copy, so that a charge at unlock uses the quoted tax rate. */
@@ -85,8 +85,9 @@ export const bookingSchema = bookingTermsSchema.extend({
   state: z.enum([...OPEN_BOOKING_STATES, ...CLOSED_BOOKING_STATES]),
   /** Set when a declined prepayment cancelled the booking, which no invitee can read. */
   declineReason: defaultToNull(z.string()),
+  /** False again once an at-unlock booking without a ride has been refunded on completion. */
   isPaid: z.boolean(),
-  /** Absent while unpaid. A paid booking without it was paid at `createdAt`. */
+  /** Absent until the payment. A paid booking without it was paid at `createdAt`. */
   paidAt: instantSchema.optional(),
   /** The organizer, and each invitee with an account who has not declined. */
   riderUserIds: z.array(idSchema),
@@ -126,3 +127,8 @@ export const bookingRiderSchema = z.object({
   windowEnd: instantSchema,
 });
 export type BookingRider = z.infer<typeof bookingRiderSchema>;
+
+/** `inviteId` is `<bookingId>_<hash of the address>`. */
+export function getInviteBookingId(inviteId: string): string {
+  return inviteId.replace(/_[^_]*$/, '');
+}

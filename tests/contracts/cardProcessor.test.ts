@@ -379,12 +379,13 @@ describe('refunding', () => {
     ]).toEqual(['approved', 'approved', 'approved']);
   });
 
-  it('reports an unused reference as not_found', async () => {
+  it('reports an unused reference as not_found, with the refunded total', async () => {
     const chargeId = await createApprovedCharge();
+    await refundCharge(chargeId, 600);
 
     expect(
       await processor.findRefund({chargeId, reference: randomUUID()}),
-    ).toEqual({status: 'not_found'});
+    ).toEqual({status: 'not_found', refundedCents: 600});
   });
 
   it.each([

@@ -166,7 +166,7 @@ function settleOpenBooking(
   options: ChargeOptions,
 ): Promise<void> {
   const {firestore} = dependencies;
-  return runContendedTransaction(firestore, async transaction => {
+  return runContendedTransaction(dependencies, bookingId, async transaction => {
     const booking = await loadRequiredDocument(
       getBookingRef(firestore, bookingId),
       transaction,
@@ -194,7 +194,7 @@ async function notifyOrganizer(
     booking.id,
     String(organizer.defaultPaymentMethodId),
   );
-  await runContendedTransaction(firestore, async transaction => {
+  await runContendedTransaction(dependencies, booking.id, async transaction => {
     const mailRef = getOutgoingMailRef(firestore).doc(notificationId);
     if (!(await transaction.get(mailRef)).exists) {
       queueDeclineNotification(transaction, dependencies, booking, {

@@ -76,7 +76,9 @@ async function completeBooking(
   booking: Booking,
 ): Promise<void> {
   // An at-unlock booking is settled before the lock opens, which it may never have done.
-  if (booking.payMode === 'at_unlock' && booking.endedRideCount === 0) {
+  const isRefundDue =
+    booking.payMode === 'at_unlock' && booking.endedRideCount === 0;
+  if (isRefundDue) {
     if ((await countCoveredOpenRides(dependencies, booking)) > 0) {
       return;
     }
@@ -84,6 +86,7 @@ async function completeBooking(
   }
   transaction.update(getBookingRef(dependencies.firestore, booking.id), {
     state: 'completed',
+    isPaid: booking.isPaid && !isRefundDue,
     closedAt: dependencies.getCurrentTimeMs(),
   });
 }

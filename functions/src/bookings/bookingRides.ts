@@ -46,8 +46,8 @@ export async function recordLateUnlock(
   bookingId: string,
 ): Promise<boolean> {
   const bookingRef = getBookingRef(firestore, bookingId);
-  const {state} = await loadRequiredDocument(bookingRef, transaction);
-  if (state === 'cancelled') {
+  const {state, isPaid} = await loadRequiredDocument(bookingRef, transaction);
+  if (state === 'cancelled' || !isPaid) {
     return false;
   }
   transaction.update(bookingRef, {

@@ -21,7 +21,7 @@ export function cancelBooking(
 ): Promise<void> {
   const {firestore} = dependencies;
 
-  return runContendedTransaction(firestore, async transaction => {
+  return runContendedTransaction(dependencies, bookingId, async transaction => {
     const booking = await loadOrganizedBooking(
       transaction,
       firestore,

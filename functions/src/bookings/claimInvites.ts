@@ -1,4 +1,5 @@
 import {getInviteBlocker} from '../../../domain/booking/booking';
+import {getInviteBookingId} from '../../../domain/schemas/booking';
 import {runContendedTransaction} from '../core/contention';
 import type {Dependencies} from '../core/dependencies';
 import {loadRequiredDocument} from '../core/firestore';
@@ -32,13 +33,14 @@ function claimInvite(
 ): Promise<void> {
   const {firestore, getCurrentTimeMs} = dependencies;
   const riderRef = getRiderRef(firestore, inviteId);
-  return runContendedTransaction(firestore, async transaction => {
+  const bookingId = getInviteBookingId(inviteId);
+  return runContendedTransaction(dependencies, bookingId, async transaction => {
     const rider = (await transaction.get(riderRef)).data();
     if (!rider) {
       return;
     }
     const booking = await loadRequiredDocument(
-      getBookingRef(firestore, rider.bookingId),
+      getBookingRef(firestore, bookingId),
       transaction,
     );
     if (getInviteBlocker(booking, getCurrentTimeMs())) {

@@ -8,14 +8,19 @@ import {findUserIdByEmail} from '../data/users';
 
 type InviteeAddress = Pick<BookingRider, 'email' | 'userId'>;
 
-/** Throws unless the owner of `email` can be invited to a booking at `fleet`. */
 export async function findInvitee(
+  firestore: Firestore,
+  email: string,
+): Promise<InviteeAddress> {
+  return {email, userId: await findUserIdByEmail(firestore, email)};
+}
+
+export async function assertCanBeInvited(
   firestore: Firestore,
   organizerId: string,
   fleet: Fleet,
-  email: string,
-): Promise<InviteeAddress> {
-  const userId = await findUserIdByEmail(firestore, email);
+  {email, userId}: InviteeAddress,
+): Promise<void> {
   if (userId === organizerId) {
     throw createRequestError(
       'invitee_is_organizer',
@@ -33,7 +38,6 @@ export async function findInvitee(
       {email},
     );
   }
-  return {email, userId};
 }
 
 export function createRiderDocument(

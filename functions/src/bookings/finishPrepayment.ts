@@ -32,7 +32,7 @@ export async function finishPrepayment(
   const outcome = await (newPayment
     ? sendCharge(dependencies, newPayment)
     : chargePayment(dependencies, bookingId));
-  await runContendedTransaction(firestore, async transaction => {
+  await runContendedTransaction(dependencies, bookingId, async transaction => {
     const [booking, riders] = await Promise.all([
       loadRequiredDocument(bookingRef, transaction),
       loadRoster(transaction, firestore, bookingId),

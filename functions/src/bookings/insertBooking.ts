@@ -51,8 +51,9 @@ export async function insertBooking(
     createRiderDocument(booking, invitee, nowMs),
   );
   const bookingRef = getBookingRef(firestore, bookingId);
+  const poolKey = `${terms.fleetId}/${terms.bikeType}`;
 
-  return runContendedTransaction(firestore, async transaction => {
+  return runContendedTransaction(dependencies, poolKey, async transaction => {
     const storedBooking = (await transaction.get(bookingRef)).data();
     if (storedBooking) {
       return {booking: storedBooking, payment: null};

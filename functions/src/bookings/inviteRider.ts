@@ -1,3 +1,4 @@
+import {applyFleetConditions} from '../../../domain/booking/bookingConditions';
 import type {CallableInput} from '../../../domain/callables';
 import {runContendedTransaction} from '../core/contention';
 import type {Dependencies} from '../core/dependencies';
@@ -10,7 +11,11 @@ import {
 } from '../data/bookings';
 import {getOutgoingMailRef} from '../data/mail';
 import {loadFleet} from '../fleets/loadDocuments';
-import {createRiderDocument, findInvitee} from './findInvitee';
+import {
+  assertCanBeInvited,
+  createRiderDocument,
+  findInvitee,
+} from './findInvitee';
 import {loadInvitee, queueInvite} from './inviteeNotifications';
 import {assertAcceptsRiders, saveRider} from './roster';
 
@@ -23,7 +28,7 @@ export function inviteRider(
   const {firestore, getCurrentTimeMs} = dependencies;
   const notificationId = deriveDocumentId('invite', userId, requestId, email);
 
-  return runContendedTransaction(firestore, async transaction => {
+  return runContendedTransaction(dependencies, bookingId, async transaction => {
     const booking = await loadOrganizedBooking(
       transaction,
       firestore,
@@ -40,16 +45,22 @@ export function inviteRider(
     }
 
     assertAcceptsRiders(booking, getCurrentTimeMs());
-    const fleet = await loadFleet(dependencies, userId, booking.fleetId);
-    const rider = createRiderDocument(
-      booking,
-      await findInvitee(firestore, userId, fleet, email),
-      getCurrentTimeMs(),
-    );
+    const [fleet, address] = await Promise.all([
+      loadFleet(dependencies, userId, booking.fleetId),
+      findInvitee(firestore, email),
+    ]);
+    await assertCanBeInvited(firestore, userId, fleet, address);
+    const rider = createRiderDocument(booking, address, getCurrentTimeMs());
     const invitee = await loadInvitee(firestore, rider);
     await consumeRateLimit(transaction, dependencies, 'emails', userId);
 
     await saveRider(transaction, dependencies, booking, rider);
-    queueInvite(transaction, dependencies, booking, invitee, notificationId);
+    queueInvite(
+      transaction,
+      dependencies,
+      applyFleetConditions(booking, fleet),
+      invitee,
+      notificationId,
+    );
   });
 }

@@ -14,7 +14,7 @@ import type {Dependencies} from '../core/dependencies';
 import {createRequestError} from '../core/requestError';
 import {loadUser} from '../data/users';
 import {loadFleet, loadOperator, loadPricing} from '../fleets/loadDocuments';
-import {findInvitee} from './findInvitee';
+import {assertCanBeInvited, findInvitee} from './findInvitee';
 
 /** Checks and prices `draft`. Capacity and payment are left to the caller. */
 export async function loadBookingOffer(
@@ -23,15 +23,18 @@ export async function loadBookingOffer(
   {fleetId, bikeType, quantity, period, payMode, riderEmails}: BookingDraft,
 ) {
   const {firestore, getCurrentTimeMs} = dependencies;
-  const [organizer, fleet] = await Promise.all([
+  const [organizer, fleet, invitees] = await Promise.all([
     loadUser(firestore, userId),
     loadFleet(dependencies, userId, fleetId),
+    Promise.all(riderEmails.map(email => findInvitee(firestore, email))),
   ]);
-  const [operator, pricing, invitees] = await Promise.all([
+  const [operator, pricing] = await Promise.all([
     loadOperator(dependencies, fleet),
     loadPricing(dependencies, fleetId, bikeType),
     Promise.all(
-      riderEmails.map(email => findInvitee(firestore, userId, fleet, email)),
+      invitees.map(invitee =>
+        assertCanBeInvited(firestore, userId, fleet, invitee),
+      ),
     ),
   ]);
   if (!isBookable(pricing)) {

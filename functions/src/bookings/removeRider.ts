@@ -1,11 +1,8 @@
 import type {CallableInput} from '../../../domain/callables';
+import {getInviteBookingId} from '../../../domain/schemas/booking';
 import {runContendedTransaction} from '../core/contention';
 import type {Dependencies} from '../core/dependencies';
-import {
-  getInviteBookingId,
-  getRiderRef,
-  loadOrganizedBooking,
-} from '../data/bookings';
+import {getRiderRef, loadOrganizedBooking} from '../data/bookings';
 import {loadInvitee, queueInviteeCancellation} from './inviteeNotifications';
 import {assertAcceptsRiders, deleteRider} from './roster';
 
@@ -16,13 +13,14 @@ export function removeRider(
   {inviteId}: CallableInput<'removeRider'>,
 ): Promise<void> {
   const {firestore, getCurrentTimeMs} = dependencies;
+  const bookingId = getInviteBookingId(inviteId);
 
-  return runContendedTransaction(firestore, async transaction => {
+  return runContendedTransaction(dependencies, bookingId, async transaction => {
     const booking = await loadOrganizedBooking(
       transaction,
       firestore,
       userId,
-      getInviteBookingId(inviteId),
+      bookingId,
     );
     assertAcceptsRiders(booking, getCurrentTimeMs());
     const rider = (

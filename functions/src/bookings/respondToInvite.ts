@@ -1,5 +1,6 @@
 import {formatBookingWindow} from '../../../domain/booking/bookingFormat';
 import type {CallableInput, CallableOutput} from '../../../domain/callables';
+import {getInviteBookingId} from '../../../domain/schemas/booking';
 import {runContendedTransaction} from '../core/contention';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId, loadRequiredDocument} from '../core/firestore';
@@ -17,8 +18,9 @@ export async function respondToInvite(
 ): Promise<CallableOutput<'respondToInvite'>> {
   const {firestore, getCurrentTimeMs} = dependencies;
   const user = await loadUser(firestore, userId);
+  const bookingId = getInviteBookingId(inviteId);
 
-  return runContendedTransaction(firestore, async transaction => {
+  return runContendedTransaction(dependencies, bookingId, async transaction => {
     const riderRef = getRiderRef(firestore, inviteId);
     const rider = (await transaction.get(riderRef)).data();
     if (!rider) {
@@ -31,7 +33,7 @@ export async function respondToInvite(
       );
     }
     const booking = await loadRequiredDocument(
-      getBookingRef(firestore, rider.bookingId),
+      getBookingRef(firestore, bookingId),
       transaction,
     );
     assertAcceptsRiders(booking, getCurrentTimeMs());
@@ -62,10 +64,10 @@ export async function respondToInvite(
         ...texts[inviteState],
         id: deriveDocumentId('inviteResponse', inviteId, inviteState),
         category: 'booking',
-        target: {kind: 'booking', id: booking.id},
+        target: {kind: 'booking', id: bookingId},
         mentionedUserId: userId,
       });
     }
-    return {bookingId: booking.id, inviteState};
+    return {bookingId, inviteState};
   });
 }

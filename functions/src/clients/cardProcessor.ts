@@ -1,6 +1,7 @@
 import * as logger from 'firebase-functions/logger';
 import {randomUUID} from 'node:crypto';
 import {z} from 'zod';
+import {centsSchema} from '../../../domain/schemas/common';
 import {
   cardSummarySchema,
   type ChargeDetails,
@@ -44,7 +45,9 @@ const responseSchemas = {
   'charge-lookups': chargeSchema.or(notFoundSchema),
   'authentication-cancellations': chargeSchema.or(notFoundSchema),
   refunds: refundSchema,
-  'refund-lookups': refundSchema.or(notFoundSchema),
+  'refund-lookups': refundSchema.or(
+    notFoundSchema.extend({refundedCents: centsSchema}),
+  ),
 };
 
 export type ProcessorEndpoint = keyof typeof responseSchemas;

@@ -1,8 +1,9 @@
 import {delay, random} from 'es-toolkit';
-import {type Firestore, GrpcStatus} from 'firebase-admin/firestore';
+import {GrpcStatus} from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import {z} from 'zod';
 import {SECOND_MS} from '../../../domain/time';
+import type {Dependencies} from './dependencies';
 import {createRequestError} from './requestError';
 import {runTransaction, type Transaction} from './transaction';
 
@@ -46,10 +47,25 @@ export async function retryOnConflict<Result>(
   }
 }
 
-/** For a transaction on documents that several users write. */
-export function runContendedTransaction<Result>(
-  firestore: Firestore,
+/**
+ * For a transaction on a document that several users write. An instance runs the
+ * transactions of one `queueKey` in sequence, so they conflict only with other instances.
+ */
+export async function runContendedTransaction<Result>(
+  {firestore, transactionQueues}: Dependencies,
+  queueKey: string,
   runBody: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  return retryOnConflict(() => runTransaction(firestore, runBody));
+  const previousTail = transactionQueues.get(queueKey);
+  const result = retryOnConflict(async () => {
+    await previousTail;
+    return runTransaction(firestore, runBody);
+  });
+  const tail = Promise.allSettled([result]);
+  transactionQueues.set(queueKey, tail);
+  await tail;
+  if (transactionQueues.get(queueKey) === tail) {
+    transactionQueues.delete(queueKey);
+  }
+  return result;
 }

@@ -17,6 +17,8 @@ export interface Dependencies {
   cardProcessor: CardProcessor;
   lockGateway: LockGateway;
   mailer: Mailer;
+  /** The tail of each queue of `runContendedTransaction`. */
+  transactionQueues: Map<string, Promise<unknown>>;
   getCurrentTimeMs: () => number;
 }
 
@@ -32,6 +34,7 @@ export function createDependencies(
     cardProcessor: createCardProcessor(configuration),
     lockGateway: createLockGateway(),
     mailer: createMailer(configuration),
+    transactionQueues: new Map(),
     getCurrentTimeMs,
   };
 }

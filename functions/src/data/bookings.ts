@@ -3,6 +3,7 @@ import {
   type Booking,
   bookingRiderSchema,
   bookingSchema,
+  getInviteBookingId,
   OPEN_BOOKING_STATES,
 } from '../../../domain/schemas/booking';
 import {deriveDocumentId, getTypedCollection} from '../core/firestore';
@@ -30,10 +31,6 @@ export function getRidersRef(firestore: Firestore, bookingId: string) {
 /** Starts with `bookingId`, so that a link needs only this id. */
 export function deriveInviteId(bookingId: string, email: string): string {
   return `${bookingId}_${deriveDocumentId('invite', bookingId, email)}`;
-}
-
-export function getInviteBookingId(inviteId: string): string {
-  return inviteId.replace(/_[^_]*$/, '');
 }
 
 export function getRiderRef(firestore: Firestore, inviteId: string) {

@@ -1,5 +1,8 @@
+import type {Firestore} from 'firebase-admin/firestore';
 import {getInviteBlocker} from '../../../domain/booking/booking';
+import {applyFleetConditions} from '../../../domain/booking/bookingConditions';
 import {formatAppUrl} from '../../../domain/links';
+import {fleetSchema} from '../../../domain/schemas/fleet';
 import {
   getBookingRows,
   getUnlockParagraphs,
@@ -7,6 +10,7 @@ import {
 import type {Dependencies} from '../core/dependencies';
 import {loadRequiredDocument} from '../core/firestore';
 import {getBookingRef, getRiderRef} from '../data/bookings';
+import {getFleetsRef} from '../data/fleets';
 import type {PageContent} from '../mail/renderMail';
 
 /** What a browser shows when the app did not take the link. Null for an unknown invite. */
@@ -34,11 +38,15 @@ export async function loadInvitePage(
         heading: 'This ride has ended',
         paragraphs: ['The time of the booking has passed.'],
       };
-    case null:
+    case null: {
+      const fleet = await findValidFleet(firestore, booking.fleetId);
       return {
         heading: `${booking.organizerName} invited you to ride`,
         paragraphs: [
-          ...getUnlockParagraphs(booking, getCurrentTimeMs()),
+          ...getUnlockParagraphs(
+            applyFleetConditions(booking, fleet),
+            getCurrentTimeMs(),
+          ),
           'No app yet? Install Anyspoke on your phone and sign in with the address that got the invite. It will be waiting under Trips.',
         ],
         rows: getBookingRows(booking),
@@ -47,5 +55,15 @@ export async function loadInvitePage(
           url: formatAppUrl({kind: 'invite', id: inviteId}),
         },
       };
+    }
   }
+}
+
+/** Unlike `validateDocument`, writes nothing for an invalid fleet. */
+async function findValidFleet(firestore: Firestore, fleetId: string) {
+  const snapshot = await getFleetsRef(firestore)
+    .withConverter(null)
+    .doc(fleetId)
+    .get();
+  return fleetSchema.safeParse({...snapshot.data(), id: fleetId}).data;
 }

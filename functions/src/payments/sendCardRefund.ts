@@ -1,4 +1,5 @@
 import * as logger from 'firebase-functions/logger';
+import {sumCents} from '../../../domain/billing/money';
 import type {CardRefund} from '../../../domain/schemas/payment';
 import type {ProcessorResponse} from '../clients/cardProcessor';
 import type {Dependencies} from '../core/dependencies';
@@ -61,22 +62,45 @@ export async function sendCardRefund(
 }
 
 function requestRefund(
-  {cardProcessor, getCurrentTimeMs}: Dependencies,
+  dependencies: Dependencies,
   refund: CardRefund,
 ): Promise<RefundResult> {
+  const {cardProcessor, getCurrentTimeMs} = dependencies;
   const {chargeId, amountCents} = refund;
-  const key = getAttemptKey(refund);
   return resolveAttempt<ProcessorResponse<'refunds'>>({
     ageMs: getCurrentTimeMs() - (refund.attemptStartedAt ?? refund.createdAt),
     isAccepted: refund.acceptedAt !== null,
     sendRequest: () =>
-      cardProcessor.createRefund(key, {
+      cardProcessor.createRefund(getAttemptKey(refund), {
         chargeId,
         amountCents,
         reference: refund.reference ?? undefined,
       }),
-    findResult: () => cardProcessor.findRefund({chargeId, reference: key}),
+    findResult: () => findRefund(dependencies, refund),
   });
+}
+
+async function findRefund(
+  {firestore, cardProcessor}: Dependencies,
+  refund: CardRefund,
+) {
+  const result = await cardProcessor.findRefund({
+    chargeId: refund.chargeId,
+    reference: getAttemptKey(refund),
+  });
+  if (result.status !== 'not_found' || refund.reference !== null) {
+    return result;
+  }
+  // Release 1.0.0 sent no reference, so the look-up can miss a refund that `refundedCents` includes.
+  const {refunds} = await loadRequiredDocument(
+    getReceiptRef(firestore, refund.receiptId),
+  );
+  const dueCents = sumCents(
+    refunds.filter(entry => !entry.hasFailed).map(entry => entry.cardCents),
+  );
+  return dueCents - result.refundedCents < refund.amountCents
+    ? {status: 'approved' as const}
+    : result;
 }
 
 /** Null when `status` is final. */

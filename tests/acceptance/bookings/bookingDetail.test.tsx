@@ -65,6 +65,23 @@ it('opens the map from See on map', async () => {
   ).toBeOnTheScreen();
 });
 
+it("shows the fleet's current hours and ID requirement", async () => {
+  await bookBikes(backend, {period: buildFullDay(0)});
+  const hours = [{weekday: 1, open: '07:00', close: '19:00'}];
+  await seedFleet(backend, {
+    fleet: {timezone: NOON_TIMEZONE, hours, requiresId: true},
+  });
+
+  await openBooking();
+
+  expect(
+    await screen.findByText('Unlock before the fleet closes at 19:00.'),
+  ).toBeOnTheScreen();
+  expect(
+    screen.getByText('You need a verified ID to unlock.'),
+  ).toBeOnTheScreen();
+});
+
 it('invites a rider', async () => {
   await bookBikes(backend, {period: buildFullDay(1), quantity: 2});
   await openBooking();

@@ -4,6 +4,7 @@ import {cancelBooking} from '../../../functions/src/bookings/cancelBooking';
 import {inviteRider} from '../../../functions/src/bookings/inviteRider';
 import {removeRider} from '../../../functions/src/bookings/removeRider';
 import {getBookingRef} from '../../../functions/src/data/bookings';
+import {getNotificationsRef} from '../../../functions/src/data/users';
 import {launchApp, pressButton, pressTab} from '../../support/app/app';
 import {
   completeOnboarding,
@@ -37,6 +38,11 @@ function launchAppFromUrl(url: string, userId?: string) {
   const device = createFakeDevice(backend);
   device.links.openUrl(url);
   return launchApp(backend, {device, userId});
+}
+
+async function openInviteNotification() {
+  await pressButton(/^(Alerts|Notifications)/);
+  await pressButton(/invited to a group ride/);
 }
 
 it('accepts the emailed link through sign-in and onboarding, and shows Unlock inside the window', async () => {
@@ -92,8 +98,7 @@ describe('a declined invite', () => {
   it('shows Accept and Decline from its notification', async () => {
     await launchApp(backend, {userId: 'invitee'});
 
-    await pressButton(/^(Alerts|Notifications)/);
-    await pressButton(/invited to a group ride/);
+    await openInviteNotification();
 
     await expectUnchangedInvite();
   });
@@ -102,6 +107,22 @@ describe('a declined invite', () => {
     await launchAppFromUrl(await readInviteUrl(), 'invitee');
 
     await expectUnchangedInvite();
+  });
+});
+
+it('shows Accept from an invite notification of release 1.0.0', async () => {
+  const bookingId = await bookForGroup(backend, {period: buildFullDay(1)});
+  const inviteId = getInviteId(bookingId);
+  await getNotificationsRef(backend.firestore, 'invitee')
+    .doc(inviteId)
+    .update({target: {kind: 'invite', id: inviteId}});
+  await launchApp(backend, {userId: 'invitee'});
+
+  await openInviteNotification();
+
+  await screen.findByRole('button', {name: 'Accept invite'});
+  expect(await readInvite(backend, bookingId)).toMatchObject({
+    inviteState: 'sent',
   });
 });
 

@@ -62,19 +62,24 @@ it.each([
   [20, {booked: 20}],
   [7, {booked: 7, booking_capacity_exceeded: 13}],
 ])(
-  'resolves 20 simultaneous bookings of %i bikes as %j',
+  'resolves 20 simultaneous bookings of %i bikes on 3 instances as %j',
   async (bikeCount, expectedCounts) => {
     await seedBookingFixture(server, {bikes: buildBikeList(bikeCount)});
     const userIds = range(20).map(index => `user-${index}`);
     await Promise.all(userIds.map(userId => seedRiderWithCard(server, userId)));
     const request = await prepareBookingRequest(server);
+    const instances = range(3).map(() => ({
+      ...server.dependencies,
+      transactionQueues: new Map(),
+    }));
 
     const outcomes = await Promise.all(
-      userIds.map(userId =>
-        createBooking(server.dependencies, userId, request).then(
-          () => 'booked',
-          getRefusalReason,
-        ),
+      userIds.map((userId, index) =>
+        createBooking(
+          instances[index % 3] ?? server.dependencies,
+          userId,
+          request,
+        ).then(() => 'booked', getRefusalReason),
       ),
     );
 

@@ -1,3 +1,4 @@
+import {range} from 'es-toolkit';
 import {randomUUID} from 'node:crypto';
 import {cancelBooking} from '../../../functions/src/bookings/cancelBooking';
 import {claimInvites} from '../../../functions/src/bookings/claimInvites';
@@ -9,6 +10,7 @@ import {loadInvitePage} from '../../../functions/src/links/loadInvitePage';
 import {
   answerInvite,
   bookForGroup,
+  buildBikeList,
   getInviteId,
   readBooking,
   readInvite,
@@ -69,12 +71,14 @@ describe('finding an invite without its link', () => {
   });
 });
 
-it("states the fleet's hours and ID requirement on the invite page", async () => {
+it("states the fleet's current hours and ID requirement on the invite page", async () => {
   const hours = [{weekday: 6, open: '07:00', close: '19:00'}];
   await seedFleet(server, {fleet: {hours, requiresId: true}});
-  const inviteId = getInviteId(await bookForGroup(server));
 
-  const page = await loadInvitePage(server.dependencies, inviteId);
+  const page = await loadInvitePage(
+    server.dependencies,
+    getInviteId(bookingId),
+  );
 
   expect(page?.paragraphs).toEqual(
     expect.arrayContaining([
@@ -96,6 +100,26 @@ describe('respondToInvite', () => {
       riderUserIds: ['organizer', 'invitee'],
       pendingUserIds: [],
     });
+  });
+
+  it('accepts 19 invites simultaneously', async () => {
+    const inviteeIds = range(19).map(index => `member-${index}`);
+    await seedFleet(server, {bikes: buildBikeList(22)});
+    await Promise.all(inviteeIds.map(id => seedUser(server, {id})));
+    const groupBookingId = await bookForGroup(server, {
+      quantity: 20,
+      riderEmails: inviteeIds.map(id => `${id}@example.com`),
+    });
+
+    await Promise.all(
+      inviteeIds.map(id =>
+        answerInvite(server, groupBookingId, 'accepted', id),
+      ),
+    );
+
+    const booking = await readBooking(server, groupBookingId);
+    expect(booking.riderUserIds).toHaveLength(20);
+    expect(booking.pendingUserIds).toEqual([]);
   });
 
   it('revokes the access of a rider who declines after accepting', async () => {

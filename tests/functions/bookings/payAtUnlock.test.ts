@@ -22,9 +22,11 @@ import {
   TEST_CARDS,
 } from '../../support/server/payments';
 import {expectRefusal} from '../../support/server/refusals';
-import {requestRide} from '../../support/server/rides';
+import {loadRide, requestRide, submitEvent} from '../../support/server/rides';
 import {
   collectChargedCents,
+  operateOverBluetooth,
+  reconcileAtMinute,
   setMinute,
 } from '../../support/server/rideScenario';
 import {seedFleet} from '../../support/server/seed';
@@ -87,6 +89,22 @@ it('refunds a booking whose only unlock failed', async () => {
     charges: [2400],
     refunds: [2400],
   });
+});
+
+it('bills on demand a ride whose unlock is reported after the refund', async () => {
+  const session = await requestBookedRide('organizer');
+  const lock = server.lockGateway.getLock(session.ride.bleId);
+  operateOverBluetooth(server, session, 'unlock');
+  lock.configure({fault: 'unreachable'});
+  await submitEvent(server, session.ride, {kind: 'cancellation', reportedAt: null});
+  lock.configure({fault: null});
+  setMinute(server, 130);
+  operateOverBluetooth(server, session, 'end');
+  await completeBooking();
+
+  await reconcileAtMinute(server, 400);
+
+  expect((await loadRide(server, session.ride.id)).totalCents).toBe(400);
 });
 
 it('charges once when the reply is lost and the rider tries again', async () => {

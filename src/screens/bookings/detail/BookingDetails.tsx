@@ -4,7 +4,10 @@ import {
   getInviteBlocker,
   isBookingMember,
 } from '../../../../domain/booking/booking';
-import {formatPickupInstruction} from '../../../../domain/booking/bookingConditions';
+import {
+  applyFleetConditions,
+  formatPickupInstruction,
+} from '../../../../domain/booking/bookingConditions';
 import type {Booking} from '../../../../domain/schemas/booking';
 import type {Receipt} from '../../../../domain/schemas/receipt';
 import {Button} from '../../../components/controls/Button';
@@ -12,6 +15,7 @@ import {ListRow} from '../../../components/controls/ListRow';
 import {Banner} from '../../../components/feedback/Banner';
 import {Text} from '../../../components/layout/Text';
 import type {InviteResponse} from '../../../hooks/bookings/useInviteResponse';
+import {useFleet} from '../../../hooks/map/useFleet';
 import {useTabNavigation} from '../../../hooks/useAppNavigation';
 import {ScreenName} from '../../../routes/screenName';
 import {GetHelpButton} from '../../history/GetHelpButton';
@@ -44,6 +48,7 @@ export function BookingDetails({
   const isOrganizer = booking.organizerId === userId;
   const isMember = isBookingMember(booking, userId);
   const isOpen = !getInviteBlocker(booking, nowMs);
+  const {fleet} = useFleet(isOpen ? fleetId : null);
   const isRefundDue =
     isOrganizer &&
     booking.hasFailedUnlock &&
@@ -76,7 +81,7 @@ export function BookingDetails({
         organizerName={isOrganizer ? undefined : booking.organizerName}>
         {isOpen && (
           <BookingCaveats
-            terms={booking}
+            terms={applyFleetConditions(booking, fleet)}
             createdAt={hasDeadline ? booking.createdAt : null}
             nowMs={nowMs}
           />
