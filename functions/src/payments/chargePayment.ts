@@ -2,9 +2,9 @@ import type {Payment} from '../../../domain/schemas/payment';
 import type {Receipt} from '../../../domain/schemas/receipt';
 import {MINUTE_MS} from '../../../domain/time';
 import type {ProcessorResponse} from '../clients/cardProcessor';
+import {runContendedTransaction} from '../core/contention';
 import type {Dependencies} from '../core/dependencies';
 import {loadRequiredDocument} from '../core/firestore';
-import {runTransaction} from '../core/transaction';
 import {
   getPaymentRef,
   getReceiptRef,
@@ -52,16 +52,20 @@ export async function retryDeclinedPayment(
   const {firestore} = dependencies;
   let payment = await findPayment(dependencies, receiptId);
   if (payment?.state === 'declined') {
-    payment = await runTransaction(firestore, async transaction => {
-      const stored = await loadReceiptAndPayment(
-        transaction,
-        firestore,
-        receiptId,
-      );
-      return stored.payment.state === 'declined'
-        ? writeNextAttempt(transaction, dependencies, stored, options)
-        : stored.payment;
-    });
+    payment = await runContendedTransaction(
+      dependencies,
+      receiptId,
+      async transaction => {
+        const stored = await loadReceiptAndPayment(
+          transaction,
+          firestore,
+          receiptId,
+        );
+        return stored.payment.state === 'declined'
+          ? writeNextAttempt(transaction, dependencies, stored, options)
+          : stored.payment;
+      },
+    );
   }
   if (payment?.state !== 'pending') {
     return loadOutcome(dependencies, receiptId);

@@ -3,8 +3,9 @@ import {getRefundableAmounts} from '../../../domain/billing/receipt';
 import type {Payment} from '../../../domain/schemas/payment';
 import type {Receipt} from '../../../domain/schemas/receipt';
 import type {ProcessorResponse} from '../clients/cardProcessor';
+import {runContendedTransaction} from '../core/contention';
 import type {Dependencies} from '../core/dependencies';
-import {runTransaction, type Transaction} from '../core/transaction';
+import type {Transaction} from '../core/transaction';
 import {getPaymentRef, loadReceiptAndPayment} from '../data/payments';
 import {loadUser} from '../data/users';
 import {
@@ -42,8 +43,9 @@ export async function recordChargeResult(
   result: ChargeResult,
 ): Promise<Receipt> {
   const {firestore} = dependencies;
-  const recorded = await runTransaction<RecordedResult>(
-    firestore,
+  const recorded = await runContendedTransaction<RecordedResult>(
+    dependencies,
+    id,
     async transaction => {
       const {receipt, payment} = await loadReceiptAndPayment(
         transaction,

@@ -37,8 +37,9 @@ export async function savePaymentMethod(
   const methodsRef = getPaymentMethodsRef(firestore, userId);
   // Throwing inside the transaction would roll back the deletion of a refused token.
   const isSaved = await runTransaction(firestore, async transaction => {
+    // The lock on the user serializes their saves, so the query needs none.
     await loadUser(firestore, userId, transaction);
-    const {docs} = await transaction.get(methodsRef);
+    const {docs} = await methodsRef.get();
     const replacedMethod = docs.find(snapshot => snapshot.id === id)?.data();
     if (!replacedMethod && docs.length >= MAX_PAYMENT_METHOD_COUNT) {
       queueTokenDeletion(transaction, dependencies, method);

@@ -216,12 +216,13 @@ describe('a booking of two bikes whose former member is still riding', () => {
   });
 });
 
-it('starts and ends the rides of a group of 10 simultaneously', async () => {
+it('starts and ends the rides of an unpaid group of 10 simultaneously', async () => {
   const inviteeIds = range(9).map(index => `member-${index}`);
   await seedFleet(server, {bikes: buildBikeList(10)});
   await Promise.all(inviteeIds.map(id => seedUser(server, {id})));
   const bookingId = await bookBikes(server, {
     period: HALF_DAY_PERIOD,
+    payMode: 'at_unlock',
     quantity: 10,
     riderEmails: inviteeIds.map(id => `${id}@example.com`),
   });

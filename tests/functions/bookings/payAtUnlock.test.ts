@@ -96,7 +96,10 @@ it('bills on demand a ride whose unlock is reported after the refund', async () 
   const lock = server.lockGateway.getLock(session.ride.bleId);
   operateOverBluetooth(server, session, 'unlock');
   lock.configure({fault: 'unreachable'});
-  await submitEvent(server, session.ride, {kind: 'cancellation', reportedAt: null});
+  await submitEvent(server, session.ride, {
+    kind: 'cancellation',
+    reportedAt: null,
+  });
   lock.configure({fault: null});
   setMinute(server, 130);
   operateOverBluetooth(server, session, 'end');
