@@ -23,7 +23,13 @@ const dependencies = createLocalDependencies(addresses, {
 const cardProcessor = createCardProcessorSimulator(
   dependencies.getCurrentTimeMs,
 );
-const lockGateway = createLockGatewaySimulator(dependencies.getCurrentTimeMs);
+const lockGateway = createLockGatewaySimulator({
+  getCurrentTimeMs: dependencies.getCurrentTimeMs,
+  advanceTime(durationMs) {
+    const {frozenTimeMs, offsetMs} = readClockSetting(clockPath);
+    writeClockSetting(clockPath, {frozenTimeMs, offsetMs: offsetMs + durationMs});
+  },
+});
 lockGateway.app.all('/simulator/clock', ({method, body}, response) => {
   if (method === 'POST') {
     writeClockSetting(clockPath, clockSettingSchema.parse(body));

@@ -22,7 +22,5 @@ export function createLockControlClient(lockGatewayUrl: string) {
     closeLocksByHand: () => postControl('rides/close-by-hand'),
     reportPhonePosition: (position: Position) =>
       postControl('rides/phone-position', position),
-    advanceRideTime: (durationMs: number) =>
-      postControl('advance-ride-time', {durationMs}),
   };
 }

@@ -11,6 +11,7 @@ const durationBodySchema = z.object({durationMs: z.number().int().min(0)});
 export function createControlRouter(
   locksByBleId: Map<string, SimulatedLock>,
   getLock: (bleId: string) => SimulatedLock,
+  advanceTime: (durationMs: number) => void,
 ): Router {
   const router = Router();
 
@@ -62,9 +63,9 @@ export function createControlRouter(
     response.sendStatus(204);
   });
 
+  // The server's clock bounds the lock's, so advancing only the lock would add no billed time.
   router.post('/advance-ride-time', ({body}, response) => {
-    const {durationMs} = durationBodySchema.parse(body);
-    locksByBleId.forEach(lock => lock.advanceRideTime(durationMs));
+    advanceTime(durationBodySchema.parse(body).durationMs);
     response.sendStatus(204);
   });
 

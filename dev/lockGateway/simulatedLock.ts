@@ -55,13 +55,12 @@ export function createSimulatedLock(
   };
   const log: LockAcknowledgement[] = [];
   let state: LockState = 'idle';
-  let rideOffsetMs = 0;
   let rideTokenExpiresAt = 0;
   let parkedAt = 0;
   let phonePosition: Position | null = null;
 
   function getLockTimeMs() {
-    return getCurrentTimeMs() + settings.clockOffsetMs + rideOffsetMs;
+    return getCurrentTimeMs() + settings.clockOffsetMs;
   }
 
   function getPosition() {
@@ -108,7 +107,6 @@ export function createSimulatedLock(
       settings.motion = 'ridden';
     }
     if (state === 'idle') {
-      rideOffsetMs = 0;
       phonePosition = null;
     }
   }
@@ -268,12 +266,6 @@ export function createSimulatedLock(
     followPhone(position: Position) {
       if (state === 'open' && settings.motion !== 'parked') {
         phonePosition = position;
-      }
-    },
-    /** Steps the clock until the current ride ends, so that the next unlock token is still valid. */
-    advanceRideTime(durationMs: number) {
-      if (state !== 'idle') {
-        rideOffsetMs += durationMs;
       }
     },
   };

@@ -8,8 +8,14 @@ import {createSimulatedLock, type SimulatedLock} from './simulatedLock';
 /** Chooses the fault of one gateway call; null leaves the lock's own setting. */
 type FaultSelector = (bleId: string) => LockFault | null;
 
+/** The clock that the locks share with the server. */
+interface BackendClock {
+  getCurrentTimeMs(): number;
+  advanceTime(durationMs: number): void;
+}
+
 /** A lock gateway that creates each lock on first use. */
-export function createLockGatewaySimulator(getCurrentTimeMs: () => number) {
+export function createLockGatewaySimulator({getCurrentTimeMs, advanceTime}: BackendClock) {
   const locksByBleId = new Map<string, SimulatedLock>();
   let selectFault: FaultSelector | null = null;
 
@@ -25,7 +31,7 @@ export function createLockGatewaySimulator(getCurrentTimeMs: () => number) {
   }
 
   const app = express().use(express.json());
-  app.use('/simulator', createControlRouter(locksByBleId, getLock));
+  app.use('/simulator', createControlRouter(locksByBleId, getLock, advanceTime));
   app.post('/locks/:bleId/messages', (request, response) => {
     const {bleId} = request.params;
     if (request.header('Authorization') !== `Bearer ${LOCK_GATEWAY_KEY}`) {

@@ -10,7 +10,6 @@ import {
 } from '../../support/app/rideScreens';
 import {setUpBackend} from '../../support/server/backend';
 import {
-  advanceLockClocks,
   configureLock,
 } from '../../support/server/lockSimulator';
 import {DEFAULT_BLE_ID} from '../../support/server/rideScenario';
@@ -69,7 +68,8 @@ it("ends for free over Bluetooth, although the lock's log is read first", async 
 it('does not charge after promising a waiver by a phone clock that was set back', async () => {
   const device = await openEndScreen();
   device.network.setMode('offline');
-  await advanceLockClocks(backend, 10 * MINUTE_MS);
+  device.clock.advanceTime(-10 * MINUTE_MS);
+  advanceMinutes(backend, 10);
 
   await endRideWithFault();
   await pressButton('Lock via Bluetooth');

@@ -10,12 +10,3 @@ export function configureLock(
   const client = createLockControlClient(addresses.lockGatewayUrl);
   return client.configureLock(bleId, settings);
 }
-
-/** Moves the clock of each lock that is in a ride, until that ride ends. */
-export function advanceLockClocks(
-  {addresses}: TestBackend,
-  durationMs: number,
-): Promise<void> {
-  const client = createLockControlClient(addresses.lockGatewayUrl);
-  return client.advanceRideTime(durationMs);
-}

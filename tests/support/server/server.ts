@@ -34,7 +34,7 @@ export async function startServer(
 ) {
   const clock = createFakeClock({getCurrentTimeMs: () => INITIAL_TIME_MS});
   const cardProcessor = createCardProcessorSimulator(clock.getCurrentTimeMs);
-  const lockGateway = createLockGatewaySimulator(clock.getCurrentTimeMs);
+  const lockGateway = createLockGatewaySimulator(clock);
   const [processorListener, gatewayListener, smtp] = await Promise.all([
     startHttpListener(cardProcessor.app),
     startHttpListener(lockGateway.app),
