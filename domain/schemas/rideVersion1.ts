@@ -10,7 +10,7 @@ export function upgradeVersion1Ride(ride: StoredRide): Ride {
     return ride;
   }
   const isCancelled =
-    ride.state === 'failed' ||
+    (ride.state === 'failed' && ride.startedAt !== null) ||
     (isSettlementHeld === true && endReason === 'cancelled');
   return {
     ...ride,
@@ -18,7 +18,7 @@ export function upgradeVersion1Ride(ride: StoredRide): Ride {
     meterStop:
       endedAt === null
         ? null
-        : {stoppedAt: endedAt, reason: endReason ?? 'locked'},
+        : {stoppedAt: estimateServerTime(ride, endedAt), reason: endReason ?? 'locked'},
     hasTimeoutWarning: ride.hasPauseWarning === true,
     ...(isCancelled && {failureReason: 'cancelled', reportAllowance: 'used'}),
     // A held ride has no `reconcileAt`; `reconcileRides` finds it by `isSettlementHeld`.
@@ -38,13 +38,19 @@ function rebuildLog(ride: Ride): LogEntry[] {
       endedAt,
     ];
   }
-  const clockLagMs = Math.max(0, createdAt - (startedAt ?? createdAt));
   return actions.slice(0, sequenceNumber).map(([action, timeMs], index) => ({
     action,
     sequenceNumber: index + 1,
     lockTimeMs: timeMs ?? createdAt,
     transport: (index === 0 && ride.unlockMethod) || 'network',
-    receivedAt: (timeMs ?? createdAt) + clockLagMs,
+    receivedAt: estimateServerTime(ride, timeMs ?? createdAt),
     idleAt: null,
   }));
+}
+
+/** A `lockTimeMs` before `createdAt` is from a slow clock. A later one may follow its correction, and is kept. */
+function estimateServerTime({createdAt, startedAt}: Ride, lockTimeMs: number) {
+  return lockTimeMs < createdAt
+    ? createdAt + lockTimeMs - (startedAt ?? lockTimeMs)
+    : lockTimeMs;
 }
