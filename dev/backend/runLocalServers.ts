@@ -27,7 +27,10 @@ const lockGateway = createLockGatewaySimulator({
   getCurrentTimeMs: dependencies.getCurrentTimeMs,
   advanceTime(durationMs) {
     const {frozenTimeMs, offsetMs} = readClockSetting(clockPath);
-    writeClockSetting(clockPath, {frozenTimeMs, offsetMs: offsetMs + durationMs});
+    writeClockSetting(clockPath, {
+      frozenTimeMs,
+      offsetMs: offsetMs + durationMs,
+    });
   },
 });
 lockGateway.app.all('/simulator/clock', ({method, body}, response) => {

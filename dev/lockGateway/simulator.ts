@@ -15,7 +15,10 @@ interface BackendClock {
 }
 
 /** A lock gateway that creates each lock on first use. */
-export function createLockGatewaySimulator({getCurrentTimeMs, advanceTime}: BackendClock) {
+export function createLockGatewaySimulator({
+  getCurrentTimeMs,
+  advanceTime,
+}: BackendClock) {
   const locksByBleId = new Map<string, SimulatedLock>();
   let selectFault: FaultSelector | null = null;
 
@@ -31,7 +34,10 @@ export function createLockGatewaySimulator({getCurrentTimeMs, advanceTime}: Back
   }
 
   const app = express().use(express.json());
-  app.use('/simulator', createControlRouter(locksByBleId, getLock, advanceTime));
+  app.use(
+    '/simulator',
+    createControlRouter(locksByBleId, getLock, advanceTime),
+  );
   app.post('/locks/:bleId/messages', (request, response) => {
     const {bleId} = request.params;
     if (request.header('Authorization') !== `Bearer ${LOCK_GATEWAY_KEY}`) {

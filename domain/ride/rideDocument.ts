@@ -48,7 +48,7 @@ export function createRideDocument({
     jammedAt: null,
     lockReadAt: null,
     standstill: null,
-    unansweredCommand: null,
+    unansweredCommands: [],
     hasTimeoutWarning: false,
     coverage: [],
     unlockMethod: null,

@@ -180,7 +180,8 @@ export function applyEndLocation(
   }
   const isFeeDue =
     location?.kind === 'out_of_area' &&
-    ride.endReason === 'locked' &&
+    ride.endParkingAreaId === null &&
+    ride.endReason !== 'stuck_lock' &&
     ride.faultWaiver !== 'granted' &&
     (ride.confirmedFeeCents ?? 0) >= ride.outOfAreaFeeCents;
   return isFeeDue ? {...ride, chargedFeeCents: ride.outOfAreaFeeCents} : ride;

@@ -1,6 +1,6 @@
 // Adds facts to a ride. The server applies each event on receipt, and the app applies
-// its queued events to the server's last ride. The rule numbers are those of docs/rides.md.
-import {clamp, sortBy} from 'es-toolkit';
+// its queued events to the server's last ride.
+import {sortBy, unionBy} from 'es-toolkit';
 import {COMMAND_LIFETIME_MS} from '../lock/lockProtocol';
 import type {
   LockAcknowledgement,
@@ -8,26 +8,15 @@ import type {
   LockRefusal,
   LockReply,
 } from '../schemas/lock';
-import type {Ride, RideCommand, RideEvent, RiderReport} from '../schemas/ride';
-import {MINUTE_MS} from '../time';
+import type {Ride, RideCommand, RideEvent} from '../schemas/ride';
 import {applyEndDetails, getLockPosition, MAX_FIX_AGE_MS} from './rideEnd';
-import {
-  getClosingSequenceNumber,
-  isLockOpen,
-  isOpeningAction,
-  isReleasingAction,
-} from './rideState';
-import {
-  convertLockTime,
-  deriveTimeline,
-  getLastOpenInterval,
-  isFreeCancellation,
-  stopMeter,
-} from './rideTimeline';
+import {applyCancellation, applyStuckLockReport} from './riderReports';
+import {isOpeningAction, isReleasingAction} from './rideState';
+import {convertLockTime, deriveTimeline} from './rideTimeline';
 import {getIdleTime} from './rideTimeouts';
 
-/** What the lock does within this time of a report is its answer to that report. */
-const MAX_REPORT_DELAY_MS = MINUTE_MS;
+/** Bounds the size of the ride document. */
+const MAX_UNANSWERED_COMMAND_COUNT = 20;
 
 const UNLOCK_FAILURE_REASONS: Partial<
   Record<LockError, Ride['failureReason']>
@@ -49,16 +38,14 @@ export function applyRideEvent(
       const loggedRide = addLogEntry(ride, acknowledgement, receivedAt);
       return deriveTimeline(
         applyEndDetails(
-          resolveUnansweredCommand(loggedRide),
+          resolveUnansweredCommands(loggedRide),
           acknowledgement,
           endDetails,
         ),
       );
     }
     case 'unanswered_command':
-      return deriveTimeline(
-        resolveUnansweredCommand({...ride, unansweredCommand: event.command}),
-      );
+      return deriveTimeline(resolveUnansweredCommands(ride, [event.command]));
     case 'refusal':
       return deriveTimeline(applyRefusal(ride, event.refusal, receivedAt));
     case 'fault_report':
@@ -96,16 +83,6 @@ export function getReplyEvents(
   const isRefusalRelevant =
     refusal && (isJam(refusal) || getUnlockFailureReason(refusal));
   return isRefusalRelevant ? [...events, {kind: 'refusal', refusal}] : events;
-}
-
-/** Rule 1: a lock in motion disproves a report, unless someone else can have taken the bike since. */
-export function isReportDisproved(
-  {reportedAt}: RiderReport,
-  reply: LockReply | null,
-  receivedAt: number,
-): boolean {
-  const delayMs = receivedAt - (reportedAt ?? receivedAt);
-  return reply?.error === 'in_motion' && delayMs <= MAX_REPORT_DELAY_MS;
 }
 
 function addLogEntry(
@@ -153,25 +130,33 @@ function addLogEntry(
   };
 }
 
-/** Applies the `endDetails` of `unansweredCommand` if the log shows that it ran when it was sent. */
-function resolveUnansweredCommand(ride: Ride): Ride {
-  const command = ride.unansweredCommand;
-  const entry = ride.log.find(
-    ({sequenceNumber}) =>
-      sequenceNumber - 1 === command?.expectedSequenceNumber,
+/** Applies the `endDetails` of each command that the log shows at its send time, and stores the undecided ones. */
+function resolveUnansweredCommands(
+  ride: Ride,
+  newCommands: RideCommand[] = [],
+): Ride {
+  const commands = unionBy(
+    ride.unansweredCommands,
+    newCommands,
+    ({action, expiresAt}) => `${action} ${expiresAt}`,
   );
-  if (!command || !entry) {
-    return ride;
+  const unansweredCommands = commands
+    .filter(command => command.expectedSequenceNumber >= ride.sequenceNumber)
+    .slice(-MAX_UNANSWERED_COMMAND_COUNT);
+  let nextRide = {...ride, unansweredCommands};
+  for (const command of commands) {
+    const sentAt = command.expiresAt - COMMAND_LIFETIME_MS;
+    const entry = ride.log.find(
+      ({action, sequenceNumber, lockTimeMs}) =>
+        action === command.action &&
+        sequenceNumber === command.expectedSequenceNumber + 1 &&
+        Math.abs(lockTimeMs - sentAt) <= MAX_FIX_AGE_MS,
+    );
+    if (entry) {
+      nextRide = applyEndDetails(nextRide, entry, command.endDetails);
+    }
   }
-  const sentAt = command.expiresAt - COMMAND_LIFETIME_MS;
-  const hasRun =
-    entry.action === command.action &&
-    Math.abs(entry.lockTimeMs - sentAt) <= MAX_FIX_AGE_MS;
-  return applyEndDetails(
-    {...ride, unansweredCommand: null},
-    entry,
-    hasRun ? command.endDetails : null,
-  );
+  return nextRide;
 }
 
 function applyRefusal(
@@ -204,71 +189,4 @@ function getUnlockFailureReason({action, error, sequenceNumber}: LockRefusal) {
   return action === 'unlock' && sequenceNumber === 0
     ? (UNLOCK_FAILURE_REASONS[error] ?? null)
     : null;
-}
-
-function applyCancellation(ride: Ride): Ride {
-  if (hasRiderEnded(ride)) {
-    return ride;
-  }
-  const cancelledRide = {
-    ...ride,
-    failureReason: ride.failureReason ?? 'cancelled',
-  };
-  if (ride.startedAt === null || isFreeCancellation(cancelledRide)) {
-    return deriveTimeline(cancelledRide);
-  }
-  return ride.jammedAt === null
-    ? ride
-    : stopMeter(ride, ride.jammedAt, 'stuck_lock');
-}
-
-/** Rules 1 and 2. The lock has been commanded to close, and `ride` includes its reply. */
-function applyStuckLockReport(
-  ride: Ride,
-  report: Extract<RideEvent, {kind: 'stuck_lock'}>,
-  receivedAt: number,
-): Ride {
-  const isSettledByRider = ride.state === 'ended' && hasRiderEnded(ride);
-  if (
-    ride.startedAt === null ||
-    ride.failureReason !== null ||
-    isSettledByRider
-  ) {
-    return ride;
-  }
-  const {openedAt, closedAt} = getLastOpenInterval(ride);
-  const reportedAt = clamp(report.reportedAt, openedAt, receivedAt);
-  const reason = closedAt === null ? 'stuck_lock' : 'locked';
-  const sequenceNumber = getClosingSequenceNumber(ride);
-  const endedRide = applyEndDetails(
-    ride,
-    {action: 'end', sequenceNumber},
-    report.endDetails,
-  );
-
-  const answeredAt = Math.min(ride.jammedAt ?? Infinity, closedAt ?? Infinity);
-  const isConfirmed = answeredAt <= reportedAt + MAX_REPORT_DELAY_MS;
-  if (isConfirmed && ride.state !== 'paused') {
-    return deriveTimeline(stopMeter(endedRide, reportedAt, reason));
-  }
-  if (!isConfirmed && ride.reportAllowance !== null) {
-    return stopMeter(
-      {...endedRide, reportAllowance: 'used'},
-      reportedAt,
-      reason,
-    );
-  }
-  if (isLockOpen(ride)) {
-    return ride.jammedAt === null
-      ? ride
-      : stopMeter(endedRide, ride.jammedAt, reason);
-  }
-  const action = ride.state === 'paused' ? 'pause' : 'end';
-  return deriveTimeline(
-    applyEndDetails(ride, {action, sequenceNumber}, report.endDetails),
-  );
-}
-
-function hasRiderEnded({endReason}: Ride): boolean {
-  return endReason === 'locked' || endReason === 'stuck_lock';
 }

@@ -53,6 +53,10 @@ export function getContiguousEntryCount({log}: Ride): number {
     .length;
 }
 
+export function hasLogGap(ride: Ride): boolean {
+  return getContiguousEntryCount(ride) < ride.log.length;
+}
+
 /** The time of the last unlock, pause or resume; `createdAt` before the first. */
 export function getLastActionTime({
   createdAt,

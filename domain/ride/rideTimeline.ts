@@ -4,7 +4,11 @@ import {getPausedMs} from '../billing/rideCost';
 import type {EndReason, LogEntry, Ride} from '../schemas/ride';
 import {SECOND_MS} from '../time';
 import {decideFaultWaiver} from './faultWaiver';
-import {getClosingSequenceNumber, isReleasingAction} from './rideState';
+import {
+  getClosingSequenceNumber,
+  hasLogGap,
+  isReleasingAction,
+} from './rideState';
 
 type LockTime = Pick<LogEntry, 'lockTimeMs' | 'receivedAt'>;
 type TimedEntry = LogEntry & {timeMs: number};
@@ -15,7 +19,9 @@ export function deriveTimeline(ride: Ride): Ride {
     ...entry,
     timeMs: Math.min(entry.timeMs, entry.idleAt ?? Infinity),
   }));
-  const hasOpened = entries.some(({action}) => action !== 'cancel');
+  const hasOpened = entries.some(
+    ({action, sequenceNumber}) => action !== 'cancel' || sequenceNumber > 1,
+  );
   const startedAt = hasOpened ? (entries[0]?.timeMs ?? null) : null;
   if (startedAt === null) {
     const hasFailed = ride.failureReason !== null || ride.meterStop !== null;
@@ -69,6 +75,7 @@ export function isFreeCancellation(ride: Ride): boolean {
     ride.failureReason === 'cancelled' &&
     ride.reportAllowance !== null &&
     ride.log[0]?.action === 'unlock' &&
+    !hasLogGap(ride) &&
     !hasRiderActedAfterUnlock(ride)
   );
 }
@@ -83,7 +90,7 @@ export function convertLockTime(ride: Ride, lockTime: LockTime): number {
   return entries.at(-1)?.timeMs ?? lockTime.receivedAt;
 }
 
-/** `closedAt` is null while the lock is open. */
+/** `closedAt` is Infinity while the lock is open. */
 export function getLastOpenInterval(ride: Ride) {
   const closingNumber = getClosingSequenceNumber(ride);
   const entries = alignTimes(ride.log, ride.createdAt);
@@ -93,7 +100,7 @@ export function getLastOpenInterval(ride: Ride) {
   const closing = entries.find(entry => entry.sequenceNumber >= closingNumber);
   return {
     openedAt: opening?.timeMs ?? ride.createdAt,
-    closedAt: closing?.timeMs ?? null,
+    closedAt: closing?.timeMs ?? Infinity,
   };
 }
 

@@ -7,8 +7,8 @@ import {DAY_MS, HOUR_MS, MINUTE_MS} from '../time';
 import {getLockPosition} from './rideEnd';
 import {getFirstUncoveredTime} from './rideMeter';
 import {
-  getContiguousEntryCount,
   getLastActionTime,
+  hasLogGap,
   isLockOpen,
   isRideOpen,
   isRideUnderway,
@@ -31,10 +31,17 @@ export function applyLockStatus(
   reply: LockReply,
   nowMs: number,
 ): Ride {
-  const standstill = isLockOpen(ride)
-    ? getStandstill(ride, reply, nowMs)
-    : null;
-  return {...ride, standstill, lockReadAt: nowMs};
+  if (!isLockOpen(ride)) {
+    return {...ride, standstill: null, lockReadAt: nowMs};
+  }
+  const position = getLockPosition(ride, reply.position);
+  return deriveTimeline({
+    ...ride,
+    standstill: getStandstill(ride, {...reply, position}, nowMs),
+    lockReadAt: nowMs,
+    // The operator needs the position of a lock that is open after its ride.
+    lockPosition: ride.lockPosition ?? (isRideOpen(ride) ? null : position),
+  });
 }
 
 /** When the ride stopped costing; null until a reply of the lock has shown that it is idle. */
@@ -146,15 +153,15 @@ function getReconcileTime(ride: Ride, nowMs: number): number | null {
 
 function getStandstill(
   ride: Ride,
-  {isStationary, stationaryMs, ...reply}: LockReply,
+  {isStationary, stationaryMs, position}: LockReply,
   nowMs: number,
 ): Ride['standstill'] {
   const {standstill} = ride;
-  const position = getLockPosition(ride, reply.position);
   if (isStationary === false || (isStationary === null && !position)) {
     return null;
   }
-  if (!standstill) {
+  // Without a position, only `stationaryMs` reveals movement between two reads.
+  if (!standstill || (!position && stationaryMs > 0)) {
     const startedAt = Math.max(getLastActionTime(ride), nowMs - stationaryMs);
     return {startedAt, position};
   }
@@ -177,8 +184,4 @@ function getWarningTime(ride: Ride): number {
 
 function getSettlementTime(ride: Ride): number {
   return hasLogGap(ride) ? (ride.endedAt ?? 0) + MAX_LOG_GAP_WAIT_MS : 0;
-}
-
-export function hasLogGap(ride: Ride): boolean {
-  return getContiguousEntryCount(ride) < ride.log.length;
 }

@@ -121,8 +121,8 @@ const currentRideSchema = z.object({
       position: defaultToNull(positionSchema),
     }),
   ),
-  /** The latest command that got no reply. Its `endDetails` apply if the log shows that it ran. */
-  unansweredCommand: defaultToNull(rideCommandSchema),
+  /** Commands without a reply. The `endDetails` of each apply if the log shows that it ran. */
+  unansweredCommands: z.array(rideCommandSchema).default([]),
   /** True after the mail that precedes a timeout, until the next log entry. */
   hasTimeoutWarning: z.boolean().default(false),
   /** The intervals that bookings paid for, as of the last reconciliation or the settlement. */

@@ -18,7 +18,10 @@ export function upgradeVersion1Ride(ride: StoredRide): Ride {
     meterStop:
       endedAt === null
         ? null
-        : {stoppedAt: estimateServerTime(ride, endedAt), reason: endReason ?? 'locked'},
+        : {
+            stoppedAt: estimateServerTime(ride, endedAt),
+            reason: endReason ?? 'locked',
+          },
     hasTimeoutWarning: ride.hasPauseWarning === true,
     ...(isCancelled && {failureReason: 'cancelled', reportAllowance: 'used'}),
     // A held ride has no `reconcileAt`; `reconcileRides` finds it by `isSettlementHeld`.

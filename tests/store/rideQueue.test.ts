@@ -214,3 +214,19 @@ it('needs no allowance for a jam that an unreachable lock signed over Bluetooth'
     reportAllowance: 'available',
   });
 });
+
+it('drops a queued stuck-lock report when the rider resumes', async () => {
+  phone.dispatch(
+    rideReceived({...unlockingRide, revision: 1, reportAllowance: null}),
+  );
+  await phone.dispatch(performRideAction({action: 'unlock'}, 'ble'));
+  phone.bluetoothLock.setFailure('powered_off');
+  await phone.dispatch(performOrReportAction({action: 'pause'}));
+  phone.bluetoothLock.setFailure(null);
+  await phone.dispatch(performRideAction({action: 'pause'}, 'ble'));
+  await phone.dispatch(performRideAction({action: 'resume'}, 'ble'));
+
+  await syncQueueOnline();
+
+  expect(getDefaultLock(server).getState()).toBe('open');
+});

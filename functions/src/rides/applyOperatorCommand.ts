@@ -1,8 +1,6 @@
-import {clamp} from 'es-toolkit';
 import {FieldValue} from 'firebase-admin/firestore';
 import {z} from 'zod';
 import {isRideOpen} from '../../../domain/ride/rideState';
-import {stopMeter} from '../../../domain/ride/rideTimeline';
 import type {AdjustmentResult} from '../../../domain/schemas/adjustment';
 import {
   defaultToNull,
@@ -14,7 +12,6 @@ import type {Dependencies} from '../core/dependencies';
 import {getBikeRef} from '../data/fleets';
 import {getOperatorCommandsRef, getRideRef, getRidesRef} from '../data/rides';
 import {reconcileRide} from './reconcileRides';
-import {applyLockReply, loadRideLock, readLock} from './rideLock';
 import {updateRide} from './updateRide';
 
 /** `operatorCommands/{commandId}` */
@@ -67,23 +64,15 @@ async function endRide(
   rideId: string,
   endedAt: number | null,
 ) {
-  const ride = (await getRideRef(dependencies.firestore, rideId).get()).data();
-  if (!ride) {
+  const {firestore, getCurrentTimeMs} = dependencies;
+  if (!(await getRideRef(firestore, rideId).get()).exists) {
     return `No ride ${rideId}`;
   }
-  const status = await readLock(await loadRideLock(dependencies, ride), ride);
-  await updateRide(dependencies, ride, (storedRide, nowMs) => {
-    const knownRide = applyLockReply(storedRide, status, nowMs);
-    const stoppedAt = clamp(endedAt ?? nowMs, ride.createdAt, nowMs);
-    return knownRide.endedAt === null
-      ? stopMeter(knownRide, stoppedAt, 'operator')
-      : knownRide;
-  });
-  await reconcileRide(dependencies, rideId);
+  await reconcileRide(dependencies, rideId, endedAt ?? getCurrentTimeMs());
   return null;
 }
 
-/** The operator vouches that the lock is closed. The next unlock token ends the old ride in the lock. */
+/** Sends no lock command: the next unlock token ends the old ride in the lock. */
 async function releaseBike(
   dependencies: Dependencies,
   {fleetId, bikeId}: BikeKey,

@@ -19,7 +19,7 @@ export async function eraseRides(
         lockPosition: null,
         phonePosition: null,
         standstill: null,
-        unansweredCommand: null,
+        unansweredCommands: [],
         endPosition: null,
         endParkingAreaId: null,
         startPhotoUrl: null,

@@ -1,6 +1,7 @@
 import {pick} from 'es-toolkit';
 import {COMMAND_LIFETIME_MS} from '../../../domain/lock/lockProtocol';
 import {isRideOpen} from '../../../domain/ride/rideState';
+import {stopMeter} from '../../../domain/ride/rideTimeline';
 import {
   applyTimeouts,
   getUnpromptedAction,
@@ -37,10 +38,11 @@ export async function reconcileRides(
   await processEachDocument(dependencies, heldRides, reconcileRide);
 }
 
-/** Reads the lock, applies the timeouts, closes or releases the lock if it may, and settles. */
+/** Reads the lock, applies the timeouts and `operatorEndedAt`, closes or releases the lock if it may, and settles. */
 export async function reconcileRide(
   dependencies: Dependencies,
   rideId: string,
+  operatorEndedAt: number | null = null,
 ): Promise<Ride> {
   const {firestore, getCurrentTimeMs} = dependencies;
   const ride = await loadRequiredDocument(getRideRef(firestore, rideId));
@@ -52,11 +54,16 @@ export async function reconcileRide(
   const coverage = bookedIntervals.map(each =>
     pick(each, ['startsAt', 'endsAt']),
   );
-  const applyStatus = (knownRide: Ride, nowMs: number) =>
-    applyTimeouts(
-      applyLockReply({...knownRide, coverage}, status, nowMs),
+
+  function applyStatus(storedRide: Ride, nowMs: number): Ride {
+    const knownRide = applyTimeouts(
+      applyLockReply({...storedRide, coverage}, status, nowMs),
       nowMs,
     );
+    return operatorEndedAt !== null && knownRide.endedAt === null
+      ? stopMeter(knownRide, Math.min(operatorEndedAt, nowMs), 'operator')
+      : knownRide;
+  }
 
   const reply =
     status &&

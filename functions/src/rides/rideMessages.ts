@@ -145,7 +145,8 @@ function createIssueMessage(
   issue: OperatorIssue,
 ): MailMessage {
   const {heading, paragraph} = ISSUE_TEXTS[issue];
-  const position = ride.endPosition ?? ride.startPosition;
+  const endPosition = ride.endPosition ?? ride.lockPosition;
+  const position = endPosition ?? ride.startPosition;
   return {
     to,
     subject: `Bike ${ride.bikeCode}: ${heading}`,
@@ -156,7 +157,7 @@ function createIssueMessage(
       {label: 'Fleet', value: ride.fleetName},
       {label: 'Ride', value: ride.id},
       {
-        label: ride.endPosition ? 'End position' : 'Start position',
+        label: endPosition ? 'End position' : 'Start position',
         value: position
           ? `${position.lat.toFixed(5)}, ${position.lng.toFixed(5)}`
           : 'Unknown',

@@ -9,13 +9,10 @@ import {
   getEndBlocker,
   getRidePositions,
 } from '../../../domain/ride/rideEnd';
-import {
-  applyRideEvent,
-  isReportDisproved,
-} from '../../../domain/ride/rideEvents';
-import {isRideOpen} from '../../../domain/ride/rideState';
+import {applyRideEvent} from '../../../domain/ride/rideEvents';
+import {isReportDisproved} from '../../../domain/ride/riderReports';
+import {hasLogGap, isRideOpen} from '../../../domain/ride/rideState';
 import {hasRiderActedAfterUnlock} from '../../../domain/ride/rideTimeline';
-import {hasLogGap} from '../../../domain/ride/rideTimeouts';
 import type {LockReply, RideAction} from '../../../domain/schemas/lock';
 import {
   type EndDetails,

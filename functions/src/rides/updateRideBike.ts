@@ -57,7 +57,11 @@ export function updateRideBike(
     return;
   }
   const bikeRef = getLenientBikeRef(firestore, nextRide);
-  if (isHoldingBike(previousRide)) {
+  // `release_bike` adds no log entry, and the operator may have set a newer position.
+  const isReleasedByOperator =
+    nextRide.isLockReleased &&
+    nextRide.sequenceNumber === previousRide.sequenceNumber;
+  if (isHoldingBike(previousRide) && !isReleasedByOperator) {
     transaction.update(bikeRef, {
       ...bikeState,
       status: bike.status === 'maintenance' ? 'maintenance' : bikeState.status,

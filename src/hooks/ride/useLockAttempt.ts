@@ -41,6 +41,12 @@ export function useLockAttempt(interruptedRequest?: RideActionRequest) {
       isBluetoothOffered: true,
       failure: isOnline ? null : {reason: 'no_connection'},
     });
+  const ride = useOpenRide();
+  // Where the ride cannot end, a working lock only pauses it.
+  const reportedRequest: RideActionRequest =
+    attempt && !isEndBlocker(attempt.failure?.reason)
+      ? attempt.request
+      : {action: 'pause'};
 
   async function retryAction(
     transport: LockTransport,
@@ -75,14 +81,11 @@ export function useLockAttempt(interruptedRequest?: RideActionRequest) {
       dispatch(attemptCleared());
     },
     cancelRide: () => reportAction({action: 'cancel'}),
-    canReportStuckLock: useOpenRide()?.state === 'active',
-    // Where the ride cannot end, a working lock only pauses it.
-    reportStuckLock: () =>
-      reportAction(
-        attempt && !isEndBlocker(attempt.failure?.reason)
-          ? attempt.request
-          : {action: 'pause'},
-      ),
+    // A paused ride whose lock is unreachable would otherwise block the next start for 24 hours.
+    canReportStuckLock:
+      ride?.state === 'active' ||
+      (reportedRequest.action === 'end' && ride?.reportAllowance !== null),
+    reportStuckLock: () => reportAction(reportedRequest),
     async releaseLock() {
       await requestBluetooth();
       const failure = await dispatch(releaseLock());

@@ -1,4 +1,5 @@
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
+import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import {useState} from 'react';
 import type {RideAction} from '../../../domain/schemas/lock';
@@ -31,6 +32,13 @@ const METER_RUNS_TEXTS = {
   message:
     'We’ve taken your word twice in 30 days, so the meter runs until the lock closes or confirms a fault. We’ll try it again, and support can correct your bill.',
   confirmLabel: 'Open a ticket',
+};
+
+const PAUSED_RIDE_TEXTS = {
+  title: 'End without reaching the lock?',
+  message:
+    'The bike was locked when your ride was paused. We’ll try the lock once more, then end your ride so you can start another.',
+  confirmLabel: 'End and report',
 };
 
 interface LockAttemptButtonsProps {
@@ -98,7 +106,9 @@ export function StuckLockButton({lock}: Pick<LockAttemptButtonsProps, 'lock'>) {
     return null;
   }
   const rideId = ride.id;
+  const isPaused = ride.state === 'paused';
   const stopsMeter = ride.jammedAt !== null || ride.reportAllowance !== null;
+  const openLockTexts = stopsMeter ? METER_STOPS_TEXTS : METER_RUNS_TEXTS;
 
   async function reportStuckLock() {
     setIsDialogVisible(false);
@@ -113,13 +123,13 @@ export function StuckLockButton({lock}: Pick<LockAttemptButtonsProps, 'lock'>) {
       <Button
         variant="secondary"
         size="compact"
-        label="Lock won’t close"
+        label={isPaused ? 'End anyway' : 'Lock won’t close'}
         onPress={() => setIsDialogVisible(true)}
       />
       <Dialog
         isVisible={isDialogVisible}
-        icon={LockOpen}
-        {...(stopsMeter ? METER_STOPS_TEXTS : METER_RUNS_TEXTS)}
+        icon={isPaused ? Lock : LockOpen}
+        {...(isPaused ? PAUSED_RIDE_TEXTS : openLockTexts)}
         onConfirm={reportStuckLock}
         onCancel={() => setIsDialogVisible(false)}
       />

@@ -239,6 +239,22 @@ it('asks whether the rider is at a bike that was locked without a position', asy
   expect((await waitForRideState(backend, 'ended')).endPosition).toBeNull();
 });
 
+it('offers "End anyway" for a paused ride whose lock is unreachable', async () => {
+  const device = await launchAppInRide(backend);
+  await pressButton('Pause');
+  await screen.findByText('Resume');
+  advanceMinutes(backend, 5);
+  await configureLock(backend, DEFAULT_BLE_ID, {fault: 'unreachable'});
+  device.bluetoothLock.setFailure('lock_not_found');
+  await pressButton('End ride');
+  await pressButton('Lock and end ride');
+
+  await pressButton('End anyway');
+  await pressButton('End and report');
+
+  expect(await screen.findByText('How was your ride?')).toBeOnTheScreen();
+});
+
 it('tells the rider when the operator page ends the ride', async () => {
   await launchAppInRide(backend);
   const {id, fleetId, bikeId} = await waitForRideState(backend, 'active');

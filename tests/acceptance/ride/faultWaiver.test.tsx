@@ -9,9 +9,7 @@ import {
   waitForRideState,
 } from '../../support/app/rideScreens';
 import {setUpBackend} from '../../support/server/backend';
-import {
-  configureLock,
-} from '../../support/server/lockSimulator';
+import {configureLock} from '../../support/server/lockSimulator';
 import {DEFAULT_BLE_ID} from '../../support/server/rideScenario';
 
 const OFFER_LABEL = 'Something’s wrong with this bike';

@@ -211,6 +211,17 @@ describe('a cancellation whose lock had opened', () => {
     expect(getDefaultLock(server).getState()).toBe('idle');
   });
 
+  it('uses the allowance when the phone syncs only the cancel acknowledgement', async () => {
+    const session = await requestRide(server);
+    operateOverBluetooth(server, session, 'unlock');
+    setMinute(server, 4);
+    const event = operateOverBluetooth(server, session, 'cancel');
+
+    const {ride} = await submitEvent(server, session.ride, event);
+
+    expect(ride).toMatchObject({state: 'failed', reportAllowance: 'used'});
+  });
+
   it('leaves the ride active when the lock is in motion', async () => {
     getDefaultLock(server).configure({motion: 'moving'});
 

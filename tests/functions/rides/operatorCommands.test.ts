@@ -1,3 +1,5 @@
+import {encodeCell} from '../../../domain/geo/cells';
+import {getBikeRef} from '../../../functions/src/data/fleets';
 import {getOperatorCommandsRef} from '../../../functions/src/data/rides';
 import {applyOperatorCommand} from '../../../functions/src/rides/applyOperatorCommand';
 import {
@@ -7,6 +9,9 @@ import {
 } from '../../support/server/rides';
 import {
   getDefaultLock,
+  getPositionEast,
+  loadDefaultBike,
+  loadMailSubjects,
   seedRideScenario,
   setMinute,
 } from '../../support/server/rideScenario';
@@ -54,6 +59,40 @@ it.each([
   await submitCommand({type: 'end_ride', rideId});
 
   expect(getDefaultLock(server).getState()).toBe(expected);
+});
+
+it('sends no "Lock left open" mail for a lock that end_ride closes', async () => {
+  getDefaultLock(server).configure({
+    motion: 'parked',
+    position: getPositionEast(0),
+  });
+
+  await submitCommand({type: 'end_ride', rideId});
+
+  expect(await loadMailSubjects(server)).toEqual(['Your ride has ended']);
+});
+
+it("shows a released bike at its lock's position", async () => {
+  getDefaultLock(server).configure({position: getPositionEast(300)});
+  await submitCommand({type: 'end_ride', rideId});
+
+  await submitCommand(RELEASE_COMMAND);
+
+  expect(await loadDefaultBike(server)).toMatchObject(getPositionEast(300));
+});
+
+it('keeps a position that the operator set before release_bike', async () => {
+  const position = getPositionEast(900);
+  getDefaultLock(server).configure({position: getPositionEast(300)});
+  await submitCommand({type: 'end_ride', rideId});
+  await getBikeRef(server.firestore, DEFAULT_BIKE_KEY).update({
+    ...position,
+    geohash: encodeCell(position),
+  });
+
+  await submitCommand(RELEASE_COMMAND);
+
+  expect(await loadDefaultBike(server)).toMatchObject(position);
 });
 
 it('lets the next ride unlock after release_bike', async () => {

@@ -172,6 +172,15 @@ describe('a ride whose phone dies at minute 10', () => {
     expect((await reconcileRideAtMinute(40, rideId)).state).toBe('active');
   });
 
+  it('restarts the 30 minutes when a lock without a position has moved between two reads', async () => {
+    const rideId = await abandonRide('parked');
+    getDefaultLock(server).configure({motion: 'ridden', position: null});
+    setMinute(server, 39);
+    getDefaultLock(server).configure({motion: 'parked'});
+
+    expect((await reconcileRideAtMinute(40, rideId)).state).toBe('active');
+  });
+
   it('with only an unchanged position stops the meter, leaves the lock open and mails the operator', async () => {
     const ride = await reconcileRideAtMinute(
       40,

@@ -169,11 +169,14 @@ it("bills 400 when the lock's clock is corrected from the year 2000 during the r
 it('bills the durationMs of the simulator route advance-ride-time', async () => {
   const ride = await startActiveRide(server);
 
-  await fetch(`${server.addresses.lockGatewayUrl}/simulator/advance-ride-time`, {
-    method: 'POST',
-    headers: {'Content-Type': 'application/json'},
-    body: JSON.stringify({durationMs: 600_000}),
-  });
+  await fetch(
+    `${server.addresses.lockGatewayUrl}/simulator/advance-ride-time`,
+    {
+      method: 'POST',
+      headers: {'Content-Type': 'application/json'},
+      body: JSON.stringify({durationMs: 600_000}),
+    },
+  );
 
   expect((await endRide(server, ride)).totalCents).toBe(400);
 });

@@ -7,6 +7,7 @@ import {buildEndDetails} from '../../support/builders/ride';
 import {expectRefusal} from '../../support/server/refusals';
 import {
   endRide,
+  sendCommand,
   startActiveRide,
   submitEvent,
 } from '../../support/server/rides';
@@ -134,11 +135,40 @@ it('refunds the time after a report that syncs when the ride is already settled'
   ]);
 });
 
+describe('a ride that was paused at minute 5 and whose lock is unreachable', () => {
+  beforeEach(async () => {
+    setMinute(server, 5);
+    await sendCommand(server, ride, 'pause', buildEndDetails({position: null}));
+    getDefaultLock(server).configure({fault: 'unreachable'});
+    setMinute(server, 10);
+  });
+
+  it('ends within the allowance', async () => {
+    expect(await reportStuckLock()).toMatchObject({
+      state: 'ended',
+      totalCents: 250,
+      reportAllowance: 'used',
+    });
+  });
+
+  it("does not take the report's position as the bike's", async () => {
+    expect((await reportStuckLock(260)).endPosition).toBeNull();
+  });
+});
+
 describe('a jammed lock', () => {
   beforeEach(() => getDefaultLock(server).configure({fault: 'will_not_close'}));
 
   it('keeps the ride active until the rider reports it', async () => {
     expect((await endRide(server, ride)).state).toBe('active');
+  });
+
+  it('is billed until the report when it closes outside parking before the sync', async () => {
+    await sendCommand(server, ride, 'pause');
+    setMinute(server, 30);
+    getDefaultLock(server).closeByHand();
+
+    expect((await reportStuckLock(70)).totalCents).toBe(400);
   });
 
   it('gets one ticket and one operator mail for a repeated report', async () => {

@@ -102,6 +102,13 @@ export const rideSlice = createSlice({
       }
     },
     rideEventQueued(state, {payload}: PayloadAction<QueuedRideEvent>) {
+      // The server responds to a `stuck_lock` by closing the lock, which the rider has now reopened.
+      if (payload.action === 'resume') {
+        state.queuedEvents = state.queuedEvents.filter(
+          ({rideId, event}) =>
+            rideId !== payload.rideId || event.kind !== 'stuck_lock',
+        );
+      }
       state.queuedEvents.push(payload);
     },
     rideEventSynced(state, {payload: eventId}: PayloadAction<string>) {
