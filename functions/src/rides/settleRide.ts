@@ -1,5 +1,6 @@
-import {pick} from 'es-toolkit';
+import {compact, pick} from 'es-toolkit';
 import {FieldValue} from 'firebase-admin/firestore';
+import {calculateCheckout} from '../../../domain/billing/checkout';
 import {sumCents} from '../../../domain/billing/money';
 import {formatMoney} from '../../../domain/localization/format';
 import {
@@ -24,7 +25,7 @@ import {applyRideCoverage} from '../bookings/coverage';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId, loadRequiredDocument} from '../core/firestore';
 import {runTransaction, type Transaction} from '../core/transaction';
-import {getAdjustmentRef, getReceiptRef} from '../data/payments';
+import {getAdjustmentRef, getReceiptRef, getUserCouponsRef} from '../data/payments';
 import {getRideRef} from '../data/rides';
 import {getUserRef} from '../data/users';
 import {queueNotification} from '../notifications/queueNotification';
@@ -96,7 +97,7 @@ export async function correctSettlement(
   }
   const excessCents = getTimeCents(settledRide) - getTimeCents(ride);
   if (excessCents > 0) {
-    await refundExcess(transaction, dependencies, receiptId, excessCents);
+    await refundExcess(transaction, dependencies, ride, {receiptId, excessCents});
   }
   if (ride.chargedFeeCents <= settledRide.chargedFeeCents) {
     return nextRide;
@@ -195,43 +196,62 @@ async function refundInFull(
   transaction: Transaction,
   dependencies: Dependencies,
   receiptId: string,
-  {faultWaiver}: Ride,
+  ride: FinishedRide,
 ): Promise<void> {
+  const {firestore} = dependencies;
   await reverseSettlement(transaction, dependencies, receiptId);
-  if (faultWaiver === 'granted') {
+  // A second reversal in this transaction would read the user's balances from before the first.
+  const feeReceiptId = getLateFeeBill(ride).receiptId;
+  if ((await transaction.get(getReceiptRef(firestore, feeReceiptId))).exists) {
+    const id = deriveDocumentId('rideCorrection', feeReceiptId);
+    transaction.set(getAdjustmentRef(firestore, id), {
+      type: 'full_refund',
+      receiptId: feeReceiptId,
+    });
+  }
+  if (ride.faultWaiver === 'granted') {
     const line: ReceiptLine = {kind: 'late_fault_waiver', cents: 0};
-    transaction.update(getReceiptRef(dependencies.firestore, receiptId), {
+    transaction.update(getReceiptRef(firestore, receiptId), {
       lines: FieldValue.arrayUnion(line),
     });
   }
 }
 
-/** Refunds the share of the total, after coupons and tax, that `excessCents` has of the lines. */
+/** Refunds what was paid above the receipt's total without `excessCents`, with the same coupons. */
 async function refundExcess(
   transaction: Transaction,
   {firestore}: Dependencies,
-  receiptId: string,
-  excessCents: number,
+  {operator, endedAt}: FinishedRide,
+  {receiptId, excessCents}: {receiptId: string; excessCents: number},
 ): Promise<void> {
   const receipt = (
     await transaction.get(getReceiptRef(firestore, receiptId))
   ).data();
-  if (!receipt || receipt.totalCents === 0) {
+  if (!receipt) {
     return;
   }
-  const share = Math.min(
-    1,
-    excessCents / sumCents(receipt.lines.map(line => line.cents)),
+  const couponsRef = getUserCouponsRef(firestore, receipt.userId);
+  const couponSnapshots = await Promise.all(
+    receipt.appliedCoupons.map(({code}) => couponsRef.doc(code).get()),
   );
-  transaction.set(
-    getAdjustmentRef(
-      firestore,
-      deriveDocumentId('rideCorrection', receiptId, `${excessCents}`),
+  const {totalCents} = calculateCheckout({
+    subtotalCents:
+      sumCents(receipt.lines.map(line => line.cents)) - excessCents,
+    operator,
+    // A coupon stays used, so it applies below its `minSpendCents` too.
+    coupons: compact(couponSnapshots.map(snapshot => snapshot.data())).map(
+      coupon => ({...coupon, minSpendCents: null}),
     ),
-    {
+    walletBalanceCents: 0,
+    nowMs: endedAt,
+  });
+  const amountCents = receipt.totalCents - receipt.waivedCents - totalCents;
+  if (amountCents > 0) {
+    const id = deriveDocumentId('rideCorrection', receiptId, `${excessCents}`);
+    transaction.set(getAdjustmentRef(firestore, id), {
       type: 'partial_refund',
       receiptId,
-      amountCents: Math.ceil(receipt.totalCents * share),
-    },
-  );
+      amountCents,
+    });
+  }
 }

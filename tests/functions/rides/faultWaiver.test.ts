@@ -1,6 +1,7 @@
 import type {EndDetails, Ride} from '../../../domain/schemas/ride';
 import {getUserCouponsRef} from '../../../functions/src/data/payments';
 import {getProblemReportsRef} from '../../../functions/src/data/support';
+import {applyAdjustment} from '../../../functions/src/payments/applyAdjustment';
 import {reconcileRides} from '../../../functions/src/rides/reconcileRides';
 import {
   expectMoneyInvariants,
@@ -195,15 +196,34 @@ describe('daily limit', () => {
 });
 
 describe("when the lock's log is read before the phone syncs", () => {
-  async function endRideOffline() {
+  async function endRideOffline(endDetails: Partial<EndDetails> = {}) {
     const session = await requestRide(server);
     operateOverBluetooth(server, session, 'unlock');
     setMinute(server, 2);
-    operateOverBluetooth(server, session, 'end');
+    const endEvent = operateOverBluetooth(server, session, 'end', endDetails);
     setMinute(server, 10);
     await reconcileRides(server.dependencies);
-    return {ride: session.ride};
+    return {ride: session.ride, endEvent};
   }
+
+  it('refunds a fee that synced between the settlement and the report', async () => {
+    const {ride, endEvent} = await endRideOffline({
+      position: getPositionEast(150),
+      confirmedFeeCents: 500,
+    });
+    await submitEvent(server, ride, endEvent);
+    expect(await collectChargedCents(server)).toContain(500);
+
+    await reportFault(ride);
+    const {docs} = await server.firestore.collection('adjustments').get();
+    for (const {id} of docs) {
+      await applyAdjustment(server.dependencies, id);
+    }
+
+    expect(await readReceipt(server, `${ride.id}-fee`)).toMatchObject({
+      refunds: [{cardCents: 500}],
+    });
+  });
 
   it('bills at once, and refunds once when the report arrives later', async () => {
     const {ride} = await endRideOffline();
