@@ -1,88 +1,101 @@
-import {sumCents} from '../../domain/billing/money';
-import {calculateExpectedTotal, getExpectedBills} from './expectedBills';
-import type {FinalState} from './finalState';
-import {WALLET_CREDIT_CENTS} from './seedSoakData';
-import type {SoakContext} from './soakContext';
+import {sumBy, uniq} from 'es-toolkit';
+import {calculateBookingCents, calculateTotalCents} from './expectedPrices';
+import {type FinalState, getPaidCents, getWaivedCents} from './finalState';
+import type {RideEvaluation} from './rideOracle';
+import type {BookingRecord, SoakContext} from './soakContext';
 
 export function findDoubleCharges({charges}: FinalState): string[] {
-  return findDuplicates(charges.map(getChargedReceiptId)).map(
-    receiptId => `Receipt ${receiptId} has more than one charge`,
-  );
+  return findDuplicates(
+    charges.map(({reference}) => reference.replace(/:.*/, '')),
+  ).map(receiptId => `Receipt ${receiptId} has more than one charge`);
 }
 
-/** Compares what each trip should cost with what the processor, the wallet and the debt hold for it. */
-export function findWrongAmounts(
-  context: SoakContext,
+/** A booking whose request was refused can have a receipt, which must collect nothing. */
+export function findWrongBookingCharges(
+  {bookings}: SoakContext,
   state: FinalState,
+  rides: RideEvaluation[],
 ): string[] {
-  const bills = getExpectedBills(context, state);
-  const receiptIds = new Set([
-    ...bills.map(bill => bill.receiptId),
-    ...state.receipts.map(receipt => receipt.id),
-    ...state.charges.map(getChargedReceiptId),
-  ]);
-  return [...receiptIds].flatMap(receiptId => {
-    const bill = bills.find(candidate => candidate.receiptId === receiptId);
-    const receipt = getUnreversedReceipts(state).find(
-      ({id}) => id === receiptId,
+  const bookingReceipts = state.receipts.filter(({rideId}) => rideId === null);
+  const bookingIds = uniq([...bookings, ...bookingReceipts].map(({id}) => id));
+  return bookingIds.flatMap(bookingId => {
+    const booking = bookings.find(({id}) => id === bookingId);
+    const receipts = bookingReceipts.filter(({id}) => id === bookingId);
+    const expectedCents =
+      booking && isPayable(booking, state, rides)
+        ? calculateTotalCents(
+            calculateBookingCents(booking),
+            booking.operator,
+            receipts,
+          )
+        : 0;
+    const actualCents = sumBy(
+      receipts,
+      receipt => getPaidCents(state, receipt) + getWaivedCents(receipt),
     );
-    if (bill && receipt?.userId !== bill.userId) {
-      return `No receipt ${receiptId} for userId ${bill.userId}`;
-    }
-    const couponCodes = receipt?.appliedCoupons.map(({code}) => code) ?? [];
-    const expectedCents = bill ? calculateExpectedTotal(bill, couponCodes) : 0;
-    const actualCents =
-      getNetChargedCents(state, receiptId) +
-      (receipt?.walletCents ?? 0) +
-      (receipt?.waivedCents ?? 0) +
-      (receipt?.isOutstanding ? receipt.cardCents : 0);
     return actualCents === expectedCents
       ? []
-      : `Receipt ${receiptId} collects ${actualCents}, expected ${expectedCents}`;
+      : `Booking ${bookingId} collects ${actualCents}, expected ${expectedCents}`;
   });
 }
 
-export function findWrongWalletBalances(state: FinalState): string[] {
-  return state.users.flatMap(({id, walletBalanceCents}) => {
-    const spentCents = sumCents(
-      getUnreversedReceipts(state)
-        .filter(receipt => receipt.userId === id)
-        .map(receipt => receipt.walletCents),
-    );
-    const expectedCents = WALLET_CREDIT_CENTS - spentCents;
-    return walletBalanceCents === expectedCents
+/** The organizer pays for a booking, and for the rides that started under it. */
+export function findWrongPayers(
+  {bookings}: SoakContext,
+  state: FinalState,
+  rides: RideEvaluation[],
+): string[] {
+  return state.receipts.flatMap(receipt => {
+    const {id, rideId, userId} = receipt;
+    const ride = rides.find(each => each.id === rideId);
+    const expectedUserId = ride
+      ? getPayerId(ride)
+      : bookings.find(booking => booking.id === id)?.organizerId;
+    return userId === expectedUserId || getPaidCents(state, receipt) === 0
       ? []
-      : `userId ${id} has walletBalanceCents ${walletBalanceCents}, expected ${expectedCents}`;
+      : `Receipt ${id} has userId ${userId}, expected ${expectedUserId}`;
   });
 }
 
-export function findReusedCoupons(state: FinalState): string[] {
+export function findReusedCoupons({receipts}: FinalState): string[] {
   return findDuplicates(
-    getUnreversedReceipts(state).flatMap(({userId, appliedCoupons}) =>
-      appliedCoupons.map(({code}) => `userId ${userId} reused ${code}`),
-    ),
+    receipts
+      .filter(({reversedAt}) => reversedAt === null)
+      .flatMap(({userId, appliedCoupons}) =>
+        appliedCoupons.map(({code}) => `userId ${userId} reused ${code}`),
+      ),
   );
 }
 
-function getUnreversedReceipts({receipts}: FinalState) {
-  return receipts.filter(receipt => receipt.reversedAt === null);
-}
-
-function getNetChargedCents({charges, refunds}: FinalState, receiptId: string) {
-  return sumCents(
-    charges
-      .filter(charge => getChargedReceiptId(charge) === receiptId)
-      .flatMap(charge => [
-        charge.amountCents,
-        ...refunds
-          .filter(refund => refund.chargeId === charge.id)
-          .map(refund => -refund.amountCents),
-      ]),
+function isPayable(
+  booking: BookingRecord,
+  {bookings}: FinalState,
+  rides: RideEvaluation[],
+): boolean {
+  // Before a lock without coverage shows its unlock, the booking can be refunded. The rider then pays on demand.
+  const isUsed = rides.some(
+    ride =>
+      ride.hasOpened &&
+      (isCoveredBy(ride, booking) ||
+        (ride.booking === booking && ride.reachableAt === 0)),
+  );
+  const paidAt = bookings.find(({id}) => id === booking.id)?.paidAt ?? Infinity;
+  return (
+    isUsed ||
+    (booking.draft.payMode === 'prepaid' &&
+      !booking.isCancelled &&
+      paidAt < booking.windowEnd)
   );
 }
 
-function getChargedReceiptId(charge: {idempotencyKey: string}): string {
-  return charge.idempotencyKey.replace(/:.*/, '');
+function getPayerId(ride: RideEvaluation): string {
+  return ride.booking && isCoveredBy(ride, ride.booking)
+    ? ride.booking.organizerId
+    : ride.userId;
+}
+
+function isCoveredBy({freeWindows}: RideEvaluation, {id}: BookingRecord) {
+  return freeWindows.some(({bookingId}) => bookingId === id);
 }
 
 function findDuplicates(values: string[]): string[] {

@@ -4,11 +4,26 @@ import {expectMoneyInvariants} from '../support/server/moneyInvariants';
 import {
   findDoubleCharges,
   findReusedCoupons,
-  findWrongAmounts,
-  findWrongWalletBalances,
+  findWrongBookingCharges,
+  findWrongPayers,
 } from './chargeInvariants';
-import {type FinalState, getLockLog} from './finalState';
-import type {SoakContext} from './soakContext';
+import type {FinalState} from './finalState';
+import {
+  findExcessFreeRides,
+  findLateSettlements,
+  findOverpayments,
+  findUnsafeLocks,
+} from './rideInvariants';
+import {evaluateRide} from './rideOracle';
+import {getLockLog, type RideScenario, type SoakContext} from './soakContext';
+
+const MAINTENANCE_SCENARIOS: RideScenario[] = [
+  'jam_at_unlock',
+  'jam_at_end',
+  'unresponsive_lock',
+  'faulty_bike',
+  'false_stuck_lock',
+];
 
 /** Returns the violations of each invariant, by its name. */
 export async function checkInvariants(
@@ -17,17 +32,20 @@ export async function checkInvariants(
 ): Promise<Record<string, string[]>> {
   const {server} = context;
   const getGroup = (name: string) => server.firestore.collectionGroup(name);
+  const rides = context.rides.map(ride => evaluateRide(context, state, ride));
   return {
+    'No rider overpays': findOverpayments(rides),
+    'No free ride beyond the allowances': findExcessFreeRides(rides, state),
+    'Every ride settles within 24 hours': findLateSettlements(rides, state),
+    'No lock left open or closed in motion': findUnsafeLocks(rides),
     'No double charge': findDoubleCharges(state),
-    'No missing or wrong charge': findWrongAmounts(context, state),
+    'No wrong booking charge': findWrongBookingCharges(context, state, rides),
+    'No wrong payer': findWrongPayers(context, state, rides),
     'No coupon used twice': findReusedCoupons(state),
-    'Every ledger balances': [
-      ...findWrongWalletBalances(state),
-      ...(await expectMoneyInvariants(server).then(
-        () => [],
-        (error: Error) => [error.message],
-      )),
-    ],
+    'Every ledger balances': await expectMoneyInvariants(server).then(
+      () => [],
+      (error: Error) => [error.message],
+    ),
     'No stuck ride': await findPaths(
       getGroup('rides').where('state', 'not-in', ['ended', 'failed']),
       getGroup('rides').where('reconcileAt', '>', 0),
@@ -35,10 +53,7 @@ export async function checkInvariants(
     ),
     'No stuck bike': [
       ...findUnreleasedLocks(context),
-      ...(await findPaths(
-        getGroup('bikes').where('status', '!=', 'available'),
-        getGroup('bikes').where('geohash', '==', null),
-      )),
+      ...findStuckBikes(context, state),
     ],
     'No stuck booking': [
       ...(await findLeakedCapacity(context, state)),
@@ -49,6 +64,7 @@ export async function checkInvariants(
     'No stuck payment or refund': await findPaths(
       getGroup('payments').where('state', '==', 'pending'),
       getGroup('cardRefunds').where('reconcileAt', '>', 0),
+      getGroup('adjustments').where('state', '!=', 'applied'),
     ),
     'No stuck or lost mail': [
       ...findMailCountMismatch(context, state),
@@ -71,6 +87,25 @@ function findUnreleasedLocks(context: SoakContext): string[] {
     return lastAction === 'end' || lastAction === 'cancel'
       ? []
       : `The last action of lock ${ride.bleId} for ride ${ride.id} is ${lastAction}`;
+  });
+}
+
+/** Only its last ride can leave a bike in maintenance, or without a position. */
+function findStuckBikes({rides}: SoakContext, {bikes}: FinalState): string[] {
+  return bikes.flatMap(({bleId, status, reservedUntil, geohash}) => {
+    const ride = rides.filter(record => record.bleId === bleId).at(-1);
+    if (!ride) {
+      return [];
+    }
+    const {id, scenario, lockPositionFault: fault} = ride;
+    const isExpected =
+      status === 'maintenance'
+        ? MAINTENANCE_SCENARIOS.includes(scenario)
+        : (status === 'available' || reservedUntil !== null) &&
+          (geohash !== null || fault === 'missing' || fault === 'zero');
+    return isExpected
+      ? []
+      : `Bike ${bleId} has status ${status} and geohash ${geohash} after ride ${id}`;
   });
 }
 
@@ -101,11 +136,12 @@ async function findLeakedCapacity(
 
 /** SMTP has no idempotency key, so each lost reply causes exactly one duplicate. */
 function findMailCountMismatch(
-  {server, getCount}: SoakContext,
+  {server, countsByGroup}: SoakContext,
   {outgoingMail}: FinalState,
 ): string[] {
   const actualCount = server.smtp.messages.length;
-  const expectedCount = outgoingMail.length + getCount('SMTP lost replies');
+  const expectedCount =
+    outgoingMail.length + (countsByGroup['SMTP faults']?.lost_reply ?? 0);
   return actualCount === expectedCount
     ? []
     : [`SMTP received ${actualCount} messages, expected ${expectedCount}`];

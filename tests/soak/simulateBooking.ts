@@ -65,6 +65,7 @@ async function requestBooking(
     id: bookingId,
     organizerId: organizer.userId,
     fleet,
+    operator: fleet.operator,
     draft,
     windowStart: terms.windowStart,
     windowEnd: terms.windowEnd,

@@ -1,24 +1,20 @@
 import {randomUUID} from 'node:crypto';
-import type {RideSession} from '../../domain/callables/rides';
-import {HOUR_MS} from '../../domain/time';
 import {reserveBike} from '../../functions/src/rides/reservations/reserveBike';
 import {startRide} from '../../functions/src/rides/startRide';
-import {buildEndDetails} from '../support/builders/ride';
-import {getPositionEast} from '../support/server/rideScenario';
+import {drawFault} from './faults';
 import {type Rider, sendRequest} from './requests';
-import {OUT_OF_AREA_FEE_CENTS} from './seedSoakData';
+import {
+  CLOCK_OFFSETS_MS,
+  interruptCoverage,
+  measurePosition,
+} from './rideActions';
+import {drawScenario, RIDE_SCENARIOS} from './rideScenarios';
 import {createSimulatedPhone} from './simulatedPhone';
 import type {BookingRecord, RideRecord, SoakFleet} from './soakContext';
 
-/** A phone with rate 0 never syncs the ride. */
-const ONLINE_RATES = [1, 1, 1, 1, 1, 1, 0.5, 0.5, 0.5, 0];
+const ONLINE_RATES = [1, 1, 1, 0.5, 0.5, 0];
 
-const OUT_OF_AREA_END = {
-  position: getPositionEast(100),
-  confirmedFeeCents: OUT_OF_AREA_FEE_CENTS,
-};
-
-/** Each `yield` waits for the next clock step. */
+/** Each `yield` waits for the next step. */
 export async function* simulateRide(
   rider: Rider,
   fleet: SoakFleet,
@@ -31,7 +27,7 @@ export async function* simulateRide(
       ...bikeKey,
       requestId: randomUUID(),
     });
-    context.incrementCount('reservations');
+    context.incrementCount('Requests', 'reservations');
     // The reservation expires in about half of the steps.
     yield;
   }
@@ -41,76 +37,76 @@ export async function* simulateRide(
     bookingId: booking?.id ?? null,
     startPhotoId: null,
   });
-  const {id, bleId} = session.ride;
+  const {id, bleId, bookingId} = session.ride;
   // startRide returns the rider's earlier ride on this bike while that is still open.
   if (context.rides.some(ride => ride.id === id)) {
     return;
   }
-  // Without a chosen booking, the server can select a paid one.
-  const paidBooking = context.bookings.find(
-    candidate => candidate.id === session.ride.bookingId,
-  );
-  const record = {
+
+  const scenario = drawScenario(rider);
+  const record: RideRecord = {
     id,
     userId,
     fleet,
+    operator: fleet.operator,
+    pricing: fleet.pricing,
     bleId,
-    booking: booking ?? paidBooking ?? null,
+    // Without a chosen booking, the server can select a paid one.
+    booking:
+      booking ?? context.bookings.find(each => each.id === bookingId) ?? null,
+    scenario,
+    createdAt: context.getCurrentTimeMs(),
+    leftAt: Infinity,
+    syncedAt: Infinity,
+    reachableAt: 0,
+    closableAt: Infinity,
+    lastGatewayFaultAt: 0,
+    clockStep: null,
+    wasClosedInMotion: false,
+    isOutOfArea: false,
     confirmedFeeCents: 0,
+    ...configureLock(rider, bleId),
   };
   context.rides.push(record);
-  yield* operateLock(rider, session, record);
+  context.incrementCount('Ride scenarios', scenario);
+
+  const onlineRate =
+    scenario === 'unsynced_end' ? 0 : random.drawItem(ONLINE_RATES);
+  const ride = {
+    rider,
+    record,
+    lock: context.server.lockGateway.getLock(bleId),
+    phone: createSimulatedPhone(rider, session, onlineRate),
+    distanceMeters: 0,
+  };
+  interruptCoverage(ride, 0.1);
+  yield* RIDE_SCENARIOS[scenario](ride);
 }
 
-async function* operateLock(
-  rider: Rider,
-  session: RideSession,
-  record: RideRecord,
-) {
-  const {context, random} = rider;
-  const onlineRate = random.drawItem(ONLINE_RATES);
-  const phone = createSimulatedPhone(rider, session, onlineRate);
-
-  if (random.drawBoolean(0.06)) {
-    // Without a cancellation, the unlock token expires.
-    if (random.drawBoolean(0.5)) {
-      await phone.sendEvent({kind: 'cancellation', reportedAt: null});
-    }
-    return;
-  }
-
-  await phone.performAction('unlock');
-  yield;
-  const pauseCount = random.drawItem([0, 0, 0, 0, 1, 2]);
-  for (let index = 0; index < pauseCount; index += 1) {
-    await phone.performAction('pause');
-    yield;
-    await phone.performAction('resume');
-    yield;
-  }
-
-  while (isWindowEndingSoon(rider, record.booking)) {
-    yield;
-  }
-
-  const endDetails = buildEndDetails(
-    random.drawBoolean(0.1) ? OUT_OF_AREA_END : {},
+/** Draws the lock's faults for one ride, independently of its scenario. */
+function configureLock(rider: Rider, bleId: string) {
+  const clockFault = drawFault(
+    rider,
+    'Lock clock offsets',
+    ['year_2000', 'slow_by_10_min', 'fast_by_2_min'],
+    0.2,
   );
-  await phone.performAction('end', endDetails);
-  if (onlineRate === 0) {
-    context.incrementCount('unsynced rides');
-    return;
-  }
-  if (!random.drawBoolean(onlineRate)) {
-    yield;
-  }
-  await phone.syncEvents();
-  record.confirmedFeeCents = endDetails.confirmedFeeCents;
-}
-
-/** Such a ride continues past `windowEnd`, so that late time is billed. */
-function isWindowEndingSoon({context}: Rider, booking: BookingRecord | null) {
-  const remainingMs =
-    (booking?.windowEnd ?? 0) - context.server.clock.getCurrentTimeMs();
-  return remainingMs > 0 && remainingMs < 2 * HOUR_MS;
+  const lockPositionFault = drawFault(
+    rider,
+    'Lock positions',
+    ['missing', 'zero', 'frozen', 'off_by_150_m', 'off_by_600_m'],
+    0.25,
+  );
+  // The scenario `undetectable_motion` combines these two faults.
+  const hasMotionSensor =
+    lockPositionFault === 'frozen' ||
+    !drawFault(rider, 'Locks', ['without_motion_sensor'], 0.1);
+  const clockOffsetMs = clockFault ? CLOCK_OFFSETS_MS[clockFault] : 0;
+  rider.context.server.lockGateway.getLock(bleId).configure({
+    clockOffsetMs,
+    position: measurePosition(lockPositionFault, 0),
+    motion: hasMotionSensor ? 'ridden' : 'no_sensor',
+    fault: drawFault(rider, 'Locks', ['closes_by_hand'], 0.1),
+  });
+  return {clockOffsetMs, lockPositionFault, hasMotionSensor};
 }

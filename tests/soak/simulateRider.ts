@@ -4,7 +4,9 @@ import {payOutstandingBalance} from '../../functions/src/payments/payOutstanding
 import {getInviteId} from '../support/server/bookings';
 import {TEST_CARDS} from '../support/server/payments';
 import {getRefusalReason} from '../support/server/refusals';
+import {isProcessorDown} from './faults';
 import {type Rider, sendRequest} from './requests';
+import {CARD_NUMBERS} from './seedSoakData';
 import {simulateBooking} from './simulateBooking';
 import {simulateRide} from './simulateRide';
 import type {SoakFleet} from './soakContext';
@@ -16,7 +18,10 @@ interface Population {
   fleets: SoakFleet[];
 }
 
-/** Runs until the server has accepted `tripCount` trips. Each `yield` waits for the next clock step. */
+/**
+ * Runs until the server has accepted `tripCount` trips. `yield` waits for the next step,
+ * and `yield 'suspend'` for the next round.
+ */
 export async function* simulateRider(
   rider: Rider,
   tripCount: number,
@@ -28,13 +33,16 @@ export async function* simulateRider(
       yield* simulateTrip(rider, population);
     } catch (error) {
       const reason = getRefusalReason(error);
-      rider.context.incrementCount('refusals');
+      rider.context.incrementCount('Requests', 'refused');
       refusalCount += 1;
       if (refusalCount > tripCount * MAX_REFUSALS_PER_TRIP) {
         throw new Error(`userId ${rider.userId} is blocked by ${reason}`);
       }
       if (reason === 'card_declined' || reason === 'balance_outstanding') {
-        await replaceDeclinedCard(rider).catch(getRefusalReason);
+        await payBalance(rider).catch(getRefusalReason);
+      }
+      if (reason === 'ride_in_progress' || isProcessorDown(rider.context)) {
+        yield 'suspend';
       }
     }
     yield;
@@ -50,11 +58,14 @@ function countTrips({userId, context}: Rider): number {
 
 async function* simulateTrip(rider: Rider, {riders, fleets}: Population) {
   const {userId, context, random, plannedBookings} = rider;
-  if (random.drawBoolean(0.05)) {
-    await sendRequest(rider, addTestCard, TEST_CARDS.insufficientFunds);
+  if (random.drawBoolean(0.15)) {
+    await sendRequest(rider, addTestCard, random.drawItem(CARD_NUMBERS));
   }
 
-  const nowMs = context.server.clock.getCurrentTimeMs();
+  const fleet = random.drawBoolean(0.8)
+    ? rider.preferredFleet
+    : random.drawItem(fleets);
+  const nowMs = context.getCurrentTimeMs();
   const booking = plannedBookings.find(({windowStart}) => windowStart <= nowMs);
   if (booking) {
     plannedBookings.splice(plannedBookings.indexOf(booking), 1);
@@ -66,13 +77,16 @@ async function* simulateTrip(rider: Rider, {riders, fleets}: Population) {
     }
     yield* simulateRide(rider, booking.fleet, booking);
   } else if (random.drawBoolean(0.25)) {
-    yield* simulateBooking(rider, random.drawItem(fleets), riders);
+    yield* simulateBooking(rider, fleet, riders);
   } else {
-    yield* simulateRide(rider, random.drawItem(fleets), null);
+    yield* simulateRide(rider, fleet, null);
   }
 }
 
-async function replaceDeclinedCard(rider: Rider): Promise<void> {
-  await sendRequest(rider, addTestCard, TEST_CARDS.visa);
+/** Half of the riders keep the declined card, which may only need 3-D Secure. */
+async function payBalance(rider: Rider): Promise<void> {
+  if (rider.random.drawBoolean(0.5)) {
+    await sendRequest(rider, addTestCard, TEST_CARDS.visa);
+  }
   await sendRequest(rider, payOutstandingBalance, {});
 }

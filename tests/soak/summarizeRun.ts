@@ -1,55 +1,84 @@
-import {SERVICE_NAMES} from './faults';
-import {type FinalState, getLockLog} from './finalState';
-import type {SoakContext} from './soakContext';
+import {mapValues, sortBy} from 'es-toolkit';
+import {TEST_CARDS} from '../../dev/cardProcessor/testCards';
+import {DAY_MS} from '../../domain/time';
+import {type FinalState, getWaivedCents} from './finalState';
+import {getLockLog, type SoakContext} from './soakContext';
 
-/** The rows of the report that say what the run exercised. */
+/** The rows of the report that say how often each fault occurred. */
 export function summarizeRun(
   context: SoakContext,
-  {rides, bookings, receipts, charges, refunds, outgoingMail}: FinalState,
+  {rides, bookings, receipts, payments, ledgerEntries}: FinalState,
 ): Record<string, string> {
-  const {getCount} = context;
   const lockActions = context.rides.flatMap(ride => getLockLog(context, ride));
+  const outOfAreaRides = context.rides.filter(ride => ride.isOutOfArea);
+  const paidPayments = payments.filter(({state}) => state === 'paid');
+  const cardRefunds = receipts.flatMap(({refunds, paymentMethodLabel}) =>
+    refunds
+      .filter(({cardCents}) => cardCents > 0)
+      .map(refund => ({...refund, cardLabel: paymentMethodLabel ?? ''})),
+  );
   return {
-    Rides: `${formatCounts(rides, {
+    Rides: formatMatches(rides, {
       booked: ride => ride.bookingId !== null,
-      'by invitees': ride => ride.payerUserId !== ride.userId,
-      'never unlocked': ride => ride.state === 'failed',
-    })}, ${getCount('unsynced rides')} never synced`,
-    Bookings: formatCounts(bookings, {
+      by_invitees: ride => ride.payerUserId !== ride.userId,
+      on_a_block_tariff: ride => ride.pricing.tariff !== null,
+      with_no_report_allowance: ride => ride.reportAllowance === null,
+      with_no_waiver_allowance: ride => ride.faultWaiver === null,
+    }),
+    'Ends out of area': formatMatches(outOfAreaRides, {
+      with_no_confirmed_fee: ride => ride.confirmedFeeCents === 0,
+    }),
+    Bookings: formatMatches(bookings, {
       prepaid: booking => booking.payMode === 'prepaid',
-      'cancelled or declined': booking => booking.state === 'cancelled',
+      cancelled_or_declined: booking => booking.state === 'cancelled',
     }),
-    'Lock actions': formatCounts(lockActions, {
-      'over Bluetooth': entry => entry.transport === 'ble',
-      pauses: entry => entry.action === 'pause',
+    'Lock actions': formatMatches(lockActions, {
+      over_Bluetooth: entry => entry.transport === 'ble',
+      by_hand: entry => entry.transport === 'manual',
     }),
-    Receipts: formatCounts(receipts, {
-      'with coupons': receipt => receipt.discountCents > 0,
-      'with credit': receipt => receipt.walletCents > 0,
-      'with late time': ({lines}) =>
-        lines.some(line => line.kind === 'late_time'),
-      'with a fee': ({lines}) =>
-        lines.some(line => line.kind === 'out_of_area_fee'),
-      unpaid: receipt => receipt.isOutstanding,
+    Receipts: formatMatches(receipts, {
+      with_coupons: receipt => receipt.discountCents > 0,
+      with_late_time: ({lines}) => lines.some(({kind}) => kind === 'late_time'),
+      with_a_fee: ({lines}) =>
+        lines.some(({kind}) => kind === 'out_of_area_fee'),
+      waived_under_50: receipt => getWaivedCents(receipt) > 0,
+      raised_to_50: receipt => receipt.topUpCents > 0,
     }),
-    'Reservations, charges, refunds, emails': `${getCount('reservations')}, ${charges.length}, ${refunds.length}, ${outgoingMail.length}`,
-    Requests: `${getCount('requests')}: ${getCount('repeated requests')} repeated, ${getCount('refusals')} refused, ${getCount('aborted calls')} aborted by contention`,
+    'Card charges': formatMatches(paidPayments, {
+      confirmed_after_key_expiry: ({id, attemptStartedAt}) =>
+        ledgerEntries.some(
+          ({receiptId, type, source, createdAt}) =>
+            receiptId === id &&
+            type === 'charge' &&
+            source === 'card' &&
+            createdAt > attemptStartedAt + DAY_MS,
+        ),
+    }),
+    'Card refunds': formatMatches(cardRefunds, {
+      approved_after_two_days: ({cardLabel}) =>
+        cardLabel.endsWith(TEST_CARDS.pendingRefund.slice(-4)),
+      failed: refund => refund.hasFailed,
+    }),
     ...Object.fromEntries(
-      SERVICE_NAMES.map(name => [
-        `${name} calls`,
-        `${getCount(`${name} calls`)}: ${getCount(`${name} failures`)} failed, ${getCount(`${name} lost replies`)} lost their reply`,
-      ]),
+      Object.entries(mapValues(context.countsByGroup, formatCounts)).sort(),
     ),
   };
 }
 
 /** "12: 5 prepaid, 2 cancelled" */
-function formatCounts<Item>(
+function formatMatches<Item>(
   items: Item[],
-  predicatesByLabel: Record<string, (item: Item) => boolean>,
+  predicatesByName: Record<string, (item: Item) => boolean>,
 ): string {
-  const counts = Object.entries(predicatesByLabel).map(
-    ([label, predicate]) => `${items.filter(predicate).length} ${label}`,
+  const countsByName = mapValues(
+    predicatesByName,
+    predicate => items.filter(predicate).length,
   );
-  return `${items.length}: ${counts.join(', ')}`;
+  return `${items.length}: ${formatCounts(countsByName)}`;
+}
+
+function formatCounts(countsByName: Record<string, number>): string {
+  return sortBy(Object.entries(countsByName), [([, count]) => -count])
+    .map(([name, count]) => `${count} ${name.replaceAll('_', ' ')}`)
+    .join(', ');
 }

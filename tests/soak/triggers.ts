@@ -1,4 +1,5 @@
 import {deliverMail} from '../../functions/src/mail/outbox';
+import {applyAdjustment} from '../../functions/src/payments/applyAdjustment';
 import {chargeNewPayment} from '../../functions/src/payments/chargePayment';
 import {sendCardRefund} from '../../functions/src/payments/sendCardRefund';
 import {retryOnContention} from '../support/server/retryOnContention';
@@ -12,6 +13,7 @@ const CREATION_TRIGGERS = [
   {path: 'payments', dueField: 'reconcileAt', handler: chargeNewPayment},
   {path: 'cardRefunds', dueField: 'reconcileAt', handler: sendCardRefund},
   {path: 'outgoingMail', dueField: 'nextAttemptAt', handler: deliverMail},
+  {path: 'adjustments', dueField: null, handler: applyAdjustment},
 ];
 
 /** Calls the creation triggers in this process, at least once for each document. */
@@ -29,19 +31,18 @@ export function startTriggers(context: SoakContext) {
     }
   }
 
-  const subscriptions = CREATION_TRIGGERS.map(({path, dueField, handler}) =>
-    firestore
-      .collection(path)
-      .where(dueField, '>', 0)
-      .onSnapshot(snapshot => {
-        for (const {type, doc} of snapshot.docChanges()) {
-          if (type === 'added') {
-            const delivery = deliverEvent(() => handler(dependencies, doc.id));
-            deliveries.push(delivery.catch(recordError));
-          }
+  const subscriptions = CREATION_TRIGGERS.map(({path, dueField, handler}) => {
+    const collection = firestore.collection(path);
+    const query = dueField ? collection.where(dueField, '>', 0) : collection;
+    return query.onSnapshot(snapshot => {
+      for (const {type, doc} of snapshot.docChanges()) {
+        if (type === 'added') {
+          const delivery = deliverEvent(() => handler(dependencies, doc.id));
+          deliveries.push(delivery.catch(recordError));
         }
-      }, recordError),
-  );
+      }
+    }, recordError);
+  });
 
   return {
     /** Rejects with the first error of a trigger or a listener. */

@@ -25,7 +25,11 @@ import {applyRideCoverage} from '../bookings/coverage';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId, loadRequiredDocument} from '../core/firestore';
 import {runTransaction, type Transaction} from '../core/transaction';
-import {getAdjustmentRef, getReceiptRef, getUserCouponsRef} from '../data/payments';
+import {
+  getAdjustmentRef,
+  getReceiptRef,
+  getUserCouponsRef,
+} from '../data/payments';
 import {getRideRef} from '../data/rides';
 import {getUserRef} from '../data/users';
 import {queueNotification} from '../notifications/queueNotification';
@@ -97,7 +101,10 @@ export async function correctSettlement(
   }
   const excessCents = getTimeCents(settledRide) - getTimeCents(ride);
   if (excessCents > 0) {
-    await refundExcess(transaction, dependencies, ride, {receiptId, excessCents});
+    await refundExcess(transaction, dependencies, ride, {
+      receiptId,
+      excessCents,
+    });
   }
   if (ride.chargedFeeCents <= settledRide.chargedFeeCents) {
     return nextRide;
