@@ -2,20 +2,15 @@ import {PLATFORM_PAY_TEST_TOKEN} from '../../../dev/fakes/fakePlatformPay';
 import {enterTestCard} from '../../../dev/seed/addTestCard';
 import {MINUTE_MS} from '../../../domain/time';
 import {loadRequiredDocument} from '../../../functions/src/core/firestore';
-import {getBookingRef} from '../../../functions/src/data/bookings';
-import {
-  getPaymentMethodsRef,
-  getPaymentsRef,
-} from '../../../functions/src/data/payments';
-import {getOpenRideRef} from '../../../functions/src/data/rides';
+import {getPaymentMethodsRef} from '../../../functions/src/data/payments';
 import {loadUser} from '../../../functions/src/data/users';
 import {createCardSession} from '../../../functions/src/payments/cardEntry';
-import {erasePayments} from '../../../functions/src/payments/erasePayments';
 import {verifyDefaultPaymentMethod} from '../../../functions/src/payments/paymentMethods';
-import {removePaymentMethod} from '../../../functions/src/payments/removePaymentMethod';
 import {savePaymentMethod} from '../../../functions/src/payments/savePaymentMethod';
-import {buildBooking} from '../../support/builders/booking';
 import {
+  getProcessorCards,
+  readDefaultMethodId,
+  readPaymentMethods,
   reconcilePaymentsAfter,
   seedCard,
   TEST_CARDS,
@@ -23,32 +18,11 @@ import {
 import {expectRefusal} from '../../support/server/refusals';
 import {seedUser} from '../../support/server/seed';
 import {setUpServer} from '../../support/server/server';
-import {
-  readReceipt,
-  settleAndChargeOrder,
-  settleOrder,
-} from '../../support/server/settlement';
+import {settleAndChargeOrder} from '../../support/server/settlement';
 
 const server = setUpServer();
 
 beforeEach(() => seedUser(server));
-
-async function readMethods() {
-  const {docs} = await getPaymentMethodsRef(server.firestore, 'rider').get();
-  return docs.map(method => method.data());
-}
-
-async function readDefaultMethodId() {
-  return (await loadUser(server.firestore, 'rider')).defaultPaymentMethodId;
-}
-
-function getProcessorCards() {
-  return server.cardProcessor.getReport().savedCards.map(card => card.last4);
-}
-
-function removeMethod(paymentMethodId: string) {
-  return removePaymentMethod(server.dependencies, 'rider', {paymentMethodId});
-}
 
 async function verifyMethod() {
   await verifyDefaultPaymentMethod(
@@ -100,7 +74,7 @@ describe('savePaymentMethod', () => {
 
     await saveToken();
 
-    expect(await readMethods()).toHaveLength(1);
+    expect(await readPaymentMethods(server)).toHaveLength(1);
   });
 
   it('deletes the earlier token of a card that is added twice', async () => {
@@ -109,7 +83,7 @@ describe('savePaymentMethod', () => {
 
     await reconcilePaymentsAfter(server, MINUTE_MS);
 
-    expect(getProcessorCards()).toEqual(['4242']);
+    expect(getProcessorCards(server)).toEqual(['4242']);
     expect(await settleAndChargeOrder(server)).toEqual({state: 'paid'});
   });
 
@@ -127,14 +101,14 @@ describe('savePaymentMethod', () => {
     await seedCard(server, 'rider');
     const secondId = await seedCard(server, 'rider', TEST_CARDS.mastercard);
 
-    expect(await readDefaultMethodId()).toBe(secondId);
+    expect(await readDefaultMethodId(server)).toBe(secondId);
   });
 
   it('keeps one entry for a card that is added twice', async () => {
     await seedCard(server, 'rider', '4242424242424242');
     await seedCard(server, 'rider', '4242-4242-4242-4242');
 
-    expect(await readMethods()).toHaveLength(1);
+    expect(await readPaymentMethods(server)).toHaveLength(1);
   });
 
   it('saves a Google Pay token as a method that can be charged later', async () => {
@@ -185,76 +159,6 @@ describe('savePaymentMethod', () => {
   });
 });
 
-describe('removePaymentMethod', () => {
-  it('clears the default with the last method', async () => {
-    const paymentMethodId = await seedCard(server, 'rider');
-
-    await removeMethod(paymentMethodId);
-
-    expect(await readDefaultMethodId()).toBeNull();
-    expect(await readMethods()).toEqual([]);
-  });
-
-  it('deletes the method at the processor, and retries after a failure', async () => {
-    server.cardProcessor.setFault({
-      operation: 'delete',
-      kind: 'server_error',
-      count: 1,
-    });
-    await removeMethod(await seedCard(server, 'rider'));
-    await reconcilePaymentsAfter(server, MINUTE_MS);
-    expect(getProcessorCards()).toEqual(['4242']);
-
-    await reconcilePaymentsAfter(server, MINUTE_MS);
-
-    expect(getProcessorCards()).toEqual([]);
-  });
-
-  it('keeps the token at the processor while a payment on it is pending', async () => {
-    const paymentMethodId = await seedCard(server, 'rider');
-    server.cardProcessor.setFault({operation: 'charge', kind: 'unavailable'});
-    await settleOrder(server);
-    await removeMethod(paymentMethodId);
-
-    await reconcilePaymentsAfter(server, MINUTE_MS);
-
-    expect(getProcessorCards()).toEqual(['4242']);
-  });
-
-  it('refuses the last method while a booking is open', async () => {
-    const booking = buildBooking({organizerId: 'rider', state: 'confirmed'});
-    await getBookingRef(server.firestore, booking.id).set(booking);
-
-    await expectRefusal(
-      removeMethod(await seedCard(server, 'rider')),
-      'payment_method_needed_by_booking',
-    );
-  });
-
-  describe('during a ride', () => {
-    beforeEach(() =>
-      getOpenRideRef(server.firestore, 'rider').set({rideId: 'ride-1'}),
-    );
-
-    it('refuses the last method', async () => {
-      await expectRefusal(
-        removeMethod(await seedCard(server, 'rider')),
-        'ride_in_progress',
-      );
-    });
-
-    it('passes the default to a remaining method', async () => {
-      const firstId = await seedCard(server, 'rider');
-
-      await removeMethod(
-        await seedCard(server, 'rider', TEST_CARDS.mastercard),
-      );
-
-      expect(await readDefaultMethodId()).toBe(firstId);
-    });
-  });
-});
-
 describe('verifyDefaultPaymentMethod', () => {
   it('requires a method', () =>
     expectRefusal(verifyMethod(), 'payment_method_required'));
@@ -272,55 +176,5 @@ describe('verifyDefaultPaymentMethod', () => {
     server.cardProcessor.setFault({operation: 'verify', kind: 'server_error'});
 
     await expectRefusal(verifyMethod(), 'processor_timeout');
-  });
-});
-
-describe('erasePayments', () => {
-  beforeEach(() => seedCard(server, 'rider'));
-
-  it('erases every card token and keeps the payments', async () => {
-    await settleAndChargeOrder(server);
-
-    await erasePayments(server.dependencies, 'rider');
-
-    expect(await readMethods()).toEqual([]);
-    expect(
-      await loadRequiredDocument(
-        getPaymentsRef(server.firestore).doc('ride-1'),
-      ),
-    ).toMatchObject({amountCents: 400, method: null});
-  });
-
-  it('deletes the methods at the processor', async () => {
-    await erasePayments(server.dependencies, 'rider');
-
-    expect(getProcessorCards()).toEqual([]);
-  });
-
-  it('leaves a failed deletion at the processor to the job', async () => {
-    server.cardProcessor.setFault({
-      operation: 'delete',
-      kind: 'server_error',
-      count: 1,
-    });
-    await erasePayments(server.dependencies, 'rider');
-    expect(getProcessorCards()).toEqual(['4242']);
-
-    await reconcilePaymentsAfter(server, MINUTE_MS);
-
-    expect(getProcessorCards()).toEqual([]);
-  });
-
-  it("removes the user's name from another user's receipt", async () => {
-    const person = {userId: 'friend', name: 'Test Friend'};
-    await settleOrder(server, {
-      lines: [{kind: 'invited_rider', person, cents: 0}],
-    });
-
-    await erasePayments(server.dependencies, 'friend');
-
-    expect((await readReceipt(server)).lines).toEqual([
-      {kind: 'invited_rider', person: null, cents: 0},
-    ]);
   });
 });

@@ -4,13 +4,18 @@ import {createSimulatorClient} from '../../../dev/cardProcessor/simulatorClient'
 import {TEST_CARDS} from '../../../dev/cardProcessor/testCards';
 import {addTestCard} from '../../../dev/seed/addTestCard';
 import type {Coupon} from '../../../domain/schemas/coupon';
-import {getCouponRef} from '../../../functions/src/data/payments';
+import {
+  getCouponRef,
+  getPaymentMethodsRef,
+} from '../../../functions/src/data/payments';
+import {loadUser} from '../../../functions/src/data/users';
 import {MAX_RECONCILIATION_DELAY_MS} from '../../../functions/src/payments/attempts';
 import {grantCredit} from '../../../functions/src/payments/grantCredit';
 import {reconcilePayments} from '../../../functions/src/payments/reconcilePayments';
 import {saveCoupon} from '../../../functions/src/payments/saveCoupon';
 import {buildCoupon} from '../builders/payment';
 import type {TestBackend} from './backend';
+import {readDocuments} from './readDocuments';
 import type {TestServer} from './server';
 
 export {TEST_CARDS};
@@ -23,6 +28,23 @@ export function seedCard(
   cardNumber = TEST_CARDS.visa,
 ): Promise<string> {
   return addTestCard(dependencies, userId, cardNumber);
+}
+
+export function readPaymentMethods({firestore}: TestBackend) {
+  return readDocuments(getPaymentMethodsRef(firestore, 'rider'));
+}
+
+export async function readDefaultMethodId({firestore}: TestBackend) {
+  return (await loadUser(firestore, 'rider')).defaultPaymentMethodId;
+}
+
+/** The last four digits of each card that the processor has saved. */
+export function getProcessorCards({cardProcessor}: TestServer): string[] {
+  return cardProcessor.getReport().savedCards.map(card => card.last4);
+}
+
+export function getRefundedAmounts({cardProcessor}: TestServer): number[] {
+  return cardProcessor.getReport().refunds.map(refund => refund.amountCents);
 }
 
 /** Creates a coupon that no user has saved. */
