@@ -32,11 +32,26 @@ service cloud.firestore {
     }
 
     match /users/{userId} {
+      function isOptionalText(value, maxLength) {
+        return value == null || (value is string && value.size() > 0 && value.size() <= maxLength);
+      }
+
+      function isValidBillingDetails(details) {
+        return details == null
+          || (details is map
+            && details.size() == 3
+            && details.name != null
+            && isOptionalText(details.name, 100)
+            && isOptionalText(details.address, 300)
+            && isOptionalText(details.taxId, 50));
+      }
+
       function isValidProfile(user) {
         return user.name is string
           && user.name.size() <= 100
           && (user.name == resource.data.name || user.name.matches('.*\\p{L}.*'))
           && (user.phone == null || user.phone.matches('[+][1-9][0-9]{1,14}'))
+          && isValidBillingDetails(user.get('billingDetails', null))
           && user.notifPrefs.size() == 4
           && user.notifPrefs.ride is bool
           && user.notifPrefs.booking is bool
@@ -46,7 +61,7 @@ service cloud.firestore {
 
       allow get: if isUser(userId);
       allow update: if isUser(userId)
-        && changesOnly(['name', 'phone', 'notifPrefs'])
+        && changesOnly(['name', 'phone', 'billingDetails', 'notifPrefs'])
         && isValidProfile(request.resource.data);
 
       match /{collectionId}/{documentId} {

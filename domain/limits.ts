@@ -22,6 +22,7 @@ export const RATE_LIMITS = {
   bikePagesPerIpAddress: {maxCount: 100, windowMs: HOUR_MS},
   startAndReserveRequests: {maxCount: 30, windowMs: HOUR_MS},
   emails: {maxCount: 60, windowMs: HOUR_MS},
+  statements: {maxCount: 15, windowMs: HOUR_MS},
   photos: {maxCount: 60, windowMs: HOUR_MS},
   locationShares: {maxCount: 20, windowMs: HOUR_MS},
   noShowBookings: {maxCount: 2, windowMs: 30 * DAY_MS},

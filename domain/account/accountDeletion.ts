@@ -4,7 +4,7 @@ export const DELETION_EFFECTS: LegalSection[] = [
   {
     heading: 'What we remove',
     paragraphs: [
-      'Your name, email address, phone number and signatures, your ID verification, the photos we store for you, and where your rides started and ended.',
+      'Your name, email address, phone number, billing details and signatures, your ID verification, the photos we store for you, and where your rides started and ended.',
       'Your saved payment methods, coupons, alerts, invites, feedback, problem reports, support conversations, shared locations and access to private fleets. A reserved bike is released, you leave any group ride that you joined, and unused wallet credit is lost.',
     ],
   },

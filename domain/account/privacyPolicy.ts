@@ -8,7 +8,7 @@ export const PRIVACY_POLICY: LegalDocument = {
     {
       heading: 'Your account',
       paragraphs: [
-        'We store your email address, your name, your phone number if you give one, and your signature of each version of the agreement. We also keep your rides, bookings, the email addresses you invite or share a ride with, your receipts, wallet, coupons, alerts, feedback, problem reports and support conversations.',
+        'We store your email address, your name, your phone number and billing details if you give them, and your signature of each version of the agreement. We also keep your rides, bookings, the email addresses you invite or share a ride with, your receipts, wallet, coupons, alerts, feedback, problem reports and support conversations.',
         'To prevent abuse, we briefly count the sign-in requests that come from your IP address.',
       ],
     },
@@ -35,7 +35,7 @@ export const PRIVACY_POLICY: LegalDocument = {
       heading: 'Who else sees your data',
       paragraphs: [
         'The operator of a bike sees what it needs to handle your rental, including your bike photos, feedback and problem reports. Reports are emailed to the operator without your name or contact details.',
-        'People you invite to a booking see your name. If you join a booking, its organizer sees your email address and gets the receipts for your rides in it.',
+        'People you invite to a booking see your name. If you join a booking, its organizer sees your email address and gets the receipts for your rides in it, without your photos or where you parked.',
         'Google hosts our service and provides the map. Our card processor handles payments, and our mail provider delivers emails.',
       ],
     },

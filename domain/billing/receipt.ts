@@ -1,3 +1,4 @@
+import {isStartOfDay} from '../booking/bookingFormat';
 import {formatBikeType, formatInstant} from '../localization/format';
 import type {Receipt} from '../schemas/receipt';
 import {sumCents} from './money';
@@ -74,15 +75,28 @@ export function formatTripKind({rideId, bookingId, trip}: Receipt): string {
     : `${bookingId === null ? 'Ride' : 'Booked ride'} · ${bikeType} ${trip.bikeCode}`;
 }
 
-/** "10 May 2027, 08:00 – 09:30" in fleet time; the end has its date when that differs. */
+/**
+ * "10 May 2027, 08:00 – 09:30" in fleet time; the end has its date when that differs.
+ * A booking of whole days is "15 May 2027, all day" or "15 May 2027 – 17 May 2027".
+ */
 export function formatTripPeriod({
+  bikeCode,
   startedAt,
   endedAt,
   timezone,
 }: Receipt['trip']): string {
-  const isSameDay =
-    formatInstant(startedAt, 'date', timezone) ===
-    formatInstant(endedAt, 'date', timezone);
+  const firstDate = formatInstant(startedAt, 'date', timezone);
+  const isWholeDayBooking =
+    bikeCode === null &&
+    isStartOfDay(startedAt, timezone) &&
+    isStartOfDay(endedAt, timezone);
+  if (isWholeDayBooking) {
+    const lastDate = formatInstant(endedAt - 1, 'date', timezone);
+    return lastDate === firstDate
+      ? `${firstDate}, all day`
+      : `${firstDate} – ${lastDate}`;
+  }
+  const isSameDay = formatInstant(endedAt, 'date', timezone) === firstDate;
   const start = formatInstant(startedAt, 'dateTime', timezone);
   const end = formatInstant(endedAt, isSameDay ? 'time' : 'dateTime', timezone);
   return `${start} – ${end}`;

@@ -1,5 +1,5 @@
 import {buildReceipt, buildRefund} from '../../tests/support/builders/payment';
-import {getCheckoutRows} from './receiptRows';
+import {getCheckoutRows, getReceiptRows} from './receiptRows';
 
 it('lists lines, coupons and tax above the total, and wallet and card below it', () => {
   const receipt = buildReceipt({
@@ -116,5 +116,28 @@ it('lists no included tax at a rate of 0', () => {
 
   expect(getCheckoutRows(receipt).payments).toEqual([
     {label: 'Visa •••• 4242', cents: 400},
+  ]);
+});
+
+it('lists the net amount of a receipt before added tax', () => {
+  const receipt = buildReceipt({taxRatePct: 10, taxCents: 40, totalCents: 440});
+
+  expect(getReceiptRows(receipt).charges).toMatchObject([
+    {label: 'Ride time', cents: 400},
+    {label: 'Net amount', cents: 400, isSubtotal: true},
+    {label: 'Sales tax (10%)', cents: 40},
+  ]);
+});
+
+it('lists the net amount of a receipt before included tax', () => {
+  const receipt = buildReceipt({
+    taxRatePct: 20,
+    taxCents: 67,
+    isTaxIncluded: true,
+  });
+
+  expect(getReceiptRows(receipt).payments.slice(0, 2)).toEqual([
+    {label: 'Net amount', cents: 333},
+    {label: 'Includes Sales tax (20%)', cents: 67},
   ]);
 });

@@ -4,11 +4,13 @@ import {formatReceiptLine, type ReceiptText} from './receiptLines';
 
 export interface ReceiptRow extends ReceiptText {
   cents: number;
+  /** True for the sum of the rows before it. */
+  isSubtotal?: boolean;
 }
 
 /** The rows of a receipt or a quote, in display order. */
 export interface ReceiptRows {
-  /** Lines, coupons and added tax. They sum to `total`. */
+  /** Lines, coupons and added tax. Without a subtotal, they sum to `total`. */
   charges: ReceiptRow[];
   total: ReceiptRow;
   /** Included tax, then the sources of payment, which sum to `total`, then refunds. */
@@ -22,7 +24,7 @@ type ItemizedCheckout = Checkout &
   > &
   Partial<Pick<Receipt, 'paymentState' | 'refunds' | 'reversedAt'>>;
 
-/** Serves the screen and the email. Takes a receipt, or a quote that is not settled yet. */
+/** Takes a receipt, or a quote that is not settled yet. */
 export function getCheckoutRows(checkout: ItemizedCheckout): ReceiptRows {
   const {taxLabel, taxRatePct, taxCents, isTaxIncluded} = checkout;
   const lineRows = checkout.lines.map(line => ({
@@ -50,6 +52,27 @@ export function getCheckoutRows(checkout: ItemizedCheckout): ReceiptRows {
       ...includedTaxRows,
       ...paymentRows.filter(row => row.cents !== 0),
     ],
+  };
+}
+
+/** `getCheckoutRows` with the net amount before the tax, for the receipt screen and its mail. */
+export function getReceiptRows(receipt: Receipt): ReceiptRows {
+  const {charges, total, payments} = getCheckoutRows(receipt);
+  const netRow = {
+    label: 'Net amount',
+    cents: receipt.totalCents - receipt.taxCents,
+  };
+  if (receipt.isTaxIncluded) {
+    return {charges, total, payments: [netRow, ...payments]};
+  }
+  return {
+    charges: [
+      ...charges.slice(0, -1),
+      {...netRow, isSubtotal: true},
+      ...charges.slice(-1),
+    ],
+    total,
+    payments,
   };
 }
 

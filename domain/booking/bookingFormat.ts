@@ -66,7 +66,7 @@ export function formatDeadlineDate(
     : formatInstant(deadlineMs, 'dayTime', timezone);
 }
 
-function isStartOfDay(instantMs: number, timezone: string): boolean {
+export function isStartOfDay(instantMs: number, timezone: string): boolean {
   return !moment.tz(instantMs - 1, timezone).isSame(instantMs, 'day');
 }
 

@@ -57,6 +57,13 @@ export const paymentCallables = {
     input: requestSchema.extend({receiptId: idSchema}),
     output: z.void(),
   },
+  emailStatement: {
+    input: requestSchema.extend({
+      /** As `getReceiptMonth` returns it. */
+      month: z.string().regex(/^[12]\d{3}-(0[1-9]|1[0-2])$/),
+    }),
+    output: z.void(),
+  },
 };
 
 /** The processor's 3-D Secure page for the payment of one receipt. */
@@ -82,4 +89,5 @@ export type PaymentRefusalReason =
   | 'coupon_already_saved'
   | 'coupon_already_used'
   | 'coupon_limit_reached'
-  | 'receipt_not_found';
+  | 'receipt_not_found'
+  | 'statement_empty';

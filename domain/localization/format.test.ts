@@ -1,5 +1,11 @@
 import {DAY_MS} from '../time';
-import {formatAge, formatDistance, formatInstant, formatMoney} from './format';
+import {
+  formatAge,
+  formatDistance,
+  formatDuration,
+  formatInstant,
+  formatMoney,
+} from './format';
 
 it.each([
   [0, '$0.00'],
@@ -33,4 +39,13 @@ it('formats the age of a past instant', () => {
 
 it('treats an instant ahead of the clock as the present', () => {
   expect(formatAge(DAY_MS, 0)).toBe('a few seconds ago');
+});
+
+it.each([
+  [0, '0 min'],
+  [601_000, '11 min'],
+  [5_400_000, '1 h 30 min'],
+  [7_200_000, '2 h'],
+])('formats a duration of %i ms as %s', (durationMs, expectedText) => {
+  expect(formatDuration(durationMs)).toBe(expectedText);
 });

@@ -1,6 +1,7 @@
 import {moment} from '../moment';
 import type {BikeType} from '../schemas/fleet';
 import type {ProblemCategory} from '../schemas/support';
+import {MINUTE_MS} from '../time';
 
 // Rider-facing formats, shared by screens, receipts and mail.
 
@@ -12,11 +13,14 @@ const BIKE_TYPE_LABELS: Record<BikeType, string> = {
 
 const INSTANT_PATTERNS = {
   time: 'HH:mm',
+  exactTime: 'HH:mm:ss',
+  exactDayTime: 'D MMM, HH:mm:ss',
   weekdayTime: 'ddd HH:mm',
   day: 'ddd D MMM',
   dayTime: 'ddd D MMM, HH:mm',
   date: 'D MMM YYYY',
   dateTime: 'D MMM YYYY, HH:mm',
+  month: 'MMMM YYYY',
 };
 
 // Constructing an Intl.NumberFormat is slow on Hermes, and lists format many amounts.
@@ -39,6 +43,22 @@ export function formatInstant(
 ): string {
   const instant = timezone ? moment.tz(instantMs, timezone) : moment(instantMs);
   return instant.format(INSTANT_PATTERNS[pattern]);
+}
+
+/** "2027-05" → "May 2027". */
+export function formatMonth(month: string): string {
+  return formatInstant(moment.utc(month).valueOf(), 'month', 'UTC');
+}
+
+/** "10 min", "2 h" or "1 h 30 min". Rounds up, as billing does. */
+export function formatDuration(durationMs: number): string {
+  const totalMinutes = Math.ceil(durationMs / MINUTE_MS);
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  if (hours === 0) {
+    return `${minutes} min`;
+  }
+  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }
 
 /** "3 days ago". An instant after `nowMs` is treated as `nowMs`. */

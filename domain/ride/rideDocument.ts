@@ -58,6 +58,7 @@ export function createRideDocument({
     phonePosition: null,
     endPosition: null,
     endParkingAreaId: null,
+    endParkingAreaName: null,
     endReason: null,
     failureReason: null,
     ticketId: null,

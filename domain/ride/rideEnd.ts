@@ -45,7 +45,10 @@ const END_BLOCKERS = [
 ] as const;
 export type EndBlocker = (typeof END_BLOCKERS)[number];
 
-export type BikeLocation = EndLocation & {position: Position};
+export type BikeLocation = EndLocation & {
+  position: Position;
+  parkingAreaName?: string;
+};
 
 /** An `end` command that has not been sent yet. */
 interface EndProposal {
@@ -133,7 +136,14 @@ export function locateBike(
       position,
     }),
   );
-  return minBy(locations, ({kind}) => LOCATION_KINDS.indexOf(kind)) ?? null;
+  const location = minBy(locations, ({kind}) => LOCATION_KINDS.indexOf(kind));
+  if (location?.kind !== 'parking_area') {
+    return location ?? null;
+  }
+  const area = geometry.parkingAreas.find(
+    ({id}) => id === location.parkingAreaId,
+  );
+  return {...location, parkingAreaName: area?.name};
 }
 
 /** Checked on the End screen, and again before the `end` command on either transport. */
@@ -173,10 +183,14 @@ export function isForbiddenLocation(
 /** Sets the parking area and the fee of a ride whose meter has stopped. */
 export function applyEndLocation(
   ride: Ride,
-  location: EndLocation | null,
+  location: BikeLocation | null,
 ): Ride {
   if (location?.kind === 'parking_area') {
-    return {...ride, endParkingAreaId: location.parkingAreaId};
+    return {
+      ...ride,
+      endParkingAreaId: location.parkingAreaId,
+      endParkingAreaName: location.parkingAreaName ?? null,
+    };
   }
   const isFeeDue =
     location?.kind === 'out_of_area' &&

@@ -1,9 +1,6 @@
 import {z} from 'zod';
 
-/** Every field is plain text; the renderer escapes it. */
-export const mailMessageSchema = z.object({
-  to: z.string(),
-  subject: z.string(),
+const blockSchema = z.object({
   heading: z.string(),
   paragraphs: z.array(z.string()),
   rows: z
@@ -15,6 +12,23 @@ export const mailMessageSchema = z.object({
       }),
     )
     .optional(),
+});
+export type MailBlock = z.infer<typeof blockSchema>;
+
+const attachmentSchema = z.union([
+  // Omitted from the mail when `photoUrl` is null or its photo does not exist.
+  z.object({filename: z.string(), photoUrl: z.string().nullable()}),
+  // Compressed, because a Firestore document holds at most 1 MiB.
+  z.object({filename: z.string(), gzipContent: z.custom<Uint8Array>()}),
+]);
+export type MailAttachment = z.infer<typeof attachmentSchema>;
+
+/** Every string is plain text; the renderer escapes it. */
+export const mailMessageSchema = blockSchema.extend({
+  to: z.string(),
+  subject: z.string(),
+  sections: z.array(blockSchema).optional(),
   link: z.object({label: z.string(), url: z.string()}).optional(),
+  attachments: z.array(attachmentSchema).optional(),
 });
 export type MailMessage = z.infer<typeof mailMessageSchema>;

@@ -1,3 +1,5 @@
+import {sha256} from '@noble/hashes/sha2';
+import {chunk} from 'es-toolkit';
 import {z} from 'zod';
 import {
   centsSchema,
@@ -7,9 +9,15 @@ import {
   instantSchema,
   percentSchema,
 } from './common';
-import {bikeTypeSchema} from './fleet';
+import {bikeTypeSchema, operatorSchema} from './fleet';
 import {paymentStateSchema} from './payment';
 import {receiptLineSchema} from './receiptLine';
+
+/** Crockford's Base32, which has no I, L, O or U. */
+const NUMBER_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
+/** 80 bits: the probability of any collision among 10^9 receipts is 4 in 10^7. */
+const NUMBER_LENGTH = 16;
+const NUMBER_GROUP_LENGTH = 4;
 
 export const checkoutSchema = z.object({
   appliedCoupons: z.array(
@@ -43,6 +51,11 @@ const tripSchema = z.object({
   endedAt: instantSchema,
 });
 
+/** Copied from the operator. Release 1.0.0 stored none. */
+const sellerSchema = operatorSchema
+  .pick({legalName: true, address: true, taxId: true})
+  .default({legalName: null, address: null, taxId: null});
+
 const receiptRefundSchema = z.object({
   id: idSchema,
   walletCents: centsSchema,
@@ -61,12 +74,10 @@ export type RefundAmounts = Pick<
   'id' | 'walletCents' | 'cardCents' | 'debtCents'
 >;
 
-/**
- * `receipts/{receiptId}`, with the id of its ride or booking.
- * The sum of `lines`, less `discountCents`, plus any added tax equals `totalCents`.
- */
-export const receiptSchema = checkoutSchema.extend({
+const storedReceiptSchema = checkoutSchema.extend({
   id: idSchema,
+  /** Stored so that operator tools can query by it. Release 1.0.0 stored none. */
+  number: z.string().optional(),
   /** The payer. */
   userId: idSchema,
   /** Null on a booking's own receipt. */
@@ -74,6 +85,7 @@ export const receiptSchema = checkoutSchema.extend({
   bookingId: defaultToNull(idSchema),
   operatorId: externalIdSchema,
   operatorName: z.string(),
+  seller: sellerSchema,
   trip: tripSchema,
   lines: z.array(receiptLineSchema),
   /** Another user whose name is in `lines`. Their account deletion removes it. */
@@ -97,4 +109,24 @@ export const receiptSchema = checkoutSchema.extend({
   emailedAt: defaultToNull(instantSchema),
   createdAt: instantSchema,
 });
+
+/**
+ * `receipts/{receiptId}`, with the id of its ride or booking.
+ * The sum of `lines`, less `discountCents`, plus any added tax equals `totalCents`.
+ */
+export const receiptSchema = storedReceiptSchema.transform(receipt => ({
+  ...receipt,
+  number: receipt.number ?? deriveReceiptNumber(receipt.id),
+}));
 export type Receipt = z.infer<typeof receiptSchema>;
+
+/** "7K3M-9QXA-4TBD-W2HE". A hash, because a counter is a document that all settlements would write. */
+export function deriveReceiptNumber(receiptId: string): string {
+  const characters = Array.from(
+    sha256(receiptId).subarray(0, NUMBER_LENGTH),
+    byte => NUMBER_ALPHABET.charAt(byte % NUMBER_ALPHABET.length),
+  );
+  return chunk(characters, NUMBER_GROUP_LENGTH)
+    .map(group => group.join(''))
+    .join('-');
+}

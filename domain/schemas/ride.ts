@@ -138,6 +138,8 @@ const currentRideSchema = z.object({
   phonePosition: defaultToNull(positionSchema),
   endPosition: defaultToNull(positionSchema),
   endParkingAreaId: defaultToNull(externalIdSchema),
+  /** A copy for the receipt. Release 1.0.0 stored only the id. */
+  endParkingAreaName: defaultToNull(z.string()),
   endReason: defaultToNull(endReasonSchema),
   failureReason: defaultToNull(failureReasonSchema),
   /** The ticket opened for a lock that did not close. */

@@ -15,6 +15,14 @@ export const notificationCategorySchema = z.enum([
 ]);
 export type NotificationCategory = z.infer<typeof notificationCategorySchema>;
 
+const billingDetailsSchema = z.object({
+  name: z.string(),
+  /** One or more lines. */
+  address: defaultToNull(z.string()),
+  taxId: defaultToNull(z.string()),
+});
+export type BillingDetails = z.infer<typeof billingDetailsSchema>;
+
 /** `users/{userId}` */
 export const userSchema = z.object({
   id: idSchema,
@@ -23,6 +31,8 @@ export const userSchema = z.object({
   name: z.string(),
   /** E.164. */
   phone: defaultToNull(z.string()),
+  /** Shown on every receipt and copied to none, so account deletion leaves no copy. */
+  billingDetails: billingDetailsSchema.nullish(),
   idStatus: z.enum(['none', 'pending', 'verified', 'rejected']),
   agreementVersion: defaultToNull(z.string()),
   agreementSignedAt: defaultToNull(instantSchema),

@@ -32,6 +32,7 @@ import {applyAdjustment} from './payments/applyAdjustment';
 import {createCardSession, getCardProcessorName} from './payments/cardEntry';
 import {chargeNewPayment} from './payments/chargePayment';
 import {emailReceipt} from './payments/emailReceipt';
+import {emailStatement} from './payments/emailStatement';
 import {payOutstandingBalance} from './payments/payOutstandingBalance';
 import {reconcilePayments} from './payments/reconcilePayments';
 import {removePaymentMethod} from './payments/removePaymentMethod';
@@ -81,6 +82,7 @@ export const callableHandlers: {[Name in CallableName]: CallableHandler<Name>} =
     createTicket,
     deleteAccount,
     emailReceipt,
+    emailStatement,
     findBikeByCode,
     finishPaymentAuthentication,
     getBookingQuote,

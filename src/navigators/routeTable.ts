@@ -17,6 +17,7 @@ import {FleetListScreen} from '../screens/map/FleetListScreen';
 import {NearbyBikesScreen} from '../screens/map/NearbyBikesScreen';
 import {NotificationSettingsScreen} from '../screens/notifications/NotificationSettingsScreen';
 import {NotificationsScreen} from '../screens/notifications/NotificationsScreen';
+import {BillingDetailsScreen} from '../screens/profile/BillingDetailsScreen';
 import {ChangeEmailScreen} from '../screens/profile/ChangeEmailScreen';
 import {DeleteAccountScreen} from '../screens/profile/DeleteAccountScreen';
 import {EditProfileScreen} from '../screens/profile/EditProfileScreen';
@@ -82,6 +83,7 @@ export const mainRoutes: RouteTable = {
   [ScreenName.AddCard]: AddCardScreen,
 
   [ScreenName.EditProfile]: EditProfileScreen,
+  [ScreenName.BillingDetails]: BillingDetailsScreen,
   [ScreenName.ChangeEmail]: ChangeEmailScreen,
   [ScreenName.CodeEntry]: CodeEntryScreen,
   [ScreenName.IdVerification]: IdVerificationScreen,

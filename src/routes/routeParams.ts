@@ -56,6 +56,7 @@ export type RootStackParamList = {
   [ScreenName.FleetList]: undefined;
 
   [ScreenName.EditProfile]: undefined;
+  [ScreenName.BillingDetails]: undefined;
   [ScreenName.ChangeEmail]: undefined;
   [ScreenName.IdVerification]: {isForRide: true} | undefined;
   [ScreenName.NotificationSettings]: undefined;

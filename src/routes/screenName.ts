@@ -41,6 +41,7 @@ export enum ScreenName {
 
   // Profile
   EditProfile = 'EditProfile',
+  BillingDetails = 'BillingDetails',
   ChangeEmail = 'ChangeEmail',
   IdVerification = 'IdVerification',
   NotificationSettings = 'NotificationSettings',

@@ -7,7 +7,12 @@ const rules = setUpRules();
 const user = buildUser({id: 'owner'});
 
 const SERVER_ONLY_FIELDS = Object.keys(
-  userSchema.omit({name: true, phone: true, notifPrefs: true}).shape,
+  userSchema.omit({
+    name: true,
+    phone: true,
+    billingDetails: true,
+    notifPrefs: true,
+  }).shape,
 );
 
 function getUserDocument(userId: string | null) {
@@ -59,6 +64,51 @@ describe('users/{userId}', () => {
 
   it('denies deletion by the owner', () =>
     assertFails(getUserDocument('owner').delete()));
+});
+
+describe('billingDetails', () => {
+  const billingDetails = {name: 'Test Studio', address: null, taxId: null};
+
+  beforeEach(() => rules.seedDocuments({'users/owner': user}));
+
+  it.each([
+    ['a name alone', billingDetails],
+    [
+      'the longest values',
+      {
+        name: '李'.repeat(100),
+        address: '李'.repeat(300),
+        taxId: '1'.repeat(50),
+      },
+    ],
+    ['null', null],
+  ])('allows the owner to write %s', (_description, value) =>
+    assertSucceeds(getUserDocument('owner').update({billingDetails: value})),
+  );
+
+  it.each(['other', null])('denies a write by %s', userId =>
+    assertFails(getUserDocument(userId).update({billingDetails})),
+  );
+
+  it.each([
+    ['an empty name', {...billingDetails, name: ''}],
+    ['a null name', {...billingDetails, name: null}],
+    ['a name of 101 characters', {...billingDetails, name: 'x'.repeat(101)}],
+    [
+      'an address of 301 characters',
+      {...billingDetails, address: 'x'.repeat(301)},
+    ],
+    ['a taxId of 51 characters', {...billingDetails, taxId: 'x'.repeat(51)}],
+    ['an address that is not a string', {...billingDetails, address: ['x']}],
+    ['an additional field', {...billingDetails, note: 'x'}],
+    [
+      'an unknown field in place of taxId',
+      {name: 'x', address: null, note: 'x'},
+    ],
+    ['a value that is not a map', 'abc'],
+  ])('denies %s', (_description, value) =>
+    assertFails(getUserDocument('owner').update({billingDetails: value})),
+  );
 });
 
 it('denies a user the creation of their own document', () =>

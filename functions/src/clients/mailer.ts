@@ -22,9 +22,15 @@ export interface RenderedMail {
   html: string;
 }
 
+export interface MailFile {
+  /** Its extension determines the content type. */
+  filename: string;
+  content: Buffer;
+}
+
 export interface Mailer {
   /** Resolves once the SMTP server has accepted the message. */
-  sendMail(mail: RenderedMail, attachedJpegs?: Uint8Array[]): Promise<void>;
+  sendMail(mail: RenderedMail, attachments?: MailFile[]): Promise<void>;
 }
 
 export function createMailer({
@@ -43,7 +49,7 @@ export function createMailer({
   }
 
   return {
-    async sendMail({to, subject, text, html}, attachedJpegs = []) {
+    async sendMail({to, subject, text, html}, attachments) {
       // All functions share one bundle, so a static import would slow every cold start.
       const {createTransport}: typeof Nodemailer = require('nodemailer');
       await createTransport(url.href).sendMail({
@@ -52,10 +58,7 @@ export function createMailer({
         subject: subject.replace(/\s+/g, ' '),
         text,
         html,
-        attachments: attachedJpegs.map(jpeg => ({
-          filename: 'photo.jpg',
-          content: Buffer.from(jpeg),
-        })),
+        attachments,
       });
     },
   };

@@ -1,8 +1,9 @@
-import {Timestamp} from 'firebase-admin/firestore';
+import {type Firestore, Timestamp} from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
-import type {MailMessage} from '../../../domain/schemas/mail';
+import {gunzipSync} from 'node:zlib';
+import type {MailAttachment, MailMessage} from '../../../domain/schemas/mail';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '../../../domain/time';
-import {isPermanentRejection} from '../clients/mailer';
+import {isPermanentRejection, type MailFile} from '../clients/mailer';
 import type {Dependencies} from '../core/dependencies';
 import type {Writer} from '../core/firestore';
 import {getBackoffDelayMs, processEachDocument} from '../core/jobs';
@@ -22,7 +23,6 @@ interface NewMail {
   id: string;
   userId: string;
   message: MailMessage;
-  attachedPhotoUrl?: string | null;
   problemReportId?: string;
 }
 
@@ -38,7 +38,6 @@ export function queueMail(
   mail: NewMail,
 ): void {
   writer.set(getOutgoingMailRef(firestore).doc(mail.id), {
-    attachedPhotoUrl: null,
     problemReportId: null,
     ...mail,
     attemptCount: 0,
@@ -120,11 +119,15 @@ function claimAttempt(
 /** Returns null when the mail is to be retried. */
 async function attemptDelivery(
   {firestore, mailer, getCurrentTimeMs}: Dependencies,
-  {id, message, attachedPhotoUrl, attemptCount, firstAttemptAt}: ClaimedMail,
+  {id, message, attemptCount, firstAttemptAt}: ClaimedMail,
 ): Promise<OutgoingMail['outcome']> {
   try {
-    const jpegs = await loadAttachedJpegs(firestore, attachedPhotoUrl);
-    await mailer.sendMail(renderMail(message), jpegs);
+    const files = await Promise.all(
+      (message.attachments ?? []).map(attachment =>
+        loadFiles(firestore, attachment),
+      ),
+    );
+    await mailer.sendMail(renderMail(message), files.flat());
     return 'accepted';
   } catch (error) {
     if (isPermanentRejection(error)) {
@@ -138,6 +141,21 @@ async function attemptDelivery(
     logger.warn(`Attempt ${attemptCount} of mail ${id} failed`, error);
     return null;
   }
+}
+
+/** Empty for a photo that does not exist. */
+async function loadFiles(
+  firestore: Firestore,
+  attachment: MailAttachment,
+): Promise<MailFile[]> {
+  const contents =
+    'photoUrl' in attachment
+      ? await loadAttachedJpegs(firestore, attachment.photoUrl)
+      : [gunzipSync(attachment.gzipContent)];
+  return contents.map(content => ({
+    filename: attachment.filename,
+    content: Buffer.from(content),
+  }));
 }
 
 /** An undelivered report is forwarded again, because the operator can correct `problemReportEmail`. */

@@ -1,15 +1,14 @@
 import escapeHtml from 'escape-html';
 import {formatLinkPath, type LinkTarget} from '../../../domain/links';
-import type {MailMessage} from '../../../domain/schemas/mail';
+import type {MailBlock, MailMessage} from '../../../domain/schemas/mail';
 import type {RenderedMail} from '../clients/mailer';
 import type {Dependencies} from '../core/dependencies';
 
-type MailContent = Omit<MailMessage, 'to' | 'subject'>;
+type MailContent = Omit<MailMessage, 'to' | 'subject' | 'attachments'>;
 type Link = NonNullable<MailMessage['link']>;
 
 /** A public web page, which shares the HTML layout of a mail. */
 export interface PageContent extends MailContent {
-  sections?: {heading: string; paragraphs: string[]}[];
   /** Shown before `link`, which then becomes the secondary action. */
   storeLinks?: Link[];
 }
@@ -22,7 +21,9 @@ const STYLES = {
   panel:
     'max-width:460px;margin:0 auto;padding:30px;border-radius:20px;background:#FFFFFF;color:#081041;overflow-wrap:anywhere',
   heading: 'margin:0 0 15px;font-size:22px',
-  sectionHeading: 'margin:30px 0 0;font-size:18px',
+  sectionHeading: 'margin:30px 0 5px;font-size:18px',
+  paragraph: 'margin:0 0 15px',
+  cell: 'padding:5px 0',
   table:
     'width:100%;border-collapse:collapse;color:#081041;overflow-wrap:break-word',
   emphasizedRow: 'border-top:1px dashed #6B7280;font-weight:bold',
@@ -41,41 +42,31 @@ export function renderMail(message: MailMessage): RenderedMail {
 }
 
 function renderMailText({
-  heading,
-  paragraphs,
-  rows = [],
+  sections = [],
   link,
+  ...firstBlock
 }: MailContent): string {
   return [
-    heading,
-    ...paragraphs,
-    rows.map(({label, value}) => `${label}: ${value}`).join('\n'),
+    ...[firstBlock, ...sections].flatMap(({heading, paragraphs, rows = []}) => [
+      heading,
+      ...paragraphs,
+      rows.map(({label, value}) => `${label}: ${value}`).join('\n'),
+    ]),
     link ? `${link.label}: ${link.url}` : '',
   ]
-    .filter(block => block !== '')
+    .filter(text => text !== '')
     .join('\n\n');
 }
 
-export function renderMailHtml({
-  heading,
-  paragraphs,
-  sections = [],
-  rows = [],
-  link,
-  storeLinks = [],
-}: PageContent): string {
-  const textElements = [
-    ...paragraphs.map(renderParagraph),
+export function renderMailHtml(content: PageContent): string {
+  const {heading, sections = [], link, storeLinks = []} = content;
+  const blockElements = [
+    ...renderBlockBody(content),
     ...sections.flatMap(section => [
       `<h2 style="${STYLES.sectionHeading}">${escapeHtml(section.heading)}</h2>`,
-      ...section.paragraphs.map(renderParagraph),
+      ...renderBlockBody(section),
     ]),
   ];
-  const rowElements = rows.map(
-    ({label, value, isEmphasized}) =>
-      `<tr style="${isEmphasized ? STYLES.emphasizedRow : ''}">` +
-      `<td valign="top">${escapeHtml(label)}</td><td align="right" valign="top" style="${getValueStyle(value)}">${escapeHtml(value)}</td></tr>`,
-  );
   const linkStyle = storeLinks.length > 0 ? STYLES.secondaryLink : STYLES.link;
   const linkElements = [
     ...storeLinks.map(storeLink =>
@@ -94,12 +85,22 @@ export function renderMailHtml({
 <div style="${STYLES.brand}">Anyspoke</div>
 <div style="${STYLES.panel}">
 <h1 style="${STYLES.heading}">${escapeHtml(heading)}</h1>
-${textElements.join('\n')}
-<table role="presentation" cellpadding="5" style="${STYLES.table}">${rowElements.join('')}</table>
+${blockElements.join('\n')}
 ${linkElements.join('\n')}
 </div>
 </body>
 </html>`;
+}
+
+function renderBlockBody({paragraphs, rows = []}: MailBlock): string[] {
+  const rowElements = rows.map(
+    ({label, value, isEmphasized}) =>
+      `<tr style="${isEmphasized ? STYLES.emphasizedRow : ''}">` +
+      `<td valign="top" style="${STYLES.cell}">${escapeHtml(label)}</td>` +
+      `<td align="right" valign="top" style="${STYLES.cell};padding-left:10px;${getValueStyle(value)}">${escapeHtml(value)}</td></tr>`,
+  );
+  const table = `<table role="presentation" style="${STYLES.table}">${rowElements.join('')}</table>`;
+  return [...paragraphs.map(renderParagraph), rows.length > 0 ? table : ''];
 }
 
 function renderLink({label, url}: Link, style: string): string {
@@ -107,7 +108,7 @@ function renderLink({label, url}: Link, style: string): string {
 }
 
 function renderParagraph(text: string): string {
-  return `<p>${escapeHtml(text).replace(/\r?\n/g, '<br>')}</p>`;
+  return `<p style="${STYLES.paragraph}">${escapeHtml(text).replace(/\r?\n/g, '<br>')}</p>`;
 }
 
 /** Without `nowrap`, a line can break between the sign and the digits of an amount. */

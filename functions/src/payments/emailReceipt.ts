@@ -5,17 +5,28 @@ import {
   getReceiptStatus,
   RECEIPT_STATUS_LABELS,
 } from '../../../domain/billing/receipt';
-import {getCheckoutRows} from '../../../domain/billing/receiptRows';
+import {
+  getIssueFacts,
+  getOwnRide,
+  getPartyFacts,
+  getRideFacts,
+  getSeller,
+  type ReceiptFact,
+} from '../../../domain/billing/receiptFacts';
+import {getReceiptRows} from '../../../domain/billing/receiptRows';
 import type {CallableInput} from '../../../domain/callables';
 import {formatInstant, formatMoney} from '../../../domain/localization/format';
-import type {MailMessage} from '../../../domain/schemas/mail';
+import type {MailBlock, MailMessage} from '../../../domain/schemas/mail';
 import type {Receipt} from '../../../domain/schemas/receipt';
+import type {FinishedRide} from '../../../domain/schemas/ride';
+import type {User} from '../../../domain/schemas/user';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
 import {consumeRateLimit} from '../core/rateLimit';
 import {runTransaction} from '../core/transaction';
 import {getOutgoingMailRef} from '../data/mail';
 import {getReceiptRef, loadOwnReceipt} from '../data/payments';
+import {getRideRef} from '../data/rides';
 import {loadUser} from '../data/users';
 import {queueMail} from '../mail/outbox';
 import {formatLinkUrl} from '../mail/renderMail';
@@ -42,33 +53,52 @@ export function emailReceipt(
     if (mail.exists) {
       return;
     }
-    const {email} = await loadUser(firestore, userId, transaction);
+    const [user, ride] = await Promise.all([
+      loadUser(firestore, userId, transaction),
+      receipt.rideId === null
+        ? null
+        : getRideRef(firestore, receipt.rideId).get(),
+    ]);
     await consumeRateLimit(transaction, dependencies, 'emails', userId);
 
     transaction.update(receiptRef, {emailedAt: getCurrentTimeMs()});
     queueMail(transaction, dependencies, {
       id: mailId,
       userId,
-      message: createReceiptMessage(
-        receipt,
-        email,
-        formatLinkUrl(dependencies, {kind: 'receipt', id: receiptId}),
-      ),
+      message: {
+        ...createReceiptMessage(
+          user,
+          receipt,
+          getOwnRide(receipt, ride?.data()),
+        ),
+        link: {
+          label: 'Open in Anyspoke',
+          url: formatLinkUrl(dependencies, {kind: 'receipt', id: receiptId}),
+        },
+      },
     });
   });
 }
 
+export function createFactSection({label, value}: ReceiptFact): MailBlock {
+  return {heading: label, paragraphs: [value]};
+}
+
 function createReceiptMessage(
+  {email, billingDetails}: User,
   receipt: Receipt,
-  to: string,
-  url: string,
+  ride: FinishedRide | null,
 ): MailMessage {
   const {trip, currency} = receipt;
-  const {charges, total, payments} = getCheckoutRows(receipt);
+  const {charges, total, payments} = getReceiptRows(receipt);
   const [notes, amounts] = partition(charges, row => row.isNote === true);
   const date = formatInstant(trip.startedAt, 'date', trip.timezone);
+  const parties = getPartyFacts({
+    seller: getSeller(receipt),
+    buyer: billingDetails,
+  });
   return {
-    to,
+    to: email,
     subject: `Your receipt from ${receipt.operatorName}, ${date}`,
     heading: 'Your receipt',
     paragraphs: [
@@ -78,13 +108,25 @@ function createReceiptMessage(
         formatTripPeriod(trip),
         ...notes.map(note => note.label),
       ].join('\n'),
-      `Status: ${RECEIPT_STATUS_LABELS[getReceiptStatus(receipt)]}`,
+      [
+        ...getIssueFacts(receipt).map(({label, value}) => `${label}: ${value}`),
+        `Status: ${RECEIPT_STATUS_LABELS[getReceiptStatus(receipt)]}`,
+      ].join('\n'),
     ],
     rows: [...amounts, total, ...payments].map(row => ({
       label: row.detail ? `${row.label} · ${row.detail}` : row.label,
       value: formatMoney(row.cents, currency),
       isEmphasized: row === total,
     })),
-    link: {label: 'Open in Anyspoke', url},
+    sections: [
+      ...parties.map(createFactSection),
+      ...(ride
+        ? [{heading: 'Your ride', paragraphs: [], rows: getRideFacts(ride)}]
+        : []),
+    ],
+    attachments: [
+      {filename: 'ride-start.jpg', photoUrl: ride?.startPhotoUrl ?? null},
+      {filename: 'ride-end.jpg', photoUrl: ride?.endPhotoUrl ?? null},
+    ],
   };
 }

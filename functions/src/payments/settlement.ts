@@ -1,3 +1,4 @@
+import {pick} from 'es-toolkit';
 import {
   calculateCheckout,
   type CheckoutInput,
@@ -9,6 +10,7 @@ import type {Payment} from '../../../domain/schemas/payment';
 import {
   type Checkout,
   checkoutSchema,
+  deriveReceiptNumber,
   type Receipt,
 } from '../../../domain/schemas/receipt';
 import type {Dependencies} from '../core/dependencies';
@@ -80,11 +82,13 @@ export async function writeSettlement(
   const receipt: Receipt = {
     ...checkout,
     id: receiptId,
+    number: deriveReceiptNumber(receiptId),
     userId,
     rideId: request.rideId,
     bookingId: request.bookingId,
     operatorId: operator.id,
     operatorName: operator.name,
+    seller: pick(operator, ['legalName', 'address', 'taxId']),
     trip: request.trip,
     lines,
     mentionedUserId:

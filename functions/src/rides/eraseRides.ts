@@ -22,6 +22,7 @@ export async function eraseRides(
         unansweredCommands: [],
         endPosition: null,
         endParkingAreaId: null,
+        endParkingAreaName: null,
         startPhotoUrl: null,
         endPhotoUrl: null,
       }),

@@ -37,7 +37,6 @@ export async function forwardProblemReport(
         id: deriveDocumentId('reportMail', reportId, `${report.nextForwardAt}`),
         userId: report.userId,
         message: createReportMessage(report, problemReportEmail),
-        attachedPhotoUrl: report.photoUrl,
         problemReportId: reportId,
       });
     }
@@ -75,5 +74,6 @@ function createReportMessage(report: ProblemReport, to: string): MailMessage {
       {label: 'Bike', value: report.bikeCode},
       {label: 'Fleet', value: report.fleetName},
     ],
+    attachments: [{filename: 'photo.jpg', photoUrl: report.photoUrl}],
   };
 }

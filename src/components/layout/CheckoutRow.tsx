@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import type {ReceiptRow} from '../../../domain/billing/receiptRows';
 import {formatMoney} from '../../../domain/localization/format';
-import {spacing} from '../../constants/theme';
+import {colors, spacing} from '../../constants/theme';
 import {Text, useIsLargeText} from './Text';
 
 interface CheckoutRowProps {
@@ -10,13 +10,13 @@ interface CheckoutRowProps {
 }
 
 export function CheckoutRow({
-  row: {label, detail, cents, isNote},
+  row: {label, detail, cents, isNote, isSubtotal},
   currency,
 }: CheckoutRowProps) {
   const isLargeText = useIsLargeText();
 
   return (
-    <View accessible role="listitem">
+    <View accessible role="listitem" style={isSubtotal && styles.subtotal}>
       <View style={!isLargeText && styles.line}>
         <Text color="panelText" style={!isLargeText && styles.label}>
           {label}
@@ -42,4 +42,9 @@ export function CheckoutRow({
 const styles = StyleSheet.create({
   line: {flexDirection: 'row', gap: spacing.md},
   label: {flex: 1},
+  subtotal: {
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.panelDivider,
+  },
 });

@@ -22,4 +22,5 @@ export const paymentMessages: MessageTable<PaymentRefusalReason> = {
   coupon_already_used: 'You’ve already used this code.',
   coupon_limit_reached: `You can keep up to ${MAX_SAVED_COUPON_COUNT} codes. Use one first.`,
   receipt_not_found: 'We couldn’t find this receipt.',
+  statement_empty: 'You have no receipts in that month.',
 };

@@ -1,3 +1,6 @@
+import {useMemo} from 'react';
+import {groupByMonth} from '../../../domain/billing/statement';
+import type {Receipt} from '../../../domain/schemas/receipt';
 import {
   useListReceiptsInfiniteQuery,
   useWatchUnsettledRidesQuery,
@@ -6,6 +9,9 @@ import {useLatestRide} from '../ride/useRide';
 import {useListener} from '../useListener';
 import {usePagedList} from '../usePagedList';
 import {useUser} from '../useUser';
+
+/** A month's header, or a receipt below it. */
+type HistoryItem = {id: string; month: string} | Receipt;
 
 export function useHistory() {
   const userId = useUser().id;
@@ -19,6 +25,17 @@ export function useHistory() {
     ...(latestRide?.state === 'ending' ? [latestRide] : []),
     ...serverRides.filter(ride => ride.id !== latestRide?.id),
   ].filter(ride => !receipts.items.some(receipt => receipt.id === ride.id));
+  const items = useMemo(
+    () => insertMonthHeaders(receipts.items),
+    [receipts.items],
+  );
 
-  return {receipts, unsettledRides};
+  return {list: {...receipts, items}, unsettledRides};
+}
+
+function insertMonthHeaders(receipts: Receipt[]): HistoryItem[] {
+  return groupByMonth(receipts).flatMap(group => [
+    {id: `month/${group.month}`, month: group.month},
+    ...group.receipts,
+  ]);
 }

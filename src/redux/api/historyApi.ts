@@ -1,8 +1,10 @@
 import {isEqual} from 'es-toolkit';
 import {
+  Bytes,
   collection,
   doc,
   type Firestore,
+  getDocFromServer,
   limit,
   orderBy,
   type Query,
@@ -16,9 +18,14 @@ import {baseApi, getThunkExtra} from './baseApi';
 import {defineDocumentListener, defineQueryListener} from './listeners';
 import {definePagedListEndpoint} from './pagedLists';
 import {getOpenReceiptsQuery, getReceiptsQuery} from './receiptsApi';
+import {defineRequestEndpoint} from './requests';
 import {watchQuery} from './snapshots';
 
 const MAX_UNSETTLED_RIDE_COUNT = 10;
+
+const photoContentSchema = z.object({
+  jpeg: z.custom<Bytes>(jpeg => jpeg instanceof Bytes),
+});
 
 const receiptList = definePagedListEndpoint({
   name: 'receipts',
@@ -54,6 +61,7 @@ function getNewestLedgerEntryQuery(firestore: Firestore, userId: string) {
 }
 
 export const {
+  useLazyGetPhotoBase64Query,
   useListReceiptsInfiniteQuery,
   useWatchUnsettledRidesQuery,
   useWatchRideQuery,
@@ -89,6 +97,13 @@ export const {
           limit(MAX_UNSETTLED_RIDE_COUNT),
         ),
       ),
+    ),
+    // Rejects until the photo has been uploaded, because the rules deny a missing document.
+    getPhotoBase64: build.query(
+      defineRequestEndpoint(async ({firebase}, photoUrl: string) => {
+        const photo = await getDocFromServer(doc(firebase.firestore, photoUrl));
+        return photoContentSchema.parse(photo.data()).jpeg.toBase64();
+      }),
     ),
     watchRide: build.query(
       defineDocumentListener(rideSchema, (firestore, rideId: string) =>

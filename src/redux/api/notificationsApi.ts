@@ -8,6 +8,7 @@ import {
   where,
   writeBatch,
 } from 'firebase/firestore';
+import type {LinkTarget} from '../../../domain/links';
 import {userNotificationSchema} from '../../../domain/schemas/notification';
 import {baseApi, type ThunkExtra} from './baseApi';
 import {defineQueryListener} from './listeners';
@@ -24,10 +25,16 @@ interface ReadRequest {
   notificationIds: string[];
 }
 
+interface TargetFilter {
+  userId: string;
+  target: LinkTarget;
+}
+
 export const {
   useListNotificationsInfiniteQuery,
   useMarkAllNotificationsReadMutation,
   useMarkNotificationsReadMutation,
+  useWatchTargetNotificationsQuery,
   useWatchUnreadNotificationsQuery,
 } = baseApi.injectEndpoints({
   endpoints: build => ({
@@ -42,6 +49,17 @@ export const {
     watchUnreadNotifications: build.query(
       defineQueryListener(userNotificationSchema, (firestore, userId: string) =>
         getUnreadQuery(firestore, userId, MAX_UNREAD_COUNT),
+      ),
+    ),
+    watchTargetNotifications: build.query(
+      defineQueryListener(
+        userNotificationSchema,
+        (firestore, {userId, target}: TargetFilter) =>
+          query(
+            getUnreadQuery(firestore, userId, MAX_UNREAD_COUNT),
+            where('target.kind', '==', target.kind),
+            ...('id' in target ? [where('target.id', '==', target.id)] : []),
+          ),
       ),
     ),
     markNotificationsRead: build.mutation({

@@ -10,7 +10,7 @@ import {defineDocumentListener} from './listeners';
 import {defineRequestEndpoint} from './requests';
 
 export type UserChanges = Partial<
-  Pick<User, 'name' | 'phone'> &
+  Pick<User, 'name' | 'phone' | 'billingDetails'> &
     Record<`notifPrefs.${NotificationCategory}`, boolean>
 >;
 

@@ -4,23 +4,30 @@ import {useHistory} from '../../hooks/history/useHistory';
 import {useTabNavigation} from '../../hooks/useAppNavigation';
 import {ScreenName} from '../../routes/screenName';
 import {HistoryRow} from './HistoryRow';
+import {MonthHeader} from './MonthHeader';
 import {UnsettledRideRow} from './UnsettledRideRow';
 
 export function HistoryList() {
   const openTab = useTabNavigation();
-  const {receipts, unsettledRides} = useHistory();
+  const {list, unsettledRides} = useHistory();
   const hasUnsettledRides = unsettledRides.length > 0;
 
   return (
     <PagedList
-      list={receipts}
+      list={list}
       header={
         hasUnsettledRides &&
         unsettledRides.map(ride => (
           <UnsettledRideRow key={ride.id} ride={ride} />
         ))
       }
-      renderItem={receipt => <HistoryRow receipt={receipt} />}
+      renderItem={item =>
+        'month' in item ? (
+          <MonthHeader month={item.month} />
+        ) : (
+          <HistoryRow receipt={item} />
+        )
+      }
       empty={
         !hasUnsettledRides && (
           <EmptyState

@@ -1,9 +1,15 @@
+import {compact} from 'es-toolkit';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import {
   formatTripKind,
+  formatTripPeriod,
   getReceiptStatus,
 } from '../../../domain/billing/receipt';
-import {formatInstant, formatMoney} from '../../../domain/localization/format';
+import {
+  formatDuration,
+  formatInstant,
+  formatMoney,
+} from '../../../domain/localization/format';
 import type {Receipt} from '../../../domain/schemas/receipt';
 import {ListRow} from '../../components/controls/ListRow';
 import {BIKE_TYPE_ICONS} from '../../components/illustrations/BikeTypeIcon';
@@ -20,8 +26,9 @@ export function HistoryRow({receipt}: HistoryRowProps) {
   const {id: receiptId, trip} = receipt;
   const status = getReceiptStatus(receipt);
   const subtitleLines = [
-    formatInstant(trip.startedAt, 'dateTime', trip.timezone),
+    receipt.rideId ? formatRideTime(trip) : formatTripPeriod(trip),
     formatTripKind(receipt),
+    formatIssueDate(receipt),
     formatPaymentSplit(receipt),
   ];
 
@@ -29,7 +36,7 @@ export function HistoryRow({receipt}: HistoryRowProps) {
     <ListRow
       icon={receipt.rideId ? BIKE_TYPE_ICONS[trip.bikeType] : CalendarCheck}
       title={trip.fleetName}
-      subtitle={subtitleLines.join('\n').trim()}
+      subtitle={compact(subtitleLines).join('\n')}
       value={formatMoney(receipt.totalCents, receipt.currency)}
       badge={
         status === 'paid' || status === 'free' ? null : getReceiptBadge(status)
@@ -37,6 +44,30 @@ export function HistoryRow({receipt}: HistoryRowProps) {
       onPress={() => navigation.navigate(ScreenName.Receipt, {receiptId})}
     />
   );
+}
+
+/** "10 May 2027, 07:00 · 10 min". */
+function formatRideTime({
+  startedAt,
+  endedAt,
+  timezone,
+}: Receipt['trip']): string {
+  const duration = formatDuration(endedAt - startedAt).replaceAll(
+    ' ',
+    '\u00A0',
+  );
+  return `${formatInstant(startedAt, 'dateTime', timezone)} · ${duration}`;
+}
+
+/** Empty unless the trip starts in another month than that of its header. */
+function formatIssueDate({
+  createdAt,
+  trip: {startedAt, timezone},
+}: Receipt): string {
+  return formatInstant(createdAt, 'month', timezone) ===
+    formatInstant(startedAt, 'month', timezone)
+    ? ''
+    : `Billed on ${formatInstant(createdAt, 'date', timezone)}`;
 }
 
 /** "Coupon −$2.00 · Wallet $1.00 · Card $3.53"; empty when the card pays everything. */

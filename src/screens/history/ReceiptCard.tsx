@@ -4,7 +4,7 @@ import {
   formatTripPeriod,
   getReceiptStatus,
 } from '../../../domain/billing/receipt';
-import {getCheckoutRows} from '../../../domain/billing/receiptRows';
+import {getReceiptRows} from '../../../domain/billing/receiptRows';
 import type {Receipt} from '../../../domain/schemas/receipt';
 import {Badge} from '../../components/feedback/Badge';
 import {Card} from '../../components/layout/Card';
@@ -31,7 +31,7 @@ export function ReceiptCard({receipt}: ReceiptCardProps) {
         <Text color="textSecondary">{formatTripPeriod(receipt.trip)}</Text>
       </View>
       <CheckoutPanel
-        rows={getCheckoutRows(receipt)}
+        rows={getReceiptRows(receipt)}
         currency={receipt.currency}
       />
       <Text variant="caption" color="textSecondary" align="center">

@@ -5,12 +5,15 @@ import type {Receipt} from '../../../domain/schemas/receipt';
 import {Button} from '../../components/controls/Button';
 import {Banner} from '../../components/feedback/Banner';
 import {Text} from '../../components/layout/Text';
+import {useReceiptRide} from '../../hooks/history/useReceiptOrRide';
 import {showFailureToast} from '../../hooks/requestToasts';
 import {useCallableSubmit} from '../../hooks/useSubmit';
 import {useUser} from '../../hooks/useUser';
 import {OutstandingBalanceCard} from '../wallet/OutstandingBalanceCard';
 import {GetHelpButton} from './GetHelpButton';
 import {ReceiptCard} from './ReceiptCard';
+import {ReceiptPartiesCard} from './ReceiptPartiesCard';
+import {ReceiptRideCard} from './ReceiptRideCard';
 
 interface ReceiptDetailsProps {
   receipt: Receipt;
@@ -24,8 +27,9 @@ export function ReceiptDetails({receipt}: ReceiptDetailsProps) {
     successMessage: `Receipt sent to ${email}.`,
     onFailure: showFailureToast,
   });
-  // An organizer's receipt for another rider's late time has an id of its own.
-  const ownRideId = rideId === id ? rideId : null;
+  const ride = useReceiptRide(receipt);
+  // A receipt whose `id` differs from `rideId` can be an organizer's, for another user's ride.
+  const ownRideId = rideId === id || ride ? rideId : null;
 
   return (
     <>
@@ -49,6 +53,8 @@ export function ReceiptDetails({receipt}: ReceiptDetailsProps) {
           Last emailed {formatInstant(emailedAt, 'dateTime')}
         </Text>
       )}
+      <ReceiptPartiesCard receipt={receipt} />
+      {ride && <ReceiptRideCard ride={ride} />}
       <GetHelpButton
         rideId={ownRideId}
         bookingId={ownRideId ? null : receipt.bookingId}

@@ -3,6 +3,7 @@ import {AsyncContent} from '../../components/feedback/AsyncContent';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {Screen} from '../../components/layout/Screen';
 import {useReceiptOrRide} from '../../hooks/history/useReceiptOrRide';
+import {useMarkNotificationsRead} from '../../hooks/notifications/useMarkNotificationsRead';
 import {useAppNavigation, useRouteParams} from '../../hooks/useAppNavigation';
 import type {ScreenName} from '../../routes/screenName';
 import {MissingReceiptBanner} from './MissingReceiptBanner';
@@ -12,6 +13,7 @@ export function ReceiptScreen() {
   const navigation = useAppNavigation();
   const {receiptId} = useRouteParams<ScreenName.Receipt>();
   const {receipt, ride, status, retry} = useReceiptOrRide(receiptId);
+  useMarkNotificationsRead({kind: 'receipt', id: receiptId});
 
   return (
     <Screen

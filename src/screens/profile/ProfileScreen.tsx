@@ -5,6 +5,7 @@ import IdCard from 'lucide-react-native/icons/id-card';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
@@ -50,6 +51,11 @@ export function ProfileScreen() {
           icon={CreditCard}
           label="Payment methods"
           onPress={() => navigate(ScreenName.PaymentMethods)}
+        />
+        <MenuRow
+          icon={ReceiptText}
+          label="Billing details"
+          onPress={() => navigate(ScreenName.BillingDetails)}
         />
         <MenuRow
           icon={Bell}

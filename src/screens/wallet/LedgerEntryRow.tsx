@@ -9,6 +9,7 @@ import type {LedgerEntry} from '../../../domain/schemas/payment';
 import {ListRow} from '../../components/controls/ListRow';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useMoneyFormat} from '../../hooks/useUser';
+import {useReceipt} from '../../hooks/wallet/useReceipt';
 import {ScreenName} from '../../routes/screenName';
 
 interface LedgerEntryRowProps {
@@ -19,6 +20,9 @@ export function LedgerEntryRow({entry}: LedgerEntryRowProps) {
   const navigation = useAppNavigation();
   const formatCents = useMoneyFormat();
   const {type, amountCents, receiptId, description, sourceLabel} = entry;
+  // An entry of release 1.0.0 has no `trip`.
+  const receipt = useReceipt(entry.trip ? null : receiptId).value;
+  const date = formatEntryDate({...entry, trip: receipt?.trip ?? entry.trip});
   const isCredit = amountCents > 0;
   const amount = formatCents(amountCents);
   // A coupon moves no money, so its amount stays out of the column of amounts.
@@ -31,7 +35,7 @@ export function LedgerEntryRow({entry}: LedgerEntryRowProps) {
   return (
     <ListRow
       {...getIconAndTitle(entry)}
-      subtitle={`${description}\n${formatEntryDate(entry)} · ${sourceText}`}
+      subtitle={`${description}\n${date} · ${sourceText}`}
       value={isCoupon ? undefined : `${isCredit ? '+' : ''}${amount}`}
       valueColor={isCredit ? 'success' : 'text'}
       onPress={

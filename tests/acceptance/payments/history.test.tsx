@@ -1,10 +1,16 @@
 import {screen} from '@testing-library/react-native';
+import type {Receipt} from '../../../domain/schemas/receipt';
 import {MINUTE_MS} from '../../../domain/time';
+import {
+  getLedgerRef,
+  getReceiptRef,
+} from '../../../functions/src/data/payments';
 import {getRideRef} from '../../../functions/src/data/rides';
 import {settleRide} from '../../../functions/src/rides/settleRide';
 import {pressButton} from '../../support/app/app';
 import {unlockBike} from '../../support/app/rideScreens';
 import {expectText, launchAppAtTabs} from '../../support/app/walletScreens';
+import {buildLedgerEntry, buildReceipt} from '../../support/builders/payment';
 import {buildRide, RIDE_STARTED_AT} from '../../support/builders/ride';
 import {setUpBackend} from '../../support/server/backend';
 import {waitForMail} from '../../support/server/inbox';
@@ -133,4 +139,76 @@ it('shows the cost of a ride that ended offline, and its receipt after reconnect
   device.network.setMode('online');
 
   await expectText('Paid');
+});
+
+describe('with receipts of two months', () => {
+  function seedReceipt(
+    id: string,
+    start: string,
+    end: string,
+    overrides: Partial<Receipt> = {},
+  ) {
+    const trip = {
+      ...buildReceipt().trip,
+      timezone: 'America/Los_Angeles',
+      bikeCode: overrides.rideId === null ? null : '04217',
+      startedAt: Date.parse(`${start}-07:00`),
+      endedAt: Date.parse(`${end}-07:00`),
+    };
+    return getReceiptRef(backend.firestore, id).set(
+      buildReceipt({id, trip, createdAt: trip.endedAt, ...overrides}),
+    );
+  }
+
+  beforeEach(() =>
+    Promise.all([
+      seedReceipt('ride-1', '2027-04-30T22:00', '2027-04-30T23:30'),
+      seedReceipt('ride-2', '2027-05-03T08:00', '2027-05-03T08:10'),
+      seedReceipt('booking-1', '2027-06-05T00:00', '2027-06-08T00:00', {
+        rideId: null,
+        createdAt: Date.parse('2027-05-04T18:00Z'),
+      }),
+    ]),
+  );
+
+  it('lists durations and booking dates under month headers', async () => {
+    await launchAppAtTabs(backend, 'Trips', 'History');
+
+    const elements = await screen.findAllByText(/2027/);
+
+    expect(
+      elements.map(({props}) => props.children.replaceAll('\u00A0', ' ')),
+    ).toEqual([
+      'May 2027',
+      '5 Jun 2027 – 7 Jun 2027\nBooking · E-bike\nBilled on 4 May 2027',
+      '3 May 2027, 08:00 · 10 min\nRide · E-bike 04217',
+      'April 2027',
+      '30 Apr 2027, 22:00 · 1 h 30 min\nRide · E-bike 04217',
+    ]);
+  });
+
+  it('emails the rows under one header as a statement', async () => {
+    await launchAppAtTabs(backend, 'Trips', 'History');
+
+    await pressButton('Email this month, May 2027');
+
+    const {attachments} = await waitForMail(
+      backend,
+      'rider@example.com',
+      /May 2027/,
+    );
+    expect(
+      attachments?.[0].content.toString().match(/2027-\d\d-\d\d,\w+/g),
+    ).toEqual(['2027-05-03,Ride', '2027-05-04,Booking']);
+  });
+
+  it('dates a ledger entry of release 1.0.0 like its ride', async () => {
+    await getLedgerRef(backend.firestore, 'rider')
+      .doc('entry-1')
+      .set(buildLedgerEntry({trip: null, createdAt: Date.parse('2027-05-02')}));
+
+    await launchAppAtTabs(backend, 'Wallet');
+
+    await expectText(/30 Apr 2027 · Visa/);
+  });
 });

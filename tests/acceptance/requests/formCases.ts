@@ -158,6 +158,16 @@ export const REPLY_FORMS: FormCase[] = [
     },
   },
   {
+    name: 'Billing details',
+    request: 'updateUser',
+    control: 'Save',
+    resultText: 'Billing details saved.',
+    async openForm(backend, device) {
+      await openProfileItem(backend, device, 'Billing details');
+      await fillField('Name or company', 'Test Studio');
+    },
+  },
+  {
     name: 'ID verification',
     request: 'uploadPhoto',
     control: 'Submit for review',
@@ -234,6 +244,18 @@ export const REPLY_FORMS: FormCase[] = [
     async openForm(backend, device) {
       await seedChargedRide(backend, TEST_CARDS.visa);
       await launchFromLink(backend, device, 'receipt/ride-1');
+    },
+  },
+  {
+    name: 'Email this month',
+    request: 'emailStatement',
+    control: 'Email this month, May 2027',
+    resultText: 'Statement for May 2027 sent to rider@example.com.',
+    documentCounts: {outgoingMail: 1},
+    async openForm(backend, device) {
+      await seedChargedRide(backend, TEST_CARDS.visa);
+      await launchApp(backend, {userId: 'rider', device});
+      await pressTab('Trips');
     },
   },
   {

@@ -164,6 +164,7 @@ it('attaches the ride when help is asked from its receipt', async () => {
   device.links.openUrl('anyspoke://receipt/ride-1');
 
   await pressButton('Get help with this ride');
+  await pressButton('Something else');
   await fillField('How can we help?', 'The time is wrong.');
   await pressButton('Send ticket');
 

@@ -26,7 +26,8 @@ import {sendReport, sendTicket} from '../../support/server/supportRequests';
 const server = setUpServer();
 const USER_ID = 'departing';
 const EMAIL = 'departing@example.com';
-const IDENTITY_PATTERN = /Departing Rider|departing@example\.com|5035550142/;
+const IDENTITY_PATTERN =
+  /Departing (Rider|Studio)|departing@example\.com|5035550142/;
 
 beforeEach(async () => {
   await seedFleet(server, {
@@ -38,6 +39,7 @@ beforeEach(async () => {
     name: 'Departing Rider',
     agreementVersion: null,
     phone: '+15035550142',
+    billingDetails: {name: 'Departing Studio', address: null, taxId: null},
   });
   await signAgreement(server.dependencies, USER_ID, {
     version: CURRENT_AGREEMENT_VERSION,
@@ -81,7 +83,7 @@ async function exchangeInvites() {
   await cancelBooking(server.dependencies, USER_ID, {bookingId});
 }
 
-it('leaves the name, email and phone number nowhere in the database', async () => {
+it('leaves the name, email, phone number and billing details nowhere in the database', async () => {
   await eraseAccount(server.dependencies, USER_ID);
 
   expect(await findDocumentPaths(server, IDENTITY_PATTERN)).toEqual([]);
@@ -134,7 +136,7 @@ describe('with more rides than one page', () => {
     await deleteAccount(server.dependencies, USER_ID);
   });
 
-  it('leaves no position in any ride', async () => {
+  it('leaves no position or parking area in any ride', async () => {
     await eraseAccount(server.dependencies, USER_ID);
 
     const rides = await readDocuments(
@@ -142,7 +144,7 @@ describe('with more rides than one page', () => {
     );
     expect(rides).toHaveLength(121);
     expect(
-      rides.find(ride => JSON.stringify(ride).includes('"lat"')),
+      rides.find(ride => /"lat"|Test Square/.test(JSON.stringify(ride))),
     ).toBeUndefined();
   });
 

@@ -66,6 +66,7 @@ export const CLIENT_ID_ROWS: [name: CallableName, fields: string[]][] = [
   ['createLocationShare', ['requestId']],
   ['createTicket', ['requestId']],
   ['emailReceipt', ['requestId']],
+  ['emailStatement', ['requestId']],
   ['inviteRider', ['requestId']],
   ['reportProblem', ['requestId']],
   ['reserveBike', ['requestId']],

@@ -1,6 +1,10 @@
 import type {Coupon} from '../../../domain/schemas/coupon';
 import type {LedgerEntry} from '../../../domain/schemas/payment';
-import type {Receipt, ReceiptRefund} from '../../../domain/schemas/receipt';
+import {
+  deriveReceiptNumber,
+  type Receipt,
+  type ReceiptRefund,
+} from '../../../domain/schemas/receipt';
 import type {ReceiptLine} from '../../../domain/schemas/receiptLine';
 
 const STARTED_AT = Date.parse('2027-05-10T07:00:00Z');
@@ -47,11 +51,13 @@ export function buildRefund(overrides: Partial<ReceiptRefund>): ReceiptRefund {
 export function buildReceipt(overrides: Partial<Receipt> = {}): Receipt {
   return {
     id: 'ride-1',
+    number: deriveReceiptNumber(overrides.id ?? 'ride-1'),
     userId: 'rider',
     rideId: 'ride-1',
     bookingId: null,
     operatorId: 'operator-1',
     operatorName: 'Test Operator',
+    seller: {legalName: null, address: null, taxId: null},
     trip: {
       fleetName: 'Test Fleet',
       timezone: 'UTC',

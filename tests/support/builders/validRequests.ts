@@ -62,6 +62,7 @@ export function buildValidRequests(ids: DocumentIds = MISSING_IDS): {
     },
     deleteAccount: {},
     emailReceipt: {requestId, receiptId: ids.receiptId},
+    emailStatement: {requestId, month: '2027-05'},
     findBikeByCode: {code: '04217'},
     finishPaymentAuthentication: {receiptId: ids.receiptId},
     getBookingQuote: draft,

@@ -1,0 +1,97 @@
+import {stringify} from 'csv-stringify/sync';
+import {
+  formatTripKind,
+  getReceiptStatus,
+  RECEIPT_STATUS_LABELS,
+} from '../../../domain/billing/receipt';
+import {getSeller} from '../../../domain/billing/receiptFacts';
+import {formatReceiptLine} from '../../../domain/billing/receiptLines';
+import {getStatementAmounts} from '../../../domain/billing/statement';
+import {moment} from '../../../domain/moment';
+import type {Receipt} from '../../../domain/schemas/receipt';
+import {normalizeLine} from '../../../domain/schemas/typedText';
+import type {User} from '../../../domain/schemas/user';
+
+/** Text without a letter, apart from an exponent: "0123456789", "3-4", "1e5". */
+const NUMERIC_TEXT_PATTERN = /^\P{L}+(e\P{L}+)?$/iu;
+/** Where the list separator is a semicolon, a spreadsheet starts a cell there, inside quotes too. */
+const INNER_FORMULA_PATTERN = /;(?=[\s"]*[=+\-@])/g;
+
+/** One row for each receipt. Amounts are unsigned decimals, and dates are ISO 8601 in fleet time. */
+export function createStatementCsv(
+  receipts: Receipt[],
+  buyer: User['billingDetails'],
+): string {
+  return stringify(
+    receipts.map(receipt => createRecord(receipt, buyer)),
+    {
+      header: true,
+      // Without a byte order mark, Excel does not read the file as UTF-8.
+      bom: true,
+      record_delimiter: 'windows',
+      escape_formulas: true,
+      quoted_match: ';',
+    },
+  );
+}
+
+function createRecord(receipt: Receipt, buyer: User['billingDetails']) {
+  const {trip, totalCents, taxCents} = receipt;
+  const seller = getSeller(receipt);
+  const amounts = getStatementAmounts(receipt);
+  const notes = receipt.lines
+    .map(line => formatReceiptLine(line, receipt.currency))
+    .filter(({isNote}) => isNote)
+    .map(({label}) => label);
+  return {
+    'Receipt number': receipt.number,
+    'Date of issue': moment
+      .tz(receipt.createdAt, trip.timezone)
+      .format('YYYY-MM-DD'),
+    Description: escapeText([formatTripKind(receipt), ...notes].join('\n')),
+    Fleet: escapeText(trip.fleetName),
+    Start: formatLocalTime(trip.startedAt, trip.timezone),
+    End: formatLocalTime(trip.endedAt, trip.timezone),
+    'Time zone': escapeText(trip.timezone),
+    Status: RECEIPT_STATUS_LABELS[getReceiptStatus(receipt)],
+    Currency: receipt.currency,
+    'Tax name': escapeText(receipt.taxLabel),
+    'Tax rate (%)': receipt.taxRatePct,
+    'Billed net': formatDecimal(totalCents - taxCents),
+    'Billed tax': formatDecimal(taxCents),
+    Billed: formatDecimal(totalCents),
+    Refunded: formatDecimal(amounts.refundedCents),
+    'Waived or cancelled': formatDecimal(amounts.waivedCents),
+    'Not paid yet': formatDecimal(amounts.unpaidCents),
+    Paid: formatDecimal(amounts.paidCents),
+    'Paid net': formatDecimal(amounts.paidCents - amounts.paidTaxCents),
+    'Paid tax': formatDecimal(amounts.paidTaxCents),
+    Card: escapeText(receipt.paymentMethodLabel),
+    Seller: escapeText(seller.name),
+    'Seller address': escapeText(seller.address),
+    'Seller tax ID': escapeText(seller.taxId),
+    'Billed to': escapeText(buyer?.name),
+    'Billing address': escapeText(buyer?.address),
+    'Billing tax ID': escapeText(buyer?.taxId),
+  };
+}
+
+function formatLocalTime(instantMs: number, timezone: string): string {
+  return moment.tz(instantMs, timezone).format('YYYY-MM-DD HH:mm');
+}
+
+function formatDecimal(cents: number): string {
+  return (cents / 100).toFixed(2);
+}
+
+/**
+ * One line that a spreadsheet reads as text. `escape_formulas` checks only the first
+ * character, so `normalizeLine` removes any whitespace or invisible character before it.
+ */
+function escapeText(text: string | null | undefined): string {
+  const line = normalizeLine((text ?? '').replace(/,?[\r\n]+/g, ', ')).replace(
+    INNER_FORMULA_PATTERN,
+    ";'",
+  );
+  return NUMERIC_TEXT_PATTERN.test(line) ? `'${line}` : line;
+}

@@ -1,0 +1,44 @@
+import {StyleSheet, View} from 'react-native';
+import {getRideFacts} from '../../../domain/billing/receiptFacts';
+import type {FinishedRide} from '../../../domain/schemas/ride';
+import {Card} from '../../components/layout/Card';
+import {DetailRow} from '../../components/layout/DetailRow';
+import {Text, useIsLargeText} from '../../components/layout/Text';
+import {spacing} from '../../constants/theme';
+import {RidePhoto} from './RidePhoto';
+
+interface ReceiptRideCardProps {
+  ride: FinishedRide;
+}
+
+export function ReceiptRideCard({ride}: ReceiptRideCardProps) {
+  const {startPhotoUrl, endPhotoUrl} = ride;
+  const isLargeText = useIsLargeText();
+
+  return (
+    <Card style={styles.card}>
+      <Text role="heading" variant="heading">
+        Your ride
+      </Text>
+      {getRideFacts(ride).map((fact, index) => (
+        <DetailRow key={index} {...fact} />
+      ))}
+      {startPhotoUrl || endPhotoUrl ? (
+        <View style={[styles.photos, !isLargeText && styles.photoRow]}>
+          {startPhotoUrl && (
+            <RidePhoto label="Before the ride" photoUrl={startPhotoUrl} />
+          )}
+          {endPhotoUrl && (
+            <RidePhoto label="After the ride" photoUrl={endPhotoUrl} />
+          )}
+        </View>
+      ) : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {padding: spacing.md},
+  photos: {gap: spacing.sm, marginTop: spacing.xs},
+  photoRow: {flexDirection: 'row'},
+});
