@@ -52,6 +52,7 @@ export const QUERIES_BY_FILE: Record<string, string[][]> = {
     ['group:bikes', 'qrCode in'],
   ],
   'functions/src/mail/outbox.ts': [['outgoingMail', 'nextAttemptAt <=']],
+  'functions/src/payments/emailStatement.ts': [['receipts', 'userId ==', 'isInHistory ==', 'createdAt >=', 'createdAt <', 'createdAt desc']],
   'functions/src/payments/erasePayments.ts': [
     ['payments', 'userId =='],
     ['receipts', 'mentionedUserId =='],
@@ -115,6 +116,7 @@ export const QUERIES_BY_FILE: Record<string, string[][]> = {
   'src/redux/api/notificationsApi.ts': [
     ['notifications', 'createdAt desc'],
     ['notifications', 'readAt =='],
+    ['notifications', 'readAt ==', 'target.kind ==', 'target.id =='],
   ],
   'src/redux/api/paymentMethodsApi.ts': [['paymentMethods', 'createdAt asc']],
   'src/redux/api/receiptsApi.ts': [

@@ -76,15 +76,21 @@ function formatPaymentSplit({
   walletCents,
   cardCents,
   waivedCents,
+  topUpCents,
   currency,
 }: Receipt): string {
-  if (discountCents === 0 && walletCents === 0 && waivedCents === 0) {
+  if (
+    [discountCents, walletCents, waivedCents, topUpCents].every(
+      cents => cents === 0,
+    )
+  ) {
     return '';
   }
   return Object.entries({
     Coupon: -discountCents,
-    Wallet: walletCents,
+    Wallet: walletCents + topUpCents,
     Card: cardCents,
+    'Added to wallet': topUpCents,
     Waived: waivedCents,
   })
     .filter(([, cents]) => cents !== 0)

@@ -141,6 +141,21 @@ it('shows the cost of a ride that ended offline, and its receipt after reconnect
   await expectText('Paid');
 });
 
+it('shows the top-up of a minimum charge as added to the wallet', async () => {
+  await getReceiptRef(backend.firestore, 'ride-1').set(
+    buildReceipt({
+      totalCents: 20,
+      walletCents: -30,
+      cardCents: 50,
+      topUpCents: 30,
+    }),
+  );
+
+  await launchAppAtTabs(backend, 'Trips', 'History');
+
+  await expectText(/04217 Card \$0\.50 · Added to wallet \$0\.30$/);
+});
+
 describe('with receipts of two months', () => {
   function seedReceipt(
     id: string,
