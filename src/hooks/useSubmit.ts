@@ -1,5 +1,7 @@
 import {useFocusEffect} from '@react-navigation/native';
-import {useEffect, useRef, useState} from 'react';
+import {once} from 'es-toolkit';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import {v4 as createUuid} from 'uuid';
 import type {
   CallableName,
   CallableOutput,
@@ -8,154 +10,184 @@ import type {
 import {usePendingRequest} from '../components/layout/PendingRequests';
 import {showToast} from '../config/toast';
 import {getFailureMessage} from '../constants/refusalMessages';
-import type {RequestFailure} from '../redux/api/requestFailure';
-import {callFunction} from '../redux/api/requests';
-import {submitRequest, UNKNOWN_OUTCOME} from '../redux/api/submitRequest';
 import {
+  isTransientFailure,
+  type RequestFailure,
+} from '../redux/api/requestFailure';
+import {callFunction} from '../redux/api/requests';
+import {type Outcome, submitRequest} from '../redux/api/submitRequest';
+import {selectIsOnline} from '../redux/features/deviceSlice';
+import {
+  type OpenRequest,
   requestResolved,
   selectStoredRequest,
-  type StoredRequest,
 } from '../redux/features/storedRequestsSlice';
 import {useRemovalGuard} from './useRemovalGuard';
 import {useServices} from './useServices';
 import {useAppDispatch, useAppSelector} from './useStore';
 
-interface SubmitOptions<Draft, Result> {
-  /**
-   * Identifies an operation that a new `requestId` would apply twice. Its id and
-   * draft stay stored, across Back and restart, until a definite response.
-   */
-  storageKey?: string;
-  /** Back asks before discarding. <SubmitFooter> renders the dialog. */
-  hasUnsavedInput?: boolean;
-  /** Shown as a toast. */
-  successMessage?: string;
-  /** Runs only while the screen is focused, so it may navigate. */
-  onSuccess?(result: Result, draft: Draft): void;
-  onFailure?(failure: RequestFailure, draft: Draft): void;
-}
-
-type SubmitState<Draft, Result> =
-  | {status: 'idle'}
-  | {status: 'pending'; draft: Draft}
-  | {status: 'succeeded'; draft: Draft; result: Result}
-  | {status: 'failed'; failure: RequestFailure};
-
-/** Runs every request that a rider submits; see docs/requests.md. `sendRequest` must be idempotent for one `requestId`. */
-export function useSubmit<Draft = void, Result = unknown>(
-  sendRequest: (draft: Draft, requestId: string) => Promise<Result>,
-  options: SubmitOptions<Draft, Result> = {},
-) {
-  const {storageKey, hasUnsavedInput = false, successMessage} = options;
-  const dispatch = useAppDispatch();
-  const storedRequest = useStoredRequest<Draft>(storageKey);
-  const [state, setState] = useState<SubmitState<Draft, Result>>(
-    storedRequest ? {status: 'failed', ...UNKNOWN_OUTCOME} : {status: 'idle'},
-  );
-  const abortController = useRef<AbortController>(null);
-  // True while a request is pending or `onSuccess` is due. Two submits in one frame would read the same `state`.
-  const isSubmitBlocked = useRef(false);
-
-  const failure = state.status === 'failed' ? state.failure : null;
-  const isPending = state.status === 'pending';
-  const isOutcomeUnknown = failure?.reason === 'outcome_unknown';
-  const discardPrompt = useRemovalGuard({
-    isPending,
-    hasUnsavedInput: hasUnsavedInput && state.status !== 'succeeded',
-  });
-  usePendingRequest(isPending);
-  useEffect(() => () => abortController.current?.abort(), []);
-
-  // An effect, because `onSuccess` can navigate only after a render has disabled the guard.
-  useFocusEffect(() => {
-    if (state.status === 'succeeded' && isSubmitBlocked.current) {
-      reset();
-      if (successMessage) {
-        showToast({tone: 'success', message: successMessage});
-      }
-      options.onSuccess?.(state.result, state.draft);
-    }
-  });
-
-  /** Clears the failure and stops the retries. The stored request stays. */
-  function reset() {
-    abortController.current?.abort();
-    isSubmitBlocked.current = false;
-    setState({status: 'idle'});
-  }
-
-  function submit(draft: Draft) {
-    if (isSubmitBlocked.current) {
-      return;
-    }
-    isSubmitBlocked.current = true;
-    abortController.current?.abort();
-    abortController.current = new AbortController();
-    setState({status: 'pending', draft});
-    dispatch(
-      submitRequest({
-        draft,
-        storageKey,
-        wasOutcomeUnknown: isOutcomeUnknown || storedRequest !== undefined,
-        signal: abortController.current.signal,
-        sendRequest: requestId => sendRequest(draft, requestId),
-        onOutcome(outcome) {
-          isSubmitBlocked.current = 'result' in outcome;
-          if ('result' in outcome) {
-            setState({status: 'succeeded', draft, ...outcome});
-          } else {
-            setState({status: 'failed', ...outcome});
-            options.onFailure?.(outcome.failure, draft);
-          }
-        },
-      }),
-    );
-  }
-
-  return {
-    submit,
-    reset,
-    /** For when a listener has shown the outcome: the next submit gets a new id. */
-    resolveRequest() {
-      reset();
-      if (storageKey) {
-        dispatch(requestResolved(storageKey));
-      }
-    },
-    isPending,
-    isOutcomeUnknown,
-    /** The draft that is in flight, or stored without a definite response. */
-    draft: 'draft' in state ? state.draft : storedRequest?.draft,
-    failure,
-    errorMessage: failure && getFailureMessage(failure),
-    discardPrompt,
-  };
-}
-
-/** The request that was submitted with `storageKey` and has no definite response. */
-export function useStoredRequest<Draft>(storageKey?: string) {
-  return useAppSelector(state => selectStoredRequest(state, storageKey)) as
-    StoredRequest<Draft> | undefined;
-}
+const UNKNOWN_OUTCOME = {failure: {reason: 'outcome_unknown'}} as const;
+const NOT_SENT = {failure: {reason: 'not_sent'}} as const;
 
 export type CallableDraft<Name extends CallableName> = Omit<
   CallableRequest<Name>,
   'requestId'
 >;
 
+/** Calls a callable with the submit's `requestId`. An input schema without that field strips it. */
+export type CallServer = <Name extends CallableName>(
+  name: Name,
+  draft: CallableDraft<Name>,
+) => Promise<CallableOutput<Name>>;
+
+/** Must be idempotent for one `requestId`. */
+export type SendRequest<Draft, Result> = (
+  draft: Draft,
+  callServer: CallServer,
+  requestId: string,
+) => Promise<Result>;
+
+export interface SubmitOptions<Draft, Result> {
+  /** Keeps the id and draft across Back and restart, for an operation that a new id would apply twice. */
+  storageKey?: string;
+  /** Whether the stored request is repeated on opening and on reconnecting. False if that could charge. */
+  canResend?: boolean;
+  /** Back asks before discarding. <SubmitFooter> renders the dialog. */
+  hasUnsavedInput?: boolean;
+  /** Shown as a toast. */
+  successMessage?: string;
+  /** Runs only while the screen is focused, so it may navigate. */
+  onSuccess?(result: Result, draft: Draft): void;
+  onFailure?(failure: RequestFailure): void;
+}
+
+/** Runs every request that a rider submits; see docs/requests.md. */
+export function useSubmit<Draft = void, Result = unknown>(
+  sendRequest: SendRequest<Draft, Result>,
+  options: SubmitOptions<Draft, Result> = {},
+) {
+  const {storageKey, canResend = true, successMessage} = options;
+  const dispatch = useAppDispatch();
+  const {firebase} = useServices();
+  const isOnline = useAppSelector(selectIsOnline);
+  const [request, setRequest] = useState(useStoredRequest<Draft>(storageKey));
+  const [outcome, setOutcome] = useState<Outcome<Result> | undefined>(
+    request && UNKNOWN_OUTCOME,
+  );
+  const abortController = useRef<AbortController>(null);
+  // True while a request is pending or `onSuccess` is due. Two submits in one frame would read the same state.
+  const isSubmitBlocked = useRef(false);
+
+  const failure = outcome?.failure ?? null;
+  const isPending = request !== undefined && !outcome;
+  const discardPrompt = useRemovalGuard({
+    isPending,
+    hasUnsavedInput: options.hasUnsavedInput && (!outcome || failure !== null),
+  });
+  usePendingRequest(isPending);
+  useEffect(() => () => abortController.current?.abort(), []);
+
+  const resendStoredRequest = useEffectEvent(() => {
+    if (request && storageKey && canResend && outcome === UNKNOWN_OUTCOME) {
+      showToast({tone: 'info', message: 'Checking what you sent earlier.'});
+      submit(request.draft);
+    }
+  });
+  useEffect(() => {
+    if (isOnline) {
+      resendStoredRequest();
+    }
+  }, [isOnline]);
+
+  // An effect, because `onSuccess` can navigate only after a render has disabled the guard.
+  useFocusEffect(() => {
+    if (request && outcome && !outcome.failure && isSubmitBlocked.current) {
+      reset();
+      if (successMessage) {
+        showToast({tone: 'success', message: successMessage});
+      }
+      options.onSuccess?.(outcome.result, request.draft);
+    }
+  });
+
+  /** Clears the failure, stops the retries and deletes the request, so the next submit has a new id. */
+  function reset() {
+    abortController.current?.abort();
+    isSubmitBlocked.current = false;
+    dispatch(requestResolved(request?.requestId));
+    setRequest(undefined);
+    setOutcome(undefined);
+  }
+
+  function submit(draft: Draft) {
+    if (isSubmitBlocked.current) {
+      return;
+    }
+    abortController.current?.abort();
+    const {signal} = (abortController.current = new AbortController());
+    const requestId = request?.requestId ?? createUuid();
+    setRequest({requestId, draft});
+
+    function handleOutcome(newOutcome: Outcome<Result> | null) {
+      if (!newOutcome || signal.aborted) {
+        return;
+      }
+      setOutcome(newOutcome);
+      isSubmitBlocked.current = !newOutcome.failure;
+      if (newOutcome.failure) {
+        if (!isTransientFailure(newOutcome.failure)) {
+          dispatch(requestResolved(requestId));
+          setRequest(undefined);
+        }
+        options.onFailure?.(newOutcome.failure);
+      }
+    }
+
+    if (!isOnline) {
+      const wasSent = request && outcome !== NOT_SENT;
+      return handleOutcome(wasSent ? UNKNOWN_OUTCOME : NOT_SENT);
+    }
+    const callServer: CallServer = (name, input) => {
+      const data = {requestId, ...input} as CallableRequest<typeof name>;
+      return callFunction(firebase, name, data);
+    };
+    isSubmitBlocked.current = true;
+    setOutcome(undefined);
+    dispatch(
+      submitRequest({
+        request: {requestId, draft},
+        storageKey,
+        signal,
+        sendRequest: () => sendRequest(draft, callServer, requestId),
+        onNoReply: once(() => handleOutcome(UNKNOWN_OUTCOME)),
+      }),
+    ).then(handleOutcome);
+  }
+
+  return {
+    submit,
+    reset,
+    isPending,
+    isOutcomeUnknown: outcome === UNKNOWN_OUTCOME,
+    /** Set until a definite response. */
+    draft: request?.draft,
+    /** Set until any failure or `onSuccess`. */
+    pendingDraft: failure ? undefined : request?.draft,
+    failure,
+    errorMessage: failure && getFailureMessage(failure),
+    discardPrompt,
+  };
+}
+
+export function useStoredRequest<Draft>(storageKey?: string) {
+  return useAppSelector(state => selectStoredRequest(state, storageKey)) as
+    OpenRequest<Draft> | undefined;
+}
+
 /** `useSubmit` for one call of the callable `name`. */
 export function useCallableSubmit<Name extends CallableName>(
   name: Name,
   options?: SubmitOptions<CallableDraft<Name>, CallableOutput<Name>>,
 ) {
-  const {firebase} = useServices();
-  return useSubmit(
-    // An input schema without `requestId` strips it.
-    (draft: CallableDraft<Name>, requestId) =>
-      callFunction(firebase, name, {
-        ...draft,
-        requestId,
-      } as CallableRequest<Name>),
-    options,
-  );
+  return useSubmit((draft, callServer) => callServer(name, draft), options);
 }

@@ -59,7 +59,7 @@ export function StackNavigator({routes, ref, onReady}: StackNavigatorProps) {
       onReady={onReady}>
       <Stack.Navigator
         screenOptions={{headerShown: false}}
-        screenListeners={{focus: blockTaps}}>
+        screenListeners={{focus: () => blockTaps()}}>
         {Object.entries(routes).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}

@@ -53,6 +53,16 @@ it.each([
   expect(getSentRideIds()).toEqual(expected);
 });
 
+it('keeps an item that is refused with server_busy', async () => {
+  const {queueFeedback} = await startRunner();
+  sendRequest.mockRejectedValueOnce({reason: 'server_busy'});
+  await queueFeedback('ride-1');
+
+  await jest.advanceTimersByTimeAsync(15_000);
+
+  expect(getSentRideIds()).toEqual(['ride-1', 'ride-1']);
+});
+
 it('retries at once on reconnecting', async () => {
   const {dispatch, queueFeedback} = await startRunner();
   sendRequest.mockRejectedValueOnce({reason: 'no_reply'});

@@ -1,4 +1,5 @@
 import {
+  type GestureResponderEvent,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -25,9 +26,9 @@ export function Touchable({
 }: TouchableProps) {
   const blockTaps = useBlockTaps();
 
-  function handlePress() {
+  function handlePress(event?: GestureResponderEvent) {
     if (!isRepeatable) {
-      blockTaps();
+      blockTaps(event?.nativeEvent);
     }
     onPress();
   }

@@ -20,6 +20,8 @@ interface DialogProps {
   /** null hides the cancel button. */
   cancelLabel?: string | null;
   isDestructive?: boolean;
+  /** Replaces `cancelLabel`, which could promise an effect that it no longer has. */
+  isOutcomeUnknown?: boolean;
   /** Rendered on white: use the `panel` text colours. */
   children?: ReactNode;
   onConfirm(): unknown;
@@ -31,6 +33,7 @@ interface DialogProps {
 export function Dialog({
   isVisible,
   isDestructive = false,
+  isOutcomeUnknown = false,
   icon = TONE_ICONS[isDestructive ? 'warning' : 'info'],
   title,
   message,
@@ -101,7 +104,7 @@ export function Dialog({
             />
             {cancelLabel !== null && (
               <Button
-                label={cancelLabel}
+                label={isOutcomeUnknown ? 'Close' : cancelLabel}
                 variant="panelSecondary"
                 isDisabled={isRequestPending}
                 onPress={onCancel}

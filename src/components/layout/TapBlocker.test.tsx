@@ -27,6 +27,21 @@ it.each([
   expect(countBlockers()).toBe(count);
 });
 
+it('blocks only 40 points around the position of a button press', () => {
+  render(<Button label="End ride" onPress={jest.fn()} />, {wrapper});
+
+  fireEvent.press(screen.getByRole('button'), {
+    nativeEvent: {pageX: 200, pageY: 700},
+  });
+
+  expect(screen.getByTestId('tap-blocker')).toHaveStyle({
+    left: 160,
+    top: 660,
+    width: 80,
+    height: 80,
+  });
+});
+
 it('blocks taps on the screen beneath and on a sheet that opens', () => {
   render(<Sheet isVisible title="E-bike" onClose={jest.fn()} />, {wrapper});
 

@@ -7,60 +7,87 @@ import {
   useEffect,
   useState,
 } from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type ViewStyle} from 'react-native';
 
 /** Android's double-tap timeout is 300 ms. */
 const BLOCK_DURATION_MS = 350;
+/** The greatest distance, in points, between the two taps of a double tap. */
+const DOUBLE_TAP_SLOP = 40;
 
-const IsBlockingContext = createContext(false);
-const BlockTapsContext = createContext<() => void>(noop);
+/** A screen reader's press has no coordinates. */
+type TapPosition = {pageX?: number; pageY?: number};
+
+const BlockedAreaContext = createContext<ViewStyle | null>(null);
+const BlockTapsContext = createContext<(position?: TapPosition) => void>(noop);
 
 /**
- * Makes a double tap act once. After a button press, a screen change or the opening
- * of a modal, a transparent view receives every touch for BLOCK_DURATION_MS, so the
- * second tap cannot press a control that has appeared in the same position.
+ * Makes a double tap act once. For BLOCK_DURATION_MS a transparent view covers the
+ * position of a button press, or the whole window during a screen's or modal's
+ * transition, so the second tap cannot press a control that has appeared there.
  */
 export function TapBlockerProvider({children}: PropsWithChildren) {
-  const [blockCount, setBlockCount] = useState(0);
-  const blockTaps = useCallback(() => setBlockCount(count => count + 1), []);
+  const [blockedArea, setBlockedArea] = useState<ViewStyle | null>(null);
+  const blockTaps = useCallback(
+    (position?: TapPosition) => setBlockedArea(getBlockedArea(position)),
+    [],
+  );
 
   // The timer starts after the commit, so a slow render does not shorten it.
   useEffect(() => {
-    if (blockCount === 0) {
-      return;
+    if (blockedArea) {
+      const timer = setTimeout(() => setBlockedArea(null), BLOCK_DURATION_MS);
+      return () => clearTimeout(timer);
     }
-    const timer = setTimeout(() => setBlockCount(0), BLOCK_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [blockCount]);
+  }, [blockedArea]);
 
   return (
     <BlockTapsContext value={blockTaps}>
-      <IsBlockingContext value={blockCount > 0}>
+      <BlockedAreaContext value={blockedArea}>
         {children}
         <TapBlocker />
-      </IsBlockingContext>
+      </BlockedAreaContext>
     </BlockTapsContext>
   );
 }
 
+function getBlockedArea({pageX, pageY}: TapPosition = {}): ViewStyle {
+  if (pageX === undefined || pageY === undefined) {
+    return {left: 0, top: 0, width: '100%', height: '100%'};
+  }
+  return {
+    left: pageX - DOUBLE_TAP_SLOP,
+    top: pageY - DOUBLE_TAP_SLOP,
+    width: 2 * DOUBLE_TAP_SLOP,
+    height: 2 * DOUBLE_TAP_SLOP,
+  };
+}
+
 /** A modal is a separate native window, so it renders its own. */
 export function TapBlocker() {
+  const blockedArea = useContext(BlockedAreaContext);
   return (
-    useIsBlockingTaps() && (
-      // React Native removes a view that draws nothing unless collapsable is false.
-      <View
-        testID="tap-blocker"
-        collapsable={false}
-        style={StyleSheet.absoluteFill}
-      />
+    blockedArea && (
+      <View style={styles.window}>
+        {/* React Native removes a view that draws nothing unless collapsable is false. */}
+        <View testID="tap-blocker" collapsable={false} style={blockedArea} />
+      </View>
     )
   );
 }
 
-export function useBlockTaps(): () => void {
+export function useBlockTaps() {
   return useContext(BlockTapsContext);
 }
 
 export function useIsBlockingTaps(): boolean {
-  return useContext(IsBlockingContext);
+  return useContext(BlockedAreaContext) !== null;
 }
+
+const styles = StyleSheet.create({
+  window: {
+    position: 'absolute',
+    inset: 0,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
+});

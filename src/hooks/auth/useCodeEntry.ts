@@ -1,4 +1,5 @@
-import {useEffect, useState} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useState} from 'react';
 import {
   CODE_RESEND_DELAY_MS,
   emailCodeSchema,
@@ -16,15 +17,29 @@ import {usePhoneTime} from '../useCurrentTime';
 import {useServices} from '../useServices';
 import {useAppDispatch} from '../useStore';
 import {useCallableSubmit, useSubmit} from '../useSubmit';
-import {CODE_REQUEST_CALLABLES} from './useCodeRequestForm';
+
+export const CODE_REQUEST_CALLABLES = {
+  sign_in: 'requestSignInCode',
+  email_change: 'requestEmailChange',
+} as const;
 
 /** The code step of a sign-in or an email change. */
 export function useCodeEntry() {
-  const {purpose, email, sentAt, requestId} = useSentCode();
+  const sentCode = useRouteParams<ScreenName.CodeEntry>();
+  const {purpose, email, sentAt, requestId} = sentCode;
+  const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const {clock, firebase} = useServices();
   const elapsedMs = Math.max(0, usePhoneTime(SECOND_MS) - sentAt);
   const [code, setCode] = useState('');
+
+  // A killed app runs no cleanup, so `sentCode` stays stored and reopens this screen.
+  useFocusEffect(
+    useCallback(() => {
+      dispatch(sentCodeChanged(sentCode));
+      return () => dispatch(sentCodeChanged(null));
+    }, [dispatch, sentCode]),
+  );
 
   const verification = useSubmit(
     (submittedCode: string) => {
@@ -84,20 +99,4 @@ export function useCodeEntry() {
     changeCode,
     resendCode: () => resend.submit({email}),
   };
-}
-
-/** Returns the route's parameters, and keeps them stored until the rider leaves the screen. */
-function useSentCode() {
-  const sentCode = useRouteParams<ScreenName.CodeEntry>();
-  const navigation = useAppNavigation();
-  const dispatch = useAppDispatch();
-
-  useEffect(() => {
-    dispatch(sentCodeChanged(sentCode));
-    return navigation.addListener('blur', () =>
-      dispatch(sentCodeChanged(null)),
-    );
-  }, [dispatch, navigation, sentCode]);
-
-  return sentCode;
 }

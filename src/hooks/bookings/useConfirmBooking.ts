@@ -12,17 +12,10 @@ import {
   useRouteParams,
   useTabNavigation,
 } from '../useAppNavigation';
-import {useCallableSubmit} from '../useSubmit';
+import {useCallableSubmit, useStoredRequest} from '../useSubmit';
 import {useUser} from '../useUser';
 import {usePaymentMethods} from '../wallet/usePaymentMethods';
-
-/** Omits quantity, time and payMode, so that an edited draft for the same trip keeps the `requestId` of an unknown outcome. */
-export function getBookingStorageKey(
-  fleetId: string,
-  startDate: string,
-): string {
-  return `createBooking/${fleetId}/${startDate}`;
-}
+import {useOpenBookings} from './useOpenBookings';
 
 export function useConfirmBooking() {
   const navigation = useAppNavigation();
@@ -35,8 +28,16 @@ export function useConfirmBooking() {
     error: quoteError,
     refetch,
   } = useGetBookingQuoteQuery(draft);
+  // Omits quantity, time and payMode, so that an edited draft for the same trip keeps its `requestId`.
+  const storageKey = `createBooking/${draft.fleetId}/${draft.period.startDate}`;
+  const storedId = useStoredRequest(storageKey)?.requestId ?? null;
+  const {value: openBookings = []} = useOpenBookings();
   const submission = useCallableSubmit('createBooking', {
-    storageKey: getBookingStorageKey(draft.fleetId, draft.period.startDate),
+    storageKey,
+    // A repeat then returns that booking, and charges nothing.
+    canResend: openBookings.some(
+      ({requestId, state}) => requestId === storedId && state === 'confirmed',
+    ),
     onSuccess(result) {
       openTab(ScreenName.Trips, {section: 'bookings'});
       navigation.navigate(ScreenName.BookingDetail, result);

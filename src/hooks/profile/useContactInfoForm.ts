@@ -1,12 +1,10 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {pickBy} from 'es-toolkit';
-import {useForm} from 'react-hook-form';
 import {
   createContactInfoSchema,
   formatPhone,
 } from '../../../domain/account/contactInfo';
-import {useUpdateUserMutation, type UserChanges} from '../../redux/api/userApi';
-import {useSubmit} from '../useSubmit';
+import {useUpdateUserMutation} from '../../redux/api/userApi';
+import {useSubmitForm} from '../useSubmitForm';
 import {useUser} from '../useUser';
 
 const contactInfoSchema = createContactInfoSchema(
@@ -22,26 +20,16 @@ export function useContactInfoForm(options?: {
 }) {
   const {id: userId, name, phone} = useUser();
   const [updateUser] = useUpdateUserMutation();
-  const {control, formState, handleSubmit, setFocus} = useForm({
-    resolver: zodResolver(contactInfoSchema),
+  const form = useSubmitForm(contactInfoSchema, {
+    ...options,
     values: {name, phone: phone ? formatPhone(phone) : ''},
     resetOptions: {keepDirtyValues: true},
+    guardedFields: ['name', 'phone'],
+    async sendRequest(values): Promise<void> {
+      const {dirtyFields} = form.formState;
+      const changes = pickBy(values, (_value, field) => field in dirtyFields);
+      await updateUser({userId, changes}).unwrap();
+    },
   });
-  const {dirtyFields, isDirty} = formState;
-  const submission = useSubmit(
-    (changes: UserChanges) => updateUser({userId, changes}).unwrap(),
-    {...options, hasUnsavedInput: isDirty},
-  );
-
-  return {
-    control,
-    submission,
-    isDirty,
-    setFocus,
-    saveContactInfo: handleSubmit(values =>
-      submission.submit(
-        pickBy(values, (_value, field) => field in dirtyFields),
-      ),
-    ),
-  };
+  return form;
 }

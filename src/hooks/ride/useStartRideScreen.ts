@@ -13,7 +13,7 @@ import {
 } from '../useAppNavigation';
 import {usePhotoCapture} from '../usePhotoCapture';
 import {useAppDispatch} from '../useStore';
-import {type CallableDraft, useSubmit} from '../useSubmit';
+import {type CallableDraft, type CallServer, useSubmit} from '../useSubmit';
 import {useOpenRide} from './useRide';
 import {useStartRefusal} from './useStartRefusal';
 
@@ -60,6 +60,7 @@ export function useStartRideScreen() {
 
   async function sendStart(
     draft: CallableDraft<'startRide'>,
+    _callServer: CallServer,
     requestId: string,
   ) {
     dispatch(startingChanged(true));

@@ -35,11 +35,12 @@ export function useCardEntry() {
     if (!save.errorMessage) {
       return null;
     }
+    const {draft} = save;
     return {
       title: save.isOutcomeUnknown ? 'Checking your card' : 'Card not added',
       message: save.errorMessage,
-      action: save.repeatSave
-        ? {label: 'Try again', onPress: save.repeatSave}
+      action: draft
+        ? {label: 'Try again', onPress: () => save.submit(draft)}
         : {label: 'Try another card', onPress: restartSession},
     };
   }
@@ -57,7 +58,7 @@ export function useCardEntry() {
       if (token === null) {
         navigation.goBack();
       } else {
-        save.saveToken('card', token);
+        save.submit({kind: 'card', token});
       }
     },
   };

@@ -25,7 +25,7 @@ export function usePlatformPay() {
     try {
       const token = await platformPay.requestPaymentToken(currency);
       if (token !== null) {
-        save.saveToken(kind, token);
+        save.submit({kind, token});
       }
     } catch {
       setSheetError(

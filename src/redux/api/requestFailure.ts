@@ -40,9 +40,8 @@ export function convertToRequestFailure(error: unknown): RequestFailure {
 }
 
 /**
- * True when the server gave no definite response, so the request may or may not have
- * been applied: retry it with the same id. A call whose token refresh failed is
- * sent without a token, so `unauthenticated` is transient too.
+ * True when the request may or may not have been applied: retry it with the same id.
+ * `server_busy` can follow a charge. `unauthenticated` can follow a failed token refresh.
  */
 export function isTransientFailure({reason}: RequestFailure): boolean {
   return [
@@ -50,6 +49,8 @@ export function isTransientFailure({reason}: RequestFailure): boolean {
     'no_reply',
     'not_sent',
     'outcome_unknown',
+    'processor_timeout',
+    'server_busy',
     'unexpected',
     'unauthenticated',
   ].includes(reason);

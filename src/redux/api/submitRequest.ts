@@ -1,13 +1,7 @@
-import {delay, once} from 'es-toolkit';
-import {v4 as createUuid} from 'uuid';
+import {delay} from 'es-toolkit';
 import {MINUTE_MS, SECOND_MS} from '../../../domain/time';
-import {selectIsOnline} from '../features/deviceSlice';
 import {authenticatePayment} from '../features/paymentAuthenticationSlice';
-import {
-  requestResolved,
-  requestStored,
-  selectStoredRequest,
-} from '../features/storedRequestsSlice';
+import {type OpenRequest, requestStored} from '../features/storedRequestsSlice';
 import type {AppThunk} from '../store';
 import {
   convertToRequestFailure,
@@ -21,109 +15,59 @@ const FIRST_RETRY_DELAY_MS = 2 * SECOND_MS;
 /** A later retry could charge or unlock when the rider no longer expects it. */
 const RETRY_WINDOW_MS = MINUTE_MS;
 
-type Outcome<Result> = {result: Result} | {failure: RequestFailure};
-
-export const UNKNOWN_OUTCOME = {failure: {reason: 'outcome_unknown'}} as const;
+export type Outcome<Result> =
+  {result: Result; failure?: undefined} | {failure: RequestFailure};
 
 interface Submission<Result> {
-  draft: unknown;
+  request: OpenRequest;
   storageKey?: string;
-  /** Whether an earlier submit of this form may have been applied. */
-  wasOutcomeUnknown: boolean;
-  /** After an abort there is no retry and no `onOutcome`, and the request id stays stored. */
+  /** Stops the retries. */
   signal: AbortSignal;
-  sendRequest(requestId: string): Promise<Result>;
-  /** Receives the outcome, or `UNKNOWN_OUTCOME` and then the outcome if it is learned. */
-  onOutcome(outcome: Outcome<Result>): void;
+  sendRequest(): Promise<Result>;
+  onNoReply(): void;
 }
 
-/** Sends a request, and retries it with the same id while it has no reply and after 3-D Secure. */
-export function submitRequest<Result>({
-  draft,
-  storageKey,
-  wasOutcomeUnknown,
-  signal,
-  sendRequest,
-  onOutcome,
-}: Submission<Result>): AppThunk<Promise<void>> {
-  return async (dispatch, getState, {clock, firebase, flushStorage}) => {
-    if (!selectIsOnline(getState())) {
-      onOutcome(
-        wasOutcomeUnknown ? UNKNOWN_OUTCOME : {failure: {reason: 'not_sent'}},
-      );
-      return;
-    }
-    const retryDeadlineMs = clock.getCurrentTimeMs() + RETRY_WINDOW_MS;
-    const requestId =
-      selectStoredRequest(getState(), storageKey)?.requestId ?? createUuid();
-    const reportUnknownOutcome = once(
-      () => signal.aborted || onOutcome(UNKNOWN_OUTCOME),
+/** Stores and sends a request, and repeats it while it has no reply and after 3-D Secure. Resolves with null if no reply arrives. */
+export function submitRequest<Result>(
+  submission: Submission<Result>,
+): AppThunk<Promise<Outcome<Result> | null>> {
+  const {request, storageKey, signal, sendRequest, onNoReply} = submission;
+  const getOutcome = (): Promise<Outcome<Result>> =>
+    sendRequest().then(
+      result => ({result}),
+      error => ({failure: convertToRequestFailure(error)}),
     );
-    const replyTimer = setTimeout(reportUnknownOutcome, REPLY_TIMEOUT_MS);
+
+  return async (dispatch, _getState, {clock, firebase, flushStorage}) => {
+    const retryDeadlineMs = clock.getCurrentTimeMs() + RETRY_WINDOW_MS;
+    const replyTimer = setTimeout(onNoReply, REPLY_TIMEOUT_MS);
     if (storageKey) {
-      dispatch(requestStored({storageKey, request: {requestId, draft}}));
-      await flushStorage().catch(error =>
-        console.warn(`Storing request ${storageKey} failed:`, error),
-      );
+      dispatch(requestStored({[storageKey]: request}));
+      await flushStorage().catch(console.warn);
     }
-    let outcome = await getOutcome(sendRequest, requestId);
+    let outcome = await getOutcome();
     clearTimeout(replyTimer);
 
-    if ('failure' in outcome && outcome.failure.reason === 'no_reply') {
-      reportUnknownOutcome();
-      for (let retryCount = 0; !isDefinite(outcome); retryCount++) {
-        await delay(FIRST_RETRY_DELAY_MS * 2 ** retryCount);
+    if (outcome.failure?.reason === 'no_reply') {
+      onNoReply();
+      let retryCount = 0;
+      while (outcome.failure && isTransientFailure(outcome.failure)) {
+        await delay(FIRST_RETRY_DELAY_MS * 2 ** retryCount++);
         if (signal.aborted || clock.getCurrentTimeMs() > retryDeadlineMs) {
-          return;
+          return null;
         }
-        outcome = await getOutcome(sendRequest, requestId);
+        outcome = await getOutcome();
       }
     }
-    if (signal.aborted) {
-      return;
+    if (!outcome.failure?.authentication || signal.aborted) {
+      return outcome;
     }
-    if ('failure' in outcome && outcome.failure.authentication) {
-      const {receiptId} = outcome.failure.authentication;
-      await dispatch(authenticatePayment(outcome.failure.authentication));
-      return dispatch(
-        submitRequest({
-          draft,
-          storageKey,
-          wasOutcomeUnknown: true,
-          signal,
-          async sendRequest() {
-            await callFunction(firebase, 'finishPaymentAuthentication', {
-              receiptId,
-            });
-            return sendRequest(requestId);
-          },
-          onOutcome,
-        }),
-      );
+    const {receiptId} = outcome.failure.authentication;
+    await dispatch(authenticatePayment(outcome.failure.authentication));
+    async function finishPayment() {
+      await callFunction(firebase, 'finishPaymentAuthentication', {receiptId});
+      return sendRequest();
     }
-    if (storageKey && isDefinite(outcome)) {
-      dispatch(requestResolved(storageKey));
-    }
-    onOutcome(outcome);
+    return dispatch(submitRequest({...submission, sendRequest: finishPayment}));
   };
-}
-
-async function getOutcome<Result>(
-  sendRequest: Submission<Result>['sendRequest'],
-  requestId: string,
-): Promise<Outcome<Result>> {
-  try {
-    return {result: await sendRequest(requestId)};
-  } catch (error) {
-    return {failure: convertToRequestFailure(error)};
-  }
-}
-
-/** After `processor_timeout` the server itself does not know whether the card was charged. */
-function isDefinite(outcome: Outcome<unknown>): boolean {
-  return (
-    'result' in outcome ||
-    (!isTransientFailure(outcome.failure) &&
-      outcome.failure.reason !== 'processor_timeout')
-  );
 }

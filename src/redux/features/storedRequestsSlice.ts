@@ -1,31 +1,26 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {omitBy} from 'es-toolkit';
 
-export interface StoredRequest<Draft = unknown> {
+/** A submitted request that has no definite response. */
+export interface OpenRequest<Draft = unknown> {
   requestId: string;
   draft: Draft;
 }
 
-/** Requests that were sent and have no definite response, by the `storageKey` of `useSubmit`. */
-const initialState: {byKey: Record<string, StoredRequest>} = {byKey: {}};
+type RequestsByKey = Partial<Record<string, OpenRequest>>;
 
 export const storedRequestsSlice = createSlice({
   name: 'storedRequests',
-  initialState,
+  initialState: {byKey: {} as RequestsByKey},
   reducers: {
-    requestStored(
-      state,
-      {payload}: PayloadAction<{storageKey: string; request: StoredRequest}>,
-    ) {
-      state.byKey[payload.storageKey] = payload.request;
+    requestStored(state, {payload}: PayloadAction<RequestsByKey>) {
+      Object.assign(state.byKey, payload);
     },
-    requestResolved(state, {payload: storageKey}: PayloadAction<string>) {
-      delete state.byKey[storageKey];
+    requestResolved(state, {payload: id}: PayloadAction<string | undefined>) {
+      state.byKey = omitBy(state.byKey, request => request?.requestId === id);
     },
   },
-  selectors: {
-    selectStoredRequest: (state, storageKey?: string) =>
-      storageKey ? state.byKey[storageKey] : undefined,
-  },
+  selectors: {selectStoredRequest: (state, key = '') => state.byKey[key]},
 });
 
 export const {requestStored, requestResolved} = storedRequestsSlice.actions;

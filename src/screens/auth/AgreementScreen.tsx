@@ -1,7 +1,10 @@
 import {useCallback, useEffect, useRef} from 'react';
+import {useController} from 'react-hook-form';
 import {Keyboard, type ScrollView} from 'react-native';
+import {z} from 'zod';
 import {AGREEMENT} from '../../../domain/account/agreement';
 import {CURRENT_AGREEMENT_VERSION} from '../../../domain/account/user';
+import {signatureSchema} from '../../../domain/callables/account';
 import {Banner} from '../../components/feedback/Banner';
 import {Checkbox} from '../../components/forms/Checkbox';
 import {FieldError} from '../../components/forms/FieldError';
@@ -9,18 +12,30 @@ import {FormTextField} from '../../components/forms/FormTextField';
 import {SubmitFooter} from '../../components/forms/SubmitFooter';
 import {Divider} from '../../components/layout/Divider';
 import {LegalSections} from '../../components/layout/LegalSections';
-import {useAgreementForm} from '../../hooks/auth/useAgreementForm';
+import {useSubmitForm} from '../../hooks/useSubmitForm';
+import {useUser} from '../../hooks/useUser';
 import {AgreementSummary} from './AgreementSummary';
 import {OnboardingScreen} from './OnboardingScreen';
 
+const formSchema = signatureSchema.extend({
+  isAccepted: z.boolean().refine(Boolean, 'Check the box to agree.'),
+});
+
 export function AgreementScreen() {
+  const hasSignedEarlierVersion = useUser().agreementVersion !== null;
   const scrollRef = useRef<ScrollView>(null);
   const scrollToSignature = useCallback(
     () => scrollRef.current?.scrollToEnd(),
     [],
   );
-  const form = useAgreementForm(scrollToSignature);
-  const {field, fieldState} = form.acceptance;
+  const version = CURRENT_AGREEMENT_VERSION;
+  const {control, footerProps} = useSubmitForm(formSchema, {
+    defaultValues: {signedName: '', isAccepted: false},
+    sendRequest: ({signedName}, callServer) =>
+      callServer('signAgreement', {version, signedName}),
+    onInvalid: scrollToSignature,
+  });
+  const {field, fieldState} = useController({control, name: 'isAccepted'});
 
   useEffect(() => {
     const subscription = Keyboard.addListener(
@@ -34,23 +49,17 @@ export function AgreementScreen() {
     <OnboardingScreen
       step="agreement"
       title={AGREEMENT.title}
-      description={`Version ${CURRENT_AGREEMENT_VERSION}. Read it, then sign at the end.`}
+      description={`Version ${version}. Read it, then sign at the end.`}
       scrollRef={scrollRef}
-      footer={
-        <SubmitFooter
-          submission={form.submission}
-          label="Sign and continue"
-          onPress={form.submitSignature}
-        />
-      }>
-      {form.hasSignedEarlierVersion && (
+      footer={<SubmitFooter {...footerProps} label="Sign and continue" />}>
+      {hasSignedEarlierVersion && (
         <Banner message="We’ve updated the agreement. Sign the new version to keep riding." />
       )}
       <AgreementSummary />
       <LegalSections {...AGREEMENT} />
       <Divider />
       <FormTextField
-        control={form.control}
+        control={control}
         name="signedName"
         label="Signature"
         hint="Typing your full name counts as your signature."

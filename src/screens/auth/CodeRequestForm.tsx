@@ -1,10 +1,19 @@
 import {StyleSheet, View} from 'react-native';
+import {v4 as createUuid} from 'uuid';
+import {codeRequestFormSchema} from '../../../domain/callables/auth';
 import {Button} from '../../components/controls/Button';
 import {FormTextField} from '../../components/forms/FormTextField';
 import {SubmitFooter} from '../../components/forms/SubmitFooter';
 import {spacing} from '../../constants/theme';
-import {useCodeRequestForm} from '../../hooks/auth/useCodeRequestForm';
+import {CODE_REQUEST_CALLABLES} from '../../hooks/auth/useCodeEntry';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useServices} from '../../hooks/useServices';
+import {useSubmitForm} from '../../hooks/useSubmitForm';
 import type {CodePurpose} from '../../redux/features/sentCodeSlice';
+import {ScreenName} from '../../routes/screenName';
+
+/** Failures that do not rule out a valid code in the inbox. */
+const SKIPPABLE_REASONS = ['outcome_unknown', 'rate_limited', 'code_not_sent'];
 
 interface CodeRequestFormProps {
   purpose: CodePurpose;
@@ -13,7 +22,24 @@ interface CodeRequestFormProps {
 }
 
 export function CodeRequestForm({purpose, label, hint}: CodeRequestFormProps) {
-  const form = useCodeRequestForm(purpose);
+  const navigation = useAppNavigation();
+  const {clock} = useServices();
+  const form = useSubmitForm(codeRequestFormSchema, {
+    defaultValues: {email: ''},
+    sendRequest: (draft, callServer) =>
+      callServer(CODE_REQUEST_CALLABLES[purpose], draft),
+    onSuccess: (_result, draft) => openCodeEntry(draft),
+  });
+
+  function openCodeEntry({email}: {email: string}): void {
+    form.submission.reset();
+    navigation.navigate(ScreenName.CodeEntry, {
+      purpose,
+      email,
+      sentAt: clock.getCurrentTimeMs(),
+      requestId: createUuid(),
+    });
+  }
 
   return (
     <View style={styles.form}>
@@ -28,18 +54,14 @@ export function CodeRequestForm({purpose, label, hint}: CodeRequestFormProps) {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="send"
-        onSubmitEditing={() => form.submitEmail()}
+        onSubmitEditing={form.submitForm}
       />
-      <SubmitFooter
-        submission={form.submission}
-        label="Send code"
-        onPress={form.submitEmail}
-      />
-      {form.mayHaveCode && (
+      <SubmitFooter {...form.footerProps} label="Send code" />
+      {SKIPPABLE_REASONS.includes(form.submission.failure?.reason ?? '') && (
         <Button
           variant="link"
           label="I already have a code"
-          onPress={form.skipCodeRequest}
+          onPress={form.handleSubmit(openCodeEntry)}
         />
       )}
     </View>

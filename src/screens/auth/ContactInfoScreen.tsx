@@ -11,14 +11,7 @@ export function ContactInfoScreen() {
       step="contact_info"
       title="About you"
       description="Tell us once, and it works with every operator."
-      footer={
-        <SubmitFooter
-          submission={form.submission}
-          label="Continue"
-
-          onPress={form.saveContactInfo}
-        />
-      }>
+      footer={<SubmitFooter {...form.footerProps} label="Continue" />}>
       <ContactInfoFields form={form} />
     </OnboardingScreen>
   );

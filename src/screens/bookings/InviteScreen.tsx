@@ -1,11 +1,19 @@
-import type {ComponentProps} from 'react';
+import {type ComponentProps, useEffect, useEffectEvent} from 'react';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {Spinner} from '../../components/feedback/Spinner';
 import {Screen} from '../../components/layout/Screen';
+import {showToast} from '../../config/toast';
 import {getFailureMessage} from '../../constants/refusalMessages';
-import {useInviteLink} from '../../hooks/bookings/useInviteLink';
-import {useTabNavigation} from '../../hooks/useAppNavigation';
+import {useSignOut} from '../../hooks/auth/useSignOut';
+import {
+  useAppNavigation,
+  useRouteParams,
+  useTabNavigation,
+} from '../../hooks/useAppNavigation';
+import {useAppDispatch} from '../../hooks/useStore';
+import {useCallableSubmit} from '../../hooks/useSubmit';
 import {useUser} from '../../hooks/useUser';
+import {linkReceived} from '../../redux/features/linkSlice';
 import {ScreenName} from '../../routes/screenName';
 
 /** The refusals that trying again cannot change. */
@@ -16,10 +24,35 @@ const FINAL_REFUSAL_TITLES: Partial<Record<string, string>> = {
   invite_not_found: 'We can’t find this invite',
 };
 
+/** Accepts the route's invite unless it was declined, then opens the booking. */
 export function InviteScreen() {
   const {email} = useUser();
   const openTab = useTabNavigation();
-  const {failure, openInvite, switchAccount} = useInviteLink();
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const {inviteId} = useRouteParams<ScreenName.Invite>();
+  const {signOut} = useSignOut();
+  const {submit, failure} = useCallableSubmit('respondToInvite', {
+    onSuccess({bookingId, inviteState}) {
+      if (inviteState === 'accepted') {
+        showToast({tone: 'success', message: 'Invite accepted.'});
+      }
+      navigation.replace(ScreenName.BookingDetail, {bookingId});
+    },
+  });
+
+  function openInvite() {
+    submit({inviteId, response: 'accepted', isImplicit: true});
+  }
+  const onLinkOpened = useEffectEvent(openInvite);
+  useEffect(() => onLinkOpened(), [inviteId]);
+
+  async function switchAccount() {
+    if (await signOut()) {
+      // Signing out clears the pending link.
+      dispatch(linkReceived({kind: 'invite', id: inviteId}));
+    }
+  }
 
   function getFailureContent(
     reason: string,

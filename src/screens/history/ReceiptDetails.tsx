@@ -23,7 +23,6 @@ export function ReceiptDetails({receipt}: ReceiptDetailsProps) {
   const {id, rideId, isOutstanding, emailedAt} = receipt;
   const {email} = useUser();
   const emailSubmission = useCallableSubmit('emailReceipt', {
-    storageKey: `emailReceipt/${id}`,
     successMessage: `Receipt sent to ${email}.`,
     onFailure: showFailureToast,
   });

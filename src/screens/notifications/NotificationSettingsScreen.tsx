@@ -51,7 +51,7 @@ function CategorySwitch({category}: {category: NotificationCategory}) {
   const savedValue = notifPrefs[category];
   const [value, setValue] = useState(savedValue);
   const [updateUser] = useUpdateUserMutation();
-  const {submit, draft, errorMessage} = useSubmit(
+  const {submit, pendingDraft, errorMessage} = useSubmit(
     (isEnabled: boolean) =>
       updateUser({
         userId,
@@ -65,7 +65,7 @@ function CategorySwitch({category}: {category: NotificationCategory}) {
     <>
       <SwitchRow
         {...CATEGORY_TEXTS[category]}
-        value={draft ?? value}
+        value={pendingDraft ?? value}
         onChange={submit}
       />
       <FieldError message={errorMessage} />

@@ -27,7 +27,7 @@ export function ContactInfoFields({form}: ContactInfoFieldsProps) {
         keyboardType="phone-pad"
         autoComplete="tel"
         returnKeyType="done"
-        onSubmitEditing={() => form.saveContactInfo()}
+        onSubmitEditing={form.submitForm}
       />
     </>
   );

@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {DELETION_EFFECTS} from '../../../domain/account/accountDeletion';
 import {Button} from '../../components/controls/Button';
 import {Banner} from '../../components/feedback/Banner';
@@ -6,7 +5,7 @@ import {Dialog} from '../../components/feedback/Dialog';
 import {LegalSections} from '../../components/layout/LegalSections';
 import {Screen} from '../../components/layout/Screen';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
-import {useCallableSubmit} from '../../hooks/useSubmit';
+import {useSubmitDialog} from '../../hooks/useSubmitDialog';
 import {useMoneyFormat, useUser} from '../../hooks/useUser';
 import {markUserDeleted} from '../../redux/api/userApi';
 import {selectHasUnfinishedRide} from '../../redux/features/ride/selectors';
@@ -16,10 +15,10 @@ export function DeleteAccountScreen() {
   const formatCents = useMoneyFormat();
   const dispatch = useAppDispatch();
   const hasUnfinishedRide = useAppSelector(selectHasUnfinishedRide);
-  const [isConfirming, setIsConfirming] = useState(false);
-  const deletion = useCallableSubmit('deleteAccount', {
-    onSuccess: () => dispatch(markUserDeleted(id)),
-  });
+  const deletion = useSubmitDialog(
+    (_userId: string, callServer) => callServer('deleteAccount', {}),
+    {onSuccess: () => dispatch(markUserDeleted(id))},
+  );
 
   return (
     <Screen
@@ -36,7 +35,7 @@ export function DeleteAccountScreen() {
             variant="destructive"
             label="Delete my account"
             isDisabled={hasUnfinishedRide}
-            onPress={() => setIsConfirming(true)}
+            onPress={() => deletion.openDialog(id)}
           />
         </>
       }>
@@ -51,18 +50,12 @@ export function DeleteAccountScreen() {
         sections={DELETION_EFFECTS}
       />
       <Dialog
-        isVisible={isConfirming}
+        {...deletion.dialogProps}
         isDestructive
         title="Delete your account?"
         message={`The account for ${email} will be deleted for good.`}
         confirmLabel="Yes, delete it"
-        cancelLabel={deletion.isOutcomeUnknown ? 'Close' : 'Keep my account'}
-        error={deletion.errorMessage}
-        onConfirm={() => deletion.submit({})}
-        onCancel={() => {
-          deletion.reset();
-          setIsConfirming(false);
-        }}
+        cancelLabel="Keep my account"
       />
     </Screen>
   );

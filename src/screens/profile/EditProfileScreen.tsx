@@ -21,10 +21,9 @@ export function EditProfileScreen() {
       title="Edit profile"
       footer={
         <SubmitFooter
-          submission={form.submission}
+          {...form.footerProps}
           label="Save"
-          isDisabled={!form.isDirty && !form.submission.failure}
-          onPress={form.saveContactInfo}
+          isDisabled={!form.formState.isDirty && !form.submission.failure}
         />
       }>
       <ContactInfoFields form={form} />

@@ -1,13 +1,18 @@
+import {useState} from 'react';
+import type {CapturedPhoto} from '../../../domain/schemas/photo';
 import {Banner} from '../../components/feedback/Banner';
 import {PhotoField} from '../../components/forms/PhotoField';
 import {SubmitFooter} from '../../components/forms/SubmitFooter';
 import {Screen} from '../../components/layout/Screen';
 import {Text} from '../../components/layout/Text';
-import {useIdCheckForm} from '../../hooks/profile/useIdCheckForm';
 import {useListener} from '../../hooks/useListener';
+import {usePhotoCapture} from '../../hooks/usePhotoCapture';
+import {type CallServer, useSubmit} from '../../hooks/useSubmit';
 import {useUser} from '../../hooks/useUser';
 import {useWatchIdCheckQuery} from '../../redux/api/userApi';
-import {IdUploadProgress} from './IdUploadProgress';
+import {IdUploadProgress, type IdUploadStep} from './IdUploadProgress';
+
+type IdPhotos = Record<'front' | 'selfie', CapturedPhoto>;
 
 interface IdCheckFormScreenProps {
   isForRide: boolean;
@@ -18,20 +23,43 @@ export function IdCheckFormScreen({
   isForRide,
   isRetry,
 }: IdCheckFormScreenProps) {
-  const form = useIdCheckForm();
+  const frontCapture = usePhotoCapture('back');
+  const selfieCapture = usePhotoCapture('front');
+  const [front, selfie] = [frontCapture.photo, selfieCapture.photo];
+  // After a success it stays set until the new `idStatus` replaces the form.
+  const [step, setStep] = useState<IdUploadStep | null>(null);
+  const submission = useSubmit(sendPhotos, {
+    hasUnsavedInput: Boolean(front ?? selfie) && step === null,
+    onFailure: () => setStep(null),
+  });
+  const isUploading = step !== null && !submission.failure;
+
+  async function sendPhotos(photos: IdPhotos, callServer: CallServer) {
+    setStep('front');
+    await callServer('uploadPhoto', {...photos.front, kind: 'id_front'});
+    setStep('selfie');
+    await callServer('uploadPhoto', {...photos.selfie, kind: 'id_selfie'});
+    setStep('submission');
+    await callServer('submitIdCheck', {
+      frontPhotoId: photos.front.photoId,
+      selfiePhotoId: photos.selfie.photoId,
+    });
+  }
 
   return (
     <Screen
       title="ID verification"
       footer={
         <>
-          {form.uploadStep && <IdUploadProgress step={form.uploadStep} />}
+          {isUploading && <IdUploadProgress step={step} />}
           <SubmitFooter
-            submission={form.submission}
+            submission={submission}
             label="Submit for review"
-            isDisabled={!form.hasBothPhotos}
-            isLoading={form.uploadStep !== null}
-            onPress={form.submitPhotos}
+            isDisabled={!front || !selfie}
+            isLoading={isUploading}
+            onPress={() =>
+              front && selfie && submission.submit({front, selfie})
+            }
           />
         </>
       }>
@@ -46,12 +74,12 @@ export function IdCheckFormScreen({
       <PhotoField
         label="Front of your ID"
         hint="Driver’s license, ID card or passport. Show all four corners, without glare."
-        capture={form.frontCapture}
+        capture={frontCapture}
       />
       <PhotoField
         label="Selfie"
         hint="Face the camera in good light, without sunglasses or a helmet."
-        capture={form.selfieCapture}
+        capture={selfieCapture}
       />
     </Screen>
   );

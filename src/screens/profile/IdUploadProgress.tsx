@@ -1,6 +1,7 @@
 import {ProgressBar} from '../../components/feedback/ProgressBar';
 import {Text} from '../../components/layout/Text';
-import type {IdUploadStep} from '../../hooks/profile/useIdCheckForm';
+
+export type IdUploadStep = 'front' | 'selfie' | 'submission';
 
 // A callable reports no byte counts, so progress advances once for each request.
 const STEPS: Record<IdUploadStep, {label: string; progress: number}> = {

@@ -1,4 +1,8 @@
-import {Controller} from 'react-hook-form';
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useRef, useState} from 'react';
+import {useController, useForm} from 'react-hook-form';
+import type {ScrollView} from 'react-native';
+import {feedbackFormSchema} from '../../../domain/callables/support';
 import {Button} from '../../components/controls/Button';
 import {Banner} from '../../components/feedback/Banner';
 import {useAnnouncement} from '../../components/feedback/useAnnouncement';
@@ -10,15 +14,45 @@ import {Screen} from '../../components/layout/Screen';
 import {Text} from '../../components/layout/Text';
 import {describeRideEnd} from '../../constants/rideEndMessages';
 import {useLatestRide} from '../../hooks/ride/useRide';
-import {useFeedbackForm} from '../../hooks/support/useFeedbackForm';
+import {useAppNavigation, useRouteParams} from '../../hooks/useAppNavigation';
+import {useRemovalGuard} from '../../hooks/useRemovalGuard';
+import {useAppDispatch} from '../../hooks/useStore';
 import {useMoneyFormat} from '../../hooks/useUser';
 import {useReceipt} from '../../hooks/wallet/useReceipt';
+import {feedbackQueued} from '../../redux/features/support/pendingFeedbackSlice';
+import {ScreenName} from '../../routes/screenName';
 import {FeedbackTags} from './FeedbackTags';
 import {StarRating} from './StarRating';
 
+/** Queues the feedback, so that it can be given offline. */
 export function FeedbackScreen() {
-  const {rideId, control, scrollRef, discardPrompt, openReceipt, submitForm} =
-    useFeedbackForm();
+  const {rideId} = useRouteParams<ScreenName.Feedback>();
+  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const scrollRef = useRef<ScrollView>(null);
+  const {control, formState, handleSubmit} = useForm({
+    resolver: zodResolver(feedbackFormSchema),
+    defaultValues: {stars: 0, tags: [], note: ''},
+  });
+  const stars = useController({control, name: 'stars'});
+  const tags = useController({control, name: 'tags'});
+  const [isQueued, setIsQueued] = useState(false);
+  const discardPrompt = useRemovalGuard({
+    hasUnsavedInput: Boolean(formState.dirtyFields.note) && !isQueued,
+  });
+
+  function openReceipt() {
+    navigation.replace(ScreenName.Receipt, {receiptId: rideId});
+  }
+
+  const submitForm = handleSubmit(
+    values => {
+      dispatch(feedbackQueued({...values, rideId}));
+      setIsQueued(true);
+      openReceipt();
+    },
+    errors => errors.stars && scrollRef.current?.scrollTo({y: 0}),
+  );
 
   return (
     <Screen
@@ -32,25 +66,13 @@ export function FeedbackScreen() {
       <Text role="heading" variant="largeTitle" align="center">
         How was your ride?
       </Text>
-      <Controller
-        control={control}
-        name="stars"
-        render={({field, fieldState}) => (
-          <StarRating
-            value={field.value}
-            error={fieldState.error?.message}
-            onChange={field.onChange}
-          />
-        )}
+      <StarRating
+        value={stars.field.value}
+        error={stars.fieldState.error?.message}
+        onChange={stars.field.onChange}
       />
       <Divider />
-      <Controller
-        control={control}
-        name="tags"
-        render={({field}) => (
-          <FeedbackTags tags={field.value} onChange={field.onChange} />
-        )}
-      />
+      <FeedbackTags tags={tags.field.value} onChange={tags.field.onChange} />
       <FormTextField
         control={control}
         name="note"

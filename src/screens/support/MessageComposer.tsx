@@ -1,11 +1,17 @@
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import {StyleSheet, TextInput, View} from 'react-native';
+import {messageFormSchema} from '../../../domain/callables/support';
 import type {Ticket} from '../../../domain/schemas/ticket';
 import {IconButton} from '../../components/controls/IconButton';
 import {FieldError} from '../../components/forms/FieldError';
 import {Text} from '../../components/layout/Text';
 import {colors, radii, sizes, spacing, typography} from '../../constants/theme';
-import {useMessageForm} from '../../hooks/support/useMessageForm';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {useCallableSubmit} from '../../hooks/useSubmit';
+import {
+  messageDraftChanged,
+  selectMessageDraft,
+} from '../../redux/features/support/messageDraftsSlice';
 
 const MAX_INPUT_HEIGHT = 120;
 const INPUT_PADDING = (sizes.touchTarget - typography.body.lineHeight) / 2;
@@ -14,10 +20,27 @@ interface MessageComposerProps {
   ticket: Ticket;
 }
 
+/** The text is stored for each ticket, so leaving the thread loses nothing. */
 export function MessageComposer({ticket}: MessageComposerProps) {
-  const {body, canSend, errorMessage, changeBody, sendMessage} = useMessageForm(
-    ticket.id,
-  );
+  const ticketId = ticket.id;
+  const dispatch = useAppDispatch();
+  const body = useAppSelector(state => selectMessageDraft(state, ticketId));
+  const {data: message, error} = messageFormSchema.safeParse({body});
+  const submission = useCallableSubmit('addTicketMessage', {
+    storageKey: `addTicketMessage/${ticketId}`,
+    // Keeps what the rider typed while the request was in flight.
+    onSuccess: (_result, draft) =>
+      changeBody(body.replace(draft.body, '').trimStart()),
+  });
+  const canSend = message !== undefined && !submission.isPending;
+  const inputError = body.trim() && error?.issues[0]?.message;
+
+  function changeBody(newBody: string): void {
+    dispatch(messageDraftChanged({ticketId, body: newBody}));
+    if (newBody === '' && submission.failure) {
+      submission.reset();
+    }
+  }
 
   return (
     <>
@@ -26,7 +49,7 @@ export function MessageComposer({ticket}: MessageComposerProps) {
           Closed. A new message reopens it.
         </Text>
       )}
-      <FieldError message={errorMessage} />
+      <FieldError message={inputError || submission.errorMessage} />
       <View style={styles.composer}>
         <TextInput
           multiline
@@ -44,7 +67,7 @@ export function MessageComposer({ticket}: MessageComposerProps) {
           icon={SendHorizontal}
           label="Send message"
           isDisabled={!canSend}
-          onPress={sendMessage}
+          onPress={() => message && submission.submit({...message, ticketId})}
         />
       </View>
     </>

@@ -1,4 +1,7 @@
-import {Controller} from 'react-hook-form';
+import {useRef} from 'react';
+import {useController} from 'react-hook-form';
+import type {ScrollView} from 'react-native';
+import {problemFormSchema} from '../../../domain/callables/support';
 import {FieldError} from '../../components/forms/FieldError';
 import {FormTextField} from '../../components/forms/FormTextField';
 import {PhotoField} from '../../components/forms/PhotoField';
@@ -6,39 +9,48 @@ import {ProblemCategoryChips} from '../../components/forms/ProblemCategoryChips'
 import {SubmitFooter} from '../../components/forms/SubmitFooter';
 import {Screen} from '../../components/layout/Screen';
 import {Text} from '../../components/layout/Text';
-import {useProblemForm} from '../../hooks/support/useProblemForm';
+import {useBike} from '../../hooks/map/useBike';
+import {useAppNavigation, useRouteParams} from '../../hooks/useAppNavigation';
+import {usePhotoCapture} from '../../hooks/usePhotoCapture';
+import {useSubmitForm} from '../../hooks/useSubmitForm';
+import {ScreenName} from '../../routes/screenName';
 
 export function ReportProblemScreen() {
-  const {bike, control, capture, scrollRef, submission, submitForm} =
-    useProblemForm();
+  const bikeKey = useRouteParams<ScreenName.ReportProblem>();
+  const {value: bike} = useBike(bikeKey);
+  const navigation = useAppNavigation();
+  const scrollRef = useRef<ScrollView>(null);
+  const capture = usePhotoCapture('back');
+  const {control, footerProps} = useSubmitForm(problemFormSchema, {
+    defaultValues: {text: ''},
+    storageKey: `reportProblem/${bikeKey.fleetId}/${bikeKey.bikeId}`,
+    guardedFields: ['text'],
+    hasUnsavedInput: capture.photo !== null,
+    async sendRequest(draft, callServer) {
+      if (capture.photo) {
+        await callServer('uploadPhoto', {...capture.photo, kind: 'problem'});
+      }
+      const photoId = capture.photo?.photoId;
+      return callServer('reportProblem', {...draft, ...bikeKey, photoId});
+    },
+    onSuccess: report => navigation.replace(ScreenName.ProblemReport, report),
+    onInvalid: ({category}) => category && scrollRef.current?.scrollTo({y: 0}),
+  });
+  const {field, fieldState} = useController({control, name: 'category'});
 
   return (
     <Screen
       title="Report a problem"
       scrollRef={scrollRef}
-      footer={
-        <SubmitFooter
-          submission={submission}
-          label="Send report"
-          onPress={submitForm}
-        />
-      }>
+      footer={<SubmitFooter {...footerProps} label="Send report" />}>
       <Text role="heading" variant="heading">
         What’s wrong with {bike ? `bike ${bike.qrCode}` : 'this bike'}?
       </Text>
-      <Controller
-        control={control}
-        name="category"
-        render={({field, fieldState}) => (
-          <>
-            <ProblemCategoryChips
-              isSelected={category => category === field.value}
-              onPress={field.onChange}
-            />
-            <FieldError message={fieldState.error?.message} />
-          </>
-        )}
+      <ProblemCategoryChips
+        isSelected={category => category === field.value}
+        onPress={field.onChange}
       />
+      <FieldError message={fieldState.error?.message} />
       <FormTextField
         control={control}
         name="text"

@@ -1,13 +1,28 @@
+import {Keyboard} from 'react-native';
+import {couponFormSchema} from '../../../domain/callables/payments';
 import {Button} from '../../components/controls/Button';
 import {FormTextField} from '../../components/forms/FormTextField';
-import {useCouponForm} from '../../hooks/wallet/useCouponForm';
+import {showToast} from '../../config/toast';
+import {getFailureMessage} from '../../constants/refusalMessages';
+import {useSubmitForm} from '../../hooks/useSubmitForm';
 
 export function CouponForm() {
-  const {control, isSaving, saveCode} = useCouponForm();
+  const form = useSubmitForm(couponFormSchema, {
+    defaultValues: {code: ''},
+    sendRequest: (draft, callServer) => callServer('saveCoupon', draft),
+    onSuccess(_result, {code}) {
+      form.reset();
+      Keyboard.dismiss();
+      showToast({tone: 'success', message: `${code} is saved.`});
+    },
+    onFailure(failure) {
+      form.setError('code', {message: getFailureMessage(failure)});
+    },
+  });
 
   return (
     <FormTextField
-      control={control}
+      control={form.control}
       name="code"
       label="Promo code"
       placeholder="Enter a code"
@@ -16,13 +31,13 @@ export function CouponForm() {
       autoComplete="off"
       autoCorrect={false}
       returnKeyType="done"
-      onSubmitEditing={() => saveCode()}
+      onSubmitEditing={form.submitForm}
       trailing={
         <Button
           label="Save"
           accessibilityLabel="Save code"
-          isLoading={isSaving}
-          onPress={saveCode}
+          isLoading={form.submission.isPending}
+          onPress={form.submitForm}
         />
       }
     />

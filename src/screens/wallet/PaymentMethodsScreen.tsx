@@ -1,20 +1,55 @@
+import {formatPaymentMethod} from '../../../domain/billing/paymentMethod';
+import type {PaymentMethod} from '../../../domain/schemas/payment';
 import {AsyncContent} from '../../components/feedback/AsyncContent';
+import {Dialog} from '../../components/feedback/Dialog';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {Screen} from '../../components/layout/Screen';
 import {Text} from '../../components/layout/Text';
-import {useDefaultMethodChoice} from '../../hooks/wallet/useDefaultMethodChoice';
-import {usePaymentMethodRemoval} from '../../hooks/wallet/usePaymentMethodRemoval';
+import {showFailureToast} from '../../hooks/requestToasts';
+import {useAppSelector} from '../../hooks/useStore';
+import {useCallableSubmit} from '../../hooks/useSubmit';
+import {useSubmitDialog} from '../../hooks/useSubmitDialog';
 import {usePaymentMethods} from '../../hooks/wallet/usePaymentMethods';
+import {selectHasUnfinishedRide} from '../../redux/features/ride/selectors';
 import {AddPaymentMethodButton} from './AddPaymentMethodButton';
 import {PaymentMethodRow} from './PaymentMethodRow';
 import {ProcessorNote} from './ProcessorNote';
-import {RemovePaymentMethodDialog} from './RemovePaymentMethodDialog';
 
 export function PaymentMethodsScreen() {
-  const {value: methods = [], status, retry} = usePaymentMethods();
-  const {defaultMethodId, chooseDefaultMethod} = useDefaultMethodChoice();
-  const removal = usePaymentMethodRemoval(methods.length);
+  const {
+    value: methods = [],
+    defaultMethod,
+    status,
+    retry,
+  } = usePaymentMethods();
   const hasMethods = methods.length > 0;
+  const hasUnfinishedRide = useAppSelector(selectHasUnfinishedRide);
+  const choice = useCallableSubmit('setDefaultPaymentMethod', {
+    onFailure: showFailureToast,
+  });
+  const defaultId = choice.pendingDraft?.paymentMethodId ?? defaultMethod?.id;
+  const {target, openDialog, dialogProps} = useSubmitDialog(
+    ({id}: PaymentMethod & {isLast: boolean}, callServer) =>
+      callServer('removePaymentMethod', {paymentMethodId: id}),
+    {
+      onFailure({reason}) {
+        // A retry after a lost reply finds the method removed already.
+        if (reason === 'payment_method_not_found') {
+          dialogProps.onCancel();
+        }
+      },
+    },
+  );
+  const consequence = target?.isLast
+    ? 'You’ll need another before your next ride.'
+    : 'You can add it again at any time.';
+
+  function chooseDefaultMethod(paymentMethodId: string) {
+    // After an unknown outcome, only a new submit stops the retries of the previous choice.
+    if (paymentMethodId !== defaultId || choice.isOutcomeUnknown) {
+      choice.submit({paymentMethodId});
+    }
+  }
 
   return (
     <Screen title="Payment methods" footer={<AddPaymentMethodButton />}>
@@ -34,14 +69,34 @@ export function PaymentMethodsScreen() {
           <PaymentMethodRow
             key={method.id}
             method={method}
-            isDefault={method.id === defaultMethodId}
+            isDefault={method.id === defaultId}
             onChoose={() => chooseDefaultMethod(method.id)}
-            onRemove={() => removal.requestRemoval(method)}
+            onRemove={() =>
+              openDialog({...method, isLast: methods.length === 1})
+            }
           />
         ))}
       </AsyncContent>
       <ProcessorNote />
-      <RemovePaymentMethodDialog removal={removal} />
+      {/* Checked here too, because the server cannot see events that are queued on the phone. */}
+      {hasUnfinishedRide && target?.isLast ? (
+        <Dialog
+          {...dialogProps}
+          title="Your ride needs this card"
+          message="Add another payment method first, or remove this one after your ride has ended and synced."
+          confirmLabel="OK"
+          cancelLabel={null}
+          onConfirm={dialogProps.onCancel}
+        />
+      ) : (
+        <Dialog
+          {...dialogProps}
+          isDestructive
+          title="Remove this card?"
+          message={target && `${formatPaymentMethod(target)}\n${consequence}`}
+          confirmLabel="Remove"
+        />
+      )}
     </Screen>
   );
 }

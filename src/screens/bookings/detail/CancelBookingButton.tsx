@@ -3,7 +3,7 @@ import type {Booking} from '../../../../domain/schemas/booking';
 import type {Receipt} from '../../../../domain/schemas/receipt';
 import {Button} from '../../../components/controls/Button';
 import {Dialog} from '../../../components/feedback/Dialog';
-import {useCancelBooking} from '../../../hooks/bookings/useCancelBooking';
+import {useSubmitDialog} from '../../../hooks/useSubmitDialog';
 import {RefundRows} from './RefundRows';
 
 interface CancelBookingButtonProps {
@@ -17,7 +17,9 @@ export function CancelBookingButton({
   receipt,
   nowMs,
 }: CancelBookingButtonProps) {
-  const cancellation = useCancelBooking(booking.id);
+  const cancellation = useSubmitDialog((bookingId: string, callServer) =>
+    callServer('cancelBooking', {bookingId}),
+  );
   const rule = getCancellationRule(booking, nowMs);
   const refundMessage = receipt
     ? 'You get back everything you paid.'
@@ -29,11 +31,11 @@ export function CancelBookingButton({
         <Button
           variant="destructive"
           label="Cancel booking"
-          onPress={cancellation.showPrompt}
+          onPress={() => cancellation.openDialog(booking.id)}
         />
       )}
       <Dialog
-        {...cancellation.prompt}
+        {...cancellation.dialogProps}
         isDestructive
         title="Cancel this booking?"
         message={

@@ -1,6 +1,8 @@
+import {createInviteFormSchema} from '../../../../domain/booking/bookingForms';
 import {SubmitFooter} from '../../../components/forms/SubmitFooter';
 import {Sheet} from '../../../components/layout/Sheet';
-import {useInviteForm} from '../../../hooks/bookings/useInviteForm';
+import {useSubmitForm} from '../../../hooks/useSubmitForm';
+import {useUser} from '../../../hooks/useUser';
 import {RiderEmailsField} from '../RiderEmailsField';
 
 interface InviteSheetProps {
@@ -17,14 +19,21 @@ export function InviteSheet({
   onClose,
   ...roster
 }: InviteSheetProps) {
-  const {control, submission, sendInvites} = useInviteForm(
-    bookingId,
-    roster,
-    onClose,
-  );
+  const form = useSubmitForm(createInviteFormSchema(useUser().email, roster), {
+    defaultValues: {riderEmails: ''},
+    async sendRequest({riderEmails}, callServer): Promise<void> {
+      for (const [index, email] of riderEmails.entries()) {
+        // After a failure, the field keeps the addresses that have not been invited.
+        form.reset({riderEmails: riderEmails.slice(index).join(', ')});
+        await callServer('inviteRider', {bookingId, email});
+      }
+      form.reset({riderEmails: ''});
+    },
+    onSuccess: onClose,
+  });
 
   function closeSheet() {
-    submission.reset();
+    form.submission.reset();
     onClose();
   }
 
@@ -32,15 +41,9 @@ export function InviteSheet({
     <Sheet
       isVisible={isVisible}
       title="Add riders"
-      footer={
-        <SubmitFooter
-          submission={submission}
-          label="Send invites"
-          onPress={sendInvites}
-        />
-      }
+      footer={<SubmitFooter {...form.footerProps} label="Send invites" />}
       onClose={closeSheet}>
-      <RiderEmailsField control={control} name="riderEmails" />
+      <RiderEmailsField control={form.control} name="riderEmails" />
     </Sheet>
   );
 }

@@ -1,14 +1,19 @@
 import {useState} from 'react';
-import {getInviteBlocker} from '../../../../domain/booking/booking';
+import {
+  getInviteBlocker,
+  getMaxInviteCount,
+} from '../../../../domain/booking/booking';
 import {formatCount} from '../../../../domain/localization/format';
-import type {Booking} from '../../../../domain/schemas/booking';
+import type {Booking, BookingRider} from '../../../../domain/schemas/booking';
 import {Dialog} from '../../../components/feedback/Dialog';
 import {SectionTitle} from '../../../components/layout/SectionTitle';
 import {Text} from '../../../components/layout/Text';
-import {
-  useBookingRiders,
-  useRiderRemoval,
-} from '../../../hooks/bookings/useBookingRiders';
+import {showToast} from '../../../config/toast';
+import {showFailureToast} from '../../../hooks/requestToasts';
+import {useListener} from '../../../hooks/useListener';
+import {useCallableSubmit} from '../../../hooks/useSubmit';
+import {useSubmitDialog} from '../../../hooks/useSubmitDialog';
+import {useWatchRidersQuery} from '../../../redux/api/bookingsApi';
 import {InviteSheet} from './InviteSheet';
 import {RiderRow} from './RiderRow';
 
@@ -18,10 +23,31 @@ interface RidersSectionProps {
 }
 
 export function RidersSection({booking, nowMs}: RidersSectionProps) {
-  const {riders, invitedEmails, freeBikeCount, resendingEmail, resendInvite} =
-    useBookingRiders(booking);
-  const removal = useRiderRemoval();
+  const bookingId = booking.id;
+  const {value: riders} = useListener(
+    useWatchRidersQuery({bookingId, inviteeId: null}),
+  );
+  const resend = useCallableSubmit('inviteRider', {
+    onSuccess: (_result, {email}) =>
+      showToast({tone: 'success', message: `Invite sent to ${email}.`}),
+    onFailure: showFailureToast,
+  });
+  const removal = useSubmitDialog(
+    ({id}: BookingRider, callServer) =>
+      callServer('removeRider', {inviteId: id}),
+    {
+      onSuccess: (_result, {email}) =>
+        showToast({tone: 'success', message: `Removed ${email}.`}),
+    },
+  );
   const [isInviteSheetVisible, setIsInviteSheetVisible] = useState(false);
+  if (!riders) {
+    return null;
+  }
+  const invitedEmails = riders
+    .filter(({inviteState}) => inviteState !== 'declined')
+    .map(({email}) => email);
+  const freeBikeCount = getMaxInviteCount(booking) - invitedEmails.length;
   const isEditable = !getInviteBlocker(booking, nowMs);
   const canInvite = isEditable && freeBikeCount > 0;
 
@@ -46,9 +72,9 @@ export function RidersSection({booking, nowMs}: RidersSectionProps) {
           key={rider.id}
           rider={rider}
           isEditable={isEditable}
-          isResending={rider.email === resendingEmail}
-          onResend={() => resendInvite(rider)}
-          onRemove={() => removal.promptRemoval(rider)}
+          isResending={rider.email === resend.pendingDraft?.email}
+          onResend={() => resend.submit({bookingId, email: rider.email})}
+          onRemove={() => removal.openDialog(rider)}
         />
       ))}
       {canInvite && (
@@ -59,17 +85,17 @@ export function RidersSection({booking, nowMs}: RidersSectionProps) {
       )}
       <InviteSheet
         isVisible={isInviteSheetVisible}
-        bookingId={booking.id}
+        bookingId={bookingId}
         invitedEmails={invitedEmails}
         freeBikeCount={freeBikeCount}
         onClose={() => setIsInviteSheetVisible(false)}
       />
-      {removal.rider && (
+      {removal.target && (
         <Dialog
-          {...removal.prompt}
+          {...removal.dialogProps}
           isDestructive
           title="Remove this rider?"
-          message={`${removal.rider.email} won’t be able to unlock a bike. The bike stays booked, so you can invite someone else.`}
+          message={`${removal.target.email} won’t be able to unlock a bike. The bike stays booked, so you can invite someone else.`}
           confirmLabel="Remove rider"
         />
       )}

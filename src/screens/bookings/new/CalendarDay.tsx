@@ -19,6 +19,7 @@ export function CalendarDay({date, state, marking, onPress}: CalendarDayProps) {
     <Touchable
       aria-label={date && formatInstant(date.timestamp, 'day', 'UTC')}
       aria-selected={isSelected}
+      isRepeatable
       disabled={isDisabled}
       onPress={() => onPress?.(date)}
       style={[

@@ -1,3 +1,4 @@
+import {locationShareFormSchema} from '../../../../domain/callables/locationShares';
 import {Button} from '../../../components/controls/Button';
 import {ListRow} from '../../../components/controls/ListRow';
 import {AsyncContent} from '../../../components/feedback/AsyncContent';
@@ -7,8 +8,11 @@ import {SubmitFooter} from '../../../components/forms/SubmitFooter';
 import {Screen} from '../../../components/layout/Screen';
 import {SectionTitle} from '../../../components/layout/SectionTitle';
 import {Text} from '../../../components/layout/Text';
+import {useActiveShares} from '../../../hooks/ride/useActiveShares';
 import {useOpenRide} from '../../../hooks/ride/useRide';
-import {useShareLocationForm} from '../../../hooks/ride/useShareLocationForm';
+import {useAppDispatch} from '../../../hooks/useStore';
+import {useSubmitForm} from '../../../hooks/useSubmitForm';
+import {shareStopped} from '../../../redux/features/ride/rideSlice';
 import {LocationPermissionBanner} from '../LocationPermissionBanner';
 import {NoRideView} from '../NoRideView';
 
@@ -22,27 +26,27 @@ interface ShareLocationFormProps {
 }
 
 function ShareLocationForm({rideId}: ShareLocationFormProps) {
-  const {control, submission, shares, submitForm, stopSharing} =
-    useShareLocationForm(rideId);
+  const dispatch = useAppDispatch();
+  const form = useSubmitForm(locationShareFormSchema, {
+    defaultValues: {email: ''},
+    sendRequest: ({email}, callServer) =>
+      callServer('createLocationShare', {rideId, email}),
+    onSuccess: (): void => form.reset(),
+  });
+  const shares = useActiveShares();
   const activeShares = shares.value ?? [];
 
   return (
     <Screen
       title="Share location"
-      footer={
-        <SubmitFooter
-          submission={submission}
-          label="Start sharing"
-          onPress={submitForm}
-        />
-      }>
+      footer={<SubmitFooter {...form.footerProps} label="Start sharing" />}>
       <Text color="textSecondary">
         Another Anyspoke rider can follow you on a live map. Sharing stops when
         your ride ends.
       </Text>
       <LocationPermissionBanner message="Allow location, or they won’t see where you are." />
       <FormTextField
-        control={control}
+        control={form.control}
         name="email"
         label="Their email"
         placeholder="name@example.com"
@@ -51,7 +55,7 @@ function ShareLocationForm({rideId}: ShareLocationFormProps) {
         autoComplete="off"
         autoCorrect={false}
         returnKeyType="send"
-        onSubmitEditing={() => submitForm()}
+        onSubmitEditing={form.submitForm}
       />
       <AsyncContent
         status={shares.status}
@@ -71,7 +75,7 @@ function ShareLocationForm({rideId}: ShareLocationFormProps) {
                 variant="link"
                 label="Stop"
                 accessibilityLabel={`Stop sharing with ${viewerEmail}`}
-                onPress={() => stopSharing(id)}
+                onPress={() => dispatch(shareStopped(id))}
               />
             }
           />
