@@ -1,5 +1,5 @@
-// The emulator's entry point. It differs from functions/src/index.ts only in its clock.
-import {once} from 'es-toolkit';
+// The emulator's entry point. It differs from functions/src/index.ts in its clock and two triggers.
+import {omit, once} from 'es-toolkit';
 import {initializeApp} from 'firebase-admin/app';
 import {createCloudFunctions} from '../../functions/src/cloudFunctions';
 import {parseConfiguration} from '../../functions/src/core/configuration';
@@ -12,4 +12,9 @@ const getDependencies = once(() =>
   ),
 );
 
-module.exports = createCloudFunctions(getDependencies);
+// A GBFS feed writes thousands of areas, all with complete `cells`. Their events would
+// delay every callable, because the emulator runs all functions in one process.
+module.exports = omit<Record<string, unknown>, string>(
+  createCloudFunctions(getDependencies),
+  ['repairParkingAreaCells', 'repairZoneCells'],
+);

@@ -181,6 +181,27 @@ describe('zones', () => {
     expect(documents.zones).toEqual([]);
   });
 
+  it('keeps a slow zone that follows a service area without a speed limit', () => {
+    const {documents} = loadZones([
+      SERVICE_AREA,
+      buildFeature(buildSquare(200, 1000), {...ALLOWED, maximum_speed_kph: 8}),
+    ]);
+
+    expect(documents.zones).toMatchObject([{kind: 'slow', speedLimitKph: 8}]);
+  });
+
+  it('allows parking in a restricted zone that holds a quarter of the bikes', () => {
+    const bikes = range(40).map(bike_id =>
+      buildVehicle({bike_id, lat: bike_id < 10 ? 48.3 : 48.6}),
+    );
+
+    const system = loadZones([buildFeature(buildSquare(6000), NO_PARKING)], {
+      free_bike_status: {bikes},
+    });
+
+    expect(classifyEnds(system, 2000)).toEqual(['out_of_area']);
+  });
+
   it("applies the earlier zone's speed limit in an overlap", () => {
     const {documents} = loadZones([
       buildFeature(buildSquare(100, 1000), {...ALLOWED, maximum_speed_kph: 15}),

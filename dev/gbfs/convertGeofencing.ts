@@ -32,6 +32,8 @@ const MIN_SERVICE_AREA_SPEED_KPH = 20;
 const MAX_UNCROPPED_CELL_COUNT = 100;
 /** Fewer bicycles in a restricted area can be badly parked ones. */
 const MIN_INVERTED_AREA_BICYCLE_COUNT = 10;
+/** Below one half, because a feed can cover several cities. */
+const MIN_INVERTED_AREA_BICYCLE_SHARE = 0.2;
 
 /** What applies wherever no zone says otherwise. */
 interface FleetRule {
@@ -78,7 +80,7 @@ export function convertGeofencing(
 
 /**
  * GBFS 2 applies the rules of a counterclockwise polygon to its outside, but feeds
- * ignore winding order. So a restricted area that holds most bicycles is taken as
+ * ignore winding order. So a restricted area that holds many bicycles is taken as
  * the service area of a feed that has no other.
  */
 function correctInvertedAreas(
@@ -92,23 +94,24 @@ function correctInvertedAreas(
   ) {
     return zoneRules.areas;
   }
-  // Disabled bicycles can be in a depot, which is a real no-parking zone.
-  const availableBicycles = bicycles.filter(
-    ({status}) => status === 'available',
+  // A real no-parking zone can hold a depot of disabled bicycles, or stations.
+  const freeBicycles = bicycles.filter(
+    ({status, vehicle}) =>
+      status === 'available' && vehicle.station_id === null,
   );
   const minBicycleCount = Math.max(
     MIN_INVERTED_AREA_BICYCLE_COUNT,
-    availableBicycles.length / 2,
+    freeBicycles.length * MIN_INVERTED_AREA_BICYCLE_SHARE,
   );
   const [invertedAreas, otherAreas] = partition(
     zoneRules.areas,
     area =>
       !allowsEnding(area) &&
-      countInside([area], availableBicycles) >= minBicycleCount,
+      countInside([area], freeBicycles) >= minBicycleCount,
   );
   for (const {id} of invertedAreas) {
     notes.push(
-      `The restricted ${id} holds most bikes, so it is taken as the service area.`,
+      `The restricted ${id} holds many bikes, so it is taken as a service area.`,
     );
   }
   const openRule: Rule = {
@@ -210,10 +213,7 @@ function createZones(
     }
     const overridingAreas = areas
       .slice(0, index)
-      .filter(
-        earlierArea =>
-          getSeverity(earlierArea, fleetRule) < getSeverity(area, fleetRule),
-      );
+      .filter(earlierArea => liftsRestriction(earlierArea, area, fleetRule));
     const polygon = getEffectivePolygon(area, overridingAreas, boundary);
     if (!polygon) {
       skipReasons.push(
@@ -255,15 +255,18 @@ function getZoneKind(rule: Rule, fleetRule: FleetRule): ZoneKind | null {
     : null;
 }
 
-/** Greater for a more restrictive rule. */
-function getSeverity(rule: Rule, fleetRule: FleetRule): number {
+/** Precedence applies to each field, so a rule without a speed limit lifts none. */
+function liftsRestriction(
+  earlierRule: Rule,
+  rule: Rule,
+  fleetRule: FleetRule,
+): boolean {
   const kind = getZoneKind(rule, fleetRule);
-  const severitiesByKind = {
-    no_riding: 2,
-    no_parking: 1,
-    slow: -Number(rule.speedLimitKph),
-  };
-  return kind ? severitiesByKind[kind] : -Infinity;
+  if (kind === 'slow') {
+    return (earlierRule.speedLimitKph ?? 0) > (rule.speedLimitKph ?? Infinity);
+  }
+  const earlierKind = getZoneKind(earlierRule, fleetRule);
+  return earlierKind !== kind && earlierKind !== 'no_riding';
 }
 
 function getEffectivePolygon(

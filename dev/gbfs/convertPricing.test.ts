@@ -23,7 +23,36 @@ it.each([
   ],
   [
     {per_min_pricing: [{start: 0, interval: 1, rate: 0.155}]},
-    {perMinuteCents: 15},
+    {tariff: {segments: [{cents: 15, millicents: 500}]}},
+  ],
+  [
+    {
+      currency: 'JPY',
+      price: 165,
+      per_min_pricing: [{start: 0, interval: 1, rate: 15}],
+    },
+    {unlockFeeCents: 165, perMinuteCents: 15},
+  ],
+  [
+    {
+      description: '0,05€/minute',
+      per_min_pricing: [{start: 0, interval: 1, rate: 5}],
+    },
+    {perMinuteCents: 5},
+  ],
+  [
+    {
+      description: '5,00 kr/minute',
+      per_min_pricing: [{start: 0, interval: 1, rate: 5}],
+    },
+    {perMinuteCents: 500},
+  ],
+  [
+    {
+      per_min_pricing: null,
+      per_minute_pricing: [{start: 0, interval: 1, rate: 0.2}],
+    },
+    {perMinuteCents: 20},
   ],
   [
     {per_min_pricing: [{start: 30, end: 0, interval: 15, rate: 1}]},
@@ -77,12 +106,79 @@ it.each([
   ],
   [
     {per_min_pricing: [{start: 0, interval: 1, rate: ''}]},
-    'system_pricing_plans.json is missing or has no valid plan',
+    'records of system_pricing_plans.json with an invalid per_min_pricing',
   ],
 ])('rejects a feed whose only plan has %j', (plan, expectedCause) => {
   expect(() => loadPlan(plan)).toThrow(
     `The feed has no usable price for its bicycles: ${expectedCause}.`,
   );
+});
+
+it.each([
+  ['EUR', 30_000],
+  ['JPY', 300],
+])('converts an outOfAreaFee of 300 %s to %i', (currency, expectedCents) => {
+  const {documents} = loadTestFeed(
+    {system_pricing_plans: {plans: [buildPlan({currency})]}},
+    {outOfAreaFee: 300},
+  );
+
+  expect(documents.fleet.outOfAreaFeeCents).toBe(expectedCents);
+});
+
+it("does not choose a members' plan as the cheapest", () => {
+  const plans = [
+    buildPlan({plan_id: 'member', name: 'Members', price: 0}),
+    buildPlan(),
+  ];
+
+  expect(
+    loadTestFeed({system_pricing_plans: {plans}}).documents.pricing,
+  ).toMatchObject([{unlockFeeCents: 100}]);
+});
+
+describe('when the default plan is a monthly pass', () => {
+  function loadPricing(otherPlans: object[], planId: string | null = null) {
+    const pass = {plan_id: 'pass', name: 'Monthly', price: 15};
+    return loadTestFeed(
+      {
+        system_pricing_plans: {plans: [pass, ...otherPlans].map(buildPlan)},
+        vehicle_types: {
+          vehicle_types: [buildVehicleType({default_pricing_plan_id: 'pass'})],
+        },
+      },
+      {planId},
+    ).documents.pricing;
+  }
+
+  it('uses the last single-ride plan', () => {
+    const plans = [
+      {plan_id: 'old', name: 'Viaje Único 2024', price: 2},
+      {plan_id: 'new', name: 'Viaje Único 2025', price: 3},
+      {plan_id: 'day', name: 'Diario', price: 1},
+    ];
+
+    expect(loadPricing(plans)).toMatchObject([{unlockFeeCents: 300}]);
+  });
+
+  it('rejects a feed without a single-ride plan', () => {
+    expect(() => loadPricing([])).toThrow(
+      'plan pass, "Monthly", is named like a pass',
+    );
+  });
+
+  it('rejects single-ride plans with one name and different prices', () => {
+    const plans = [
+      {plan_id: 'bike', name: 'Single ride', price: 2},
+      {plan_id: 'ebike', name: 'Single ride', price: 3},
+    ];
+
+    expect(() => loadPricing(plans)).toThrow('is named like a pass');
+  });
+
+  it('uses the pass when planId names it', () => {
+    expect(loadPricing([], 'pass')).toMatchObject([{unlockFeeCents: 1500}]);
+  });
 });
 
 describe('with several plans', () => {

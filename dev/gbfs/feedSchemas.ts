@@ -150,25 +150,31 @@ const segmentsSchema = createListSchema(
   }),
 );
 
-export const planSchema = z.object({
-  plan_id: stringSchema,
-  name: textSchema,
-  description: textSchema,
-  currency: z
-    .string()
-    .trim()
-    .toUpperCase()
-    .regex(/^[A-Z]{3}$/),
-  price: numberSchema,
-  is_taxable: flagSchema.catch(false),
-  per_min_pricing: segmentsSchema,
-  /** One vendor's spelling of `per_min_pricing`. */
-  per_minute_pricing: segmentsSchema,
-  per_km_pricing: createListSchema(z.object({rate: numberSchema})),
-  fare_capping: defaultToNull(
-    z.object({duration: numberSchema, price: numberSchema}),
-  ),
-});
+export const planSchema = z
+  .object({
+    plan_id: stringSchema,
+    name: textSchema,
+    description: textSchema,
+    currency: z
+      .string()
+      .trim()
+      .toUpperCase()
+      .regex(/^[A-Z]{3}$/),
+    price: numberSchema,
+    is_taxable: flagSchema.catch(false),
+    per_min_pricing: segmentsSchema,
+    /** One vendor's spelling of `per_min_pricing`. */
+    per_minute_pricing: segmentsSchema,
+    per_km_pricing: createListSchema(z.object({rate: numberSchema})),
+    fare_capping: defaultToNull(
+      z.object({duration: numberSchema, price: numberSchema}),
+    ),
+  })
+  .transform(({per_minute_pricing, ...plan}) =>
+    plan.per_min_pricing.length > 0
+      ? plan
+      : {...plan, per_min_pricing: per_minute_pricing},
+  );
 export type Plan = z.infer<typeof planSchema>;
 
 export const ruleSchema = z.object({

@@ -39,16 +39,15 @@ export function parseGbfsOptions(
     }
     return null;
   }
-  const fee = parseNumber(
-    '--out-of-area-fee',
-    values['out-of-area-fee'],
-    feeSchema,
-  );
   return {
     directory: path.resolve(workingDirectory, values.gbfs),
     taxRatePct: parseNumber('--tax-rate', values['tax-rate'], percentSchema),
     taxLabel: values['tax-label'] ?? null,
-    outOfAreaFeeCents: fee === null ? null : Math.round(fee * 100),
+    outOfAreaFee: parseNumber(
+      '--out-of-area-fee',
+      values['out-of-area-fee'],
+      feeSchema,
+    ),
     planId: values.plan ?? null,
   };
 }

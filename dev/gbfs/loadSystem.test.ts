@@ -100,6 +100,11 @@ it.each<[string, FeedFiles, RegExp]>([
     /^The feed has no bicycles.*scooter \(1\).$/,
   ],
   [
+    'no vehicles',
+    {free_bike_status: {bikes: []}},
+    /^The feed has no bicycles. It lists no vehicle and counts none at a station.$/,
+  ],
+  [
     'only disabled bicycles',
     {free_bike_status: {bikes: [buildVehicle({is_disabled: true})]}},
     /^The feed has no available bicycle/,
@@ -312,7 +317,7 @@ describe('parseGbfsOptions', () => {
     expect(parseGbfsOptions(args, '/home')).toMatchObject({
       directory: '/home/feed',
       taxRatePct: 21,
-      outOfAreaFeeCents: 250,
+      outOfAreaFee: 2.5,
     });
   });
 

@@ -1,5 +1,6 @@
 import {countBy, median, sortBy} from 'es-toolkit';
 import {getDistance} from 'geolib';
+import {convertToCents} from '../../domain/billing/money';
 import {parseBikeCode} from '../../domain/fleet/bikeCode';
 import {encodeCell, getParkingAreaCells} from '../../domain/geo/cells';
 import {classifyEndLocation} from '../../domain/geo/geofence';
@@ -32,7 +33,8 @@ export interface GbfsOptions {
   directory: string;
   taxRatePct: number | null;
   taxLabel: string | null;
-  outOfAreaFeeCents: number | null;
+  /** In units of the feed's currency, not in cents. */
+  outOfAreaFee: number | null;
   planId: string | null;
 }
 
@@ -46,10 +48,13 @@ export function loadSystem(options: GbfsOptions, nowMs: number) {
   const stations = convertStations(feed, report);
   const feedBicycles = convertBicycles(feed, stations, report);
   if (feedBicycles.length === 0) {
-    const skips = formatSkips(report).join(', ') || 'nothing';
-    throw new Error(`The feed has no bicycles. Skipped: ${skips}.`);
+    const skips = formatSkips(report).join(', ');
+    const cause = skips
+      ? `Skipped: ${skips}`
+      : 'It lists no vehicle and counts none at a station';
+    throw new Error(`The feed has no bicycles. ${cause}.`);
   }
-  const {bicycles, pricing} = convertPricing(
+  const {bicycles, pricing, currency, isTaxAdded} = convertPricing(
     feed,
     feedBicycles,
     {...options, fleetId},
@@ -85,7 +90,10 @@ export function loadSystem(options: GbfsOptions, nowMs: number) {
     boundary: geofencing.boundary,
     hours: convertHours(feed, report),
     timezone: feed.system.timezone,
-    outOfAreaFeeCents: options.outOfAreaFeeCents ?? defaultFeeCents,
+    outOfAreaFeeCents:
+      options.outOfAreaFee === null
+        ? defaultFeeCents
+        : convertToCents(options.outOfAreaFee, currency),
   });
 
   const codedBicycles = assignCodes(bicycles);
@@ -94,7 +102,6 @@ export function loadSystem(options: GbfsOptions, nowMs: number) {
     parkingAreas,
     zones,
   });
-  const {currency, is_taxable} = startBicycle.plan;
   const bikes = codedBicycles.map(bicycle =>
     createBike(bicycle, {
       id: convertId(bicycle.id),
@@ -103,7 +110,7 @@ export function loadSystem(options: GbfsOptions, nowMs: number) {
     }),
   );
   return {
-    operator: createOperator(fleetId, feed, options, is_taxable),
+    operator: createOperator(fleetId, feed, options, isTaxAdded),
     documents: {fleet, pricing, parkingAreas, zones, bikes},
     currency,
     startPosition: startBicycle.position,

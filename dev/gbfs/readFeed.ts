@@ -15,6 +15,8 @@ import {
   vehicleTypeSchema,
 } from './feedSchemas';
 
+export const PLANS_FILE_NAME = 'system_pricing_plans.json';
+
 export type Feed = ReturnType<typeof readFeed>;
 
 /** Each step of the loader appends to it. */
@@ -55,7 +57,7 @@ export function readFeed(directory: string, report: LoadReport) {
       'rental_hours',
       rentalHoursSchema,
     ),
-    plans: readRecords('system_pricing_plans.json', 'plans', planSchema),
+    plans: readRecords(PLANS_FILE_NAME, 'plans', planSchema),
     vehicleTypes: readRecords(
       'vehicle_types.json',
       'vehicle_types',

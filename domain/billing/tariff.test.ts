@@ -102,6 +102,30 @@ it('quotes 388 with 67 of included tax for 10 minutes billed from the second', (
   expect(quote).toMatchObject({totalCents: 388, taxCents: 67});
 });
 
+describe('a rate of 15.5 cents a minute', () => {
+  const segments = [
+    {
+      startMinute: 0,
+      endMinute: null,
+      intervalMinutes: 1,
+      cents: 15,
+      millicents: 500,
+    },
+  ];
+  const pricing = buildPricing({tariff: {description: null, segments}});
+
+  it.each([
+    [10, 155],
+    [11, 171],
+  ])('charges %i minutes as %i', (minuteCount, expectedCents) => {
+    expect(calculateTimeCents(pricing, minuteCount)).toBe(expectedCents);
+  });
+
+  it('is formatted with three decimals', () => {
+    expect(formatRate(pricing, 'EUR')).toBe('€0.155 a minute');
+  });
+});
+
 it('equals a minute-by-minute sum for any segments', () => {
   const segmentArbitrary = fc.tuple(
     fc.nat(60),
@@ -192,6 +216,7 @@ it.each([
       [2880, null, 0, 200],
     ]),
   ],
+  ['€2.00 once after 15 min', buildTariffPricing([[15, 26, 15, 200]])],
   ['No time charge', buildTariffPricing([])],
 ])('formats a rate as %j', (expectedText, pricing) => {
   expect(formatRate(pricing, 'EUR')).toBe(expectedText);

@@ -2,6 +2,7 @@ import {minBy, sortBy, sumBy, uniq} from 'es-toolkit';
 import {formatMoney} from '../localization/format';
 import type {Tariff, TariffSegment} from '../schemas/fleet';
 import {DAY_MS, MINUTE_MS} from '../time';
+import {MILLICENTS_PER_CENT} from './money';
 
 /** The part of a Pricing that prices time. Release 1.0.0 stored no `tariff`. */
 export interface TimeRate {
@@ -11,15 +12,22 @@ export interface TimeRate {
 
 /**
  * A segment charges at each minute `startMinute + k × intervalMinutes` that is
- * below both `billableMinutes` and its `endMinute`. Overlapping segments add up.
+ * below both `billableMinutes` and its `endMinute`. Overlapping segments add up, and
+ * the total is rounded half-up once.
  */
 export function calculateTimeCents(
   rate: TimeRate,
   billableMinutes: number,
 ): number {
-  return sumBy(
-    getSegments(rate),
-    segment => segment.cents * getChargeCount(segment, billableMinutes),
+  const sumCharges = (field: 'cents' | 'millicents') =>
+    sumBy(
+      getSegments(rate),
+      segment =>
+        (segment[field] ?? 0) * getChargeCount(segment, billableMinutes),
+    );
+  return (
+    sumCharges('cents') +
+    Math.round(sumCharges('millicents') / MILLICENTS_PER_CENT)
   );
 }
 
@@ -57,7 +65,7 @@ export function formatRate(
   const segmentTexts = sortBy(getSegments(rate), ['startMinute']).map(
     segment =>
       segment.startMinute < DAY_MS / MINUTE_MS
-        ? formatSegment(segment, formatMoney(segment.cents, currency))
+        ? formatSegment(segment, currency)
         : 'further charges after 24 hours',
   );
   return uniq(segmentTexts).join(segmentSeparator) || 'No time charge';
@@ -90,11 +98,13 @@ function getChargeCount(
     : Math.ceil(segmentMinutes / intervalMinutes);
 }
 
-function formatSegment(
-  {startMinute, endMinute, intervalMinutes}: TariffSegment,
-  price: string,
-): string {
-  if (intervalMinutes === 0) {
+function formatSegment(segment: TariffSegment, currency: string): string {
+  const {startMinute, endMinute, intervalMinutes, cents, millicents} = segment;
+  const price = formatMoney(
+    cents + (millicents ?? 0) / MILLICENTS_PER_CENT,
+    currency,
+  );
+  if (getChargeCount(segment, Infinity) === 1) {
     if (startMinute > 0) {
       return `${price} once after ${startMinute} min`;
     }

@@ -17,6 +17,14 @@ it.each([
 });
 
 it.each([
+  ['JPY', '¥1,650'],
+  ['HUF', 'HUF\u00A016.50'],
+  ['KWD', 'KWD\u00A01.650'],
+])('formats 1650 minor units of %s as %s', (currency, expected) => {
+  expect(formatMoney(1650, currency)).toBe(expected);
+});
+
+it.each([
   [2, '10 m'],
   [84, '80 m'],
   [996, '1.0 km'],

@@ -1,3 +1,4 @@
+import {getCentsPerUnit, getDecimalCount} from '../billing/money';
 import {moment} from '../moment';
 import type {BikeType} from '../schemas/fleet';
 import type {ProblemCategory} from '../schemas/support';
@@ -23,16 +24,24 @@ const INSTANT_PATTERNS = {
   month: 'MMMM YYYY',
 };
 
+const MILLICENT_DECIMAL_COUNT = 3;
+
 // Constructing an Intl.NumberFormat is slow on Hermes, and lists format many amounts.
 const moneyFormatsByCurrency = new Map<string, Intl.NumberFormat>();
 
-/** 1500 → "$15.00"; -500 → "−$5.00". */
+/** 1500 → "$15.00"; -500 → "−$5.00"; a rate of 15.5 → "$0.155". */
 export function formatMoney(cents: number, currency: string): string {
   const format =
     moneyFormatsByCurrency.get(currency) ??
-    new Intl.NumberFormat('en-US', {style: 'currency', currency});
+    new Intl.NumberFormat('en-US', {
+      style: 'currency',
+      currency,
+      minimumFractionDigits: getDecimalCount(currency),
+      maximumFractionDigits:
+        getDecimalCount(currency) + MILLICENT_DECIMAL_COUNT,
+    });
   moneyFormatsByCurrency.set(currency, format);
-  return `${cents < 0 ? '−' : ''}${format.format(Math.abs(cents) / 100)}`;
+  return `${cents < 0 ? '−' : ''}${format.format(Math.abs(cents) / getCentsPerUnit(currency))}`;
 }
 
 /** Formats in `timezone`, or in the device's time zone when it is omitted. */

@@ -2,6 +2,7 @@
 // parses to its clean value or to a default. A field that decides a price or where
 // and when a bike can be ridden is strict, and makes its document invalid.
 import {z} from 'zod';
+import {MILLICENTS_PER_CENT} from '../billing/money';
 import {moment} from '../moment';
 import {DAY_MS, MINUTE_MS, SECOND_MS} from '../time';
 import {
@@ -220,6 +221,8 @@ const tariffSegmentSchema = z
     /** 0 charges once. */
     intervalMinutes: z.int().nonnegative(),
     cents: priceSchema,
+    /** Added to `cents`. A separate field, so that a mistyped `cents: 0.3` stays invalid. */
+    millicents: z.int().nonnegative().lt(MILLICENTS_PER_CENT).nullish(),
   })
   .refine(({startMinute, endMinute}) => startMinute < (endMinute ?? Infinity), {
     path: ['endMinute'],

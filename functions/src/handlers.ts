@@ -27,6 +27,10 @@ import {
   updateFleetSummary,
 } from './fleets/fleetSummaries';
 import {validateOperator, validatePricing} from './fleets/invalidDocuments';
+import {
+  repairParkingAreaCells,
+  repairZoneCells,
+} from './fleets/repairAreaCells';
 import {deliverMail, retryPendingMail} from './mail/outbox';
 import {applyAdjustment} from './payments/applyAdjustment';
 import {createCardSession, getCardProcessorName} from './payments/cardEntry';
@@ -167,6 +171,16 @@ export const triggers: Record<string, Trigger> = {
     event: 'created',
     collectionPath: 'tickets/{ticketId}/messages',
     handler: notifyStaffReply,
+  },
+  repairParkingAreaCells: {
+    event: 'written',
+    collectionPath: 'fleets/{fleetId}/parkingAreas',
+    handler: repairParkingAreaCells,
+  },
+  repairZoneCells: {
+    event: 'written',
+    collectionPath: 'fleets/{fleetId}/zones',
+    handler: repairZoneCells,
   },
   sendCardRefund: {
     event: 'created',

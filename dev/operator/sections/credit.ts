@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {z} from 'zod';
+import {convertToCents} from '../../../domain/billing/money';
 import {idSchema} from '../../../domain/schemas/common';
 import type {Dependencies} from '../../../functions/src/core/dependencies';
 import {amountFieldSchema} from '../amountField';
@@ -15,9 +16,8 @@ const fieldsSchema = z
     amount: amountFieldSchema,
     description: z.string(),
   })
-  .transform(({amount, operatorId, ...fields}) => ({
+  .transform(({operatorId, ...fields}) => ({
     ...fields,
-    amountCents: amount,
     operatorId: operatorId || null,
   }));
 
@@ -74,6 +74,14 @@ function submitCredit(
   type: 'promo_credit' | 'goodwill',
   fields: unknown,
 ): Promise<void> {
-  const {requestId, ...credit} = fieldsSchema.parse(fields);
-  return submitAdjustment(dependencies, requestId, {...credit, type});
+  const {requestId, amount, ...credit} = fieldsSchema.parse(fields);
+  const amountCents = convertToCents(
+    amount,
+    dependencies.configuration.CURRENCY,
+  );
+  return submitAdjustment(dependencies, requestId, {
+    ...credit,
+    type,
+    amountCents,
+  });
 }

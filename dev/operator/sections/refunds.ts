@@ -1,6 +1,7 @@
 import type {Firestore} from 'firebase-admin/firestore';
 import {randomUUID} from 'node:crypto';
 import {z} from 'zod';
+import {convertToCents} from '../../../domain/billing/money';
 import {
   formatTripKind,
   formatTripPeriod,
@@ -47,7 +48,10 @@ export const refundSection: OperatorSection = {
       return submitAdjustment(dependencies, requestId, {
         type: 'partial_refund',
         receiptId,
-        amountCents: amount,
+        amountCents: convertToCents(
+          amount,
+          dependencies.configuration.CURRENCY,
+        ),
       });
     },
     refundInFull(dependencies, fields) {

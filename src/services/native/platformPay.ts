@@ -7,6 +7,7 @@ import {
 } from '@rnw-community/react-native-payments';
 import {Platform} from 'react-native';
 import {z} from 'zod';
+import {getCentsPerUnit, getDecimalCount} from '../../../domain/billing/money';
 import type {PlatformPaySettings} from '../../config/appSettings';
 import {type PlatformPayService, SHEET_TOTAL_CENTS} from '../payments';
 
@@ -16,8 +17,6 @@ export const SUPPORTED_NETWORKS = [
   SupportedNetworkEnum.Amex,
   SupportedNetworkEnum.Discover,
 ];
-
-const NOMINAL_AMOUNT = (SHEET_TOTAL_CENTS / 100).toFixed(2);
 
 // PaymentRequest requires a currency, which the availability check does not use.
 const AVAILABILITY_CHECK_CURRENCY = 'USD';
@@ -68,7 +67,8 @@ function createPaymentRequest(
     currencyCode: currency,
     supportedNetworks: SUPPORTED_NETWORKS,
   };
-  const amount = {currency, value: NOMINAL_AMOUNT};
+  const total = SHEET_TOTAL_CENTS / getCentsPerUnit(currency);
+  const amount = {currency, value: total.toFixed(getDecimalCount(currency))};
   return new PaymentRequest(
     [
       {

@@ -1,8 +1,14 @@
+import {range} from 'es-toolkit';
 import {createRectangle} from '../../../dev/seed/createGeofence';
+import {encodeCell} from '../../../domain/geo/cells';
 import {
   validateOperator,
   validatePricing,
 } from '../../../functions/src/fleets/invalidDocuments';
+import {
+  repairParkingAreaCells,
+  repairZoneCells,
+} from '../../../functions/src/fleets/repairAreaCells';
 import {retryPendingMail} from '../../../functions/src/mail/outbox';
 import {buildTariff} from '../../support/builders/fleet';
 import {quoteBooking, seedBookingFixture} from '../../support/server/bookings';
@@ -117,6 +123,49 @@ it.each([
     expect(endedRide.chargedFeeCents).toBe(expectedCents);
   },
 );
+
+describe('repair of cells', () => {
+  const pathParameters = {fleetId: 'fleet-1'};
+  const zonePath = 'fleets/fleet-1/zones/zone-1';
+
+  it('lets a ride end in a parking area written without cells, among 51 others', async () => {
+    const polygon = createRectangle(getPositionEast(1500), 20);
+    const otherAreas = range(51).map(index => ({
+      id: `other-${index}`,
+      polygon,
+    }));
+    await seedRideScenario(server, {parkingAreas: [{}, ...otherAreas]});
+    await updateDocument(AREA_PATH, {cells: null});
+
+    await repairParkingAreaCells(server.dependencies, 'area-1', pathParameters);
+
+    const ride = await endRide(server, await startActiveRide(server));
+    expect(ride.endParkingAreaId).toBe('area-1');
+  });
+
+  it('follows the changed polygon of a zone', async () => {
+    const position = getPositionEast(5000);
+    await seedFleet(server, {zones: [{}]});
+    await updateDocument(zonePath, {polygon: createRectangle(position, 20)});
+
+    await repairZoneCells(server.dependencies, 'zone-1', pathParameters);
+
+    const snapshot = await server.firestore.doc(zonePath).get();
+    expect(snapshot.get('cells')).toContain(encodeCell(position));
+  });
+
+  it('mails the operator about a polygon 500 km wide', async () => {
+    const polygon = createRectangle(getPositionEast(0), 500_000);
+    await seedFleet(server, {zones: [{}]});
+    await updateDocument(zonePath, {polygon});
+
+    await repairZoneCells(server.dependencies, 'zone-1', pathParameters);
+
+    expect(await readOperatorMail()).toMatchObject([
+      {text: expect.stringContaining('split it into tiles')},
+    ]);
+  });
+});
 
 it('sends the phone only the valid zones', async () => {
   const polygon = createRectangle(getPositionEast(500), 100);

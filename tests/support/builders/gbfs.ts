@@ -96,7 +96,7 @@ export function loadTestFeed(
         directory,
         taxRatePct: null,
         taxLabel: null,
-        outOfAreaFeeCents: null,
+        outOfAreaFee: null,
         planId: null,
         ...options,
       },
