@@ -17,15 +17,21 @@ export const JOB_TIME_BUDGET_MS = 2 * MINUTE_MS;
 const CONCURRENCY = 50;
 const MIN_BACKOFF_MS = MINUTE_MS;
 const MAX_BACKOFF_MS = HOUR_MS;
+/** About 30 days of attempts. */
+export const MAX_FAILURE_COUNT = 720;
 
 const jobFailureSchema = z.object({
   documentPath: z.string(),
   /** Consecutive failures. */
   failureCount: z.number(),
-  retryAt: instantSchema,
+  /** Null once the document is abandoned. */
+  retryAt: instantSchema.nullable(),
+  /** The document's `updateTime` before the last attempt. */
+  documentVersion: z.custom<Timestamp>(),
   /** TTL field, for a document that leaves its job's query while it is postponed. */
-  deleteAt: z.custom<Timestamp>(),
+  deleteAt: z.custom<Timestamp>().nullable(),
 });
+type JobFailure = z.infer<typeof jobFailureSchema>;
 
 type DocumentHandler = (
   dependencies: Dependencies,
@@ -34,15 +40,16 @@ type DocumentHandler = (
 
 interface DueDocument {
   reference: DocumentReference<unknown>;
+  version: Timestamp;
   failureRef: ReturnType<typeof getJobFailureRef>;
-  failureCount: number;
+  previousFailure: JobFailure | undefined;
 }
 
 /**
  * Runs `processDocument` for the results of `query`, in query order, until none
  * is left or `JOB_TIME_BUDGET_MS` ends. When it throws, later runs skip that
- * document for `getBackoffDelayMs`. The final state of work that can never
- * succeed is written by `processDocument`.
+ * document for `getBackoffDelayMs`, and after `MAX_FAILURE_COUNT` failures until
+ * the document changes.
  */
 export async function processEachDocument(
   dependencies: Dependencies,
@@ -68,8 +75,9 @@ async function* readDueDocuments(
 ): AsyncGenerator<DueDocument> {
   const deadlineMs = getCurrentTimeMs() + JOB_TIME_BUDGET_MS;
   for await (const page of readPages(query)) {
-    const documents = page.map(({ref}) => ({
+    const documents = page.map(({ref, updateTime}) => ({
       reference: ref,
+      version: updateTime,
       failureRef: getJobFailureRef(firestore, handlerName, ref.path),
     }));
     const failures = await loadFailuresByPath(
@@ -82,36 +90,62 @@ async function* readDueDocuments(
         return;
       }
       const failure = failures.get(document.reference.path);
-      if (!failure || failure.retryAt <= nowMs) {
-        yield {...document, failureCount: failure?.failureCount ?? 0};
+      if (!failure || isRetryDue(failure, document.version, nowMs)) {
+        yield {...document, previousFailure: failure};
       }
     }
   }
 }
 
+function isRetryDue(
+  {retryAt, documentVersion}: JobFailure,
+  version: Timestamp,
+  nowMs: number,
+): boolean {
+  return retryAt === null
+    ? !version.isEqual(documentVersion)
+    : retryAt <= nowMs;
+}
+
 async function attemptDocument(
   dependencies: Dependencies,
-  {reference, failureRef, failureCount}: DueDocument,
+  document: DueDocument,
   processDocument: DocumentHandler,
 ): Promise<void> {
   try {
-    await processDocument(dependencies, reference.id);
+    await processDocument(dependencies, document.reference.id);
   } catch (error) {
-    const logFailure = failureCount === 0 ? logger.error : logger.warn;
-    logFailure(`Processing ${reference.path} failed`, error);
-    const retryAt =
-      dependencies.getCurrentTimeMs() + getBackoffDelayMs(failureCount + 1);
-    await failureRef.set({
-      documentPath: reference.path,
-      failureCount: failureCount + 1,
-      retryAt,
-      deleteAt: Timestamp.fromMillis(retryAt + DAY_MS),
-    });
+    await recordFailure(document, error, dependencies.getCurrentTimeMs());
     return;
   }
-  if (failureCount > 0) {
-    await failureRef.delete();
+  if (document.previousFailure) {
+    await document.failureRef.delete();
   }
+}
+
+async function recordFailure(
+  {reference: {path}, version, failureRef, previousFailure}: DueDocument,
+  error: unknown,
+  nowMs: number,
+): Promise<void> {
+  // The count restarts when an abandoned document changes.
+  const failureCount = previousFailure?.retryAt
+    ? previousFailure.failureCount + 1
+    : 1;
+  const failure = {documentPath: path, documentVersion: version, failureCount};
+  if (failureCount >= MAX_FAILURE_COUNT) {
+    logger.error(
+      `Abandoned ${path} after ${MAX_FAILURE_COUNT} failures`,
+      error,
+    );
+    await failureRef.set({...failure, retryAt: null, deleteAt: null});
+    return;
+  }
+  const logFailure = failureCount === 1 ? logger.error : logger.warn;
+  logFailure(`Processing ${path} failed`, error);
+  const retryAt = nowMs + getBackoffDelayMs(failureCount);
+  const deleteAt = Timestamp.fromMillis(retryAt + DAY_MS);
+  await failureRef.set({...failure, retryAt, deleteAt});
 }
 
 async function loadFailuresByPath(

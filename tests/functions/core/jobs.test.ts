@@ -1,9 +1,10 @@
 import {range} from 'es-toolkit';
 import {setImmediate} from 'node:timers/promises';
-import {MINUTE_MS} from '../../../domain/time';
+import {DAY_MS, MINUTE_MS} from '../../../domain/time';
 import {
   getBackoffDelayMs,
   JOB_TIME_BUDGET_MS,
+  MAX_FAILURE_COUNT,
   processEachDocument,
 } from '../../../functions/src/core/jobs';
 import {captureLoggedErrors} from '../../support/server/loggedErrors';
@@ -139,5 +140,35 @@ describe('after a document has failed', () => {
     );
 
     expect(processOtherTask).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('after MAX_FAILURE_COUNT failures', () => {
+  beforeEach(async () => {
+    await seedTasks(1);
+    await runJob(throwFault);
+    const {docs} = await server.firestore.collection('jobFailures').get();
+    await docs[0]?.ref.update({failureCount: MAX_FAILURE_COUNT - 1});
+    server.clock.advanceTime(MINUTE_MS);
+    await runJob(throwFault);
+  });
+
+  it('logs the abandonment as an error', () => {
+    expect(loggedErrors).toEqual([
+      'Processing tasks/0 failed',
+      'Abandoned tasks/0 after 720 failures',
+    ]);
+  });
+
+  it('does not attempt the document again', async () => {
+    server.clock.advanceTime(DAY_MS);
+
+    expect(await runJob()).toEqual([]);
+  });
+
+  it('attempts the document again once it changes', async () => {
+    await server.firestore.doc('tasks/0').update({dueAt: 1});
+
+    expect(await runJob()).toEqual([0]);
   });
 });
