@@ -1,13 +1,10 @@
 import type {Firestore} from 'firebase-admin/firestore';
 import {z} from 'zod';
+import {instantSchema} from '../../../domain/schemas/common';
 import {fleetSummarySchema} from '../../../domain/schemas/fleetSummary';
 import {getTypedCollection} from '../core/firestore';
 
-const backfillSchema = z.object({
-  /** Fleets are processed in the order of their ids. */
-  lastFleetId: z.string().nullable(),
-  isComplete: z.boolean(),
-});
+const backfillSchema = z.object({queuedAt: instantSchema});
 
 export function getFleetSummaryRef(firestore: Firestore, fleetId: string) {
   return getTypedCollection(
@@ -17,9 +14,14 @@ export function getFleetSummaryRef(firestore: Firestore, fleetId: string) {
   ).doc(fleetId);
 }
 
-/** The progress of `backfillFleetSummaries`. */
+/** Exists once `backfillFleetSummaries` has queued every fleet. */
 export function getSummaryBackfillRef(firestore: Firestore) {
   return getTypedCollection(firestore, 'migrations', backfillSchema).doc(
     'fleetSummaries',
   );
+}
+
+/** One empty document for each fleet that the backfill has not summarized yet. */
+export function getPendingFleetsRef(firestore: Firestore) {
+  return getSummaryBackfillRef(firestore).collection('pendingFleets');
 }

@@ -1,18 +1,16 @@
-import {FieldPath} from 'firebase-admin/firestore';
-import pMap from 'p-map';
 import {createFleetSummary} from '../../../domain/fleet/fleetSummary';
 import {fleetSchema} from '../../../domain/schemas/fleet';
 import type {Dependencies} from '../core/dependencies';
-import {readPages} from '../core/firestore';
+import {writeEachDocument} from '../core/firestore';
+import {processEachDocument} from '../core/jobs';
 import {runTransaction} from '../core/transaction';
 import {getFleetsRef} from '../data/fleets';
 import {
   getFleetSummaryRef,
+  getPendingFleetsRef,
   getSummaryBackfillRef,
 } from '../data/fleetSummaries';
 import {reportInvalidDocument} from './invalidDocuments';
-
-const BACKFILL_CONCURRENCY = 20;
 
 /** Deletes the summary of a missing or invalid fleet, which removes the fleet from the map. */
 export async function updateFleetSummary(
@@ -46,28 +44,22 @@ export async function updateFleetSummary(
 export async function backfillFleetSummaries(
   dependencies: Dependencies,
 ): Promise<void> {
-  const {firestore} = dependencies;
-  const progressRef = getSummaryBackfillRef(firestore);
-  const progress = (await progressRef.get()).data();
-  if (progress?.isComplete) {
-    return;
+  const {firestore, getCurrentTimeMs} = dependencies;
+  const backfillRef = getSummaryBackfillRef(firestore);
+  const pendingFleets = getPendingFleetsRef(firestore);
+  if (!(await backfillRef.get()).exists) {
+    await writeEachDocument(getFleetsRef(firestore).select(), ({id}) =>
+      pendingFleets.doc(id).set({}),
+    );
+    await backfillRef.set({queuedAt: getCurrentTimeMs()});
   }
-  const allFleets = getFleetsRef(firestore)
-    .orderBy(FieldPath.documentId())
-    .select();
-  const remainingFleets = progress?.lastFleetId
-    ? allFleets.startAfter(progress.lastFleetId)
-    : allFleets;
+  await processEachDocument(dependencies, pendingFleets, summarizePendingFleet);
+}
 
-  for await (const page of readPages(remainingFleets)) {
-    await pMap(page, ({id}) => updateFleetSummary(dependencies, id), {
-      concurrency: BACKFILL_CONCURRENCY,
-      stopOnError: false,
-    });
-    await progressRef.set({
-      lastFleetId: page.at(-1)?.id ?? null,
-      isComplete: false,
-    });
-  }
-  await progressRef.set({lastFleetId: null, isComplete: true});
+async function summarizePendingFleet(
+  dependencies: Dependencies,
+  fleetId: string,
+): Promise<void> {
+  await updateFleetSummary(dependencies, fleetId);
+  await getPendingFleetsRef(dependencies.firestore).doc(fleetId).delete();
 }

@@ -1,9 +1,10 @@
-import {getSummaryBackfillRef} from '../../../functions/src/data/fleetSummaries';
+import {MINUTE_MS} from '../../../domain/time';
 import {
   backfillFleetSummaries,
   updateFleetSummary,
 } from '../../../functions/src/fleets/fleetSummaries';
 import {documents} from '../../acceptance/storedFormats/version1.json';
+import {captureLoggedErrors} from '../../support/server/loggedErrors';
 import {seedFleet} from '../../support/server/seed';
 import {setUpServer} from '../../support/server/server';
 
@@ -93,14 +94,26 @@ describe('backfillFleetSummaries', () => {
     expect(await runBackfill()).toEqual(['b']);
   });
 
-  it('resumes after lastFleetId', async () => {
-    await Promise.all(['a', 'b'].map(storeVersion1Fleet));
-    await getSummaryBackfillRef(server.firestore).set({
-      lastFleetId: 'a',
-      isComplete: false,
+  describe('when the transaction of one fleet fails', () => {
+    captureLoggedErrors();
+
+    beforeEach(async () => {
+      await Promise.all(['a', 'b'].map(storeVersion1Fleet));
+      jest
+        .spyOn(server.dependencies.firestore, 'runTransaction')
+        .mockRejectedValueOnce(new Error('Injected fault'));
     });
 
-    expect(await runBackfill()).toEqual(['b']);
+    it('summarizes the other fleets in the same run', async () => {
+      expect(await runBackfill()).toEqual(['b']);
+    });
+
+    it('summarizes that fleet in a later run', async () => {
+      await runBackfill();
+      server.clock.advanceTime(MINUTE_MS);
+
+      expect(await runBackfill()).toEqual(['a', 'b']);
+    });
   });
 
   it('processes no fleet once it is complete', async () => {
