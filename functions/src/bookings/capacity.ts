@@ -25,6 +25,8 @@ import type {Transaction} from '../core/transaction';
 import {getBikesRef} from '../data/fleets';
 
 const WEEK_MS = 7 * DAY_MS;
+/** Firestore bills a count up to this limit as one read. */
+const SINGLE_READ_COUNT_LIMIT = 1000;
 const SERVICEABLE_STATUSES: BikeStatus[] = ['available', 'reserved', 'in_use'];
 
 /**
@@ -119,12 +121,16 @@ export async function assertBikeNotNeededByBookings(
   latestStartMs = dependencies.getCurrentTimeMs(),
 ): Promise<void> {
   const pool = {fleetId: bike.fleetId, bikeType: bike.type};
-  const neededCount = await countNeededBikes(dependencies, pool, latestStartMs);
-  if (
-    neededCount > 0 &&
-    (await countAvailableBikes(dependencies, pool, neededCount + 1)) <=
-      neededCount
-  ) {
+  // Counting before `neededCount` is known saves a round trip.
+  const [neededCount, limitedCount] = await Promise.all([
+    countNeededBikes(dependencies, pool, latestStartMs),
+    countAvailableBikes(dependencies, pool, SINGLE_READ_COUNT_LIMIT),
+  ]);
+  const availableCount =
+    neededCount < SINGLE_READ_COUNT_LIMIT
+      ? limitedCount
+      : await countAvailableBikes(dependencies, pool, neededCount + 1);
+  if (neededCount > 0 && availableCount <= neededCount) {
     throw createRequestError(
       'bike_needed_for_booking',
       `Bookings need every available bike of type ${bike.type} in fleet ${bike.fleetId}`,

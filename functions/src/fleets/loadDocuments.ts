@@ -1,6 +1,5 @@
 // Each loader takes one round trip for a valid document. For an invalid one it mails
 // the operator and throws a refusal, so call it before anything is claimed or charged.
-import {isEqual} from 'es-toolkit';
 import type {Firestore} from 'firebase-admin/firestore';
 import type {
   BikeKey,
@@ -113,22 +112,17 @@ export async function loadBike(dependencies: Dependencies, bikeKey: BikeKey) {
   };
 }
 
-/** For a new ride. Writes the backup only when the settings have changed. */
-export async function loadAndBackUpSettings(
+export async function loadSettings(
   dependencies: Dependencies,
   operatorId: string,
 ): Promise<OperatorSettings> {
-  const {firestore} = dependencies;
-  const [snapshot, backupSnapshot] = await Promise.all([
-    getOperatorSettingsRef(firestore, operatorId).get(),
-    getSettingsBackupRef(firestore, operatorId).get(),
-  ]);
+  const snapshot = await getOperatorSettingsRef(
+    dependencies.firestore,
+    operatorId,
+  ).get();
   const settings = await validateDocument(dependencies, snapshot);
   if (!settings) {
     throw createUnavailableError(snapshot.ref.path);
-  }
-  if (!isEqual(settings, backupSnapshot.data())) {
-    await backupSnapshot.ref.set(settings);
   }
   return settings;
 }

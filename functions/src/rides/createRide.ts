@@ -1,3 +1,4 @@
+import {isEqual} from 'es-toolkit';
 import type {CallableInput} from '../../../domain/callables';
 import type {RideSession} from '../../../domain/callables/rides';
 import {isBikeHeldBy} from '../../../domain/ride/reservation';
@@ -14,6 +15,7 @@ import {assertBikeNotNeededByBookings} from '../bookings/capacity';
 import type {Dependencies} from '../core/dependencies';
 import {createRequestError} from '../core/requestError';
 import {runTransaction} from '../core/transaction';
+import {getSettingsBackupRef} from '../data/fleets';
 import {getPhotoRef} from '../data/photos';
 import {getOpenRideRef, getRideRef} from '../data/rides';
 import {verifyPaymentMethod} from '../payments/paymentMethods';
@@ -51,12 +53,14 @@ export async function authorizeStart(
     throw new Error(`Ride ${rideId} exists already`);
   }
   const {user, fleet, bike} = context;
-  const [terms, startBooking, [capacityCheck]] = await Promise.all([
-    loadStartTerms(dependencies, context),
-    findStartBooking(dependencies, userId, {bookingId, bike}),
-    // Whether this refusal applies depends on the other two results.
-    Promise.allSettled([assertBikeNotNeededByBookings(dependencies, bike)]),
-  ]);
+  const [terms, settingsBackup, startBooking, [capacityCheck]] =
+    await Promise.all([
+      loadStartTerms(dependencies, context),
+      getSettingsBackupRef(firestore, fleet.operatorId).get(),
+      findStartBooking(dependencies, userId, {bookingId, bike}),
+      // Whether this refusal applies depends on the other two results.
+      Promise.allSettled([assertBikeNotNeededByBookings(dependencies, bike)]),
+    ]);
 
   const conditions = {
     user,
@@ -80,7 +84,15 @@ export async function authorizeStart(
   ) {
     throw capacityCheck.reason;
   }
-  return {request, context, terms, conditions, startBooking, allowances};
+  return {
+    request,
+    context,
+    terms,
+    settingsBackup,
+    conditions,
+    startBooking,
+    allowances,
+  };
 }
 
 /** Pays for the booking or verifies the card, then claims the bike in two round trips. */
@@ -89,7 +101,7 @@ export async function createRide(
   start: AuthorizedStart,
 ): Promise<RideSession> {
   const {firestore} = dependencies;
-  const {context, terms, conditions, startBooking} = start;
+  const {context, terms, settingsBackup, conditions, startBooking} = start;
   const {userId, rideId} = start.request;
   const paidBooking =
     startBooking &&
@@ -102,11 +114,16 @@ export async function createRide(
   const [session] = await Promise.all([
     loadRideSession(dependencies, ride),
     runTransaction(firestore, async transaction => {
-      await claimBike(transaction, firestore, {
-        context,
-        conditions,
-        reservedUntil: null,
-      });
+      await Promise.all([
+        claimBike(transaction, firestore, {
+          context,
+          conditions,
+          reservedUntil: null,
+        }),
+        // For `loadSettingsOrBackup`. Written outside `transaction`, so that an operator's starts share no lock.
+        !isEqual(terms.settings, settingsBackup.data()) &&
+          settingsBackup.ref.set(terms.settings),
+      ]);
       recordLatestRide(transaction, context.claimSnapshot, rideId);
       if (paidBooking) {
         recordBookedStart(transaction, dependencies, paidBooking, rideId);

@@ -12,11 +12,11 @@ import {
 } from '../data/rides';
 import {loadUser} from '../data/users';
 import {
-  loadAndBackUpSettings,
   loadBike,
   loadFleet,
   loadOperator,
   loadPricing,
+  loadSettings,
 } from '../fleets/loadDocuments';
 import {loadDefaultPaymentMethod} from '../payments/paymentMethods';
 import {isBikeHeldByRide} from './bikeClaims';
@@ -59,16 +59,22 @@ export async function loadStartTerms(
   {user, fleet, bike, claimSnapshot}: StartContext,
 ) {
   const {firestore} = dependencies;
-  const [operator, pricing, paymentMethod, reservationSnapshot, isHeldByRide] =
-    await Promise.all([
-      loadOperator(dependencies, fleet),
-      loadPricing(dependencies, fleet.id, bike.type),
-      loadDefaultPaymentMethod(firestore, user),
-      // Read after the bike, so that it includes the reservation that set `reservedUntil`.
-      getReservationRef(firestore, user.id).get(),
-      isBikeHeldByRide(firestore, bike, claimSnapshot),
-      loadAndBackUpSettings(dependencies, fleet.operatorId),
-    ]);
+  const [
+    operator,
+    settings,
+    pricing,
+    paymentMethod,
+    reservationSnapshot,
+    isHeldByRide,
+  ] = await Promise.all([
+    loadOperator(dependencies, fleet),
+    loadSettings(dependencies, fleet.operatorId),
+    loadPricing(dependencies, fleet.id, bike.type),
+    loadDefaultPaymentMethod(firestore, user),
+    // Read after the bike, so that it includes the reservation that set `reservedUntil`.
+    getReservationRef(firestore, user.id).get(),
+    isBikeHeldByRide(firestore, bike, claimSnapshot),
+  ]);
   if (!pricing || isHeldByRide) {
     throw createRequestError(
       'bike_unavailable',
@@ -76,7 +82,7 @@ export async function loadStartTerms(
     );
   }
   const reservation = reservationSnapshot.data() ?? null;
-  return {operator, pricing, paymentMethod, reservation};
+  return {operator, settings, pricing, paymentMethod, reservation};
 }
 
 export function assertCanStart(conditions: StartConditions): void {

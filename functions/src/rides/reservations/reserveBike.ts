@@ -31,9 +31,13 @@ export async function reserveBike(
   input: CallableInput<'reserveBike'>,
 ): Promise<CallableOutput<'reserveBike'>> {
   // The `reservations` limit counts only successes, so it does not bound declined verifications.
-  await commitRateLimitUse(dependencies, 'startAndReserveRequests', userId);
+  const rateLimitUse = commitRateLimitUse(
+    dependencies,
+    'startAndReserveRequests',
+    userId,
+  );
   const reservation = await retryOnConflict(() =>
-    findOrCreateReservation(dependencies, userId, input),
+    findOrCreateReservation(dependencies, userId, input, rateLimitUse),
   );
   return {reservation, serverTimeMs: dependencies.getCurrentTimeMs()};
 }
@@ -42,9 +46,13 @@ async function findOrCreateReservation(
   dependencies: Dependencies,
   userId: string,
   {requestId, ...bikeKey}: CallableInput<'reserveBike'>,
+  rateLimitUse: Promise<void>,
 ): Promise<Reservation> {
   const id = deriveDocumentId('reservation', userId, requestId);
-  const context = await loadStartContext(dependencies, userId, bikeKey);
+  const [context] = await Promise.all([
+    loadStartContext(dependencies, userId, bikeKey),
+    rateLimitUse,
+  ]);
   const {user, fleet, bike} = context;
   const {pricing, paymentMethod, reservation} = await loadStartTerms(
     dependencies,
