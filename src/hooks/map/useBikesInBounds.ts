@@ -5,7 +5,6 @@ import {
   getCellKeys,
   getFleetsInBounds,
 } from '../../../domain/fleet/fleetListing';
-import {getAreaInCells} from '../../../domain/geo/cells';
 import type {Bounds} from '../../../domain/schemas/common';
 import type {FleetSummary} from '../../../domain/schemas/fleetSummary';
 import type {MapFilter} from '../../routes/routeParams';
@@ -13,13 +12,12 @@ import {combineStatuses} from '../useLoadStatus';
 import {createMapBikes} from './mapBikes';
 import {useFleetDocuments} from './useFleetDocuments';
 
-/** About 2.3 × 4.6 km at 45° latitude. A larger area downloads no bikes. */
-const MAX_AREA_IN_CELLS = 20;
-
 interface BikeRequest {
   fleets: FleetSummary[];
   /** Null reads nothing. */
   bounds: Bounds | null;
+  /** False returns only the fleets in `bounds`. */
+  readsBikes: boolean;
   filter: MapFilter;
   nowMs: number;
   /** False releases the listeners. */
@@ -30,12 +28,11 @@ interface BikeRequest {
 export function useBikesInBounds({
   fleets: allFleets,
   bounds,
+  readsBikes,
   filter: {fleetId, bikeType},
   nowMs,
   isActive,
 }: BikeRequest) {
-  const isAreaTooLarge =
-    bounds !== null && getAreaInCells(bounds) > MAX_AREA_IN_CELLS;
   const fleets = useMemo(() => {
     const matchingFleets = allFleets.filter(({id}) => id === (fleetId ?? id));
     return bounds ? getFleetsInBounds(matchingFleets, bounds) : [];
@@ -48,7 +45,7 @@ export function useBikesInBounds({
     [fleets, nowMs],
   );
 
-  const detailedFleets = isAreaTooLarge ? [] : fleets;
+  const detailedFleets = readsBikes ? fleets : [];
   // Requested before the cells, because no pin is drawn without its operator.
   const operators = useFleetDocuments(
     'operators',
@@ -92,6 +89,5 @@ export function useBikesInBounds({
     operators: operators.documents,
     pricing: pricing.documents,
     status: combineStatuses(cells.status, operators.status, pricing.status),
-    isAreaTooLarge,
   };
 }

@@ -27,8 +27,10 @@ export function useFleetAreas(
 /** The boundaries of `fleets`, and in a small enough view their parking areas and zones. */
 export function useMapOutlines(
   fleets: FleetSummary[],
-  bounds: Bounds | null,
+  viewBounds: Bounds | null,
   isActive: boolean,
+  /** The part of `viewBounds` to read. */
+  bounds = viewBounds,
 ) {
   const boundaries = useFleetDocuments(
     'fleets',
@@ -36,9 +38,9 @@ export function useMapOutlines(
     isActive,
   );
   const isDetailed =
-    bounds && getAreaInCells(bounds) <= MAX_DETAILED_AREA_IN_CELLS;
+    viewBounds && getAreaInCells(viewBounds) <= MAX_DETAILED_AREA_IN_CELLS;
   const {parkingAreas, zones, status} = useCellAreas(
-    isDetailed ? getCellKeys(fleets, bounds) : [],
+    isDetailed && bounds ? getCellKeys(fleets, bounds) : [],
     isActive,
   );
 

@@ -2,6 +2,7 @@ import {skipToken} from '@reduxjs/toolkit/query';
 import {compact, sortBy, uniqBy} from 'es-toolkit';
 import {useMemo} from 'react';
 import {getFleetsInBounds} from '../../../domain/fleet/fleetListing';
+import {getAreaInCells} from '../../../domain/geo/cells';
 import type {Bounds} from '../../../domain/schemas/common';
 import type {FleetSummary} from '../../../domain/schemas/fleetSummary';
 import {MINUTE_MS} from '../../../domain/time';
@@ -20,7 +21,9 @@ import {useMapOutlines} from './useFleetAreas';
 import {useFleets} from './useFleets';
 import type {MapFocus} from './useMapFocus';
 
-/** The status bar and the fleet chips cover at least this part of the view, so it is not read. */
+/** About 2.3 × 4.6 km at 45° latitude. A larger view reads no bikes. */
+const MAX_BIKE_VIEW_AREA_IN_CELLS = 20;
+/** `MapScrim` is over 80% opaque on this part of the view, so it is not read. */
 const COVERED_TOP_RATIO = 0.1;
 
 interface MapFeedRequest {
@@ -50,9 +53,14 @@ export function useMapFeed(request: MapFeedRequest) {
   ]);
   const selectedFleet = fleets.find(({id}) => id === filter.fleetId);
 
+  // Not from `bounds`, whose area changes when a bike is selected.
+  const readsBikes =
+    viewBounds !== null &&
+    getAreaInCells(viewBounds) <= MAX_BIKE_VIEW_AREA_IN_CELLS;
   const view = useBikesInBounds({
     fleets,
     bounds: focus.hasOpenRide ? null : bounds,
+    readsBikes,
     filter: {...filter, fleetId: selectedFleet?.id ?? null},
     nowMs,
     isActive,
@@ -64,8 +72,9 @@ export function useMapFeed(request: MapFeedRequest) {
           bounds,
         )
       : view.fleets,
-    bounds,
+    viewBounds,
     isActive,
+    bounds,
   );
 
   const [selectedMarker] = createMapBikes(
@@ -83,10 +92,7 @@ export function useMapFeed(request: MapFeedRequest) {
     () => clusters.map(createClusterMarker),
     [clusters],
   );
-  const fleetMarkers = useFleetMarkers(
-    view.isAreaTooLarge ? view.fleets : [],
-    request,
-  );
+  const fleetMarkers = useFleetMarkers(readsBikes ? [] : view.fleets, request);
   const bikeMarkers = [
     ...uniqBy(compact([focus.ownMarker, selectedMarker]), ({id}) => id),
     ...clusterMarkers,

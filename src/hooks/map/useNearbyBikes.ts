@@ -121,6 +121,7 @@ function useBikeSearch(
   const area = useBikesInBounds({
     fleets,
     bounds,
+    readsBikes: true,
     filter,
     nowMs,
     isActive: true,

@@ -17,7 +17,9 @@ export function MapScrim({hasFilters}: MapScrimProps) {
   const height = insets.top + (hasFilters ? FILTERS_HEIGHT : MIN_HEIGHT);
 
   return (
-    <View aria-hidden style={[styles.scrim, {height}]}>
+    <View
+      aria-hidden
+      style={[styles.scrim, hasFilters && styles.filtersScrim, {height}]}>
       <Svg width="100%" height="100%">
         <Defs>
           <LinearGradient id="mapScrim" x1="0" y1="0" x2="0" y2="1">
@@ -44,4 +46,6 @@ const styles = StyleSheet.create({
     right: 0,
     pointerEvents: 'none',
   },
+  // Twice `COVERED_TOP_RATIO`, which FILTERS_HEIGHT does not reach on a tablet.
+  filtersScrim: {minHeight: '20%'},
 });

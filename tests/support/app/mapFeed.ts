@@ -32,6 +32,11 @@ const RENDERER_OPTIONS = {
   unstable_isConcurrent: true,
 };
 
+interface FeedRecorderProps {
+  viewBounds: Bounds;
+  focusedFleetId: string | null;
+}
+
 interface QueryResult {
   id: string;
   /** FleetAccess, summaries, fleets, operators and pricing. */
@@ -83,11 +88,11 @@ export async function mountMapFeed(backend: TestBackend) {
   let commits: {feed: MapFeed; viewBounds: Bounds; committedAt: number}[] = [];
   const renderer = create(createElement(renderNothing), RENDERER_OPTIONS);
 
-  function FeedRecorder({viewBounds}: {viewBounds: Bounds}) {
+  function FeedRecorder({viewBounds, focusedFleetId}: FeedRecorderProps) {
     const feed = useMapFeed({
       viewBounds,
       filter: NO_FILTER,
-      focus: NO_FOCUS,
+      focus: {...NO_FOCUS, fleetId: focusedFleetId},
       nowMs,
       isActive: true,
     });
@@ -107,13 +112,13 @@ export async function mountMapFeed(backend: TestBackend) {
 
   return {
     /** Resolves once everything in `viewBounds` has loaded. */
-    async showView(viewBounds: Bounds) {
+    async showView(viewBounds: Bounds, focusedFleetId: string | null = null) {
       commits = [];
       const startedAt = performance.now();
       const children = createElement(
         UserContext,
         {value: user},
-        createElement(FeedRecorder, {viewBounds}),
+        createElement(FeedRecorder, {viewBounds, focusedFleetId}),
       );
       renderer.update(createElement(Provider, {store, children}));
       const loaded = await waitUntil(
