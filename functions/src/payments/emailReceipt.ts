@@ -108,10 +108,7 @@ function createReceiptMessage(
         formatTripPeriod(trip),
         ...notes.map(note => note.label),
       ].join('\n'),
-      [
-        ...getIssueFacts(receipt).map(({label, value}) => `${label}: ${value}`),
-        `Status: ${RECEIPT_STATUS_LABELS[getReceiptStatus(receipt)]}`,
-      ].join('\n'),
+      `Status: ${RECEIPT_STATUS_LABELS[getReceiptStatus(receipt)]}`,
     ],
     rows: [...amounts, total, ...payments].map(row => ({
       label: row.detail ? `${row.label} · ${row.detail}` : row.label,
@@ -119,7 +116,7 @@ function createReceiptMessage(
       isEmphasized: row === total,
     })),
     sections: [
-      ...parties.map(createFactSection),
+      ...[...getIssueFacts(receipt), ...parties].map(createFactSection),
       ...(ride
         ? [{heading: 'Your ride', paragraphs: [], rows: getRideFacts(ride)}]
         : []),

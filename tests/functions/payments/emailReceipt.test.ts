@@ -71,7 +71,7 @@ describe('a receipt with a coupon, tax and wallet credit', () => {
 
   it('has its number and date of issue', async () => {
     expect((await sendReceipt()).text).toContain(
-      'Receipt number: EGWD-YRGX-ZVVW-70M1\nDate of issue: 10 May 2027',
+      'Receipt number\n\nEGWD-YRGX-ZVVW-70M1\n\nDate of issue\n\n10 May 2027',
     );
   });
 
