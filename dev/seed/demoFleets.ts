@@ -25,6 +25,9 @@ export const DEMO_OPERATORS: Operator[] = [
     name: 'Sunwheel',
     taxLabel: 'Sales tax',
     taxRatePct: 8.875,
+    legalName: 'Sunwheel LLC',
+    address: '200 Example Street, Portland, OR 97214',
+    taxId: '00-0000001',
     allowsStacking: false,
   },
   {
@@ -33,6 +36,9 @@ export const DEMO_OPERATORS: Operator[] = [
     name: 'Pedalworks',
     taxLabel: 'Rental tax',
     taxRatePct: 6,
+    legalName: 'Pedalworks LLC',
+    address: '300 Example Street, Portland, OR 97214',
+    taxId: '00-0000002',
     allowsStacking: true,
   },
   {
@@ -41,6 +47,9 @@ export const DEMO_OPERATORS: Operator[] = [
     name: 'Haulo',
     taxLabel: 'City tax',
     taxRatePct: 10.25,
+    legalName: 'Haulo LLC',
+    address: '400 Example Street, Portland, OR 97214',
+    taxId: '00-0000003',
     allowsStacking: false,
   },
   {

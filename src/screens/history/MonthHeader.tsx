@@ -16,7 +16,6 @@ export function MonthHeader({month}: MonthHeaderProps) {
   const {email} = useUser();
   const title = formatMonth(month);
   const submission = useCallableSubmit('emailStatement', {
-    storageKey: `emailStatement/${month}`,
     successMessage: `Statement for ${title} sent to ${email}.`,
     onFailure: showFailureToast,
   });

@@ -1,24 +1,34 @@
+import {billingFormSchema, createBillingDetails} from '../../../domain/account/billingDetails';
 import {FormTextField} from '../../components/forms/FormTextField';
 import {SubmitFooter} from '../../components/forms/SubmitFooter';
 import {Screen} from '../../components/layout/Screen';
 import {Text} from '../../components/layout/Text';
-import {useBillingDetailsForm} from '../../hooks/profile/useBillingDetailsForm';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useSubmitForm} from '../../hooks/useSubmitForm';
+import {useUser} from '../../hooks/useUser';
+import {useUpdateUserMutation} from '../../redux/api/userApi';
 
 export function BillingDetailsScreen() {
-  const {control, submission, isDirty, focusAddress, saveBillingDetails} =
-    useBillingDetailsForm();
+  const {id: userId, billingDetails} = useUser();
+  const navigation = useAppNavigation();
+  const [updateUser] = useUpdateUserMutation();
+  const {control, formState, footerProps, submission, setFocus, submitForm} = useSubmitForm(billingFormSchema, {
+    values: {
+      name: billingDetails?.name ?? '',
+      address: billingDetails?.address ?? '',
+      taxId: billingDetails?.taxId ?? '',
+    },
+    resetOptions: {keepDirtyValues: true},
+    guardedFields: ['name', 'address', 'taxId'],
+    sendRequest: values => updateUser({userId, changes: {billingDetails: createBillingDetails(values)}}).unwrap(),
+    successMessage: 'Billing details saved.',
+    onSuccess: () => navigation.goBack(),
+  });
 
   return (
     <Screen
       title="Billing details"
-      footer={
-        <SubmitFooter
-          submission={submission}
-          label="Save"
-          isDisabled={!isDirty && !submission.failure}
-          onPress={saveBillingDetails}
-        />
-      }>
+      footer={<SubmitFooter {...footerProps} label="Save" isDisabled={!formState.isDirty && !submission.failure} />}>
       <Text color="textSecondary">
         These appear on all your receipts and statements, past ones too. Clear
         every field to remove them.
@@ -32,7 +42,7 @@ export function BillingDetailsScreen() {
         autoCorrect={false}
         returnKeyType="next"
         submitBehavior="submit"
-        onSubmitEditing={focusAddress}
+        onSubmitEditing={() => setFocus('address')}
       />
       <FormTextField
         control={control}
@@ -51,7 +61,7 @@ export function BillingDetailsScreen() {
         autoCapitalize="characters"
         autoCorrect={false}
         returnKeyType="done"
-        onSubmitEditing={() => saveBillingDetails()}
+        onSubmitEditing={submitForm}
       />
     </Screen>
   );
