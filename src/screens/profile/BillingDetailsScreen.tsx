@@ -1,4 +1,7 @@
-import {billingFormSchema, createBillingDetails} from '../../../domain/account/billingDetails';
+import {
+  billingFormSchema,
+  createBillingDetails,
+} from '../../../domain/account/billingDetails';
 import {FormTextField} from '../../components/forms/FormTextField';
 import {SubmitFooter} from '../../components/forms/SubmitFooter';
 import {Screen} from '../../components/layout/Screen';
@@ -12,23 +15,34 @@ export function BillingDetailsScreen() {
   const {id: userId, billingDetails} = useUser();
   const navigation = useAppNavigation();
   const [updateUser] = useUpdateUserMutation();
-  const {control, formState, footerProps, submission, setFocus, submitForm} = useSubmitForm(billingFormSchema, {
-    values: {
-      name: billingDetails?.name ?? '',
-      address: billingDetails?.address ?? '',
-      taxId: billingDetails?.taxId ?? '',
-    },
-    resetOptions: {keepDirtyValues: true},
-    guardedFields: ['name', 'address', 'taxId'],
-    sendRequest: values => updateUser({userId, changes: {billingDetails: createBillingDetails(values)}}).unwrap(),
-    successMessage: 'Billing details saved.',
-    onSuccess: () => navigation.goBack(),
-  });
+  const {control, formState, footerProps, submission, setFocus, submitForm} =
+    useSubmitForm(billingFormSchema, {
+      values: {
+        name: billingDetails?.name ?? '',
+        address: billingDetails?.address ?? '',
+        taxId: billingDetails?.taxId ?? '',
+      },
+      resetOptions: {keepDirtyValues: true},
+      guardedFields: ['name', 'address', 'taxId'],
+      sendRequest: values =>
+        updateUser({
+          userId,
+          changes: {billingDetails: createBillingDetails(values)},
+        }).unwrap(),
+      successMessage: 'Billing details saved.',
+      onSuccess: () => navigation.goBack(),
+    });
 
   return (
     <Screen
       title="Billing details"
-      footer={<SubmitFooter {...footerProps} label="Save" isDisabled={!formState.isDirty && !submission.failure} />}>
+      footer={
+        <SubmitFooter
+          {...footerProps}
+          label="Save"
+          isDisabled={!formState.isDirty && !submission.failure}
+        />
+      }>
       <Text color="textSecondary">
         These appear on all your receipts and statements, past ones too. Clear
         every field to remove them.
