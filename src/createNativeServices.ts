@@ -8,6 +8,7 @@ import {createNativeCamera} from './services/native/camera';
 import {CardEntryPage} from './services/native/CardEntryPage';
 import {createNativeClock} from './services/native/clock';
 import {createNativeConnectivity} from './services/native/connectivity';
+import {createNativeDialer} from './services/native/dialer';
 import {createNativeHaptics} from './services/native/haptics';
 import {createNativeKeychain} from './services/native/keychain';
 import {createNativeLinks} from './services/native/links';
@@ -37,6 +38,7 @@ export function createNativeServices(settings: AppSettings): Services {
     camera: createNativeCamera(),
     clock: createNativeClock(),
     connectivity: createNativeConnectivity(),
+    dialer: createNativeDialer(),
     haptics: createNativeHaptics(),
     keychain,
     links: createNativeLinks(),

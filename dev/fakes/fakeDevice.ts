@@ -3,6 +3,7 @@ import type {BackendAddresses} from '../backend/addresses';
 import {createFakeBluetoothLock} from './fakeBluetoothLock';
 import {createFakeCamera} from './fakeCamera';
 import {type BaseClock, createFakeClock} from './fakeClock';
+import {createFakeDialer} from './fakeDialer';
 import {createFakeHaptics} from './fakeHaptics';
 import {createFakeLinks} from './fakeLinks';
 import {createFakeLocation} from './fakeLocation';
@@ -43,6 +44,7 @@ export function createFakeDevice({
     camera: createFakeCamera(),
     clock,
     connectivity: network,
+    dialer: createFakeDialer(),
     haptics: createFakeHaptics(),
     keychain,
     links: createFakeLinks(),

@@ -7,7 +7,7 @@ interface MapCamera {
   setBounds(bounds: Bounds): void;
 }
 
-/** Controls the interactive MapView that was mounted last. */
+/** Controls the MapView that was mounted last. */
 export interface FakeMap extends MapCamera {
   registerCamera(camera: MapCamera): Unsubscribe;
 }
@@ -18,7 +18,7 @@ export function createFakeMap(): FakeMap {
   function getCurrentCamera(): MapCamera {
     const camera = [...cameras].at(-1);
     if (!camera) {
-      throw new Error('No MapView with isInteractive=true is mounted');
+      throw new Error('No MapView is mounted');
     }
     return camera;
   }

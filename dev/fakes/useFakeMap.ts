@@ -6,12 +6,16 @@ import type {FakeMap} from './fakeMap';
 /** Connects a MapView's `bounds` to its ref, its `onBoundsChange` and `map`. */
 export function useFakeMap(
   map: FakeMap,
-  {ref, isInteractive, onBoundsChange}: MapViewProps,
+  {ref, onBoundsChange, onGesture}: MapViewProps,
   bounds: Bounds,
   setBounds: (bounds: Bounds) => void,
 ) {
   const getBounds = useEffectEvent(() => bounds);
   const reportBounds = useEffectEvent(() => onBoundsChange?.(bounds));
+  const applyGesture = useEffectEvent((newBounds: Bounds) => {
+    onGesture?.();
+    setBounds(newBounds);
+  });
 
   useImperativeHandle(ref, () => ({showBounds: setBounds}), [setBounds]);
 
@@ -21,9 +25,10 @@ export function useFakeMap(
 
   useEffect(
     () =>
-      isInteractive
-        ? map.registerCamera({getBounds: () => getBounds(), setBounds})
-        : undefined,
-    [map, isInteractive, setBounds],
+      map.registerCamera({
+        getBounds: () => getBounds(),
+        setBounds: newBounds => applyGesture(newBounds),
+      }),
+    [map],
   );
 }

@@ -1,6 +1,6 @@
 import {range} from 'es-toolkit';
 import {offsetPosition} from '../../domain/geo/bounds';
-import {findZone} from '../../domain/geo/fleetGeometry';
+import {findCurrentZones} from '../../domain/geo/fleetGeometry';
 import {classifyEndLocation} from '../../domain/geo/geofence';
 import {
   buildSquare,
@@ -210,7 +210,8 @@ describe('zones', () => {
     ]);
 
     expect(
-      findZone(getFeedPosition(1000), documents.zones)?.speedLimitKph,
+      findCurrentZones(getFeedPosition(1000), documents.zones)[0]
+        ?.speedLimitKph,
     ).toBe(15);
   });
 

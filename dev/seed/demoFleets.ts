@@ -29,6 +29,7 @@ export const DEMO_OPERATORS: Operator[] = [
     address: '200 Example Street, Portland, OR 97214',
     taxId: '00-0000001',
     allowsStacking: false,
+    supportPhone: '+15035550118',
   },
   {
     ...OPERATOR_DEFAULTS,

@@ -15,7 +15,7 @@ export interface RideCost {
   costCents: number;
 }
 
-interface PriceRise {
+export interface PriceRise {
   /** The riding time that remains at the current cost. */
   delayMs: number;
   increaseCents: number;

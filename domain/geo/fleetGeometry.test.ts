@@ -10,8 +10,9 @@ import {getOffset, offsetPosition} from './bounds';
 import {encodeCell} from './cells';
 import {
   classifyPosition,
+  findCurrentZones,
   findNearestEndPosition,
-  findZone,
+  findNearestParkingPosition,
 } from './fleetGeometry';
 
 /** A 200 m no-parking zone at the centre of a 4 km boundary. */
@@ -65,7 +66,7 @@ describe('classifyPosition', () => {
   );
 });
 
-describe('findZone', () => {
+describe('findCurrentZones', () => {
   const zones = [
     buildZone({id: 'slow-15', kind: 'slow', speedLimitKph: 15}),
     buildZone({id: 'slow-8', kind: 'slow', speedLimitKph: 8}),
@@ -81,11 +82,51 @@ describe('findZone', () => {
     [50, 'slow-8'],
     [150, undefined],
   ])(
-    'returns the most restrictive zone %i m from the centre',
+    'lists the most restrictive zone first %i m from the centre',
     (eastMeters, expectedId) => {
-      expect(findZone(getPosition(eastMeters), zones)?.id).toBe(expectedId);
+      expect(findCurrentZones(getPosition(eastMeters), zones)[0]?.id).toBe(
+        expectedId,
+      );
     },
   );
+
+  it.each([
+    [1, 15, 5],
+    [0, 25, 5],
+    [1, 25, 40],
+  ])(
+    'keeps %i previous zones %i m outside with an accuracy of %i m',
+    (expectedCount, outsideMeters, accuracyMeters) => {
+      const fix = {...getPosition(100 + outsideMeters), accuracyMeters};
+
+      expect(findCurrentZones(fix, [buildZone()], [buildZone()])).toHaveLength(
+        expectedCount,
+      );
+    },
+  );
+
+  it('does not add a zone 5 m outside it', () => {
+    expect(findCurrentZones(getPosition(105), [buildZone()])).toEqual([]);
+  });
+});
+
+describe('findNearestParkingPosition', () => {
+  it('measures to the edge of the nearest area, not to its centre', () => {
+    const parkingAreas = [
+      buildParkingArea({id: 'small'}),
+      buildParkingArea({
+        id: 'large',
+        polygon: createRectangle(getPosition(400), 500),
+      }),
+    ];
+
+    expect(
+      findNearestParkingPosition(getPosition(100), parkingAreas),
+    ).toMatchObject({
+      parkingArea: {id: 'large'},
+      distanceMeters: expect.closeTo(50),
+    });
+  });
 });
 
 describe('findNearestEndPosition', () => {

@@ -1,5 +1,5 @@
-import {minBy, sortBy} from 'es-toolkit';
-import type {Position} from '../schemas/common';
+import {minBy, sortBy, uniqBy} from 'es-toolkit';
+import type {Position, PositionFix} from '../schemas/common';
 import type {
   FleetGeometry,
   ParkingArea,
@@ -12,8 +12,12 @@ import {
   classifyEndLocation,
   type EdgeOffset,
   type EndLocation,
+  findNearestParkingArea,
+  GEOFENCE_TOLERANCE_METERS,
   getEdgeOffsets,
+  getGeofenceDistanceMeters,
   isInsideGeofence,
+  mayBeWithinDistance,
 } from './geofence';
 
 const ZONE_KINDS_BY_SEVERITY: ZoneKind[] = ['no_riding', 'no_parking', 'slow'];
@@ -21,9 +25,11 @@ const ZONE_KINDS_BY_SEVERITY: ZoneKind[] = ['no_riding', 'no_parking', 'slow'];
 /** How far beyond the edge of a zone or of the boundary a suggested position lies. */
 const EDGE_MARGIN_METERS = 5;
 /** Bounds the point-in-polygon tests of one search. */
-const MAX_CANDIDATE_COUNT = 200;
+const MAX_CANDIDATE_COUNT = 500;
+/** Candidates in one square of this size count as one, so a dense outline does not exhaust `MAX_CANDIDATE_COUNT`. */
+const CANDIDATE_SPACING_METERS = 5;
 
-interface EndPosition {
+export interface EndPosition {
   position: Position;
   distanceMeters: number;
   /** Null outside parking areas, where the fleet's out-of-area fee applies. */
@@ -46,45 +52,74 @@ export function classifyPosition(
   return isExempt ? {kind: 'fee_exempt'} : location;
 }
 
-/** The most restrictive zone that contains `position`. */
-export function findZone(position: Position, zones: Zone[]): Zone | null {
-  const [zone] = sortBy(
-    zones.filter(({polygon}) => isInsideGeofence(position, polygon)),
+/**
+ * The zones that contain `fix`, the most restrictive first. One of `previousZones` stays
+ * until `fix` is further outside than its error, so that jitter at an edge changes nothing.
+ */
+export function findCurrentZones(
+  fix: Position & Partial<PositionFix>,
+  zones: Zone[],
+  previousZones: Zone[] = [],
+): Zone[] {
+  const exitMeters = Math.max(
+    GEOFENCE_TOLERANCE_METERS,
+    fix.accuracyMeters ?? 0,
+  );
+  return sortBy(
+    zones.filter(({id, polygon}) =>
+      previousZones.some(zone => zone.id === id)
+        ? getGeofenceDistanceMeters(fix, polygon) <= exitMeters
+        : isInsideGeofence(fix, polygon),
+    ),
     [
       ({kind}) => ZONE_KINDS_BY_SEVERITY.indexOf(kind),
       ({speedLimitKph}) => speedLimitKph ?? Infinity,
     ],
   );
-  return zone ?? null;
+}
+
+/** The nearest point on the edge of the nearest of `parkingAreas`. */
+export function findNearestParkingPosition(
+  origin: Position,
+  parkingAreas: ParkingArea[],
+): EndPosition | null {
+  const nearest = findNearestParkingArea(origin, parkingAreas);
+  const positions = nearest
+    ? getEdgePositions(origin, nearest.parkingArea)
+    : [];
+  return minBy(positions, ({distanceMeters}) => distanceMeters) ?? null;
 }
 
 /**
- * For a `position` at which a ride cannot end, the nearest at which it can: in a
- * parking area, or across the edge of a zone or of the boundary.
+ * For an `origin` at which a ride cannot end, the nearest position at which it can: in
+ * a parking area, or across the edge of a zone or of the boundary.
  */
 export function findNearestEndPosition(
-  position: Position,
+  origin: Position,
   geometry: FleetGeometry,
 ): EndPosition | null {
-  const candidates = [
-    findParkingPosition(position, geometry),
-    findUnrestrictedPosition(position, geometry),
-  ].filter(candidate => candidate !== undefined);
-  return minBy(candidates, ({distanceMeters}) => distanceMeters) ?? null;
-}
-
-function findParkingPosition(origin: Position, geometry: FleetGeometry) {
-  const candidates = geometry.parkingAreas.flatMap(parkingArea =>
-    getEdgeOffsets(origin, parkingArea.polygon).map(offset => ({
-      position: offsetPosition(origin, offset),
-      distanceMeters: offset.distanceMeters,
-      parkingArea,
-    })),
-  );
-  return selectNearest(candidates).find(
+  const unrestricted = findUnrestrictedPosition(origin, geometry);
+  const maxMeters = unrestricted?.distanceMeters ?? Infinity;
+  const candidates = geometry.parkingAreas
+    .filter(({polygon}) => mayBeWithinDistance(origin, polygon, maxMeters))
+    .flatMap(parkingArea => getEdgePositions(origin, parkingArea))
+    .filter(({distanceMeters}) => distanceMeters <= maxMeters);
+  const parking = selectNearest(candidates).find(
     ({position}) =>
       classifyPosition(position, geometry).kind === 'parking_area',
   );
+  return parking ?? unrestricted ?? null;
+}
+
+function getEdgePositions(
+  origin: Position,
+  parkingArea: ParkingArea,
+): EndPosition[] {
+  return getEdgeOffsets(origin, parkingArea.polygon).map(offset => ({
+    position: offsetPosition(origin, offset),
+    distanceMeters: offset.distanceMeters,
+    parkingArea,
+  }));
 }
 
 function findUnrestrictedPosition(
@@ -97,11 +132,13 @@ function findUnrestrictedPosition(
   const restrictedPolygons = zones
     .filter(({kind}) => kind !== 'slow')
     .map(({polygon}) => polygon);
-  const candidates = [boundary, ...restrictedPolygons]
+  const offsets = [boundary, ...restrictedPolygons]
     .flatMap(polygon => getEdgeOffsets(origin, polygon))
-    .filter(({distanceMeters}) => distanceMeters > 0)
-    .map(offset => extendPastEdge(origin, offset));
-  return selectNearest(candidates).find(
+    .filter(({distanceMeters}) => distanceMeters > 0);
+  const candidates = selectNearest(uniqBy(offsets, getSquareKey)).map(offset =>
+    extendPastEdge(origin, offset),
+  );
+  return candidates.find(
     ({position}) =>
       isInsideGeofence(position, boundary) &&
       !restrictedPolygons.some(polygon => isInsideGeofence(position, polygon)),
@@ -118,6 +155,16 @@ function extendPastEdge(origin: Position, offset: EdgeOffset): EndPosition {
   return {position, distanceMeters, parkingArea: null};
 }
 
-function selectNearest(candidates: EndPosition[]): EndPosition[] {
-  return sortBy(candidates, ['distanceMeters']).slice(0, MAX_CANDIDATE_COUNT);
+function getSquareKey({eastMeters, northMeters}: EdgeOffset): string {
+  const column = Math.round(eastMeters / CANDIDATE_SPACING_METERS);
+  const row = Math.round(northMeters / CANDIDATE_SPACING_METERS);
+  return `${column},${row}`;
+}
+
+function selectNearest<Candidate extends {distanceMeters: number}>(
+  candidates: Candidate[],
+): Candidate[] {
+  return [...candidates]
+    .sort((first, second) => first.distanceMeters - second.distanceMeters)
+    .slice(0, MAX_CANDIDATE_COUNT);
 }

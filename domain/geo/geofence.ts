@@ -1,6 +1,5 @@
 import {clamp} from 'es-toolkit';
 import type {MultiPolygon, Polygon} from 'geojson';
-import {isPointInPolygon} from 'geolib';
 import {type Bounds, type Position, positionSchema} from '../schemas/common';
 import type {Geofence, ParkingArea, Zone} from '../schemas/fleet';
 import {getOffset} from './bounds';
@@ -74,6 +73,16 @@ export function findNearestParkingArea<Area extends ParkingGeometry>(
 ): {parkingArea: Area; distanceMeters: number} | null {
   let nearest = null;
   for (const parkingArea of parkingAreas) {
+    if (
+      nearest &&
+      !mayBeWithinDistance(
+        position,
+        parkingArea.polygon,
+        nearest.distanceMeters,
+      )
+    ) {
+      continue;
+    }
     const distanceMeters = getGeofenceDistanceMeters(
       position,
       parkingArea.polygon,
@@ -96,17 +105,30 @@ export function getGeofenceDistanceMeters(
 }
 
 export function getGeofenceBounds({polygons}: Geofence): Bounds {
-  return polygons
-    .flatMap(({rings}) => rings[0]?.points ?? [])
-    .reduce<Bounds>(
-      (bounds, {lat, lng}) => ({
-        south: Math.min(bounds.south, lat),
-        west: Math.min(bounds.west, lng),
-        north: Math.max(bounds.north, lat),
-        east: Math.max(bounds.east, lng),
-      }),
-      {south: 90, west: 180, north: -90, east: -180},
-    );
+  const bounds = {south: 90, west: 180, north: -90, east: -180};
+  for (const {rings} of polygons) {
+    for (const {lat, lng} of rings[0]?.points ?? []) {
+      bounds.south = Math.min(bounds.south, lat);
+      bounds.west = Math.min(bounds.west, lng);
+      bounds.north = Math.max(bounds.north, lat);
+      bounds.east = Math.max(bounds.east, lng);
+    }
+  }
+  return bounds;
+}
+
+/** Tests only the bounds of `geofence`, which is cheaper than measuring each edge. */
+export function mayBeWithinDistance(
+  position: Position,
+  geofence: Geofence,
+  distanceMeters: number,
+): boolean {
+  const {south, west, north, east} = getGeofenceBounds(geofence);
+  const {eastMeters, northMeters} = getOffset(position, {
+    lat: clamp(position.lat, south, north),
+    lng: clamp(position.lng, west, east),
+  });
+  return Math.hypot(eastMeters, northMeters) <= distanceMeters;
 }
 
 export function isInsideGeofence(
@@ -116,9 +138,25 @@ export function isInsideGeofence(
   return polygons.some(
     ({rings: [outline, ...holes]}) =>
       outline !== undefined &&
-      isPointInPolygon(position, outline.points) &&
-      !holes.some(hole => isPointInPolygon(position, hole.points)),
+      isInsideRing(position, outline.points) &&
+      !holes.some(hole => isInsideRing(position, hole.points)),
   );
+}
+
+/** Ray casting. geolib's `isPointInPolygon` parses each coordinate, which is too slow for every fix of a ride. */
+function isInsideRing({lat, lng}: Position, points: Position[]): boolean {
+  let isInside = false;
+  let start = points.at(-1);
+  for (const end of points) {
+    if (start && start.lng > lng !== end.lng > lng) {
+      const slope = (end.lat - start.lat) / (end.lng - start.lng);
+      if (lat < start.lat + slope * (lng - start.lng)) {
+        isInside = !isInside;
+      }
+    }
+    start = end;
+  }
+  return isInside;
 }
 
 /** One offset for each edge of `geofence`, holes included. */

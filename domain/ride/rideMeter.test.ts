@@ -1,4 +1,4 @@
-import {buildPricing} from '../../tests/support/builders/fleet';
+import {buildPricing, buildTariff} from '../../tests/support/builders/fleet';
 import {
   buildRide,
   buildUnlockingRide,
@@ -90,4 +90,34 @@ it('starts a tariff at the first minute of late time', () => {
   });
 
   expect(getRideMeter(ride, getInstant(256)).costCents).toBe(200);
+});
+
+describe('nextPriceRise', () => {
+  const pricing = buildPricing({tariff: buildTariff()});
+  const coverage = buildCoverage([0, 20]);
+
+  it('counts blocks from the end of booked time', () => {
+    const ride = buildRide({pricing, coverage});
+
+    expect(getRideMeter(ride, getInstant(25)).nextPriceRise).toEqual({
+      delayMs: 600_000,
+      increaseCents: 100,
+    });
+  });
+
+  it('is null in booked time', () => {
+    const ride = buildRide({pricing, coverage});
+
+    expect(getRideMeter(ride, getInstant(10)).nextPriceRise).toBeNull();
+  });
+
+  it('is null during a pause', () => {
+    const ride = buildRide({
+      pricing,
+      state: 'paused',
+      pauses: [{startedAt: getInstant(5), endedAt: null}],
+    });
+
+    expect(getRideMeter(ride, getInstant(10)).nextPriceRise).toBeNull();
+  });
 });

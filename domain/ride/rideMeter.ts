@@ -1,7 +1,9 @@
 import {sortBy} from 'es-toolkit';
 import {
   calculateRideCost,
+  getNextPriceRise,
   getRidingMs,
+  type PriceRise,
   type RideCost,
   type RideTimeline,
 } from '../billing/rideCost';
@@ -16,12 +18,15 @@ export interface RideMeter extends RideCost {
   coveredMs: number;
   /** The end of the booked time in which the meter stands; null outside booked time. */
   coveredUntil: number | null;
+  /** The next block of a tariff; null unless billed time is running. */
+  nextPriceRise: PriceRise | null;
 }
 
 const IDLE_METER: RideMeter = {
   ridingMs: 0,
   coveredMs: 0,
   coveredUntil: null,
+  nextPriceRise: null,
   billableMinutes: 0,
   uncappedCents: 0,
   costCents: 0,
@@ -38,11 +43,17 @@ export function getRideMeter(ride: Ride, nowMs: number): RideMeter {
   const billedTimeline = getBilledTimeline(ride, timeline);
   const ridingMs = getRidingMs(timeline);
   const uncoveredAt = getFirstUncoveredTime(ride, endedAt);
+  const isCovered = uncoveredAt > endedAt;
+  const pricing = getBilledPricing(ride);
   return {
     ridingMs,
     coveredMs: ridingMs - getRidingMs(billedTimeline),
-    coveredUntil: uncoveredAt > endedAt ? uncoveredAt : null,
-    ...calculateRideCost(getBilledPricing(ride), billedTimeline),
+    coveredUntil: isCovered ? uncoveredAt : null,
+    nextPriceRise:
+      ride.state === 'active' && !isCovered
+        ? getNextPriceRise(pricing, billedTimeline)
+        : null,
+    ...calculateRideCost(pricing, billedTimeline),
   };
 }
 

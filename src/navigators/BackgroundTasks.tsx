@@ -8,6 +8,7 @@ import {useRideNotification} from '../hooks/ride/useRideNotification';
 import {useRideReminder} from '../hooks/ride/useRideReminder';
 import {useRideSync} from '../hooks/ride/useRideSync';
 import {useSharePositionUpdates} from '../hooks/ride/useSharePositionUpdates';
+import {useZoneTracking} from '../hooks/ride/useZoneTracking';
 import {useServerClockSync} from '../hooks/useCurrentTime';
 import {useAppStore} from '../hooks/useStore';
 import {runOfflineQueues} from '../redux/queueRunner';
@@ -18,6 +19,7 @@ export function BackgroundTasks() {
   useEffect(() => runOfflineQueues(store), [store]);
   useRideSync();
   useLockHaptics();
+  useZoneTracking();
   useRideNotification();
   useRideReminder();
   useSharePositionUpdates();

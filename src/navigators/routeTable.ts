@@ -27,6 +27,9 @@ import {SafetyTipsScreen} from '../screens/profile/SafetyTipsScreen';
 import {SignedAgreementScreen} from '../screens/profile/SignedAgreementScreen';
 import {ActiveRideScreen} from '../screens/ride/active/ActiveRideScreen';
 import {EndRideScreen} from '../screens/ride/end/EndRideScreen';
+import {RideHelpScreen} from '../screens/ride/help/RideHelpScreen';
+import {RideHelpTopicScreen} from '../screens/ride/help/RideHelpTopicScreen';
+import {RideMapScreen} from '../screens/ride/map/RideMapScreen';
 import {SharedRideScreen} from '../screens/ride/share/SharedRideScreen';
 import {ShareLocationScreen} from '../screens/ride/share/ShareLocationScreen';
 import {StartRideScreen} from '../screens/ride/start/StartRideScreen';
@@ -69,6 +72,9 @@ export const mainRoutes: RouteTable = {
   [ScreenName.StartRide]: StartRideScreen,
   [ScreenName.ActiveRide]: ActiveRideScreen,
   [ScreenName.EndRide]: EndRideScreen,
+  [ScreenName.RideMap]: RideMapScreen,
+  [ScreenName.RideHelp]: RideHelpScreen,
+  [ScreenName.RideHelpTopic]: RideHelpTopicScreen,
   [ScreenName.ShareLocation]: ShareLocationScreen,
   [ScreenName.SharedRide]: SharedRideScreen,
 

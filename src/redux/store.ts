@@ -23,6 +23,7 @@ import {paymentAuthenticationSlice} from './features/paymentAuthenticationSlice'
 import {migrateMapCacheToVersion2} from './features/map/migrateMapCache';
 import {photoQueueSlice} from './features/photos/photoQueueSlice';
 import {reservationSlice} from './features/reservations/reservationSlice';
+import {currentZonesSlice} from './features/ride/currentZonesSlice';
 import {rideAttemptSlice} from './features/ride/rideAttemptSlice';
 import {
   rideGeometryMigrations,
@@ -45,6 +46,7 @@ function createRootReducer(persistSlice: PersistSlice) {
   return combineReducers({
     api: baseApi.reducer,
     booking: persistSlice(bookingSlice, {version: 1}),
+    currentZones: currentZonesSlice.reducer,
     device: deviceSlice.reducer,
     link: persistSlice(linkSlice, {version: 1}),
     session: persistSlice(sessionSlice, {version: 1}),

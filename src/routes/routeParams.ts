@@ -1,5 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {BookingDraft} from '../../domain/callables/bookings';
+import type {BikeLocation} from '../../domain/ride/rideEnd';
 import type {BikeKey, BikeType} from '../../domain/schemas/fleet';
 import type {SentCode} from '../redux/features/sentCodeSlice';
 import type {ScreenName} from './screenName';
@@ -28,6 +29,9 @@ export interface NewTicketParams {
   /** Prefills the Subject field. */
   subject?: string;
 }
+
+export type RideHelpTopic =
+  'cannot_end' | 'bike_problem' | 'crash' | 'phone_battery';
 
 export type TabParamList = {
   [ScreenName.Map]: MapParams | undefined;
@@ -71,7 +75,11 @@ export type RootStackParamList = {
     shouldUnlock?: boolean;
   };
   [ScreenName.ActiveRide]: undefined;
-  [ScreenName.EndRide]: undefined;
+  /** `hasFault` opens the step of the faulty-bike waiver. */
+  [ScreenName.EndRide]: {hasFault: boolean} | undefined;
+  [ScreenName.RideMap]: {endLocation: BikeLocation | null};
+  [ScreenName.RideHelp]: undefined;
+  [ScreenName.RideHelpTopic]: {topic: RideHelpTopic};
   [ScreenName.Feedback]: {rideId: string};
   [ScreenName.ShareLocation]: undefined;
   [ScreenName.SharedRide]: {shareId: string};

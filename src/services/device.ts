@@ -12,7 +12,12 @@ export interface ConnectivityService {
   watchConnectivity(listener: (isOnline: boolean) => void): Unsubscribe;
 }
 
-export type HapticKind = 'success' | 'error' | 'selection';
+export interface DialerService {
+  /** Opens the system's call screen. Rejects on a device that cannot call. */
+  dialNumber(phoneNumber: string): Promise<void>;
+}
+
+export type HapticKind = 'success' | 'warning' | 'error' | 'selection';
 
 export interface HapticsService {
   triggerFeedback(kind: HapticKind): void;

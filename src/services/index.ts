@@ -5,6 +5,7 @@ import type {CameraService, QrScannerProps} from './camera';
 import type {
   ClockService,
   ConnectivityService,
+  DialerService,
   HapticsService,
   KeychainService,
   LinkService,
@@ -31,6 +32,7 @@ export interface Services {
   camera: CameraService;
   clock: ClockService;
   connectivity: ConnectivityService;
+  dialer: DialerService;
   haptics: HapticsService;
   keychain: KeychainService;
   links: LinkService;

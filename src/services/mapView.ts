@@ -14,6 +14,7 @@ export type MapMarkerAppearance =
   | {kind: 'cluster'; bikeCount: number; tone: PinTone}
   | {kind: 'fleet'; name: string; bikeCount: number | null; isPrivate: boolean}
   | {kind: 'zone'; zoneKind: ZoneKind; speedLimitKph: number | null}
+  | {kind: 'destination'; isParkingArea: boolean}
   | {kind: 'rider'};
 
 export interface MapMarker {
@@ -41,11 +42,11 @@ export interface MapViewProps {
   markers: MapMarker[];
   areas: MapArea[];
   showsUserLocation: boolean;
-  /** False disables panning and zooming. */
-  isInteractive: boolean;
   style?: StyleProp<ViewStyle>;
   /** Called once the map is laid out, and after each pan or zoom. */
   onBoundsChange?(bounds: Bounds): void;
+  /** Called when the rider pans or zooms, and not for `showBounds`. */
+  onGesture?(): void;
   onMarkerPress?(markerId: string): void;
   /** Called for a press beside the markers; `findAreasAt` finds the pressed areas. */
   onPress?(position: Position): void;

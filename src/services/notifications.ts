@@ -38,6 +38,8 @@ export interface RideNotificationContent {
   riddenMs: number;
   /** For example "$4.00". */
   formattedCost: string;
+  /** For example "$1 per 15 min · tax included". */
+  rateLabel: string;
 }
 
 /** The ongoing system notification of a ride. Pressing it opens the ride. */

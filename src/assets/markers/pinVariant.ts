@@ -17,6 +17,7 @@ const TIP_ANCHOR = {x: 0.5, y: 1};
 
 export const MARKER_LAYOUTS = {
   zone: {anchor: CENTER_ANCHOR, zIndex: 0},
+  destination: {anchor: CENTER_ANCHOR, zIndex: 1},
   bike: {anchor: TIP_ANCHOR, zIndex: 1},
   rider: {anchor: TIP_ANCHOR, zIndex: 1},
   // A centred cluster would lie under the head of a pin just south of it.

@@ -11,13 +11,13 @@ import {useFleetDocuments} from './useFleetDocuments';
 /** In a larger view a parking outline covers only a few points. */
 const MAX_DETAILED_AREA_IN_CELLS = 10;
 
-/** The parking areas and zones of one fleet in the cells of `bounds`. */
+/** The parking areas and zones of one fleet in the cells of `bounds`; none when `bounds` is too large. */
 export function useFleetAreas(
   fleetId: string | undefined,
   bounds: Bounds | null,
 ) {
   return useCellAreas(
-    fleetId && bounds
+    fleetId && bounds && getAreaInCells(bounds) <= MAX_DETAILED_AREA_IN_CELLS
       ? getCellsInBounds(bounds).map(cell => createCellKey(fleetId, cell))
       : [],
     true,

@@ -1,8 +1,14 @@
 import {act, renderHook} from '@testing-library/react-native';
 import type {PropsWithChildren} from 'react';
 import {Provider} from 'react-redux';
+import type {Ride} from '../../../domain/schemas/ride';
 import {setAppState} from '../../../tests/support/app/nativeSystem';
 import {createOfflineStore} from '../../../tests/support/app/offlineStore';
+import {
+  buildOperator,
+  buildPricing,
+  buildTariff,
+} from '../../../tests/support/builders/fleet';
 import {buildRide, RIDE_STARTED_AT} from '../../../tests/support/builders/ride';
 import {buildUser} from '../../../tests/support/builders/user';
 import {rideReceived} from '../../redux/features/ride/rideSlice';
@@ -13,9 +19,9 @@ import {useRideNotification} from './useRideNotification';
 beforeEach(() => jest.useFakeTimers({now: RIDE_STARTED_AT + 5000}));
 afterEach(() => jest.useRealTimers());
 
-it('posts the notification again when the app returns to the foreground', async () => {
+async function renderNotification(ride?: Partial<Ride>) {
   const {store, services} = await createOfflineStore();
-  store.dispatch(rideReceived(buildRide()));
+  store.dispatch(rideReceived(buildRide(ride)));
   renderHook(useRideNotification, {
     wrapper: ({children}: PropsWithChildren) => (
       <ServicesContext value={services}>
@@ -26,8 +32,24 @@ it('posts the notification again when the app returns to the foreground', async 
     ),
   });
   await act(() => jest.advanceTimersByTimeAsync(100));
+  return services.rideNotification;
+}
+
+it('shows the cost and the rate of a tariff with included tax', async () => {
+  const notification = await renderNotification({
+    operator: buildOperator({taxRatePct: 20, pricesIncludeTax: true}),
+    pricing: buildPricing({tariff: buildTariff()}),
+  });
+
+  expect(notification.getContent()).toMatchObject({
+    formattedCost: '$2.00',
+    rateLabel: '$1 per 15 min · tax included',
+  });
+});
+
+it('posts the notification again when the app returns to the foreground', async () => {
   const showNotification = jest.spyOn(
-    services.rideNotification,
+    await renderNotification(),
     'showNotification',
   );
 

@@ -1,5 +1,5 @@
 import {useEffect, useReducer} from 'react';
-import {formatBikeName} from '../../../domain/localization/format';
+import {formatBikeName, formatMoney} from '../../../domain/localization/format';
 import {getRideMeter} from '../../../domain/ride/rideMeter';
 import {isRideUnderway} from '../../../domain/ride/rideState';
 import {MINUTE_MS, SECOND_MS} from '../../../domain/time';
@@ -9,7 +9,8 @@ import {useAppForeground} from '../useAppForeground';
 import {usePermission} from '../usePermission';
 import {useServices} from '../useServices';
 import {useAppSelector} from '../useStore';
-import {useMoneyFormat} from '../useUser';
+import {useUser} from '../useUser';
+import {formatRateLabel} from './rateLabel';
 import {useOpenRide} from './useRide';
 
 const SAMPLE_INTERVAL_MS = 2 * SECOND_MS;
@@ -17,7 +18,7 @@ const SAMPLE_INTERVAL_MS = 2 * SECOND_MS;
 /** Keeps the ongoing system notification equal to the meter. No preference turns it off. */
 export function useRideNotification(): void {
   const {clock, rideNotification} = useServices();
-  const formatCents = useMoneyFormat();
+  const {currency} = useUser();
   const offsetMs = useAppSelector(selectServerClockOffsetMs);
   const {status: permissionStatus, requestPermission} =
     usePermission('notifications');
@@ -45,10 +46,9 @@ export function useRideNotification(): void {
     }
     let shownKey = '';
     const updateNotification = () => {
-      const {ridingMs, costCents} = getRideMeter(
-        ride,
-        clock.getCurrentTimeMs() + offsetMs,
-      );
+      const nowMs = clock.getCurrentTimeMs() + offsetMs;
+      const meter = getRideMeter(ride, nowMs);
+      const {ridingMs, costCents} = meter;
       const key = `${Math.floor(ridingMs / MINUTE_MS)}:${costCents}`;
       if (key === shownKey) {
         return;
@@ -60,7 +60,12 @@ export function useRideNotification(): void {
           isPaused: ride.state === 'paused',
           isLockStateUnknown,
           riddenMs: ridingMs,
-          formattedCost: formatCents(costCents),
+          formattedCost: formatMoney(costCents, currency),
+          rateLabel: formatRateLabel(ride, meter, {
+            currency,
+            isLockUnconfirmed: isLockStateUnknown,
+            nowMs,
+          }),
         })
         .catch(logFailure);
     };
@@ -69,8 +74,8 @@ export function useRideNotification(): void {
     return () => clearInterval(timer);
   }, [
     clock,
+    currency,
     foregroundCount,
-    formatCents,
     isLockStateUnknown,
     isUnderway,
     offsetMs,

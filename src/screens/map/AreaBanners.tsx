@@ -12,9 +12,15 @@ import {MAX_FONT_SCALE} from './MapBanners';
 /** More would cover a small phone's map. */
 const MAX_BANNER_COUNT = 3;
 
+export const ZONE_APPEARANCES = {
+  no_parking: {tone: 'error', icon: CircleParkingOff},
+  no_riding: {tone: 'error', icon: Ban},
+  slow: {tone: 'info', icon: Gauge},
+} as const;
+
 interface AreaBannersProps {
   areas: (ParkingArea | Zone)[];
-  fleets: FleetSummary[];
+  fleets: Pick<FleetSummary, 'id' | 'name'>[];
   onDismiss(): void;
 }
 
@@ -44,28 +50,14 @@ function describeArea(area: ParkingArea | Zone, fleetName: string) {
       message: `${fleetName} parking`,
     } as const;
   }
-  const title = [formatZoneRule(area), area.name].filter(Boolean).join(' · ');
-  switch (area.kind) {
-    case 'no_parking':
-      return {
-        tone: 'error',
-        icon: CircleParkingOff,
-        title,
-        message: `${fleetName} rides can’t end here.`,
-      } as const;
-    case 'no_riding':
-      return {
-        tone: 'error',
-        icon: Ban,
-        title,
-        message: `Don’t ride or leave ${fleetName} bikes here.`,
-      } as const;
-    case 'slow':
-      return {
-        tone: 'info',
-        icon: Gauge,
-        title,
-        message: `Ride ${fleetName} bikes slowly here.`,
-      } as const;
-  }
+  const messages = {
+    no_parking: `${fleetName} rides can’t end here.`,
+    no_riding: `Don’t ride or leave ${fleetName} bikes here.`,
+    slow: `Ride ${fleetName} bikes slowly here.`,
+  };
+  return {
+    ...ZONE_APPEARANCES[area.kind],
+    title: [formatZoneRule(area), area.name].filter(Boolean).join(' · '),
+    message: messages[area.kind],
+  };
 }

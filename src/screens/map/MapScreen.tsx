@@ -31,7 +31,6 @@ export function MapScreen() {
           markers={feed.markers}
           areas={feed.outlines.areas}
           showsUserLocation={camera.showsUserLocation}
-          isInteractive
           onBoundsChange={map.handleBoundsChange}
           onMarkerPress={map.handleMarkerPress}
           onPress={map.handleMapPress}

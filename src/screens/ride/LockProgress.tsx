@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {CenteredMessage} from '../../components/feedback/CenteredMessage';
 import {IconDisc} from '../../components/illustrations/IconDisc';
 import type {IconComponent} from '../../components/types';
@@ -8,9 +8,15 @@ interface LockProgressProps {
   icon: IconComponent;
   title: string;
   message: string;
+  isPending?: boolean;
 }
 
-export function LockProgress({icon, title, message}: LockProgressProps) {
+export function LockProgress({
+  icon,
+  title,
+  message,
+  isPending,
+}: LockProgressProps) {
   return (
     <CenteredMessage
       artwork={
@@ -20,8 +26,9 @@ export function LockProgress({icon, title, message}: LockProgressProps) {
       }
       title={title}
       titleVariant="title"
-      message={message}
-    />
+      message={message}>
+      {isPending && <ActivityIndicator aria-hidden color={colors.primary} />}
+    </CenteredMessage>
   );
 }
 

@@ -5,6 +5,7 @@ jest.mock('react-native-haptic-feedback', () => ({trigger: jest.fn()}));
 
 it.each([
   ['success', 'notificationSuccess'],
+  ['warning', 'notificationWarning'],
   ['error', 'notificationError'],
   ['selection', 'selection'],
 ] as const)('triggers %s as %s', (kind, expectedType) => {

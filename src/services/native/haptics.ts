@@ -3,6 +3,7 @@ import type {HapticsService} from '../device';
 
 const FEEDBACK_TYPES = {
   success: 'notificationSuccess',
+  warning: 'notificationWarning',
   error: 'notificationError',
   selection: 'selection',
 } as const;

@@ -5,7 +5,7 @@ import {createRectangle} from '../../../dev/seed/createGeofence';
 import {getBoundsDistanceMeters} from '../../../domain/geo/bounds';
 import {launchApp, pressButton} from '../../support/app/app';
 import {expectAreas, expectMarkers, findPin} from '../../support/app/map';
-import {enterBikeCode} from '../../support/app/rideScreens';
+import {enterBikeCode, launchAppInRide} from '../../support/app/rideScreens';
 import {setUpBackend} from '../../support/server/backend';
 import {
   requestReservation,
@@ -165,6 +165,29 @@ describe('during a ride', () => {
 
     await expectAreas(FIRST_FLEET_AREAS);
   });
+
+  it.each([
+    ['operator-2', 'This is Cargo Co parking. Test Operator’s is 170 m away.'],
+    ['operator-1', 'This is Campus parking. Test Fleet’s is 170 m away.'],
+  ])(
+    'names the owner of a parking area of %s on Active ride and the fee step',
+    async (operatorId, expectedText) => {
+      await seedFleet(backend, {
+        operator: {id: operatorId, name: 'Cargo Co'},
+        fleet: {id: 'fleet-3', name: 'Campus'},
+        parkingAreas: [{polygon: createRectangle(getPositionEast(180), 20)}],
+        bikes: [],
+      });
+      const device = await launchAppInRide(backend);
+
+      device.location.setPosition(getPositionEast(180));
+      await screen.findByText(expectedText);
+      await pressButton('End ride');
+
+      await screen.findByText('Accept $5.00 fee');
+      expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    },
+  );
 
   it('shows the paused bike and no other', async () => {
     await openMap();

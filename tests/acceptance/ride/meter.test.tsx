@@ -114,6 +114,14 @@ it('rides on, with haptics, when the notification permission is refused', async 
   ]);
 });
 
+it('shows the range beside the battery', async () => {
+  await launchAppInRide(backend, {
+    bikes: [{batteryPct: 48, rangeMeters: 13_400}],
+  });
+
+  expect(await screen.findByText('48% · about 13 km')).toBeOnTheScreen();
+});
+
 it('shows the running cost of a tariff with included tax', async () => {
   const segments = [
     {startMinute: 0, endMinute: null, intervalMinutes: 15, cents: 100},

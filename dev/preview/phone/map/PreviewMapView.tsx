@@ -41,7 +41,10 @@ export function PreviewMapView({device, ...props}: PreviewMapViewProps) {
 
   const {dragOffset, gestureProps} = useMapGestures({
     viewport: settledViewport,
-    onViewportChange: changed => setRequestedBounds(getViewportBounds(changed)),
+    onViewportChange: changed => {
+      props.onGesture?.();
+      setRequestedBounds(getViewportBounds(changed));
+    },
     onPress: props.onPress,
     onPositionPick: device.location.setPosition,
   });
@@ -57,7 +60,7 @@ export function PreviewMapView({device, ...props}: PreviewMapViewProps) {
 
   return (
     <View testID="map-view" style={props.style} onLayout={handleLayout}>
-      <div className="fill map" {...(props.isInteractive && gestureProps)}>
+      <div className="fill map" {...gestureProps}>
         <svg aria-hidden className="fill">
           <rect width="100%" height="100%" fill={mapColors.ground} />
           <StreetGrid viewport={viewport} />

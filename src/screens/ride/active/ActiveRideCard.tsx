@@ -4,7 +4,13 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Pause from 'lucide-react-native/icons/pause';
 import {StyleSheet, View} from 'react-native';
 import {formatBikeName} from '../../../../domain/localization/format';
-import {isRideOpen, isRideUnderway} from '../../../../domain/ride/rideState';
+import {
+  isLockOpen,
+  isRideOpen,
+  isRideUnderway,
+} from '../../../../domain/ride/rideState';
+import {isFreeCancellation} from '../../../../domain/ride/rideTimeline';
+import type {Zone} from '../../../../domain/schemas/fleet';
 import type {Ride} from '../../../../domain/schemas/ride';
 import {TabBarAccessory} from '../../../components/controls/TabBarAccessory';
 import {Touchable} from '../../../components/controls/Touchable';
@@ -12,11 +18,14 @@ import {BIKE_TYPE_ICONS} from '../../../components/illustrations/BikeTypeIcon';
 import {IconDisc} from '../../../components/illustrations/IconDisc';
 import {Text} from '../../../components/layout/Text';
 import {colors, radii, shadows, sizes, spacing} from '../../../constants/theme';
+import {formatZoneRule} from '../../../hooks/map/bikeLabels';
 import {useLatestRide, useRideQueue} from '../../../hooks/ride/useRide';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useAppSelector} from '../../../hooks/useStore';
+import {selectCurrentZones} from '../../../redux/features/ride/currentZonesSlice';
 import {selectIsLockStateUnknown} from '../../../redux/features/ride/selectors';
 import {ScreenName} from '../../../routes/screenName';
+import {ZONE_APPEARANCES} from '../../map/AreaBanners';
 import {RideCost} from './RideCost';
 import {RideTimer} from './RideTimer';
 
@@ -33,14 +42,19 @@ export function ActiveRideCard() {
   const navigation = useAppNavigation();
   const ride = useLatestRide();
   const isLockStateUnknown = useAppSelector(selectIsLockStateUnknown);
+  const zoneStatus = describeZone(useAppSelector(selectCurrentZones));
   const syncStatus = describeSyncStatus(useRideQueue());
-  if (!ride || (!isRideOpen(ride) && !syncStatus)) {
+  if (!ride || !(isRideOpen(ride) || isBilledFailure(ride) || syncStatus)) {
     return null;
   }
-  const {icon, text} = syncStatus ?? {
-    icon: ride.state === 'paused' ? Pause : BIKE_TYPE_ICONS[ride.bikeType],
-    text: formatBikeName(ride.bikeType, ride.bikeCode),
-  };
+  const title = isBilledFailure(ride)
+    ? 'Your bike is unlocked'
+    : TITLES[ride.state];
+  const {icon, text} = zoneStatus ??
+    syncStatus ?? {
+      icon: ride.state === 'paused' ? Pause : BIKE_TYPE_ICONS[ride.bikeType],
+      text: formatBikeName(ride.bikeType, ride.bikeCode),
+    };
 
   return (
     <TabBarAccessory>
@@ -54,7 +68,7 @@ export function ActiveRideCard() {
             variant="bodyStrong"
             color="onPrimary"
             maxFontSizeMultiplier={1.3}>
-            {isLockStateUnknown ? 'Checking the lock' : TITLES[ride.state]}
+            {isLockStateUnknown ? 'Checking the lock' : title}
           </Text>
           <Text
             variant="caption"
@@ -67,13 +81,26 @@ export function ActiveRideCard() {
         {isRideUnderway(ride) ? (
           <View style={styles.meter}>
             <RideTimer ride={ride} variant="heading" color="onPrimary" />
-            <RideCost ride={ride} variant="captionStrong" color="onPrimary" />
+            <RideCost ride={ride} variant="bodyStrong" color="onPrimary" />
           </View>
         ) : (
           <ChevronRight color={colors.onPrimary} size={sizes.icon} />
         )}
       </Touchable>
     </TabBarAccessory>
+  );
+}
+
+/** True while the meter of a failed ride runs, because its lock opened. */
+function isBilledFailure(ride: Ride): boolean {
+  return (
+    ride.state === 'failed' && isLockOpen(ride) && !isFreeCancellation(ride)
+  );
+}
+
+function describeZone([zone]: Zone[]) {
+  return (
+    zone && {icon: ZONE_APPEARANCES[zone.kind].icon, text: formatZoneRule(zone)}
   );
 }
 

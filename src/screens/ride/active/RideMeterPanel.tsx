@@ -1,15 +1,19 @@
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import {useCallback} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {formatRate} from '../../../../domain/billing/tariff';
-import {formatDeadline} from '../../../../domain/booking/bookingFormat';
+import {formatBattery} from '../../../../domain/fleet/battery';
+import {formatMoney} from '../../../../domain/localization/format';
 import type {RideMeter} from '../../../../domain/ride/rideMeter';
 import type {Ride} from '../../../../domain/schemas/ride';
 import {MINUTE_MS} from '../../../../domain/time';
 import {Badge} from '../../../components/feedback/Badge';
 import {useAnnouncement} from '../../../components/feedback/useAnnouncement';
 import {Text} from '../../../components/layout/Text';
+import {colors, sizes, spacing} from '../../../constants/theme';
+import {useBike} from '../../../hooks/map/useBike';
+import {formatRateLabel} from '../../../hooks/ride/rateLabel';
 import {useRideMeterValue} from '../../../hooks/ride/useRideMeterValue';
 import {useCurrentTime} from '../../../hooks/useCurrentTime';
 import {useAppSelector} from '../../../hooks/useStore';
@@ -18,6 +22,7 @@ import {
   selectIsLockStateUnknown,
   selectIsLockUnconfirmed,
 } from '../../../redux/features/ride/selectors';
+import {getBatteryAppearance} from '../../map/BikeCondition';
 import {RideCost} from './RideCost';
 import {RideTimer} from './RideTimer';
 
@@ -34,52 +39,85 @@ interface RideMeterPanelProps {
 export function RideMeterPanel({ride}: RideMeterPanelProps) {
   const {currency} = useUser();
   const nowMs = useCurrentTime(MINUTE_MS);
-  const isUnconfirmed = useAppSelector(selectIsLockUnconfirmed);
+  const isLockUnconfirmed = useAppSelector(selectIsLockUnconfirmed);
   const isUnknown = useAppSelector(selectIsLockStateUnknown);
-  const isCapped = useRideMeterValue(ride, selectIsCapped);
-  const coveredUntil = useRideMeterValue(ride, selectCoveredUntil);
-  const {taxRatePct, pricesIncludeTax} = ride.operator;
+  const rateLabel = useRideMeterValue(
+    ride,
+    useCallback(
+      meter =>
+        formatRateLabel(ride, meter, {currency, isLockUnconfirmed, nowMs}),
+      [currency, isLockUnconfirmed, nowMs, ride],
+    ),
+  );
+  const priceRiseLabel = useRideMeterValue(
+    ride,
+    useCallback(meter => formatPriceRise(meter, currency), [currency]),
+  );
   const isPaused = ride.state === 'paused';
   const knownBadge = isPaused ? BADGES.paused : BADGES.active;
   const badge = isUnknown ? BADGES.unknown : knownBadge;
   useAnnouncement(badge.label);
 
-  function describeRate(): string {
-    const rate = formatRate(ride.pricing, currency);
-    if (coveredUntil > 0) {
-      return `Booked until ${formatDeadline(coveredUntil, ride.timezone, nowMs)}, then ${rate}`;
-    }
-    if (isPaused) {
-      return isUnconfirmed
-        ? 'The meter runs if the lock has opened'
-        : 'No charge while paused';
-    }
-    return isCapped ? 'Daily cap applied' : rate;
-  }
-
   return (
     <View style={styles.panel}>
-      <Badge {...badge} />
+      <View style={styles.status}>
+        <Badge {...badge} />
+        <RideBattery ride={ride} />
+      </View>
       <RideTimer ride={ride} color={isPaused ? 'textSecondary' : 'text'} />
       <RideCost ride={ride} variant="largeTitle" color="primary" />
+      {priceRiseLabel !== '' && (
+        <Text variant="bodyStrong" align="center">
+          {priceRiseLabel}
+        </Text>
+      )}
       <Text color="textSecondary" align="center">
-        {describeRate()}
-        {taxRatePct > 0 &&
-          !isPaused &&
-          (pricesIncludeTax ? ' · tax included' : ' · before tax')}
+        {rateLabel}
       </Text>
     </View>
   );
 }
 
-function selectIsCapped({costCents, uncappedCents}: RideMeter): boolean {
-  return costCents < uncappedCents;
+function RideBattery({ride}: RideMeterPanelProps) {
+  const bike = useBike(ride).value;
+  const battery = bike && formatBattery(bike);
+  if (!bike || !battery) {
+    return null;
+  }
+  const {icon: Icon, color = 'textSecondary'} = getBatteryAppearance(
+    bike.batteryPct,
+  );
+  return (
+    <View accessible aria-label={`Battery ${battery}`} style={styles.battery}>
+      <Icon color={colors[color]} size={sizes.icon} />
+      <Text maxFontSizeMultiplier={1.4}>{battery}</Text>
+    </View>
+  );
 }
 
-function selectCoveredUntil({coveredUntil}: RideMeter): number {
-  return coveredUntil ?? 0;
+/** Empty without a next block. Rounds down, because a rider relies on the time that is left. */
+function formatPriceRise(
+  {costCents, nextPriceRise}: RideMeter,
+  currency: string,
+): string {
+  if (!nextPriceRise) {
+    return '';
+  }
+  const cost = formatMoney(costCents + nextPriceRise.increaseCents, currency);
+  const minuteCount = Math.floor(nextPriceRise.delayMs / MINUTE_MS);
+  return minuteCount === 0
+    ? `Rises to ${cost} in under a minute`
+    : `Rises to ${cost} in ${minuteCount} min`;
 }
 
 const styles = StyleSheet.create({
   panel: {alignItems: 'center'},
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  battery: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
 });

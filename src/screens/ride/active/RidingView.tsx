@@ -1,4 +1,3 @@
-import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import {StyleSheet} from 'react-native';
@@ -6,16 +5,17 @@ import {formatBikeName} from '../../../../domain/localization/format';
 import type {Ride} from '../../../../domain/schemas/ride';
 import {Button} from '../../../components/controls/Button';
 import {ButtonRow} from '../../../components/controls/ButtonRow';
-import {IconButton} from '../../../components/controls/IconButton';
 import {Screen} from '../../../components/layout/Screen';
 import {spacing} from '../../../constants/theme';
 import {useLockAttempt} from '../../../hooks/ride/useLockAttempt';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {ScreenName} from '../../../routes/screenName';
+import {RideHelpButton} from '../help/RideHelpScreen';
 import {LocationPermissionBanner} from '../LocationPermissionBanner';
 import {LockAttemptBanner} from '../LockAttemptBanner';
 import {LockAttemptButtons} from '../LockAttemptButtons';
-import {ParkingCard} from '../ParkingCard';
+import {ParkingCard} from '../map/ParkingCard';
+import {ZoneBanners} from '../map/ZoneBanners';
 import {ShareLocationRow} from '../share/ShareLocationRow';
 import {PauseBanner} from './PauseBanner';
 import {RideMeterPanel} from './RideMeterPanel';
@@ -56,23 +56,16 @@ export function RidingView({ride}: RidingViewProps) {
   return (
     <Screen
       title={formatBikeName(ride.bikeType, ride.bikeCode)}
-      headerRight={
-        <IconButton
-          icon={CircleQuestionMark}
-          label="Get help with this ride"
-          onPress={() =>
-            navigation.navigate(ScreenName.NewTicket, {rideId: ride.id})
-          }
-        />
-      }
+      headerRight={<RideHelpButton />}
       contentStyle={styles.content}
       footer={footer}>
       <RideMeterPanel ride={ride} />
       <LockAttemptBanner lock={lock} />
+      <ZoneBanners />
       <PauseBanner ride={ride} />
       <SyncBanners />
       <LocationPermissionBanner message="Allow location to see the nearest parking area." />
-      <ParkingCard />
+      <ParkingCard ride={ride} />
       <ShareLocationRow />
     </Screen>
   );

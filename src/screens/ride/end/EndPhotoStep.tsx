@@ -1,16 +1,15 @@
 import type {ReactNode} from 'react';
 import type {BikeLocation} from '../../../../domain/ride/rideEnd';
 import type {Ride} from '../../../../domain/schemas/ride';
-import {ListRow} from '../../../components/controls/ListRow';
 import {Banner} from '../../../components/feedback/Banner';
 import {
   type PhotoCapture,
   PhotoField,
 } from '../../../components/forms/PhotoField';
 import {Screen} from '../../../components/layout/Screen';
-import {useParkingStatus} from '../../../hooks/ride/useParkingStatus';
+import {useParkingGuide} from '../../../hooks/ride/useParkingGuide';
 import {useMoneyFormat} from '../../../hooks/useUser';
-import {describeParking} from '../describeParking';
+import {ParkingSummary} from '../map/ParkingSummary';
 import {RideSummaryCard} from '../start/RideSummaryCard';
 import {EndRideButtons} from './EndRideButtons';
 
@@ -31,17 +30,14 @@ export function EndPhotoStep({
   onEnd,
 }: EndPhotoStepProps) {
   const fee = useMoneyFormat()(ride.outOfAreaFeeCents);
-  const parking = useParkingStatus(location?.position ?? null);
+  const guide = useParkingGuide(ride, location);
   const message = describeFee();
 
   function describeFee(): string | null {
-    if (location?.kind === 'fee_exempt') {
-      return 'You can leave the bike here without a fee.';
-    }
     if (
       location?.kind !== 'out_of_area' ||
-      !parking.isCovered ||
-      parking.isFreeFloating
+      !guide.isCovered ||
+      guide.isFreeFloating
     ) {
       return null;
     }
@@ -64,7 +60,7 @@ export function EndPhotoStep({
       {message ? (
         <Banner message={message} />
       ) : (
-        <ListRow {...describeParking(parking)} />
+        <ParkingSummary guide={guide} />
       )}
       {waiverOffer}
       <PhotoField

@@ -1,14 +1,18 @@
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import {useEffect, useEffectEvent} from 'react';
 import {isRideUnderway} from '../../../../domain/ride/rideState';
 import type {Ride} from '../../../../domain/schemas/ride';
 import {Screen} from '../../../components/layout/Screen';
 import {type EndRideFlow, useEndRide} from '../../../hooks/ride/useEndRide';
 import {useLatestRide} from '../../../hooks/ride/useRide';
 import {useRideEndTransition} from '../../../hooks/ride/useRideEndTransition';
+import {useRouteParams} from '../../../hooks/useAppNavigation';
 import {useAppSelector} from '../../../hooks/useStore';
 import {selectIsLockStateUnknown} from '../../../redux/features/ride/selectors';
+import type {ScreenName} from '../../../routes/screenName';
 import {ActiveRideScreen} from '../active/ActiveRideScreen';
+import {RideHelpButton} from '../help/RideHelpScreen';
 import {LockAttemptBanner} from '../LockAttemptBanner';
 import {LockAttemptButtons} from '../LockAttemptButtons';
 import {LockProgress} from '../LockProgress';
@@ -40,6 +44,15 @@ interface EndRideStepsProps {
 
 function EndRideSteps({ride}: EndRideStepsProps) {
   const flow = useEndRide(ride);
+  const params = useRouteParams<ScreenName.EndRide>();
+  const acceptWaiver = useEffectEvent(flow.acceptWaiver);
+  // Help can return to this screen with new `params` while it is mounted.
+  useEffect(() => {
+    if (params?.hasFault) {
+      acceptWaiver();
+    }
+  }, [params]);
+
   switch (flow.step) {
     case 'locating':
       return (
@@ -48,6 +61,7 @@ function EndRideSteps({ride}: EndRideStepsProps) {
             icon={MapPin}
             title="Checking where the bike is"
             message="This takes a few seconds."
+            isPending
           />
         </Screen>
       );
@@ -82,12 +96,16 @@ function LockingStep({lock}: EndRideFlow) {
     : 'Ride not ended yet';
 
   return (
-    <Screen title="End ride" footer={<LockAttemptButtons lock={lock} />}>
+    <Screen
+      title="End ride"
+      headerRight={<RideHelpButton />}
+      footer={<LockAttemptButtons lock={lock} />}>
       <LockAttemptBanner lock={lock} />
       <LockProgress
         icon={LockOpen}
         title={lock.attempt?.isPending ? 'Locking your bike' : failureTitle}
         message="Stay with the bike until the lock confirms."
+        isPending={isLockStateUnknown}
       />
     </Screen>
   );

@@ -1,4 +1,5 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
+import {coversPosition} from '../../../../domain/geo/cells';
 import type {Ride} from '../../../../domain/schemas/ride';
 import {Button} from '../../../components/controls/Button';
 import {ButtonRow} from '../../../components/controls/ButtonRow';
@@ -7,11 +8,12 @@ import {Screen} from '../../../components/layout/Screen';
 import {Text} from '../../../components/layout/Text';
 import {getFailureMessage} from '../../../constants/refusalMessages';
 import type {EndRideFlow} from '../../../hooks/ride/useEndRide';
-import {useParkingStatus} from '../../../hooks/ride/useParkingStatus';
+import {useRideGeometry} from '../../../hooks/ride/useRide';
 import {useMoneyFormat} from '../../../hooks/useUser';
+import {RideHelpButton} from '../help/RideHelpScreen';
 import {StuckLockButton} from '../LockAttemptButtons';
 import {LockProgress} from '../LockProgress';
-import {ParkingCard} from '../ParkingCard';
+import {ParkingCard} from '../map/ParkingCard';
 import {FaultWaiverOffer} from './FaultSteps';
 
 const PAUSED_BIKE_MESSAGES = {
@@ -54,6 +56,7 @@ export function ForbiddenLocationStep(
   return (
     <Screen
       title="End ride"
+      headerRight={<RideHelpButton />}
       footer={
         <>
           <Button label="Keep riding" onPress={keepRiding} />
@@ -81,7 +84,7 @@ export function ForbiddenLocationStep(
         }
       />
       <FaultWaiverOffer {...flow} />
-      <ParkingCard bikePosition={location?.position} />
+      <ParkingCard ride={ride} endLocation={location} />
     </Screen>
   );
 }
@@ -89,9 +92,10 @@ export function ForbiddenLocationStep(
 export function OutOfAreaStep(flow: EndRideFlow) {
   const {ride, location, lock, confirmFee, keepRiding} = flow;
   const fee = useMoneyFormat()(ride.outOfAreaFeeCents);
+  const geometry = useRideGeometry();
   // Outside the cached cells, only the server knows whether the bike is in a parking area.
   const isFeeCertain =
-    useParkingStatus(location?.position).isCovered ||
+    (geometry && location && coversPosition(geometry, location.position)) ||
     lock.attempt?.transport === 'network';
 
   return (
@@ -115,7 +119,7 @@ export function OutOfAreaStep(flow: EndRideFlow) {
         </Text>
       )}
       <FaultWaiverOffer {...flow} />
-      <ParkingCard bikePosition={location?.position} />
+      <ParkingCard ride={ride} endLocation={location} />
     </Screen>
   );
 }

@@ -62,7 +62,6 @@ export function SharedPositionMap({
         markers={markers}
         areas={[]}
         showsUserLocation={false}
-        isInteractive
         style={StyleSheet.absoluteFill}
         onBoundsChange={recordVisibleBounds}
       />

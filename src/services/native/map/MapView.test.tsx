@@ -80,7 +80,6 @@ function buildMap(props: Partial<MapViewProps>) {
         markers={[]}
         areas={[]}
         showsUserLocation
-        isInteractive
         {...props}
       />
     </View>
@@ -148,6 +147,21 @@ describe('camera', () => {
       map.onRegionChangeComplete(region);
 
       expect(onBoundsChange).toHaveBeenCalledWith(expectedBounds);
+    },
+  );
+
+  it.each([
+    [1, true],
+    [0, false],
+  ])(
+    'calls onGesture %i times when isGesture is %s',
+    async (expectedCount, isGesture) => {
+      const onGesture = jest.fn();
+      const map = await renderMap({onGesture});
+
+      map.onRegionChangeStart(REGION, {isGesture});
+
+      expect(onGesture).toHaveBeenCalledTimes(expectedCount);
     },
   );
 

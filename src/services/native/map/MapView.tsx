@@ -57,10 +57,10 @@ function MountedMap({
   markers,
   areas,
   showsUserLocation,
-  isInteractive,
   style,
   onCameraChange,
   onBoundsChange,
+  onGesture,
   onMarkerPress,
   onPress,
 }: MountedMapProps) {
@@ -111,8 +111,6 @@ function MountedMap({
       loadingBackgroundColor={mapColors.ground}
       initialRegion={initialRegion}
       showsUserLocation={showsUserLocation}
-      scrollEnabled={isInteractive}
-      zoomEnabled={isInteractive}
       rotateEnabled={false}
       pitchEnabled={false}
       moveOnMarkerPress={false}
@@ -120,6 +118,7 @@ function MountedMap({
       showsMyLocationButton={false}
       toolbarEnabled={false}
       onMapReady={handleMapReady}
+      onRegionChangeStart={(_region, {isGesture}) => isGesture && onGesture?.()}
       onRegionChangeComplete={handleRegionChange}
       onPress={handlePress}
       // One handler on the map keeps callbacks out of the memoized markers' props.

@@ -1,3 +1,4 @@
+import Flag from 'lucide-react-native/icons/flag';
 import Lock from 'lucide-react-native/icons/lock';
 import {StyleSheet, Text, View} from 'react-native';
 import {formatCount} from '../../../../domain/localization/format';
@@ -33,6 +34,19 @@ export function MarkerLabel({appearance}: MarkerLabelProps) {
   }
   if (appearance.kind === 'zone') {
     return <ZoneSign {...appearance} />;
+  }
+  if (appearance.kind === 'destination') {
+    return (
+      <View collapsable={false} style={styles.destination}>
+        {appearance.isParkingArea ? (
+          <Text allowFontScaling={false} style={styles.destinationLetter}>
+            P
+          </Text>
+        ) : (
+          <Flag color={colors.onPrimary} size={sizes.iconSmall} />
+        )}
+      </View>
+    );
   }
   if (appearance.kind === 'cluster') {
     const {bikeCount, tone} = appearance;
@@ -75,6 +89,17 @@ export function MarkerLabel({appearance}: MarkerLabelProps) {
 }
 
 const styles = StyleSheet.create({
+  destination: {
+    width: 30,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.sm,
+    borderWidth: 2,
+    borderColor: colors.onPrimary,
+    backgroundColor: colors.success,
+  },
+  destinationLetter: {...typography.heading, color: colors.onPrimary},
   cluster: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

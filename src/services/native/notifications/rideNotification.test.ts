@@ -17,6 +17,7 @@ const CONTENT = {
   isPaused: false,
   riddenMs: 600_000,
   formattedCost: '$4.00',
+  rateLabel: '$0.30 a minute',
 };
 
 function createRideNotification(locationStatus: PermissionStatus = 'granted') {
@@ -42,7 +43,7 @@ it('shows the duration and the cost, and links to the ride', async () => {
   expect(getLastNotification()).toMatchObject({
     id: 'ongoing-ride',
     title: 'Riding · E-bike 04217',
-    body: '10 min · cost as of 14:32: $4.00',
+    body: '10 min · cost as of 14:32: $4.00 · $0.30 a minute',
     data: {url: 'anyspoke://ride'},
   });
 });

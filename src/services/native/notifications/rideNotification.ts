@@ -73,6 +73,7 @@ async function prepareRideNotification({
   isLockStateUnknown,
   riddenMs,
   formattedCost,
+  rateLabel,
 }: RideNotificationContent): Promise<Notification> {
   const nowMs = Date.now();
   const riddenMinutes = Math.floor(riddenMs / MINUTE_MS);
@@ -81,7 +82,7 @@ async function prepareRideNotification({
     id: NOTIFICATION_ID,
     title: `${isLockStateUnknown ? 'Checking the lock' : knownState} · ${bikeLabel}`,
     // The text stops updating when the system suspends the app, so it states its time.
-    body: `${riddenMinutes} min · cost as of ${formatInstant(nowMs, 'time')}: ${formattedCost}`,
+    body: `${riddenMinutes} min · cost as of ${formatInstant(nowMs, 'time')}: ${formattedCost} · ${rateLabel}`,
     target: {kind: 'ride'},
   });
   return {

@@ -1,0 +1,35 @@
+import {uniqBy} from 'es-toolkit';
+import type {Zone, ZoneKind} from '../../../../domain/schemas/fleet';
+import {Banner} from '../../../components/feedback/Banner';
+import {formatZoneRule} from '../../../hooks/map/bikeLabels';
+import {useAppSelector} from '../../../hooks/useStore';
+import {selectCurrentZones} from '../../../redux/features/ride/currentZonesSlice';
+import {ZONE_APPEARANCES} from '../../map/AreaBanners';
+import {MAX_FONT_SCALE} from '../../map/MapBanners';
+
+const MESSAGES: Record<ZoneKind, string> = {
+  no_parking: 'Ride through, but don’t end here.',
+  no_riding: 'Get off and walk the bike.',
+  slow: 'Keep your speed down here.',
+};
+
+/** One banner for each kind of zone that the rider is in. A no-riding zone replaces the others. */
+export function ZoneBanners() {
+  const zones = useAppSelector(selectCurrentZones);
+  return getShownZones(zones).map(zone => (
+    <Banner
+      key={zone.kind}
+      {...ZONE_APPEARANCES[zone.kind]}
+      title={formatZoneRule(zone)}
+      message={MESSAGES[zone.kind]}
+      isAnnounced
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+    />
+  ));
+}
+
+function getShownZones(zones: Zone[]): Zone[] {
+  return zones[0]?.kind === 'no_riding'
+    ? zones.slice(0, 1)
+    : uniqBy(zones, ({kind}) => kind);
+}
