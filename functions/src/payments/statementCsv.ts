@@ -1,4 +1,5 @@
 import {stringify} from 'csv-stringify/sync';
+import {getCentsPerUnit, getDecimalCount} from '../../../domain/billing/money';
 import {
   formatTripKind,
   getReceiptStatus,
@@ -36,11 +37,11 @@ export function createStatementCsv(
 }
 
 function createRecord(receipt: Receipt, buyer: User['billingDetails']) {
-  const {trip, totalCents, taxCents} = receipt;
+  const {trip, currency, totalCents, taxCents} = receipt;
   const seller = getSeller(receipt);
   const amounts = getStatementAmounts(receipt);
   const notes = receipt.lines
-    .map(line => formatReceiptLine(line, receipt.currency))
+    .map(line => formatReceiptLine(line, currency))
     .filter(({isNote}) => isNote)
     .map(({label}) => label);
   return {
@@ -54,18 +55,21 @@ function createRecord(receipt: Receipt, buyer: User['billingDetails']) {
     End: formatLocalTime(trip.endedAt, trip.timezone),
     'Time zone': escapeText(trip.timezone),
     Status: RECEIPT_STATUS_LABELS[getReceiptStatus(receipt)],
-    Currency: receipt.currency,
+    Currency: currency,
     'Tax name': escapeText(receipt.taxLabel),
     'Tax rate (%)': receipt.taxRatePct,
-    'Billed net': formatDecimal(totalCents - taxCents),
-    'Billed tax': formatDecimal(taxCents),
-    Billed: formatDecimal(totalCents),
-    Refunded: formatDecimal(amounts.refundedCents),
-    'Waived or cancelled': formatDecimal(amounts.waivedCents),
-    'Not paid yet': formatDecimal(amounts.unpaidCents),
-    Paid: formatDecimal(amounts.paidCents),
-    'Paid net': formatDecimal(amounts.paidCents - amounts.paidTaxCents),
-    'Paid tax': formatDecimal(amounts.paidTaxCents),
+    'Billed net': formatDecimal(totalCents - taxCents, currency),
+    'Billed tax': formatDecimal(taxCents, currency),
+    Billed: formatDecimal(totalCents, currency),
+    Refunded: formatDecimal(amounts.refundedCents, currency),
+    'Waived or cancelled': formatDecimal(amounts.waivedCents, currency),
+    'Not paid yet': formatDecimal(amounts.unpaidCents, currency),
+    Paid: formatDecimal(amounts.paidCents, currency),
+    'Paid net': formatDecimal(
+      amounts.paidCents - amounts.paidTaxCents,
+      currency,
+    ),
+    'Paid tax': formatDecimal(amounts.paidTaxCents, currency),
     Card: escapeText(receipt.paymentMethodLabel),
     Seller: escapeText(seller.name),
     'Seller address': escapeText(seller.address),
@@ -80,8 +84,8 @@ function formatLocalTime(instantMs: number, timezone: string): string {
   return moment.tz(instantMs, timezone).format('YYYY-MM-DD HH:mm');
 }
 
-function formatDecimal(cents: number): string {
-  return (cents / 100).toFixed(2);
+function formatDecimal(cents: number, currency: string): string {
+  return (cents / getCentsPerUnit(currency)).toFixed(getDecimalCount(currency));
 }
 
 /**
