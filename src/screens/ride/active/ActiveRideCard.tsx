@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Pause from 'lucide-react-native/icons/pause';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {StyleSheet, View} from 'react-native';
 import {formatBikeName} from '../../../../domain/localization/format';
 import {
@@ -62,7 +63,11 @@ export function ActiveRideCard() {
         accessibilityHint="Opens your ride"
         onPress={() => navigation.navigate(ScreenName.ActiveRide)}
         style={styles.card}>
-        <IconDisc icon={icon} backgroundColor="background" size={40} />
+        <IconDisc
+          icon={isLockStateUnknown ? RefreshCw : icon}
+          backgroundColor="background"
+          size={40}
+        />
         <View style={styles.labels}>
           <Text
             variant="bodyStrong"
