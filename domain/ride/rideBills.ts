@@ -37,11 +37,15 @@ export function getRideBills(ride: FinishedRide): {
   return {
     riderBill: {receiptId: id, userId, lines: coverageLines},
     organizerBill: {
-      receiptId: `${id}-organizer`,
+      receiptId: getOrganizerReceiptId(id),
       userId: payerUserId,
       lines: chargeLines,
     },
   };
+}
+
+export function getOrganizerReceiptId(rideId: string): string {
+  return `${rideId}-organizer`;
 }
 
 /** For a fee whose confirmation arrives after the ride was settled. */

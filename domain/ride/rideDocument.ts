@@ -68,6 +68,7 @@ export function createRideDocument({
     confirmedFeeCents: null,
     chargedFeeCents: 0,
     totalCents: 0,
+    correctedCents: 0,
     mailedIssues: [],
     reconcileAt: unlockTokenExpiresAt,
   };

@@ -159,6 +159,8 @@ const currentRideSchema = z.object({
   chargedFeeCents: centsSchema,
   /** The total of the rider's receipts; 0 until the ride is settled, and once it proves free. */
   totalCents: centsSchema,
+  /** The sum of the partial refunds for facts that arrived after the settlement. */
+  correctedCents: centsSchema.default(0),
   /** The issues about which the operator has been mailed. */
   mailedIssues: z.array(z.string()).default([]),
   /** When `reconcileRides` next processes the ride; null when nothing is pending. */

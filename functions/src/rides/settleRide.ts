@@ -1,15 +1,10 @@
-import {compact, pick} from 'es-toolkit';
-import {FieldValue} from 'firebase-admin/firestore';
-import {calculateCheckout} from '../../../domain/billing/checkout';
-import {sumCents} from '../../../domain/billing/money';
+import {pick} from 'es-toolkit';
 import {formatMoney} from '../../../domain/localization/format';
 import {
-  getLateFeeBill,
   getRideBills,
   type RideBill,
 } from '../../../domain/ride/rideBills';
-import {getRideMeter} from '../../../domain/ride/rideMeter';
-import {isFreeCancellation} from '../../../domain/ride/rideTimeline';
+import {deriveTimeline} from '../../../domain/ride/rideTimeline';
 import {
   createRevision,
   isSettlementDue,
@@ -25,15 +20,9 @@ import {applyRideCoverage} from '../bookings/coverage';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId, loadRequiredDocument} from '../core/firestore';
 import {runTransaction, type Transaction} from '../core/transaction';
-import {
-  getAdjustmentRef,
-  getReceiptRef,
-  getUserCouponsRef,
-} from '../data/payments';
 import {getRideRef} from '../data/rides';
 import {getUserRef} from '../data/users';
 import {queueNotification} from '../notifications/queueNotification';
-import {reverseSettlement} from '../payments/reversal';
 import {writeSettlement} from '../payments/settlement';
 
 /** Writes the receipt of a ride whose meter has stopped, once. A trigger then charges the card. */
@@ -47,7 +36,8 @@ export async function settleRide(
   }
   const rideRef = getRideRef(firestore, knownRide.id);
   return runTransaction(firestore, async transaction => {
-    const storedRide = await loadRequiredDocument(rideRef, transaction);
+    // Release 1.0.0 stored the lock's times without bounds.
+    const storedRide = deriveTimeline(await loadRequiredDocument(rideRef, transaction));
     if (storedRide.state !== 'ending') {
       return storedRide;
     }
@@ -77,51 +67,8 @@ export async function settleRide(
   });
 }
 
-/**
- * Applies a fact that arrives after the settlement. It can refund time or add the fee
- * that the rider confirmed; it never bills more time. Returns `nextRide` with its total.
- */
-export async function correctSettlement(
-  transaction: Transaction,
-  dependencies: Dependencies,
-  previousRide: Ride,
-  nextRide: Ride,
-): Promise<Ride> {
-  if (previousRide.state !== 'ended' || isFree(previousRide)) {
-    return nextRide;
-  }
-  const settledRide = finishedRideSchema.parse(previousRide);
-  const ride = finishedRideSchema.parse(nextRide);
-  const {riderBill, organizerBill} = getRideBills(settledRide);
-  // When the organizer has a bill, the rider's has no charge.
-  const {receiptId} = organizerBill ?? riderBill;
-  if (isFree(ride)) {
-    await refundInFull(transaction, dependencies, receiptId, ride);
-    return {...nextRide, totalCents: 0};
-  }
-  const excessCents = getTimeCents(settledRide) - getTimeCents(ride);
-  if (excessCents > 0) {
-    await refundExcess(transaction, dependencies, ride, {
-      receiptId,
-      excessCents,
-    });
-  }
-  if (ride.chargedFeeCents <= settledRide.chargedFeeCents) {
-    return nextRide;
-  }
-  const feeCents = await settleBill(
-    transaction,
-    dependencies,
-    ride,
-    getLateFeeBill(ride),
-  );
-  return ride.payerUserId === ride.userId
-    ? {...nextRide, totalCents: ride.totalCents + feeCents}
-    : nextRide;
-}
-
 /** Returns the total of the receipt. `otherUserId` is the other party of an invited rider's charge. */
-async function settleBill(
+export async function settleBill(
   transaction: Transaction,
   dependencies: Dependencies,
   ride: FinishedRide,
@@ -189,76 +136,4 @@ function getReceiptText(
     ? `${otherUser.name} paid the extra charges of your ride on ${fleetName} bike ${bikeCode}.`
     : `${otherUser.name}’s ride on ${fleetName} bike ${bikeCode} cost ${total} extra.`;
   return {title, body};
-}
-
-function isFree(ride: Ride): boolean {
-  return ride.faultWaiver === 'granted' || isFreeCancellation(ride);
-}
-
-function getTimeCents(ride: FinishedRide): number {
-  return getRideMeter(ride, ride.endedAt).costCents;
-}
-
-async function refundInFull(
-  transaction: Transaction,
-  dependencies: Dependencies,
-  receiptId: string,
-  ride: FinishedRide,
-): Promise<void> {
-  const {firestore} = dependencies;
-  await reverseSettlement(transaction, dependencies, receiptId);
-  // A second reversal in this transaction would read the user's balances from before the first.
-  const feeReceiptId = getLateFeeBill(ride).receiptId;
-  if ((await transaction.get(getReceiptRef(firestore, feeReceiptId))).exists) {
-    const id = deriveDocumentId('rideCorrection', feeReceiptId);
-    transaction.set(getAdjustmentRef(firestore, id), {
-      type: 'full_refund',
-      receiptId: feeReceiptId,
-    });
-  }
-  if (ride.faultWaiver === 'granted') {
-    const line: ReceiptLine = {kind: 'late_fault_waiver', cents: 0};
-    transaction.update(getReceiptRef(firestore, receiptId), {
-      lines: FieldValue.arrayUnion(line),
-    });
-  }
-}
-
-/** Refunds what was paid above the receipt's total without `excessCents`, with the same coupons. */
-async function refundExcess(
-  transaction: Transaction,
-  {firestore}: Dependencies,
-  {operator, endedAt}: FinishedRide,
-  {receiptId, excessCents}: {receiptId: string; excessCents: number},
-): Promise<void> {
-  const receipt = (
-    await transaction.get(getReceiptRef(firestore, receiptId))
-  ).data();
-  if (!receipt) {
-    return;
-  }
-  const couponsRef = getUserCouponsRef(firestore, receipt.userId);
-  const couponSnapshots = await Promise.all(
-    receipt.appliedCoupons.map(({code}) => couponsRef.doc(code).get()),
-  );
-  const {totalCents} = calculateCheckout({
-    subtotalCents:
-      sumCents(receipt.lines.map(line => line.cents)) - excessCents,
-    operator,
-    // A coupon stays used, so it applies below its `minSpendCents` too.
-    coupons: compact(couponSnapshots.map(snapshot => snapshot.data())).map(
-      coupon => ({...coupon, minSpendCents: null}),
-    ),
-    walletBalanceCents: 0,
-    nowMs: endedAt,
-  });
-  const amountCents = receipt.totalCents - receipt.waivedCents - totalCents;
-  if (amountCents > 0) {
-    const id = deriveDocumentId('rideCorrection', receiptId, `${excessCents}`);
-    transaction.set(getAdjustmentRef(firestore, id), {
-      type: 'partial_refund',
-      receiptId,
-      amountCents,
-    });
-  }
 }

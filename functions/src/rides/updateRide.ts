@@ -20,9 +20,9 @@ import {loadEndGeometry} from '../fleets/loadGeometry';
 import {queueTicket} from '../support/tickets';
 import {changeWithinAllowances} from './allowances';
 import {recordBikeFault} from './bikeFaults';
+import {correctSettlement} from './correctSettlement';
 import {endLocationShares} from './locationShares/locationShares';
 import {mailOperator, notifyRider} from './rideMessages';
-import {correctSettlement} from './settleRide';
 import {loadRideWithBike, updateRideBike} from './updateRideBike';
 
 /**

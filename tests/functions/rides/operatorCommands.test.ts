@@ -5,13 +5,16 @@ import {applyOperatorCommand} from '../../../functions/src/rides/applyOperatorCo
 import {
   DEFAULT_BIKE_KEY,
   loadRide,
+  requestRide,
   startActiveRide,
+  submitEvent,
 } from '../../support/server/rides';
 import {
   getDefaultLock,
   getPositionEast,
   loadDefaultBike,
   loadMailSubjects,
+  operateOverBluetooth,
   seedRideScenario,
   setMinute,
 } from '../../support/server/rideScenario';
@@ -59,6 +62,24 @@ it.each([
   await submitCommand({type: 'end_ride', rideId});
 
   expect(getDefaultLock(server).getState()).toBe(expected);
+});
+
+it('refunds each minute once when several pauses sync after end_ride', async () => {
+  const session = await requestRide(server);
+  getDefaultLock(server).configure({fault: 'unreachable'});
+  const events = (['pause', 'resume', 'pause'] as const).map((action, index) => {
+    setMinute(server, 30 + index);
+    return operateOverBluetooth(server, session, action);
+  });
+  setMinute(server, 40);
+  await submitCommand({type: 'end_ride', rideId});
+
+  for (const event of events) {
+    await submitEvent(server, session.ride, event);
+  }
+
+  const {docs} = await server.firestore.collection('adjustments').get();
+  expect(docs.map(adjustment => adjustment.get('amountCents'))).toEqual([300]);
 });
 
 it('sends no "Lock left open" mail for a lock that end_ride closes', async () => {
