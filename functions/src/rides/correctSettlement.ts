@@ -2,15 +2,26 @@ import {compact} from 'es-toolkit';
 import {FieldValue} from 'firebase-admin/firestore';
 import {calculateCheckout} from '../../../domain/billing/checkout';
 import {sumCents} from '../../../domain/billing/money';
-import {getLateFeeBill, getOrganizerReceiptId} from '../../../domain/ride/rideBills';
+import {
+  getLateFeeBill,
+  getOrganizerReceiptId,
+} from '../../../domain/ride/rideBills';
 import {getRideMeter} from '../../../domain/ride/rideMeter';
 import {isFreeCancellation} from '../../../domain/ride/rideTimeline';
 import type {ReceiptLine} from '../../../domain/schemas/receiptLine';
-import {type FinishedRide, finishedRideSchema, type Ride} from '../../../domain/schemas/ride';
+import {
+  type FinishedRide,
+  finishedRideSchema,
+  type Ride,
+} from '../../../domain/schemas/ride';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
 import type {Transaction} from '../core/transaction';
-import {getAdjustmentRef, getReceiptRef, getUserCouponsRef} from '../data/payments';
+import {
+  getAdjustmentRef,
+  getReceiptRef,
+  getUserCouponsRef,
+} from '../data/payments';
 import {reverseSettlement} from '../payments/reversal';
 import {settleBill} from './settleRide';
 
@@ -36,7 +47,10 @@ export async function correctSettlement(
   const {chargedFeeCents} = settledRide;
   let {correctedCents, totalCents} = ride;
   if (getTimeCents(ride) < getTimeCents(settledRide)) {
-    correctedCents += await refundExcess(transaction, dependencies, {...ride, chargedFeeCents});
+    correctedCents += await refundExcess(transaction, dependencies, {
+      ...ride,
+      chargedFeeCents,
+    });
   }
   if (ride.chargedFeeCents > chargedFeeCents) {
     const bill = getLateFeeBill(ride);
@@ -60,11 +74,12 @@ async function loadReceipts(
   {firestore}: Dependencies,
   ride: FinishedRide,
 ) {
-  const [riderSnapshot, organizerSnapshot, feeSnapshot] = await transaction.getAll(
-    getReceiptRef(firestore, ride.id),
-    getReceiptRef(firestore, getOrganizerReceiptId(ride.id)),
-    getReceiptRef(firestore, getLateFeeBill(ride).receiptId),
-  );
+  const [riderSnapshot, organizerSnapshot, feeSnapshot] =
+    await transaction.getAll(
+      getReceiptRef(firestore, ride.id),
+      getReceiptRef(firestore, getOrganizerReceiptId(ride.id)),
+      getReceiptRef(firestore, getLateFeeBill(ride).receiptId),
+    );
   return {
     receipt: organizerSnapshot?.data() ?? riderSnapshot?.data(),
     feeReceipt: feeSnapshot?.data(),
@@ -77,7 +92,11 @@ async function refundInFull(
   ride: FinishedRide,
 ): Promise<void> {
   const {firestore} = dependencies;
-  const {receipt, feeReceipt} = await loadReceipts(transaction, dependencies, ride);
+  const {receipt, feeReceipt} = await loadReceipts(
+    transaction,
+    dependencies,
+    ride,
+  );
   // A second reversal in this transaction would read the user's balances from before the first.
   if (feeReceipt) {
     const id = deriveDocumentId('rideCorrection', feeReceipt.id);
@@ -105,7 +124,11 @@ async function refundExcess(
   ride: FinishedRide,
 ): Promise<number> {
   const {firestore} = dependencies;
-  const {receipt, feeReceipt} = await loadReceipts(transaction, dependencies, ride);
+  const {receipt, feeReceipt} = await loadReceipts(
+    transaction,
+    dependencies,
+    ride,
+  );
   if (!receipt) {
     return 0;
   }
@@ -125,7 +148,8 @@ async function refundExcess(
   });
   // `writeRefund` adds each `debtCents` to `waivedCents`.
   const waivedCents =
-    receipt.waivedCents - sumCents(receipt.refunds.map(refund => refund.debtCents));
+    receipt.waivedCents -
+    sumCents(receipt.refunds.map(refund => refund.debtCents));
   const amountCents =
     receipt.totalCents - waivedCents - ride.correctedCents - totalCents;
   if (amountCents <= 0) {

@@ -1,9 +1,6 @@
 import {pick} from 'es-toolkit';
 import {formatMoney} from '../../../domain/localization/format';
-import {
-  getRideBills,
-  type RideBill,
-} from '../../../domain/ride/rideBills';
+import {getRideBills, type RideBill} from '../../../domain/ride/rideBills';
 import {deriveTimeline} from '../../../domain/ride/rideTimeline';
 import {
   createRevision,
@@ -37,7 +34,9 @@ export async function settleRide(
   const rideRef = getRideRef(firestore, knownRide.id);
   return runTransaction(firestore, async transaction => {
     // Release 1.0.0 stored the lock's times without bounds.
-    const storedRide = deriveTimeline(await loadRequiredDocument(rideRef, transaction));
+    const storedRide = deriveTimeline(
+      await loadRequiredDocument(rideRef, transaction),
+    );
     if (storedRide.state !== 'ending') {
       return storedRide;
     }

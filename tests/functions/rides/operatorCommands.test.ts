@@ -67,10 +67,12 @@ it.each([
 it('refunds each minute once when several pauses sync after end_ride', async () => {
   const session = await requestRide(server);
   getDefaultLock(server).configure({fault: 'unreachable'});
-  const events = (['pause', 'resume', 'pause'] as const).map((action, index) => {
-    setMinute(server, 30 + index);
-    return operateOverBluetooth(server, session, action);
-  });
+  const events = (['pause', 'resume', 'pause'] as const).map(
+    (action, index) => {
+      setMinute(server, 30 + index);
+      return operateOverBluetooth(server, session, action);
+    },
+  );
   setMinute(server, 40);
   await submitCommand({type: 'end_ride', rideId});
 
