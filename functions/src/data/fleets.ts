@@ -58,6 +58,17 @@ export function getOperatorSettingsRef(
   ).doc(operatorId);
 }
 
+/** The address for mail to an operator, even if its other settings are invalid. */
+export async function loadOperatorEmail(
+  firestore: Firestore,
+  operatorId: string,
+): Promise<string | null> {
+  const snapshot = await getOperatorSettingsRef(firestore, operatorId).get();
+  return operatorSettingsSchema.shape.problemReportEmail.parse(
+    snapshot.get('problemReportEmail'),
+  );
+}
+
 /** The server's copy of the settings with which the operator's latest ride started. */
 export function getSettingsBackupRef(firestore: Firestore, operatorId: string) {
   return getCollection(

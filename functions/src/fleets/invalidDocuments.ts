@@ -6,7 +6,6 @@ import {
 } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import {z} from 'zod';
-import {operatorSettingsSchema} from '../../../domain/schemas/fleet';
 import type {MailMessage} from '../../../domain/schemas/mail';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
@@ -14,7 +13,7 @@ import {
   getFleetPricingRef,
   getLenientFleetRef,
   getOperatorRef,
-  getOperatorSettingsRef,
+  loadOperatorEmail,
 } from '../data/fleets';
 import {queueMail} from '../mail/outbox';
 
@@ -63,17 +62,6 @@ export async function validatePricing(
     pricingId,
   );
   await validateDocument(dependencies, await pricingRef.get());
-}
-
-/** The address for mail to an operator, even if its other settings are invalid. */
-export async function loadOperatorEmail(
-  firestore: Firestore,
-  operatorId: string,
-): Promise<string | null> {
-  const snapshot = await getOperatorSettingsRef(firestore, operatorId).get();
-  return operatorSettingsSchema.shape.problemReportEmail.parse(
-    snapshot.get('problemReportEmail'),
-  );
 }
 
 /** Sends one mail for each `path` and set of fields, until the outbox deletes its record. */

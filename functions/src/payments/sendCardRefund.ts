@@ -15,7 +15,10 @@ import {
   resolveAttempt,
 } from './attempts';
 import {updateReceipt, writeReceiptEntry} from './ledger';
-import {notifyFailedRefund} from './paymentNotifications';
+import {
+  mailOperatorAboutFailedRefund,
+  notifyFailedRefund,
+} from './paymentNotifications';
 import {applyRefundToDebts, createRefundAttempt} from './refunds';
 
 /** A decline can be temporary, such as one for the merchant's balance. */
@@ -54,7 +57,7 @@ export async function sendCardRefund(
     const remedy =
       destination === 'wallet'
         ? 'It was credited to the wallet.'
-        : 'The account is deleted, so repay it outside the processor.';
+        : 'The account is deleted, so the operator must repay it.';
     logger.error(
       `Refund ${refundId} of amountCents ${sentRefund.amountCents} for chargeId ${sentRefund.chargeId} ended with status "${status}". ${remedy}`,
     );
@@ -142,9 +145,16 @@ async function finishRefund(
     getReceiptRef(firestore, receiptId),
     transaction,
   );
+  const user = hasFailed
+    ? (await transaction.get(getUserRef(firestore, userId))).data()
+    : undefined;
+  // An amount that reaches neither the card nor a wallet becomes refundable again.
+  const cardCents = hasFailed && !user ? 0 : amountCents;
   const receipt = updateReceipt(transaction, dependencies, storedReceipt, {
     refunds: storedReceipt.refunds.map(entry =>
-      entry.id === id ? {...entry, isPending: false, hasFailed} : entry,
+      entry.id === id
+        ? {...entry, cardCents, isPending: false, hasFailed}
+        : entry,
     ),
   });
   if (!hasFailed) {
@@ -157,8 +167,13 @@ async function finishRefund(
     return 'card';
   }
 
-  const user = (await transaction.get(getUserRef(firestore, userId))).data();
   if (!user) {
+    await mailOperatorAboutFailedRefund(
+      transaction,
+      dependencies,
+      receipt,
+      refund,
+    );
     return 'none';
   }
   writeReceiptEntry(transaction, dependencies, receipt, {

@@ -15,8 +15,8 @@ import {MINUTE_MS} from '../../../domain/time';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
 import type {Transaction} from '../core/transaction';
+import {loadOperatorEmail} from '../data/fleets';
 import {getUserRef} from '../data/users';
-import {loadOperatorEmail} from '../fleets/invalidDocuments';
 import {queueMail} from '../mail/outbox';
 import {queueNotificationWithMail} from '../notifications/queueNotification';
 

@@ -5,8 +5,8 @@ import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
 import {processEachDocument} from '../core/jobs';
 import {runTransaction} from '../core/transaction';
+import {loadOperatorEmail} from '../data/fleets';
 import {getProblemReportsRef} from '../data/support';
-import {loadOperatorEmail} from '../fleets/invalidDocuments';
 import {queueMail} from '../mail/outbox';
 
 /** Queues a mail to the operator's current address. The outbox records the result on the report. */

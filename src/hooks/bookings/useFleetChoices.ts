@@ -2,6 +2,7 @@ import {sortBy} from 'es-toolkit';
 import {useEffect, useState} from 'react';
 import {getFleetDistanceMeters} from '../../../domain/fleet/fleetListing';
 import {getBoundsCenter} from '../../../domain/geo/bounds';
+import type {PositionFix} from '../../../domain/schemas/common';
 import {isBookable} from '../../../domain/schemas/fleet';
 import {
   selectLastChosenFleetId,
@@ -10,6 +11,7 @@ import {
 import {useFleet} from '../map/useFleet';
 import {useFleets} from '../map/useFleets';
 import {combineStatuses} from '../useLoadStatus';
+import {usePositionFix} from '../usePositionFix';
 import {useAppSelector} from '../useStore';
 import {useUser} from '../useUser';
 
@@ -25,15 +27,14 @@ export function useFleetChoices(preselectedFleetId: string | undefined) {
   // A summary has no prices, so these are found one default at a time.
   const [unbookableFleetIds, setUnbookableFleetIds] = useState<string[]>([]);
 
+  const origin =
+    useFirstPositionFix() ?? (viewBounds && getBoundsCenter(viewBounds));
   const summaries = useFleets(viewBounds, [preselectedFleetId]);
   const fleets = sortBy(summaries.fleets, [
     ({id}) => id !== preselectedFleetId,
     ({id}) => unbookableFleetIds.includes(id),
     ({requiresId}) => requiresId && idStatus !== 'verified',
-    summary =>
-      viewBounds
-        ? getFleetDistanceMeters(summary, getBoundsCenter(viewBounds))
-        : 0,
+    summary => (origin ? getFleetDistanceMeters(summary, origin) : 0),
     ({id}) => id !== lastChosenFleetId,
   ]);
   const fleetId = selectedFleetId ?? fleets[0]?.id ?? null;
@@ -60,4 +61,14 @@ export function useFleetChoices(preselectedFleetId: string | undefined) {
     status: combineStatuses(summaries.status, status),
     retry,
   };
+}
+
+/** Later fixes would change the default fleet while the rider fills in the form. */
+function useFirstPositionFix(): PositionFix | null {
+  const [firstFix, setFirstFix] = useState<PositionFix | null>(null);
+  const fix = usePositionFix(firstFix === null);
+  if (fix && !firstFix) {
+    setFirstFix(fix);
+  }
+  return firstFix;
 }

@@ -14,6 +14,7 @@ import {Card} from '../../components/layout/Card';
 import {DetailRow} from '../../components/layout/DetailRow';
 import {Divider} from '../../components/layout/Divider';
 import {Text} from '../../components/layout/Text';
+import {spacing} from '../../constants/theme';
 
 interface BookingSummaryProps {
   terms: BookingTerms;
@@ -63,5 +64,10 @@ export function BookingSummary({
 }
 
 const styles = StyleSheet.create({
-  header: {flexDirection: 'row', justifyContent: 'space-between'},
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
 });

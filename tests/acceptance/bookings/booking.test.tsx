@@ -149,6 +149,10 @@ describe('after a decline', () => {
   });
 
   it('clears the decline when the card changes', async () => {
+    expect(
+      screen.getByRole('button', {name: 'Use another card'}),
+    ).toBeOnTheScreen();
+
     await seedCard(backend, 'organizer', TEST_CARDS.mastercard);
 
     await waitFor(() =>
@@ -237,6 +241,24 @@ it('defaults to the nearest fleet that has booking prices and needs no missing I
   await startBookingForTomorrow();
 
   expect(screen.getByRole('button', {name: 'Near'})).toBeSelected();
+});
+
+it("defaults to the fleet nearest the rider, not the map's centre", async () => {
+  const position = getPositionEast(4000);
+  await seedFleet(backend, {
+    fleet: {
+      id: 'fleet-2',
+      name: 'Uptown Fleet',
+      boundary: createRectangle(position, 200),
+    },
+  });
+  const device = await launchApp(backend, {userId: 'organizer'});
+  await screen.findByRole('button', {name: /^Test Fleet/});
+  device.location.setPosition(position);
+
+  await chooseDate();
+
+  expect(screen.getByRole('button', {name: 'Uptown Fleet'})).toBeSelected();
 });
 
 it('opens Trips on History when there are no bookings', async () => {

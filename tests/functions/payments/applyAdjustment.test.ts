@@ -1,13 +1,18 @@
+import {HOUR_MS} from '../../../domain/time';
 import {deleteAccount} from '../../../functions/src/account/deleteAccount';
 import {applyAdjustment} from '../../../functions/src/payments/applyAdjustment';
 import {erasePayments} from '../../../functions/src/payments/erasePayments';
+import {refundReceiptInPart} from '../../../functions/src/payments/refundReceipt';
+import {readQueuedSubjects} from '../../support/server/bookings';
+import {captureLoggedErrors} from '../../support/server/loggedErrors';
 import {
   expectMoneyInvariants,
   finishPendingPayments,
+  reconcilePaymentsAfter,
   seedCard,
   seedWalletCredit,
 } from '../../support/server/payments';
-import {seedUser} from '../../support/server/seed';
+import {seedFleet, seedUser} from '../../support/server/seed';
 import {setUpServer} from '../../support/server/server';
 import {
   readLedgerSummary,
@@ -136,6 +141,38 @@ describe('after the account is deleted', () => {
     await writeAdjustment(PARTIAL_REFUND);
 
     expect(await readRefundedAmounts()).toEqual([300]);
+  });
+
+  describe('a refund that the card cannot receive', () => {
+    captureLoggedErrors();
+
+    beforeEach(async () => {
+      await seedFleet(server);
+      server.cardProcessor.setFault({
+        operation: 'refund',
+        kind: 'decline',
+        count: 3,
+      });
+      await writeAdjustment(PARTIAL_REFUND);
+      for (let attemptCount = 0; attemptCount < 3; attemptCount += 1) {
+        await reconcilePaymentsAfter(server, HOUR_MS);
+      }
+    });
+
+    it('is mailed to the operator', async () => {
+      expect(
+        await readQueuedSubjects(server, 'repairs@operator-1.example'),
+      ).toEqual(['Refund failed: receipt ride-1']);
+    });
+
+    it('can be issued again', async () => {
+      await refundReceiptInPart(server.dependencies, {
+        ...PARTIAL_REFUND,
+        requestId: 'adjustment-2',
+      });
+
+      expect(await readRefundedAmounts()).toEqual([300]);
+    });
   });
 
   it.each([{...PARTIAL_REFUND, amountCents: 301}, FULL_REFUND])(

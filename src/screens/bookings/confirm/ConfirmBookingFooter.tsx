@@ -7,6 +7,7 @@ import type {BookingConfirmation} from '../../../hooks/bookings/useConfirmBookin
 import {useBookingTime} from '../../../hooks/bookings/useOpenBookings';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useMoneyFormat} from '../../../hooks/useUser';
+import {ScreenName} from '../../../routes/screenName';
 import {AddPaymentMethodButton} from '../../wallet/AddPaymentMethodButton';
 import {BookingCaveats} from '../BookingCaveats';
 
@@ -40,9 +41,19 @@ export function ConfirmBookingFooter({
   }
   const isCardChargedNow =
     terms.payMode === 'prepaid' && checkout.cardCents > 0;
+  const isDeclined =
+    submission.errorMessage !== null &&
+    submission.failure?.reason === 'card_declined';
   return (
     <>
-      <BookingCaveats isFramed terms={terms} createdAt={nowMs} nowMs={nowMs} />
+      {!isDeclined && (
+        <BookingCaveats
+          isFramed
+          terms={terms}
+          createdAt={nowMs}
+          nowMs={nowMs}
+        />
+      )}
       {isCardMissing ? (
         <AddPaymentMethodButton />
       ) : (
@@ -54,6 +65,13 @@ export function ConfirmBookingFooter({
               : 'Confirm booking'
           }
           onPress={() => confirmBooking(checkout)}
+        />
+      )}
+      {isDeclined && (
+        <Button
+          variant="link"
+          label="Use another card"
+          onPress={() => navigation.navigate(ScreenName.PaymentMethods)}
         />
       )}
     </>
