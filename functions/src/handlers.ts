@@ -6,13 +6,13 @@ import {completeSafetyWalkthrough, signAgreement} from './account/onboarding';
 import {submitIdCheck} from './account/submitIdCheck';
 import {confirmEmailChange} from './auth/confirmEmailChange';
 import {requestEmailChange} from './auth/requestEmailChange';
-import {requestSignInCode, verifySignInCode} from './auth/signIn';
+import {requestSignInCode} from './auth/signIn';
 import {
   completeFinishedBookings,
   finishPendingPrepayments,
 } from './bookings/bookingJobs';
 import {cancelBooking} from './bookings/cancelBooking';
-import {claimInvites} from './bookings/claimInvites';
+import {claimInvites, signInAndClaimInvites} from './bookings/claimInvites';
 import {createBooking} from './bookings/createBooking';
 import {finishPaymentAuthentication} from './bookings/finishPaymentAuthentication';
 import {getBookingQuote} from './bookings/getBookingQuote';
@@ -112,7 +112,7 @@ export const callableHandlers: {[Name in CallableName]: CallableHandler<Name>} =
     submitIdCheck,
     submitRideEvent,
     uploadPhoto,
-    verifySignInCode,
+    verifySignInCode: signInAndClaimInvites,
   };
 
 export interface Trigger {

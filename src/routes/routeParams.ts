@@ -50,14 +50,14 @@ export type RootStackParamList = {
   [ScreenName.Agreement]: undefined;
   [ScreenName.SafetyWalkthrough]: undefined;
 
-  [ScreenName.NewBooking]: {fleetId: string; bikeType: BikeType} | undefined;
+  [ScreenName.NewBooking]: {fleetId: string; bikeType?: BikeType} | undefined;
   [ScreenName.ConfirmBooking]: {draft: BookingDraft};
   [ScreenName.BookingDetail]: {bookingId: string};
   [ScreenName.Invite]: {inviteId: string};
 
   [ScreenName.BikeLink]: {code: string};
   [ScreenName.NearbyBikes]: MapFilter;
-  [ScreenName.FleetList]: undefined;
+  [ScreenName.FleetList]: {isForBooking: boolean} | undefined;
 
   [ScreenName.EditProfile]: undefined;
   [ScreenName.BillingDetails]: undefined;

@@ -1,5 +1,5 @@
 import {createUserDocument} from '../../../domain/account/user';
-import type {CallableInput, CallableOutput} from '../../../domain/callables';
+import type {CallableInput} from '../../../domain/callables';
 import type {Dependencies} from '../core/dependencies';
 import {commitRateLimitUse} from '../core/rateLimit';
 import {runTransaction} from '../core/transaction';
@@ -19,13 +19,15 @@ export async function requestSignInCode(
 
 export async function verifySignInCode(
   dependencies: Dependencies,
-  _ipAddress: string,
   submission: CallableInput<'verifySignInCode'>,
-): Promise<CallableOutput<'verifySignInCode'>> {
+): Promise<{userId: string; customToken: string}> {
   const {email} = submission;
   await redeemEmailCode(dependencies, {email, userId: null}, submission);
   const userId = await findOrCreateUser(dependencies, email);
-  return {customToken: await dependencies.auth.createCustomToken(userId)};
+  return {
+    userId,
+    customToken: await dependencies.auth.createCustomToken(userId),
+  };
 }
 
 function findOrCreateUser(

@@ -1,5 +1,8 @@
+import * as logger from 'firebase-functions/logger';
 import {getInviteBlocker} from '../../../domain/booking/booking';
+import type {CallableInput, CallableOutput} from '../../../domain/callables';
 import {getInviteBookingId} from '../../../domain/schemas/booking';
+import {verifySignInCode} from '../auth/signIn';
 import {runContendedTransaction} from '../core/contention';
 import type {Dependencies} from '../core/dependencies';
 import {loadRequiredDocument} from '../core/firestore';
@@ -8,6 +11,22 @@ import {loadUser} from '../data/users';
 import {saveRider} from './roster';
 
 const CLAIM_BATCH_SIZE = 20;
+
+/** A failed claim does not fail the sign-in: the app calls `claimInvites` at each launch. */
+export async function signInAndClaimInvites(
+  dependencies: Dependencies,
+  _ipAddress: string,
+  submission: CallableInput<'verifySignInCode'>,
+): Promise<CallableOutput<'verifySignInCode'>> {
+  const {userId, customToken} = await verifySignInCode(
+    dependencies,
+    submission,
+  );
+  await claimInvites(dependencies, userId).catch(error =>
+    logger.warn(`claimInvites failed for userId ${userId}`, error),
+  );
+  return {customToken};
+}
 
 /** Adds to the user's bookings the invites that were sent before their address had an account. */
 export async function claimInvites(

@@ -19,11 +19,14 @@ import {useUser} from '../useUser';
  * The fleets near the map's view, and the selected one. Until the rider selects a fleet,
  * that is the nearest one that has booking prices and needs no ID that they lack.
  */
-export function useFleetChoices(preselectedFleetId: string | undefined) {
+export function useFleetChoices(preselection: {fleetId: string} | undefined) {
+  const preselectedFleetId = preselection?.fleetId;
   const {idStatus} = useUser();
   const viewBounds = useAppSelector(selectViewBounds);
   const lastChosenFleetId = useAppSelector(selectLastChosenFleetId);
   const [selectedFleetId, selectFleet] = useState(preselectedFleetId);
+  // The fleet list returns its choice as new route parameters.
+  useEffect(() => selectFleet(preselection?.fleetId), [preselection]);
   // A summary has no prices, so these are found one default at a time.
   const [unbookableFleetIds, setUnbookableFleetIds] = useState<string[]>([]);
 

@@ -37,9 +37,7 @@ export function useNewBooking() {
   const [missingRidersStep, setMissingRidersStep] = useState<
     'prompt' | 'confirmed'
   >();
-  const {bookablePricing, ...fleetChoices} = useFleetChoices(
-    preselection?.fleetId,
-  );
+  const {bookablePricing, ...fleetChoices} = useFleetChoices(preselection);
   const {fleetId, fleet} = fleetChoices;
   const pricing = bookablePricing.find(entry => entry.bikeType === bikeType);
 

@@ -3,7 +3,11 @@ import {getFleetDistanceMeters} from '../../../domain/fleet/fleetListing';
 import {getSearchPrefix} from '../../../domain/fleet/fleetSummary';
 import {useListPublicFleetsInfiniteQuery} from '../../redux/api/fleetsApi';
 import {ScreenName} from '../../routes/screenName';
-import {useTabNavigation} from '../useAppNavigation';
+import {
+  useAppNavigation,
+  useRouteParams,
+  useTabNavigation,
+} from '../useAppNavigation';
 import {usePagedList} from '../usePagedList';
 import {usePositionFix} from '../usePositionFix';
 
@@ -11,6 +15,8 @@ const SEARCH_DEBOUNCE_MS = 300;
 
 /** The public fleets of every city, by name, one page at a time. */
 export function useFleetList() {
+  const navigation = useAppNavigation();
+  const params = useRouteParams<ScreenName.FleetList>();
   const openTab = useTabNavigation();
   const fix = usePositionFix();
   const [searchText, setSearchText] = useState('');
@@ -34,6 +40,8 @@ export function useFleetList() {
     searchText,
     setSearchText,
     openFleet: (fleetId: string) =>
-      openTab(ScreenName.Map, {filter: {fleetId, bikeType: null}}),
+      params?.isForBooking
+        ? navigation.popTo(ScreenName.NewBooking, {fleetId})
+        : openTab(ScreenName.Map, {filter: {fleetId, bikeType: null}}),
   };
 }

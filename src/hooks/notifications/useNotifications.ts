@@ -1,3 +1,4 @@
+import {getInviteBookingId} from '../../../domain/schemas/booking';
 import type {UserNotification} from '../../../domain/schemas/notification';
 import {
   useListNotificationsInfiniteQuery,
@@ -26,7 +27,14 @@ export function useNotifications() {
       if (readAt === null) {
         markNotificationsRead({userId, notificationIds: [id]});
       }
-      dispatch(linkReceived(target));
+      // Release 1.0.0 stored the kind `invite`, whose screen accepts the invite.
+      dispatch(
+        linkReceived(
+          target.kind === 'invite'
+            ? {kind: 'booking', id: getInviteBookingId(target.id)}
+            : target,
+        ),
+      );
     },
     markAllRead: useSubmit(() => markAllNotificationsRead(userId).unwrap(), {
       onFailure: showFailureToast,

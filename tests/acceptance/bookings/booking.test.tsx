@@ -261,6 +261,22 @@ it("defaults to the fleet nearest the rider, not the map's centre", async () => 
   expect(screen.getByRole('button', {name: 'Uptown Fleet'})).toBeSelected();
 });
 
+it('selects a fleet of another city from All fleets', async () => {
+  const boundary = createRectangle(getPositionEast(500_000), 200);
+  await seedFleet(backend, {
+    fleet: {id: 'fleet-2', name: 'Distant Fleet', boundary},
+  });
+  await startBookingForTomorrow();
+
+  await pressButton('All fleets');
+  await pressButton(/^Distant Fleet/);
+
+  expect(
+    await screen.findByRole('button', {name: 'Distant Fleet', selected: true}),
+  ).toBeOnTheScreen();
+  expect(await screen.findByText('Review booking')).toBeOnTheScreen();
+});
+
 it('opens Trips on History when there are no bookings', async () => {
   await launchApp(backend, {userId: 'organizer'});
 

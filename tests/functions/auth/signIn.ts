@@ -1,8 +1,6 @@
 import {randomUUID} from 'node:crypto';
-import {
-  requestSignInCode,
-  verifySignInCode,
-} from '../../../functions/src/auth/signIn';
+import {requestSignInCode} from '../../../functions/src/auth/signIn';
+import {signInAndClaimInvites} from '../../../functions/src/bookings/claimInvites';
 import {parseEmailCode} from '../../support/server/emailCode';
 import type {TestServer} from '../../support/server/server';
 
@@ -31,7 +29,7 @@ export async function submitCode(
   code: string,
   {email = DEFAULT_EMAIL, requestId = String(randomUUID())} = {},
 ): Promise<string> {
-  const {customToken} = await verifySignInCode(
+  const {customToken} = await signInAndClaimInvites(
     server.dependencies,
     DEFAULT_IP_ADDRESS,
     {email, code, requestId},

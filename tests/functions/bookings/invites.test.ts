@@ -21,6 +21,7 @@ import {
 import {expectRefusal} from '../../support/server/refusals';
 import {seedFleet, seedFleetAccess, seedUser} from '../../support/server/seed';
 import {setUpServer} from '../../support/server/server';
+import {requestCode, submitCode} from '../auth/signIn';
 
 const server = setUpServer();
 let bookingId: string;
@@ -53,6 +54,18 @@ describe('finding an invite without its link', () => {
     expect(await readBooking(server, bookingId)).toMatchObject({
       riderUserIds: ['organizer', 'invitee'],
       pendingUserIds: ['invitee'],
+    });
+  });
+
+  it('lists a new account as pending at sign-in', async () => {
+    const laterBookingId = await bookForGroup(server, {
+      riderEmails: ['rider@example.com'],
+    });
+
+    const userId = await submitCode(server, await requestCode(server));
+
+    expect(await readBooking(server, laterBookingId)).toMatchObject({
+      pendingUserIds: [userId],
     });
   });
 

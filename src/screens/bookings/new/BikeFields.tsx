@@ -14,6 +14,7 @@ interface BikeFieldsProps {
   fleetId: string | null;
   bikeTypes: BikeType[];
   onSelectFleet(fleetId: string): void;
+  onOpenFleetList(): void;
 }
 
 export function BikeFields({
@@ -22,12 +23,16 @@ export function BikeFields({
   fleetId,
   bikeTypes,
   onSelectFleet,
+  onOpenFleetList,
 }: BikeFieldsProps) {
   const {field: typeField} = useController({control, name: 'bikeType'});
 
   return (
     <>
-      <SectionTitle title="Fleet and bike" />
+      <SectionTitle
+        title="Fleet and bike"
+        action={{label: 'All fleets', onPress: onOpenFleetList}}
+      />
       <ChipRow>
         {fleets.map(fleet => (
           <Chip

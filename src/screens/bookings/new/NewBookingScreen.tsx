@@ -19,6 +19,10 @@ export function NewBookingScreen() {
   const form = useNewBooking();
   const {control, fleet, fleets, pricing, availability} = form;
 
+  function openFleetList() {
+    navigation.navigate(ScreenName.FleetList, {isForBooking: true});
+  }
+
   return (
     <Screen
       title="Book a bike"
@@ -43,7 +47,7 @@ export function NewBookingScreen() {
             message="Choose the fleet where you’ll be riding, then book one of its bikes."
             action={{
               label: 'Choose a fleet',
-              onPress: () => navigation.navigate(ScreenName.FleetList),
+              onPress: openFleetList,
             }}
           />
         )}
@@ -54,6 +58,7 @@ export function NewBookingScreen() {
             fleetId={form.fleetId}
             bikeTypes={form.bikeTypes}
             onSelectFleet={form.selectFleet}
+            onOpenFleetList={openFleetList}
           />
         )}
         {form.isUnbookable && (
