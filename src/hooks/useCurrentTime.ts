@@ -1,6 +1,7 @@
+import {noop} from 'es-toolkit';
 import {useCallback, useEffect, useState} from 'react';
 import {SECOND_MS} from '../../domain/time';
-import {useGetServerTimeMutation} from '../redux/api/reservationsApi';
+import {callFunction} from '../redux/api/requests';
 import {selectIsOnline} from '../redux/features/deviceSlice';
 import {
   selectServerClockOffsetMs,
@@ -40,18 +41,17 @@ export function usePhoneTime(intervalMs: number): number {
 /** Measures `serverClockOffsetMs` at launch, on each reconnection and on each return to the foreground. */
 export function useServerClockSync(): void {
   const dispatch = useAppDispatch();
-  const {clock} = useServices();
+  const {clock, firebase} = useServices();
   const isOnline = useAppSelector(selectIsOnline);
-  const [getServerTime] = useGetServerTimeMutation();
 
   const measureOffset = useCallback(async () => {
     const sentAt = clock.getCurrentTimeMs();
-    const {data} = await getServerTime({});
+    const data = await callFunction(firebase, 'getServerTime', {}).catch(noop);
     const receivedAt = clock.getCurrentTimeMs();
     if (data && receivedAt - sentAt <= MAX_MEASUREMENT_DURATION_MS) {
       dispatch(serverClockMeasured(data.serverTimeMs - receivedAt));
     }
-  }, [clock, dispatch, getServerTime]);
+  }, [clock, dispatch, firebase]);
 
   useEffect(() => {
     if (isOnline) {

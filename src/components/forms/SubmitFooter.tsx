@@ -4,6 +4,7 @@ import {Dialog} from '../feedback/Dialog';
 
 export interface DiscardPrompt {
   isVisible: boolean;
+  isOutcomeUnknown?: boolean;
   onConfirm(): void;
   onCancel(): void;
   onHidden(): void;
@@ -53,14 +54,7 @@ export function SubmitFooter({submission, ...buttonProps}: SubmitFooterProps) {
   );
 }
 
-interface DiscardDialogProps extends DiscardPrompt {
-  isOutcomeUnknown?: boolean;
-}
-
-export function DiscardDialog({
-  isOutcomeUnknown = false,
-  ...prompt
-}: DiscardDialogProps) {
+export function DiscardDialog({isOutcomeUnknown, ...prompt}: DiscardPrompt) {
   return (
     <Dialog
       {...prompt}

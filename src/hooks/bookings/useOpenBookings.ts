@@ -1,17 +1,17 @@
+import {noop} from 'es-toolkit';
 import {useEffect} from 'react';
 import {isBookingImminent} from '../../../domain/booking/booking';
 import type {Booking} from '../../../domain/schemas/booking';
 import {SECOND_MS} from '../../../domain/time';
-import {
-  useClaimInvitesMutation,
-  useWatchOpenBookingsQuery,
-} from '../../redux/api/bookingsApi';
+import {useWatchOpenBookingsQuery} from '../../redux/api/bookingsApi';
+import {callFunction} from '../../redux/api/requests';
 import {
   openBookingsReceived,
   selectStoredBookings,
 } from '../../redux/features/bookingSlice';
 import {useCurrentTime} from '../useCurrentTime';
 import {type Listener, useListener} from '../useListener';
+import {useServices} from '../useServices';
 import {useAppDispatch, useAppSelector} from '../useStore';
 import {useUser} from '../useUser';
 
@@ -53,14 +53,14 @@ export function useBookingSync(): void {
   const {value: bookings, status} = useListener(
     useWatchOpenBookingsQuery(userId),
   );
-  const [claimInvites] = useClaimInvitesMutation();
+  const {firebase} = useServices();
   const isConnected = status === 'ready';
 
   useEffect(() => {
     if (isConnected) {
-      claimInvites({});
+      callFunction(firebase, 'claimInvites', {}).catch(noop);
     }
-  }, [claimInvites, email, isConnected]);
+  }, [email, firebase, isConnected]);
 
   useEffect(() => {
     if (bookings) {

@@ -1,8 +1,7 @@
 import {useFocusEffect} from '@react-navigation/native';
-import {useEffect} from 'react';
 import {getCodeSpellings} from '../../../domain/fleet/bikeCode';
 import type {Bike} from '../../../domain/schemas/fleet';
-import {useFindBikeByCodeMutation} from '../../redux/api/bikesApi';
+import {useFindBikeByCodeQuery} from '../../redux/api/bikesApi';
 import {convertToRequestFailure} from '../../redux/api/requestFailure';
 import {ScreenName} from '../../routes/screenName';
 import {useOpenRide} from '../ride/useRide';
@@ -19,13 +18,9 @@ export function useBikeLink() {
   const openTab = useTabNavigation();
   const {code} = useRouteParams<ScreenName.BikeLink>();
   const openRide = useOpenRide();
-  const [findBikeByCode, {data, error}] = useFindBikeByCodeMutation();
-  const bikes = data?.bikes ?? [];
+  const {currentData, error, refetch} = useFindBikeByCodeQuery({code});
+  const bikes = currentData?.bikes ?? [];
   const isOwnBike = getCodeSpellings(code).includes(openRide?.bikeCode ?? '');
-
-  useEffect(() => {
-    findBikeByCode({code});
-  }, [code, findBikeByCode]);
 
   useFocusEffect(() => {
     const [firstBike, secondBike] = bikes;
@@ -46,6 +41,6 @@ export function useBikeLink() {
     bikes,
     failure: error && convertToRequestFailure(error),
     openBike,
-    retryLookup: () => findBikeByCode({code}),
+    retryLookup: refetch,
   };
 }

@@ -12,7 +12,7 @@ import {
 import type {Bike} from '../../../domain/schemas/fleet';
 import {SECOND_MS} from '../../../domain/time';
 import {getFailureMessage} from '../../constants/refusalMessages';
-import {useFindBikeByCodeMutation} from '../../redux/api/bikesApi';
+import {useLazyFindBikeByCodeQuery} from '../../redux/api/bikesApi';
 import {ScreenName} from '../../routes/screenName';
 import {useOpenRide} from '../ride/useRide';
 import {useAppNavigation, useTabNavigation} from '../useAppNavigation';
@@ -29,7 +29,7 @@ export function useScanner() {
   const openTab = useTabNavigation();
   const openRide = useOpenRide();
   const camera = useScannerCamera();
-  const [findBikeByCode, {isLoading}] = useFindBikeByCodeMutation();
+  const [findBikeByCode, {isFetching}] = useLazyFindBikeByCodeQuery();
   const [bikeChoices, setBikeChoices] = useState<Bike[] | null>(null);
   const isBusyRef = useRef(false);
   const lastSeenAtByValueRef = useRef(new Map<string, number>());
@@ -68,7 +68,7 @@ export function useScanner() {
     if (!navigation.isFocused()) {
       return;
     }
-    if (!data) {
+    if (error || !data) {
       showError(getFailureMessage(error));
       return;
     }
@@ -110,7 +110,7 @@ export function useScanner() {
   return {
     camera,
     control: form.control,
-    isLoading,
+    isLoading: isFetching,
     bikeChoices,
     handleCodeScanned,
     submitCode: form.handleSubmit(({code}) => openBikeByCode(code, 'keyboard')),

@@ -1,16 +1,17 @@
 import {useEffect, useRef} from 'react';
 import type {LinkTarget} from '../../../domain/links';
 import {
-  useMarkNotificationsReadMutation,
+  markNotificationsRead,
   useWatchTargetNotificationsQuery,
 } from '../../redux/api/notificationsApi';
 import {useListener} from '../useListener';
+import {useAppDispatch} from '../useStore';
 import {useUser} from '../useUser';
 
 /** For the screen that shows `target`: marks the notifications about it as read. */
 export function useMarkNotificationsRead(target: LinkTarget): void {
   const {id: userId} = useUser();
-  const [markNotificationsRead] = useMarkNotificationsReadMutation();
+  const dispatch = useAppDispatch();
   const unreadNotifications = useListener(
     useWatchTargetNotificationsQuery({userId, target}),
   ).value;
@@ -18,12 +19,12 @@ export function useMarkNotificationsRead(target: LinkTarget): void {
   const attemptedIds = useRef(new Set<string>());
 
   useEffect(() => {
-    const notificationIds = (unreadNotifications ?? [])
+    const ids = (unreadNotifications ?? [])
       .map(({id}) => id)
       .filter(id => !attemptedIds.current.has(id));
-    if (notificationIds.length > 0) {
-      notificationIds.forEach(id => attemptedIds.current.add(id));
-      markNotificationsRead({userId, notificationIds});
+    if (ids.length > 0) {
+      ids.forEach(id => attemptedIds.current.add(id));
+      dispatch(markNotificationsRead(userId, ids)).catch(console.warn);
     }
-  }, [markNotificationsRead, unreadNotifications, userId]);
+  }, [dispatch, unreadNotifications, userId]);
 }

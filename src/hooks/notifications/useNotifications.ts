@@ -1,9 +1,9 @@
 import {getInviteBookingId} from '../../../domain/schemas/booking';
 import type {UserNotification} from '../../../domain/schemas/notification';
 import {
+  markAllRead,
+  markNotificationsRead,
   useListNotificationsInfiniteQuery,
-  useMarkAllNotificationsReadMutation,
-  useMarkNotificationsReadMutation,
   useWatchUnreadNotificationsQuery,
 } from '../../redux/api/notificationsApi';
 import {linkReceived} from '../../redux/features/linkSlice';
@@ -17,15 +17,13 @@ import {useUser} from '../useUser';
 export function useNotifications() {
   const {id: userId} = useUser();
   const dispatch = useAppDispatch();
-  const [markNotificationsRead] = useMarkNotificationsReadMutation();
-  const [markAllNotificationsRead] = useMarkAllNotificationsReadMutation();
 
   return {
     notifications: usePagedList(useListNotificationsInfiniteQuery(userId)),
     hasUnreadNotifications: useUnreadNotifications().length > 0,
     openNotification({id, readAt, target}: UserNotification) {
       if (readAt === null) {
-        markNotificationsRead({userId, notificationIds: [id]});
+        dispatch(markNotificationsRead(userId, [id])).catch(console.warn);
       }
       // Release 1.0.0 stored the kind `invite`, whose screen accepts the invite.
       dispatch(
@@ -36,7 +34,7 @@ export function useNotifications() {
         ),
       );
     },
-    markAllRead: useSubmit(() => markAllNotificationsRead(userId).unwrap(), {
+    markAllRead: useSubmit(() => dispatch(markAllRead(userId)), {
       onFailure: showFailureToast,
     }),
   };

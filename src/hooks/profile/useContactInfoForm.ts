@@ -3,7 +3,8 @@ import {
   createContactInfoSchema,
   formatPhone,
 } from '../../../domain/account/contactInfo';
-import {useUpdateUserMutation} from '../../redux/api/userApi';
+import {updateUser} from '../../redux/api/userApi';
+import {useServices} from '../useServices';
 import {useSubmitForm} from '../useSubmitForm';
 import {useUser} from '../useUser';
 
@@ -19,7 +20,7 @@ export function useContactInfoForm(options?: {
   onSuccess(): void;
 }) {
   const {id: userId, name, phone} = useUser();
-  const [updateUser] = useUpdateUserMutation();
+  const {firebase} = useServices();
   const form = useSubmitForm(contactInfoSchema, {
     ...options,
     values: {name, phone: phone ? formatPhone(phone) : ''},
@@ -28,7 +29,7 @@ export function useContactInfoForm(options?: {
     async sendRequest(values): Promise<void> {
       const {dirtyFields} = form.formState;
       const changes = pickBy(values, (_value, field) => field in dirtyFields);
-      await updateUser({userId, changes}).unwrap();
+      await updateUser(firebase, userId, changes);
     },
   });
   return form;

@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import {SECOND_MS} from '../../../domain/time';
-import {useUpdateSharePositionMutation} from '../../redux/api/locationSharesApi';
+import {updateSharePosition} from '../../redux/api/locationSharesApi';
 import {selectServerClockOffsetMs} from '../../redux/features/reservations/reservationSlice';
 import {usePermission} from '../usePermission';
 import {useServices} from '../useServices';
@@ -11,9 +11,8 @@ const MIN_WRITE_INTERVAL_MS = 10 * SECOND_MS;
 
 /** Writes the rider's position to each active share, also while the app is in the background. */
 export function useSharePositionUpdates(): void {
-  const {location} = useServices();
+  const {firebase, location} = useServices();
   const offsetMs = useAppSelector(selectServerClockOffsetMs);
-  const [updateSharePosition] = useUpdateSharePositionMutation();
   const isPermitted = usePermission('location').status === 'granted';
   // A string, because each write changes the identity of the shares.
   const joinedShareIds =
@@ -47,14 +46,13 @@ export function useSharePositionUpdates(): void {
       isWriting = true;
       // The offset keeps the age that a viewer sees right when the rider's clock is wrong.
       const updatedAt = Math.round(measuredAt + offsetMs);
-      await Promise.all(
+      const position = {lastLat: lat, lastLng: lng, updatedAt};
+      await Promise.allSettled(
         joinedShareIds
           .split(',')
-          .map(id =>
-            updateSharePosition({id, lastLat: lat, lastLng: lng, updatedAt}),
-          ),
+          .map(id => updateSharePosition(firebase, id, position)),
       );
       isWriting = false;
     });
-  }, [isSharing, joinedShareIds, location, offsetMs, updateSharePosition]);
+  }, [firebase, isSharing, joinedShareIds, location, offsetMs]);
 }

@@ -6,7 +6,7 @@ import {useCallableSubmit} from '../useSubmit';
 import {useUser} from '../useUser';
 
 /** On success closes `screenCount` screens, which returns to the one that asked for a method. */
-export function useSavePaymentMethod(screenCount: number) {
+export function useSavePaymentMethod({screenCount}: {screenCount: number}) {
   const navigation = useAppNavigation();
   const {defaultPaymentMethodId} = useUser();
   const [initialDefaultId] = useState(defaultPaymentMethodId);

@@ -40,14 +40,15 @@ const bikesApi = baseApi.injectEndpoints({
         countBikesByFleetId(firebase.firestore, request),
       ),
     ),
-    findBikeByCode: build.mutation(defineCallableEndpoint('findBikeByCode')),
+    findBikeByCode: build.query(defineCallableEndpoint('findBikeByCode')),
   }),
 });
 
 export const {
   useWatchBikeQuery,
   useCountAvailableBikesQuery,
-  useFindBikeByCodeMutation,
+  useFindBikeByCodeQuery,
+  useLazyFindBikeByCodeQuery,
 } = bikesApi;
 
 function getBikesRef(firestore: Firestore, fleetId: string) {

@@ -39,7 +39,6 @@ export const {
   useWatchBookingQuery,
   useWatchRidersQuery,
   useGetBookingQuoteQuery,
-  useClaimInvitesMutation,
 } = baseApi.injectEndpoints({
   endpoints: build => ({
     watchOpenBookings: build.query(
@@ -86,6 +85,5 @@ export const {
       ...defineCallableEndpoint('getBookingQuote'),
       keepUnusedDataFor: 0,
     }),
-    claimInvites: build.mutation(defineCallableEndpoint('claimInvites')),
   }),
 });

@@ -11,52 +11,43 @@ import {
   locationShareSchema,
   MAX_SHARE_VIEWER_COUNT,
 } from '../../../domain/schemas/locationShare';
+import type {FirebaseClient} from '../../config/firebase';
 import {baseApi} from './baseApi';
 import {defineDocumentListener, defineQueryListener} from './listeners';
-import {defineRequestEndpoint} from './requests';
 
 type RideKey = Pick<LocationShare, 'userId' | 'rideId'>;
-type PositionUpdate = Pick<
-  LocationShare,
-  'id' | 'lastLat' | 'lastLng' | 'updatedAt'
->;
+type SharedPosition = Pick<LocationShare, 'lastLat' | 'lastLng' | 'updatedAt'>;
 
-export const {
-  useUpdateSharePositionMutation,
-  useWatchActiveSharesQuery,
-  useWatchLocationShareQuery,
-} = baseApi.injectEndpoints({
-  endpoints: build => ({
-    updateSharePosition: build.mutation(
-      defineRequestEndpoint(
-        async ({firebase}, {id, ...fields}: PositionUpdate) => {
-          await updateDoc(
-            doc(firebase.firestore, 'locationShares', id),
-            fields,
-          );
-          return null;
-        },
+export const {useWatchActiveSharesQuery, useWatchLocationShareQuery} =
+  baseApi.injectEndpoints({
+    endpoints: build => ({
+      watchActiveShares: build.query(
+        defineQueryListener(
+          locationShareSchema,
+          (firestore, {userId, rideId}: RideKey) =>
+            query(
+              collection(firestore, 'locationShares'),
+              where('userId', '==', userId),
+              where('rideId', '==', rideId),
+              where('active', '==', true),
+              limit(MAX_SHARE_VIEWER_COUNT),
+            ),
+        ),
       ),
-    ),
-    watchActiveShares: build.query(
-      defineQueryListener(
-        locationShareSchema,
-        (firestore, {userId, rideId}: RideKey) =>
-          query(
-            collection(firestore, 'locationShares'),
-            where('userId', '==', userId),
-            where('rideId', '==', rideId),
-            where('active', '==', true),
-            limit(MAX_SHARE_VIEWER_COUNT),
-          ),
+      watchLocationShare: build.query(
+        defineDocumentListener(
+          locationShareSchema,
+          (firestore, shareId: string) =>
+            doc(firestore, 'locationShares', shareId),
+        ),
       ),
-    ),
-    watchLocationShare: build.query(
-      defineDocumentListener(
-        locationShareSchema,
-        (firestore, shareId: string) =>
-          doc(firestore, 'locationShares', shareId),
-      ),
-    ),
-  }),
-});
+    }),
+  });
+
+export function updateSharePosition(
+  {firestore}: FirebaseClient,
+  shareId: string,
+  position: SharedPosition,
+): Promise<void> {
+  return updateDoc(doc(firestore, 'locationShares', shareId), position);
+}

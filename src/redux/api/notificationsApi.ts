@@ -10,20 +10,15 @@ import {
 } from 'firebase/firestore';
 import type {LinkTarget} from '../../../domain/links';
 import {userNotificationSchema} from '../../../domain/schemas/notification';
-import {baseApi, type ThunkExtra} from './baseApi';
+import type {AppThunk} from '../store';
+import {baseApi} from './baseApi';
 import {defineQueryListener} from './listeners';
 import {definePagedListEndpoint} from './pagedLists';
-import {defineRequestEndpoint} from './requests';
 
 /** The badge shows "9+" for any larger count. */
 const MAX_UNREAD_COUNT = 10;
 const WRITE_BATCH_SIZE = 200;
-const LIST_TAGS = [{type: 'PagedList', id: 'notifications'}] as const;
-
-interface ReadRequest {
-  userId: string;
-  notificationIds: string[];
-}
+const LIST_TAG = {type: 'PagedList', id: 'notifications'} as const;
 
 interface TargetFilter {
   userId: string;
@@ -32,8 +27,6 @@ interface TargetFilter {
 
 export const {
   useListNotificationsInfiniteQuery,
-  useMarkAllNotificationsReadMutation,
-  useMarkNotificationsReadMutation,
   useWatchTargetNotificationsQuery,
   useWatchUnreadNotificationsQuery,
 } = baseApi.injectEndpoints({
@@ -62,14 +55,6 @@ export const {
           ),
       ),
     ),
-    markNotificationsRead: build.mutation({
-      ...defineRequestEndpoint(markNotificationsRead),
-      invalidatesTags: LIST_TAGS,
-    }),
-    markAllNotificationsRead: build.mutation({
-      ...defineRequestEndpoint(markAllNotificationsRead),
-      invalidatesTags: LIST_TAGS,
-    }),
   }),
 });
 
@@ -89,30 +74,28 @@ function getUnreadQuery(
   );
 }
 
-/** Resolves with null, because RTK Query rejects an undefined result. */
-async function markNotificationsRead(
-  {firebase: {firestore}, clock}: ThunkExtra,
-  {userId, notificationIds}: ReadRequest,
-): Promise<null> {
-  const batch = writeBatch(firestore);
-  const readAt = clock.getCurrentTimeMs();
-  for (const id of notificationIds) {
-    batch.update(doc(getNotificationsRef(firestore, userId), id), {readAt});
-  }
-  await batch.commit();
-  return null;
+export function markNotificationsRead(
+  userId: string,
+  ids: string[],
+): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, {firebase: {firestore}, clock}) => {
+    const batch = writeBatch(firestore);
+    const readAt = clock.getCurrentTimeMs();
+    for (const id of ids) {
+      batch.update(doc(getNotificationsRef(firestore, userId), id), {readAt});
+    }
+    await batch.commit();
+    dispatch(baseApi.util.invalidateTags([LIST_TAG]));
+  };
 }
 
-async function markAllNotificationsRead(
-  services: ThunkExtra,
-  userId: string,
-): Promise<null> {
-  const {docs} = await getDocsFromServer(
-    getUnreadQuery(services.firebase.firestore, userId, WRITE_BATCH_SIZE),
-  );
-  const notificationIds = docs.map(({id}) => id);
-  await markNotificationsRead(services, {userId, notificationIds});
-  return docs.length === WRITE_BATCH_SIZE
-    ? markAllNotificationsRead(services, userId)
-    : null;
+export function markAllRead(userId: string): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, {firebase: {firestore}}) => {
+    const unreadQuery = getUnreadQuery(firestore, userId, WRITE_BATCH_SIZE);
+    const ids = (await getDocsFromServer(unreadQuery)).docs.map(({id}) => id);
+    await dispatch(markNotificationsRead(userId, ids));
+    if (ids.length === WRITE_BATCH_SIZE) {
+      await dispatch(markAllRead(userId));
+    }
+  };
 }

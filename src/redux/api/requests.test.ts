@@ -4,7 +4,7 @@ import {defineRequestEndpoint} from './requests';
 
 const {endpoints} = baseApi.injectEndpoints({
   endpoints: build => ({
-    sendUnansweredRequest: build.mutation(
+    sendUnansweredRequest: build.query(
       defineRequestEndpoint(() => new Promise<null>(() => {})),
     ),
   }),

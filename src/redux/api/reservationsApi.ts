@@ -2,18 +2,15 @@ import {doc} from 'firebase/firestore';
 import {reservationSchema} from '../../../domain/schemas/reservation';
 import {baseApi} from './baseApi';
 import {defineDocumentListener} from './listeners';
-import {defineCallableEndpoint} from './requests';
 
-export const {useWatchReservationQuery, useGetServerTimeMutation} =
-  baseApi.injectEndpoints({
-    endpoints: build => ({
-      watchReservation: build.query(
-        defineDocumentListener(
-          reservationSchema,
-          (firestore, userId: string) => doc(firestore, 'reservations', userId),
-          {isDenialFailure: true},
-        ),
+export const {useWatchReservationQuery} = baseApi.injectEndpoints({
+  endpoints: build => ({
+    watchReservation: build.query(
+      defineDocumentListener(
+        reservationSchema,
+        (firestore, userId: string) => doc(firestore, 'reservations', userId),
+        {isDenialFailure: true},
       ),
-      getServerTime: build.mutation(defineCallableEndpoint('getServerTime')),
-    }),
-  });
+    ),
+  }),
+});

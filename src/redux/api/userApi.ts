@@ -5,19 +5,14 @@ import {
   type User,
   userSchema,
 } from '../../../domain/schemas/user';
+import type {FirebaseClient} from '../../config/firebase';
 import {baseApi} from './baseApi';
 import {defineDocumentListener} from './listeners';
-import {defineRequestEndpoint} from './requests';
 
-export type UserChanges = Partial<
+type UserChanges = Partial<
   Pick<User, 'name' | 'phone' | 'billingDetails'> &
     Record<`notifPrefs.${NotificationCategory}`, boolean>
 >;
-
-interface UserUpdate {
-  userId: string;
-  changes: UserChanges;
-}
 
 export const userApi = baseApi.injectEndpoints({
   endpoints: build => ({
@@ -33,25 +28,24 @@ export const userApi = baseApi.injectEndpoints({
         doc(firestore, 'idChecks', userId),
       ),
     ),
-    updateUser: build.mutation(
-      defineRequestEndpoint(
-        ({firebase: {firestore}}, {userId, changes}: UserUpdate) =>
-          // Without a connection updateDoc stays pending; a transaction rejects.
-          runTransaction(
-            firestore,
-            async transaction => {
-              transaction.update(doc(firestore, 'users', userId), changes);
-              return null;
-            },
-            {maxAttempts: 1},
-          ),
-      ),
-    ),
   }),
 });
 
-export const {useWatchUserQuery, useWatchIdCheckQuery, useUpdateUserMutation} =
-  userApi;
+export const {useWatchUserQuery, useWatchIdCheckQuery} = userApi;
+
+/** Without a connection updateDoc stays pending; a transaction rejects. */
+export function updateUser(
+  {firestore}: FirebaseClient,
+  userId: string,
+  changes: UserChanges,
+): Promise<unknown> {
+  return runTransaction(
+    firestore,
+    async transaction =>
+      transaction.update(doc(firestore, 'users', userId), changes),
+    {maxAttempts: 1},
+  );
+}
 
 /** Has the effect of the snapshot that reports the deleted document, which ends the session. */
 export function markUserDeleted(userId: string) {

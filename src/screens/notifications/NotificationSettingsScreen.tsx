@@ -9,9 +9,10 @@ import {Card} from '../../components/layout/Card';
 import {Divider} from '../../components/layout/Divider';
 import {Screen} from '../../components/layout/Screen';
 import {Text} from '../../components/layout/Text';
+import {useServices} from '../../hooks/useServices';
 import {useSubmit} from '../../hooks/useSubmit';
 import {useUser} from '../../hooks/useUser';
-import {useUpdateUserMutation} from '../../redux/api/userApi';
+import {updateUser} from '../../redux/api/userApi';
 import {NotificationPermissionBanner} from './NotificationPermissionBanner';
 
 const CATEGORY_TEXTS: Record<
@@ -50,13 +51,10 @@ function CategorySwitch({category}: {category: NotificationCategory}) {
   const {id: userId, notifPrefs} = useUser();
   const savedValue = notifPrefs[category];
   const [value, setValue] = useState(savedValue);
-  const [updateUser] = useUpdateUserMutation();
+  const {firebase} = useServices();
   const {submit, pendingDraft, errorMessage} = useSubmit(
     (isEnabled: boolean) =>
-      updateUser({
-        userId,
-        changes: {[`notifPrefs.${category}`]: isEnabled},
-      }).unwrap(),
+      updateUser(firebase, userId, {[`notifPrefs.${category}`]: isEnabled}),
     {onSuccess: (_result, isEnabled) => setValue(isEnabled)},
   );
   useEffect(() => setValue(savedValue), [savedValue]);

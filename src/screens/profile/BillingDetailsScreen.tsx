@@ -7,40 +7,37 @@ import {SubmitFooter} from '../../components/forms/SubmitFooter';
 import {Screen} from '../../components/layout/Screen';
 import {Text} from '../../components/layout/Text';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useServices} from '../../hooks/useServices';
 import {useSubmitForm} from '../../hooks/useSubmitForm';
 import {useUser} from '../../hooks/useUser';
-import {useUpdateUserMutation} from '../../redux/api/userApi';
+import {updateUser} from '../../redux/api/userApi';
 
 export function BillingDetailsScreen() {
-  const {id: userId, billingDetails} = useUser();
+  const {id, billingDetails} = useUser();
   const navigation = useAppNavigation();
-  const [updateUser] = useUpdateUserMutation();
-  const {control, formState, footerProps, submission, setFocus, submitForm} =
-    useSubmitForm(billingFormSchema, {
-      values: {
-        name: billingDetails?.name ?? '',
-        address: billingDetails?.address ?? '',
-        taxId: billingDetails?.taxId ?? '',
-      },
-      resetOptions: {keepDirtyValues: true},
-      guardedFields: ['name', 'address', 'taxId'],
-      sendRequest: values =>
-        updateUser({
-          userId,
-          changes: {billingDetails: createBillingDetails(values)},
-        }).unwrap(),
-      successMessage: 'Billing details saved.',
-      onSuccess: () => navigation.goBack(),
-    });
+  const {firebase} = useServices();
+  const {control, ...form} = useSubmitForm(billingFormSchema, {
+    values: {
+      name: billingDetails?.name ?? '',
+      address: billingDetails?.address ?? '',
+      taxId: billingDetails?.taxId ?? '',
+    },
+    resetOptions: {keepDirtyValues: true},
+    guardedFields: ['name', 'address', 'taxId'],
+    sendRequest: values =>
+      updateUser(firebase, id, {billingDetails: createBillingDetails(values)}),
+    successMessage: 'Billing details saved.',
+    onSuccess: () => navigation.goBack(),
+  });
 
   return (
     <Screen
       title="Billing details"
       footer={
         <SubmitFooter
-          {...footerProps}
+          {...form.footerProps}
           label="Save"
-          isDisabled={!formState.isDirty && !submission.failure}
+          isDisabled={!form.formState.isDirty && !form.submission.failure}
         />
       }>
       <Text color="textSecondary">
@@ -56,7 +53,7 @@ export function BillingDetailsScreen() {
         autoCorrect={false}
         returnKeyType="next"
         submitBehavior="submit"
-        onSubmitEditing={() => setFocus('address')}
+        onSubmitEditing={() => form.setFocus('address')}
       />
       <FormTextField
         control={control}
@@ -75,7 +72,7 @@ export function BillingDetailsScreen() {
         autoCapitalize="characters"
         autoCorrect={false}
         returnKeyType="done"
-        onSubmitEditing={submitForm}
+        onSubmitEditing={form.submitForm}
       />
     </Screen>
   );

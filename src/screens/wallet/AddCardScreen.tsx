@@ -1,51 +1,83 @@
+import {useState} from 'react';
+import {v4 as createUuid} from 'uuid';
+import {parseCardEntryToken} from '../../../domain/billing/paymentMethod';
 import {AsyncContent} from '../../components/feedback/AsyncContent';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {Spinner} from '../../components/feedback/Spinner';
 import {Screen} from '../../components/layout/Screen';
+import {getFailureMessage} from '../../constants/refusalMessages';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useLoadStatus} from '../../hooks/useLoadStatus';
 import {useServices} from '../../hooks/useServices';
-import {useCardEntry} from '../../hooks/wallet/useCardEntry';
-
-const TITLE = 'Add card';
+import {useSavePaymentMethod} from '../../hooks/wallet/useSavePaymentMethod';
+import {useCreateCardSessionQuery} from '../../redux/api/paymentMethodsApi';
+import {convertToRequestFailure} from '../../redux/api/requestFailure';
 
 export function AddCardScreen() {
   const {CardEntryPage} = useServices();
-  const entry = useCardEntry();
+  const navigation = useAppNavigation();
+  const [requestId, setRequestId] = useState(() => createUuid());
+  const {currentData: session, error} = useCreateCardSessionQuery({requestId});
+  const {draft, ...save} = useSavePaymentMethod({screenCount: 2});
+  const [hasPageFailed, setHasPageFailed] = useState(false);
+  const status = useLoadStatus({
+    hasLoaded: session !== undefined,
+    hasFailed: error !== undefined || hasPageFailed,
+  });
+  const isRateLimited =
+    error && convertToRequestFailure(error).reason === 'rate_limited';
+  const failure = isRateLimited ? error : save.failure;
 
-  if (entry.isSaving) {
-    return (
-      <Screen title={TITLE}>
-        <Spinner />
-      </Screen>
-    );
+  function restartSession() {
+    save.reset();
+    setHasPageFailed(false);
+    setRequestId(createUuid());
   }
-  if (entry.failure) {
-    return (
-      <Screen title={TITLE}>
-        <EmptyState
-          illustration={entry.isOutcomeUnknown ? 'wallet' : 'error'}
-          {...entry.failure}
-        />
-      </Screen>
-    );
+
+  function handleReturn(returnUrl: string) {
+    const token = parseCardEntryToken(returnUrl);
+    if (token === null) {
+      navigation.goBack();
+    } else {
+      save.submit({kind: 'card', token});
+    }
   }
-  if (!entry.session) {
+
+  if (session && !hasPageFailed && !failure && !save.isSaving) {
     return (
-      <Screen title={TITLE}>
-        <AsyncContent
-          status={entry.status}
-          hasContent={false}
-          onRetry={entry.restartSession}
+      <Screen title="Add card" isScrollable={false}>
+        <CardEntryPage
+          {...session}
+          onReturn={handleReturn}
+          onLoadError={() => setHasPageFailed(true)}
         />
       </Screen>
     );
   }
   return (
-    <Screen title={TITLE} isScrollable={false}>
-      <CardEntryPage
-        {...entry.session}
-        onReturn={entry.handleReturn}
-        onLoadError={entry.handleLoadError}
-      />
+    <Screen title="Add card">
+      {save.isSaving && <Spinner />}
+      {failure && (
+        <EmptyState
+          illustration={save.isOutcomeUnknown ? 'wallet' : 'error'}
+          title={
+            save.isOutcomeUnknown ? 'Checking your card' : 'Card not added'
+          }
+          message={getFailureMessage(failure)}
+          action={
+            draft
+              ? {label: 'Try again', onPress: () => save.submit(draft)}
+              : {label: 'Try another card', onPress: restartSession}
+          }
+        />
+      )}
+      {!save.isSaving && !failure && (
+        <AsyncContent
+          status={status}
+          hasContent={false}
+          onRetry={restartSession}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,17 +1,22 @@
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import {useEffect, useState} from 'react';
 import {ListRow} from '../../components/controls/ListRow';
-import {Banner} from '../../components/feedback/Banner';
 import {Screen} from '../../components/layout/Screen';
 import {Text} from '../../components/layout/Text';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {usePlatformPay} from '../../hooks/wallet/usePlatformPay';
+import {useServices} from '../../hooks/useServices';
 import {ScreenName} from '../../routes/screenName';
+import type {PlatformPayProvider} from '../../services/payments';
 import {PlatformPayRow} from './PlatformPayRow';
 import {ProcessorNote} from './ProcessorNote';
 
 export function AddPaymentMethodScreen() {
   const navigation = useAppNavigation();
-  const {provider, isSaving, errorMessage, addProvider} = usePlatformPay();
+  const {platformPay} = useServices();
+  const [provider, setProvider] = useState<PlatformPayProvider | null>(null);
+  useEffect(() => {
+    platformPay.getAvailableProvider().then(setProvider);
+  }, [platformPay]);
 
   return (
     <Screen title="Add a way to pay">
@@ -25,14 +30,7 @@ export function AddPaymentMethodScreen() {
         subtitle="Enter it on a secure page."
         onPress={() => navigation.navigate(ScreenName.AddCard)}
       />
-      {provider && (
-        <PlatformPayRow
-          provider={provider}
-          isSaving={isSaving}
-          onPress={() => addProvider(provider)}
-        />
-      )}
-      {errorMessage && <Banner tone="error" message={errorMessage} />}
+      {provider && <PlatformPayRow provider={provider} />}
       <ProcessorNote />
     </Screen>
   );

@@ -1,30 +1,41 @@
+import {useState} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {PAYMENT_METHOD_KIND_LABELS} from '../../../domain/billing/paymentMethod';
 import {usePendingPress} from '../../components/controls/usePendingPress';
+import {Banner} from '../../components/feedback/Banner';
 import {Text} from '../../components/layout/Text';
 import {colors, spacing} from '../../constants/theme';
 import {useServices} from '../../hooks/useServices';
-import {useMoneyFormat} from '../../hooks/useUser';
+import {useMoneyFormat, useUser} from '../../hooks/useUser';
+import {useSavePaymentMethod} from '../../hooks/wallet/useSavePaymentMethod';
 import {
   type PlatformPayProvider,
   SHEET_TOTAL_CENTS,
 } from '../../services/payments';
 
-interface PlatformPayRowProps {
-  provider: PlatformPayProvider;
-  isSaving: boolean;
-  onPress(): Promise<void>;
-}
-
-export function PlatformPayRow({
-  provider,
-  isSaving,
-  onPress,
-}: PlatformPayRowProps) {
-  const {PlatformPayButton} = useServices();
+export function PlatformPayRow({provider}: {provider: PlatformPayProvider}) {
+  const {platformPay, PlatformPayButton} = useServices();
+  const {currency} = useUser();
   const formatCents = useMoneyFormat();
-  const {isPending: isSheetOpen, handlePress} = usePendingPress(onPress);
-  const isPending = isSheetOpen || isSaving;
+  const label = PAYMENT_METHOD_KIND_LABELS[provider];
+  const save = useSavePaymentMethod({screenCount: 1});
+  const [sheetError, setSheetError] = useState<string>();
+  const {isPending: isSheetOpen, handlePress} = usePendingPress(addProvider);
+  const isPending = isSheetOpen || save.isSaving;
+  const errorMessage = save.errorMessage ?? sheetError;
+
+  async function addProvider() {
+    save.reset();
+    setSheetError(undefined);
+    try {
+      const token = await platformPay.requestPaymentToken(currency);
+      if (token !== null) {
+        save.submit({kind: provider, token});
+      }
+    } catch {
+      setSheetError(`${label} didn’t finish. Try again, or add a card.`);
+    }
+  }
 
   return (
     <View style={styles.row}>
@@ -34,11 +45,12 @@ export function PlatformPayRow({
         onPress={handlePress}
       />
       <Text color="textSecondary" align="center">
-        {`${PAYMENT_METHOD_KIND_LABELS[provider]} shows ${formatCents(SHEET_TOTAL_CENTS)} to check your card. You aren’t charged.`}
+        {`${label} shows ${formatCents(SHEET_TOTAL_CENTS)} to check your card. You aren’t charged.`}
       </Text>
       {isPending && (
         <ActivityIndicator aria-label="Adding" color={colors.primary} />
       )}
+      {errorMessage && <Banner tone="error" message={errorMessage} />}
     </View>
   );
 }

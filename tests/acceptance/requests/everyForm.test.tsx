@@ -1,12 +1,11 @@
-import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {FirebaseError} from 'firebase/app';
-import {runTransaction} from 'firebase/firestore';
+import {runTransaction, WriteBatch} from 'firebase/firestore';
 import Modal from 'react-native-modal';
 import {createFakeDevice, type FakeDevice} from '../../../dev/fakes/fakeDevice';
 import type {NetworkMode} from '../../../dev/fakes/fakeNetwork';
 import {
   NOT_SENT_TEXT,
-  pressButton,
   pressHardwareBack,
   swipeBack,
   UNKNOWN_OUTCOME_TEXT,
@@ -14,13 +13,17 @@ import {
 import {setUpBackend} from '../../support/server/backend';
 import {collectChargedCents} from '../../support/server/rideScenario';
 import {waitUntil} from '../../support/waitUntil';
-import {type FormCase, LISTENER_FORMS, REPLY_FORMS} from './formCases';
+import {firePress, type FormCase} from './formCase';
+import {LISTENER_FORMS} from './listenerForms';
+import {REPLY_FORMS} from './replyForms';
 
 jest.mock('firebase/firestore', () => ({
   ...jest.requireActual('firebase/firestore'),
   runTransaction: jest.fn(),
 }));
 
+const firestoreSdk = jest.requireActual('firebase/firestore');
+const commitBatch = WriteBatch.prototype.commit;
 const backend = setUpBackend();
 let device: FakeDevice;
 let requestedUrls: string[];
@@ -33,40 +36,49 @@ beforeEach(() => {
     requestedUrls.push(String(input));
     return wrapFetch(baseFetch)(input, init);
   };
-  jest.mocked(runTransaction).mockImplementation(runTransactionOnFakeNetwork);
+  jest
+    .mocked(runTransaction)
+    .mockImplementation((...parameters) =>
+      commitOnFakeNetwork(() => firestoreSdk.runTransaction(...parameters)),
+    );
+  jest.spyOn(WriteBatch.prototype, 'commit').mockImplementation(function () {
+    return commitOnFakeNetwork(() => commitBatch.call(this));
+  });
 });
 
 /** In Node, Firestore uses gRPC, which the fake network does not intercept. */
-function runTransactionOnFakeNetwork(...parameters: unknown[]) {
+function commitOnFakeNetwork(commitWrite: () => Promise<unknown>) {
   const commit = device.network.wrapFetch(async () => {
-    await jest
-      .requireActual('firebase/firestore')
-      .runTransaction(...parameters);
+    await commitWrite();
     return new Response();
   });
-  return commit(`${backend.addresses.functionsUrl}/updateUser`).then(
+  return commit(`${backend.addresses.functionsUrl}/commit`).then(
     () => null,
     error => Promise.reject(new FirebaseError('unavailable', error.message)),
   );
 }
 
 /** Resolves once the request has reached the fake network. */
-async function submitForm({control, request}: FormCase, mode: NetworkMode) {
+async function submitForm(
+  {control, role, request}: FormCase,
+  mode: NetworkMode,
+) {
   act(() => device.network.setMode(mode));
   requestedUrls = [];
-  await pressButton(control);
+  await firePress(control, role);
   await waitUntil(() => requestedUrls.some(url => url.endsWith(request)));
 }
 
 async function expectNothingSentOffline({
   control,
+  role = 'button',
   request,
   isHiddenOffline,
   fillLastField,
 }: FormCase) {
-  const button = fillLastField
+  const element = fillLastField
     ? null
-    : await screen.findByRole('button', {name: control, disabled: false});
+    : await screen.findByRole(role, {name: control, disabled: false});
   act(() => device.network.setMode('offline'));
   requestedUrls = [];
   if (isHiddenOffline) {
@@ -74,7 +86,7 @@ async function expectNothingSentOffline({
     return;
   }
 
-  await (button ? userEvent.press(button) : fillLastField?.(backend));
+  await (element ? fireEvent.press(element) : fillLastField?.(backend));
 
   await screen.findByText(NOT_SENT_TEXT);
   expect(requestedUrls.filter(url => url.endsWith(request))).toEqual([]);
@@ -102,6 +114,8 @@ function expectBackToBeIgnored() {
 
 async function expectUnknownOutcome() {
   await screen.findByText(UNKNOWN_OUTCOME_TEXT);
+  // A dialog's other button must not promise to keep what the request may have removed.
+  expect(screen.queryByText(/^Keep /)).not.toBeOnTheScreen();
   // Ends the retry window, so that no automatic retry races with the next submit.
   backend.clock.advanceTime(61_000);
 }
@@ -109,7 +123,9 @@ async function expectUnknownOutcome() {
 async function expectResult({
   resultText,
   documentCounts = {},
+  mailCounts = {},
   chargedCents,
+  expectEffect,
 }: FormCase) {
   await screen.findAllByText(resultText);
   await backend.functions.waitUntilIdle();
@@ -120,6 +136,11 @@ async function expectResult({
     const {size} = await backend.firestore.collectionGroup(collectionId).get();
     expect({collectionId, size}).toEqual({collectionId, size: count});
   }
+  for (const [recipient, count] of Object.entries(mailCounts)) {
+    const messages = await backend.readMail();
+    expect(messages.filter(({to}) => to === recipient)).toHaveLength(count);
+  }
+  await expectEffect?.(backend);
   if (chargedCents) {
     expect(await collectChargedCents(backend)).toEqual(chargedCents);
   }
