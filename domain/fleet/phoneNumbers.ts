@@ -1,12 +1,13 @@
 import {parsePhoneNumberFromString} from 'libphonenumber-js/min';
 import {moment} from '../moment';
 
-/** The European number, which every mobile phone also recognizes as an emergency call. */
-const DEFAULT_EMERGENCY_NUMBER = '112';
+/** Includes deprecated names, such as America/Montreal and US/Pacific, which no country lists. */
+const AMERICAN_TIMEZONE_PATTERN = /^(America|Brazil|Canada|Mexico|US)\//;
 
 /**
  * The number for an ambulance, by ISO 3166 country. The first match wins, because the
- * time zone database lists Asia/Tokyo under AU too, and Asia/Singapore under MY.
+ * time zone database also lists Asia/Tokyo under AU, Asia/Singapore under MY and
+ * Europe/Berlin under NO.
  */
 const EMERGENCY_NUMBERS = {
   US: '911',
@@ -21,6 +22,12 @@ const EMERGENCY_NUMBERS = {
   CL: '131',
   CO: '123',
   GB: '999',
+  DE: '112',
+  NO: '113',
+  RS: '194',
+  UA: '103',
+  EG: '123',
+  SA: '997',
   IL: '101',
   AE: '998',
   CN: '120',
@@ -39,7 +46,11 @@ export function getEmergencyNumber(timezone: string): string {
   const entry = Object.entries(EMERGENCY_NUMBERS).find(([country]) =>
     moment.tz.zonesForCountry(country).includes(timezone),
   );
-  return entry?.[1] ?? DEFAULT_EMERGENCY_NUMBER;
+  // Every mobile phone recognizes both 911 and 112 as an emergency call.
+  const defaultNumber = AMERICAN_TIMEZONE_PATTERN.test(timezone)
+    ? '911'
+    : '112';
+  return entry?.[1] ?? defaultNumber;
 }
 
 /** An operator's `supportPhone` as digits after an optional plus sign; null for any other text. */
