@@ -15,6 +15,8 @@ import type {User} from '../../../domain/schemas/user';
 
 /** Text without a letter, apart from an exponent: "0123456789", "3-4", "1e5". */
 const NUMERIC_TEXT_PATTERN = /^\P{L}+(e\P{L}+)?$/iu;
+/** A spreadsheet shows a short integer unchanged, and does not read "12-3456789" as a date. */
+const PRESERVED_NUMBER_PATTERN = /^([1-9]\d{0,10}|\d+-\d{5,}|\d{5,}-\d+)$/;
 /** Where the list separator is a semicolon, a spreadsheet starts a cell there, inside quotes too. */
 const INNER_FORMULA_PATTERN = /;(?=[\s"]*[=+\-@])/g;
 
@@ -89,7 +91,7 @@ function formatDecimal(cents: number, currency: string): string {
 }
 
 /**
- * One line that a spreadsheet reads as text. `escape_formulas` checks only the first
+ * One line that a spreadsheet shows unchanged. `escape_formulas` checks only the first
  * character, so `normalizeLine` removes any whitespace or invisible character before it.
  */
 function escapeText(text: string | null | undefined): string {
@@ -97,5 +99,7 @@ function escapeText(text: string | null | undefined): string {
     INNER_FORMULA_PATTERN,
     ";'",
   );
-  return NUMERIC_TEXT_PATTERN.test(line) ? `'${line}` : line;
+  return NUMERIC_TEXT_PATTERN.test(line) && !PRESERVED_NUMBER_PATTERN.test(line)
+    ? `'${line}`
+    : line;
 }
