@@ -52,11 +52,7 @@ export function ListRow({
             </Text>
           ) : null}
         </View>
-        {subtitle ? (
-          <Text variant="caption" color="textSecondary">
-            {subtitle}
-          </Text>
-        ) : null}
+        {subtitle ? <Text color="textSecondary">{subtitle}</Text> : null}
         {children}
         {badge && (
           <View style={styles.badge}>

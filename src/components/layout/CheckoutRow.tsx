@@ -30,11 +30,7 @@ export function CheckoutRow({
           </Text>
         )}
       </View>
-      {detail ? (
-        <Text variant="caption" color="panelTextSecondary">
-          {detail}
-        </Text>
-      ) : null}
+      {detail ? <Text color="panelTextSecondary">{detail}</Text> : null}
     </View>
   );
 }

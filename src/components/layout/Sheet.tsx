@@ -14,7 +14,7 @@ interface SheetProps {
   subtitle?: string;
   /** Rendered before the title, such as an `IconDisc`. */
   leading?: ReactNode;
-  /** Pinned below the scrolling content; with large text, it scrolls too. */
+  /** Pinned below the scrolling content. */
   footer?: ReactNode;
   backdropOpacity?: number;
   maxHeight?: number;
@@ -82,11 +82,8 @@ export function Sheet({
           alwaysBounceVertical={false}
           contentContainerStyle={styles.content}>
           {children}
-          {isLargeText && footer}
         </ScrollView>
-        {footer && !isLargeText ? (
-          <View style={styles.footer}>{footer}</View>
-        ) : null}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
     </ModalContainer>
   );

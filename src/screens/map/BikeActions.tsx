@@ -12,6 +12,7 @@ import {
   useBikeActions,
 } from '../../hooks/map/useBikeActions';
 import type {NearestParking} from '../../hooks/map/useBikeSheet';
+import {MAX_FONT_SCALE} from './MapBanners';
 import {formatBikeLocation} from './ReturnParking';
 
 type Actions = ReturnType<typeof useBikeActions>;
@@ -35,8 +36,16 @@ export function BikeActions(props: BikeActionsProps) {
 
   return (
     <>
-      {blocker && <Banner tone="warning" {...blocker} />}
-      {refusal && <Banner {...refusal} />}
+      {blocker && (
+        <Banner
+          tone="warning"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          {...blocker}
+        />
+      )}
+      {refusal && (
+        <Banner maxFontSizeMultiplier={MAX_FONT_SCALE} {...refusal} />
+      )}
       <View style={styles.buttons}>
         {actions.isReserveOffered && (
           <Button
@@ -104,6 +113,7 @@ function StartConfirmation({
       <Banner
         tone="warning"
         isAnnounced
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         title={
           isFar
             ? `This bike is ${formatDistance(distanceMeters)} away`

@@ -34,9 +34,11 @@ const BADGES = {
 
 interface RideMeterPanelProps {
   ride: Ride;
+  /** Renders the cost beside the timer. */
+  isCompact: boolean;
 }
 
-export function RideMeterPanel({ride}: RideMeterPanelProps) {
+export function RideMeterPanel({ride, isCompact}: RideMeterPanelProps) {
   const {currency} = useUser();
   const nowMs = useCurrentTime(MINUTE_MS);
   const isLockUnconfirmed = useAppSelector(selectIsLockUnconfirmed);
@@ -64,8 +66,10 @@ export function RideMeterPanel({ride}: RideMeterPanelProps) {
         <Badge {...badge} />
         <RideBattery ride={ride} />
       </View>
-      <RideTimer ride={ride} color={isPaused ? 'textSecondary' : 'text'} />
-      <RideCost ride={ride} variant="largeTitle" color="primary" />
+      <View style={isCompact ? styles.meterRow : styles.panel}>
+        <RideTimer ride={ride} color={isPaused ? 'textSecondary' : 'text'} />
+        <RideCost ride={ride} variant="largeTitle" color="primary" />
+      </View>
       {priceRiseLabel !== '' && (
         <Text variant="bodyStrong" align="center">
           {priceRiseLabel}
@@ -78,7 +82,7 @@ export function RideMeterPanel({ride}: RideMeterPanelProps) {
   );
 }
 
-function RideBattery({ride}: RideMeterPanelProps) {
+function RideBattery({ride}: Pick<RideMeterPanelProps, 'ride'>) {
   const bike = useBike(ride).value;
   const battery = bike && formatBattery(bike);
   if (!bike || !battery) {
@@ -112,6 +116,13 @@ function formatPriceRise(
 
 const styles = StyleSheet.create({
   panel: {alignItems: 'center'},
+  meterRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.md,
+  },
   status: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,6 +1,6 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {formatBikeName} from '../../../../domain/localization/format';
 import type {Ride} from '../../../../domain/schemas/ride';
 import {Button} from '../../../components/controls/Button';
@@ -21,6 +21,9 @@ import {PauseBanner} from './PauseBanner';
 import {RideMeterPanel} from './RideMeterPanel';
 import {SyncBanners} from './SyncBanners';
 
+/** In a shorter window, the full meter and a zone banner would push the map below the footer. */
+const MIN_FULL_LAYOUT_HEIGHT = 660;
+
 interface RidingViewProps {
   ride: Ride;
 }
@@ -29,6 +32,8 @@ export function RidingView({ride}: RidingViewProps) {
   const navigation = useAppNavigation();
   const lock = useLockAttempt();
   const isPaused = ride.state === 'paused';
+  const {height, fontScale} = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_FULL_LAYOUT_HEIGHT;
 
   const footer = lock.attempt ? (
     <LockAttemptButtons
@@ -57,11 +62,11 @@ export function RidingView({ride}: RidingViewProps) {
     <Screen
       title={formatBikeName(ride.bikeType, ride.bikeCode)}
       headerRight={<RideHelpButton />}
-      contentStyle={styles.content}
+      contentStyle={[styles.content, isCompact && styles.compactContent]}
       footer={footer}>
-      <RideMeterPanel ride={ride} />
+      <RideMeterPanel ride={ride} isCompact={isCompact} />
       <LockAttemptBanner lock={lock} />
-      <ZoneBanners />
+      <ZoneBanners isCompact={isCompact} />
       <PauseBanner ride={ride} />
       <SyncBanners />
       <LocationPermissionBanner message="Allow location to see the nearest parking area." />
@@ -73,4 +78,5 @@ export function RidingView({ride}: RidingViewProps) {
 
 const styles = StyleSheet.create({
   content: {paddingBottom: spacing.xs},
+  compactContent: {gap: spacing.sm, paddingTop: 0},
 });

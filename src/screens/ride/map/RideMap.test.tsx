@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
 import type {FakeDevice} from '../../../../dev/fakes/fakeDevice';
 import {createRectangle} from '../../../../dev/seed/createGeofence';
 import {DEMO_CITY_CENTER} from '../../../../dev/seed/demoCityCenter';
@@ -21,7 +22,7 @@ jest.mock('firebase/firestore', () => ({
 }));
 
 beforeEach(() => jest.useFakeTimers({now: RIDE_STARTED_AT + 5000}));
-afterEach(() => jest.useRealTimers());
+afterEach(() => jest.useRealTimers().restoreAllMocks());
 
 const PAUSED_RIDE = {
   state: 'paused' as const,
@@ -174,6 +175,22 @@ describe('zones', () => {
     expect(screen.getByText('No parking')).toBeOnTheScreen();
     expect(device.haptics.getTriggeredKinds()).toEqual(['warning']);
   });
+
+  it.each([
+    [932, 'No parkingRide through, but don’t end here.'],
+    [568, 'No parking'],
+  ])(
+    'fits the banner to a window height of %d',
+    async (height, expectedText) => {
+      jest
+        .spyOn(Dimensions, 'get')
+        .mockReturnValue({width: 320, height, scale: 2, fontScale: 1});
+
+      moveRider(await renderWithZones({}), 500);
+
+      expect(screen.getByRole('alert')).toHaveTextContent(expectedText);
+    },
+  );
 
   it('removes the banner 30 m outside the zone', async () => {
     moveRider(await renderWithZones({}), 500, 370);

@@ -13,15 +13,20 @@ const MESSAGES: Record<ZoneKind, string> = {
   slow: 'Keep your speed down here.',
 };
 
+interface ZoneBannersProps {
+  /** Renders only the zone's rule. */
+  isCompact?: boolean;
+}
+
 /** One banner for each kind of zone that the rider is in. A no-riding zone replaces the others. */
-export function ZoneBanners() {
+export function ZoneBanners({isCompact = false}: ZoneBannersProps) {
   const zones = useAppSelector(selectCurrentZones);
   return getShownZones(zones).map(zone => (
     <Banner
       key={zone.kind}
       {...ZONE_APPEARANCES[zone.kind]}
-      title={formatZoneRule(zone)}
-      message={MESSAGES[zone.kind]}
+      title={isCompact ? undefined : formatZoneRule(zone)}
+      message={isCompact ? formatZoneRule(zone) : MESSAGES[zone.kind]}
       isAnnounced
       maxFontSizeMultiplier={MAX_FONT_SCALE}
     />
