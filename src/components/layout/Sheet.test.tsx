@@ -57,6 +57,6 @@ describe('Sheet', () => {
 
     const scrollView = within(screen.UNSAFE_getByType(ScrollView));
     expect(screen.getByText('Start ride')).toBeOnTheScreen();
-    expect(scrollView.queryByText('Start ride')).toBeNull();
+    expect(scrollView.queryByText('Start ride')).not.toBeOnTheScreen();
   });
 });

@@ -95,6 +95,8 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.xl,
     borderTopRightRadius: radii.xl,
     backgroundColor: colors.surfaceSunken,
+    // `mapColors.ground` is almost the same colour as the sheet.
+    boxShadow: `0 -1px 0 ${colors.border}`,
   },
   header: {
     flexDirection: 'row',

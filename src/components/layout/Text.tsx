@@ -43,6 +43,14 @@ export function Text({
   );
 }
 
+const MIN_WIDTH_FOR_ICON = 360;
+
+/** False when an `IconDisc` before a title and its subtitle would wrap them. */
+export function useHasRoomForIcon(): boolean {
+  const {width, fontScale} = useWindowDimensions();
+  return width / fontScale >= MIN_WIDTH_FOR_ICON;
+}
+
 /** The screen width that a label and its value need, at the default text size. */
 const MIN_SIDE_BY_SIDE_WIDTH = 260;
 

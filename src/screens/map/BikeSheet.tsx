@@ -12,6 +12,7 @@ import {EmptyState} from '../../components/feedback/EmptyState';
 import {BIKE_TYPE_ICONS} from '../../components/illustrations/BikeTypeIcon';
 import {IconDisc} from '../../components/illustrations/IconDisc';
 import {Sheet} from '../../components/layout/Sheet';
+import {useHasRoomForIcon} from '../../components/layout/Text';
 import {spacing} from '../../constants/theme';
 import {formatFleetName} from '../../hooks/map/bikeLabels';
 import {useBikeSheet} from '../../hooks/map/useBikeSheet';
@@ -28,8 +29,6 @@ import {ReturnParking} from './ReturnParking';
 const BACKDROP_OPACITY = 0.25;
 /** The height above the sheet in which the map shows the selected pin. */
 const MIN_VISIBLE_MAP_HEIGHT = 86;
-/** On a narrower screen the icon would wrap the subtitle. */
-const MIN_WIDTH_FOR_ICON = 360;
 
 interface BikeSheetProps {
   bikeKey: SelectedBike;
@@ -43,7 +42,8 @@ export function BikeSheet({bikeKey, ...modalProps}: BikeSheetProps) {
   const {offer, nearestParking, distance, reservation, nowMs, status, retry} =
     useBikeSheet(bikeKey);
   const [isBookingSkipped, setIsBookingSkipped] = useState(false);
-  const {width, height} = useWindowDimensions();
+  const {height} = useWindowDimensions();
+  const hasRoomForIcon = useHasRoomForIcon();
   const insets = useSafeAreaInsets();
   const sheetProps = {
     ...modalProps,
@@ -66,23 +66,20 @@ export function BikeSheet({bikeKey, ...modalProps}: BikeSheetProps) {
   }
 
   const {bike, fleet} = offer;
+  const {isScanned = false} = bikeKey;
   return (
     <Sheet
       {...sheetProps}
       title={formatBikeName(bike.type, bike.qrCode)}
       subtitle={formatSubtitle(fleet, distance.distanceMeters)}
-      leading={
-        width >= MIN_WIDTH_FOR_ICON && (
-          <IconDisc icon={BIKE_TYPE_ICONS[bike.type]} />
-        )
-      }
+      leading={hasRoomForIcon && <IconDisc icon={BIKE_TYPE_ICONS[bike.type]} />}
       footer={
         <BikeActions
           offer={offer}
           distance={distance}
           reservation={reservation}
           nearestParking={nearestParking}
-          isScanned={bikeKey.isScanned ?? false}
+          isScanned={isScanned}
           isBookingSkipped={isBookingSkipped}
           nowMs={nowMs}
         />
@@ -123,6 +120,7 @@ export function BikeSheet({bikeKey, ...modalProps}: BikeSheetProps) {
         </View>
         <PricingOffers
           offer={offer}
+          isScanned={isScanned}
           isBookingSkipped={isBookingSkipped}
           nowMs={nowMs}
         />

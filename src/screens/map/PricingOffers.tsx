@@ -15,6 +15,8 @@ const CLOSING_LEAD_MS = HOUR_MS;
 
 interface PricingOffersProps {
   offer: BikeOffer;
+  /** Omits the reservation offer, because the rider is at the bike. */
+  isScanned: boolean;
   isBookingSkipped: boolean;
   nowMs: number;
 }
@@ -27,12 +29,13 @@ interface ClosingTimeProps {
 /** The free reservation and the faulty-bike waiver, for an on-demand start of an available bike. */
 export function PricingOffers({
   offer,
+  isScanned,
   isBookingSkipped,
   nowMs,
 }: PricingOffersProps) {
   const {booking} = useBookingChoice(offer.bike, isBookingSkipped);
   const sentences = [
-    formatReservationOffer(offer, nowMs),
+    isScanned ? null : formatReservationOffer(offer, nowMs),
     formatWaiverOffer(offer.pricing),
   ].filter(sentence => sentence !== null);
 

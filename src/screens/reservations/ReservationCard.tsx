@@ -15,7 +15,7 @@ import {Dialog} from '../../components/feedback/Dialog';
 import {BIKE_TYPE_ICONS} from '../../components/illustrations/BikeTypeIcon';
 import {IconDisc} from '../../components/illustrations/IconDisc';
 import {Card} from '../../components/layout/Card';
-import {Text} from '../../components/layout/Text';
+import {Text, useHasRoomForIcon} from '../../components/layout/Text';
 import {spacing} from '../../constants/theme';
 import {useReservation} from '../../hooks/reservations/useReservation';
 import {useReservationCard} from '../../hooks/reservations/useReservationCard';
@@ -32,6 +32,7 @@ interface ReservationCardProps {
 function ReservationCard({reservation}: ReservationCardProps) {
   const {isExpired, isRevoked, distanceMeters, step, ...card} =
     useReservationCard(reservation);
+  const hasRoomForIcon = useHasRoomForIcon();
   const bikeName = formatBikeName(reservation.bikeType, reservation.bikeCode);
 
   if (isExpired || isRevoked) {
@@ -59,7 +60,9 @@ function ReservationCard({reservation}: ReservationCardProps) {
         accessibilityHint="Shows the bike on the map"
         onPress={card.showBike}
         style={styles.summary}>
-        <IconDisc icon={BIKE_TYPE_ICONS[reservation.bikeType]} size={40} />
+        {hasRoomForIcon && (
+          <IconDisc icon={BIKE_TYPE_ICONS[reservation.bikeType]} size={40} />
+        )}
         <View style={styles.labels}>
           <Text variant="bodyStrong" maxFontSizeMultiplier={1.3}>
             {bikeName}

@@ -70,6 +70,14 @@ describe('after a scan', () => {
     expect(await screen.findByText('Riding')).toBeOnTheScreen();
   });
 
+  it('omits the reservation offer from the Bike Sheet', async () => {
+    await scanBike(
+      await launchRiderApp(backend, {pricing: {reservationMinutes: 10}}),
+    );
+
+    expect(screen.queryByText(/Reserve free/)).not.toBeOnTheScreen();
+  });
+
   it('opens the photo step from "Take a photo first"', async () => {
     await scanBike(await launchRiderApp(backend));
 

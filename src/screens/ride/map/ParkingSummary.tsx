@@ -9,7 +9,7 @@ import {formatDistance} from '../../../../domain/localization/format';
 import type {Position} from '../../../../domain/schemas/common';
 import {IconDisc} from '../../../components/illustrations/IconDisc';
 import {Card} from '../../../components/layout/Card';
-import {Text, useIsLargeText} from '../../../components/layout/Text';
+import {Text, useHasRoomForIcon} from '../../../components/layout/Text';
 import type {IconComponent} from '../../../components/types';
 import {type ColorName, spacing} from '../../../constants/theme';
 import type {ParkingGuide} from '../../../hooks/ride/useParkingGuide';
@@ -45,12 +45,12 @@ interface ParkingSummaryProps {
 
 /** Says whether the ride can end here, and otherwise where. */
 export function ParkingSummary({guide, ...textProps}: ParkingSummaryProps) {
-  const isLargeText = useIsLargeText();
+  const hasRoomForIcon = useHasRoomForIcon();
   const {icon = SquareParking, color, title, subtitle} = describeParking(guide);
 
   return (
     <Card style={styles.row}>
-      {!isLargeText && <IconDisc icon={icon} color={color} />}
+      {hasRoomForIcon && <IconDisc icon={icon} color={color} />}
       <View accessible style={styles.texts}>
         <Text variant="rowTitle" {...textProps}>
           {title}
