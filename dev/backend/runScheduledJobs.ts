@@ -4,7 +4,7 @@ import {scheduledJobs} from '../../functions/src/handlers';
 
 const SCHEDULE_INTERVAL_MS = 15_000;
 
-/** Stands in for Cloud Scheduler: the emulator never fires onSchedule. */
+/** Replaces Cloud Scheduler, because the emulator never fires onSchedule. */
 export async function runScheduledJobs(
   dependencies: Dependencies,
 ): Promise<void> {

@@ -119,7 +119,7 @@ function writeEmulatorConfiguration({basePort, host, ports}: BackendAddresses) {
   return configurationPath;
 }
 
-/** Keeps the CLI away from the developer's login and from other backends. */
+/** Isolates the CLI's configuration from the developer's login and from other backends. */
 function createCliStateDirectory() {
   const directory = createTemporaryDirectory();
   mkdirSync(path.join(directory, 'configstore'));

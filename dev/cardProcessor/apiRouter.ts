@@ -113,7 +113,7 @@ function runRoute(
   if (fault?.kind === 'server_error') {
     return SERVER_ERROR;
   }
-  // A declined look-up would misreport the charge that it is about.
+  // A `decline` fault on a look-up would report a wrong status for its charge.
   if (fault?.kind === 'decline' && operation !== 'lookup') {
     return {
       status: 200,

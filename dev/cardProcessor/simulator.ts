@@ -9,7 +9,7 @@ import {
 import {type Charge, createProcessorState, type Refund} from './processorState';
 
 export interface ProcessorReport {
-  /** The charges and refunds that have moved money. */
+  /** The approved charges and refunds. */
   charges: Charge[];
   refunds: Refund[];
   /** The cards that have a reusable token. */

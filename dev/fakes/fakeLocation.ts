@@ -43,7 +43,7 @@ export function createFakeLocation(clock: FakeClock): FakeLocation {
     }
   }
 
-  // A real receiver keeps measuring while time passes.
+  // A real receiver emits new fixes as the clock advances.
   clock.onChange(() => deliverFix(fixes.emit));
 
   return {

@@ -30,12 +30,12 @@ const MAX_BOUNDARY_MARGIN_METERS = 50_000;
 const MIN_SERVICE_AREA_SPEED_KPH = 20;
 /** A larger zone is cropped to the boundary. */
 const MAX_UNCROPPED_CELL_COUNT = 100;
-/** Fewer bicycles in a restricted area can be badly parked ones. */
+/** A restricted area with fewer bicycles is not treated as a service area: they can be misparked. */
 const MIN_INVERTED_AREA_BICYCLE_COUNT = 10;
 /** Below one half, because a feed can cover several cities. */
 const MIN_INVERTED_AREA_BICYCLE_SHARE = 0.2;
 
-/** What applies wherever no zone says otherwise. */
+/** The rule for positions outside every zone. */
 interface FleetRule {
   requiresStations: boolean;
   speedLimitKph: number | null;

@@ -8,7 +8,7 @@ import type {Feed, LoadReport} from './readFeed';
 
 export interface Rule {
   allowsRiding: boolean;
-  /** `allowed` does not say whether a station is required. */
+  /** `allowed` does not specify whether a station is required. */
   parking: 'anywhere' | 'allowed' | 'stations' | 'forbidden';
   speedLimitKph: number | null;
 }

@@ -37,7 +37,7 @@ const CLOSING_ERRORS: Partial<Record<LockFault, LockError>> = {
   closes_by_hand: 'manual_close_required',
 };
 
-/** A later `expiresAt` comes from a clock that runs ahead, and would outlive its sender's wait. */
+/** A later `expiresAt` comes from a fast clock, and would stay valid after its sender's timeout. */
 const MAX_EXPIRY_LEAD_MS = 1.5 * COMMAND_LIFETIME_MS;
 
 export type SimulatedLock = ReturnType<typeof createSimulatedLock>;

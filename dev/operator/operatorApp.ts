@@ -16,7 +16,7 @@ const sections = [
   fleetAccessSection,
 ];
 
-/** Stands in for the tools of operators and support staff. */
+/** Simulates the tools of operators and support staff. */
 export function createOperatorApp(dependencies: Dependencies) {
   const app = express().use(express.urlencoded());
   app.get('/', (_request, response) =>
@@ -27,7 +27,9 @@ export function createOperatorApp(dependencies: Dependencies) {
     app.get(`/${sectionId}`, async (request, response) => {
       const forms = await loadForms(dependencies);
       const statusMessage = 'saved' in request.query ? 'Saved.' : null;
-      response.send(renderOperatorPage({sections, sectionId, forms, statusMessage}));
+      response.send(
+        renderOperatorPage({sections, sectionId, forms, statusMessage}),
+      );
     });
 
     for (const [action, runAction] of Object.entries(actions)) {
@@ -41,7 +43,9 @@ export function createOperatorApp(dependencies: Dependencies) {
             error instanceof z.ZodError ? z.prettifyError(error) : `${error}`;
           response
             .status(400)
-            .send(renderOperatorPage({sections, sectionId, forms, statusMessage}));
+            .send(
+              renderOperatorPage({sections, sectionId, forms, statusMessage}),
+            );
         }
       });
     }

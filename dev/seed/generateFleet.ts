@@ -79,7 +79,7 @@ export function generateFleet(
     const qrCode = String(firstBikeCode + index).padStart(5, '0');
     const type = getCyclicItem(pricing, index % 5).bikeType;
     const status = getInitialStatus(index);
-    // The first bike has its area to itself, so that it has a pin of its own.
+    // The first area has only the first bike, so that its pin is not clustered.
     const bikeCenters = index === 0 ? centers : centers.slice(1);
     const position =
       parkingAreaCount === 0

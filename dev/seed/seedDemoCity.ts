@@ -14,7 +14,7 @@ import {writeFleet, writeOperator, writeUser} from './writeDocuments';
 
 const CODE_COLUMN_WIDTH = 11;
 
-/** What `npm run dev` runs on. */
+/** The seed data of `npm run dev`. */
 export interface City extends BackendSettings {
   /** The bike that stands at `startPosition`. */
   startBikeCode: string;

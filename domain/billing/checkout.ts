@@ -30,7 +30,7 @@ type PaymentSplit = Pick<
 
 interface ValuedCoupon {
   code: string;
-  /** The most that the coupon takes off this subtotal, if enough of it remains. */
+  /** The coupon's discount on this subtotal, before other coupons reduce what remains. */
   valueCents: number;
 }
 
@@ -56,7 +56,7 @@ export function calculateCheckout(input: CheckoutInput): Checkout {
   };
 }
 
-/** A card amount below `minimumChargeCents` is waived, or else raised to it in favour of the wallet. */
+/** A card amount below `minimumChargeCents` is waived, or else raised to it with the difference as `topUpCents`. */
 export function splitPayment(
   amountCents: number,
   {

@@ -42,7 +42,7 @@ export function getRefundableAmounts(receipt: Receipt) {
   const cardCents =
     (paymentState === 'paid' ? receipt.cardCents : 0) -
     sumCents(refunds.map(refund => refund.cardCents));
-  // A negative walletCents is card money that the rider already holds as a top-up.
+  // A negative walletCents is a card amount that was already credited to the wallet as topUpCents.
   return {
     walletCents: Math.max(0, walletCents),
     cardCents: cardCents + Math.min(0, walletCents),

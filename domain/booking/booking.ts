@@ -133,12 +133,12 @@ export function isBookingMember(booking: Booking, userId: string): boolean {
   );
 }
 
-/** Members never outnumber the bikes, so only a former member's ride can exceed `quantity`. */
+/** There are at most `quantity` members, so only a former member's ride can exceed it. */
 export function hasFormerMembers({leftAtByUserId = {}}: Booking): boolean {
   return Object.keys(leftAtByUserId).length > 0;
 }
 
-/** The organizer takes one of the bikes. */
+/** The organizer counts towards `quantity`. */
 export function getMaxInviteCount({quantity}: {quantity: number}): number {
   return quantity - 1;
 }

@@ -3,7 +3,7 @@ import {createBookingFormSchema, selectPeriodDate} from './bookingForms';
 
 const formSchema = createBookingFormSchema('organizer@example.com');
 
-it('drops the organizer from a pasted list', () => {
+it('omits the organizer from a pasted list', () => {
   const draft = formSchema.parse({
     ...buildBookingDraft({quantity: 2}),
     riderEmails: 'Organizer@example.com, one@example.com',
@@ -12,7 +12,7 @@ it('drops the organizer from a pasted list', () => {
   expect(draft.riderEmails).toEqual(['one@example.com']);
 });
 
-it('states how many bikes the riders need', () => {
+it('states the required quantity in the error', () => {
   const {error} = formSchema.safeParse({
     ...buildBookingDraft({quantity: 2}),
     riderEmails: 'one@example.com, two@example.com',

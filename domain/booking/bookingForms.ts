@@ -6,7 +6,7 @@ import type {BookingKind, BookingPeriod} from '../schemas/booking';
 import {getMaxInviteCount} from './booking';
 import {emailListSchema} from './emailList';
 
-/** A pasted list often includes the organizer, who already has a bike. */
+/** A pasted list often includes the organizer, who already counts towards `quantity`. */
 function createInviteeListSchema(organizerEmail: string) {
   return emailListSchema.transform(emails =>
     emails.filter(email => email !== organizerEmail),

@@ -7,7 +7,7 @@ import {formatBookingWindow, formatDeadline} from './bookingFormat';
 const MAX_BOOKING_COUNT = 25;
 
 const HALF_DAY_LEAD_MS = {start: HOUR_MS, end: 30 * MINUTE_MS};
-/** Whole days start and end at midnight, so their reminders come in the evening. */
+/** A window of whole days starts and ends at midnight, so its reminders have longer lead times. */
 const WHOLE_DAY_LEAD_MS = {start: 6 * HOUR_MS, end: 2 * HOUR_MS};
 
 /** `bookings` are ordered by `windowStart`. */

@@ -80,7 +80,7 @@ describe('getPeriodBlocker', () => {
       {kind: 'multi_day', startDate: '2027-06-01', endDate: '2027-05-30'},
       'booking_day_count_invalid',
     ],
-  ])('judges %j as %s', (period, expected) => {
+  ])('returns for the period %j the blocker %s', (period, expected) => {
     expect(getPeriodBlocker(period, buildFleet(), NOW_MS)).toBe(expected);
   });
 

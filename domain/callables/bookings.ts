@@ -1,3 +1,4 @@
+import {uniq} from 'es-toolkit';
 import {z} from 'zod';
 import {MAX_BOOKING_QUANTITY} from '../limits';
 import {
@@ -26,7 +27,7 @@ export const bookingDraftSchema = z.object({
   riderEmails: z
     .array(emailSchema)
     .max(MAX_BOOKING_QUANTITY)
-    .transform(emails => [...new Set(emails)]),
+    .transform(emails => uniq(emails)),
 });
 export type BookingDraft = z.infer<typeof bookingDraftSchema>;
 

@@ -1,3 +1,4 @@
+import {clamp} from 'es-toolkit';
 import {getBounds, getDistance} from 'geolib';
 import type {Bounds, Position} from '../schemas/common';
 
@@ -34,8 +35,8 @@ export function getBoundsDistanceMeters(
   {south, west, north, east}: Bounds,
 ): number {
   return getDistance(position, {
-    lat: Math.min(Math.max(position.lat, south), north),
-    lng: Math.min(Math.max(position.lng, west), east),
+    lat: clamp(position.lat, south, north),
+    lng: clamp(position.lng, west, east),
   });
 }
 

@@ -80,7 +80,7 @@ export function getLockPosition(
   );
 }
 
-/** Stores what the phone knew at the pause or end `entry`. */
+/** Stores the phone's `EndDetails` for the pause or end `entry`. */
 export function applyEndDetails(
   ride: Ride,
   entry: Pick<LogEntry, 'action' | 'sequenceNumber'>,
@@ -154,7 +154,7 @@ export function getEndBlocker(
   nowMs: number,
 ): EndBlocker | null {
   const {expectsFaultWaiver, confirmedFeeCents} = proposal.endDetails;
-  // Nobody has to ride a faulty bike to a parking area.
+  // A waived ride may end at any location.
   if (expectsFaultWaiver) {
     return canEndWithFaultWaiver(ride, nowMs)
       ? null
@@ -209,7 +209,7 @@ function getValidPosition(position: Position | null): Position | null {
     : validPosition;
 }
 
-/** A bike that stood where no ride may end can be returned there. */
+/** A ride that started at a forbidden location may end near its start position. */
 function classifyBikePosition(
   {startPosition}: Ride,
   position: Position,

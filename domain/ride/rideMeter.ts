@@ -16,7 +16,7 @@ export interface RideMeter extends RideCost {
   ridingMs: number;
   /** The part of `ridingMs` that bookings paid for. */
   coveredMs: number;
-  /** The end of the booked time in which the meter stands; null outside booked time. */
+  /** The end of the current coverage interval; null outside booked time. */
   coveredUntil: number | null;
   /** The next block of a tariff; null unless billed time is running. */
   nextPriceRise: PriceRise | null;

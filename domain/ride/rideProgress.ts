@@ -4,7 +4,7 @@ import {getLastActionTime, isRideUnderway} from './rideState';
 
 const RIDE_REMINDER_DELAY_MS = HOUR_MS;
 
-/** Only an end that the lock acknowledged may say that the bike is locked. */
+/** The text states that the bike is locked only if the lock acknowledged the end. */
 const END_REASON_TEXTS: Record<EndReason, string> = {
   locked: 'Bike locked. The meter has stopped.',
   cancelled: 'The lock had already opened, so the ride counts until it closed.',

@@ -1,4 +1,4 @@
-// What the server does unprompted: rules 5 and 6 and the safety rule of docs/rides.md.
+// The server's automatic actions: rules 5 and 6 and the safety rule of docs/rides.md.
 import {clamp} from 'es-toolkit';
 import {getDistance} from 'geolib';
 import type {LockReply, RideAction} from '../schemas/lock';
@@ -20,7 +20,7 @@ const IDLE_DELAY_MS = 30 * MINUTE_MS;
 const INACTIVITY_WARNING_DELAY_MS = 2 * HOUR_MS;
 const TIMEOUT_MS = DAY_MS;
 const PAUSE_WARNING_LEAD_MS = HOUR_MS;
-/** Leaves an hour of the 24 in which a ride must settle. */
+/** One hour less than the 24-hour settlement deadline. */
 const MAX_LOG_GAP_WAIT_MS = 23 * HOUR_MS;
 const POLL_INTERVAL_MS = 5 * MINUTE_MS;
 const MAX_BACKOFF_MS = 6 * HOUR_MS;
@@ -44,7 +44,7 @@ export function applyLockStatus(
   });
 }
 
-/** When the ride stopped costing; null until a reply of the lock has shown that it is idle. */
+/** The instant at which billing stopped; null until a lock reply shows that the ride is idle. */
 export function getIdleTime(ride: Ride): number | null {
   const {standstill, lockReadAt} = ride;
   if (standstill === null || lockReadAt === null) {
@@ -95,7 +95,7 @@ export function applyTimeouts(ride: Ride, nowMs: number): Ride {
   return stopMeter(ride, stoppedAt, 'inactivity_timeout');
 }
 
-/** Closes an open lock only when `reply` itself says that it is stationary. */
+/** Closes an open lock only when `reply.isStationary` is true. */
 export function getUnpromptedAction(
   ride: Ride,
   {isStationary}: LockReply,

@@ -51,7 +51,7 @@ const logEntrySchema = lockAcknowledgementSchema
   });
 export type LogEntry = z.infer<typeof logEntrySchema>;
 
-/** What the phone knows when the rider pauses or ends. */
+/** The phone's position and the rider's confirmations at a pause or an end. */
 const endDetailsSchema = z.object({
   /** Null without a usable fix; see `getUsablePosition`. */
   position: defaultToNull(positionSchema),
@@ -180,7 +180,7 @@ export const finishedRideSchema = currentRideSchema.extend({
 });
 export type FinishedRide = z.infer<typeof finishedRideSchema>;
 
-/** Something that has happened already, so the app can queue it offline. */
+/** A past event, which the app can queue offline, unlike a command. */
 export const rideEventSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('acknowledgement'),

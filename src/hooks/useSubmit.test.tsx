@@ -146,7 +146,7 @@ describe.each([
   });
 });
 
-describe('a form that is reopened after its reply arrived unseen', () => {
+describe('a form that is reopened after its reply arrived while it was unmounted', () => {
   beforeEach(async () => {
     sendRequest.mockImplementationOnce(replyAfter15Seconds);
     const form = await openForm();

@@ -3,7 +3,7 @@ import type {PositionFix} from '../../domain/schemas/common';
 export type Unsubscribe = () => void;
 
 export interface ClockService {
-  /** The phone's clock, which the rider can set. Billing never trusts it. */
+  /** The phone's clock, which the rider can set. It is untrusted input to billing. */
   getCurrentTimeMs(): number;
 }
 

@@ -100,7 +100,7 @@ it('keeps an event queued when its reply is lost', async () => {
   expect(getQueuedActions()).toEqual(['unlock', 'end']);
 });
 
-it('rejects the refusal of another ride and syncs the events behind it', async () => {
+it('rejects the refusal of another ride and syncs the later events', async () => {
   const refusal = {...buildAcknowledgement(), error: 'in_motion'} as const;
   await phone.dispatch(
     queueRideEvents(unlockingRide.id, [{kind: 'refusal', refusal}]),

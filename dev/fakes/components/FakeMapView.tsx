@@ -42,7 +42,7 @@ export function FakeMapView({map, ...props}: FakeMapViewProps) {
   );
 }
 
-/** Stands in for the image: `map-marker-bike-stale`, `map-marker-cluster`. */
+/** Identifies the image in tests: `map-marker-bike-stale`, `map-marker-cluster`. */
 function getMarkerTestId({appearance}: MapMarker): string {
   return appearance.kind === 'bike'
     ? `map-marker-bike-${appearance.tone}`

@@ -1,14 +1,17 @@
 import type {Firestore} from 'firebase-admin/firestore';
 import type {User} from '../../../domain/schemas/user';
-import {getCodeRecordRef} from '../auth/emailCodes';
 import type {Dependencies} from '../core/dependencies';
 import {createRequestError} from '../core/requestError';
 import {runTransaction, type Transaction} from '../core/transaction';
 import {hasOpenBooking} from '../data/bookings';
 import {hasOpenPayment} from '../data/payments';
 import {assertNoUnsettledRide} from '../data/rides';
-import {getUserEmailRef, getUserRef} from '../data/users';
-import {getAccountDeletionsRef} from './eraseAccount';
+import {
+  getAccountDeletionsRef,
+  getCodeRecordRef,
+  getUserEmailRef,
+  getUserRef,
+} from '../data/users';
 
 /** Closes the account atomically. `eraseAccount` then removes its other data. */
 export async function deleteAccount(

@@ -1,12 +1,14 @@
 import {FirebaseAuthError} from 'firebase-admin/auth';
-import type {Firestore} from 'firebase-admin/firestore';
-import {z} from 'zod';
 import {eraseBookings} from '../bookings/eraseBookings';
 import type {Dependencies} from '../core/dependencies';
-import {deleteDocuments, getTypedCollection} from '../core/firestore';
+import {deleteDocuments} from '../core/firestore';
 import {processEachDocument} from '../core/jobs';
 import {erasePhotos} from '../data/photos';
-import {getIdChecksRef, getSignaturesRef} from '../data/users';
+import {
+  getAccountDeletionsRef,
+  getIdChecksRef,
+  getSignaturesRef,
+} from '../data/users';
 import {erasePayments} from '../payments/erasePayments';
 import {eraseRides} from '../rides/eraseRides';
 import {eraseLocationShares} from '../rides/locationShares/locationShares';
@@ -32,15 +34,6 @@ const ERASE_STEPS: EraseStep[] = [
   erasePayments,
   eraseSupportData,
 ];
-
-/** `accountDeletions/{userId}` exists until every step has succeeded. */
-export function getAccountDeletionsRef(firestore: Firestore) {
-  return getTypedCollection(
-    firestore,
-    'accountDeletions',
-    z.object({email: z.string()}),
-  );
-}
 
 export async function eraseAccount(
   dependencies: Dependencies,

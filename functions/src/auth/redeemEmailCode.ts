@@ -4,7 +4,8 @@ import type {Refusal} from '../../../domain/callables/refusals';
 import type {Dependencies} from '../core/dependencies';
 import {createRequestError} from '../core/requestError';
 import {runTransaction} from '../core/transaction';
-import {type CodeScope, getCodeRecordRef, hashCode} from './emailCodes';
+import {type CodeScope, getCodeRecordRef} from '../data/users';
+import {hashCode} from './sendEmailCode';
 
 /**
  * Throws unless `code` is valid for `scope`. Only the `requestId` that redeemed a

@@ -1,18 +1,19 @@
 import {Timestamp} from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
-import {randomInt} from 'node:crypto';
+import {createHmac, randomInt} from 'node:crypto';
 import {
   CODE_DIGIT_COUNT,
   CODE_LIFETIME_MINUTES,
 } from '../../../domain/account/emailCode';
 import type {MailMessage} from '../../../domain/schemas/mail';
 import {HOUR_MS, MINUTE_MS} from '../../../domain/time';
+import type {Configuration} from '../core/configuration';
 import type {Dependencies} from '../core/dependencies';
 import {assertWithinRateLimit, consumeRateLimit} from '../core/rateLimit';
 import {createRequestError} from '../core/requestError';
 import {runTransaction} from '../core/transaction';
+import {type CodeScope, getCodeRecordRef} from '../data/users';
 import {renderMail} from '../mail/renderMail';
-import {type CodeScope, getCodeRecordRef, hashCode} from './emailCodes';
 
 /**
  * The new code replaces the previous one, resets the attempts and counts against
@@ -119,4 +120,15 @@ function createCodeMessage(
       'We will never ask you to share this code. If you didn’t ask for it, you can ignore this email.',
     ],
   };
+}
+
+/** Keyed, because an unkeyed hash of six digits is reversed by enumeration. */
+export function hashCode(
+  {SIGN_IN_CODE_SECRET}: Configuration,
+  {email, userId}: CodeScope,
+  code: string,
+): string {
+  return createHmac('sha256', SIGN_IN_CODE_SECRET)
+    .update(JSON.stringify([email, userId, code]))
+    .digest('base64url');
 }

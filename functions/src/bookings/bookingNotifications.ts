@@ -43,7 +43,7 @@ export function getBookingRows(booking: Booking) {
   ];
 }
 
-/** Where, when and with what a rider can unlock. */
+/** The location, hours and requirements of an unlock. */
 export function getUnlockParagraphs(booking: Booking, nowMs: number): string[] {
   return compact([
     `${formatPickupInstruction(booking)}. The app’s map shows where they are.`,

@@ -18,7 +18,7 @@ export async function recordBookedRideClose(
   const bookingRef = getBookingRef(firestore, ride.bookingId);
   // A cancelled ride whose lock opened has used the booking.
   const hasFailed = ride.startedAt === null;
-  // Only a failure depends on the other rides. A group that ends together would deadlock on the lock.
+  // Only a failed ride depends on the other rides. Locking the booking at every end would deadlock concurrent ends.
   const booking = await loadRequiredDocument(
     bookingRef,
     hasFailed ? transaction : undefined,

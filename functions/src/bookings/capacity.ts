@@ -1,3 +1,4 @@
+import {range} from 'es-toolkit';
 import {
   type DocumentSnapshot,
   FieldValue,
@@ -5,23 +6,22 @@ import {
   type Query,
   Timestamp,
 } from 'firebase-admin/firestore';
-import {z} from 'zod';
 import {
   BIKE_HOLD_LEAD_MS,
   getPeakBookedQuantity,
 } from '../../../domain/booking/booking';
 import {MAX_BOOKING_QUANTITY} from '../../../domain/limits';
-import {
-  type Booking,
-  type BookingWindow,
-  bookingWindowSchema,
-} from '../../../domain/schemas/booking';
+import type {Booking, BookingWindow} from '../../../domain/schemas/booking';
 import type {Bike, BikeStatus} from '../../../domain/schemas/fleet';
 import {DAY_MS} from '../../../domain/time';
 import type {Dependencies} from '../core/dependencies';
-import {getTypedCollection} from '../core/firestore';
 import {createRequestError} from '../core/requestError';
 import type {Transaction} from '../core/transaction';
+import {
+  type BikePool,
+  type BookedWeek,
+  getBookedWeekRef,
+} from '../data/bookings';
 import {getBikesRef} from '../data/fleets';
 
 const WEEK_MS = 7 * DAY_MS;
@@ -29,25 +29,6 @@ const WEEK_MS = 7 * DAY_MS;
 const SINGLE_READ_COUNT_LIMIT = 1000;
 const SERVICEABLE_STATUSES: BikeStatus[] = ['available', 'reserved', 'in_use'];
 
-/**
- * `fleets/{fleetId}/bookedWeeks/{bikeType}_{weekIndex}`: the totals of each distinct
- * window that touches the week. Windows start on a half-hour grid, so a document's
- * size is bounded however many bookings it sums.
- */
-const bookedWeekSchema = z.object({
-  windows: z.record(
-    z.string(),
-    bookingWindowSchema.extend({
-      quantity: z.number(),
-      openRideCount: z.number(),
-    }),
-  ),
-  /** TTL field. */
-  deleteAt: z.custom<Timestamp>(),
-});
-type BookedWeek = z.infer<typeof bookedWeekSchema>;
-
-type BikePool = Pick<Booking, 'fleetId' | 'bikeType'>;
 type PoolWindow = BikePool & BookingWindow;
 
 /** Reads nothing, so concurrent adjustments do not conflict. */
@@ -195,7 +176,7 @@ async function loadCapacity(
   return {remainingCount: Math.max(0, remainingCount), weeks};
 }
 
-/** The bikes booked from now until the lead time after `latestStartMs` that no booked ride has taken yet. */
+/** The quantity booked from now until the lead time after `latestStartMs`, less the bookings' open rides. */
 async function countNeededBikes(
   {firestore, getCurrentTimeMs}: Dependencies,
   pool: BikePool,
@@ -243,21 +224,10 @@ function getBookedWindows(weeks: DocumentSnapshot<BookedWeek, BookedWeek>[]) {
 
 /** Weeks since the epoch. */
 function getWeekIndexes({windowStart, windowEnd}: BookingWindow): number[] {
-  const firstIndex = Math.floor(windowStart / WEEK_MS);
-  const weekCount = Math.ceil(windowEnd / WEEK_MS) - firstIndex;
-  return Array.from({length: weekCount}, (_, offset) => firstIndex + offset);
-}
-
-function getBookedWeekRef(
-  firestore: Firestore,
-  {fleetId, bikeType}: BikePool,
-  weekIndex: number,
-) {
-  return getTypedCollection(
-    firestore,
-    `fleets/${fleetId}/bookedWeeks`,
-    bookedWeekSchema,
-  ).doc(`${bikeType}_${weekIndex}`);
+  return range(
+    Math.floor(windowStart / WEEK_MS),
+    Math.ceil(windowEnd / WEEK_MS),
+  );
 }
 
 function getBikesQuery(

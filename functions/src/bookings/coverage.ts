@@ -97,7 +97,7 @@ async function loadCoveringBookings(
   return bookings.filter((_, index) => !areFull[index]);
 }
 
-/** True when the rides that started under `booking` took all its bikes at an instant of `ride`. */
+/** True when the rides that started under `booking` reached its `quantity` at an instant of `ride`. */
 async function isFullDuringRide(
   firestore: Firestore,
   booking: Booking,

@@ -94,7 +94,7 @@ async function cancelDeclinedBooking(
   declineReason: string,
 ): Promise<void> {
   const organizer = await loadUser(dependencies.firestore, booking.organizerId);
-  // Without riderUserIds, a booking that never took effect is in nobody's list.
+  // An empty riderUserIds excludes a booking that was never confirmed from every list query.
   await writeCancellation(transaction, dependencies, booking, {
     declineReason,
     riderUserIds: [],

@@ -10,7 +10,7 @@ import {loadUser} from '../data/users';
 import {queueNotification} from '../notifications/queueNotification';
 import {assertAcceptsRiders, saveRider} from './roster';
 
-/** A rider who declined can accept again while one of the bikes has no rider. */
+/** A rider who declined can accept again while the riders number fewer than `quantity`. */
 export async function respondToInvite(
   dependencies: Dependencies,
   userId: string,

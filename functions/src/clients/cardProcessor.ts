@@ -168,7 +168,7 @@ export function createCardProcessor(
   };
 }
 
-/** Other statuses, such as 401, 403, 409 and 429, can pass, so the request is repeated. */
+/** Other statuses, such as 401, 403, 409 and 429, can be transient, so the request is repeated. */
 function getPermanentError({
   status,
   headers,

@@ -1,8 +1,10 @@
-import type {Firestore} from 'firebase-admin/firestore';
+import type {Firestore, Timestamp} from 'firebase-admin/firestore';
+import {z} from 'zod';
 import {
   type Booking,
   bookingRiderSchema,
   bookingSchema,
+  bookingWindowSchema,
   getInviteBookingId,
   OPEN_BOOKING_STATES,
 } from '../../../domain/schemas/booking';
@@ -106,4 +108,36 @@ export async function hasOpenBooking(
       .limit(1),
   );
   return !openBookings.empty;
+}
+
+/**
+ * `fleets/{fleetId}/bookedWeeks/{bikeType}_{weekIndex}`: the totals of each distinct
+ * window that touches the week. Windows start on a half-hour grid, so a document's
+ * size is bounded however many bookings it sums.
+ */
+const bookedWeekSchema = z.object({
+  windows: z.record(
+    z.string(),
+    bookingWindowSchema.extend({
+      quantity: z.number(),
+      openRideCount: z.number(),
+    }),
+  ),
+  /** TTL field. */
+  deleteAt: z.custom<Timestamp>(),
+});
+export type BookedWeek = z.infer<typeof bookedWeekSchema>;
+
+export type BikePool = Pick<Booking, 'fleetId' | 'bikeType'>;
+
+export function getBookedWeekRef(
+  firestore: Firestore,
+  {fleetId, bikeType}: BikePool,
+  weekIndex: number,
+) {
+  return getTypedCollection(
+    firestore,
+    `fleets/${fleetId}/bookedWeeks`,
+    bookedWeekSchema,
+  ).doc(`${bikeType}_${weekIndex}`);
 }

@@ -1,4 +1,6 @@
-import type {Firestore} from 'firebase-admin/firestore';
+import type {Firestore, Timestamp} from 'firebase-admin/firestore';
+import {z} from 'zod';
+import {idSchema, instantSchema} from '../../../domain/schemas/common';
 import {idCheckSchema} from '../../../domain/schemas/idCheck';
 import {userNotificationSchema} from '../../../domain/schemas/notification';
 import {
@@ -78,5 +80,47 @@ export function getNotificationsRef(firestore: Firestore, userId: string) {
     firestore,
     `users/${userId}/notifications`,
     userNotificationSchema,
+  );
+}
+
+/** A code is valid only for the scope that it was sent for. */
+export interface CodeScope {
+  email: string;
+  /** The account that changes its address to `email`, or null for a sign-in. */
+  userId: string | null;
+}
+
+/** `signInCodes/{hash of the scope}` */
+const codeRecordSchema = z.object({
+  /** One code, or two after a send that failed and may still have been delivered. */
+  codes: z.array(
+    z.object({
+      hash: z.string(),
+      expiresAt: instantSchema,
+      redeemedByRequestId: idSchema.nullable(),
+    }),
+  ),
+  /** The request whose mail SMTP accepted. */
+  sentByRequestId: idSchema.nullish(),
+  failedAttemptCount: z.number().int(),
+  /** TTL field. */
+  deleteAt: z.custom<Timestamp>(),
+});
+
+export function getCodeRecordRef(
+  firestore: Firestore,
+  {email, userId}: CodeScope,
+) {
+  return getTypedCollection(firestore, 'signInCodes', codeRecordSchema).doc(
+    deriveDocumentId(email, userId ?? ''),
+  );
+}
+
+/** `accountDeletions/{userId}` exists until every step has succeeded. */
+export function getAccountDeletionsRef(firestore: Firestore) {
+  return getTypedCollection(
+    firestore,
+    'accountDeletions',
+    z.object({email: z.string()}),
   );
 }

@@ -12,7 +12,7 @@ const MAX_IN_FLIGHT_MS = 15 * MINUTE_MS;
 
 interface Attempt<Response> {
   ageMs: number;
-  /** True once the processor has answered with a state that is not final, which a resend would only replay. */
+  /** True once the processor has returned a non-final status, which a resend would only replay. */
   isAccepted: boolean;
   sendRequest(): Promise<Response | UnknownOutcome>;
   findResult(): Promise<Response | UnknownOutcome | {status: 'not_found'}>;

@@ -136,7 +136,7 @@ async function writeDecline(
   const receipt = updateReceipt(transaction, dependencies, charge.receipt, {
     paymentState: 'declined',
     declineReason,
-    // A booking is paid before use, so only a ride leaves a debt.
+    // A booking is paid before use, so only a declined ride adds to outstandingBalanceCents.
     isOutstanding: charge.receipt.rideId !== null,
   });
   if (!receipt.isOutstanding) {

@@ -132,7 +132,7 @@ function getRetryFields(
   }
 }
 
-/** Returns where the money went. */
+/** Returns the refund's destination. */
 async function finishRefund(
   transaction: Transaction,
   dependencies: Dependencies,

@@ -14,7 +14,7 @@ const ALLOWANCES = [
   {field: 'faultWaiver', usedValue: 'granted', limitName: 'faultWaivers'},
 ] as const;
 
-/** Copied onto a new ride, so that the phone knows them offline. */
+/** Copied onto a new ride, so that the app can read them offline. */
 export async function loadAllowances(
   dependencies: Dependencies,
   userId: string,

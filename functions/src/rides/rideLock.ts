@@ -22,7 +22,7 @@ import {
   verifyLockRecord,
 } from './lockSignatures';
 
-/** What the server needs to reach one ride's lock. */
+/** The parameters of a gateway request to one ride's lock. */
 export interface RideLock {
   rideId: string;
   bleId: string;

@@ -85,7 +85,7 @@ export async function mailOperator(
   return {...ride, mailedIssues: [...ride.mailedIssues, ...issues]};
 }
 
-/** Tells the rider of a change that they did not cause. */
+/** Notifies the rider of a state change that they did not cause. */
 export async function notifyRider(
   transaction: Transaction,
   dependencies: Dependencies,

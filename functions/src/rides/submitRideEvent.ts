@@ -72,7 +72,7 @@ export async function submitRideEvent(
       ? reconcileRide(dependencies, rideId)
       : settleRide(dependencies, ride);
   return {
-    // The event is stored, so it succeeds even if `reconcileRides` has to finish later.
+    // The event is stored, so the request succeeds even if `reconcileRides` has to complete the remaining steps.
     ride: await completion.catch(error => {
       logger.error(`Completing ride ${rideId} failed`, error);
       return ride;
@@ -184,7 +184,7 @@ async function recordLockStatus(
   return {ride: nextRide, reply};
 }
 
-/** A report never replaces a lock command, so the lock's answer is applied first. */
+/** A report never replaces a lock command, so the lock's reply is applied first. */
 async function recordReport(
   context: RideContext,
   report: RiderReport,
@@ -219,7 +219,7 @@ async function recordReport(
   return {ride: nextRide, reply};
 }
 
-/** Where the ride cannot end, a working lock only pauses it. */
+/** At a location that blocks `end`, the lock gets `pause` instead. */
 async function chooseClosingAction(
   context: RideContext,
   status: LockReply | null,

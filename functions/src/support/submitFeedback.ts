@@ -1,3 +1,4 @@
+import {uniq} from 'es-toolkit';
 import type {CallableInput} from '../../../domain/callables';
 import {formatProblemCategory} from '../../../domain/localization/format';
 import {isRideOpen} from '../../../domain/ride/rideState';
@@ -32,7 +33,7 @@ export async function submitFeedback(
     fleetId: ride.fleetId,
     bikeId: ride.bikeId,
     stars,
-    tags: [...new Set(tags)],
+    tags: uniq(tags),
     note,
     createdAt: getCurrentTimeMs(),
   };

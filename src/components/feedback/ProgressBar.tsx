@@ -1,3 +1,4 @@
+import {clamp} from 'es-toolkit';
 import {StyleSheet, View} from 'react-native';
 import {colors, radii} from '../../constants/theme';
 
@@ -9,7 +10,7 @@ interface ProgressBarProps {
 }
 
 export function ProgressBar({label, progress}: ProgressBarProps) {
-  const percent = Math.round(Math.min(1, Math.max(0, progress)) * 100);
+  const percent = Math.round(clamp(progress, 0, 1) * 100);
 
   return (
     <View

@@ -18,7 +18,7 @@ export function useBookingDetail() {
   const openBookings = useOpenBookings().value;
   // A rider's removal ends the document's listener with null. After a new invite, only the query's listener emits.
   const booking = value ?? openBookings?.find(({id}) => id === bookingId);
-  // The rider now sees the outcome of the request that created `booking`.
+  // Displaying `booking` resolves the stored request that created it.
   useEffect(() => {
     dispatch(requestResolved(booking?.requestId));
   }, [booking?.requestId, dispatch]);

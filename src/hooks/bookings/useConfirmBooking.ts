@@ -34,7 +34,7 @@ export function useConfirmBooking() {
   const {value: openBookings = []} = useOpenBookings();
   const submission = useCallableSubmit('createBooking', {
     storageKey,
-    // A repeat then returns that booking, and charges nothing.
+    // A repeated `requestId` then returns that booking, and charges nothing.
     canResend: openBookings.some(
       ({requestId, state}) => requestId === storedId && state === 'confirmed',
     ),

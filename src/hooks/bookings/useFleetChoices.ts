@@ -27,7 +27,7 @@ export function useFleetChoices(preselection: {fleetId: string} | undefined) {
   const [selectedFleetId, selectFleet] = useState(preselectedFleetId);
   // The fleet list returns its choice as new route parameters.
   useEffect(() => selectFleet(preselection?.fleetId), [preselection]);
-  // A summary has no prices, so these are found one default at a time.
+  // A summary has no prices, so each default fleet is loaded and checked in turn.
   const [unbookableFleetIds, setUnbookableFleetIds] = useState<string[]>([]);
 
   const origin =

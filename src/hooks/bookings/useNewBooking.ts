@@ -69,7 +69,7 @@ export function useNewBooking() {
     nowMs,
     availability,
     hasRiders: quantity > 1 || riderEmails !== '',
-    // Confirming removes this screen from beneath, while it is not focused.
+    // A confirmed booking removes this route from the stack while it is not focused.
     discardPrompt: useRemovalGuard({
       hasUnsavedInput: isFocused && riderEmails.trim() !== '',
     }),

@@ -18,7 +18,7 @@ export function useReceiptOrRide(receiptId: string) {
     useWatchRideQuery(needsServerRide ? receiptId : skipToken),
   );
   const ride = isLatestRide ? latestRide : serverRide.value;
-  // A settled ride has a receipt, which only remains to be loaded.
+  // A settled ride always has a receipt, so its absence means that it is still loading.
   const isReceiptUnloaded =
     receipt.value === undefined && ride?.state === 'ended';
 

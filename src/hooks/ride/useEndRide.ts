@@ -24,7 +24,7 @@ import {useAppDispatch} from '../useStore';
 import {useLockAttempt} from './useLockAttempt';
 import {type ParkingStatus, useParkingStatus} from './useParkingStatus';
 
-/** The meter is running, so a prompt waits no longer for the lock's position. */
+/** The timeout for the lock's position before a prompt. It is short because the meter is running. */
 const LOCK_READ_TIMEOUT_MS = 5 * SECOND_MS;
 
 type EndStep =
@@ -64,7 +64,7 @@ export function useEndRide(ride: Ride) {
 
   function getStep(): EndStep {
     if (attempt?.request.action === 'end') {
-      // The attempt checks again, with newer positions.
+      // `sendLockCommand` repeats this check with newer positions.
       const reason = attempt.failure?.reason;
       return isEndBlocker(reason) ? reason : 'locking';
     }

@@ -42,7 +42,7 @@ export function useLockAttempt(interruptedRequest?: RideActionRequest) {
       failure: isOnline ? null : {reason: 'no_connection'},
     });
   const ride = useOpenRide();
-  // Where the ride cannot end, a working lock only pauses it.
+  // At a location that blocks `end`, a working lock performs `pause` instead.
   const reportedRequest: RideActionRequest =
     attempt && !isEndBlocker(attempt.failure?.reason)
       ? attempt.request

@@ -5,7 +5,7 @@ import {useServices} from '../useServices';
 import {useAppSelector} from '../useStore';
 import {useLatestRide} from './useRide';
 
-/** Vibrates when the lock confirms a step, and when an attempt fails. */
+/** Triggers haptic feedback on each lock acknowledgement and on each failed attempt. */
 export function useLockHaptics(): void {
   const {haptics} = useServices();
   const ride = useLatestRide();

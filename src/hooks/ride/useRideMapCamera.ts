@@ -11,7 +11,7 @@ import type {Bounds, Position} from '../../../domain/schemas/common';
 import type {MapViewHandle} from '../../services/mapView';
 
 const MIN_METERS_PER_POINT = 0.6;
-/** A smaller change of the frame does not move the camera, so that it rests between fixes. */
+/** A smaller change of the bounds does not move the camera, so that GPS jitter causes no animation. */
 const MIN_MOVE_POINTS = 12;
 const SIZE_BEFORE_LAYOUT = {width: 280, height: 170};
 

@@ -31,7 +31,7 @@ export function useRideNotification(): void {
   const [foregroundCount, countForeground] = useReducer(count => count + 1, 0);
   useAppForeground(countForeground);
 
-  // Asked once the lock is open, so that the prompt never delays the ride.
+  // Requested after the unlock, so that the permission prompt never delays it.
   useEffect(() => {
     if (isUnderway) {
       requestPermission();

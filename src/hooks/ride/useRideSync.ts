@@ -1,3 +1,4 @@
+import {retry} from 'es-toolkit';
 import {useEffect, useReducer} from 'react';
 import {encodeCell} from '../../../domain/geo/cells';
 import {SECOND_MS} from '../../../domain/time';
@@ -79,23 +80,20 @@ function useSessionRecovery(isOnline: boolean) {
     if (!isOnline || !rideId) {
       return;
     }
-    // Overlapping requests would compete with a lock command for a weak connection.
-    let isPending = false;
-    // The first attempt waits too: a new ride's snapshot can arrive before the reply with its tokens.
-    const timer = setInterval(async () => {
-      if (isPending) {
-        return;
-      }
-      isPending = true;
-      try {
-        await dispatch(recoverRideSession());
-        clearInterval(timer);
-      } catch (error) {
-        console.warn(`Recovering ride ${rideId} failed:`, error);
-        isPending = false;
-      }
+    const controller = new AbortController();
+    // The first attempt is delayed too: a new ride's snapshot can arrive before the reply with its tokens.
+    const timer = setTimeout(() => {
+      retry(() => dispatch(recoverRideSession()), {
+        delay: RECOVERY_INTERVAL_MS,
+        signal: controller.signal,
+      }).catch(error =>
+        console.warn(`Recovering ride ${rideId} failed:`, error),
+      );
     }, RECOVERY_INTERVAL_MS);
-    return () => clearInterval(timer);
+    return () => {
+      clearTimeout(timer);
+      controller.abort();
+    };
   }, [dispatch, isOnline, rideId]);
 }
 

@@ -44,7 +44,7 @@ export function useSharePositionUpdates(): void {
       }
       lastMeasuredAt = measuredAt;
       isWriting = true;
-      // The offset keeps the age that a viewer sees right when the rider's clock is wrong.
+      // The offset corrects the position's age for a viewer when the rider's clock is wrong.
       const updatedAt = Math.round(measuredAt + offsetMs);
       const position = {lastLat: lat, lastLng: lng, updatedAt};
       await Promise.allSettled(

@@ -21,7 +21,7 @@ export function useOutstandingBalance() {
 
   return {
     declinedReceipt: debts.find(debt => debt.paymentState === 'declined'),
-    /** Its attempt must end before another method can be charged. */
+    /** This receipt's pending attempt must resolve before another method can be charged. */
     pendingReceipt: debts.find(debt => debt.paymentState === 'pending'),
     isPaying: isPending,
     payBalance: () => submit({}),

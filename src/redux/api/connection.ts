@@ -27,7 +27,7 @@ export function watchConnectivity(): AppThunk<Unsubscribe> {
     });
 }
 
-/** A session that lapses keeps the stored data, so its queued ride events survive. */
+/** An expired session keeps the stored data, including its queued ride events. */
 export function watchAuthState(): AppThunk<Unsubscribe> {
   return (dispatch, getState, {firebase}) =>
     onAuthStateChanged(firebase.auth, authUser => {

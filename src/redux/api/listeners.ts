@@ -23,7 +23,7 @@ export const FIRST_SNAPSHOT_TIMEOUT_MS = 15 * SECOND_MS;
 export interface ListenerState<Value> {
   /** Undefined until the first server snapshot; kept after a failure. */
   value?: Value;
-  /** Reset by a retry, and by a snapshot that arrives after all. */
+  /** Reset by a retry, and by a snapshot that arrives after the timeout. */
   hasFailed: boolean;
 }
 

@@ -12,7 +12,7 @@ import {callFunction} from './requests';
 
 const REPLY_TIMEOUT_MS = 10 * SECOND_MS;
 const FIRST_RETRY_DELAY_MS = 2 * SECOND_MS;
-/** A later retry could charge or unlock when the rider no longer expects it. */
+/** Bounds the retries, because a later one could charge or unlock unexpectedly. */
 const RETRY_WINDOW_MS = MINUTE_MS;
 
 export type Outcome<Result> =

@@ -4,7 +4,7 @@ import type {User} from '../../../domain/schemas/user';
 /** Persisted, so that the app opens offline without waiting for Auth. */
 interface SessionState {
   isSignedIn: boolean;
-  /** The user whose data this phone stores; kept when the session lapses. */
+  /** The user whose data this phone stores; kept when the session expires. */
   userId: string | null;
   user: User | null;
 }

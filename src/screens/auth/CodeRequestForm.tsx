@@ -12,7 +12,7 @@ import {useSubmitForm} from '../../hooks/useSubmitForm';
 import type {CodePurpose} from '../../redux/features/sentCodeSlice';
 import {ScreenName} from '../../routes/screenName';
 
-/** Failures that do not rule out a valid code in the inbox. */
+/** After these failures, a valid code may still have been delivered. */
 const SKIPPABLE_REASONS = ['outcome_unknown', 'rate_limited', 'code_not_sent'];
 
 interface CodeRequestFormProps {

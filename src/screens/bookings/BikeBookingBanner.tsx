@@ -21,7 +21,7 @@ interface BookingProps {
   booking: Booking;
 }
 
-/** What the rider's bookings and invites mean for a start of `bike`. */
+/** Shows the booking or the invite that applies to a start of `bike`. */
 export function BikeBookingBanner({bike}: BikeBookingBannerProps) {
   const userId = useUser().id;
   const nowMs = useBookingTime();

@@ -26,7 +26,7 @@ interface BookingCaveatsProps {
   isFramed?: boolean;
 }
 
-/** What can keep the rider from riding or from a refund. */
+/** The conditions that can block an unlock or a refund. */
 export function BookingCaveats({
   terms,
   createdAt,

@@ -16,7 +16,7 @@ import {useUser} from '../../hooks/useUser';
 import {linkReceived} from '../../redux/features/linkSlice';
 import {ScreenName} from '../../routes/screenName';
 
-/** The refusals that trying again cannot change. */
+/** Refusals that a retry would repeat. */
 const FINAL_REFUSAL_TITLES: Partial<Record<string, string>> = {
   booking_cancelled: 'This ride is off',
   booking_ended: 'This ride is over',

@@ -38,7 +38,7 @@ it("shows a tariff's description with the unlock fee and the cap", () => {
 it.each([
   [true, 'Includes 20% VAT · Test Operator'],
   [false, 'Test Operator adds 20% VAT'],
-])('words pricesIncludeTax %s as %j', (pricesIncludeTax, expectedText) => {
+])('formats pricesIncludeTax %s as %j', (pricesIncludeTax, expectedText) => {
   renderRate({
     operator: buildOperator({
       taxLabel: 'VAT',

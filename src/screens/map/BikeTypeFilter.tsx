@@ -41,7 +41,7 @@ export function BikeTypeFilter({value, onChange}: BikeTypeFilterProps) {
   );
 }
 
-// Four whole labels and the alerts button do not fit a 320-point screen.
+// Four whole labels and <NotificationsButton> do not fit a 320-point screen.
 function getFirstWord(label: string) {
   return label.split(' ')[0];
 }

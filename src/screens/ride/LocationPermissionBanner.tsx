@@ -2,7 +2,7 @@ import {Banner} from '../../components/feedback/Banner';
 import {usePermission} from '../../hooks/usePermission';
 
 interface LocationPermissionBannerProps {
-  /** What the rider gains by allowing it. */
+  /** The rationale for the location permission. */
   message: string;
 }
 

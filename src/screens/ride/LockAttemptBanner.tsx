@@ -18,7 +18,7 @@ interface LockAttemptBannerProps {
   lock: LockAttemptControls;
 }
 
-/** Why the lock has not answered, and what the rider can do. */
+/** Shows the failure or the delay of the lock attempt, with its remedy. */
 export function LockAttemptBanner({lock}: LockAttemptBannerProps) {
   const {attempt} = lock;
   if (!attempt || (attempt.isPending && attempt.transport === 'ble')) {

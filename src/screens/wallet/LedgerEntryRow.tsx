@@ -25,7 +25,7 @@ export function LedgerEntryRow({entry}: LedgerEntryRowProps) {
   const date = formatEntryDate({...entry, trip: receipt?.trip ?? entry.trip});
   const isCredit = amountCents > 0;
   const amount = formatCents(amountCents);
-  // A coupon moves no money, so its amount stays out of the column of amounts.
+  // A coupon is not a payment, so its amount is omitted from the amount column.
   const isCoupon = type === 'coupon';
   const couponText = isCredit
     ? `${sourceLabel} took ${amount} off`
@@ -47,7 +47,7 @@ export function LedgerEntryRow({entry}: LedgerEntryRowProps) {
   );
 }
 
-/** What paid for a ride has the date that History shows for it. */
+/** A ride's entries use the ride's date in History. */
 function formatEntryDate({
   type,
   amountCents,

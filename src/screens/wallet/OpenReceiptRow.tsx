@@ -13,7 +13,7 @@ interface OpenReceiptRowProps {
   receipt: Receipt;
 }
 
-/** A debt, a pending charge or a pending refund. The ledger gets its entry once money has moved. */
+/** A debt, a pending charge or a pending refund. Its ledger entry is written when it completes. */
 export function OpenReceiptRow({receipt}: OpenReceiptRowProps) {
   const navigation = useAppNavigation();
   const {id: receiptId, trip, paymentMethodLabel} = receipt;

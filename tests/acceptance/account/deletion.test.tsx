@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import type {NetworkMode} from '../../../dev/fakes/fakeNetwork';
 import {deleteAccount} from '../../../functions/src/account/deleteAccount';
-import {getAccountDeletionsRef} from '../../../functions/src/account/eraseAccount';
+import {getAccountDeletionsRef} from '../../../functions/src/data/users';
 import {launchApp, pressButton, pressTab} from '../../support/app/app';
 import {setUpBackend} from '../../support/server/backend';
 import {findDocumentPaths} from '../../support/server/readDocuments';

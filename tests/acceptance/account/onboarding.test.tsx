@@ -47,7 +47,7 @@ it('takes a new rider from an email address to the map', async () => {
   ]);
 });
 
-it('says how many attempts remain after an incorrect code', async () => {
+it('shows the remaining attempt count after an incorrect code', async () => {
   await launchApp(backend);
   const code = await requestCodeInApp(backend, 'rider@example.com');
 

@@ -45,7 +45,7 @@ async function openInviteNotification() {
   await pressButton(/invited to a group ride/);
 }
 
-it('accepts the emailed link through sign-in and onboarding, and shows Unlock inside the window', async () => {
+it('accepts the emailed link after sign-in and onboarding', async () => {
   const bookingId = await bookForGroup(backend, {
     period: buildFullDay(0),
     riderEmails: ['Rider@Example.com '],
@@ -173,7 +173,7 @@ it('keeps the link while the rider switches to the invited account', async () =>
   expect(await screen.findByRole('button', {name: 'Unlock'})).toBeOnTheScreen();
 });
 
-it('says that the booking was cancelled', async () => {
+it('shows an error for a cancelled booking', async () => {
   const bookingId = await bookForGroup(backend, {period: buildFullDay(1)});
   await cancelBooking(backend.dependencies, 'organizer', {bookingId});
 
@@ -184,7 +184,7 @@ it('says that the booking was cancelled', async () => {
   ).toBeOnTheScreen();
 });
 
-it('says that the window has passed', async () => {
+it('shows an error after windowEnd', async () => {
   const bookingId = await bookForGroup(backend, {period: buildFullDay(0)});
   await getBookingRef(backend.firestore, bookingId).update({
     windowEnd: INITIAL_TIME_MS,

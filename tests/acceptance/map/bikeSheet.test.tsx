@@ -79,7 +79,7 @@ it('shows the category and age of a fault in place of the service age', async ()
   expect(screen.queryByText(/Serviced/)).not.toBeOnTheScreen();
 });
 
-it('says "Park anywhere in the zone" in a free-floating fleet', async () => {
+it('shows "Park anywhere in the zone" in a free-floating fleet', async () => {
   await seedFleet(backend, {fleet: {outOfAreaFeeCents: 0}, parkingAreas: []});
 
   await openBikeSheet();
@@ -109,7 +109,7 @@ it.each([
   expect(await screen.findByText('Bike unavailable.')).toBeOnTheScreen();
 });
 
-it('says that a bike with status maintenance is in repair', async () => {
+it('labels a bike with status maintenance as in repair', async () => {
   await seedFleet(backend, {bikes: [{status: 'maintenance'}]});
   await launchApp(backend, {userId: 'rider'});
 

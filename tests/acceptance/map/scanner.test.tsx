@@ -80,7 +80,7 @@ it('asks for confirmation before starting a bike 2 km away', async () => {
   expect(await screen.findByRole('button', {name: 'Back'})).toBeOnTheScreen();
 });
 
-it('asks which bike it is when two operators use the code', async () => {
+it('lists both bikes when two operators use the code', async () => {
   await seedFleet(backend);
   await seedFleet(backend, {
     operator: {id: 'operator-2'},

@@ -126,7 +126,7 @@ it('reverts a toggle whose save failed', async () => {
   expect(screen.getByRole('switch', {name: 'Rides'})).toBeChecked();
 });
 
-it('leads to the system settings when notifications are blocked', async () => {
+it('opens the system settings when notifications are blocked', async () => {
   const device = createFakeDevice(backend);
   device.permissions.setStatus('notifications', 'blocked');
   await openSettings(device);

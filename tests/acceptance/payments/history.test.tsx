@@ -27,7 +27,7 @@ const backend = setUpBackend();
 
 beforeEach(() => seedRiderWithCard(backend, 'rider'));
 
-it('shows a new rider an empty History whose "Find a bike" button opens the map', async () => {
+it('opens the map from "Find a bike" in an empty History', async () => {
   await launchAppAtTabs(backend, 'Trips', 'History');
   await expectText('No rides yet');
 

@@ -34,7 +34,7 @@ export interface FormCase {
   fillLastField?(backend: AppBackend): Promise<void>;
 }
 
-/** Unlike `pressControl`, does not wait the 130 ms of a simulated finger. */
+/** Unlike `pressControl`, skips the 130 ms press duration of `userEvent`. */
 export async function firePress(name: string | RegExp, role = 'button') {
   // One synchronous step, so that no render can disable the control before the press.
   await waitFor(() =>

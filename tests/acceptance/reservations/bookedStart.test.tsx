@@ -74,7 +74,7 @@ it('shows "Included" in place of the rate for a paid booking', async () => {
   expect(screen.queryByLabelText('Unlock: $1.00')).not.toBeOnTheScreen();
 });
 
-it('says what unlocking charges for an unpaid booking', async () => {
+it('shows the charge at unlock for an unpaid booking', async () => {
   await openSheetWithBooking('at_unlock');
 
   expect(

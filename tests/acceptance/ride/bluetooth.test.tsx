@@ -29,7 +29,7 @@ async function startRideAndLoseNetwork(mode: NetworkMode, onLoss?: () => void) {
   return device;
 }
 
-it('unlocks over Bluetooth in airplane mode and syncs after reconnecting', async () => {
+it('syncs an offline Bluetooth unlock after reconnecting', async () => {
   const device = await startRideAndLoseNetwork('offline');
 
   await pressButton('Unlock via Bluetooth');
@@ -56,7 +56,7 @@ it('offers Bluetooth only after the network has not replied for 10 s', async () 
   expect(await screen.findByText('Riding')).toBeOnTheScreen();
 });
 
-it('explains a denied Bluetooth permission and keeps the network path', async () => {
+it('unlocks over the network after the Bluetooth permission is denied', async () => {
   const device = await startRideAndLoseNetwork('offline');
   device.permissions.setStatus('bluetooth', 'blocked');
 
@@ -70,26 +70,40 @@ it('explains a denied Bluetooth permission and keeps the network path', async ()
   );
 });
 
-it('shows an offline end as waiting after a restart, and bills the time of the lock', async () => {
-  const device = await launchAppInRide(backend);
-  advanceMinutes(backend, 10);
-  device.network.setMode('offline');
-  await pressButton('End ride');
-  await pressButton('Lock and end ride');
-  await pressButton('Lock via Bluetooth');
-  await screen.findByText('How was your ride?');
+describe('a restart 170 minutes after an offline end at minute 10', () => {
+  async function endOfflineAndRestart() {
+    const device = await launchAppInRide(backend);
+    advanceMinutes(backend, 10);
+    device.network.setMode('offline');
+    await pressButton('End ride');
+    await pressButton('Lock and end ride');
+    await pressButton('Lock via Bluetooth');
+    await screen.findByText('How was your ride?');
+    advanceMinutes(backend, 170);
+    await restartApp(backend, device);
+    return device;
+  }
 
-  advanceMinutes(backend, 170);
-  await restartApp(backend, device);
-  await pressButton(/Waiting to sync/);
-  await screen.findByText(/Saved on this phone: end of ride/);
-  device.network.setMode('online');
+  it('lists the queued end until it syncs', async () => {
+    const {network} = await endOfflineAndRestart();
+    await pressButton(/Waiting to sync/);
+    await screen.findByText(/Saved on this phone: end of ride/);
 
-  expect(await screen.findByText('View receipt')).toBeOnTheScreen();
-  expect(await waitForChargedCents(backend)).toEqual([400]);
+    network.setMode('online');
+
+    expect(await screen.findByText('View receipt')).toBeOnTheScreen();
+  });
+
+  it('bills 10 minutes', async () => {
+    const {network} = await endOfflineAndRestart();
+
+    network.setMode('online');
+
+    expect(await waitForChargedCents(backend)).toEqual([400]);
+  });
 });
 
-it('explains an event that the server rejects, until the rider dismisses it', async () => {
+it('shows a rejected event until it is dismissed', async () => {
   const device = await startRideAndLoseNetwork('offline');
   await pressButton('Unlock via Bluetooth');
   await screen.findByText('Waiting to sync');
@@ -123,7 +137,7 @@ it('offers Bluetooth at once after a restart while unlocking offline', async () 
   expect(await screen.findByText('Riding')).toBeOnTheScreen();
 });
 
-it('checks the lock until it finds that a Resume with a lost reply opened it', async () => {
+it('polls the lock until its log shows a resume whose reply was lost', async () => {
   const device = await launchAppInRide(backend);
   await pressButton('Pause');
   await screen.findByText('No charge while paused');

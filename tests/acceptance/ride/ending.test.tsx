@@ -87,7 +87,7 @@ it("asks for the fee when only the lock's position is outside parking", async ()
   expect(await waitForChargedCents(backend)).toEqual([600]);
 });
 
-it('stops the meter and never says "locked" when the lock stays open', async () => {
+it('stops the meter without showing "locked" when the lock stays open', async () => {
   await launchAppInRide(backend);
   advanceMinutes(backend, 10);
   await configureLock(backend, DEFAULT_BLE_ID, {fault: 'will_not_close'});
@@ -142,7 +142,7 @@ it('blocks ending from a parking area when the bike is paused outside the bounda
   ).toBeOnTheScreen();
 });
 
-it('shows the way out of a no-parking zone offline', async () => {
+it('shows the nearest valid end position in a no-parking zone offline', async () => {
   const device = await launchAppInRide(backend, {
     zones: [
       {kind: 'no_parking', polygon: createRectangle(getPositionEast(500), 200)},
@@ -157,7 +157,7 @@ it('shows the way out of a no-parking zone offline', async () => {
   expect(screen.getByText('Nearest allowed spot: 50 m east')).toBeOnTheScreen();
 });
 
-it('says "Park anywhere in the zone" for a free-floating fleet', async () => {
+it('shows "Park anywhere in the zone" for a free-floating fleet', async () => {
   await launchAppInRide(backend, {
     parkingAreas: [],
     fleet: {outOfAreaFeeCents: 0},
@@ -195,7 +195,7 @@ it('opens Feedback when a failed End is retried from Active ride', async () => {
   expect(await screen.findByText('How was your ride?')).toBeOnTheScreen();
 });
 
-it('asks the rider to close a lock by hand, and ends where they stand', async () => {
+it("ends at the phone's position after a manual close", async () => {
   await launchAppInRide(backend);
   const lock = backend.lockGateway.getLock(DEFAULT_BLE_ID);
   lock.configure({fault: 'closes_by_hand'});
@@ -211,7 +211,7 @@ it('asks the rider to close a lock by hand, and ends where they stand', async ()
   );
 });
 
-it('says beforehand that the meter runs on when no report allowance is left', async () => {
+it('warns that the meter continues when reportAllowance is null', async () => {
   const device = await launchAppInRide(backend);
   const {id, revision} = await waitForRideState(backend, 'active');
   await getRideRef(backend.firestore, id).update({
@@ -228,7 +228,7 @@ it('says beforehand that the meter runs on when no report allowance is left', as
   expect(screen.getByText('Open a ticket')).toBeOnTheScreen();
 });
 
-it('asks whether the rider is at a bike that was locked without a position', async () => {
+it('prompts for isAtBike when the lock closed without a position', async () => {
   await launchAppInRide(backend);
   backend.lockGateway.getLock(DEFAULT_BLE_ID).closeByHand();
 
@@ -255,7 +255,7 @@ it('offers "End anyway" for a paused ride whose lock is unreachable', async () =
   expect(await screen.findByText('How was your ride?')).toBeOnTheScreen();
 });
 
-it('tells the rider when the operator page ends the ride', async () => {
+it('shows that the ride has ended after end_ride from the operator page', async () => {
   await launchAppInRide(backend);
   const {id, fleetId, bikeId} = await waitForRideState(backend, 'active');
 

@@ -99,7 +99,7 @@ it('withdraws the offer after faultWaiverSeconds', async () => {
   );
 });
 
-it('tells a rider who waits too long before the ride ends', async () => {
+it('shows the expiry of the waiver before the ride ends', async () => {
   await openEndScreen();
   await pressButton(OFFER_LABEL);
 

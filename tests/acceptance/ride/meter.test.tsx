@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {createFakeDevice} from '../../../dev/fakes/fakeDevice';
 import {pressButton, pressTab} from '../../support/app/app';
 import {
   advanceMinutes,
@@ -40,7 +41,7 @@ it('caps a 90-minute ride with 10 minutes paused at $15.00, from $25.00', async 
   expect(await waitForChargedCents(backend)).toEqual([1500]);
 });
 
-it('freezes the cost during a pause and restarts it on Resume', async () => {
+it('excludes paused time from the running cost', async () => {
   await launchAppInRide(backend);
   advanceMinutes(backend, 5);
   await screen.findByText('$2.50');
@@ -66,7 +67,7 @@ it('opens the ride with Resume when the rider scans their own paused bike', asyn
   expect(await waitForChargedCents(backend)).toEqual([100]);
 });
 
-it('shows the active-ride card on every tab, and opens the ride from it', async () => {
+it('shows the active-ride card on every tab', async () => {
   await launchAppInRide(backend);
   await pressButton('Back');
 
@@ -74,39 +75,57 @@ it('shows the active-ride card on every tab, and opens the ride from it', async 
     await pressTab(tabName);
     expect(screen.getByText('Ride in progress')).toBeOnTheScreen();
   }
+});
+
+it('reopens the ride from the active-ride card', async () => {
+  await launchAppInRide(backend);
+  await pressButton('Back');
+
   await pressButton(/Ride in progress/);
 
   expect(await screen.findByText('End ride')).toBeOnTheScreen();
 });
 
-it('keeps the system notification and a reminder only while the ride lasts', async () => {
-  const device = await launchRiderApp(backend);
-  const {rideNotification, reminders} = device;
-  await unlockBike();
-
+it('shows the running cost in the system notification until the ride ends', async () => {
+  const {rideNotification} = await launchAppInRide(backend);
   advanceMinutes(backend, 10);
   await waitUntil(
     () => rideNotification.getContent()?.formattedCost === '$4.00',
   );
+
+  await endRide();
+
+  expect(rideNotification.getContent()).toBeNull();
+});
+
+it('keeps a reminder scheduled until the ride ends', async () => {
+  const {reminders} = await launchAppInRide(backend);
   expect(reminders.getReminders('ride')).toMatchObject([
     {title: 'Still riding?'},
   ]);
 
   await endRide();
-  expect(rideNotification.getContent()).toBeNull();
+
   expect(reminders.getReminders('ride')).toEqual([]);
 });
 
-it('rides on, with haptics, when the notification permission is refused', async () => {
-  const {haptics, permissions} = await launchRiderApp(backend);
-  permissions.setStatus('notifications', 'requestable');
-  permissions.setRequestResult('notifications', 'blocked');
+it('completes a ride when the notification permission is refused', async () => {
+  const device = createFakeDevice(backend);
+  device.permissions.setStatus('notifications', 'requestable');
+  device.permissions.setRequestResult('notifications', 'blocked');
+  await launchAppInRide(backend, {}, device);
+
+  await endRide();
+
+  expect(device.permissions.getStatus('notifications')).toBe('blocked');
+});
+
+it('triggers one haptic each for the scan, the unlock and the end', async () => {
+  const {haptics} = await launchRiderApp(backend);
 
   await unlockBike();
   await endRide();
 
-  expect(permissions.getStatus('notifications')).toBe('blocked');
-  // The scanner gives the first; the unlock and the lock give the others.
   expect(haptics.getTriggeredKinds()).toEqual([
     'success',
     'success',

@@ -25,7 +25,7 @@ async function unlockBikeWithPhoto() {
   await screen.findByText('Riding');
 }
 
-it('unlocks in two round trips and uploads the start photo afterwards', async () => {
+it('uploads the start photo only after the two requests of the unlock', async () => {
   const events: string[] = [];
   const device = createObservedDevice(backend, event => events.push(event));
   await launchRiderApp(backend, {fleet: {requiresPhotos: true}}, device);
@@ -45,7 +45,7 @@ it('unlocks in two round trips and uploads the start photo afterwards', async ()
   );
 });
 
-it('does not unlock without a required photo, and explains a blocked camera', async () => {
+it('blocks the unlock when a photo is required and the camera permission is blocked', async () => {
   const device = await launchRiderApp(backend, {fleet: {requiresPhotos: true}});
   device.permissions.setStatus('camera', 'blocked');
 

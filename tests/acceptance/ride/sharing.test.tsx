@@ -85,17 +85,18 @@ describe('the rider', () => {
 });
 
 describe('the viewer', () => {
-  it("opens the live map from a notification, and sees the position's age until sharing ends", async () => {
+  let shareId: string;
+
+  beforeEach(async () => {
     const {dependencies, firestore} = backend;
     await seedUser(backend, {id: 'rider'});
     await getRideRef(firestore, 'ride-1').set(buildRide());
-    const {shareId} = await createLocationShare(dependencies, 'rider', {
+    ({shareId} = await createLocationShare(dependencies, 'rider', {
       requestId: 'request-1',
       rideId: 'ride-1',
       email: 'viewer@example.com',
-    });
+    }));
     await launchApp(backend, {userId: 'viewer'});
-
     await pressButton(/^Alerts/);
     await pressButton(/Test Rider is sharing a ride with you/);
     await screen.findByText('Waiting for Test Rider');
@@ -103,9 +104,15 @@ describe('the viewer', () => {
       .doc(shareId)
       .update({lastLat: 1, lastLng: 1, updatedAt: INITIAL_TIME_MS - 180_000});
     await screen.findByLabelText('Location of Test Rider');
-    expect(screen.getByText('Updated 3 minutes ago')).toBeOnTheScreen();
+  });
 
-    await revokeLocationShare(dependencies, 'rider', {shareId});
+  it('sees the age of the latest position', () => {
+    expect(screen.getByText('Updated 3 minutes ago')).toBeOnTheScreen();
+  });
+
+  it('sees no position after the share is revoked', async () => {
+    await revokeLocationShare(backend.dependencies, 'rider', {shareId});
+
     await screen.findByText('Sharing has ended');
     expect(
       screen.queryByLabelText('Location of Test Rider'),

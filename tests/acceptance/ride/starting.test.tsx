@@ -16,12 +16,14 @@ import {enterCard} from '../../support/app/walletScreens';
 import {setUpBackend} from '../../support/server/backend';
 import {configureLock} from '../../support/server/lockSimulator';
 import {
-  readProcessorState,
   seedCard,
   setProcessorFault,
   TEST_CARDS,
 } from '../../support/server/payments';
-import {DEFAULT_BLE_ID} from '../../support/server/rideScenario';
+import {
+  collectChargedCents,
+  DEFAULT_BLE_ID,
+} from '../../support/server/rideScenario';
 import {seedFleet, seedUser} from '../../support/server/seed';
 
 const backend = setUpBackend();
@@ -179,16 +181,24 @@ it('shows the pending ride with retry and cancel after the app is killed while u
   expect(await screen.findByText('Riding')).toBeOnTheScreen();
 });
 
-it('charges nothing for a bike that fails to open, and starts the next one', async () => {
-  await launchRiderApp(backend);
-  await configureLock(backend, DEFAULT_BLE_ID, {fault: 'will_not_open'});
-  await openStartScreen();
+describe('after a lock fails to open', () => {
+  beforeEach(async () => {
+    await launchRiderApp(backend);
+    await configureLock(backend, DEFAULT_BLE_ID, {fault: 'will_not_open'});
+    await openStartScreen();
+    await pressButton('Unlock bike');
+    await screen.findByText('The bike didn’t unlock');
+  });
 
-  await pressButton('Unlock bike');
-  await screen.findByText('The bike didn’t unlock');
-  await pressButton('Scan another bike');
-  await unlockBike('00002');
+  it('fails the ride without a charge', async () => {
+    expect((await waitForRideState(backend, 'failed')).bikeCode).toBe('04217');
+    expect(await collectChargedCents(backend)).toEqual([]);
+  });
 
-  expect((await waitForRideState(backend, 'failed')).bikeCode).toBe('04217');
-  expect((await readProcessorState(backend)).charges).toEqual([]);
+  it('unlocks another bike', async () => {
+    await pressButton('Scan another bike');
+    await unlockBike('00002');
+
+    expect((await waitForRideState(backend, 'active')).bikeCode).toBe('00002');
+  });
 });

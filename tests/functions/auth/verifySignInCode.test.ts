@@ -1,6 +1,5 @@
 import {MINUTE_MS, SECOND_MS} from '../../../domain/time';
-import {getCodeRecordRef} from '../../../functions/src/auth/emailCodes';
-import {loadUser} from '../../../functions/src/data/users';
+import {getCodeRecordRef, loadUser} from '../../../functions/src/data/users';
 import {getIncorrectCode} from '../../support/server/emailCode';
 import {expectRefusal} from '../../support/server/refusals';
 import {seedUser} from '../../support/server/seed';

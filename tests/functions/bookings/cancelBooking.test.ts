@@ -51,7 +51,7 @@ it('reverses a booking once for repeated requests', async () => {
   await expectMoneyInvariants(server);
 });
 
-it('refunds a charge that lands after the cancellation', async () => {
+it('refunds a charge that is approved after the cancellation', async () => {
   await setProcessorFault(server, {
     operation: 'charge',
     kind: 'lost_reply',

@@ -179,7 +179,7 @@ describe.each([
 describe('a declined prepayment', () => {
   beforeEach(() => seedCard(server, 'organizer', TEST_CARDS.insufficientFunds));
 
-  it('releases capacity, wallet and coupon, and invites nobody', async () => {
+  it('reverses the booking before any invite is sent', async () => {
     await seedCouponAndCredit(server);
 
     await expectRefusal(bookForGroup(server), 'card_declined', {

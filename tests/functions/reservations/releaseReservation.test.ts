@@ -79,7 +79,7 @@ describe('expiry', () => {
     expect((await requestRide(server, 'other')).ride.state).toBe('unlocking');
   });
 
-  it('leaves the former holder no control over the next reservation', async () => {
+  it('does not let the former holder affect the next reservation', async () => {
     const {expiresAt} = await requestReservation(server, 'other');
 
     await expectRefusal(requestRide(server), 'bike_unavailable');

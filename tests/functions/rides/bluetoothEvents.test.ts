@@ -181,7 +181,7 @@ describe('an end that syncs after the ride was billed from the lock', () => {
     expect(await loadDefaultBike(server)).toMatchObject(DEMO_CITY_CENTER);
   });
 
-  it('leaves the bike alone when its next ride has begun', async () => {
+  it('does not update the bike after its next ride has begun', async () => {
     const syncEnd = await endRideWithoutSync();
     await seedRiderWithCard(server, 'other');
     await startActiveRide(server, 'other');

@@ -150,7 +150,7 @@ describe('a cancellation where the lock has no coverage', () => {
     expect(await loadDefaultBike(server)).toEqual(buildBike());
   });
 
-  it('otherwise mails the operator once', async () => {
+  it('mails the operator once without a Bluetooth acknowledgement', async () => {
     await submitEvent(server, (await requestRide(server)).ride, CANCELLATION);
 
     await reconcileAtMinute(server, 10);

@@ -53,7 +53,7 @@ async function takeWaivedRide(minute: number) {
   return endRideWithWaiver(await startActiveRide(server));
 }
 
-it('costs nothing outside parking, uses no coupon or credit, and says why', async () => {
+it('waives the whole bill outside parking, without using a coupon or credit', async () => {
   await seedCoupon(server, 'rider', {amountOffCents: 100});
   await seedWalletCredit(server, 'rider', 500);
   const ride = await startActiveRide(server);
@@ -144,7 +144,7 @@ it.each([
   },
 );
 
-it('charges a rider who reports a fault and rides on', async () => {
+it('charges a ride that continues after a fault report', async () => {
   const ride = await startActiveRide(server);
   await reportFault(ride);
   setMinute(server, 10);

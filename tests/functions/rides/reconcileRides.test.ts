@@ -64,7 +64,7 @@ describe('a ride that is still unlocking', () => {
     );
   });
 
-  it('waits and is tried again while the lock cannot be read', async () => {
+  it('is retried while the lock is unreachable', async () => {
     const {ride} = await requestRide(server);
     getDefaultLock(server).configure({fault: 'unreachable'});
 
@@ -131,7 +131,7 @@ describe('a ride that was paused at minute 10', () => {
   });
 });
 
-describe('a ride whose phone dies at minute 10', () => {
+describe('a ride whose phone sends nothing after minute 10', () => {
   async function abandonRide(motion: 'ridden' | 'parked' | 'no_sensor') {
     const {id} = await startActiveRide(server);
     setMinute(server, 10);

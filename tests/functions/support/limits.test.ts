@@ -74,7 +74,7 @@ describe('after 10 tickets and 10 reports in an hour', () => {
     await expectRefusal(sendReport(server), 'rate_limited');
   });
 
-  it('still answers a repeated request', async () => {
+  it('accepts a repeated request', async () => {
     await sendTicket(server, {requestId: 'earlier-0'});
 
     expect(await readTickets(server)).toHaveLength(10);

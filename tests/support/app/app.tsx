@@ -63,7 +63,7 @@ export async function launchApp(
     appName: 'app-under-test',
   });
   runningClient = firebase;
-  // A killed app writes nothing, but its store's timers still run in this process.
+  // Simulates process termination: the old store's timers still run here, and must not write.
   const storage: StorageService = {
     ...device.storage,
     async setItem(key, value) {

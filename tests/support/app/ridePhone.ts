@@ -58,7 +58,7 @@ export async function createRidePhone(server: TestServer) {
       firebase,
       storage: {
         ...device.storage,
-        // A killed app writes nothing.
+        // Simulates process termination: the old store must not write.
         setItem: async (key, value) =>
           launchNumber === launchCount
             ? device.storage.setItem(key, value)

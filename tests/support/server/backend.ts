@@ -8,7 +8,7 @@ import {startFunctionsHost} from './functionsHost';
 import type {ReceivedMail} from './inbox';
 import {startHttpListener, startServer} from './server';
 
-/** What test helpers need of any backend. */
+/** The interface that test helpers require of any backend. */
 export interface TestBackend {
   addresses: BackendAddresses;
   dependencies: Dependencies;

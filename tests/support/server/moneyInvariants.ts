@@ -16,8 +16,8 @@ import {getUsersRef} from '../../../functions/src/data/users';
 import type {TestBackend} from './backend';
 
 /**
- * Throws unless every user's money adds up and no charge or refund is pending.
- * It uses node:assert, so that scripts can call it outside Jest.
+ * Throws unless every user's balances match their ledger and no charge or refund is
+ * pending. It uses node:assert, so that scripts can call it outside Jest.
  */
 export async function expectMoneyInvariants({
   firestore,

@@ -57,7 +57,7 @@ export function useMapGestures({
         dragOffset ||
         Math.hypot(offset.x, offset.y) > DRAG_THRESHOLD_PIXELS
       ) {
-        // Capturing any earlier would take the click away from a marker.
+        // An earlier pointer capture would suppress a marker's click event.
         event.currentTarget.setPointerCapture(event.pointerId);
         setDragOffset(offset);
       }

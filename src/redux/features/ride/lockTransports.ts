@@ -107,7 +107,7 @@ export function readLock(): AppThunk<Promise<LockResult>> {
     const result =
       networkResult ??
       (await dispatch(exchangeBluetoothMessage(ride, null)).catch(() => null));
-    // The reply says nothing about a command that was sent during this read.
+    // The reply does not reflect a command that was sent during this read.
     if (result && unconfirmedRide === getState().ride.unconfirmedRide) {
       dispatch(unconfirmedRideChanged(null));
     }
@@ -132,7 +132,7 @@ function assertCanEnd(
     }
     const estimateMs =
       clock.getCurrentTimeMs() + selectServerClockOffsetMs(getState());
-    // The lock's time decides the waiver when the end syncs later, whatever the phone's clock says.
+    // The waiver is evaluated by the lock's time when the end syncs later, not by the phone's clock.
     const nowMs = status
       ? convertLockTime(ride, {
           lockTimeMs: status.lockTimeMs,

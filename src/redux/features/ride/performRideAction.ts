@@ -17,7 +17,7 @@ import type {EndDetails, RiderReport} from '../../../../domain/schemas/ride';
 import {SECOND_MS} from '../../../../domain/time';
 import type {Services} from '../../../services';
 import {convertToRequestFailure} from '../../api/requestFailure';
-import type {AppThunk} from '../../store';
+import type {AppThunk, RootState} from '../../store';
 import {selectServerClockOffsetMs} from '../reservations/reservationSlice';
 import {sendLockCommand} from './lockTransports';
 import {
@@ -47,10 +47,12 @@ export function performRideAction(
   transport: LockTransport,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, services) => {
-    const id = dispatch(startAttempt(request, transport));
-    if (!id) {
+    const ride = selectRideForAttempt(getState(), request.action, transport);
+    if (!ride) {
       return;
     }
+    const id = createUuid();
+    dispatch(attemptStarted({id, rideId: ride.id, request, transport}));
     const offerTimer = setTimeout(
       () => dispatch(bluetoothOffered(id)),
       BLUETOOTH_OFFER_DELAY_MS,
@@ -78,14 +80,15 @@ export function performOrReportAction(
   request: RideActionRequest,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, services) => {
-    const ride = selectOpenRide(getState());
-    const id = dispatch(startAttempt(request, 'ble'));
-    if (!ride || !id) {
+    const ride = selectRideForAttempt(getState(), request.action, 'ble');
+    if (!ride) {
       return;
     }
+    const id = createUuid();
+    dispatch(attemptStarted({id, rideId: ride.id, request, transport: 'ble'}));
     const nowMs =
       services.clock.getCurrentTimeMs() + selectServerClockOffsetMs(getState());
-    // Time spent on a lock that does not answer must not forfeit the waiver.
+    // Caps reportedAt, so that the time spent on an unresponsive lock does not exceed the waiver's deadline.
     const reportedAt = request.expectsFaultWaiver
       ? Math.min(nowMs, getWaivedEndDeadline(ride))
       : nowMs;
@@ -125,25 +128,19 @@ export function releaseLock(): AppThunk<Promise<RideActionFailure | null>> {
   };
 }
 
-/** Returns the attempt's id, or null when `request` cannot run now. */
-function startAttempt(
-  request: RideActionRequest,
+/** The open ride, or null when `action` cannot be sent over `transport` now. */
+function selectRideForAttempt(
+  state: RootState,
+  action: RideAction,
   transport: LockTransport,
-): AppThunk<string | null> {
-  return (dispatch, getState) => {
-    const ride = selectOpenRide(getState());
-    const previousAttempt = selectRideAttempt(getState());
-    // Bluetooth may run during a network attempt, since the lock acts only on the first command to arrive.
-    const isBlocked =
-      previousAttempt?.isPending &&
-      (transport === 'network' || previousAttempt.transport === 'ble');
-    if (!ride || !canPerformAction(ride, request.action) || isBlocked) {
-      return null;
-    }
-    const id = createUuid();
-    dispatch(attemptStarted({id, rideId: ride.id, request, transport}));
-    return id;
-  };
+) {
+  const ride = selectOpenRide(state);
+  const previousAttempt = selectRideAttempt(state);
+  // Bluetooth may run during a network attempt, since the lock acts only on the first command to arrive.
+  const isBlocked =
+    previousAttempt?.isPending &&
+    (transport === 'network' || previousAttempt.transport === 'ble');
+  return ride && canPerformAction(ride, action) && !isBlocked ? ride : null;
 }
 
 function runAttempt(
@@ -177,7 +174,7 @@ function runAttempt(
   };
 }
 
-/** Awaits the server when it can, because the lock's answer may keep the ride open. */
+/** Awaits the server for up to `REPORT_TIMEOUT_MS`, because the lock's reply may keep the ride open. */
 function submitOrQueueReport(
   rideId: string,
   event: RiderReport,

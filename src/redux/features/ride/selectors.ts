@@ -20,7 +20,7 @@ export const selectLockClockOffsetMs = (state: RootState) =>
 export const selectStoppedShares = (state: RootState) =>
   state.ride.stoppedShares;
 
-/** The newest ride, open or finished, as the server will see it once the queue has synced. */
+/** The newest ride, open or finished: `serverRide` with the queued events applied. */
 export const selectLatestRide = createSelector(
   [
     (state: RootState) => state.ride.serverRide,

@@ -24,7 +24,7 @@ export function ConfirmBookingFooter({
   const formatCents = useMoneyFormat();
   const nowMs = useBookingTime();
 
-  // An unresolved request may itself have taken the bikes, and repeating it returns that booking.
+  // An unresolved request may itself have consumed the capacity, and repeating it returns that booking.
   if (terms.quantity > remainingCount && !submission.draft) {
     return (
       <>

@@ -17,7 +17,7 @@ interface BookingStatusBannerProps {
   nowMs: number;
 }
 
-/** Says what the rider can do now, or what the booking is waiting for. */
+/** Shows the rider's next action, or the booking's pending step. */
 export function BookingStatusBanner({
   booking,
   receipt,

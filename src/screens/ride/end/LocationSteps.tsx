@@ -93,7 +93,7 @@ export function OutOfAreaStep(flow: EndRideFlow) {
   const {ride, location, lock, confirmFee, keepRiding} = flow;
   const fee = useMoneyFormat()(ride.outOfAreaFeeCents);
   const geometry = useRideGeometry();
-  // Outside the cached cells, only the server knows whether the bike is in a parking area.
+  // Outside the cached cells, only the server can test the position against the parking areas.
   const isFeeCertain =
     (geometry && location && coversPosition(geometry, location.position)) ||
     lock.attempt?.transport === 'network';

@@ -145,7 +145,7 @@ describe('Call the operator', () => {
     expect(dialer.getDialedNumbers()).toEqual(['+15035550177']);
   });
 
-  it('says when supportPhone is null', async () => {
+  it('shows a message when supportPhone is null', async () => {
     await renderOfflineRide();
 
     await pressButtons('Get help with this ride');

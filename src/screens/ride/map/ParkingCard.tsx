@@ -14,7 +14,7 @@ interface ParkingCardProps {
   endLocation?: BikeLocation | null;
 }
 
-/** Where the ride can end, in words and on a map. Position updates re-render only this card. */
+/** The parking status as text and as a map. Position updates re-render only this card. */
 export function ParkingCard({ride, endLocation}: ParkingCardProps) {
   const navigation = useAppNavigation();
   const guide = useParkingGuide(ride, endLocation);

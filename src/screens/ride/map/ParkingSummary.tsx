@@ -43,7 +43,7 @@ interface ParkingSummaryProps {
   maxFontSizeMultiplier?: number;
 }
 
-/** Says whether the ride can end here, and otherwise where. */
+/** Shows whether the ride can end at the bike's position, and otherwise the nearest valid one. */
 export function ParkingSummary({guide, ...textProps}: ParkingSummaryProps) {
   const hasRoomForIcon = useHasRoomForIcon();
   const {icon = SquareParking, color, title, subtitle} = describeParking(guide);

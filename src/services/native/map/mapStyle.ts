@@ -8,7 +8,7 @@ export const MAP_STYLE: MapStyleElement[] = [
   {elementType: 'geometry', stylers: [{color: mapColors.ground}]},
   {elementType: 'labels.text.fill', stylers: [{color: mapColors.label}]},
   {elementType: 'labels.text.stroke', stylers: [{color: mapColors.ground}]},
-  // Google's own icons would compete with the bike pins.
+  // Hides Google's own icons, which would overlap the bike pins.
   {elementType: 'labels.icon', stylers: HIDDEN},
   {featureType: 'poi.business', stylers: HIDDEN},
   createGeometryRule('poi.park', mapColors.park),
