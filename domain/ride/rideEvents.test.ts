@@ -7,7 +7,7 @@ import {
   RIDE_STARTED_AT,
 } from '../../tests/support/builders/ride';
 import type {RideAction} from '../schemas/lock';
-import type {Ride} from '../schemas/ride';
+import type {Ride, RideEvent} from '../schemas/ride';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '../time';
 import {applyRideEvent} from './rideEvents';
 import {getRideMeter} from './rideMeter';
@@ -89,6 +89,45 @@ describe('applyRideEvent', () => {
       );
 
       expect(ride.endedAt).toBe(getInstant(expectedMinute));
+    },
+  );
+});
+
+describe('a jam at minute 10 whose report syncs after a pause at minute 40', () => {
+  const jamEvent: RideEvent = {
+    kind: 'refusal',
+    refusal: {
+      ...buildAcknowledgement({action: 'end', lockTimeMs: getInstant(10)}),
+      error: 'mechanism_fault',
+    },
+  };
+  const pauseEvent: RideEvent = {
+    kind: 'acknowledgement',
+    acknowledgement: buildAcknowledgement({
+      action: 'pause',
+      sequenceNumber: 2,
+      lockTimeMs: getInstant(40),
+    }),
+    endDetails: null,
+  };
+  const reportEvent: RideEvent = {
+    kind: 'stuck_lock',
+    reportedAt: getInstant(10),
+    endDetails: buildEndDetails(),
+  };
+
+  it.each([
+    ['before', [jamEvent, pauseEvent, reportEvent]],
+    ['after', [pauseEvent, jamEvent, reportEvent]],
+  ])(
+    'stops the meter without an allowance when the refusal arrives %s the pause',
+    (_order, events) => {
+      const ride = events.reduce(
+        (result, event) => applyRideEvent(result, event, getInstant(50)),
+        buildRide({reportAllowance: null}),
+      );
+
+      expect(ride.endedAt).toBe(getInstant(10));
     },
   );
 });

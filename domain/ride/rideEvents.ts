@@ -11,7 +11,7 @@ import type {
 import type {Ride, RideCommand, RideEvent} from '../schemas/ride';
 import {applyEndDetails, getLockPosition, MAX_FIX_AGE_MS} from './rideEnd';
 import {applyCancellation, applyStuckLockReport} from './riderReports';
-import {isOpeningAction, isReleasingAction} from './rideState';
+import {getClosingSequenceNumber, isLockOpen, isOpeningAction, isReleasingAction} from './rideState';
 import {convertLockTime, deriveTimeline} from './rideTimeline';
 import {getIdleTime} from './rideTimeouts';
 
@@ -165,20 +165,23 @@ function applyRefusal(
   receivedAt: number,
 ): Ride {
   const {sequenceNumber, lockTimeMs, position} = refusal;
-  if (sequenceNumber !== ride.sequenceNumber) {
+  if (!isJam(refusal)) {
+    const failureReason = ride.failureReason ?? getUnlockFailureReason(refusal);
+    return sequenceNumber === ride.sequenceNumber
+      ? {...ride, failureReason}
+      : ride;
+  }
+  // A jam of the last open interval counts even if it syncs after the lock has closed.
+  if (sequenceNumber + 1 !== getClosingSequenceNumber(ride)) {
     return ride;
   }
-  return isJam(refusal)
-    ? {
-        ...ride,
-        jammedAt:
-          ride.jammedAt ?? convertLockTime(ride, {lockTimeMs, receivedAt}),
-        lockPosition: getLockPosition(ride, position),
-      }
-    : {
-        ...ride,
-        failureReason: ride.failureReason ?? getUnlockFailureReason(refusal),
-      };
+  const log = ride.log.filter(entry => entry.sequenceNumber <= sequenceNumber);
+  return {
+    ...ride,
+    jammedAt:
+      ride.jammedAt ?? convertLockTime({...ride, log}, {lockTimeMs, receivedAt}),
+    lockPosition: getLockPosition(ride, isLockOpen(ride) ? position : null),
+  };
 }
 
 function isJam({action, error}: LockRefusal): boolean {
