@@ -93,7 +93,7 @@ describe('applyRideEvent', () => {
   );
 });
 
-describe('a jam at minute 10 whose report syncs after a pause at minute 40', () => {
+describe('a jam at minute 10 whose report syncs at minute 50', () => {
   const jamEvent: RideEvent = {
     kind: 'refusal',
     refusal: {
@@ -120,7 +120,7 @@ describe('a jam at minute 10 whose report syncs after a pause at minute 40', () 
     ['before', [jamEvent, pauseEvent, reportEvent]],
     ['after', [pauseEvent, jamEvent, reportEvent]],
   ])(
-    'stops the meter without an allowance when the refusal arrives %s the pause',
+    'stops the meter without an allowance when the refusal arrives %s a pause at minute 40',
     (_order, events) => {
       const ride = events.reduce(
         (result, event) => applyRideEvent(result, event, getInstant(50)),
@@ -130,6 +130,18 @@ describe('a jam at minute 10 whose report syncs after a pause at minute 40', () 
       expect(ride.endedAt).toBe(getInstant(10));
     },
   );
+
+  it("uses no allowance when the lock's clock is 2 minutes ahead of the report", () => {
+    const ride = [jamEvent, {...reportEvent, reportedAt: getInstant(8)}].reduce(
+      (result, event) => applyRideEvent(result, event, getInstant(50)),
+      buildRide(),
+    );
+
+    expect(ride).toMatchObject({
+      endedAt: getInstant(8),
+      reportAllowance: 'available',
+    });
+  });
 });
 
 describe('a ride that is booked until minute 240', () => {

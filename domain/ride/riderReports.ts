@@ -1,5 +1,6 @@
 // Rules 1 and 2 of docs/rides.md. `ride` includes the lock's reply to the command that preceded the report.
 import {clamp} from 'es-toolkit';
+import {UNLOCK_TOKEN_LIFETIME_MS} from '../lock/lockProtocol';
 import type {LockReply} from '../schemas/lock';
 import type {Ride, RiderReport} from '../schemas/ride';
 import {MINUTE_MS} from '../time';
@@ -75,7 +76,8 @@ export function applyStuckLockReport(
   if (closedAt <= deadline && (lockReadAt ?? 0) >= reportedAt) {
     return applyDetails('pause');
   }
-  if (jammedAt !== null && jammedAt <= deadline) {
+  // The clock of a lock that accepted its unlock token can be fast by the token's lifetime.
+  if (jammedAt !== null && jammedAt <= deadline + UNLOCK_TOKEN_LIFETIME_MS) {
     return stopMeter(applyDetails('end'), reportedAt, reason);
   }
   if (ride.reportAllowance !== null) {

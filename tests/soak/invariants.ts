@@ -12,6 +12,7 @@ import {
   findExcessFreeRides,
   findLateSettlements,
   findOverpayments,
+  findUnneededAllowanceUses,
   findUnsafeLocks,
 } from './rideInvariants';
 import {evaluateRide} from './rideOracle';
@@ -35,6 +36,7 @@ export async function checkInvariants(
   const rides = context.rides.map(ride => evaluateRide(context, state, ride));
   return {
     'No rider overpays': findOverpayments(rides),
+    'No confirmed report uses the allowance': findUnneededAllowanceUses(rides, state),
     'No free ride beyond the allowances': findExcessFreeRides(rides, state),
     'Every ride settles within 24 hours': findLateSettlements(rides, state),
     'No lock left open or closed in motion': findUnsafeLocks(rides),

@@ -21,6 +21,19 @@ export function findOverpayments(rides: RideEvaluation[]): string[] {
     );
 }
 
+/** Such a ride is billed correctly, but leaves its rider's next true report without an allowance. */
+export function findUnneededAllowanceUses(
+  rides: RideEvaluation[],
+  state: FinalState,
+): string[] {
+  const usedRideIds = state.rides
+    .filter(({reportAllowance}) => reportAllowance === 'used')
+    .map(({id}) => id);
+  return rides
+    .filter(({id, allowance}) => !allowance && usedRideIds.includes(id))
+    .map(ride => `${formatRide(ride)} used the report allowance`);
+}
+
 /** Each underpaid ride needs an allowance, and so does each waived card amount. */
 export function findExcessFreeRides(
   rides: RideEvaluation[],

@@ -14,6 +14,7 @@ import {
 
 const IDLE_DELAY_MS = 30 * MINUTE_MS;
 const TIMEOUT_MS = DAY_MS;
+const MAX_CLOCK_LEAD_MS = 5 * MINUTE_MS;
 
 export interface Allowance {
   maxCount: number;
@@ -87,14 +88,14 @@ function collectFacts(
     ({windowStart, windowEnd}) =>
       windowEnd > ride.createdAt && windowStart <= (log.at(-1)?.timeMs ?? 0),
   );
-  const allowance = ALLOWANCES[ride.scenario];
+  const allowance = getAllowance(ride);
   const isWithinAllowance =
     !allowance ||
     context.rides.filter(
-      ({userId, scenario, createdAt}) =>
-        userId === ride.userId &&
-        ALLOWANCES[scenario] === allowance &&
-        Math.abs(createdAt - ride.createdAt) < allowance.windowMs,
+      other =>
+        other.userId === ride.userId &&
+        getAllowance(other) === allowance &&
+        Math.abs(other.createdAt - ride.createdAt) < allowance.windowMs,
     ).length <= allowance.maxCount;
   const isEndedByRider = hasRiderEnded(ride.scenario, isWithinAllowance);
   // Rule 5 ends every other ride, and does not apply in booked time.
@@ -115,6 +116,15 @@ function collectFacts(
     unusedAt,
     meterStoppedAt: unusedAt + (isEndedByRider ? 0 : TIMEOUT_MS),
   };
+}
+
+function getAllowance({scenario, clockStep, leftAt, syncedAt}: RideRecord) {
+  // Rules 2 and 3: only the rider's report gives the time of such a jam.
+  const isJamTimeUnknown =
+    scenario === 'jam_at_end' &&
+    syncedAt > leftAt &&
+    (clockStep?.durationMs ?? 0) > MAX_CLOCK_LEAD_MS;
+  return isJamTimeUnknown ? REPORT_ALLOWANCE : ALLOWANCES[scenario];
 }
 
 function hasRiderEnded(scenario: RideScenario, isWithinAllowance: boolean) {
