@@ -176,10 +176,10 @@ function applyRefusal(
     return ride;
   }
   const log = ride.log.filter(entry => entry.sequenceNumber <= sequenceNumber);
+  const jammedAt = convertLockTime({...ride, log}, {lockTimeMs, receivedAt});
   return {
     ...ride,
-    jammedAt:
-      ride.jammedAt ?? convertLockTime({...ride, log}, {lockTimeMs, receivedAt}),
+    jammedAt: Math.min(jammedAt, ride.jammedAt ?? Infinity),
     lockPosition: getLockPosition(ride, isLockOpen(ride) ? position : null),
   };
 }
