@@ -11,7 +11,12 @@ import type {
 import type {Ride, RideCommand, RideEvent} from '../schemas/ride';
 import {applyEndDetails, getLockPosition, MAX_FIX_AGE_MS} from './rideEnd';
 import {applyCancellation, applyStuckLockReport} from './riderReports';
-import {getClosingSequenceNumber, isLockOpen, isOpeningAction, isReleasingAction} from './rideState';
+import {
+  getClosingSequenceNumber,
+  isLockOpen,
+  isOpeningAction,
+  isReleasingAction,
+} from './rideState';
 import {convertLockTime, deriveTimeline} from './rideTimeline';
 import {getIdleTime} from './rideTimeouts';
 

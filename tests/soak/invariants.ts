@@ -36,7 +36,10 @@ export async function checkInvariants(
   const rides = context.rides.map(ride => evaluateRide(context, state, ride));
   return {
     'No rider overpays': findOverpayments(rides),
-    'No confirmed report uses the allowance': findUnneededAllowanceUses(rides, state),
+    'No confirmed report uses the allowance': findUnneededAllowanceUses(
+      rides,
+      state,
+    ),
     'No free ride beyond the allowances': findExcessFreeRides(rides, state),
     'Every ride settles within 24 hours': findLateSettlements(rides, state),
     'No lock left open or closed in motion': findUnsafeLocks(rides),
