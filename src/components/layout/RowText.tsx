@@ -11,11 +11,7 @@ export function RowText({title, description}: RowTextProps) {
   return (
     <View style={styles.column}>
       <Text variant="rowTitle">{title}</Text>
-      {description ? (
-        <Text variant="caption" color="textSecondary">
-          {description}
-        </Text>
-      ) : null}
+      {description ? <Text color="textSecondary">{description}</Text> : null}
     </View>
   );
 }
