@@ -73,7 +73,7 @@ export function getReplyEvents(
   const events = acknowledgements.map((acknowledgement): RideEvent => {
     const endDetails =
       command?.action === acknowledgement.action ? command.endDetails : null;
-    // A rider who repeats a command after its reply was lost may have left the bike.
+    // A command that is repeated after a lost reply can carry a position away from the bike.
     const isFixOutdated =
       lockTimeMs - acknowledgement.lockTimeMs > MAX_FIX_AGE_MS;
     return {
