@@ -1,0 +1,8 @@
+import type {Catalogue} from '../catalogue';
+
+export const map: Catalogue['map'] = {
+  marker: {
+    ownBike: 'Dein Rad',
+    slowZone: 'Langsam',
+  },
+};

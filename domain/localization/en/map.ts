@@ -1,0 +1,6 @@
+export const map = {
+  marker: {
+    ownBike: 'Your bike',
+    slowZone: 'Slow',
+  },
+} as const;

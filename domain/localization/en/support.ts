@@ -1,0 +1,6 @@
+export const support = {
+  feedback: {
+    starCount_one: '{{count}} star',
+    starCount_other: '{{count}} stars',
+  },
+} as const;

@@ -1,0 +1,30 @@
+export const validation = {
+  tooLong: 'Use at most {{maxLength}} characters.',
+  emailInvalid: 'Enter an email address like name@example.com.',
+  emailEntryInvalid: '“{{entry}}” isn’t an email address.',
+  phoneInvalid:
+    'Enter a phone number with its country code, like +1 503 555 0142.',
+  nameRequired: 'Enter your name.',
+  billingNameRequired: 'Enter the name or company to bill.',
+  signatureRequired: 'Type your full name to sign.',
+  consentRequired: 'Check the box to agree.',
+  bikeCodeInvalid: 'Enter the letters and numbers under the QR code.',
+  couponCodeRequired: 'Enter a promo code.',
+  couponCodeInvalid: 'A code has up to 32 letters and digits.',
+  dayRequired: 'Choose a day.',
+  firstDayRequired: 'Choose the first day.',
+  lastDayRequired: 'Choose the last day.',
+  startTimeRequired: 'Choose a start time.',
+  inviteeRequired: 'Enter another rider’s email address.',
+  tooFewBikes_one:
+    'You and {{count}} rider need {{bikeCount}} bikes. Add bikes or remove riders.',
+  tooFewBikes_other:
+    'You and {{count}} riders need {{bikeCount}} bikes. Add bikes or remove riders.',
+  tooManyInvitees_one: 'There is room for {{count}} more rider.',
+  tooManyInvitees_other: 'There is room for {{count}} more riders.',
+  starsRequired: 'Choose 1 to 5 stars.',
+  problemCategoryRequired: 'Choose what’s wrong.',
+  problemTextRequired: 'Tell us what’s wrong.',
+  subjectRequired: 'Enter a subject.',
+  messageRequired: 'Write a message.',
+} as const;

@@ -1,0 +1,118 @@
+import type {Catalogue} from '../catalogue';
+
+export const common: Catalogue['common'] = {
+  action: {
+    allow: 'Permitir',
+    back: 'Atrás',
+    backToMap: 'Volver al mapa',
+    cancel: 'Cancelar',
+    changePaymentMethod: 'Cambiar método de pago',
+    close: 'Cerrar',
+    continue: 'Continuar',
+    dismiss: 'Ocultar',
+    done: 'Listo',
+    findBike: 'Buscar una bici',
+    openSettings: 'Abrir Ajustes',
+    payNow: 'Pagar ahora',
+    remove: 'Quitar',
+    reportProblem: 'Notificar problema',
+    save: 'Guardar',
+    showMore: 'Ver más',
+    startRide: 'Iniciar viaje',
+    takePhoto: 'Hacer foto',
+    tryAgain: 'Reintentar',
+    unlock: 'Desbloquear',
+    unlockBike: 'Desbloquear bici',
+    verifyId: 'Verificar identidad',
+  },
+  tab: {
+    map: 'Mapa',
+    trips: 'Viajes',
+    scan: 'Escanear',
+    wallet: 'Cartera',
+    profile: 'Perfil',
+  },
+  bikeCount_one: '{{count}} bici',
+  bikeCount_other: '{{count}} bicis',
+  pagePosition: 'Página {{page}} de {{pageCount}}',
+  bikeType: {
+    ebike: 'Bici eléctrica',
+    bike: 'Bici',
+    cargo: 'Bici de carga',
+  },
+  battery: {
+    range: 'Aprox. {{range}}',
+    chargeAndRange: '{{charge}} · aprox. {{range}}',
+  },
+  serviceAge: {
+    unknown: 'Fecha de revisión desconocida',
+    today: 'Revisada hoy',
+    days_one: 'Revisada hace {{count}} día',
+    days_other: 'Revisada hace {{count}} días',
+  },
+  problemCategory: {
+    brakes: 'Frenos',
+    tires: 'Ruedas',
+    gears: 'Marchas',
+    battery: 'Batería',
+    lock: 'Candado',
+    lights: 'Luces',
+    seat: 'Sillín',
+    other: 'Otro',
+  },
+  load: {
+    loading: 'Cargando',
+    offline: {
+      title: 'No tienes conexión',
+      message: 'Comprueba tu conexión y vuelve a intentarlo.',
+      stale: 'Sin conexión. Puede no estar al día.',
+    },
+    error: {
+      title: 'No hemos podido cargarlo',
+      message: 'Vuelve a intentarlo en un momento.',
+      stale: 'No se ha podido actualizar.',
+    },
+  },
+  crash: {
+    title: 'Algo ha salido mal',
+    message:
+      'Si tienes un viaje en curso, no se ha perdido. Reintenta para volver a él.',
+  },
+  photo: {
+    optionalLabel: '{{label}} (opcional)',
+    retake: 'Repetir',
+    takeLabel: 'Hacer foto: {{label}}',
+    retakeLabel: 'Repetir foto: {{label}}',
+    removeLabel: 'Quitar foto: {{label}}',
+    cameraBlocked:
+      'El acceso a la cámara está desactivado. Actívalo en Ajustes para hacer esta foto.',
+    cameraDenied: 'Permite el acceso a la cámara para hacer esta foto.',
+    cameraFailed: 'La cámara no ha podido hacer la foto. Vuelve a intentarlo.',
+  },
+  stepper: {
+    decrease: 'Reducir: {{label}}',
+    increase: 'Aumentar: {{label}}',
+  },
+  submit: {
+    resending: 'Estamos comprobando lo que enviaste antes.',
+    unsent: {
+      title: '¿Descartar lo que has escrito?',
+      message: 'Se perderá si sales ahora.',
+      confirm: 'Descartar',
+      cancel: 'Seguir editando',
+    },
+    outcomeUnknown: {
+      title: '¿Salir sin respuesta?',
+      message: 'Puede que ya se haya completado, y salir no lo deshará.',
+      confirm: 'Salir',
+      cancel: 'Quedarme',
+    },
+  },
+  notificationChannel: {
+    'ongoing-ride': 'Viaje en curso',
+    ride: 'Avisos de viajes',
+    booking: 'Alquileres',
+    promotions: 'Promociones',
+    support: 'Soporte',
+  },
+};
