@@ -9,6 +9,7 @@ const NATIVE_LIBRARIES = {
     'react-native-haptic-feedback',
     'react-native-image-picker',
     'react-native-keychain',
+    'react-native-localize',
     'react-native-maps',
     'react-native-nitro-*',
     'react-native-notify-kit',
@@ -53,6 +54,38 @@ const SERVER_LAYERS = [
   ...['bookings', 'rides', 'account', 'links'],
 ];
 const TEST_FILES = ['tests/**', '**/*.test.ts', '**/*.test.tsx'];
+
+/** Where rider text must come from the catalogues. */
+const TRANSLATED_PATHS = [
+  'domain/{account,billing,booking,callables,fleet,ride}/**',
+  'src/{components,navigators,services}/**',
+];
+// A capitalized word, two lower-case words, or a word beside a `${…}`.
+const SENTENCE =
+  '/^[A-Z][a-z’]+([ .,:?!…]|$)|[a-z]{2} [a-z]{2}|^[^a-z]* [a-z]{2}|[a-z]{2}:? $/';
+const WORD = '/[A-Za-z]{2}/';
+const BRAND_NAME = '/^\\s*(Anyspoke|Apple Pay|Google Pay)\\s*$/';
+const TEXT_PROPERTY =
+  '/(label|title|heading|message|description|hint|text|body|subject)$/i';
+const TECHNICAL_CONTEXTS = [
+  'ImportDeclaration',
+  'TSLiteralType',
+'MemberExpression > TemplateLiteral',
+  'NewExpression[callee.name=/Error$/]',
+  'CallExpression[callee.name="createRequestError"]',
+  'CallExpression[callee.object.name=/^(console|logger)$/]',
+  'JSXAttribute[name.name=/^(d|transform|preserveAspectRatio)$/]',
+];
+const RIDER_TEXT_NODES = [
+  `JSXText[value=${WORD}]`,
+  `JSXAttribute[name.name=${TEXT_PROPERTY}] > Literal[value=${WORD}]`,
+  `Literal[value=${SENTENCE}][raw=/^['"]/]`,
+  `TemplateElement[value.raw=${SENTENCE}]`,
+];
+const LITERAL_RIDER_TEXT = {
+  selector: `:matches(${RIDER_TEXT_NODES}):not([value=${BRAND_NAME}], :matches(${TECHNICAL_CONTEXTS}) *)`,
+  message: 'Move rider text to domain/localization/ and read it with t().',
+};
 
 function createLayerZones(parentDirectory, layers) {
   const paths = layers.map(layer => `./${parentDirectory}/${layer}`);
@@ -165,6 +198,11 @@ module.exports = {
       files: ['functions/src/**/*.ts'],
       excludedFiles: TEST_FILES,
       rules: restrictImports(APP_LIBRARIES),
+    },
+    {
+      files: TRANSLATED_PATHS,
+      excludedFiles: TEST_FILES,
+      rules: {'no-restricted-syntax': ['error', LITERAL_RIDER_TEXT]},
     },
     {
       files: TEST_FILES,

@@ -46,12 +46,29 @@ service cloud.firestore {
             && isOptionalText(details.taxId, 50));
       }
 
+      function isLanguage(value) {
+        return value in ['en', 'fr', 'de', 'es'];
+      }
+
+      function isValidPhoneLocale(settings) {
+        return settings == null
+          || (settings is map
+            && settings.size() == 5
+            && isLanguage(settings.language)
+            && settings.formatTag.matches('[a-z]{2,3}(-([A-Z]{2}|[0-9]{3}))?')
+            && settings.uses24HourClock is bool
+            && settings.usesMetricSystem is bool
+            && settings.firstWeekday in [0, 1, 2, 3, 4, 5, 6]);
+      }
+
       function isValidProfile(user) {
         return user.name is string
           && user.name.size() <= 100
           && (user.name == resource.data.name || user.name.matches('.*\\p{L}.*'))
           && (user.phone == null || user.phone.matches('[+][1-9][0-9]{1,14}'))
           && isValidBillingDetails(user.get('billingDetails', null))
+          && (user.get('languageChoice', null) == null || isLanguage(user.languageChoice))
+          && isValidPhoneLocale(user.get('phoneLocale', null))
           && user.notifPrefs.size() == 4
           && user.notifPrefs.ride is bool
           && user.notifPrefs.booking is bool
@@ -61,7 +78,7 @@ service cloud.firestore {
 
       allow get: if isUser(userId);
       allow update: if isUser(userId)
-        && changesOnly(['name', 'phone', 'billingDetails', 'notifPrefs'])
+        && changesOnly(['name', 'phone', 'billingDetails', 'notifPrefs', 'languageChoice', 'phoneLocale'])
         && isValidProfile(request.resource.data);
 
       match /{collectionId}/{documentId} {

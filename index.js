@@ -1,5 +1,7 @@
 // Must load first: uuid needs crypto.getRandomValues, which Hermes lacks.
 import 'react-native-get-random-values';
+// i18next needs Intl.PluralRules, which Hermes lacks.
+import 'intl-pluralrules';
 import {
   APPLE_PAY_MERCHANT_ID,
   FIREBASE_API_KEY,

@@ -7,8 +7,10 @@ import {PersistGate} from 'redux-persist/integration/react';
 import {ErrorBoundary} from './components/feedback/ErrorBoundary';
 import {PendingRequestsProvider} from './components/layout/PendingRequests';
 import {TapBlockerProvider} from './components/layout/TapBlocker';
+import {LocaleContext} from './components/useLocale';
 import {toastConfig} from './config/toast';
 import {colors} from './constants/theme';
+import {useAppLocale} from './hooks/useAppLocale';
 import {ServicesContext} from './hooks/useServices';
 import {RootNavigator} from './navigators/RootNavigator';
 import type {createAppStore} from './redux/store';
@@ -26,20 +28,28 @@ export function App({services, store, persistor}: AppProps) {
         <ServicesContext value={services}>
           <Provider store={store}>
             <PersistGate persistor={persistor}>
-              {/* Inside the store's provider, so that a render error keeps the ride. */}
-              <ErrorBoundary>
-                <PendingRequestsProvider>
-                  <TapBlockerProvider>
-                    <RootNavigator />
-                  </TapBlockerProvider>
-                </PendingRequestsProvider>
-              </ErrorBoundary>
+              <AppContent />
             </PersistGate>
           </Provider>
         </ServicesContext>
         <Toast config={toastConfig} />
       </SafeAreaProvider>
     </GestureHandlerRootView>
+  );
+}
+
+/** The ErrorBoundary is inside the store's provider, so that a render error keeps the ride. */
+function AppContent() {
+  return (
+    <LocaleContext value={useAppLocale()}>
+      <ErrorBoundary>
+        <PendingRequestsProvider>
+          <TapBlockerProvider>
+            <RootNavigator />
+          </TapBlockerProvider>
+        </PendingRequestsProvider>
+      </ErrorBoundary>
+    </LocaleContext>
   );
 }
 

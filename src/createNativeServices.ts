@@ -12,6 +12,7 @@ import {createNativeDialer} from './services/native/dialer';
 import {createNativeHaptics} from './services/native/haptics';
 import {createNativeKeychain} from './services/native/keychain';
 import {createNativeLinks} from './services/native/links';
+import {createNativeLocale} from './services/native/locale';
 import {createNativeLocation} from './services/native/location';
 import {MapView} from './services/native/map/MapView';
 import {createNativePush} from './services/native/notifications/push';
@@ -42,6 +43,7 @@ export function createNativeServices(settings: AppSettings): Services {
     haptics: createNativeHaptics(),
     keychain,
     links: createNativeLinks(),
+    locale: createNativeLocale(),
     location: createNativeLocation(),
     permissions,
     platformPay: createNativePlatformPay(settings.platformPay),

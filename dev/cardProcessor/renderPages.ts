@@ -1,5 +1,6 @@
 import escapeHtml from 'escape-html';
 import {formatMoney} from '../../domain/localization/format';
+import {DEFAULT_LOCALE} from '../../domain/localization/locale';
 import type {Charge} from './processorState';
 import {TEST_CARD_EXPIRY_YEAR, TEST_CARD_LIST} from './testCards';
 
@@ -65,7 +66,7 @@ export function renderAuthenticationForm({
   description = '',
 }: Charge): string {
   return renderPage(`
-<h2>Pay ${formatMoney(amountCents, currency)} to ${escapeHtml(operator?.name ?? 'Anyspoke')}? <small>${escapeHtml(description)}</small></h2>
+<h2>Pay ${formatMoney(DEFAULT_LOCALE, amountCents, currency)} to ${escapeHtml(operator?.name ?? 'Anyspoke')}? <small>${escapeHtml(description)}</small></h2>
 <p>This page stands in for the 3-D Secure check of the card that ends in ${last4}.</p>
 <form method="post">
   <p><button class="submit" name="answer" value="confirm">Confirm payment</button></p>

@@ -6,6 +6,7 @@ import {type BaseClock, createFakeClock} from './fakeClock';
 import {createFakeDialer} from './fakeDialer';
 import {createFakeHaptics} from './fakeHaptics';
 import {createFakeLinks} from './fakeLinks';
+import {createFakeLocale} from './fakeLocale';
 import {createFakeLocation} from './fakeLocation';
 import {createFakeMap} from './fakeMap';
 import {createFakeNetwork} from './fakeNetwork';
@@ -48,6 +49,7 @@ export function createFakeDevice({
     haptics: createFakeHaptics(),
     keychain,
     links: createFakeLinks(),
+    locale: createFakeLocale(),
     location: createFakeLocation(clock),
     map: createFakeMap(),
     network,

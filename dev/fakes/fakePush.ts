@@ -18,7 +18,7 @@ export function createFakePush(): FakePush {
       };
     },
     onMessage: () => () => {},
-    setCategoryPreferences(preferences) {
+    setCategoryPreferences(_locale, preferences) {
       currentPreferences = preferences;
     },
     getRegisteredUserId: () => registeredUserId,

@@ -16,10 +16,13 @@ export function createFakeReminders(clock: ClockService): FakeReminders {
     booking: [],
   };
   return {
-    async replaceReminders(group, reminders) {
+    async replaceReminders(_locale, group, reminders) {
       remindersByGroup[group] = reminders.filter(
         ({triggerAt}) => triggerAt > clock.getCurrentTimeMs(),
       );
+    },
+    async cancelReminders(group) {
+      remindersByGroup[group] = [];
     },
     getReminders(group) {
       const reminders = group

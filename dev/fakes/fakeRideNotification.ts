@@ -11,7 +11,7 @@ interface FakeRideNotification extends RideNotificationService {
 export function createFakeRideNotification(): FakeRideNotification {
   let currentContent: RideNotificationContent | null = null;
   return {
-    async showNotification(content) {
+    async showNotification(_locale, content) {
       currentContent = content;
     },
     async hideNotification() {

@@ -8,6 +8,7 @@ import {
   formatInstant,
   formatMoney,
 } from '../../domain/localization/format';
+import {DEFAULT_LOCALE} from '../../domain/localization/locale';
 import {percentSchema} from '../../domain/schemas/common';
 import {TEST_CARDS} from '../cardProcessor/testCards';
 import {addTestCard} from '../seed/addTestCard';
@@ -101,17 +102,17 @@ function formatSummary(system: GbfsSystem): string {
         const bikeCount = bikes.filter(
           ({type}) => type === entry.bikeType,
         ).length;
-        return `${bikeCount} × ${formatBikeType(entry.bikeType)}: ${formatMoney(entry.unlockFeeCents, currency)} to unlock, ${formatRate(entry, currency)}`;
+        return `${bikeCount} × ${formatBikeType(DEFAULT_LOCALE, entry.bikeType)}: ${formatMoney(DEFAULT_LOCALE, entry.unlockFeeCents, currency)} to unlock, ${formatRate(DEFAULT_LOCALE, entry, currency)}`;
       }),
       `${parkingAreas.length} parking areas and ${zones.length} zones`,
       nextOpenAt === null
         ? 'Open now'
-        : `Closed until ${formatInstant(nextOpenAt, 'weekdayTime', fleet.timezone)}; the preview's panel can advance the clock`,
+        : `Closed until ${formatInstant(DEFAULT_LOCALE, nextOpenAt, 'weekdayTime', fleet.timezone)}; the preview's panel can advance the clock`,
     ],
     Skipped: formatSkips(report),
     'Defaults and assumptions': [
       `${operator.taxLabel} of ${operator.taxRatePct}% is ${taxTreatment} the price (--tax-rate, --tax-label).`,
-      `Ending outside a parking area costs ${formatMoney(fleet.outOfAreaFeeCents, currency)} (--out-of-area-fee).`,
+      `Ending outside a parking area costs ${formatMoney(DEFAULT_LOCALE, fleet.outOfAreaFeeCents, currency)} (--out-of-area-fee).`,
       `GBFS has no sticker codes. Bike codes here are like ${system.startBikeCode}.`,
       ...report.notes,
     ],

@@ -1,5 +1,6 @@
 import {readdirSync, readFileSync} from 'node:fs';
 import {XMLParser} from 'fast-xml-parser';
+import {LANGUAGES} from '../../domain/localization/localeSettings';
 import {colors, fonts} from '../../src/constants/theme';
 
 const MAIN_DIRECTORY = 'android/app/src/main';
@@ -106,4 +107,11 @@ describe('MainActivity', () => {
       /override fun invokeDefaultOnBackPressed\(\) \{\s+moveTaskToBack\(true\)\s+\}/,
     );
   });
+});
+
+it('lists every language in its locale configuration', () => {
+  expect(application.localeConfig).toBe('@xml/locales_config');
+  expect(readXml('res/xml/locales_config.xml')['locale-config'].locale).toEqual(
+    LANGUAGES.map(name => ({name})),
+  );
 });

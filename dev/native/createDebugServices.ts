@@ -59,8 +59,8 @@ function substituteTestToken(
 ): PlatformPayService {
   return {
     ...platformPay,
-    async requestPaymentToken(currency) {
-      const token = await platformPay.requestPaymentToken(currency);
+    async requestPaymentToken(locale, currency) {
+      const token = await platformPay.requestPaymentToken(locale, currency);
       return token === null ? null : PLATFORM_PAY_TEST_TOKEN;
     },
   };

@@ -31,3 +31,10 @@ it.each([
 ])('%s requests dev/index from Metro', (path, expectedSource) => {
   expect(readFileSync(path, 'utf8')).toContain(expectedSource);
 });
+
+it.each(['index.js', 'dev/index.js'])(
+  '%s imports the Intl.PluralRules polyfill',
+  path => {
+    expect(readFileSync(path, 'utf8')).toContain("import 'intl-pluralrules';");
+  },
+);

@@ -1,5 +1,6 @@
 import {existsSync, readFileSync} from 'node:fs';
 import * as plist from 'simple-plist';
+import {LANGUAGES} from '../../domain/localization/localeSettings';
 import {codegenConfig} from '../../package.json';
 import {fonts} from '../../src/constants/theme';
 
@@ -138,4 +139,24 @@ it('references only files that exist or that a build generates', () => {
     );
 
   expect(missingPaths).toEqual([]);
+});
+
+describe.each(LANGUAGES)('InfoPlist.strings of %s', language => {
+  const path = `Anyspoke/${language}.lproj/InfoPlist.strings`;
+
+  it('has every permission text', () => {
+    const keys = readFileSync(`ios/${path}`, 'utf8').match(
+      /(?<=^")\w+(?=" = "[^"]+";$)/gm,
+    );
+
+    expect(keys).toEqual(
+      Object.keys(info).filter(key => key.endsWith('UsageDescription')),
+    );
+  });
+
+  it('is a file of the project', () => {
+    expect(Object.values(project.pbxFileReferenceSection())).toContainEqual(
+      expect.objectContaining({path}),
+    );
+  });
 });

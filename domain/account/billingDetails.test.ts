@@ -1,3 +1,5 @@
+import {DEFAULT_LOCALE} from '../localization/locale';
+import {translateValidationMessage} from '../localization/validationMessage';
 import {billingFormSchema, createBillingDetails} from './billingDetails';
 
 const EMPTY_FORM = {name: '', address: '', taxId: ''};
@@ -30,7 +32,12 @@ it.each([
   ],
   ['taxId', {name: 'x', taxId: 'x'.repeat(51)}, 'Use at most 50 characters.'],
 ])('rejects an invalid %s (case %#)', (field, values, message) => {
+  const {error} = billingFormSchema.safeParse({...EMPTY_FORM, ...values});
+
   expect(
-    billingFormSchema.safeParse({...EMPTY_FORM, ...values}).error?.issues,
-  ).toMatchObject([{path: [field], message}]);
+    error?.issues.map(issue => ({
+      path: issue.path,
+      message: translateValidationMessage(DEFAULT_LOCALE, issue.message),
+    })),
+  ).toEqual([{path: [field], message}]);
 });

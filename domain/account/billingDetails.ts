@@ -1,6 +1,7 @@
 import {compact} from 'es-toolkit';
 import {z} from 'zod';
 import {MAX_NAME_LENGTH} from '../limits';
+import {encodeValidationMessage} from '../localization/validationMessage';
 import {hasVisibleText, normalizeLine} from '../schemas/typedText';
 import type {BillingDetails} from '../schemas/user';
 
@@ -19,7 +20,7 @@ export const billingFormSchema = z
       hasVisibleText(name) || name + address + taxId === '',
     {
       path: ['name'],
-      message: 'Enter the name or company to bill.',
+      message: encodeValidationMessage('validation.billingNameRequired'),
     },
   );
 
@@ -41,7 +42,7 @@ function createFieldSchema(
   return z
     .string()
     .overwrite(normalizeText)
-    .max(maxLength, `Use at most ${maxLength} characters.`);
+    .max(maxLength, encodeValidationMessage('validation.tooLong', {maxLength}));
 }
 
 function normalizeLines(text: string): string {

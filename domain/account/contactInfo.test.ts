@@ -1,3 +1,5 @@
+import {DEFAULT_LOCALE} from '../localization/locale';
+import {translateValidationMessage} from '../localization/validationMessage';
 import {createContactInfoSchema, formatPhone} from './contactInfo';
 
 function parseContactInfo(
@@ -56,8 +58,12 @@ it.each([
   ['\u200D\u3164', 'Enter your name.'],
   ['.', 'Enter your name.'],
   ['x'.repeat(101), 'Use at most 100 characters.'],
-])('rejects name case %#', (name, message) => {
-  expect(parseContactInfo({name}).error?.issues).toMatchObject([{message}]);
+])('rejects name case %#', (name, expectedMessage) => {
+  const messages = parseContactInfo({name}).error?.issues.map(({message}) =>
+    translateValidationMessage(DEFAULT_LOCALE, message),
+  );
+
+  expect(messages).toEqual([expectedMessage]);
 });
 
 it('groups the digits of a stored phone number', () => {

@@ -4,16 +4,18 @@ import {
   parsePhoneNumberFromString,
 } from 'libphonenumber-js/min';
 import {z} from 'zod';
+import {encodeValidationMessage} from '../localization/validationMessage';
 import {createNameSchema} from '../schemas/typedText';
 
 const MAX_PHONE_INPUT_LENGTH = 50;
-const INVALID_PHONE_MESSAGE =
-  'Enter a phone number with its country code, like +1 503 555 0142.';
+const INVALID_PHONE_MESSAGE = encodeValidationMessage(
+  'validation.phoneInvalid',
+);
 
-/** The output's `phone` is E.164 or null. A number without a country code is read in the region of `locale`. */
-export function createContactInfoSchema(locale: string) {
+/** The output's `phone` is E.164 or null. A number without a country code is read in the region of `languageTag`. */
+export function createContactInfoSchema(languageTag: string) {
   return z.object({
-    name: createNameSchema('Enter your name.'),
+    name: createNameSchema(encodeValidationMessage('validation.nameRequired')),
     phone: z
       .string()
       .trim()
@@ -22,7 +24,10 @@ export function createContactInfoSchema(locale: string) {
         if (text === '') {
           return null;
         }
-        const phone = parsePhoneNumberFromString(text, getCountryCode(locale));
+        const phone = parsePhoneNumberFromString(
+          text,
+          getCountryCode(languageTag),
+        );
         if (!phone?.isValid()) {
           context.addIssue({code: 'custom', message: INVALID_PHONE_MESSAGE});
           return z.NEVER;
@@ -38,6 +43,6 @@ export function formatPhone(phone: string): string {
 }
 
 /** "zh-Hant-TW" → "TW". */
-function getCountryCode(locale: string): CountryCode | undefined {
-  return locale.split('-').find(subtag => isSupportedCountry(subtag));
+function getCountryCode(languageTag: string): CountryCode | undefined {
+  return languageTag.split('-').find(subtag => isSupportedCountry(subtag));
 }

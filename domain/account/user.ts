@@ -9,7 +9,7 @@ export function hasSignedCurrentAgreement(user: User): boolean {
 
 /** The user document as it stands after the first sign-in. */
 export function createUserDocument(
-  fields: Pick<User, 'id' | 'email' | 'currency' | 'createdAt'>,
+  fields: Pick<User, 'id' | 'email' | 'currency' | 'phoneLocale' | 'createdAt'>,
 ): User {
   return {
     ...fields,

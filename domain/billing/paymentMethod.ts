@@ -2,8 +2,10 @@ import type {PaymentMethod, PaymentMethodKind} from '../schemas/payment';
 
 export const MAX_PAYMENT_METHOD_COUNT = 10;
 
-export const PAYMENT_METHOD_KIND_LABELS: Record<PaymentMethodKind, string> = {
-  card: 'Card',
+export const PLATFORM_PAY_NAMES: Record<
+  Exclude<PaymentMethodKind, 'card'>,
+  string
+> = {
   apple_pay: 'Apple Pay',
   google_pay: 'Google Pay',
 };
@@ -14,7 +16,7 @@ export function formatPaymentMethod({
   brand,
   last4,
 }: PaymentMethod): string {
-  const name = kind === 'card' ? brand : PAYMENT_METHOD_KIND_LABELS[kind];
+  const name = kind === 'card' ? brand : PLATFORM_PAY_NAMES[kind];
   return `${name} •••• ${last4}`;
 }
 

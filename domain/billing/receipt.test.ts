@@ -1,5 +1,6 @@
 import {omit, range} from 'es-toolkit';
 import {buildReceipt, buildRefund} from '../../tests/support/builders/payment';
+import {DEFAULT_LOCALE} from '../localization/locale';
 import {
   deriveReceiptNumber,
   type Receipt,
@@ -35,7 +36,9 @@ it.each<[ReceiptStatus, Partial<Receipt>]>([
 it('formats a trip in fleet time', () => {
   const trip = {...buildReceipt().trip, timezone: 'Europe/Berlin'};
 
-  expect(formatTripPeriod(trip)).toBe('10 May 2027, 09:00 – 09:10');
+  expect(formatTripPeriod(DEFAULT_LOCALE, trip)).toBe(
+    '10 May 2027, 09:00 – 09:10',
+  );
 });
 
 it('adds the end date to a trip that passes midnight', () => {
@@ -44,7 +47,7 @@ it('adds the end date to a trip that passes midnight', () => {
     endedAt: Date.parse('2027-05-11T00:30:00Z'),
   };
 
-  expect(formatTripPeriod(trip)).toBe(
+  expect(formatTripPeriod(DEFAULT_LOCALE, trip)).toBe(
     '10 May 2027, 07:00 – 11 May 2027, 00:30',
   );
 });
@@ -71,7 +74,7 @@ it.each([
     endedAt: Date.parse(end),
   };
 
-  expect(formatTripPeriod(trip)).toBe(expectedText);
+  expect(formatTripPeriod(DEFAULT_LOCALE, trip)).toBe(expectedText);
 });
 
 describe('the receipt number', () => {

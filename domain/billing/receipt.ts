@@ -1,5 +1,6 @@
 import {isStartOfDay} from '../booking/bookingFormat';
 import {formatBikeType, formatInstant} from '../localization/format';
+import type {Locale} from '../localization/locale';
 import type {Receipt} from '../schemas/receipt';
 import {sumCents} from './money';
 
@@ -13,16 +14,12 @@ export type ReceiptStatus =
   | 'partly_refunded'
   | 'refunded';
 
-export const RECEIPT_STATUS_LABELS: Record<ReceiptStatus, string> = {
-  pending: 'Processing',
-  paid: 'Paid',
-  declined: 'Declined',
-  cancelled: 'Cancelled',
-  free: 'No charge',
-  refund_pending: 'Refund on its way',
-  partly_refunded: 'Partly refunded',
-  refunded: 'Refunded',
-};
+export function formatReceiptStatus(
+  {t}: Locale,
+  status: ReceiptStatus,
+): string {
+  return t(`billing.status.${status}`);
+}
 
 /** What the receipt has taken from the wallet, before refunds. */
 export function getWalletDebitCents({
@@ -68,36 +65,49 @@ export function getReceiptStatus(receipt: Receipt): ReceiptStatus {
 }
 
 /** "Ride · E-bike 04217", or "Booking · E-bike". */
-export function formatTripKind({rideId, bookingId, trip}: Receipt): string {
-  const bikeType = formatBikeType(trip.bikeType);
-  return rideId === null
-    ? `Booking · ${bikeType}`
-    : `${bookingId === null ? 'Ride' : 'Booked ride'} · ${bikeType} ${trip.bikeCode}`;
+export function formatTripKind(
+  locale: Locale,
+  {rideId, bookingId, trip}: Receipt,
+): string {
+  const {t} = locale;
+  const bikeType = formatBikeType(locale, trip.bikeType);
+  if (rideId === null) {
+    return t('billing.trip.booking', {bikeType});
+  }
+  const bike = `${bikeType} ${trip.bikeCode}`;
+  return bookingId === null
+    ? t('billing.trip.ride', {bike})
+    : t('billing.trip.bookedRide', {bike});
 }
 
 /**
  * "10 May 2027, 08:00 – 09:30" in fleet time; the end has its date when that differs.
  * A booking of whole days is "15 May 2027, all day" or "15 May 2027 – 17 May 2027".
  */
-export function formatTripPeriod({
-  bikeCode,
-  startedAt,
-  endedAt,
-  timezone,
-}: Receipt['trip']): string {
-  const firstDate = formatInstant(startedAt, 'date', timezone);
+export function formatTripPeriod(
+  locale: Locale,
+  {bikeCode, startedAt, endedAt, timezone}: Receipt['trip'],
+): string {
+  const {t} = locale;
+  const firstDate = formatInstant(locale, startedAt, 'date', timezone);
   const isWholeDayBooking =
     bikeCode === null &&
     isStartOfDay(startedAt, timezone) &&
     isStartOfDay(endedAt, timezone);
   if (isWholeDayBooking) {
-    const lastDate = formatInstant(endedAt - 1, 'date', timezone);
+    const lastDate = formatInstant(locale, endedAt - 1, 'date', timezone);
     return lastDate === firstDate
-      ? `${firstDate}, all day`
+      ? t('booking.allDay', {day: firstDate})
       : `${firstDate} – ${lastDate}`;
   }
-  const isSameDay = formatInstant(endedAt, 'date', timezone) === firstDate;
-  const start = formatInstant(startedAt, 'dateTime', timezone);
-  const end = formatInstant(endedAt, isSameDay ? 'time' : 'dateTime', timezone);
+  const isSameDay =
+    formatInstant(locale, endedAt, 'date', timezone) === firstDate;
+  const start = formatInstant(locale, startedAt, 'dateTime', timezone);
+  const end = formatInstant(
+    locale,
+    endedAt,
+    isSameDay ? 'time' : 'dateTime',
+    timezone,
+  );
   return `${start} – ${end}`;
 }

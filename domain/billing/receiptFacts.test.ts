@@ -1,5 +1,6 @@
 import {buildReceipt} from '../../tests/support/builders/payment';
 import {buildRide, RIDE_STARTED_AT} from '../../tests/support/builders/ride';
+import {DEFAULT_LOCALE} from '../localization/locale';
 import {finishedRideSchema, type Ride} from '../schemas/ride';
 import {MINUTE_MS} from '../time';
 import {getPartyFacts, getRideFacts, getSeller} from './receiptFacts';
@@ -15,7 +16,7 @@ function listRideFacts(overrides: Partial<Ride>) {
     endedAt: getInstant(30.5),
     ...overrides,
   });
-  return getRideFacts(finishedRideSchema.parse(ride)).map(
+  return getRideFacts(DEFAULT_LOCALE, finishedRideSchema.parse(ride)).map(
     ({label, value}) => `${label} ${value}`,
   );
 }
@@ -58,7 +59,7 @@ it.each<[Partial<Ride>, string]>([
 });
 
 it('uses operatorName as the seller when legalName is null', () => {
-  expect(getPartyFacts({seller: getSeller(buildReceipt())})).toEqual([
-    {label: 'Seller', value: 'Test Operator'},
-  ]);
+  expect(
+    getPartyFacts(DEFAULT_LOCALE, {seller: getSeller(buildReceipt())}),
+  ).toEqual([{label: 'Seller', value: 'Test Operator'}]);
 });

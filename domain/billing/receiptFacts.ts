@@ -1,6 +1,7 @@
 // The text of a receipt besides its amounts, for the screen and the mail.
 import {compact} from 'es-toolkit';
 import {formatInstant} from '../localization/format';
+import type {Locale} from '../localization/locale';
 import type {Receipt} from '../schemas/receipt';
 import {
   type FinishedRide,
@@ -14,16 +15,16 @@ export interface ReceiptFact {
   value: string;
 }
 
-export function getIssueFacts({
-  number,
-  createdAt,
-  trip,
-}: Receipt): ReceiptFact[] {
+export function getIssueFacts(
+  locale: Locale,
+  {number, createdAt, trip}: Receipt,
+): ReceiptFact[] {
+  const {t} = locale;
   return [
-    {label: 'Receipt number', value: number},
+    {label: t('billing.fact.number'), value: number},
     {
-      label: 'Date of issue',
-      value: formatInstant(createdAt, 'date', trip.timezone),
+      label: t('billing.fact.issueDate'),
+      value: formatInstant(locale, createdAt, 'date', trip.timezone),
     },
   ];
 }
@@ -34,18 +35,35 @@ export function getSeller({seller, operatorName}: Receipt): BillingDetails {
 }
 
 /** Omits a party that is absent. Each value has one or more lines. */
-export function getPartyFacts(parties: {
-  seller?: BillingDetails;
-  buyer?: BillingDetails | null;
-}): ReceiptFact[] {
+export function getPartyFacts(
+  locale: Locale,
+  parties: {
+    seller?: BillingDetails;
+    buyer?: BillingDetails | null;
+  },
+): ReceiptFact[] {
+  const {t} = locale;
   return compact([
-    parties.seller && {label: 'Seller', value: formatParty(parties.seller)},
-    parties.buyer && {label: 'Billed to', value: formatParty(parties.buyer)},
+    parties.seller && {
+      label: t('billing.fact.seller'),
+      value: formatParty(locale, parties.seller),
+    },
+    parties.buyer && {
+      label: t('billing.fact.buyer'),
+      value: formatParty(locale, parties.buyer),
+    },
   ]);
 }
 
-function formatParty({name, address, taxId}: BillingDetails): string {
-  return compact([name, address, taxId && `Tax ID ${taxId}`]).join('\n');
+function formatParty(
+  {t}: Locale,
+  {name, address, taxId}: BillingDetails,
+): string {
+  return compact([
+    name,
+    address,
+    taxId && t('billing.fact.taxId', {taxId}),
+  ]).join('\n');
 }
 
 /** Null for another user's ride: an organizer pays for it and must not see its pauses, parking area or photos. */
@@ -59,45 +77,51 @@ export function getOwnRide(
 }
 
 /** The lock's times in fleet time, oldest first, and then where the ride ended. */
-export function getRideFacts(ride: FinishedRide): ReceiptFact[] {
+export function getRideFacts(
+  locale: Locale,
+  ride: FinishedRide,
+): ReceiptFact[] {
+  const {t} = locale;
   const {startedAt, endedAt} = ride;
   const pauseEvents = ride.pauses
     .flatMap(pause => [
-      {label: 'Paused', instantMs: pause.startedAt},
-      {label: 'Resumed', instantMs: pause.endedAt ?? endedAt},
+      {label: t('billing.fact.paused'), instantMs: pause.startedAt},
+      {label: t('billing.fact.resumed'), instantMs: pause.endedAt ?? endedAt},
     ])
     .filter(({instantMs}) => instantMs < endedAt);
   const timeFacts = [
-    {label: 'Unlocked', instantMs: startedAt},
+    {label: t('billing.fact.unlocked'), instantMs: startedAt},
     ...pauseEvents,
-    {label: 'Ended', instantMs: endedAt},
+    {label: t('billing.fact.ended'), instantMs: endedAt},
   ].map(({label, instantMs}) => ({
     label,
-    value: formatEventTime(ride, instantMs),
+    value: formatEventTime(locale, ride, instantMs),
   }));
-  const parking = formatEndParking(ride);
+  const parking = formatEndParking(locale, ride);
   return parking
-    ? [...timeFacts, {label: 'Parked', value: parking}]
+    ? [...timeFacts, {label: t('billing.fact.parked'), value: parking}]
     : timeFacts;
 }
 
 function formatEventTime(
+  locale: Locale,
   {startedAt, timezone}: FinishedRide,
   instantMs: number,
 ): string {
   const isFirstDay =
-    formatInstant(instantMs, 'date', timezone) ===
-    formatInstant(startedAt, 'date', timezone);
+    formatInstant(locale, instantMs, 'date', timezone) ===
+    formatInstant(locale, startedAt, 'date', timezone);
   return formatInstant(
+    locale,
     instantMs,
     isFirstDay ? 'exactTime' : 'exactDayTime',
     timezone,
   );
 }
 
-function formatEndParking(ride: FinishedRide): string | null {
+function formatEndParking({t}: Locale, ride: FinishedRide): string | null {
   if (ride.endParkingAreaId !== null) {
-    return ride.endParkingAreaName ?? 'In a parking area';
+    return ride.endParkingAreaName ?? t('billing.fact.insideParkingArea');
   }
-  return ride.chargedFeeCents > 0 ? 'Outside a parking area' : null;
+  return ride.chargedFeeCents > 0 ? t('billing.fact.outsideParkingArea') : null;
 }

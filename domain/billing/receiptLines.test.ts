@@ -1,4 +1,5 @@
 import {buildPricing, buildTariff} from '../../tests/support/builders/fleet';
+import {DEFAULT_LOCALE} from '../localization/locale';
 import type {Pricing} from '../schemas/fleet';
 import {type ReceiptLine, receiptLineSchema} from '../schemas/receiptLine';
 import {MINUTE_MS} from '../time';
@@ -9,7 +10,10 @@ function getRideRows(minuteCount: number, overrides: Partial<Pricing> = {}) {
   const pricing = buildPricing(overrides);
   const timeline = {startedAt: 0, endedAt: minuteCount * MINUTE_MS, pauses: []};
   return getRideCostLines(pricing, calculateRideCost(pricing, timeline)).map(
-    line => ({...formatReceiptLine(line, 'USD'), cents: line.cents}),
+    line => ({
+      ...formatReceiptLine(DEFAULT_LOCALE, line, 'USD'),
+      cents: line.cents,
+    }),
   );
 }
 
@@ -78,7 +82,7 @@ it.each<[ReceiptLine, string, string | undefined]>([
     undefined,
   ],
 ])('formats %j as "%s"', (line, label, detail) => {
-  const text = formatReceiptLine(line, 'USD');
+  const text = formatReceiptLine(DEFAULT_LOCALE, line, 'USD');
 
   expect([text.label, text.detail]).toEqual([label, detail]);
 });
@@ -90,7 +94,7 @@ it('shows the stored text of a version 1 line', () => {
     cents: 30,
   });
 
-  expect(formatReceiptLine(line, 'EUR')).toEqual({
+  expect(formatReceiptLine(DEFAULT_LOCALE, line, 'EUR')).toEqual({
     label: 'Ride time',
     detail: '1 min × $0.30',
   });

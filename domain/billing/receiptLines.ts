@@ -1,10 +1,9 @@
-import {formatBikeType, formatCount, formatMoney} from '../localization/format';
+import {formatBikeType, formatMoney} from '../localization/format';
+import type {Locale} from '../localization/locale';
 import type {Pricing} from '../schemas/fleet';
 import type {ReceiptLine} from '../schemas/receiptLine';
 import type {RideCost} from './rideCost';
 import {formatRate} from './tariff';
-
-export const FAULT_WAIVER_LABEL = 'Faulty bike';
 
 export interface ReceiptText {
   label: string;
@@ -44,52 +43,65 @@ export function getRideCostLines(
 }
 
 export function formatReceiptLine(
+  locale: Locale,
   line: ReceiptLine,
   currency: string,
 ): ReceiptText {
+  const {t} = locale;
   switch (line.kind) {
     case 'unlock_fee':
-      return {label: 'Unlock fee'};
+      return {label: t('billing.line.unlockFee')};
     case 'ride_time':
-      return {label: 'Ride time', detail: formatTimeDetail(line, currency)};
+      return {
+        label: t('billing.line.rideTime'),
+        detail: formatTimeDetail(locale, line, currency),
+      };
     case 'late_time':
-      return {label: 'Late time', detail: formatTimeDetail(line, currency)};
+      return {
+        label: t('billing.line.lateTime'),
+        detail: formatTimeDetail(locale, line, currency),
+      };
     case 'daily_cap':
-      return {label: 'Daily cap', detail: formatCapDetail(line, currency)};
+      return {
+        label: t('billing.line.dailyCap'),
+        detail: formatCapDetail(locale, line, currency),
+      };
     case 'out_of_area_fee':
-      return {label: 'Out-of-area fee'};
+      return {label: t('billing.line.outOfAreaFee')};
     case 'fault_waiver':
       return {
-        label: FAULT_WAIVER_LABEL,
-        detail: 'You reported a problem, so this ride is free',
+        label: t('billing.line.faultWaiver'),
+        detail: t('billing.line.faultWaiverDetail'),
       };
     case 'late_fault_waiver':
       return {
-        label: FAULT_WAIVER_LABEL,
-        detail: 'Your report arrived after this bill, so all of it is returned',
+        label: t('billing.line.faultWaiver'),
+        detail: t('billing.line.lateFaultWaiverDetail'),
       };
     case 'booking_coverage':
       return {
-        label: 'Included in booking',
-        detail: line.minuteCount ? `${line.minuteCount} min` : undefined,
+        label: t('billing.line.bookingCoverage'),
+        detail: line.minuteCount
+          ? t('formats.duration.minutes', {minutes: line.minuteCount})
+          : undefined,
       };
     case 'booking':
       return {
-        label: formatBookingLabel(line),
-        detail: `${line.quantity} × ${formatBikeType(line.bikeType)}`,
+        label: formatBookingLabel(locale, line),
+        detail: `${line.quantity} × ${formatBikeType(locale, line.bikeType)}`,
       };
     case 'invited_rider':
       return {
         label: line.person
-          ? `Ridden by ${line.person.name}`
-          : 'Ridden by an invited rider',
+          ? t('billing.line.riddenBy', {name: line.person.name})
+          : t('billing.line.riddenByInvitee'),
         isNote: true,
       };
     case 'paid_by_organizer':
       return {
         label: line.person
-          ? `Extra charges paid by ${line.person.name}`
-          : 'Extra charges paid by the organizer',
+          ? t('billing.line.paidBy', {name: line.person.name})
+          : t('billing.line.paidByOrganizer'),
         isNote: true,
       };
     case undefined:
@@ -98,37 +110,47 @@ export function formatReceiptLine(
 }
 
 function formatTimeDetail(
+  locale: Locale,
   {minuteCount, rate}: LineOfKind<'ride_time' | 'late_time'>,
   currency: string,
 ): string {
+  const {t} = locale;
   return rate.tariff
-    ? `${minuteCount} min · ${formatRate(rate, currency)}`
-    : `${minuteCount} min × ${formatMoney(rate.perMinuteCents, currency)}`;
+    ? t('billing.line.timeAtTariff', {
+        minuteCount,
+        rate: formatRate(locale, rate, currency),
+      })
+    : t('billing.line.timeAtPrice', {
+        minuteCount,
+        price: formatMoney(locale, rate.perMinuteCents, currency),
+      });
 }
 
 function formatCapDetail(
+  locale: Locale,
   {dailyCapCents, cappedCents, cents}: LineOfKind<'daily_cap'>,
   currency: string,
 ): string {
-  const cap = formatMoney(dailyCapCents, currency);
-  const capped = formatMoney(cappedCents, currency);
-  const uncapped = formatMoney(cappedCents - cents, currency);
+  const {t} = locale;
+  const cap = formatMoney(locale, dailyCapCents, currency);
+  const capped = formatMoney(locale, cappedCents, currency);
+  const uncapped = formatMoney(locale, cappedCents - cents, currency);
   if (cappedCents <= dailyCapCents) {
-    return `${capped} (capped from ${uncapped})`;
+    return t('billing.line.capped', {capped, uncapped});
   }
   const dayCount = cappedCents / dailyCapCents;
   return Number.isInteger(dayCount)
-    ? `${formatCount(dayCount, 'day')} × ${cap} (capped from ${uncapped})`
-    : `${capped} at up to ${cap} a day (capped from ${uncapped})`;
+    ? t('billing.line.cappedDays', {count: dayCount, cap, uncapped})
+    : t('billing.line.cappedPartialDays', {capped, cap, uncapped});
 }
 
-function formatBookingLabel({
-  bookingKind,
-  dayCount,
-}: LineOfKind<'booking'>): string {
+function formatBookingLabel(
+  {t}: Locale,
+  {bookingKind, dayCount}: LineOfKind<'booking'>,
+): string {
   return {
-    half_day: 'Booking, half day',
-    full_day: 'Booking, full day',
-    multi_day: `Booking, ${formatCount(dayCount, 'day')}`,
+    half_day: t('billing.line.halfDayBooking'),
+    full_day: t('billing.line.fullDayBooking'),
+    multi_day: t('billing.line.multiDayBooking', {count: dayCount}),
   }[bookingKind];
 }

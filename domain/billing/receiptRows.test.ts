@@ -1,4 +1,5 @@
 import {buildReceipt, buildRefund} from '../../tests/support/builders/payment';
+import {DEFAULT_LOCALE} from '../localization/locale';
 import {getCheckoutRows, getReceiptRows} from './receiptRows';
 
 it('lists lines, coupons and tax above the total, and wallet and card below it', () => {
@@ -12,7 +13,7 @@ it('lists lines, coupons and tax above the total, and wallet and card below it',
     cardCents: 1333,
   });
 
-  expect(getCheckoutRows(receipt)).toEqual({
+  expect(getCheckoutRows(DEFAULT_LOCALE, receipt)).toEqual({
     charges: [
       {label: 'Unlock fee', cents: 2000},
       {label: 'Coupon FIVE', cents: -500},
@@ -28,7 +29,8 @@ it('lists lines, coupons and tax above the total, and wallet and card below it',
 
 it('marks a card amount that was declined', () => {
   expect(
-    getCheckoutRows(buildReceipt({paymentState: 'declined'})).payments,
+    getCheckoutRows(DEFAULT_LOCALE, buildReceipt({paymentState: 'declined'}))
+      .payments,
   ).toEqual([{label: 'Visa •••• 4242', detail: 'Declined', cents: 400}]);
 });
 
@@ -39,7 +41,7 @@ it('lists a refund by its destination', () => {
     refunds: [buildRefund({walletCents: 100, cardCents: 300, isPending: true})],
   });
 
-  expect(getCheckoutRows(receipt).payments.slice(2)).toEqual([
+  expect(getCheckoutRows(DEFAULT_LOCALE, receipt).payments.slice(2)).toEqual([
     {label: 'Refund to wallet', cents: -100},
     {label: 'Refund to Visa •••• 4242', detail: 'On its way', cents: -300},
   ]);
@@ -53,7 +55,7 @@ it('lists included tax below the total, and not among the charges', () => {
     isTaxIncluded: true,
   });
 
-  expect(getCheckoutRows(receipt)).toMatchObject({
+  expect(getCheckoutRows(DEFAULT_LOCALE, receipt)).toMatchObject({
     charges: [{label: 'Ride time', cents: 400}],
     payments: [{label: 'Includes VAT (20%)', cents: 67}, {cents: 400}],
   });
@@ -66,7 +68,7 @@ it('gives a waived amount its own row', () => {
     waivedCents: 7,
   });
 
-  expect(getCheckoutRows(receipt).payments).toEqual([
+  expect(getCheckoutRows(DEFAULT_LOCALE, receipt).payments).toEqual([
     {label: 'Wallet credit', cents: 393},
     {label: 'Waived', detail: 'Too small to charge to a card', cents: 7},
   ]);
@@ -79,7 +81,7 @@ it('lists the part of a minimum charge that went to the wallet', () => {
     topUpCents: 43,
   });
 
-  expect(getCheckoutRows(receipt).payments).toMatchObject([
+  expect(getCheckoutRows(DEFAULT_LOCALE, receipt).payments).toMatchObject([
     {label: 'Wallet credit', cents: 393},
     {label: 'Visa •••• 4242', cents: 50},
     {label: 'Added to your wallet', cents: -43},
@@ -93,7 +95,7 @@ it('lists a cancelled debt apart from a waived amount', () => {
     refunds: [buildRefund({debtCents: 380})],
   });
 
-  expect(getCheckoutRows(receipt).payments).toMatchObject([
+  expect(getCheckoutRows(DEFAULT_LOCALE, receipt).payments).toMatchObject([
     {label: 'Waived', cents: 20},
     {label: 'Cancelled by the operator', cents: 380},
   ]);
@@ -104,7 +106,7 @@ it('lists a failed card refund as a refund to the wallet', () => {
     refunds: [buildRefund({cardCents: 400, hasFailed: true})],
   });
 
-  expect(getCheckoutRows(receipt).payments.at(-1)).toEqual({
+  expect(getCheckoutRows(DEFAULT_LOCALE, receipt).payments.at(-1)).toEqual({
     label: 'Refund to wallet',
     detail: 'Visa •••• 4242 couldn’t receive it',
     cents: -400,
@@ -114,7 +116,7 @@ it('lists a failed card refund as a refund to the wallet', () => {
 it('lists no included tax at a rate of 0', () => {
   const receipt = buildReceipt({isTaxIncluded: true, taxRatePct: 0});
 
-  expect(getCheckoutRows(receipt).payments).toEqual([
+  expect(getCheckoutRows(DEFAULT_LOCALE, receipt).payments).toEqual([
     {label: 'Visa •••• 4242', cents: 400},
   ]);
 });
@@ -122,7 +124,7 @@ it('lists no included tax at a rate of 0', () => {
 it('lists the net amount of a receipt before added tax', () => {
   const receipt = buildReceipt({taxRatePct: 10, taxCents: 40, totalCents: 440});
 
-  expect(getReceiptRows(receipt).charges).toMatchObject([
+  expect(getReceiptRows(DEFAULT_LOCALE, receipt).charges).toMatchObject([
     {label: 'Ride time', cents: 400},
     {label: 'Net amount', cents: 400, isSubtotal: true},
     {label: 'Sales tax (10%)', cents: 40},
@@ -136,7 +138,7 @@ it('lists the net amount of a receipt before included tax', () => {
     isTaxIncluded: true,
   });
 
-  expect(getReceiptRows(receipt).payments.slice(0, 2)).toEqual([
+  expect(getReceiptRows(DEFAULT_LOCALE, receipt).payments.slice(0, 2)).toEqual([
     {label: 'Net amount', cents: 333},
     {label: 'Includes Sales tax (20%)', cents: 67},
   ]);

@@ -1,3 +1,5 @@
+import {formatPercent} from '../localization/format';
+import type {Locale} from '../localization/locale';
 import type {Checkout, Receipt} from '../schemas/receipt';
 import {sumCents} from './money';
 import {formatReceiptLine, type ReceiptText} from './receiptLines';
@@ -25,29 +27,42 @@ type ItemizedCheckout = Checkout &
   Partial<Pick<Receipt, 'paymentState' | 'refunds' | 'reversedAt'>>;
 
 /** Takes a receipt, or a quote that is not settled yet. */
-export function getCheckoutRows(checkout: ItemizedCheckout): ReceiptRows {
+export function getCheckoutRows(
+  locale: Locale,
+  checkout: ItemizedCheckout,
+): ReceiptRows {
+  const {t} = locale;
   const {taxLabel, taxRatePct, taxCents, isTaxIncluded} = checkout;
+  const taxRate = formatPercent(locale, taxRatePct);
   const lineRows = checkout.lines.map(line => ({
-    ...formatReceiptLine(line, checkout.currency),
+    ...formatReceiptLine(locale, line, checkout.currency),
     cents: line.cents,
   }));
   const couponRows = checkout.appliedCoupons.map(({code, discountCents}) => ({
-    label: `Coupon ${code}`,
-    detail: checkout.reversedAt ? 'Returned to your promotions' : undefined,
+    label: t('billing.row.coupon', {code}),
+    detail: checkout.reversedAt ? t('billing.row.couponReturned') : undefined,
     cents: -discountCents,
   }));
   const addedTaxRows = isTaxIncluded
     ? []
-    : [{label: `${taxLabel} (${taxRatePct}%)`, cents: taxCents}];
+    : [{label: `${taxLabel} (${taxRate})`, cents: taxCents}];
   const includedTaxRows =
     isTaxIncluded && taxRatePct > 0
-      ? [{label: `Includes ${taxLabel} (${taxRatePct}%)`, cents: taxCents}]
+      ? [
+          {
+            label: t('billing.row.includedTax', {taxLabel, taxRate}),
+            cents: taxCents,
+          },
+        ]
       : [];
-  const paymentRows = [...getSourceRows(checkout), ...getRefundRows(checkout)];
+  const paymentRows = [
+    ...getSourceRows(locale, checkout),
+    ...getRefundRows(locale, checkout),
+  ];
 
   return {
     charges: [...lineRows, ...couponRows, ...addedTaxRows],
-    total: {label: 'Total', cents: checkout.totalCents},
+    total: {label: t('billing.row.total'), cents: checkout.totalCents},
     payments: [
       ...includedTaxRows,
       ...paymentRows.filter(row => row.cents !== 0),
@@ -56,10 +71,11 @@ export function getCheckoutRows(checkout: ItemizedCheckout): ReceiptRows {
 }
 
 /** `getCheckoutRows` with the net amount before the tax, for the receipt screen and its mail. */
-export function getReceiptRows(receipt: Receipt): ReceiptRows {
-  const {charges, total, payments} = getCheckoutRows(receipt);
+export function getReceiptRows(locale: Locale, receipt: Receipt): ReceiptRows {
+  const {t} = locale;
+  const {charges, total, payments} = getCheckoutRows(locale, receipt);
   const netRow = {
-    label: 'Net amount',
+    label: t('billing.row.net'),
     cents: receipt.totalCents - receipt.taxCents,
   };
   if (receipt.isTaxIncluded) {
@@ -76,59 +92,64 @@ export function getReceiptRows(receipt: Receipt): ReceiptRows {
   };
 }
 
-function getSourceRows(checkout: ItemizedCheckout): ReceiptRow[] {
+function getSourceRows(
+  locale: Locale,
+  checkout: ItemizedCheckout,
+): ReceiptRow[] {
+  const {t} = locale;
   const {refunds = [], walletCents, topUpCents, waivedCents} = checkout;
   const cancelledCents = sumCents(refunds.map(refund => refund.debtCents));
   return [
-    {label: 'Wallet credit', cents: walletCents + topUpCents},
+    {label: t('billing.row.walletCredit'), cents: walletCents + topUpCents},
     {
-      label: checkout.paymentMethodLabel ?? 'Card',
-      detail: formatCardDetail(checkout),
+      label: checkout.paymentMethodLabel ?? t('billing.row.card'),
+      detail: formatCardDetail(locale, checkout),
       cents: checkout.cardCents,
     },
     {
-      label: 'Added to your wallet',
-      detail: 'What is left of the smallest possible card payment',
+      label: t('billing.row.topUp'),
+      detail: t('billing.row.topUpDetail'),
       cents: -topUpCents,
     },
     {
-      label: 'Waived',
-      detail: 'Too small to charge to a card',
+      label: t('billing.row.waived'),
+      detail: t('billing.row.waivedDetail'),
       cents: waivedCents - cancelledCents,
     },
-    {label: 'Cancelled by the operator', cents: cancelledCents},
+    {label: t('billing.row.cancelledByOperator'), cents: cancelledCents},
   ];
 }
 
-function formatCardDetail({
-  paymentState = 'paid',
-  reversedAt,
-}: ItemizedCheckout): string | undefined {
+function formatCardDetail(
+  {t}: Locale,
+  {paymentState = 'paid', reversedAt}: ItemizedCheckout,
+): string | undefined {
   return {
-    pending: 'Processing',
+    pending: t('billing.status.pending'),
     paid: undefined,
-    declined: 'Declined',
+    declined: t('billing.status.declined'),
     cancelled: reversedAt
-      ? 'Not charged'
-      : 'Never confirmed, and won’t be charged again',
+      ? t('billing.row.notCharged')
+      : t('billing.row.neverConfirmed'),
   }[paymentState];
 }
 
-function getRefundRows({
-  refunds = [],
-  paymentMethodLabel,
-}: ItemizedCheckout): ReceiptRow[] {
+function getRefundRows(
+  {t}: Locale,
+  {refunds = [], paymentMethodLabel}: ItemizedCheckout,
+): ReceiptRow[] {
+  const paymentMethod = paymentMethodLabel ?? t('billing.row.card');
   return refunds.flatMap(({walletCents, cardCents, isPending, hasFailed}) => [
-    {label: 'Refund to wallet', cents: -walletCents},
+    {label: t('billing.row.walletRefund'), cents: -walletCents},
     hasFailed
       ? {
-          label: 'Refund to wallet',
-          detail: `${paymentMethodLabel} couldn’t receive it`,
+          label: t('billing.row.walletRefund'),
+          detail: t('billing.row.cardRefundFailed', {paymentMethod}),
           cents: -cardCents,
         }
       : {
-          label: `Refund to ${paymentMethodLabel}`,
-          detail: isPending ? 'On its way' : undefined,
+          label: t('billing.row.cardRefund', {paymentMethod}),
+          detail: isPending ? t('billing.row.cardRefundPending') : undefined,
           cents: -cardCents,
         },
   ]);

@@ -4,6 +4,7 @@ import {
   buildPricing,
   buildTariff,
 } from '../../tests/support/builders/fleet';
+import {DEFAULT_LOCALE} from '../localization/locale';
 import type {Pricing} from '../schemas/fleet';
 import {MINUTE_MS} from '../time';
 import {calculateRideCost, getNextPriceRise} from './rideCost';
@@ -122,7 +123,7 @@ describe('a rate of 15.5 cents a minute', () => {
   });
 
   it('is formatted with three decimals', () => {
-    expect(formatRate(pricing, 'EUR')).toBe('€0.155 a minute');
+    expect(formatRate(DEFAULT_LOCALE, pricing, 'EUR')).toBe('€0.155 a minute');
   });
 });
 
@@ -219,5 +220,5 @@ it.each([
   ['€2.00 once after 15 min', buildTariffPricing([[15, 26, 15, 200]])],
   ['No time charge', buildTariffPricing([])],
 ])('formats a rate as %j', (expectedText, pricing) => {
-  expect(formatRate(pricing, 'EUR')).toBe(expectedText);
+  expect(formatRate(DEFAULT_LOCALE, pricing, 'EUR')).toBe(expectedText);
 });

@@ -1,5 +1,6 @@
 import {minBy, sortBy, sumBy, uniq} from 'es-toolkit';
 import {formatMoney} from '../localization/format';
+import type {Locale} from '../localization/locale';
 import type {Tariff, TariffSegment} from '../schemas/fleet';
 import {DAY_MS, MINUTE_MS} from '../time';
 import {MILLICENTS_PER_CENT} from './money';
@@ -55,20 +56,22 @@ export function getNextBlockMinute(
 
 /** "$0.30 a minute". A tariff reads as its `description`, or else as its segments. */
 export function formatRate(
+  locale: Locale,
   rate: TimeRate,
   currency: string,
   segmentSeparator = ' · ',
 ): string {
+  const {t} = locale;
   if (rate.tariff?.description) {
     return rate.tariff.description;
   }
   const segmentTexts = sortBy(getSegments(rate), ['startMinute']).map(
     segment =>
       segment.startMinute < DAY_MS / MINUTE_MS
-        ? formatSegment(segment, currency)
-        : 'further charges after 24 hours',
+        ? formatSegment(locale, segment, currency)
+        : t('billing.rate.afterFirstDay'),
   );
-  return uniq(segmentTexts).join(segmentSeparator) || 'No time charge';
+  return uniq(segmentTexts).join(segmentSeparator) || t('billing.rate.free');
 }
 
 function getSegments({perMinuteCents, tariff}: TimeRate): TariffSegment[] {
@@ -98,26 +101,32 @@ function getChargeCount(
     : Math.ceil(segmentMinutes / intervalMinutes);
 }
 
-function formatSegment(segment: TariffSegment, currency: string): string {
+function formatSegment(
+  locale: Locale,
+  segment: TariffSegment,
+  currency: string,
+): string {
+  const {t} = locale;
   const {startMinute, endMinute, intervalMinutes, cents, millicents} = segment;
   const price = formatMoney(
+    locale,
     cents + (millicents ?? 0) / MILLICENTS_PER_CENT,
     currency,
   );
   if (getChargeCount(segment, Infinity) === 1) {
     if (startMinute > 0) {
-      return `${price} once after ${startMinute} min`;
+      return t('billing.rate.onceAfter', {price, startMinute});
     }
     return endMinute === null
-      ? `${price} a ride`
-      : `${price} for the first ${endMinute} min`;
+      ? t('billing.rate.perRide', {price})
+      : t('billing.rate.firstBlock', {price, endMinute});
   }
-  const rate =
-    intervalMinutes === 1
-      ? `${price} a minute`
-      : `${price} per ${intervalMinutes} min`;
+  const unit = intervalMinutes === 1 ? 'perMinute' : 'perBlock';
+  const parameters = {price, intervalMinutes, startMinute};
   if (endMinute !== null) {
-    return `${rate} from ${startMinute} to ${endMinute} min`;
+    return t(`billing.rate.${unit}.between`, {...parameters, endMinute});
   }
-  return startMinute === 0 ? rate : `${rate} after ${startMinute} min`;
+  return startMinute === 0
+    ? t(`billing.rate.${unit}.always`, parameters)
+    : t(`billing.rate.${unit}.after`, parameters);
 }

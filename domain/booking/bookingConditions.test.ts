@@ -1,5 +1,6 @@
 import {range} from 'es-toolkit';
 import {buildBooking} from '../../tests/support/builders/booking';
+import {DEFAULT_LOCALE} from '../localization/locale';
 import {
   formatCancellationDeadline,
   formatFirstDayRemainder,
@@ -37,11 +38,11 @@ describe('formatUnlockHours', () => {
       windowEnd: getInstant(endTime),
     });
 
-    expect(formatUnlockHours(booking, 0)).toBe(expected);
+    expect(formatUnlockHours(DEFAULT_LOCALE, booking, 0)).toBe(expected);
   });
 
   it('returns null for a fleet without hours', () => {
-    expect(formatUnlockHours(fullDay, 0)).toBeNull();
+    expect(formatUnlockHours(DEFAULT_LOCALE, fullDay, 0)).toBeNull();
   });
 });
 
@@ -51,7 +52,9 @@ describe('formatFirstDayRemainder', () => {
     [getInstant('12:00'), '12 hours left: it ends at midnight tonight.'],
     [0, null],
   ])('returns at %i: %s', (nowMs, expected) => {
-    expect(formatFirstDayRemainder(fullDay, nowMs)).toBe(expected);
+    expect(formatFirstDayRemainder(DEFAULT_LOCALE, fullDay, nowMs)).toBe(
+      expected,
+    );
   });
 });
 
@@ -69,6 +72,7 @@ describe('formatCancellationDeadline', () => {
     (createdTime, time, expected) => {
       expect(
         formatCancellationDeadline(
+          DEFAULT_LOCALE,
           buildBooking(),
           getInstant(createdTime),
           getInstant(time),
@@ -80,9 +84,14 @@ describe('formatCancellationDeadline', () => {
   it('states the unlock deadline for payMode at_unlock', () => {
     const booking = buildBooking({payMode: 'at_unlock'});
 
-    expect(formatCancellationDeadline(booking, 0, getInstant('12:00'))).toBe(
-      'Cancelled at no cost if nobody unlocks by 17:00 today.',
-    );
+    expect(
+      formatCancellationDeadline(
+        DEFAULT_LOCALE,
+        booking,
+        0,
+        getInstant('12:00'),
+      ),
+    ).toBe('Cancelled at no cost if nobody unlocks by 17:00 today.');
   });
 });
 
@@ -98,13 +107,19 @@ describe('formatDeadline', () => {
     ['2027-05-30T00:00Z', 'the end of Sat 29 May'],
   ])('formats %s as "%s"', (deadline, expected) => {
     expect(
-      formatDeadline(Date.parse(deadline), 'UTC', getInstant('12:00')),
+      formatDeadline(
+        DEFAULT_LOCALE,
+        Date.parse(deadline),
+        'UTC',
+        getInstant('12:00'),
+      ),
     ).toBe(expected);
   });
 
   it('counts a 23-hour day as one day', () => {
     expect(
       formatDeadline(
+        DEFAULT_LOCALE,
         Date.parse('2027-03-29T08:00Z'),
         'Europe/Berlin',
         Date.parse('2027-03-28T12:00Z'),

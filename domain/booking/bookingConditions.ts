@@ -1,5 +1,6 @@
 import {getClosingTime, getOpeningStatus} from '../fleet/fleetHours';
-import {formatCount, formatInstant} from '../localization/format';
+import {formatInstant} from '../localization/format';
+import type {Locale} from '../localization/locale';
 import {moment} from '../moment';
 import type {BookingTerms} from '../schemas/booking';
 import type {Fleet} from '../schemas/fleet';
@@ -19,27 +20,26 @@ export function applyFleetConditions<Terms extends BookingTerms>(
     : terms;
 }
 
-export function formatPickupInstruction({
-  fleetName,
-  bikeType,
-}: Pick<BookingTerms, 'fleetName' | 'bikeType'>): string {
-  return {
-    bike: `Pick up any ${fleetName} bike`,
-    ebike: `Pick up any ${fleetName} e-bike`,
-    cargo: `Pick up any ${fleetName} cargo bike`,
-  }[bikeType];
+export function formatPickupInstruction(
+  {t}: Locale,
+  {fleetName, bikeType}: Pick<BookingTerms, 'fleetName' | 'bikeType'>,
+): string {
+  return t(`booking.pickup.${bikeType}`, {fleetName});
 }
 
 /** The next opening and closing inside the rest of the window; null when the fleet is open throughout. */
 export function formatUnlockHours(
+  locale: Locale,
   {hours = [], timezone, windowStart, windowEnd}: BookingTerms,
   nowMs: number,
 ): string | null {
+  const {t} = locale;
   const fromMs = Math.max(windowStart, nowMs);
   const {nextOpenAt} = getOpeningStatus({hours, timezone}, fromMs);
   const closingAt = getClosingTime({hours, timezone}, nextOpenAt ?? fromMs);
   const formatTime = (instantMs: number) =>
     formatInstant(
+      locale,
       instantMs,
       moment.tz(fromMs, timezone).isSame(instantMs, 'day')
         ? 'time'
@@ -48,20 +48,24 @@ export function formatUnlockHours(
     );
 
   if (nextOpenAt !== null && nextOpenAt >= windowEnd) {
-    return 'The fleet is closed for the rest of this booking.';
+    return t('booking.conditions.closed');
   }
   if (closingAt === null || closingAt >= windowEnd) {
     return nextOpenAt === null
       ? null
-      : `The fleet opens at ${formatTime(nextOpenAt)}.`;
+      : t('booking.conditions.opens', {openingTime: formatTime(nextOpenAt)});
   }
   return nextOpenAt === null
-    ? `Unlock before the fleet closes at ${formatTime(closingAt)}.`
-    : `Unlock from ${formatTime(nextOpenAt)} until the fleet closes at ${formatTime(closingAt)}.`;
+    ? t('booking.conditions.closes', {closingTime: formatTime(closingAt)})
+    : t('booking.conditions.opensAndCloses', {
+        openingTime: formatTime(nextOpenAt),
+        closingTime: formatTime(closingAt),
+      });
 }
 
 /** What remains of a first day that has begun, which costs as much as a whole one; else null. */
 export function formatFirstDayRemainder(
+  {t}: Locale,
   {kind, windowStart, timezone}: BookingTerms,
   nowMs: number,
 ): string | null {
@@ -70,27 +74,36 @@ export function formatFirstDayRemainder(
   if (kind === 'half_day' || nowMs < windowStart || remainingMs <= 0) {
     return null;
   }
-  const duration =
-    remainingMs < 2 * HOUR_MS
-      ? formatCount(Math.ceil(remainingMs / MINUTE_MS), 'minute')
-      : formatCount(Math.floor(remainingMs / HOUR_MS), 'hour');
-  return kind === 'full_day'
-    ? `${duration} left: it ends at midnight tonight.`
-    : `${duration} left of the first day, which ends at midnight tonight.`;
+  return remainingMs < 2 * HOUR_MS
+    ? t(`booking.conditions.${kind}.minutesLeft`, {
+        count: Math.ceil(remainingMs / MINUTE_MS),
+      })
+    : t(`booking.conditions.${kind}.hoursLeft`, {
+        count: Math.floor(remainingMs / HOUR_MS),
+      });
 }
 
 export function formatCancellationDeadline(
+  locale: Locale,
   terms: BookingTerms,
   createdAt: number,
   nowMs: number,
 ): string {
+  const {t} = locale;
   if (terms.payMode === 'at_unlock') {
-    return `Cancelled at no cost if nobody unlocks by ${formatDeadline(getUnlockDeadline(terms), terms.timezone, nowMs)}.`;
+    return t('booking.conditions.unlockDeadline', {
+      deadline: formatDeadline(
+        locale,
+        getUnlockDeadline(terms),
+        terms.timezone,
+        nowMs,
+      ),
+    });
   }
   const deadlineMs = getRefundDeadline(terms, createdAt);
   return nowMs < deadlineMs
-    ? `Not refundable after ${formatDeadline(deadlineMs, terms.timezone, nowMs)}.`
-    : 'Not refundable, unless no bike is available or one won’t unlock.';
+    ? t('booking.conditions.refundDeadline', {
+        deadline: formatDeadline(locale, deadlineMs, terms.timezone, nowMs),
+      })
+    : t('booking.conditions.notRefundable');
 }
-
-export const ID_REQUIREMENT = 'Each rider needs a verified ID to unlock.';

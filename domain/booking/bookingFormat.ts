@@ -1,27 +1,28 @@
-import {
-  formatBikeType,
-  formatCount,
-  formatInstant,
-} from '../localization/format';
+import {formatBikeType, formatInstant} from '../localization/format';
+import type {Locale} from '../localization/locale';
 import {moment} from '../moment';
 import type {Booking, BookingTerms} from '../schemas/booking';
 import type {ReceiptLine} from '../schemas/receiptLine';
 
 /** In fleet time: "Sat 15 May, 13:00–17:00", "Sat 15 May, all day" or "Sat 15 May – Mon 17 May". */
-export function formatBookingWindow({
-  kind,
-  windowStart,
-  windowEnd,
-  timezone,
-}: Pick<Booking, 'kind' | 'windowStart' | 'windowEnd' | 'timezone'>): string {
-  const firstDay = formatInstant(windowStart, 'day', timezone);
+export function formatBookingWindow(
+  locale: Locale,
+  {
+    kind,
+    windowStart,
+    windowEnd,
+    timezone,
+  }: Pick<Booking, 'kind' | 'windowStart' | 'windowEnd' | 'timezone'>,
+): string {
+  const {t} = locale;
+  const firstDay = formatInstant(locale, windowStart, 'day', timezone);
   switch (kind) {
     case 'half_day':
-      return `${formatInstant(windowStart, 'dayTime', timezone)}–${formatInstant(windowEnd, 'time', timezone)}`;
+      return `${formatInstant(locale, windowStart, 'dayTime', timezone)}–${formatInstant(locale, windowEnd, 'time', timezone)}`;
     case 'full_day':
-      return `${firstDay}, all day`;
+      return t('booking.allDay', {day: firstDay});
     case 'multi_day':
-      return `${firstDay} – ${formatInstant(windowEnd - 1, 'day', timezone)}`;
+      return `${firstDay} – ${formatInstant(locale, windowEnd - 1, 'day', timezone)}`;
   }
 }
 
@@ -30,40 +31,56 @@ export function formatBookingWindow({
  * "midnight on Saturday night", and with its date from a week ahead.
  */
 export function formatDeadline(
+  locale: Locale,
   deadlineMs: number,
   timezone: string,
   nowMs: number,
 ): string {
+  const {t} = locale;
   // Midnight belongs to the day that it ends.
   const lastInstantMs = deadlineMs - 1;
   const dayOffset = moment
     .tz(lastInstantMs, timezone)
     .startOf('day')
     .diff(moment.tz(nowMs, timezone).startOf('day'), 'days');
-  const time = formatInstant(deadlineMs, 'time', timezone);
+  const time = formatInstant(locale, deadlineMs, 'time', timezone);
   const isMidnight = isStartOfDay(deadlineMs, timezone);
   if (dayOffset === 0) {
-    return isMidnight ? 'midnight tonight' : `${time} today`;
+    return isMidnight
+      ? t('booking.deadline.todayMidnight')
+      : t('booking.deadline.today', {time});
   }
   if (dayOffset === 1) {
-    return isMidnight ? 'midnight tomorrow night' : `${time} tomorrow`;
+    return isMidnight
+      ? t('booking.deadline.tomorrowMidnight')
+      : t('booking.deadline.tomorrow', {time});
   }
   if (dayOffset > 1 && dayOffset < 7) {
     return isMidnight
-      ? `midnight on ${moment.tz(lastInstantMs, timezone).format('dddd')} night`
-      : formatInstant(deadlineMs, 'weekdayTime', timezone);
+      ? t('booking.deadline.weekdayMidnight', {
+          weekday: formatInstant(locale, lastInstantMs, 'weekday', timezone),
+        })
+      : t('booking.deadline.day', {
+          dayTime: formatInstant(locale, deadlineMs, 'weekdayTime', timezone),
+        });
   }
-  return formatDeadlineDate(deadlineMs, timezone);
+  return formatDeadlineDate(locale, deadlineMs, timezone);
 }
 
 /** For text that is read later, such as mail: "Sat 15 May, 17:00" or "the end of Sat 15 May". */
 export function formatDeadlineDate(
+  locale: Locale,
   deadlineMs: number,
   timezone: string,
 ): string {
+  const {t} = locale;
   return isStartOfDay(deadlineMs, timezone)
-    ? `the end of ${formatInstant(deadlineMs - 1, 'day', timezone)}`
-    : formatInstant(deadlineMs, 'dayTime', timezone);
+    ? t('booking.deadline.dayMidnight', {
+        day: formatInstant(locale, deadlineMs - 1, 'day', timezone),
+      })
+    : t('booking.deadline.day', {
+        dayTime: formatInstant(locale, deadlineMs, 'dayTime', timezone),
+      });
 }
 
 export function isStartOfDay(instantMs: number, timezone: string): boolean {
@@ -71,23 +88,23 @@ export function isStartOfDay(instantMs: number, timezone: string): boolean {
 }
 
 /** "Half day", "Full day" or "3 days". */
-export function formatBookingLength({
-  kind,
-  dayCount,
-}: Pick<Booking, 'kind' | 'dayCount'>): string {
+export function formatBookingLength(
+  {t}: Locale,
+  {kind, dayCount}: Pick<Booking, 'kind' | 'dayCount'>,
+): string {
   return {
-    half_day: 'Half day',
-    full_day: 'Full day',
-    multi_day: formatCount(dayCount, 'day'),
+    half_day: t('booking.length.halfDay'),
+    full_day: t('booking.length.fullDay'),
+    multi_day: t('booking.length.days', {count: dayCount}),
   }[kind];
 }
 
 /** "2 × E-bike". */
-export function formatBookedBikes({
-  quantity,
-  bikeType,
-}: Pick<Booking, 'quantity' | 'bikeType'>): string {
-  return `${quantity} × ${formatBikeType(bikeType)}`;
+export function formatBookedBikes(
+  locale: Locale,
+  {quantity, bikeType}: Pick<Booking, 'quantity' | 'bikeType'>,
+): string {
+  return `${quantity} × ${formatBikeType(locale, bikeType)}`;
 }
 
 export function getBookingLine(terms: BookingTerms): ReceiptLine {

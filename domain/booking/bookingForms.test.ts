@@ -1,4 +1,6 @@
 import {buildBookingDraft} from '../../tests/support/builders/booking';
+import {DEFAULT_LOCALE} from '../localization/locale';
+import {translateValidationMessage} from '../localization/validationMessage';
 import {createBookingFormSchema, selectPeriodDate} from './bookingForms';
 
 const formSchema = createBookingFormSchema('organizer@example.com');
@@ -18,9 +20,9 @@ it('states the required quantity in the error', () => {
     riderEmails: 'one@example.com, two@example.com',
   });
 
-  expect(error?.issues[0]?.message).toBe(
-    'You and 2 riders need 3 bikes. Add bikes or remove riders.',
-  );
+  expect(
+    translateValidationMessage(DEFAULT_LOCALE, error!.issues[0]!.message),
+  ).toBe('You and 2 riders need 3 bikes. Add bikes or remove riders.');
 });
 
 it.each([

@@ -1,7 +1,7 @@
 import {difference} from 'es-toolkit';
 import {z} from 'zod';
 import {bookingDraftSchema} from '../callables/bookings';
-import {formatCount} from '../localization/format';
+import {encodeValidationMessage} from '../localization/validationMessage';
 import type {BookingKind, BookingPeriod} from '../schemas/booking';
 import {getMaxInviteCount} from './booking';
 import {emailListSchema} from './emailList';
@@ -22,7 +22,10 @@ export function createBookingFormSchema(organizerEmail: string) {
         context.addIssue({
           code: 'custom',
           path: ['riderEmails'],
-          message: `You and ${formatCount(riderCount, 'rider')} need ${riderCount + 1} bikes. Add bikes or remove riders.`,
+          message: encodeValidationMessage('validation.tooFewBikes', {
+            count: riderCount,
+            bikeCount: riderCount + 1,
+          }),
         });
       }
     });
@@ -39,10 +42,12 @@ export function createInviteFormSchema(
     riderEmails: createInviteeListSchema(organizerEmail).pipe(
       z
         .array(z.string())
-        .min(1, 'Enter another rider’s email address.')
+        .min(1, encodeValidationMessage('validation.inviteeRequired'))
         .refine(
           emails => difference(emails, invitedEmails).length <= freeBikeCount,
-          `There is room for ${formatCount(freeBikeCount, 'more rider')}.`,
+          encodeValidationMessage('validation.tooManyInvitees', {
+            count: freeBikeCount,
+          }),
         ),
     ),
   });

@@ -1,8 +1,11 @@
 import {buildBooking} from '../../tests/support/builders/booking';
+import {DEFAULT_LOCALE} from '../localization/locale';
 import {getBookingReminders} from './bookingReminders';
 
 it('reminds an hour before a half-day and 30 minutes before its end', () => {
-  expect(getBookingReminders([buildBooking()], 'organizer')).toMatchObject([
+  expect(
+    getBookingReminders(DEFAULT_LOCALE, [buildBooking()], 'organizer'),
+  ).toMatchObject([
     {
       title: 'Your booking is coming up',
       triggerAt: Date.parse('2027-05-15T12:00:00Z'),
@@ -21,7 +24,9 @@ it('reminds of a full day on the evening before and on its own evening', () => {
     windowEnd: Date.parse('2027-05-16T00:00:00Z'),
   });
 
-  expect(getBookingReminders([booking], 'organizer')).toMatchObject([
+  expect(
+    getBookingReminders(DEFAULT_LOCALE, [booking], 'organizer'),
+  ).toMatchObject([
     {triggerAt: Date.parse('2027-05-14T18:00:00Z')},
     {triggerAt: Date.parse('2027-05-15T22:00:00Z')},
   ]);
@@ -33,5 +38,5 @@ it('has no reminder for an unanswered invite', () => {
     pendingUserIds: ['invitee'],
   });
 
-  expect(getBookingReminders([booking], 'invitee')).toEqual([]);
+  expect(getBookingReminders(DEFAULT_LOCALE, [booking], 'invitee')).toEqual([]);
 });

@@ -1,3 +1,4 @@
+import type {Locale} from '../localization/locale';
 import type {Booking} from '../schemas/booking';
 import {HOUR_MS, MINUTE_MS} from '../time';
 import {isBookingMember, isConfirmedOrActive} from './booking';
@@ -11,7 +12,12 @@ const HALF_DAY_LEAD_MS = {start: HOUR_MS, end: 30 * MINUTE_MS};
 const WHOLE_DAY_LEAD_MS = {start: 6 * HOUR_MS, end: 2 * HOUR_MS};
 
 /** `bookings` are ordered by `windowStart`. */
-export function getBookingReminders(bookings: Booking[], userId: string) {
+export function getBookingReminders(
+  locale: Locale,
+  bookings: Booking[],
+  userId: string,
+) {
+  const {t} = locale;
   return bookings
     .filter(({state}) => isConfirmedOrActive(state))
     .filter(booking => isBookingMember(booking, userId))
@@ -24,15 +30,25 @@ export function getBookingReminders(bookings: Booking[], userId: string) {
       return [
         {
           id: `${booking.id}-start`,
-          title: 'Your booking is coming up',
-          body: `${booking.fleetName}: ${formatBookingWindow(booking)}.`,
+          title: t('booking.reminder.startTitle'),
+          body: t('booking.reminder.startBody', {
+            fleetName: booking.fleetName,
+            window: formatBookingWindow(locale, booking),
+          }),
           target,
           triggerAt: booking.windowStart - leadMs.start,
         },
         {
           id: `${booking.id}-end`,
-          title: 'Your booking ends soon',
-          body: `End your ride by ${formatDeadline(booking.windowEnd, booking.timezone, endReminderAt)}. Later time is charged at the usual rate.`,
+          title: t('booking.reminder.endTitle'),
+          body: t('booking.reminder.endBody', {
+            deadline: formatDeadline(
+              locale,
+              booking.windowEnd,
+              booking.timezone,
+              endReminderAt,
+            ),
+          }),
           target,
           triggerAt: endReminderAt,
         },

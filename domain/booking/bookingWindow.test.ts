@@ -1,4 +1,5 @@
 import {buildFleet} from '../../tests/support/builders/fleet';
+import {DEFAULT_LOCALE} from '../localization/locale';
 import type {BookingPeriod} from '../schemas/booking';
 import {formatBookingWindow} from './bookingFormat';
 import {
@@ -55,9 +56,13 @@ it.each<[BookingPeriod, string]>([
   const timezone = 'Pacific/Auckland';
   const window = getBookingWindow(period, timezone);
 
-  expect(formatBookingWindow({...window, kind: period.kind, timezone})).toBe(
-    expected,
-  );
+  expect(
+    formatBookingWindow(DEFAULT_LOCALE, {
+      ...window,
+      kind: period.kind,
+      timezone,
+    }),
+  ).toBe(expected);
 });
 
 describe('getPeriodBlocker', () => {

@@ -1,3 +1,5 @@
+import {DEFAULT_LOCALE} from '../localization/locale';
+import {translateValidationMessage} from '../localization/validationMessage';
 import {emailListSchema} from './emailList';
 
 it.each([
@@ -26,7 +28,9 @@ it.each([
   ['two.example.com', '“two.example.com” isn’t an email address.'],
   ['x'.repeat(2001), 'Use at most 2,000 characters.'],
 ])('rejects invalid text, case %#', (text, expectedMessage) => {
-  expect(emailListSchema.safeParse(text).error?.issues[0]?.message).toBe(
+  const {message} = emailListSchema.safeParse(text).error!.issues[0]!;
+
+  expect(translateValidationMessage(DEFAULT_LOCALE, message)).toBe(
     expectedMessage,
   );
 });

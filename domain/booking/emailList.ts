@@ -1,3 +1,4 @@
+import {encodeValidationMessage} from '../localization/validationMessage';
 import {emailSchema, textSchema} from '../schemas/common';
 
 /** A quoted display name, which may contain separators, before its address. */
@@ -35,8 +36,11 @@ function parseEmailList(text: string): EmailList {
 /** A form field that holds a list of addresses. */
 export const emailListSchema = textSchema.transform((text, context) => {
   const {emails, invalidEntries} = parseEmailList(text);
-  if (invalidEntries.length > 0) {
-    context.addIssue(`“${invalidEntries[0]}” isn’t an email address.`);
+  const [entry] = invalidEntries;
+  if (entry) {
+    context.addIssue(
+      encodeValidationMessage('validation.emailEntryInvalid', {entry}),
+    );
   }
   return emails;
 });

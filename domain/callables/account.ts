@@ -1,14 +1,22 @@
 import {z} from 'zod';
+import {languageSchema} from '../localization/localeSettings';
+import {encodeValidationMessage} from '../localization/validationMessage';
 import {emptySchema, idSchema} from '../schemas/common';
 import {createNameSchema} from '../schemas/typedText';
 
 export const signatureSchema = z.object({
-  signedName: createNameSchema('Type your full name to sign.'),
+  signedName: createNameSchema(
+    encodeValidationMessage('validation.signatureRequired'),
+  ),
 });
 
 export const accountCallables = {
   signAgreement: {
-    input: signatureSchema.extend({version: z.string().max(20)}),
+    input: signatureSchema.extend({
+      version: z.string().max(20),
+      /** The language in which the agreement was shown. English when absent. */
+      language: languageSchema.nullish(),
+    }),
     output: z.void(),
   },
   completeSafetyWalkthrough: {input: emptySchema, output: z.void()},

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {emailCodeSchema} from '../account/emailCode';
+import {localeSettingsSchema} from '../localization/localeSettings';
 import {emailSchema, idSchema} from '../schemas/common';
 
 export const codeRequestFormSchema = z.object({email: emailSchema});
@@ -14,10 +15,16 @@ const codeSubmissionSchema = codeRequestFormSchema.extend({
 });
 export type CodeSubmission = z.infer<typeof codeSubmissionSchema>;
 
+/** Release 1.0.0 sends none. */
+const phoneLocale = localeSettingsSchema.nullish();
+
 export const authCallables = {
-  requestSignInCode: {input: codeRequestSchema, output: z.void()},
+  requestSignInCode: {
+    input: codeRequestSchema.extend({phoneLocale}),
+    output: z.void(),
+  },
   verifySignInCode: {
-    input: codeSubmissionSchema,
+    input: codeSubmissionSchema.extend({phoneLocale}),
     output: z.object({customToken: z.string()}),
   },
   requestEmailChange: {input: codeRequestSchema, output: z.void()},

@@ -1,13 +1,16 @@
 import {z} from 'zod';
 import {normalizeCouponCode} from '../billing/coupon';
 import {MAX_TEXT_LENGTH} from '../limits';
+import {encodeValidationMessage} from '../localization/validationMessage';
 import {emptySchema, idSchema} from '../schemas/common';
 import {paymentMethodKindSchema} from '../schemas/payment';
 
 /** An Apple Pay token holds a signature of about 4 KB. */
 const MAX_TOKEN_LENGTH = 20_000;
 
-const INVALID_CODE_MESSAGE = 'A code has up to 32 letters and digits.';
+const INVALID_CODE_MESSAGE = encodeValidationMessage(
+  'validation.couponCodeInvalid',
+);
 
 const requestSchema = z.object({requestId: idSchema});
 const paymentMethodKeySchema = z.object({paymentMethodId: idSchema});
@@ -20,7 +23,7 @@ export const couponFormSchema = z.object({
     .pipe(
       z
         .string()
-        .min(1, 'Enter a promo code.')
+        .min(1, encodeValidationMessage('validation.couponCodeRequired'))
         .regex(/^[A-Z0-9]{0,32}$/, INVALID_CODE_MESSAGE),
     ),
 });

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {encodeValidationMessage} from '../localization/validationMessage';
 import {defaultToNull, idSchema, textSchema} from '../schemas/common';
 import {bikeKeySchema} from '../schemas/fleet';
 import {feedbackSchema, problemCategorySchema} from '../schemas/support';
@@ -14,19 +15,30 @@ export const problemFormSchema = z
   .object({category: problemCategorySchema, text: textSchema})
   .refine(({category, text}) => category !== 'other' || hasVisibleText(text), {
     path: ['text'],
-    message: 'Tell us what’s wrong.',
+    message: encodeValidationMessage('validation.problemTextRequired'),
   });
 
 export const messageFormSchema = z.object({
-  body: textSchema.refine(hasVisibleText, 'Write a message.'),
+  body: textSchema.refine(
+    hasVisibleText,
+    encodeValidationMessage('validation.messageRequired'),
+  ),
 });
 
 export const ticketFormSchema = z.object({
   subject: z
     .string()
     .overwrite(normalizeLine)
-    .refine(hasVisibleText, 'Enter a subject.')
-    .max(MAX_SUBJECT_LENGTH, 'Use at most 100 characters.'),
+    .refine(
+      hasVisibleText,
+      encodeValidationMessage('validation.subjectRequired'),
+    )
+    .max(
+      MAX_SUBJECT_LENGTH,
+      encodeValidationMessage('validation.tooLong', {
+        maxLength: MAX_SUBJECT_LENGTH,
+      }),
+    ),
   ...messageFormSchema.shape,
 });
 

@@ -1,14 +1,17 @@
+import {DEFAULT_LOCALE} from '../localization/locale';
 import {formatBattery, isBatteryLow} from './battery';
 
 it.each([
-  [48.3, 13_700, '48% · about 13 km'],
+  [48.3, 13_700, '48% · about 13\u00A0km'],
   [48, null, '48%'],
-  [null, 640, 'About 640 m'],
+  [null, 640, 'About 640\u00A0m'],
   [null, null, null],
 ])(
   'formats batteryPct %j and rangeMeters %j as %j',
   (batteryPct, rangeMeters, expectedText) => {
-    expect(formatBattery({batteryPct, rangeMeters})).toBe(expectedText);
+    expect(formatBattery(DEFAULT_LOCALE, {batteryPct, rangeMeters})).toBe(
+      expectedText,
+    );
   },
 );
 

@@ -1,4 +1,5 @@
-import {formatRange} from '../localization/format';
+import {formatPercent, formatRange} from '../localization/format';
+import type {Locale} from '../localization/locale';
 import type {Bike} from '../schemas/fleet';
 
 const LOW_BATTERY_PCT = 20;
@@ -8,14 +9,18 @@ export function isBatteryLow(batteryPct: number | null): boolean {
 }
 
 /** "48% · about 13 km", or the part that the bike reports; null with neither. */
-export function formatBattery({
-  batteryPct,
-  rangeMeters,
-}: Pick<Bike, 'batteryPct' | 'rangeMeters'>): string | null {
-  const charge = batteryPct === null ? null : `${Math.round(batteryPct)}%`;
+export function formatBattery(
+  locale: Locale,
+  {batteryPct, rangeMeters}: Pick<Bike, 'batteryPct' | 'rangeMeters'>,
+): string | null {
+  const {t} = locale;
+  const charge =
+    batteryPct === null ? null : formatPercent(locale, Math.round(batteryPct));
   if (!rangeMeters) {
     return charge;
   }
-  const range = formatRange(rangeMeters);
-  return charge ? `${charge} · about ${range}` : `About ${range}`;
+  const range = formatRange(locale, rangeMeters);
+  return charge
+    ? t('common.battery.chargeAndRange', {charge, range})
+    : t('common.battery.range', {range});
 }

@@ -1,12 +1,15 @@
 import {range, uniq} from 'es-toolkit';
 import {z} from 'zod';
+import {encodeValidationMessage} from '../localization/validationMessage';
 
 const MAX_INPUT_LENGTH = 2000;
 /** Firestore's limit for the values of an `in` filter. */
 const MAX_SPELLING_COUNT = 30;
 const MAX_PADDED_LENGTH = 8;
 const SEPARATORS = ['', '-', ' ', '_'];
-const INVALID_CODE_MESSAGE = 'Enter the letters and numbers under the QR code.';
+const INVALID_CODE_MESSAGE = encodeValidationMessage(
+  'validation.bikeCodeInvalid',
+);
 const BIKE_CODE_PATTERN = /^[A-Z0-9][\w -]{0,63}$/i;
 /** Captures the path, query and fragment. Stickers can omit the scheme. */
 const URL_PATTERN =

@@ -1,3 +1,4 @@
+import {DEFAULT_LOCALE} from '../localization/locale';
 import {DAY_MS} from '../time';
 import {formatServiceAge, getFreshness} from './freshness';
 
@@ -17,11 +18,15 @@ it.each([
     const lastServicedAt = NOW_MS - ageDays * DAY_MS;
 
     expect(getFreshness(lastServicedAt, NOW_MS)).toBe(expectedFreshness);
-    expect(formatServiceAge(lastServicedAt, NOW_MS)).toBe(expectedText);
+    expect(formatServiceAge(DEFAULT_LOCALE, lastServicedAt, NOW_MS)).toBe(
+      expectedText,
+    );
   },
 );
 
 it('shows an unknown service date as red', () => {
   expect(getFreshness(null, NOW_MS)).toBe('red');
-  expect(formatServiceAge(null, NOW_MS)).toBe('Service date unknown');
+  expect(formatServiceAge(DEFAULT_LOCALE, null, NOW_MS)).toBe(
+    'Service date unknown',
+  );
 });

@@ -1,4 +1,4 @@
-import {formatCount} from '../localization/format';
+import type {Locale} from '../localization/locale';
 import {DAY_MS} from '../time';
 
 export type Freshness = 'green' | 'amber' | 'red';
@@ -18,16 +18,17 @@ export function getFreshness(
 
 /** Counts whole days as `getFreshness` does, so the text never contradicts the colour. */
 export function formatServiceAge(
+  {t}: Locale,
   lastServicedAt: number | null,
   nowMs: number,
 ): string {
   if (lastServicedAt === null) {
-    return 'Service date unknown';
+    return t('common.serviceAge.unknown');
   }
   const dayCount = countDays(lastServicedAt, nowMs);
   return dayCount < 1
-    ? 'Serviced today'
-    : `Serviced ${formatCount(dayCount, 'day')} ago`;
+    ? t('common.serviceAge.today')
+    : t('common.serviceAge.days', {count: dayCount});
 }
 
 function countDays(lastServicedAt: number, nowMs: number): number {

@@ -1,10 +1,4 @@
-import {
-  escapeRegExp,
-  flattenObject,
-  mapValues,
-  pickBy,
-  uniq,
-} from 'es-toolkit';
+import {escapeRegExp, flattenObject, mapValues, pickBy, uniq} from 'es-toolkit';
 import {readdirSync, readFileSync} from 'node:fs';
 import {CATALOGUES} from './catalogue';
 import {type Language, LANGUAGES} from './localeSettings';
@@ -82,7 +76,7 @@ it('has no unused key', () => {
 });
 
 it('has no breaking space beside French punctuation', () => {
-  expect(
-    pickBy(getTextsByKey('fr'), text => / [:;?!»]|« /.test(text)),
-  ).toEqual({});
+  expect(pickBy(getTextsByKey('fr'), text => / [:;?!»]|« /.test(text))).toEqual(
+    {},
+  );
 });

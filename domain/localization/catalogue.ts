@@ -52,6 +52,7 @@ type TextEntry<Path, Text> =
     ? {key: Key; parameterName: 'count' | ParameterName<Text>}
     : {key: Path; parameterName: ParameterName<Text>};
 
-type ParameterName<Text> = Text extends `${string}{{${infer Name}}}${infer Rest}`
-  ? Name | ParameterName<Rest>
-  : never;
+type ParameterName<Text> =
+  Text extends `${string}{{${infer Name}}}${infer Rest}`
+    ? Name | ParameterName<Rest>
+    : never;

@@ -19,9 +19,12 @@ describe('resolveLocaleSettings', () => {
     [['FR-ca-u-hc-h23'], 'fr', 'fr-CA'],
     [['*', 'de'], 'de', 'de'],
     [[], 'en', 'en'],
-  ])('reads %j as language %s and formatTag %s', (tags, language, formatTag) => {
-    expect(resolveLocaleSettings(tags)).toMatchObject({language, formatTag});
-  });
+  ])(
+    'reads %j as language %s and formatTag %s',
+    (tags, language, formatTag) => {
+      expect(resolveLocaleSettings(tags)).toMatchObject({language, formatTag});
+    },
+  );
 
   it.each([
     ['en-US', 0],

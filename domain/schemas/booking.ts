@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {MAX_BOOKING_QUANTITY} from '../limits';
+import {encodeValidationMessage} from '../localization/validationMessage';
 import {
   centsSchema,
   defaultToNull,
@@ -20,20 +21,25 @@ export const quantitySchema = z.number().int().min(1).max(MAX_BOOKING_QUANTITY);
 export const bookingPeriodSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('half_day'),
-    startDate: z.iso.date('Choose a day.'),
+    startDate: z.iso.date(encodeValidationMessage('validation.dayRequired')),
     startTime: z
       .string()
-      .regex(/^([01]\d|2[0-3]):[03]0$/, 'Choose a start time.'),
+      .regex(
+        /^([01]\d|2[0-3]):[03]0$/,
+        encodeValidationMessage('validation.startTimeRequired'),
+      ),
   }),
   z.object({
     kind: z.literal('full_day'),
-    startDate: z.iso.date('Choose a day.'),
+    startDate: z.iso.date(encodeValidationMessage('validation.dayRequired')),
   }),
   z.object({
     kind: z.literal('multi_day'),
-    startDate: z.iso.date('Choose the first day.'),
+    startDate: z.iso.date(
+      encodeValidationMessage('validation.firstDayRequired'),
+    ),
     /** Inclusive. */
-    endDate: z.iso.date('Choose the last day.'),
+    endDate: z.iso.date(encodeValidationMessage('validation.lastDayRequired')),
   }),
 ]);
 export type BookingPeriod = z.infer<typeof bookingPeriodSchema>;

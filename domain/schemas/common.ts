@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {MAX_TEXT_LENGTH} from '../limits';
+import {encodeValidationMessage} from '../localization/validationMessage';
 
 /** Safe as one segment of a Firestore path or of a URL. */
 export const idSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,127}$/);
@@ -47,7 +48,9 @@ export interface Bounds {
   east: number;
 }
 
-const INVALID_EMAIL_MESSAGE = 'Enter an email address like name@example.com.';
+const INVALID_EMAIL_MESSAGE = encodeValidationMessage(
+  'validation.emailInvalid',
+);
 
 export const emailSchema = z
   .string()
@@ -59,7 +62,10 @@ export const emailSchema = z
 export const textSchema = z
   .string()
   .trim()
-  .max(MAX_TEXT_LENGTH, 'Use at most 2,000 characters.');
+  .max(
+    MAX_TEXT_LENGTH,
+    encodeValidationMessage('validation.tooLong', {maxLength: MAX_TEXT_LENGTH}),
+  );
 
 /**
  * A field that may be absent or null, and is always null after parsing.

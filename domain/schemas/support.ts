@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {encodeValidationMessage} from '../localization/validationMessage';
 import {
   defaultToNull,
   externalIdSchema,
@@ -8,7 +9,7 @@ import {
 
 export const problemCategorySchema = z.enum(
   ['brakes', 'tires', 'gears', 'battery', 'lock', 'lights', 'seat', 'other'],
-  'Choose what’s wrong.',
+  encodeValidationMessage('validation.problemCategoryRequired'),
 );
 export type ProblemCategory = z.infer<typeof problemCategorySchema>;
 
@@ -44,7 +45,11 @@ export const feedbackSchema = z.object({
   userId: idSchema,
   fleetId: externalIdSchema,
   bikeId: externalIdSchema,
-  stars: z.number().int().min(1, 'Choose 1 to 5 stars.').max(5),
+  stars: z
+    .number()
+    .int()
+    .min(1, encodeValidationMessage('validation.starsRequired'))
+    .max(5),
   tags: z
     .array(problemCategorySchema)
     .max(problemCategorySchema.options.length),

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {MAX_NAME_LENGTH} from '../limits';
+import {encodeValidationMessage} from '../localization/validationMessage';
 
 // Control and format characters, and the Hangul fillers, which are letters without a glyph.
 // U+200C and U+200D stay, because Persian and Indic spelling needs them.
@@ -20,6 +21,11 @@ export function createNameSchema(emptyMessage: string) {
   return z
     .string()
     .overwrite(normalizeLine)
-    .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`)
+    .max(
+      MAX_NAME_LENGTH,
+      encodeValidationMessage('validation.tooLong', {
+        maxLength: MAX_NAME_LENGTH,
+      }),
+    )
     .refine(name => /\p{L}/u.test(name), emptyMessage);
 }

@@ -1,5 +1,9 @@
 import {z} from 'zod';
 import {
+  languageSchema,
+  localeSettingsSchema,
+} from '../localization/localeSettings';
+import {
   centsSchema,
   defaultToNull,
   externalIdSchema,
@@ -37,6 +41,8 @@ export const userSchema = z.object({
   agreementVersion: defaultToNull(z.string()),
   agreementSignedAt: defaultToNull(instantSchema),
   agreementSignedName: defaultToNull(z.string()),
+  /** Absent when release 1.0.0 recorded the signature, in English. */
+  agreementLanguage: z.string().nullish(),
   safetyCompletedAt: defaultToNull(instantSchema),
   /** Equals the sum of the user's ledger entries whose source is `wallet`. */
   walletBalanceCents: centsSchema,
@@ -46,6 +52,11 @@ export const userSchema = z.object({
   /** ISO 4217 code. */
   currency: z.string(),
   notifPrefs: z.record(notificationCategorySchema, z.boolean()),
+  // Both read as null when a newer release has stored a language that this one lacks.
+  /** Overrides `phoneLocale.language`. */
+  languageChoice: languageSchema.nullable().catch(null).optional(),
+  /** The settings of the phone that was opened last. */
+  phoneLocale: localeSettingsSchema.nullable().catch(null).optional(),
   createdAt: instantSchema,
 });
 export type User = z.infer<typeof userSchema>;
@@ -67,4 +78,5 @@ export const signatureRecordSchema = z.object({
   version: z.string(),
   signedName: z.string(),
   signedAt: instantSchema,
+  language: z.string().nullish(),
 });

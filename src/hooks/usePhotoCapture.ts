@@ -5,13 +5,16 @@ import {
   MAX_PHOTO_BASE64_LENGTH,
 } from '../../domain/schemas/photo';
 import type {PhotoCapture} from '../components/forms/PhotoField';
-import {getFailureMessage} from '../constants/refusalMessages';
+import {useLocale} from '../components/useLocale';
 import type {CameraLens} from '../services/camera';
+import {getFailureMessage} from './failureMessages';
 import {usePermission} from './usePermission';
 import {useServices} from './useServices';
 
 /** A retake that fails or is cancelled keeps the earlier photo. */
 export function usePhotoCapture(lens: CameraLens): PhotoCapture {
+  const locale = useLocale();
+  const {t} = locale;
   const {camera, permissions} = useServices();
   const {status, requestPermission} = usePermission('camera');
   const [photo, setPhoto] = useState<CapturedPhoto | null>(null);
@@ -21,7 +24,7 @@ export function usePhotoCapture(lens: CameraLens): PhotoCapture {
     setError(null);
     const newStatus = await requestPermission();
     if (newStatus === 'requestable') {
-      setError('Allow camera access to take this photo.');
+      setError(t('common.photo.cameraDenied'));
     }
     if (newStatus !== 'granted') {
       return;
@@ -31,9 +34,9 @@ export function usePhotoCapture(lens: CameraLens): PhotoCapture {
       return;
     }
     if (result.kind === 'failed') {
-      setError('The camera couldn’t take the photo. Try again.');
+      setError(t('common.photo.cameraFailed'));
     } else if (result.jpegBase64.length > MAX_PHOTO_BASE64_LENGTH) {
-      setError(getFailureMessage({reason: 'photo_too_large'}));
+      setError(getFailureMessage(locale, {reason: 'photo_too_large'}));
     } else {
       setPhoto({photoId: createUuid(), jpegBase64: result.jpegBase64});
     }

@@ -8,8 +8,8 @@ import type {
   CallableRequest,
 } from '../../domain/callables';
 import {usePendingRequest} from '../components/layout/PendingRequests';
+import {useLocale} from '../components/useLocale';
 import {showToast} from '../config/toast';
-import {getFailureMessage} from '../constants/refusalMessages';
 import {
   isTransientFailure,
   type RequestFailure,
@@ -22,6 +22,7 @@ import {
   requestResolved,
   selectStoredRequest,
 } from '../redux/features/storedRequestsSlice';
+import {getFailureMessage} from './failureMessages';
 import {useRemovalGuard} from './useRemovalGuard';
 import {useServices} from './useServices';
 import {useAppDispatch, useAppSelector} from './useStore';
@@ -66,6 +67,8 @@ export function useSubmit<Draft = void, Result = unknown>(
   sendRequest: SendRequest<Draft, Result>,
   options: SubmitOptions<Draft, Result> = {},
 ) {
+  const locale = useLocale();
+  const {t} = locale;
   const {storageKey, canResend = true, successMessage} = options;
   const dispatch = useAppDispatch();
   const {firebase} = useServices();
@@ -89,7 +92,7 @@ export function useSubmit<Draft = void, Result = unknown>(
 
   const resendStoredRequest = useEffectEvent(() => {
     if (request && storageKey && canResend && outcome === UNKNOWN_OUTCOME) {
-      showToast({tone: 'info', message: 'Checking what you sent earlier.'});
+      showToast({tone: 'info', message: t('common.submit.resending')});
       submit(request.draft);
     }
   });
@@ -174,7 +177,7 @@ export function useSubmit<Draft = void, Result = unknown>(
     /** Set until any failure or `onSuccess`. */
     pendingDraft: failure ? undefined : request?.draft,
     failure,
-    errorMessage: failure && getFailureMessage(failure),
+    errorMessage: failure && getFailureMessage(locale, failure),
     discardPrompt,
   };
 }

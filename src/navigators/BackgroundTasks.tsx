@@ -9,6 +9,7 @@ import {useRideReminder} from '../hooks/ride/useRideReminder';
 import {useRideSync} from '../hooks/ride/useRideSync';
 import {useSharePositionUpdates} from '../hooks/ride/useSharePositionUpdates';
 import {useZoneTracking} from '../hooks/ride/useZoneTracking';
+import {usePhoneLocaleSync} from '../hooks/useAppLocale';
 import {useServerClockSync} from '../hooks/useCurrentTime';
 import {useAppStore} from '../hooks/useStore';
 import {runOfflineQueues} from '../redux/queueRunner';
@@ -28,5 +29,6 @@ export function BackgroundTasks() {
   useBookingSync();
   useBookingReminders();
   usePushMessages();
+  usePhoneLocaleSync();
   return null;
 }

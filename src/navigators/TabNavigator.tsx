@@ -9,7 +9,9 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type {ComponentType} from 'react';
+import type {PlainTextKey} from '../../domain/localization/catalogue';
 import {TabBar} from '../components/controls/TabBar';
+import {useLocale} from '../components/useLocale';
 import type {TabParamList} from '../routes/routeParams';
 import {ScreenName} from '../routes/screenName';
 import {MapScreen} from '../screens/map/MapScreen';
@@ -23,18 +25,29 @@ import {WalletScreen} from '../screens/wallet/WalletScreen';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 const tabRoutes = [
-  createTabRoute(ScreenName.Map, MapScreen, 'Map', MapIcon),
-  createTabRoute(ScreenName.Trips, TripsScreen, 'Trips', Route),
-  createTabRoute(ScreenName.Scan, ScannerScreen, 'Scan', ScanLine),
-  createTabRoute(ScreenName.Wallet, WalletScreen, 'Wallet', Wallet),
-  createTabRoute(ScreenName.Profile, ProfileScreen, 'Profile', UserRound),
+  createTabRoute(ScreenName.Map, MapScreen, 'common.tab.map', MapIcon),
+  createTabRoute(ScreenName.Trips, TripsScreen, 'common.tab.trips', Route),
+  createTabRoute(ScreenName.Scan, ScannerScreen, 'common.tab.scan', ScanLine),
+  createTabRoute(ScreenName.Wallet, WalletScreen, 'common.tab.wallet', Wallet),
+  createTabRoute(
+    ScreenName.Profile,
+    ProfileScreen,
+    'common.tab.profile',
+    UserRound,
+  ),
 ];
 
 export function TabNavigator() {
+  const {t} = useLocale();
   return (
     <Tab.Navigator screenOptions={{headerShown: false}} tabBar={renderTabBar}>
-      {tabRoutes.map(route => (
-        <Tab.Screen key={route.name} {...route} />
+      {tabRoutes.map(({name, component, titleKey, renderIcon}) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{title: t(titleKey), tabBarIcon: renderIcon}}
+        />
       ))}
     </Tab.Navigator>
   );
@@ -43,13 +56,13 @@ export function TabNavigator() {
 function createTabRoute(
   name: keyof TabParamList,
   component: ComponentType,
-  title: string,
+  titleKey: PlainTextKey,
   Icon: LucideIcon,
 ) {
   function renderIcon({color, size}: {color: string; size: number}) {
     return <Icon color={color} size={size} />;
   }
-  return {name, component, options: {title, tabBarIcon: renderIcon}} as const;
+  return {name, component, titleKey, renderIcon} as const;
 }
 
 function renderTabBar(props: BottomTabBarProps) {

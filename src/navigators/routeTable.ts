@@ -22,6 +22,7 @@ import {ChangeEmailScreen} from '../screens/profile/ChangeEmailScreen';
 import {DeleteAccountScreen} from '../screens/profile/DeleteAccountScreen';
 import {EditProfileScreen} from '../screens/profile/EditProfileScreen';
 import {IdVerificationScreen} from '../screens/profile/IdVerificationScreen';
+import {LanguageScreen} from '../screens/profile/LanguageScreen';
 import {PrivacyScreen} from '../screens/profile/PrivacyScreen';
 import {SafetyTipsScreen} from '../screens/profile/SafetyTipsScreen';
 import {SignedAgreementScreen} from '../screens/profile/SignedAgreementScreen';
@@ -93,6 +94,7 @@ export const mainRoutes: RouteTable = {
   [ScreenName.ChangeEmail]: ChangeEmailScreen,
   [ScreenName.CodeEntry]: CodeEntryScreen,
   [ScreenName.IdVerification]: IdVerificationScreen,
+  [ScreenName.Language]: LanguageScreen,
   [ScreenName.SafetyTips]: SafetyTipsScreen,
   [ScreenName.SignedAgreement]: SignedAgreementScreen,
   [ScreenName.Privacy]: PrivacyScreen,

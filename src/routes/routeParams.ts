@@ -65,6 +65,7 @@ export type RootStackParamList = {
   [ScreenName.IdVerification]: {isForRide: true} | undefined;
   [ScreenName.NotificationSettings]: undefined;
   [ScreenName.SignedAgreement]: undefined;
+  [ScreenName.Language]: undefined;
   [ScreenName.SafetyTips]: undefined;
   [ScreenName.Privacy]: undefined;
   [ScreenName.DeleteAccount]: undefined;

@@ -49,6 +49,7 @@ export enum ScreenName {
   IdVerification = 'IdVerification',
   NotificationSettings = 'NotificationSettings',
   SignedAgreement = 'SignedAgreement',
+  Language = 'Language',
   SafetyTips = 'SafetyTips',
   Privacy = 'Privacy',
   DeleteAccount = 'DeleteAccount',

@@ -1,3 +1,4 @@
+import type {LocaleSettings} from '../../domain/localization/localeSettings';
 import type {PositionFix} from '../../domain/schemas/common';
 
 export type Unsubscribe = () => void;
@@ -29,6 +30,13 @@ export interface LinkService {
    * and with the URL of each notification that the rider presses.
    */
   watchLinks(listener: (url: string) => void): Unsubscribe;
+}
+
+export interface LocaleService {
+  /** Returns the same object until a setting changes. */
+  getSettings(): LocaleSettings;
+  /** Calls `listener` after each change. */
+  watchSettings(listener: () => void): Unsubscribe;
 }
 
 /** The caller holds the location permission; no method prompts for it. */

@@ -9,6 +9,7 @@ import type {
   HapticsService,
   KeychainService,
   LinkService,
+  LocaleService,
   LocationService,
   PermissionService,
   StorageService,
@@ -36,6 +37,7 @@ export interface Services {
   haptics: HapticsService;
   keychain: KeychainService;
   links: LinkService;
+  locale: LocaleService;
   location: LocationService;
   permissions: PermissionService;
   platformPay: PlatformPayService;

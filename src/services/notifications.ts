@@ -1,4 +1,5 @@
 import type {LinkTarget} from '../../domain/links';
+import type {Locale} from '../../domain/localization/locale';
 import type {UserNotification} from '../../domain/schemas/notification';
 import type {NotificationPreferences} from '../../domain/schemas/user';
 import type {Unsubscribe} from './device';
@@ -7,7 +8,11 @@ export interface PushService {
   /** Delivers the messages of `userId` to this phone until unsubscribed. */
   registerToken(userId: string): Unsubscribe;
   onMessage(listener: (message: UserNotification) => void): Unsubscribe;
-  setCategoryPreferences(preferences: NotificationPreferences): void;
+  /** `locale` names the categories in the system settings. */
+  setCategoryPreferences(
+    locale: Locale,
+    preferences: NotificationPreferences,
+  ): void;
 }
 
 export type ReminderGroup = 'ride' | 'booking';
@@ -25,7 +30,12 @@ export interface Reminder {
 /** Local notifications that the system delivers even when the app is closed. */
 export interface ReminderService {
   /** Cancels the group's scheduled reminders and schedules `reminders`. */
-  replaceReminders(group: ReminderGroup, reminders: Reminder[]): Promise<void>;
+  replaceReminders(
+    locale: Locale,
+    group: ReminderGroup,
+    reminders: Reminder[],
+  ): Promise<void>;
+  cancelReminders(group: ReminderGroup): Promise<void>;
 }
 
 export interface RideNotificationContent {
@@ -45,6 +55,9 @@ export interface RideNotificationContent {
 /** The ongoing system notification of a ride. Pressing it opens the ride. */
 export interface RideNotificationService {
   /** Posts the notification, or updates it silently when it is shown. */
-  showNotification(content: RideNotificationContent): Promise<void>;
+  showNotification(
+    locale: Locale,
+    content: RideNotificationContent,
+  ): Promise<void>;
   hideNotification(): Promise<void>;
 }

@@ -1,3 +1,5 @@
+import type {Locale} from '../../domain/localization/locale';
+
 /** Hosts the card processor's card form or 3-D Secure page, so card numbers never enter the app. */
 export interface CardEntryPageProps {
   url: string;
@@ -27,5 +29,5 @@ export interface PlatformPayService {
    * Shows the native sheet to authorize later charges. Resolves with the
    * encrypted token for the card processor, or null when the rider cancels.
    */
-  requestPaymentToken(currency: string): Promise<string | null>;
+  requestPaymentToken(locale: Locale, currency: string): Promise<string | null>;
 }

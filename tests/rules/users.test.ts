@@ -1,10 +1,13 @@
 import {assertFails, assertSucceeds} from '@firebase/rules-unit-testing';
+import {LANGUAGES} from '../../domain/localization/localeSettings';
 import {userSchema} from '../../domain/schemas/user';
+import {buildPhoneLocale} from '../support/builders/locale';
 import {buildUser} from '../support/builders/user';
 import {setUpRules} from '../support/server/rules';
 
 const rules = setUpRules();
 const user = buildUser({id: 'owner'});
+const phoneLocale = buildPhoneLocale('de-AT');
 
 const SERVER_ONLY_FIELDS = Object.keys(
   userSchema.omit({
@@ -12,6 +15,8 @@ const SERVER_ONLY_FIELDS = Object.keys(
     phone: true,
     billingDetails: true,
     notifPrefs: true,
+    languageChoice: true,
+    phoneLocale: true,
   }).shape,
 );
 
@@ -38,12 +43,20 @@ describe('users/{userId}', () => {
     {phone: '+15035550142'},
     {phone: null},
     {'notifPrefs.promotions': true},
+    ...[...LANGUAGES, null].map(languageChoice => ({languageChoice})),
+    {phoneLocale},
+    {phoneLocale: buildPhoneLocale('es-419')},
   ])('allows the owner to write %j', changes =>
     assertSucceeds(getUserDocument('owner').update(changes)),
   );
 
   it.each(['other', null])('denies a change of name by %s', userId =>
     assertFails(getUserDocument(userId).update({name: 'New Name'})),
+  );
+
+  it.each([{languageChoice: 'fr'}, {phoneLocale}])(
+    'denies another user a write of %j',
+    changes => assertFails(getUserDocument('other').update(changes)),
   );
 
   it.each([...SERVER_ONLY_FIELDS, 'role'])(
@@ -57,6 +70,20 @@ describe('users/{userId}', () => {
     ['a name that is not a string', {name: 5}],
     ['a phone that is not E.164', {phone: '503 555 0142'}],
     ['a preference that is not a boolean', {'notifPrefs.ride': 'no'}],
+    ['an unknown languageChoice', {languageChoice: 'it'}],
+    [
+      'an unknown phoneLocale.language',
+      {phoneLocale: {...phoneLocale, language: 'it'}},
+    ],
+    [
+      'a malformed formatTag',
+      {phoneLocale: {...phoneLocale, formatTag: 'de_AT'}},
+    ],
+    ['a firstWeekday of 7', {phoneLocale: {...phoneLocale, firstWeekday: 7}}],
+    [
+      'an unknown field in phoneLocale',
+      {phoneLocale: {...phoneLocale, other: 1}},
+    ],
     ['an unknown preference', {'notifPrefs.other': true}],
   ])('denies %s', (_description, changes) =>
     assertFails(getUserDocument('owner').update(changes)),

@@ -1,6 +1,7 @@
 import type {Firestore} from 'firebase-admin/firestore';
 import {z} from 'zod';
 import {formatInstant} from '../../../domain/localization/format';
+import {DEFAULT_LOCALE} from '../../../domain/localization/locale';
 import {idSchema, textSchema} from '../../../domain/schemas/common';
 import type {IdCheck} from '../../../domain/schemas/idCheck';
 import {getIdChecksRef, loadUser} from '../../../functions/src/data/users';
@@ -55,7 +56,7 @@ async function loadReviewForm(
     title: user.name,
     details: [
       user.email,
-      `Submitted ${formatInstant(submittedAt, 'dateTime')}`,
+      `Submitted ${formatInstant(DEFAULT_LOCALE, submittedAt, 'dateTime')}`,
     ],
     jpegImages: photos.map(photo => photo.get('jpeg')),
     fields: [

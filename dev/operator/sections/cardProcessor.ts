@@ -1,4 +1,5 @@
 import {formatMoney} from '../../../domain/localization/format';
+import {DEFAULT_LOCALE} from '../../../domain/localization/locale';
 import type {Dependencies} from '../../../functions/src/core/dependencies';
 import {
   faultKindSchema,
@@ -47,7 +48,7 @@ export const cardProcessorSection: OperatorSection = {
           .reverse()
           .map(
             ({amountCents, currency, last4, customerId}) =>
-              `${formatMoney(amountCents, currency)} on card ${last4} of ${customerId}`,
+              `${formatMoney(DEFAULT_LOCALE, amountCents, currency)} on card ${last4} of ${customerId}`,
           ),
         fields: [],
         buttons: [],

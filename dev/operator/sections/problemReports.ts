@@ -1,6 +1,7 @@
 import type {Firestore} from 'firebase-admin/firestore';
 import {z} from 'zod';
 import {formatProblemCategory} from '../../../domain/localization/format';
+import {DEFAULT_LOCALE} from '../../../domain/localization/locale';
 import {idSchema} from '../../../domain/schemas/common';
 import type {ProblemReport} from '../../../domain/schemas/support';
 import {loadAttachedJpegs} from '../../../functions/src/data/photos';
@@ -40,7 +41,7 @@ async function loadReportForm(
   report: ProblemReport,
 ): Promise<OperatorForm> {
   return {
-    title: `${formatProblemCategory(report.category)} (${report.state})`,
+    title: `${formatProblemCategory(DEFAULT_LOCALE, report.category)} (${report.state})`,
     details: [`${report.fleetName}, bike ${report.bikeCode}`, report.text],
     jpegImages: await loadAttachedJpegs(firestore, report.photoUrl),
     fields: [{kind: 'hidden', name: 'reportId', value: report.id}],

@@ -3,13 +3,14 @@ import {randomUUID} from 'node:crypto';
 import {z} from 'zod';
 import {convertToCents} from '../../../domain/billing/money';
 import {
+  formatReceiptStatus,
   formatTripKind,
   formatTripPeriod,
   getReceiptStatus,
   getRefundableAmounts,
-  RECEIPT_STATUS_LABELS,
 } from '../../../domain/billing/receipt';
 import {formatMoney} from '../../../domain/localization/format';
+import {DEFAULT_LOCALE} from '../../../domain/localization/locale';
 import {idSchema} from '../../../domain/schemas/common';
 import type {Receipt} from '../../../domain/schemas/receipt';
 import {getReceiptsRef} from '../../../functions/src/data/payments';
@@ -72,12 +73,12 @@ async function loadRefundForm(
   const unpaidCents = receipt.isOutstanding ? receipt.cardCents : 0;
   const user = (await getUserRef(firestore, receipt.userId).get()).data();
   const {walletCents, cardCents} = getRefundableAmounts(receipt);
-  const status = RECEIPT_STATUS_LABELS[getReceiptStatus(receipt)];
+  const status = formatReceiptStatus(DEFAULT_LOCALE, getReceiptStatus(receipt));
   return {
-    title: `${user?.email ?? 'Deleted account'}: ${formatTripKind(receipt)}`,
+    title: `${user?.email ?? 'Deleted account'}: ${formatTripKind(DEFAULT_LOCALE, receipt)}`,
     details: [
-      `${trip.fleetName}, ${formatTripPeriod(trip)}`,
-      `${status}. Total ${formatMoney(totalCents, currency)}, of which ${formatMoney(walletCents + cardCents, currency)} is refundable and ${formatMoney(unpaidCents, currency)} is unpaid.`,
+      `${trip.fleetName}, ${formatTripPeriod(DEFAULT_LOCALE, trip)}`,
+      `${status}. Total ${formatMoney(DEFAULT_LOCALE, totalCents, currency)}, of which ${formatMoney(DEFAULT_LOCALE, walletCents + cardCents, currency)} is refundable and ${formatMoney(DEFAULT_LOCALE, unpaidCents, currency)} is unpaid.`,
     ],
     fields: [
       {kind: 'hidden', name: 'receiptId', value: receipt.id},

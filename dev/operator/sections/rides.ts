@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {formatInstant} from '../../../domain/localization/format';
+import {DEFAULT_LOCALE} from '../../../domain/localization/locale';
 import {isRideOpen} from '../../../domain/ride/rideState';
 import type {Ride} from '../../../domain/schemas/ride';
 import type {Dependencies} from '../../../functions/src/core/dependencies';
@@ -55,7 +56,12 @@ async function submitCommand({firestore}: Dependencies, command: object) {
 
 function createForm(ride: Ride): OperatorForm {
   const {id: rideId, fleetId, bikeId} = ride;
-  const startTime = formatInstant(ride.createdAt, 'dateTime', ride.timezone);
+  const startTime = formatInstant(
+    DEFAULT_LOCALE,
+    ride.createdAt,
+    'dateTime',
+    ride.timezone,
+  );
   return {
     title: `${ride.fleetName}, bike ${ride.bikeCode}`,
     details: [[startTime, ride.state, ...ride.mailedIssues].join(' · ')],

@@ -6,6 +6,7 @@ import type {NetworkMode} from '../../fakes/fakeNetwork';
 import {PERMISSIONS} from '../../fakes/fakePermissions';
 import {BikeSection} from './BikeSection';
 import {ClockSection} from './ClockSection';
+import {LocaleSection} from './LocaleSection';
 import {LocationSection} from './LocationSection';
 import {NotificationSection} from './NotificationSection';
 import {OptionGroup} from './OptionGroup';
@@ -98,6 +99,7 @@ export function DevicePanel({device, onPermissionChange}: DevicePanelProps) {
           />
         ))}
       </section>
+      <LocaleSection locale={device.locale} />
       <ClockSection clock={device.clock} />
       <NotificationSection device={device} />
     </div>

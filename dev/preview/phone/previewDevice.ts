@@ -51,6 +51,7 @@ function readControls(device: FakeDevice) {
   return {
     bluetoothFailure: device.bluetoothLock.getFailure(),
     clockOffsetMs: device.clock.getOffset(),
+    localeSettings: device.locale.getSettings(),
     networkMode: device.network.getMode(),
     position: device.location.getPosition(),
     permissions: PERMISSIONS.map(permission => ({
@@ -63,6 +64,7 @@ function readControls(device: FakeDevice) {
 function applyControls(device: FakeDevice, controls: DeviceControls) {
   device.bluetoothLock.setFailure(controls.bluetoothFailure);
   device.clock.setOffset(controls.clockOffsetMs);
+  device.locale.updateSettings(controls.localeSettings);
   device.network.setMode(controls.networkMode);
   device.location.setPosition(controls.position);
   for (const {permission, status} of controls.permissions) {

@@ -45,11 +45,11 @@ export const formats = {
     years_other: '{{count}} years ago',
   },
   unit: {
-    meters: '{{value}} m',
-    kilometers: '{{value}} km',
-    kilometersPerHour: '{{value}} km/h',
-    feet: '{{value}} ft',
-    miles: '{{value}} mi',
-    milesPerHour: '{{value}} mph',
+    meters: '{{value}} m',
+    kilometers: '{{value}} km',
+    kilometersPerHour: '{{value}} km/h',
+    feet: '{{value}} ft',
+    miles: '{{value}} mi',
+    milesPerHour: '{{value}} mph',
   },
 } as const;

@@ -1,1 +1,5 @@
-export const history = {} as const;
+export const history = {
+  receipt: {
+    title: 'Receipt',
+  },
+} as const;

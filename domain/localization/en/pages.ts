@@ -1,1 +1,3 @@
-export const pages = {} as const;
+export const pages = {
+  openApp: 'Open in Anyspoke',
+} as const;

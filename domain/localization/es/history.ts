@@ -1,3 +1,7 @@
 import type {Catalogue} from '../catalogue';
 
-export const history: Catalogue['history'] = {};
+export const history: Catalogue['history'] = {
+  receipt: {
+    title: 'Recibo',
+  },
+};

@@ -1,3 +1,5 @@
 import type {Catalogue} from '../catalogue';
 
-export const pages: Catalogue['pages'] = {};
+export const pages: Catalogue['pages'] = {
+  openApp: 'Abrir en Anyspoke',
+};

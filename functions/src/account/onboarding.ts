@@ -11,8 +11,10 @@ import {getSignaturesRef, getUserRef, loadUser} from '../data/users';
 export async function signAgreement(
   {firestore, getCurrentTimeMs}: Dependencies,
   userId: string,
-  {version, signedName}: CallableInput<'signAgreement'>,
+  input: CallableInput<'signAgreement'>,
 ): Promise<void> {
+  const {version, signedName} = input;
+  const language = input.language ?? 'en';
   if (version !== CURRENT_AGREEMENT_VERSION) {
     throw createRequestError(
       'agreement_outdated',
@@ -30,11 +32,13 @@ export async function signAgreement(
       version,
       signedName,
       signedAt,
+      language,
     });
     transaction.update(getUserRef(firestore, userId), {
       agreementVersion: version,
       agreementSignedAt: signedAt,
       agreementSignedName: signedName,
+      agreementLanguage: language,
     });
   });
 }

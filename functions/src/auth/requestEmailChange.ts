@@ -1,4 +1,5 @@
 import type {CallableInput} from '../../../domain/callables';
+import {getUserLocale} from '../../../domain/localization/locale';
 import type {Dependencies} from '../core/dependencies';
 import {commitRateLimitUse} from '../core/rateLimit';
 import {createRequestError} from '../core/requestError';
@@ -19,5 +20,10 @@ export async function requestEmailChange(
     );
   }
   await commitRateLimitUse(dependencies, 'emails', userId);
-  await sendEmailCode(dependencies, {email, userId}, requestId);
+  await sendEmailCode(
+    getUserLocale(user),
+    dependencies,
+    {email, userId},
+    requestId,
+  );
 }

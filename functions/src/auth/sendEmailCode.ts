@@ -5,6 +5,7 @@ import {
   CODE_DIGIT_COUNT,
   CODE_LIFETIME_MINUTES,
 } from '../../../domain/account/emailCode';
+import type {Locale} from '../../../domain/localization/locale';
 import type {MailMessage} from '../../../domain/schemas/mail';
 import {HOUR_MS, MINUTE_MS} from '../../../domain/time';
 import type {Configuration} from '../core/configuration';
@@ -22,6 +23,7 @@ import {renderMail} from '../mail/renderMail';
  * A repeated `requestId` sends nothing.
  */
 export async function sendEmailCode(
+  locale: Locale,
   dependencies: Dependencies,
   scope: CodeScope,
   requestId: string | null = null,
@@ -64,7 +66,7 @@ export async function sendEmailCode(
     });
   });
 
-  await sendCodeMail(dependencies, createCodeMessage(scope, code));
+  await sendCodeMail(dependencies, createCodeMessage(locale, scope, code));
 
   await runTransaction(firestore, async transaction => {
     await consumeRateLimit(
@@ -106,18 +108,18 @@ async function sendCodeMail(
 }
 
 function createCodeMessage(
+  {t}: Locale,
   {email, userId}: CodeScope,
   code: string,
 ): MailMessage {
-  const purpose =
-    userId === null ? 'sign in' : 'confirm your new email address';
+  const purpose = userId === null ? 'signIn' : 'emailChange';
   return {
     to: email,
-    subject: `${code} is your Anyspoke code`,
-    heading: `Your code is ${code}`,
+    subject: t('messages.emailCode.subject', {code}),
+    heading: t('messages.emailCode.heading', {code}),
     paragraphs: [
-      `Enter it in the Anyspoke app to ${purpose}. It works once and expires in ${CODE_LIFETIME_MINUTES} minutes.`,
-      'We will never ask you to share this code. If you didn’t ask for it, you can ignore this email.',
+      t(`messages.emailCode.${purpose}`, {minutes: CODE_LIFETIME_MINUTES}),
+      t('messages.emailCode.warning'),
     ],
   };
 }

@@ -1,5 +1,6 @@
 import {createUserDocument} from '../../../domain/account/user';
 import type {CallableInput} from '../../../domain/callables';
+import {createLocale} from '../../../domain/localization/locale';
 import type {Dependencies} from '../core/dependencies';
 import {commitRateLimitUse} from '../core/rateLimit';
 import {runTransaction} from '../core/transaction';
@@ -11,10 +12,15 @@ import {sendEmailCode} from './sendEmailCode';
 export async function requestSignInCode(
   dependencies: Dependencies,
   ipAddress: string,
-  {email, requestId}: CallableInput<'requestSignInCode'>,
+  {email, requestId, phoneLocale}: CallableInput<'requestSignInCode'>,
 ): Promise<void> {
   await commitRateLimitUse(dependencies, 'signInCodesPerIpAddress', ipAddress);
-  await sendEmailCode(dependencies, {email, userId: null}, requestId);
+  await sendEmailCode(
+    createLocale(phoneLocale),
+    dependencies,
+    {email, userId: null},
+    requestId,
+  );
 }
 
 export async function verifySignInCode(
@@ -23,7 +29,7 @@ export async function verifySignInCode(
 ): Promise<{userId: string; customToken: string}> {
   const {email} = submission;
   await redeemEmailCode(dependencies, {email, userId: null}, submission);
-  const userId = await findOrCreateUser(dependencies, email);
+  const userId = await findOrCreateUser(dependencies, submission);
   return {
     userId,
     customToken: await dependencies.auth.createCustomToken(userId),
@@ -32,7 +38,7 @@ export async function verifySignInCode(
 
 function findOrCreateUser(
   {configuration, firestore, getCurrentTimeMs}: Dependencies,
-  email: string,
+  {email, phoneLocale = null}: CallableInput<'verifySignInCode'>,
 ): Promise<string> {
   const emailRef = getUserEmailRef(firestore, email);
   return runTransaction(firestore, async transaction => {
@@ -48,6 +54,7 @@ function findOrCreateUser(
         id: userRef.id,
         email,
         currency: configuration.CURRENCY,
+        phoneLocale,
         createdAt: getCurrentTimeMs(),
       }),
     );

@@ -6,13 +6,13 @@ import {
 import {
   formatPickupInstruction,
   formatUnlockHours,
-  ID_REQUIREMENT,
 } from '../../../domain/booking/bookingConditions';
 import {
   formatBookedBikes,
   formatBookingWindow,
   formatDeadlineDate,
 } from '../../../domain/booking/bookingFormat';
+import {DEFAULT_LOCALE} from '../../../domain/localization/locale';
 import type {Booking} from '../../../domain/schemas/booking';
 import type {MailMessage} from '../../../domain/schemas/mail';
 import type {User} from '../../../domain/schemas/user';
@@ -37,18 +37,18 @@ interface BookingNotification {
 
 export function getBookingRows(booking: Booking) {
   return [
-    {label: 'When', value: formatBookingWindow(booking)},
+    {label: 'When', value: formatBookingWindow(DEFAULT_LOCALE, booking)},
     {label: 'Fleet', value: booking.fleetName},
-    {label: 'Bikes', value: formatBookedBikes(booking)},
+    {label: 'Bikes', value: formatBookedBikes(DEFAULT_LOCALE, booking)},
   ];
 }
 
 /** The location, hours and requirements of an unlock. */
 export function getUnlockParagraphs(booking: Booking, nowMs: number): string[] {
   return compact([
-    `${formatPickupInstruction(booking)}. The app’s map shows where they are.`,
-    formatUnlockHours(booking, nowMs),
-    booking.requiresId && ID_REQUIREMENT,
+    `${formatPickupInstruction(DEFAULT_LOCALE, booking)}. The app’s map shows where they are.`,
+    formatUnlockHours(DEFAULT_LOCALE, booking, nowMs),
+    booking.requiresId && DEFAULT_LOCALE.t('booking.conditions.idRequired'),
   ]);
 }
 
@@ -105,8 +105,8 @@ export function queueConfirmationMail(
     title: 'Your booking is confirmed',
     body:
       payMode === 'prepaid'
-        ? `It’s paid for. You can cancel for a full refund until ${formatDeadlineDate(getRefundDeadline(booking, createdAt), timezone)}.`
-        : `You pay at the first unlock. If nobody unlocks by ${formatDeadlineDate(getUnlockDeadline(booking), timezone)}, it’s cancelled at no cost.`,
+        ? `It’s paid for. You can cancel for a full refund until ${formatDeadlineDate(DEFAULT_LOCALE, getRefundDeadline(booking, createdAt), timezone)}.`
+        : `You pay at the first unlock. If nobody unlocks by ${formatDeadlineDate(DEFAULT_LOCALE, getUnlockDeadline(booking), timezone)}, it’s cancelled at no cost.`,
     extraParagraphs: getUnlockParagraphs(booking, createdAt),
     link: getBookingLink(dependencies, booking),
   });

@@ -1,5 +1,6 @@
 import type {Firestore} from 'firebase-admin/firestore';
 import {formatBookingWindow} from '../../../domain/booking/bookingFormat';
+import {DEFAULT_LOCALE} from '../../../domain/localization/locale';
 import type {Booking, BookingRider} from '../../../domain/schemas/booking';
 import type {User} from '../../../domain/schemas/user';
 import type {Dependencies} from '../core/dependencies';
@@ -65,7 +66,7 @@ export function queueInviteeCancellation(
   booking: Booking,
   {rider, user}: Invitee,
 ): void {
-  const window = formatBookingWindow(booking);
+  const window = formatBookingWindow(DEFAULT_LOCALE, booking);
   queueBookingNotification(writer, dependencies, booking, {
     id: deriveDocumentId('cancellation', rider.id, String(rider.invitedAt)),
     email: user?.email ?? rider.email,

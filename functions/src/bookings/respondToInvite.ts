@@ -1,5 +1,6 @@
 import {formatBookingWindow} from '../../../domain/booking/bookingFormat';
 import type {CallableInput, CallableOutput} from '../../../domain/callables';
+import {DEFAULT_LOCALE} from '../../../domain/localization/locale';
 import {getInviteBookingId} from '../../../domain/schemas/booking';
 import {runContendedTransaction} from '../core/contention';
 import type {Dependencies} from '../core/dependencies';
@@ -49,7 +50,7 @@ export async function respondToInvite(
     ]);
 
     if (rider.inviteState !== inviteState) {
-      const window = formatBookingWindow(booking);
+      const window = formatBookingWindow(DEFAULT_LOCALE, booking);
       const texts = {
         accepted: {
           title: 'Invite accepted',

@@ -1,7 +1,9 @@
-import {ACCOUNT_DELETION} from '../../../domain/account/accountDeletion';
-import type {LegalDocument} from '../../../domain/account/agreement';
-import {PRIVACY_POLICY} from '../../../domain/account/privacyPolicy';
+import {
+  getLegalDocument,
+  type LegalDocument,
+} from '../../../domain/account/legalDocuments';
 import {formatAppUrl, type LinkTarget, parseLink} from '../../../domain/links';
+import {DEFAULT_LOCALE} from '../../../domain/localization/locale';
 import type {Configuration} from '../core/configuration';
 import type {Dependencies} from '../core/dependencies';
 import {type PageContent, renderMailHtml} from '../mail/renderMail';
@@ -40,9 +42,9 @@ export async function getLinkResponse(
     case '/.well-known/assetlinks.json':
       return createJsonResponse(getAndroidAssociation(configuration));
     case '/privacy':
-      return createLegalResponse(PRIVACY_POLICY);
+      return createLegalResponse(getLegalDocument(DEFAULT_LOCALE, 'privacy'));
     case '/delete-account':
-      return createLegalResponse(ACCOUNT_DELETION);
+      return createLegalResponse(getLegalDocument(DEFAULT_LOCALE, 'deletion'));
     case '/card-entry':
       return createPageResponse(200, CARD_ENTRY_PAGE);
   }
@@ -78,7 +80,7 @@ async function getTargetResponse(
     paragraphs: [
       'Open this page on your phone to continue in the Anyspoke app.',
     ],
-    link: {label: 'Open in Anyspoke', url: formatAppUrl(target)},
+    link: {label: DEFAULT_LOCALE.t('pages.openApp'), url: formatAppUrl(target)},
   });
 }
 

@@ -2,6 +2,7 @@ import {HttpsError} from 'firebase-functions/https';
 import {calculateRideQuote} from '../../../domain/billing/rideQuote';
 import {formatAppUrl} from '../../../domain/links';
 import {formatBikeName, formatMoney} from '../../../domain/localization/format';
+import {DEFAULT_LOCALE} from '../../../domain/localization/locale';
 import type {Bike, Fleet} from '../../../domain/schemas/fleet';
 import type {Dependencies} from '../core/dependencies';
 import {commitRateLimitUse} from '../core/rateLimit';
@@ -86,9 +87,13 @@ async function loadOffer(
     nowMs: dependencies.getCurrentTimeMs(),
   });
   return {
-    bikeName: formatBikeName(bike.type, bike.qrCode),
+    bikeName: formatBikeName(DEFAULT_LOCALE, bike.type, bike.qrCode),
     operatorName: operator.name,
-    price: formatMoney(totalCents, dependencies.configuration.CURRENCY),
+    price: formatMoney(
+      DEFAULT_LOCALE,
+      totalCents,
+      dependencies.configuration.CURRENCY,
+    ),
   };
 }
 

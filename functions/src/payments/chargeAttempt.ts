@@ -1,4 +1,5 @@
 import {formatTripKind} from '../../../domain/billing/receipt';
+import {DEFAULT_LOCALE} from '../../../domain/localization/locale';
 import type {Payment} from '../../../domain/schemas/payment';
 import type {Receipt} from '../../../domain/schemas/receipt';
 import type {Dependencies} from '../core/dependencies';
@@ -41,7 +42,7 @@ export function writeChargeAttempt(
     details: {
       reference: getAttemptKey({id, attemptNumber}),
       operator: {id: receipt.operatorId, name: receipt.operatorName},
-      description: `${receipt.trip.fleetName}: ${formatTripKind(receipt)}`,
+      description: `${receipt.trip.fleetName}: ${formatTripKind(DEFAULT_LOCALE, receipt)}`,
       returnUrl: isPayerPresent ? getReturnUrl(dependencies) : null,
     },
     chargeId: null,

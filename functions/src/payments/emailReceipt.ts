@@ -1,9 +1,9 @@
 import {partition} from 'es-toolkit';
 import {
+  formatReceiptStatus,
   formatTripKind,
   formatTripPeriod,
   getReceiptStatus,
-  RECEIPT_STATUS_LABELS,
 } from '../../../domain/billing/receipt';
 import {
   getIssueFacts,
@@ -16,6 +16,7 @@ import {
 import {getReceiptRows} from '../../../domain/billing/receiptRows';
 import type {CallableInput} from '../../../domain/callables';
 import {formatInstant, formatMoney} from '../../../domain/localization/format';
+import {DEFAULT_LOCALE} from '../../../domain/localization/locale';
 import type {MailBlock, MailMessage} from '../../../domain/schemas/mail';
 import type {Receipt} from '../../../domain/schemas/receipt';
 import type {FinishedRide} from '../../../domain/schemas/ride';
@@ -90,10 +91,15 @@ function createReceiptMessage(
   ride: FinishedRide | null,
 ): MailMessage {
   const {trip, currency} = receipt;
-  const {charges, total, payments} = getReceiptRows(receipt);
+  const {charges, total, payments} = getReceiptRows(DEFAULT_LOCALE, receipt);
   const [notes, amounts] = partition(charges, row => row.isNote === true);
-  const date = formatInstant(trip.startedAt, 'date', trip.timezone);
-  const parties = getPartyFacts({
+  const date = formatInstant(
+    DEFAULT_LOCALE,
+    trip.startedAt,
+    'date',
+    trip.timezone,
+  );
+  const parties = getPartyFacts(DEFAULT_LOCALE, {
     seller: getSeller(receipt),
     buyer: billingDetails,
   });
@@ -104,21 +110,29 @@ function createReceiptMessage(
     paragraphs: [
       [
         `${trip.fleetName}, operated by ${receipt.operatorName}`,
-        formatTripKind(receipt),
-        formatTripPeriod(trip),
+        formatTripKind(DEFAULT_LOCALE, receipt),
+        formatTripPeriod(DEFAULT_LOCALE, trip),
         ...notes.map(note => note.label),
       ].join('\n'),
-      `Status: ${RECEIPT_STATUS_LABELS[getReceiptStatus(receipt)]}`,
+      `Status: ${formatReceiptStatus(DEFAULT_LOCALE, getReceiptStatus(receipt))}`,
     ],
     rows: [...amounts, total, ...payments].map(row => ({
       label: row.detail ? `${row.label} · ${row.detail}` : row.label,
-      value: formatMoney(row.cents, currency),
+      value: formatMoney(DEFAULT_LOCALE, row.cents, currency),
       isEmphasized: row === total,
     })),
     sections: [
-      ...[...getIssueFacts(receipt), ...parties].map(createFactSection),
+      ...[...getIssueFacts(DEFAULT_LOCALE, receipt), ...parties].map(
+        createFactSection,
+      ),
       ...(ride
-        ? [{heading: 'Your ride', paragraphs: [], rows: getRideFacts(ride)}]
+        ? [
+            {
+              heading: 'Your ride',
+              paragraphs: [],
+              rows: getRideFacts(DEFAULT_LOCALE, ride),
+            },
+          ]
         : []),
     ],
     attachments: [

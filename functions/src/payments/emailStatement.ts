@@ -10,6 +10,7 @@ import {
 } from '../../../domain/billing/statement';
 import type {CallableInput} from '../../../domain/callables';
 import {formatMoney, formatMonth} from '../../../domain/localization/format';
+import {DEFAULT_LOCALE} from '../../../domain/localization/locale';
 import type {MailBlock, MailMessage} from '../../../domain/schemas/mail';
 import type {Receipt} from '../../../domain/schemas/receipt';
 import type {User} from '../../../domain/schemas/user';
@@ -90,7 +91,7 @@ function createStatementMessage(
   month: string,
   receipts: Receipt[],
 ): MailMessage {
-  const heading = `Your statement for ${formatMonth(month)}`;
+  const heading = `Your statement for ${formatMonth(DEFAULT_LOCALE, month)}`;
   const taxSections = sumByTaxRate(receipts).map(
     ({taxLabel, taxRatePct, ...amounts}) => ({
       heading: `${taxLabel} (${taxRatePct}%)`,
@@ -111,7 +112,9 @@ function createStatementMessage(
     rows: createAmountRows(sumStatementAmounts(receipts), currency),
     sections: [
       ...taxSections,
-      ...getPartyFacts({buyer: billingDetails}).map(createFactSection),
+      ...getPartyFacts(DEFAULT_LOCALE, {buyer: billingDetails}).map(
+        createFactSection,
+      ),
     ],
     attachments: [
       {
@@ -141,7 +144,7 @@ function createAmountRows(
     {label: 'Tax', cents: paidTaxCents},
   ].map(row => ({
     label: row.label,
-    value: formatMoney(row.cents, currency),
+    value: formatMoney(DEFAULT_LOCALE, row.cents, currency),
     isEmphasized: row === paidRow,
   }));
 }

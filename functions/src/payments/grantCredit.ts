@@ -1,4 +1,5 @@
 import {formatMoney} from '../../../domain/localization/format';
+import {DEFAULT_LOCALE} from '../../../domain/localization/locale';
 import type {LedgerEntry} from '../../../domain/schemas/payment';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
@@ -56,7 +57,7 @@ export async function grantCredit(
     queueNotification(transaction, dependencies, user, {
       id,
       category: type === 'goodwill' ? 'support' : 'promotions',
-      title: `${formatMoney(amountCents, user.currency)} added to your wallet`,
+      title: `${formatMoney(DEFAULT_LOCALE, amountCents, user.currency)} added to your wallet`,
       body:
         user.outstandingBalanceCents > 0
           ? 'It goes towards your unpaid balance first.'

@@ -1,6 +1,7 @@
 import {compact} from 'es-toolkit';
 import type {LinkTarget} from '../../../domain/links';
 import {formatMoney} from '../../../domain/localization/format';
+import {DEFAULT_LOCALE} from '../../../domain/localization/locale';
 import type {CardRefund} from '../../../domain/schemas/payment';
 import type {Receipt, RefundAmounts} from '../../../domain/schemas/receipt';
 import type {User} from '../../../domain/schemas/user';
@@ -21,7 +22,11 @@ export function notifyDecline(
   dependencies: Dependencies,
   {user, receipt}: UserReceipt,
 ): void {
-  const amount = formatMoney(receipt.cardCents, receipt.currency);
+  const amount = formatMoney(
+    DEFAULT_LOCALE,
+    receipt.cardCents,
+    receipt.currency,
+  );
   queueNotificationWithMail(
     transaction,
     dependencies,
@@ -50,7 +55,8 @@ export function notifyRefund(
   {id, walletCents, cardCents, debtCents}: RefundAmounts,
 ): void {
   const {fleetName} = receipt.trip;
-  const formatCents = (cents: number) => formatMoney(cents, receipt.currency);
+  const formatCents = (cents: number) =>
+    formatMoney(DEFAULT_LOCALE, cents, receipt.currency);
   const sentences = compact([
     debtCents > 0 &&
       `${formatCents(debtCents)} of your unpaid balance is cancelled.`,
@@ -82,7 +88,7 @@ export function notifyFailedRefund(
   {user, receipt}: UserReceipt,
   {id, amountCents}: CardRefund,
 ): void {
-  const amount = formatMoney(amountCents, receipt.currency);
+  const amount = formatMoney(DEFAULT_LOCALE, amountCents, receipt.currency);
   queueReceiptNotification(
     transaction,
     dependencies,
@@ -121,7 +127,10 @@ export async function mailOperatorAboutFailedRefund(
       ],
       rows: [
         {label: 'Receipt', value: receipt.id},
-        {label: 'Amount', value: formatMoney(amountCents, receipt.currency)},
+        {
+          label: 'Amount',
+          value: formatMoney(DEFAULT_LOCALE, amountCents, receipt.currency),
+        },
       ],
     },
   });

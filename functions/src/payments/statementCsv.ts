@@ -1,13 +1,14 @@
 import {stringify} from 'csv-stringify/sync';
 import {getCentsPerUnit, getDecimalCount} from '../../../domain/billing/money';
 import {
+  formatReceiptStatus,
   formatTripKind,
   getReceiptStatus,
-  RECEIPT_STATUS_LABELS,
 } from '../../../domain/billing/receipt';
 import {getSeller} from '../../../domain/billing/receiptFacts';
 import {formatReceiptLine} from '../../../domain/billing/receiptLines';
 import {getStatementAmounts} from '../../../domain/billing/statement';
+import {DEFAULT_LOCALE} from '../../../domain/localization/locale';
 import {moment} from '../../../domain/moment';
 import type {Receipt} from '../../../domain/schemas/receipt';
 import {normalizeLine} from '../../../domain/schemas/typedText';
@@ -43,7 +44,7 @@ function createRecord(receipt: Receipt, buyer: User['billingDetails']) {
   const seller = getSeller(receipt);
   const amounts = getStatementAmounts(receipt);
   const notes = receipt.lines
-    .map(line => formatReceiptLine(line, currency))
+    .map(line => formatReceiptLine(DEFAULT_LOCALE, line, currency))
     .filter(({isNote}) => isNote)
     .map(({label}) => label);
   return {
@@ -51,12 +52,14 @@ function createRecord(receipt: Receipt, buyer: User['billingDetails']) {
     'Date of issue': moment
       .tz(receipt.createdAt, trip.timezone)
       .format('YYYY-MM-DD'),
-    Description: escapeText([formatTripKind(receipt), ...notes].join('\n')),
+    Description: escapeText(
+      [formatTripKind(DEFAULT_LOCALE, receipt), ...notes].join('\n'),
+    ),
     Fleet: escapeText(trip.fleetName),
     Start: formatLocalTime(trip.startedAt, trip.timezone),
     End: formatLocalTime(trip.endedAt, trip.timezone),
     'Time zone': escapeText(trip.timezone),
-    Status: RECEIPT_STATUS_LABELS[getReceiptStatus(receipt)],
+    Status: formatReceiptStatus(DEFAULT_LOCALE, getReceiptStatus(receipt)),
     Currency: currency,
     'Tax name': escapeText(receipt.taxLabel),
     'Tax rate (%)': receipt.taxRatePct,

@@ -1,5 +1,6 @@
 import type {EndLocation} from '../../../domain/geo/geofence';
 import {formatInstant} from '../../../domain/localization/format';
+import {DEFAULT_LOCALE} from '../../../domain/localization/locale';
 import {getRideBikeState} from '../../../domain/ride/rideBikeState';
 import {isForbiddenLocation} from '../../../domain/ride/rideEnd';
 import {formatEndReason} from '../../../domain/ride/rideProgress';
@@ -170,7 +171,10 @@ function getRiderText(ride: Ride): {title: string; body: string} | null {
   const {state, bikeCode, endReason} = ride;
   if (endReason !== null) {
     return UNPROMPTED_END_REASONS.includes(endReason)
-      ? {title: 'Your ride has ended', body: formatEndReason(endReason)}
+      ? {
+          title: 'Your ride has ended',
+          body: formatEndReason(DEFAULT_LOCALE, endReason),
+        }
       : null;
   }
   if (state === 'failed') {
@@ -183,6 +187,7 @@ function getRiderText(ride: Ride): {title: string; body: string} | null {
   }
   if (ride.hasTimeoutWarning && state === 'paused') {
     const endTime = formatInstant(
+      DEFAULT_LOCALE,
       getTimeoutDeadline(ride),
       'time',
       ride.timezone,

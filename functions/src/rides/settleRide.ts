@@ -1,5 +1,6 @@
 import {pick} from 'es-toolkit';
 import {formatMoney} from '../../../domain/localization/format';
+import {DEFAULT_LOCALE} from '../../../domain/localization/locale';
 import {getRideBills, type RideBill} from '../../../domain/ride/rideBills';
 import {deriveTimeline} from '../../../domain/ride/rideTimeline';
 import {
@@ -100,7 +101,7 @@ export async function settleBill(
     trip: {fleetName, timezone, bikeType, bikeCode, startedAt, endedAt},
   });
 
-  const total = formatMoney(totalCents, user.currency);
+  const total = formatMoney(DEFAULT_LOCALE, totalCents, user.currency);
   queueNotification(transaction, dependencies, user, {
     id: deriveDocumentId('rideReceipt', bill.receiptId),
     category: 'ride',

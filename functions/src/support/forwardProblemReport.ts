@@ -1,4 +1,5 @@
 import {formatProblemCategory} from '../../../domain/localization/format';
+import {DEFAULT_LOCALE} from '../../../domain/localization/locale';
 import type {MailMessage} from '../../../domain/schemas/mail';
 import type {ProblemReport} from '../../../domain/schemas/support';
 import type {Dependencies} from '../core/dependencies';
@@ -56,7 +57,7 @@ export function forwardPendingReports(
 
 /** Omits the rider's name and address, which the operator does not need for a repair. */
 function createReportMessage(report: ProblemReport, to: string): MailMessage {
-  const category = formatProblemCategory(report.category);
+  const category = formatProblemCategory(DEFAULT_LOCALE, report.category);
   return {
     to,
     subject: report.isNote

@@ -1,6 +1,7 @@
 import {uniq} from 'es-toolkit';
 import type {CallableInput} from '../../../domain/callables';
 import {formatProblemCategory} from '../../../domain/localization/format';
+import {DEFAULT_LOCALE} from '../../../domain/localization/locale';
 import {isRideOpen} from '../../../domain/ride/rideState';
 import type {Feedback} from '../../../domain/schemas/support';
 import {hasVisibleText} from '../../../domain/schemas/typedText';
@@ -61,6 +62,8 @@ function formatReportText({stars, tags, note}: Feedback): string {
   if (tags.length === 0) {
     return `Written after a ride rated ${stars} of 5.\n\n${note}`;
   }
-  const issues = tags.map(formatProblemCategory).join(', ');
+  const issues = tags
+    .map(tag => formatProblemCategory(DEFAULT_LOCALE, tag))
+    .join(', ');
   return `Flagged after a ride rated ${stars} of 5: ${issues}.\n\n${note}`.trim();
 }

@@ -1,20 +1,10 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type {ReactNode} from 'react';
 import type {LoadStatus} from '../types';
+import {useLocale} from '../useLocale';
 import {Banner} from './Banner';
 import {EmptyState} from './EmptyState';
 import {Spinner} from './Spinner';
-
-const FAILURE_TEXTS = {
-  offline: {
-    title: 'You’re offline',
-    message: 'Check your connection and try again.',
-  },
-  error: {
-    title: 'We couldn’t load this',
-    message: 'Please try again in a moment.',
-  },
-};
 
 interface AsyncContentProps {
   status: LoadStatus;
@@ -30,6 +20,7 @@ export function AsyncContent({
   children,
   onRetry,
 }: AsyncContentProps) {
+  const {t} = useLocale();
   if (hasContent || status === 'ready') {
     return (
       <>
@@ -37,14 +28,14 @@ export function AsyncContent({
           <Banner
             tone="warning"
             icon={WifiOff}
-            message="Offline. May be out of date."
+            message={t('common.load.offline.stale')}
           />
         )}
         {status === 'error' && (
           <Banner
             tone="warning"
-            message="Couldn’t refresh."
-            action={{label: 'Try again', onPress: onRetry}}
+            message={t('common.load.error.stale')}
+            action={{label: t('common.action.tryAgain'), onPress: onRetry}}
           />
         )}
         {children}
@@ -57,8 +48,9 @@ export function AsyncContent({
   return (
     <EmptyState
       illustration={status}
-      {...FAILURE_TEXTS[status]}
-      action={{label: 'Try again', onPress: onRetry}}
+      title={t(`common.load.${status}.title`)}
+      message={t(`common.load.${status}.message`)}
+      action={{label: t('common.action.tryAgain'), onPress: onRetry}}
     />
   );
 }

@@ -5,6 +5,7 @@ import {Button, type ButtonAction} from '../controls/Button';
 import {IconButton} from '../controls/IconButton';
 import {Text, useIsLargeText} from '../layout/Text';
 import {type IconComponent, type Tone, TONE_ICONS} from '../types';
+import {useLocale} from '../useLocale';
 import {useAnnouncement} from './useAnnouncement';
 
 // A longer label would leave too little width for the message on a 320-point screen.
@@ -34,6 +35,7 @@ export function Banner({
   style,
   onDismiss,
 }: BannerProps) {
+  const {t} = useLocale();
   const isLargeText = useIsLargeText();
   const isActionInline =
     action !== undefined &&
@@ -72,7 +74,7 @@ export function Banner({
         {onDismiss && (
           <IconButton
             icon={X}
-            label="Dismiss"
+            label={t('common.action.dismiss')}
             onPress={onDismiss}
             style={styles.dismiss}
           />

@@ -8,6 +8,7 @@ import {ModalContainer} from '../layout/ModalContainer';
 import {useIsRequestPending} from '../layout/PendingRequests';
 import {Text} from '../layout/Text';
 import {type IconComponent, TONE_ICONS} from '../types';
+import {useLocale} from '../useLocale';
 import {useAnnouncement} from './useAnnouncement';
 
 interface DialogProps {
@@ -39,12 +40,13 @@ export function Dialog({
   message,
   error,
   confirmLabel,
-  cancelLabel = 'Cancel',
+  cancelLabel,
   children,
   onConfirm,
   onCancel,
   onHidden,
 }: DialogProps) {
+  const {t} = useLocale();
   const insets = useSafeAreaInsets();
   const isRequestPending = useIsRequestPending();
   useAnnouncement(isVisible ? error : null);
@@ -104,7 +106,11 @@ export function Dialog({
             />
             {cancelLabel !== null && (
               <Button
-                label={isOutcomeUnknown ? 'Close' : cancelLabel}
+                label={
+                  isOutcomeUnknown
+                    ? t('common.action.close')
+                    : (cancelLabel ?? t('common.action.cancel'))
+                }
                 variant="panelSecondary"
                 isDisabled={isRequestPending}
                 onPress={onCancel}

@@ -1,6 +1,7 @@
 import {Component, type ReactNode} from 'react';
 import {Button} from '../controls/Button';
 import {Screen} from '../layout/Screen';
+import {useLocale} from '../useLocale';
 import {EmptyState} from './EmptyState';
 
 interface ErrorBoundaryProps {
@@ -26,20 +27,20 @@ export class ErrorBoundary extends Component<
     if (!this.state.hasError) {
       return this.props.children;
     }
-    return (
-      <Screen
-        footer={
-          <Button
-            label="Try again"
-            onPress={() => this.setState({hasError: false})}
-          />
-        }>
-        <EmptyState
-          illustration="error"
-          title="Something went wrong"
-          message="If you have a ride in progress, it’s safe. Try again to get back to it."
-        />
-      </Screen>
-    );
+    return <ErrorScreen onRetry={() => this.setState({hasError: false})} />;
   }
+}
+
+function ErrorScreen({onRetry}: {onRetry(): void}) {
+  const {t} = useLocale();
+  return (
+    <Screen
+      footer={<Button label={t('common.action.tryAgain')} onPress={onRetry} />}>
+      <EmptyState
+        illustration="error"
+        title={t('common.crash.title')}
+        message={t('common.crash.message')}
+      />
+    </Screen>
+  );
 }

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {colors, radii, spacing} from '../../constants/theme';
+import {useLocale} from '../useLocale';
 
 interface PageDotsProps {
   count: number;
@@ -7,11 +8,15 @@ interface PageDotsProps {
 }
 
 export function PageDots({count, activeIndex}: PageDotsProps) {
+  const {t} = useLocale();
   return (
     <View
       accessible
       role="img"
-      aria-label={`Page ${activeIndex + 1} of ${count}`}
+      aria-label={t('common.pagePosition', {
+        page: activeIndex + 1,
+        pageCount: count,
+      })}
       style={styles.row}>
       {Array.from({length: count}, (_, index) => (
         <View

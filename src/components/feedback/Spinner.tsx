@@ -1,12 +1,14 @@
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {colors, spacing} from '../../constants/theme';
+import {useLocale} from '../useLocale';
 
 export function Spinner() {
+  const {t} = useLocale();
   return (
     <ActivityIndicator
       accessible
       role="progressbar"
-      aria-label="Loading"
+      aria-label={t('common.load.loading')}
       size="large"
       color={colors.primary}
       style={styles.spinner}

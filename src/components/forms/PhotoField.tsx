@@ -8,6 +8,7 @@ import {usePendingPress} from '../controls/usePendingPress';
 import {Banner} from '../feedback/Banner';
 import {IconDisc} from '../illustrations/IconDisc';
 import {Text} from '../layout/Text';
+import {useLocale} from '../useLocale';
 import {FieldError} from './FieldError';
 
 const FRAME_HEIGHT = 180;
@@ -40,6 +41,7 @@ export function PhotoField({
   capture,
   isOptional = false,
 }: PhotoFieldProps) {
+  const {t} = useLocale();
   const {photo} = capture;
   const {isPending, handlePress} = usePendingPress(capture.takePhoto);
 
@@ -47,21 +49,21 @@ export function PhotoField({
     <View style={styles.field}>
       <View style={styles.header}>
         <Text variant="bodyStrong" style={styles.label}>
-          {isOptional ? `${label} (optional)` : label}
+          {isOptional ? t('common.photo.optionalLabel', {label}) : label}
         </Text>
         {photo && isOptional && (
           <Button
             variant="link"
-            label="Remove"
-            accessibilityLabel={`Remove photo: ${label}`}
+            label={t('common.action.remove')}
+            accessibilityLabel={t('common.photo.removeLabel', {label})}
             onPress={capture.removePhoto}
           />
         )}
         {photo && (
           <Button
             variant="link"
-            label="Retake"
-            accessibilityLabel={`Retake photo: ${label}`}
+            label={t('common.photo.retake')}
+            accessibilityLabel={t('common.photo.retakeLabel', {label})}
             onPress={capture.takePhoto}
           />
         )}
@@ -69,8 +71,11 @@ export function PhotoField({
       {capture.isCameraBlocked && (
         <Banner
           tone="warning"
-          message="Camera access is off. Turn it on in Settings to take this photo."
-          action={{label: 'Open Settings', onPress: capture.openSettings}}
+          message={t('common.photo.cameraBlocked')}
+          action={{
+            label: t('common.action.openSettings'),
+            onPress: capture.openSettings,
+          }}
         />
       )}
       {photo ? (
@@ -84,14 +89,14 @@ export function PhotoField({
         />
       ) : (
         <Touchable
-          aria-label={`Take photo: ${label}`}
+          aria-label={t('common.photo.takeLabel', {label})}
           accessibilityHint={hint}
           disabled={isPending}
           onPress={handlePress}
           style={[styles.frame, styles.placeholder]}>
           <IconDisc icon={Camera} size={56} />
           <Text variant="rowTitle" color="primary">
-            Take photo
+            {t('common.action.takePhoto')}
           </Text>
           {hint ? (
             <Text variant="caption" color="textSecondary" align="center">

@@ -5,6 +5,7 @@ import {
 } from '../../../domain/schemas/support';
 import {Chip} from '../controls/Chip';
 import {ChipGroup} from '../controls/ChipGroup';
+import {useLocale} from '../useLocale';
 
 interface ProblemCategoryChipsProps {
   isSelected(category: ProblemCategory): boolean;
@@ -15,12 +16,13 @@ export function ProblemCategoryChips({
   isSelected,
   onPress,
 }: ProblemCategoryChipsProps) {
+  const locale = useLocale();
   return (
     <ChipGroup>
       {problemCategorySchema.options.map(category => (
         <Chip
           key={category}
-          label={formatProblemCategory(category)}
+          label={formatProblemCategory(locale, category)}
           isSelected={isSelected(category)}
           onPress={() => onPress(category)}
         />

@@ -5,6 +5,7 @@ import {spacing} from '../../constants/theme';
 import {IconButton} from '../controls/IconButton';
 import {RowText} from '../layout/RowText';
 import {Text} from '../layout/Text';
+import {useLocale} from '../useLocale';
 
 interface StepperProps {
   label: string;
@@ -23,12 +24,13 @@ export function Stepper({
   max,
   onChange,
 }: StepperProps) {
+  const {t} = useLocale();
   return (
     <View style={styles.row}>
       <RowText title={label} description={description} />
       <IconButton
         icon={Minus}
-        label={`Decrease ${label}`}
+        label={t('common.stepper.decrease', {label})}
         variant="filled"
         isRepeatable
         isDisabled={value <= min}
@@ -44,7 +46,7 @@ export function Stepper({
       </Text>
       <IconButton
         icon={Plus}
-        label={`Increase ${label}`}
+        label={t('common.stepper.increase', {label})}
         variant="filled"
         isRepeatable
         isDisabled={value >= max}

@@ -1,6 +1,7 @@
 import {Button, type ButtonProps} from '../controls/Button';
 import {Banner} from '../feedback/Banner';
 import {Dialog} from '../feedback/Dialog';
+import {useLocale} from '../useLocale';
 
 export interface DiscardPrompt {
   isVisible: boolean;
@@ -9,20 +10,6 @@ export interface DiscardPrompt {
   onCancel(): void;
   onHidden(): void;
 }
-
-const UNSENT_TEXTS = {
-  title: 'Discard what you entered?',
-  message: 'It will be lost if you leave now.',
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep editing',
-};
-
-const UNKNOWN_OUTCOME_TEXTS = {
-  title: 'Leave without a reply?',
-  message: 'This may already have gone through, and leaving won’t undo it.',
-  confirmLabel: 'Leave',
-  cancelLabel: 'Stay',
-};
 
 interface SubmitFooterProps extends ButtonProps {
   /** The result of `useSubmit`. */
@@ -55,10 +42,15 @@ export function SubmitFooter({submission, ...buttonProps}: SubmitFooterProps) {
 }
 
 export function DiscardDialog({isOutcomeUnknown, ...prompt}: DiscardPrompt) {
+  const {t} = useLocale();
+  const state = isOutcomeUnknown ? 'outcomeUnknown' : 'unsent';
   return (
     <Dialog
       {...prompt}
-      {...(isOutcomeUnknown ? UNKNOWN_OUTCOME_TEXTS : UNSENT_TEXTS)}
+      title={t(`common.submit.${state}.title`)}
+      message={t(`common.submit.${state}.message`)}
+      confirmLabel={t(`common.submit.${state}.confirm`)}
+      cancelLabel={t(`common.submit.${state}.cancel`)}
       isDestructive={!isOutcomeUnknown}
     />
   );

@@ -7,6 +7,7 @@ import {
   View,
   type ViewStyle,
 } from 'react-native';
+import {translateValidationMessage} from '../../../domain/localization/validationMessage';
 import {
   colors,
   fonts,
@@ -16,6 +17,7 @@ import {
   typography,
 } from '../../constants/theme';
 import {Text} from '../layout/Text';
+import {useLocale} from '../useLocale';
 import {FieldError} from './FieldError';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
@@ -39,6 +41,7 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps) {
+  const locale = useLocale();
   const [isFocused, setIsFocused] = useState(false);
 
   return (
@@ -47,7 +50,9 @@ export function TextField({
       <View style={styles.row}>
         <TextInput
           aria-label={label}
-          accessibilityHint={error ?? hint}
+          accessibilityHint={
+            error ? translateValidationMessage(locale, error) : hint
+          }
           keyboardAppearance="dark"
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primary}

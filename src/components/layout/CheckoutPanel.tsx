@@ -6,6 +6,7 @@ import type {
 } from '../../../domain/billing/receiptRows';
 import {formatMoney} from '../../../domain/localization/format';
 import {colors, radii, spacing} from '../../constants/theme';
+import {useLocale} from '../useLocale';
 import {CheckoutRow} from './CheckoutRow';
 import {DetailRow} from './DetailRow';
 
@@ -19,6 +20,7 @@ export function CheckoutPanel({
   rows: {charges, total, payments},
   currency,
 }: CheckoutPanelProps) {
+  const locale = useLocale();
   function renderRow(row: ReceiptRow, index: number) {
     return <CheckoutRow key={index} row={row} currency={currency} />;
   }
@@ -40,7 +42,7 @@ export function CheckoutPanel({
         isOnPanel
         isEmphasized
         label={total.label}
-        value={formatMoney(total.cents, currency)}
+        value={formatMoney(locale, total.cents, currency)}
       />
       {payments.map(renderRow)}
     </View>

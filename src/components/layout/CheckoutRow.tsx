@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import type {ReceiptRow} from '../../../domain/billing/receiptRows';
 import {formatMoney} from '../../../domain/localization/format';
 import {colors, spacing} from '../../constants/theme';
+import {useLocale} from '../useLocale';
 import {Text, useIsLargeText} from './Text';
 
 interface CheckoutRowProps {
@@ -13,6 +14,7 @@ export function CheckoutRow({
   row: {label, detail, cents, isNote, isSubtotal},
   currency,
 }: CheckoutRowProps) {
+  const locale = useLocale();
   const isLargeText = useIsLargeText();
 
   return (
@@ -26,7 +28,7 @@ export function CheckoutRow({
             variant="bodyStrong"
             align="right"
             color={cents < 0 ? 'panelSuccess' : 'panelText'}>
-            {formatMoney(cents, currency)}
+            {formatMoney(locale, cents, currency)}
           </Text>
         )}
       </View>

@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {sizes, spacing} from '../../constants/theme';
 import {IconButton} from '../controls/IconButton';
+import {useLocale} from '../useLocale';
 import {useIsRequestPending} from './PendingRequests';
 import {Text} from './Text';
 
@@ -13,6 +14,7 @@ interface HeaderProps {
 }
 
 export function Header({title, right, onBack}: HeaderProps) {
+  const {t} = useLocale();
   const isRequestPending = useIsRequestPending();
 
   return (
@@ -21,7 +23,7 @@ export function Header({title, right, onBack}: HeaderProps) {
         {onBack && (
           <IconButton
             icon={ChevronLeft}
-            label="Back"
+            label={t('common.action.back')}
             isDisabled={isRequestPending}
             onPress={onBack}
           />

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import type {LegalSection} from '../../../domain/account/agreement';
+import type {LegalSection} from '../../../domain/account/legalDocuments';
 import {spacing} from '../../constants/theme';
 import {Text} from './Text';
 

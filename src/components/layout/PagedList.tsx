@@ -4,6 +4,7 @@ import {spacing} from '../../constants/theme';
 import {Button} from '../controls/Button';
 import {AsyncContent} from '../feedback/AsyncContent';
 import type {LoadStatus} from '../types';
+import {useLocale} from '../useLocale';
 
 interface PagedListProps<Item> {
   list: {
@@ -27,6 +28,7 @@ export function PagedList<Item extends {id: string}>({
   empty,
   renderItem,
 }: PagedListProps<Item>) {
+  const {t} = useLocale();
   const {items, status, hasMore, isLoadingMore, loadMore, retry} = list;
   const hasItems = items.length > 0;
   const hasHeaderContent =
@@ -58,7 +60,7 @@ export function PagedList<Item extends {id: string}>({
           <View style={styles.item}>
             <Button
               variant="link"
-              label="Show more"
+              label={t('common.action.showMore')}
               isLoading={isLoadingMore}
               onPress={loadMore}
             />

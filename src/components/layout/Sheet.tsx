@@ -4,6 +4,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, radii, spacing} from '../../constants/theme';
 import {IconButton} from '../controls/IconButton';
+import {useLocale} from '../useLocale';
 import {ModalContainer} from './ModalContainer';
 import {useIsRequestPending} from './PendingRequests';
 import {Text, useIsLargeText} from './Text';
@@ -38,6 +39,7 @@ export function Sheet({
   onHidden,
   onHeightChange,
 }: SheetProps) {
+  const {t} = useLocale();
   const insets = useSafeAreaInsets();
   const isLargeText = useIsLargeText();
   const isRequestPending = useIsRequestPending();
@@ -71,7 +73,7 @@ export function Sheet({
           </View>
           <IconButton
             icon={X}
-            label="Close"
+            label={t('common.action.close')}
             color="textSecondary"
             isDisabled={isRequestPending}
             onPress={onClose}

@@ -5,31 +5,44 @@ import {
   emailCodeSchema,
 } from '../../../domain/account/emailCode';
 import {SECOND_MS} from '../../../domain/time';
+import {useLocale} from '../../components/useLocale';
 import {showToast} from '../../config/toast';
 import {signInWithCode} from '../../redux/api/authApi';
 import {isTransientFailure} from '../../redux/api/requestFailure';
 import {callFunction} from '../../redux/api/requests';
-import {sentCodeChanged} from '../../redux/features/sentCodeSlice';
+import {
+  type CodePurpose,
+  sentCodeChanged,
+} from '../../redux/features/sentCodeSlice';
 import {ScreenName} from '../../routes/screenName';
-import {showFailureToast} from '../requestToasts';
+import {showFailureToast} from '../failureMessages';
+import {usePhoneLocale} from '../useAppLocale';
 import {useAppNavigation, useRouteParams} from '../useAppNavigation';
 import {usePhoneTime} from '../useCurrentTime';
 import {useServices} from '../useServices';
 import {useAppDispatch} from '../useStore';
-import {useCallableSubmit, useSubmit} from '../useSubmit';
+import {type SendRequest, useSubmit} from '../useSubmit';
 
-export const CODE_REQUEST_CALLABLES = {
-  sign_in: 'requestSignInCode',
-  email_change: 'requestEmailChange',
-} as const;
+/** A sign-in mail uses the phone's language, because the server reads no account for it. */
+export function useCodeRequest(
+  purpose: CodePurpose,
+): SendRequest<{email: string}, void> {
+  const phoneLocale = usePhoneLocale();
+  return ({email}, callServer) =>
+    purpose === 'sign_in'
+      ? callServer('requestSignInCode', {email, phoneLocale})
+      : callServer('requestEmailChange', {email});
+}
 
 /** The code step of a sign-in or an email change. */
 export function useCodeEntry() {
+  const locale = useLocale();
   const sentCode = useRouteParams<ScreenName.CodeEntry>();
   const {purpose, email, sentAt, requestId} = sentCode;
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const {clock, firebase} = useServices();
+  const phoneLocale = usePhoneLocale();
   const elapsedMs = Math.max(0, usePhoneTime(SECOND_MS) - sentAt);
   const [code, setCode] = useState('');
 
@@ -45,7 +58,7 @@ export function useCodeEntry() {
     (submittedCode: string) => {
       const request = {email, code: submittedCode, requestId};
       return purpose === 'sign_in'
-        ? signInWithCode(firebase, request)
+        ? signInWithCode(firebase, {...request, phoneLocale})
         : callFunction(firebase, 'confirmEmailChange', request);
     },
     {
@@ -62,7 +75,7 @@ export function useCodeEntry() {
       },
     },
   );
-  const resend = useCallableSubmit(CODE_REQUEST_CALLABLES[purpose], {
+  const resend = useSubmit(useCodeRequest(purpose), {
     successMessage: 'We sent you a new code.',
     onSuccess: restartEntry,
     onFailure(failure) {
@@ -70,7 +83,7 @@ export function useCodeEntry() {
       if (failure.reason === 'code_not_sent') {
         restartEntry();
       }
-      showFailureToast(failure);
+      showFailureToast(locale, failure);
     },
   });
 

@@ -1,10 +1,11 @@
 import {useCallback} from 'react';
+import {useLocale} from '../../components/useLocale';
 import {showToast} from '../../config/toast';
 import {endSession} from '../../redux/api/authApi';
 import {selectQueuedPhotos} from '../../redux/features/photos/photoQueueSlice';
 import {selectHasUnfinishedRide} from '../../redux/features/ride/selectors';
 import {selectNextFeedback} from '../../redux/features/support/pendingFeedbackSlice';
-import {showFailureToast} from '../requestToasts';
+import {showFailureToast} from '../failureMessages';
 import {useAppDispatch, useAppSelector} from '../useStore';
 
 const UNFINISHED_RIDE_MESSAGE =
@@ -12,6 +13,7 @@ const UNFINISHED_RIDE_MESSAGE =
 
 /** `signOut` shows a refusal or failure as a toast, and resolves with whether it succeeded. */
 export function useSignOut() {
+  const locale = useLocale();
   const dispatch = useAppDispatch();
   const hasUnfinishedRide = useAppSelector(selectHasUnfinishedRide);
   const hasUnsentData = useAppSelector(
@@ -30,10 +32,10 @@ export function useSignOut() {
       await dispatch(endSession());
       return true;
     } catch (error) {
-      showFailureToast(error);
+      showFailureToast(locale, error);
       return false;
     }
-  }, [dispatch, refusalMessage]);
+  }, [dispatch, refusalMessage, locale]);
 
   return {signOut, refusalMessage, hasUnsentData};
 }

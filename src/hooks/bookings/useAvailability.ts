@@ -7,6 +7,8 @@ import {
   getDayCount,
   getPeriodBlocker,
 } from '../../../domain/booking/bookingWindow';
+import type {Locale} from '../../../domain/localization/locale';
+import {translateValidationMessage} from '../../../domain/localization/validationMessage';
 import {
   type BookingPeriod,
   bookingPeriodSchema,
@@ -16,12 +18,13 @@ import {
   isBookable,
   type Pricing,
 } from '../../../domain/schemas/fleet';
-import {getFailureMessage} from '../../constants/refusalMessages';
+import {useLocale} from '../../components/useLocale';
 import {useGetBookingQuoteQuery} from '../../redux/api/bookingsApi';
 import {
   convertToRequestFailure,
   isTransientFailure,
 } from '../../redux/api/requestFailure';
+import {getFailureMessage} from '../failureMessages';
 
 interface Selection {
   fleet: Fleet | undefined;
@@ -38,8 +41,9 @@ export type BookingAvailability = {remainingCount?: number} & (
 
 /** Validates `selection`. `remainingCount` is absent until the server has responded. */
 export function useAvailability(selection: Selection): BookingAvailability {
+  const locale = useLocale();
   const {pricing, period, quantity} = selection;
-  const availability = checkSelection(selection);
+  const availability = checkSelection(locale, selection);
   const isFocused = useIsFocused();
   const {currentData: quote, error} = useGetBookingQuoteQuery(
     pricing && availability.kind === 'bookable'
@@ -61,11 +65,11 @@ export function useAvailability(selection: Selection): BookingAvailability {
     error &&
     !isTransientFailure(convertToRequestFailure(error))
   ) {
-    return {kind: 'refused', message: getFailureMessage(error)};
+    return {kind: 'refused', message: getFailureMessage(locale, error)};
   }
   const remainingCount = quote?.remainingCount;
   if (remainingCount !== undefined && quantity > remainingCount) {
-    const message = getFailureMessage({
+    const message = getFailureMessage(locale, {
       reason: 'booking_capacity_exceeded',
       remainingCount,
     });
@@ -74,29 +78,29 @@ export function useAvailability(selection: Selection): BookingAvailability {
   return {...availability, remainingCount};
 }
 
-function checkSelection({
-  fleet,
-  pricing,
-  period,
-  quantity,
-  nowMs,
-}: Selection): BookingAvailability {
+function checkSelection(
+  locale: Locale,
+  {fleet, pricing, period, quantity, nowMs}: Selection,
+): BookingAvailability {
   if (!fleet || !isBookable(pricing)) {
     return {kind: 'incomplete', message: 'Choose a fleet and a bike type.'};
   }
   const issue = bookingPeriodSchema.safeParse(period).error?.issues[0];
   if (issue) {
-    return {kind: 'incomplete', message: issue.message};
+    return {
+      kind: 'incomplete',
+      message: translateValidationMessage(locale, issue.message),
+    };
   }
   const reason = getPeriodBlocker(period, fleet, nowMs);
   if (reason) {
-    return {kind: 'refused', message: getFailureMessage({reason})};
+    return {kind: 'refused', message: getFailureMessage(locale, {reason})};
   }
   const {kind} = period;
   const {timezone} = fleet;
   return {
     kind: 'bookable',
-    windowLabel: formatBookingWindow({
+    windowLabel: formatBookingWindow(locale, {
       ...getBookingWindow(period, timezone),
       kind,
       timezone,

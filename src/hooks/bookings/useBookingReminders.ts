@@ -1,5 +1,6 @@
 import {useEffect} from 'react';
 import {getBookingReminders} from '../../../domain/booking/bookingReminders';
+import {useLocale} from '../../components/useLocale';
 import {selectServerClockOffsetMs} from '../../redux/features/reservations/reservationSlice';
 import {usePermission} from '../usePermission';
 import {useServices} from '../useServices';
@@ -8,6 +9,7 @@ import {useUser} from '../useUser';
 import {useOpenBookings} from './useOpenBookings';
 
 export function useBookingReminders(): void {
+  const locale = useLocale();
   const {reminders} = useServices();
   const {id: userId, notifPrefs} = useUser();
   const {value: bookings} = useOpenBookings();
@@ -22,8 +24,9 @@ export function useBookingReminders(): void {
     }
     reminders
       .replaceReminders(
+        locale,
         'booking',
-        getBookingReminders(isEnabled ? bookings : [], userId).map(
+        getBookingReminders(locale, isEnabled ? bookings : [], userId).map(
           reminder => ({
             ...reminder,
             triggerAt: reminder.triggerAt - clockOffsetMs,
@@ -33,5 +36,13 @@ export function useBookingReminders(): void {
       .catch(error =>
         console.warn('Scheduling the booking reminders failed:', error),
       );
-  }, [bookings, clockOffsetMs, isEnabled, permissionStatus, reminders, userId]);
+  }, [
+    bookings,
+    clockOffsetMs,
+    isEnabled,
+    permissionStatus,
+    reminders,
+    userId,
+    locale,
+  ]);
 }

@@ -1,6 +1,7 @@
 import {useState} from 'react';
+import {useLocale} from '../../components/useLocale';
 import {useWatchRidersQuery} from '../../redux/api/bookingsApi';
-import {showFailureToast} from '../requestToasts';
+import {showFailureToast} from '../failureMessages';
 import {useListener} from '../useListener';
 import {useCallableSubmit} from '../useSubmit';
 import {useSubmitDialog} from '../useSubmitDialog';
@@ -8,6 +9,7 @@ import {useUser} from '../useUser';
 
 /** The invitee's response to their own invite. A decline needs confirmation. */
 export function useInviteResponse(bookingId: string, onDeclined?: () => void) {
+  const locale = useLocale();
   const {value: ownRiders} = useListener(
     useWatchRidersQuery({bookingId, inviteeId: useUser().id}),
   );
@@ -15,7 +17,7 @@ export function useInviteResponse(bookingId: string, onDeclined?: () => void) {
   const [isDeclined, setIsDeclined] = useState(false);
   const acceptance = useCallableSubmit('respondToInvite', {
     successMessage: 'Invite accepted.',
-    onFailure: showFailureToast,
+    onFailure: failure => showFailureToast(locale, failure),
   });
   const decline = useSubmitDialog(
     (id: string, callServer) =>

@@ -1,5 +1,6 @@
 import {getOpeningStatus} from '../../../domain/fleet/fleetHours';
 import {formatInstant, formatSpeed} from '../../../domain/localization/format';
+import type {Locale} from '../../../domain/localization/locale';
 import type {Fleet, Zone} from '../../../domain/schemas/fleet';
 import type {Availability} from './mapBikes';
 
@@ -19,16 +20,20 @@ export function formatFleetName(
 
 /** "Closed · next open Tue 07:00" in fleet time; null while `fleet` is open. */
 export function formatClosure(
+  locale: Locale,
   fleet: Pick<Fleet, 'hours' | 'timezone'>,
   nowMs: number,
 ): string | null {
   const {nextOpenAt} = getOpeningStatus(fleet, nowMs);
   return nextOpenAt === null
     ? null
-    : `Closed · next open ${formatInstant(nextOpenAt, 'weekdayTime', fleet.timezone)}`;
+    : `Closed · next open ${formatInstant(locale, nextOpenAt, 'weekdayTime', fleet.timezone)}`;
 }
 
-export function formatZoneRule({kind, speedLimitKph}: Zone): string {
+export function formatZoneRule(
+  locale: Locale,
+  {kind, speedLimitKph}: Zone,
+): string {
   switch (kind) {
     case 'no_parking':
       return 'No parking';
@@ -37,6 +42,6 @@ export function formatZoneRule({kind, speedLimitKph}: Zone): string {
     case 'slow':
       return speedLimitKph === null
         ? 'Slow zone'
-        : `Slow zone, ${formatSpeed(speedLimitKph)}`;
+        : `Slow zone, ${formatSpeed(locale, speedLimitKph)}`;
   }
 }

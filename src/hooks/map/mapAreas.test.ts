@@ -5,6 +5,7 @@ import {
   getBoundsDistanceMeters,
   offsetPosition,
 } from '../../../domain/geo/bounds';
+import {DEFAULT_LOCALE} from '../../../domain/localization/locale';
 import {
   buildParkingArea,
   buildZone,
@@ -23,7 +24,7 @@ describe('createZoneSigns', () => {
       polygon: createRectangle(getPositionEast(1200), 2000),
     });
 
-    const signs = createZoneSigns([zone], VIEW_BOUNDS);
+    const signs = createZoneSigns(DEFAULT_LOCALE, [zone], VIEW_BOUNDS);
 
     expect(
       signs.map(({position}) => getBoundsDistanceMeters(position, VIEW_BOUNDS)),
@@ -33,7 +34,7 @@ describe('createZoneSigns', () => {
   it('draws one sign for the same zone of two fleets', () => {
     const zones = [buildZone(), buildZone({fleetId: 'fleet-2'})];
 
-    expect(createZoneSigns(zones, VIEW_BOUNDS)).toHaveLength(1);
+    expect(createZoneSigns(DEFAULT_LOCALE, zones, VIEW_BOUNDS)).toHaveLength(1);
   });
 });
 

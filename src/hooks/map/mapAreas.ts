@@ -9,6 +9,7 @@ import {
   isInsideGeofence,
 } from '../../../domain/geo/geofence';
 import {findInteriorPosition} from '../../../domain/geo/interiorPosition';
+import type {Locale} from '../../../domain/localization/locale';
 import type {Bounds, Position} from '../../../domain/schemas/common';
 import type {
   Fleet,
@@ -55,6 +56,7 @@ export function createMapAreas(
 
 /** A sign in each polygon of `zones` that is in view, so that colour is not the only signal. */
 export function createZoneSigns(
+  locale: Locale,
   zones: Zone[],
   viewBounds: Bounds,
 ): (MapMarker & {zone: Zone})[] {
@@ -77,7 +79,7 @@ export function createZoneSigns(
     ].join(),
   ).map(sign => ({
     ...sign,
-    accessibilityLabel: formatZoneRule(sign.zone),
+    accessibilityLabel: formatZoneRule(locale, sign.zone),
     appearance: {
       kind: 'zone',
       zoneKind: sign.zone.kind,

@@ -8,9 +8,9 @@ import {
 } from '../../../domain/geo/bounds';
 import {
   formatBikeName,
-  formatCount,
   formatDistance,
 } from '../../../domain/localization/format';
+import type {Locale} from '../../../domain/localization/locale';
 import type {Bounds, Position} from '../../../domain/schemas/common';
 import type {FleetSummary} from '../../../domain/schemas/fleetSummary';
 import type {Reservation} from '../../../domain/schemas/reservation';
@@ -39,13 +39,12 @@ const LABEL_OFFSETS = Array.from(
   (_, index) => index * 0.35,
 ).flatMap(offset => [-offset, offset]);
 
-export function createClusterMarker({
-  id,
-  bounds,
-  bikes,
-}: BikeCluster): MapMarker {
+export function createClusterMarker(
+  locale: Locale,
+  {id, bounds, bikes}: BikeCluster,
+): MapMarker {
   if (bikes.length === 1) {
-    return createBikeMarker(bikes[0]);
+    return createBikeMarker(locale, bikes[0]);
   }
   const availableCount = bikes.filter(
     ({availability}) => availability === 'available',
@@ -63,14 +62,10 @@ export function createClusterMarker({
   };
 }
 
-function createBikeMarker({
-  id,
-  bike,
-  fleet,
-  position,
-  availability,
-  isStale,
-}: MapBike): MapMarker {
+function createBikeMarker(
+  locale: Locale,
+  {id, bike, fleet, position, availability, isStale}: MapBike,
+): MapMarker {
   const hasLowBattery =
     availability === 'available' && isBatteryLow(bike.batteryPct);
   const liveTone = hasLowBattery ? 'lowBattery' : PIN_TONES[availability];
@@ -78,7 +73,7 @@ function createBikeMarker({
     id,
     position,
     accessibilityLabel: [
-      formatBikeName(bike.type, bike.qrCode),
+      formatBikeName(locale, bike.type, bike.qrCode),
       formatFleetName(fleet),
       isStale ? 'May be stale' : AVAILABILITY_LABELS[availability],
       ...(hasLowBattery ? ['Low battery'] : []),
@@ -92,27 +87,33 @@ function createBikeMarker({
   };
 }
 
-export function createSelectedMarker(mapBike: MapBike): MapMarker {
+export function createSelectedMarker(
+  locale: Locale,
+  mapBike: MapBike,
+): MapMarker {
   return {
-    ...createBikeMarker(mapBike),
+    ...createBikeMarker(locale, mapBike),
     appearance: {kind: 'selectedBike', bikeType: mapBike.bike.type},
   };
 }
 
 export function createOwnBikeMarker(
+  locale: Locale,
   rental: Ride | Reservation,
   position: Position,
   distanceMeters: number | null,
 ): MapMarker {
   const {bikeType, bikeCode} = rental;
   const distanceLabel =
-    distanceMeters === null ? null : `${formatDistance(distanceMeters)} away`;
+    distanceMeters === null
+      ? null
+      : `${formatDistance(locale, distanceMeters)} away`;
   return {
     id: getMapBikeId(rental),
     position,
     accessibilityLabel: compact([
       'Your bike',
-      formatBikeName(bikeType, bikeCode),
+      formatBikeName(locale, bikeType, bikeCode),
       distanceLabel,
     ]).join(', '),
     appearance: {kind: 'ownBike', bikeType, distanceLabel},
@@ -121,6 +122,7 @@ export function createOwnBikeMarker(
 
 /** One label for each of `fleets`, with the fleet's id, in its district nearest to the view's centre. */
 export function createFleetMarkers(
+  {t}: Locale,
   fleets: FleetSummary[],
   bikeCountsByFleetId: Record<string, number | null>,
   viewBounds: Bounds,
@@ -145,7 +147,7 @@ export function createFleetMarkers(
       accessibilityLabel:
         bikeCount === null
           ? formatFleetName(fleet)
-          : `${formatFleetName(fleet)}, ${formatCount(bikeCount, 'bike')}`,
+          : `${formatFleetName(fleet)}, ${t('common.bikeCount', {count: bikeCount})}`,
       appearance: {
         kind: 'fleet',
         name: fleet.name,

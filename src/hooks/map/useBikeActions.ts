@@ -1,13 +1,16 @@
 import {useState} from 'react';
 import {getBikeStatus} from '../../../domain/fleet/bikeStatus';
 import {RATE_LIMITS} from '../../../domain/limits';
+import {formatDelay} from '../../../domain/localization/format';
+import type {Locale} from '../../../domain/localization/locale';
 import {getStartStep} from '../../../domain/ride/startRequirements';
 import type {Bike, BikeStatus} from '../../../domain/schemas/fleet';
 import type {Reservation} from '../../../domain/schemas/reservation';
-import {formatDelay, getFailureMessage} from '../../constants/refusalMessages';
+import {useLocale} from '../../components/useLocale';
 import type {RequestFailure} from '../../redux/api/requestFailure';
 import {ScreenName} from '../../routes/screenName';
 import {useUnlockableBooking} from '../bookings/useUnlockableBooking';
+import {getFailureMessage} from '../failureMessages';
 import {
   useCancelReservation,
   useReserveBike,
@@ -57,6 +60,7 @@ export function useBikeActions({
   isBookingSkipped,
   nowMs,
 }: BikeActionsInput) {
+  const locale = useLocale();
   const navigation = useAppNavigation();
   const blockerActions = useStartBlockerActions();
   const {idStatus} = useUser();
@@ -82,7 +86,7 @@ export function useBikeActions({
     step === 'confirm_far' || step === 'confirm_unknown';
   const blockerMessages: Partial<Record<AppStartBlocker, string | null>> = {
     bike_unavailable: UNAVAILABLE_MESSAGES[getBikeStatus(bike, nowMs)],
-    fleet_closed: formatClosure(fleet, nowMs),
+    fleet_closed: formatClosure(locale, fleet, nowMs),
     id_required:
       idStatus === 'pending' ? 'Your ID is still being checked.' : null,
     no_connection: 'You need a connection to start a ride.',
@@ -116,7 +120,8 @@ export function useBikeActions({
       blocker && !needsPaymentMethod
         ? {
             message:
-              blockerMessages[blocker] ?? getFailureMessage({reason: blocker}),
+              blockerMessages[blocker] ??
+              getFailureMessage(locale, {reason: blocker}),
             action: blockerActions[blocker],
           }
         : null,
@@ -148,8 +153,11 @@ export function useBikeActions({
   };
 }
 
-function getReservationFailureMessage(failure: RequestFailure): string {
+function getReservationFailureMessage(
+  locale: Locale,
+  failure: RequestFailure,
+): string {
   return failure.reason === 'rate_limited' && failure.retryAfterSeconds
-    ? `You can reserve ${RATE_LIMITS.reservations.maxCount} times an hour. Try again in ${formatDelay(failure.retryAfterSeconds)}.`
-    : getFailureMessage(failure);
+    ? `You can reserve ${RATE_LIMITS.reservations.maxCount} times an hour. Try again in ${formatDelay(locale, failure.retryAfterSeconds)}.`
+    : getFailureMessage(locale, failure);
 }

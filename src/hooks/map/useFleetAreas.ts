@@ -4,6 +4,7 @@ import {createCellKey, getCellKeys} from '../../../domain/fleet/fleetListing';
 import {getAreaInCells, getCellsInBounds} from '../../../domain/geo/cells';
 import type {Bounds} from '../../../domain/schemas/common';
 import type {FleetSummary} from '../../../domain/schemas/fleetSummary';
+import {useLocale} from '../../components/useLocale';
 import {combineStatuses} from '../useLoadStatus';
 import {createMapAreas, createZoneSigns, getAreaId} from './mapAreas';
 import {useFleetDocuments} from './useFleetDocuments';
@@ -32,6 +33,7 @@ export function useMapOutlines(
   /** The part of `viewBounds` to read. */
   bounds = viewBounds,
 ) {
+  const locale = useLocale();
   const boundaries = useFleetDocuments(
     'fleets',
     fleets.map(({id}) => id),
@@ -52,8 +54,8 @@ export function useMapOutlines(
       [boundaries.documents, parkingAreas, zones],
     ),
     zoneSigns: useMemo(
-      () => (bounds ? createZoneSigns(zones, bounds) : []),
-      [bounds, zones],
+      () => (bounds ? createZoneSigns(locale, zones, bounds) : []),
+      [bounds, zones, locale],
     ),
     status: combineStatuses(boundaries.status, status),
   };

@@ -6,6 +6,7 @@ import {getAreaInCells} from '../../../domain/geo/cells';
 import type {Bounds} from '../../../domain/schemas/common';
 import type {FleetSummary} from '../../../domain/schemas/fleetSummary';
 import {MINUTE_MS} from '../../../domain/time';
+import {useLocale} from '../../components/useLocale';
 import {useCountAvailableBikesQuery} from '../../redux/api/bikesApi';
 import type {MapFilter} from '../../routes/routeParams';
 import {combineStatuses} from '../useLoadStatus';
@@ -39,6 +40,7 @@ export type MapFeed = ReturnType<typeof useMapFeed>;
 
 /** What the map draws in `viewBounds`: bikes, or one count for each fleet when zoomed out. */
 export function useMapFeed(request: MapFeedRequest) {
+  const locale = useLocale();
   const {viewBounds, filter, focus, nowMs, isActive} = request;
   // With a focused bike the chips can be hidden.
   const isTopCovered = focus.fleetId === null;
@@ -80,7 +82,7 @@ export function useMapFeed(request: MapFeedRequest) {
   const [selectedMarker] = createMapBikes(
     [{documents: compact([focus.selectedBike]), isStale: false}],
     {fleets, closedFleetIds: view.closedFleetIds, nowMs},
-  ).map(createSelectedMarker);
+  ).map(mapBike => createSelectedMarker(locale, mapBike));
   const selectedId = selectedMarker?.id;
   const ownId = focus.ownMarker?.id;
   const otherBikes = useMemo(
@@ -89,8 +91,8 @@ export function useMapFeed(request: MapFeedRequest) {
   );
   const clusters = useBikeClusters(otherBikes, viewBounds);
   const clusterMarkers = useMemo(
-    () => clusters.map(createClusterMarker),
-    [clusters],
+    () => clusters.map(cluster => createClusterMarker(locale, cluster)),
+    [clusters, locale],
   );
   const fleetMarkers = useFleetMarkers(readsBikes ? [] : view.fleets, request);
   const bikeMarkers = [
@@ -123,6 +125,7 @@ function useFleetMarkers(
   fleets: FleetSummary[],
   {viewBounds, filter: {bikeType}, nowMs, isActive}: MapFeedRequest,
 ) {
+  const locale = useLocale();
   const fleetIds = fleets.map(({id}) => id).sort();
   // The query argument changes once a minute, which repeats the count.
   const minuteStartMs = nowMs - (nowMs % MINUTE_MS);
@@ -131,5 +134,7 @@ function useFleetMarkers(
       ? {fleetIds, bikeType, nowMs: minuteStartMs}
       : skipToken,
   );
-  return viewBounds ? createFleetMarkers(fleets, bikeCounts, viewBounds) : [];
+  return viewBounds
+    ? createFleetMarkers(locale, fleets, bikeCounts, viewBounds)
+    : [];
 }

@@ -1,5 +1,6 @@
 import {getDistance} from 'geolib';
 import type {Bike, BikeKey} from '../../../domain/schemas/fleet';
+import {useLocale} from '../../components/useLocale';
 import type {MapMarker} from '../../services/mapView';
 import {useActiveReservation} from '../reservations/useReservation';
 import {useOpenRide, usePausedBikePosition} from '../ride/useRide';
@@ -23,6 +24,7 @@ export function useMapFocus(
   selectedBikeKey: BikeKey | null,
   isActive: boolean,
 ): MapFocus {
+  const locale = useLocale();
   const ride = useOpenRide();
   const pausedPosition = usePausedBikePosition();
   const reservation = useActiveReservation();
@@ -41,7 +43,12 @@ export function useMapFocus(
     ownMarker:
       ownBike &&
       position &&
-      createOwnBikeMarker(ownBike, position, fix && getDistance(fix, position)),
+      createOwnBikeMarker(
+        locale,
+        ownBike,
+        position,
+        fix && getDistance(fix, position),
+      ),
     hasOpenRide: ride !== null,
   };
 }

@@ -7,6 +7,7 @@ import {
   getBoundsCenter,
   getBoundsDiagonalMeters,
 } from '../../../domain/geo/bounds';
+import type {Locale} from '../../../domain/localization/locale';
 import type {Bounds, Position} from '../../../domain/schemas/common';
 import type {
   Bike,
@@ -15,6 +16,7 @@ import type {
   Zone,
 } from '../../../domain/schemas/fleet';
 import type {FleetSummary} from '../../../domain/schemas/fleetSummary';
+import {useLocale} from '../../components/useLocale';
 import {
   fleetChosen,
   selectViewBounds,
@@ -45,6 +47,7 @@ export interface ClosedFleetBanner {
 }
 
 export function useMapScreen() {
+  const locale = useLocale();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const filterParam = useRouteParams<ScreenName.Map>()?.filter;
@@ -129,7 +132,7 @@ export function useMapScreen() {
     hasOpenRide: focus.hasOpenRide,
     closedFleetBanner:
       viewBounds && !focus.hasOpenRide
-        ? getClosedFleetBanner(feed, viewBounds, nowMs)
+        ? getClosedFleetBanner(locale, feed, viewBounds, nowMs)
         : null,
     bikeType: filter.bikeType,
     bikeChoices,
@@ -153,6 +156,7 @@ export function useMapScreen() {
 
 /** Describes `selectedFleet`; without one, a closed fleet unless it is only at the edge of the view. */
 function getClosedFleetBanner(
+  locale: Locale,
   {selectedFleet, closedFleetIds, fleetsInView}: MapFeed,
   viewBounds: Bounds,
   nowMs: number,
@@ -163,7 +167,7 @@ function getClosedFleetBanner(
     fleetsInView
       .filter(({id}) => closedFleetIds.includes(id))
       .find(entry => areAllClosed || isCenterInFleet(viewBounds, entry));
-  const message = fleet && formatClosure(fleet, nowMs);
+  const message = fleet && formatClosure(locale, fleet, nowMs);
   return message
     ? {title: selectedFleet ? undefined : fleet.name, message}
     : null;

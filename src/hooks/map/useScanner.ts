@@ -11,9 +11,10 @@ import {
 } from '../../../domain/fleet/bikeCode';
 import type {Bike} from '../../../domain/schemas/fleet';
 import {SECOND_MS} from '../../../domain/time';
-import {getFailureMessage} from '../../constants/refusalMessages';
+import {useLocale} from '../../components/useLocale';
 import {useLazyFindBikeByCodeQuery} from '../../redux/api/bikesApi';
 import {ScreenName} from '../../routes/screenName';
+import {getFailureMessage} from '../failureMessages';
 import {useOpenRide} from '../ride/useRide';
 import {useAppNavigation, useTabNavigation} from '../useAppNavigation';
 import {useServices} from '../useServices';
@@ -24,6 +25,7 @@ import {useScannerCamera} from './useScannerCamera';
 const RESCAN_DELAY_MS = 2 * SECOND_MS;
 
 export function useScanner() {
+  const locale = useLocale();
   const {clock, haptics} = useServices();
   const navigation = useAppNavigation();
   const openTab = useTabNavigation();
@@ -69,7 +71,7 @@ export function useScanner() {
       return;
     }
     if (error || !data) {
-      showError(getFailureMessage(error));
+      showError(getFailureMessage(locale, error));
       return;
     }
     haptics.triggerFeedback('success');

@@ -1,5 +1,6 @@
 import {getInviteBookingId} from '../../../domain/schemas/booking';
 import type {UserNotification} from '../../../domain/schemas/notification';
+import {useLocale} from '../../components/useLocale';
 import {
   markAllRead,
   markNotificationsRead,
@@ -7,7 +8,7 @@ import {
   useWatchUnreadNotificationsQuery,
 } from '../../redux/api/notificationsApi';
 import {linkReceived} from '../../redux/features/linkSlice';
-import {showFailureToast} from '../requestToasts';
+import {showFailureToast} from '../failureMessages';
 import {useListener} from '../useListener';
 import {usePagedList} from '../usePagedList';
 import {useAppDispatch} from '../useStore';
@@ -15,6 +16,7 @@ import {useSubmit} from '../useSubmit';
 import {useUser} from '../useUser';
 
 export function useNotifications() {
+  const locale = useLocale();
   const {id: userId} = useUser();
   const dispatch = useAppDispatch();
 
@@ -35,7 +37,7 @@ export function useNotifications() {
       );
     },
     markAllRead: useSubmit(() => dispatch(markAllRead(userId)), {
-      onFailure: showFailureToast,
+      onFailure: failure => showFailureToast(locale, failure),
     }),
   };
 }

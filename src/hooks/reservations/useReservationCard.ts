@@ -3,6 +3,7 @@ import {isBikeHeldBy} from '../../../domain/ride/reservation';
 import {getStartStep} from '../../../domain/ride/startRequirements';
 import type {Reservation} from '../../../domain/schemas/reservation';
 import {SECOND_MS} from '../../../domain/time';
+import {useLocale} from '../../components/useLocale';
 import {
   reservationChecked,
   reservationDismissed,
@@ -11,23 +12,26 @@ import {
 import {ScreenName} from '../../routes/screenName';
 import {useImminentBooking} from '../bookings/useOpenBookings';
 import {useUnlockableBooking} from '../bookings/useUnlockableBooking';
+import {showFailureToast} from '../failureMessages';
 import {useBikeDistance} from '../map/useBikeDistance';
 import {useBikeOffer} from '../map/useBikeSheet';
 import {useStartBlocker} from '../map/useStartBlocker';
-import {showFailureToast} from '../requestToasts';
 import {useAppNavigation, useTabNavigation} from '../useAppNavigation';
 import {useCurrentTime} from '../useCurrentTime';
 import {useAppDispatch, useAppSelector} from '../useStore';
 import {useCancelReservation} from './useReservationRequests';
 
 export function useReservationCard(reservation: Reservation) {
+  const locale = useLocale();
   const {id, fleetId, bikeId, expiresAt} = reservation;
   const navigation = useAppNavigation();
   const openTab = useTabNavigation();
   const dispatch = useAppDispatch();
   const nowMs = useCurrentTime(SECOND_MS);
   const isRevoked = useAppSelector(selectIsReservationRevoked);
-  const cancellation = useCancelReservation(showFailureToast);
+  const cancellation = useCancelReservation(failure =>
+    showFailureToast(locale, failure),
+  );
   const [isConfirming, setIsConfirming] = useState(false);
   const booking = useUnlockableBooking(reservation);
   const imminentBooking = useImminentBooking(reservation, nowMs);

@@ -1,6 +1,7 @@
 import {useMemo} from 'react';
 import {formatBikeName} from '../../../domain/localization/format';
 import {MINUTE_MS} from '../../../domain/time';
+import {useLocale} from '../../components/useLocale';
 import {
   selectIsReservationRevoked,
   selectServerClockOffsetMs,
@@ -12,6 +13,7 @@ import {useReservation} from './useReservation';
 const LEAD_TIME_MINUTES = 2;
 
 export function useReservationReminder(): Reminder | null {
+  const locale = useLocale();
   const reservation = useReservation();
   const isRevoked = useAppSelector(selectIsReservationRevoked);
   const offsetMs = useAppSelector(selectServerClockOffsetMs);
@@ -24,9 +26,9 @@ export function useReservationReminder(): Reminder | null {
     return {
       id: 'reservation',
       title: `Your reservation ends in ${LEAD_TIME_MINUTES} minutes`,
-      body: `After that, anyone can take ${formatBikeName(bikeType, bikeCode)}.`,
+      body: `After that, anyone can take ${formatBikeName(locale, bikeType, bikeCode)}.`,
       target: {kind: 'map'},
       triggerAt: expiresAt - LEAD_TIME_MINUTES * MINUTE_MS - offsetMs,
     };
-  }, [isRevoked, offsetMs, reservation]);
+  }, [isRevoked, offsetMs, reservation, locale]);
 }

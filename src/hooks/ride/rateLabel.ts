@@ -1,5 +1,6 @@
 import {formatRate} from '../../../domain/billing/tariff';
 import {formatDeadline} from '../../../domain/booking/bookingFormat';
+import type {Locale} from '../../../domain/localization/locale';
 import type {RideMeter} from '../../../domain/ride/rideMeter';
 import type {Ride} from '../../../domain/schemas/ride';
 
@@ -11,12 +12,13 @@ interface RateContext {
 
 /** The line below the running cost: "$1 per 15 min · tax included". */
 export function formatRateLabel(
+  locale: Locale,
   ride: Ride,
   meter: RideMeter,
   context: RateContext,
 ): string {
   const {taxRatePct, pricesIncludeTax} = ride.operator;
-  const rate = formatCurrentRate(ride, meter, context);
+  const rate = formatCurrentRate(locale, ride, meter, context);
   if (taxRatePct === 0 || ride.state === 'paused') {
     return rate;
   }
@@ -24,13 +26,14 @@ export function formatRateLabel(
 }
 
 function formatCurrentRate(
+  locale: Locale,
   {pricing, state, timezone}: Ride,
   {costCents, uncappedCents, coveredUntil}: RideMeter,
   {currency, isLockUnconfirmed, nowMs}: RateContext,
 ): string {
-  const rate = formatRate(pricing, currency);
+  const rate = formatRate(locale, pricing, currency);
   if (coveredUntil !== null) {
-    return `Booked until ${formatDeadline(coveredUntil, timezone, nowMs)}, then ${rate}`;
+    return `Booked until ${formatDeadline(locale, coveredUntil, timezone, nowMs)}, then ${rate}`;
   }
   if (state === 'paused') {
     return isLockUnconfirmed

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {isEndBlocker} from '../../../domain/ride/rideEnd';
 import type {LockTransport} from '../../../domain/schemas/lock';
+import {useLocale} from '../../components/useLocale';
 import {showToast} from '../../config/toast';
-import {getRideFailureMessage} from '../../constants/refusalMessages/rideActions';
 import {selectIsOnline} from '../../redux/features/deviceSlice';
 import {
   performOrReportAction,
@@ -15,6 +15,7 @@ import {
   type RideAttempt,
 } from '../../redux/features/ride/rideAttemptSlice';
 import {selectRideAttempt} from '../../redux/features/ride/selectors';
+import {getFailureMessage} from '../failureMessages';
 import {usePermission} from '../usePermission';
 import {useServices} from '../useServices';
 import {useAppDispatch, useAppSelector} from '../useStore';
@@ -27,6 +28,7 @@ export type LockAttemptControls = ReturnType<typeof useLockAttempt>;
  * Without a stored attempt, `interruptedRequest` is offered for a retry.
  */
 export function useLockAttempt(interruptedRequest?: RideActionRequest) {
+  const locale = useLocale();
   const dispatch = useAppDispatch();
   const {permissions} = useServices();
   const isOnline = useAppSelector(selectIsOnline);
@@ -90,7 +92,7 @@ export function useLockAttempt(interruptedRequest?: RideActionRequest) {
       await requestBluetooth();
       const failure = await dispatch(releaseLock());
       if (failure) {
-        showToast({tone: 'error', message: getRideFailureMessage(failure)});
+        showToast({tone: 'error', message: getFailureMessage(locale, failure)});
       }
     },
     openSettings: () => permissions.openSettings(),

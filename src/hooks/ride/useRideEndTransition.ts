@@ -2,6 +2,7 @@ import {CommonActions, useIsFocused} from '@react-navigation/native';
 import {useEffect, useRef} from 'react';
 import {isRideUnderway} from '../../../domain/ride/rideState';
 import type {Ride} from '../../../domain/schemas/ride';
+import {useLocale} from '../../components/useLocale';
 import {showToast} from '../../config/toast';
 import {describeRideEnd} from '../../constants/rideEndMessages';
 import {ScreenName} from '../../routes/screenName';
@@ -12,6 +13,7 @@ import {useAppNavigation} from '../useAppNavigation';
  * the tabs with Feedback, or with the receipt of a faulty bike.
  */
 export function useRideEndTransition(ride: Ride | null): void {
+  const locale = useLocale();
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
   const underwayRideId = useRef<string>(undefined);
@@ -27,7 +29,7 @@ export function useRideEndTransition(ride: Ride | null): void {
     const isWaived = ride.faultWaiver === 'granted';
     // Feedback shows this text inline, because a toast would cover its Skip button.
     if (isWaived) {
-      showToast(describeRideEnd(ride.endReason));
+      showToast(describeRideEnd(locale, ride.endReason));
     }
     const {name, params} = isWaived
       ? {name: ScreenName.Receipt, params: {receiptId: ride.id}}
@@ -40,5 +42,5 @@ export function useRideEndTransition(ride: Ride | null): void {
         routes: [...state.routes.slice(0, 1), route],
       }),
     );
-  }, [isFocused, navigation, ride]);
+  }, [isFocused, navigation, ride, locale]);
 }

@@ -4,6 +4,7 @@ import {useMemo, useState} from 'react';
 import type {EndPosition} from '../../../domain/geo/fleetGeometry';
 import type {Bounds, Position} from '../../../domain/schemas/common';
 import type {ParkingArea, Zone} from '../../../domain/schemas/fleet';
+import {useLocale} from '../../components/useLocale';
 import type {MapMarker} from '../../services/mapView';
 import {
   createMapAreas,
@@ -28,6 +29,7 @@ const SIGN_CLEARANCE_POINTS = 32;
 
 /** What the ride map draws: only the ridden fleet's areas, the rider's bike and the destination. */
 export function useRideMap(guide: ParkingGuide) {
+  const locale = useLocale();
   const {ride, riderPosition, bikePosition, destination} = guide;
   const [pressedAreas, setPressedAreas] = useState<(ParkingArea | Zone)[]>([]);
   const positions = compact([
@@ -42,8 +44,9 @@ export function useRideMap(guide: ParkingGuide) {
   const {viewBounds, isFollowing, metersPerPoint} = camera;
   const outlines = useRideOutlines(guide, isFollowing ? null : viewBounds);
   const zoneSigns = useMemo(
-    () => (viewBounds ? createZoneSigns(outlines.zones, viewBounds) : []),
-    [outlines.zones, viewBounds],
+    () =>
+      viewBounds ? createZoneSigns(locale, outlines.zones, viewBounds) : [],
+    [outlines.zones, viewBounds, locale],
   ).filter(sign =>
     positions.every(
       position =>
@@ -54,6 +57,7 @@ export function useRideMap(guide: ParkingGuide) {
   const bikeMarker =
     bikePosition &&
     createOwnBikeMarker(
+      locale,
       ride,
       bikePosition,
       riderPosition && getDistance(riderPosition, bikePosition),

@@ -3,6 +3,7 @@ import {formatBikeName, formatMoney} from '../../../domain/localization/format';
 import {getRideMeter} from '../../../domain/ride/rideMeter';
 import {isRideUnderway} from '../../../domain/ride/rideState';
 import {MINUTE_MS, SECOND_MS} from '../../../domain/time';
+import {useLocale} from '../../components/useLocale';
 import {selectServerClockOffsetMs} from '../../redux/features/reservations/reservationSlice';
 import {selectIsLockStateUnknown} from '../../redux/features/ride/selectors';
 import {useAppForeground} from '../useAppForeground';
@@ -17,6 +18,7 @@ const SAMPLE_INTERVAL_MS = 2 * SECOND_MS;
 
 /** Keeps the ongoing system notification equal to the meter. No preference turns it off. */
 export function useRideNotification(): void {
+  const locale = useLocale();
   const {clock, rideNotification} = useServices();
   const {currency} = useUser();
   const offsetMs = useAppSelector(selectServerClockOffsetMs);
@@ -55,13 +57,13 @@ export function useRideNotification(): void {
       }
       shownKey = key;
       rideNotification
-        .showNotification({
-          bikeLabel: formatBikeName(ride.bikeType, ride.bikeCode),
+        .showNotification(locale, {
+          bikeLabel: formatBikeName(locale, ride.bikeType, ride.bikeCode),
           isPaused: ride.state === 'paused',
           isLockStateUnknown,
           riddenMs: ridingMs,
-          formattedCost: formatMoney(costCents, currency),
-          rateLabel: formatRateLabel(ride, meter, {
+          formattedCost: formatMoney(locale, costCents, currency),
+          rateLabel: formatRateLabel(locale, ride, meter, {
             currency,
             isLockUnconfirmed: isLockStateUnknown,
             nowMs,
@@ -82,6 +84,7 @@ export function useRideNotification(): void {
     permissionStatus,
     ride,
     rideNotification,
+    locale,
   ]);
 }
 

@@ -1,5 +1,6 @@
 import {useEffect, useMemo} from 'react';
 import {getRideReminderTime} from '../../../domain/ride/rideProgress';
+import {useLocale} from '../../components/useLocale';
 import {selectServerClockOffsetMs} from '../../redux/features/reservations/reservationSlice';
 import type {Reminder} from '../../services/notifications';
 import {useReservationReminder} from '../reservations/useReservationReminder';
@@ -20,6 +21,7 @@ const PAUSED_TEXT = {
 
 /** Schedules the reminder of a ride that is left running or paused, or of a reservation that is about to expire. */
 export function useRideReminder(): void {
+  const locale = useLocale();
   const {reminders} = useServices();
   const isEnabled = useUser().notifPrefs.ride;
   const {status: permissionStatus} = usePermission('notifications');
@@ -29,11 +31,11 @@ export function useRideReminder(): void {
   // Depends on permissionStatus, because iOS can reject a reminder scheduled without the permission.
   useEffect(() => {
     reminders
-      .replaceReminders('ride', isEnabled && reminder ? [reminder] : [])
+      .replaceReminders(locale, 'ride', isEnabled && reminder ? [reminder] : [])
       .catch(error =>
         console.warn('Scheduling the ride reminder failed:', error),
       );
-  }, [isEnabled, permissionStatus, reminder, reminders]);
+  }, [isEnabled, permissionStatus, reminder, reminders, locale]);
 }
 
 function useOpenRideReminder(): Reminder | null {

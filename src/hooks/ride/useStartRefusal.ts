@@ -1,8 +1,10 @@
 import {useState} from 'react';
+import type {Locale} from '../../../domain/localization/locale';
 import type {ButtonAction} from '../../components/controls/Button';
-import {getFailureMessage} from '../../constants/refusalMessages';
+import {useLocale} from '../../components/useLocale';
 import type {RequestFailure} from '../../redux/api/requestFailure';
 import {ScreenName} from '../../routes/screenName';
+import {getFailureMessage} from '../failureMessages';
 import {useAppNavigation, useTabNavigation} from '../useAppNavigation';
 import {useUser} from '../useUser';
 
@@ -14,8 +16,12 @@ const PAYMENT_METHOD_REASONS: RequestFailure['reason'][] = [
 /** Banner props for a failed start or reservation. Null once another payment method has replaced the refused one. */
 export function useStartRefusal(
   failure: RequestFailure | null,
-  getMessage: (failure: RequestFailure) => string = getFailureMessage,
+  getMessage: (
+    locale: Locale,
+    failure: RequestFailure,
+  ) => string = getFailureMessage,
 ) {
+  const locale = useLocale();
   const actions = useStartBlockerActions();
   const methodId = useUser().defaultPaymentMethodId;
   const [refused, setRefused] = useState({failure, methodId});
@@ -33,7 +39,7 @@ export function useStartRefusal(
   return {
     tone: failure.reason === 'outcome_unknown' ? 'warning' : 'error',
     isAnnounced: true,
-    message: getMessage(failure),
+    message: getMessage(locale, failure),
     action: actions[failure.reason],
   } as const;
 }

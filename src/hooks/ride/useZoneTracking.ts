@@ -3,13 +3,13 @@ import {useEffect} from 'react';
 import {findCurrentZones} from '../../../domain/geo/fleetGeometry';
 import {getUsablePosition} from '../../../domain/ride/rideEnd';
 import type {PositionFix} from '../../../domain/schemas/common';
+import type {Zone} from '../../../domain/schemas/fleet';
 import {
   currentZonesChanged,
   selectCurrentZones,
 } from '../../redux/features/ride/currentZonesSlice';
 import {selectRideGeometry} from '../../redux/features/ride/selectors';
 import type {AppThunk} from '../../redux/store';
-import {formatZoneRule} from '../map/bikeLabels';
 import {usePermission} from '../usePermission';
 import {useServices} from '../useServices';
 import {useAppDispatch} from '../useStore';
@@ -50,8 +50,12 @@ function updateCurrentZones(fix: PositionFix): AppThunk {
       dispatch(currentZonesChanged(zones));
     }
     // Adjacent zones with one rule, such as the tiles of a large zone, count as one.
-    if (differenceBy(zones, previousZones, formatZoneRule).length > 0) {
+    if (differenceBy(zones, previousZones, getRuleKey).length > 0) {
       haptics.triggerFeedback('warning');
     }
   };
+}
+
+function getRuleKey({kind, speedLimitKph}: Zone): string {
+  return kind === 'slow' ? `${kind}/${speedLimitKph}` : kind;
 }

@@ -1,7 +1,8 @@
 import {sortBy} from 'es-toolkit';
 import type {Receipt} from '../../../domain/schemas/receipt';
+import {useLocale} from '../../components/useLocale';
 import {useWatchOpenReceiptsQuery} from '../../redux/api/receiptsApi';
-import {showFailureToast} from '../requestToasts';
+import {showFailureToast} from '../failureMessages';
 import {useListener} from '../useListener';
 import {useCallableSubmit} from '../useSubmit';
 import {useUser} from '../useUser';
@@ -13,10 +14,11 @@ export function useOpenReceipts(): Receipt[] {
 }
 
 export function useOutstandingBalance() {
+  const locale = useLocale();
   const debts = useOpenReceipts().filter(receipt => receipt.isOutstanding);
   const {submit, isPending} = useCallableSubmit('payOutstandingBalance', {
     successMessage: 'Paid. You’re ready to ride.',
-    onFailure: showFailureToast,
+    onFailure: failure => showFailureToast(locale, failure),
   });
 
   return {

@@ -1,5 +1,5 @@
 import {signInWithCustomToken, signOut} from 'firebase/auth';
-import type {CodeSubmission} from '../../../domain/callables/auth';
+import type {CallableRequest} from '../../../domain/callables';
 import type {FirebaseClient} from '../../config/firebase';
 import {removeLockTokens} from '../features/ride/lockTokens';
 import {userDataCleared} from '../persistence';
@@ -8,7 +8,7 @@ import {callFunction} from './requests';
 
 export async function signInWithCode(
   firebase: FirebaseClient,
-  submission: CodeSubmission,
+  submission: CallableRequest<'verifySignInCode'>,
 ): Promise<void> {
   const {customToken} = await callFunction(
     firebase,
@@ -26,8 +26,8 @@ export function endSession(): AppThunk<Promise<void>> {
     await Promise.all([
       flushStorage(),
       dispatch(removeLockTokens()),
-      reminders.replaceReminders('ride', []),
-      reminders.replaceReminders('booking', []),
+      reminders.cancelReminders('ride'),
+      reminders.cancelReminders('booking'),
     ]);
   };
 }

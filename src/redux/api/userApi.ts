@@ -10,7 +10,10 @@ import {baseApi} from './baseApi';
 import {defineDocumentListener} from './listeners';
 
 type UserChanges = Partial<
-  Pick<User, 'name' | 'phone' | 'billingDetails'> &
+  Pick<
+    User,
+    'name' | 'phone' | 'billingDetails' | 'languageChoice' | 'phoneLocale'
+  > &
     Record<`notifPrefs.${NotificationCategory}`, boolean>
 >;
 

@@ -2,9 +2,10 @@ import {useCallback, useEffect, useRef} from 'react';
 import {useController} from 'react-hook-form';
 import {Keyboard, type ScrollView} from 'react-native';
 import {z} from 'zod';
-import {AGREEMENT} from '../../../domain/account/agreement';
+import {getLegalDocument} from '../../../domain/account/legalDocuments';
 import {CURRENT_AGREEMENT_VERSION} from '../../../domain/account/user';
 import {signatureSchema} from '../../../domain/callables/account';
+import {encodeValidationMessage} from '../../../domain/localization/validationMessage';
 import {Banner} from '../../components/feedback/Banner';
 import {Checkbox} from '../../components/forms/Checkbox';
 import {FieldError} from '../../components/forms/FieldError';
@@ -12,27 +13,36 @@ import {FormTextField} from '../../components/forms/FormTextField';
 import {SubmitFooter} from '../../components/forms/SubmitFooter';
 import {Divider} from '../../components/layout/Divider';
 import {LegalSections} from '../../components/layout/LegalSections';
+import {useLocale} from '../../components/useLocale';
 import {useSubmitForm} from '../../hooks/useSubmitForm';
 import {useUser} from '../../hooks/useUser';
 import {AgreementSummary} from './AgreementSummary';
 import {OnboardingScreen} from './OnboardingScreen';
 
 const formSchema = signatureSchema.extend({
-  isAccepted: z.boolean().refine(Boolean, 'Check the box to agree.'),
+  isAccepted: z
+    .boolean()
+    .refine(Boolean, encodeValidationMessage('validation.consentRequired')),
 });
 
 export function AgreementScreen() {
+  const locale = useLocale();
   const hasSignedEarlierVersion = useUser().agreementVersion !== null;
   const scrollRef = useRef<ScrollView>(null);
   const scrollToSignature = useCallback(
     () => scrollRef.current?.scrollToEnd(),
     [],
   );
+  const agreement = getLegalDocument(locale, 'agreement');
   const version = CURRENT_AGREEMENT_VERSION;
   const {control, footerProps} = useSubmitForm(formSchema, {
     defaultValues: {signedName: '', isAccepted: false},
     sendRequest: ({signedName}, callServer) =>
-      callServer('signAgreement', {version, signedName}),
+      callServer('signAgreement', {
+        version,
+        signedName,
+        language: locale.language,
+      }),
     onInvalid: scrollToSignature,
   });
   const {field, fieldState} = useController({control, name: 'isAccepted'});
@@ -48,7 +58,7 @@ export function AgreementScreen() {
   return (
     <OnboardingScreen
       step="agreement"
-      title={AGREEMENT.title}
+      title={agreement.title}
       description={`Version ${version}. Read it, then sign at the end.`}
       scrollRef={scrollRef}
       footer={<SubmitFooter {...footerProps} label="Sign and continue" />}>
@@ -56,7 +66,7 @@ export function AgreementScreen() {
         <Banner message="We’ve updated the agreement. Sign the new version to keep riding." />
       )}
       <AgreementSummary />
-      <LegalSections {...AGREEMENT} />
+      <LegalSections {...agreement} />
       <Divider />
       <FormTextField
         control={control}

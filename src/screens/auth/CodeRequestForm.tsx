@@ -5,7 +5,7 @@ import {Button} from '../../components/controls/Button';
 import {FormTextField} from '../../components/forms/FormTextField';
 import {SubmitFooter} from '../../components/forms/SubmitFooter';
 import {spacing} from '../../constants/theme';
-import {CODE_REQUEST_CALLABLES} from '../../hooks/auth/useCodeEntry';
+import {useCodeRequest} from '../../hooks/auth/useCodeEntry';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useServices} from '../../hooks/useServices';
 import {useSubmitForm} from '../../hooks/useSubmitForm';
@@ -26,8 +26,7 @@ export function CodeRequestForm({purpose, label, hint}: CodeRequestFormProps) {
   const {clock} = useServices();
   const form = useSubmitForm(codeRequestFormSchema, {
     defaultValues: {email: ''},
-    sendRequest: (draft, callServer) =>
-      callServer(CODE_REQUEST_CALLABLES[purpose], draft),
+    sendRequest: useCodeRequest(purpose),
     onSuccess: (_result, draft) => openCodeEntry(draft),
   });
 

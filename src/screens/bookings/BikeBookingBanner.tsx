@@ -5,6 +5,7 @@ import {formatInstant} from '../../../domain/localization/format';
 import type {Booking} from '../../../domain/schemas/booking';
 import type {Bike} from '../../../domain/schemas/fleet';
 import {Banner} from '../../components/feedback/Banner';
+import {useLocale} from '../../components/useLocale';
 import {useInviteResponse} from '../../hooks/bookings/useInviteResponse';
 import {
   useBookingTime,
@@ -23,6 +24,7 @@ interface BookingProps {
 
 /** Shows the booking or the invite that applies to a start of `bike`. */
 export function BikeBookingBanner({bike}: BikeBookingBannerProps) {
+  const locale = useLocale();
   const userId = useUser().id;
   const nowMs = useBookingTime();
   const pool = {fleetId: bike.fleetId, bikeType: bike.type};
@@ -36,7 +38,7 @@ export function BikeBookingBanner({bike}: BikeBookingBannerProps) {
       <Banner
         tone="success"
         icon={CalendarCheck}
-        message={`Included in your booking until ${formatDeadline(booking.windowEnd, booking.timezone, nowMs)}`}
+        message={`Included in your booking until ${formatDeadline(locale, booking.windowEnd, booking.timezone, nowMs)}`}
       />
     );
   }
@@ -47,7 +49,7 @@ export function BikeBookingBanner({bike}: BikeBookingBannerProps) {
     return <InviteOffer booking={imminentBooking} />;
   }
   const {isPaid, windowStart, timezone} = imminentBooking;
-  const startTime = formatInstant(windowStart, 'time', timezone);
+  const startTime = formatInstant(locale, windowStart, 'time', timezone);
   return (
     <Banner
       tone="warning"

@@ -12,6 +12,7 @@ import {
 import type {BookingTerms} from '../../../domain/schemas/booking';
 import {Button} from '../../components/controls/Button';
 import {Text, useIsLargeText} from '../../components/layout/Text';
+import {useLocale} from '../../components/useLocale';
 import {colors, radii, sizes, spacing} from '../../constants/theme';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useUser} from '../../hooks/useUser';
@@ -33,11 +34,12 @@ export function BookingCaveats({
   nowMs,
   isFramed = false,
 }: BookingCaveatsProps) {
+  const locale = useLocale();
   const navigation = useAppNavigation();
   const isLargeText = useIsLargeText();
   const {idStatus} = useUser();
-  const hours = formatUnlockHours(terms, nowMs);
-  const remainder = formatFirstDayRemainder(terms, nowMs);
+  const hours = formatUnlockHours(locale, terms, nowMs);
+  const remainder = formatFirstDayRemainder(locale, terms, nowMs);
   const caveats = compact([
     hours && {Icon: Clock, text: hours},
     remainder && {Icon: Hourglass, text: remainder},
@@ -57,7 +59,7 @@ export function BookingCaveats({
       },
     createdAt !== null && {
       Icon: CalendarX,
-      text: formatCancellationDeadline(terms, createdAt, nowMs),
+      text: formatCancellationDeadline(locale, terms, createdAt, nowMs),
     },
   ]);
 

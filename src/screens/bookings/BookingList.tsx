@@ -11,6 +11,7 @@ import {EmptyState} from '../../components/feedback/EmptyState';
 import {BIKE_TYPE_ICONS} from '../../components/illustrations/BikeTypeIcon';
 import {PagedList} from '../../components/layout/PagedList';
 import {SectionTitle} from '../../components/layout/SectionTitle';
+import {useLocale} from '../../components/useLocale';
 import {spacing} from '../../constants/theme';
 import {useBookingList} from '../../hooks/bookings/useBookingList';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
@@ -18,6 +19,7 @@ import {ScreenName} from '../../routes/screenName';
 import {getBookingBadge} from './getBookingBadge';
 
 export function BookingList() {
+  const locale = useLocale();
   const navigation = useAppNavigation();
   const {list, upcomingCount, userId, nowMs} = useBookingList();
   const bookAction = {
@@ -33,8 +35,8 @@ export function BookingList() {
         )}
         <ListRow
           icon={BIKE_TYPE_ICONS[booking.bikeType]}
-          title={formatBookingWindow(booking)}
-          subtitle={`${formatBookedBikes(booking)} · ${booking.fleetName}`}
+          title={formatBookingWindow(locale, booking)}
+          subtitle={`${formatBookedBikes(locale, booking)} · ${booking.fleetName}`}
           badge={getBookingBadge(booking, userId, nowMs)}
           onPress={() =>
             navigation.navigate(ScreenName.BookingDetail, {

@@ -4,6 +4,7 @@ import {getUnlockBlocker} from '../../../domain/booking/booking';
 import {formatPickupInstruction} from '../../../domain/booking/bookingConditions';
 import type {Booking} from '../../../domain/schemas/booking';
 import {Banner} from '../../components/feedback/Banner';
+import {useLocale} from '../../components/useLocale';
 import {spacing} from '../../constants/theme';
 import {
   useBookingTime,
@@ -29,6 +30,7 @@ export function BookingPickupBanner() {
 
 /** A separate component, so that its timer runs only while a booking is chosen. */
 function PickupInstruction({booking}: {booking: Booking}) {
+  const locale = useLocale();
   const dispatch = useAppDispatch();
   const nowMs = useBookingTime();
 
@@ -37,7 +39,7 @@ function PickupInstruction({booking}: {booking: Booking}) {
       <Banner
         tone="success"
         icon={CalendarCheck}
-        message={formatPickupInstruction(booking)}
+        message={formatPickupInstruction(locale, booking)}
         maxFontSizeMultiplier={1.3}
         style={styles.banner}
         onDismiss={() => dispatch(bookingChosen(undefined))}

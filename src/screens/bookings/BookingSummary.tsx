@@ -14,6 +14,7 @@ import {Card} from '../../components/layout/Card';
 import {DetailRow} from '../../components/layout/DetailRow';
 import {Divider} from '../../components/layout/Divider';
 import {Text} from '../../components/layout/Text';
+import {useLocale} from '../../components/useLocale';
 import {spacing} from '../../constants/theme';
 
 interface BookingSummaryProps {
@@ -30,7 +31,8 @@ export function BookingSummary({
   organizerName,
   children,
 }: BookingSummaryProps) {
-  const length = formatBookingLength(terms);
+  const locale = useLocale();
+  const length = formatBookingLength(locale, terms);
   const isPhoneInFleetTime =
     moment(terms.windowStart).utcOffset() ===
     moment.tz(terms.windowStart, terms.timezone).utcOffset();
@@ -45,7 +47,7 @@ export function BookingSummary({
       )}
       <View>
         <Text role="heading" variant="heading">
-          {formatBookingWindow(terms)}
+          {formatBookingWindow(locale, terms)}
         </Text>
         <Text variant="caption" color="textSecondary">
           {isPhoneInFleetTime ? length : `${length}, in the fleet’s local time`}
@@ -53,7 +55,7 @@ export function BookingSummary({
       </View>
       {children}
       <Divider />
-      <DetailRow label="Bikes" value={formatBookedBikes(terms)} />
+      <DetailRow label="Bikes" value={formatBookedBikes(locale, terms)} />
       <DetailRow label="Fleet" value={terms.fleetName} />
       <DetailRow label="Run by" value={terms.operator.name} />
       {organizerName ? (

@@ -2,9 +2,10 @@ import {type ComponentProps, useEffect, useEffectEvent} from 'react';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {Spinner} from '../../components/feedback/Spinner';
 import {Screen} from '../../components/layout/Screen';
+import {useLocale} from '../../components/useLocale';
 import {showToast} from '../../config/toast';
-import {getFailureMessage} from '../../constants/refusalMessages';
 import {useSignOut} from '../../hooks/auth/useSignOut';
+import {getFailureMessage} from '../../hooks/failureMessages';
 import {
   useAppNavigation,
   useRouteParams,
@@ -26,6 +27,7 @@ const FINAL_REFUSAL_TITLES: Partial<Record<string, string>> = {
 
 /** Accepts the route's invite unless it was declined, then opens the booking. */
 export function InviteScreen() {
+  const locale = useLocale();
   const {email} = useUser();
   const openTab = useTabNavigation();
   const dispatch = useAppDispatch();
@@ -57,7 +59,7 @@ export function InviteScreen() {
   function getFailureContent(
     reason: string,
   ): ComponentProps<typeof EmptyState> {
-    const message = getFailureMessage(failure);
+    const message = getFailureMessage(locale, failure);
     if (reason === 'invite_for_other_account') {
       return {
         illustration: 'mail',

@@ -10,9 +10,11 @@ import {
   formatInstant,
   formatMoney,
 } from '../../../domain/localization/format';
+import type {Locale} from '../../../domain/localization/locale';
 import type {Receipt} from '../../../domain/schemas/receipt';
 import {ListRow} from '../../components/controls/ListRow';
 import {BIKE_TYPE_ICONS} from '../../components/illustrations/BikeTypeIcon';
+import {useLocale} from '../../components/useLocale';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {ScreenName} from '../../routes/screenName';
 import {getReceiptBadge} from './receiptBadge';
@@ -22,14 +24,17 @@ interface HistoryRowProps {
 }
 
 export function HistoryRow({receipt}: HistoryRowProps) {
+  const locale = useLocale();
   const navigation = useAppNavigation();
   const {id: receiptId, trip} = receipt;
   const status = getReceiptStatus(receipt);
   const subtitleLines = [
-    receipt.rideId ? formatRideTime(trip) : formatTripPeriod(trip),
-    formatTripKind(receipt),
-    formatIssueDate(receipt),
-    formatPaymentSplit(receipt),
+    receipt.rideId
+      ? formatRideTime(locale, trip)
+      : formatTripPeriod(locale, trip),
+    formatTripKind(locale, receipt),
+    formatIssueDate(locale, receipt),
+    formatPaymentSplit(locale, receipt),
   ];
 
   return (
@@ -37,9 +42,11 @@ export function HistoryRow({receipt}: HistoryRowProps) {
       icon={receipt.rideId ? BIKE_TYPE_ICONS[trip.bikeType] : CalendarCheck}
       title={trip.fleetName}
       subtitle={compact(subtitleLines).join('\n')}
-      value={formatMoney(receipt.totalCents, receipt.currency)}
+      value={formatMoney(locale, receipt.totalCents, receipt.currency)}
       badge={
-        status === 'paid' || status === 'free' ? null : getReceiptBadge(status)
+        status === 'paid' || status === 'free'
+          ? null
+          : getReceiptBadge(locale, status)
       }
       onPress={() => navigation.navigate(ScreenName.Receipt, {receiptId})}
     />
@@ -47,38 +54,40 @@ export function HistoryRow({receipt}: HistoryRowProps) {
 }
 
 /** "10 May 2027, 07:00 · 10 min". */
-function formatRideTime({
-  startedAt,
-  endedAt,
-  timezone,
-}: Receipt['trip']): string {
-  const duration = formatDuration(endedAt - startedAt).replaceAll(
+function formatRideTime(
+  locale: Locale,
+  {startedAt, endedAt, timezone}: Receipt['trip'],
+): string {
+  const duration = formatDuration(locale, endedAt - startedAt).replaceAll(
     ' ',
     '\u00A0',
   );
-  return `${formatInstant(startedAt, 'dateTime', timezone)} · ${duration}`;
+  return `${formatInstant(locale, startedAt, 'dateTime', timezone)} · ${duration}`;
 }
 
 /** Empty unless the trip starts in another month than that of its header. */
-function formatIssueDate({
-  createdAt,
-  trip: {startedAt, timezone},
-}: Receipt): string {
-  return formatInstant(createdAt, 'month', timezone) ===
-    formatInstant(startedAt, 'month', timezone)
+function formatIssueDate(
+  locale: Locale,
+  {createdAt, trip: {startedAt, timezone}}: Receipt,
+): string {
+  return formatInstant(locale, createdAt, 'month', timezone) ===
+    formatInstant(locale, startedAt, 'month', timezone)
     ? ''
-    : `Billed on ${formatInstant(createdAt, 'date', timezone)}`;
+    : `Billed on ${formatInstant(locale, createdAt, 'date', timezone)}`;
 }
 
 /** "Coupon −$2.00 · Wallet $1.00 · Card $3.53"; empty when the card pays everything. */
-function formatPaymentSplit({
-  discountCents,
-  walletCents,
-  cardCents,
-  waivedCents,
-  topUpCents,
-  currency,
-}: Receipt): string {
+function formatPaymentSplit(
+  locale: Locale,
+  {
+    discountCents,
+    walletCents,
+    cardCents,
+    waivedCents,
+    topUpCents,
+    currency,
+  }: Receipt,
+): string {
   if (
     [discountCents, walletCents, waivedCents, topUpCents].every(
       cents => cents === 0,
@@ -94,6 +103,9 @@ function formatPaymentSplit({
     Waived: waivedCents,
   })
     .filter(([, cents]) => cents !== 0)
-    .map(([label, cents]) => `${label}\u00A0${formatMoney(cents, currency)}`)
+    .map(
+      ([label, cents]) =>
+        `${label}\u00A0${formatMoney(locale, cents, currency)}`,
+    )
     .join(' · ');
 }

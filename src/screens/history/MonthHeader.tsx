@@ -2,8 +2,9 @@ import {StyleSheet, View} from 'react-native';
 import {formatMonth} from '../../../domain/localization/format';
 import {Button} from '../../components/controls/Button';
 import {Text} from '../../components/layout/Text';
+import {useLocale} from '../../components/useLocale';
 import {spacing} from '../../constants/theme';
-import {showFailureToast} from '../../hooks/requestToasts';
+import {showFailureToast} from '../../hooks/failureMessages';
 import {useCallableSubmit} from '../../hooks/useSubmit';
 import {useUser} from '../../hooks/useUser';
 
@@ -13,11 +14,12 @@ interface MonthHeaderProps {
 }
 
 export function MonthHeader({month}: MonthHeaderProps) {
+  const locale = useLocale();
   const {email} = useUser();
-  const title = formatMonth(month);
+  const title = formatMonth(locale, month);
   const submission = useCallableSubmit('emailStatement', {
     successMessage: `Statement for ${title} sent to ${email}.`,
-    onFailure: showFailureToast,
+    onFailure: failure => showFailureToast(locale, failure),
   });
 
   return (

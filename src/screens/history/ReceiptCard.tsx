@@ -10,6 +10,7 @@ import {Badge} from '../../components/feedback/Badge';
 import {Card} from '../../components/layout/Card';
 import {CheckoutPanel} from '../../components/layout/CheckoutPanel';
 import {Text} from '../../components/layout/Text';
+import {useLocale} from '../../components/useLocale';
 import {spacing} from '../../constants/theme';
 import {getReceiptBadge} from './receiptBadge';
 
@@ -18,6 +19,7 @@ interface ReceiptCardProps {
 }
 
 export function ReceiptCard({receipt}: ReceiptCardProps) {
+  const locale = useLocale();
   return (
     <Card style={styles.card}>
       <View>
@@ -25,13 +27,15 @@ export function ReceiptCard({receipt}: ReceiptCardProps) {
           <Text role="heading" variant="heading" style={styles.title}>
             {receipt.trip.fleetName}
           </Text>
-          <Badge {...getReceiptBadge(getReceiptStatus(receipt))} />
+          <Badge {...getReceiptBadge(locale, getReceiptStatus(receipt))} />
         </View>
-        <Text>{formatTripKind(receipt)}</Text>
-        <Text color="textSecondary">{formatTripPeriod(receipt.trip)}</Text>
+        <Text>{formatTripKind(locale, receipt)}</Text>
+        <Text color="textSecondary">
+          {formatTripPeriod(locale, receipt.trip)}
+        </Text>
       </View>
       <CheckoutPanel
-        rows={getReceiptRows(receipt)}
+        rows={getReceiptRows(locale, receipt)}
         currency={receipt.currency}
       />
       <Text variant="caption" color="textSecondary" align="center">

@@ -5,8 +5,9 @@ import type {Receipt} from '../../../domain/schemas/receipt';
 import {Button} from '../../components/controls/Button';
 import {Banner} from '../../components/feedback/Banner';
 import {Text} from '../../components/layout/Text';
+import {useLocale} from '../../components/useLocale';
+import {showFailureToast} from '../../hooks/failureMessages';
 import {useReceiptRide} from '../../hooks/history/useReceiptOrRide';
-import {showFailureToast} from '../../hooks/requestToasts';
 import {useCallableSubmit} from '../../hooks/useSubmit';
 import {useUser} from '../../hooks/useUser';
 import {OutstandingBalanceCard} from '../wallet/OutstandingBalanceCard';
@@ -20,11 +21,12 @@ interface ReceiptDetailsProps {
 }
 
 export function ReceiptDetails({receipt}: ReceiptDetailsProps) {
+  const locale = useLocale();
   const {id, rideId, isOutstanding, emailedAt} = receipt;
   const {email} = useUser();
   const emailSubmission = useCallableSubmit('emailReceipt', {
     successMessage: `Receipt sent to ${email}.`,
-    onFailure: showFailureToast,
+    onFailure: failure => showFailureToast(locale, failure),
   });
   const ride = useReceiptRide(receipt);
   // A receipt whose `id` differs from `rideId` can be an organizer's, for another user's ride.
@@ -49,7 +51,7 @@ export function ReceiptDetails({receipt}: ReceiptDetailsProps) {
       />
       {emailedAt !== null && (
         <Text variant="caption" color="textSecondary" align="center">
-          Last emailed {formatInstant(emailedAt, 'dateTime')}
+          Last emailed {formatInstant(locale, emailedAt, 'dateTime')}
         </Text>
       )}
       <ReceiptPartiesCard receipt={receipt} />

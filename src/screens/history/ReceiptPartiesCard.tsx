@@ -8,6 +8,7 @@ import type {Receipt} from '../../../domain/schemas/receipt';
 import {Button} from '../../components/controls/Button';
 import {Card} from '../../components/layout/Card';
 import {Text} from '../../components/layout/Text';
+import {useLocale} from '../../components/useLocale';
 import {spacing} from '../../constants/theme';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useUser} from '../../hooks/useUser';
@@ -18,11 +19,15 @@ interface ReceiptPartiesCardProps {
 }
 
 export function ReceiptPartiesCard({receipt}: ReceiptPartiesCardProps) {
+  const locale = useLocale();
   const navigation = useAppNavigation();
   const {billingDetails} = useUser();
   const facts = [
-    ...getIssueFacts(receipt),
-    ...getPartyFacts({seller: getSeller(receipt), buyer: billingDetails}),
+    ...getIssueFacts(locale, receipt),
+    ...getPartyFacts(locale, {
+      seller: getSeller(receipt),
+      buyer: billingDetails,
+    }),
   ];
 
   return (

@@ -4,6 +4,7 @@ import type {FinishedRide} from '../../../domain/schemas/ride';
 import {Card} from '../../components/layout/Card';
 import {DetailRow} from '../../components/layout/DetailRow';
 import {Text, useIsLargeText} from '../../components/layout/Text';
+import {useLocale} from '../../components/useLocale';
 import {spacing} from '../../constants/theme';
 import {RidePhoto} from './RidePhoto';
 
@@ -12,6 +13,7 @@ interface ReceiptRideCardProps {
 }
 
 export function ReceiptRideCard({ride}: ReceiptRideCardProps) {
+  const locale = useLocale();
   const {startPhotoUrl, endPhotoUrl} = ride;
   const isLargeText = useIsLargeText();
 
@@ -20,7 +22,7 @@ export function ReceiptRideCard({ride}: ReceiptRideCardProps) {
       <Text role="heading" variant="heading">
         Your ride
       </Text>
-      {getRideFacts(ride).map((fact, index) => (
+      {getRideFacts(locale, ride).map((fact, index) => (
         <DetailRow key={index} {...fact} />
       ))}
       {startPhotoUrl || endPhotoUrl ? (

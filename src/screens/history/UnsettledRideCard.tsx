@@ -1,8 +1,5 @@
 import {sumCents} from '../../../domain/billing/money';
-import {
-  FAULT_WAIVER_LABEL,
-  formatReceiptLine,
-} from '../../../domain/billing/receiptLines';
+import {formatReceiptLine} from '../../../domain/billing/receiptLines';
 import {
   formatBikeType,
   formatInstant,
@@ -12,6 +9,7 @@ import {getRideBills} from '../../../domain/ride/rideBills';
 import type {FinishedRide} from '../../../domain/schemas/ride';
 import {Card} from '../../components/layout/Card';
 import {DetailRow} from '../../components/layout/DetailRow';
+import {useLocale} from '../../components/useLocale';
 import {useUser} from '../../hooks/useUser';
 
 interface UnsettledRideCardProps {
@@ -19,6 +17,8 @@ interface UnsettledRideCardProps {
 }
 
 export function UnsettledRideCard({ride}: UnsettledRideCardProps) {
+  const locale = useLocale();
+  const {t} = locale;
   const {currency} = useUser();
   const {startedAt, endedAt, timezone} = ride;
   const {lines} = getRideBills(ride).riderBill;
@@ -28,29 +28,32 @@ export function UnsettledRideCard({ride}: UnsettledRideCardProps) {
   return (
     <Card>
       {ride.faultWaiver === 'granted' && (
-        <DetailRow label={FAULT_WAIVER_LABEL} value="No charge" />
+        <DetailRow label={t('billing.line.faultWaiver')} value="No charge" />
       )}
       {feeLine && (
         <DetailRow
-          label={formatReceiptLine(feeLine, currency).label}
-          value={formatMoney(feeLine.cents, currency)}
+          label={formatReceiptLine(locale, feeLine, currency).label}
+          value={formatMoney(locale, feeLine.cents, currency)}
         />
       )}
       {subtotalCents > 0 && (
         <DetailRow
           label="Before coupons and tax"
-          value={formatMoney(subtotalCents, currency)}
+          value={formatMoney(locale, subtotalCents, currency)}
         />
       )}
       <DetailRow
         label="Started"
-        value={formatInstant(startedAt, 'weekdayTime', timezone)}
+        value={formatInstant(locale, startedAt, 'weekdayTime', timezone)}
       />
       <DetailRow
         label="Ended"
-        value={formatInstant(endedAt, 'weekdayTime', timezone)}
+        value={formatInstant(locale, endedAt, 'weekdayTime', timezone)}
       />
-      <DetailRow label={formatBikeType(ride.bikeType)} value={ride.bikeCode} />
+      <DetailRow
+        label={formatBikeType(locale, ride.bikeType)}
+        value={ride.bikeCode}
+      />
     </Card>
   );
 }

@@ -2,6 +2,7 @@ import {formatInstant} from '../../../domain/localization/format';
 import type {Ride} from '../../../domain/schemas/ride';
 import {ListRow} from '../../components/controls/ListRow';
 import {BIKE_TYPE_ICONS} from '../../components/illustrations/BikeTypeIcon';
+import {useLocale} from '../../components/useLocale';
 import {useMissingReceiptReason} from '../../hooks/history/useMissingReceiptReason';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {ScreenName} from '../../routes/screenName';
@@ -12,6 +13,7 @@ interface UnsettledRideRowProps {
 }
 
 export function UnsettledRideRow({ride}: UnsettledRideRowProps) {
+  const locale = useLocale();
   const navigation = useAppNavigation();
   const {title, tone} = MISSING_RECEIPT_TEXTS[useMissingReceiptReason(ride)];
 
@@ -20,6 +22,7 @@ export function UnsettledRideRow({ride}: UnsettledRideRowProps) {
       icon={BIKE_TYPE_ICONS[ride.bikeType]}
       title={ride.fleetName}
       subtitle={formatInstant(
+        locale,
         ride.startedAt ?? ride.createdAt,
         'dateTime',
         ride.timezone,

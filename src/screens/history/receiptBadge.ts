@@ -1,7 +1,8 @@
 import {
-  RECEIPT_STATUS_LABELS,
+  formatReceiptStatus,
   type ReceiptStatus,
 } from '../../../domain/billing/receipt';
+import type {Locale} from '../../../domain/localization/locale';
 import type {BadgeProps} from '../../components/feedback/Badge';
 
 const STATUS_TONES: Record<ReceiptStatus, BadgeProps['tone']> = {
@@ -15,6 +16,12 @@ const STATUS_TONES: Record<ReceiptStatus, BadgeProps['tone']> = {
   refunded: 'info',
 };
 
-export function getReceiptBadge(status: ReceiptStatus): BadgeProps {
-  return {label: RECEIPT_STATUS_LABELS[status], tone: STATUS_TONES[status]};
+export function getReceiptBadge(
+  locale: Locale,
+  status: ReceiptStatus,
+): BadgeProps {
+  return {
+    label: formatReceiptStatus(locale, status),
+    tone: STATUS_TONES[status],
+  };
 }

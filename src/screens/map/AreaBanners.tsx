@@ -2,9 +2,11 @@ import CircleParkingOff from 'lucide-react-native/icons/circle-parking-off';
 import Ban from 'lucide-react-native/icons/ban';
 import Gauge from 'lucide-react-native/icons/gauge';
 import SquareParking from 'lucide-react-native/icons/square-parking';
+import type {Locale} from '../../../domain/localization/locale';
 import type {ParkingArea, Zone} from '../../../domain/schemas/fleet';
 import type {FleetSummary} from '../../../domain/schemas/fleetSummary';
 import {Banner} from '../../components/feedback/Banner';
+import {useLocale} from '../../components/useLocale';
 import {formatZoneRule} from '../../hooks/map/bikeLabels';
 import {getAreaId} from '../../hooks/map/mapAreas';
 import {MAX_FONT_SCALE} from './MapBanners';
@@ -26,6 +28,7 @@ interface AreaBannersProps {
 
 /** Names each pressed parking area or zone, and its fleet. */
 export function AreaBanners({areas, fleets, onDismiss}: AreaBannersProps) {
+  const locale = useLocale();
   return areas.slice(0, MAX_BANNER_COUNT).map((area, index) => {
     const fleet = fleets.find(({id}) => id === area.fleetId);
     return (
@@ -34,14 +37,18 @@ export function AreaBanners({areas, fleets, onDismiss}: AreaBannersProps) {
           key={getAreaId(area)}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           onDismiss={index === 0 ? onDismiss : undefined}
-          {...describeArea(area, fleet.name)}
+          {...describeArea(locale, area, fleet.name)}
         />
       )
     );
   });
 }
 
-function describeArea(area: ParkingArea | Zone, fleetName: string) {
+function describeArea(
+  locale: Locale,
+  area: ParkingArea | Zone,
+  fleetName: string,
+) {
   if (!('kind' in area)) {
     return {
       tone: 'success',
@@ -57,7 +64,9 @@ function describeArea(area: ParkingArea | Zone, fleetName: string) {
   };
   return {
     ...ZONE_APPEARANCES[area.kind],
-    title: [formatZoneRule(area), area.name].filter(Boolean).join(' · '),
+    title: [formatZoneRule(locale, area), area.name]
+      .filter(Boolean)
+      .join(' · '),
     message: messages[area.kind],
   };
 }

@@ -6,6 +6,7 @@ import {
 import {isBookable} from '../../../domain/schemas/fleet';
 import {Button} from '../../components/controls/Button';
 import {Banner} from '../../components/feedback/Banner';
+import {useLocale} from '../../components/useLocale';
 import {spacing} from '../../constants/theme';
 import {
   type BikeActionsInput,
@@ -100,10 +101,11 @@ function StartConfirmation({
   nearestParking,
   actions,
 }: StartConfirmationProps) {
+  const locale = useLocale();
   const isFar =
     actions.confirmationStep === 'confirm_far' && distanceMeters !== null;
   const lines = [
-    !isFar && nearestParking && formatBikeLocation(nearestParking),
+    !isFar && nearestParking && formatBikeLocation(locale, nearestParking),
     formatUnlockWarning(actions.isBooked),
   ];
 
@@ -116,8 +118,8 @@ function StartConfirmation({
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         title={
           isFar
-            ? `This bike is ${formatDistance(distanceMeters)} away`
-            : `Are you at ${formatBikeName(bike.type, bike.qrCode)}?`
+            ? `This bike is ${formatDistance(locale, distanceMeters)} away`
+            : `Are you at ${formatBikeName(locale, bike.type, bike.qrCode)}?`
         }
         message={lines.filter(Boolean).join('\n')}
       />

@@ -19,6 +19,7 @@ import {
 } from '../../../domain/localization/format';
 import {getRecentFault} from '../../../domain/ride/rideBikeState';
 import type {Bike} from '../../../domain/schemas/fleet';
+import {useLocale} from '../../components/useLocale';
 import {type ColorName, spacing} from '../../constants/theme';
 import {BikeFact} from './BikeFact';
 
@@ -42,9 +43,10 @@ interface BikeConditionProps {
 }
 
 export function BikeCondition({bike, nowMs}: BikeConditionProps) {
+  const locale = useLocale();
   const {batteryPct, lockBatteryPct, lockState, lastServicedAt} = bike;
   const fault = getRecentFault(bike, nowMs);
-  const battery = formatBattery(bike);
+  const battery = formatBattery(locale, bike);
 
   return (
     <View style={styles.facts}>
@@ -53,7 +55,7 @@ export function BikeCondition({bike, nowMs}: BikeConditionProps) {
           icon={TriangleAlert}
           color="warning"
           isEmphasized
-          text={`${formatProblemCategory(fault.category)}: problem reported ${formatAge(fault.reportedAt, nowMs)}`}
+          text={`${formatProblemCategory(locale, fault.category)}: problem reported ${formatAge(locale, fault.reportedAt, nowMs)}`}
         />
       )}
       {battery === null ? (
@@ -71,7 +73,7 @@ export function BikeCondition({bike, nowMs}: BikeConditionProps) {
         <BikeFact
           icon={Wrench}
           color={FRESHNESS_COLORS[getFreshness(lastServicedAt, nowMs)]}
-          text={formatServiceAge(lastServicedAt, nowMs)}
+          text={formatServiceAge(locale, lastServicedAt, nowMs)}
         />
       )}
       <BikeFact

@@ -2,7 +2,8 @@ import {EmptyState} from '../../components/feedback/EmptyState';
 import {Spinner} from '../../components/feedback/Spinner';
 import {Screen} from '../../components/layout/Screen';
 import {Text} from '../../components/layout/Text';
-import {getFailureMessage} from '../../constants/refusalMessages';
+import {useLocale} from '../../components/useLocale';
+import {getFailureMessage} from '../../hooks/failureMessages';
 import {useBikeChoices} from '../../hooks/map/useBikeChoices';
 import {useBikeLink} from '../../hooks/map/useBikeLink';
 import {useTabNavigation} from '../../hooks/useAppNavigation';
@@ -47,13 +48,14 @@ interface LookupFailureProps {
 }
 
 function LookupFailure({failure, onRetry}: LookupFailureProps) {
+  const locale = useLocale();
   const openTab = useTabNavigation();
 
   return (
     <EmptyState
       illustration={failure.reason === 'no_connection' ? 'offline' : 'error'}
       title="We couldn’t open this bike"
-      message={getFailureMessage(failure)}
+      message={getFailureMessage(locale, failure)}
       action={
         isTransientFailure(failure)
           ? {label: 'Try again', onPress: onRetry}

@@ -2,6 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import {StyleSheet} from 'react-native';
 import {formatRate} from '../../../domain/billing/tariff';
 import {Button} from '../../components/controls/Button';
+import {useLocale} from '../../components/useLocale';
 import {spacing} from '../../constants/theme';
 import {useBookingChoice} from '../../hooks/map/useBikeActions';
 import type {BikeOffer} from '../../hooks/map/useBikeSheet';
@@ -22,6 +23,7 @@ export function BikePrice({
   isBookingSkipped,
   onSkipChange,
 }: BikePriceProps) {
+  const locale = useLocale();
   const {currency} = useUser();
   const {booking, isSkippable} = useBookingChoice(bike, isBookingSkipped);
 
@@ -31,7 +33,7 @@ export function BikePrice({
       {booking ? (
         <BikeFact
           icon={Clock}
-          text={`Extra time: ${formatRate(pricing, currency)}`}
+          text={`Extra time: ${formatRate(locale, pricing, currency)}`}
         />
       ) : (
         <BikeRate pricing={pricing} operator={fleet.operator} />

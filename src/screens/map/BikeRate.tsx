@@ -2,11 +2,13 @@ import {StyleSheet, View} from 'react-native';
 import {formatRate} from '../../../domain/billing/tariff';
 import {formatDeadline} from '../../../domain/booking/bookingFormat';
 import {formatMoney} from '../../../domain/localization/format';
+import type {Locale} from '../../../domain/localization/locale';
 import type {Booking} from '../../../domain/schemas/booking';
 import type {Operator, Pricing} from '../../../domain/schemas/fleet';
 import {Card} from '../../components/layout/Card';
 import {Divider} from '../../components/layout/Divider';
 import {Text} from '../../components/layout/Text';
+import {useLocale} from '../../components/useLocale';
 import {spacing} from '../../constants/theme';
 import {useBookingTime} from '../../hooks/bookings/useOpenBookings';
 import {useUser} from '../../hooks/useUser';
@@ -22,18 +24,19 @@ interface BikeRateProps {
 }
 
 export function BikeRate({pricing, operator, booking}: BikeRateProps) {
+  const locale = useLocale();
   const {currency} = useUser();
   const nowMs = useBookingTime();
 
   function renderPrice() {
     if (booking) {
-      const terms = `Until ${formatDeadline(booking.windowEnd, booking.timezone, nowMs)}, then ${formatRate(pricing, currency)}`;
+      const terms = `Until ${formatDeadline(locale, booking.windowEnd, booking.timezone, nowMs)}, then ${formatRate(locale, pricing, currency)}`;
       return <RateSummary title="Included" terms={terms} />;
     }
     return pricing.tariff ? (
       <RateSummary
-        title={formatRate(pricing, currency, '\n')}
-        terms={formatTariffTerms(pricing, currency)}
+        title={formatRate(locale, pricing, currency, '\n')}
+        terms={formatTariffTerms(locale, pricing, currency)}
       />
     ) : (
       <RateColumns pricing={pricing} currency={currency} />
@@ -77,18 +80,23 @@ interface RateColumnsProps {
 }
 
 function RateColumns({pricing, currency}: RateColumnsProps) {
+  const locale = useLocale();
   const {unlockFeeCents, perMinuteCents, dailyCapCents} = pricing;
   const columns = [
     {
       label: 'Unlock',
       value:
-        unlockFeeCents === 0 ? 'Free' : formatMoney(unlockFeeCents, currency),
+        unlockFeeCents === 0
+          ? 'Free'
+          : formatMoney(locale, unlockFeeCents, currency),
     },
-    {label: 'Per minute', value: formatMoney(perMinuteCents, currency)},
+    {label: 'Per minute', value: formatMoney(locale, perMinuteCents, currency)},
     {
       label: 'Daily cap',
       value:
-        dailyCapCents === null ? 'None' : formatMoney(dailyCapCents, currency),
+        dailyCapCents === null
+          ? 'None'
+          : formatMoney(locale, dailyCapCents, currency),
     },
   ];
 
@@ -112,16 +120,17 @@ function RateColumns({pricing, currency}: RateColumnsProps) {
 
 /** Does not mention a null `dailyCapCents`, because the tariff can have its own maximum. */
 function formatTariffTerms(
+  locale: Locale,
   {unlockFeeCents, dailyCapCents}: Pricing,
   currency: string,
 ): string {
   const unlockTerms =
     unlockFeeCents === 0
       ? 'Free unlock'
-      : `${formatMoney(unlockFeeCents, currency)} to unlock`;
+      : `${formatMoney(locale, unlockFeeCents, currency)} to unlock`;
   return dailyCapCents === null
     ? unlockTerms
-    : `${unlockTerms} · Daily cap ${formatMoney(dailyCapCents, currency)}`;
+    : `${unlockTerms} · Daily cap ${formatMoney(locale, dailyCapCents, currency)}`;
 }
 
 function formatTaxTerms({

@@ -11,6 +11,7 @@ import {ListRow} from '../../components/controls/ListRow';
 import {Badge} from '../../components/feedback/Badge';
 import {BIKE_TYPE_ICONS} from '../../components/illustrations/BikeTypeIcon';
 import {Text} from '../../components/layout/Text';
+import {useLocale} from '../../components/useLocale';
 import {colors, sizes, spacing} from '../../constants/theme';
 import {AVAILABILITY_LABELS, formatFleetName} from '../../hooks/map/bikeLabels';
 import type {Availability} from '../../hooks/map/mapBikes';
@@ -37,6 +38,7 @@ export function BikeRow({
   couponCodes = [],
   onPress,
 }: BikeRowProps) {
+  const locale = useLocale();
   const {idStatus} = useUser();
   const isAvailable = availability === 'available';
 
@@ -44,14 +46,14 @@ export function BikeRow({
     <ListRow
       icon={BIKE_TYPE_ICONS[bike.type]}
       iconColor={isAvailable ? 'primary' : 'textSecondary'}
-      title={formatBikeName(bike.type, bike.qrCode)}
+      title={formatBikeName(locale, bike.type, bike.qrCode)}
       value={price}
       valueColor="primary"
       onPress={onPress}>
       <Text color="textSecondary">
         {distanceMeters === null
           ? formatFleetName(fleet)
-          : `${formatDistance(distanceMeters)} · ${formatFleetName(fleet)}`}
+          : `${formatDistance(locale, distanceMeters)} · ${formatFleetName(fleet)}`}
       </Text>
       <BatteryLine bike={bike} />
       <View style={styles.badges}>
@@ -68,7 +70,8 @@ export function BikeRow({
 }
 
 function BatteryLine({bike}: Pick<BikeRowProps, 'bike'>) {
-  const text = formatBattery(bike);
+  const locale = useLocale();
+  const text = formatBattery(locale, bike);
   if (text === null) {
     return null;
   }

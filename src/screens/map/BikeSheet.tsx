@@ -6,6 +6,7 @@ import {
   formatBikeName,
   formatDistance,
 } from '../../../domain/localization/format';
+import type {Locale} from '../../../domain/localization/locale';
 import type {Fleet} from '../../../domain/schemas/fleet';
 import {AsyncContent} from '../../components/feedback/AsyncContent';
 import {EmptyState} from '../../components/feedback/EmptyState';
@@ -13,6 +14,7 @@ import {BIKE_TYPE_ICONS} from '../../components/illustrations/BikeTypeIcon';
 import {IconDisc} from '../../components/illustrations/IconDisc';
 import {Sheet} from '../../components/layout/Sheet';
 import {useHasRoomForIcon} from '../../components/layout/Text';
+import {useLocale} from '../../components/useLocale';
 import {spacing} from '../../constants/theme';
 import {formatFleetName} from '../../hooks/map/bikeLabels';
 import {useBikeSheet} from '../../hooks/map/useBikeSheet';
@@ -39,6 +41,7 @@ interface BikeSheetProps {
 }
 
 export function BikeSheet({bikeKey, ...modalProps}: BikeSheetProps) {
+  const locale = useLocale();
   const {offer, nearestParking, distance, reservation, nowMs, status, retry} =
     useBikeSheet(bikeKey);
   const [isBookingSkipped, setIsBookingSkipped] = useState(false);
@@ -70,8 +73,8 @@ export function BikeSheet({bikeKey, ...modalProps}: BikeSheetProps) {
   return (
     <Sheet
       {...sheetProps}
-      title={formatBikeName(bike.type, bike.qrCode)}
-      subtitle={formatSubtitle(fleet, distance.distanceMeters)}
+      title={formatBikeName(locale, bike.type, bike.qrCode)}
+      subtitle={formatSubtitle(locale, fleet, distance.distanceMeters)}
       leading={hasRoomForIcon && <IconDisc icon={BIKE_TYPE_ICONS[bike.type]} />}
       footer={
         <BikeActions
@@ -129,10 +132,14 @@ export function BikeSheet({bikeKey, ...modalProps}: BikeSheetProps) {
   );
 }
 
-function formatSubtitle(fleet: Fleet, distanceMeters: number | null): string {
+function formatSubtitle(
+  locale: Locale,
+  fleet: Fleet,
+  distanceMeters: number | null,
+): string {
   return distanceMeters === null
     ? formatFleetName(fleet)
-    : `${formatFleetName(fleet)} · ${formatDistance(distanceMeters)} away`;
+    : `${formatFleetName(fleet)} · ${formatDistance(locale, distanceMeters)} away`;
 }
 
 const styles = StyleSheet.create({

@@ -3,6 +3,7 @@ import {formatBikeType} from '../../../domain/localization/format';
 import {type BikeType, bikeTypeSchema} from '../../../domain/schemas/fleet';
 import {Touchable} from '../../components/controls/Touchable';
 import {Text} from '../../components/layout/Text';
+import {useLocale} from '../../components/useLocale';
 import {colors, radii, shadows, spacing} from '../../constants/theme';
 
 const OPTIONS = [null, ...bikeTypeSchema.options];
@@ -14,10 +15,11 @@ interface BikeTypeFilterProps {
 }
 
 export function BikeTypeFilter({value, onChange}: BikeTypeFilterProps) {
+  const locale = useLocale();
   return (
     <View role="radiogroup" aria-label="Bike type" style={styles.group}>
       {OPTIONS.map(option => {
-        const label = option ? formatBikeType(option) : 'All types';
+        const label = option ? formatBikeType(locale, option) : 'All types';
         const isSelected = option === value;
         return (
           <Touchable

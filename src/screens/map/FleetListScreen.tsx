@@ -6,11 +6,13 @@ import {TextField} from '../../components/forms/TextField';
 import {PagedList} from '../../components/layout/PagedList';
 import {Screen} from '../../components/layout/Screen';
 import {Text} from '../../components/layout/Text';
+import {useLocale} from '../../components/useLocale';
 import {useFleetList} from '../../hooks/map/useFleetList';
 
 const MAX_SEARCH_LENGTH = 100;
 
 export function FleetListScreen() {
+  const locale = useLocale();
   const {list, searchText, setSearchText, openFleet} = useFleetList();
 
   return (
@@ -54,7 +56,7 @@ export function FleetListScreen() {
               <Text color="textSecondary">
                 {distanceMeters === 0
                   ? 'Around you'
-                  : `${formatDistance(distanceMeters)} away`}
+                  : `${formatDistance(locale, distanceMeters)} away`}
               </Text>
             )}
           </ListRow>

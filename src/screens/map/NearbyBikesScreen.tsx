@@ -13,6 +13,7 @@ import {Banner} from '../../components/feedback/Banner';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {Screen} from '../../components/layout/Screen';
 import {Text} from '../../components/layout/Text';
+import {useLocale} from '../../components/useLocale';
 import {spacing} from '../../constants/theme';
 import {useNearbyBikes} from '../../hooks/map/useNearbyBikes';
 import {useMoneyFormat} from '../../hooks/useUser';
@@ -25,12 +26,13 @@ const SORT_TABS = [
 ] as const;
 
 export function NearbyBikesScreen() {
+  const locale = useLocale();
   const formatCents = useMoneyFormat();
   const nearby = useNearbyBikes();
   const {offers, filterFleet, filterBikeType} = nearby;
   const filterLabel = compact([
     filterFleet?.name,
-    filterBikeType && formatBikeType(filterBikeType),
+    filterBikeType && formatBikeType(locale, filterBikeType),
   ]).join(' · ');
 
   return (
@@ -85,7 +87,7 @@ export function NearbyBikesScreen() {
             <EmptyState
               illustration="map"
               title="No bikes nearby"
-              message={`None is available within ${formatDistance(nearby.radiusMeters)} right now.`}
+              message={`None is available within ${formatDistance(locale, nearby.radiusMeters)} right now.`}
               action={{label: 'Back to the map', onPress: nearby.openMap}}
             />
           )}

@@ -3,10 +3,12 @@ import {getBikeStatus} from '../../../domain/fleet/bikeStatus';
 import {getClosingTime} from '../../../domain/fleet/fleetHours';
 import {RATE_LIMITS} from '../../../domain/limits';
 import {formatInstant} from '../../../domain/localization/format';
+import type {Locale} from '../../../domain/localization/locale';
 import {getReservationExpiry} from '../../../domain/ride/reservation';
 import type {Fleet, Pricing} from '../../../domain/schemas/fleet';
 import {HOUR_MS} from '../../../domain/time';
 import {Text} from '../../components/layout/Text';
+import {useLocale} from '../../components/useLocale';
 import {useBookingChoice} from '../../hooks/map/useBikeActions';
 import type {BikeOffer} from '../../hooks/map/useBikeSheet';
 import {BikeFact} from './BikeFact';
@@ -33,9 +35,10 @@ export function PricingOffers({
   isBookingSkipped,
   nowMs,
 }: PricingOffersProps) {
+  const locale = useLocale();
   const {booking} = useBookingChoice(offer.bike, isBookingSkipped);
   const sentences = [
-    isScanned ? null : formatReservationOffer(offer, nowMs),
+    isScanned ? null : formatReservationOffer(locale, offer, nowMs),
     formatWaiverOffer(offer.pricing),
   ].filter(sentence => sentence !== null);
 
@@ -52,6 +55,7 @@ export function PricingOffers({
 
 /** Renders only within `CLOSING_LEAD_MS` before the fleet closes. */
 export function ClosingTime({fleet, nowMs}: ClosingTimeProps) {
+  const locale = useLocale();
   const closingAt = getClosingTime(fleet, nowMs) ?? Infinity;
 
   return (
@@ -60,7 +64,7 @@ export function ClosingTime({fleet, nowMs}: ClosingTimeProps) {
       <BikeFact
         icon={Clock}
         color="warning"
-        text={`Closes at ${formatInstant(closingAt, 'time', fleet.timezone)}. Start before then.`}
+        text={`Closes at ${formatInstant(locale, closingAt, 'time', fleet.timezone)}. Start before then.`}
       />
     )
   );
@@ -79,12 +83,16 @@ export function formatWaiverOffer({
   return `Return a faulty bike within ${duration} and pay nothing, up to ${RATE_LIMITS.faultWaivers.maxCount} times a day.`;
 }
 
-function formatReservationOffer({fleet, pricing}: BikeOffer, nowMs: number) {
+function formatReservationOffer(
+  locale: Locale,
+  {fleet, pricing}: BikeOffer,
+  nowMs: number,
+) {
   const expiresAt = getReservationExpiry(fleet, pricing, nowMs);
   if (expiresAt === null || expiresAt <= nowMs) {
     return null;
   }
   return expiresAt === getClosingTime(fleet, nowMs)
-    ? `Reserve free until ${formatInstant(expiresAt, 'time', fleet.timezone)}.`
+    ? `Reserve free until ${formatInstant(locale, expiresAt, 'time', fleet.timezone)}.`
     : `Reserve free for ${pricing.reservationMinutes} min.`;
 }

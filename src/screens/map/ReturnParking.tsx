@@ -2,6 +2,8 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import SquareParking from 'lucide-react-native/icons/square-parking';
 import {GEOFENCE_TOLERANCE_METERS} from '../../../domain/geo/geofence';
 import {formatDistance} from '../../../domain/localization/format';
+import type {Locale} from '../../../domain/localization/locale';
+import {useLocale} from '../../components/useLocale';
 import type {NearestParking} from '../../hooks/map/useBikeSheet';
 import {useMoneyFormat} from '../../hooks/useUser';
 import {BikeFact} from './BikeFact';
@@ -16,12 +18,16 @@ export function ReturnParking({
   nearestParking,
   outOfAreaFeeCents,
 }: ReturnParkingProps) {
+  const locale = useLocale();
   const formatCents = useMoneyFormat();
 
   return (
     <>
       {nearestParking && (
-        <BikeFact icon={MapPin} text={formatBikeLocation(nearestParking)} />
+        <BikeFact
+          icon={MapPin}
+          text={formatBikeLocation(locale, nearestParking)}
+        />
       )}
       <BikeFact
         icon={SquareParking}
@@ -36,11 +42,11 @@ export function ReturnParking({
   );
 }
 
-export function formatBikeLocation({
-  parkingArea,
-  distanceMeters,
-}: NonNullable<NearestParking>): string {
+export function formatBikeLocation(
+  locale: Locale,
+  {parkingArea, distanceMeters}: NonNullable<NearestParking>,
+): string {
   return distanceMeters <= GEOFENCE_TOLERANCE_METERS
     ? `Parked at ${parkingArea.name}`
-    : `Parked ${formatDistance(distanceMeters)} from ${parkingArea.name}`;
+    : `Parked ${formatDistance(locale, distanceMeters)} from ${parkingArea.name}`;
 }

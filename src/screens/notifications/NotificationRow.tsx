@@ -11,6 +11,7 @@ import {IconDisc} from '../../components/illustrations/IconDisc';
 import {Card} from '../../components/layout/Card';
 import {Text} from '../../components/layout/Text';
 import type {IconComponent} from '../../components/types';
+import {useLocale} from '../../components/useLocale';
 import {spacing} from '../../constants/theme';
 
 const CATEGORY_ICONS: Record<NotificationCategory, IconComponent> = {
@@ -31,6 +32,7 @@ export function NotificationRow({
   nowMs,
   onPress,
 }: NotificationRowProps) {
+  const locale = useLocale();
   const isUnread = notification.readAt === null;
 
   return (
@@ -46,7 +48,7 @@ export function NotificationRow({
         </Text>
         <View style={styles.footer}>
           <Text variant="caption" color="textSecondary">
-            {formatAge(notification.createdAt, nowMs)}
+            {formatAge(locale, notification.createdAt, nowMs)}
           </Text>
           {isUnread && <Badge label="New" tone="primary" />}
         </View>

@@ -1,9 +1,10 @@
-import {DELETION_EFFECTS} from '../../../domain/account/accountDeletion';
+import {getLegalDocument} from '../../../domain/account/legalDocuments';
 import {Button} from '../../components/controls/Button';
 import {Banner} from '../../components/feedback/Banner';
 import {Dialog} from '../../components/feedback/Dialog';
 import {LegalSections} from '../../components/layout/LegalSections';
 import {Screen} from '../../components/layout/Screen';
+import {useLocale} from '../../components/useLocale';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {useSubmitDialog} from '../../hooks/useSubmitDialog';
 import {useMoneyFormat, useUser} from '../../hooks/useUser';
@@ -11,6 +12,7 @@ import {markUserDeleted} from '../../redux/api/userApi';
 import {selectHasUnfinishedRide} from '../../redux/features/ride/selectors';
 
 export function DeleteAccountScreen() {
+  const locale = useLocale();
   const {id, email, walletBalanceCents} = useUser();
   const formatCents = useMoneyFormat();
   const dispatch = useAppDispatch();
@@ -47,7 +49,7 @@ export function DeleteAccountScreen() {
       )}
       <LegalSections
         introduction="This closes your account with every operator, and it can’t be undone."
-        sections={DELETION_EFFECTS}
+        sections={getLegalDocument(locale, 'deletion').sections}
       />
       <Dialog
         {...deletion.dialogProps}

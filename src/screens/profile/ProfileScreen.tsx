@@ -2,6 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import FileText from 'lucide-react-native/icons/file-text';
 import IdCard from 'lucide-react-native/icons/id-card';
+import Languages from 'lucide-react-native/icons/languages';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -15,6 +16,7 @@ import {MenuRow} from '../../components/controls/MenuRow';
 import type {BadgeProps} from '../../components/feedback/Badge';
 import {Divider} from '../../components/layout/Divider';
 import {Screen} from '../../components/layout/Screen';
+import {useLocale} from '../../components/useLocale';
 import {spacing} from '../../constants/theme';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useUser} from '../../hooks/useUser';
@@ -30,6 +32,7 @@ const ID_STATUS_BADGES: Record<User['idStatus'], BadgeProps | null> = {
 };
 
 export function ProfileScreen() {
+  const {t} = useLocale();
   const user = useUser();
   const {navigate} = useAppNavigation();
   const [isSignOutVisible, setIsSignOutVisible] = useState(false);
@@ -61,6 +64,11 @@ export function ProfileScreen() {
           icon={Bell}
           label="Notifications"
           onPress={() => navigate(ScreenName.NotificationSettings)}
+        />
+        <MenuRow
+          icon={Languages}
+          label={t('account.language.title')}
+          onPress={() => navigate(ScreenName.Language)}
         />
         <MenuRow
           icon={LifeBuoy}

@@ -1,4 +1,4 @@
-import {AGREEMENT} from '../../../domain/account/agreement';
+import {getLegalDocument} from '../../../domain/account/legalDocuments';
 import {hasSignedCurrentAgreement} from '../../../domain/account/user';
 import {formatInstant} from '../../../domain/localization/format';
 import {Banner} from '../../components/feedback/Banner';
@@ -6,9 +6,11 @@ import {Card} from '../../components/layout/Card';
 import {DetailRow} from '../../components/layout/DetailRow';
 import {LegalSections} from '../../components/layout/LegalSections';
 import {Screen} from '../../components/layout/Screen';
+import {useLocale} from '../../components/useLocale';
 import {useUser} from '../../hooks/useUser';
 
 export function SignedAgreementScreen() {
+  const locale = useLocale();
   const user = useUser();
   const {agreementSignedName, agreementSignedAt, agreementVersion} = user;
 
@@ -21,7 +23,7 @@ export function SignedAgreementScreen() {
             <DetailRow label="Signed by" value={agreementSignedName} />
             <DetailRow
               label="Signed on"
-              value={formatInstant(agreementSignedAt, 'dateTime')}
+              value={formatInstant(locale, agreementSignedAt, 'dateTime')}
             />
             <DetailRow label="Version" value={agreementVersion} />
           </Card>
@@ -29,7 +31,7 @@ export function SignedAgreementScreen() {
       {!hasSignedCurrentAgreement(user) && (
         <Banner message="The text below is a newer version. We’ll ask you to sign it after your ride." />
       )}
-      <LegalSections {...AGREEMENT} />
+      <LegalSections {...getLegalDocument(locale, 'agreement')} />
     </Screen>
   );
 }

@@ -16,6 +16,7 @@ import {BIKE_TYPE_ICONS} from '../../components/illustrations/BikeTypeIcon';
 import {IconDisc} from '../../components/illustrations/IconDisc';
 import {Card} from '../../components/layout/Card';
 import {Text, useHasRoomForIcon} from '../../components/layout/Text';
+import {useLocale} from '../../components/useLocale';
 import {spacing} from '../../constants/theme';
 import {useReservation} from '../../hooks/reservations/useReservation';
 import {useReservationCard} from '../../hooks/reservations/useReservationCard';
@@ -30,10 +31,15 @@ interface ReservationCardProps {
 }
 
 function ReservationCard({reservation}: ReservationCardProps) {
+  const locale = useLocale();
   const {isExpired, isRevoked, distanceMeters, step, ...card} =
     useReservationCard(reservation);
   const hasRoomForIcon = useHasRoomForIcon();
-  const bikeName = formatBikeName(reservation.bikeType, reservation.bikeCode);
+  const bikeName = formatBikeName(
+    locale,
+    reservation.bikeType,
+    reservation.bikeCode,
+  );
 
   if (isExpired || isRevoked) {
     return (
@@ -70,7 +76,7 @@ function ReservationCard({reservation}: ReservationCardProps) {
           <Text color="textSecondary" maxFontSizeMultiplier={1.3}>
             {distanceMeters === null
               ? 'Reserved for you'
-              : `Reserved · ${formatDistance(distanceMeters)} away`}
+              : `Reserved · ${formatDistance(locale, distanceMeters)} away`}
           </Text>
         </View>
         <ReservationCountdown

@@ -2,7 +2,8 @@ import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import Hand from 'lucide-react-native/icons/hand';
 import {Banner} from '../../components/feedback/Banner';
-import {getRideFailureMessage} from '../../constants/refusalMessages/rideActions';
+import {useLocale} from '../../components/useLocale';
+import {getFailureMessage} from '../../hooks/failureMessages';
 import type {LockAttemptControls} from '../../hooks/ride/useLockAttempt';
 import type {RideActionFailure} from '../../redux/features/ride/rideAttemptSlice';
 
@@ -20,6 +21,7 @@ interface LockAttemptBannerProps {
 
 /** Shows the failure or the delay of the lock attempt, with its remedy. */
 export function LockAttemptBanner({lock}: LockAttemptBannerProps) {
+  const locale = useLocale();
   const {attempt} = lock;
   if (!attempt || (attempt.isPending && attempt.transport === 'ble')) {
     return null;
@@ -30,7 +32,7 @@ export function LockAttemptBanner({lock}: LockAttemptBannerProps) {
       <Banner
         icon={Hand}
         title="Close the lock by hand"
-        message={getRideFailureMessage(failure)}
+        message={getFailureMessage(locale, failure)}
       />
     );
   }
@@ -49,7 +51,7 @@ export function LockAttemptBanner({lock}: LockAttemptBannerProps) {
     ? SIGNAL_TITLES[failure.reason]
     : 'This is taking a while';
   if (failure && !title) {
-    return <Banner tone="error" message={getRideFailureMessage(failure)} />;
+    return <Banner tone="error" message={getFailureMessage(locale, failure)} />;
   }
   return (
     isBluetoothOffered && (

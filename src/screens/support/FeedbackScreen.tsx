@@ -12,6 +12,7 @@ import {DetailRow} from '../../components/layout/DetailRow';
 import {Divider} from '../../components/layout/Divider';
 import {Screen} from '../../components/layout/Screen';
 import {Text} from '../../components/layout/Text';
+import {useLocale} from '../../components/useLocale';
 import {describeRideEnd} from '../../constants/rideEndMessages';
 import {useLatestRide} from '../../hooks/ride/useRide';
 import {useAppNavigation, useRouteParams} from '../../hooks/useAppNavigation';
@@ -88,8 +89,9 @@ export function FeedbackScreen() {
 
 /** How the latest ride ended. */
 function RideEndBanner() {
+  const locale = useLocale();
   const endReason = useLatestRide()?.endReason;
-  const banner = endReason ? describeRideEnd(endReason) : null;
+  const banner = endReason ? describeRideEnd(locale, endReason) : null;
   useAnnouncement(banner?.message);
   return banner && <Banner {...banner} />;
 }

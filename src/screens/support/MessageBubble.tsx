@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {formatInstant} from '../../../domain/localization/format';
 import type {TicketMessage} from '../../../domain/schemas/ticket';
 import {Text} from '../../components/layout/Text';
+import {useLocale} from '../../components/useLocale';
 import {colors, radii, spacing} from '../../constants/theme';
 
 interface MessageBubbleProps {
@@ -9,6 +10,7 @@ interface MessageBubbleProps {
 }
 
 export function MessageBubble({message}: MessageBubbleProps) {
+  const locale = useLocale();
   const isFromUser = message.from === 'user';
 
   return (
@@ -24,7 +26,7 @@ export function MessageBubble({message}: MessageBubbleProps) {
       </View>
       <Text variant="caption" color="textSecondary">
         {isFromUser ? 'You' : 'Support'} ·{' '}
-        {formatInstant(message.createdAt, 'dayTime')}
+        {formatInstant(locale, message.createdAt, 'dayTime')}
       </Text>
     </View>
   );

@@ -5,6 +5,7 @@ import {formatInstant} from '../../../domain/localization/format';
 import type {Ticket} from '../../../domain/schemas/ticket';
 import {Button} from '../../components/controls/Button';
 import {ListRow} from '../../components/controls/ListRow';
+import {useLocale} from '../../components/useLocale';
 import {spacing} from '../../constants/theme';
 import type {useTicketThread} from '../../hooks/support/useTicketThread';
 import {MessageBubble} from './MessageBubble';
@@ -43,12 +44,13 @@ export function MessageList({messages, ticket}: MessageListProps) {
 
 /** The ride or the booking that the ticket is about. */
 function AttachmentRow({ticket: {ride, booking}}: {ticket: Ticket}) {
+  const locale = useLocale();
   if (ride) {
     return (
       <ListRow
         icon={Paperclip}
         title={`Ride on bike ${ride.bikeCode}`}
-        subtitle={`${ride.fleetName} · ${formatInstant(ride.createdAt, 'dateTime')}`}
+        subtitle={`${ride.fleetName} · ${formatInstant(locale, ride.createdAt, 'dateTime')}`}
       />
     );
   }
@@ -57,7 +59,7 @@ function AttachmentRow({ticket: {ride, booking}}: {ticket: Ticket}) {
       <ListRow
         icon={Paperclip}
         title={`Booking with ${booking.fleetName}`}
-        subtitle={formatBookingWindow(booking)}
+        subtitle={formatBookingWindow(locale, booking)}
       />
     )
   );

@@ -1,4 +1,5 @@
 import {formatProblemCategory} from '../../../domain/localization/format';
+import type {Locale} from '../../../domain/localization/locale';
 import type {ProblemReport} from '../../../domain/schemas/support';
 import {Button} from '../../components/controls/Button';
 import {AsyncContent} from '../../components/feedback/AsyncContent';
@@ -8,6 +9,7 @@ import {Card} from '../../components/layout/Card';
 import {Divider} from '../../components/layout/Divider';
 import {Screen} from '../../components/layout/Screen';
 import {Text} from '../../components/layout/Text';
+import {useLocale} from '../../components/useLocale';
 import {useMarkNotificationsRead} from '../../hooks/notifications/useMarkNotificationsRead';
 import {useAppNavigation, useRouteParams} from '../../hooks/useAppNavigation';
 import {useListener} from '../../hooks/useListener';
@@ -34,6 +36,7 @@ const STATE_TEXTS: Record<
 };
 
 export function ProblemReportScreen() {
+  const locale = useLocale();
   const {value: report, status, retry} = useProblemReport();
   const navigation = useAppNavigation();
 
@@ -50,7 +53,9 @@ export function ProblemReportScreen() {
             <Card>
               <ReportProgress report={report} />
               <Divider />
-              <Text variant="bodyStrong">{formatReportTitle(report)} </Text>
+              <Text variant="bodyStrong">
+                {formatReportTitle(locale, report)}{' '}
+              </Text>
               {report.text !== '' && (
                 <Text color="textSecondary">{report.text}</Text>
               )}
@@ -68,14 +73,13 @@ export function ProblemReportScreen() {
   );
 }
 
-export function formatReportTitle({
-  isNote,
-  category,
-  bikeCode,
-}: ProblemReport): string {
+export function formatReportTitle(
+  locale: Locale,
+  {isNote, category, bikeCode}: ProblemReport,
+): string {
   return isNote
     ? `Note · Bike ${bikeCode}`
-    : `${formatProblemCategory(category)} · Bike ${bikeCode}`;
+    : `${formatProblemCategory(locale, category)} · Bike ${bikeCode}`;
 }
 
 function useProblemReport() {

@@ -5,6 +5,7 @@ import {formatInstant} from '../../../domain/localization/format';
 import type {ProblemReport} from '../../../domain/schemas/support';
 import {IconDisc} from '../../components/illustrations/IconDisc';
 import {Text} from '../../components/layout/Text';
+import {useLocale} from '../../components/useLocale';
 import {spacing} from '../../constants/theme';
 
 const MARK_SIZE = 28;
@@ -14,6 +15,7 @@ interface ReportProgressProps {
 }
 
 export function ReportProgress({report}: ReportProgressProps) {
+  const locale = useLocale();
   const steps = [
     {state: 'sent', label: 'Sent', reachedAt: report.createdAt},
     {state: 'forwarded', label: 'Forwarded', reachedAt: report.forwardedAt},
@@ -43,7 +45,7 @@ export function ReportProgress({report}: ReportProgressProps) {
         </Text>
         {reachedAt !== null && (
           <Text variant="caption" color="textSecondary">
-            {formatInstant(reachedAt, 'dayTime')}
+            {formatInstant(locale, reachedAt, 'dayTime')}
           </Text>
         )}
       </View>

@@ -1,9 +1,9 @@
 import Star from 'lucide-react-native/icons/star';
 import {StyleSheet, View} from 'react-native';
-import {formatCount} from '../../../domain/localization/format';
 import {Touchable} from '../../components/controls/Touchable';
 import {FieldError} from '../../components/forms/FieldError';
 import {Text} from '../../components/layout/Text';
+import {useLocale} from '../../components/useLocale';
 import {colors, spacing} from '../../constants/theme';
 
 const STAR_SIZE = 40;
@@ -19,6 +19,7 @@ interface StarRatingProps {
 }
 
 export function StarRating({value, error, onChange}: StarRatingProps) {
+  const {t} = useLocale();
   return (
     <View style={styles.rating}>
       <View role="radiogroup" aria-label="Rating" style={styles.stars}>
@@ -26,7 +27,7 @@ export function StarRating({value, error, onChange}: StarRatingProps) {
           <Touchable
             key={rating}
             role="radio"
-            aria-label={formatCount(rating, 'star')}
+            aria-label={t('support.feedback.starCount', {count: rating})}
             aria-checked={rating === value}
             onPress={() => onChange(rating)}
             style={styles.star}>

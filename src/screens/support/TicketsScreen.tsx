@@ -5,6 +5,7 @@ import {TextTabs} from '../../components/controls/TextTabs';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {PagedList} from '../../components/layout/PagedList';
 import {Screen} from '../../components/layout/Screen';
+import {useLocale} from '../../components/useLocale';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {usePagedList} from '../../hooks/usePagedList';
 import {useUser} from '../../hooks/useUser';
@@ -42,6 +43,7 @@ export function TicketsScreen() {
 }
 
 function TicketList() {
+  const locale = useLocale();
   const tickets = usePagedList(useListTicketsInfiniteQuery(useUser().id));
   const {navigate} = useAppNavigation();
 
@@ -52,7 +54,7 @@ function TicketList() {
         <SupportCard
           title={subject}
           state={state}
-          caption={`Updated ${formatInstant(updatedAt, 'dateTime')}`}
+          caption={`Updated ${formatInstant(locale, updatedAt, 'dateTime')}`}
           onPress={() => navigate(ScreenName.TicketThread, {ticketId: id})}
         />
       )}
@@ -68,6 +70,7 @@ function TicketList() {
 }
 
 function ReportList() {
+  const locale = useLocale();
   const reports = usePagedList(
     useListProblemReportsInfiniteQuery(useUser().id),
   );
@@ -78,9 +81,9 @@ function ReportList() {
       list={reports}
       renderItem={report => (
         <SupportCard
-          title={formatReportTitle(report)}
+          title={formatReportTitle(locale, report)}
           state={report.state}
-          caption={`${report.fleetName} · ${formatInstant(report.createdAt, 'dateTime')}`}
+          caption={`${report.fleetName} · ${formatInstant(locale, report.createdAt, 'dateTime')}`}
           onPress={() =>
             navigate(ScreenName.ProblemReport, {reportId: report.id})
           }

@@ -5,7 +5,8 @@ import {AsyncContent} from '../../components/feedback/AsyncContent';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {Spinner} from '../../components/feedback/Spinner';
 import {Screen} from '../../components/layout/Screen';
-import {getFailureMessage} from '../../constants/refusalMessages';
+import {useLocale} from '../../components/useLocale';
+import {getFailureMessage} from '../../hooks/failureMessages';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useLoadStatus} from '../../hooks/useLoadStatus';
 import {useServices} from '../../hooks/useServices';
@@ -14,6 +15,7 @@ import {useCreateCardSessionQuery} from '../../redux/api/paymentMethodsApi';
 import {convertToRequestFailure} from '../../redux/api/requestFailure';
 
 export function AddCardScreen() {
+  const locale = useLocale();
   const {CardEntryPage} = useServices();
   const navigation = useAppNavigation();
   const [requestId, setRequestId] = useState(() => createUuid());
@@ -63,7 +65,7 @@ export function AddCardScreen() {
           title={
             save.isOutcomeUnknown ? 'Checking your card' : 'Card not added'
           }
-          message={getFailureMessage(failure)}
+          message={getFailureMessage(locale, failure)}
           action={
             draft
               ? {label: 'Try again', onPress: () => save.submit(draft)}

@@ -2,11 +2,13 @@ import {Keyboard} from 'react-native';
 import {couponFormSchema} from '../../../domain/callables/payments';
 import {Button} from '../../components/controls/Button';
 import {FormTextField} from '../../components/forms/FormTextField';
+import {useLocale} from '../../components/useLocale';
 import {showToast} from '../../config/toast';
-import {getFailureMessage} from '../../constants/refusalMessages';
+import {getFailureMessage} from '../../hooks/failureMessages';
 import {useSubmitForm} from '../../hooks/useSubmitForm';
 
 export function CouponForm() {
+  const locale = useLocale();
   const form = useSubmitForm(couponFormSchema, {
     defaultValues: {code: ''},
     sendRequest: (draft, callServer) => callServer('saveCoupon', draft),
@@ -16,7 +18,7 @@ export function CouponForm() {
       showToast({tone: 'success', message: `${code} is saved.`});
     },
     onFailure(failure) {
-      form.setError('code', {message: getFailureMessage(failure)});
+      form.setError('code', {message: getFailureMessage(locale, failure)});
     },
   });
 

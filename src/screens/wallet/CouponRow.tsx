@@ -1,7 +1,9 @@
 import TicketPercent from 'lucide-react-native/icons/ticket-percent';
 import {formatInstant} from '../../../domain/localization/format';
+import type {Locale} from '../../../domain/localization/locale';
 import type {UserCoupon} from '../../../domain/schemas/coupon';
 import {ListRow} from '../../components/controls/ListRow';
+import {useLocale} from '../../components/useLocale';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useMoneyFormat} from '../../hooks/useUser';
 import {ScreenName} from '../../routes/screenName';
@@ -11,6 +13,7 @@ interface CouponRowProps {
 }
 
 export function CouponRow({coupon}: CouponRowProps) {
+  const locale = useLocale();
   const navigation = useAppNavigation();
   const formatCents = useMoneyFormat();
   const {amountOffCents, minSpendCents, operatorName, receiptId} = coupon;
@@ -29,7 +32,7 @@ export function CouponRow({coupon}: CouponRowProps) {
       icon={TicketPercent}
       iconColor={color}
       title={coupon.code}
-      subtitle={`${operatorTerm}${spendTerm}\n${formatValidity(coupon)}`}
+      subtitle={`${operatorTerm}${spendTerm}\n${formatValidity(locale, coupon)}`}
       value={`${discount} off`}
       valueColor={color}
       onPress={
@@ -41,8 +44,11 @@ export function CouponRow({coupon}: CouponRowProps) {
   );
 }
 
-function formatValidity({state, validUntil}: UserCoupon): string {
-  const date = formatInstant(validUntil, 'date');
+function formatValidity(
+  locale: Locale,
+  {state, validUntil}: UserCoupon,
+): string {
+  const date = formatInstant(locale, validUntil, 'date');
   return {
     saved: `Valid until ${date}`,
     used: 'Used · View receipt',

@@ -5,8 +5,10 @@ import TicketPercent from 'lucide-react-native/icons/ticket-percent';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Wallet from 'lucide-react-native/icons/wallet';
 import {formatInstant} from '../../../domain/localization/format';
+import type {Locale} from '../../../domain/localization/locale';
 import type {LedgerEntry} from '../../../domain/schemas/payment';
 import {ListRow} from '../../components/controls/ListRow';
+import {useLocale} from '../../components/useLocale';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useMoneyFormat} from '../../hooks/useUser';
 import {useReceipt} from '../../hooks/wallet/useReceipt';
@@ -17,12 +19,16 @@ interface LedgerEntryRowProps {
 }
 
 export function LedgerEntryRow({entry}: LedgerEntryRowProps) {
+  const locale = useLocale();
   const navigation = useAppNavigation();
   const formatCents = useMoneyFormat();
   const {type, amountCents, receiptId, description, sourceLabel} = entry;
   // An entry of release 1.0.0 has no `trip`.
   const receipt = useReceipt(entry.trip ? null : receiptId).value;
-  const date = formatEntryDate({...entry, trip: receipt?.trip ?? entry.trip});
+  const date = formatEntryDate(locale, {
+    ...entry,
+    trip: receipt?.trip ?? entry.trip,
+  });
   const isCredit = amountCents > 0;
   const amount = formatCents(amountCents);
   // A coupon is not a payment, so its amount is omitted from the amount column.
@@ -48,16 +54,13 @@ export function LedgerEntryRow({entry}: LedgerEntryRowProps) {
 }
 
 /** A ride's entries use the ride's date in History. */
-function formatEntryDate({
-  type,
-  amountCents,
-  rideId,
-  trip,
-  createdAt,
-}: LedgerEntry): string {
+function formatEntryDate(
+  locale: Locale,
+  {type, amountCents, rideId, trip, createdAt}: LedgerEntry,
+): string {
   const isPayment = type === 'charge' || (type === 'coupon' && amountCents > 0);
   const instantMs = trip && rideId && isPayment ? trip.startedAt : createdAt;
-  return formatInstant(instantMs, 'date', trip?.timezone);
+  return formatInstant(locale, instantMs, 'date', trip?.timezone);
 }
 
 function getIconAndTitle({type, source, amountCents, rideId}: LedgerEntry) {

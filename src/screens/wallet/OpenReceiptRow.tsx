@@ -5,6 +5,7 @@ import {sumCents} from '../../../domain/billing/money';
 import {formatInstant, formatMoney} from '../../../domain/localization/format';
 import type {Receipt} from '../../../domain/schemas/receipt';
 import {ListRow} from '../../components/controls/ListRow';
+import {useLocale} from '../../components/useLocale';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {ScreenName} from '../../routes/screenName';
 import {getReceiptBadge} from '../history/receiptBadge';
@@ -15,19 +16,20 @@ interface OpenReceiptRowProps {
 
 /** A debt, a pending charge or a pending refund. Its ledger entry is written when it completes. */
 export function OpenReceiptRow({receipt}: OpenReceiptRowProps) {
+  const locale = useLocale();
   const navigation = useAppNavigation();
   const {id: receiptId, trip, paymentMethodLabel} = receipt;
   const {icon, title, status, amountCents, instantMs} = getOpenAmount(receipt);
-  const date = formatInstant(instantMs, 'date', trip.timezone);
+  const date = formatInstant(locale, instantMs, 'date', trip.timezone);
 
   return (
     <ListRow
       icon={icon}
       title={title}
       subtitle={`${trip.fleetName}\n${date} · ${paymentMethodLabel ?? 'No card'}`}
-      value={formatMoney(amountCents, receipt.currency)}
+      value={formatMoney(locale, amountCents, receipt.currency)}
       valueColor={status === 'declined' ? 'error' : 'textSecondary'}
-      badge={getReceiptBadge(status)}
+      badge={getReceiptBadge(locale, status)}
       onPress={() => navigation.navigate(ScreenName.Receipt, {receiptId})}
     />
   );

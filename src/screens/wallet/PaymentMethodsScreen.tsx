@@ -5,7 +5,8 @@ import {Dialog} from '../../components/feedback/Dialog';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {Screen} from '../../components/layout/Screen';
 import {Text} from '../../components/layout/Text';
-import {showFailureToast} from '../../hooks/requestToasts';
+import {useLocale} from '../../components/useLocale';
+import {showFailureToast} from '../../hooks/failureMessages';
 import {useAppSelector} from '../../hooks/useStore';
 import {useCallableSubmit} from '../../hooks/useSubmit';
 import {useSubmitDialog} from '../../hooks/useSubmitDialog';
@@ -16,6 +17,7 @@ import {PaymentMethodRow} from './PaymentMethodRow';
 import {ProcessorNote} from './ProcessorNote';
 
 export function PaymentMethodsScreen() {
+  const locale = useLocale();
   const {
     value: methods = [],
     defaultMethod,
@@ -25,7 +27,7 @@ export function PaymentMethodsScreen() {
   const hasMethods = methods.length > 0;
   const hasUnfinishedRide = useAppSelector(selectHasUnfinishedRide);
   const choice = useCallableSubmit('setDefaultPaymentMethod', {
-    onFailure: showFailureToast,
+    onFailure: failure => showFailureToast(locale, failure),
   });
   const defaultId = choice.pendingDraft?.paymentMethodId ?? defaultMethod?.id;
   const {target, openDialog, dialogProps} = useSubmitDialog(

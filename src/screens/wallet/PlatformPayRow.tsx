@@ -1,9 +1,10 @@
 import {useState} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
-import {PAYMENT_METHOD_KIND_LABELS} from '../../../domain/billing/paymentMethod';
+import {PLATFORM_PAY_NAMES} from '../../../domain/billing/paymentMethod';
 import {usePendingPress} from '../../components/controls/usePendingPress';
 import {Banner} from '../../components/feedback/Banner';
 import {Text} from '../../components/layout/Text';
+import {useLocale} from '../../components/useLocale';
 import {colors, spacing} from '../../constants/theme';
 import {useServices} from '../../hooks/useServices';
 import {useMoneyFormat, useUser} from '../../hooks/useUser';
@@ -14,10 +15,11 @@ import {
 } from '../../services/payments';
 
 export function PlatformPayRow({provider}: {provider: PlatformPayProvider}) {
+  const locale = useLocale();
   const {platformPay, PlatformPayButton} = useServices();
   const {currency} = useUser();
   const formatCents = useMoneyFormat();
-  const label = PAYMENT_METHOD_KIND_LABELS[provider];
+  const label = PLATFORM_PAY_NAMES[provider];
   const save = useSavePaymentMethod({screenCount: 1});
   const [sheetError, setSheetError] = useState<string>();
   const {isPending: isSheetOpen, handlePress} = usePendingPress(addProvider);
@@ -28,7 +30,7 @@ export function PlatformPayRow({provider}: {provider: PlatformPayProvider}) {
     save.reset();
     setSheetError(undefined);
     try {
-      const token = await platformPay.requestPaymentToken(currency);
+      const token = await platformPay.requestPaymentToken(locale, currency);
       if (token !== null) {
         save.submit({kind: provider, token});
       }

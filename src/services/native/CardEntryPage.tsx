@@ -1,5 +1,6 @@
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {WebView} from 'react-native-webview';
+import {useLocale} from '../../components/useLocale';
 import {colors} from '../../constants/theme';
 import type {CardEntryPageProps} from '../payments';
 
@@ -41,7 +42,7 @@ export function CardEntryPage({
       incognito
       originWhitelist={ORIGIN_ALLOWLIST}
       startInLoadingState
-      renderLoading={renderLoadingIndicator}
+      renderLoading={() => <LoadingIndicator />}
       onShouldStartLoadWithRequest={handleRequest}
       onError={handleError}
       onHttpError={handleError}
@@ -51,10 +52,11 @@ export function CardEntryPage({
   );
 }
 
-function renderLoadingIndicator() {
+function LoadingIndicator() {
+  const {t} = useLocale();
   return (
     <ActivityIndicator
-      accessibilityLabel="Loading the card form"
+      accessibilityLabel={t('wallet.cardEntry.loading')}
       color={colors.primary}
       size="large"
       style={[StyleSheet.absoluteFill, styles.page]}

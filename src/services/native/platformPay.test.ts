@@ -1,4 +1,5 @@
 import {NativeModules} from 'react-native';
+import {DEFAULT_LOCALE} from '../../../domain/localization/locale';
 import {setPlatform} from '../../../tests/support/app/nativeSystem';
 import {createNativePlatformPay} from './platformPay';
 
@@ -64,7 +65,7 @@ describe('Apple Pay', () => {
   });
 
   it('passes the merchant settings and the currency to the sheet', async () => {
-    await createPlatformPay('ios').requestPaymentToken('EUR');
+    await createPlatformPay('ios').requestPaymentToken(DEFAULT_LOCALE, 'EUR');
 
     expect(JSON.parse(Payments.show.mock.lastCall[0])).toMatchObject({
       merchantIdentifier: 'merchant.example',
@@ -74,7 +75,10 @@ describe('Apple Pay', () => {
   });
 
   it('returns the token as JSON and closes the sheet', async () => {
-    const token = await createPlatformPay('ios').requestPaymentToken('EUR');
+    const token = await createPlatformPay('ios').requestPaymentToken(
+      DEFAULT_LOCALE,
+      'EUR',
+    );
 
     expect(token).toBe(
       '{"transactionIdentifier":"T1","paymentData":{"version":"EC_v1"}}',
@@ -95,7 +99,10 @@ describe('Google Pay', () => {
   });
 
   it('passes the gateway settings and the environment to the sheet', async () => {
-    await createPlatformPay('android').requestPaymentToken('EUR');
+    await createPlatformPay('android').requestPaymentToken(
+      DEFAULT_LOCALE,
+      'EUR',
+    );
 
     const [methodData, details] = Payments.show.mock.lastCall;
     expect(
@@ -108,9 +115,12 @@ describe('Google Pay', () => {
   });
 
   it('returns the signed token unchanged', async () => {
-    expect(await createPlatformPay('android').requestPaymentToken('EUR')).toBe(
-      SIGNED_TOKEN,
-    );
+    expect(
+      await createPlatformPay('android').requestPaymentToken(
+        DEFAULT_LOCALE,
+        'EUR',
+      ),
+    ).toBe(SIGNED_TOKEN);
   });
 });
 
@@ -122,7 +132,9 @@ it.each([
   async (os, code) => {
     Payments.show.mockRejectedValue({code});
 
-    expect(await createPlatformPay(os).requestPaymentToken('EUR')).toBeNull();
+    expect(
+      await createPlatformPay(os).requestPaymentToken(DEFAULT_LOCALE, 'EUR'),
+    ).toBeNull();
   },
 );
 
@@ -130,6 +142,6 @@ it('rejects when the sheet fails', async () => {
   Payments.show.mockRejectedValue({code: 'no_view_controller'});
 
   await expect(
-    createPlatformPay('ios').requestPaymentToken('EUR'),
+    createPlatformPay('ios').requestPaymentToken(DEFAULT_LOCALE, 'EUR'),
   ).rejects.toEqual({code: 'no_view_controller'});
 });

@@ -40,9 +40,11 @@ export function createNativePlatformPay(
       const isAvailable = await request.canMakePayment().catch(() => false);
       return isAvailable ? provider : null;
     },
-    async requestPaymentToken(currency) {
+    async requestPaymentToken({t}, currency) {
       try {
-        const response = await createPaymentRequest(settings, currency).show();
+        const response = await createPaymentRequest(settings, currency, [
+          t('wallet.platformPay.sheetItem'),
+        ]).show();
         // The Apple Pay sheet stays open until the response is completed.
         await response.complete(PaymentComplete.SUCCESS);
         return provider === 'apple_pay'
@@ -61,6 +63,7 @@ export function createNativePlatformPay(
 function createPaymentRequest(
   settings: PlatformPaySettings,
   currency: string,
+  itemLabels: string[] = [],
 ): PaymentRequest {
   const commonData = {
     countryCode: settings.countryCode,
@@ -88,7 +91,7 @@ function createPaymentRequest(
       },
     ],
     {
-      displayItems: [{label: 'Card check, not charged', amount}],
+      displayItems: itemLabels.map(label => ({label, amount})),
       total: {label: 'Anyspoke', amount},
     },
   );

@@ -1,9 +1,11 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
+import {createFakeDevice} from '../../../dev/fakes/fakeDevice';
 import {getUserRef, loadUser} from '../../../functions/src/data/users';
 import {
   fillField,
   launchApp,
   pressButton,
+  pressControl,
   pressTab,
   restartApp,
 } from '../../support/app/app';
@@ -82,4 +84,56 @@ it('changes the email with a code sent to the new address', async () => {
   expect((await waitForMail(backend, 'rider@example.com')).text).toContain(
     'now uses moved@example.com',
   );
+});
+
+describe('language', () => {
+  async function launchSignedInApp() {
+    await seedUser(backend, {id: 'rider'});
+    const device = await launchApp(backend, {userId: 'rider'});
+    await pressTab('Profile');
+    return device;
+  }
+
+  it("requests the sign-in mail in the phone's language", async () => {
+    const device = createFakeDevice(backend);
+    device.locale.setLanguageTag('fr-FR');
+    await launchApp(backend, {device});
+
+    await fillField(/e-?mail/i, 'new@example.com');
+    await pressButton(/code/);
+
+    expect((await waitForMail(backend, 'new@example.com')).subject).toMatch(
+      /^\d{6} est votre code Anyspoke$/,
+    );
+  });
+
+  it("follows a change of the phone's language", async () => {
+    const device = await launchSignedInApp();
+
+    act(() => device.locale.setLanguageTag('de-AT'));
+
+    expect(await screen.findByRole('tab', {name: 'Fahrten'})).toBeOnTheScreen();
+    await waitFor(async () =>
+      expect(
+        (await loadUser(backend.firestore, 'rider')).phoneLocale,
+      ).toMatchObject({language: 'de', formatTag: 'de-AT'}),
+    );
+  });
+
+  it('keeps the chosen language after an offline restart', async () => {
+    const device = await launchSignedInApp();
+    await pressButton('Language');
+    await pressControl('radio', 'Español');
+    await screen.findByRole('heading', {name: 'Idioma'});
+    await waitFor(async () =>
+      expect(await device.storage.getItem('persist:session')).toContain(
+        'languageChoice',
+      ),
+    );
+
+    device.network.setMode('offline');
+    await restartApp(backend, device);
+
+    expect(await screen.findByRole('tab', {name: 'Viajes'})).toBeOnTheScreen();
+  });
 });

@@ -1,6 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {createFakeDevice} from '../../../dev/fakes/fakeDevice';
 import {createMemoryStorage} from '../../../dev/fakes/memoryStorage';
+import {DEFAULT_LOCALE} from '../../../domain/localization/locale';
 import {DAY_MS} from '../../../domain/time';
 import {launchApp, pressButton, pressTab} from '../../support/app/app';
 import {signInWithEmail} from '../../support/app/onboarding';
@@ -32,7 +33,7 @@ it('clears the stored data, the keychain and the reminders', async () => {
     expect(JSON.stringify(storage.getItems())).toContain('departing'),
   );
   await keychain.setItem('lockTokens', '{}');
-  await device.reminders.replaceReminders('ride', [
+  await device.reminders.replaceReminders(DEFAULT_LOCALE, 'ride', [
     {
       id: 'reminder',
       title: 'Title',

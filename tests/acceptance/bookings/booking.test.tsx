@@ -1,6 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {createRectangle} from '../../../dev/seed/createGeofence';
 import {formatInstant} from '../../../domain/localization/format';
+import {DEFAULT_LOCALE} from '../../../domain/localization/locale';
 import {
   fillField,
   launchApp,
@@ -37,7 +38,12 @@ async function chooseDate(dayOffset = 1) {
   await screen.findByText(/No bookings yet|Upcoming|Past/);
   await pressButton('Book a bike');
   await pressButton(
-    formatInstant(Date.parse(getFleetDate(dayOffset)), 'day', 'UTC'),
+    formatInstant(
+      DEFAULT_LOCALE,
+      Date.parse(getFleetDate(dayOffset)),
+      'day',
+      'UTC',
+    ),
   );
 }
 

@@ -1,5 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {formatInstant} from '../../../domain/localization/format';
+import {DEFAULT_LOCALE} from '../../../domain/localization/locale';
 import {loadUser} from '../../../functions/src/data/users';
 import {fillField, pressButton, pressControl} from '../../support/app/app';
 import {
@@ -60,7 +61,9 @@ it('returns to the booking, ready to pay, after adding a card', async () => {
   await launchAppAtTabs(backend, 'Trips', 'Bookings');
   await expectText('No bookings yet');
   await pressButton('Book a bike');
-  await pressButton(formatInstant(Date.parse(getFleetDate(0)), 'day', 'UTC'));
+  await pressButton(
+    formatInstant(DEFAULT_LOCALE, Date.parse(getFleetDate(0)), 'day', 'UTC'),
+  );
   await pressButton('Review booking');
   await pressButton('Add payment method');
 

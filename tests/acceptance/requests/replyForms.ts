@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {formatInstant} from '../../../domain/localization/format';
+import {DEFAULT_LOCALE} from '../../../domain/localization/locale';
 import {fillField, launchApp} from '../../support/app/app';
 import {requestCodeInApp} from '../../support/app/onboarding';
 import {launchAppInRide} from '../../support/app/rideScreens';
@@ -180,7 +181,12 @@ export const REPLY_FORMS: FormCase[] = [
       await openBikeSheet(backend, device);
       await pressButtons(
         'Book',
-        formatInstant(Date.parse(getFleetDate(1)), 'day', 'UTC'),
+        formatInstant(
+          DEFAULT_LOCALE,
+          Date.parse(getFleetDate(1)),
+          'day',
+          'UTC',
+        ),
         'Review booking',
       );
     },

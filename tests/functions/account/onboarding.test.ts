@@ -71,3 +71,27 @@ it('keeps the time at which the safety walkthrough was first completed', async (
   const user = await loadUser(server.firestore, 'rider');
   expect(user.safetyCompletedAt).toBe(INITIAL_TIME_MS);
 });
+
+it.each([
+  ['de', 'de'],
+  [undefined, 'en'],
+] as const)(
+  'records a signature with language %s as %s',
+  async (language, expectedLanguage) => {
+    const version = CURRENT_AGREEMENT_VERSION;
+
+    await signAgreement(server.dependencies, 'rider', {
+      version,
+      signedName: 'Test Rider',
+      language,
+    });
+
+    const signature = await getSignaturesRef(server.firestore, 'rider')
+      .doc(version)
+      .get();
+    expect(signature.data()?.language).toBe(expectedLanguage);
+    expect((await loadUser(server.firestore, 'rider')).agreementLanguage).toBe(
+      expectedLanguage,
+    );
+  },
+);

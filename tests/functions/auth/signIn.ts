@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import type {LocaleSettings} from '../../../domain/localization/localeSettings';
 import {requestSignInCode} from '../../../functions/src/auth/signIn';
 import {signInAndClaimInvites} from '../../../functions/src/bookings/claimInvites';
 import {parseEmailCode} from '../../support/server/emailCode';
@@ -17,9 +18,14 @@ export async function requestCode(
     email = DEFAULT_EMAIL,
     ipAddress = DEFAULT_IP_ADDRESS,
     requestId = String(randomUUID()),
+    phoneLocale = null as LocaleSettings | null,
   } = {},
 ): Promise<string> {
-  await requestSignInCode(server.dependencies, ipAddress, {email, requestId});
+  await requestSignInCode(server.dependencies, ipAddress, {
+    email,
+    requestId,
+    phoneLocale,
+  });
   return getLastCode(server);
 }
 
@@ -27,12 +33,16 @@ export async function requestCode(
 export async function submitCode(
   server: TestServer,
   code: string,
-  {email = DEFAULT_EMAIL, requestId = String(randomUUID())} = {},
+  {
+    email = DEFAULT_EMAIL,
+    requestId = String(randomUUID()),
+    phoneLocale = null as LocaleSettings | null,
+  } = {},
 ): Promise<string> {
   const {customToken} = await signInAndClaimInvites(
     server.dependencies,
     DEFAULT_IP_ADDRESS,
-    {email, code, requestId},
+    {email, code, requestId, phoneLocale},
   );
   const payload = Buffer.from(customToken.split('.')[1] ?? '', 'base64url');
   return JSON.parse(payload.toString()).uid;

@@ -1,5 +1,6 @@
 import {MINUTE_MS, SECOND_MS} from '../../../domain/time';
 import {getCodeRecordRef, loadUser} from '../../../functions/src/data/users';
+import {buildPhoneLocale} from '../../support/builders/locale';
 import {getIncorrectCode} from '../../support/server/emailCode';
 import {expectRefusal} from '../../support/server/refusals';
 import {seedUser} from '../../support/server/seed';
@@ -135,4 +136,22 @@ it('keeps the last attempt when token signing fails', async () => {
   );
 
   expect(await submitCode(server, code, request)).toBe('rider');
+});
+
+it('stores phoneLocale in a new account', async () => {
+  const options = {
+    email: 'new@example.com',
+    phoneLocale: buildPhoneLocale('de-AT'),
+  };
+
+  const userId = await submitCode(
+    server,
+    await requestCode(server, options),
+    options,
+  );
+
+  expect((await loadUser(server.firestore, userId)).phoneLocale).toMatchObject({
+    language: 'de',
+    formatTag: 'de-AT',
+  });
 });

@@ -1,5 +1,5 @@
+import {refusals} from '../../../domain/localization/en/refusals';
 import {getBikesRef} from '../../../functions/src/data/fleets';
-import {rideMessages} from '../../../src/constants/refusalMessages/rides';
 import {
   bookBikes,
   buildBikeList,
@@ -65,7 +65,7 @@ it('gives one bike to exactly one of 50 simultaneous riders', async () => {
   );
 
   expect(counts).toEqual({started: 1, bike_unavailable: 49});
-  expect(rideMessages.bike_unavailable).toBe('Bike unavailable.');
+  expect(refusals.bike_unavailable).toBe('Bike unavailable.');
 });
 
 it('gives one ride to a rider who starts 20 bikes at once', async () => {

@@ -1,14 +1,12 @@
 import {compact} from 'es-toolkit';
 import {Fragment} from 'react';
 import {formatRate} from '../../../../domain/billing/tariff';
-import {
-  formatPickupInstruction,
-  ID_REQUIREMENT,
-} from '../../../../domain/booking/bookingConditions';
+import {formatPickupInstruction} from '../../../../domain/booking/bookingConditions';
 import {formatDeadline} from '../../../../domain/booking/bookingFormat';
 import type {BookingQuote} from '../../../../domain/callables/bookings';
 import {Card} from '../../../components/layout/Card';
 import {Text} from '../../../components/layout/Text';
+import {useLocale} from '../../../components/useLocale';
 import {useBookingTime} from '../../../hooks/bookings/useOpenBookings';
 import {useMoneyFormat, useUser} from '../../../hooks/useUser';
 
@@ -25,15 +23,22 @@ interface BookingConditionsProps {
 export function BookingConditions({
   quote: {terms, pricing, outOfAreaFeeCents},
 }: BookingConditionsProps) {
+  const locale = useLocale();
+  const {t} = locale;
   const formatCents = useMoneyFormat();
-  const rate = formatRate(pricing, useUser().currency);
-  const end = formatDeadline(terms.windowEnd, terms.timezone, useBookingTime());
+  const rate = formatRate(locale, pricing, useUser().currency);
+  const end = formatDeadline(
+    locale,
+    terms.windowEnd,
+    terms.timezone,
+    useBookingTime(),
+  );
   const sections = [
     {
-      title: formatPickupInstruction(terms),
+      title: formatPickupInstruction(locale, terms),
       sentences: [
         'The map shows where they are when your booking starts.',
-        terms.requiresId && ID_REQUIREMENT,
+        terms.requiresId && t('booking.conditions.idRequired'),
       ],
     },
     {title: 'Cancellation', sentences: [CANCELLATION_TERMS[terms.payMode]]},

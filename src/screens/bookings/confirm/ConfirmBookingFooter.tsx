@@ -2,9 +2,10 @@ import type {BookingQuote} from '../../../../domain/callables/bookings';
 import {Button} from '../../../components/controls/Button';
 import {Banner} from '../../../components/feedback/Banner';
 import {SubmitFooter} from '../../../components/forms/SubmitFooter';
-import {getFailureMessage} from '../../../constants/refusalMessages';
+import {useLocale} from '../../../components/useLocale';
 import type {BookingConfirmation} from '../../../hooks/bookings/useConfirmBooking';
 import {useBookingTime} from '../../../hooks/bookings/useOpenBookings';
+import {getFailureMessage} from '../../../hooks/failureMessages';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useMoneyFormat} from '../../../hooks/useUser';
 import {ScreenName} from '../../../routes/screenName';
@@ -20,6 +21,7 @@ export function ConfirmBookingFooter({
   quote: {terms, checkout, remainingCount},
   confirmation: {submission, isCardMissing, confirmBooking},
 }: ConfirmBookingFooterProps) {
+  const locale = useLocale();
   const navigation = useAppNavigation();
   const formatCents = useMoneyFormat();
   const nowMs = useBookingTime();
@@ -30,7 +32,7 @@ export function ConfirmBookingFooter({
       <>
         <Banner
           tone="error"
-          message={getFailureMessage({
+          message={getFailureMessage(locale, {
             reason: 'booking_capacity_exceeded',
             remainingCount,
           })}

@@ -1,14 +1,14 @@
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Users from 'lucide-react-native/icons/users';
 import {formatPaymentMethod} from '../../../../domain/billing/paymentMethod';
-import {formatCount} from '../../../../domain/localization/format';
 import {ListRow} from '../../../components/controls/ListRow';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {Spinner} from '../../../components/feedback/Spinner';
 import {Screen} from '../../../components/layout/Screen';
 import {useIsLargeText} from '../../../components/layout/Text';
-import {getFailureMessage} from '../../../constants/refusalMessages';
+import {useLocale} from '../../../components/useLocale';
 import {useConfirmBooking} from '../../../hooks/bookings/useConfirmBooking';
+import {getFailureMessage} from '../../../hooks/failureMessages';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {ScreenName} from '../../../routes/screenName';
 import {BookingSummary} from '../BookingSummary';
@@ -19,6 +19,8 @@ import {QuotePanel} from './QuotePanel';
 const TITLE = 'Confirm booking';
 
 export function ConfirmBookingScreen() {
+  const locale = useLocale();
+  const {t} = locale;
   const navigation = useAppNavigation();
   const isLargeText = useIsLargeText();
   const confirmation = useConfirmBooking();
@@ -30,7 +32,7 @@ export function ConfirmBookingScreen() {
         <EmptyState
           illustration="error"
           title="We can’t book this yet"
-          message={getFailureMessage(quoteError)}
+          message={getFailureMessage(locale, quoteError)}
           action={
             confirmation.isQuoteRefused
               ? {label: 'Change booking', onPress: navigation.goBack}
@@ -61,7 +63,7 @@ export function ConfirmBookingScreen() {
       {riderEmails.length > 0 && (
         <ListRow
           icon={Users}
-          title={`${formatCount(riderEmails.length, 'rider')} to invite`}
+          title={t('booking.riders.inviteeCount', {count: riderEmails.length})}
           subtitle={riderEmails.join('\n')}
         />
       )}

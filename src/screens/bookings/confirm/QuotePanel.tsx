@@ -2,6 +2,7 @@ import {getCheckoutRows} from '../../../../domain/billing/receiptRows';
 import {getBookingLine} from '../../../../domain/booking/bookingFormat';
 import type {BookingQuote} from '../../../../domain/callables/bookings';
 import {CheckoutPanel} from '../../../components/layout/CheckoutPanel';
+import {useLocale} from '../../../components/useLocale';
 import {useUser} from '../../../hooks/useUser';
 import {PayAtUnlockNote} from '../PayAtUnlockNote';
 
@@ -14,8 +15,9 @@ export function QuotePanel({
   quote: {terms, checkout},
   paymentMethodLabel,
 }: QuotePanelProps) {
+  const locale = useLocale();
   const {currency} = useUser();
-  const rows = getCheckoutRows({
+  const rows = getCheckoutRows(locale, {
     ...checkout,
     lines: [getBookingLine(terms)],
     taxLabel: terms.operator.taxLabel,

@@ -14,6 +14,7 @@ import {Button} from '../../../components/controls/Button';
 import {ListRow} from '../../../components/controls/ListRow';
 import {Banner} from '../../../components/feedback/Banner';
 import {Text} from '../../../components/layout/Text';
+import {useLocale} from '../../../components/useLocale';
 import type {InviteResponse} from '../../../hooks/bookings/useInviteResponse';
 import {useFleet} from '../../../hooks/map/useFleet';
 import {useTabNavigation} from '../../../hooks/useAppNavigation';
@@ -43,6 +44,7 @@ export function BookingDetails({
   userId,
   nowMs,
 }: BookingDetailsProps) {
+  const locale = useLocale();
   const openTab = useTabNavigation();
   const {fleetId, bikeType} = booking;
   const isOrganizer = booking.organizerId === userId;
@@ -90,7 +92,7 @@ export function BookingDetails({
       {isOpen && (
         <ListRow
           icon={MapPin}
-          title={formatPickupInstruction(booking)}
+          title={formatPickupInstruction(locale, booking)}
           onPress={() =>
             openTab(ScreenName.Map, {filter: {fleetId, bikeType}})
           }>

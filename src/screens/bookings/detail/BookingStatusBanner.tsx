@@ -4,7 +4,8 @@ import {formatDeadline} from '../../../../domain/booking/bookingFormat';
 import type {Booking} from '../../../../domain/schemas/booking';
 import type {Receipt} from '../../../../domain/schemas/receipt';
 import {Banner} from '../../../components/feedback/Banner';
-import {getFailureMessage} from '../../../constants/refusalMessages';
+import {useLocale} from '../../../components/useLocale';
+import {getFailureMessage} from '../../../hooks/failureMessages';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {usePermission} from '../../../hooks/usePermission';
 import {useUser} from '../../../hooks/useUser';
@@ -23,6 +24,7 @@ export function BookingStatusBanner({
   receipt,
   nowMs,
 }: BookingStatusBannerProps) {
+  const locale = useLocale();
   const navigation = useAppNavigation();
   const reminderPermission = useReminderPermission();
   const {defaultMethod} = usePaymentMethods();
@@ -70,7 +72,7 @@ export function BookingStatusBanner({
         />
       );
     case 'booking_bikes_in_use':
-      return <Banner message={getFailureMessage({reason: blocker})} />;
+      return <Banner message={getFailureMessage(locale, {reason: blocker})} />;
     case null:
       return receipt?.paymentState === 'declined' && !hasMethodChanged ? (
         <Banner
@@ -85,7 +87,7 @@ export function BookingStatusBanner({
       ) : (
         <Banner
           tone="success"
-          message={`Ride as often as you like until ${formatDeadline(booking.windowEnd, booking.timezone, nowMs)}.`}
+          message={`Ride as often as you like until ${formatDeadline(locale, booking.windowEnd, booking.timezone, nowMs)}.`}
         />
       );
   }

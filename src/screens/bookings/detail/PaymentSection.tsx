@@ -5,6 +5,7 @@ import type {Receipt} from '../../../../domain/schemas/receipt';
 import {Banner} from '../../../components/feedback/Banner';
 import {CheckoutPanel} from '../../../components/layout/CheckoutPanel';
 import {SectionTitle} from '../../../components/layout/SectionTitle';
+import {useLocale} from '../../../components/useLocale';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {ScreenName} from '../../../routes/screenName';
 import {PayAtUnlockNote} from '../PayAtUnlockNote';
@@ -16,6 +17,7 @@ interface PaymentSectionProps {
 }
 
 export function PaymentSection({booking, receipt, nowMs}: PaymentSectionProps) {
+  const locale = useLocale();
   const navigation = useAppNavigation();
 
   if (!receipt) {
@@ -37,7 +39,7 @@ export function PaymentSection({booking, receipt, nowMs}: PaymentSectionProps) {
         }}
       />
       <CheckoutPanel
-        rows={getCheckoutRows(receipt)}
+        rows={getCheckoutRows(locale, receipt)}
         currency={receipt.currency}
       />
     </>

@@ -3,13 +3,13 @@ import {
   getInviteBlocker,
   getMaxInviteCount,
 } from '../../../../domain/booking/booking';
-import {formatCount} from '../../../../domain/localization/format';
 import type {Booking, BookingRider} from '../../../../domain/schemas/booking';
 import {Dialog} from '../../../components/feedback/Dialog';
 import {SectionTitle} from '../../../components/layout/SectionTitle';
 import {Text} from '../../../components/layout/Text';
+import {useLocale} from '../../../components/useLocale';
 import {showToast} from '../../../config/toast';
-import {showFailureToast} from '../../../hooks/requestToasts';
+import {showFailureToast} from '../../../hooks/failureMessages';
 import {useListener} from '../../../hooks/useListener';
 import {useCallableSubmit} from '../../../hooks/useSubmit';
 import {useSubmitDialog} from '../../../hooks/useSubmitDialog';
@@ -23,6 +23,8 @@ interface RidersSectionProps {
 }
 
 export function RidersSection({booking, nowMs}: RidersSectionProps) {
+  const locale = useLocale();
+  const {t} = locale;
   const bookingId = booking.id;
   const {value: riders} = useListener(
     useWatchRidersQuery({bookingId, inviteeId: null}),
@@ -30,7 +32,7 @@ export function RidersSection({booking, nowMs}: RidersSectionProps) {
   const resend = useCallableSubmit('inviteRider', {
     onSuccess: (_result, {email}) =>
       showToast({tone: 'success', message: `Invite sent to ${email}.`}),
-    onFailure: showFailureToast,
+    onFailure: failure => showFailureToast(locale, failure),
   });
   const removal = useSubmitDialog(
     ({id}: BookingRider, callServer) =>
@@ -79,8 +81,7 @@ export function RidersSection({booking, nowMs}: RidersSectionProps) {
       ))}
       {canInvite && (
         <Text color="textSecondary">
-          One bike is yours. There is room for{' '}
-          {formatCount(freeBikeCount, 'more rider')}.
+          {t('booking.riders.freeBikeCount', {count: freeBikeCount})}
         </Text>
       )}
       <InviteSheet

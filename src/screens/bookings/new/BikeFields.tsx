@@ -5,6 +5,7 @@ import type {BikeType, Fleet} from '../../../../domain/schemas/fleet';
 import {Chip} from '../../../components/controls/Chip';
 import {BIKE_TYPE_ICONS} from '../../../components/illustrations/BikeTypeIcon';
 import {SectionTitle} from '../../../components/layout/SectionTitle';
+import {useLocale} from '../../../components/useLocale';
 import type {BookingFormControl} from '../../../hooks/bookings/useNewBooking';
 import {ChipRow} from './ChipRow';
 
@@ -25,6 +26,7 @@ export function BikeFields({
   onSelectFleet,
   onOpenFleetList,
 }: BikeFieldsProps) {
+  const locale = useLocale();
   const {field: typeField} = useController({control, name: 'bikeType'});
 
   return (
@@ -51,7 +53,7 @@ export function BikeFields({
         {bikeTypes.map(bikeType => (
           <Chip
             key={bikeType}
-            label={formatBikeType(bikeType)}
+            label={formatBikeType(locale, bikeType)}
             icon={BIKE_TYPE_ICONS[bikeType]}
             isSelected={bikeType === typeField.value}
             onPress={() => typeField.onChange(bikeType)}

@@ -7,6 +7,7 @@ import {isChoosingEndDate} from '../../../../domain/booking/bookingForms';
 import {addDays, getDayCount} from '../../../../domain/booking/bookingWindow';
 import {MAX_BOOKING_DAY_COUNT} from '../../../../domain/limits';
 import type {BookingPeriod} from '../../../../domain/schemas/booking';
+import {useLocale} from '../../../components/useLocale';
 import {
   colors,
   radii,
@@ -38,6 +39,7 @@ export function BookingCalendar({
   startDateRange,
   onSelectDate,
 }: BookingCalendarProps) {
+  const locale = useLocale();
   const {minDate} = startDateRange;
   const maxDate = isChoosingEndDate(period)
     ? addDays(startDateRange.maxDate, MAX_BOOKING_DAY_COUNT - 1)
@@ -47,7 +49,7 @@ export function BookingCalendar({
   return (
     <Calendar
       hideExtraDays
-      firstDay={1}
+      firstDay={locale.firstWeekday}
       current={minDate}
       minDate={minDate}
       maxDate={maxDate}

@@ -4,6 +4,7 @@ import type {CalendarProps} from 'react-native-calendars';
 import {formatInstant} from '../../../../domain/localization/format';
 import {Touchable} from '../../../components/controls/Touchable';
 import {Text} from '../../../components/layout/Text';
+import {useLocale} from '../../../components/useLocale';
 import {colors, opacities, radii} from '../../../constants/theme';
 
 type CalendarDayProps = ComponentProps<
@@ -12,12 +13,13 @@ type CalendarDayProps = ComponentProps<
 
 /** Replaces the library's day, whose 32-point target is below the minimum touch target. */
 export function CalendarDay({date, state, marking, onPress}: CalendarDayProps) {
+  const locale = useLocale();
   const isDisabled = state === 'disabled';
   const isSelected = marking?.selected ?? false;
 
   return (
     <Touchable
-      aria-label={date && formatInstant(date.timestamp, 'day', 'UTC')}
+      aria-label={date && formatInstant(locale, date.timestamp, 'day', 'UTC')}
       aria-selected={isSelected}
       isRepeatable
       disabled={isDisabled}

@@ -1,10 +1,12 @@
 import {Fragment, useMemo} from 'react';
 import {getHalfDayStartTimes} from '../../../../domain/booking/bookingWindow';
+import {formatClockTime} from '../../../../domain/localization/format';
 import type {Fleet} from '../../../../domain/schemas/fleet';
 import {Chip} from '../../../components/controls/Chip';
 import {Banner} from '../../../components/feedback/Banner';
 import {SectionTitle} from '../../../components/layout/SectionTitle';
 import {Text} from '../../../components/layout/Text';
+import {useLocale} from '../../../components/useLocale';
 import {ChipRow} from './ChipRow';
 
 const DAY_PARTS = [
@@ -29,6 +31,7 @@ export function StartTimePicker({
   value,
   onChange,
 }: StartTimePickerProps) {
+  const locale = useLocale();
   const startTimes = useMemo(
     () => getHalfDayStartTimes(date, fleet, nowMs),
     [date, fleet, nowMs],
@@ -56,7 +59,7 @@ export function StartTimePicker({
             {times.map(time => (
               <Chip
                 key={time}
-                label={time}
+                label={formatClockTime(locale, time)}
                 isSelected={time === value}
                 onPress={() => onChange(time)}
               />

@@ -5,6 +5,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {StyleSheet, View} from 'react-native';
 import {formatBikeName} from '../../../../domain/localization/format';
+import type {Locale} from '../../../../domain/localization/locale';
 import {
   isLockOpen,
   isRideOpen,
@@ -18,6 +19,7 @@ import {Touchable} from '../../../components/controls/Touchable';
 import {BIKE_TYPE_ICONS} from '../../../components/illustrations/BikeTypeIcon';
 import {IconDisc} from '../../../components/illustrations/IconDisc';
 import {Text} from '../../../components/layout/Text';
+import {useLocale} from '../../../components/useLocale';
 import {colors, radii, shadows, sizes, spacing} from '../../../constants/theme';
 import {formatZoneRule} from '../../../hooks/map/bikeLabels';
 import {useLatestRide, useRideQueue} from '../../../hooks/ride/useRide';
@@ -40,10 +42,11 @@ const TITLES: Record<Ride['state'], string> = {
 };
 
 export function ActiveRideCard() {
+  const locale = useLocale();
   const navigation = useAppNavigation();
   const ride = useLatestRide();
   const isLockStateUnknown = useAppSelector(selectIsLockStateUnknown);
-  const zoneStatus = describeZone(useAppSelector(selectCurrentZones));
+  const zoneStatus = describeZone(locale, useAppSelector(selectCurrentZones));
   const syncStatus = describeSyncStatus(useRideQueue());
   if (!ride || !(isRideOpen(ride) || isBilledFailure(ride) || syncStatus)) {
     return null;
@@ -54,7 +57,7 @@ export function ActiveRideCard() {
   const {icon, text} = zoneStatus ??
     syncStatus ?? {
       icon: ride.state === 'paused' ? Pause : BIKE_TYPE_ICONS[ride.bikeType],
-      text: formatBikeName(ride.bikeType, ride.bikeCode),
+      text: formatBikeName(locale, ride.bikeType, ride.bikeCode),
     };
 
   return (
@@ -103,9 +106,12 @@ function isBilledFailure(ride: Ride): boolean {
   );
 }
 
-function describeZone([zone]: Zone[]) {
+function describeZone(locale: Locale, [zone]: Zone[]) {
   return (
-    zone && {icon: ZONE_APPEARANCES[zone.kind].icon, text: formatZoneRule(zone)}
+    zone && {
+      icon: ZONE_APPEARANCES[zone.kind].icon,
+      text: formatZoneRule(locale, zone),
+    }
   );
 }
 

@@ -3,6 +3,7 @@ import type {Ride} from '../../../../domain/schemas/ride';
 import {Button} from '../../../components/controls/Button';
 import {Confirmation} from '../../../components/feedback/Confirmation';
 import {Screen} from '../../../components/layout/Screen';
+import {useLocale} from '../../../components/useLocale';
 import {describeRideEnd} from '../../../constants/rideEndMessages';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {ScreenName} from '../../../routes/screenName';
@@ -13,6 +14,7 @@ interface EndedRideViewProps {
 }
 
 export function EndedRideView({ride}: EndedRideViewProps) {
+  const locale = useLocale();
   const navigation = useAppNavigation();
   const footer =
     ride.state === 'ended' ? (
@@ -28,13 +30,15 @@ export function EndedRideView({ride}: EndedRideViewProps) {
 
   return (
     <Screen
-      title={formatBikeName(ride.bikeType, ride.bikeCode)}
+      title={formatBikeName(locale, ride.bikeType, ride.bikeCode)}
       footer={footer}>
       <SyncBanners />
       <Confirmation
         title="Ride ended"
         message={
-          ride.endReason ? describeRideEnd(ride.endReason).message : undefined
+          ride.endReason
+            ? describeRideEnd(locale, ride.endReason).message
+            : undefined
         }
       />
     </Screen>

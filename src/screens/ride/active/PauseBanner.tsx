@@ -5,6 +5,7 @@ import {
 } from '../../../../domain/ride/rideTimeouts';
 import type {Ride} from '../../../../domain/schemas/ride';
 import {Banner} from '../../../components/feedback/Banner';
+import {useLocale} from '../../../components/useLocale';
 
 interface PauseBannerProps {
   ride: Ride;
@@ -12,11 +13,13 @@ interface PauseBannerProps {
 
 /** Explains a pause that the server made, or that is about to end the ride. */
 export function PauseBanner({ride}: PauseBannerProps) {
+  const locale = useLocale();
   const isIdle = isPausedWhileIdle(ride);
   if (ride.state !== 'paused' || !(isIdle || ride.hasTimeoutWarning)) {
     return null;
   }
   const endTime = formatInstant(
+    locale,
     getTimeoutDeadline(ride),
     'weekdayTime',
     ride.timezone,

@@ -5,12 +5,14 @@ import {useCallback} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {formatBattery} from '../../../../domain/fleet/battery';
 import {formatMoney} from '../../../../domain/localization/format';
+import type {Locale} from '../../../../domain/localization/locale';
 import type {RideMeter} from '../../../../domain/ride/rideMeter';
 import type {Ride} from '../../../../domain/schemas/ride';
 import {MINUTE_MS} from '../../../../domain/time';
 import {Badge} from '../../../components/feedback/Badge';
 import {useAnnouncement} from '../../../components/feedback/useAnnouncement';
 import {Text} from '../../../components/layout/Text';
+import {useLocale} from '../../../components/useLocale';
 import {colors, sizes, spacing} from '../../../constants/theme';
 import {useBike} from '../../../hooks/map/useBike';
 import {formatRateLabel} from '../../../hooks/ride/rateLabel';
@@ -39,6 +41,7 @@ interface RideMeterPanelProps {
 }
 
 export function RideMeterPanel({ride, isCompact}: RideMeterPanelProps) {
+  const locale = useLocale();
   const {currency} = useUser();
   const nowMs = useCurrentTime(MINUTE_MS);
   const isLockUnconfirmed = useAppSelector(selectIsLockUnconfirmed);
@@ -47,13 +50,20 @@ export function RideMeterPanel({ride, isCompact}: RideMeterPanelProps) {
     ride,
     useCallback(
       meter =>
-        formatRateLabel(ride, meter, {currency, isLockUnconfirmed, nowMs}),
-      [currency, isLockUnconfirmed, nowMs, ride],
+        formatRateLabel(locale, ride, meter, {
+          currency,
+          isLockUnconfirmed,
+          nowMs,
+        }),
+      [currency, isLockUnconfirmed, nowMs, ride, locale],
     ),
   );
   const priceRiseLabel = useRideMeterValue(
     ride,
-    useCallback(meter => formatPriceRise(meter, currency), [currency]),
+    useCallback(
+      meter => formatPriceRise(locale, meter, currency),
+      [currency, locale],
+    ),
   );
   const isPaused = ride.state === 'paused';
   const knownBadge = isPaused ? BADGES.paused : BADGES.active;
@@ -83,8 +93,9 @@ export function RideMeterPanel({ride, isCompact}: RideMeterPanelProps) {
 }
 
 function RideBattery({ride}: Pick<RideMeterPanelProps, 'ride'>) {
+  const locale = useLocale();
   const bike = useBike(ride).value;
-  const battery = bike && formatBattery(bike);
+  const battery = bike && formatBattery(locale, bike);
   if (!bike || !battery) {
     return null;
   }
@@ -101,13 +112,18 @@ function RideBattery({ride}: Pick<RideMeterPanelProps, 'ride'>) {
 
 /** Empty without a next block. Rounds down, because a rider relies on the time that is left. */
 function formatPriceRise(
+  locale: Locale,
   {costCents, nextPriceRise}: RideMeter,
   currency: string,
 ): string {
   if (!nextPriceRise) {
     return '';
   }
-  const cost = formatMoney(costCents + nextPriceRise.increaseCents, currency);
+  const cost = formatMoney(
+    locale,
+    costCents + nextPriceRise.increaseCents,
+    currency,
+  );
   const minuteCount = Math.floor(nextPriceRise.delayMs / MINUTE_MS);
   return minuteCount === 0
     ? `Rises to ${cost} in under a minute`

@@ -6,6 +6,7 @@ import type {Ride} from '../../../../domain/schemas/ride';
 import {Button} from '../../../components/controls/Button';
 import {ButtonRow} from '../../../components/controls/ButtonRow';
 import {Screen} from '../../../components/layout/Screen';
+import {useLocale} from '../../../components/useLocale';
 import {spacing} from '../../../constants/theme';
 import {useLockAttempt} from '../../../hooks/ride/useLockAttempt';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
@@ -29,6 +30,7 @@ interface RidingViewProps {
 }
 
 export function RidingView({ride}: RidingViewProps) {
+  const locale = useLocale();
   const navigation = useAppNavigation();
   const lock = useLockAttempt();
   const isPaused = ride.state === 'paused';
@@ -60,7 +62,7 @@ export function RidingView({ride}: RidingViewProps) {
 
   return (
     <Screen
-      title={formatBikeName(ride.bikeType, ride.bikeCode)}
+      title={formatBikeName(locale, ride.bikeType, ride.bikeCode)}
       headerRight={<RideHelpButton />}
       contentStyle={[styles.content, isCompact && styles.compactContent]}
       footer={footer}>

@@ -1,7 +1,8 @@
 import {uniq} from 'es-toolkit';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import {Banner} from '../../../components/feedback/Banner';
-import {getFailureMessage} from '../../../constants/refusalMessages';
+import {useLocale} from '../../../components/useLocale';
+import {getFailureMessage} from '../../../hooks/failureMessages';
 import {useRideQueue} from '../../../hooks/ride/useRide';
 import {useAppSelector} from '../../../hooks/useStore';
 import {selectIsOnline} from '../../../redux/features/deviceSlice';
@@ -32,6 +33,7 @@ const EVENT_TEXTS: Record<RideEventAction, {noun: string; rejection: string}> =
 
 /** The ride events that wait to sync, and those that the server rejected. */
 export function SyncBanners() {
+  const locale = useLocale();
   const {queuedEvents, rejectedEvents, dismissRejectedEvent, syncEvents} =
     useRideQueue();
   const isOnline = useAppSelector(selectIsOnline);
@@ -46,7 +48,7 @@ export function SyncBanners() {
           key={id}
           tone="error"
           title={EVENT_TEXTS[action].rejection}
-          message={getFailureMessage(failure)}
+          message={getFailureMessage(locale, failure)}
           onDismiss={() => dismissRejectedEvent(id)}
         />
       ))}

@@ -6,7 +6,8 @@ import {ButtonRow} from '../../../components/controls/ButtonRow';
 import {Banner} from '../../../components/feedback/Banner';
 import {Screen} from '../../../components/layout/Screen';
 import {Text} from '../../../components/layout/Text';
-import {getFailureMessage} from '../../../constants/refusalMessages';
+import {useLocale} from '../../../components/useLocale';
+import {getFailureMessage} from '../../../hooks/failureMessages';
 import type {EndRideFlow} from '../../../hooks/ride/useEndRide';
 import {useRideGeometry} from '../../../hooks/ride/useRide';
 import {useMoneyFormat} from '../../../hooks/useUser';
@@ -50,6 +51,7 @@ export function UnknownPositionStep({setIsAtBike}: EndRideFlow) {
 export function ForbiddenLocationStep(
   flow: EndRideFlow & {step: keyof typeof PAUSED_BIKE_MESSAGES},
 ) {
+  const locale = useLocale();
   const {ride, step, location, lock, keepRiding, pauseRide} = flow;
   const isPaused = ride.state === 'paused';
 
@@ -80,7 +82,7 @@ export function ForbiddenLocationStep(
         message={
           isPaused
             ? PAUSED_BIKE_MESSAGES[step]
-            : getFailureMessage({reason: step})
+            : getFailureMessage(locale, {reason: step})
         }
       />
       <FaultWaiverOffer {...flow} />

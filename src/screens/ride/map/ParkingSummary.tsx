@@ -6,11 +6,13 @@ import SquareParkingOff from 'lucide-react-native/icons/square-parking-off';
 import {StyleSheet, View} from 'react-native';
 import type {EndPosition} from '../../../../domain/geo/fleetGeometry';
 import {formatDistance} from '../../../../domain/localization/format';
+import type {Locale} from '../../../../domain/localization/locale';
 import type {Position} from '../../../../domain/schemas/common';
 import {IconDisc} from '../../../components/illustrations/IconDisc';
 import {Card} from '../../../components/layout/Card';
 import {Text, useHasRoomForIcon} from '../../../components/layout/Text';
 import type {IconComponent} from '../../../components/types';
+import {useLocale} from '../../../components/useLocale';
 import {type ColorName, spacing} from '../../../constants/theme';
 import type {ParkingGuide} from '../../../hooks/ride/useParkingGuide';
 
@@ -45,8 +47,14 @@ interface ParkingSummaryProps {
 
 /** Shows whether the ride can end at the bike's position, and otherwise the nearest valid one. */
 export function ParkingSummary({guide, ...textProps}: ParkingSummaryProps) {
+  const locale = useLocale();
   const hasRoomForIcon = useHasRoomForIcon();
-  const {icon = SquareParking, color, title, subtitle} = describeParking(guide);
+  const {
+    icon = SquareParking,
+    color,
+    title,
+    subtitle,
+  } = describeParking(locale, guide);
 
   return (
     <Card style={styles.row}>
@@ -63,7 +71,10 @@ export function ParkingSummary({guide, ...textProps}: ParkingSummaryProps) {
   );
 }
 
-function describeParking(guide: ParkingGuide): ParkingDescription {
+function describeParking(
+  locale: Locale,
+  guide: ParkingGuide,
+): ParkingDescription {
   const {geometry, location, destination} = guide;
   if (!geometry) {
     return NOT_LOADED;
@@ -87,7 +98,7 @@ function describeParking(guide: ParkingGuide): ParkingDescription {
           location.kind === 'outside_boundary'
             ? 'Outside the fleet’s area'
             : 'In a no-parking zone',
-        subtitle: describeAllowedSpot(location.position, destination),
+        subtitle: describeAllowedSpot(locale, location.position, destination),
       };
     case 'parking_area':
       return {
@@ -104,16 +115,14 @@ function describeParking(guide: ParkingGuide): ParkingDescription {
         subtitle: 'Ending here adds no fee.',
       };
     case 'out_of_area':
-      return describeNearestParking(guide);
+      return describeNearestParking(locale, guide);
   }
 }
 
-function describeNearestParking({
-  destination,
-  isCovered,
-  isFreeFloating,
-  parkingOwners,
-}: ParkingGuide): ParkingDescription {
+function describeNearestParking(
+  locale: Locale,
+  {destination, isCovered, isFreeFloating, parkingOwners}: ParkingGuide,
+): ParkingDescription {
   if (isFreeFloating) {
     return {
       color: 'success',
@@ -124,7 +133,8 @@ function describeNearestParking({
   if (!isCovered) {
     return NOT_LOADED;
   }
-  const distance = destination && formatDistance(destination.distanceMeters);
+  const distance =
+    destination && formatDistance(locale, destination.distanceMeters);
   const subtitle =
     destination?.parkingArea?.name ??
     'You’ll see any fee before you end your ride.';
@@ -145,13 +155,14 @@ function describeNearestParking({
 }
 
 function describeAllowedSpot(
+  locale: Locale,
   origin: Position,
   spot: EndPosition | null,
 ): string {
   if (!spot) {
     return 'Move the bike to end your ride.';
   }
-  const distance = formatDistance(spot.distanceMeters);
+  const distance = formatDistance(locale, spot.distanceMeters);
   const bearing = getRhumbLineBearing(origin, spot.position);
   const direction = DIRECTIONS[Math.round(bearing / 45) % DIRECTIONS.length];
   return spot.parkingArea

@@ -1,6 +1,7 @@
 import {uniqBy} from 'es-toolkit';
 import type {Zone, ZoneKind} from '../../../../domain/schemas/fleet';
 import {Banner} from '../../../components/feedback/Banner';
+import {useLocale} from '../../../components/useLocale';
 import {formatZoneRule} from '../../../hooks/map/bikeLabels';
 import {useAppSelector} from '../../../hooks/useStore';
 import {selectCurrentZones} from '../../../redux/features/ride/currentZonesSlice';
@@ -20,13 +21,14 @@ interface ZoneBannersProps {
 
 /** One banner for each kind of zone that the rider is in. A no-riding zone replaces the others. */
 export function ZoneBanners({isCompact = false}: ZoneBannersProps) {
+  const locale = useLocale();
   const zones = useAppSelector(selectCurrentZones);
   return getShownZones(zones).map(zone => (
     <Banner
       key={zone.kind}
       {...ZONE_APPEARANCES[zone.kind]}
-      title={isCompact ? undefined : formatZoneRule(zone)}
-      message={isCompact ? formatZoneRule(zone) : MESSAGES[zone.kind]}
+      title={isCompact ? undefined : formatZoneRule(locale, zone)}
+      message={isCompact ? formatZoneRule(locale, zone) : MESSAGES[zone.kind]}
       isAnnounced
       maxFontSizeMultiplier={MAX_FONT_SCALE}
     />

@@ -4,6 +4,7 @@ import type {LocationShare} from '../../../../domain/schemas/locationShare';
 import {MINUTE_MS, SECOND_MS} from '../../../../domain/time';
 import {ListRow} from '../../../components/controls/ListRow';
 import {EmptyState} from '../../../components/feedback/EmptyState';
+import {useLocale} from '../../../components/useLocale';
 import {useCurrentTime} from '../../../hooks/useCurrentTime';
 import {SharedPositionMap} from './SharedPositionMap';
 
@@ -15,6 +16,7 @@ interface SharedPositionProps {
 }
 
 export function SharedPosition({share}: SharedPositionProps) {
+  const locale = useLocale();
   const nowMs = useCurrentTime(AGE_REFRESH_INTERVAL_MS);
   const {riderName, lastLat, lastLng, updatedAt} = share;
   if (lastLat === null || lastLng === null) {
@@ -35,7 +37,7 @@ export function SharedPosition({share}: SharedPositionProps) {
         icon={Radio}
         iconColor={isLive ? 'success' : 'warning'}
         title={riderName}
-        subtitle={`Updated ${formatAge(updatedAt, nowMs)}`}
+        subtitle={`Updated ${formatAge(locale, updatedAt, nowMs)}`}
         badge={isLive ? null : {label: 'May be out of date', tone: 'warning'}}
       />
     </>

@@ -7,6 +7,7 @@ import {Button} from '../../../components/controls/Button';
 import {Banner} from '../../../components/feedback/Banner';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {Screen} from '../../../components/layout/Screen';
+import {useLocale} from '../../../components/useLocale';
 import {useLockAttempt} from '../../../hooks/ride/useLockAttempt';
 import {
   useAppNavigation,
@@ -20,6 +21,7 @@ interface FailedUnlockViewProps {
 }
 
 export function FailedUnlockView({ride}: FailedUnlockViewProps) {
+  const locale = useLocale();
   const navigation = useAppNavigation();
   const openTab = useTabNavigation();
   const lock = useLockAttempt();
@@ -32,7 +34,7 @@ export function FailedUnlockView({ride}: FailedUnlockViewProps) {
 
   return (
     <Screen
-      title={formatBikeName(ride.bikeType, ride.bikeCode)}
+      title={formatBikeName(locale, ride.bikeType, ride.bikeCode)}
       footer={
         <>
           <Button

@@ -12,6 +12,7 @@ import {
 } from '../../../components/forms/PhotoField';
 import {Screen} from '../../../components/layout/Screen';
 import {Text} from '../../../components/layout/Text';
+import {useLocale} from '../../../components/useLocale';
 import {useOpenBookings} from '../../../hooks/bookings/useOpenBookings';
 import {useBookingChoice} from '../../../hooks/map/useBikeActions';
 import type {BikeOffer} from '../../../hooks/map/useBikeSheet';
@@ -29,6 +30,7 @@ interface PhotoStepProps {
 }
 
 export function StartRideScreen() {
+  const locale = useLocale();
   const start = useStartRideScreen();
   const {offer, bookingId, capture, refusal} = start;
   const findBikeAction = {
@@ -68,7 +70,7 @@ export function StartRideScreen() {
 
   return (
     <Screen
-      title={formatBikeName(bike.type, bike.qrCode)}
+      title={formatBikeName(locale, bike.type, bike.qrCode)}
       footer={
         <>
           {refusal && <Banner {...refusal} maxFontSizeMultiplier={1.4} />}

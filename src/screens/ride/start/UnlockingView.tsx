@@ -3,6 +3,7 @@ import {formatBikeName} from '../../../../domain/localization/format';
 import type {Ride} from '../../../../domain/schemas/ride';
 import {Banner} from '../../../components/feedback/Banner';
 import {Screen} from '../../../components/layout/Screen';
+import {useLocale} from '../../../components/useLocale';
 import {useLockAttempt} from '../../../hooks/ride/useLockAttempt';
 import {useAppSelector} from '../../../hooks/useStore';
 import {selectIsLockStateUnknown} from '../../../redux/features/ride/selectors';
@@ -16,6 +17,7 @@ interface UnlockingViewProps {
 }
 
 export function UnlockingView({ride}: UnlockingViewProps) {
+  const locale = useLocale();
   // An attempt does not survive a restart of the app.
   const lock = useLockAttempt({action: 'unlock'});
   const isLockStateUnknown = useAppSelector(selectIsLockStateUnknown);
@@ -37,7 +39,7 @@ export function UnlockingView({ride}: UnlockingViewProps) {
 
   return (
     <Screen
-      title={formatBikeName(ride.bikeType, ride.bikeCode)}
+      title={formatBikeName(locale, ride.bikeType, ride.bikeCode)}
       footer={footer}>
       <LockAttemptBanner lock={lock} />
       {ride.reportAllowance === null && lock.attempt?.isBluetoothOffered && (

@@ -2,6 +2,7 @@ import {StyleSheet, Text, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import type {BikeType} from '../../../../domain/schemas/fleet';
 import {BIKE_TYPE_ICONS} from '../../../components/illustrations/BikeTypeIcon';
+import {useLocale} from '../../../components/useLocale';
 import {colors, spacing, typography} from '../../../constants/theme';
 
 const SELECTED_SHAPE = {
@@ -36,6 +37,7 @@ export function SelectedPin({bikeType}: SelectedPinProps) {
 }
 
 export function OwnBikePin({bikeType, distanceLabel}: OwnBikePinProps) {
+  const {t} = useLocale();
   const Icon = BIKE_TYPE_ICONS[bikeType];
   return (
     <View collapsable={false} style={styles.ownPin}>
@@ -49,7 +51,7 @@ export function OwnBikePin({bikeType, distanceLabel}: OwnBikePinProps) {
             allowFontScaling={false}
             numberOfLines={1}
             style={styles.ownTitle}>
-            Your bike
+            {t('map.marker.ownBike')}
           </Text>
           {distanceLabel !== null && (
             <Text

@@ -1,8 +1,8 @@
 import Flag from 'lucide-react-native/icons/flag';
 import Lock from 'lucide-react-native/icons/lock';
 import {StyleSheet, Text, View} from 'react-native';
-import {formatCount} from '../../../../domain/localization/format';
 import type {PinAppearance} from '../../../assets/markers/pinVariant';
+import {useLocale} from '../../../components/useLocale';
 import {
   colors,
   mapColors,
@@ -26,6 +26,7 @@ const MAX_DISPLAYED_COUNT = 99;
  * a fixed size and is not collapsed. Its text therefore does not scale.
  */
 export function MarkerLabel({appearance}: MarkerLabelProps) {
+  const {t} = useLocale();
   if (appearance.kind === 'selectedBike') {
     return <SelectedPin bikeType={appearance.bikeType} />;
   }
@@ -81,7 +82,7 @@ export function MarkerLabel({appearance}: MarkerLabelProps) {
       </View>
       {appearance.bikeCount !== null && (
         <Text allowFontScaling={false} style={styles.fleetCount}>
-          {formatCount(appearance.bikeCount, 'bike')}
+          {t('common.bikeCount', {count: appearance.bikeCount})}
         </Text>
       )}
     </View>

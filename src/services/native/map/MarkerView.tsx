@@ -8,6 +8,7 @@ import {
   MARKER_LAYOUTS,
   PIN_SIZE,
 } from '../../../assets/markers/pinVariant';
+import {useLocale} from '../../../components/useLocale';
 import type {MapMarker} from '../../mapView';
 import {convertPositionToLatLng} from './coordinates';
 import {MarkerLabel} from './MarkerLabel';
@@ -20,6 +21,7 @@ interface MarkerViewProps {
 /** Re-renders only when the value of `marker` changes. */
 export const MarkerView = memo(
   ({marker, isScreenReaderEnabled}: MarkerViewProps) => {
+    const locale = useLocale();
     const markerRef = useRef<NativeMarker>(null);
     const {appearance} = marker;
     const commonProps = {
@@ -43,7 +45,7 @@ export const MarkerView = memo(
     return (
       <Marker
         // The map captures the child view once, so a changed view needs a new marker.
-        key={JSON.stringify(appearance)}
+        key={JSON.stringify([appearance, locale])}
         ref={markerRef}
         {...commonProps}
         // Android stops tracking after the view is drawn; iOS would redraw it every frame.

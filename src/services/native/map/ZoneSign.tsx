@@ -2,6 +2,7 @@ import Bike from 'lucide-react-native/icons/bike';
 import {StyleSheet, Text, View} from 'react-native';
 import {formatSpeed} from '../../../../domain/localization/format';
 import type {ZoneKind} from '../../../../domain/schemas/fleet';
+import {useLocale} from '../../../components/useLocale';
 import {
   colors,
   mapAreaStyles,
@@ -20,12 +21,16 @@ interface ZoneSignProps {
 
 /** A crossed-out P or bicycle. A speed limit is a plate, because a number in a disc is a cluster. */
 export function ZoneSign({zoneKind, speedLimitKph}: ZoneSignProps) {
+  const locale = useLocale();
+  const {t} = locale;
   return (
     <View collapsable={false} style={styles.target}>
       {zoneKind === 'slow' ? (
         <View style={styles.plate}>
           <Text allowFontScaling={false} numberOfLines={1} style={styles.speed}>
-            {speedLimitKph === null ? 'Slow' : formatSpeed(speedLimitKph)}
+            {speedLimitKph === null
+              ? t('map.marker.slowZone')
+              : formatSpeed(locale, speedLimitKph)}
           </Text>
         </View>
       ) : (

@@ -4,6 +4,7 @@ import notifee, {
   type Notification,
 } from 'react-native-notify-kit';
 import {formatAppUrl, type LinkTarget} from '../../../../domain/links';
+import type {Locale} from '../../../../domain/localization/locale';
 import type {NotificationCategory} from '../../../../domain/schemas/user';
 import {colors} from '../../../constants/theme';
 
@@ -16,17 +17,9 @@ interface NotificationContent {
   target: LinkTarget;
 }
 
-/** Shown in the Android notification settings. */
-const CHANNEL_NAMES: Record<ChannelId, string> = {
-  'ongoing-ride': 'Ride in progress',
-  ride: 'Ride updates',
-  booking: 'Bookings',
-  promotions: 'Promotions',
-  support: 'Support',
-};
-
 /** Creates the Android channel and returns a notification that opens `target`. */
 export async function prepareNotification(
+  {t}: Locale,
   channelId: ChannelId,
   {id, title, body, target}: NotificationContent,
 ): Promise<Notification> {
@@ -34,7 +27,7 @@ export async function prepareNotification(
   const soundOptions = isSilent ? {} : {sound: 'default'};
   await notifee.createChannel({
     id: channelId,
-    name: CHANNEL_NAMES[channelId],
+    name: t(`common.notificationChannel.${channelId}`),
     // Below DEFAULT, Android may hide a notification from the lock screen.
     importance: isSilent ? AndroidImportance.DEFAULT : AndroidImportance.HIGH,
     vibration: !isSilent,

@@ -1,4 +1,5 @@
 import notifee from 'react-native-notify-kit';
+import {DEFAULT_LOCALE} from '../../../../domain/localization/locale';
 import type {UserNotification} from '../../../../domain/schemas/notification';
 import {
   flushPromises,
@@ -37,7 +38,7 @@ async function emitMessage(overrides: Partial<UserNotification> = {}) {
 beforeEach(() => {
   jest.clearAllMocks();
   push = createNativePush(watchNewNotifications);
-  push.setCategoryPreferences({
+  push.setCategoryPreferences(DEFAULT_LOCALE, {
     ride: true,
     booking: true,
     promotions: false,

@@ -1,4 +1,5 @@
 import notifee from 'react-native-notify-kit';
+import type {Locale} from '../../../../domain/localization/locale';
 import type {UserNotification} from '../../../../domain/schemas/notification';
 import type {NotificationPreferences} from '../../../../domain/schemas/user';
 import type {Unsubscribe} from '../../device';
@@ -15,12 +16,13 @@ export function createNativePush(
   ) => Unsubscribe,
 ): PushService {
   const listeners = new Set<MessageListener>();
-  let currentPreferences: NotificationPreferences | null = null;
+  let settings: {locale: Locale; preferences: NotificationPreferences} | null =
+    null;
 
   function handleMessage(message: UserNotification): void {
     listeners.forEach(listener => listener(message));
-    if (currentPreferences?.[message.category]) {
-      displayMessage(message).catch(error =>
+    if (settings?.preferences[message.category]) {
+      displayMessage(settings.locale, message).catch(error =>
         console.warn(`Notification ${message.id} was not displayed`, error),
       );
     }
@@ -32,14 +34,17 @@ export function createNativePush(
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    setCategoryPreferences(preferences) {
-      currentPreferences = preferences;
+    setCategoryPreferences(locale, preferences) {
+      settings = {locale, preferences};
     },
   };
 }
 
-async function displayMessage(message: UserNotification): Promise<void> {
+async function displayMessage(
+  locale: Locale,
+  message: UserNotification,
+): Promise<void> {
   await notifee.displayNotification(
-    await prepareNotification(message.category, message),
+    await prepareNotification(locale, message.category, message),
   );
 }

@@ -1,4 +1,5 @@
 import notifee, {TriggerType} from 'react-native-notify-kit';
+import {DEFAULT_LOCALE} from '../../../../domain/localization/locale';
 import type {Reminder} from '../../notifications';
 import {createNativeReminders} from './reminders';
 
@@ -24,7 +25,7 @@ beforeEach(() => {
 });
 
 it('schedules a reminder with its link', async () => {
-  await createNativeReminders().replaceReminders('booking', [
+  await createNativeReminders().replaceReminders(DEFAULT_LOCALE, 'booking', [
     buildReminder(1_800_000_060_000),
   ]);
 
@@ -42,7 +43,7 @@ it('schedules a reminder with its link', async () => {
 });
 
 it('ignores a reminder that is not in the future', async () => {
-  await createNativeReminders().replaceReminders('booking', [
+  await createNativeReminders().replaceReminders(DEFAULT_LOCALE, 'booking', [
     buildReminder(NOW_MS),
   ]);
 
@@ -54,7 +55,7 @@ it('cancels only the reminders of the group', async () => {
     .mocked(notifee.getTriggerNotificationIds)
     .mockResolvedValueOnce(['reminder:ride:pause', 'reminder:booking:start']);
 
-  await createNativeReminders().replaceReminders('ride', []);
+  await createNativeReminders().replaceReminders(DEFAULT_LOCALE, 'ride', []);
 
   expect(jest.mocked(notifee.cancelTriggerNotification).mock.calls).toEqual([
     ['reminder:ride:pause'],
@@ -66,11 +67,13 @@ it('schedules after an earlier call failed', async () => {
   jest
     .mocked(notifee.getTriggerNotificationIds)
     .mockRejectedValueOnce(new Error('Database locked'));
-  await expect(reminders.replaceReminders('ride', [])).rejects.toThrow(
-    'Database locked',
-  );
+  await expect(
+    reminders.replaceReminders(DEFAULT_LOCALE, 'ride', []),
+  ).rejects.toThrow('Database locked');
 
-  await reminders.replaceReminders('booking', [buildReminder(NOW_MS + 1)]);
+  await reminders.replaceReminders(DEFAULT_LOCALE, 'booking', [
+    buildReminder(NOW_MS + 1),
+  ]);
 
   expect(notifee.createTriggerNotification).toHaveBeenCalledTimes(1);
 });

@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 import notifee, {AlarmType, TriggerType} from 'react-native-notify-kit';
+import type {Locale} from '../../../../domain/localization/locale';
 import type {
   Reminder,
   ReminderGroup,
@@ -10,13 +11,14 @@ import {prepareNotification} from './notificationContent';
 export function createNativeReminders(): ReminderService {
   const enqueueTask = pLimit(1);
   return {
-    replaceReminders: (group, reminders) =>
+    replaceReminders: (locale, group, reminders) =>
       enqueueTask(async () => {
         await cancelReminders(group);
         for (const reminder of reminders) {
-          await scheduleReminder(group, reminder);
+          await scheduleReminder(locale, group, reminder);
         }
       }),
+    cancelReminders: group => enqueueTask(() => cancelReminders(group)),
   };
 }
 
@@ -30,10 +32,11 @@ async function cancelReminders(group: ReminderGroup): Promise<void> {
 }
 
 async function scheduleReminder(
+  locale: Locale,
   group: ReminderGroup,
   reminder: Reminder,
 ): Promise<void> {
-  const notification = await prepareNotification(group, {
+  const notification = await prepareNotification(locale, group, {
     ...reminder,
     id: getIdPrefix(group) + reminder.id,
   });

@@ -1,4 +1,5 @@
 import notifee, {AndroidForegroundServiceType} from 'react-native-notify-kit';
+import {DEFAULT_LOCALE} from '../../../../domain/localization/locale';
 import {
   flushPromises,
   setAppState,
@@ -38,7 +39,7 @@ beforeEach(() => {
 });
 
 it('shows the duration and the cost, and links to the ride', async () => {
-  await createRideNotification().showNotification(CONTENT);
+  await createRideNotification().showNotification(DEFAULT_LOCALE, CONTENT);
 
   expect(getLastNotification()).toMatchObject({
     id: 'ongoing-ride',
@@ -49,7 +50,7 @@ it('shows the duration and the cost, and links to the ride', async () => {
 });
 
 it('runs a location service with a chronometer on Android', async () => {
-  await createRideNotification().showNotification(CONTENT);
+  await createRideNotification().showNotification(DEFAULT_LOCALE, CONTENT);
 
   expect(getLastNotification()?.android).toMatchObject({
     asForegroundService: true,
@@ -62,7 +63,10 @@ it('runs a location service with a chronometer on Android', async () => {
 });
 
 it('hides the chronometer while the ride is paused', async () => {
-  await createRideNotification().showNotification({...CONTENT, isPaused: true});
+  await createRideNotification().showNotification(DEFAULT_LOCALE, {
+    ...CONTENT,
+    isPaused: true,
+  });
 
   expect(getLastNotification()).toMatchObject({
     title: 'Ride paused · E-bike 04217',
@@ -71,7 +75,10 @@ it('hides the chronometer while the ride is paused', async () => {
 });
 
 it('posts a plain ongoing notification without the location permission', async () => {
-  await createRideNotification('blocked').showNotification(CONTENT);
+  await createRideNotification('blocked').showNotification(
+    DEFAULT_LOCALE,
+    CONTENT,
+  );
 
   expect(getLastNotification()?.android?.ongoing).toBe(true);
   expect(getLastNotification()?.android?.asForegroundService).toBeUndefined();
@@ -80,7 +87,7 @@ it('posts a plain ongoing notification without the location permission', async (
 it('does not start the service from the background', async () => {
   setAppState('background');
 
-  await createRideNotification().showNotification(CONTENT);
+  await createRideNotification().showNotification(DEFAULT_LOCALE, CONTENT);
 
   expect(getLastNotification()?.android).not.toHaveProperty(
     'asForegroundService',
@@ -89,10 +96,10 @@ it('does not start the service from the background', async () => {
 
 it('updates a running service from the background', async () => {
   const rideNotification = createRideNotification();
-  await rideNotification.showNotification(CONTENT);
+  await rideNotification.showNotification(DEFAULT_LOCALE, CONTENT);
   setAppState('background');
 
-  await rideNotification.showNotification(CONTENT);
+  await rideNotification.showNotification(DEFAULT_LOCALE, CONTENT);
 
   expect(getLastNotification()?.android?.asForegroundService).toBe(true);
 });
@@ -100,7 +107,7 @@ it('updates a running service from the background', async () => {
 it('keeps the service task pending until the notification is hidden', async () => {
   const rideNotification = createRideNotification();
   const onTaskFinished = jest.fn();
-  await rideNotification.showNotification(CONTENT);
+  await rideNotification.showNotification(DEFAULT_LOCALE, CONTENT);
   jest
     .mocked(notifee.registerForegroundService)
     .mock.lastCall?.[0]({})
@@ -118,7 +125,7 @@ it('stops the service when it is hidden during the first update', async () => {
   const rideNotification = createRideNotification();
 
   await Promise.all([
-    rideNotification.showNotification(CONTENT),
+    rideNotification.showNotification(DEFAULT_LOCALE, CONTENT),
     rideNotification.hideNotification(),
   ]);
 
@@ -135,7 +142,7 @@ it('only cancels the notification when no service is running', async () => {
 it('posts without a sound or a banner on iOS', async () => {
   setPlatform('ios');
 
-  await createRideNotification().showNotification(CONTENT);
+  await createRideNotification().showNotification(DEFAULT_LOCALE, CONTENT);
 
   expect(getLastNotification()?.ios).toEqual({
     interruptionLevel: 'passive',

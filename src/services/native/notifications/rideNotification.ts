@@ -7,6 +7,7 @@ import notifee, {
   type Notification,
 } from 'react-native-notify-kit';
 import {formatInstant} from '../../../../domain/localization/format';
+import type {Locale} from '../../../../domain/localization/locale';
 import {MINUTE_MS} from '../../../../domain/time';
 import type {PermissionService} from '../../device';
 import type {
@@ -44,9 +45,9 @@ export function createNativeRideNotification(
   }
 
   return {
-    showNotification: content =>
+    showNotification: (locale, content) =>
       enqueueTask(async () => {
-        const notification = await prepareRideNotification(content);
+        const notification = await prepareRideNotification(locale, content);
         isServiceRunning ||= await canStartService();
         await notifee.displayNotification(
           isServiceRunning
@@ -67,22 +68,32 @@ export function createNativeRideNotification(
   };
 }
 
-async function prepareRideNotification({
-  bikeLabel,
-  isPaused,
-  isLockStateUnknown,
-  riddenMs,
-  formattedCost,
-  rateLabel,
-}: RideNotificationContent): Promise<Notification> {
+async function prepareRideNotification(
+  locale: Locale,
+  {
+    bikeLabel,
+    isPaused,
+    isLockStateUnknown,
+    riddenMs,
+    formattedCost,
+    rateLabel,
+  }: RideNotificationContent,
+): Promise<Notification> {
+  const {t} = locale;
   const nowMs = Date.now();
   const riddenMinutes = Math.floor(riddenMs / MINUTE_MS);
-  const knownState = isPaused ? 'Ride paused' : 'Riding';
-  const notification = await prepareNotification('ongoing-ride', {
+  const knownState = isPaused ? 'paused' : 'riding';
+  const state = isLockStateUnknown ? 'checkingLock' : knownState;
+  const notification = await prepareNotification(locale, 'ongoing-ride', {
     id: NOTIFICATION_ID,
-    title: `${isLockStateUnknown ? 'Checking the lock' : knownState} · ${bikeLabel}`,
+    title: t(`ride.ongoingNotification.${state}`, {bike: bikeLabel}),
     // The text stops updating when the system suspends the app, so it states its time.
-    body: `${riddenMinutes} min · cost as of ${formatInstant(nowMs, 'time')}: ${formattedCost} · ${rateLabel}`,
+    body: t('ride.ongoingNotification.body', {
+      minutes: riddenMinutes,
+      time: formatInstant(locale, nowMs, 'time'),
+      cost: formattedCost,
+      rate: rateLabel,
+    }),
     target: {kind: 'ride'},
   });
   return {
