@@ -48,6 +48,7 @@ export function useStartRefusal(
 export function useStartBlockerActions(): Partial<
   Record<RequestFailure['reason'], ButtonAction>
 > {
+  const {t} = useLocale();
   const navigation = useAppNavigation();
   const openTab = useTabNavigation();
   const {idStatus} = useUser();
@@ -58,12 +59,12 @@ export function useStartBlockerActions(): Partial<
       onPress: () => navigation.navigate(ScreenName.ActiveRide),
     },
     id_required: {
-      label: idStatus === 'pending' ? 'Status' : 'Verify ID',
+      label: idStatus === 'pending' ? 'Status' : t('common.action.verifyId'),
       onPress: () =>
         navigation.navigate(ScreenName.IdVerification, {isForRide: true}),
     },
     balance_outstanding: {
-      label: 'Pay now',
+      label: t('common.action.payNow'),
       onPress: () => openTab(ScreenName.Wallet, {section: 'wallet'}),
     },
     payment_method_required: {
@@ -71,7 +72,7 @@ export function useStartBlockerActions(): Partial<
       onPress: () => navigation.navigate(ScreenName.AddPaymentMethod),
     },
     card_declined: {
-      label: 'Change payment method',
+      label: t('common.action.changePaymentMethod'),
       onPress: () => navigation.navigate(ScreenName.PaymentMethods),
     },
   };

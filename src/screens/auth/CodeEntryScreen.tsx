@@ -4,10 +4,12 @@ import {Button} from '../../components/controls/Button';
 import {CodeField} from '../../components/forms/CodeField';
 import {Screen} from '../../components/layout/Screen';
 import {Text} from '../../components/layout/Text';
+import {useLocale} from '../../components/useLocale';
 import {sizes, spacing} from '../../constants/theme';
 import {useCodeEntry} from '../../hooks/auth/useCodeEntry';
 
 export function CodeEntryScreen() {
+  const {t} = useLocale();
   const {verification, ...entry} = useCodeEntry();
   const canRetry = verification.failure !== null && entry.isComplete;
 
@@ -16,7 +18,7 @@ export function CodeEntryScreen() {
       title=""
       footer={
         <Button
-          label={canRetry ? 'Try again' : entry.submitLabel}
+          label={canRetry ? t('common.action.tryAgain') : entry.submitLabel}
           isDisabled={!entry.isComplete}
           isLoading={verification.isPending}
           onPress={() => verification.submit(entry.code)}

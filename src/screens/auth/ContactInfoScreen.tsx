@@ -1,9 +1,11 @@
 import {SubmitFooter} from '../../components/forms/SubmitFooter';
+import {useLocale} from '../../components/useLocale';
 import {useContactInfoForm} from '../../hooks/profile/useContactInfoForm';
 import {ContactInfoFields} from '../profile/ContactInfoFields';
 import {OnboardingScreen} from './OnboardingScreen';
 
 export function ContactInfoScreen() {
+  const {t} = useLocale();
   const form = useContactInfoForm();
 
   return (
@@ -11,7 +13,12 @@ export function ContactInfoScreen() {
       step="contact_info"
       title="About you"
       description="Tell us once, and it works with every operator."
-      footer={<SubmitFooter {...form.footerProps} label="Continue" />}>
+      footer={
+        <SubmitFooter
+          {...form.footerProps}
+          label={t('common.action.continue')}
+        />
+      }>
       <ContactInfoFields form={form} />
     </OnboardingScreen>
   );

@@ -35,6 +35,7 @@ export function BookingCaveats({
   isFramed = false,
 }: BookingCaveatsProps) {
   const locale = useLocale();
+  const {t} = locale;
   const navigation = useAppNavigation();
   const isLargeText = useIsLargeText();
   const {idStatus} = useUser();
@@ -53,7 +54,7 @@ export function BookingCaveats({
         Icon: IdCard,
         text: 'You need a verified ID to unlock.',
         action: {
-          label: 'Verify ID',
+          label: t('common.action.verifyId'),
           onPress: () => navigation.navigate(ScreenName.IdVerification),
         },
       },

@@ -28,6 +28,7 @@ const FINAL_REFUSAL_TITLES: Partial<Record<string, string>> = {
 /** Accepts the route's invite unless it was declined, then opens the booking. */
 export function InviteScreen() {
   const locale = useLocale();
+  const {t} = locale;
   const {email} = useUser();
   const openTab = useTabNavigation();
   const dispatch = useAppDispatch();
@@ -75,7 +76,7 @@ export function InviteScreen() {
           title,
           message,
           action: {
-            label: 'Find a bike',
+            label: t('common.action.findBike'),
             onPress: () => openTab(ScreenName.Map),
           },
         }
@@ -83,7 +84,7 @@ export function InviteScreen() {
           illustration: reason === 'not_sent' ? 'offline' : 'error',
           title: 'We couldn’t open this invite',
           message,
-          action: {label: 'Try again', onPress: openInvite},
+          action: {label: t('common.action.tryAgain'), onPress: openInvite},
         };
   }
 

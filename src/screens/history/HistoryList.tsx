@@ -1,5 +1,6 @@
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {PagedList} from '../../components/layout/PagedList';
+import {useLocale} from '../../components/useLocale';
 import {useHistory} from '../../hooks/history/useHistory';
 import {useTabNavigation} from '../../hooks/useAppNavigation';
 import {ScreenName} from '../../routes/screenName';
@@ -8,6 +9,7 @@ import {MonthHeader} from './MonthHeader';
 import {UnsettledRideRow} from './UnsettledRideRow';
 
 export function HistoryList() {
+  const {t} = useLocale();
   const openTab = useTabNavigation();
   const {list, unsettledRides} = useHistory();
   const hasUnsettledRides = unsettledRides.length > 0;
@@ -35,7 +37,7 @@ export function HistoryList() {
             title="No rides yet"
             message="Your rides and their receipts will appear here."
             action={{
-              label: 'Find a bike',
+              label: t('common.action.findBike'),
               onPress: () => openTab(ScreenName.Map),
             }}
           />

@@ -2,6 +2,7 @@ import {Button} from '../../components/controls/Button';
 import {AsyncContent} from '../../components/feedback/AsyncContent';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {Screen} from '../../components/layout/Screen';
+import {useLocale} from '../../components/useLocale';
 import {useReceiptOrRide} from '../../hooks/history/useReceiptOrRide';
 import {useMarkNotificationsRead} from '../../hooks/notifications/useMarkNotificationsRead';
 import {useAppNavigation, useRouteParams} from '../../hooks/useAppNavigation';
@@ -10,6 +11,7 @@ import {MissingReceiptBanner} from './MissingReceiptBanner';
 import {ReceiptDetails} from './ReceiptDetails';
 
 export function ReceiptScreen() {
+  const {t} = useLocale();
   const navigation = useAppNavigation();
   const {receiptId} = useRouteParams<ScreenName.Receipt>();
   const {receipt, ride, status, retry} = useReceiptOrRide(receiptId);
@@ -17,8 +19,10 @@ export function ReceiptScreen() {
 
   return (
     <Screen
-      title="Receipt"
-      footer={<Button label="Done" onPress={navigation.goBack} />}>
+      title={t('history.receipt.title')}
+      footer={
+        <Button label={t('common.action.done')} onPress={navigation.goBack} />
+      }>
       <AsyncContent
         status={status}
         hasContent={Boolean(receipt ?? ride)}

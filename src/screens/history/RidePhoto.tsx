@@ -4,6 +4,7 @@ import {ActivityIndicator, Image, StyleSheet, View} from 'react-native';
 import {Touchable} from '../../components/controls/Touchable';
 import {Sheet} from '../../components/layout/Sheet';
 import {Text, useIsLargeText} from '../../components/layout/Text';
+import {useLocale} from '../../components/useLocale';
 import {colors, radii, sizes, spacing} from '../../constants/theme';
 import {useRidePhoto} from '../../hooks/history/useRidePhoto';
 
@@ -14,6 +15,7 @@ interface RidePhotoProps {
 
 /** A thumbnail that opens the whole photo. */
 export function RidePhoto({label, photoUrl}: RidePhotoProps) {
+  const {t} = useLocale();
   const {uri, hasFailed, retry} = useRidePhoto(photoUrl);
   const isLargeText = useIsLargeText();
   const [isOpen, setIsOpen] = useState(false);
@@ -32,7 +34,7 @@ export function RidePhoto({label, photoUrl}: RidePhotoProps) {
               <>
                 <ImageOff color={colors.textSecondary} size={sizes.iconLarge} />
                 <Text variant="captionStrong" color="primary">
-                  Try again
+                  {t('common.action.tryAgain')}
                 </Text>
               </>
             ) : (

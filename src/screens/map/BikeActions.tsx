@@ -3,6 +3,7 @@ import {
   formatBikeName,
   formatDistance,
 } from '../../../domain/localization/format';
+import type {Locale} from '../../../domain/localization/locale';
 import {isBookable} from '../../../domain/schemas/fleet';
 import {Button} from '../../components/controls/Button';
 import {Banner} from '../../components/feedback/Banner';
@@ -27,6 +28,8 @@ interface StartConfirmationProps extends BikeActionsProps {
 }
 
 export function BikeActions(props: BikeActionsProps) {
+  const locale = useLocale();
+  const {t} = locale;
   const {offer, reservation} = props;
   const actions = useBikeActions(props);
   const {blocker, refusal} = actions;
@@ -59,7 +62,7 @@ export function BikeActions(props: BikeActionsProps) {
         )}
         {reservation && (
           <Button
-            label="Cancel"
+            label={t('common.action.cancel')}
             accessibilityLabel="Cancel reservation"
             variant="secondary"
             isLoading={actions.isCancelling}
@@ -68,7 +71,7 @@ export function BikeActions(props: BikeActionsProps) {
           />
         )}
         <Button
-          label={getMainLabel(actions)}
+          label={getMainLabel(locale, actions)}
           isDisabled={actions.isStartDisabled}
           style={styles.mainButton}
           onPress={actions.requestStart}
@@ -86,7 +89,7 @@ export function BikeActions(props: BikeActionsProps) {
           <Button label="Book" variant="quiet" onPress={actions.openBooking} />
         )}
         <Button
-          label="Report problem"
+          label={t('common.action.reportProblem')}
           variant="quiet"
           onPress={actions.openProblemReport}
         />
@@ -141,11 +144,16 @@ export function formatUnlockWarning(isBooked: boolean): string {
     : 'Once you unlock it, you pay and anyone nearby can take it.';
 }
 
-function getMainLabel({needsPaymentMethod, isUnlockOffered}: Actions): string {
+function getMainLabel(
+  {t}: Locale,
+  {needsPaymentMethod, isUnlockOffered}: Actions,
+): string {
   if (needsPaymentMethod) {
     return 'Add payment and ride';
   }
-  return isUnlockOffered ? 'Unlock bike' : 'Start ride';
+  return isUnlockOffered
+    ? t('common.action.unlockBike')
+    : t('common.action.startRide');
 }
 
 const styles = StyleSheet.create({

@@ -49,6 +49,7 @@ interface LookupFailureProps {
 
 function LookupFailure({failure, onRetry}: LookupFailureProps) {
   const locale = useLocale();
+  const {t} = locale;
   const openTab = useTabNavigation();
 
   return (
@@ -58,8 +59,11 @@ function LookupFailure({failure, onRetry}: LookupFailureProps) {
       message={getFailureMessage(locale, failure)}
       action={
         isTransientFailure(failure)
-          ? {label: 'Try again', onPress: onRetry}
-          : {label: 'Find a bike', onPress: () => openTab(ScreenName.Map)}
+          ? {label: t('common.action.tryAgain'), onPress: onRetry}
+          : {
+              label: t('common.action.findBike'),
+              onPress: () => openTab(ScreenName.Map),
+            }
       }
     />
   );

@@ -81,10 +81,11 @@ interface RateColumnsProps {
 
 function RateColumns({pricing, currency}: RateColumnsProps) {
   const locale = useLocale();
+  const {t} = locale;
   const {unlockFeeCents, perMinuteCents, dailyCapCents} = pricing;
   const columns = [
     {
-      label: 'Unlock',
+      label: t('common.action.unlock'),
       value:
         unlockFeeCents === 0
           ? 'Free'

@@ -3,6 +3,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {StyleSheet, View} from 'react-native';
 import {Banner} from '../../components/feedback/Banner';
+import {useLocale} from '../../components/useLocale';
 import {spacing} from '../../constants/theme';
 import type {MapFeed} from '../../hooks/map/useMapFeed';
 import type {ClosedFleetBanner} from '../../hooks/map/useMapScreen';
@@ -23,6 +24,7 @@ export function MapBanners({
   isLocationDenied,
   onEnableLocation,
 }: MapBannersProps) {
+  const {t} = useLocale();
   const {status} = feed;
 
   return (
@@ -40,7 +42,7 @@ export function MapBanners({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           tone="warning"
           message="Couldn’t refresh – availability may be stale"
-          action={{label: 'Try again', onPress: feed.retry}}
+          action={{label: t('common.action.tryAgain'), onPress: feed.retry}}
         />
       )}
       {closedFleetBanner && (

@@ -27,6 +27,7 @@ const SORT_TABS = [
 
 export function NearbyBikesScreen() {
   const locale = useLocale();
+  const {t} = locale;
   const formatCents = useMoneyFormat();
   const nearby = useNearbyBikes();
   const {offers, filterFleet, filterBikeType} = nearby;
@@ -88,7 +89,10 @@ export function NearbyBikesScreen() {
               illustration="map"
               title="No bikes nearby"
               message={`None is available within ${formatDistance(locale, nearby.radiusMeters)} right now.`}
-              action={{label: 'Back to the map', onPress: nearby.openMap}}
+              action={{
+                label: t('common.action.backToMap'),
+                onPress: nearby.openMap,
+              }}
             />
           )}
         </AsyncContent>

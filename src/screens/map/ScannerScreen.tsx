@@ -3,11 +3,13 @@ import {Button} from '../../components/controls/Button';
 import {Banner} from '../../components/feedback/Banner';
 import {FormTextField} from '../../components/forms/FormTextField';
 import {Screen} from '../../components/layout/Screen';
+import {useLocale} from '../../components/useLocale';
 import {useScanner} from '../../hooks/map/useScanner';
 import {BikeChoiceSheet} from './BikeChoiceSheet';
 import {Viewfinder} from './Viewfinder';
 
 export function ScannerScreen() {
+  const {t} = useLocale();
   const scanner = useScanner();
   const {camera} = scanner;
 
@@ -20,14 +22,20 @@ export function ScannerScreen() {
         <Banner
           icon={CameraOff}
           message="Allow the camera to scan a bike’s QR code, or type its code."
-          action={{label: 'Allow', onPress: camera.enablePermission}}
+          action={{
+            label: t('common.action.allow'),
+            onPress: camera.enablePermission,
+          }}
         />
       )}
       {camera.isUnavailable && (
         <Banner
           icon={CameraOff}
           message="The camera isn’t available. Type the bike’s code."
-          action={{label: 'Try again', onPress: camera.retryCamera}}
+          action={{
+            label: t('common.action.tryAgain'),
+            onPress: camera.retryCamera,
+          }}
         />
       )}
       <FormTextField

@@ -1,8 +1,10 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import {Banner} from '../../components/feedback/Banner';
+import {useLocale} from '../../components/useLocale';
 import {usePermission} from '../../hooks/usePermission';
 
 export function NotificationPermissionBanner() {
+  const {t} = useLocale();
   const {status, enablePermission} = usePermission('notifications');
   if (status === undefined || status === 'granted') {
     return null;
@@ -14,7 +16,10 @@ export function NotificationPermissionBanner() {
       title="Notifications are off"
       message="Until you allow them, alerts show only inside the app."
       action={{
-        label: status === 'blocked' ? 'Open Settings' : 'Allow notifications',
+        label:
+          status === 'blocked'
+            ? t('common.action.openSettings')
+            : 'Allow notifications',
         onPress: enablePermission,
       }}
     />

@@ -6,6 +6,7 @@ import {FormTextField} from '../../components/forms/FormTextField';
 import {SubmitFooter} from '../../components/forms/SubmitFooter';
 import {Screen} from '../../components/layout/Screen';
 import {Text} from '../../components/layout/Text';
+import {useLocale} from '../../components/useLocale';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useServices} from '../../hooks/useServices';
 import {useSubmitForm} from '../../hooks/useSubmitForm';
@@ -13,6 +14,7 @@ import {useUser} from '../../hooks/useUser';
 import {updateUser} from '../../redux/api/userApi';
 
 export function BillingDetailsScreen() {
+  const {t} = useLocale();
   const {id, billingDetails} = useUser();
   const navigation = useAppNavigation();
   const {firebase} = useServices();
@@ -36,7 +38,7 @@ export function BillingDetailsScreen() {
       footer={
         <SubmitFooter
           {...form.footerProps}
-          label="Save"
+          label={t('common.action.save')}
           isDisabled={!form.formState.isDirty && !form.submission.failure}
         />
       }>

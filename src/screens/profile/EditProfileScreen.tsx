@@ -2,6 +2,7 @@ import {Button} from '../../components/controls/Button';
 import {SubmitFooter} from '../../components/forms/SubmitFooter';
 import {TextField} from '../../components/forms/TextField';
 import {Screen} from '../../components/layout/Screen';
+import {useLocale} from '../../components/useLocale';
 import {useContactInfoForm} from '../../hooks/profile/useContactInfoForm';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useUser} from '../../hooks/useUser';
@@ -9,6 +10,7 @@ import {ScreenName} from '../../routes/screenName';
 import {ContactInfoFields} from './ContactInfoFields';
 
 export function EditProfileScreen() {
+  const {t} = useLocale();
   const {email} = useUser();
   const navigation = useAppNavigation();
   const form = useContactInfoForm({
@@ -22,7 +24,7 @@ export function EditProfileScreen() {
       footer={
         <SubmitFooter
           {...form.footerProps}
-          label="Save"
+          label={t('common.action.save')}
           isDisabled={!form.formState.isDirty && !form.submission.failure}
         />
       }>

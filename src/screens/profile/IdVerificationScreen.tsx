@@ -4,6 +4,7 @@ import {CenteredMessage} from '../../components/feedback/CenteredMessage';
 import {Confirmation} from '../../components/feedback/Confirmation';
 import {IconDisc} from '../../components/illustrations/IconDisc';
 import {Screen} from '../../components/layout/Screen';
+import {useLocale} from '../../components/useLocale';
 import {useMarkNotificationsRead} from '../../hooks/notifications/useMarkNotificationsRead';
 import {useAppNavigation, useRouteParams} from '../../hooks/useAppNavigation';
 import {useUser} from '../../hooks/useUser';
@@ -11,6 +12,7 @@ import type {ScreenName} from '../../routes/screenName';
 import {IdCheckFormScreen} from './IdCheckFormScreen';
 
 export function IdVerificationScreen() {
+  const {t} = useLocale();
   const {idStatus} = useUser();
   const navigation = useAppNavigation();
   const isForRide =
@@ -33,7 +35,7 @@ export function IdVerificationScreen() {
       title="ID verification"
       footer={
         <Button
-          label={isForRide ? 'Back to the bike' : 'Done'}
+          label={isForRide ? 'Back to the bike' : t('common.action.done')}
           variant={isVerified ? 'primary' : 'secondary'}
           onPress={() => navigation.goBack()}
         />

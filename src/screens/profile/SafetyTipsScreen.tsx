@@ -1,12 +1,14 @@
 import {Button} from '../../components/controls/Button';
 import {Screen} from '../../components/layout/Screen';
+import {useLocale} from '../../components/useLocale';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {SafetyCarousel, useSafetyCarousel} from '../auth/SafetyCarousel';
 
 export function SafetyTipsScreen() {
+  const {t} = useLocale();
   const navigation = useAppNavigation();
   const {cardIndex, setCardIndex, action} = useSafetyCarousel({
-    label: 'Done',
+    label: t('common.action.done'),
     onPress: () => navigation.goBack(),
   });
 

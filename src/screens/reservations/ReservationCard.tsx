@@ -32,6 +32,7 @@ interface ReservationCardProps {
 
 function ReservationCard({reservation}: ReservationCardProps) {
   const locale = useLocale();
+  const {t} = locale;
   const {isExpired, isRevoked, distanceMeters, step, ...card} =
     useReservationCard(reservation);
   const hasRoomForIcon = useHasRoomForIcon();
@@ -88,14 +89,14 @@ function ReservationCard({reservation}: ReservationCardProps) {
         <Button
           variant="secondary"
           size="compact"
-          label="Cancel"
+          label={t('common.action.cancel')}
           accessibilityLabel="Cancel reservation"
           isLoading={card.isCancelling}
           onPress={card.cancelReservation}
         />
         <Button
           size="compact"
-          label={isUnlockOffered ? 'Unlock' : 'Start'}
+          label={isUnlockOffered ? t('common.action.unlock') : 'Start'}
           accessibilityLabel={
             isUnlockOffered ? 'Unlock reserved bike' : 'Start reserved bike'
           }

@@ -1,4 +1,5 @@
 import {Banner} from '../../components/feedback/Banner';
+import {useLocale} from '../../components/useLocale';
 import {usePermission} from '../../hooks/usePermission';
 
 interface LocationPermissionBannerProps {
@@ -9,6 +10,7 @@ interface LocationPermissionBannerProps {
 export function LocationPermissionBanner({
   message,
 }: LocationPermissionBannerProps) {
+  const {t} = useLocale();
   const {status, enablePermission} = usePermission('location');
   if (status === undefined || status === 'granted') {
     return null;
@@ -17,7 +19,7 @@ export function LocationPermissionBanner({
     <Banner
       tone="warning"
       message={message}
-      action={{label: 'Allow', onPress: enablePermission}}
+      action={{label: t('common.action.allow'), onPress: enablePermission}}
     />
   );
 }

@@ -22,6 +22,7 @@ interface LockAttemptBannerProps {
 /** Shows the failure or the delay of the lock attempt, with its remedy. */
 export function LockAttemptBanner({lock}: LockAttemptBannerProps) {
   const locale = useLocale();
+  const {t} = locale;
   const {attempt} = lock;
   if (!attempt || (attempt.isPending && attempt.transport === 'ble')) {
     return null;
@@ -43,7 +44,10 @@ export function LockAttemptBanner({lock}: LockAttemptBannerProps) {
         icon={BluetoothOff}
         title="Bluetooth access is off"
         message="Anyspoke uses Bluetooth only to reach the lock when the signal is weak. Allow it, or keep trying over the network."
-        action={{label: 'Open Settings', onPress: lock.openSettings}}
+        action={{
+          label: t('common.action.openSettings'),
+          onPress: lock.openSettings,
+        }}
       />
     );
   }

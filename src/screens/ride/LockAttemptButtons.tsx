@@ -6,6 +6,7 @@ import type {RideAction} from '../../../domain/schemas/lock';
 import {Button, type ButtonAction} from '../../components/controls/Button';
 import {ButtonRow} from '../../components/controls/ButtonRow';
 import {Dialog} from '../../components/feedback/Dialog';
+import {useLocale} from '../../components/useLocale';
 import type {LockAttemptControls} from '../../hooks/ride/useLockAttempt';
 import {useOpenRide} from '../../hooks/ride/useRide';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
@@ -51,6 +52,7 @@ export function LockAttemptButtons({
   lock,
   exitAction,
 }: LockAttemptButtonsProps) {
+  const {t} = useLocale();
   const {attempt, retryAction} = lock;
   if (!attempt) {
     return null;
@@ -58,7 +60,7 @@ export function LockAttemptButtons({
   const {request, transport, failure, isPending, isBluetoothOffered} = attempt;
   const labels = ACTION_LABELS[request.action];
   const networkAction = {
-    label: 'Try again',
+    label: t('common.action.tryAgain'),
     onPress: () => retryAction('network'),
   };
   const closesByHand = failure?.reason === 'lock_closes_by_hand';

@@ -1,10 +1,12 @@
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {Screen} from '../../components/layout/Screen';
+import {useLocale} from '../../components/useLocale';
 import {useTabNavigation} from '../../hooks/useAppNavigation';
 import {ScreenName} from '../../routes/screenName';
 import {SyncBanners} from './active/SyncBanners';
 
 export function NoRideView() {
+  const {t} = useLocale();
   const openTab = useTabNavigation();
   return (
     <Screen title="Your ride">
@@ -12,7 +14,10 @@ export function NoRideView() {
       <EmptyState
         illustration="bike"
         title="No ride in progress"
-        action={{label: 'Find a bike', onPress: () => openTab(ScreenName.Map)}}
+        action={{
+          label: t('common.action.findBike'),
+          onPress: () => openTab(ScreenName.Map),
+        }}
       />
     </Screen>
   );

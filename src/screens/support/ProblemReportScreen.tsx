@@ -37,13 +37,16 @@ const STATE_TEXTS: Record<
 
 export function ProblemReportScreen() {
   const locale = useLocale();
+  const {t} = locale;
   const {value: report, status, retry} = useProblemReport();
   const navigation = useAppNavigation();
 
   return (
     <Screen
       title="Your report"
-      footer={<Button label="Done" onPress={navigation.goBack} />}>
+      footer={
+        <Button label={t('common.action.done')} onPress={navigation.goBack} />
+      }>
       <AsyncContent
         status={status}
         hasContent={Boolean(report)}

@@ -16,6 +16,7 @@ import {convertToRequestFailure} from '../../redux/api/requestFailure';
 
 export function AddCardScreen() {
   const locale = useLocale();
+  const {t} = locale;
   const {CardEntryPage} = useServices();
   const navigation = useAppNavigation();
   const [requestId, setRequestId] = useState(() => createUuid());
@@ -68,7 +69,10 @@ export function AddCardScreen() {
           message={getFailureMessage(locale, failure)}
           action={
             draft
-              ? {label: 'Try again', onPress: () => save.submit(draft)}
+              ? {
+                  label: t('common.action.tryAgain'),
+                  onPress: () => save.submit(draft),
+                }
               : {label: 'Try another card', onPress: restartSession}
           }
         />

@@ -9,6 +9,7 @@ import {useSubmitForm} from '../../hooks/useSubmitForm';
 
 export function CouponForm() {
   const locale = useLocale();
+  const {t} = locale;
   const form = useSubmitForm(couponFormSchema, {
     defaultValues: {code: ''},
     sendRequest: (draft, callServer) => callServer('saveCoupon', draft),
@@ -36,7 +37,7 @@ export function CouponForm() {
       onSubmitEditing={form.submitForm}
       trailing={
         <Button
-          label="Save"
+          label={t('common.action.save')}
           accessibilityLabel="Save code"
           isLoading={form.submission.isPending}
           onPress={form.submitForm}

@@ -5,6 +5,7 @@ import type {PaymentAuthentication} from '../../../domain/callables/payments';
 import {IconButton} from '../../components/controls/IconButton';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {Screen} from '../../components/layout/Screen';
+import {useLocale} from '../../components/useLocale';
 import {useServices} from '../../hooks/useServices';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {
@@ -48,6 +49,7 @@ interface AuthenticationPageProps {
 }
 
 function AuthenticationPage({page, onReturn}: AuthenticationPageProps) {
+  const {t} = useLocale();
   const {CardEntryPage} = useServices();
   const [hasFailed, setHasFailed] = useState(false);
 
@@ -56,7 +58,10 @@ function AuthenticationPage({page, onReturn}: AuthenticationPageProps) {
       illustration="error"
       title="Your bank’s page didn’t load"
       message="Check your connection and try again."
-      action={{label: 'Try again', onPress: () => setHasFailed(false)}}
+      action={{
+        label: t('common.action.tryAgain'),
+        onPress: () => setHasFailed(false),
+      }}
     />
   ) : (
     <CardEntryPage

@@ -18,6 +18,7 @@ import {ProcessorNote} from './ProcessorNote';
 
 export function PaymentMethodsScreen() {
   const locale = useLocale();
+  const {t} = locale;
   const {
     value: methods = [],
     defaultMethod,
@@ -96,7 +97,7 @@ export function PaymentMethodsScreen() {
           isDestructive
           title="Remove this card?"
           message={target && `${formatPaymentMethod(target)}\n${consequence}`}
-          confirmLabel="Remove"
+          confirmLabel={t('common.action.remove')}
         />
       )}
     </Screen>

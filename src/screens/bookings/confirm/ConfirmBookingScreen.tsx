@@ -36,7 +36,10 @@ export function ConfirmBookingScreen() {
           action={
             confirmation.isQuoteRefused
               ? {label: 'Change booking', onPress: navigation.goBack}
-              : {label: 'Try again', onPress: confirmation.reloadQuote}
+              : {
+                  label: t('common.action.tryAgain'),
+                  onPress: confirmation.reloadQuote,
+                }
           }
         />
       </Screen>
@@ -72,7 +75,7 @@ export function ConfirmBookingScreen() {
         <ListRow
           icon={CreditCard}
           title={paymentMethodLabel}
-          subtitle="Change payment method"
+          subtitle={t('common.action.changePaymentMethod')}
           onPress={() => navigation.navigate(ScreenName.PaymentMethods)}
         />
       )}

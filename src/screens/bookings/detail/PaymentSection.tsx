@@ -18,6 +18,7 @@ interface PaymentSectionProps {
 
 export function PaymentSection({booking, receipt, nowMs}: PaymentSectionProps) {
   const locale = useLocale();
+  const {t} = locale;
   const navigation = useAppNavigation();
 
   if (!receipt) {
@@ -33,7 +34,7 @@ export function PaymentSection({booking, receipt, nowMs}: PaymentSectionProps) {
       <SectionTitle
         title="Payment"
         action={{
-          label: 'Receipt',
+          label: t('history.receipt.title'),
           onPress: () =>
             navigation.navigate(ScreenName.Receipt, {receiptId: receipt.id}),
         }}

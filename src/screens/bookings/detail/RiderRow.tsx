@@ -4,6 +4,7 @@ import {Button} from '../../../components/controls/Button';
 import {Badge, type BadgeProps} from '../../../components/feedback/Badge';
 import {Card} from '../../../components/layout/Card';
 import {Text} from '../../../components/layout/Text';
+import {useLocale} from '../../../components/useLocale';
 import {spacing} from '../../../constants/theme';
 
 const BADGES: Record<BookingRider['inviteState'], BadgeProps> = {
@@ -27,6 +28,7 @@ export function RiderRow({
   onResend,
   onRemove,
 }: RiderRowProps) {
+  const {t} = useLocale();
   return (
     <Card style={[styles.card, isEditable && styles.editableCard]}>
       <View style={[styles.line, styles.titleLine]}>
@@ -48,7 +50,7 @@ export function RiderRow({
           )}
           <Button
             variant="link"
-            label="Remove"
+            label={t('common.action.remove')}
             accessibilityLabel={`Remove ${email}`}
             onPress={onRemove}
           />

@@ -3,6 +3,7 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import {StyleSheet, View} from 'react-native';
 import type {Booking} from '../../../../domain/schemas/booking';
 import {Button} from '../../../components/controls/Button';
+import {useLocale} from '../../../components/useLocale';
 import {spacing} from '../../../constants/theme';
 import {useTabNavigation} from '../../../hooks/useAppNavigation';
 import {useAppDispatch} from '../../../hooks/useStore';
@@ -16,6 +17,7 @@ interface UnlockButtonsProps {
 export function UnlockButtons({
   booking: {id, fleetId, bikeType},
 }: UnlockButtonsProps) {
+  const {t} = useLocale();
   const dispatch = useAppDispatch();
   const openTab = useTabNavigation();
 
@@ -40,7 +42,7 @@ export function UnlockButtons({
         onPress={openScanner}
       />
       <Button
-        label="Unlock"
+        label={t('common.action.unlock')}
         icon={LockOpen}
         style={styles.unlock}
         onPress={openMap}

@@ -15,6 +15,7 @@ interface EndedRideViewProps {
 
 export function EndedRideView({ride}: EndedRideViewProps) {
   const locale = useLocale();
+  const {t} = locale;
   const navigation = useAppNavigation();
   const footer =
     ride.state === 'ended' ? (
@@ -25,7 +26,7 @@ export function EndedRideView({ride}: EndedRideViewProps) {
         }
       />
     ) : (
-      <Button label="Done" onPress={navigation.goBack} />
+      <Button label={t('common.action.done')} onPress={navigation.goBack} />
     );
 
   return (

@@ -2,6 +2,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import Lock from 'lucide-react-native/icons/lock';
 import {Button} from '../../../components/controls/Button';
 import type {PhotoCapture} from '../../../components/forms/PhotoField';
+import {useLocale} from '../../../components/useLocale';
 
 interface EndRideButtonsProps {
   label: string;
@@ -16,12 +17,17 @@ export function EndRideButtons({
   capture,
   onEnd,
 }: EndRideButtonsProps) {
+  const {t} = useLocale();
   if (!requiresPhoto || capture.photo) {
     return <Button icon={Lock} label={label} onPress={onEnd} />;
   }
   return (
     <>
-      <Button icon={Camera} label="Take photo" onPress={capture.takePhoto} />
+      <Button
+        icon={Camera}
+        label={t('common.action.takePhoto')}
+        onPress={capture.takePhoto}
+      />
       {/* A failed camera or a refused permission must not keep the meter running. */}
       {capture.hasCameraFailed && (
         <Button variant="link" label="End without a photo" onPress={onEnd} />

@@ -7,6 +7,7 @@ import {PhotoField} from '../../../components/forms/PhotoField';
 import {ProblemCategoryChips} from '../../../components/forms/ProblemCategoryChips';
 import {Screen} from '../../../components/layout/Screen';
 import {Text} from '../../../components/layout/Text';
+import {useLocale} from '../../../components/useLocale';
 import type {EndRideFlow} from '../../../hooks/ride/useEndRide';
 import {RideSummaryCard} from '../start/RideSummaryCard';
 import {EndRideButtons} from './EndRideButtons';
@@ -75,10 +76,13 @@ export function FaultStep({
 }
 
 export function FaultWaiverUnavailableStep({ride, declineWaiver}: EndRideFlow) {
+  const {t} = useLocale();
   return (
     <Screen
       title="End ride"
-      footer={<Button label="Continue" onPress={declineWaiver} />}
+      footer={
+        <Button label={t('common.action.continue')} onPress={declineWaiver} />
+      }
       onBack={declineWaiver}>
       <Banner
         tone="warning"

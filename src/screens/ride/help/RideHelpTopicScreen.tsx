@@ -10,6 +10,7 @@ import {Banner} from '../../../components/feedback/Banner';
 import {Card} from '../../../components/layout/Card';
 import {Screen} from '../../../components/layout/Screen';
 import {Text} from '../../../components/layout/Text';
+import {useLocale} from '../../../components/useLocale';
 import {spacing} from '../../../constants/theme';
 import {useLockAttempt} from '../../../hooks/ride/useLockAttempt';
 import {useParkingStatus} from '../../../hooks/ride/useParkingStatus';
@@ -101,6 +102,7 @@ function useHelpButtons({
   bikeId,
   timezone,
 }: Ride): Record<HelpAction, ButtonProps> {
+  const {t} = useLocale();
   const navigation = useAppNavigation();
   const lock = useLockAttempt();
   const startCall = usePhoneCall();
@@ -122,7 +124,7 @@ function useHelpButtons({
     end_for_free: {label: 'End for free', onPress: () => openEndRide(true)},
     pause: {label: 'Pause ride', onPress: pauseRide},
     report_problem: {
-      label: 'Report problem',
+      label: t('common.action.reportProblem'),
       onPress: () =>
         navigation.navigate(ScreenName.ReportProblem, {fleetId, bikeId}),
     },

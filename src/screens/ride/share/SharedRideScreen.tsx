@@ -1,6 +1,7 @@
 import {AsyncContent} from '../../../components/feedback/AsyncContent';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {Screen} from '../../../components/layout/Screen';
+import {useLocale} from '../../../components/useLocale';
 import {
   useRouteParams,
   useTabNavigation,
@@ -11,6 +12,7 @@ import {ScreenName} from '../../../routes/screenName';
 import {SharedPosition} from './SharedPosition';
 
 export function SharedRideScreen() {
+  const {t} = useLocale();
   const openTab = useTabNavigation();
   const {value: share, status, retry} = useSharedRide();
 
@@ -28,7 +30,7 @@ export function SharedRideScreen() {
             title="Sharing has ended"
             message="The ride is over, or the rider stopped sharing it."
             action={{
-              label: 'Back to the map',
+              label: t('common.action.backToMap'),
               onPress: () => openTab(ScreenName.Map),
             }}
           />

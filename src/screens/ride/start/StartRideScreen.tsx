@@ -31,6 +31,7 @@ interface PhotoStepProps {
 
 export function StartRideScreen() {
   const locale = useLocale();
+  const {t} = locale;
   const start = useStartRideScreen();
   const {offer, bookingId, capture, refusal} = start;
   const findBikeAction = {
@@ -40,7 +41,7 @@ export function StartRideScreen() {
 
   if (!offer) {
     return (
-      <Screen title="Start ride">
+      <Screen title={t('common.action.startRide')}>
         <AsyncContent
           status={start.status}
           hasContent={false}
@@ -61,11 +62,19 @@ export function StartRideScreen() {
       return findBikeAction;
     }
     if (fleet.requiresPhotos && !capture.photo) {
-      return {icon: Camera, label: 'Take photo', onPress: capture.takePhoto};
+      return {
+        icon: Camera,
+        label: t('common.action.takePhoto'),
+        onPress: capture.takePhoto,
+      };
     }
     return refusal
-      ? {label: 'Try again', onPress: start.unlockBike}
-      : {icon: LockOpen, label: 'Unlock bike', onPress: start.unlockBike};
+      ? {label: t('common.action.tryAgain'), onPress: start.unlockBike}
+      : {
+          icon: LockOpen,
+          label: t('common.action.unlockBike'),
+          onPress: start.unlockBike,
+        };
   }
 
   return (
