@@ -70,7 +70,7 @@ const TEXT_PROPERTY =
 const TECHNICAL_CONTEXTS = [
   'ImportDeclaration',
   'TSLiteralType',
-'MemberExpression > TemplateLiteral',
+  'MemberExpression > TemplateLiteral',
   'NewExpression[callee.name=/Error$/]',
   'CallExpression[callee.name="createRequestError"]',
   'CallExpression[callee.object.name=/^(console|logger)$/]',

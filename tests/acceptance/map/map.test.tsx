@@ -160,7 +160,7 @@ it('marks each kind of zone with its own sign', async () => {
 
   await openMap();
 
-  await expectMarkers(['No parking', 'No riding', 'Slow zone, 8 km/h']);
+  await expectMarkers(['No parking', 'No riding', 'Slow zone, 8\u00A0km/h']);
 });
 
 it('explains the zone of a pressed sign', async () => {

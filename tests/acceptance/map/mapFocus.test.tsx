@@ -118,7 +118,7 @@ describe('a reserved bike', () => {
 
     await expectMarkers([
       'E-bike 00002, Test Fleet, Available',
-      'Your bike, E-bike 04217, 120 m away',
+      'Your bike, E-bike 04217, 120\u00A0m away',
       'E-bike 20001, Haulo, Available',
     ]);
   });
@@ -195,7 +195,7 @@ describe('during a ride', () => {
 
     await startPausedRide();
 
-    await expectMarkers(['Your bike, E-bike 04217, 300 m away']);
+    await expectMarkers(['Your bike, E-bike 04217, 300\u00A0m away']);
   });
 
   it('does not show the paused bike to another rider', async () => {
