@@ -47,7 +47,8 @@ export function TabBarItem({
         variant="captionStrong"
         color={labelColor}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.3}>
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.15}>
         {label}
       </Text>
     </Touchable>
