@@ -1,3 +1,4 @@
+import {type Catalogue, CATALOGUES} from '../localization/catalogue';
 import type {Locale} from '../localization/locale';
 
 /** Plain text that the app and the public web pages both show. */
@@ -12,38 +13,16 @@ export interface LegalSection {
   paragraphs: string[];
 }
 
-const SECTION_PATHS = {
-  agreement: [
-    'agreement.account',
-    'agreement.costs',
-    'agreement.returning',
-    'agreement.bookings',
-    'agreement.paying',
-    'agreement.care',
-    'agreement.liability',
-    'agreement.changes',
-  ],
-  privacy: [
-    'privacy.account',
-    'privacy.location',
-    'privacy.photos',
-    'privacy.payments',
-    'privacy.recipients',
-    'privacy.choices',
-  ],
-  deletion: ['deletion.removed', 'deletion.kept', 'deletion.requirements'],
-} as const;
-
 export function getLegalDocument(
-  {t}: Locale,
-  name: keyof typeof SECTION_PATHS,
+  {language}: Locale,
+  name: keyof Catalogue['legal'],
 ): LegalDocument {
+  const {title, introduction, ...sections} = CATALOGUES[language].legal[name];
   return {
-    title: t(`legal.${name}.title`),
-    introduction: t(`legal.${name}.introduction`),
-    sections: SECTION_PATHS[name].map(path => ({
-      heading: t(`legal.${path}.heading`),
-      paragraphs: t(`legal.${path}.body`).split('\n'),
-    })),
+    title,
+    introduction,
+    sections: Object.values<{heading: string; body: string}>(sections).map(
+      ({heading, body}) => ({heading, paragraphs: body.split('\n')}),
+    ),
   };
 }

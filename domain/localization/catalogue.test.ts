@@ -66,7 +66,8 @@ it('has the forms _one and _other of each plural key', () => {
 });
 
 it('has no unused key', () => {
-  const patterns = findKeyPatterns();
+  // getLegalDocument reads every key of a legal document.
+  const patterns = [...findKeyPatterns(), /^legal\./];
 
   const unusedKeys = ENGLISH_KEYS.map(key =>
     key.replace(PLURAL_SUFFIX_PATTERN, ''),

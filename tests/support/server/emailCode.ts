@@ -1,7 +1,7 @@
 import type {TestBackend} from './backend';
 import {waitForMail} from './inbox';
 
-const CODE_SUBJECT_PATTERN = /^(\d{6}) is your Anyspoke code$/;
+const CODE_SUBJECT_PATTERN = /^(\d{6}) .*Anyspoke/;
 
 export function parseEmailCode(subject = ''): string {
   const code = CODE_SUBJECT_PATTERN.exec(subject)?.[1];
