@@ -59,6 +59,7 @@ const TEST_FILES = ['tests/**', '**/*.test.ts', '**/*.test.tsx'];
 const TRANSLATED_PATHS = [
   'domain/{account,billing,booking,callables,fleet,ride}/**',
   'src/{components,navigators,services}/**',
+  'src/{hooks,screens}/{bookings,history,trips}/**',
 ];
 // A capitalized word, two lower-case words, or a word beside a `${…}`.
 const SENTENCE =

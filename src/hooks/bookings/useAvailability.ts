@@ -82,8 +82,9 @@ function checkSelection(
   locale: Locale,
   {fleet, pricing, period, quantity, nowMs}: Selection,
 ): BookingAvailability {
+  const {t} = locale;
   if (!fleet || !isBookable(pricing)) {
-    return {kind: 'incomplete', message: 'Choose a fleet and a bike type.'};
+    return {kind: 'incomplete', message: t('booking.form.bikeMissing')};
   }
   const issue = bookingPeriodSchema.safeParse(period).error?.issues[0];
   if (issue) {

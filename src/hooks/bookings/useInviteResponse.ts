@@ -10,19 +10,23 @@ import {useUser} from '../useUser';
 /** The invitee's response to their own invite. A decline needs confirmation. */
 export function useInviteResponse(bookingId: string, onDeclined?: () => void) {
   const locale = useLocale();
+  const {t} = locale;
   const {value: ownRiders} = useListener(
     useWatchRidersQuery({bookingId, inviteeId: useUser().id}),
   );
   const inviteId = ownRiders?.[0]?.id ?? '';
   const [isDeclined, setIsDeclined] = useState(false);
   const acceptance = useCallableSubmit('respondToInvite', {
-    successMessage: 'Invite accepted.',
+    successMessage: t('booking.invite.accepted'),
     onFailure: failure => showFailureToast(locale, failure),
   });
   const decline = useSubmitDialog(
     (id: string, callServer) =>
       callServer('respondToInvite', {inviteId: id, response: 'declined'}),
-    {successMessage: 'Invite declined.', onSuccess: () => setIsDeclined(true)},
+    {
+      successMessage: t('booking.invite.declined'),
+      onSuccess: () => setIsDeclined(true),
+    },
   );
 
   return {

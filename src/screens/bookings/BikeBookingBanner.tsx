@@ -25,6 +25,7 @@ interface BookingProps {
 /** Shows the booking or the invite that applies to a start of `bike`. */
 export function BikeBookingBanner({bike}: BikeBookingBannerProps) {
   const locale = useLocale();
+  const {t} = locale;
   const userId = useUser().id;
   const nowMs = useBookingTime();
   const pool = {fleetId: bike.fleetId, bikeType: bike.type};
@@ -38,7 +39,14 @@ export function BikeBookingBanner({bike}: BikeBookingBannerProps) {
       <Banner
         tone="success"
         icon={CalendarCheck}
-        message={`Included in your booking until ${formatDeadline(locale, booking.windowEnd, booking.timezone, nowMs)}`}
+        message={t('booking.bikeBanner.included', {
+          deadline: formatDeadline(
+            locale,
+            booking.windowEnd,
+            booking.timezone,
+            nowMs,
+          ),
+        })}
       />
     );
   }
@@ -55,8 +63,8 @@ export function BikeBookingBanner({bike}: BikeBookingBannerProps) {
       tone="warning"
       message={
         isPaid
-          ? `Your booking starts at ${startTime}. If you start now, you pay the usual rate until then.`
-          : `Your booking starts at ${startTime} and isn’t paid yet. If you start now, you pay for the whole ride.`
+          ? t('booking.bikeBanner.startsSoon', {time: startTime})
+          : t('booking.bikeBanner.startsSoonUnpaid', {time: startTime})
       }
     />
   );
@@ -64,6 +72,7 @@ export function BikeBookingBanner({bike}: BikeBookingBannerProps) {
 
 /** Renders nothing unless unlocking under `booking` charges the user. */
 export function UnlockChargeNote({booking}: BookingProps) {
+  const {t} = useLocale();
   const userId = useUser().id;
   const formatCents = useMoneyFormat();
 
@@ -71,24 +80,31 @@ export function UnlockChargeNote({booking}: BookingProps) {
     isChargedAtUnlock(booking, userId) && (
       <Banner
         icon={CalendarCheck}
-        message={`Unlocking pays for your booking: ${formatCents(calculateMaxBookingTotal(booking))}, less your coupons and credit.`}
+        message={t('booking.bikeBanner.unlockCharge', {
+          amount: formatCents(calculateMaxBookingTotal(booking)),
+        })}
       />
     )
   );
 }
 
 function InviteOffer({booking}: BookingProps) {
+  const {t} = useLocale();
   const {isReady, isAccepting, acceptInvite} = useInviteResponse(booking.id);
 
   return (
     <Banner
       tone="warning"
       icon={CalendarCheck}
-      message={`${booking.organizerName} booked a bike for you. Accept first, or you pay for this ride.`}
+      message={t('booking.bikeBanner.inviteOffer', {
+        organizerName: booking.organizerName,
+      })}
       action={
         isReady
           ? {
-              label: isAccepting ? 'Accepting…' : 'Accept invite',
+              label: isAccepting
+                ? t('booking.invite.accepting')
+                : t('booking.invite.acceptInvite'),
               onPress: acceptInvite,
             }
           : undefined

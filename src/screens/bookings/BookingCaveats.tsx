@@ -47,12 +47,12 @@ export function BookingCaveats({
     terms.requiresId &&
       idStatus === 'pending' && {
         Icon: IdCard,
-        text: 'You can’t unlock until your ID check is done.',
+        text: t('booking.conditions.idPending'),
       },
     terms.requiresId &&
       (idStatus === 'none' || idStatus === 'rejected') && {
         Icon: IdCard,
-        text: 'You need a verified ID to unlock.',
+        text: t('booking.conditions.idMissing'),
         action: {
           label: t('common.action.verifyId'),
           onPress: () => navigation.navigate(ScreenName.IdVerification),

@@ -20,10 +20,11 @@ import {getBookingBadge} from './getBookingBadge';
 
 export function BookingList() {
   const locale = useLocale();
+  const {t} = locale;
   const navigation = useAppNavigation();
   const {list, upcomingCount, userId, nowMs} = useBookingList();
   const bookAction = {
-    label: 'Book a bike',
+    label: t('booking.action.book'),
     onPress: () => navigation.navigate(ScreenName.NewBooking),
   };
 
@@ -31,13 +32,19 @@ export function BookingList() {
     return (
       <View style={styles.item}>
         {(index === 0 || index === upcomingCount) && (
-          <SectionTitle title={index < upcomingCount ? 'Upcoming' : 'Past'} />
+          <SectionTitle
+            title={
+              index < upcomingCount
+                ? t('booking.list.upcoming')
+                : t('booking.list.past')
+            }
+          />
         )}
         <ListRow
           icon={BIKE_TYPE_ICONS[booking.bikeType]}
           title={formatBookingWindow(locale, booking)}
           subtitle={`${formatBookedBikes(locale, booking)} · ${booking.fleetName}`}
-          badge={getBookingBadge(booking, userId, nowMs)}
+          badge={getBookingBadge(locale, booking, userId, nowMs)}
           onPress={() =>
             navigation.navigate(ScreenName.BookingDetail, {
               bookingId: booking.id,
@@ -64,8 +71,8 @@ export function BookingList() {
       empty={
         <EmptyState
           illustration="calendar"
-          title="No bookings yet"
-          message="Book ahead for yourself or a group, and your bikes will be waiting."
+          title={t('booking.list.emptyTitle')}
+          message={t('booking.list.emptyMessage')}
           action={bookAction}
         />
       }

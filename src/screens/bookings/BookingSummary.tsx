@@ -32,6 +32,7 @@ export function BookingSummary({
   children,
 }: BookingSummaryProps) {
   const locale = useLocale();
+  const {t} = locale;
   const length = formatBookingLength(locale, terms);
   const isPhoneInFleetTime =
     moment(terms.windowStart).utcOffset() ===
@@ -50,16 +51,27 @@ export function BookingSummary({
           {formatBookingWindow(locale, terms)}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {isPhoneInFleetTime ? length : `${length}, in the fleet’s local time`}
+          {isPhoneInFleetTime
+            ? length
+            : t('booking.summary.lengthInFleetTime', {length})}
         </Text>
       </View>
       {children}
       <Divider />
-      <DetailRow label="Bikes" value={formatBookedBikes(locale, terms)} />
-      <DetailRow label="Fleet" value={terms.fleetName} />
-      <DetailRow label="Run by" value={terms.operator.name} />
+      <DetailRow
+        label={t('booking.summary.bikes')}
+        value={formatBookedBikes(locale, terms)}
+      />
+      <DetailRow label={t('booking.summary.fleet')} value={terms.fleetName} />
+      <DetailRow
+        label={t('booking.summary.operator')}
+        value={terms.operator.name}
+      />
       {organizerName ? (
-        <DetailRow label="Booked by" value={organizerName} />
+        <DetailRow
+          label={t('booking.summary.organizer')}
+          value={organizerName}
+        />
       ) : null}
     </Card>
   );

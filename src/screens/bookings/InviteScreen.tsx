@@ -1,4 +1,5 @@
 import {type ComponentProps, useEffect, useEffectEvent} from 'react';
+import type {PlainTextKey} from '../../../domain/localization/catalogue';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {Spinner} from '../../components/feedback/Spinner';
 import {Screen} from '../../components/layout/Screen';
@@ -18,11 +19,11 @@ import {linkReceived} from '../../redux/features/linkSlice';
 import {ScreenName} from '../../routes/screenName';
 
 /** Refusals that a retry would repeat. */
-const FINAL_REFUSAL_TITLES: Partial<Record<string, string>> = {
-  booking_cancelled: 'This ride is off',
-  booking_ended: 'This ride is over',
-  invite_limit_reached: 'This ride is full',
-  invite_not_found: 'We can’t find this invite',
+const FINAL_REFUSAL_TITLE_KEYS: Partial<Record<string, PlainTextKey>> = {
+  booking_cancelled: 'booking.invite.failure.cancelled',
+  booking_ended: 'booking.invite.failure.ended',
+  invite_limit_reached: 'booking.invite.failure.full',
+  invite_not_found: 'booking.invite.failure.notFound',
 };
 
 /** Accepts the route's invite unless it was declined, then opens the booking. */
@@ -38,7 +39,7 @@ export function InviteScreen() {
   const {submit, failure} = useCallableSubmit('respondToInvite', {
     onSuccess({bookingId, inviteState}) {
       if (inviteState === 'accepted') {
-        showToast({tone: 'success', message: 'Invite accepted.'});
+        showToast({tone: 'success', message: t('booking.invite.accepted')});
       }
       navigation.replace(ScreenName.BookingDetail, {bookingId});
     },
@@ -64,16 +65,19 @@ export function InviteScreen() {
     if (reason === 'invite_for_other_account') {
       return {
         illustration: 'mail',
-        title: 'This invite is for another account',
-        message: `You’re signed in as ${email}. Sign in with the address that got the invite.`,
-        action: {label: 'Use another account', onPress: switchAccount},
+        title: t('booking.invite.otherAccount.title'),
+        message: t('booking.invite.otherAccount.message', {email}),
+        action: {
+          label: t('booking.invite.otherAccount.switch'),
+          onPress: switchAccount,
+        },
       };
     }
-    const title = FINAL_REFUSAL_TITLES[reason];
-    return title
+    const titleKey = FINAL_REFUSAL_TITLE_KEYS[reason];
+    return titleKey
       ? {
           illustration: 'calendar',
-          title,
+          title: t(titleKey),
           message,
           action: {
             label: t('common.action.findBike'),
@@ -82,14 +86,14 @@ export function InviteScreen() {
         }
       : {
           illustration: reason === 'not_sent' ? 'offline' : 'error',
-          title: 'We couldn’t open this invite',
+          title: t('booking.invite.failure.other'),
           message,
           action: {label: t('common.action.tryAgain'), onPress: openInvite},
         };
   }
 
   return (
-    <Screen title="Invite">
+    <Screen title={t('booking.invite.title')}>
       {failure ? (
         <EmptyState {...getFailureContent(failure.reason)} />
       ) : (

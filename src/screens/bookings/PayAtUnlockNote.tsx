@@ -1,6 +1,7 @@
 import {calculateMaxBookingTotal} from '../../../domain/booking/booking';
 import type {BookingTerms} from '../../../domain/schemas/booking';
 import {Banner} from '../../components/feedback/Banner';
+import {useLocale} from '../../components/useLocale';
 import {useMoneyFormat} from '../../hooks/useUser';
 
 interface PayAtUnlockNoteProps {
@@ -8,12 +9,15 @@ interface PayAtUnlockNoteProps {
 }
 
 export function PayAtUnlockNote({terms}: PayAtUnlockNoteProps) {
+  const {t} = useLocale();
   const formatCents = useMoneyFormat();
 
   return (
     <Banner
-      title="You pay at the first unlock"
-      message={`The total is ${formatCents(calculateMaxBookingTotal(terms))} at most, less the coupons and credit you have then. If nobody rides, you pay nothing.`}
+      title={t('booking.payment.atUnlockTitle')}
+      message={t('booking.payment.atUnlockMessage', {
+        amount: formatCents(calculateMaxBookingTotal(terms)),
+      })}
     />
   );
 }

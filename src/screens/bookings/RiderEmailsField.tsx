@@ -1,5 +1,6 @@
 import type {Control, FieldPath, FieldValues} from 'react-hook-form';
 import {FormTextField} from '../../components/forms/FormTextField';
+import {useLocale} from '../../components/useLocale';
 
 interface RiderEmailsFieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -10,13 +11,14 @@ export function RiderEmailsField<Values extends FieldValues, Output>({
   control,
   name,
 }: RiderEmailsFieldProps<Values, Output>) {
+  const {t} = useLocale();
   return (
     <FormTextField
       control={control}
       name={name}
-      label="Riders’ emails"
-      hint="Type or paste a list. Each rider gets an invite and needs no card."
-      placeholder="name@example.com"
+      label={t('booking.riders.emailsLabel')}
+      hint={t('booking.riders.emailsHint')}
+      placeholder={t('booking.riders.emailsPlaceholder')}
       multiline
       inputMode="email"
       autoCapitalize="none"

@@ -7,18 +7,20 @@ import {View} from 'react-native';
 import {Button} from '../../components/controls/Button';
 import {MenuRow} from '../../components/controls/MenuRow';
 import {Sheet} from '../../components/layout/Sheet';
+import {useLocale} from '../../components/useLocale';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import type {NewTicketParams} from '../../routes/routeParams';
 import {ScreenName} from '../../routes/screenName';
 
 const RIDE_REASONS = [
-  {icon: SquareParking, subject: 'Parking fee'},
-  {icon: Clock, subject: 'Wrong time'},
-  {icon: LockOpen, subject: 'Couldn’t end'},
-];
+  {icon: SquareParking, reason: 'parkingFee'},
+  {icon: Clock, reason: 'wrongTime'},
+  {icon: LockOpen, reason: 'endFailed'},
+] as const;
 
 /** Opens New ticket with the ride or the booking attached. For a ride, the rider first chooses its subject. */
 export function GetHelpButton(params: NewTicketParams) {
+  const {t} = useLocale();
   const navigation = useAppNavigation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
@@ -31,7 +33,7 @@ export function GetHelpButton(params: NewTicketParams) {
     return (
       <Button
         variant="link"
-        label="Get help with this booking"
+        label={t('history.help.booking')}
         onPress={() => openNewTicket()}
       />
     );
@@ -40,25 +42,25 @@ export function GetHelpButton(params: NewTicketParams) {
     <>
       <Button
         variant="link"
-        label="Get help with this ride"
+        label={t('history.help.ride')}
         onPress={() => setIsSheetVisible(true)}
       />
       <Sheet
         isVisible={isSheetVisible}
-        title="What went wrong?"
+        title={t('history.help.title')}
         onClose={() => setIsSheetVisible(false)}>
         <View>
-          {RIDE_REASONS.map(({icon, subject}) => (
+          {RIDE_REASONS.map(({icon, reason}) => (
             <MenuRow
-              key={subject}
+              key={reason}
               icon={icon}
-              label={subject}
-              onPress={() => openNewTicket(subject)}
+              label={t(`history.help.reason.${reason}`)}
+              onPress={() => openNewTicket(t(`history.help.reason.${reason}`))}
             />
           ))}
           <MenuRow
             icon={MessageCircle}
-            label="Something else"
+            label={t('history.help.otherReason')}
             onPress={() => openNewTicket()}
           />
         </View>

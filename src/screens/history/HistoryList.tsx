@@ -34,8 +34,8 @@ export function HistoryList() {
         !hasUnsettledRides && (
           <EmptyState
             illustration="bike"
-            title="No rides yet"
-            message="Your rides and their receipts will appear here."
+            title={t('history.list.emptyTitle')}
+            message={t('history.list.emptyMessage')}
             action={{
               label: t('common.action.findBike'),
               onPress: () => openTab(ScreenName.Map),

@@ -70,10 +70,13 @@ function formatIssueDate(
   locale: Locale,
   {createdAt, trip: {startedAt, timezone}}: Receipt,
 ): string {
+  const {t} = locale;
   return formatInstant(locale, createdAt, 'month', timezone) ===
     formatInstant(locale, startedAt, 'month', timezone)
     ? ''
-    : `Billed on ${formatInstant(locale, createdAt, 'date', timezone)}`;
+    : t('history.list.billedOn', {
+        date: formatInstant(locale, createdAt, 'date', timezone),
+      });
 }
 
 /** "Coupon −$2.00 · Wallet $1.00 · Card $3.53"; empty when the card pays everything. */
@@ -88,6 +91,7 @@ function formatPaymentSplit(
     currency,
   }: Receipt,
 ): string {
+  const {t} = locale;
   if (
     [discountCents, walletCents, waivedCents, topUpCents].every(
       cents => cents === 0,
@@ -95,17 +99,19 @@ function formatPaymentSplit(
   ) {
     return '';
   }
-  return Object.entries({
-    Coupon: -discountCents,
-    Wallet: walletCents + topUpCents,
-    Card: cardCents,
-    'Added to wallet': topUpCents,
-    Waived: waivedCents,
-  })
-    .filter(([, cents]) => cents !== 0)
-    .map(
-      ([label, cents]) =>
-        `${label}\u00A0${formatMoney(locale, cents, currency)}`,
+  const parts = [
+    {kind: 'coupon', cents: -discountCents},
+    {kind: 'wallet', cents: walletCents + topUpCents},
+    {kind: 'card', cents: cardCents},
+    {kind: 'topUp', cents: topUpCents},
+    {kind: 'waived', cents: waivedCents},
+  ] as const;
+  return parts
+    .filter(({cents}) => cents !== 0)
+    .map(({kind, cents}) =>
+      t(`history.paymentSplit.${kind}`, {
+        amount: formatMoney(locale, cents, currency),
+      }),
     )
     .join(' · ');
 }

@@ -1,22 +1,38 @@
 import {finishedRideSchema, type Ride} from '../../../domain/schemas/ride';
 import {EmptyState} from '../../components/feedback/EmptyState';
-import {useMissingReceiptReason} from '../../hooks/history/useMissingReceiptReason';
+import type {IllustrationName} from '../../components/illustrations/Illustration';
+import {useLocale} from '../../components/useLocale';
+import {
+  type MissingReceiptReason,
+  useMissingReceiptReason,
+} from '../../hooks/history/useMissingReceiptReason';
 import {GetHelpButton} from './GetHelpButton';
-import {MISSING_RECEIPT_TEXTS} from './missingReceiptTexts';
 import {UnsettledRideCard} from './UnsettledRideCard';
+
+const ILLUSTRATIONS: Record<MissingReceiptReason, IllustrationName> = {
+  preparing: 'receipt',
+  awaiting_sync: 'offline',
+  paid_by_organizer: 'calendar',
+  ride_open: 'bike',
+  ride_failed: 'bike',
+};
 
 interface MissingReceiptBannerProps {
   ride: Ride;
 }
 
 export function MissingReceiptBanner({ride}: MissingReceiptBannerProps) {
-  const {illustration, title, message} =
-    MISSING_RECEIPT_TEXTS[useMissingReceiptReason(ride)];
+  const {t} = useLocale();
+  const reason = useMissingReceiptReason(ride);
   const finishedRide = finishedRideSchema.safeParse(ride).data;
 
   return (
     <>
-      <EmptyState illustration={illustration} title={title} message={message} />
+      <EmptyState
+        illustration={ILLUSTRATIONS[reason]}
+        title={t(`history.missingReceipt.${reason}.title`)}
+        message={t(`history.missingReceipt.${reason}.message`)}
+      />
       {finishedRide?.state === 'ending' && (
         <UnsettledRideCard ride={finishedRide} />
       )}

@@ -1,3 +1,4 @@
+import {upperFirst} from 'es-toolkit';
 import {StyleSheet, View} from 'react-native';
 import {formatMonth} from '../../../domain/localization/format';
 import {Button} from '../../components/controls/Button';
@@ -15,22 +16,25 @@ interface MonthHeaderProps {
 
 export function MonthHeader({month}: MonthHeaderProps) {
   const locale = useLocale();
+  const {t} = locale;
   const {email} = useUser();
-  const title = formatMonth(locale, month);
+  const monthName = formatMonth(locale, month);
   const submission = useCallableSubmit('emailStatement', {
-    successMessage: `Statement for ${title} sent to ${email}.`,
+    successMessage: t('history.statement.sent', {month: monthName, email}),
     onFailure: failure => showFailureToast(locale, failure),
   });
 
   return (
     <View style={styles.row}>
       <Text role="heading" variant="heading">
-        {title}
+        {upperFirst(monthName)}
       </Text>
       <Button
         variant="link"
-        label="Email this month"
-        accessibilityLabel={`Email this month, ${title}`}
+        label={t('history.statement.send')}
+        accessibilityLabel={t('history.statement.sendLabel', {
+          month: monthName,
+        })}
         isLoading={submission.isPending}
         onPress={() => submission.submit({month})}
       />

@@ -20,6 +20,7 @@ interface ReceiptCardProps {
 
 export function ReceiptCard({receipt}: ReceiptCardProps) {
   const locale = useLocale();
+  const {t} = locale;
   return (
     <Card style={styles.card}>
       <View>
@@ -39,7 +40,7 @@ export function ReceiptCard({receipt}: ReceiptCardProps) {
         currency={receipt.currency}
       />
       <Text variant="caption" color="textSecondary" align="center">
-        Operated by {receipt.operatorName}
+        {t('history.receipt.operatedBy', {operatorName: receipt.operatorName})}
       </Text>
     </Card>
   );

@@ -22,10 +22,11 @@ interface ReceiptDetailsProps {
 
 export function ReceiptDetails({receipt}: ReceiptDetailsProps) {
   const locale = useLocale();
+  const {t} = locale;
   const {id, rideId, isOutstanding, emailedAt} = receipt;
   const {email} = useUser();
   const emailSubmission = useCallableSubmit('emailReceipt', {
-    successMessage: `Receipt sent to ${email}.`,
+    successMessage: t('history.receipt.sent', {email}),
     onFailure: failure => showFailureToast(locale, failure),
   });
   const ride = useReceiptRide(receipt);
@@ -38,20 +39,24 @@ export function ReceiptDetails({receipt}: ReceiptDetailsProps) {
       {!isOutstanding && getReceiptStatus(receipt) === 'declined' && (
         <Banner
           tone="error"
-          message={`The card was declined. ${receipt.declineReason}`}
+          message={t('history.receipt.cardDeclined', {
+            declineReason: receipt.declineReason ?? '',
+          })}
         />
       )}
       <ReceiptCard receipt={receipt} />
       <Button
         variant="secondary"
         icon={Mail}
-        label="Email receipt"
+        label={t('history.receipt.send')}
         isLoading={emailSubmission.isPending}
         onPress={() => emailSubmission.submit({receiptId: id})}
       />
       {emailedAt !== null && (
         <Text variant="caption" color="textSecondary" align="center">
-          Last emailed {formatInstant(locale, emailedAt, 'dateTime')}
+          {t('history.receipt.lastSent', {
+            dateTime: formatInstant(locale, emailedAt, 'dateTime'),
+          })}
         </Text>
       )}
       <ReceiptPartiesCard receipt={receipt} />

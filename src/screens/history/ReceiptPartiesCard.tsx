@@ -20,6 +20,7 @@ interface ReceiptPartiesCardProps {
 
 export function ReceiptPartiesCard({receipt}: ReceiptPartiesCardProps) {
   const locale = useLocale();
+  const {t} = locale;
   const navigation = useAppNavigation();
   const {billingDetails} = useUser();
   const facts = [
@@ -33,7 +34,7 @@ export function ReceiptPartiesCard({receipt}: ReceiptPartiesCardProps) {
   return (
     <Card style={styles.card}>
       <Text role="heading" variant="heading">
-        For your records
+        {t('history.receipt.partiesTitle')}
       </Text>
       {facts.map(({label, value}) => (
         <View key={label} accessible>
@@ -45,7 +46,11 @@ export function ReceiptPartiesCard({receipt}: ReceiptPartiesCardProps) {
       ))}
       <Button
         variant="link"
-        label={billingDetails ? 'Edit billing details' : 'Add billing details'}
+        label={
+          billingDetails
+            ? t('history.receipt.editBillingDetails')
+            : t('history.receipt.addBillingDetails')
+        }
         style={styles.link}
         onPress={() => navigation.navigate(ScreenName.BillingDetails)}
       />

@@ -14,13 +14,14 @@ interface ReceiptRideCardProps {
 
 export function ReceiptRideCard({ride}: ReceiptRideCardProps) {
   const locale = useLocale();
+  const {t} = locale;
   const {startPhotoUrl, endPhotoUrl} = ride;
   const isLargeText = useIsLargeText();
 
   return (
     <Card style={styles.card}>
       <Text role="heading" variant="heading">
-        Your ride
+        {t('history.receipt.rideTitle')}
       </Text>
       {getRideFacts(locale, ride).map((fact, index) => (
         <DetailRow key={index} {...fact} />
@@ -28,10 +29,13 @@ export function ReceiptRideCard({ride}: ReceiptRideCardProps) {
       {startPhotoUrl || endPhotoUrl ? (
         <View style={[styles.photos, !isLargeText && styles.photoRow]}>
           {startPhotoUrl && (
-            <RidePhoto label="Before the ride" photoUrl={startPhotoUrl} />
+            <RidePhoto
+              label={t('history.photo.start')}
+              photoUrl={startPhotoUrl}
+            />
           )}
           {endPhotoUrl && (
-            <RidePhoto label="After the ride" photoUrl={endPhotoUrl} />
+            <RidePhoto label={t('history.photo.end')} photoUrl={endPhotoUrl} />
           )}
         </View>
       ) : null}

@@ -32,8 +32,8 @@ export function ReceiptScreen() {
         {!receipt && !ride && (
           <EmptyState
             illustration="receipt"
-            title="No receipt here"
-            message="Nothing has been charged yet, or the receipt belongs to another account."
+            title={t('history.receipt.notFoundTitle')}
+            message={t('history.receipt.notFoundMessage')}
           />
         )}
       </AsyncContent>

@@ -23,7 +23,11 @@ export function RidePhoto({label, photoUrl}: RidePhotoProps) {
   return (
     <View style={!isLargeText && styles.column}>
       <Touchable
-        aria-label={uri ? `View photo: ${label}` : `Load photo: ${label}`}
+        aria-label={
+          uri
+            ? t('history.photo.viewLabel', {label})
+            : t('history.photo.loadLabel', {label})
+        }
         style={styles.thumbnail}
         onPress={uri ? () => setIsOpen(true) : retry}>
         {uri ? (

@@ -28,7 +28,10 @@ export function UnsettledRideCard({ride}: UnsettledRideCardProps) {
   return (
     <Card>
       {ride.faultWaiver === 'granted' && (
-        <DetailRow label={t('billing.line.faultWaiver')} value="No charge" />
+        <DetailRow
+          label={t('billing.line.faultWaiver')}
+          value={t('history.unsettledRide.noCharge')}
+        />
       )}
       {feeLine && (
         <DetailRow
@@ -38,16 +41,16 @@ export function UnsettledRideCard({ride}: UnsettledRideCardProps) {
       )}
       {subtotalCents > 0 && (
         <DetailRow
-          label="Before coupons and tax"
+          label={t('history.unsettledRide.subtotal')}
           value={formatMoney(locale, subtotalCents, currency)}
         />
       )}
       <DetailRow
-        label="Started"
+        label={t('history.unsettledRide.started')}
         value={formatInstant(locale, startedAt, 'weekdayTime', timezone)}
       />
       <DetailRow
-        label="Ended"
+        label={t('history.unsettledRide.ended')}
         value={formatInstant(locale, endedAt, 'weekdayTime', timezone)}
       />
       <DetailRow

@@ -6,7 +6,6 @@ import {useLocale} from '../../components/useLocale';
 import {useMissingReceiptReason} from '../../hooks/history/useMissingReceiptReason';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {ScreenName} from '../../routes/screenName';
-import {MISSING_RECEIPT_TEXTS} from './missingReceiptTexts';
 
 interface UnsettledRideRowProps {
   ride: Ride;
@@ -14,8 +13,9 @@ interface UnsettledRideRowProps {
 
 export function UnsettledRideRow({ride}: UnsettledRideRowProps) {
   const locale = useLocale();
+  const {t} = locale;
   const navigation = useAppNavigation();
-  const {title, tone} = MISSING_RECEIPT_TEXTS[useMissingReceiptReason(ride)];
+  const reason = useMissingReceiptReason(ride);
 
   return (
     <ListRow
@@ -27,7 +27,10 @@ export function UnsettledRideRow({ride}: UnsettledRideRowProps) {
         'dateTime',
         ride.timezone,
       )}
-      badge={{label: title, tone}}
+      badge={{
+        label: t(`history.missingReceipt.${reason}.title`),
+        tone: reason === 'awaiting_sync' ? 'warning' : 'neutral',
+      }}
       onPress={() =>
         navigation.navigate(ScreenName.Receipt, {receiptId: ride.id})
       }

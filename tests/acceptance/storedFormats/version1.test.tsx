@@ -1,5 +1,6 @@
 // version1.json is what release 1.0.0 stored after a rider ended a ride offline.
 // It stands for data that users hold, so it is never edited or regenerated.
+import {screen} from '@testing-library/react-native';
 import type {z} from 'zod';
 import {createFakeDevice} from '../../../dev/fakes/fakeDevice';
 import * as booking from '../../../domain/schemas/booking';
@@ -16,7 +17,7 @@ import {rideSchema} from '../../../domain/schemas/ride';
 import * as support from '../../../domain/schemas/support';
 import * as ticket from '../../../domain/schemas/ticket';
 import * as user from '../../../domain/schemas/user';
-import {launchApp} from '../../support/app/app';
+import {launchApp, pressButton} from '../../support/app/app';
 import {setUpBackend} from '../../support/server/backend';
 import {loadRide} from '../../support/server/rides';
 import {waitUntil} from '../../support/waitUntil';
@@ -65,7 +66,7 @@ const storedDocuments = Object.entries(documents).map(([path, data]) => ({
     'jpeg' in data ? {...data, jpeg: Buffer.from(data.jpeg, 'base64')} : data,
 }));
 
-async function launchWithStoredData() {
+async function writeStoredDocuments() {
   const batch = backend.firestore.batch();
   for (const {path, data} of storedDocuments) {
     batch.set(backend.firestore.doc(path), data);
@@ -74,6 +75,10 @@ async function launchWithStoredData() {
     lockGatewayUrl: backend.addresses.lockGatewayUrl,
   });
   await batch.commit();
+}
+
+async function launchWithStoredData() {
+  await writeStoredDocuments();
   const device = createFakeDevice(backend);
   for (const [key, value] of Object.entries(phoneStorage)) {
     await device.storage.setItem(key, value);
@@ -124,4 +129,37 @@ it('uploads the stored end photo', async () => {
   const photo = await waitForDocument(String(endPhotoUrl));
 
   expect(photo.kind).toBe('ride_end');
+});
+
+describe('on a German phone', () => {
+  async function launchInGerman() {
+    await writeStoredDocuments();
+    const device = createFakeDevice(backend);
+    device.locale.setLanguageTag('de-DE');
+    return launchApp(backend, {userId: 'other', device});
+  }
+
+  it('shows the stored lines of a receipt beside a German total', async () => {
+    const device = await launchInGerman();
+
+    device.links.openUrl('anyspoke://receipt/a58b5dff9c39918ee45b19d301da9f6f');
+
+    expect(await screen.findByText('Unlock fee')).toBeOnTheScreen();
+    expect(screen.getByText('Ride time')).toBeOnTheScreen();
+    expect(screen.getByText('1 min × $0.30')).toBeOnTheScreen();
+    expect(screen.getByRole('listitem', {name: /Gesamt/})).toHaveTextContent(
+      'Gesamt1,30 $',
+    );
+  });
+
+  it('shows the stored title and body of a notification', async () => {
+    await launchInGerman();
+
+    await pressButton(/^Mitteilungen/);
+
+    expect(await screen.findByText('Your receipt is ready')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Test Fleet, bike 04217: $1.30.'),
+    ).toBeOnTheScreen();
+  });
 });

@@ -10,12 +10,6 @@ import {useLocale} from '../../../components/useLocale';
 import {useBookingTime} from '../../../hooks/bookings/useOpenBookings';
 import {useMoneyFormat, useUser} from '../../../hooks/useUser';
 
-const CANCELLATION_TERMS = {
-  at_unlock: 'Cancel for free any time before the first unlock.',
-  prepaid:
-    'Cancel before the start, or within 10 minutes of booking, for a full refund. After that, only if no bike is available or one won’t unlock. A booking that has been ridden can’t be cancelled.',
-};
-
 interface BookingConditionsProps {
   quote: BookingQuote;
 }
@@ -27,7 +21,7 @@ export function BookingConditions({
   const {t} = locale;
   const formatCents = useMoneyFormat();
   const rate = formatRate(locale, pricing, useUser().currency);
-  const end = formatDeadline(
+  const deadline = formatDeadline(
     locale,
     terms.windowEnd,
     terms.timezone,
@@ -37,20 +31,29 @@ export function BookingConditions({
     {
       title: formatPickupInstruction(locale, terms),
       sentences: [
-        'The map shows where they are when your booking starts.',
+        t('booking.confirm.pickupHint'),
         terms.requiresId && t('booking.conditions.idRequired'),
       ],
     },
-    {title: 'Cancellation', sentences: [CANCELLATION_TERMS[terms.payMode]]},
     {
-      title: 'Extra charges',
+      title: t('booking.confirm.cancellationTitle'),
+      sentences: [t(`booking.confirm.cancellationTerms.${terms.payMode}`)],
+    },
+    {
+      title: t('booking.confirm.extraChargesTitle'),
       sentences: [
         pricing.dailyCapCents === null
-          ? `Riding after ${end} costs ${rate}.`
-          : `Riding after ${end} costs ${rate}, up to ${formatCents(pricing.dailyCapCents)} a day.`,
+          ? t('booking.confirm.lateRate', {deadline, rate})
+          : t('booking.confirm.cappedLateRate', {
+              deadline,
+              rate,
+              dailyCap: formatCents(pricing.dailyCapCents),
+            }),
         outOfAreaFeeCents > 0 &&
-          `Ending a ride outside a parking area costs ${formatCents(outOfAreaFeeCents)}.`,
-        terms.quantity > 1 && 'You pay this for your riders too.',
+          t('booking.confirm.outOfAreaFee', {
+            fee: formatCents(outOfAreaFeeCents),
+          }),
+        terms.quantity > 1 && t('booking.confirm.organizerPaysExtras'),
       ],
     },
   ];

@@ -22,6 +22,7 @@ export function ConfirmBookingFooter({
   confirmation: {submission, isCardMissing, confirmBooking},
 }: ConfirmBookingFooterProps) {
   const locale = useLocale();
+  const {t} = locale;
   const navigation = useAppNavigation();
   const formatCents = useMoneyFormat();
   const nowMs = useBookingTime();
@@ -37,7 +38,10 @@ export function ConfirmBookingFooter({
             remainingCount,
           })}
         />
-        <Button label="Change booking" onPress={navigation.goBack} />
+        <Button
+          label={t('booking.action.change')}
+          onPress={navigation.goBack}
+        />
       </>
     );
   }
@@ -63,8 +67,10 @@ export function ConfirmBookingFooter({
           submission={submission}
           label={
             isCardChargedNow
-              ? `Book and pay ${formatCents(checkout.cardCents)}`
-              : 'Confirm booking'
+              ? t('booking.confirm.bookAndPay', {
+                  amount: formatCents(checkout.cardCents),
+                })
+              : t('booking.confirm.title')
           }
           onPress={() => confirmBooking(checkout)}
         />
@@ -72,7 +78,7 @@ export function ConfirmBookingFooter({
       {isDeclined && (
         <Button
           variant="link"
-          label="Use another card"
+          label={t('booking.confirm.useAnotherCard')}
           onPress={() => navigation.navigate(ScreenName.PaymentMethods)}
         />
       )}

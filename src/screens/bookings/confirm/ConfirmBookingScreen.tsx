@@ -16,8 +16,6 @@ import {BookingConditions} from './BookingConditions';
 import {ConfirmBookingFooter} from './ConfirmBookingFooter';
 import {QuotePanel} from './QuotePanel';
 
-const TITLE = 'Confirm booking';
-
 export function ConfirmBookingScreen() {
   const locale = useLocale();
   const {t} = locale;
@@ -25,17 +23,18 @@ export function ConfirmBookingScreen() {
   const isLargeText = useIsLargeText();
   const confirmation = useConfirmBooking();
   const {quote, quoteError, riderEmails, paymentMethod} = confirmation;
+  const title = t('booking.confirm.title');
 
   if (quoteError) {
     return (
-      <Screen title={TITLE}>
+      <Screen title={title}>
         <EmptyState
           illustration="error"
-          title="We can’t book this yet"
+          title={t('booking.confirm.quoteFailed')}
           message={getFailureMessage(locale, quoteError)}
           action={
             confirmation.isQuoteRefused
-              ? {label: 'Change booking', onPress: navigation.goBack}
+              ? {label: t('booking.action.change'), onPress: navigation.goBack}
               : {
                   label: t('common.action.tryAgain'),
                   onPress: confirmation.reloadQuote,
@@ -47,7 +46,7 @@ export function ConfirmBookingScreen() {
   }
   if (!quote) {
     return (
-      <Screen title={TITLE}>
+      <Screen title={title}>
         <Spinner />
       </Screen>
     );
@@ -61,7 +60,7 @@ export function ConfirmBookingScreen() {
   );
   // With large text the footer is taller than the screen, so it scrolls with the content.
   return (
-    <Screen title={TITLE} footer={!isLargeText && footer}>
+    <Screen title={title} footer={!isLargeText && footer}>
       <BookingSummary terms={quote.terms} />
       {riderEmails.length > 0 && (
         <ListRow

@@ -7,12 +7,14 @@ import {AsyncContent} from '../../../components/feedback/AsyncContent';
 import {Dialog} from '../../../components/feedback/Dialog';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {Screen} from '../../../components/layout/Screen';
+import {useLocale} from '../../../components/useLocale';
 import {useBookingDetail} from '../../../hooks/bookings/useBookingDetail';
 import {BookingDetails} from './BookingDetails';
 import {InviteButtons} from './InviteButtons';
 import {UnlockButtons} from './UnlockButtons';
 
 export function BookingDetailScreen() {
+  const {t} = useLocale();
   const {booking, status, retry, ...detail} = useBookingDetail();
   const {inviteResponse, userId, nowMs} = detail;
   const footer =
@@ -24,7 +26,7 @@ export function BookingDetailScreen() {
         ));
 
   return (
-    <Screen title="Booking" footer={footer}>
+    <Screen title={t('booking.detail.title')} footer={footer}>
       <AsyncContent
         status={status}
         hasContent={booking !== undefined}
@@ -34,18 +36,18 @@ export function BookingDetailScreen() {
         ) : (
           <EmptyState
             illustration="calendar"
-            title="This booking isn’t available"
-            message="You’re not one of its riders. Ask the organizer for an invite."
+            title={t('booking.detail.unavailableTitle')}
+            message={t('booking.detail.unavailableMessage')}
           />
         )}
       </AsyncContent>
       <Dialog
         {...inviteResponse.declinePrompt}
         isDestructive
-        title="Decline this invite?"
-        message="The organizer is told, and can give your bike to someone else."
-        confirmLabel="Yes, decline"
-        cancelLabel="Keep invite"
+        title={t('booking.invite.declinePrompt.title')}
+        message={t('booking.invite.declinePrompt.message')}
+        confirmLabel={t('booking.invite.declinePrompt.confirm')}
+        cancelLabel={t('booking.invite.declinePrompt.keep')}
       />
     </Screen>
   );

@@ -45,6 +45,7 @@ export function BookingDetails({
   nowMs,
 }: BookingDetailsProps) {
   const locale = useLocale();
+  const {t} = locale;
   const openTab = useTabNavigation();
   const {fleetId, bikeType} = booking;
   const isOrganizer = booking.organizerId === userId;
@@ -73,13 +74,13 @@ export function BookingDetails({
       {isRefundDue && (
         <Banner
           tone="warning"
-          title="A bike didn’t unlock"
-          message="Nobody has ridden, so you can cancel for a full refund."
+          title={t('booking.detail.failedUnlockTitle')}
+          message={t('booking.detail.failedUnlockMessage')}
         />
       )}
       <BookingSummary
         terms={booking}
-        badge={getBookingBadge(booking, userId, nowMs)}
+        badge={getBookingBadge(locale, booking, userId, nowMs)}
         organizerName={isOrganizer ? undefined : booking.organizerName}>
         {isOpen && (
           <BookingCaveats
@@ -97,7 +98,7 @@ export function BookingDetails({
             openTab(ScreenName.Map, {filter: {fleetId, bikeType}})
           }>
           <Text variant="bodyStrong" color="primary">
-            See on map
+            {t('booking.detail.seeOnMap')}
           </Text>
         </ListRow>
       )}
@@ -115,14 +116,12 @@ export function BookingDetails({
         </>
       )}
       {!isOrganizer && isOpen && (
-        <Text color="textSecondary">
-          The organizer pays for your bike, so you don’t need a card.
-        </Text>
+        <Text color="textSecondary">{t('booking.detail.organizerPays')}</Text>
       )}
       {!isOrganizer && isOpen && isMember && (
         <Button
           variant="destructive"
-          label="Decline invite"
+          label={t('booking.invite.declineInvite')}
           isDisabled={!inviteResponse.isReady}
           onPress={inviteResponse.promptDecline}
         />

@@ -25,6 +25,7 @@ export function BookingStatusBanner({
   nowMs,
 }: BookingStatusBannerProps) {
   const locale = useLocale();
+  const {t} = locale;
   const navigation = useAppNavigation();
   const reminderPermission = useReminderPermission();
   const {defaultMethod} = usePaymentMethods();
@@ -38,33 +39,32 @@ export function BookingStatusBanner({
       return booking.declineReason === null ? null : (
         <Banner
           tone="error"
-          title="Your card was declined"
-          message={`${booking.declineReason} Nothing was charged.`}
+          title={t('booking.statusBanner.cardDeclinedTitle')}
+          message={t('booking.statusBanner.declinedAtBooking', {
+            declineReason: booking.declineReason,
+          })}
         />
       );
     case 'booking_ended':
       return booking.openRideIds.length === 0 ? null : (
-        <Banner
-          tone="warning"
-          message="The booking is over and a bike is still out. Late time is charged at the usual rate."
-        />
+        <Banner tone="warning" message={t('booking.statusBanner.overdue')} />
       );
     case 'booking_payment_pending':
       return (
         <Banner
           tone="warning"
-          title="Your bikes are held"
-          message="We’re waiting for the card processor. There’s no need to book again."
+          title={t('booking.statusBanner.paymentPendingTitle')}
+          message={t('booking.statusBanner.paymentPendingMessage')}
         />
       );
     case 'booking_not_started':
       return (
         <Banner
-          message="Unlock appears here when the booking starts."
+          message={t('booking.statusBanner.notStarted')}
           action={
             reminderPermission.isMissing
               ? {
-                  label: 'Remind me',
+                  label: t('booking.statusBanner.enableReminder'),
                   onPress: reminderPermission.enablePermission,
                 }
               : undefined
@@ -77,17 +77,26 @@ export function BookingStatusBanner({
       return receipt?.paymentState === 'declined' && !hasMethodChanged ? (
         <Banner
           tone="error"
-          title="Your card was declined"
-          message={`${receipt.declineReason} Choose another card, then unlock again.`}
+          title={t('booking.statusBanner.cardDeclinedTitle')}
+          message={t('booking.statusBanner.declinedAtUnlock', {
+            declineReason: receipt.declineReason ?? '',
+          })}
           action={{
-            label: 'Change card',
+            label: t('booking.statusBanner.changeCard'),
             onPress: () => navigation.navigate(ScreenName.PaymentMethods),
           }}
         />
       ) : (
         <Banner
           tone="success"
-          message={`Ride as often as you like until ${formatDeadline(locale, booking.windowEnd, booking.timezone, nowMs)}.`}
+          message={t('booking.statusBanner.active', {
+            deadline: formatDeadline(
+              locale,
+              booking.windowEnd,
+              booking.timezone,
+              nowMs,
+            ),
+          })}
         />
       );
   }

@@ -3,6 +3,7 @@ import type {Booking} from '../../../../domain/schemas/booking';
 import type {Receipt} from '../../../../domain/schemas/receipt';
 import {Button} from '../../../components/controls/Button';
 import {Dialog} from '../../../components/feedback/Dialog';
+import {useLocale} from '../../../components/useLocale';
 import {useSubmitDialog} from '../../../hooks/useSubmitDialog';
 import {RefundRows} from './RefundRows';
 
@@ -17,34 +18,35 @@ export function CancelBookingButton({
   receipt,
   nowMs,
 }: CancelBookingButtonProps) {
+  const {t} = useLocale();
   const cancellation = useSubmitDialog((bookingId: string, callServer) =>
     callServer('cancelBooking', {bookingId}),
   );
   const rule = getCancellationRule(booking, nowMs);
   const refundMessage = receipt
-    ? 'You get back everything you paid.'
-    : 'Nothing has been charged, and nothing will be.';
+    ? t('booking.cancellation.fullRefund')
+    : t('booking.cancellation.noCharge');
 
   return (
     <>
       {rule !== 'refused' && (
         <Button
           variant="destructive"
-          label="Cancel booking"
+          label={t('booking.cancellation.open')}
           onPress={() => cancellation.openDialog(booking.id)}
         />
       )}
       <Dialog
         {...cancellation.dialogProps}
         isDestructive
-        title="Cancel this booking?"
+        title={t('booking.cancellation.title')}
         message={
           rule === 'if_no_bike_available'
-            ? `It has started, so you can cancel only if no bike is available. ${refundMessage}`
+            ? `${t('booking.cancellation.started')} ${refundMessage}`
             : refundMessage
         }
-        confirmLabel="Yes, cancel it"
-        cancelLabel="Keep booking">
+        confirmLabel={t('booking.cancellation.confirm')}
+        cancelLabel={t('booking.cancellation.keep')}>
         {receipt && <RefundRows receipt={receipt} />}
       </Dialog>
     </>

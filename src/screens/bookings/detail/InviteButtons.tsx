@@ -1,5 +1,6 @@
 import {Button} from '../../../components/controls/Button';
 import {ButtonRow} from '../../../components/controls/ButtonRow';
+import {useLocale} from '../../../components/useLocale';
 import type {InviteResponse} from '../../../hooks/bookings/useInviteResponse';
 
 interface InviteButtonsProps {
@@ -7,18 +8,19 @@ interface InviteButtonsProps {
 }
 
 export function InviteButtons({response}: InviteButtonsProps) {
+  const {t} = useLocale();
   return (
     <ButtonRow>
       <Button
         variant="secondary"
-        label="Decline"
-        accessibilityLabel="Decline invite"
+        label={t('booking.invite.decline')}
+        accessibilityLabel={t('booking.invite.declineInvite')}
         isDisabled={!response.isReady || response.isAccepting}
         onPress={response.promptDecline}
       />
       <Button
-        label="Accept"
-        accessibilityLabel="Accept invite"
+        label={t('booking.invite.accept')}
+        accessibilityLabel={t('booking.invite.acceptInvite')}
         isDisabled={!response.isReady}
         isLoading={response.isAccepting}
         onPress={response.acceptInvite}

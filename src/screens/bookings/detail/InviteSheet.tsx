@@ -1,6 +1,7 @@
 import {createInviteFormSchema} from '../../../../domain/booking/bookingForms';
 import {SubmitFooter} from '../../../components/forms/SubmitFooter';
 import {Sheet} from '../../../components/layout/Sheet';
+import {useLocale} from '../../../components/useLocale';
 import {useSubmitForm} from '../../../hooks/useSubmitForm';
 import {useUser} from '../../../hooks/useUser';
 import {RiderEmailsField} from '../RiderEmailsField';
@@ -19,6 +20,7 @@ export function InviteSheet({
   onClose,
   ...roster
 }: InviteSheetProps) {
+  const {t} = useLocale();
   const form = useSubmitForm(createInviteFormSchema(useUser().email, roster), {
     defaultValues: {riderEmails: ''},
     async sendRequest({riderEmails}, callServer): Promise<void> {
@@ -40,8 +42,13 @@ export function InviteSheet({
   return (
     <Sheet
       isVisible={isVisible}
-      title="Add riders"
-      footer={<SubmitFooter {...form.footerProps} label="Send invites" />}
+      title={t('booking.riders.add')}
+      footer={
+        <SubmitFooter
+          {...form.footerProps}
+          label={t('booking.riders.sendInvites')}
+        />
+      }
       onClose={closeSheet}>
       <RiderEmailsField control={form.control} name="riderEmails" />
     </Sheet>

@@ -24,7 +24,7 @@ export function PaymentSection({booking, receipt, nowMs}: PaymentSectionProps) {
   if (!receipt) {
     const isClosed = getInviteBlocker(booking, nowMs) !== null;
     return isClosed ? (
-      <Banner message="Nothing was charged for this booking." />
+      <Banner message={t('booking.payment.notCharged')} />
     ) : (
       <PayAtUnlockNote terms={booking} />
     );
@@ -32,7 +32,7 @@ export function PaymentSection({booking, receipt, nowMs}: PaymentSectionProps) {
   return (
     <>
       <SectionTitle
-        title="Payment"
+        title={t('booking.payment.title')}
         action={{
           label: t('history.receipt.title'),
           onPress: () =>

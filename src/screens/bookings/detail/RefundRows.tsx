@@ -1,6 +1,7 @@
 import {getRefundableAmounts} from '../../../../domain/billing/receipt';
 import type {Receipt} from '../../../../domain/schemas/receipt';
 import {DetailRow} from '../../../components/layout/DetailRow';
+import {useLocale} from '../../../components/useLocale';
 import {useMoneyFormat} from '../../../hooks/useUser';
 
 interface RefundRowsProps {
@@ -9,6 +10,7 @@ interface RefundRowsProps {
 
 /** What a cancellation would return to each source. */
 export function RefundRows({receipt}: RefundRowsProps) {
+  const {t} = useLocale();
   const formatCents = useMoneyFormat();
   const {cardCents, walletCents} = getRefundableAmounts(receipt);
 
@@ -17,14 +19,16 @@ export function RefundRows({receipt}: RefundRowsProps) {
       {receipt.paymentState === 'paid' && cardCents > 0 && (
         <DetailRow
           isOnPanel
-          label={`To ${receipt.paymentMethodLabel}`}
+          label={t('booking.cancellation.toPaymentMethod', {
+            paymentMethod: receipt.paymentMethodLabel ?? t('billing.row.card'),
+          })}
           value={formatCents(cardCents)}
         />
       )}
       {walletCents > 0 && (
         <DetailRow
           isOnPanel
-          label="To your wallet"
+          label={t('booking.cancellation.toWallet')}
           value={formatCents(walletCents)}
         />
       )}
@@ -32,7 +36,7 @@ export function RefundRows({receipt}: RefundRowsProps) {
         <DetailRow
           key={code}
           isOnPanel
-          label="To your promotions"
+          label={t('booking.cancellation.toPromotions')}
           value={code}
         />
       ))}

@@ -7,10 +7,13 @@ import {Text} from '../../../components/layout/Text';
 import {useLocale} from '../../../components/useLocale';
 import {spacing} from '../../../constants/theme';
 
-const BADGES: Record<BookingRider['inviteState'], BadgeProps> = {
-  sent: {label: 'No answer yet', tone: 'neutral'},
-  accepted: {label: 'Accepted', tone: 'success'},
-  declined: {label: 'Declined', tone: 'error'},
+const INVITE_STATE_TONES: Record<
+  BookingRider['inviteState'],
+  BadgeProps['tone']
+> = {
+  sent: 'neutral',
+  accepted: 'success',
+  declined: 'error',
 };
 
 interface RiderRowProps {
@@ -35,15 +38,18 @@ export function RiderRow({
         <Text variant="bodyStrong" style={styles.email}>
           {email}
         </Text>
-        <Badge {...BADGES[inviteState]} />
+        <Badge
+          label={t(`booking.riders.inviteState.${inviteState}`)}
+          tone={INVITE_STATE_TONES[inviteState]}
+        />
       </View>
       {isEditable && (
         <View style={styles.line}>
           {inviteState !== 'accepted' && (
             <Button
               variant="link"
-              label="Invite again"
-              accessibilityLabel={`Invite again: ${email}`}
+              label={t('booking.riders.resend')}
+              accessibilityLabel={t('booking.riders.resendLabel', {email})}
               isLoading={isResending}
               onPress={onResend}
             />
@@ -51,7 +57,7 @@ export function RiderRow({
           <Button
             variant="link"
             label={t('common.action.remove')}
-            accessibilityLabel={`Remove ${email}`}
+            accessibilityLabel={t('booking.riders.removeLabel', {email})}
             onPress={onRemove}
           />
         </View>

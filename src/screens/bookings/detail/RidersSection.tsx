@@ -31,7 +31,10 @@ export function RidersSection({booking, nowMs}: RidersSectionProps) {
   );
   const resend = useCallableSubmit('inviteRider', {
     onSuccess: (_result, {email}) =>
-      showToast({tone: 'success', message: `Invite sent to ${email}.`}),
+      showToast({
+        tone: 'success',
+        message: t('booking.riders.inviteSent', {email}),
+      }),
     onFailure: failure => showFailureToast(locale, failure),
   });
   const removal = useSubmitDialog(
@@ -39,7 +42,10 @@ export function RidersSection({booking, nowMs}: RidersSectionProps) {
       callServer('removeRider', {inviteId: id}),
     {
       onSuccess: (_result, {email}) =>
-        showToast({tone: 'success', message: `Removed ${email}.`}),
+        showToast({
+          tone: 'success',
+          message: t('booking.riders.removed', {email}),
+        }),
     },
   );
   const [isInviteSheetVisible, setIsInviteSheetVisible] = useState(false);
@@ -59,11 +65,11 @@ export function RidersSection({booking, nowMs}: RidersSectionProps) {
   return (
     <>
       <SectionTitle
-        title="Riders"
+        title={t('booking.riders.title')}
         action={
           canInvite
             ? {
-                label: 'Add riders',
+                label: t('booking.riders.add'),
                 onPress: () => setIsInviteSheetVisible(true),
               }
             : undefined
@@ -95,9 +101,11 @@ export function RidersSection({booking, nowMs}: RidersSectionProps) {
         <Dialog
           {...removal.dialogProps}
           isDestructive
-          title="Remove this rider?"
-          message={`${removal.target.email} won’t be able to unlock a bike. The bike stays booked, so you can invite someone else.`}
-          confirmLabel="Remove rider"
+          title={t('booking.riders.removal.title')}
+          message={t('booking.riders.removal.message', {
+            email: removal.target.email,
+          })}
+          confirmLabel={t('booking.riders.removal.confirm')}
         />
       )}
     </>

@@ -35,8 +35,8 @@ export function UnlockButtons({
     <View style={styles.row}>
       <Button
         variant="secondary"
-        label="Scan"
-        accessibilityLabel="Scan a bike"
+        label={t('booking.action.scan')}
+        accessibilityLabel={t('booking.action.scanLabel')}
         icon={ScanLine}
         style={styles.scan}
         onPress={openScanner}

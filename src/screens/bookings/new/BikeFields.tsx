@@ -27,13 +27,14 @@ export function BikeFields({
   onOpenFleetList,
 }: BikeFieldsProps) {
   const locale = useLocale();
+  const {t} = locale;
   const {field: typeField} = useController({control, name: 'bikeType'});
 
   return (
     <>
       <SectionTitle
-        title="Fleet and bike"
-        action={{label: 'All fleets', onPress: onOpenFleetList}}
+        title={t('booking.form.bikeTitle')}
+        action={{label: t('booking.form.allFleets'), onPress: onOpenFleetList}}
       />
       <ChipRow>
         {fleets.map(fleet => (
@@ -42,7 +43,9 @@ export function BikeFields({
             label={fleet.name}
             icon={fleet.private ? Lock : undefined}
             accessibilityLabel={
-              fleet.private ? `${fleet.name}, private fleet` : fleet.name
+              fleet.private
+                ? t('booking.form.privateFleetLabel', {fleetName: fleet.name})
+                : fleet.name
             }
             isSelected={fleet.id === fleetId}
             onPress={() => onSelectFleet(fleet.id)}

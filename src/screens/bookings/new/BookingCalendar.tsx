@@ -1,30 +1,19 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Calendar, type CalendarProps} from 'react-native-calendars';
 import {isChoosingEndDate} from '../../../../domain/booking/bookingForms';
 import {addDays, getDayCount} from '../../../../domain/booking/bookingWindow';
 import {MAX_BOOKING_DAY_COUNT} from '../../../../domain/limits';
+import {formatMonth} from '../../../../domain/localization/format';
 import type {BookingPeriod} from '../../../../domain/schemas/booking';
+import {useAnnouncement} from '../../../components/feedback/useAnnouncement';
 import {useLocale} from '../../../components/useLocale';
-import {
-  colors,
-  radii,
-  sizes,
-  spacing,
-  typography,
-} from '../../../constants/theme';
+import {colors, radii, spacing} from '../../../constants/theme';
 import {CalendarDay} from './CalendarDay';
+import {CalendarHeader} from './CalendarHeader';
 
 const THEME: CalendarProps['theme'] = {
   calendarBackground: colors.transparent,
-  monthTextColor: colors.text,
-  textMonthFontFamily: typography.rowTitle.fontFamily,
-  textMonthFontWeight: 'normal',
-  textSectionTitleColor: colors.textSecondary,
-  textDayHeaderFontFamily: typography.caption.fontFamily,
-  textDayHeaderFontSize: typography.caption.fontSize,
   weekVerticalMargin: 1,
 };
 
@@ -44,26 +33,39 @@ export function BookingCalendar({
   const maxDate = isChoosingEndDate(period)
     ? addDays(startDateRange.maxDate, MAX_BOOKING_DAY_COUNT - 1)
     : startDateRange.maxDate;
-  const [visibleMonth, setVisibleMonth] = useState(getMonth(minDate));
+  const [chosenMonth, setChosenMonth] = useState<string | null>(null);
+  const month = chosenMonth ?? getMonth(minDate);
+  useAnnouncement(chosenMonth && formatMonth(locale, chosenMonth));
 
+  // The library's header and its announcement of a month change read a global locale.
+  // `customHeader` removes the header, and `key` replaces a month change with a remount.
   return (
-    <Calendar
-      hideExtraDays
-      firstDay={locale.firstWeekday}
-      current={minDate}
-      minDate={minDate}
-      maxDate={maxDate}
-      markedDates={getMarkedDates(period)}
-      disableArrowLeft={visibleMonth <= getMonth(minDate)}
-      disableArrowRight={visibleMonth >= getMonth(maxDate)}
-      dayComponent={CalendarDay}
-      renderArrow={renderArrow}
-      theme={THEME}
-      style={styles.calendar}
-      onMonthChange={({dateString}) => setVisibleMonth(getMonth(dateString))}
-      onDayPress={({dateString}) => onSelectDate(dateString)}
-    />
+    <View style={styles.calendar}>
+      <CalendarHeader
+        month={month}
+        minMonth={getMonth(minDate)}
+        maxMonth={getMonth(maxDate)}
+        onChange={setChosenMonth}
+      />
+      <Calendar
+        key={month}
+        hideExtraDays
+        firstDay={locale.firstWeekday}
+        current={`${month}-01`}
+        minDate={minDate}
+        maxDate={maxDate}
+        markedDates={getMarkedDates(period)}
+        customHeader={EmptyHeader}
+        dayComponent={CalendarDay}
+        theme={THEME}
+        onDayPress={({dateString}) => onSelectDate(dateString)}
+      />
+    </View>
   );
+}
+
+function EmptyHeader() {
+  return null;
 }
 
 function getMonth(date: string): string {
@@ -85,11 +87,6 @@ function getMarkedDates(period: BookingPeriod): CalendarProps['markedDates'] {
       },
     ]),
   );
-}
-
-function renderArrow(direction: 'left' | 'right') {
-  const Icon = direction === 'left' ? ChevronLeft : ChevronRight;
-  return <Icon color={colors.primary} size={sizes.iconLarge} />;
 }
 
 const styles = StyleSheet.create({

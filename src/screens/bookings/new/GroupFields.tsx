@@ -1,8 +1,10 @@
 import {useController} from 'react-hook-form';
 import {MAX_BOOKING_QUANTITY} from '../../../../domain/limits';
+import type {Locale} from '../../../../domain/localization/locale';
 import {Stepper} from '../../../components/forms/Stepper';
 import {Card} from '../../../components/layout/Card';
 import {SectionTitle} from '../../../components/layout/SectionTitle';
+import {useLocale} from '../../../components/useLocale';
 import type {BookingFormControl} from '../../../hooks/bookings/useNewBooking';
 import {RiderEmailsField} from '../RiderEmailsField';
 
@@ -17,15 +19,17 @@ export function GroupFields({
   remainingCount,
   hasRiders,
 }: GroupFieldsProps) {
+  const locale = useLocale();
+  const {t} = locale;
   const {field} = useController({control, name: 'quantity'});
 
   return (
     <>
-      <SectionTitle title="Who’s riding" />
+      <SectionTitle title={t('booking.form.groupTitle')} />
       <Card>
         <Stepper
-          label="Bikes"
-          description={formatRemainingCount(remainingCount)}
+          label={t('booking.summary.bikes')}
+          description={formatRemainingCount(locale, remainingCount)}
           value={field.value}
           min={1}
           max={MAX_BOOKING_QUANTITY}
@@ -37,9 +41,14 @@ export function GroupFields({
   );
 }
 
-function formatRemainingCount(remainingCount: number | undefined): string {
+function formatRemainingCount(
+  {t}: Locale,
+  remainingCount: number | undefined,
+): string {
   if (remainingCount === undefined) {
-    return 'Including yours';
+    return t('booking.form.includingYours');
   }
-  return `${remainingCount}${remainingCount >= MAX_BOOKING_QUANTITY ? '+' : ''} left`;
+  return remainingCount >= MAX_BOOKING_QUANTITY
+    ? t('booking.form.remainingAtLeast', {minCount: remainingCount})
+    : t('booking.form.remainingCount', {count: remainingCount});
 }

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/controls/Button';
 import {FieldError} from '../../../components/forms/FieldError';
 import {Text} from '../../../components/layout/Text';
+import {useLocale} from '../../../components/useLocale';
 import {spacing} from '../../../constants/theme';
 import type {BookingAvailability} from '../../../hooks/bookings/useAvailability';
 import {useMoneyFormat} from '../../../hooks/useUser';
@@ -17,6 +18,7 @@ export function NewBookingFooter({
   isTaxIncluded,
   onReview,
 }: NewBookingFooterProps) {
+  const {t} = useLocale();
   const formatCents = useMoneyFormat();
 
   return (
@@ -35,12 +37,14 @@ export function NewBookingFooter({
           <Text variant="bodyStrong">
             {isTaxIncluded
               ? formatCents(availability.priceCents)
-              : `${formatCents(availability.priceCents)} + tax`}
+              : t('booking.form.priceBeforeTax', {
+                  price: formatCents(availability.priceCents),
+                })}
           </Text>
         </View>
       )}
       <Button
-        label="Review booking"
+        label={t('booking.form.review')}
         isDisabled={availability.kind !== 'bookable'}
         onPress={onReview}
       />

@@ -5,6 +5,7 @@ import {Dialog} from '../../../components/feedback/Dialog';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {DiscardDialog} from '../../../components/forms/SubmitFooter';
 import {Screen} from '../../../components/layout/Screen';
+import {useLocale} from '../../../components/useLocale';
 import {useNewBooking} from '../../../hooks/bookings/useNewBooking';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {ScreenName} from '../../../routes/screenName';
@@ -15,6 +16,7 @@ import {PayModeField} from './PayModeField';
 import {PeriodFields} from './PeriodFields';
 
 export function NewBookingScreen() {
+  const {t} = useLocale();
   const navigation = useAppNavigation();
   const form = useNewBooking();
   const {control, fleet, fleets, pricing, availability} = form;
@@ -25,7 +27,7 @@ export function NewBookingScreen() {
 
   return (
     <Screen
-      title="Book a bike"
+      title={t('booking.action.book')}
       footer={
         fleet &&
         pricing && (
@@ -43,10 +45,10 @@ export function NewBookingScreen() {
         {fleets.length === 0 && (
           <EmptyState
             illustration="map"
-            title="No fleets near here"
-            message="Choose the fleet where you’ll be riding, then book one of its bikes."
+            title={t('booking.form.noFleetsTitle')}
+            message={t('booking.form.noFleetsMessage')}
             action={{
-              label: 'Choose a fleet',
+              label: t('booking.form.chooseFleet'),
               onPress: openFleetList,
             }}
           />
@@ -62,10 +64,7 @@ export function NewBookingScreen() {
           />
         )}
         {form.isUnbookable && (
-          <Banner
-            tone="warning"
-            message="This fleet isn’t taking bookings. Choose another, or unlock a bike from the map."
-          />
+          <Banner tone="warning" message={t('booking.form.unbookableFleet')} />
         )}
         {fleet && pricing && (
           <>
@@ -87,10 +86,10 @@ export function NewBookingScreen() {
       <Dialog
         {...form.missingRidersPrompt}
         icon={Users}
-        title="Who rides the other bikes?"
-        message="You can unlock only one bike. Each rider needs their own phone and Anyspoke account, and an invite from you."
-        confirmLabel="Invite them later"
-        cancelLabel="Change booking"
+        title={t('booking.form.missingRiders.title')}
+        message={t('booking.form.missingRiders.message')}
+        confirmLabel={t('booking.form.missingRiders.confirm')}
+        cancelLabel={t('booking.action.change')}
       />
       <DiscardDialog {...form.discardPrompt} />
     </Screen>

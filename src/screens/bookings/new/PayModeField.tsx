@@ -3,21 +3,12 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import {useController} from 'react-hook-form';
 import {OptionCard} from '../../../components/controls/OptionCard';
 import {SectionTitle} from '../../../components/layout/SectionTitle';
+import {useLocale} from '../../../components/useLocale';
 import type {BookingFormControl} from '../../../hooks/bookings/useNewBooking';
 
 const OPTIONS = [
-  {
-    payMode: 'prepaid',
-    icon: CreditCard,
-    title: 'Pay now',
-    description: 'Your coupons and credit apply today.',
-  },
-  {
-    payMode: 'at_unlock',
-    icon: LockOpen,
-    title: 'Pay at unlock',
-    description: 'Your saved card is charged when the first bike is unlocked.',
-  },
+  {payMode: 'prepaid', icon: CreditCard},
+  {payMode: 'at_unlock', icon: LockOpen},
 ] as const;
 
 interface PayModeFieldProps {
@@ -25,15 +16,18 @@ interface PayModeFieldProps {
 }
 
 export function PayModeField({control}: PayModeFieldProps) {
+  const {t} = useLocale();
   const {field} = useController({control, name: 'payMode'});
 
   return (
     <>
-      <SectionTitle title="Payment" />
-      {OPTIONS.map(({payMode, ...option}) => (
+      <SectionTitle title={t('booking.payment.title')} />
+      {OPTIONS.map(({payMode, icon}) => (
         <OptionCard
           key={payMode}
-          {...option}
+          icon={icon}
+          title={t(`booking.payMode.${payMode}.title`)}
+          description={t(`booking.payMode.${payMode}.description`)}
           isSelected={payMode === field.value}
           onPress={() => field.onChange(payMode)}
         />

@@ -10,16 +10,13 @@ import {
 import type {BookingPrices, Fleet} from '../../../../domain/schemas/fleet';
 import {OptionCard} from '../../../components/controls/OptionCard';
 import {SectionTitle} from '../../../components/layout/SectionTitle';
+import {useLocale} from '../../../components/useLocale';
 import type {BookingFormControl} from '../../../hooks/bookings/useNewBooking';
 import {useMoneyFormat} from '../../../hooks/useUser';
 import {BookingCalendar} from './BookingCalendar';
 import {StartTimePicker} from './StartTimePicker';
 
-const KINDS = [
-  {kind: 'half_day', title: 'Half day'},
-  {kind: 'full_day', title: 'Full day'},
-  {kind: 'multi_day', title: 'Multi-day'},
-] as const;
+const KINDS = ['half_day', 'full_day', 'multi_day'] as const;
 
 interface PeriodFieldsProps {
   control: BookingFormControl;
@@ -34,24 +31,33 @@ export function PeriodFields({
   pricing,
   nowMs,
 }: PeriodFieldsProps) {
+  const {t} = useLocale();
   const formatCents = useMoneyFormat();
   const {value: period, onChange} = useController({
     control,
     name: 'period',
   }).field;
   const descriptions = {
-    half_day: `${formatCents(pricing.halfDayCents)} a bike for ${HALF_DAY_HOURS} hours`,
-    full_day: `${formatCents(pricing.fullDayCents)} a bike until midnight`,
-    multi_day: `${formatCents(pricing.fullDayCents)} a bike, then ${formatCents(pricing.perExtraDayCents)} a day`,
+    half_day: t('booking.form.halfDayPrice', {
+      price: formatCents(pricing.halfDayCents),
+      hourCount: HALF_DAY_HOURS,
+    }),
+    full_day: t('booking.form.fullDayPrice', {
+      price: formatCents(pricing.fullDayCents),
+    }),
+    multi_day: t('booking.form.multiDayPrice', {
+      firstDayPrice: formatCents(pricing.fullDayCents),
+      extraDayPrice: formatCents(pricing.perExtraDayCents),
+    }),
   };
 
   return (
     <>
-      <SectionTitle title="When" />
-      {KINDS.map(({kind, title}) => (
+      <SectionTitle title={t('booking.form.periodTitle')} />
+      {KINDS.map(kind => (
         <OptionCard
           key={kind}
-          title={title}
+          title={t(`booking.form.kind.${kind}`)}
           description={descriptions[kind]}
           isSelected={kind === period.kind}
           onPress={() => onChange(changePeriodKind(period, kind))}

@@ -10,11 +10,11 @@ import {useLocale} from '../../../components/useLocale';
 import {ChipRow} from './ChipRow';
 
 const DAY_PARTS = [
-  {label: 'Early morning', from: '00:00', until: '08:00'},
-  {label: 'Morning', from: '08:00', until: '12:00'},
-  {label: 'Afternoon', from: '12:00', until: '17:00'},
-  {label: 'Evening', from: '17:00', until: '24:00'},
-];
+  {dayPart: 'earlyMorning', from: '00:00', until: '08:00'},
+  {dayPart: 'morning', from: '08:00', until: '12:00'},
+  {dayPart: 'afternoon', from: '12:00', until: '17:00'},
+  {dayPart: 'evening', from: '17:00', until: '24:00'},
+] as const;
 
 interface StartTimePickerProps {
   fleet: Fleet;
@@ -32,28 +32,26 @@ export function StartTimePicker({
   onChange,
 }: StartTimePickerProps) {
   const locale = useLocale();
+  const {t} = locale;
   const startTimes = useMemo(
     () => getHalfDayStartTimes(date, fleet, nowMs),
     [date, fleet, nowMs],
   );
-  const groups = DAY_PARTS.map(({label, from, until}) => ({
-    label,
+  const groups = DAY_PARTS.map(({dayPart, from, until}) => ({
+    dayPart,
     times: startTimes.filter(time => from <= time && time < until),
   })).filter(({times}) => times.length > 0);
 
   return (
     <>
-      <SectionTitle title="Start time" />
+      <SectionTitle title={t('booking.form.startTimeTitle')} />
       {groups.length === 0 && (
-        <Banner
-          tone="warning"
-          message="No start time is open that day. Choose another day."
-        />
+        <Banner tone="warning" message={t('booking.form.noStartTime')} />
       )}
-      {groups.map(({label, times}) => (
-        <Fragment key={label}>
+      {groups.map(({dayPart, times}) => (
+        <Fragment key={dayPart}>
           <Text variant="caption" color="textSecondary">
-            {label}
+            {t(`booking.form.dayPart.${dayPart}`)}
           </Text>
           <ChipRow>
             {times.map(time => (
