@@ -57,6 +57,7 @@ const TEST_FILES = ['tests/**', '**/*.test.ts', '**/*.test.tsx'];
 
 /** Where rider text must come from the catalogues. */
 const TRANSLATED_PATHS = [
+  'functions/src/{account,auth,bookings,links,notifications,payments,rides,support}/**',
   'domain/{account,billing,booking,callables,fleet,ride}/**',
   'src/{components,navigators,services}/**',
   'src/{hooks,screens}/{bookings,history,trips}/**',
@@ -68,12 +69,15 @@ const WORD = '/[A-Za-z]{2}/';
 const BRAND_NAME = '/^\\s*(Anyspoke|Apple Pay|Google Pay)\\s*$/';
 const TEXT_PROPERTY =
   '/(label|title|heading|message|description|hint|text|body|subject)$/i';
+/** Their text is for operators and logs, and stays English. */
+const OPERATOR_TEXT_FILES =
+  'functions/src/*/{applyOperatorCommand,forwardProblemReport,operatorMail,recordChargeResult,sendCardRefund}.ts';
 const TECHNICAL_CONTEXTS = [
   'ImportDeclaration',
   'TSLiteralType',
   'MemberExpression > TemplateLiteral',
   'NewExpression[callee.name=/Error$/]',
-  'CallExpression[callee.name="createRequestError"]',
+  'CallExpression[callee.name=/^(assert|createRequestError)$/]',
   'CallExpression[callee.object.name=/^(console|logger)$/]',
   'JSXAttribute[name.name=/^(d|transform|preserveAspectRatio)$/]',
 ];
@@ -202,7 +206,7 @@ module.exports = {
     },
     {
       files: TRANSLATED_PATHS,
-      excludedFiles: TEST_FILES,
+      excludedFiles: [...TEST_FILES, OPERATOR_TEXT_FILES],
       rules: {'no-restricted-syntax': ['error', LITERAL_RIDER_TEXT]},
     },
     {

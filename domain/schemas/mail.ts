@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {languageSchema} from '../localization/localeSettings';
 
 const blockSchema = z.object({
   heading: z.string(),
@@ -26,6 +27,8 @@ export type MailAttachment = z.infer<typeof attachmentSchema>;
 /** Every string is plain text; the renderer escapes it. */
 export const mailMessageSchema = blockSchema.extend({
   to: z.string(),
+  /** Absent means English. */
+  language: languageSchema.optional(),
   subject: z.string(),
   sections: z.array(blockSchema).optional(),
   link: z.object({label: z.string(), url: z.string()}).optional(),

@@ -28,6 +28,8 @@ export const problemReportSchema = z.object({
   /** True for a feedback note without issue tags, whose `category` is `other`. */
   isNote: z.boolean().optional(),
   text: z.string(),
+  /** For the operator's mail, when the server wrote `text` in the rider's language. */
+  englishText: z.string().optional(),
   photoUrl: defaultToNull(z.string()),
   state: z.enum(['sent', 'forwarded', 'resolved']),
   createdAt: instantSchema,

@@ -1,3 +1,4 @@
+import {getUserLocale} from '../../../domain/localization/locale';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
 import {processEachDocument} from '../core/jobs';
@@ -5,17 +6,6 @@ import {runTransaction} from '../core/transaction';
 import {getPhotosRef} from '../data/photos';
 import {getIdChecksRef, getUserRef} from '../data/users';
 import {queueNotificationWithMail} from '../notifications/queueNotification';
-
-const RESULT_NOTIFICATIONS = {
-  verified: {
-    title: 'Your ID is verified',
-    body: 'You can now ride with every fleet that asks for ID.',
-  },
-  rejected: {
-    title: 'We couldn’t verify your ID',
-    body: 'See why, and try again with new photos.',
-  },
-};
 
 /** Completes the review that an operator tool wrote to `idChecks/{userId}`. */
 export async function applyIdReview(
@@ -52,6 +42,7 @@ export async function applyIdReview(
       appliedState: check.state,
     });
     transaction.update(userRef, {idStatus: check.state});
+    const {t} = getUserLocale(user);
     queueNotificationWithMail(
       transaction,
       dependencies,
@@ -60,9 +51,10 @@ export async function applyIdReview(
         id: deriveDocumentId('idReview', userId, check.requestId, check.state),
         category: 'support',
         target: {kind: 'id-check'},
-        ...RESULT_NOTIFICATIONS[check.state],
+        title: t(`messages.idReview.${check.state}.title`),
+        body: t(`messages.idReview.${check.state}.body`),
       },
-      {linkLabel: 'Open the app'},
+      {linkLabel: t('messages.idReview.link')},
     );
   });
 }

@@ -1,4 +1,5 @@
 import type {CallableInput} from '../../../domain/callables';
+import {getUserLocale} from '../../../domain/localization/locale';
 import type {MailMessage} from '../../../domain/schemas/mail';
 import type {User} from '../../../domain/schemas/user';
 import type {Dependencies} from '../core/dependencies';
@@ -42,14 +43,16 @@ export async function confirmEmailChange(
 }
 
 function createChangeMessage(user: User, newEmail: string): MailMessage {
+  const {t, language} = getUserLocale(user);
   return {
     to: user.email,
-    subject: 'Your Anyspoke email address was changed',
-    heading: 'Your email address was changed',
+    language,
+    subject: t('messages.emailChanged.subject'),
+    heading: t('messages.emailChanged.heading'),
     paragraphs: [
-      `Hi ${user.name},`,
-      `Your Anyspoke account now uses ${newEmail}. Sign-in codes and receipts go there from now on.`,
-      'If this wasn’t you, open the app on a phone where you are still signed in, change the address back under Profile, and tell us under Support.',
+      t('messages.greeting', {name: user.name}),
+      t('messages.emailChanged.body', {email: newEmail}),
+      t('messages.emailChanged.warning'),
     ],
   };
 }

@@ -108,13 +108,14 @@ async function sendCodeMail(
 }
 
 function createCodeMessage(
-  {t}: Locale,
+  {t, language}: Locale,
   {email, userId}: CodeScope,
   code: string,
 ): MailMessage {
   const purpose = userId === null ? 'signIn' : 'emailChange';
   return {
     to: email,
+    language,
     subject: t('messages.emailCode.subject', {code}),
     heading: t('messages.emailCode.heading', {code}),
     paragraphs: [

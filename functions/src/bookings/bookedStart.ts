@@ -93,17 +93,21 @@ export async function payForBookedStart(
     });
     return authorizeStart(dependencies, userId, booking);
   }
-  const message = `The payment of booking ${booking.id} is ${outcome.state}`;
   if (outcome.state === 'cancelled') {
-    throw createRequestError('booking_cancelled', message);
+    throw createRequestError(
+      'booking_cancelled',
+      `The payment of booking ${booking.id} is cancelled`,
+    );
   }
   if (outcome.state === 'declined') {
     const {declineReason} = outcome;
     await notifyOrganizer(dependencies, booking, declineReason);
     if (!isPayerPresent) {
-      throw createRequestError('organizer_payment_failed', message, {
-        declineReason,
-      });
+      throw createRequestError(
+        'organizer_payment_failed',
+        `The payment of booking ${booking.id} is declined`,
+        {declineReason},
+      );
     }
   }
   throw createChargeRefusal(outcome);

@@ -1,4 +1,5 @@
 import {compact} from 'es-toolkit';
+import {formatDeclineReason} from '../../../domain/billing/declineReason';
 import {
   getRefundDeadline,
   getUnlockDeadline,
@@ -12,7 +13,7 @@ import {
   formatBookingWindow,
   formatDeadlineDate,
 } from '../../../domain/booking/bookingFormat';
-import {DEFAULT_LOCALE} from '../../../domain/localization/locale';
+import {getUserLocale, type Locale} from '../../../domain/localization/locale';
 import type {Booking} from '../../../domain/schemas/booking';
 import type {MailMessage} from '../../../domain/schemas/mail';
 import type {User} from '../../../domain/schemas/user';
@@ -35,24 +36,39 @@ interface BookingNotification {
   link?: MailMessage['link'];
 }
 
-export function getBookingRows(booking: Booking) {
+export function getBookingRows(locale: Locale, booking: Booking) {
+  const {t} = locale;
   return [
-    {label: 'When', value: formatBookingWindow(DEFAULT_LOCALE, booking)},
-    {label: 'Fleet', value: booking.fleetName},
-    {label: 'Bikes', value: formatBookedBikes(DEFAULT_LOCALE, booking)},
+    {
+      label: t('messages.booking.window'),
+      value: formatBookingWindow(locale, booking),
+    },
+    {label: t('messages.booking.fleet'), value: booking.fleetName},
+    {
+      label: t('messages.booking.bikes'),
+      value: formatBookedBikes(locale, booking),
+    },
   ];
 }
 
 /** The location, hours and requirements of an unlock. */
-export function getUnlockParagraphs(booking: Booking, nowMs: number): string[] {
+export function getUnlockParagraphs(
+  locale: Locale,
+  booking: Booking,
+  nowMs: number,
+): string[] {
+  const {t} = locale;
   return compact([
-    `${formatPickupInstruction(DEFAULT_LOCALE, booking)}. The app’s map shows where they are.`,
-    formatUnlockHours(DEFAULT_LOCALE, booking, nowMs),
-    booking.requiresId && DEFAULT_LOCALE.t('booking.conditions.idRequired'),
+    t('messages.booking.pickup', {
+      instruction: formatPickupInstruction(locale, booking),
+    }),
+    formatUnlockHours(locale, booking, nowMs),
+    booking.requiresId && t('booking.conditions.idRequired'),
   ]);
 }
 
 export function queueBookingNotification(
+  locale: Locale,
   writer: Writer,
   dependencies: Dependencies,
   booking: Booking,
@@ -71,10 +87,11 @@ export function queueBookingNotification(
     userId: booking.organizerId,
     message: {
       to: email,
+      language: locale.language,
       subject: title,
       heading: title,
       paragraphs: [body, ...extraParagraphs],
-      rows: getBookingRows(booking),
+      rows: getBookingRows(locale, booking),
       ...(link && {link}),
     },
   });
@@ -97,18 +114,32 @@ export function queueConfirmationMail(
   booking: Booking,
   organizer: User,
 ): void {
+  const locale = getUserLocale(organizer);
+  const {t} = locale;
   const {id, payMode, timezone, createdAt} = booking;
-  queueBookingNotification(writer, dependencies, booking, {
+  queueBookingNotification(locale, writer, dependencies, booking, {
     id: deriveDocumentId('confirmation', id),
     email: organizer.email,
     user: null,
-    title: 'Your booking is confirmed',
+    title: t('messages.booking.confirmed.title'),
     body:
       payMode === 'prepaid'
-        ? `It’s paid for. You can cancel for a full refund until ${formatDeadlineDate(DEFAULT_LOCALE, getRefundDeadline(booking, createdAt), timezone)}.`
-        : `You pay at the first unlock. If nobody unlocks by ${formatDeadlineDate(DEFAULT_LOCALE, getUnlockDeadline(booking), timezone)}, it’s cancelled at no cost.`,
-    extraParagraphs: getUnlockParagraphs(booking, createdAt),
-    link: getBookingLink(dependencies, booking),
+        ? t('messages.booking.confirmed.prepaid', {
+            deadline: formatDeadlineDate(
+              locale,
+              getRefundDeadline(booking, createdAt),
+              timezone,
+            ),
+          })
+        : t('messages.booking.confirmed.payAtUnlock', {
+            deadline: formatDeadlineDate(
+              locale,
+              getUnlockDeadline(booking),
+              timezone,
+            ),
+          }),
+    extraParagraphs: getUnlockParagraphs(locale, booking, createdAt),
+    link: getBookingLink(locale, dependencies, booking),
   });
 }
 
@@ -118,13 +149,15 @@ export function queueOrganizerCancellation(
   booking: Booking,
   organizer: User,
 ): void {
-  queueBookingNotification(writer, dependencies, booking, {
+  const locale = getUserLocale(organizer);
+  const {t} = locale;
+  queueBookingNotification(locale, writer, dependencies, booking, {
     id: deriveDocumentId('cancellation', booking.id),
     email: organizer.email,
     user: booking.isNoShow ? organizer : null,
-    title: 'Your booking was cancelled',
-    body: getCancellationBody(booking),
-    link: getBookingLink(dependencies, booking),
+    title: t('messages.booking.cancelled.title'),
+    body: getCancellationBody(locale, booking),
+    link: getBookingLink(locale, dependencies, booking),
   });
 }
 
@@ -134,31 +167,41 @@ export function queueDeclineNotification(
   booking: Booking,
   decline: {id: string; organizer: User; declineReason: string},
 ): void {
-  const {id, organizer, declineReason} = decline;
-  queueBookingNotification(writer, dependencies, booking, {
+  const {id, organizer} = decline;
+  const locale = getUserLocale(organizer);
+  const {t} = locale;
+  const declineReason = formatDeclineReason(locale, decline.declineReason);
+  queueBookingNotification(locale, writer, dependencies, booking, {
     id,
     email: organizer.email,
     user: organizer,
-    title: 'Your booking payment was declined',
+    title: t('messages.booking.declined.title'),
     body:
       booking.payMode === 'prepaid'
-        ? `${declineReason} The bikes were not booked and nothing was charged.`
-        : `${declineReason} Your riders can’t unlock until it’s paid. Choose another card in your Wallet, or unlock the first bike yourself.`,
+        ? t('messages.booking.declined.prepaid', {declineReason})
+        : t('messages.booking.declined.payAtUnlock', {declineReason}),
   });
 }
 
-function getCancellationBody({isNoShow, isPaid, payMode}: Booking): string {
+function getCancellationBody(
+  {t}: Locale,
+  {isNoShow, isPaid, payMode}: Booking,
+): string {
   if (isNoShow) {
-    return 'Nobody unlocked a bike in time, so the bikes were released. You pay nothing.';
+    return t('messages.booking.cancelled.noShow');
   }
   return isPaid || payMode === 'prepaid'
-    ? 'Everything you paid goes back to where it came from. A card refund can take a few days to appear.'
-    : 'You pay nothing.';
+    ? t('messages.booking.cancelled.refunded')
+    : t('messages.booking.cancelled.unpaid');
 }
 
-function getBookingLink(dependencies: Dependencies, {id}: Booking) {
+function getBookingLink(
+  {t}: Locale,
+  dependencies: Dependencies,
+  {id}: Booking,
+) {
   return {
-    label: 'Open the booking',
+    label: t('messages.booking.link'),
     url: formatLinkUrl(dependencies, {kind: 'booking', id}),
   };
 }

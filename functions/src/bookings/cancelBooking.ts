@@ -54,7 +54,7 @@ export async function cancelAndNotify(
   ]);
 
   queueOrganizerCancellation(transaction, dependencies, booking, organizer);
-  for (const invitee of await loadInvitees(firestore, riders)) {
+  for (const invitee of await loadInvitees(firestore, booking, riders)) {
     queueInviteeCancellation(transaction, dependencies, booking, invitee);
   }
 }

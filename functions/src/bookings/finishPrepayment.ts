@@ -74,7 +74,7 @@ export async function announceBooking(
   const {firestore} = dependencies;
   const [organizer, invitees] = await Promise.all([
     loadUser(firestore, booking.organizerId),
-    loadInvitees(firestore, riders),
+    loadInvitees(firestore, booking, riders),
   ]);
 
   transaction.update(

@@ -51,7 +51,7 @@ export function inviteRider(
     ]);
     await assertCanBeInvited(firestore, userId, fleet, address);
     const rider = createRiderDocument(booking, address, getCurrentTimeMs());
-    const invitee = await loadInvitee(firestore, rider);
+    const invitee = await loadInvitee(firestore, booking, rider);
     await consumeRateLimit(transaction, dependencies, 'emails', userId);
 
     await saveRider(transaction, dependencies, booking, rider);

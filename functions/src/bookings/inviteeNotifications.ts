@@ -1,11 +1,11 @@
 import type {Firestore} from 'firebase-admin/firestore';
 import {formatBookingWindow} from '../../../domain/booking/bookingFormat';
-import {DEFAULT_LOCALE} from '../../../domain/localization/locale';
+import {getUserLocale, type Locale} from '../../../domain/localization/locale';
 import type {Booking, BookingRider} from '../../../domain/schemas/booking';
 import type {User} from '../../../domain/schemas/user';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId, type Writer} from '../core/firestore';
-import {getUserRef} from '../data/users';
+import {getUserRef, loadUserLocale} from '../data/users';
 import {formatLinkUrl} from '../mail/renderMail';
 import {
   getUnlockParagraphs,
@@ -16,23 +16,32 @@ import {
 export interface Invitee {
   rider: BookingRider;
   user: User | null;
+  /** The organizer's when `user` is null. */
+  locale: Locale;
 }
 
 export async function loadInvitee(
   firestore: Firestore,
+  booking: Booking,
   rider: BookingRider,
 ): Promise<Invitee> {
   const user = rider.userId
     ? (await getUserRef(firestore, rider.userId).get()).data()
     : null;
-  return {rider, user: user ?? null};
+  const locale = user
+    ? getUserLocale(user)
+    : await loadUserLocale(firestore, booking.organizerId);
+  return {rider, user: user ?? null, locale};
 }
 
 export function loadInvitees(
   firestore: Firestore,
+  booking: Booking,
   riders: BookingRider[],
 ): Promise<Invitee[]> {
-  return Promise.all(riders.map(rider => loadInvitee(firestore, rider)));
+  return Promise.all(
+    riders.map(rider => loadInvitee(firestore, booking, rider)),
+  );
 }
 
 /** The first invite has the rider's id, and each later one needs its own `notificationId`. */
@@ -40,21 +49,22 @@ export function queueInvite(
   writer: Writer,
   dependencies: Dependencies,
   booking: Booking,
-  {rider, user}: Invitee,
+  {rider, user, locale}: Invitee,
   notificationId = rider.id,
 ): void {
-  queueBookingNotification(writer, dependencies, booking, {
+  const {t} = locale;
+  queueBookingNotification(locale, writer, dependencies, booking, {
     id: notificationId,
     email: rider.email,
     user,
-    title: 'You’re invited to a group ride',
-    body: `${booking.organizerName} booked a bike for you on Anyspoke and is paying for it.`,
+    title: t('messages.invite.title'),
+    body: t('messages.invite.body', {organizerName: booking.organizerName}),
     extraParagraphs: [
-      ...getUnlockParagraphs(booking, dependencies.getCurrentTimeMs()),
-      `Sign in to the app as ${rider.email} to join.`,
+      ...getUnlockParagraphs(locale, booking, dependencies.getCurrentTimeMs()),
+      t('messages.invite.signIn', {email: rider.email}),
     ],
     link: {
-      label: 'Open the invite',
+      label: t('messages.invite.link'),
       url: formatLinkUrl(dependencies, {kind: 'invite', id: rider.id}),
     },
   });
@@ -64,16 +74,20 @@ export function queueInviteeCancellation(
   writer: Writer,
   dependencies: Dependencies,
   booking: Booking,
-  {rider, user}: Invitee,
+  {rider, user, locale}: Invitee,
 ): void {
-  const window = formatBookingWindow(DEFAULT_LOCALE, booking);
-  queueBookingNotification(writer, dependencies, booking, {
+  const {t} = locale;
+  const window = formatBookingWindow(locale, booking);
+  queueBookingNotification(locale, writer, dependencies, booking, {
     id: deriveDocumentId('cancellation', rider.id, String(rider.invitedAt)),
     email: user?.email ?? rider.email,
     user,
-    title: 'Your group ride was cancelled',
+    title: t('messages.invite.cancelled.title'),
     body: booking.isNoShow
-      ? `Nobody unlocked a bike in time, so the booking for ${window} was cancelled.`
-      : `${booking.organizerName} cancelled the bike booked for you for ${window}.`,
+      ? t('messages.invite.cancelled.noShow', {window})
+      : t('messages.invite.cancelled.byOrganizer', {
+          organizerName: booking.organizerName,
+          window,
+        }),
   });
 }

@@ -32,7 +32,7 @@ export function removeRider(
 
     await deleteRider(transaction, dependencies, booking, rider);
     if (rider.inviteState !== 'declined') {
-      const invitee = await loadInvitee(firestore, rider);
+      const invitee = await loadInvitee(firestore, booking, rider);
       queueInviteeCancellation(transaction, dependencies, booking, invitee);
     }
   });

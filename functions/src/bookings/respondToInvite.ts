@@ -1,6 +1,6 @@
 import {formatBookingWindow} from '../../../domain/booking/bookingFormat';
 import type {CallableInput, CallableOutput} from '../../../domain/callables';
-import {DEFAULT_LOCALE} from '../../../domain/localization/locale';
+import {getUserLocale} from '../../../domain/localization/locale';
 import {getInviteBookingId} from '../../../domain/schemas/booking';
 import {runContendedTransaction} from '../core/contention';
 import type {Dependencies} from '../core/dependencies';
@@ -50,19 +50,13 @@ export async function respondToInvite(
     ]);
 
     if (rider.inviteState !== inviteState) {
-      const window = formatBookingWindow(DEFAULT_LOCALE, booking);
-      const texts = {
-        accepted: {
-          title: 'Invite accepted',
-          body: `${rider.email} accepted your invite for ${window}.`,
-        },
-        declined: {
-          title: 'Invite declined',
-          body: `${rider.email} declined your invite for ${window}.`,
-        },
-      };
+      const locale = getUserLocale(organizer);
       queueNotification(transaction, dependencies, organizer, {
-        ...texts[inviteState],
+        title: locale.t(`messages.invite.${inviteState}.title`),
+        body: locale.t(`messages.invite.${inviteState}.body`, {
+          email: rider.email,
+          window: formatBookingWindow(locale, booking),
+        }),
         id: deriveDocumentId('inviteResponse', inviteId, inviteState),
         category: 'booking',
         target: {kind: 'booking', id: bookingId},

@@ -1,5 +1,6 @@
 import type {Firestore, Timestamp} from 'firebase-admin/firestore';
 import {z} from 'zod';
+import {getUserLocale, type Locale} from '../../../domain/localization/locale';
 import {idSchema, instantSchema} from '../../../domain/schemas/common';
 import {idCheckSchema} from '../../../domain/schemas/idCheck';
 import {userNotificationSchema} from '../../../domain/schemas/notification';
@@ -53,6 +54,14 @@ export async function loadUser(
     throw createRequestError('account_not_found', `No user ${userId}`);
   }
   return user;
+}
+
+/** English for a deleted account. */
+export async function loadUserLocale(
+  firestore: Firestore,
+  userId: string,
+): Promise<Locale> {
+  return getUserLocale((await getUserRef(firestore, userId).get()).data());
 }
 
 export async function findUserIdByEmail(

@@ -3,7 +3,7 @@ import {
   type LegalDocument,
 } from '../../../domain/account/legalDocuments';
 import {formatAppUrl, type LinkTarget, parseLink} from '../../../domain/links';
-import {DEFAULT_LOCALE} from '../../../domain/localization/locale';
+import type {Locale} from '../../../domain/localization/locale';
 import type {Configuration} from '../core/configuration';
 import type {Dependencies} from '../core/dependencies';
 import {type PageContent, renderMailHtml} from '../mail/renderMail';
@@ -17,20 +17,8 @@ interface LinkResponse {
   body: string;
 }
 
-const NOT_FOUND_PAGE = {
-  heading: 'This link doesn’t work',
-  paragraphs: [
-    'It may be incomplete. If it was an invite, the organizer may have withdrawn it.',
-  ],
-};
-
-/** The return address of the processor's card page, which the app intercepts. */
-const CARD_ENTRY_PAGE = {
-  heading: 'Almost done',
-  paragraphs: ['Return to the Anyspoke app to finish adding your card.'],
-};
-
 export async function getLinkResponse(
+  locale: Locale,
   dependencies: Dependencies,
   path: string,
   clientAddress: string,
@@ -42,52 +30,60 @@ export async function getLinkResponse(
     case '/.well-known/assetlinks.json':
       return createJsonResponse(getAndroidAssociation(configuration));
     case '/privacy':
-      return createLegalResponse(getLegalDocument(DEFAULT_LOCALE, 'privacy'));
+      return createLegalResponse(locale, getLegalDocument(locale, 'privacy'));
     case '/delete-account':
-      return createLegalResponse(getLegalDocument(DEFAULT_LOCALE, 'deletion'));
+      return createLegalResponse(locale, getLegalDocument(locale, 'deletion'));
     case '/card-entry':
-      return createPageResponse(200, CARD_ENTRY_PAGE);
+      // The return address of the processor's card page, which the app intercepts.
+      return createPageResponse(locale, 200, {
+        heading: locale.t('pages.cardEntry.heading'),
+        paragraphs: [locale.t('pages.cardEntry.body')],
+      });
   }
   const target = parseLink(path);
   return target
-    ? getTargetResponse(dependencies, target, clientAddress)
-    : createPageResponse(404, NOT_FOUND_PAGE);
+    ? getTargetResponse(locale, dependencies, target, clientAddress)
+    : createNotFoundResponse(locale);
 }
 
 /** Only a sticker and an invite reach people without the app, so only they have store links. */
 async function getTargetResponse(
+  locale: Locale,
   dependencies: Dependencies,
   target: LinkTarget,
   clientAddress: string,
 ): Promise<LinkResponse> {
-  const storeLinks = getStoreLinks(dependencies.configuration);
+  const {t} = locale;
+  const storeLinks = getStoreLinks(locale, dependencies.configuration);
   if (target.kind === 'bike') {
     const {status, page} = await loadBikePage(
+      locale,
       dependencies,
       target.id,
       clientAddress,
     );
-    return createPageResponse(status, {...page, storeLinks});
+    return createPageResponse(locale, status, {...page, storeLinks});
   }
   if (target.kind === 'invite') {
-    const page = await loadInvitePage(dependencies, target.id);
+    const page = await loadInvitePage(locale, dependencies, target.id);
     return page
-      ? createPageResponse(200, {...page, storeLinks})
-      : createPageResponse(404, NOT_FOUND_PAGE);
+      ? createPageResponse(locale, 200, {...page, storeLinks})
+      : createNotFoundResponse(locale);
   }
-  return createPageResponse(200, {
-    heading: 'Continue in the app',
-    paragraphs: [
-      'Open this page on your phone to continue in the Anyspoke app.',
-    ],
-    link: {label: DEFAULT_LOCALE.t('pages.openApp'), url: formatAppUrl(target)},
+  return createPageResponse(locale, 200, {
+    heading: t('pages.appLink.heading'),
+    paragraphs: [t('pages.appLink.body')],
+    link: {label: t('pages.openApp'), url: formatAppUrl(target)},
   });
 }
 
-function getStoreLinks({APP_STORE_URL, PLAY_STORE_URL}: Configuration) {
+function getStoreLinks(
+  {t}: Locale,
+  {APP_STORE_URL, PLAY_STORE_URL}: Configuration,
+) {
   return [
-    {label: 'Get it for iPhone', url: APP_STORE_URL},
-    {label: 'Get it for Android', url: PLAY_STORE_URL},
+    {label: t('pages.appStore'), url: APP_STORE_URL},
+    {label: t('pages.playStore'), url: PLAY_STORE_URL},
   ].filter(({url}) => url !== '');
 }
 
@@ -99,15 +95,29 @@ function createJsonResponse(value: unknown): LinkResponse {
   };
 }
 
-function createLegalResponse({
-  title,
-  introduction,
-  sections,
-}: LegalDocument): LinkResponse {
+function createLegalResponse(
+  locale: Locale,
+  {title, introduction, sections}: LegalDocument,
+): LinkResponse {
   const page = {heading: title, paragraphs: [introduction], sections};
-  return createPageResponse(200, page);
+  return createPageResponse(locale, 200, page);
 }
 
-function createPageResponse(status: number, page: PageContent): LinkResponse {
-  return {status, contentType: 'text/html', body: renderMailHtml(page)};
+function createNotFoundResponse(locale: Locale): LinkResponse {
+  return createPageResponse(locale, 404, {
+    heading: locale.t('pages.notFound.heading'),
+    paragraphs: [locale.t('pages.notFound.body')],
+  });
+}
+
+function createPageResponse(
+  {language}: Locale,
+  status: number,
+  page: PageContent,
+): LinkResponse {
+  return {
+    status,
+    contentType: 'text/html',
+    body: renderMailHtml({...page, language}),
+  };
 }

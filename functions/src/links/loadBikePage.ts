@@ -2,7 +2,7 @@ import {HttpsError} from 'firebase-functions/https';
 import {calculateRideQuote} from '../../../domain/billing/rideQuote';
 import {formatAppUrl} from '../../../domain/links';
 import {formatBikeName, formatMoney} from '../../../domain/localization/format';
-import {DEFAULT_LOCALE} from '../../../domain/localization/locale';
+import type {Locale} from '../../../domain/localization/locale';
 import type {Bike, Fleet} from '../../../domain/schemas/fleet';
 import type {Dependencies} from '../core/dependencies';
 import {commitRateLimitUse} from '../core/rateLimit';
@@ -12,21 +12,6 @@ import type {PageContent} from '../mail/renderMail';
 
 const QUOTED_MINUTES = 15;
 
-const RATE_LIMITED_PAGE = {
-  heading: 'Try again later',
-  paragraphs: [
-    'Too many bikes were looked up from your network. The Anyspoke app can still open this one.',
-  ],
-};
-
-/** Also the page of a private bike, whose riders open it in the app. */
-const UNKNOWN_BIKE_PAGE = {
-  heading: 'We can’t find this bike',
-  paragraphs: [
-    'Check the code on the sticker. If your fleet is for members only, open the bike in the Anyspoke app.',
-  ],
-};
-
 interface BikeOffer {
   bikeName: string;
   operatorName: string;
@@ -35,12 +20,14 @@ interface BikeOffer {
 
 /** What a browser shows for a bike's sticker. It has no position and no status. */
 export async function loadBikePage(
+  locale: Locale,
   dependencies: Dependencies,
   code: string,
   clientAddress: string,
 ): Promise<{status: number; page: PageContent}> {
+  const {t} = locale;
   const link = {
-    label: 'Open in Anyspoke',
+    label: t('pages.openApp'),
     url: formatAppUrl({kind: 'bike', id: code}),
   };
   try {
@@ -51,23 +38,44 @@ export async function loadBikePage(
     );
   } catch (error) {
     rethrowUnlessRefusal(error);
-    return {status: 429, page: {...RATE_LIMITED_PAGE, link}};
+    return {
+      status: 429,
+      page: {
+        heading: t('pages.bike.rateLimited.heading'),
+        paragraphs: [t('pages.bike.rateLimited.body')],
+        link,
+      },
+    };
   }
 
   const matches = await loadBikeMatches(dependencies, null, code);
   const offers = await Promise.all(
     matches.map(
-      ({bike, fleet}) => bike && fleet && loadOffer(dependencies, bike, fleet),
+      ({bike, fleet}) =>
+        bike && fleet && loadOffer(locale, dependencies, bike, fleet),
     ),
   );
-  const page = createOffersPage(offers.filter(offer => offer !== null));
-  return page
-    ? {status: 200, page: {...page, link}}
-    : {status: 404, page: {...UNKNOWN_BIKE_PAGE, link}};
+  const page = createOffersPage(
+    locale,
+    offers.filter(offer => offer !== null),
+  );
+  if (page) {
+    return {status: 200, page: {...page, link}};
+  }
+  // Also the page of a private bike, whose riders open it in the app.
+  return {
+    status: 404,
+    page: {
+      heading: t('pages.bike.unknown.heading'),
+      paragraphs: [t('pages.bike.unknown.body')],
+      link,
+    },
+  };
 }
 
 /** Null when the operator or the pricing is missing or invalid. */
 async function loadOffer(
+  locale: Locale,
   dependencies: Dependencies,
   bike: Bike,
   fleet: Fleet,
@@ -87,17 +95,16 @@ async function loadOffer(
     nowMs: dependencies.getCurrentTimeMs(),
   });
   return {
-    bikeName: formatBikeName(DEFAULT_LOCALE, bike.type, bike.qrCode),
+    bikeName: formatBikeName(locale, bike.type, bike.qrCode),
     operatorName: operator.name,
-    price: formatMoney(
-      DEFAULT_LOCALE,
-      totalCents,
-      dependencies.configuration.CURRENCY,
-    ),
+    price: formatMoney(locale, totalCents, dependencies.configuration.CURRENCY),
   };
 }
 
-function createOffersPage(offers: BikeOffer[]): PageContent | null {
+function createOffersPage(
+  {t}: Locale,
+  offers: BikeOffer[],
+): PageContent | null {
   const [offer, secondOffer] = offers;
   if (!offer) {
     return null;
@@ -105,11 +112,11 @@ function createOffersPage(offers: BikeOffer[]): PageContent | null {
   if (!secondOffer) {
     return {
       heading: offer.bikeName,
-      paragraphs: ['To ride it, scan the sticker with the Anyspoke app.'],
+      paragraphs: [t('pages.bike.instruction')],
       rows: [
-        {label: 'Operator', value: offer.operatorName},
+        {label: t('pages.bike.operator'), value: offer.operatorName},
         {
-          label: `${QUOTED_MINUTES} minutes, with tax`,
+          label: t('pages.bike.price', {minutes: QUOTED_MINUTES}),
           value: offer.price,
           isEmphasized: true,
         },
@@ -117,10 +124,8 @@ function createOffersPage(offers: BikeOffer[]): PageContent | null {
     };
   }
   return {
-    heading: 'Several bikes have this code',
-    paragraphs: [
-      `These are their prices for ${QUOTED_MINUTES} minutes, with tax. To ride, scan the sticker with the Anyspoke app.`,
-    ],
+    heading: t('pages.bike.ambiguous.heading'),
+    paragraphs: [t('pages.bike.ambiguous.body', {minutes: QUOTED_MINUTES})],
     rows: offers.map(({bikeName, operatorName, price}) => ({
       label: `${operatorName} · ${bikeName}`,
       value: price,

@@ -2,6 +2,7 @@ import type {Firestore} from 'firebase-admin/firestore';
 import {getInviteBlocker} from '../../../domain/booking/booking';
 import {applyFleetConditions} from '../../../domain/booking/bookingConditions';
 import {formatAppUrl} from '../../../domain/links';
+import type {Locale} from '../../../domain/localization/locale';
 import {fleetSchema} from '../../../domain/schemas/fleet';
 import {
   getBookingRows,
@@ -15,9 +16,11 @@ import type {PageContent} from '../mail/renderMail';
 
 /** What a browser shows when the app did not take the link. Null for an unknown invite. */
 export async function loadInvitePage(
+  locale: Locale,
   {firestore, getCurrentTimeMs}: Dependencies,
   inviteId: string,
 ): Promise<PageContent | null> {
+  const {t} = locale;
   const rider = (await getRiderRef(firestore, inviteId).get()).data();
   if (!rider) {
     return null;
@@ -30,28 +33,31 @@ export async function loadInvitePage(
       return null;
     case 'booking_cancelled':
       return {
-        heading: 'This ride was cancelled',
-        paragraphs: ['The booking was cancelled.'],
+        heading: t('pages.invite.cancelled.heading'),
+        paragraphs: [t('pages.invite.cancelled.body')],
       };
     case 'booking_ended':
       return {
-        heading: 'This ride has ended',
-        paragraphs: ['The time of the booking has passed.'],
+        heading: t('pages.invite.ended.heading'),
+        paragraphs: [t('pages.invite.ended.body')],
       };
     case null: {
       const fleet = await findValidFleet(firestore, booking.fleetId);
       return {
-        heading: `${booking.organizerName} invited you to ride`,
+        heading: t('pages.invite.heading', {
+          organizerName: booking.organizerName,
+        }),
         paragraphs: [
           ...getUnlockParagraphs(
+            locale,
             applyFleetConditions(booking, fleet),
             getCurrentTimeMs(),
           ),
-          'No app yet? Install Anyspoke on your phone and sign in with the address that got the invite. It will be waiting under Trips.',
+          t('pages.invite.install'),
         ],
-        rows: getBookingRows(booking),
+        rows: getBookingRows(locale, booking),
         link: {
-          label: 'Open in Anyspoke',
+          label: t('pages.openApp'),
           url: formatAppUrl({kind: 'invite', id: inviteId}),
         },
       };

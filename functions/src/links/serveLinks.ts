@@ -1,5 +1,7 @@
 import type {Response} from 'express';
 import type {Request} from 'firebase-functions/https';
+import {createLocale} from '../../../domain/localization/locale';
+import {resolveLocaleSettings} from '../../../domain/localization/localeSettings';
 import {getClientAddress} from '../core/callable';
 import type {Dependencies} from '../core/dependencies';
 import {getLinkResponse} from './getLinkResponse';
@@ -8,6 +10,7 @@ const RESPONSE_HEADERS = {
   'Cache-Control': 'no-store',
   'Content-Security-Policy': "default-src 'none'; style-src 'unsafe-inline'",
   'Referrer-Policy': 'no-referrer',
+  Vary: 'Accept-Language',
   'X-Content-Type-Options': 'nosniff',
 };
 
@@ -18,6 +21,7 @@ export async function serveLinks(
   response: Response,
 ): Promise<void> {
   const {status, contentType, body} = await getLinkResponse(
+    createLocale(resolveLocaleSettings(request.acceptsLanguages())),
     dependencies,
     request.path,
     getClientAddress(request),

@@ -1,5 +1,6 @@
 import escapeHtml from 'escape-html';
 import {formatLinkPath, type LinkTarget} from '../../../domain/links';
+import {createLocale} from '../../../domain/localization/locale';
 import type {MailBlock, MailMessage} from '../../../domain/schemas/mail';
 import type {RenderedMail} from '../clients/mailer';
 import type {Dependencies} from '../core/dependencies';
@@ -19,15 +20,15 @@ const STYLES = {
   brand:
     'max-width:520px;margin:0 auto 15px;color:#FED428;font-size:22px;font-weight:bold',
   panel:
-    'max-width:460px;margin:0 auto;padding:30px;border-radius:20px;background:#FFFFFF;color:#081041;overflow-wrap:anywhere',
-  heading: 'margin:0 0 15px;font-size:22px',
+    'max-width:480px;margin:0 auto;padding:30px 20px;border-radius:20px;background:#FFFFFF;color:#081041;overflow-wrap:anywhere',
+  heading: 'margin:0 0 15px;font-size:22px;line-height:1.3',
   sectionHeading: 'margin:30px 0 5px;font-size:18px',
   paragraph: 'margin:0 0 15px',
   cell: 'padding:5px 0',
   table:
     'width:100%;border-collapse:collapse;color:#081041;overflow-wrap:break-word',
   emphasizedRow: 'border-top:1px dashed #6B7280;font-weight:bold',
-  link: 'display:inline-block;padding:15px 30px;border-radius:15px;background:#FED428;color:#081041;font-weight:bold;text-decoration:none;text-align:center',
+  link: 'display:inline-block;padding:15px 20px;border-radius:15px;background:#FED428;color:#081041;font-weight:bold;text-decoration:none;text-align:center',
   secondaryLink:
     'display:block;padding:10px;color:#081041;font-weight:bold;text-align:center',
 };
@@ -42,24 +43,36 @@ export function renderMail(message: MailMessage): RenderedMail {
 }
 
 function renderMailText({
+  language,
   sections = [],
   link,
   ...firstBlock
 }: MailContent): string {
+  const {t} = createLocale(null, language);
   return [
     ...[firstBlock, ...sections].flatMap(({heading, paragraphs, rows = []}) => [
       heading,
       ...paragraphs,
-      rows.map(({label, value}) => `${label}: ${value}`).join('\n'),
+      rows
+        .map(({label, value}) => t('messages.labeledValue', {label, value}))
+        .join('\n'),
     ]),
-    link ? `${link.label}: ${link.url}` : '',
+    link
+      ? t('messages.labeledValue', {label: link.label, value: link.url})
+      : '',
   ]
     .filter(text => text !== '')
     .join('\n\n');
 }
 
 export function renderMailHtml(content: PageContent): string {
-  const {heading, sections = [], link, storeLinks = []} = content;
+  const {
+    language = 'en',
+    heading,
+    sections = [],
+    link,
+    storeLinks = [],
+  } = content;
   const blockElements = [
     ...renderBlockBody(content),
     ...sections.flatMap(section => [
@@ -75,7 +88,7 @@ export function renderMailHtml(content: PageContent): string {
     link ? renderLink(link, linkStyle) : '',
   ];
   return `<!doctype html>
-<html lang="en">
+<html lang="${language}">
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">

@@ -1,3 +1,4 @@
+import {getUserLocale} from '../../../domain/localization/locale';
 import type {UserNotification} from '../../../domain/schemas/notification';
 import type {User} from '../../../domain/schemas/user';
 import type {Dependencies} from '../core/dependencies';
@@ -44,6 +45,7 @@ export function queueNotificationWithMail(
     userId: mentionedUserId ?? user.id,
     message: {
       to: user.email,
+      language: getUserLocale(user).language,
       subject: title,
       heading: title,
       paragraphs: [body, ...extraParagraphs],

@@ -1,3 +1,4 @@
+import {getStoredDeclineReason} from '../../../domain/billing/declineReason';
 import type {Payment} from '../../../domain/schemas/payment';
 import type {Receipt} from '../../../domain/schemas/receipt';
 import {MINUTE_MS} from '../../../domain/time';
@@ -129,7 +130,10 @@ async function requestCharge(
     acceptedAt,
   } = payment;
   if (!method) {
-    return {status: 'declined', declineReason: 'No payment method is saved.'};
+    return {
+      status: 'declined',
+      declineReason: getStoredDeclineReason('noPaymentMethod'),
+    };
   }
   const nowMs = getCurrentTimeMs();
   const reference = getAttemptKey(payment);

@@ -16,7 +16,7 @@ import {
 import {getReceiptRows} from '../../../domain/billing/receiptRows';
 import type {CallableInput} from '../../../domain/callables';
 import {formatInstant, formatMoney} from '../../../domain/localization/format';
-import {DEFAULT_LOCALE} from '../../../domain/localization/locale';
+import {getUserLocale, type Locale} from '../../../domain/localization/locale';
 import type {MailBlock, MailMessage} from '../../../domain/schemas/mail';
 import type {Receipt} from '../../../domain/schemas/receipt';
 import type {FinishedRide} from '../../../domain/schemas/ride';
@@ -63,17 +63,19 @@ export function emailReceipt(
     await consumeRateLimit(transaction, dependencies, 'emails', userId);
 
     transaction.update(receiptRef, {emailedAt: getCurrentTimeMs()});
+    const locale = getUserLocale(user);
     queueMail(transaction, dependencies, {
       id: mailId,
       userId,
       message: {
         ...createReceiptMessage(
+          locale,
           user,
           receipt,
           getOwnRide(receipt, ride?.data()),
         ),
         link: {
-          label: 'Open in Anyspoke',
+          label: locale.t('messages.receipt.link'),
           url: formatLinkUrl(dependencies, {kind: 'receipt', id: receiptId}),
         },
       },
@@ -86,58 +88,68 @@ export function createFactSection({label, value}: ReceiptFact): MailBlock {
 }
 
 function createReceiptMessage(
+  locale: Locale,
   {email, billingDetails}: User,
   receipt: Receipt,
   ride: FinishedRide | null,
 ): MailMessage {
+  const {t} = locale;
   const {trip, currency} = receipt;
-  const {charges, total, payments} = getReceiptRows(DEFAULT_LOCALE, receipt);
+  const {charges, total, payments} = getReceiptRows(locale, receipt);
   const [notes, amounts] = partition(charges, row => row.isNote === true);
-  const date = formatInstant(
-    DEFAULT_LOCALE,
-    trip.startedAt,
-    'date',
-    trip.timezone,
-  );
-  const parties = getPartyFacts(DEFAULT_LOCALE, {
+  const date = formatInstant(locale, trip.startedAt, 'date', trip.timezone);
+  const parties = getPartyFacts(locale, {
     seller: getSeller(receipt),
     buyer: billingDetails,
   });
   return {
     to: email,
-    subject: `Your receipt from ${receipt.operatorName}, ${date}`,
-    heading: 'Your receipt',
+    language: locale.language,
+    subject: t('messages.receipt.subject', {
+      operatorName: receipt.operatorName,
+      date,
+    }),
+    heading: t('messages.receipt.heading'),
     paragraphs: [
       [
-        `${trip.fleetName}, operated by ${receipt.operatorName}`,
-        formatTripKind(DEFAULT_LOCALE, receipt),
-        formatTripPeriod(DEFAULT_LOCALE, trip),
+        t('messages.receipt.fleet', {
+          fleetName: trip.fleetName,
+          operatorName: receipt.operatorName,
+        }),
+        formatTripKind(locale, receipt),
+        formatTripPeriod(locale, trip),
         ...notes.map(note => note.label),
       ].join('\n'),
-      `Status: ${formatReceiptStatus(DEFAULT_LOCALE, getReceiptStatus(receipt))}`,
+      t('messages.receipt.status', {
+        status: formatReceiptStatus(locale, getReceiptStatus(receipt)),
+      }),
     ],
     rows: [...amounts, total, ...payments].map(row => ({
       label: row.detail ? `${row.label} · ${row.detail}` : row.label,
-      value: formatMoney(DEFAULT_LOCALE, row.cents, currency),
+      value: formatMoney(locale, row.cents, currency),
       isEmphasized: row === total,
     })),
     sections: [
-      ...[...getIssueFacts(DEFAULT_LOCALE, receipt), ...parties].map(
-        createFactSection,
-      ),
+      ...[...getIssueFacts(locale, receipt), ...parties].map(createFactSection),
       ...(ride
         ? [
             {
-              heading: 'Your ride',
+              heading: t('messages.receipt.rideHeading'),
               paragraphs: [],
-              rows: getRideFacts(DEFAULT_LOCALE, ride),
+              rows: getRideFacts(locale, ride),
             },
           ]
         : []),
     ],
     attachments: [
-      {filename: 'ride-start.jpg', photoUrl: ride?.startPhotoUrl ?? null},
-      {filename: 'ride-end.jpg', photoUrl: ride?.endPhotoUrl ?? null},
+      {
+        filename: t('messages.receipt.startPhotoFilename'),
+        photoUrl: ride?.startPhotoUrl ?? null,
+      },
+      {
+        filename: t('messages.receipt.endPhotoFilename'),
+        photoUrl: ride?.endPhotoUrl ?? null,
+      },
     ],
   };
 }

@@ -9,8 +9,12 @@ import {
   sumStatementAmounts,
 } from '../../../domain/billing/statement';
 import type {CallableInput} from '../../../domain/callables';
-import {formatMoney, formatMonth} from '../../../domain/localization/format';
-import {DEFAULT_LOCALE} from '../../../domain/localization/locale';
+import {
+  formatMoney,
+  formatMonth,
+  formatPercent,
+} from '../../../domain/localization/format';
+import {getUserLocale, type Locale} from '../../../domain/localization/locale';
 import type {MailBlock, MailMessage} from '../../../domain/schemas/mail';
 import type {Receipt} from '../../../domain/schemas/receipt';
 import type {User} from '../../../domain/schemas/user';
@@ -58,7 +62,12 @@ export async function emailStatement(
       queueMail(transaction, dependencies, {
         id: mailRef.id,
         userId,
-        message: createStatementMessage(user, month, receipts),
+        message: createStatementMessage(
+          getUserLocale(user),
+          user,
+          month,
+          receipts,
+        ),
       });
     }
   });
@@ -87,64 +96,69 @@ async function loadMonthReceipts(
 }
 
 function createStatementMessage(
+  locale: Locale,
   {email, billingDetails, currency}: User,
   month: string,
   receipts: Receipt[],
 ): MailMessage {
-  const heading = `Your statement for ${formatMonth(DEFAULT_LOCALE, month)}`;
+  const {t} = locale;
+  const heading = t('messages.statement.title', {
+    month: formatMonth(locale, month),
+  });
   const taxSections = sumByTaxRate(receipts).map(
     ({taxLabel, taxRatePct, ...amounts}) => ({
-      heading: `${taxLabel} (${taxRatePct}%)`,
+      heading: `${taxLabel} (${formatPercent(locale, taxRatePct)})`,
       paragraphs: [],
-      rows: createAmountRows(amounts, currency),
+      rows: createAmountRows(locale, amounts, currency),
     }),
   );
   return {
     to: email,
+    language: locale.language,
     subject: heading,
     heading,
     paragraphs: [
-      receipts.length === 1
-        ? 'You have 1 receipt in this month. The attached CSV file lists it with its seller.'
-        : `You have ${receipts.length} receipts in this month. The attached CSV file lists each one with its seller.`,
-      'Amounts include all refunds up to today. Net and tax are the parts of what you paid.',
+      t('messages.statement.receiptCount', {count: receipts.length}),
+      t('messages.statement.explanation'),
     ],
-    rows: createAmountRows(sumStatementAmounts(receipts), currency),
+    rows: createAmountRows(locale, sumStatementAmounts(receipts), currency),
     sections: [
       ...taxSections,
-      ...getPartyFacts(DEFAULT_LOCALE, {buyer: billingDetails}).map(
-        createFactSection,
-      ),
+      ...getPartyFacts(locale, {buyer: billingDetails}).map(createFactSection),
     ],
     attachments: [
       {
         filename: `anyspoke-${month}.csv`,
-        gzipContent: gzipSync(createStatementCsv(receipts, billingDetails)),
+        gzipContent: gzipSync(
+          createStatementCsv(locale, receipts, billingDetails),
+        ),
       },
     ],
   };
 }
 
 function createAmountRows(
+  locale: Locale,
   amounts: StatementAmounts,
   currency: string,
 ): MailBlock['rows'] {
+  const {t} = locale;
   const {paidCents, paidTaxCents} = amounts;
   const deductions = [
-    {label: 'Refunded', cents: -amounts.refundedCents},
-    {label: 'Waived or cancelled', cents: -amounts.waivedCents},
-    {label: 'Not paid yet', cents: -amounts.unpaidCents},
+    {label: t('messages.statement.refunded'), cents: -amounts.refundedCents},
+    {label: t('messages.statement.waived'), cents: -amounts.waivedCents},
+    {label: t('messages.statement.unpaid'), cents: -amounts.unpaidCents},
   ];
-  const paidRow = {label: 'Paid', cents: paidCents};
+  const paidRow = {label: t('messages.statement.paid'), cents: paidCents};
   return [
-    {label: 'Billed', cents: amounts.totalCents},
+    {label: t('messages.statement.billed'), cents: amounts.totalCents},
     ...deductions.filter(({cents}) => cents !== 0),
     paidRow,
-    {label: 'Net', cents: paidCents - paidTaxCents},
-    {label: 'Tax', cents: paidTaxCents},
+    {label: t('messages.statement.net'), cents: paidCents - paidTaxCents},
+    {label: t('messages.statement.tax'), cents: paidTaxCents},
   ].map(row => ({
     label: row.label,
-    value: formatMoney(DEFAULT_LOCALE, row.cents, currency),
+    value: formatMoney(locale, row.cents, currency),
     isEmphasized: row === paidRow,
   }));
 }

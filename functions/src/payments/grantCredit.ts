@@ -1,5 +1,5 @@
 import {formatMoney} from '../../../domain/localization/format';
-import {DEFAULT_LOCALE} from '../../../domain/localization/locale';
+import {getUserLocale} from '../../../domain/localization/locale';
 import type {LedgerEntry} from '../../../domain/schemas/payment';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
@@ -54,14 +54,18 @@ export async function grantCredit(
       {id: userId, walletBalanceCents: user.walletBalanceCents + amountCents},
       await loadDebts(transaction, firestore, user),
     );
+    const locale = getUserLocale(user);
+    const {t} = locale;
     queueNotification(transaction, dependencies, user, {
       id,
       category: type === 'goodwill' ? 'support' : 'promotions',
-      title: `${formatMoney(DEFAULT_LOCALE, amountCents, user.currency)} added to your wallet`,
+      title: t('messages.credit.title', {
+        amount: formatMoney(locale, amountCents, user.currency),
+      }),
       body:
         user.outstandingBalanceCents > 0
-          ? 'It goes towards your unpaid balance first.'
-          : 'It goes towards your next ride or booking.',
+          ? t('messages.credit.forDebt')
+          : t('messages.credit.forNextTrip'),
       target: {kind: 'wallet'},
     });
   });

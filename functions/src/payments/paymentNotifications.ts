@@ -1,15 +1,14 @@
 import {compact} from 'es-toolkit';
+import {formatDeclineReason} from '../../../domain/billing/declineReason';
 import type {LinkTarget} from '../../../domain/links';
 import {formatMoney} from '../../../domain/localization/format';
-import {DEFAULT_LOCALE} from '../../../domain/localization/locale';
+import {getUserLocale} from '../../../domain/localization/locale';
 import type {CardRefund} from '../../../domain/schemas/payment';
 import type {Receipt, RefundAmounts} from '../../../domain/schemas/receipt';
 import type {User} from '../../../domain/schemas/user';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
 import type {Transaction} from '../core/transaction';
-import {loadOperatorEmail} from '../data/fleets';
-import {queueMail} from '../mail/outbox';
 import {queueNotificationWithMail} from '../notifications/queueNotification';
 
 interface UserReceipt {
@@ -22,11 +21,9 @@ export function notifyDecline(
   dependencies: Dependencies,
   {user, receipt}: UserReceipt,
 ): void {
-  const amount = formatMoney(
-    DEFAULT_LOCALE,
-    receipt.cardCents,
-    receipt.currency,
-  );
+  const locale = getUserLocale(user);
+  const {t} = locale;
+  const amount = formatMoney(locale, receipt.cardCents, receipt.currency);
   queueNotificationWithMail(
     transaction,
     dependencies,
@@ -34,15 +31,17 @@ export function notifyDecline(
     {
       id: deriveDocumentId('paymentDeclined', receipt.id),
       category: 'ride',
-      title: 'Your payment was declined',
-      body: `We couldn’t charge ${amount} for a ride with ${receipt.trip.fleetName}. ${receipt.declineReason}`,
+      title: t('messages.paymentDeclined.title'),
+      body: t('messages.paymentDeclined.body', {
+        amount,
+        fleetName: receipt.trip.fleetName,
+        declineReason: formatDeclineReason(locale, receipt.declineReason),
+      }),
       target: {kind: 'wallet'},
     },
     {
-      linkLabel: 'Open Wallet',
-      extraParagraphs: [
-        'Pay the balance in Wallet, with this card or another, before your next ride.',
-      ],
+      linkLabel: t('messages.paymentDeclined.link'),
+      extraParagraphs: [t('messages.paymentDeclined.instruction')],
     },
   );
 }
@@ -54,15 +53,21 @@ export function notifyRefund(
   {user, receipt}: UserReceipt,
   {id, walletCents, cardCents, debtCents}: RefundAmounts,
 ): void {
+  const locale = getUserLocale(user);
+  const {t} = locale;
   const {fleetName} = receipt.trip;
   const formatCents = (cents: number) =>
-    formatMoney(DEFAULT_LOCALE, cents, receipt.currency);
+    formatMoney(locale, cents, receipt.currency);
   const sentences = compact([
     debtCents > 0 &&
-      `${formatCents(debtCents)} of your unpaid balance is cancelled.`,
+      t('messages.refund.debt', {amount: formatCents(debtCents)}),
     cardCents > 0 &&
-      `${formatCents(cardCents)} is on its way to ${receipt.paymentMethodLabel}. Your bank can take a few days to show it.`,
-    walletCents > 0 && `${formatCents(walletCents)} is back in your wallet.`,
+      t('messages.refund.card', {
+        amount: formatCents(cardCents),
+        paymentMethod: receipt.paymentMethodLabel ?? t('billing.row.card'),
+      }),
+    walletCents > 0 &&
+      t('messages.refund.wallet', {amount: formatCents(walletCents)}),
   ]);
   if (sentences.length === 0) {
     return;
@@ -75,8 +80,8 @@ export function notifyRefund(
       id: deriveDocumentId('refundIssued', id),
       title:
         walletCents + cardCents > 0
-          ? `Refund from ${fleetName}`
-          : `${fleetName} cancelled an unpaid amount`,
+          ? t('messages.refund.title', {fleetName})
+          : t('messages.refund.debtTitle', {fleetName}),
       body: sentences.join(' '),
     },
   );
@@ -88,52 +93,23 @@ export function notifyFailedRefund(
   {user, receipt}: UserReceipt,
   {id, amountCents}: CardRefund,
 ): void {
-  const amount = formatMoney(DEFAULT_LOCALE, amountCents, receipt.currency);
+  const locale = getUserLocale(user);
+  const {t} = locale;
+  const amount = formatMoney(locale, amountCents, receipt.currency);
   queueReceiptNotification(
     transaction,
     dependencies,
     {user, receipt},
     {
       id: deriveDocumentId('refundFailed', id),
-      title: 'Your refund went to your wallet',
-      body: `${receipt.paymentMethodLabel} couldn’t receive your refund of ${amount} from ${receipt.trip.fleetName}, so we added it to your wallet.`,
+      title: t('messages.refund.failed.title'),
+      body: t('messages.refund.failed.body', {
+        paymentMethod: receipt.paymentMethodLabel ?? t('billing.row.card'),
+        amount,
+        fleetName: receipt.trip.fleetName,
+      }),
     },
   );
-}
-
-/** For a deleted account, which has neither a wallet nor an address. */
-export async function mailOperatorAboutFailedRefund(
-  transaction: Transaction,
-  dependencies: Dependencies,
-  receipt: Receipt,
-  {id, amountCents}: CardRefund,
-): Promise<void> {
-  const email = await loadOperatorEmail(
-    dependencies.firestore,
-    receipt.operatorId,
-  );
-  if (!email) {
-    return;
-  }
-  queueMail(transaction, dependencies, {
-    id: deriveDocumentId('refundFailed', id),
-    userId: receipt.userId,
-    message: {
-      to: email,
-      subject: `Refund failed: receipt ${receipt.id}`,
-      heading: 'A rider is still owed a refund',
-      paragraphs: [
-        'The card couldn’t receive this refund, and the rider has deleted their account. Refund the amount again, or repay the rider another way.',
-      ],
-      rows: [
-        {label: 'Receipt', value: receipt.id},
-        {
-          label: 'Amount',
-          value: formatMoney(DEFAULT_LOCALE, amountCents, receipt.currency),
-        },
-      ],
-    },
-  });
 }
 
 function queueReceiptNotification(
@@ -149,6 +125,6 @@ function queueReceiptNotification(
     dependencies,
     user,
     {...content, category, target},
-    {linkLabel: 'View receipt'},
+    {linkLabel: getUserLocale(user).t('messages.refund.link')},
   );
 }

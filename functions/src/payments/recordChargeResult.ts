@@ -1,4 +1,5 @@
 import * as logger from 'firebase-functions/logger';
+import {getStoredDeclineReason} from '../../../domain/billing/declineReason';
 import {getRefundableAmounts} from '../../../domain/billing/receipt';
 import type {Payment} from '../../../domain/schemas/payment';
 import type {Receipt} from '../../../domain/schemas/receipt';
@@ -18,8 +19,6 @@ import {updateReceipt, writeReceiptEntry} from './ledger';
 import {applyWalletToDebts} from './outstandingBalance';
 import {notifyDecline, notifyRefund} from './paymentNotifications';
 import {writeRefund} from './refunds';
-
-const INVALID_REQUEST_REASON = 'The payment couldn’t be processed.';
 
 export type ChargeResult = AttemptResult<ProcessorResponse<'charges'>>;
 
@@ -175,7 +174,10 @@ async function writeUnappliedAttempt(
   }
   if (status === 'invalid_request') {
     return {
-      receipt: await writeDecline(charge, INVALID_REQUEST_REASON),
+      receipt: await writeDecline(
+        charge,
+        getStoredDeclineReason('invalidRequest'),
+      ),
       errorMessage: `${description} was rejected as invalid`,
     };
   }

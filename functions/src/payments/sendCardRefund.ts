@@ -15,10 +15,8 @@ import {
   resolveAttempt,
 } from './attempts';
 import {updateReceipt, writeReceiptEntry} from './ledger';
-import {
-  mailOperatorAboutFailedRefund,
-  notifyFailedRefund,
-} from './paymentNotifications';
+import {mailOperatorAboutFailedRefund} from './operatorMail';
+import {notifyFailedRefund} from './paymentNotifications';
 import {applyRefundToDebts, createRefundAttempt} from './refunds';
 
 /** A decline can be temporary, such as one for the merchant's balance. */

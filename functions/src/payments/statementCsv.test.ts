@@ -1,3 +1,5 @@
+import {DEFAULT_LOCALE} from '../../../domain/localization/locale';
+import {buildLocale} from '../../../tests/support/builders/locale';
 import {
   buildReceipt,
   buildRefund,
@@ -19,7 +21,7 @@ it('writes a byte order mark, a header and CRLF-terminated rows', () => {
   });
 
   expect(
-    createStatementCsv([receipt], {
+    createStatementCsv(DEFAULT_LOCALE, [receipt], {
       name: 'Test Studio',
       address: null,
       taxId: null,
@@ -33,6 +35,29 @@ it('writes a byte order mark, a header and CRLF-terminated rows', () => {
       'Visa •••• 4242,Vélo LLC,"1 Test Street, Portland",FR01,Test Studio,,',
     '',
   ]);
+});
+
+describe('with a decimal comma', () => {
+  const locale = buildLocale('de-AT');
+
+  it('separates translated cells by semicolons', () => {
+    const receipt = buildReceipt({taxRatePct: 5.5, totalCents: 123_456});
+
+    const [header, row] = createStatementCsv(locale, [receipt], null).split(
+      '\r\n',
+    );
+
+    expect(header).toContain('Belegnummer;Belegdatum;Beschreibung;');
+    expect(row).toContain(';Bezahlt;USD;Sales tax;"5,5";"1234,56";"0,00";');
+  });
+
+  it('escapes a formula after a comma', () => {
+    const receipt = buildReceipt({taxLabel: 'a,=cmd'});
+
+    expect(createStatementCsv(locale, [receipt], null)).toContain(
+      `;"a,'=cmd";`,
+    );
+  });
 });
 
 it.each([
@@ -63,7 +88,7 @@ it.each([
       paymentMethodLabel: text,
     });
 
-    const csv = createStatementCsv([receipt], {
+    const csv = createStatementCsv(DEFAULT_LOCALE, [receipt], {
       name: text,
       address: text,
       taxId: text,

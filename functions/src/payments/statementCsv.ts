@@ -1,4 +1,5 @@
 import {stringify} from 'csv-stringify/sync';
+import {mapValues} from 'es-toolkit';
 import {getCentsPerUnit, getDecimalCount} from '../../../domain/billing/money';
 import {
   formatReceiptStatus,
@@ -8,7 +9,7 @@ import {
 import {getSeller} from '../../../domain/billing/receiptFacts';
 import {formatReceiptLine} from '../../../domain/billing/receiptLines';
 import {getStatementAmounts} from '../../../domain/billing/statement';
-import {DEFAULT_LOCALE} from '../../../domain/localization/locale';
+import type {Locale} from '../../../domain/localization/locale';
 import {moment} from '../../../domain/moment';
 import type {Receipt} from '../../../domain/schemas/receipt';
 import {normalizeLine} from '../../../domain/schemas/typedText';
@@ -18,70 +19,87 @@ import type {User} from '../../../domain/schemas/user';
 const NUMERIC_TEXT_PATTERN = /^\P{L}+(e\P{L}+)?$/iu;
 /** A spreadsheet shows a short integer unchanged, and does not read "12-3456789" as a date. */
 const PRESERVED_NUMBER_PATTERN = /^([1-9]\d{0,10}|\d+-\d{5,}|\d{5,}-\d+)$/;
-/** Where the list separator is a semicolon, a spreadsheet starts a cell there, inside quotes too. */
-const INNER_FORMULA_PATTERN = /;(?=[\s"]*[=+\-@])/g;
 
 /** One row for each receipt. Amounts are unsigned decimals, and dates are ISO 8601 in fleet time. */
 export function createStatementCsv(
+  locale: Locale,
   receipts: Receipt[],
   buyer: User['billingDetails'],
 ): string {
-  return stringify(
-    receipts.map(receipt => createRecord(receipt, buyer)),
-    {
-      header: true,
-      // Without a byte order mark, Excel does not read the file as UTF-8.
-      bom: true,
-      record_delimiter: 'windows',
-      escape_formulas: true,
-      quoted_match: ';',
-    },
+  const records = receipts.map(receipt => createRecord(locale, receipt, buyer));
+  // A spreadsheet expects semicolons where the decimal separator is a comma.
+  const hasDecimalComma = locale.getNumberFormat({}).format(0.5).includes(',');
+  const [delimiter, otherDelimiter] = hasDecimalComma ? [';', ','] : [',', ';'];
+  // A spreadsheet that expects otherDelimiter starts a cell there, inside quotes too.
+  const innerFormulaPattern = new RegExp(
+    `${otherDelimiter}(?=[\\s"]*[-=+@])`,
+    'g',
   );
+  return stringify(records, {
+    header: true,
+    columns:
+      records[0] &&
+      mapValues(records[0], (_value, column) =>
+        locale.t(`messages.statementColumn.${column}`),
+      ),
+    // Without a byte order mark, Excel does not read the file as UTF-8.
+    bom: true,
+    delimiter,
+    record_delimiter: 'windows',
+    escape_formulas: true,
+    quoted_match: otherDelimiter,
+    cast: {string: text => text.replace(innerFormulaPattern, "$&'")},
+  });
 }
 
-function createRecord(receipt: Receipt, buyer: User['billingDetails']) {
+function createRecord(
+  locale: Locale,
+  receipt: Receipt,
+  buyer: User['billingDetails'],
+) {
   const {trip, currency, totalCents, taxCents} = receipt;
   const seller = getSeller(receipt);
   const amounts = getStatementAmounts(receipt);
   const notes = receipt.lines
-    .map(line => formatReceiptLine(DEFAULT_LOCALE, line, currency))
+    .map(line => formatReceiptLine(locale, line, currency))
     .filter(({isNote}) => isNote)
     .map(({label}) => label);
   return {
-    'Receipt number': receipt.number,
-    'Date of issue': moment
-      .tz(receipt.createdAt, trip.timezone)
-      .format('YYYY-MM-DD'),
-    Description: escapeText(
-      [formatTripKind(DEFAULT_LOCALE, receipt), ...notes].join('\n'),
+    number: receipt.number,
+    issueDate: moment.tz(receipt.createdAt, trip.timezone).format('YYYY-MM-DD'),
+    description: escapeText(
+      [formatTripKind(locale, receipt), ...notes].join('\n'),
     ),
-    Fleet: escapeText(trip.fleetName),
-    Start: formatLocalTime(trip.startedAt, trip.timezone),
-    End: formatLocalTime(trip.endedAt, trip.timezone),
-    'Time zone': escapeText(trip.timezone),
-    Status: formatReceiptStatus(DEFAULT_LOCALE, getReceiptStatus(receipt)),
-    Currency: currency,
-    'Tax name': escapeText(receipt.taxLabel),
-    'Tax rate (%)': receipt.taxRatePct,
-    'Billed net': formatDecimal(totalCents - taxCents, currency),
-    'Billed tax': formatDecimal(taxCents, currency),
-    Billed: formatDecimal(totalCents, currency),
-    Refunded: formatDecimal(amounts.refundedCents, currency),
-    'Waived or cancelled': formatDecimal(amounts.waivedCents, currency),
-    'Not paid yet': formatDecimal(amounts.unpaidCents, currency),
-    Paid: formatDecimal(amounts.paidCents, currency),
-    'Paid net': formatDecimal(
+    fleet: escapeText(trip.fleetName),
+    start: formatLocalTime(trip.startedAt, trip.timezone),
+    end: formatLocalTime(trip.endedAt, trip.timezone),
+    timezone: escapeText(trip.timezone),
+    status: formatReceiptStatus(locale, getReceiptStatus(receipt)),
+    currency,
+    taxLabel: escapeText(receipt.taxLabel),
+    taxRate: locale
+      .getNumberFormat({maximumSignificantDigits: 15})
+      .format(receipt.taxRatePct),
+    billedNet: formatDecimal(locale, totalCents - taxCents, currency),
+    billedTax: formatDecimal(locale, taxCents, currency),
+    billed: formatDecimal(locale, totalCents, currency),
+    refunded: formatDecimal(locale, amounts.refundedCents, currency),
+    waived: formatDecimal(locale, amounts.waivedCents, currency),
+    unpaid: formatDecimal(locale, amounts.unpaidCents, currency),
+    paid: formatDecimal(locale, amounts.paidCents, currency),
+    paidNet: formatDecimal(
+      locale,
       amounts.paidCents - amounts.paidTaxCents,
       currency,
     ),
-    'Paid tax': formatDecimal(amounts.paidTaxCents, currency),
-    Card: escapeText(receipt.paymentMethodLabel),
-    Seller: escapeText(seller.name),
-    'Seller address': escapeText(seller.address),
-    'Seller tax ID': escapeText(seller.taxId),
-    'Billed to': escapeText(buyer?.name),
-    'Billing address': escapeText(buyer?.address),
-    'Billing tax ID': escapeText(buyer?.taxId),
+    paidTax: formatDecimal(locale, amounts.paidTaxCents, currency),
+    card: escapeText(receipt.paymentMethodLabel),
+    seller: escapeText(seller.name),
+    sellerAddress: escapeText(seller.address),
+    sellerTaxId: escapeText(seller.taxId),
+    buyer: escapeText(buyer?.name),
+    buyerAddress: escapeText(buyer?.address),
+    buyerTaxId: escapeText(buyer?.taxId),
   };
 }
 
@@ -89,8 +107,17 @@ function formatLocalTime(instantMs: number, timezone: string): string {
   return moment.tz(instantMs, timezone).format('YYYY-MM-DD HH:mm');
 }
 
-function formatDecimal(cents: number, currency: string): string {
-  return (cents / getCentsPerUnit(currency)).toFixed(getDecimalCount(currency));
+function formatDecimal(
+  locale: Locale,
+  cents: number,
+  currency: string,
+): string {
+  return locale
+    .getNumberFormat({
+      useGrouping: false,
+      minimumFractionDigits: getDecimalCount(currency),
+    })
+    .format(cents / getCentsPerUnit(currency));
 }
 
 /**
@@ -98,10 +125,7 @@ function formatDecimal(cents: number, currency: string): string {
  * character, so `normalizeLine` removes any whitespace or invisible character before it.
  */
 function escapeText(text: string | null | undefined): string {
-  const line = normalizeLine((text ?? '').replace(/,?[\r\n]+/g, ', ')).replace(
-    INNER_FORMULA_PATTERN,
-    ";'",
-  );
+  const line = normalizeLine((text ?? '').replace(/,?[\r\n]+/g, ', '));
   return NUMERIC_TEXT_PATTERN.test(line) && !PRESERVED_NUMBER_PATTERN.test(line)
     ? `'${line}`
     : line;

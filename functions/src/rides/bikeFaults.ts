@@ -1,3 +1,5 @@
+import type {PlainTextKey} from '../../../domain/localization/catalogue';
+import {DEFAULT_LOCALE} from '../../../domain/localization/locale';
 import {getRecentFault} from '../../../domain/ride/rideBikeState';
 import type {Ride} from '../../../domain/schemas/ride';
 import type {ProblemCategory} from '../../../domain/schemas/support';
@@ -6,6 +8,7 @@ import {deriveDocumentId} from '../core/firestore';
 import type {Transaction} from '../core/transaction';
 import {getLenientBikeRef} from '../data/fleets';
 import {getRideRef} from '../data/rides';
+import {loadUserLocale} from '../data/users';
 import {queueRideProblemReport} from '../support/problemReports';
 
 /** Reports a new fault of the ride's bike to its operator, and marks the bike for the next rider. */
@@ -20,22 +23,30 @@ export async function recordBikeFault(
     return;
   }
   if (!getFault(previousRide)) {
-    const id = deriveDocumentId('faultReport', ride.id);
-    queueRideProblemReport(transaction, dependencies, ride, {id, ...fault});
+    const locale = await loadUserLocale(dependencies.firestore, ride.userId);
+    queueRideProblemReport(transaction, dependencies, ride, {
+      id: deriveDocumentId('faultReport', ride.id),
+      category: fault.category,
+      text: locale.t(fault.textKey),
+      englishText: DEFAULT_LOCALE.t(fault.textKey),
+    });
   }
   if (isReturnedAsFaulty(ride) && !isReturnedAsFaulty(previousRide)) {
     await markBike(transaction, dependencies, ride, fault.category);
   }
 }
 
-function getFault({failureReason, faultCategory}: Ride) {
+function getFault({
+  failureReason,
+  faultCategory,
+}: Ride): {category: ProblemCategory; textKey: PlainTextKey} | null {
   if (failureReason === 'lock_did_not_open') {
-    return {category: 'lock', text: 'The lock didn’t open.'} as const;
+    return {category: 'lock', textKey: 'messages.support.report.failedUnlock'};
   }
   return (
     faultCategory && {
       category: faultCategory,
-      text: 'Something was wrong with this bike at the start of my ride.',
+      textKey: 'messages.support.report.faultyBike',
     }
   );
 }

@@ -1,6 +1,6 @@
 import {pick} from 'es-toolkit';
 import {formatMoney} from '../../../domain/localization/format';
-import {DEFAULT_LOCALE} from '../../../domain/localization/locale';
+import {getUserLocale, type Locale} from '../../../domain/localization/locale';
 import {getRideBills, type RideBill} from '../../../domain/ride/rideBills';
 import {deriveTimeline} from '../../../domain/ride/rideTimeline';
 import {
@@ -101,11 +101,12 @@ export async function settleBill(
     trip: {fleetName, timezone, bikeType, bikeCode, startedAt, endedAt},
   });
 
-  const total = formatMoney(DEFAULT_LOCALE, totalCents, user.currency);
+  const locale = getUserLocale(user);
+  const total = formatMoney(locale, totalCents, user.currency);
   queueNotification(transaction, dependencies, user, {
     id: deriveDocumentId('rideReceipt', bill.receiptId),
     category: 'ride',
-    ...getReceiptText(ride, total, isRider, otherUser),
+    ...getReceiptText(locale, ride, total, isRider, otherUser),
     ...(otherUser && {mentionedUserId: otherUser.id}),
     target: {kind: 'receipt', id: bill.receiptId},
   });
@@ -121,19 +122,32 @@ function createPersonLine({id, name}: User, isRiderBill: boolean): ReceiptLine {
 }
 
 function getReceiptText(
+  {t}: Locale,
   {fleetName, bikeCode}: FinishedRide,
   total: string,
   isRiderBill: boolean,
   otherUser: User | undefined,
 ) {
   const title = isRiderBill
-    ? 'Your receipt is ready'
-    : 'Extra charge on your booking';
+    ? t('messages.rideReceipt.title')
+    : t('messages.rideReceipt.organizerTitle');
   if (!otherUser) {
-    return {title, body: `${fleetName}, bike ${bikeCode}: ${total}.`};
+    return {
+      title,
+      body: t('messages.rideReceipt.body', {fleetName, bikeCode, total}),
+    };
   }
   const body = isRiderBill
-    ? `${otherUser.name} paid the extra charges of your ride on ${fleetName} bike ${bikeCode}.`
-    : `${otherUser.name}’s ride on ${fleetName} bike ${bikeCode} cost ${total} extra.`;
+    ? t('messages.rideReceipt.inviteeBody', {
+        name: otherUser.name,
+        fleetName,
+        bikeCode,
+      })
+    : t('messages.rideReceipt.organizerBody', {
+        name: otherUser.name,
+        fleetName,
+        bikeCode,
+        total,
+      });
   return {title, body};
 }

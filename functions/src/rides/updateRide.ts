@@ -16,13 +16,15 @@ import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
 import {runTransaction, type Transaction} from '../core/transaction';
 import {getOpenRideRef, getRideRef} from '../data/rides';
+import {loadUserLocale} from '../data/users';
 import {loadEndGeometry} from '../fleets/loadGeometry';
 import {queueTicket} from '../support/tickets';
 import {changeWithinAllowances} from './allowances';
 import {recordBikeFault} from './bikeFaults';
 import {correctSettlement} from './correctSettlement';
 import {endLocationShares} from './locationShares/locationShares';
-import {mailOperator, notifyRider} from './rideMessages';
+import {notifyRider} from './notifyRider';
+import {mailOperator} from './operatorMail';
 import {loadRideWithBike, updateRideBike} from './updateRideBike';
 
 /**
@@ -56,7 +58,7 @@ export function updateRide(
 
     const location = await loadEndLocation(dependencies, ride);
     ride = applyEndLocation(ride, location);
-    ride = openStuckLockTicket(transaction, dependencies, ride);
+    ride = await openStuckLockTicket(transaction, dependencies, ride);
     ride = await updateBooking(transaction, dependencies, storedRide, ride);
     ride = await correctSettlement(transaction, dependencies, storedRide, ride);
     ride = await mailOperator(transaction, dependencies, ride, location);
@@ -87,20 +89,21 @@ async function loadEndLocation(dependencies: Dependencies, ride: Ride) {
   );
 }
 
-function openStuckLockTicket(
+async function openStuckLockTicket(
   transaction: Transaction,
   dependencies: Dependencies,
   ride: Ride,
-): Ride {
+): Promise<Ride> {
   if (ride.endReason !== 'stuck_lock' || ride.ticketId !== null) {
     return ride;
   }
   const ticketId = deriveDocumentId('stuckLock', ride.id);
+  const {t} = await loadUserLocale(dependencies.firestore, ride.userId);
   queueTicket(transaction, dependencies, {
     id: ticketId,
     userId: ride.userId,
-    subject: 'Lock won’t close',
-    body: `The lock of bike ${ride.bikeCode} wouldn’t close when I ended my ride.`,
+    subject: t('messages.support.stuckLock.subject'),
+    body: t('messages.support.stuckLock.body', {bikeCode: ride.bikeCode}),
     ride,
   });
   return {...ride, ticketId};

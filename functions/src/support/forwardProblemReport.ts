@@ -67,7 +67,7 @@ function createReportMessage(report: ProblemReport, to: string): MailMessage {
       ? 'A rider left a note'
       : 'A rider reported a problem',
     paragraphs: [
-      report.text || 'The rider added no details.',
+      (report.englishText ?? report.text) || 'The rider added no details.',
       `Reference: ${report.id}`,
     ],
     rows: [

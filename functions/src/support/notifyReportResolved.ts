@@ -1,3 +1,4 @@
+import {getUserLocale} from '../../../domain/localization/locale';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
 import {runTransaction} from '../core/transaction';
@@ -22,11 +23,14 @@ export async function notifyReportResolved(
       return;
     }
     transaction.update(reportRef, {resolvedAt: getCurrentTimeMs()});
+    const {t} = getUserLocale(user);
     queueNotification(transaction, dependencies, user, {
       id: deriveDocumentId('reportResolved', reportId),
       category: 'support',
-      title: 'Your report is resolved',
-      body: `The problem with bike ${report.bikeCode} has been dealt with.`,
+      title: t('messages.support.reportResolved.title'),
+      body: t('messages.support.reportResolved.body', {
+        bikeCode: report.bikeCode,
+      }),
       target: {kind: 'report', id: reportId},
     });
   });

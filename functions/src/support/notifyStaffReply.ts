@@ -1,4 +1,5 @@
 import type {LinkTarget} from '../../../domain/links';
+import {getUserLocale, type Locale} from '../../../domain/localization/locale';
 import {idSchema} from '../../../domain/schemas/common';
 import type {MailMessage} from '../../../domain/schemas/mail';
 import type {Ticket, TicketMessage} from '../../../domain/schemas/ticket';
@@ -45,10 +46,11 @@ export async function notifyStaffReply(
     }
     const id = deriveDocumentId('staffReply', ticketId, messageId);
     const target: LinkTarget = {kind: 'ticket', id: ticketId};
+    const locale = getUserLocale(user);
     queueNotification(transaction, dependencies, user, {
       id,
       category: 'support',
-      title: 'Support replied',
+      title: locale.t('messages.support.reply.title'),
       body: ticket.subject,
       target,
     });
@@ -56,12 +58,13 @@ export async function notifyStaffReply(
     queueMail(transaction, dependencies, {
       id,
       userId: user.id,
-      message: createReplyMessage(user, ticket, reply, url),
+      message: createReplyMessage(locale, user, ticket, reply, url),
     });
   });
 }
 
 function createReplyMessage(
+  {t, language}: Locale,
   user: User,
   ticket: Ticket,
   reply: TicketMessage,
@@ -69,9 +72,10 @@ function createReplyMessage(
 ): MailMessage {
   return {
     to: user.email,
-    subject: `Support replied: ${ticket.subject}`,
+    language,
+    subject: t('messages.support.reply.subject', {subject: ticket.subject}),
     heading: ticket.subject,
-    paragraphs: [`Hi ${user.name},`, reply.body],
-    link: {label: 'Answer in the app', url},
+    paragraphs: [t('messages.greeting', {name: user.name}), reply.body],
+    link: {label: t('messages.support.reply.link'), url},
   };
 }

@@ -31,7 +31,10 @@ export function queueRideProblemReport(
   writer: Writer,
   dependencies: Dependencies,
   ride: Ride,
-  problem: Pick<ProblemReport, 'id' | 'category' | 'isNote' | 'text'>,
+  problem: Pick<
+    ProblemReport,
+    'id' | 'category' | 'isNote' | 'text' | 'englishText'
+  >,
 ): void {
   queueProblemReport(writer, dependencies, {
     ...problem,

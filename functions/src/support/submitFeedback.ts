@@ -1,7 +1,11 @@
 import {uniq} from 'es-toolkit';
 import type {CallableInput} from '../../../domain/callables';
 import {formatProblemCategory} from '../../../domain/localization/format';
-import {DEFAULT_LOCALE} from '../../../domain/localization/locale';
+import {
+  DEFAULT_LOCALE,
+  getUserLocale,
+  type Locale,
+} from '../../../domain/localization/locale';
 import {isRideOpen} from '../../../domain/ride/rideState';
 import type {Feedback} from '../../../domain/schemas/support';
 import {hasVisibleText} from '../../../domain/schemas/typedText';
@@ -41,7 +45,7 @@ export async function submitFeedback(
 
   const feedbackRef = getFeedbackRef(firestore).doc(rideId);
   await runTransaction(firestore, async transaction => {
-    await loadUser(firestore, userId, transaction);
+    const user = await loadUser(firestore, userId, transaction);
     if ((await transaction.get(feedbackRef)).exists) {
       return;
     }
@@ -52,18 +56,21 @@ export async function submitFeedback(
         id: deriveDocumentId('feedbackReport', rideId),
         category: category ?? 'other',
         isNote: !category,
-        text: formatReportText(feedback),
+        text: formatReportText(getUserLocale(user), feedback),
+        englishText: formatReportText(DEFAULT_LOCALE, feedback),
       });
     }
   });
 }
 
-function formatReportText({stars, tags, note}: Feedback): string {
-  if (tags.length === 0) {
-    return `Written after a ride rated ${stars} of 5.\n\n${note}`;
-  }
-  const issues = tags
-    .map(tag => formatProblemCategory(DEFAULT_LOCALE, tag))
-    .join(', ');
-  return `Flagged after a ride rated ${stars} of 5: ${issues}.\n\n${note}`.trim();
+function formatReportText(
+  locale: Locale,
+  {stars, tags, note}: Feedback,
+): string {
+  const issues = tags.map(tag => formatProblemCategory(locale, tag)).join(', ');
+  const introduction =
+    tags.length === 0
+      ? locale.t('messages.support.report.feedbackNote', {stars})
+      : locale.t('messages.support.report.feedbackIssues', {stars, issues});
+  return `${introduction}\n\n${note}`.trim();
 }

@@ -1,5 +1,6 @@
 import {range} from 'es-toolkit';
 import {randomUUID} from 'node:crypto';
+import {DEFAULT_LOCALE} from '../../../domain/localization/locale';
 import {cancelBooking} from '../../../functions/src/bookings/cancelBooking';
 import {claimInvites} from '../../../functions/src/bookings/claimInvites';
 import {eraseBookings} from '../../../functions/src/bookings/eraseBookings';
@@ -89,6 +90,7 @@ it("states the fleet's current hours and ID requirement on the invite page", asy
   await seedFleet(server, {fleet: {hours, requiresId: true}});
 
   const page = await loadInvitePage(
+    DEFAULT_LOCALE,
     server.dependencies,
     getInviteId(bookingId),
   );

@@ -1,8 +1,12 @@
+import express from 'express';
+import type {Request} from 'firebase-functions/https';
+import {DEFAULT_LOCALE} from '../../../domain/localization/locale';
 import {cancelBooking} from '../../../functions/src/bookings/cancelBooking';
 import {consumeRateLimit} from '../../../functions/src/core/rateLimit';
 import {runTransaction} from '../../../functions/src/core/transaction';
 import {getUserRef} from '../../../functions/src/data/users';
 import {getLinkResponse} from '../../../functions/src/links/getLinkResponse';
+import {serveLinks} from '../../../functions/src/links/serveLinks';
 import {retryPendingMail} from '../../../functions/src/mail/outbox';
 import {
   bookForGroup,
@@ -11,7 +15,7 @@ import {
   seedBookingFixture,
 } from '../../support/server/bookings';
 import {seedFleet} from '../../support/server/seed';
-import {setUpServer} from '../../support/server/server';
+import {setUpServer, startHttpListener} from '../../support/server/server';
 
 const server = setUpServer();
 
@@ -26,6 +30,7 @@ function requestPath(
 ) {
   const {dependencies} = server;
   return getLinkResponse(
+    DEFAULT_LOCALE,
     {
       ...dependencies,
       configuration: {...dependencies.configuration, ...configuration},
@@ -266,3 +271,38 @@ it.each(['/', '/invite', '/invite/unknown', '/invite/%3Cb%3E'])(
     expect(await requestPath(path)).toMatchObject({status: 404});
   },
 );
+
+describe('Accept-Language', () => {
+  let listener: Awaited<ReturnType<typeof startHttpListener>>;
+
+  beforeEach(async () => {
+    listener = await startHttpListener(
+      express().use((request, response) =>
+        serveLinks(server.dependencies, request as Request, response),
+      ),
+    );
+  });
+  afterEach(() => listener.stop());
+
+  it.each([
+    ['de-AT,de;q=0.9,en;q=0.8', 'de', 'Fast geschafft'],
+    ['en;q=0.5,it,fr;q=0.8', 'fr', 'Presque fini'],
+    ['ja', 'en', 'Almost done'],
+    ['*', 'en', 'Almost done'],
+    ['de_DE;;,,q', 'en', 'Almost done'],
+  ])('%s selects %s', async (header, expectedLanguage, expectedHeading) => {
+    const response = await fetch(`${listener.url}/card-entry`, {
+      headers: {'Accept-Language': header},
+    });
+    const html = await response.text();
+
+    expect(html).toContain(`<html lang="${expectedLanguage}">`);
+    expect(getTexts(html)[0]).toBe(expectedHeading);
+  });
+
+  it('is named in the Vary header', async () => {
+    const {headers} = await fetch(`${listener.url}/privacy`, {method: 'HEAD'});
+
+    expect(headers.get('Vary')).toBe('Accept-Language');
+  });
+});

@@ -1,4 +1,5 @@
 import type {CallableInput, CallableOutput} from '../../../../domain/callables';
+import {getUserLocale} from '../../../../domain/localization/locale';
 import {isRideUnderway} from '../../../../domain/ride/rideState';
 import {
   type LocationShare,
@@ -112,6 +113,7 @@ function notifyViewer(
   viewer: User,
   {id, userId, riderName}: LocationShare,
 ): void {
+  const {t} = getUserLocale(viewer);
   queueNotificationWithMail(
     writer,
     dependencies,
@@ -120,10 +122,10 @@ function notifyViewer(
       id,
       category: 'ride',
       mentionedUserId: userId,
-      title: `${riderName} is sharing a ride with you`,
-      body: 'Follow their location until the ride ends.',
+      title: t('messages.locationShare.title', {riderName}),
+      body: t('messages.locationShare.body'),
       target: {kind: 'share', id},
     },
-    {linkLabel: 'Open the live map'},
+    {linkLabel: t('messages.locationShare.link')},
   );
 }

@@ -1,35 +1,18 @@
 import type {EndLocation} from '../../../domain/geo/geofence';
-import {formatInstant} from '../../../domain/localization/format';
-import {DEFAULT_LOCALE} from '../../../domain/localization/locale';
 import {getRideBikeState} from '../../../domain/ride/rideBikeState';
 import {isForbiddenLocation} from '../../../domain/ride/rideEnd';
-import {formatEndReason} from '../../../domain/ride/rideProgress';
 import {isLockOpen, isRideOpen} from '../../../domain/ride/rideState';
-import {isFreeCancellation} from '../../../domain/ride/rideTimeline';
-import {
-  getTimeoutDeadline,
-  isPausedWhileIdle,
-} from '../../../domain/ride/rideTimeouts';
 import type {MailMessage} from '../../../domain/schemas/mail';
-import type {EndReason, Ride} from '../../../domain/schemas/ride';
+import type {Ride} from '../../../domain/schemas/ride';
 import {MINUTE_MS} from '../../../domain/time';
 import type {Dependencies} from '../core/dependencies';
 import {deriveDocumentId} from '../core/firestore';
 import type {Transaction} from '../core/transaction';
 import {loadOperatorEmail} from '../data/fleets';
-import {getUserRef} from '../data/users';
 import {queueMail} from '../mail/outbox';
-import {queueNotificationWithMail} from '../notifications/queueNotification';
 
 /** A shorter outage of a lock needs no mail. */
 const MIN_OUTAGE_MS = 10 * MINUTE_MS;
-
-const UNPROMPTED_END_REASONS: EndReason[] = [
-  'idle',
-  'inactivity_timeout',
-  'pause_timeout',
-  'operator',
-];
 
 const ISSUE_TEXTS = {
   lock_open: {
@@ -86,32 +69,6 @@ export async function mailOperator(
   return {...ride, mailedIssues: [...ride.mailedIssues, ...issues]};
 }
 
-/** Notifies the rider of a state change that they did not cause. */
-export async function notifyRider(
-  transaction: Transaction,
-  dependencies: Dependencies,
-  previousRide: Ride,
-  ride: Ride,
-): Promise<void> {
-  const text = getRiderText(ride);
-  if (!text || text.title === getRiderText(previousRide)?.title) {
-    return;
-  }
-  const user = (
-    await transaction.get(getUserRef(dependencies.firestore, ride.userId))
-  ).data();
-  if (user) {
-    const id = deriveDocumentId('rideChange', ride.id, `${ride.revision}`);
-    queueNotificationWithMail(
-      transaction,
-      dependencies,
-      user,
-      {id, category: 'ride', ...text, target: {kind: 'ride'}},
-      {linkLabel: 'Open your ride'},
-    );
-  }
-}
-
 function getIssues(
   ride: Ride,
   location: EndLocation | null,
@@ -165,48 +122,4 @@ function createIssueMessage(
       },
     ],
   };
-}
-
-function getRiderText(ride: Ride): {title: string; body: string} | null {
-  const {state, bikeCode, endReason} = ride;
-  if (endReason !== null) {
-    return UNPROMPTED_END_REASONS.includes(endReason)
-      ? {
-          title: 'Your ride has ended',
-          body: formatEndReason(DEFAULT_LOCALE, endReason),
-        }
-      : null;
-  }
-  if (state === 'failed') {
-    return isLockOpen(ride) && !isFreeCancellation(ride)
-      ? {
-          title: 'Your bike is unlocked',
-          body: `The lock of bike ${bikeCode} opened after all. The meter runs until it closes.`,
-        }
-      : null;
-  }
-  if (ride.hasTimeoutWarning && state === 'paused') {
-    const endTime = formatInstant(
-      DEFAULT_LOCALE,
-      getTimeoutDeadline(ride),
-      'time',
-      ride.timezone,
-    );
-    return {
-      title: 'Your paused ride ends soon',
-      body: `Bike ${bikeCode} is still paused. Resume or end your ride before ${endTime}, or we’ll end it for you. Paused time is free.`,
-    };
-  }
-  if (ride.hasTimeoutWarning) {
-    return {
-      title: 'Still riding?',
-      body: `The meter of bike ${bikeCode} is still running. If you’ve finished, open Anyspoke and end your ride.`,
-    };
-  }
-  return isPausedWhileIdle(ride)
-    ? {
-        title: 'We paused your ride',
-        body: `Bike ${bikeCode} hadn’t moved for 30 minutes, so we locked it. Paused time is free. Resume or end your ride, or we’ll end it in 24 hours.`,
-      }
-    : null;
 }
