@@ -61,6 +61,7 @@ const TRANSLATED_PATHS = [
   'domain/{account,billing,booking,callables,fleet,ride}/**',
   'src/{components,navigators,services}/**',
   'src/{hooks,screens}/{bookings,history,trips}/**',
+  'src/{screens,hooks}/{auth,notifications,profile,support,wallet}/**',
 ];
 // A capitalized word, two lower-case words, or a word beside a `${…}`.
 const SENTENCE =

@@ -5,7 +5,7 @@ import {
 import {buildUser} from '../../tests/support/builders/user';
 import {textSchema} from '../schemas/common';
 import {userSchema} from '../schemas/user';
-import {DEFAULT_LOCALE, getUserLocale} from './locale';
+import {DEFAULT_LOCALE, getLanguageName, getUserLocale} from './locale';
 import {resolveLocaleSettings} from './localeSettings';
 import {translateValidationMessage} from './validationMessage';
 
@@ -107,5 +107,15 @@ describe('translateValidationMessage', () => {
     expect(translateValidationMessage(locale, 'Rad nicht verfügbar.')).toBe(
       'Rad nicht verfügbar.',
     );
+  });
+});
+
+describe('getLanguageName', () => {
+  it('returns the name of a language in that language', () => {
+    expect(getLanguageName('de')).toBe('Deutsch');
+  });
+
+  it('returns the upper-case code of a language without a catalogue', () => {
+    expect(getLanguageName('it')).toBe('IT');
   });
 });

@@ -5,6 +5,7 @@ import {CATALOGUES, type TextArguments, type TextKey} from './catalogue';
 import {
   DEFAULT_LOCALE_SETTINGS,
   type Language,
+  languageSchema,
   type LocaleSettings,
 } from './localeSettings';
 
@@ -55,6 +56,14 @@ export function createLocale(
 
 /** English with the formats of release 1.0.0, for text that has no rider as its reader. */
 export const DEFAULT_LOCALE = createLocale();
+
+/** "de" → "Deutsch". A code without a catalogue, which a later release can store, is returned in upper case. */
+export function getLanguageName(languageCode: string): string {
+  const language = languageSchema.safeParse(languageCode).data;
+  return language
+    ? createLocale(null, language).t('account.language.ownName')
+    : languageCode.toUpperCase();
+}
 
 /** English for a missing user, and for one who has used only release 1.0.0. */
 export function getUserLocale(

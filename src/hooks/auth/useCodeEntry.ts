@@ -37,6 +37,7 @@ export function useCodeRequest(
 /** The code step of a sign-in or an email change. */
 export function useCodeEntry() {
   const locale = useLocale();
+  const {t} = locale;
   const sentCode = useRouteParams<ScreenName.CodeEntry>();
   const {purpose, email, sentAt, requestId} = sentCode;
   const dispatch = useAppDispatch();
@@ -64,7 +65,10 @@ export function useCodeEntry() {
     {
       onSuccess() {
         if (purpose === 'email_change') {
-          showToast({tone: 'success', message: 'Email address changed.'});
+          showToast({
+            tone: 'success',
+            message: t('account.changeEmail.changed'),
+          });
           navigation.popTo(ScreenName.EditProfile);
         }
       },
@@ -76,7 +80,7 @@ export function useCodeEntry() {
     },
   );
   const resend = useSubmit(useCodeRequest(purpose), {
-    successMessage: 'We sent you a new code.',
+    successMessage: t('account.codeEntry.resent'),
     onSuccess: restartEntry,
     onFailure(failure) {
       // A failed send may have been delivered, so it starts the server's resend delay too.
@@ -103,7 +107,10 @@ export function useCodeEntry() {
     email,
     code,
     verification,
-    submitLabel: purpose === 'sign_in' ? 'Sign in' : 'Confirm',
+    submitLabel:
+      purpose === 'sign_in'
+        ? t('account.codeEntry.signIn')
+        : t('account.codeEntry.confirm'),
     isComplete: emailCodeSchema.safeParse(code).success,
     isResending: resend.isPending,
     resendDelaySeconds: Math.ceil(

@@ -8,12 +8,10 @@ import {selectNextFeedback} from '../../redux/features/support/pendingFeedbackSl
 import {showFailureToast} from '../failureMessages';
 import {useAppDispatch, useAppSelector} from '../useStore';
 
-const UNFINISHED_RIDE_MESSAGE =
-  'You can sign out once your ride has ended and this phone has been online to send it.';
-
 /** `signOut` shows a refusal or failure as a toast, and resolves with whether it succeeded. */
 export function useSignOut() {
   const locale = useLocale();
+  const {t} = locale;
   const dispatch = useAppDispatch();
   const hasUnfinishedRide = useAppSelector(selectHasUnfinishedRide);
   const hasUnsentData = useAppSelector(
@@ -21,7 +19,9 @@ export function useSignOut() {
       selectNextFeedback(state) !== undefined ||
       selectQueuedPhotos(state).length > 0,
   );
-  const refusalMessage = hasUnfinishedRide ? UNFINISHED_RIDE_MESSAGE : null;
+  const refusalMessage = hasUnfinishedRide
+    ? t('account.signOut.unfinishedRide.message')
+    : null;
 
   const signOut = useCallback(async (): Promise<boolean> => {
     if (refusalMessage) {

@@ -1,16 +1,14 @@
 import {pickBy} from 'es-toolkit';
+import {useMemo} from 'react';
 import {
   createContactInfoSchema,
   formatPhone,
 } from '../../../domain/account/contactInfo';
+import {useLocale} from '../../components/useLocale';
 import {updateUser} from '../../redux/api/userApi';
 import {useServices} from '../useServices';
 import {useSubmitForm} from '../useSubmitForm';
 import {useUser} from '../useUser';
-
-const contactInfoSchema = createContactInfoSchema(
-  new Intl.DateTimeFormat().resolvedOptions().locale,
-);
 
 export type ContactInfoForm = ReturnType<typeof useContactInfoForm>;
 
@@ -21,7 +19,9 @@ export function useContactInfoForm(options?: {
 }) {
   const {id: userId, name, phone} = useUser();
   const {firebase} = useServices();
-  const form = useSubmitForm(contactInfoSchema, {
+  const {formatTag} = useLocale();
+  const schema = useMemo(() => createContactInfoSchema(formatTag), [formatTag]);
+  const form = useSubmitForm(schema, {
     ...options,
     values: {name, phone: phone ? formatPhone(phone) : ''},
     resetOptions: {keepDirtyValues: true},

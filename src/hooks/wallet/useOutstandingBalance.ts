@@ -15,9 +15,10 @@ export function useOpenReceipts(): Receipt[] {
 
 export function useOutstandingBalance() {
   const locale = useLocale();
+  const {t} = locale;
   const debts = useOpenReceipts().filter(receipt => receipt.isOutstanding);
   const {submit, isPending} = useCallableSubmit('payOutstandingBalance', {
-    successMessage: 'Paid. You’re ready to ride.',
+    successMessage: t('wallet.outstandingBalance.paid'),
     onFailure: failure => showFailureToast(locale, failure),
   });
 

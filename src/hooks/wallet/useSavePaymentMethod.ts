@@ -1,5 +1,6 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useState} from 'react';
+import {useLocale} from '../../components/useLocale';
 import {showToast} from '../../config/toast';
 import {useAppNavigation} from '../useAppNavigation';
 import {useCallableSubmit} from '../useSubmit';
@@ -7,6 +8,7 @@ import {useUser} from '../useUser';
 
 /** On success closes `screenCount` screens, which returns to the one that asked for a method. */
 export function useSavePaymentMethod({screenCount}: {screenCount: number}) {
+  const {t} = useLocale();
   const navigation = useAppNavigation();
   const {defaultPaymentMethodId} = useUser();
   const [initialDefaultId] = useState(defaultPaymentMethodId);
@@ -26,7 +28,7 @@ export function useSavePaymentMethod({screenCount}: {screenCount: number}) {
 
   function closeScreens() {
     setIsSaved(true);
-    showToast({tone: 'success', message: 'Payment method added.'});
+    showToast({tone: 'success', message: t('wallet.addMethod.added')});
     navigation.pop(screenCount);
   }
 

@@ -27,6 +27,7 @@ const formSchema = signatureSchema.extend({
 
 export function AgreementScreen() {
   const locale = useLocale();
+  const {t} = locale;
   const hasSignedEarlierVersion = useUser().agreementVersion !== null;
   const scrollRef = useRef<ScrollView>(null);
   const scrollToSignature = useCallback(
@@ -59,11 +60,13 @@ export function AgreementScreen() {
     <OnboardingScreen
       step="agreement"
       title={agreement.title}
-      description={`Version ${version}. Read it, then sign at the end.`}
+      description={t('account.agreement.description', {version})}
       scrollRef={scrollRef}
-      footer={<SubmitFooter {...footerProps} label="Sign and continue" />}>
+      footer={
+        <SubmitFooter {...footerProps} label={t('account.agreement.submit')} />
+      }>
       {hasSignedEarlierVersion && (
-        <Banner message="We’ve updated the agreement. Sign the new version to keep riding." />
+        <Banner message={t('account.agreement.updated')} />
       )}
       <AgreementSummary />
       <LegalSections {...agreement} />
@@ -71,15 +74,15 @@ export function AgreementScreen() {
       <FormTextField
         control={control}
         name="signedName"
-        label="Signature"
-        hint="Typing your full name counts as your signature."
+        label={t('account.agreement.signatureLabel')}
+        hint={t('account.agreement.signatureHint')}
         autoComplete="name"
         autoCapitalize="words"
         autoCorrect={false}
         returnKeyType="done"
       />
       <Checkbox
-        label="I have read and agree to the terms and rental agreement."
+        label={t('account.agreement.consent')}
         isChecked={field.value}
         onChange={field.onChange}
       />

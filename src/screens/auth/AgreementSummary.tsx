@@ -5,30 +5,25 @@ import {StyleSheet, View} from 'react-native';
 import {IconDisc} from '../../components/illustrations/IconDisc';
 import {Card} from '../../components/layout/Card';
 import {Text} from '../../components/layout/Text';
+import {useLocale} from '../../components/useLocale';
 import {spacing} from '../../constants/theme';
 
 const KEY_TERMS = [
-  {
-    icon: Timer,
-    text: 'You pay from unlock to lock, at the price shown. Pauses are free.',
-  },
-  {
-    icon: SquareParking,
-    text: 'Return the bike to a parking area. You confirm any fee first.',
-  },
-  {
-    icon: CalendarCheck,
-    text: 'Cancel a booking before it starts for a full refund.',
-  },
-];
+  {name: 'price', icon: Timer},
+  {name: 'parking', icon: SquareParking},
+  {name: 'cancellation', icon: CalendarCheck},
+] as const;
 
 export function AgreementSummary() {
+  const {t} = useLocale();
   return (
     <Card style={styles.card}>
-      {KEY_TERMS.map(({icon, text}) => (
-        <View key={text} style={styles.row}>
+      {KEY_TERMS.map(({name, icon}) => (
+        <View key={name} style={styles.row}>
           <IconDisc icon={icon} size={40} />
-          <Text style={styles.text}>{text}</Text>
+          <Text style={styles.text}>
+            {t(`account.agreement.summary.${name}`)}
+          </Text>
         </View>
       ))}
     </Card>

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {CODE_LIFETIME_MINUTES} from '../../../domain/account/emailCode';
 import {Button} from '../../components/controls/Button';
 import {CodeField} from '../../components/forms/CodeField';
+import {EmphasizedText} from '../../components/layout/EmphasizedText';
 import {Screen} from '../../components/layout/Screen';
 import {Text} from '../../components/layout/Text';
 import {useLocale} from '../../components/useLocale';
@@ -26,16 +27,18 @@ export function CodeEntryScreen() {
       }>
       <View style={styles.introduction}>
         <Text role="heading" variant="largeTitle">
-          Check your email
+          {t('account.codeEntry.title')}
         </Text>
-        <Text color="textSecondary">
-          Enter the code we sent to{' '}
-          <Text variant="bodyStrong">{entry.email}</Text>. It works for{' '}
-          {CODE_LIFETIME_MINUTES} minutes.
-        </Text>
+        <EmphasizedText
+          text={t('account.codeEntry.instruction', {
+            email: entry.email,
+            count: CODE_LIFETIME_MINUTES,
+          })}
+          emphasis={entry.email}
+        />
       </View>
       <CodeField
-        label="Code"
+        label={t('account.codeEntry.label')}
         value={entry.code}
         error={verification.errorMessage}
         autoFocus
@@ -43,15 +46,19 @@ export function CodeEntryScreen() {
         onComplete={verification.submit}
       />
       <View style={styles.resend}>
-        <Text color="textSecondary">No email? Check your spam folder.</Text>
+        <Text color="textSecondary" align="center">
+          {t('account.codeEntry.spamHint')}
+        </Text>
         {entry.resendDelaySeconds > 0 ? (
           <Text color="textSecondary" style={styles.countdown}>
-            Resend code in {entry.resendDelaySeconds} s
+            {t('account.codeEntry.resendCountdown', {
+              seconds: entry.resendDelaySeconds,
+            })}
           </Text>
         ) : (
           <Button
             variant="link"
-            label="Resend code"
+            label={t('account.codeEntry.resend')}
             isLoading={entry.isResending}
             onPress={entry.resendCode}
           />

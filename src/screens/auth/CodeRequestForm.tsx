@@ -4,6 +4,7 @@ import {codeRequestFormSchema} from '../../../domain/callables/auth';
 import {Button} from '../../components/controls/Button';
 import {FormTextField} from '../../components/forms/FormTextField';
 import {SubmitFooter} from '../../components/forms/SubmitFooter';
+import {useLocale} from '../../components/useLocale';
 import {spacing} from '../../constants/theme';
 import {useCodeRequest} from '../../hooks/auth/useCodeEntry';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
@@ -22,6 +23,7 @@ interface CodeRequestFormProps {
 }
 
 export function CodeRequestForm({purpose, label, hint}: CodeRequestFormProps) {
+  const {t} = useLocale();
   const navigation = useAppNavigation();
   const {clock} = useServices();
   const form = useSubmitForm(codeRequestFormSchema, {
@@ -47,7 +49,7 @@ export function CodeRequestForm({purpose, label, hint}: CodeRequestFormProps) {
         name="email"
         label={label}
         hint={hint}
-        placeholder="name@example.com"
+        placeholder={t('account.signIn.emailPlaceholder')}
         keyboardType="email-address"
         autoComplete="email"
         autoCapitalize="none"
@@ -55,11 +57,14 @@ export function CodeRequestForm({purpose, label, hint}: CodeRequestFormProps) {
         returnKeyType="send"
         onSubmitEditing={form.submitForm}
       />
-      <SubmitFooter {...form.footerProps} label="Send code" />
+      <SubmitFooter
+        {...form.footerProps}
+        label={t('account.signIn.sendCode')}
+      />
       {SKIPPABLE_REASONS.includes(form.submission.failure?.reason ?? '') && (
         <Button
           variant="link"
-          label="I already have a code"
+          label={t('account.signIn.enterExistingCode')}
           onPress={form.handleSubmit(openCodeEntry)}
         />
       )}

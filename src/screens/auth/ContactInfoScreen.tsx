@@ -11,8 +11,8 @@ export function ContactInfoScreen() {
   return (
     <OnboardingScreen
       step="contact_info"
-      title="About you"
-      description="Tell us once, and it works with every operator."
+      title={t('account.contactInfo.title')}
+      description={t('account.contactInfo.description')}
       footer={
         <SubmitFooter
           {...form.footerProps}

@@ -7,6 +7,7 @@ import {
 import {ProgressBar} from '../../components/feedback/ProgressBar';
 import {Screen} from '../../components/layout/Screen';
 import {Text} from '../../components/layout/Text';
+import {useLocale} from '../../components/useLocale';
 import {spacing} from '../../constants/theme';
 import {useUser} from '../../hooks/useUser';
 import {SignOutButton} from './SignOutButton';
@@ -28,6 +29,7 @@ export function OnboardingScreen({
   scrollRef,
   children,
 }: OnboardingScreenProps) {
+  const {t} = useLocale();
   // A rider who only signs a new agreement version has no other steps.
   const isNewRider = useUser().safetyCompletedAt === null;
   const stepNumber = ONBOARDING_STEPS.indexOf(step) + 1;
@@ -35,12 +37,17 @@ export function OnboardingScreen({
 
   return (
     <Screen
-      title={isNewRider ? `Step ${stepNumber} of ${stepCount}` : ''}
+      title={
+        isNewRider ? t('account.onboarding.step', {stepNumber, stepCount}) : ''
+      }
       headerRight={<SignOutButton />}
       scrollRef={scrollRef}
       footer={footer}>
       {isNewRider && (
-        <ProgressBar label="Account setup" progress={stepNumber / stepCount} />
+        <ProgressBar
+          label={t('account.onboarding.progressLabel')}
+          progress={stepNumber / stepCount}
+        />
       )}
       <View style={styles.introduction}>
         <Text role="heading" variant="largeTitle">

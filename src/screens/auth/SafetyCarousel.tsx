@@ -8,8 +8,11 @@ import {
   Illustration,
   useIllustrationWidth,
 } from '../../components/illustrations/Illustration';
+import {useLocale} from '../../components/useLocale';
 import {spacing} from '../../constants/theme';
-import {SAFETY_CARDS} from './safetyCards';
+
+/** Each is the name of an illustration and of a group of texts. */
+const CARD_NAMES = ['helmet', 'brakes', 'trafficRules', 'parking'] as const;
 
 interface SafetyCarouselProps {
   cardIndex: number;
@@ -19,11 +22,17 @@ interface SafetyCarouselProps {
 
 /** Spans the window's width inside a padded screen. */
 export function SafetyCarousel({cardIndex, onChange}: SafetyCarouselProps) {
+  const {t} = useLocale();
   const {width} = useWindowDimensions();
   const illustrationWidth = useIllustrationWidth();
   const scrollRef = useRef<ScrollView>(null);
+  const cards = CARD_NAMES.map(name => ({
+    name,
+    title: t(`account.safety.card.${name}.title`),
+    message: t(`account.safety.card.${name}.message`),
+  }));
 
-  useAnnouncement(SAFETY_CARDS[cardIndex]?.title);
+  useAnnouncement(cards[cardIndex]?.title);
   useEffect(() => {
     scrollRef.current?.scrollTo({x: cardIndex * width});
   }, [cardIndex, width]);
@@ -39,12 +48,10 @@ export function SafetyCarousel({cardIndex, onChange}: SafetyCarouselProps) {
         onMomentumScrollEnd={({nativeEvent}) =>
           onChange(Math.round(nativeEvent.contentOffset.x / width))
         }>
-        {SAFETY_CARDS.map(({illustration, title, message}, index) => (
-          <View key={title} aria-hidden={index !== cardIndex} style={{width}}>
+        {cards.map(({name, title, message}, index) => (
+          <View key={name} aria-hidden={index !== cardIndex} style={{width}}>
             <CenteredMessage
-              artwork={
-                <Illustration name={illustration} width={illustrationWidth} />
-              }
+              artwork={<Illustration name={name} width={illustrationWidth} />}
               title={title}
               titleVariant="title"
               message={message}
@@ -52,17 +59,21 @@ export function SafetyCarousel({cardIndex, onChange}: SafetyCarouselProps) {
           </View>
         ))}
       </ScrollView>
-      <PageDots count={SAFETY_CARDS.length} activeIndex={cardIndex} />
+      <PageDots count={CARD_NAMES.length} activeIndex={cardIndex} />
     </View>
   );
 }
 
 /** `action` advances the carousel, and is `finalAction` on the last card. */
 export function useSafetyCarousel(finalAction: ButtonAction) {
+  const {t} = useLocale();
   const [cardIndex, setCardIndex] = useState(0);
   const action: ButtonAction =
-    cardIndex < SAFETY_CARDS.length - 1
-      ? {label: 'Next', onPress: () => setCardIndex(cardIndex + 1)}
+    cardIndex < CARD_NAMES.length - 1
+      ? {
+          label: t('account.safety.next'),
+          onPress: () => setCardIndex(cardIndex + 1),
+        }
       : finalAction;
   return {cardIndex, setCardIndex, action};
 }

@@ -7,12 +7,14 @@ import {
 import {Logo} from '../../components/illustrations/Logo';
 import {Screen} from '../../components/layout/Screen';
 import {Text} from '../../components/layout/Text';
+import {useLocale} from '../../components/useLocale';
 import {spacing} from '../../constants/theme';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {ScreenName} from '../../routes/screenName';
 import {CodeRequestForm} from './CodeRequestForm';
 
 export function SignInScreen() {
+  const {t} = useLocale();
   const navigation = useAppNavigation();
   const illustrationWidth = useIllustrationWidth();
 
@@ -21,24 +23,25 @@ export function SignInScreen() {
       footer={
         <CodeRequestForm
           purpose="sign_in"
-          label="Email"
-          hint="New or returning, we’ll email you a code."
+          label={t('account.signIn.emailLabel')}
+          hint={t('account.signIn.emailHint')}
         />
       }>
       <View style={styles.topBar}>
         <Logo size={40} hasWordmark />
         <Button
           variant="link"
-          label="Privacy"
+          label={t('account.signIn.privacy')}
           onPress={() => navigation.navigate(ScreenName.Privacy)}
         />
       </View>
       <View style={styles.hero}>
         <Illustration name="bike" width={illustrationWidth} />
         <Text role="heading" variant="largeTitle" align="center">
-          Bikes all over town.{'\n'}
+          {t('account.signIn.headline')}
+          {'\n'}
           <Text variant="largeTitle" color="primary">
-            One account.
+            {t('account.signIn.tagline')}
           </Text>
         </Text>
       </View>

@@ -1,5 +1,6 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import {Dialog} from '../../components/feedback/Dialog';
+import {useLocale} from '../../components/useLocale';
 import {useSignOut} from '../../hooks/auth/useSignOut';
 
 interface SignOutDialogProps {
@@ -8,14 +9,15 @@ interface SignOutDialogProps {
 }
 
 export function SignOutDialog({isVisible, onClose}: SignOutDialogProps) {
+  const {t} = useLocale();
   const {signOut, refusalMessage, hasUnsentData} = useSignOut();
 
   return refusalMessage ? (
     <Dialog
       isVisible={isVisible}
-      title="Finish your ride first"
+      title={t('account.signOut.unfinishedRide.title')}
       message={refusalMessage}
-      confirmLabel="OK"
+      confirmLabel={t('account.signOut.unfinishedRide.confirm')}
       cancelLabel={null}
       onConfirm={onClose}
       onCancel={onClose}
@@ -24,13 +26,13 @@ export function SignOutDialog({isVisible, onClose}: SignOutDialogProps) {
     <Dialog
       isVisible={isVisible}
       icon={LogOut}
-      title="Sign out?"
+      title={t('account.signOut.title')}
       message={
         hasUnsentData
-          ? 'Feedback or photos from a ride haven’t been sent yet. If you sign out now, they’ll be lost.'
-          : 'Your account stays as it is. Sign in again any time with a code from your email.'
+          ? t('account.signOut.unsentDataMessage')
+          : t('account.signOut.message')
       }
-      confirmLabel="Yes, sign out"
+      confirmLabel={t('account.signOut.confirm')}
       onConfirm={signOut}
       onCancel={onClose}
     />

@@ -13,13 +13,13 @@ export function NotificationPermissionBanner() {
     <Banner
       tone="warning"
       icon={BellOff}
-      title="Notifications are off"
-      message="Until you allow them, alerts show only inside the app."
+      title={t('account.notificationSettings.permission.title')}
+      message={t('account.notificationSettings.permission.message')}
       action={{
         label:
           status === 'blocked'
             ? t('common.action.openSettings')
-            : 'Allow notifications',
+            : t('account.notificationSettings.permission.allow'),
         onPress: enablePermission,
       }}
     />

@@ -33,6 +33,7 @@ export function NotificationRow({
   onPress,
 }: NotificationRowProps) {
   const locale = useLocale();
+  const {t} = locale;
   const isUnread = notification.readAt === null;
 
   return (
@@ -50,7 +51,12 @@ export function NotificationRow({
           <Text variant="caption" color="textSecondary">
             {formatAge(locale, notification.createdAt, nowMs)}
           </Text>
-          {isUnread && <Badge label="New" tone="primary" />}
+          {isUnread && (
+            <Badge
+              label={t('account.notifications.unreadBadge')}
+              tone="primary"
+            />
+          )}
         </View>
       </View>
     </Card>

@@ -9,25 +9,17 @@ import {Card} from '../../components/layout/Card';
 import {Divider} from '../../components/layout/Divider';
 import {Screen} from '../../components/layout/Screen';
 import {Text} from '../../components/layout/Text';
+import {useLocale} from '../../components/useLocale';
 import {useServices} from '../../hooks/useServices';
 import {useSubmit} from '../../hooks/useSubmit';
 import {useUser} from '../../hooks/useUser';
 import {updateUser} from '../../redux/api/userApi';
 import {NotificationPermissionBanner} from './NotificationPermissionBanner';
 
-const CATEGORY_TEXTS: Record<
-  NotificationCategory,
-  {label: string; description: string}
-> = {
-  ride: {label: 'Rides', description: 'Payments, reminders and shared rides'},
-  booking: {label: 'Bookings', description: 'Invites, changes and reminders'},
-  promotions: {label: 'Promotions', description: 'Offers and coupon codes'},
-  support: {label: 'Support', description: 'Replies, reports and ID checks'},
-};
-
 export function NotificationSettingsScreen() {
+  const {t} = useLocale();
   return (
-    <Screen title="Notifications">
+    <Screen title={t('account.notificationSettings.title')}>
       <NotificationPermissionBanner />
       <Card>
         {notificationCategorySchema.options.map((category, index) => (
@@ -38,9 +30,7 @@ export function NotificationSettingsScreen() {
         ))}
       </Card>
       <Text variant="caption" color="textSecondary">
-        During a ride, the notification with your timer and cost always shows.
-        These switches don’t stop emails, such as invites, support replies and
-        declined payments.
+        {t('account.notificationSettings.note')}
       </Text>
     </Screen>
   );
@@ -48,6 +38,7 @@ export function NotificationSettingsScreen() {
 
 /** Shows the rider's choice until the user document changes or the save fails. */
 function CategorySwitch({category}: {category: NotificationCategory}) {
+  const {t} = useLocale();
   const {id: userId, notifPrefs} = useUser();
   const savedValue = notifPrefs[category];
   const [value, setValue] = useState(savedValue);
@@ -62,7 +53,10 @@ function CategorySwitch({category}: {category: NotificationCategory}) {
   return (
     <>
       <SwitchRow
-        {...CATEGORY_TEXTS[category]}
+        label={t(`account.notificationSettings.category.${category}.label`)}
+        description={t(
+          `account.notificationSettings.category.${category}.description`,
+        )}
         value={pendingDraft ?? value}
         onChange={submit}
       />

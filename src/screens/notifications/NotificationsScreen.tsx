@@ -5,6 +5,7 @@ import {IconButton} from '../../components/controls/IconButton';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {PagedList} from '../../components/layout/PagedList';
 import {Screen} from '../../components/layout/Screen';
+import {useLocale} from '../../components/useLocale';
 import {useNotifications} from '../../hooks/notifications/useNotifications';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
@@ -12,6 +13,7 @@ import {ScreenName} from '../../routes/screenName';
 import {NotificationRow} from './NotificationRow';
 
 export function NotificationsScreen() {
+  const {t} = useLocale();
   const {notifications, hasUnreadNotifications, openNotification, markAllRead} =
     useNotifications();
   const navigation = useAppNavigation();
@@ -23,12 +25,12 @@ export function NotificationsScreen() {
 
   return (
     <Screen
-      title="Alerts"
+      title={t('account.notifications.title')}
       isScrollable={false}
       headerRight={
         <IconButton
           icon={Settings}
-          label="Notification settings"
+          label={t('account.notifications.openSettings')}
           onPress={openSettings}
         />
       }
@@ -36,7 +38,7 @@ export function NotificationsScreen() {
         hasUnreadNotifications && (
           <Button
             variant="secondary"
-            label="Mark all as read"
+            label={t('account.notifications.markAllRead')}
             isLoading={markAllRead.isPending}
             onPress={markAllRead.submit}
           />
@@ -54,9 +56,12 @@ export function NotificationsScreen() {
         empty={
           <EmptyState
             illustration="bell"
-            title="No alerts yet"
-            message="News about your rides, bookings and tickets shows up here."
-            action={{label: 'Choose your alerts', onPress: openSettings}}
+            title={t('account.notifications.empty.title')}
+            message={t('account.notifications.empty.message')}
+            action={{
+              label: t('account.notifications.empty.action'),
+              onPress: openSettings,
+            }}
           />
         }
       />

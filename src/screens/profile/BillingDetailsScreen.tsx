@@ -28,13 +28,13 @@ export function BillingDetailsScreen() {
     guardedFields: ['name', 'address', 'taxId'],
     sendRequest: values =>
       updateUser(firebase, id, {billingDetails: createBillingDetails(values)}),
-    successMessage: 'Billing details saved.',
+    successMessage: t('account.billingDetails.saved'),
     onSuccess: () => navigation.goBack(),
   });
 
   return (
     <Screen
-      title="Billing details"
+      title={t('account.billingDetails.title')}
       footer={
         <SubmitFooter
           {...form.footerProps}
@@ -43,13 +43,12 @@ export function BillingDetailsScreen() {
         />
       }>
       <Text color="textSecondary">
-        These appear on all your receipts and statements, past ones too. Clear
-        every field to remove them.
+        {t('account.billingDetails.introduction')}
       </Text>
       <FormTextField
         control={control}
         name="name"
-        label="Name or company"
+        label={t('account.billingDetails.nameLabel')}
         textContentType="organizationName"
         autoCapitalize="words"
         autoCorrect={false}
@@ -60,7 +59,7 @@ export function BillingDetailsScreen() {
       <FormTextField
         control={control}
         name="address"
-        label="Address (optional)"
+        label={t('account.billingDetails.addressLabel')}
         autoComplete="street-address"
         autoCapitalize="words"
         autoCorrect={false}
@@ -69,7 +68,7 @@ export function BillingDetailsScreen() {
       <FormTextField
         control={control}
         name="taxId"
-        label="Tax or VAT ID (optional)"
+        label={t('account.billingDetails.taxIdLabel')}
         autoComplete="off"
         autoCapitalize="characters"
         autoCorrect={false}

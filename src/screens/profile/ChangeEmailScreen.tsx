@@ -1,21 +1,23 @@
+import {EmphasizedText} from '../../components/layout/EmphasizedText';
 import {Screen} from '../../components/layout/Screen';
-import {Text} from '../../components/layout/Text';
+import {useLocale} from '../../components/useLocale';
 import {useUser} from '../../hooks/useUser';
 import {CodeRequestForm} from '../auth/CodeRequestForm';
 
 export function ChangeEmailScreen() {
-  const user = useUser();
+  const {t} = useLocale();
+  const {email} = useUser();
 
   return (
-    <Screen title="Change email">
-      <Text color="textSecondary">
-        You sign in with <Text variant="bodyStrong">{user.email}</Text>. Your
-        rides, cards and wallet stay with your account when you change it.
-      </Text>
+    <Screen title={t('account.changeEmail.title')}>
+      <EmphasizedText
+        text={t('account.changeEmail.introduction', {email})}
+        emphasis={email}
+      />
       <CodeRequestForm
         purpose="email_change"
-        label="New email"
-        hint="We’ll send a code there to confirm that it’s yours."
+        label={t('account.changeEmail.label')}
+        hint={t('account.changeEmail.hint')}
       />
     </Screen>
   );

@@ -1,4 +1,5 @@
 import {FormTextField} from '../../components/forms/FormTextField';
+import {useLocale} from '../../components/useLocale';
 import type {ContactInfoForm} from '../../hooks/profile/useContactInfoForm';
 
 interface ContactInfoFieldsProps {
@@ -6,12 +7,13 @@ interface ContactInfoFieldsProps {
 }
 
 export function ContactInfoFields({form}: ContactInfoFieldsProps) {
+  const {t} = useLocale();
   return (
     <>
       <FormTextField
         control={form.control}
         name="name"
-        label="Full name"
+        label={t('account.contactInfo.nameLabel')}
         autoComplete="name"
         autoCapitalize="words"
         autoCorrect={false}
@@ -22,8 +24,8 @@ export function ContactInfoFields({form}: ContactInfoFieldsProps) {
       <FormTextField
         control={form.control}
         name="phone"
-        label="Phone (optional)"
-        hint="Only used to reach you about a ride."
+        label={t('account.contactInfo.phoneLabel')}
+        hint={t('account.contactInfo.phoneHint')}
         keyboardType="phone-pad"
         autoComplete="tel"
         returnKeyType="done"

@@ -13,6 +13,7 @@ import {selectHasUnfinishedRide} from '../../redux/features/ride/selectors';
 
 export function DeleteAccountScreen() {
   const locale = useLocale();
+  const {t} = locale;
   const {id, email, walletBalanceCents} = useUser();
   const formatCents = useMoneyFormat();
   const dispatch = useAppDispatch();
@@ -24,18 +25,18 @@ export function DeleteAccountScreen() {
 
   return (
     <Screen
-      title="Delete account"
+      title={t('account.deletion.title')}
       footer={
         <>
           {hasUnfinishedRide && (
             <Banner
               tone="warning"
-              message="You can delete your account once your ride has ended and this phone has been online to send it."
+              message={t('account.deletion.unfinishedRide')}
             />
           )}
           <Button
             variant="destructive"
-            label="Delete my account"
+            label={t('account.deletion.submit')}
             isDisabled={hasUnfinishedRide}
             onPress={() => deletion.openDialog(id)}
           />
@@ -44,20 +45,22 @@ export function DeleteAccountScreen() {
       {walletBalanceCents > 0 && (
         <Banner
           tone="warning"
-          message={`You’ll lose the ${formatCents(walletBalanceCents)} in your wallet.`}
+          message={t('account.deletion.walletLoss', {
+            amount: formatCents(walletBalanceCents),
+          })}
         />
       )}
       <LegalSections
-        introduction="This closes your account with every operator, and it can’t be undone."
+        introduction={t('account.deletion.introduction')}
         sections={getLegalDocument(locale, 'deletion').sections}
       />
       <Dialog
         {...deletion.dialogProps}
         isDestructive
-        title="Delete your account?"
-        message={`The account for ${email} will be deleted for good.`}
-        confirmLabel="Yes, delete it"
-        cancelLabel="Keep my account"
+        title={t('account.deletion.dialog.title')}
+        message={t('account.deletion.dialog.message', {email})}
+        confirmLabel={t('account.deletion.dialog.confirm')}
+        cancelLabel={t('account.deletion.dialog.cancel')}
       />
     </Screen>
   );

@@ -14,13 +14,13 @@ export function EditProfileScreen() {
   const {email} = useUser();
   const navigation = useAppNavigation();
   const form = useContactInfoForm({
-    successMessage: 'Profile saved.',
+    successMessage: t('account.editProfile.saved'),
     onSuccess: () => navigation.goBack(),
   });
 
   return (
     <Screen
-      title="Edit profile"
+      title={t('account.editProfile.title')}
       footer={
         <SubmitFooter
           {...form.footerProps}
@@ -30,15 +30,15 @@ export function EditProfileScreen() {
       }>
       <ContactInfoFields form={form} />
       <TextField
-        label="Email"
-        hint="For sign-in codes and receipts."
+        label={t('account.editProfile.emailLabel')}
+        hint={t('account.editProfile.emailHint')}
         value={email}
         readOnly
         trailing={
           <Button
             variant="link"
-            label="Change"
-            accessibilityLabel="Change email"
+            label={t('account.editProfile.changeEmail')}
+            accessibilityLabel={t('account.changeEmail.title')}
             onPress={() => navigation.navigate(ScreenName.ChangeEmail)}
           />
         }

@@ -5,6 +5,7 @@ import {PhotoField} from '../../components/forms/PhotoField';
 import {SubmitFooter} from '../../components/forms/SubmitFooter';
 import {Screen} from '../../components/layout/Screen';
 import {Text} from '../../components/layout/Text';
+import {useLocale} from '../../components/useLocale';
 import {useListener} from '../../hooks/useListener';
 import {usePhotoCapture} from '../../hooks/usePhotoCapture';
 import {type CallServer, useSubmit} from '../../hooks/useSubmit';
@@ -23,6 +24,7 @@ export function IdCheckFormScreen({
   isForRide,
   isRetry,
 }: IdCheckFormScreenProps) {
+  const {t} = useLocale();
   const frontCapture = usePhotoCapture('back');
   const selfieCapture = usePhotoCapture('front');
   const [front, selfie] = [frontCapture.photo, selfieCapture.photo];
@@ -48,13 +50,13 @@ export function IdCheckFormScreen({
 
   return (
     <Screen
-      title="ID verification"
+      title={t('account.idCheck.title')}
       footer={
         <>
           {isUploading && <IdUploadProgress step={step} />}
           <SubmitFooter
             submission={submission}
-            label="Submit for review"
+            label={t('account.idCheck.submit')}
             isDisabled={!front || !selfie}
             isLoading={isUploading}
             onPress={() =>
@@ -65,20 +67,17 @@ export function IdCheckFormScreen({
       }>
       {isRetry && <IdRejectionBanner />}
       {isForRide && !isRetry && (
-        <Banner message="This fleet asks for ID before your first ride." />
+        <Banner message={t('account.idCheck.requiredForRide')} />
       )}
-      <Text color="textSecondary">
-        One check works with every fleet. Only the reviewer sees these two
-        photos, and we delete them afterwards.
-      </Text>
+      <Text color="textSecondary">{t('account.idCheck.introduction')}</Text>
       <PhotoField
-        label="Front of your ID"
-        hint="Driver’s license, ID card or passport. Show all four corners, without glare."
+        label={t('account.idCheck.frontLabel')}
+        hint={t('account.idCheck.frontHint')}
         capture={frontCapture}
       />
       <PhotoField
-        label="Selfie"
-        hint="Face the camera in good light, without sunglasses or a helmet."
+        label={t('account.idCheck.selfieLabel')}
+        hint={t('account.idCheck.selfieHint')}
         capture={selfieCapture}
       />
     </Screen>
@@ -86,13 +85,16 @@ export function IdCheckFormScreen({
 }
 
 function IdRejectionBanner() {
+  const {t} = useLocale();
   const idCheck = useListener(useWatchIdCheckQuery(useUser().id)).value;
 
   return (
     <Banner
       tone="error"
-      title="Your ID wasn’t accepted"
-      message={idCheck?.rejectionReason ?? 'Try again with new photos.'}
+      title={t('account.idCheck.rejected.title')}
+      message={
+        idCheck?.rejectionReason ?? t('account.idCheck.rejected.message')
+      }
     />
   );
 }

@@ -1,13 +1,14 @@
 import {ProgressBar} from '../../components/feedback/ProgressBar';
 import {Text} from '../../components/layout/Text';
+import {useLocale} from '../../components/useLocale';
 
 export type IdUploadStep = 'front' | 'selfie' | 'submission';
 
 // A callable reports no byte counts, so progress advances once for each request.
-const STEPS: Record<IdUploadStep, {label: string; progress: number}> = {
-  front: {label: 'Uploading photo 1 of 2', progress: 0.15},
-  selfie: {label: 'Uploading photo 2 of 2', progress: 0.55},
-  submission: {label: 'Sending for review', progress: 0.95},
+const PROGRESS_BY_STEP: Record<IdUploadStep, number> = {
+  front: 0.15,
+  selfie: 0.55,
+  submission: 0.95,
 };
 
 interface IdUploadProgressProps {
@@ -15,14 +16,15 @@ interface IdUploadProgressProps {
 }
 
 export function IdUploadProgress({step}: IdUploadProgressProps) {
-  const {label, progress} = STEPS[step];
+  const {t} = useLocale();
+  const label = t(`account.idCheck.uploadStep.${step}`);
 
   return (
     <>
       <Text variant="caption" color="textSecondary" aria-hidden>
         {label}
       </Text>
-      <ProgressBar label={label} progress={progress} />
+      <ProgressBar label={label} progress={PROGRESS_BY_STEP[step]} />
     </>
   );
 }

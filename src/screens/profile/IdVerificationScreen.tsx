@@ -32,25 +32,29 @@ export function IdVerificationScreen() {
   const isVerified = idStatus === 'verified';
   return (
     <Screen
-      title="ID verification"
+      title={t('account.idCheck.title')}
       footer={
         <Button
-          label={isForRide ? 'Back to the bike' : t('common.action.done')}
+          label={
+            isForRide
+              ? t('account.idCheck.backToBike')
+              : t('common.action.done')
+          }
           variant={isVerified ? 'primary' : 'secondary'}
           onPress={() => navigation.goBack()}
         />
       }>
       {isVerified ? (
         <Confirmation
-          title="You’re verified"
-          message="This counts at every fleet that asks for ID. Your photos have been deleted."
+          title={t('account.idCheck.verified.title')}
+          message={t('account.idCheck.verified.message')}
         />
       ) : (
         <CenteredMessage
           artwork={<IconDisc icon={Hourglass} size={120} />}
           titleVariant="title"
-          title="We’re reviewing your ID"
-          message="You’ll get the result here and by email. Meanwhile you can ride with fleets that don’t ask for ID."
+          title={t('account.idCheck.pending.title')}
+          message={t('account.idCheck.pending.message')}
         />
       )}
     </Screen>

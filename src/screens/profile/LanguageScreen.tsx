@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {createLocale} from '../../../domain/localization/locale';
+import {getLanguageName} from '../../../domain/localization/locale';
 import {
   type Language,
   LANGUAGES,
@@ -42,14 +42,14 @@ export function LanguageScreen() {
       <View role="radiogroup" style={styles.options}>
         <OptionCard
           title={t('account.language.followPhone')}
-          description={getOwnName(phoneLocale.language)}
+          description={getLanguageName(phoneLocale.language)}
           isSelected={!languageChoice}
           onPress={() => submit({languageChoice: null})}
         />
         {LANGUAGES.map(language => (
           <OptionCard
             key={language}
-            title={getOwnName(language)}
+            title={getLanguageName(language)}
             isSelected={language === languageChoice}
             onPress={() => submit({languageChoice: language})}
           />
@@ -60,10 +60,6 @@ export function LanguageScreen() {
       </Text>
     </Screen>
   );
-}
-
-function getOwnName(language: Language): string {
-  return createLocale(null, language).t('account.language.ownName');
 }
 
 const styles = StyleSheet.create({

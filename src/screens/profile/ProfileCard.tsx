@@ -4,6 +4,7 @@ import {formatPhone} from '../../../domain/account/contactInfo';
 import type {User} from '../../../domain/schemas/user';
 import {Card} from '../../components/layout/Card';
 import {Text} from '../../components/layout/Text';
+import {useLocale} from '../../components/useLocale';
 import {colors, radii, sizes, spacing} from '../../constants/theme';
 
 const AVATAR_SIZE = 56;
@@ -14,9 +15,13 @@ interface ProfileCardProps {
 }
 
 export function ProfileCard({user, onPress}: ProfileCardProps) {
+  const {t} = useLocale();
   return (
     <Card
-      accessibilityLabel={`Edit profile: ${user.name}, ${user.email}`}
+      accessibilityLabel={t('account.profile.editLabel', {
+        name: user.name,
+        email: user.email,
+      })}
       style={styles.card}
       onPress={onPress}>
       <View style={styles.avatar}>

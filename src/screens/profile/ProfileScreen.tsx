@@ -11,6 +11,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import type {Locale} from '../../../domain/localization/locale';
 import type {User} from '../../../domain/schemas/user';
 import {MenuRow} from '../../components/controls/MenuRow';
 import type {BadgeProps} from '../../components/feedback/Badge';
@@ -24,21 +25,21 @@ import {ScreenName} from '../../routes/screenName';
 import {SignOutDialog} from '../auth/SignOutDialog';
 import {ProfileCard} from './ProfileCard';
 
-const ID_STATUS_BADGES: Record<User['idStatus'], BadgeProps | null> = {
-  none: null,
-  pending: {label: 'In review', tone: 'warning'},
-  verified: {label: 'Verified', tone: 'success'},
-  rejected: {label: 'Try again', tone: 'error'},
-};
+const ID_STATUS_TONES = {
+  pending: 'warning',
+  verified: 'success',
+  rejected: 'error',
+} as const;
 
 export function ProfileScreen() {
-  const {t} = useLocale();
+  const locale = useLocale();
+  const {t} = locale;
   const user = useUser();
   const {navigate} = useAppNavigation();
   const [isSignOutVisible, setIsSignOutVisible] = useState(false);
 
   return (
-    <Screen title="Profile" contentStyle={styles.content}>
+    <Screen title={t('account.profile.title')} contentStyle={styles.content}>
       <ProfileCard
         user={user}
         onPress={() => navigate(ScreenName.EditProfile)}
@@ -46,23 +47,23 @@ export function ProfileScreen() {
       <View>
         <MenuRow
           icon={IdCard}
-          label="ID verification"
-          badge={ID_STATUS_BADGES[user.idStatus]}
+          label={t('account.idCheck.title')}
+          badge={getIdStatusBadge(locale, user)}
           onPress={() => navigate(ScreenName.IdVerification)}
         />
         <MenuRow
           icon={CreditCard}
-          label="Payment methods"
+          label={t('account.profile.paymentMethods')}
           onPress={() => navigate(ScreenName.PaymentMethods)}
         />
         <MenuRow
           icon={ReceiptText}
-          label="Billing details"
+          label={t('account.billingDetails.title')}
           onPress={() => navigate(ScreenName.BillingDetails)}
         />
         <MenuRow
           icon={Bell}
-          label="Notifications"
+          label={t('account.notificationSettings.title')}
           onPress={() => navigate(ScreenName.NotificationSettings)}
         />
         <MenuRow
@@ -72,7 +73,7 @@ export function ProfileScreen() {
         />
         <MenuRow
           icon={LifeBuoy}
-          label="Support"
+          label={t('account.profile.support')}
           onPress={() => navigate(ScreenName.Tickets)}
         />
       </View>
@@ -80,17 +81,17 @@ export function ProfileScreen() {
       <View>
         <MenuRow
           icon={ShieldCheck}
-          label="Safety tips"
+          label={t('account.safety.tipsTitle')}
           onPress={() => navigate(ScreenName.SafetyTips)}
         />
         <MenuRow
           icon={FileText}
-          label="Rental agreement"
+          label={t('account.agreement.title')}
           onPress={() => navigate(ScreenName.SignedAgreement)}
         />
         <MenuRow
           icon={Lock}
-          label="Privacy"
+          label={t('account.profile.privacy')}
           onPress={() => navigate(ScreenName.Privacy)}
         />
       </View>
@@ -98,12 +99,12 @@ export function ProfileScreen() {
       <View>
         <MenuRow
           icon={LogOut}
-          label="Sign out"
+          label={t('account.signOut.action')}
           onPress={() => setIsSignOutVisible(true)}
         />
         <MenuRow
           icon={Trash}
-          label="Delete account"
+          label={t('account.deletion.title')}
           isDestructive
           onPress={() => navigate(ScreenName.DeleteAccount)}
         />
@@ -114,6 +115,15 @@ export function ProfileScreen() {
       />
     </Screen>
   );
+}
+
+function getIdStatusBadge({t}: Locale, {idStatus}: User): BadgeProps | null {
+  return idStatus === 'none'
+    ? null
+    : {
+        label: t(`account.idCheck.${idStatus}.badge`),
+        tone: ID_STATUS_TONES[idStatus],
+      };
 }
 
 const styles = StyleSheet.create({

@@ -13,7 +13,9 @@ export function SafetyTipsScreen() {
   });
 
   return (
-    <Screen title="Safety tips" footer={<Button {...action} />}>
+    <Screen
+      title={t('account.safety.tipsTitle')}
+      footer={<Button {...action} />}>
       <SafetyCarousel cardIndex={cardIndex} onChange={setCardIndex} />
     </Screen>
   );

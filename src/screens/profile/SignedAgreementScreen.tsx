@@ -1,6 +1,7 @@
 import {getLegalDocument} from '../../../domain/account/legalDocuments';
 import {hasSignedCurrentAgreement} from '../../../domain/account/user';
 import {formatInstant} from '../../../domain/localization/format';
+import {getLanguageName} from '../../../domain/localization/locale';
 import {Banner} from '../../components/feedback/Banner';
 import {Card} from '../../components/layout/Card';
 import {DetailRow} from '../../components/layout/DetailRow';
@@ -11,25 +12,36 @@ import {useUser} from '../../hooks/useUser';
 
 export function SignedAgreementScreen() {
   const locale = useLocale();
+  const {t} = locale;
   const user = useUser();
   const {agreementSignedName, agreementSignedAt, agreementVersion} = user;
 
   return (
-    <Screen title="Rental agreement">
+    <Screen title={t('account.agreement.title')}>
       {agreementSignedName !== null &&
         agreementSignedAt !== null &&
         agreementVersion !== null && (
           <Card>
-            <DetailRow label="Signed by" value={agreementSignedName} />
             <DetailRow
-              label="Signed on"
+              label={t('account.agreement.signedBy')}
+              value={agreementSignedName}
+            />
+            <DetailRow
+              label={t('account.agreement.signedOn')}
               value={formatInstant(locale, agreementSignedAt, 'dateTime')}
             />
-            <DetailRow label="Version" value={agreementVersion} />
+            <DetailRow
+              label={t('account.agreement.signedLanguage')}
+              value={getLanguageName(user.agreementLanguage ?? 'en')}
+            />
+            <DetailRow
+              label={t('account.agreement.version')}
+              value={agreementVersion}
+            />
           </Card>
         )}
       {!hasSignedCurrentAgreement(user) && (
-        <Banner message="The text below is a newer version. We’ll ask you to sign it after your ride." />
+        <Banner message={t('account.agreement.newerVersion')} />
       )}
       <LegalSections {...getLegalDocument(locale, 'agreement')} />
     </Screen>

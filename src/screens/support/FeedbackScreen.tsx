@@ -27,6 +27,7 @@ import {StarRating} from './StarRating';
 
 /** Queues the feedback, so that it can be given offline. */
 export function FeedbackScreen() {
+  const {t} = useLocale();
   const {rideId} = useRouteParams<ScreenName.Feedback>();
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
@@ -60,12 +61,20 @@ export function FeedbackScreen() {
       title=""
       onBack={null}
       scrollRef={scrollRef}
-      headerRight={<Button variant="link" label="Skip" onPress={openReceipt} />}
-      footer={<Button label="Send feedback" onPress={submitForm} />}>
+      headerRight={
+        <Button
+          variant="link"
+          label={t('support.feedback.skip')}
+          onPress={openReceipt}
+        />
+      }
+      footer={
+        <Button label={t('support.feedback.submit')} onPress={submitForm} />
+      }>
       <RideEndBanner />
       <RideTotal rideId={rideId} />
       <Text role="heading" variant="largeTitle" align="center">
-        How was your ride?
+        {t('support.feedback.title')}
       </Text>
       <StarRating
         value={stars.field.value}
@@ -77,9 +86,9 @@ export function FeedbackScreen() {
       <FormTextField
         control={control}
         name="note"
-        label="Note (optional)"
-        placeholder="Tell us more"
-        hint="We pass it on to the operator, without your name."
+        label={t('support.feedback.noteLabel')}
+        placeholder={t('support.feedback.notePlaceholder')}
+        hint={t('support.feedback.noteHint')}
         multiline
       />
       <DiscardDialog {...discardPrompt} />
@@ -98,14 +107,18 @@ function RideEndBanner() {
 
 /** Keeps its height until the receipt exists, so that the stars do not move. */
 function RideTotal({rideId}: {rideId: string}) {
+  const {t} = useLocale();
   const {value: receipt, status} = useReceipt(rideId);
   const formatCents = useMoneyFormat();
-  const placeholder = status === 'offline' ? 'Once online' : 'Calculating…';
+  const placeholder =
+    status === 'offline'
+      ? t('support.feedback.total.offline')
+      : t('support.feedback.total.loading');
 
   return (
     <DetailRow
       isEmphasized
-      label="Ride total"
+      label={t('support.feedback.total.label')}
       value={receipt ? formatCents(receipt.totalCents) : placeholder}
       valueColor={receipt ? 'text' : 'textSecondary'}
     />

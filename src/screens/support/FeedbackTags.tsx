@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import type {ProblemCategory} from '../../../domain/schemas/support';
 import {ProblemCategoryChips} from '../../components/forms/ProblemCategoryChips';
 import {Text} from '../../components/layout/Text';
+import {useLocale} from '../../components/useLocale';
 import {spacing} from '../../constants/theme';
 
 interface FeedbackTagsProps {
@@ -10,6 +11,7 @@ interface FeedbackTagsProps {
 }
 
 export function FeedbackTags({tags, onChange}: FeedbackTagsProps) {
+  const {t} = useLocale();
   function toggleTag(tag: ProblemCategory) {
     onChange(
       tags.includes(tag) ? tags.filter(other => other !== tag) : [...tags, tag],
@@ -19,9 +21,9 @@ export function FeedbackTags({tags, onChange}: FeedbackTagsProps) {
   return (
     <View style={styles.field}>
       <View>
-        <Text variant="bodyStrong">Anything wrong with the bike?</Text>
+        <Text variant="bodyStrong">{t('support.feedback.tagsLabel')}</Text>
         <Text variant="caption" color="textSecondary">
-          We’ll tell the operator, so it gets fixed.
+          {t('support.feedback.tagsHint')}
         </Text>
       </View>
       <ProblemCategoryChips

@@ -11,6 +11,7 @@ interface MessageBubbleProps {
 
 export function MessageBubble({message}: MessageBubbleProps) {
   const locale = useLocale();
+  const {t} = locale;
   const isFromUser = message.from === 'user';
 
   return (
@@ -25,8 +26,9 @@ export function MessageBubble({message}: MessageBubbleProps) {
         </Text>
       </View>
       <Text variant="caption" color="textSecondary">
-        {isFromUser ? 'You' : 'Support'} ·{' '}
-        {formatInstant(locale, message.createdAt, 'dayTime')}
+        {t(`support.thread.caption.${message.from}`, {
+          dayTime: formatInstant(locale, message.createdAt, 'dayTime'),
+        })}
       </Text>
     </View>
   );

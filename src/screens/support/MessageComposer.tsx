@@ -5,6 +5,7 @@ import type {Ticket} from '../../../domain/schemas/ticket';
 import {IconButton} from '../../components/controls/IconButton';
 import {FieldError} from '../../components/forms/FieldError';
 import {Text} from '../../components/layout/Text';
+import {useLocale} from '../../components/useLocale';
 import {colors, radii, sizes, spacing, typography} from '../../constants/theme';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {useCallableSubmit} from '../../hooks/useSubmit';
@@ -22,6 +23,7 @@ interface MessageComposerProps {
 
 /** The text is stored for each ticket, so leaving the thread loses nothing. */
 export function MessageComposer({ticket}: MessageComposerProps) {
+  const {t} = useLocale();
   const ticketId = ticket.id;
   const dispatch = useAppDispatch();
   const body = useAppSelector(state => selectMessageDraft(state, ticketId));
@@ -46,15 +48,15 @@ export function MessageComposer({ticket}: MessageComposerProps) {
     <>
       {ticket.state === 'closed' && (
         <Text variant="caption" color="textSecondary" align="center">
-          Closed. A new message reopens it.
+          {t('support.thread.closedHint')}
         </Text>
       )}
       <FieldError message={inputError || submission.errorMessage} />
       <View style={styles.composer}>
         <TextInput
           multiline
-          aria-label="Message"
-          placeholder="Write a message"
+          aria-label={t('support.thread.messageLabel')}
+          placeholder={t('support.thread.messagePlaceholder')}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primary}
           keyboardAppearance="dark"
@@ -65,7 +67,7 @@ export function MessageComposer({ticket}: MessageComposerProps) {
         <IconButton
           variant={canSend ? 'primary' : 'filled'}
           icon={SendHorizontal}
-          label="Send message"
+          label={t('support.thread.send')}
           isDisabled={!canSend}
           onPress={() => message && submission.submit({...message, ticketId})}
         />

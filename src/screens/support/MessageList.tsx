@@ -17,6 +17,7 @@ interface MessageListProps {
 
 /** Inverted, so that the newest message stays beside the composer when the keyboard opens. */
 export function MessageList({messages, ticket}: MessageListProps) {
+  const {t} = useLocale();
   return (
     <FlatList
       inverted
@@ -30,7 +31,7 @@ export function MessageList({messages, ticket}: MessageListProps) {
         messages.hasMore ? (
           <Button
             variant="link"
-            label="Show earlier messages"
+            label={t('support.thread.showEarlier')}
             isLoading={messages.isLoadingMore}
             onPress={messages.loadMore}
           />
@@ -45,11 +46,12 @@ export function MessageList({messages, ticket}: MessageListProps) {
 /** The ride or the booking that the ticket is about. */
 function AttachmentRow({ticket: {ride, booking}}: {ticket: Ticket}) {
   const locale = useLocale();
+  const {t} = locale;
   if (ride) {
     return (
       <ListRow
         icon={Paperclip}
-        title={`Ride on bike ${ride.bikeCode}`}
+        title={t('support.thread.attachedRide', {bikeCode: ride.bikeCode})}
         subtitle={`${ride.fleetName} · ${formatInstant(locale, ride.createdAt, 'dateTime')}`}
       />
     );
@@ -58,7 +60,9 @@ function AttachmentRow({ticket: {ride, booking}}: {ticket: Ticket}) {
     booking && (
       <ListRow
         icon={Paperclip}
-        title={`Booking with ${booking.fleetName}`}
+        title={t('support.thread.attachedBooking', {
+          fleetName: booking.fleetName,
+        })}
         subtitle={formatBookingWindow(locale, booking)}
       />
     )

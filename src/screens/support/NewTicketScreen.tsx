@@ -4,29 +4,25 @@ import {Banner} from '../../components/feedback/Banner';
 import {FormTextField} from '../../components/forms/FormTextField';
 import {SubmitFooter} from '../../components/forms/SubmitFooter';
 import {Screen} from '../../components/layout/Screen';
+import {useLocale} from '../../components/useLocale';
 import {useAppNavigation, useRouteParams} from '../../hooks/useAppNavigation';
 import {useAppDispatch} from '../../hooks/useStore';
 import {useSubmitForm} from '../../hooks/useSubmitForm';
 import {messageDraftChanged} from '../../redux/features/support/messageDraftsSlice';
 import {ScreenName} from '../../routes/screenName';
 
-const RIDE_TEXTS = {
-  subject: 'Help with a ride',
-  message: 'Your ride’s details are attached.',
-};
-const BOOKING_TEXTS = {
-  subject: 'Help with a booking',
-  message: 'Your booking’s details are attached.',
-};
-
 export function NewTicketScreen() {
+  const {t} = useLocale();
   const {rideId, bookingId, subject} =
     useRouteParams<ScreenName.NewTicket>() ?? {};
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
-  const attachment = rideId ? RIDE_TEXTS : bookingId ? BOOKING_TEXTS : null;
+  const attachmentKind = rideId ? 'ride' : bookingId ? 'booking' : null;
+  const defaultSubject = attachmentKind
+    ? t(`support.newTicket.${attachmentKind}.subject`)
+    : '';
   const form = useSubmitForm(ticketFormSchema, {
-    defaultValues: {subject: subject ?? attachment?.subject ?? '', body: ''},
+    defaultValues: {subject: subject ?? defaultSubject, body: ''},
     storageKey: `createTicket/${rideId ?? bookingId ?? ''}`,
     guardedFields: ['subject', 'body'],
     sendRequest: (draft, callServer) =>
@@ -41,14 +37,24 @@ export function NewTicketScreen() {
 
   return (
     <Screen
-      title="New ticket"
-      footer={<SubmitFooter {...form.footerProps} label="Send ticket" />}>
-      {attachment && <Banner icon={Paperclip} message={attachment.message} />}
+      title={t('support.newTicket.title')}
+      footer={
+        <SubmitFooter
+          {...form.footerProps}
+          label={t('support.newTicket.submit')}
+        />
+      }>
+      {attachmentKind && (
+        <Banner
+          icon={Paperclip}
+          message={t(`support.newTicket.${attachmentKind}.attached`)}
+        />
+      )}
       <FormTextField
         control={form.control}
         name="subject"
-        label="Subject"
-        placeholder="What’s it about?"
+        label={t('support.newTicket.subjectLabel')}
+        placeholder={t('support.newTicket.subjectPlaceholder')}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('body')}
@@ -56,8 +62,8 @@ export function NewTicketScreen() {
       <FormTextField
         control={form.control}
         name="body"
-        label="How can we help?"
-        hint="We reply here and by email. Never send your card number."
+        label={t('support.newTicket.bodyLabel')}
+        hint={t('support.newTicket.bodyHint')}
         multiline
       />
     </Screen>

@@ -17,24 +17,6 @@ import {useWatchProblemReportQuery} from '../../redux/api/supportApi';
 import type {ScreenName} from '../../routes/screenName';
 import {ReportProgress} from './ReportProgress';
 
-const STATE_TEXTS: Record<
-  ProblemReport['state'],
-  {title: string; message: string}
-> = {
-  sent: {
-    title: 'Report sent',
-    message: 'Thank you. We’re passing it on to the operator.',
-  },
-  forwarded: {
-    title: 'Report forwarded',
-    message: 'Thank you. The operator has your report.',
-  },
-  resolved: {
-    title: 'Problem resolved',
-    message: 'The operator has dealt with it. Thanks for telling us.',
-  },
-};
-
 export function ProblemReportScreen() {
   const locale = useLocale();
   const {t} = locale;
@@ -43,7 +25,7 @@ export function ProblemReportScreen() {
 
   return (
     <Screen
-      title="Your report"
+      title={t('support.report.title')}
       footer={
         <Button label={t('common.action.done')} onPress={navigation.goBack} />
       }>
@@ -52,12 +34,14 @@ export function ProblemReportScreen() {
         hasContent={Boolean(report)}
         onRetry={retry}>
         {report ? (
-          <Confirmation {...STATE_TEXTS[report.state]}>
+          <Confirmation
+            title={t(`support.report.${report.state}.title`)}
+            message={t(`support.report.${report.state}.message`)}>
             <Card>
               <ReportProgress report={report} />
               <Divider />
               <Text variant="bodyStrong">
-                {formatReportTitle(locale, report)}{' '}
+                {formatReportTitle(locale, report)}
               </Text>
               {report.text !== '' && (
                 <Text color="textSecondary">{report.text}</Text>
@@ -67,8 +51,8 @@ export function ProblemReportScreen() {
         ) : (
           <EmptyState
             illustration="error"
-            title="We couldn’t find this report"
-            message="It may belong to another account."
+            title={t('support.report.notFound')}
+            message={t('support.notFoundMessage')}
           />
         )}
       </AsyncContent>
@@ -80,9 +64,13 @@ export function formatReportTitle(
   locale: Locale,
   {isNote, category, bikeCode}: ProblemReport,
 ): string {
+  const {t} = locale;
   return isNote
-    ? `Note · Bike ${bikeCode}`
-    : `${formatProblemCategory(locale, category)} · Bike ${bikeCode}`;
+    ? t('support.report.noteHeading', {bikeCode})
+    : t('support.report.categoryHeading', {
+        category: formatProblemCategory(locale, category),
+        bikeCode,
+      });
 }
 
 function useProblemReport() {

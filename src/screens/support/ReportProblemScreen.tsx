@@ -9,6 +9,7 @@ import {ProblemCategoryChips} from '../../components/forms/ProblemCategoryChips'
 import {SubmitFooter} from '../../components/forms/SubmitFooter';
 import {Screen} from '../../components/layout/Screen';
 import {Text} from '../../components/layout/Text';
+import {useLocale} from '../../components/useLocale';
 import {useBike} from '../../hooks/map/useBike';
 import {useAppNavigation, useRouteParams} from '../../hooks/useAppNavigation';
 import {usePhotoCapture} from '../../hooks/usePhotoCapture';
@@ -16,6 +17,7 @@ import {useSubmitForm} from '../../hooks/useSubmitForm';
 import {ScreenName} from '../../routes/screenName';
 
 export function ReportProblemScreen() {
+  const {t} = useLocale();
   const bikeKey = useRouteParams<ScreenName.ReportProblem>();
   const {value: bike} = useBike(bikeKey);
   const navigation = useAppNavigation();
@@ -40,11 +42,15 @@ export function ReportProblemScreen() {
 
   return (
     <Screen
-      title="Report a problem"
+      title={t('support.newReport.title')}
       scrollRef={scrollRef}
-      footer={<SubmitFooter {...footerProps} label="Send report" />}>
+      footer={
+        <SubmitFooter {...footerProps} label={t('support.newReport.submit')} />
+      }>
       <Text role="heading" variant="heading">
-        What’s wrong with {bike ? `bike ${bike.qrCode}` : 'this bike'}?
+        {bike
+          ? t('support.newReport.question', {bikeCode: bike.qrCode})
+          : t('support.newReport.questionWithoutCode')}
       </Text>
       <ProblemCategoryChips
         isSelected={category => category === field.value}
@@ -54,11 +60,15 @@ export function ReportProblemScreen() {
       <FormTextField
         control={control}
         name="text"
-        label="Details"
-        placeholder="What should the mechanic know?"
+        label={t('support.newReport.detailsLabel')}
+        placeholder={t('support.newReport.detailsPlaceholder')}
         multiline
       />
-      <PhotoField label="Photo" capture={capture} isOptional />
+      <PhotoField
+        label={t('support.newReport.photoLabel')}
+        capture={capture}
+        isOptional
+      />
     </Screen>
   );
 }

@@ -16,20 +16,27 @@ interface ReportProgressProps {
 
 export function ReportProgress({report}: ReportProgressProps) {
   const locale = useLocale();
+  const {t} = locale;
   const steps = [
-    {state: 'sent', label: 'Sent', reachedAt: report.createdAt},
-    {state: 'forwarded', label: 'Forwarded', reachedAt: report.forwardedAt},
-    {state: 'resolved', label: 'Resolved', reachedAt: report.resolvedAt},
-  ];
+    {state: 'sent', reachedAt: report.createdAt},
+    {state: 'forwarded', reachedAt: report.forwardedAt},
+    {state: 'resolved', reachedAt: report.resolvedAt},
+  ] as const;
   const currentIndex = steps.findIndex(({state}) => state === report.state);
 
-  return steps.map(({state, label, reachedAt}, index) => {
+  return steps.map(({state, reachedAt}, index) => {
     const isDone = index <= currentIndex;
+    const label = t(`support.state.${state}`);
     return (
       <View
         key={state}
         accessible
-        aria-label={`${label}: ${isDone ? 'done' : 'not yet'}`}
+        aria-label={t(
+          isDone
+            ? 'support.report.completedStepLabel'
+            : 'support.report.pendingStepLabel',
+          {state: label},
+        )}
         style={styles.step}>
         <IconDisc
           icon={isDone ? Check : Ellipsis}

@@ -8,8 +8,13 @@ import {colors, spacing} from '../../constants/theme';
 
 const STAR_SIZE = 40;
 const RATINGS = [1, 2, 3, 4, 5];
-/** Indexed by rating. */
-const CAPTIONS = ['Tap to rate', 'Bad', 'Not great', 'Okay', 'Good', 'Great'];
+const CAPTION_NAMES = [
+  'oneStar',
+  'twoStars',
+  'threeStars',
+  'fourStars',
+  'fiveStars',
+] as const;
 
 interface StarRatingProps {
   /** 0 until a rating is chosen. */
@@ -20,9 +25,14 @@ interface StarRatingProps {
 
 export function StarRating({value, error, onChange}: StarRatingProps) {
   const {t} = useLocale();
+  const captionName = CAPTION_NAMES[value - 1] ?? 'none';
+
   return (
     <View style={styles.rating}>
-      <View role="radiogroup" aria-label="Rating" style={styles.stars}>
+      <View
+        role="radiogroup"
+        aria-label={t('support.feedback.rating.label')}
+        style={styles.stars}>
         {RATINGS.map(rating => (
           <Touchable
             key={rating}
@@ -44,7 +54,7 @@ export function StarRating({value, error, onChange}: StarRatingProps) {
         <FieldError message={error} />
       ) : (
         <Text variant="bodyStrong" color="textSecondary">
-          {CAPTIONS[value]}
+          {t(`support.feedback.rating.${captionName}`)}
         </Text>
       )}
     </View>

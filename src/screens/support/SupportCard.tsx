@@ -4,17 +4,18 @@ import type {Ticket} from '../../../domain/schemas/ticket';
 import {Badge, type BadgeProps} from '../../components/feedback/Badge';
 import {Card} from '../../components/layout/Card';
 import {Text} from '../../components/layout/Text';
+import {useLocale} from '../../components/useLocale';
 import {spacing} from '../../constants/theme';
 
 type SupportState = Ticket['state'] | ProblemReport['state'];
 
-const STATE_BADGES: Record<SupportState, BadgeProps> = {
-  open: {label: 'Open', tone: 'warning'},
-  answered: {label: 'Answered', tone: 'success'},
-  closed: {label: 'Closed', tone: 'neutral'},
-  sent: {label: 'Sent', tone: 'neutral'},
-  forwarded: {label: 'Forwarded', tone: 'warning'},
-  resolved: {label: 'Resolved', tone: 'success'},
+const STATE_TONES: Record<SupportState, BadgeProps['tone']> = {
+  open: 'warning',
+  answered: 'success',
+  closed: 'neutral',
+  sent: 'neutral',
+  forwarded: 'warning',
+  resolved: 'success',
 };
 
 interface SupportHeadingProps {
@@ -40,6 +41,7 @@ export function SupportCard({caption, onPress, ...heading}: SupportCardProps) {
 }
 
 export function SupportHeading({title, state}: SupportHeadingProps) {
+  const {t} = useLocale();
   return (
     <View style={styles.row}>
       <Text
@@ -49,7 +51,7 @@ export function SupportHeading({title, state}: SupportHeadingProps) {
         style={styles.title}>
         {title}
       </Text>
-      <Badge {...STATE_BADGES[state]} />
+      <Badge label={t(`support.state.${state}`)} tone={STATE_TONES[state]} />
     </View>
   );
 }

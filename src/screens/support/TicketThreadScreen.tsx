@@ -2,6 +2,7 @@ import {StyleSheet} from 'react-native';
 import {AsyncContent} from '../../components/feedback/AsyncContent';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {Screen} from '../../components/layout/Screen';
+import {useLocale} from '../../components/useLocale';
 import {spacing} from '../../constants/theme';
 import {useTicketThread} from '../../hooks/support/useTicketThread';
 import {MessageComposer} from './MessageComposer';
@@ -9,22 +10,23 @@ import {MessageList} from './MessageList';
 import {SupportHeading} from './SupportCard';
 
 export function TicketThreadScreen() {
+  const {t} = useLocale();
   const {ticket, messages, status, retry} = useTicketThread();
 
   if (ticket === null) {
     return (
-      <Screen title="Ticket">
+      <Screen title={t('support.thread.title')}>
         <EmptyState
           illustration="error"
-          title="We couldn’t find this ticket"
-          message="It may belong to another account."
+          title={t('support.thread.notFound')}
+          message={t('support.notFoundMessage')}
         />
       </Screen>
     );
   }
   return (
     <Screen
-      title="Ticket"
+      title={t('support.thread.title')}
       isScrollable={false}
       contentStyle={styles.content}
       footer={ticket && <MessageComposer key={ticket.id} ticket={ticket} />}>

@@ -17,26 +17,29 @@ import {ScreenName} from '../../routes/screenName';
 import {formatReportTitle} from './ProblemReportScreen';
 import {SupportCard} from './SupportCard';
 
-const SECTIONS = [
-  {value: 'tickets', label: 'Tickets'},
-  {value: 'reports', label: 'Reports'},
-] as const;
-
 export function TicketsScreen() {
+  const {t} = useLocale();
   const navigation = useAppNavigation();
   const [section, setSection] = useState<'tickets' | 'reports'>('tickets');
 
   return (
     <Screen
-      title="Support"
+      title={t('support.title')}
       isScrollable={false}
       footer={
         <Button
-          label="New ticket"
+          label={t('support.newTicket.title')}
           onPress={() => navigation.navigate(ScreenName.NewTicket)}
         />
       }>
-      <TextTabs tabs={SECTIONS} value={section} onChange={setSection} />
+      <TextTabs
+        tabs={[
+          {value: 'tickets', label: t('support.tickets.tab')},
+          {value: 'reports', label: t('support.reports.tab')},
+        ]}
+        value={section}
+        onChange={setSection}
+      />
       {section === 'tickets' ? <TicketList /> : <ReportList />}
     </Screen>
   );
@@ -44,6 +47,7 @@ export function TicketsScreen() {
 
 function TicketList() {
   const locale = useLocale();
+  const {t} = locale;
   const tickets = usePagedList(useListTicketsInfiniteQuery(useUser().id));
   const {navigate} = useAppNavigation();
 
@@ -54,15 +58,17 @@ function TicketList() {
         <SupportCard
           title={subject}
           state={state}
-          caption={`Updated ${formatInstant(locale, updatedAt, 'dateTime')}`}
+          caption={t('support.tickets.updated', {
+            dateTime: formatInstant(locale, updatedAt, 'dateTime'),
+          })}
           onPress={() => navigate(ScreenName.TicketThread, {ticketId: id})}
         />
       )}
       empty={
         <EmptyState
           illustration="support"
-          title="No tickets yet"
-          message="Need help with a ride, a charge or your account? Write to us."
+          title={t('support.tickets.empty.title')}
+          message={t('support.tickets.empty.message')}
         />
       }
     />
@@ -71,6 +77,7 @@ function TicketList() {
 
 function ReportList() {
   const locale = useLocale();
+  const {t} = locale;
   const reports = usePagedList(
     useListProblemReportsInfiniteQuery(useUser().id),
   );
@@ -92,8 +99,8 @@ function ReportList() {
       empty={
         <EmptyState
           illustration="bike"
-          title="No reports yet"
-          message="Something wrong with a bike? Open it on the map and choose Report problem."
+          title={t('support.reports.empty.title')}
+          message={t('support.reports.empty.message')}
         />
       }
     />

@@ -48,7 +48,7 @@ export function AddCardScreen() {
 
   if (session && !hasPageFailed && !failure && !save.isSaving) {
     return (
-      <Screen title="Add card" isScrollable={false}>
+      <Screen title={t('wallet.cardEntry.title')} isScrollable={false}>
         <CardEntryPage
           {...session}
           onReturn={handleReturn}
@@ -58,13 +58,15 @@ export function AddCardScreen() {
     );
   }
   return (
-    <Screen title="Add card">
+    <Screen title={t('wallet.cardEntry.title')}>
       {save.isSaving && <Spinner />}
       {failure && (
         <EmptyState
           illustration={save.isOutcomeUnknown ? 'wallet' : 'error'}
           title={
-            save.isOutcomeUnknown ? 'Checking your card' : 'Card not added'
+            save.isOutcomeUnknown
+              ? t('wallet.cardEntry.outcomeUnknown')
+              : t('wallet.cardEntry.failed')
           }
           message={getFailureMessage(locale, failure)}
           action={
@@ -73,7 +75,7 @@ export function AddCardScreen() {
                   label: t('common.action.tryAgain'),
                   onPress: () => save.submit(draft),
                 }
-              : {label: 'Try another card', onPress: restartSession}
+              : {label: t('wallet.cardEntry.restart'), onPress: restartSession}
           }
         />
       )}

@@ -3,6 +3,7 @@ import {useEffect, useState} from 'react';
 import {ListRow} from '../../components/controls/ListRow';
 import {Screen} from '../../components/layout/Screen';
 import {Text} from '../../components/layout/Text';
+import {useLocale} from '../../components/useLocale';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useServices} from '../../hooks/useServices';
 import {ScreenName} from '../../routes/screenName';
@@ -11,6 +12,7 @@ import {PlatformPayRow} from './PlatformPayRow';
 import {ProcessorNote} from './ProcessorNote';
 
 export function AddPaymentMethodScreen() {
+  const {t} = useLocale();
   const navigation = useAppNavigation();
   const {platformPay} = useServices();
   const [provider, setProvider] = useState<PlatformPayProvider | null>(null);
@@ -19,15 +21,12 @@ export function AddPaymentMethodScreen() {
   }, [platformPay]);
 
   return (
-    <Screen title="Add a way to pay">
-      <Text color="textSecondary">
-        Nothing is charged now. The method you add becomes your default and
-        works at every operator.
-      </Text>
+    <Screen title={t('wallet.addMethod.title')}>
+      <Text color="textSecondary">{t('wallet.addMethod.introduction')}</Text>
       <ListRow
         icon={CreditCard}
-        title="Credit or debit card"
-        subtitle="Enter it on a secure page."
+        title={t('wallet.addMethod.cardTitle')}
+        subtitle={t('wallet.addMethod.cardHint')}
         onPress={() => navigation.navigate(ScreenName.AddCard)}
       />
       {provider && <PlatformPayRow provider={provider} />}

@@ -16,7 +16,10 @@ export function CouponForm() {
     onSuccess(_result, {code}) {
       form.reset();
       Keyboard.dismiss();
-      showToast({tone: 'success', message: `${code} is saved.`});
+      showToast({
+        tone: 'success',
+        message: t('wallet.promotions.saved', {code}),
+      });
     },
     onFailure(failure) {
       form.setError('code', {message: getFailureMessage(locale, failure)});
@@ -27,9 +30,9 @@ export function CouponForm() {
     <FormTextField
       control={form.control}
       name="code"
-      label="Promo code"
-      placeholder="Enter a code"
-      hint="Your best code applies automatically when you pay. Some operators let codes combine."
+      label={t('wallet.promotions.codeLabel')}
+      placeholder={t('wallet.promotions.codePlaceholder')}
+      hint={t('wallet.promotions.codeHint')}
       autoCapitalize="characters"
       autoComplete="off"
       autoCorrect={false}
@@ -38,7 +41,7 @@ export function CouponForm() {
       trailing={
         <Button
           label={t('common.action.save')}
-          accessibilityLabel="Save code"
+          accessibilityLabel={t('wallet.promotions.saveLabel')}
           isLoading={form.submission.isPending}
           onPress={form.submitForm}
         />

@@ -1,5 +1,9 @@
+import {compact} from 'es-toolkit';
 import TicketPercent from 'lucide-react-native/icons/ticket-percent';
-import {formatInstant} from '../../../domain/localization/format';
+import {
+  formatInstant,
+  formatPercent,
+} from '../../../domain/localization/format';
 import type {Locale} from '../../../domain/localization/locale';
 import type {UserCoupon} from '../../../domain/schemas/coupon';
 import {ListRow} from '../../components/controls/ListRow';
@@ -14,26 +18,31 @@ interface CouponRowProps {
 
 export function CouponRow({coupon}: CouponRowProps) {
   const locale = useLocale();
+  const {t} = locale;
   const navigation = useAppNavigation();
   const formatCents = useMoneyFormat();
   const {amountOffCents, minSpendCents, operatorName, receiptId} = coupon;
   const color = coupon.state === 'saved' ? 'primary' : 'textSecondary';
   const discount =
     amountOffCents === null
-      ? `${coupon.percentOff}%`
+      ? formatPercent(locale, coupon.percentOff ?? 0)
       : formatCents(amountOffCents);
-  const operatorTerm = operatorName ? `${operatorName} only` : 'Any operator';
-  const spendTerm = minSpendCents
-    ? `\nMinimum spend ${formatCents(minSpendCents)}`
-    : '';
+  const terms = compact([
+    operatorName
+      ? t('wallet.coupon.singleOperator', {operatorName})
+      : t('wallet.coupon.anyOperator'),
+    minSpendCents &&
+      t('wallet.coupon.minimumSpend', {amount: formatCents(minSpendCents)}),
+    formatValidity(locale, coupon),
+  ]);
 
   return (
     <ListRow
       icon={TicketPercent}
       iconColor={color}
       title={coupon.code}
-      subtitle={`${operatorTerm}${spendTerm}\n${formatValidity(locale, coupon)}`}
-      value={`${discount} off`}
+      subtitle={terms.join('\n')}
+      value={t('wallet.coupon.discount', {discount})}
       valueColor={color}
       onPress={
         receiptId
@@ -48,10 +57,11 @@ function formatValidity(
   locale: Locale,
   {state, validUntil}: UserCoupon,
 ): string {
+  const {t} = locale;
   const date = formatInstant(locale, validUntil, 'date');
   return {
-    saved: `Valid until ${date}`,
-    used: 'Used · View receipt',
-    expired: `Expired ${date}`,
+    saved: t('wallet.coupon.validUntil', {date}),
+    used: t('wallet.coupon.used'),
+    expired: t('wallet.coupon.expired', {date}),
   }[state];
 }

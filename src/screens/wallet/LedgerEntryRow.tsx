@@ -20,6 +20,7 @@ interface LedgerEntryRowProps {
 
 export function LedgerEntryRow({entry}: LedgerEntryRowProps) {
   const locale = useLocale();
+  const {t} = locale;
   const navigation = useAppNavigation();
   const formatCents = useMoneyFormat();
   const {type, amountCents, receiptId, description, sourceLabel} = entry;
@@ -33,14 +34,15 @@ export function LedgerEntryRow({entry}: LedgerEntryRowProps) {
   const amount = formatCents(amountCents);
   // A coupon is not a payment, so its amount is omitted from the amount column.
   const isCoupon = type === 'coupon';
+  const code = sourceLabel ?? '';
   const couponText = isCredit
-    ? `${sourceLabel} took ${amount} off`
-    : `${sourceLabel} is back in Promotions`;
-  const sourceText = isCoupon ? couponText : (sourceLabel ?? 'Wallet');
+    ? t('wallet.activity.couponUsedDetail', {code, amount})
+    : t('wallet.activity.couponReturnedDetail', {code});
+  const sourceText = isCoupon ? couponText : (sourceLabel ?? t('wallet.title'));
 
   return (
     <ListRow
-      {...getIconAndTitle(entry)}
+      {...getIconAndTitle(locale, entry)}
       subtitle={`${description}\n${date} · ${sourceText}`}
       value={isCoupon ? undefined : `${isCredit ? '+' : ''}${amount}`}
       valueColor={isCredit ? 'success' : 'text'}
@@ -63,26 +65,34 @@ function formatEntryDate(
   return formatInstant(locale, instantMs, 'date', trip?.timezone);
 }
 
-function getIconAndTitle({type, source, amountCents, rideId}: LedgerEntry) {
+function getIconAndTitle(
+  {t}: Locale,
+  {type, source, amountCents, rideId}: LedgerEntry,
+) {
   switch (type) {
     case 'charge':
       if (amountCents > 0) {
-        return {icon: Wallet, title: 'Added to wallet'};
+        return {icon: Wallet, title: t('wallet.activity.topUp')};
       }
       return {
         icon: source === 'card' ? CreditCard : Wallet,
-        title: rideId ? 'Ride' : 'Booking',
+        title: rideId
+          ? t('wallet.activity.ride')
+          : t('wallet.activity.booking'),
       };
     case 'refund':
-      return {icon: Undo2, title: 'Refund'};
+      return {icon: Undo2, title: t('wallet.activity.refund')};
     case 'promo_credit':
-      return {icon: Gift, title: 'Promo credit'};
+      return {icon: Gift, title: t('wallet.activity.promoCredit')};
     case 'goodwill':
-      return {icon: HeartHandshake, title: 'Goodwill credit'};
+      return {icon: HeartHandshake, title: t('wallet.activity.goodwillCredit')};
     case 'coupon':
       return {
         icon: TicketPercent,
-        title: amountCents > 0 ? 'Coupon used' : 'Coupon returned',
+        title:
+          amountCents > 0
+            ? t('wallet.activity.couponUsed')
+            : t('wallet.activity.couponReturned'),
       };
   }
 }

@@ -3,6 +3,7 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import {sumCents} from '../../../domain/billing/money';
 import {formatInstant, formatMoney} from '../../../domain/localization/format';
+import type {Locale} from '../../../domain/localization/locale';
 import type {Receipt} from '../../../domain/schemas/receipt';
 import {ListRow} from '../../components/controls/ListRow';
 import {useLocale} from '../../components/useLocale';
@@ -17,16 +18,20 @@ interface OpenReceiptRowProps {
 /** A debt, a pending charge or a pending refund. Its ledger entry is written when it completes. */
 export function OpenReceiptRow({receipt}: OpenReceiptRowProps) {
   const locale = useLocale();
+  const {t} = locale;
   const navigation = useAppNavigation();
   const {id: receiptId, trip, paymentMethodLabel} = receipt;
-  const {icon, title, status, amountCents, instantMs} = getOpenAmount(receipt);
+  const {icon, title, status, amountCents, instantMs} = getOpenAmount(
+    locale,
+    receipt,
+  );
   const date = formatInstant(locale, instantMs, 'date', trip.timezone);
 
   return (
     <ListRow
       icon={icon}
       title={title}
-      subtitle={`${trip.fleetName}\n${date} · ${paymentMethodLabel ?? 'No card'}`}
+      subtitle={`${trip.fleetName}\n${date} · ${paymentMethodLabel ?? t('wallet.activity.noCard')}`}
       value={formatMoney(locale, amountCents, receipt.currency)}
       valueColor={status === 'declined' ? 'error' : 'textSecondary'}
       badge={getReceiptBadge(locale, status)}
@@ -35,22 +40,26 @@ export function OpenReceiptRow({receipt}: OpenReceiptRowProps) {
   );
 }
 
-function getOpenAmount(receipt: Receipt) {
+function getOpenAmount({t}: Locale, receipt: Receipt) {
   const {rideId, trip, paymentState} = receipt;
   const pendingRefunds = receipt.refunds.filter(refund => refund.isPending);
   if (pendingRefunds[0]) {
     return {
       icon: Undo2,
-      title: 'Refund',
+      title: t('wallet.activity.refund'),
       status: 'refund_pending' as const,
       amountCents: sumCents(pendingRefunds.map(refund => refund.cardCents)),
       instantMs: pendingRefunds[0].createdAt,
     };
   }
-  const chargeTitle = rideId ? 'Ride' : 'Booking';
+  const chargeTitle = rideId
+    ? t('wallet.activity.ride')
+    : t('wallet.activity.booking');
   return {
     icon: paymentState === 'declined' ? CircleAlert : CreditCard,
-    title: receipt.isOutstanding ? 'Unpaid ride' : chargeTitle,
+    title: receipt.isOutstanding
+      ? t('wallet.activity.unpaidRide')
+      : chargeTitle,
     status: paymentState,
     amountCents: receipt.cardCents,
     instantMs: rideId ? trip.startedAt : receipt.createdAt,

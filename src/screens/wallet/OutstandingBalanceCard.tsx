@@ -1,10 +1,12 @@
 import {StyleSheet} from 'react-native';
 import {formatPaymentMethod} from '../../../domain/billing/paymentMethod';
+import type {Locale} from '../../../domain/localization/locale';
 import type {Receipt} from '../../../domain/schemas/receipt';
 import {Button} from '../../components/controls/Button';
 import {Card} from '../../components/layout/Card';
 import {DetailRow} from '../../components/layout/DetailRow';
 import {Text} from '../../components/layout/Text';
+import {useLocale} from '../../components/useLocale';
 import {colors} from '../../constants/theme';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useMoneyFormat, useUser} from '../../hooks/useUser';
@@ -20,6 +22,7 @@ interface OutstandingBalanceCardProps {
 export function OutstandingBalanceCard({
   isVisible,
 }: OutstandingBalanceCardProps) {
+  const {t} = useLocale();
   const {outstandingBalanceCents} = useUser();
   const formatCents = useMoneyFormat();
   const balance = useOutstandingBalance();
@@ -32,18 +35,22 @@ export function OutstandingBalanceCard({
     <Card style={styles.card}>
       <DetailRow
         isEmphasized
-        label="Unpaid balance"
+        label={t('wallet.outstandingBalance.label')}
         value={formatCents(outstandingBalanceCents)}
         valueColor="error"
       />
       {pendingReceipt ? (
         <>
           <Text>
-            {`Your payment of ${formatCents(pendingReceipt.cardCents)} with ${pendingReceipt.paymentMethodLabel} is still open. It has to finish before you can use another card, so you won’t be charged twice.`}
+            {t('wallet.outstandingBalance.pendingPayment', {
+              amount: formatCents(pendingReceipt.cardCents),
+              paymentMethod:
+                pendingReceipt.paymentMethodLabel ?? t('billing.row.card'),
+            })}
           </Text>
           <Button
             size="compact"
-            label="Finish this payment"
+            label={t('wallet.outstandingBalance.finishPayment')}
             isLoading={isPaying}
             onPress={payBalance}
           />
@@ -60,6 +67,8 @@ function PayControls({
   isPaying,
   payBalance,
 }: ReturnType<typeof useOutstandingBalance>) {
+  const locale = useLocale();
+  const {t} = locale;
   const navigation = useAppNavigation();
   const user = useUser();
   const {defaultMethod} = usePaymentMethods();
@@ -70,13 +79,13 @@ function PayControls({
 
   return (
     <>
-      <Text>{formatDecline(declinedReceipt)}</Text>
+      <Text>{formatDecline(locale, declinedReceipt)}</Text>
       {user.walletBalanceCents > 0 && (
-        <Text>Your wallet credit is used first.</Text>
+        <Text>{t('wallet.outstandingBalance.creditHint')}</Text>
       )}
       {defaultMethod && (
         <DetailRow
-          label="Pay with"
+          label={t('wallet.outstandingBalance.methodLabel')}
           value={formatPaymentMethod(defaultMethod)}
         />
       )}
@@ -84,13 +93,13 @@ function PayControls({
         <>
           <Button
             size="compact"
-            label={`Pay ${amount}`}
+            label={t('wallet.outstandingBalance.pay', {amount})}
             isLoading={isPaying}
             onPress={payBalance}
           />
           <Button
             variant="link"
-            label="Use another card"
+            label={t('wallet.outstandingBalance.changeCard')}
             isDisabled={isPaying}
             onPress={() => navigation.navigate(ScreenName.PaymentMethods)}
           />
@@ -98,7 +107,7 @@ function PayControls({
       ) : (
         <Button
           size="compact"
-          label="Add a card to pay"
+          label={t('wallet.outstandingBalance.addCard')}
           onPress={() => navigation.navigate(ScreenName.AddPaymentMethod)}
         />
       )}
@@ -106,14 +115,18 @@ function PayControls({
   );
 }
 
-function formatDecline(receipt: Receipt | undefined): string {
+function formatDecline({t}: Locale, receipt: Receipt | undefined): string {
   if (!receipt) {
-    return 'Pay to ride again.';
+    return t('wallet.outstandingBalance.instruction');
   }
-  const {paymentMethodLabel, declineReason} = receipt;
+  const {paymentMethodLabel} = receipt;
+  const declineReason = receipt.declineReason ?? '';
   return paymentMethodLabel
-    ? `${paymentMethodLabel} was declined. ${declineReason} Pay to ride again.`
-    : `The payment was declined. ${declineReason} Pay to ride again.`;
+    ? t('wallet.outstandingBalance.methodDeclined', {
+        paymentMethod: paymentMethodLabel,
+        declineReason,
+      })
+    : t('wallet.outstandingBalance.paymentDeclined', {declineReason});
 }
 
 const styles = StyleSheet.create({

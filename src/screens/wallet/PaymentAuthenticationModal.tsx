@@ -15,6 +15,7 @@ import {
 
 /** Covers whichever screen's request needs 3-D Secure. That request continues when this closes. */
 export function PaymentAuthenticationModal() {
+  const {t} = useLocale();
   const dispatch = useAppDispatch();
   const page = useAppSelector(selectAuthenticationPage);
 
@@ -32,10 +33,14 @@ export function PaymentAuthenticationModal() {
       navigationBarTranslucent
       onRequestClose={closePage}>
       <Screen
-        title="Security check"
+        title={t('wallet.authentication.title')}
         isScrollable={false}
         headerRight={
-          <IconButton icon={X} label="Cancel payment" onPress={closePage} />
+          <IconButton
+            icon={X}
+            label={t('wallet.authentication.cancel')}
+            onPress={closePage}
+          />
         }>
         <AuthenticationPage page={page} onReturn={closePage} />
       </Screen>
@@ -56,8 +61,8 @@ function AuthenticationPage({page, onReturn}: AuthenticationPageProps) {
   return hasFailed ? (
     <EmptyState
       illustration="error"
-      title="Your bank’s page didn’t load"
-      message="Check your connection and try again."
+      title={t('wallet.authentication.loadError.title')}
+      message={t('wallet.authentication.loadError.message')}
       action={{
         label: t('common.action.tryAgain'),
         onPress: () => setHasFailed(false),

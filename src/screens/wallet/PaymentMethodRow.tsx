@@ -4,6 +4,7 @@ import {
   formatPaymentMethod,
   isCardExpired,
 } from '../../../domain/billing/paymentMethod';
+import type {Locale} from '../../../domain/localization/locale';
 import type {PaymentMethod} from '../../../domain/schemas/payment';
 import {HOUR_MS} from '../../../domain/time';
 import {IconButton} from '../../components/controls/IconButton';
@@ -11,6 +12,7 @@ import {SelectionMark} from '../../components/controls/SelectionMark';
 import {Touchable} from '../../components/controls/Touchable';
 import {Card} from '../../components/layout/Card';
 import {RowText} from '../../components/layout/RowText';
+import {useLocale} from '../../components/useLocale';
 import {colors, spacing} from '../../constants/theme';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 
@@ -27,8 +29,10 @@ export function PaymentMethodRow({
   onChoose,
   onRemove,
 }: PaymentMethodRowProps) {
+  const locale = useLocale();
+  const {t} = locale;
   const label = formatPaymentMethod(method);
-  const expiry = formatExpiry(method, useCurrentTime(HOUR_MS));
+  const expiry = formatExpiry(locale, method, useCurrentTime(HOUR_MS));
 
   return (
     <Card style={[styles.card, isDefault && styles.defaultCard]}>
@@ -40,23 +44,34 @@ export function PaymentMethodRow({
         <SelectionMark shape="radio" isSelected={isDefault} />
         <RowText
           title={label}
-          description={isDefault ? `Default · ${expiry}` : expiry}
+          description={
+            isDefault
+              ? t('wallet.paymentMethods.defaultWithExpiry', {expiry})
+              : expiry
+          }
         />
       </Touchable>
       <IconButton
         icon={Trash2}
         color="textSecondary"
-        label={`Remove ${label}`}
+        label={t('wallet.paymentMethods.removeLabel', {paymentMethod: label})}
         onPress={onRemove}
       />
     </Card>
   );
 }
 
-function formatExpiry(method: PaymentMethod, nowMs: number): string {
+function formatExpiry(
+  {t}: Locale,
+  method: PaymentMethod,
+  nowMs: number,
+): string {
   const month = String(method.expiryMonth).padStart(2, '0');
   const year = String(method.expiryYear).slice(-2);
-  return `${isCardExpired(method, nowMs) ? 'Expired' : 'Expires'} ${month}/${year}`;
+  const monthAndYear = `${month}/${year}`;
+  return isCardExpired(method, nowMs)
+    ? t('wallet.paymentMethods.expired', {monthAndYear})
+    : t('wallet.paymentMethods.expires', {monthAndYear});
 }
 
 const styles = StyleSheet.create({

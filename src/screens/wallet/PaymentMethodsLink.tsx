@@ -1,6 +1,7 @@
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import {formatPaymentMethod} from '../../../domain/billing/paymentMethod';
 import {ListRow} from '../../components/controls/ListRow';
+import {useLocale} from '../../components/useLocale';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useUser} from '../../hooks/useUser';
 import {usePaymentMethods} from '../../hooks/wallet/usePaymentMethods';
@@ -8,6 +9,7 @@ import {ScreenName} from '../../routes/screenName';
 import {AddPaymentMethodButton} from './AddPaymentMethodButton';
 
 export function PaymentMethodsLink() {
+  const {t} = useLocale();
   const navigation = useAppNavigation();
   const {defaultPaymentMethodId} = useUser();
   const {defaultMethod} = usePaymentMethods();
@@ -18,7 +20,7 @@ export function PaymentMethodsLink() {
   return (
     <ListRow
       icon={CreditCard}
-      title="Payment methods"
+      title={t('wallet.paymentMethods.title')}
       subtitle={defaultMethod && formatPaymentMethod(defaultMethod)}
       onPress={() => navigation.navigate(ScreenName.PaymentMethods)}
     />

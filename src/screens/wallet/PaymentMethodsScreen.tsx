@@ -44,8 +44,8 @@ export function PaymentMethodsScreen() {
     },
   );
   const consequence = target?.isLast
-    ? 'You’ll need another before your next ride.'
-    : 'You can add it again at any time.';
+    ? t('wallet.paymentMethods.removal.lastMethodMessage')
+    : t('wallet.paymentMethods.removal.message');
 
   function chooseDefaultMethod(paymentMethodId: string) {
     // After an unknown outcome, only a new submit stops the retries of the previous choice.
@@ -55,17 +55,19 @@ export function PaymentMethodsScreen() {
   }
 
   return (
-    <Screen title="Payment methods" footer={<AddPaymentMethodButton />}>
+    <Screen
+      title={t('wallet.paymentMethods.title')}
+      footer={<AddPaymentMethodButton />}>
       <AsyncContent status={status} hasContent={hasMethods} onRetry={retry}>
         {hasMethods ? (
           <Text color="textSecondary">
-            Your default pays for rides and bookings at every operator.
+            {t('wallet.paymentMethods.introduction')}
           </Text>
         ) : (
           <EmptyState
             illustration="wallet"
-            title="No payment method yet"
-            message="Add one to start riding."
+            title={t('wallet.paymentMethods.empty.title')}
+            message={t('wallet.paymentMethods.empty.message')}
           />
         )}
         {methods.map(method => (
@@ -85,9 +87,9 @@ export function PaymentMethodsScreen() {
       {hasUnfinishedRide && target?.isLast ? (
         <Dialog
           {...dialogProps}
-          title="Your ride needs this card"
-          message="Add another payment method first, or remove this one after your ride has ended and synced."
-          confirmLabel="OK"
+          title={t('wallet.paymentMethods.unfinishedRide.title')}
+          message={t('wallet.paymentMethods.unfinishedRide.message')}
+          confirmLabel={t('wallet.paymentMethods.unfinishedRide.confirm')}
           cancelLabel={null}
           onConfirm={dialogProps.onCancel}
         />
@@ -95,7 +97,7 @@ export function PaymentMethodsScreen() {
         <Dialog
           {...dialogProps}
           isDestructive
-          title="Remove this card?"
+          title={t('wallet.paymentMethods.removal.title')}
           message={target && `${formatPaymentMethod(target)}\n${consequence}`}
           confirmLabel={t('common.action.remove')}
         />

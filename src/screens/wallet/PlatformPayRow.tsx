@@ -16,10 +16,11 @@ import {
 
 export function PlatformPayRow({provider}: {provider: PlatformPayProvider}) {
   const locale = useLocale();
+  const {t} = locale;
   const {platformPay, PlatformPayButton} = useServices();
   const {currency} = useUser();
   const formatCents = useMoneyFormat();
-  const label = PLATFORM_PAY_NAMES[provider];
+  const providerName = PLATFORM_PAY_NAMES[provider];
   const save = useSavePaymentMethod({screenCount: 1});
   const [sheetError, setSheetError] = useState<string>();
   const {isPending: isSheetOpen, handlePress} = usePendingPress(addProvider);
@@ -35,7 +36,7 @@ export function PlatformPayRow({provider}: {provider: PlatformPayProvider}) {
         save.submit({kind: provider, token});
       }
     } catch {
-      setSheetError(`${label} didn’t finish. Try again, or add a card.`);
+      setSheetError(t('wallet.platformPay.failed', {providerName}));
     }
   }
 
@@ -47,10 +48,16 @@ export function PlatformPayRow({provider}: {provider: PlatformPayProvider}) {
         onPress={handlePress}
       />
       <Text color="textSecondary" align="center">
-        {`${label} shows ${formatCents(SHEET_TOTAL_CENTS)} to check your card. You aren’t charged.`}
+        {t('wallet.platformPay.hint', {
+          providerName,
+          amount: formatCents(SHEET_TOTAL_CENTS),
+        })}
       </Text>
       {isPending && (
-        <ActivityIndicator aria-label="Adding" color={colors.primary} />
+        <ActivityIndicator
+          aria-label={t('wallet.platformPay.pendingLabel')}
+          color={colors.primary}
+        />
       )}
       {errorMessage && <Banner tone="error" message={errorMessage} />}
     </View>

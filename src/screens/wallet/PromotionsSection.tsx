@@ -1,18 +1,16 @@
 import {ScrollView, StyleSheet} from 'react-native';
 import {AsyncContent} from '../../components/feedback/AsyncContent';
 import {EmptyState} from '../../components/feedback/EmptyState';
+import {useLocale} from '../../components/useLocale';
 import {spacing} from '../../constants/theme';
 import {usePromotions} from '../../hooks/wallet/usePromotions';
 import {CouponForm} from './CouponForm';
 import {CouponGroup} from './CouponGroup';
 
-const GROUPS = [
-  {state: 'saved', title: 'Saved'},
-  {state: 'used', title: 'Used'},
-  {state: 'expired', title: 'Expired'},
-];
+const COUPON_STATES = ['saved', 'used', 'expired'] as const;
 
 export function PromotionsSection() {
+  const {t} = useLocale();
   const {coupons, status, retry} = usePromotions();
 
   return (
@@ -27,14 +25,14 @@ export function PromotionsSection() {
         {coupons.length === 0 && (
           <EmptyState
             illustration="coupon"
-            title="No codes yet"
-            message="Have a promo code? Enter it above."
+            title={t('wallet.promotions.empty.title')}
+            message={t('wallet.promotions.empty.message')}
           />
         )}
-        {GROUPS.map(({state, title}) => (
+        {COUPON_STATES.map(state => (
           <CouponGroup
             key={state}
-            title={title}
+            title={t(`wallet.promotions.group.${state}`)}
             coupons={coupons.filter(coupon => coupon.state === state)}
           />
         ))}

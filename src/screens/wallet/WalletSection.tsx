@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {PagedList} from '../../components/layout/PagedList';
 import {SectionTitle} from '../../components/layout/SectionTitle';
+import {useLocale} from '../../components/useLocale';
 import {spacing} from '../../constants/theme';
 import {usePagedList} from '../../hooks/usePagedList';
 import {useUser} from '../../hooks/useUser';
@@ -14,6 +15,7 @@ import {OutstandingBalanceCard} from './OutstandingBalanceCard';
 import {PaymentMethodsLink} from './PaymentMethodsLink';
 
 export function WalletSection() {
+  const {t} = useLocale();
   const {id: userId, outstandingBalanceCents} = useUser();
   const openReceipts = useOpenReceipts();
   const ledger = usePagedList(useListLedgerEntriesInfiniteQuery(userId));
@@ -27,7 +29,7 @@ export function WalletSection() {
           <BalanceCard />
           <PaymentMethodsLink />
           <View style={styles.activity}>
-            <SectionTitle title="Activity" />
+            <SectionTitle title={t('wallet.activity.title')} />
             {openReceipts.map(receipt => (
               <OpenReceiptRow key={receipt.id} receipt={receipt} />
             ))}
@@ -39,8 +41,8 @@ export function WalletSection() {
         openReceipts.length === 0 && (
           <EmptyState
             illustration="wallet"
-            title="No activity yet"
-            message="Every charge, refund and credit will be listed here."
+            title={t('wallet.activity.empty.title')}
+            message={t('wallet.activity.empty.message')}
           />
         )
       }
