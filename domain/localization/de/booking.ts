@@ -18,9 +18,9 @@ export const booking: Catalogue['booking'] = {
     dayMidnight: 'einschließlich {{day}}',
   },
   pickup: {
-    bike: 'Nimm ein beliebiges Fahrrad von {{fleetName}}',
-    ebike: 'Nimm ein beliebiges E-Bike von {{fleetName}}',
-    cargo: 'Nimm ein beliebiges Lastenrad von {{fleetName}}',
+    bike: 'Nimm dir ein Fahrrad von {{fleetName}}',
+    ebike: 'Nimm dir ein E-Bike von {{fleetName}}',
+    cargo: 'Nimm dir ein Lastenrad von {{fleetName}}',
   },
   conditions: {
     closed: 'Die Flotte ist für den Rest dieser Buchung geschlossen.',
@@ -68,9 +68,9 @@ export const booking: Catalogue['booking'] = {
     inviteeCount_one: '{{count}} Person wird eingeladen',
     inviteeCount_other: '{{count}} Personen werden eingeladen',
     freeBikeCount_one:
-      'Ein Rad ist für dich. Es ist noch Platz für {{count}} Person.',
+      'Ein Rad ist für dich. Es ist noch Platz für {{count}} Person.',
     freeBikeCount_other:
-      'Ein Rad ist für dich. Es ist noch Platz für {{count}} Personen.',
+      'Ein Rad ist für dich. Es ist noch Platz für {{count}} Personen.',
     title: 'Gruppe',
     add: 'Personen einladen',
     emailsLabel: 'E-Mail-Adressen der anderen',

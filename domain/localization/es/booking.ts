@@ -65,9 +65,9 @@ export const booking: Catalogue['booking'] = {
     inviteeCount_one: '{{count}} persona por invitar',
     inviteeCount_other: '{{count}} personas por invitar',
     freeBikeCount_one:
-      'Una bici es para ti. Queda sitio para {{count}} persona más.',
+      'Una bici es para ti. Queda sitio para {{count}} persona más.',
     freeBikeCount_other:
-      'Una bici es para ti. Queda sitio para {{count}} personas más.',
+      'Una bici es para ti. Queda sitio para {{count}} personas más.',
     title: 'Participantes',
     add: 'Invitar',
     emailsLabel: 'Correos de participantes',

@@ -68,8 +68,8 @@ export const booking: Catalogue['booking'] = {
   riders: {
     inviteeCount_one: '{{count}} personne à inviter',
     inviteeCount_other: '{{count}} personnes à inviter',
-    freeBikeCount_one: 'Un vélo est pour vous. Il reste {{count}} place.',
-    freeBikeCount_other: 'Un vélo est pour vous. Il reste {{count}} places.',
+    freeBikeCount_one: 'Un vélo est pour vous. Il reste {{count}} place.',
+    freeBikeCount_other: 'Un vélo est pour vous. Il reste {{count}} places.',
     title: 'Participants',
     add: 'Inviter',
     emailsLabel: 'E-mails des participants',

@@ -70,14 +70,12 @@ export function BookingCaveats({
         {caveats.map(({Icon, text, action}) => (
           <View key={text} style={isLargeText ? styles.column : styles.row}>
             {!isLargeText && <Icon color={colors.warning} size={sizes.icon} />}
-            <Text style={!isLargeText && styles.text}>{text}</Text>
-            {action && (
-              <Button
-                variant="link"
-                style={!isLargeText && styles.action}
-                {...action}
-              />
-            )}
+            <View style={!isLargeText && styles.content}>
+              <Text>{text}</Text>
+              {action && (
+                <Button variant="link" style={styles.action} {...action} />
+              )}
+            </View>
           </View>
         ))}
       </View>
@@ -96,8 +94,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.warningSurface,
   },
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  column: {alignItems: 'flex-start', paddingVertical: spacing.xs},
-  text: {flex: 1},
-  // Keeps the 44-point target without making its row taller than the others.
-  action: {marginVertical: -spacing.sm},
+  column: {paddingVertical: spacing.xs},
+  content: {flex: 1},
+  // Keeps the 44-point target without adding its padding to the row's height.
+  action: {alignSelf: 'flex-start', marginVertical: -spacing.sm},
 });

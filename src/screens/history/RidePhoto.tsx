@@ -37,7 +37,7 @@ export function RidePhoto({label, photoUrl}: RidePhotoProps) {
             {hasFailed ? (
               <>
                 <ImageOff color={colors.textSecondary} size={sizes.iconLarge} />
-                <Text variant="captionStrong" color="primary">
+                <Text variant="captionStrong" color="primary" align="center">
                   {t('common.action.tryAgain')}
                 </Text>
               </>
