@@ -57,6 +57,7 @@ const TEST_FILES = ['tests/**', '**/*.test.ts', '**/*.test.tsx'];
 
 /** Where rider text must come from the catalogues. */
 const TRANSLATED_PATHS = [
+  'src/{hooks/ride,redux,screens/ride}/**',
   'functions/src/{account,auth,bookings,links,notifications,payments,rides,support}/**',
   'domain/{account,billing,booking,callables,fleet,ride}/**',
   'src/{components,navigators,services}/**',

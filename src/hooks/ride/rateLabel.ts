@@ -17,12 +17,15 @@ export function formatRateLabel(
   meter: RideMeter,
   context: RateContext,
 ): string {
+  const {t} = locale;
   const {taxRatePct, pricesIncludeTax} = ride.operator;
   const rate = formatCurrentRate(locale, ride, meter, context);
   if (taxRatePct === 0 || ride.state === 'paused') {
     return rate;
   }
-  return pricesIncludeTax ? `${rate} · tax included` : `${rate} · before tax`;
+  return pricesIncludeTax
+    ? t('ride.meter.rateIncludingTax', {rate})
+    : t('ride.meter.rateBeforeTax', {rate});
 }
 
 function formatCurrentRate(
@@ -31,14 +34,18 @@ function formatCurrentRate(
   {costCents, uncappedCents, coveredUntil}: RideMeter,
   {currency, isLockUnconfirmed, nowMs}: RateContext,
 ): string {
+  const {t} = locale;
   const rate = formatRate(locale, pricing, currency);
   if (coveredUntil !== null) {
-    return `Booked until ${formatDeadline(locale, coveredUntil, timezone, nowMs)}, then ${rate}`;
+    return t('ride.meter.bookedUntil', {
+      deadline: formatDeadline(locale, coveredUntil, timezone, nowMs),
+      rate,
+    });
   }
   if (state === 'paused') {
     return isLockUnconfirmed
-      ? 'The meter runs if the lock has opened'
-      : 'No charge while paused';
+      ? t('ride.meter.lockUnconfirmed')
+      : t('ride.meter.freePause');
   }
-  return costCents < uncappedCents ? 'Daily cap applied' : rate;
+  return costCents < uncappedCents ? t('ride.meter.dailyCapApplied') : rate;
 }

@@ -2,6 +2,7 @@ import {compact, sortBy, unionBy} from 'es-toolkit';
 import {getDistance} from 'geolib';
 import {useMemo, useState} from 'react';
 import type {EndPosition} from '../../../domain/geo/fleetGeometry';
+import type {Locale} from '../../../domain/localization/locale';
 import type {Bounds, Position} from '../../../domain/schemas/common';
 import type {ParkingArea, Zone} from '../../../domain/schemas/fleet';
 import {useLocale} from '../../components/useLocale';
@@ -62,7 +63,8 @@ export function useRideMap(guide: ParkingGuide) {
       bikePosition,
       riderPosition && getDistance(riderPosition, bikePosition),
     );
-  const destinationMarker = destination && createDestinationMarker(destination);
+  const destinationMarker =
+    destination && createDestinationMarker(locale, destination);
 
   function handleMarkerPress(markerId: string) {
     const area =
@@ -116,16 +118,16 @@ function useRideOutlines(
   }, [fleetId, geometry, panned.parkingAreas, panned.zones]);
 }
 
-function createDestinationMarker({
-  position,
-  parkingArea,
-}: EndPosition): MapMarker {
+function createDestinationMarker(
+  {t}: Locale,
+  {position, parkingArea}: EndPosition,
+): MapMarker {
   return {
     id: 'destination',
     position,
     accessibilityLabel: parkingArea
-      ? `Nearest parking, ${parkingArea.name}`
-      : 'Nearest allowed spot',
+      ? t('ride.map.nearestParkingLabel', {name: parkingArea.name})
+      : t('ride.map.nearestSpotLabel'),
     appearance: {kind: 'destination', isParkingArea: parkingArea !== null},
   };
 }

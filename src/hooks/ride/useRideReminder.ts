@@ -10,15 +10,6 @@ import {useAppSelector} from '../useStore';
 import {useUser} from '../useUser';
 import {useOpenRide} from './useRide';
 
-const RUNNING_TEXT = {
-  title: 'Still riding?',
-  body: 'Your ride has been running for an hour. If you’ve finished, open Anyspoke and end it.',
-};
-const PAUSED_TEXT = {
-  title: 'Your ride is still paused',
-  body: 'The bike has been held for you for an hour. Resume your ride, or end it if you’ve finished.',
-};
-
 /** Schedules the reminder of a ride that is left running or paused, or of a reservation that is about to expire. */
 export function useRideReminder(): void {
   const locale = useLocale();
@@ -39,10 +30,11 @@ export function useRideReminder(): void {
 }
 
 function useOpenRideReminder(): Reminder | null {
+  const {t} = useLocale();
   const offsetMs = useAppSelector(selectServerClockOffsetMs);
   const ride = useOpenRide();
   const reminderTimeMs = ride && getRideReminderTime(ride);
-  const text = ride?.state === 'paused' ? PAUSED_TEXT : RUNNING_TEXT;
+  const kind = ride?.state === 'paused' ? 'paused' : 'running';
 
   return useMemo(
     () =>
@@ -50,10 +42,11 @@ function useOpenRideReminder(): Reminder | null {
         ? null
         : {
             id: 'open-ride',
-            ...text,
+            title: t(`ride.reminder.${kind}.title`),
+            body: t(`ride.reminder.${kind}.body`),
             target: {kind: 'ride'},
             triggerAt: reminderTimeMs - offsetMs,
           },
-    [reminderTimeMs, offsetMs, text],
+    [reminderTimeMs, offsetMs, kind, t],
   );
 }

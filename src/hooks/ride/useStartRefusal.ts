@@ -55,11 +55,14 @@ export function useStartBlockerActions(): Partial<
 
   return {
     ride_in_progress: {
-      label: 'Open ride',
+      label: t('ride.start.blockerAction.openRide'),
       onPress: () => navigation.navigate(ScreenName.ActiveRide),
     },
     id_required: {
-      label: idStatus === 'pending' ? 'Status' : t('common.action.verifyId'),
+      label:
+        idStatus === 'pending'
+          ? t('ride.start.blockerAction.showIdStatus')
+          : t('common.action.verifyId'),
       onPress: () =>
         navigation.navigate(ScreenName.IdVerification, {isForRide: true}),
     },
@@ -68,7 +71,7 @@ export function useStartBlockerActions(): Partial<
       onPress: () => openTab(ScreenName.Wallet, {section: 'wallet'}),
     },
     payment_method_required: {
-      label: 'Add',
+      label: t('ride.start.blockerAction.addPaymentMethod'),
       onPress: () => navigation.navigate(ScreenName.AddPaymentMethod),
     },
     card_declined: {

@@ -1,18 +1,18 @@
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import Hand from 'lucide-react-native/icons/hand';
+import type {PlainTextKey} from '../../../domain/localization/catalogue';
 import {Banner} from '../../components/feedback/Banner';
 import {useLocale} from '../../components/useLocale';
 import {getFailureMessage} from '../../hooks/failureMessages';
 import type {LockAttemptControls} from '../../hooks/ride/useLockAttempt';
 import type {RideActionFailure} from '../../redux/features/ride/rideAttemptSlice';
 
-const BLUETOOTH_OFFER =
-  'Stand next to the bike and use Bluetooth. It works without signal.';
-
-const SIGNAL_TITLES: Partial<Record<RideActionFailure['reason'], string>> = {
-  no_connection: 'You’re offline',
-  no_reply: 'We couldn’t reach Anyspoke',
+const SIGNAL_TITLE_KEYS: Partial<
+  Record<RideActionFailure['reason'], PlainTextKey>
+> = {
+  no_connection: 'ride.lock.offlineTitle',
+  no_reply: 'ride.lock.noReplyTitle',
 };
 
 interface LockAttemptBannerProps {
@@ -32,7 +32,7 @@ export function LockAttemptBanner({lock}: LockAttemptBannerProps) {
     return (
       <Banner
         icon={Hand}
-        title="Close the lock by hand"
+        title={t('ride.lock.closeByHand.title')}
         message={getFailureMessage(locale, failure)}
       />
     );
@@ -42,8 +42,8 @@ export function LockAttemptBanner({lock}: LockAttemptBannerProps) {
       <Banner
         tone="warning"
         icon={BluetoothOff}
-        title="Bluetooth access is off"
-        message="Anyspoke uses Bluetooth only to reach the lock when the signal is weak. Allow it, or keep trying over the network."
+        title={t('ride.lock.bluetoothDenied.title')}
+        message={t('ride.lock.bluetoothDenied.message')}
         action={{
           label: t('common.action.openSettings'),
           onPress: lock.openSettings,
@@ -51,15 +51,17 @@ export function LockAttemptBanner({lock}: LockAttemptBannerProps) {
       />
     );
   }
-  const title = failure
-    ? SIGNAL_TITLES[failure.reason]
-    : 'This is taking a while';
-  if (failure && !title) {
+  const titleKey = failure && SIGNAL_TITLE_KEYS[failure.reason];
+  if (failure && !titleKey) {
     return <Banner tone="error" message={getFailureMessage(locale, failure)} />;
   }
   return (
     isBluetoothOffered && (
-      <Banner icon={Bluetooth} title={title} message={BLUETOOTH_OFFER} />
+      <Banner
+        icon={Bluetooth}
+        title={t(titleKey ?? 'ride.lock.delayTitle')}
+        message={t('ride.lock.bluetoothOffer')}
+      />
     )
   );
 }

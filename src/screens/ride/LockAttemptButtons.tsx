@@ -2,7 +2,6 @@ import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import {useState} from 'react';
-import type {RideAction} from '../../../domain/schemas/lock';
 import {Button, type ButtonAction} from '../../components/controls/Button';
 import {ButtonRow} from '../../components/controls/ButtonRow';
 import {Dialog} from '../../components/feedback/Dialog';
@@ -11,36 +10,6 @@ import type {LockAttemptControls} from '../../hooks/ride/useLockAttempt';
 import {useOpenRide} from '../../hooks/ride/useRide';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {ScreenName} from '../../routes/screenName';
-
-const ACTION_LABELS: Record<RideAction, {bluetooth: string; progress: string}> =
-  {
-    unlock: {bluetooth: 'Unlock via Bluetooth', progress: 'Unlocking…'},
-    pause: {bluetooth: 'Pause via Bluetooth', progress: 'Pausing…'},
-    resume: {bluetooth: 'Resume via Bluetooth', progress: 'Resuming…'},
-    end: {bluetooth: 'Lock via Bluetooth', progress: 'Locking…'},
-    cancel: {bluetooth: 'Cancel via Bluetooth', progress: 'Cancelling…'},
-  };
-
-const METER_STOPS_TEXTS = {
-  title: 'End with the lock open?',
-  message:
-    'We’ll try the lock once more. If it stays open, we’ll stop the meter and open a ticket so the operator collects the bike. Leave it somewhere safe.',
-  confirmLabel: 'End and report',
-};
-
-const METER_RUNS_TEXTS = {
-  title: 'The meter keeps running',
-  message:
-    'We’ve taken your word twice in 30 days, so the meter runs until the lock closes or confirms a fault. We’ll try it again, and support can correct your bill.',
-  confirmLabel: 'Open a ticket',
-};
-
-const PAUSED_RIDE_TEXTS = {
-  title: 'End without reaching the lock?',
-  message:
-    'The bike was locked when your ride was paused. We’ll try the lock once more, then end your ride so you can start another.',
-  confirmLabel: 'End and report',
-};
 
 interface LockAttemptButtonsProps {
   lock: LockAttemptControls;
@@ -58,7 +27,6 @@ export function LockAttemptButtons({
     return null;
   }
   const {request, transport, failure, isPending, isBluetoothOffered} = attempt;
-  const labels = ACTION_LABELS[request.action];
   const networkAction = {
     label: t('common.action.tryAgain'),
     onPress: () => retryAction('network'),
@@ -68,21 +36,27 @@ export function LockAttemptButtons({
   function getMainAction() {
     if (closesByHand) {
       return {
-        label: 'I’ve closed it',
+        label: t('ride.lock.closeByHand.confirm'),
         onPress: () => retryAction(transport, {isAtBike: true}),
       };
     }
     return isBluetoothOffered
       ? {
           icon: Bluetooth,
-          label: labels.bluetooth,
+          label: t(`ride.lock.viaBluetooth.${request.action}`),
           onPress: () => retryAction('ble'),
         }
       : networkAction;
   }
 
   if (isPending && (!isBluetoothOffered || transport === 'ble')) {
-    return <Button {...networkAction} label={labels.progress} isLoading />;
+    return (
+      <Button
+        {...networkAction}
+        label={t(`ride.lock.progress.${request.action}`)}
+        isLoading
+      />
+    );
   }
   return (
     <>
@@ -101,6 +75,7 @@ export function LockAttemptButtons({
 }
 
 export function StuckLockButton({lock}: Pick<LockAttemptButtonsProps, 'lock'>) {
+  const {t} = useLocale();
   const navigation = useAppNavigation();
   const ride = useOpenRide();
   const [isDialogVisible, setIsDialogVisible] = useState(false);
@@ -110,7 +85,8 @@ export function StuckLockButton({lock}: Pick<LockAttemptButtonsProps, 'lock'>) {
   const rideId = ride.id;
   const isPaused = ride.state === 'paused';
   const stopsMeter = ride.jammedAt !== null || ride.reportAllowance !== null;
-  const openLockTexts = stopsMeter ? METER_STOPS_TEXTS : METER_RUNS_TEXTS;
+  const openLockDialogKind = stopsMeter ? 'meterStops' : 'meterRuns';
+  const dialogKind = isPaused ? 'paused' : openLockDialogKind;
 
   async function reportStuckLock() {
     setIsDialogVisible(false);
@@ -125,13 +101,17 @@ export function StuckLockButton({lock}: Pick<LockAttemptButtonsProps, 'lock'>) {
       <Button
         variant="secondary"
         size="compact"
-        label={isPaused ? 'End anyway' : 'Lock won’t close'}
+        label={
+          isPaused ? t('ride.stuckLock.endAnyway') : t('ride.stuckLock.report')
+        }
         onPress={() => setIsDialogVisible(true)}
       />
       <Dialog
         isVisible={isDialogVisible}
         icon={isPaused ? Lock : LockOpen}
-        {...(isPaused ? PAUSED_RIDE_TEXTS : openLockTexts)}
+        title={t(`ride.stuckLock.${dialogKind}.title`)}
+        message={t(`ride.stuckLock.${dialogKind}.message`)}
+        confirmLabel={t(`ride.stuckLock.${dialogKind}.confirm`)}
         onConfirm={reportStuckLock}
         onCancel={() => setIsDialogVisible(false)}
       />

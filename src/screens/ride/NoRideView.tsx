@@ -9,11 +9,11 @@ export function NoRideView() {
   const {t} = useLocale();
   const openTab = useTabNavigation();
   return (
-    <Screen title="Your ride">
+    <Screen title={t('ride.noRide.title')}>
       <SyncBanners />
       <EmptyState
         illustration="bike"
-        title="No ride in progress"
+        title={t('ride.noRide.message')}
         action={{
           label: t('common.action.findBike'),
           onPress: () => openTab(ScreenName.Map),

@@ -4,6 +4,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Pause from 'lucide-react-native/icons/pause';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {StyleSheet, View} from 'react-native';
+import type {PlainTextKey} from '../../../../domain/localization/catalogue';
 import {formatBikeName} from '../../../../domain/localization/format';
 import type {Locale} from '../../../../domain/localization/locale';
 import {
@@ -32,28 +33,29 @@ import {ZONE_APPEARANCES} from '../../map/AreaBanners';
 import {RideCost} from './RideCost';
 import {RideTimer} from './RideTimer';
 
-const TITLES: Record<Ride['state'], string> = {
-  unlocking: 'Unlock pending',
-  active: 'Ride in progress',
-  paused: 'Ride paused',
-  ending: 'Last ride',
-  ended: 'Last ride',
-  failed: 'Last ride',
+const TITLE_KEYS: Record<Ride['state'], PlainTextKey> = {
+  unlocking: 'ride.card.unlocking',
+  active: 'ride.card.active',
+  paused: 'ride.card.paused',
+  ending: 'ride.card.finished',
+  ended: 'ride.card.finished',
+  failed: 'ride.card.finished',
 };
 
 export function ActiveRideCard() {
   const locale = useLocale();
+  const {t} = locale;
   const navigation = useAppNavigation();
   const ride = useLatestRide();
   const isLockStateUnknown = useAppSelector(selectIsLockStateUnknown);
   const zoneStatus = describeZone(locale, useAppSelector(selectCurrentZones));
-  const syncStatus = describeSyncStatus(useRideQueue());
+  const syncStatus = describeSyncStatus(locale, useRideQueue());
   if (!ride || !(isRideOpen(ride) || isBilledFailure(ride) || syncStatus)) {
     return null;
   }
   const title = isBilledFailure(ride)
-    ? 'Your bike is unlocked'
-    : TITLES[ride.state];
+    ? t('ride.card.lockOpen')
+    : t(TITLE_KEYS[ride.state]);
   const {icon, text} = zoneStatus ??
     syncStatus ?? {
       icon: ride.state === 'paused' ? Pause : BIKE_TYPE_ICONS[ride.bikeType],
@@ -63,7 +65,7 @@ export function ActiveRideCard() {
   return (
     <TabBarAccessory>
       <Touchable
-        accessibilityHint="Opens your ride"
+        accessibilityHint={t('ride.card.hint')}
         onPress={() => navigation.navigate(ScreenName.ActiveRide)}
         style={styles.card}>
         <IconDisc
@@ -76,7 +78,7 @@ export function ActiveRideCard() {
             variant="bodyStrong"
             color="onPrimary"
             maxFontSizeMultiplier={1.3}>
-            {isLockStateUnknown ? 'Checking the lock' : title}
+            {isLockStateUnknown ? t('ride.lock.checking') : title}
           </Text>
           <Text
             variant="caption"
@@ -115,15 +117,15 @@ function describeZone(locale: Locale, [zone]: Zone[]) {
   );
 }
 
-function describeSyncStatus({
-  queuedEvents,
-  rejectedEvents,
-}: ReturnType<typeof useRideQueue>) {
+function describeSyncStatus(
+  {t}: Locale,
+  {queuedEvents, rejectedEvents}: ReturnType<typeof useRideQueue>,
+) {
   if (rejectedEvents.length > 0) {
-    return {icon: CircleAlert, text: 'A step wasn’t recorded'};
+    return {icon: CircleAlert, text: t('ride.card.eventRejected')};
   }
   return queuedEvents.length > 0
-    ? {icon: CloudOff, text: 'Waiting to sync'}
+    ? {icon: CloudOff, text: t('ride.card.eventQueued')}
     : null;
 }
 

@@ -20,7 +20,7 @@ export function EndedRideView({ride}: EndedRideViewProps) {
   const footer =
     ride.state === 'ended' ? (
       <Button
-        label="View receipt"
+        label={t('ride.ended.viewReceipt')}
         onPress={() =>
           navigation.replace(ScreenName.Receipt, {receiptId: ride.id})
         }
@@ -35,7 +35,7 @@ export function EndedRideView({ride}: EndedRideViewProps) {
       footer={footer}>
       <SyncBanners />
       <Confirmation
-        title="Ride ended"
+        title={t('ride.ended.title')}
         message={
           ride.endReason
             ? describeRideEnd(locale, ride.endReason).message

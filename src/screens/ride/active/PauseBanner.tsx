@@ -14,6 +14,7 @@ interface PauseBannerProps {
 /** Explains a pause that the server made, or that is about to end the ride. */
 export function PauseBanner({ride}: PauseBannerProps) {
   const locale = useLocale();
+  const {t} = locale;
   const isIdle = isPausedWhileIdle(ride);
   if (ride.state !== 'paused' || !(isIdle || ride.hasTimeoutWarning)) {
     return null;
@@ -27,8 +28,8 @@ export function PauseBanner({ride}: PauseBannerProps) {
   return (
     <Banner
       tone="warning"
-      title={isIdle ? 'Paused after 30 minutes standing still' : undefined}
-      message={`This ride ends ${endTime} unless you resume it.`}
+      title={isIdle ? t('ride.active.idlePauseTitle') : undefined}
+      message={t('ride.active.pauseTimeout', {endTime})}
     />
   );
 }

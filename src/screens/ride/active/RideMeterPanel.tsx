@@ -29,9 +29,9 @@ import {RideCost} from './RideCost';
 import {RideTimer} from './RideTimer';
 
 const BADGES = {
-  unknown: {tone: 'neutral', icon: RefreshCw, label: 'Checking the lock'},
-  paused: {tone: 'warning', icon: Lock, label: 'Paused'},
-  active: {tone: 'success', icon: LockOpen, label: 'Riding'},
+  unknown: {tone: 'neutral', icon: RefreshCw, labelKey: 'ride.lock.checking'},
+  paused: {tone: 'warning', icon: Lock, labelKey: 'ride.meter.paused'},
+  active: {tone: 'success', icon: LockOpen, labelKey: 'ride.meter.riding'},
 } as const;
 
 interface RideMeterPanelProps {
@@ -42,6 +42,7 @@ interface RideMeterPanelProps {
 
 export function RideMeterPanel({ride, isCompact}: RideMeterPanelProps) {
   const locale = useLocale();
+  const {t} = locale;
   const {currency} = useUser();
   const nowMs = useCurrentTime(MINUTE_MS);
   const isLockUnconfirmed = useAppSelector(selectIsLockUnconfirmed);
@@ -67,13 +68,13 @@ export function RideMeterPanel({ride, isCompact}: RideMeterPanelProps) {
   );
   const isPaused = ride.state === 'paused';
   const knownBadge = isPaused ? BADGES.paused : BADGES.active;
-  const badge = isUnknown ? BADGES.unknown : knownBadge;
-  useAnnouncement(badge.label);
+  const {labelKey, ...badge} = isUnknown ? BADGES.unknown : knownBadge;
+  useAnnouncement(t(labelKey));
 
   return (
     <View style={styles.panel}>
       <View style={styles.status}>
-        <Badge {...badge} />
+        <Badge {...badge} label={t(labelKey)} />
         <RideBattery ride={ride} />
       </View>
       <View style={isCompact ? styles.meterRow : styles.panel}>
@@ -94,6 +95,7 @@ export function RideMeterPanel({ride, isCompact}: RideMeterPanelProps) {
 
 function RideBattery({ride}: Pick<RideMeterPanelProps, 'ride'>) {
   const locale = useLocale();
+  const {t} = locale;
   const bike = useBike(ride).value;
   const battery = bike && formatBattery(locale, bike);
   if (!bike || !battery) {
@@ -103,7 +105,10 @@ function RideBattery({ride}: Pick<RideMeterPanelProps, 'ride'>) {
     bike.batteryPct,
   );
   return (
-    <View accessible aria-label={`Battery ${battery}`} style={styles.battery}>
+    <View
+      accessible
+      aria-label={t('ride.meter.batteryLabel', {battery})}
+      style={styles.battery}>
       <Icon color={colors[color]} size={sizes.icon} />
       <Text maxFontSizeMultiplier={1.4}>{battery}</Text>
     </View>
@@ -116,6 +121,7 @@ function formatPriceRise(
   {costCents, nextPriceRise}: RideMeter,
   currency: string,
 ): string {
+  const {t} = locale;
   if (!nextPriceRise) {
     return '';
   }
@@ -126,8 +132,8 @@ function formatPriceRise(
   );
   const minuteCount = Math.floor(nextPriceRise.delayMs / MINUTE_MS);
   return minuteCount === 0
-    ? `Rises to ${cost} in under a minute`
-    : `Rises to ${cost} in ${minuteCount} min`;
+    ? t('ride.meter.priceRiseUnderMinute', {cost})
+    : t('ride.meter.priceRise', {cost, minuteCount});
 }
 
 const styles = StyleSheet.create({

@@ -31,6 +31,7 @@ interface RidingViewProps {
 
 export function RidingView({ride}: RidingViewProps) {
   const locale = useLocale();
+  const {t} = locale;
   const navigation = useAppNavigation();
   const lock = useLockAttempt();
   const isPaused = ride.state === 'paused';
@@ -40,21 +41,24 @@ export function RidingView({ride}: RidingViewProps) {
   const footer = lock.attempt ? (
     <LockAttemptButtons
       lock={lock}
-      exitAction={{label: 'Not now', onPress: lock.dismissAttempt}}
+      exitAction={{
+        label: t('ride.active.dismissAttempt'),
+        onPress: lock.dismissAttempt,
+      }}
     />
   ) : (
     <ButtonRow>
       <Button
         variant={isPaused ? 'primary' : 'secondary'}
         icon={isPaused ? Play : Pause}
-        label={isPaused ? 'Resume' : 'Pause'}
+        label={isPaused ? t('ride.active.resume') : t('ride.active.pause')}
         onPress={() =>
           lock.performAction({action: isPaused ? 'resume' : 'pause'})
         }
       />
       <Button
         variant={isPaused ? 'secondary' : 'primary'}
-        label="End ride"
+        label={t('ride.active.end')}
         onPress={() => navigation.navigate(ScreenName.EndRide)}
       />
     </ButtonRow>
@@ -71,7 +75,7 @@ export function RidingView({ride}: RidingViewProps) {
       <ZoneBanners isCompact={isCompact} />
       <PauseBanner ride={ride} />
       <SyncBanners />
-      <LocationPermissionBanner message="Allow location to see the nearest parking area." />
+      <LocationPermissionBanner message={t('ride.active.locationRationale')} />
       <ParkingCard ride={ride} />
       <ShareLocationRow />
     </Screen>

@@ -6,39 +6,16 @@ import {getFailureMessage} from '../../../hooks/failureMessages';
 import {useRideQueue} from '../../../hooks/ride/useRide';
 import {useAppSelector} from '../../../hooks/useStore';
 import {selectIsOnline} from '../../../redux/features/deviceSlice';
-import type {RideEventAction} from '../../../redux/features/ride/rideSlice';
-
-const EVENT_TEXTS: Record<RideEventAction, {noun: string; rejection: string}> =
-  {
-    unlock: {noun: 'unlock', rejection: 'We couldn’t record your unlock'},
-    pause: {noun: 'pause', rejection: 'We couldn’t record your pause'},
-    resume: {noun: 'resume', rejection: 'We couldn’t record your resume'},
-    end: {
-      noun: 'end of ride',
-      rejection: 'We couldn’t record your end of ride',
-    },
-    cancel: {
-      noun: 'cancellation',
-      rejection: 'We couldn’t record your cancellation',
-    },
-    report_fault: {
-      noun: 'problem report',
-      rejection: 'We couldn’t record your problem report',
-    },
-    report_lock_status: {
-      noun: 'lock status',
-      rejection: 'We couldn’t record your lock status',
-    },
-  };
 
 /** The ride events that wait to sync, and those that the server rejected. */
 export function SyncBanners() {
   const locale = useLocale();
+  const {t} = locale;
   const {queuedEvents, rejectedEvents, dismissRejectedEvent, syncEvents} =
     useRideQueue();
   const isOnline = useAppSelector(selectIsOnline);
-  const queuedNouns = uniq(
-    queuedEvents.map(({action}) => EVENT_TEXTS[action].noun),
+  const queuedEventNames = uniq(
+    queuedEvents.map(({action}) => t(`ride.sync.eventName.${action}`)),
   );
 
   return (
@@ -47,7 +24,7 @@ export function SyncBanners() {
         <Banner
           key={id}
           tone="error"
-          title={EVENT_TEXTS[action].rejection}
+          title={t(`ride.sync.rejectedTitle.${action}`)}
           message={getFailureMessage(locale, failure)}
           onDismiss={() => dismissRejectedEvent(id)}
         />
@@ -55,10 +32,14 @@ export function SyncBanners() {
       {queuedEvents.length > 0 && (
         <Banner
           icon={CloudOff}
-          title="Waiting to sync"
-          message={`Saved on this phone: ${queuedNouns.join(', ')}. The wait doesn’t change what you pay.`}
+          title={t('ride.sync.queuedTitle')}
+          message={t('ride.sync.queuedMessage', {
+            events: queuedEventNames.join(', '),
+          })}
           action={
-            isOnline ? {label: 'Sync now', onPress: syncEvents} : undefined
+            isOnline
+              ? {label: t('ride.sync.syncNow'), onPress: syncEvents}
+              : undefined
           }
         />
       )}

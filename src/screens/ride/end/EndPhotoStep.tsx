@@ -7,6 +7,7 @@ import {
   PhotoField,
 } from '../../../components/forms/PhotoField';
 import {Screen} from '../../../components/layout/Screen';
+import {useLocale} from '../../../components/useLocale';
 import {useParkingGuide} from '../../../hooks/ride/useParkingGuide';
 import {useMoneyFormat} from '../../../hooks/useUser';
 import {ParkingSummary} from '../map/ParkingSummary';
@@ -29,6 +30,7 @@ export function EndPhotoStep({
   waiverOffer,
   onEnd,
 }: EndPhotoStepProps) {
+  const {t} = useLocale();
   const fee = useMoneyFormat()(ride.outOfAreaFeeCents);
   const guide = useParkingGuide(ride, location);
   const message = describeFee();
@@ -42,13 +44,13 @@ export function EndPhotoStep({
       return null;
     }
     return ride.outOfAreaFeeCents > 0
-      ? `You accepted the ${fee} out-of-area fee.`
-      : 'You’re not in a parking area. This fleet charges no fee for that.';
+      ? t('ride.end.outOfArea.feeAccepted', {fee})
+      : t('ride.end.outOfArea.noFee');
   }
 
   const footer = (
     <EndRideButtons
-      label="Lock and end ride"
+      label={t('ride.end.confirm')}
       requiresPhoto={ride.requiresPhotos}
       capture={capture}
       onEnd={onEnd}
@@ -56,7 +58,7 @@ export function EndPhotoStep({
   );
 
   return (
-    <Screen title="End ride" footer={footer}>
+    <Screen title={t('ride.end.title')} footer={footer}>
       {message ? (
         <Banner message={message} />
       ) : (
@@ -64,8 +66,8 @@ export function EndPhotoStep({
       )}
       {waiverOffer}
       <PhotoField
-        label="Parked bike"
-        hint="Show the whole bike, upright and clear of the path."
+        label={t('ride.end.photo.label')}
+        hint={t('ride.end.photo.hint')}
         capture={capture}
         isOptional={!ride.requiresPhotos}
       />

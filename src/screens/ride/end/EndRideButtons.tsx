@@ -30,7 +30,11 @@ export function EndRideButtons({
       />
       {/* A failed camera or a refused permission must not keep the meter running. */}
       {capture.hasCameraFailed && (
-        <Button variant="link" label="End without a photo" onPress={onEnd} />
+        <Button
+          variant="link"
+          label={t('ride.end.photo.skip')}
+          onPress={onEnd}
+        />
       )}
     </>
   );

@@ -4,6 +4,7 @@ import {useEffect, useEffectEvent} from 'react';
 import {isRideUnderway} from '../../../../domain/ride/rideState';
 import type {Ride} from '../../../../domain/schemas/ride';
 import {Screen} from '../../../components/layout/Screen';
+import {useLocale} from '../../../components/useLocale';
 import {type EndRideFlow, useEndRide} from '../../../hooks/ride/useEndRide';
 import {useLatestRide} from '../../../hooks/ride/useRide';
 import {useRideEndTransition} from '../../../hooks/ride/useRideEndTransition';
@@ -43,6 +44,7 @@ interface EndRideStepsProps {
 }
 
 function EndRideSteps({ride}: EndRideStepsProps) {
+  const {t} = useLocale();
   const flow = useEndRide(ride);
   const params = useRouteParams<ScreenName.EndRide>();
   const acceptWaiver = useEffectEvent(flow.acceptWaiver);
@@ -56,11 +58,11 @@ function EndRideSteps({ride}: EndRideStepsProps) {
   switch (flow.step) {
     case 'locating':
       return (
-        <Screen title="End ride">
+        <Screen title={t('ride.end.title')}>
           <LockProgress
             icon={MapPin}
-            title="Checking where the bike is"
-            message="This takes a few seconds."
+            title={t('ride.end.locating.title')}
+            message={t('ride.end.locating.message')}
             isPending
           />
         </Screen>
@@ -90,21 +92,26 @@ function EndRideSteps({ride}: EndRideStepsProps) {
 }
 
 function LockingStep({lock}: EndRideFlow) {
+  const {t} = useLocale();
   const isLockStateUnknown = useAppSelector(selectIsLockStateUnknown);
   const failureTitle = isLockStateUnknown
-    ? 'Checking the lock'
-    : 'Ride not ended yet';
+    ? t('ride.lock.checking')
+    : t('ride.end.locking.failureTitle');
 
   return (
     <Screen
-      title="End ride"
+      title={t('ride.end.title')}
       headerRight={<RideHelpButton />}
       footer={<LockAttemptButtons lock={lock} />}>
       <LockAttemptBanner lock={lock} />
       <LockProgress
         icon={LockOpen}
-        title={lock.attempt?.isPending ? 'Locking your bike' : failureTitle}
-        message="Stay with the bike until the lock confirms."
+        title={
+          lock.attempt?.isPending
+            ? t('ride.end.locking.pendingTitle')
+            : failureTitle
+        }
+        message={t('ride.end.locking.message')}
         isPending={isLockStateUnknown}
       />
     </Screen>

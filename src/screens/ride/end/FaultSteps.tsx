@@ -17,6 +17,7 @@ export function FaultWaiverOffer({
   isInWaiverPeriod,
   acceptWaiver,
 }: EndRideFlow) {
+  const {t} = useLocale();
   if (!isInWaiverPeriod) {
     return null;
   }
@@ -24,14 +25,14 @@ export function FaultWaiverOffer({
     <ListRow
       icon={Wrench}
       iconColor="textSecondary"
-      title="No free returns left today"
-      subtitle="If this bike is faulty too, tell us in your feedback."
+      title={t('ride.fault.limitReached.title')}
+      subtitle={t('ride.fault.limitReached.subtitle')}
     />
   ) : (
     <ListRow
       icon={Wrench}
-      title="Something’s wrong with this bike"
-      subtitle="End here and pay nothing"
+      title={t('ride.fault.offer.title')}
+      subtitle={t('ride.fault.offer.subtitle')}
       onPress={acceptWaiver}
     />
   );
@@ -43,14 +44,15 @@ export function FaultStep({
   endRideWithFault,
   declineWaiver,
 }: EndRideFlow) {
+  const {t} = useLocale();
   const [category, setCategory] = useState(ride.faultCategory);
 
   return (
     <Screen
-      title="End ride"
+      title={t('ride.end.title')}
       footer={
         <EndRideButtons
-          label="Lock and end for free"
+          label={t('ride.fault.confirm')}
           requiresPhoto={ride.requiresPhotos}
           capture={capture}
           onEnd={() => endRideWithFault(category ?? 'other')}
@@ -59,17 +61,17 @@ export function FaultStep({
       onBack={declineWaiver}>
       <Banner
         tone="success"
-        message={`Lock the bike here now and you pay nothing. We’ll tell ${ride.operator.name}.`}
+        message={t('ride.fault.message', {operator: ride.operator.name})}
       />
       <Text role="heading" variant="heading">
-        What’s wrong?
+        {t('ride.fault.categoryHeading')}
       </Text>
       <ProblemCategoryChips
         isSelected={each => each === category}
         onPress={setCategory}
       />
       {ride.requiresPhotos && (
-        <PhotoField label="Parked bike" capture={capture} />
+        <PhotoField label={t('ride.end.photo.label')} capture={capture} />
       )}
     </Screen>
   );
@@ -79,15 +81,15 @@ export function FaultWaiverUnavailableStep({ride, declineWaiver}: EndRideFlow) {
   const {t} = useLocale();
   return (
     <Screen
-      title="End ride"
+      title={t('ride.end.title')}
       footer={
         <Button label={t('common.action.continue')} onPress={declineWaiver} />
       }
       onBack={declineWaiver}>
       <Banner
         tone="warning"
-        title="Your ride hasn’t ended"
-        message="It’s too late to end this ride for free. The usual price applies."
+        title={t('ride.fault.expired.title')}
+        message={t('ride.fault.expired.message')}
       />
       <RideSummaryCard ride={ride} />
     </Screen>

@@ -1,5 +1,6 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import {coversPosition} from '../../../../domain/geo/cells';
+import type {Locale} from '../../../../domain/localization/locale';
 import type {Ride} from '../../../../domain/schemas/ride';
 import {Button} from '../../../components/controls/Button';
 import {ButtonRow} from '../../../components/controls/ButtonRow';
@@ -17,57 +18,55 @@ import {LockProgress} from '../LockProgress';
 import {ParkingCard} from '../map/ParkingCard';
 import {FaultWaiverOffer} from './FaultSteps';
 
-const PAUSED_BIKE_MESSAGES = {
-  outside_boundary:
-    'The bike is paused outside this fleet’s area. Resume and ride it back inside.',
-  no_parking_zone:
-    'The bike is paused in a no-parking zone. Resume and move it to an allowed spot.',
-};
-
 export function UnknownPositionStep({setIsAtBike}: EndRideFlow) {
+  const {t} = useLocale();
   return (
     <Screen
-      title="End ride"
+      title={t('ride.end.title')}
       footer={
         <>
-          <Button label="I’m at the bike" onPress={() => setIsAtBike(true)} />
+          <Button
+            label={t('ride.end.unknownPosition.atBike')}
+            onPress={() => setIsAtBike(true)}
+          />
           <Button
             variant="secondary"
             size="compact"
-            label="I’m somewhere else"
+            label={t('ride.end.unknownPosition.notAtBike')}
             onPress={() => setIsAtBike(false)}
           />
         </>
       }>
       <LockProgress
         icon={MapPin}
-        title="Are you at the bike?"
-        message="We don’t know where it was locked. If you’re next to it, we’ll use your location."
+        title={t('ride.end.unknownPosition.title')}
+        message={t('ride.end.unknownPosition.message')}
       />
     </Screen>
   );
 }
 
 export function ForbiddenLocationStep(
-  flow: EndRideFlow & {step: keyof typeof PAUSED_BIKE_MESSAGES},
+  flow: EndRideFlow & {step: 'outside_boundary' | 'no_parking_zone'},
 ) {
   const locale = useLocale();
+  const {t} = locale;
   const {ride, step, location, lock, keepRiding, pauseRide} = flow;
   const isPaused = ride.state === 'paused';
 
   return (
     <Screen
-      title="End ride"
+      title={t('ride.end.title')}
       headerRight={<RideHelpButton />}
       footer={
         <>
-          <Button label="Keep riding" onPress={keepRiding} />
+          <Button label={t('ride.end.keepRiding')} onPress={keepRiding} />
           {!isPaused && (
             <ButtonRow>
               <Button
                 variant="secondary"
                 size="compact"
-                label="Pause ride"
+                label={t('ride.end.pauseRide')}
                 onPress={pauseRide}
               />
               <StuckLockButton lock={lock} />
@@ -78,10 +77,10 @@ export function ForbiddenLocationStep(
       onBack={keepRiding}>
       <Banner
         tone="error"
-        title="You can’t end your ride here"
+        title={t('ride.end.forbidden.title')}
         message={
           isPaused
-            ? PAUSED_BIKE_MESSAGES[step]
+            ? t(`ride.end.forbidden.pausedMessage.${step}`)
             : getFailureMessage(locale, {reason: step})
         }
       />
@@ -92,6 +91,8 @@ export function ForbiddenLocationStep(
 }
 
 export function OutOfAreaStep(flow: EndRideFlow) {
+  const locale = useLocale();
+  const {t} = locale;
   const {ride, location, lock, confirmFee, keepRiding} = flow;
   const fee = useMoneyFormat()(ride.outOfAreaFeeCents);
   const geometry = useRideGeometry();
@@ -102,22 +103,25 @@ export function OutOfAreaStep(flow: EndRideFlow) {
 
   return (
     <Screen
-      title="End ride"
+      title={t('ride.end.title')}
       footer={
         <>
           <Button
             variant="secondary"
-            label={`Accept ${fee} fee`}
+            label={t('ride.end.outOfArea.acceptFee', {fee})}
             onPress={confirmFee}
           />
-          <Button label="Keep riding" onPress={keepRiding} />
+          <Button label={t('ride.end.keepRiding')} onPress={keepRiding} />
         </>
       }
       onBack={keepRiding}>
-      <Banner tone="warning" {...describeFee(ride, fee, isFeeCertain)} />
+      <Banner
+        tone="warning"
+        {...describeFee(locale, ride, fee, isFeeCertain)}
+      />
       {ride.payerUserId !== ride.userId && (
         <Text color="textSecondary">
-          The booking’s organizer pays this fee.
+          {t('ride.end.outOfArea.organizerPays')}
         </Text>
       )}
       <FaultWaiverOffer {...flow} />
@@ -126,23 +130,28 @@ export function OutOfAreaStep(flow: EndRideFlow) {
   );
 }
 
-function describeFee({operator, state}: Ride, fee: string, isCertain: boolean) {
+function describeFee(
+  {t}: Locale,
+  {operator, state}: Ride,
+  fee: string,
+  isCertain: boolean,
+) {
   const addsTax = operator.taxRatePct > 0 && !operator.pricesIncludeTax;
   if (!isCertain) {
     return {
-      title: 'You may not be in a parking area',
+      title: t('ride.end.outOfArea.uncertainTitle'),
       message: addsTax
-        ? `Ending here may add a ${fee} out-of-area fee plus tax.`
-        : `Ending here may add a ${fee} out-of-area fee.`,
+        ? t('ride.end.outOfArea.uncertainFeePlusTax', {fee})
+        : t('ride.end.outOfArea.uncertainFee', {fee}),
     };
   }
   return {
     title:
       state === 'paused'
-        ? 'The bike isn’t in a parking area'
-        : 'You’re not in a parking area',
+        ? t('ride.end.outOfArea.pausedTitle')
+        : t('ride.end.outOfArea.title'),
     message: addsTax
-      ? `Ending here adds a ${fee} out-of-area fee plus tax.`
-      : `Ending here adds a ${fee} out-of-area fee.`,
+      ? t('ride.end.outOfArea.feePlusTax', {fee})
+      : t('ride.end.outOfArea.fee', {fee}),
   };
 }

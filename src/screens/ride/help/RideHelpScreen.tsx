@@ -12,13 +12,13 @@ import {IconButton} from '../../../components/controls/IconButton';
 import {ListRow} from '../../../components/controls/ListRow';
 import {Screen} from '../../../components/layout/Screen';
 import {Text} from '../../../components/layout/Text';
+import {useLocale} from '../../../components/useLocale';
 import {spacing} from '../../../constants/theme';
 import {usePhoneCall} from '../../../hooks/ride/usePhoneCall';
 import {useLatestRide} from '../../../hooks/ride/useRide';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {ScreenName} from '../../../routes/screenName';
 import {NoRideView} from '../NoRideView';
-import {HELP_TOPIC_TITLES} from './helpAnswers';
 
 const TOPIC_ROWS = [
   {topic: 'cannot_end', icon: LockOpen},
@@ -28,6 +28,7 @@ const TOPIC_ROWS = [
 ] as const;
 
 export function RideHelpScreen() {
+  const {t} = useLocale();
   const navigation = useAppNavigation();
   const ride = useLatestRide();
   if (!ride) {
@@ -35,19 +36,19 @@ export function RideHelpScreen() {
   }
 
   return (
-    <Screen title="Ride help" contentStyle={styles.content}>
+    <Screen title={t('ride.help.title')} contentStyle={styles.content}>
       {TOPIC_ROWS.map(({topic, ...iconProps}) => (
         <ListRow
           key={topic}
           {...iconProps}
-          title={HELP_TOPIC_TITLES[topic]}
+          title={t(`ride.help.topic.${topic}`)}
           onPress={() => navigation.navigate(ScreenName.RideHelpTopic, {topic})}
         />
       ))}
       <CallOperatorRow operator={ride.operator} />
       <ListRow
         icon={MessageSquare}
-        title="Write to support"
+        title={t('ride.help.writeToSupport')}
         onPress={() =>
           navigation.navigate(ScreenName.NewTicket, {rideId: ride.id})
         }
@@ -57,11 +58,12 @@ export function RideHelpScreen() {
 }
 
 export function RideHelpButton() {
+  const {t} = useLocale();
   const navigation = useAppNavigation();
   return (
     <IconButton
       icon={CircleQuestionMark}
-      label="Get help with this ride"
+      label={t('ride.help.openLabel')}
       onPress={() => navigation.navigate(ScreenName.RideHelp)}
     />
   );
@@ -75,6 +77,7 @@ interface CallOperatorRowProps {
 function CallOperatorRow({
   operator: {name, supportPhone},
 }: CallOperatorRowProps) {
+  const {t} = useLocale();
   const startCall = usePhoneCall();
   const phoneNumber = supportPhone && parseSupportPhone(supportPhone);
 
@@ -82,12 +85,12 @@ function CallOperatorRow({
     <ListRow
       icon={Phone}
       iconColor={phoneNumber ? 'primary' : 'textSecondary'}
-      title="Call the operator"
+      title={t('ride.help.callOperator')}
       onPress={phoneNumber ? () => startCall(phoneNumber) : undefined}>
       <Text color="textSecondary">
         {supportPhone
           ? `${name}\n${supportPhone}`
-          : `${name} lists no phone number.`}
+          : t('ride.help.noPhoneNumber', {operator: name})}
       </Text>
     </ListRow>
   );

@@ -23,7 +23,7 @@ import {
 import {useCurrentTime} from '../../../hooks/useCurrentTime';
 import {ScreenName} from '../../../routes/screenName';
 import {NoRideView} from '../NoRideView';
-import {getHelpAnswer, HELP_TOPIC_TITLES, type HelpAction} from './helpAnswers';
+import {getHelpAnswer, type HelpAction} from './helpAnswers';
 
 /** About one metre. */
 const COORDINATE_DIGIT_COUNT = 5;
@@ -39,10 +39,13 @@ interface HelpAnswerViewProps {
 }
 
 function HelpAnswerView({ride}: HelpAnswerViewProps) {
+  const locale = useLocale();
+  const {t} = locale;
   const {topic} = useRouteParams<ScreenName.RideHelpTopic>();
   const nowMs = useCurrentTime(SECOND_MS);
   const buttons = useHelpButtons(ride);
   const {sections, mainAction, otherActions} = getHelpAnswer(
+    locale,
     topic,
     ride,
     nowMs,
@@ -50,7 +53,7 @@ function HelpAnswerView({ride}: HelpAnswerViewProps) {
 
   return (
     <Screen
-      title={HELP_TOPIC_TITLES[topic]}
+      title={t(`ride.help.topic.${topic}`)}
       contentStyle={styles.content}
       footer={
         <>
@@ -83,12 +86,13 @@ function HelpAnswerView({ride}: HelpAnswerViewProps) {
 }
 
 function PositionBanner() {
+  const {t} = useLocale();
   const {position} = useParkingStatus();
   return (
     position && (
       <Banner
         icon={MapPin}
-        title="Your location"
+        title={t('ride.help.positionTitle')}
         message={[position.lat, position.lng]
           .map(degrees => degrees.toFixed(COORDINATE_DIGIT_COUNT))
           .join(', ')}
@@ -120,9 +124,12 @@ function useHelpButtons({
   }
 
   return {
-    end: {label: 'End ride', onPress: () => openEndRide(false)},
-    end_for_free: {label: 'End for free', onPress: () => openEndRide(true)},
-    pause: {label: 'Pause ride', onPress: pauseRide},
+    end: {label: t('ride.help.action.end'), onPress: () => openEndRide(false)},
+    end_for_free: {
+      label: t('ride.help.action.endForFree'),
+      onPress: () => openEndRide(true),
+    },
+    pause: {label: t('ride.help.action.pause'), onPress: pauseRide},
     report_problem: {
       label: t('common.action.reportProblem'),
       onPress: () =>
@@ -130,7 +137,7 @@ function useHelpButtons({
     },
     call_emergency: {
       icon: Phone,
-      label: `Call ${emergencyNumber}`,
+      label: t('ride.help.action.call', {phoneNumber: emergencyNumber}),
       onPress: () => startCall(emergencyNumber),
     },
   };

@@ -1,5 +1,6 @@
 // Each answer states a rule of docs/rides.md, from the stored ride alone.
 import {getEmergencyNumber} from '../../../../domain/fleet/phoneNumbers';
+import type {Locale} from '../../../../domain/localization/locale';
 import {getWaiverOfferDeadline} from '../../../../domain/ride/faultWaiver';
 import {getRideMeter} from '../../../../domain/ride/rideMeter';
 import {formatTimer} from '../../../../domain/ride/rideProgress';
@@ -20,14 +21,8 @@ interface HelpAnswer {
   otherActions: HelpAction[];
 }
 
-export const HELP_TOPIC_TITLES: Record<RideHelpTopic, string> = {
-  cannot_end: 'Can’t end',
-  bike_problem: 'Bike problem',
-  crash: 'Crash',
-  phone_battery: 'Phone running low',
-};
-
 export function getHelpAnswer(
+  locale: Locale,
   topic: RideHelpTopic,
   ride: Ride,
   nowMs: number,
@@ -36,31 +31,31 @@ export function getHelpAnswer(
   switch (topic) {
     case 'cannot_end':
       return {
-        sections: getEndSections(ride),
+        sections: getEndSections(locale, ride),
         mainAction: 'end',
         otherActions: pauseActions,
       };
     case 'bike_problem':
       return ride.faultWaiver !== null && nowMs <= getWaiverOfferDeadline(ride)
         ? {
-            sections: getWaiverSections(ride, nowMs),
+            sections: getWaiverSections(locale, ride, nowMs),
             mainAction: 'end_for_free',
             otherActions: [],
           }
         : {
-            sections: getProblemSections(ride),
+            sections: getProblemSections(locale, ride),
             mainAction: 'end',
             otherActions: [...pauseActions, 'report_problem'],
           };
     case 'crash':
       return {
-        sections: getCrashSections(ride, nowMs),
+        sections: getCrashSections(locale, ride, nowMs),
         mainAction: 'call_emergency',
         otherActions: pauseActions,
       };
     case 'phone_battery':
       return {
-        sections: getBatterySections(ride, nowMs),
+        sections: getBatterySections(locale, ride, nowMs),
         mainAction: 'end',
         otherActions: pauseActions,
       };
@@ -68,103 +63,131 @@ export function getHelpAnswer(
 }
 
 /** Rules 1, 2 and 4. */
-function getEndSections(ride: Ride): HelpSection[] {
+function getEndSections(locale: Locale, ride: Ride): HelpSection[] {
+  const {t} = locale;
   return [
     {
-      title: 'No signal',
-      text: 'Stand next to the bike, end your ride and choose “Lock via Bluetooth”. The meter stops when the lock closes.',
+      title: t('ride.help.noSignal.title'),
+      text: t('ride.help.noSignal.text'),
     },
     {
-      title: 'Not allowed here',
-      text: 'Rides can’t end outside the fleet’s area or in a no-parking or no-riding zone. “End ride” shows the nearest allowed spot. You can pause anywhere, for free.',
+      title: t('ride.help.forbiddenLocation.title'),
+      text: t('ride.help.forbiddenLocation.text'),
     },
-    getLockSection(ride),
+    getLockSection(locale, ride),
   ];
 }
 
-function getLockSection({state, jammedAt, reportAllowance}: Ride): HelpSection {
+function getLockSection(
+  {t}: Locale,
+  {state, jammedAt, reportAllowance}: Ride,
+): HelpSection {
   if (state === 'paused') {
     return {
-      title: 'The lock doesn’t answer',
+      title: t('ride.help.unreachableLock.title'),
       text:
         reportAllowance === null
-          ? 'You pay nothing while paused. The ride ends by itself after a 24-hour pause.'
-          : 'You pay nothing while paused. If ending fails, choose “End anyway”.',
+          ? t('ride.help.unreachableLock.noAllowanceText')
+          : t('ride.help.unreachableLock.text'),
     };
   }
   return {
-    title: 'The lock stays open',
+    title: t('ride.help.stuckLock.title'),
     text:
       jammedAt !== null || reportAllowance !== null
-        ? 'Stop the bike and check that nothing blocks the lock. If ending still fails, choose “Lock won’t close”. We’ll stop the meter and tell the operator.'
-        : 'If ending fails, choose “Lock won’t close”. We’ve taken your word twice in 30 days, so the meter runs until the lock closes or confirms a fault. Support can correct your bill.',
+        ? t('ride.help.stuckLock.text')
+        : t('ride.help.stuckLock.noAllowanceText'),
   };
 }
 
-function getWaiverSections(ride: Ride, nowMs: number): HelpSection[] {
+function getWaiverSections(
+  {t}: Locale,
+  ride: Ride,
+  nowMs: number,
+): HelpSection[] {
   return [
     {
-      title: 'Return it for free',
-      text: `End the ride now, right where you are, and you pay nothing. We’ll tell ${ride.operator.name}.`,
+      title: t('ride.help.faultWaiver.title'),
+      text: t('ride.help.faultWaiver.text', {operator: ride.operator.name}),
     },
     {
-      title: `${formatTimer(getWaiverOfferDeadline(ride) - nowMs)} left`,
-      text: 'A free return is offered only at the start of a ride. After that, the usual price applies.',
+      title: t('ride.help.waiverDeadline.title', {
+        remainingTime: formatTimer(getWaiverOfferDeadline(ride) - nowMs),
+      }),
+      text: t('ride.help.waiverDeadline.text'),
     },
   ];
 }
 
-function getProblemSections({operator}: Ride): HelpSection[] {
+function getProblemSections({t}: Locale, {operator}: Ride): HelpSection[] {
   return [
     {
-      title: 'Don’t ride an unsafe bike',
-      text: 'Stop somewhere safe. Pausing locks the bike and stops the meter while you look.',
+      title: t('ride.help.unsafeBike.title'),
+      text: t('ride.help.unsafeBike.text'),
     },
     {
-      title: 'End the ride and tell us',
-      text: `The usual price applies, and you’ll see any parking fee first. Flag the problem when you rate the ride. It reaches ${operator.name} as soon as you have signal.`,
+      title: t('ride.help.reportFault.title'),
+      text: t('ride.help.reportFault.text', {operator: operator.name}),
     },
     {
-      title: 'Paid for a faulty bike?',
-      text: 'Ask for a refund with “Get help” on the receipt.',
+      title: t('ride.help.refund.title'),
+      text: t('ride.help.refund.text'),
     },
   ];
 }
 
-function getCrashSections(ride: Ride, nowMs: number): HelpSection[] {
+function getCrashSections(
+  locale: Locale,
+  ride: Ride,
+  nowMs: number,
+): HelpSection[] {
+  const {t} = locale;
   return [
     {
-      title: 'Is anyone hurt?',
-      text: `Get out of traffic if you can, and call ${getEmergencyNumber(ride.timezone)}. The call needs no mobile data.`,
+      title: t('ride.help.injury.title'),
+      text: t('ride.help.injury.text', {
+        phoneNumber: getEmergencyNumber(ride.timezone),
+      }),
     },
-    {title: 'The bike can wait', text: describeTimeout(ride, nowMs)},
     {
-      title: 'Once everyone is safe',
-      text: `Take photos, note the names of anyone involved, and tell ${ride.operator.name}. Don’t ride a damaged bike.`,
+      title: t('ride.help.unattendedBikeTitle'),
+      text: describeTimeout(locale, ride, nowMs),
+    },
+    {
+      title: t('ride.help.afterCrash.title'),
+      text: t('ride.help.afterCrash.text', {operator: ride.operator.name}),
     },
   ];
 }
 
-function getBatterySections(ride: Ride, nowMs: number): HelpSection[] {
+function getBatterySections(
+  locale: Locale,
+  ride: Ride,
+  nowMs: number,
+): HelpSection[] {
+  const {t} = locale;
   return [
     {
-      title: 'End while you can',
-      text: 'Your ride goes on when your phone turns off, so it’s best to park and end it now.',
+      title: t('ride.help.lowBattery.title'),
+      text: t('ride.help.lowBattery.text'),
     },
-    {title: 'If your phone dies', text: describeTimeout(ride, nowMs)},
     {
-      title: 'Use another phone',
-      text: 'Sign in to Anyspoke with your email on any phone. Your ride is there, and you can end it.',
+      title: t('ride.help.emptyBatteryTitle'),
+      text: describeTimeout(locale, ride, nowMs),
+    },
+    {
+      title: t('ride.help.otherPhone.title'),
+      text: t('ride.help.otherPhone.text'),
     },
   ];
 }
 
 /** Rule 5. */
-function describeTimeout(ride: Ride, nowMs: number): string {
+function describeTimeout({t}: Locale, ride: Ride, nowMs: number): string {
   if (getRideMeter(ride, nowMs).coveredUntil !== null) {
-    return 'Your booked time costs nothing extra. After it, we stop the meter if the lock reports that the bike has stood still for 30 minutes.';
+    return t('ride.help.timeout.booked');
   }
   return ride.state === 'paused'
-    ? 'The bike is locked and the meter has stopped. The ride ends by itself after a 24-hour pause.'
-    : 'Leave the bike parked. We stop the meter once its lock reports that it has stood still for 30 minutes. You pay for those minutes.';
+    ? t('ride.help.timeout.paused')
+    : t('ride.help.timeout.active');
 }

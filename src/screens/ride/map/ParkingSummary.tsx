@@ -18,14 +18,14 @@ import type {ParkingGuide} from '../../../hooks/ride/useParkingGuide';
 
 const DIRECTIONS = [
   'north',
-  'north-east',
+  'northEast',
   'east',
-  'south-east',
+  'southEast',
   'south',
-  'south-west',
+  'southWest',
   'west',
-  'north-west',
-];
+  'northWest',
+] as const;
 
 interface ParkingDescription {
   icon?: IconComponent;
@@ -33,12 +33,6 @@ interface ParkingDescription {
   title: string;
   subtitle?: string;
 }
-
-const NOT_LOADED: ParkingDescription = {
-  color: 'textSecondary',
-  title: 'Parking here isn’t loaded',
-  subtitle: 'Look for a marked parking area. Ending in one adds no fee.',
-};
 
 interface ParkingSummaryProps {
   guide: ParkingGuide;
@@ -75,35 +69,33 @@ function describeParking(
   locale: Locale,
   guide: ParkingGuide,
 ): ParkingDescription {
+  const {t} = locale;
   const {geometry, location, destination} = guide;
   if (!geometry) {
-    return NOT_LOADED;
+    return describeUnloadedParking(locale);
   }
   switch (location?.kind) {
     case undefined:
       return {
         icon: LocateOff,
         color: 'textSecondary',
-        title: 'Location unknown',
+        title: t('ride.parking.unknownLocation.title'),
         subtitle: guide.isFreeFloating
-          ? 'You can still end your ride. Park anywhere in the zone.'
-          : 'You can still end your ride. Leave the bike in a parking area.',
+          ? t('ride.parking.unknownLocation.freeFloatingSubtitle')
+          : t('ride.parking.unknownLocation.subtitle'),
       };
     case 'outside_boundary':
     case 'no_parking_zone':
       return {
         icon: MapPinOff,
         color: 'error',
-        title:
-          location.kind === 'outside_boundary'
-            ? 'Outside the fleet’s area'
-            : 'In a no-parking zone',
+        title: t(`ride.parking.forbiddenTitle.${location.kind}`),
         subtitle: describeAllowedSpot(locale, location.position, destination),
       };
     case 'parking_area':
       return {
         color: 'success',
-        title: 'In a parking area',
+        title: t('ride.parking.inParkingArea'),
         subtitle: geometry?.parkingAreas.find(
           ({id}) => id === location.parkingAreaId,
         )?.name,
@@ -111,47 +103,54 @@ function describeParking(
     case 'fee_exempt':
       return {
         color: 'success',
-        title: 'You can park here',
-        subtitle: 'Ending here adds no fee.',
+        title: t('ride.parking.feeExempt.title'),
+        subtitle: t('ride.parking.feeExempt.subtitle'),
       };
     case 'out_of_area':
       return describeNearestParking(locale, guide);
   }
 }
 
+function describeUnloadedParking({t}: Locale): ParkingDescription {
+  return {
+    color: 'textSecondary',
+    title: t('ride.parking.notLoaded.title'),
+    subtitle: t('ride.parking.notLoaded.subtitle'),
+  };
+}
+
 function describeNearestParking(
   locale: Locale,
   {destination, isCovered, isFreeFloating, parkingOwners}: ParkingGuide,
 ): ParkingDescription {
+  const {t} = locale;
   if (isFreeFloating) {
     return {
       color: 'success',
-      title: 'Park anywhere in the zone',
-      subtitle: 'Leave the bike upright and clear of the path.',
+      title: t('ride.parking.freeFloating.title'),
+      subtitle: t('ride.parking.freeFloating.subtitle'),
     };
   }
   if (!isCovered) {
-    return NOT_LOADED;
+    return describeUnloadedParking(locale);
   }
   const distance =
     destination && formatDistance(locale, destination.distanceMeters);
-  const subtitle =
-    destination?.parkingArea?.name ??
-    'You’ll see any fee before you end your ride.';
+  const subtitle = destination?.parkingArea?.name ?? t('ride.parking.feeHint');
   if (parkingOwners) {
     const {ownName, otherName} = parkingOwners;
     return {
       icon: SquareParkingOff,
       color: 'warning',
       title: distance
-        ? `This is ${otherName} parking. ${ownName}’s is ${distance} away.`
-        : `This is ${otherName} parking. ${ownName} has none nearby.`,
+        ? t('ride.parking.otherOwner', {otherName, ownName, distance})
+        : t('ride.parking.otherOwnerNoneNearby', {otherName, ownName}),
       subtitle,
     };
   }
   return distance
-    ? {color: 'primary', title: `Parking ${distance} away`, subtitle}
-    : {color: 'textSecondary', title: 'No parking area nearby', subtitle};
+    ? {color: 'primary', title: t('ride.parking.nearest', {distance}), subtitle}
+    : {color: 'textSecondary', title: t('ride.parking.noneNearby'), subtitle};
 }
 
 function describeAllowedSpot(
@@ -159,15 +158,18 @@ function describeAllowedSpot(
   origin: Position,
   spot: EndPosition | null,
 ): string {
+  const {t} = locale;
   if (!spot) {
-    return 'Move the bike to end your ride.';
+    return t('ride.parking.moveBike');
   }
   const distance = formatDistance(locale, spot.distanceMeters);
   const bearing = getRhumbLineBearing(origin, spot.position);
-  const direction = DIRECTIONS[Math.round(bearing / 45) % DIRECTIONS.length];
+  // A `bearing` from 337.5 degrees rounds past the last index, which is north again.
+  const direction = DIRECTIONS[Math.round(bearing / 45)] ?? 'north';
+  const offset = t(`ride.parking.offset.${direction}`, {distance});
   return spot.parkingArea
-    ? `Nearest allowed spot: ${spot.parkingArea.name}, ${distance} ${direction}`
-    : `Nearest allowed spot: ${distance} ${direction}`;
+    ? t('ride.parking.nearestNamedSpot', {name: spot.parkingArea.name, offset})
+    : t('ride.parking.nearestSpot', {offset});
 }
 
 const styles = StyleSheet.create({

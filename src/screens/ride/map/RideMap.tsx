@@ -2,6 +2,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../../../components/controls/IconButton';
+import {useLocale} from '../../../components/useLocale';
 import {mapColors, spacing} from '../../../constants/theme';
 import type {ParkingGuide} from '../../../hooks/ride/useParkingGuide';
 import {useRideMap} from '../../../hooks/ride/useRideMap';
@@ -15,6 +16,7 @@ interface RideMapProps {
 }
 
 export function RideMap({guide, onExpand}: RideMapProps) {
+  const {t} = useLocale();
   const {MapView} = useServices();
   const {camera, ...map} = useRideMap(guide);
   const {fleetId, fleetName} = guide.ride;
@@ -40,7 +42,7 @@ export function RideMap({guide, onExpand}: RideMapProps) {
           <IconButton
             variant="floating"
             icon={Maximize2}
-            label="Expand map"
+            label={t('ride.map.expand')}
             onPress={onExpand}
           />
         )}
@@ -48,7 +50,7 @@ export function RideMap({guide, onExpand}: RideMapProps) {
           <IconButton
             variant="floating"
             icon={LocateFixed}
-            label="Recenter map"
+            label={t('ride.map.recenter')}
             style={styles.recenterButton}
             onPress={camera.startFollowing}
           />

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {isRideUnderway} from '../../../../domain/ride/rideState';
 import type {Ride} from '../../../../domain/schemas/ride';
 import {Screen} from '../../../components/layout/Screen';
+import {useLocale} from '../../../components/useLocale';
 import {spacing} from '../../../constants/theme';
 import {useParkingGuide} from '../../../hooks/ride/useParkingGuide';
 import {useLatestRide} from '../../../hooks/ride/useRide';
@@ -30,12 +31,13 @@ interface ExpandedMapProps {
 }
 
 function ExpandedMap({ride}: ExpandedMapProps) {
+  const {t} = useLocale();
   const {endLocation} = useRouteParams<ScreenName.RideMap>();
   const guide = useParkingGuide(ride, endLocation);
 
   return (
     <Screen
-      title="Where to park"
+      title={t('ride.map.title')}
       isScrollable={false}
       headerRight={
         <View style={styles.cost}>

@@ -1,5 +1,5 @@
 import {uniqBy} from 'es-toolkit';
-import type {Zone, ZoneKind} from '../../../../domain/schemas/fleet';
+import type {Zone} from '../../../../domain/schemas/fleet';
 import {Banner} from '../../../components/feedback/Banner';
 import {useLocale} from '../../../components/useLocale';
 import {formatZoneRule} from '../../../hooks/map/bikeLabels';
@@ -7,12 +7,6 @@ import {useAppSelector} from '../../../hooks/useStore';
 import {selectCurrentZones} from '../../../redux/features/ride/currentZonesSlice';
 import {ZONE_APPEARANCES} from '../../map/AreaBanners';
 import {MAX_FONT_SCALE} from '../../map/MapBanners';
-
-const MESSAGES: Record<ZoneKind, string> = {
-  no_parking: 'Ride through, but don’t end here.',
-  no_riding: 'Get off and walk the bike.',
-  slow: 'Keep your speed down here.',
-};
 
 interface ZoneBannersProps {
   /** Renders only the zone's rule. */
@@ -22,13 +16,18 @@ interface ZoneBannersProps {
 /** One banner for each kind of zone that the rider is in. A no-riding zone replaces the others. */
 export function ZoneBanners({isCompact = false}: ZoneBannersProps) {
   const locale = useLocale();
+  const {t} = locale;
   const zones = useAppSelector(selectCurrentZones);
   return getShownZones(zones).map(zone => (
     <Banner
       key={zone.kind}
       {...ZONE_APPEARANCES[zone.kind]}
       title={isCompact ? undefined : formatZoneRule(locale, zone)}
-      message={isCompact ? formatZoneRule(locale, zone) : MESSAGES[zone.kind]}
+      message={
+        isCompact
+          ? formatZoneRule(locale, zone)
+          : t(`ride.map.zoneMessage.${zone.kind}`)
+      }
       isAnnounced
       maxFontSizeMultiplier={MAX_FONT_SCALE}
     />

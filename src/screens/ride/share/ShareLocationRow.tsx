@@ -1,10 +1,12 @@
 import Radio from 'lucide-react-native/icons/radio';
 import {ListRow} from '../../../components/controls/ListRow';
+import {useLocale} from '../../../components/useLocale';
 import {useActiveShares} from '../../../hooks/ride/useActiveShares';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {ScreenName} from '../../../routes/screenName';
 
 export function ShareLocationRow() {
+  const {t} = useLocale();
   const navigation = useAppNavigation();
   const viewerCount = useActiveShares().value?.length ?? 0;
   const isSharing = viewerCount > 0;
@@ -13,11 +15,11 @@ export function ShareLocationRow() {
     <ListRow
       icon={Radio}
       iconColor={isSharing ? 'success' : 'primary'}
-      title="Share location"
+      title={t('ride.share.title')}
       subtitle={
         isSharing
-          ? `Sharing with ${viewerCount} ${viewerCount === 1 ? 'person' : 'people'}`
-          : 'Let someone follow this ride'
+          ? t('ride.share.viewerCount', {count: viewerCount})
+          : t('ride.share.subtitle')
       }
       onPress={() => navigation.navigate(ScreenName.ShareLocation)}
     />

@@ -8,6 +8,7 @@ import {SubmitFooter} from '../../../components/forms/SubmitFooter';
 import {Screen} from '../../../components/layout/Screen';
 import {SectionTitle} from '../../../components/layout/SectionTitle';
 import {Text} from '../../../components/layout/Text';
+import {useLocale} from '../../../components/useLocale';
 import {useActiveShares} from '../../../hooks/ride/useActiveShares';
 import {useOpenRide} from '../../../hooks/ride/useRide';
 import {useAppDispatch} from '../../../hooks/useStore';
@@ -26,6 +27,7 @@ interface ShareLocationFormProps {
 }
 
 function ShareLocationForm({rideId}: ShareLocationFormProps) {
+  const {t} = useLocale();
   const dispatch = useAppDispatch();
   const form = useSubmitForm(locationShareFormSchema, {
     defaultValues: {email: ''},
@@ -38,18 +40,17 @@ function ShareLocationForm({rideId}: ShareLocationFormProps) {
 
   return (
     <Screen
-      title="Share location"
-      footer={<SubmitFooter {...form.footerProps} label="Start sharing" />}>
-      <Text color="textSecondary">
-        Another Anyspoke rider can follow you on a live map. Sharing stops when
-        your ride ends.
-      </Text>
-      <LocationPermissionBanner message="Allow location, or they won’t see where you are." />
+      title={t('ride.share.title')}
+      footer={
+        <SubmitFooter {...form.footerProps} label={t('ride.share.start')} />
+      }>
+      <Text color="textSecondary">{t('ride.share.description')}</Text>
+      <LocationPermissionBanner message={t('ride.share.locationRationale')} />
       <FormTextField
         control={form.control}
         name="email"
-        label="Their email"
-        placeholder="name@example.com"
+        label={t('ride.share.emailLabel')}
+        placeholder={t('ride.share.emailPlaceholder')}
         keyboardType="email-address"
         autoCapitalize="none"
         autoComplete="off"
@@ -62,9 +63,12 @@ function ShareLocationForm({rideId}: ShareLocationFormProps) {
         hasContent={shares.value !== undefined}
         onRetry={shares.retry}>
         {activeShares.length > 0 ? (
-          <SectionTitle title="Sharing with" />
+          <SectionTitle title={t('ride.share.viewersHeading')} />
         ) : (
-          <EmptyState illustration="location" title="Not shared yet" />
+          <EmptyState
+            illustration="location"
+            title={t('ride.share.noViewers')}
+          />
         )}
         {activeShares.map(({id, viewerEmail}) => (
           <ListRow
@@ -73,8 +77,10 @@ function ShareLocationForm({rideId}: ShareLocationFormProps) {
             trailing={
               <Button
                 variant="link"
-                label="Stop"
-                accessibilityLabel={`Stop sharing with ${viewerEmail}`}
+                label={t('ride.share.stop')}
+                accessibilityLabel={t('ride.share.stopLabel', {
+                  email: viewerEmail,
+                })}
                 onPress={() => dispatch(shareStopped(id))}
               />
             }

@@ -17,14 +17,15 @@ interface SharedPositionProps {
 
 export function SharedPosition({share}: SharedPositionProps) {
   const locale = useLocale();
+  const {t} = locale;
   const nowMs = useCurrentTime(AGE_REFRESH_INTERVAL_MS);
   const {riderName, lastLat, lastLng, updatedAt} = share;
   if (lastLat === null || lastLng === null) {
     return (
       <EmptyState
         illustration="map"
-        title={`Waiting for ${riderName}`}
-        message="The map appears as soon as their phone sends its location."
+        title={t('ride.sharedRide.waiting.title', {riderName})}
+        message={t('ride.sharedRide.waiting.message')}
       />
     );
   }
@@ -37,8 +38,12 @@ export function SharedPosition({share}: SharedPositionProps) {
         icon={Radio}
         iconColor={isLive ? 'success' : 'warning'}
         title={riderName}
-        subtitle={`Updated ${formatAge(locale, updatedAt, nowMs)}`}
-        badge={isLive ? null : {label: 'May be out of date', tone: 'warning'}}
+        subtitle={t('ride.sharedRide.updated', {
+          age: formatAge(locale, updatedAt, nowMs),
+        })}
+        badge={
+          isLive ? null : {label: t('ride.sharedRide.stale'), tone: 'warning'}
+        }
       />
     </>
   );

@@ -7,6 +7,7 @@ import {
 } from '../../../../domain/geo/bounds';
 import type {Bounds} from '../../../../domain/schemas/common';
 import {IconButton} from '../../../components/controls/IconButton';
+import {useLocale} from '../../../components/useLocale';
 import {radii, spacing} from '../../../constants/theme';
 import {useServices} from '../../../hooks/useServices';
 import type {MapMarker, MapViewHandle} from '../../../services/mapView';
@@ -24,6 +25,7 @@ export function SharedPositionMap({
   lat,
   lng,
 }: SharedPositionMapProps) {
+  const {t} = useLocale();
   const {MapView} = useServices();
   const mapRef = useRef<MapViewHandle>(null);
   const bounds = useMemo(
@@ -36,11 +38,11 @@ export function SharedPositionMap({
       {
         id: 'rider',
         position: {lat, lng},
-        accessibilityLabel: `Location of ${riderName}`,
+        accessibilityLabel: t('ride.sharedRide.markerLabel', {riderName}),
         appearance: {kind: 'rider'},
       },
     ],
-    [lat, lng, riderName],
+    [lat, lng, riderName, t],
   );
 
   // The camera moves only when the rider leaves the view, which keeps the viewer's zoom.
@@ -68,7 +70,7 @@ export function SharedPositionMap({
       <IconButton
         variant="floating"
         icon={LocateFixed}
-        label={`Center on ${riderName}`}
+        label={t('ride.sharedRide.centerLabel', {riderName})}
         style={styles.centerButton}
         onPress={() => mapRef.current?.showBounds(bounds)}
       />

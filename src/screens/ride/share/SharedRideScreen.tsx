@@ -17,7 +17,10 @@ export function SharedRideScreen() {
   const {value: share, status, retry} = useSharedRide();
 
   return (
-    <Screen title="Live location" isScrollable={!share?.active} isPadded>
+    <Screen
+      title={t('ride.sharedRide.title')}
+      isScrollable={!share?.active}
+      isPadded>
       <AsyncContent
         status={status}
         hasContent={share !== undefined}
@@ -27,8 +30,8 @@ export function SharedRideScreen() {
         ) : (
           <EmptyState
             illustration="location"
-            title="Sharing has ended"
-            message="The ride is over, or the rider stopped sharing it."
+            title={t('ride.sharedRide.ended.title')}
+            message={t('ride.sharedRide.ended.message')}
             action={{
               label: t('common.action.backToMap'),
               onPress: () => openTab(ScreenName.Map),

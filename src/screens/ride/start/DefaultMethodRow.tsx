@@ -1,11 +1,13 @@
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import {formatPaymentMethod} from '../../../../domain/billing/paymentMethod';
 import {ListRow} from '../../../components/controls/ListRow';
+import {useLocale} from '../../../components/useLocale';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {usePaymentMethods} from '../../../hooks/wallet/usePaymentMethods';
 import {ScreenName} from '../../../routes/screenName';
 
 export function DefaultMethodRow() {
+  const {t} = useLocale();
   const navigation = useAppNavigation();
   const {defaultMethod} = usePaymentMethods();
 
@@ -13,9 +15,11 @@ export function DefaultMethodRow() {
     <ListRow
       icon={CreditCard}
       title={
-        defaultMethod ? formatPaymentMethod(defaultMethod) : 'Payment method'
+        defaultMethod
+          ? formatPaymentMethod(defaultMethod)
+          : t('ride.start.paymentMethod')
       }
-      subtitle="Charged after the ride. Coupons and wallet credit apply first."
+      subtitle={t('ride.start.paymentHint')}
       onPress={() => navigation.navigate(ScreenName.PaymentMethods)}
     />
   );

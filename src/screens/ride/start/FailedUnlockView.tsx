@@ -22,6 +22,7 @@ interface FailedUnlockViewProps {
 
 export function FailedUnlockView({ride}: FailedUnlockViewProps) {
   const locale = useLocale();
+  const {t} = locale;
   const navigation = useAppNavigation();
   const openTab = useTabNavigation();
   const lock = useLockAttempt();
@@ -29,8 +30,8 @@ export function FailedUnlockView({ride}: FailedUnlockViewProps) {
   const isCancelled = ride.failureReason === 'cancelled';
   const isMeterRunning = ride.startedAt !== null && !isFreeCancellation(ride);
   const message = ride.bookingId
-    ? 'Your booking still stands. You can unlock another bike right away.'
-    : 'You haven’t been charged. You can start another bike right away.';
+    ? t('ride.failedUnlock.bookedMessage')
+    : t('ride.failedUnlock.message');
 
   return (
     <Screen
@@ -39,12 +40,12 @@ export function FailedUnlockView({ride}: FailedUnlockViewProps) {
         <>
           <Button
             icon={ScanLine}
-            label="Scan another bike"
+            label={t('ride.failedUnlock.scanAnotherBike')}
             onPress={() => openTab(ScreenName.Scan)}
           />
           <Button
             variant="link"
-            label="Report a problem"
+            label={t('ride.failedUnlock.reportProblem')}
             onPress={() =>
               navigation.navigate(ScreenName.ReportProblem, {fleetId, bikeId})
             }
@@ -55,18 +56,25 @@ export function FailedUnlockView({ride}: FailedUnlockViewProps) {
       {isLockOpen(ride) && (
         <Banner
           tone="warning"
-          title="The lock opened after all"
+          title={t('ride.failedUnlock.lockOpen.title')}
           message={
             isMeterRunning
-              ? 'The meter runs until the lock closes. Close it by hand or via Bluetooth.'
-              : 'Close it if you’re still at the bike. We’ve told the operator.'
+              ? t('ride.failedUnlock.lockOpen.meterRunningMessage')
+              : t('ride.failedUnlock.lockOpen.message')
           }
-          action={{label: 'Lock via Bluetooth', onPress: lock.releaseLock}}
+          action={{
+            label: t('ride.lock.viaBluetooth.end'),
+            onPress: lock.releaseLock,
+          }}
         />
       )}
       <EmptyState
         illustration={isCancelled ? 'bike' : 'error'}
-        title={isCancelled ? 'Ride cancelled' : 'The bike didn’t unlock'}
+        title={
+          isCancelled
+            ? t('ride.failedUnlock.cancelledTitle')
+            : t('ride.failedUnlock.title')
+        }
         message={isMeterRunning ? undefined : message}
       />
     </Screen>

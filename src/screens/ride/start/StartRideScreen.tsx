@@ -35,7 +35,7 @@ export function StartRideScreen() {
   const start = useStartRideScreen();
   const {offer, bookingId, capture, refusal} = start;
   const findBikeAction = {
-    label: 'Find another bike',
+    label: t('ride.start.findAnotherBike'),
     onPress: start.findAnotherBike,
   };
 
@@ -48,7 +48,7 @@ export function StartRideScreen() {
           onRetry={start.retry}>
           <EmptyState
             illustration="bike"
-            title="Bike unavailable."
+            title={t('ride.start.bikeUnavailable')}
             action={findBikeAction}
           />
         </AsyncContent>
@@ -89,8 +89,8 @@ export function StartRideScreen() {
       {start.isStarting ? (
         <LockProgress
           icon={Lock}
-          title="Starting your ride"
-          message="Stand next to the bike."
+          title={t('ride.start.progressTitle')}
+          message={t('ride.start.progressMessage')}
         />
       ) : (
         <PhotoStep offer={offer} bookingId={bookingId} capture={capture} />
@@ -104,6 +104,7 @@ function PhotoStep({
   bookingId,
   capture,
 }: PhotoStepProps) {
+  const {t} = useLocale();
   const chosenBooking = useOpenBookings().value?.find(
     ({id}) => id === bookingId,
   );
@@ -117,8 +118,8 @@ function PhotoStep({
       <BikeRate pricing={pricing} operator={fleet.operator} booking={booking} />
       {booking && <UnlockChargeNote booking={booking} />}
       <PhotoField
-        label="Bike before the ride"
-        hint="Show the whole bike, so earlier damage isn’t put down to you."
+        label={t('ride.start.photoLabel')}
+        hint={t('ride.start.photoHint')}
         capture={capture}
         isOptional={!fleet.requiresPhotos}
       />

@@ -18,23 +18,29 @@ interface UnlockingViewProps {
 
 export function UnlockingView({ride}: UnlockingViewProps) {
   const locale = useLocale();
+  const {t} = locale;
   // An attempt does not survive a restart of the app.
   const lock = useLockAttempt({action: 'unlock'});
   const isLockStateUnknown = useAppSelector(selectIsLockStateUnknown);
   const footer = (
     <LockAttemptButtons
       lock={lock}
-      exitAction={{label: 'Cancel ride', onPress: lock.cancelRide}}
+      exitAction={{
+        label: t('ride.unlocking.cancelRide'),
+        onPress: lock.cancelRide,
+      }}
     />
   );
 
   function getTitle(): string {
     if (!lock.attempt?.isPending) {
-      return isLockStateUnknown ? 'Checking the lock' : 'Not unlocked yet';
+      return isLockStateUnknown
+        ? t('ride.lock.checking')
+        : t('ride.unlocking.failureTitle');
     }
     return lock.attempt.request.action === 'cancel'
-      ? 'Cancelling your ride'
-      : 'Unlocking your bike';
+      ? t('ride.unlocking.cancellingTitle')
+      : t('ride.unlocking.pendingTitle');
   }
 
   return (
@@ -43,10 +49,7 @@ export function UnlockingView({ride}: UnlockingViewProps) {
       footer={footer}>
       <LockAttemptBanner lock={lock} />
       {ride.reportAllowance === null && lock.attempt?.isBluetoothOffered && (
-        <Banner
-          tone="warning"
-          message="If the lock has already opened, the meter runs until it closes, even if you cancel."
-        />
+        <Banner tone="warning" message={t('ride.unlocking.meterWarning')} />
       )}
       <SyncBanners />
       <LockProgress
@@ -54,8 +57,8 @@ export function UnlockingView({ride}: UnlockingViewProps) {
         title={getTitle()}
         message={
           ride.bookingId
-            ? 'Stand next to the bike. This ride is part of your booking.'
-            : 'Stand next to the bike. You pay nothing until the lock opens.'
+            ? t('ride.unlocking.bookedMessage')
+            : t('ride.unlocking.message')
         }
       />
     </Screen>
