@@ -63,6 +63,8 @@ const TRANSLATED_PATHS = [
   'src/{components,navigators,services}/**',
   'src/{hooks,screens}/{bookings,history,trips}/**',
   'src/{screens,hooks}/{auth,notifications,profile,support,wallet}/**',
+  'src/hooks/*.ts',
+  'src/{hooks,screens}/{map,reservations}/**',
 ];
 // A capitalized word, two lower-case words, or a word beside a `${…}`.
 const SENTENCE =
@@ -77,6 +79,7 @@ const OPERATOR_TEXT_FILES =
 const TECHNICAL_CONTEXTS = [
   'ImportDeclaration',
   'TSLiteralType',
+  'Property[key.name="type"]',
   'MemberExpression > TemplateLiteral',
   'NewExpression[callee.name=/Error$/]',
   'CallExpression[callee.name=/^(assert|createRequestError)$/]',

@@ -2,20 +2,14 @@ import {getOpeningStatus} from '../../../domain/fleet/fleetHours';
 import {formatInstant, formatSpeed} from '../../../domain/localization/format';
 import type {Locale} from '../../../domain/localization/locale';
 import type {Fleet, Zone} from '../../../domain/schemas/fleet';
-import type {Availability} from './mapBikes';
-
-export const AVAILABILITY_LABELS: Record<Availability, string> = {
-  available: 'Available',
-  reserved: 'Reserved',
-  in_use: 'In use',
-  maintenance: 'In repair',
-  closed: 'Fleet closed',
-};
 
 export function formatFleetName(
+  {t}: Locale,
   fleet: Pick<Fleet, 'name' | 'private'>,
 ): string {
-  return fleet.private ? `${fleet.name} (private)` : fleet.name;
+  return fleet.private
+    ? t('map.fleet.privateName', {name: fleet.name})
+    : fleet.name;
 }
 
 /** "Closed · next open Tue 07:00" in fleet time; null while `fleet` is open. */
@@ -24,24 +18,27 @@ export function formatClosure(
   fleet: Pick<Fleet, 'hours' | 'timezone'>,
   nowMs: number,
 ): string | null {
+  const {t} = locale;
   const {nextOpenAt} = getOpeningStatus(fleet, nowMs);
   return nextOpenAt === null
     ? null
-    : `Closed · next open ${formatInstant(locale, nextOpenAt, 'weekdayTime', fleet.timezone)}`;
+    : t('map.fleet.closed', {
+        weekdayTime: formatInstant(
+          locale,
+          nextOpenAt,
+          'weekdayTime',
+          fleet.timezone,
+        ),
+      });
 }
 
 export function formatZoneRule(
   locale: Locale,
   {kind, speedLimitKph}: Zone,
 ): string {
-  switch (kind) {
-    case 'no_parking':
-      return 'No parking';
-    case 'no_riding':
-      return 'No riding';
-    case 'slow':
-      return speedLimitKph === null
-        ? 'Slow zone'
-        : `Slow zone, ${formatSpeed(locale, speedLimitKph)}`;
-  }
+  return kind === 'slow' && speedLimitKph !== null
+    ? locale.t('map.area.speedLimit', {
+        speed: formatSpeed(locale, speedLimitKph),
+      })
+    : locale.t(`map.area.rule.${kind}`);
 }

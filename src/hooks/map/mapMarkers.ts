@@ -17,7 +17,7 @@ import type {Reservation} from '../../../domain/schemas/reservation';
 import type {Ride} from '../../../domain/schemas/ride';
 import type {MapMarker, PinTone} from '../../services/mapView';
 import type {BikeCluster} from './bikeClusters';
-import {AVAILABILITY_LABELS, formatFleetName} from './bikeLabels';
+import {formatFleetName} from './bikeLabels';
 import {type Availability, getMapBikeId, type MapBike} from './mapBikes';
 
 const PIN_TONES: Record<Availability, PinTone> = {
@@ -53,7 +53,10 @@ export function createClusterMarker(
   return {
     id,
     position: getBoundsCenter(bounds),
-    accessibilityLabel: `${bikes.length} bikes, ${availableCount} available`,
+    accessibilityLabel: locale.t('map.marker.cluster', {
+      bikeCount: bikes.length,
+      count: availableCount,
+    }),
     appearance: {
       kind: 'cluster',
       bikeCount: bikes.length,
@@ -66,6 +69,7 @@ function createBikeMarker(
   locale: Locale,
   {id, bike, fleet, position, availability, isStale}: MapBike,
 ): MapMarker {
+  const {t} = locale;
   const hasLowBattery =
     availability === 'available' && isBatteryLow(bike.batteryPct);
   const liveTone = hasLowBattery ? 'lowBattery' : PIN_TONES[availability];
@@ -74,9 +78,9 @@ function createBikeMarker(
     position,
     accessibilityLabel: [
       formatBikeName(locale, bike.type, bike.qrCode),
-      formatFleetName(fleet),
-      isStale ? 'May be stale' : AVAILABILITY_LABELS[availability],
-      ...(hasLowBattery ? ['Low battery'] : []),
+      formatFleetName(locale, fleet),
+      isStale ? t('map.marker.stale') : t(`map.availability.${availability}`),
+      ...(hasLowBattery ? [t('map.marker.lowBattery')] : []),
     ].join(', '),
     appearance: {
       kind: 'bike',
@@ -103,16 +107,17 @@ export function createOwnBikeMarker(
   position: Position,
   distanceMeters: number | null,
 ): MapMarker {
+  const {t} = locale;
   const {bikeType, bikeCode} = rental;
   const distanceLabel =
     distanceMeters === null
       ? null
-      : `${formatDistance(locale, distanceMeters)} away`;
+      : t('map.distance', {distance: formatDistance(locale, distanceMeters)});
   return {
     id: getMapBikeId(rental),
     position,
     accessibilityLabel: compact([
-      'Your bike',
+      t('map.marker.ownBike'),
       formatBikeName(locale, bikeType, bikeCode),
       distanceLabel,
     ]).join(', '),
@@ -122,11 +127,12 @@ export function createOwnBikeMarker(
 
 /** One label for each of `fleets`, with the fleet's id, in its district nearest to the view's centre. */
 export function createFleetMarkers(
-  {t}: Locale,
+  locale: Locale,
   fleets: FleetSummary[],
   bikeCountsByFleetId: Record<string, number | null>,
   viewBounds: Bounds,
 ): MapMarker[] {
+  const {t} = locale;
   const districts = fleets.map(fleet => ({
     fleet,
     ...findNearestDistrict(fleet, getBoundsCenter(viewBounds)),
@@ -146,8 +152,8 @@ export function createFleetMarkers(
       position: findLabelPosition(center, markers, viewBounds),
       accessibilityLabel:
         bikeCount === null
-          ? formatFleetName(fleet)
-          : `${formatFleetName(fleet)}, ${t('common.bikeCount', {count: bikeCount})}`,
+          ? formatFleetName(locale, fleet)
+          : `${formatFleetName(locale, fleet)}, ${t('common.bikeCount', {count: bikeCount})}`,
       appearance: {
         kind: 'fleet',
         name: fleet.name,

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {getBikeStatus} from '../../../domain/fleet/bikeStatus';
 import {RATE_LIMITS} from '../../../domain/limits';
+import type {PlainTextKey} from '../../../domain/localization/catalogue';
 import {formatDelay} from '../../../domain/localization/format';
 import type {Locale} from '../../../domain/localization/locale';
 import {getStartStep} from '../../../domain/ride/startRequirements';
@@ -24,9 +25,9 @@ import type {BikeDistance} from './useBikeDistance';
 import type {BikeOffer} from './useBikeSheet';
 import {type AppStartBlocker, useStartBlocker} from './useStartBlocker';
 
-const UNAVAILABLE_MESSAGES: Partial<Record<BikeStatus, string>> = {
-  reserved: 'This bike is reserved.',
-  maintenance: 'This bike is in repair.',
+const UNAVAILABLE_KEYS: Partial<Record<BikeStatus, PlainTextKey>> = {
+  reserved: 'map.blocker.reserved',
+  maintenance: 'map.blocker.maintenance',
 };
 
 export interface BikeActionsInput {
@@ -61,6 +62,7 @@ export function useBikeActions({
   nowMs,
 }: BikeActionsInput) {
   const locale = useLocale();
+  const {t} = locale;
   const navigation = useAppNavigation();
   const blockerActions = useStartBlockerActions();
   const {idStatus} = useUser();
@@ -84,12 +86,12 @@ export function useBikeActions({
   });
   const needsConfirmation =
     step === 'confirm_far' || step === 'confirm_unknown';
+  const unavailableKey = UNAVAILABLE_KEYS[getBikeStatus(bike, nowMs)];
   const blockerMessages: Partial<Record<AppStartBlocker, string | null>> = {
-    bike_unavailable: UNAVAILABLE_MESSAGES[getBikeStatus(bike, nowMs)],
+    bike_unavailable: unavailableKey && t(unavailableKey),
     fleet_closed: formatClosure(locale, fleet, nowMs),
-    id_required:
-      idStatus === 'pending' ? 'Your ID is still being checked.' : null,
-    no_connection: 'You need a connection to start a ride.',
+    id_required: idStatus === 'pending' ? t('map.blocker.idPending') : null,
+    no_connection: t('map.blocker.offline'),
   };
 
   function openStartScreen(shouldUnlock: boolean) {
@@ -157,7 +159,11 @@ function getReservationFailureMessage(
   locale: Locale,
   failure: RequestFailure,
 ): string {
+  const {t} = locale;
   return failure.reason === 'rate_limited' && failure.retryAfterSeconds
-    ? `You can reserve ${RATE_LIMITS.reservations.maxCount} times an hour. Try again in ${formatDelay(locale, failure.retryAfterSeconds)}.`
+    ? t('map.reservation.rateLimited', {
+        limit: RATE_LIMITS.reservations.maxCount,
+        delay: formatDelay(locale, failure.retryAfterSeconds),
+      })
     : getFailureMessage(locale, failure);
 }

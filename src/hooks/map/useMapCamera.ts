@@ -3,6 +3,7 @@ import {findNearestDistrict} from '../../../domain/fleet/fleetListing';
 import {createBounds, getBoundsCenter} from '../../../domain/geo/bounds';
 import type {Bounds} from '../../../domain/schemas/common';
 import type {FleetSummary} from '../../../domain/schemas/fleetSummary';
+import {useLocale} from '../../components/useLocale';
 import {showToast} from '../../config/toast';
 import {useWatchFirstPublicFleetQuery} from '../../redux/api/fleetsApi';
 import {selectGrantedFleetIds} from '../../redux/features/map/mapCacheSlice';
@@ -23,6 +24,7 @@ const FLEET_VIEW_RADIUS_METERS = 600;
 
 /** Opens on the rider's position, or without one on the last chosen fleet. */
 export function useMapCamera() {
+  const {t} = useLocale();
   const {location} = useServices();
   const dispatch = useAppDispatch();
   const viewBounds = useAppSelector(selectViewBounds);
@@ -62,7 +64,7 @@ export function useMapCamera() {
     if (fix) {
       showBounds(createBounds(fix, RIDER_VIEW_RADIUS_METERS));
     } else {
-      showToast({tone: 'warning', message: 'We can’t find your position yet.'});
+      showToast({tone: 'warning', message: t('map.location.unknown')});
     }
   }
 

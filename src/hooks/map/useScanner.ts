@@ -26,6 +26,7 @@ const RESCAN_DELAY_MS = 2 * SECOND_MS;
 
 export function useScanner() {
   const locale = useLocale();
+  const {t} = locale;
   const {clock, haptics} = useServices();
   const navigation = useAppNavigation();
   const openTab = useTabNavigation();
@@ -101,7 +102,7 @@ export function useScanner() {
     }
     const code = parseBikeCode(value);
     if (code === null) {
-      showError('That QR code isn’t a bike’s code.');
+      showError(t('map.scanner.invalidCode'));
       return;
     }
     // After a failed look-up, the field's button repeats it.

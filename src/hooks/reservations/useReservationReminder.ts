@@ -25,8 +25,12 @@ export function useReservationReminder(): Reminder | null {
     const {bikeType, bikeCode, expiresAt} = reservation;
     return {
       id: 'reservation',
-      title: `Your reservation ends in ${LEAD_TIME_MINUTES} minutes`,
-      body: `After that, anyone can take ${formatBikeName(locale, bikeType, bikeCode)}.`,
+      title: locale.t('map.reservation.reminder.title', {
+        count: LEAD_TIME_MINUTES,
+      }),
+      body: locale.t('map.reservation.reminder.body', {
+        bike: formatBikeName(locale, bikeType, bikeCode),
+      }),
       target: {kind: 'map'},
       triggerAt: expiresAt - LEAD_TIME_MINUTES * MINUTE_MS - offsetMs,
     };

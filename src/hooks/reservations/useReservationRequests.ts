@@ -1,6 +1,7 @@
 // A snapshot that precedes the reply unmounts the sheet or the card, and `onSuccess`
 // would then not run. So these effects follow the call itself.
 import type {BikeKey} from '../../../domain/schemas/fleet';
+import {useLocale} from '../../components/useLocale';
 import {showToast} from '../../config/toast';
 import type {RequestFailure} from '../../redux/api/requestFailure';
 import {serverClockMeasured} from '../../redux/features/reservations/reservationSlice';
@@ -31,9 +32,10 @@ export function useReserveBike() {
 export function useCancelReservation(
   onFailure?: (failure: RequestFailure) => void,
 ) {
+  const {t} = useLocale();
   async function sendCancellation(id: string, callServer: CallServer) {
     await callServer('cancelReservation', {reservationId: id});
-    showToast({tone: 'success', message: 'Reservation cancelled.'});
+    showToast({tone: 'success', message: t('map.reservation.cancelled')});
   }
 
   return useSubmit(sendCancellation, {onFailure});

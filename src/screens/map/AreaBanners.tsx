@@ -49,24 +49,20 @@ function describeArea(
   area: ParkingArea | Zone,
   fleetName: string,
 ) {
+  const {t} = locale;
   if (!('kind' in area)) {
     return {
       tone: 'success',
       icon: SquareParking,
       title: area.name,
-      message: `${fleetName} parking`,
+      message: t('map.area.parking', {fleet: fleetName}),
     } as const;
   }
-  const messages = {
-    no_parking: `${fleetName} rides can’t end here.`,
-    no_riding: `Don’t ride or leave ${fleetName} bikes here.`,
-    slow: `Ride ${fleetName} bikes slowly here.`,
-  };
   return {
     ...ZONE_APPEARANCES[area.kind],
     title: [formatZoneRule(locale, area), area.name]
       .filter(Boolean)
       .join(' · '),
-    message: messages[area.kind],
+    message: t(`map.area.description.${area.kind}`, {fleet: fleetName}),
   };
 }

@@ -53,7 +53,7 @@ export function BikeActions(props: BikeActionsProps) {
       <View style={styles.buttons}>
         {actions.isReserveOffered && (
           <Button
-            label="Reserve"
+            label={t('map.action.reserve')}
             variant="secondary"
             isLoading={actions.isReserving}
             style={styles.button}
@@ -62,8 +62,8 @@ export function BikeActions(props: BikeActionsProps) {
         )}
         {reservation && (
           <Button
-            label={t('common.action.cancel')}
-            accessibilityLabel="Cancel reservation"
+            label={t('map.reservation.cancel')}
+            accessibilityLabel={t('map.reservation.cancelLabel')}
             variant="secondary"
             isLoading={actions.isCancelling}
             style={styles.button}
@@ -80,13 +80,17 @@ export function BikeActions(props: BikeActionsProps) {
       <View style={styles.links}>
         {actions.isUnlockOffered && (
           <Button
-            label="Take a photo first"
+            label={t('map.action.takePhotoFirst')}
             variant="link"
             onPress={actions.openPhotoStep}
           />
         )}
         {isBookable(offer.pricing) && (
-          <Button label="Book" variant="quiet" onPress={actions.openBooking} />
+          <Button
+            label={t('map.action.book')}
+            variant="quiet"
+            onPress={actions.openBooking}
+          />
         )}
         <Button
           label={t('common.action.reportProblem')}
@@ -105,11 +109,12 @@ function StartConfirmation({
   actions,
 }: StartConfirmationProps) {
   const locale = useLocale();
+  const {t} = locale;
   const isFar =
     actions.confirmationStep === 'confirm_far' && distanceMeters !== null;
   const lines = [
     !isFar && nearestParking && formatBikeLocation(locale, nearestParking),
-    formatUnlockWarning(actions.isBooked),
+    formatUnlockWarning(locale, actions.isBooked),
   ];
 
   // "Not yet" has the position of the main button, so a double tap does not confirm.
@@ -121,15 +126,26 @@ function StartConfirmation({
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         title={
           isFar
-            ? `This bike is ${formatDistance(locale, distanceMeters)} away`
-            : `Are you at ${formatBikeName(locale, bike.type, bike.qrCode)}?`
+            ? t('map.confirmation.distance', {
+                distance: formatDistance(locale, distanceMeters),
+              })
+            : t('map.confirmation.positionUnknown', {
+                bike: formatBikeName(locale, bike.type, bike.qrCode),
+              })
         }
         message={lines.filter(Boolean).join('\n')}
       />
-      <Button label="Not yet" onPress={actions.cancelStart} />
+      <Button
+        label={t('map.confirmation.cancel')}
+        onPress={actions.cancelStart}
+      />
       <View style={styles.links}>
         <Button
-          label={isFar ? 'Start anyway' : 'Yes, I’m at this bike'}
+          label={
+            isFar
+              ? t('map.confirmation.startAnyway')
+              : t('map.confirmation.confirmPosition')
+          }
           variant="link"
           onPress={actions.openPhotoStep}
         />
@@ -138,10 +154,10 @@ function StartConfirmation({
   );
 }
 
-export function formatUnlockWarning(isBooked: boolean): string {
+export function formatUnlockWarning({t}: Locale, isBooked: boolean): string {
   return isBooked
-    ? 'Once you unlock it, anyone nearby can take it.'
-    : 'Once you unlock it, you pay and anyone nearby can take it.';
+    ? t('map.confirmation.bookedWarning')
+    : t('map.confirmation.warning');
 }
 
 function getMainLabel(
@@ -149,7 +165,7 @@ function getMainLabel(
   {needsPaymentMethod, isUnlockOffered}: Actions,
 ): string {
   if (needsPaymentMethod) {
-    return 'Add payment and ride';
+    return t('map.action.addPaymentMethod');
   }
   return isUnlockOffered
     ? t('common.action.unlockBike')

@@ -15,6 +15,7 @@ import {
 } from '../../../domain/fleet/freshness';
 import {
   formatAge,
+  formatPercent,
   formatProblemCategory,
 } from '../../../domain/localization/format';
 import {getRecentFault} from '../../../domain/ride/rideBikeState';
@@ -31,12 +32,6 @@ const FRESHNESS_COLORS: Record<Freshness, ColorName> = {
   red: 'error',
 };
 
-const LOCK_STATE_LABELS: Record<Bike['lockState'], string> = {
-  locked: 'Locked',
-  unlocked: 'Unlocked',
-  unknown: 'Lock state unknown',
-};
-
 interface BikeConditionProps {
   bike: Bike;
   nowMs: number;
@@ -44,6 +39,7 @@ interface BikeConditionProps {
 
 export function BikeCondition({bike, nowMs}: BikeConditionProps) {
   const locale = useLocale();
+  const {t} = locale;
   const {batteryPct, lockBatteryPct, lockState, lastServicedAt} = bike;
   const fault = getRecentFault(bike, nowMs);
   const battery = formatBattery(locale, bike);
@@ -55,18 +51,29 @@ export function BikeCondition({bike, nowMs}: BikeConditionProps) {
           icon={TriangleAlert}
           color="warning"
           isEmphasized
-          text={`${formatProblemCategory(locale, fault.category)}: problem reported ${formatAge(locale, fault.reportedAt, nowMs)}`}
+          text={t('map.condition.fault', {
+            category: formatProblemCategory(locale, fault.category),
+            age: formatAge(locale, fault.reportedAt, nowMs),
+          })}
         />
       )}
       {battery === null ? (
         <BikeFact
           icon={ZapOff}
-          text={bike.type === 'bike' ? 'Pedal only' : 'No battery data'}
+          text={
+            bike.type === 'bike'
+              ? t('map.condition.pedalOnly')
+              : t('map.condition.batteryUnknown')
+          }
         />
       ) : (
         <BikeFact
           {...getBatteryAppearance(batteryPct)}
-          text={bike.rangeMeters ? battery : `Battery ${battery}`}
+          text={
+            bike.rangeMeters
+              ? battery
+              : t('map.condition.battery', {charge: battery})
+          }
         />
       )}
       {!fault && (
@@ -78,12 +85,14 @@ export function BikeCondition({bike, nowMs}: BikeConditionProps) {
       )}
       <BikeFact
         icon={lockState === 'unlocked' ? LockOpen : Lock}
-        text={LOCK_STATE_LABELS[lockState]}
+        text={t(`map.condition.lockState.${lockState}`)}
       />
       {lockBatteryPct !== null && (
         <BikeFact
           {...getBatteryAppearance(lockBatteryPct)}
-          text={`Lock battery ${Math.round(lockBatteryPct)}%`}
+          text={t('map.condition.lockBattery', {
+            charge: formatPercent(locale, Math.round(lockBatteryPct)),
+          })}
         />
       )}
     </View>

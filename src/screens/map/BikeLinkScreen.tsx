@@ -16,19 +16,18 @@ import {BikeRow} from './BikeRow';
 
 /** Opens for the link on a bike's sticker. */
 export function BikeLinkScreen() {
+  const {t} = useLocale();
   const {code, bikes, failure, openBike, retryLookup} = useBikeLink();
   const choices = useBikeChoices(bikes);
   const hasChoices = bikes.length > 1 && choices.length > 0;
 
   return (
-    <Screen title={`Bike ${code}`}>
+    <Screen title={t('map.bikeLink.title', {code})}>
       {failure && <LookupFailure failure={failure} onRetry={retryLookup} />}
       {!failure && !hasChoices && <Spinner />}
       {hasChoices && (
         <>
-          <Text color="textSecondary">
-            Several fleets use this code. Which bike is it?
-          </Text>
+          <Text color="textSecondary">{t('map.bikeLink.ambiguousCode')}</Text>
           {choices.map(choice => (
             <BikeRow
               key={`${choice.fleet.id}/${choice.bike.id}`}
@@ -55,7 +54,7 @@ function LookupFailure({failure, onRetry}: LookupFailureProps) {
   return (
     <EmptyState
       illustration={failure.reason === 'no_connection' ? 'offline' : 'error'}
-      title="We couldn’t open this bike"
+      title={t('map.bikeLink.failed')}
       message={getFailureMessage(locale, failure)}
       action={
         isTransientFailure(failure)

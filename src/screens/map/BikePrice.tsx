@@ -24,6 +24,7 @@ export function BikePrice({
   onSkipChange,
 }: BikePriceProps) {
   const locale = useLocale();
+  const {t} = locale;
   const {currency} = useUser();
   const {booking, isSkippable} = useBookingChoice(bike, isBookingSkipped);
 
@@ -33,7 +34,9 @@ export function BikePrice({
       {booking ? (
         <BikeFact
           icon={Clock}
-          text={`Extra time: ${formatRate(locale, pricing, currency)}`}
+          text={t('map.booking.lateRate', {
+            rate: formatRate(locale, pricing, currency),
+          })}
         />
       ) : (
         <BikeRate pricing={pricing} operator={fleet.operator} />
@@ -41,7 +44,7 @@ export function BikePrice({
       {isSkippable && (
         <Button
           variant="link"
-          label={booking ? 'Ride without the booking' : 'Use your booking'}
+          label={booking ? t('map.booking.skip') : t('map.booking.apply')}
           style={styles.link}
           onPress={() => onSkipChange(!isBookingSkipped)}
         />

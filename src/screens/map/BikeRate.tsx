@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {formatRate} from '../../../domain/billing/tariff';
 import {formatDeadline} from '../../../domain/booking/bookingFormat';
-import {formatMoney} from '../../../domain/localization/format';
+import {formatMoney, formatPercent} from '../../../domain/localization/format';
 import type {Locale} from '../../../domain/localization/locale';
 import type {Booking} from '../../../domain/schemas/booking';
 import type {Operator, Pricing} from '../../../domain/schemas/fleet';
@@ -25,13 +25,22 @@ interface BikeRateProps {
 
 export function BikeRate({pricing, operator, booking}: BikeRateProps) {
   const locale = useLocale();
+  const {t} = locale;
   const {currency} = useUser();
   const nowMs = useBookingTime();
 
   function renderPrice() {
     if (booking) {
-      const terms = `Until ${formatDeadline(locale, booking.windowEnd, booking.timezone, nowMs)}, then ${formatRate(locale, pricing, currency)}`;
-      return <RateSummary title="Included" terms={terms} />;
+      const terms = t('map.booking.terms', {
+        deadline: formatDeadline(
+          locale,
+          booking.windowEnd,
+          booking.timezone,
+          nowMs,
+        ),
+        rate: formatRate(locale, pricing, currency),
+      });
+      return <RateSummary title={t('map.booking.included')} terms={terms} />;
     }
     return pricing.tariff ? (
       <RateSummary
@@ -48,7 +57,7 @@ export function BikeRate({pricing, operator, booking}: BikeRateProps) {
       {renderPrice()}
       <Divider />
       <Text color="textSecondary" align="center">
-        {formatTaxTerms(operator)}
+        {formatTaxTerms(locale, operator)}
       </Text>
     </Card>
   );
@@ -85,18 +94,21 @@ function RateColumns({pricing, currency}: RateColumnsProps) {
   const {unlockFeeCents, perMinuteCents, dailyCapCents} = pricing;
   const columns = [
     {
-      label: t('common.action.unlock'),
+      label: t('map.rate.unlockFee'),
       value:
         unlockFeeCents === 0
-          ? 'Free'
+          ? t('map.rate.noUnlockFee')
           : formatMoney(locale, unlockFeeCents, currency),
     },
-    {label: 'Per minute', value: formatMoney(locale, perMinuteCents, currency)},
     {
-      label: 'Daily cap',
+      label: t('map.rate.perMinute'),
+      value: formatMoney(locale, perMinuteCents, currency),
+    },
+    {
+      label: t('map.rate.dailyCap'),
       value:
         dailyCapCents === null
-          ? 'None'
+          ? t('map.rate.noDailyCap')
           : formatMoney(locale, dailyCapCents, currency),
     },
   ];
@@ -125,27 +137,32 @@ function formatTariffTerms(
   {unlockFeeCents, dailyCapCents}: Pricing,
   currency: string,
 ): string {
+  const {t} = locale;
   const unlockTerms =
     unlockFeeCents === 0
-      ? 'Free unlock'
-      : `${formatMoney(locale, unlockFeeCents, currency)} to unlock`;
-  return dailyCapCents === null
-    ? unlockTerms
-    : `${unlockTerms} · Daily cap ${formatMoney(locale, dailyCapCents, currency)}`;
+      ? t('map.rate.terms.freeUnlock')
+      : t('map.rate.terms.unlockFee', {
+          fee: formatMoney(locale, unlockFeeCents, currency),
+        });
+  if (dailyCapCents === null) {
+    return unlockTerms;
+  }
+  const cap = formatMoney(locale, dailyCapCents, currency);
+  return `${unlockTerms} · ${t('map.rate.terms.dailyCap', {cap})}`;
 }
 
-function formatTaxTerms({
-  name,
-  taxLabel,
-  taxRatePct,
-  pricesIncludeTax,
-}: Operator): string {
+function formatTaxTerms(
+  locale: Locale,
+  {name, taxLabel, taxRatePct, pricesIncludeTax}: Operator,
+): string {
+  const {t} = locale;
   if (taxRatePct === 0) {
-    return `Operated by ${name}`;
+    return t('map.rate.tax.none', {operator: name});
   }
+  const taxRate = formatPercent(locale, taxRatePct);
   return pricesIncludeTax
-    ? `Includes ${taxRatePct}% ${taxLabel} · ${name}`
-    : `${name} adds ${taxRatePct}% ${taxLabel}`;
+    ? t('map.rate.tax.included', {taxRate, taxLabel, operator: name})
+    : t('map.rate.tax.added', {operator: name, taxRate, taxLabel});
 }
 
 const styles = StyleSheet.create({

@@ -13,7 +13,7 @@ import {BIKE_TYPE_ICONS} from '../../components/illustrations/BikeTypeIcon';
 import {Text} from '../../components/layout/Text';
 import {useLocale} from '../../components/useLocale';
 import {colors, sizes, spacing} from '../../constants/theme';
-import {AVAILABILITY_LABELS, formatFleetName} from '../../hooks/map/bikeLabels';
+import {formatFleetName} from '../../hooks/map/bikeLabels';
 import type {Availability} from '../../hooks/map/mapBikes';
 import {useUser} from '../../hooks/useUser';
 import {getBatteryAppearance} from './BikeCondition';
@@ -39,6 +39,7 @@ export function BikeRow({
   onPress,
 }: BikeRowProps) {
   const locale = useLocale();
+  const {t} = locale;
   const {idStatus} = useUser();
   const isAvailable = availability === 'available';
 
@@ -52,17 +53,26 @@ export function BikeRow({
       onPress={onPress}>
       <Text color="textSecondary">
         {distanceMeters === null
-          ? formatFleetName(fleet)
-          : `${formatDistance(locale, distanceMeters)} · ${formatFleetName(fleet)}`}
+          ? formatFleetName(locale, fleet)
+          : `${formatDistance(locale, distanceMeters)} · ${formatFleetName(locale, fleet)}`}
       </Text>
       <BatteryLine bike={bike} />
       <View style={styles.badges}>
-        {!isAvailable && <Badge label={AVAILABILITY_LABELS[availability]} />}
+        {!isAvailable && (
+          <Badge label={t(`map.availability.${availability}`)} />
+        )}
         {fleet.requiresId && idStatus !== 'verified' && (
-          <Badge label="Needs ID" tone="info" icon={IdCard} />
+          <Badge
+            label={t('map.bikeRow.idRequired')}
+            tone="info"
+            icon={IdCard}
+          />
         )}
         {couponCodes.length > 0 && (
-          <Badge label={`With ${couponCodes.join(' + ')}`} tone="success" />
+          <Badge
+            label={t('map.bikeRow.coupons', {codes: couponCodes.join(' + ')})}
+            tone="success"
+          />
         )}
       </View>
     </ListRow>
@@ -71,6 +81,7 @@ export function BikeRow({
 
 function BatteryLine({bike}: Pick<BikeRowProps, 'bike'>) {
   const locale = useLocale();
+  const {t} = locale;
   const text = formatBattery(locale, bike);
   if (text === null) {
     return null;
@@ -83,7 +94,11 @@ function BatteryLine({bike}: Pick<BikeRowProps, 'bike'>) {
       <Icon color={colors[color]} size={sizes.icon} />
       <Text
         color={color}
-        aria-label={isLow ? `Low battery: ${text}` : `Battery: ${text}`}
+        aria-label={
+          isLow
+            ? t('map.bikeRow.lowBattery', {battery: text})
+            : t('map.bikeRow.battery', {battery: text})
+        }
         style={styles.batteryText}>
         {text}
       </Text>

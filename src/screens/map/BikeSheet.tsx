@@ -42,6 +42,7 @@ interface BikeSheetProps {
 
 export function BikeSheet({bikeKey, ...modalProps}: BikeSheetProps) {
   const locale = useLocale();
+  const {t} = locale;
   const {offer, nearestParking, distance, reservation, nowMs, status, retry} =
     useBikeSheet(bikeKey);
   const [isBookingSkipped, setIsBookingSkipped] = useState(false);
@@ -56,12 +57,12 @@ export function BikeSheet({bikeKey, ...modalProps}: BikeSheetProps) {
 
   if (!offer) {
     return (
-      <Sheet {...sheetProps} title="Bike">
+      <Sheet {...sheetProps} title={t('map.sheet.title')}>
         <AsyncContent status={status} hasContent={false} onRetry={retry}>
           <EmptyState
             illustration="bike"
-            title="Bike unavailable."
-            message="Choose another one on the map."
+            title={t('map.sheet.unavailable.title')}
+            message={t('map.sheet.unavailable.message')}
           />
         </AsyncContent>
       </Sheet>
@@ -99,7 +100,7 @@ export function BikeSheet({bikeKey, ...modalProps}: BikeSheetProps) {
             <BikeFact
               icon={TimerIcon}
               color="primary"
-              text="Reserved for you"
+              text={t('map.reservation.active')}
               isEmphasized
             />
             <ReservationCountdown
@@ -137,9 +138,12 @@ function formatSubtitle(
   fleet: Fleet,
   distanceMeters: number | null,
 ): string {
-  return distanceMeters === null
-    ? formatFleetName(fleet)
-    : `${formatFleetName(fleet)} · ${formatDistance(locale, distanceMeters)} away`;
+  const fleetName = formatFleetName(locale, fleet);
+  if (distanceMeters === null) {
+    return fleetName;
+  }
+  const distance = formatDistance(locale, distanceMeters);
+  return `${fleetName} · ${locale.t('map.distance', {distance})}`;
 }
 
 const styles = StyleSheet.create({

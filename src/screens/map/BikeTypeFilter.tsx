@@ -16,10 +16,16 @@ interface BikeTypeFilterProps {
 
 export function BikeTypeFilter({value, onChange}: BikeTypeFilterProps) {
   const locale = useLocale();
+  const {t} = locale;
   return (
-    <View role="radiogroup" aria-label="Bike type" style={styles.group}>
+    <View
+      role="radiogroup"
+      aria-label={t('map.filter.bikeType')}
+      style={styles.group}>
       {OPTIONS.map(option => {
-        const label = option ? formatBikeType(locale, option) : 'All types';
+        const label = option
+          ? formatBikeType(locale, option)
+          : t('map.filter.allTypes');
         const isSelected = option === value;
         return (
           <Touchable
@@ -34,18 +40,13 @@ export function BikeTypeFilter({value, onChange}: BikeTypeFilterProps) {
               color={isSelected ? 'onPrimary' : 'text'}
               maxFontSizeMultiplier={1.2}
               numberOfLines={1}>
-              {getFirstWord(label)}
+              {t(`map.filter.shortLabel.${option ?? 'all'}`)}
             </Text>
           </Touchable>
         );
       })}
     </View>
   );
-}
-
-// Four whole labels and <NotificationsButton> do not fit a 320-point screen.
-function getFirstWord(label: string) {
-  return label.split(' ')[0];
 }
 
 const styles = StyleSheet.create({

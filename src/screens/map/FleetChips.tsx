@@ -9,6 +9,7 @@ import type {Bounds} from '../../../domain/schemas/common';
 import type {FleetSummary} from '../../../domain/schemas/fleetSummary';
 import {Chip} from '../../components/controls/Chip';
 import {ChipGroup} from '../../components/controls/ChipGroup';
+import {useLocale} from '../../components/useLocale';
 import {spacing} from '../../constants/theme';
 import {formatFleetName} from '../../hooks/map/bikeLabels';
 
@@ -31,6 +32,8 @@ export function FleetChips({
   onSelect,
   onOpenFleetList,
 }: FleetChipsProps) {
+  const locale = useLocale();
+  const {t} = locale;
   const scrollRef = useRef<ScrollView>(null);
   const [offsetsByFleetId, setOffsetsByFleetId] = useState<
     Record<string, number>
@@ -54,7 +57,7 @@ export function FleetChips({
   return (
     <ChipGroup isScrollable scrollRef={scrollRef}>
       <Chip
-        label="All fleets"
+        label={t('map.filter.allFleets')}
         isFloating
         isSelected={selectedFleetId === undefined}
         onPress={() => onSelect(null)}
@@ -68,7 +71,7 @@ export function FleetChips({
           }>
           <Chip
             label={fleet.name}
-            accessibilityLabel={formatFleetName(fleet)}
+            accessibilityLabel={formatFleetName(locale, fleet)}
             icon={fleet.private ? Lock : undefined}
             isFloating
             isSelected={fleet.id === selectedFleetId}
@@ -79,7 +82,7 @@ export function FleetChips({
         </View>
       ))}
       <Chip
-        label="Other cities"
+        label={t('map.filter.otherCities')}
         icon={Globe}
         isFloating
         onPress={onOpenFleetList}

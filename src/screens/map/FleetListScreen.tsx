@@ -13,16 +13,17 @@ const MAX_SEARCH_LENGTH = 100;
 
 export function FleetListScreen() {
   const locale = useLocale();
+  const {t} = locale;
   const {list, searchText, setSearchText, openFleet} = useFleetList();
 
   return (
-    <Screen title="Choose a fleet" isScrollable={false}>
+    <Screen title={t('map.fleetList.title')} isScrollable={false}>
       <PagedList
         list={list}
         header={
           <TextField
-            label="Fleet name"
-            placeholder="Search"
+            label={t('map.fleetList.searchLabel')}
+            placeholder={t('map.fleetList.searchPlaceholder')}
             value={searchText}
             maxLength={MAX_SEARCH_LENGTH}
             autoComplete="off"
@@ -35,16 +36,16 @@ export function FleetListScreen() {
           searchText === '' ? (
             <EmptyState
               illustration="map"
-              title="No fleets yet"
-              message="Fleets appear here as soon as an operator opens one."
+              title={t('map.fleetList.empty.title')}
+              message={t('map.fleetList.empty.message')}
             />
           ) : (
             <EmptyState
               illustration="map"
-              title="No fleet has that name"
-              message="Try the name on the bike."
+              title={t('map.fleetList.noMatch.title')}
+              message={t('map.fleetList.noMatch.message')}
               action={{
-                label: 'Show all fleets',
+                label: t('map.fleetList.clearSearch'),
                 onPress: () => setSearchText(''),
               }}
             />
@@ -55,8 +56,10 @@ export function FleetListScreen() {
             {distanceMeters !== null && (
               <Text color="textSecondary">
                 {distanceMeters === 0
-                  ? 'Around you'
-                  : `${formatDistance(locale, distanceMeters)} away`}
+                  ? t('map.fleetList.atPosition')
+                  : t('map.distance', {
+                      distance: formatDistance(locale, distanceMeters),
+                    })}
               </Text>
             )}
           </ListRow>

@@ -34,14 +34,14 @@ export function MapBanners({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           tone="warning"
           icon={WifiOff}
-          message="Offline – availability may be stale"
+          message={t('map.feed.offline')}
         />
       )}
       {status === 'error' && (
         <Banner
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           tone="warning"
-          message="Couldn’t refresh – availability may be stale"
+          message={t('map.feed.error')}
           action={{label: t('common.action.tryAgain'), onPress: feed.retry}}
         />
       )}
@@ -56,8 +56,8 @@ export function MapBanners({
         <Banner
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           icon={MapPinOff}
-          message="Enable location to see bikes near you."
-          action={{label: 'Enable', onPress: onEnableLocation}}
+          message={t('map.location.denied')}
+          action={{label: t('map.location.enable'), onPress: onEnableLocation}}
         />
       )}
     </View>

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../../components/controls/IconButton';
 import {Touchable} from '../../components/controls/Touchable';
 import {Text} from '../../components/layout/Text';
+import {useLocale} from '../../components/useLocale';
 import {colors, radii, shadows, sizes, spacing} from '../../constants/theme';
 import {MAX_FONT_SCALE} from './MapBanners';
 
@@ -18,6 +19,7 @@ export function MapButtons({
   onOpenNearbyBikes,
   onLocate,
 }: MapButtonsProps) {
+  const {t} = useLocale();
   return (
     <View style={styles.row}>
       {showsNearbyButton && (
@@ -28,13 +30,13 @@ export function MapButtons({
             color="panelText"
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={styles.label}>
-            Cheapest nearby
+            {t('map.button.nearbyBikes')}
           </Text>
         </Touchable>
       )}
       <IconButton
         icon={LocateFixed}
-        label="Show my position"
+        label={t('map.button.locate')}
         variant="floating"
         onPress={onLocate}
       />

@@ -1,10 +1,12 @@
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {sortFleetsByDistance} from '../../../domain/fleet/fleetListing';
 import {getBoundsCenter} from '../../../domain/geo/bounds';
+import type {Locale} from '../../../domain/localization/locale';
 import type {Bounds} from '../../../domain/schemas/common';
 import type {FleetSummary} from '../../../domain/schemas/fleetSummary';
 import {Button, type ButtonAction} from '../../components/controls/Button';
 import {Text} from '../../components/layout/Text';
+import {useLocale} from '../../components/useLocale';
 import {colors, radii, shadows, spacing} from '../../constants/theme';
 import type {MapFeed} from '../../hooks/map/useMapFeed';
 import {MAX_FONT_SCALE} from './MapBanners';
@@ -19,7 +21,8 @@ interface MapHintProps {
 
 /** Shows that the view is loading, or why it is empty. */
 export function MapHint(props: MapHintProps) {
-  const hint = getHint(props);
+  const locale = useLocale();
+  const hint = getHint(locale, props);
   return (
     hint && (
       <View style={styles.hint}>
@@ -38,35 +41,44 @@ export function MapHint(props: MapHintProps) {
   );
 }
 
-function getHint({
-  feed: {status, hasBikes, fleets, fleetsInView, selectedFleet},
-  viewBounds,
-  isLoading,
-  onShowFleet,
-  onOpenFleetList,
-}: MapHintProps): {message: string; action?: ButtonAction} | null {
+function getHint(
+  {t}: Locale,
+  {
+    feed: {status, hasBikes, fleets, fleetsInView, selectedFleet},
+    viewBounds,
+    isLoading,
+    onShowFleet,
+    onOpenFleetList,
+  }: MapHintProps,
+): {message: string; action?: ButtonAction} | null {
   if (isLoading) {
-    return {message: 'Finding bikes…'};
+    return {message: t('map.hint.loading')};
   }
   if (hasBikes || status !== 'ready') {
     return null;
   }
   if (fleetsInView.length > 0) {
-    return {message: 'No bikes here. Try moving the map.'};
+    return {message: t('map.hint.noBikes')};
   }
   if (selectedFleet) {
     return {
-      message: 'This fleet isn’t here',
-      action: {label: 'Show it', onPress: () => onShowFleet(selectedFleet)},
+      message: t('map.hint.fleetOutOfView'),
+      action: {
+        label: t('map.hint.showFleet'),
+        onPress: () => onShowFleet(selectedFleet),
+      },
     };
   }
   const nearestFleet =
     viewBounds && sortFleetsByDistance(fleets, getBoundsCenter(viewBounds))[0];
   return {
-    message: 'No fleets here',
+    message: t('map.hint.noFleets'),
     action: nearestFleet
-      ? {label: 'Show nearest', onPress: () => onShowFleet(nearestFleet)}
-      : {label: 'Choose a fleet', onPress: onOpenFleetList},
+      ? {
+          label: t('map.hint.showNearestFleet'),
+          onPress: () => onShowFleet(nearestFleet),
+        }
+      : {label: t('map.hint.chooseFleet'), onPress: onOpenFleetList},
   };
 }
 

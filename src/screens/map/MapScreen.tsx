@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useLocale} from '../../components/useLocale';
 import {mapColors, sizes, spacing} from '../../constants/theme';
 import {useMapScreen} from '../../hooks/map/useMapScreen';
 import {useServices} from '../../hooks/useServices';
@@ -16,6 +17,7 @@ import {MapHint} from './MapHint';
 import {MapScrim} from './MapScrim';
 
 export function MapScreen() {
+  const {t} = useLocale();
   const {MapView} = useServices();
   const insets = useSafeAreaInsets();
   const map = useMapScreen();
@@ -99,8 +101,8 @@ export function MapScreen() {
       {map.bikeChoices && (
         <BikeChoiceSheet
           bikes={map.bikeChoices}
-          title={`${map.bikeChoices.length} bikes here`}
-          subtitle="Match the code on the bike"
+          title={t('map.cluster.title', {count: map.bikeChoices.length})}
+          subtitle={t('map.cluster.subtitle')}
           onChoose={selection.selectBike}
           onHidden={map.clearBikeChoices}
         />

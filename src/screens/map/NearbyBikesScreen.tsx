@@ -20,10 +20,7 @@ import {useMoneyFormat} from '../../hooks/useUser';
 import {BikeRow} from './BikeRow';
 
 const DURATIONS_IN_MINUTES = [15, 30, 60];
-const SORT_TABS = [
-  {value: 'cheapest', label: 'Cheapest'},
-  {value: 'nearest', label: 'Nearest'},
-] as const;
+const SORT_ORDERS = ['cheapest', 'nearest'] as const;
 
 export function NearbyBikesScreen() {
   const locale = useLocale();
@@ -37,9 +34,12 @@ export function NearbyBikesScreen() {
   ]).join(' · ');
 
   return (
-    <Screen title="Nearby bikes" isScrollable={false}>
+    <Screen title={t('map.nearby.title')} isScrollable={false}>
       <TextTabs
-        tabs={SORT_TABS}
+        tabs={SORT_ORDERS.map(value => ({
+          value,
+          label: t(`map.nearby.sortOrder.${value}`),
+        }))}
         value={nearby.sortOrder}
         onChange={nearby.setSortOrder}
       />
@@ -48,7 +48,7 @@ export function NearbyBikesScreen() {
           {DURATIONS_IN_MINUTES.map(minutes => (
             <Chip
               key={minutes}
-              label={`${minutes} min`}
+              label={t('formats.duration.minutes', {minutes})}
               isSelected={minutes === nearby.durationMinutes}
               onPress={() => nearby.setDurationMinutes(minutes)}
             />
@@ -56,19 +56,24 @@ export function NearbyBikesScreen() {
         </ChipGroup>
         <Text color="textSecondary">
           {nearby.includesCoupons
-            ? `Prices are for ${nearby.durationMinutes} minutes, after tax and your coupons.`
-            : `Prices are for ${nearby.durationMinutes} minutes, after tax and before any coupons.`}
+            ? t('map.nearby.pricesWithCoupons', {
+                minutes: nearby.durationMinutes,
+              })
+            : t('map.nearby.pricesWithoutCoupons', {
+                minutes: nearby.durationMinutes,
+              })}
         </Text>
         {nearby.isOriginMapCenter && (
-          <Text color="textSecondary">
-            Distances are from the center of the map.
-          </Text>
+          <Text color="textSecondary">{t('map.nearby.mapCenterOrigin')}</Text>
         )}
         {filterLabel !== '' && (
           <Banner
             icon={ListFilter}
-            message={`Only: ${filterLabel}`}
-            action={{label: 'Show all', onPress: nearby.clearFilter}}
+            message={t('map.nearby.filter', {filter: filterLabel})}
+            action={{
+              label: t('map.nearby.clearFilter'),
+              onPress: nearby.clearFilter,
+            }}
           />
         )}
         <AsyncContent
@@ -87,8 +92,10 @@ export function NearbyBikesScreen() {
           {offers.length === 0 && (
             <EmptyState
               illustration="map"
-              title="No bikes nearby"
-              message={`None is available within ${formatDistance(locale, nearby.radiusMeters)} right now.`}
+              title={t('map.nearby.empty.title')}
+              message={t('map.nearby.empty.message', {
+                distance: formatDistance(locale, nearby.radiusMeters),
+              })}
               action={{
                 label: t('common.action.backToMap'),
                 onPress: nearby.openMap,

@@ -39,7 +39,7 @@ export function PricingOffers({
   const {booking} = useBookingChoice(offer.bike, isBookingSkipped);
   const sentences = [
     isScanned ? null : formatReservationOffer(locale, offer, nowMs),
-    formatWaiverOffer(offer.pricing),
+    formatWaiverOffer(locale, offer.pricing),
   ].filter(sentence => sentence !== null);
 
   return (
@@ -56,6 +56,7 @@ export function PricingOffers({
 /** Renders only within `CLOSING_LEAD_MS` before the fleet closes. */
 export function ClosingTime({fleet, nowMs}: ClosingTimeProps) {
   const locale = useLocale();
+  const {t} = locale;
   const closingAt = getClosingTime(fleet, nowMs) ?? Infinity;
 
   return (
@@ -64,23 +65,28 @@ export function ClosingTime({fleet, nowMs}: ClosingTimeProps) {
       <BikeFact
         icon={Clock}
         color="warning"
-        text={`Closes at ${formatInstant(locale, closingAt, 'time', fleet.timezone)}. Start before then.`}
+        text={t('map.fleet.closingSoon', {
+          time: formatInstant(locale, closingAt, 'time', fleet.timezone),
+        })}
       />
     )
   );
 }
 
-export function formatWaiverOffer({
-  faultWaiverSeconds,
-}: Pricing): string | null {
+export function formatWaiverOffer(
+  {t}: Locale,
+  {faultWaiverSeconds}: Pricing,
+): string | null {
   if (faultWaiverSeconds === null) {
     return null;
   }
-  const duration =
-    faultWaiverSeconds % 60 === 0
-      ? `${faultWaiverSeconds / 60} min`
-      : `${faultWaiverSeconds} s`;
-  return `Return a faulty bike within ${duration} and pay nothing, up to ${RATE_LIMITS.faultWaivers.maxCount} times a day.`;
+  const limit = RATE_LIMITS.faultWaivers.maxCount;
+  return faultWaiverSeconds % 60 === 0
+    ? t('map.offer.faultWaiverMinutes', {
+        minutes: faultWaiverSeconds / 60,
+        limit,
+      })
+    : t('map.offer.faultWaiverSeconds', {seconds: faultWaiverSeconds, limit});
 }
 
 function formatReservationOffer(
@@ -88,11 +94,15 @@ function formatReservationOffer(
   {fleet, pricing}: BikeOffer,
   nowMs: number,
 ) {
+  const {t} = locale;
   const expiresAt = getReservationExpiry(fleet, pricing, nowMs);
-  if (expiresAt === null || expiresAt <= nowMs) {
+  const minutes = pricing.reservationMinutes;
+  if (minutes === null || expiresAt === null || expiresAt <= nowMs) {
     return null;
   }
   return expiresAt === getClosingTime(fleet, nowMs)
-    ? `Reserve free until ${formatInstant(locale, expiresAt, 'time', fleet.timezone)}.`
-    : `Reserve free for ${pricing.reservationMinutes} min.`;
+    ? t('map.offer.reservationDeadline', {
+        time: formatInstant(locale, expiresAt, 'time', fleet.timezone),
+      })
+    : t('map.offer.reservationDuration', {minutes});
 }

@@ -19,6 +19,7 @@ export function ReturnParking({
   outOfAreaFeeCents,
 }: ReturnParkingProps) {
   const locale = useLocale();
+  const {t} = locale;
   const formatCents = useMoneyFormat();
 
   return (
@@ -34,8 +35,10 @@ export function ReturnParking({
         color="success"
         text={
           outOfAreaFeeCents > 0
-            ? `Free to leave in this fleet’s parking.\nElsewhere in the zone costs ${formatCents(outOfAreaFeeCents)}.`
-            : 'Park anywhere in the zone'
+            ? t('map.parking.outOfAreaFee', {
+                fee: formatCents(outOfAreaFeeCents),
+              })
+            : t('map.parking.anywhere')
         }
       />
     </>
@@ -46,7 +49,11 @@ export function formatBikeLocation(
   locale: Locale,
   {parkingArea, distanceMeters}: NonNullable<NearestParking>,
 ): string {
+  const {t} = locale;
   return distanceMeters <= GEOFENCE_TOLERANCE_METERS
-    ? `Parked at ${parkingArea.name}`
-    : `Parked ${formatDistance(locale, distanceMeters)} from ${parkingArea.name}`;
+    ? t('map.parking.atArea', {name: parkingArea.name})
+    : t('map.parking.nearArea', {
+        distance: formatDistance(locale, distanceMeters),
+        name: parkingArea.name,
+      });
 }

@@ -14,14 +14,14 @@ export function ScannerScreen() {
   const {camera} = scanner;
 
   return (
-    <Screen title="Scan to ride">
+    <Screen title={t('map.scanner.title')}>
       {camera.isUsable && (
         <Viewfinder camera={camera} onCodeScanned={scanner.handleCodeScanned} />
       )}
       {camera.isDenied && (
         <Banner
           icon={CameraOff}
-          message="Allow the camera to scan a bike’s QR code, or type its code."
+          message={t('map.scanner.cameraDenied')}
           action={{
             label: t('common.action.allow'),
             onPress: camera.enablePermission,
@@ -31,7 +31,7 @@ export function ScannerScreen() {
       {camera.isUnavailable && (
         <Banner
           icon={CameraOff}
-          message="The camera isn’t available. Type the bike’s code."
+          message={t('map.scanner.cameraUnavailable')}
           action={{
             label: t('common.action.tryAgain'),
             onPress: camera.retryCamera,
@@ -41,8 +41,8 @@ export function ScannerScreen() {
       <FormTextField
         control={scanner.control}
         name="code"
-        label="Bike code"
-        hint="Printed under the QR code"
+        label={t('map.scanner.codeLabel')}
+        hint={t('map.scanner.codeHint')}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
@@ -50,7 +50,7 @@ export function ScannerScreen() {
         onSubmitEditing={() => scanner.submitCode()}
         trailing={
           <Button
-            label="Find bike"
+            label={t('map.scanner.submit')}
             isLoading={scanner.isLoading}
             onPress={scanner.submitCode}
           />
@@ -59,8 +59,8 @@ export function ScannerScreen() {
       {scanner.bikeChoices && (
         <BikeChoiceSheet
           bikes={scanner.bikeChoices}
-          title="Which bike is it?"
-          subtitle="Several fleets use this code"
+          title={t('map.scanner.ambiguousCode.title')}
+          subtitle={t('map.scanner.ambiguousCode.subtitle')}
           onChoose={scanner.openBike}
           onHidden={scanner.clearBikeChoices}
         />

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {IconButton} from '../../components/controls/IconButton';
 import {Text} from '../../components/layout/Text';
+import {useLocale} from '../../components/useLocale';
 import {colors, radii, spacing} from '../../constants/theme';
 import type {ScannerCamera} from '../../hooks/map/useScannerCamera';
 import {useServices} from '../../hooks/useServices';
@@ -16,6 +17,7 @@ interface ViewfinderProps {
 }
 
 export function Viewfinder({camera, onCodeScanned}: ViewfinderProps) {
+  const {t} = useLocale();
   const {QrScanner} = useServices();
 
   return (
@@ -43,11 +45,15 @@ export function Viewfinder({camera, onCodeScanned}: ViewfinderProps) {
         align="center"
         maxFontSizeMultiplier={1.1}
         style={styles.instruction}>
-        Point at the bike’s QR code
+        {t('map.scanner.instruction')}
       </Text>
       <IconButton
         icon={Flashlight}
-        label={camera.isTorchOn ? 'Turn torch off' : 'Turn torch on'}
+        label={
+          camera.isTorchOn
+            ? t('map.scanner.turnTorchOff')
+            : t('map.scanner.turnTorchOn')
+        }
         variant={camera.isTorchOn ? 'primary' : 'filled'}
         style={styles.torch}
         onPress={camera.toggleTorch}

@@ -43,16 +43,13 @@ function ReservationCard({reservation}: ReservationCardProps) {
   );
 
   if (isExpired || isRevoked) {
+    const endReason = isRevoked ? 'revoked' : 'expired';
     return (
       <Banner
         tone="warning"
         icon={TimerOff}
-        title={isRevoked ? 'Reservation ended' : 'Reservation expired'}
-        message={
-          isRevoked
-            ? `${bikeName} is no longer available.`
-            : `${bikeName} is no longer held for you.`
-        }
+        title={t(`map.reservation.${endReason}.title`)}
+        message={t(`map.reservation.${endReason}.message`, {bike: bikeName})}
         maxFontSizeMultiplier={1.3}
         onDismiss={card.dismissBanner}
       />
@@ -64,7 +61,7 @@ function ReservationCard({reservation}: ReservationCardProps) {
   return (
     <Card style={styles.card}>
       <Touchable
-        accessibilityHint="Shows the bike on the map"
+        accessibilityHint={t('map.reservation.showBikeHint')}
         onPress={card.showBike}
         style={styles.summary}>
         {hasRoomForIcon && (
@@ -76,8 +73,10 @@ function ReservationCard({reservation}: ReservationCardProps) {
           </Text>
           <Text color="textSecondary" maxFontSizeMultiplier={1.3}>
             {distanceMeters === null
-              ? 'Reserved for you'
-              : `Reserved · ${formatDistance(locale, distanceMeters)} away`}
+              ? t('map.reservation.active')
+              : t('map.reservation.activeWithDistance', {
+                  distance: formatDistance(locale, distanceMeters),
+                })}
           </Text>
         </View>
         <ReservationCountdown
@@ -89,16 +88,22 @@ function ReservationCard({reservation}: ReservationCardProps) {
         <Button
           variant="secondary"
           size="compact"
-          label={t('common.action.cancel')}
-          accessibilityLabel="Cancel reservation"
+          label={t('map.reservation.cancel')}
+          accessibilityLabel={t('map.reservation.cancelLabel')}
           isLoading={card.isCancelling}
           onPress={card.cancelReservation}
         />
         <Button
           size="compact"
-          label={isUnlockOffered ? t('common.action.unlock') : 'Start'}
+          label={
+            isUnlockOffered
+              ? t('common.action.unlock')
+              : t('map.reservation.start')
+          }
           accessibilityLabel={
-            isUnlockOffered ? 'Unlock reserved bike' : 'Start reserved bike'
+            isUnlockOffered
+              ? t('map.reservation.unlockLabel')
+              : t('map.reservation.startLabel')
           }
           onPress={card.requestStart}
         />
@@ -106,7 +111,7 @@ function ReservationCard({reservation}: ReservationCardProps) {
       {isUnlockOffered && (
         <Button
           variant="link"
-          label="Take a photo first"
+          label={t('map.action.takePhotoFirst')}
           style={styles.link}
           onPress={card.openPhotoStep}
         />
@@ -114,10 +119,18 @@ function ReservationCard({reservation}: ReservationCardProps) {
       <Dialog
         isVisible={card.isConfirming}
         icon={BIKE_TYPE_ICONS[reservation.bikeType]}
-        title={isFar ? 'You’re not at the bike yet' : `Are you at ${bikeName}?`}
-        message={formatUnlockWarning(card.isBooked)}
-        confirmLabel={isFar ? 'Start anyway' : 'Yes, I’m at this bike'}
-        cancelLabel="Not yet"
+        title={
+          isFar
+            ? t('map.confirmation.notAtBike')
+            : t('map.confirmation.positionUnknown', {bike: bikeName})
+        }
+        message={formatUnlockWarning(locale, card.isBooked)}
+        confirmLabel={
+          isFar
+            ? t('map.confirmation.startAnyway')
+            : t('map.confirmation.confirmPosition')
+        }
+        cancelLabel={t('map.confirmation.cancel')}
         onConfirm={card.openPhotoStep}
         onCancel={card.cancelStart}
       />

@@ -1,6 +1,7 @@
 import {formatTimer} from '../../../domain/ride/rideProgress';
 import {SECOND_MS} from '../../../domain/time';
 import {TimerText} from '../../components/layout/TimerText';
+import {useLocale} from '../../components/useLocale';
 import type {TextVariant} from '../../constants/theme';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 
@@ -14,6 +15,7 @@ export function ReservationCountdown({
   expiresAt,
   variant,
 }: ReservationCountdownProps) {
+  const {t} = useLocale();
   const nowMs = useCurrentTime(SECOND_MS);
   const remainingTime = formatTimer(Math.max(0, expiresAt - nowMs));
 
@@ -22,7 +24,9 @@ export function ReservationCountdown({
       value={remainingTime}
       variant={variant}
       color="primary"
-      accessibilityLabel={`${remainingTime} left`}
+      accessibilityLabel={t('map.reservation.remainingTime', {
+        time: remainingTime,
+      })}
     />
   );
 }

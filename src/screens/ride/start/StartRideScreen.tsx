@@ -104,14 +104,15 @@ function PhotoStep({
   bookingId,
   capture,
 }: PhotoStepProps) {
-  const {t} = useLocale();
+  const locale = useLocale();
+  const {t} = locale;
   const chosenBooking = useOpenBookings().value?.find(
     ({id}) => id === bookingId,
   );
   // Without a `bookingId`, the server applies a paid booking whose window has opened meanwhile.
   const paidBooking = useBookingChoice(bike, true).booking;
   const booking = chosenBooking ?? paidBooking;
-  const waiverOffer = formatWaiverOffer(pricing);
+  const waiverOffer = formatWaiverOffer(locale, pricing);
 
   return (
     <>
