@@ -31,7 +31,7 @@ export const map: Catalogue['map'] = {
       all: 'Alle',
       ebike: 'E-Bike',
       bike: 'Rad',
-      cargo: 'Lasten',
+      cargo: 'Cargo',
     },
   },
   button: {
@@ -39,7 +39,7 @@ export const map: Catalogue['map'] = {
     locate: 'Meinen Standort anzeigen',
   },
   feed: {
-    offline: 'Offline – Verfügbarkeit evtl. veraltet',
+    offline: 'Offline – Daten evtl. veraltet',
     error: 'Nicht aktualisiert – Verfügbarkeit evtl. veraltet',
   },
   location: {
@@ -49,7 +49,7 @@ export const map: Catalogue['map'] = {
   },
   hint: {
     loading: 'Räder werden gesucht…',
-    noBikes: 'Keine Räder hier. Verschiebe die Karte.',
+    noBikes: 'Keine Räder. Verschiebe die Karte.',
     fleetOutOfView: 'Diese Flotte ist woanders',
     showFleet: 'Zeigen',
     noFleets: 'Keine Flotten hier',
@@ -95,8 +95,8 @@ export const map: Catalogue['map'] = {
     batteryUnknown: 'Keine Akkudaten',
     lockBattery: 'Schlossakku {{charge}}',
     lockState: {
-      locked: 'Abgeschlossen',
-      unlocked: 'Entsperrt',
+      locked: 'Schloss zu',
+      unlocked: 'Schloss offen',
       unknown: 'Schlossstatus unbekannt',
     },
   },
@@ -105,7 +105,7 @@ export const map: Catalogue['map'] = {
     nearArea: 'Steht {{distance}} von {{name}}',
     anywhere: 'Überall im Geschäftsgebiet parken',
     outOfAreaFee:
-      'Parken: gratis in Parkzonen der Flotte, sonst {{fee}} im Geschäftsgebiet.',
+      'Parkzonen dieser Flotte: gratis.\nÜbriges Geschäftsgebiet: {{fee}}.',
   },
   rate: {
     unlockFee: 'Entsperren',
@@ -142,8 +142,10 @@ export const map: Catalogue['map'] = {
   action: {
     reserve: 'Reservieren',
     book: 'Buchen',
-    addPaymentMethod: 'Zahlungsmethode hinzufügen',
-    takePhotoFirst: 'Erst Foto machen',
+    addPaymentMethod: 'Zahlung einrichten',
+    takePhotoFirst: 'Erst ein Foto',
+    start: 'Starten',
+    unlock: 'Entsperren',
   },
   blocker: {
     reserved: 'Dieses Rad ist reserviert.',
@@ -155,8 +157,9 @@ export const map: Catalogue['map'] = {
     distance: 'Dieses Rad ist {{distance}} entfernt',
     notAtBike: 'Du bist noch nicht am Rad',
     positionUnknown: 'Stehst du bei {{bike}}?',
-    warning: 'Ab dem Entsperren zahlst du, und alle vor Ort können es nehmen.',
-    bookedWarning: 'Ab dem Entsperren können es alle vor Ort nehmen.',
+    warning:
+      'Sobald du es entsperrst, zahlst du, und andere können damit wegfahren.',
+    bookedWarning: 'Sobald du es entsperrst, können andere damit wegfahren.',
     startAnyway: 'Trotzdem starten',
     confirmPosition: 'Ja, ich bin am Rad',
     cancel: 'Noch nicht',
@@ -222,12 +225,11 @@ export const map: Catalogue['map'] = {
     clearSearch: 'Alle Flotten anzeigen',
   },
   scanner: {
-    title: 'Scannen und losfahren',
+    title: 'Rad scannen',
     instruction: 'Scanne den QR-Code am Rad',
     turnTorchOn: 'Taschenlampe einschalten',
     turnTorchOff: 'Taschenlampe ausschalten',
-    cameraDenied:
-      'Erlaube die Kamera, um den QR-Code zu scannen, oder gib den Code des Rads ein.',
+    cameraDenied: 'Erlaube die Kamera zum Scannen oder gib den Code ein.',
     cameraUnavailable:
       'Die Kamera ist nicht verfügbar. Gib den Code des Rads ein.',
     codeLabel: 'Code des Rads',

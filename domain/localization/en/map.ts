@@ -145,6 +145,9 @@ export const map = {
     book: 'Book',
     addPaymentMethod: 'Add payment and ride',
     takePhotoFirst: 'Take a photo first',
+    // start and unlock share a row of 280 points with reserve or reservation.cancel.
+    start: 'Start ride',
+    unlock: 'Unlock bike',
   },
   blocker: {
     reserved: 'This bike is reserved.',

@@ -143,7 +143,9 @@ export const map: Catalogue['map'] = {
     reserve: 'Reservar',
     book: 'Alquilar',
     addPaymentMethod: 'Añadir método de pago',
-    takePhotoFirst: 'Hacer antes una foto',
+    takePhotoFirst: 'Foto primero',
+    start: 'Iniciar viaje',
+    unlock: 'Desbloquear',
   },
   blocker: {
     reserved: 'Esta bici está reservada.',
@@ -223,12 +225,11 @@ export const map: Catalogue['map'] = {
     clearSearch: 'Ver todas las flotas',
   },
   scanner: {
-    title: 'Escanea y pedalea',
+    title: 'Escanear una bici',
     instruction: 'Apunta al QR de la bici',
     turnTorchOn: 'Encender la linterna',
     turnTorchOff: 'Apagar la linterna',
-    cameraDenied:
-      'Permite usar la cámara para escanear el QR de una bici, o escribe su código.',
+    cameraDenied: 'Permite usar la cámara para escanear, o escribe el código.',
     cameraUnavailable:
       'La cámara no está disponible. Escribe el código de la bici.',
     codeLabel: 'Código de la bici',

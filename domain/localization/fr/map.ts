@@ -143,8 +143,10 @@ export const map: Catalogue['map'] = {
   action: {
     reserve: 'Réserver',
     book: 'Louer',
-    addPaymentMethod: 'Ajouter un moyen de paiement',
-    takePhotoFirst: 'Prendre une photo avant',
+    addPaymentMethod: 'Configurer le paiement',
+    takePhotoFirst: 'Photo d’abord',
+    start: 'Démarrer',
+    unlock: 'Déverrouiller',
   },
   blocker: {
     reserved: 'Ce vélo est réservé.',
@@ -224,12 +226,12 @@ export const map: Catalogue['map'] = {
     clearSearch: 'Voir toutes les flottes',
   },
   scanner: {
-    title: 'Scanner pour rouler',
+    title: 'Scanner un vélo',
     instruction: 'Visez le QR code du vélo',
     turnTorchOn: 'Allumer la lampe',
     turnTorchOff: 'Éteindre la lampe',
     cameraDenied:
-      'Autorisez l’appareil photo pour scanner le QR code d’un vélo, ou saisissez son code.',
+      'Autorisez l’appareil photo pour scanner, ou saisissez le code.',
     cameraUnavailable:
       'L’appareil photo est indisponible. Saisissez le code du vélo.',
     codeLabel: 'Code du vélo',

@@ -167,9 +167,7 @@ function getMainLabel(
   if (needsPaymentMethod) {
     return t('map.action.addPaymentMethod');
   }
-  return isUnlockOffered
-    ? t('common.action.unlockBike')
-    : t('common.action.startRide');
+  return isUnlockOffered ? t('map.action.unlock') : t('map.action.start');
 }
 
 const styles = StyleSheet.create({

@@ -43,7 +43,7 @@ export function BikeFact({
 
 const styles = StyleSheet.create({
   // In a wrapping row, `minWidth` aligns the facts in two columns.
-  fact: {minWidth: '45%', flexShrink: 1, flexDirection: 'row', gap: spacing.xs},
+  fact: {minWidth: '42%', flexShrink: 1, flexDirection: 'row', gap: spacing.xs},
   icon: {justifyContent: 'center'},
   text: {flexShrink: 1},
 });
