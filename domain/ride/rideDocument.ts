@@ -47,6 +47,7 @@ export function createRideDocument({
     meterStop: null,
     jammedAt: null,
     lockReadAt: null,
+    lockClockLagMs: null,
     standstill: null,
     unansweredCommands: [],
     hasTimeoutWarning: false,

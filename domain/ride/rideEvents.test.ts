@@ -11,7 +11,7 @@ import type {Ride, RideEvent} from '../schemas/ride';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '../time';
 import {applyRideEvent} from './rideEvents';
 import {getRideMeter} from './rideMeter';
-import {getIdleTime, getTimeoutDeadline} from './rideTimeouts';
+import {applyLockStatus, getIdleTime, getTimeoutDeadline} from './rideTimeouts';
 
 function getInstant(minute: number) {
   return RIDE_STARTED_AT + minute * MINUTE_MS;
@@ -46,6 +46,13 @@ describe('applyRideEvent', () => {
       startedAt: getInstant(2),
       unlockMethod: 'ble',
     });
+  });
+
+  it('starts at minute 2 when a lock that is an hour slow opened then', () => {
+    const ride = applyAction(buildUnlockingRide(), 'unlock', getInstant(2) - HOUR_MS, {receivedAt: getInstant(5)});
+    const status = {lockTimeMs: getInstant(5) - HOUR_MS, position: null, isStationary: false};
+
+    expect(applyLockStatus(ride, status, getInstant(5)).startedAt).toBe(getInstant(2));
   });
 
   it('closes the pause of a ride that ends while paused', () => {

@@ -15,7 +15,7 @@ type TimedEntry = LogEntry & {timeMs: number};
 
 /** Idempotent. Call it after each change of a fact. */
 export function deriveTimeline(ride: Ride): Ride {
-  const entries = alignTimes(ride.log, ride.createdAt).map(entry => ({
+  const entries = alignTimes(ride.log, ride.createdAt, ride.lockClockLagMs).map(entry => ({
     ...entry,
     timeMs: Math.min(entry.timeMs, entry.idleAt ?? Infinity),
   }));
@@ -86,14 +86,14 @@ export function hasRiderActedAfterUnlock({log}: Ride): boolean {
 
 /** The time that an entry with `lockTime` would get if it followed the ride's log. */
 export function convertLockTime(ride: Ride, lockTime: LockTime): number {
-  const entries = alignTimes([...ride.log, lockTime], ride.createdAt);
+  const entries = alignTimes([...ride.log, lockTime], ride.createdAt, ride.lockClockLagMs);
   return entries.at(-1)?.timeMs ?? lockTime.receivedAt;
 }
 
 /** `closedAt` is Infinity while the lock is open. */
 export function getLastOpenInterval(ride: Ride) {
   const closingNumber = getClosingSequenceNumber(ride);
-  const entries = alignTimes(ride.log, ride.createdAt);
+  const entries = alignTimes(ride.log, ride.createdAt, ride.lockClockLagMs);
   const opening = entries.find(
     entry => entry.sequenceNumber === closingNumber - 1,
   );
@@ -105,13 +105,14 @@ export function getLastOpenInterval(ride: Ride) {
 }
 
 /**
- * Rule 3: moves the lock's times by the smallest shift that puts each between
+ * Rule 3: moves the lock's times by the shift nearest to `lagMs` that puts each between
  * `earliestMs` and its `receivedAt`. When no shift fits them all, the lock's clock has
  * stepped, and the entries after the step get a shift of their own.
  */
 function alignTimes<Entry extends LockTime>(
   entries: Entry[],
   earliestMs: number,
+  lagMs: number | null = null,
 ): (Entry & {timeMs: number})[] {
   const minShiftMs = earliestMs - (entries[0]?.lockTimeMs ?? 0);
   const stepIndex = entries.findIndex((entry, index) => {
@@ -123,7 +124,7 @@ function alignTimes<Entry extends LockTime>(
     );
   });
   const run = stepIndex === -1 ? entries : entries.slice(0, stepIndex);
-  const shiftMs = Math.max(minShiftMs, Math.min(0, ...run.map(getMaxShiftMs)));
+  const shiftMs = Math.max(minShiftMs, Math.min(lagMs ?? 0, ...run.map(getMaxShiftMs)));
   const alignedRun = run.map(entry => ({
     ...entry,
     timeMs: entry.lockTimeMs + shiftMs,

@@ -3,7 +3,7 @@ import {clamp} from 'es-toolkit';
 import {getDistance} from 'geolib';
 import type {LockReply, RideAction} from '../schemas/lock';
 import type {Ride} from '../schemas/ride';
-import {DAY_MS, HOUR_MS, MINUTE_MS} from '../time';
+import {DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS} from '../time';
 import {getLockPosition} from './rideEnd';
 import {getFirstUncoveredTime} from './rideMeter';
 import {
@@ -22,6 +22,7 @@ const TIMEOUT_MS = DAY_MS;
 const PAUSE_WARNING_LEAD_MS = HOUR_MS;
 /** One hour less than the 24-hour settlement deadline. */
 const MAX_LOG_GAP_WAIT_MS = 23 * HOUR_MS;
+const MAX_REPLY_LATENCY_MS = 10 * SECOND_MS;
 const POLL_INTERVAL_MS = 5 * MINUTE_MS;
 const MAX_BACKOFF_MS = 6 * HOUR_MS;
 
@@ -35,10 +36,14 @@ export function applyLockStatus(
     return {...ride, standstill: null, lockReadAt: nowMs};
   }
   const position = getLockPosition(ride, reply.position);
+  const lagMs = nowMs - reply.lockTimeMs;
+  const lockClockLagMs =
+    ride.lockClockLagMs ?? (lagMs > MAX_REPLY_LATENCY_MS ? lagMs : 0);
   return deriveTimeline({
     ...ride,
     standstill: getStandstill(ride, {...reply, position}, nowMs),
     lockReadAt: nowMs,
+    lockClockLagMs,
     // The operator needs the position of a lock that is open after its ride.
     lockPosition: ride.lockPosition ?? (isRideOpen(ride) ? null : position),
   });

@@ -114,6 +114,8 @@ const currentRideSchema = z.object({
   jammedAt: defaultToNull(instantSchema),
   /** When the gateway last returned a reply. */
   lockReadAt: defaultToNull(instantSchema),
+  /** How far the lock's clock was behind the server's when it was first read open; 0 within network latency. */
+  lockClockLagMs: defaultToNull(z.number().int()),
   /** Since when, and where, the open lock has not moved. */
   standstill: defaultToNull(
     z.object({
