@@ -1,9 +1,11 @@
+const {availableParallelism} = require('node:os');
+
 const ES_MODULE_PACKAGES = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
   '@react-navigation',
   '@rnw-community',
-  '@firebase',
+  '@firebase(?!/firestore)',
   '@google',
   '@hookform',
   '@reduxjs',
@@ -56,9 +58,9 @@ const silenceServerWarnings =
 module.exports = {
   testTimeout: 90_000,
   // Workers spend part of their time waiting for the emulator.
-  maxWorkers: '100%',
+  maxWorkers: Math.min(8, Math.ceil(1.5 * availableParallelism())),
   // A worker retains about 250 MB for each acceptance file until it is restarted.
-  workerIdleMemoryLimit: '900MB',
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     {
       ...nodeProject,

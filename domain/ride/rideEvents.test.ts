@@ -49,10 +49,21 @@ describe('applyRideEvent', () => {
   });
 
   it('starts at minute 2 when a lock that is an hour slow opened then', () => {
-    const ride = applyAction(buildUnlockingRide(), 'unlock', getInstant(2) - HOUR_MS, {receivedAt: getInstant(5)});
-    const status = {lockTimeMs: getInstant(5) - HOUR_MS, position: null, isStationary: false};
+    const ride = applyAction(
+      buildUnlockingRide(),
+      'unlock',
+      getInstant(2) - HOUR_MS,
+      {receivedAt: getInstant(5)},
+    );
+    const status = {
+      lockTimeMs: getInstant(5) - HOUR_MS,
+      position: null,
+      isStationary: false,
+    };
 
-    expect(applyLockStatus(ride, status, getInstant(5)).startedAt).toBe(getInstant(2));
+    expect(applyLockStatus(ride, status, getInstant(5)).startedAt).toBe(
+      getInstant(2),
+    );
   });
 
   it('closes the pause of a ride that ends while paused', () => {

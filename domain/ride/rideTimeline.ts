@@ -15,10 +15,12 @@ type TimedEntry = LogEntry & {timeMs: number};
 
 /** Idempotent. Call it after each change of a fact. */
 export function deriveTimeline(ride: Ride): Ride {
-  const entries = alignTimes(ride.log, ride.createdAt, ride.lockClockLagMs).map(entry => ({
-    ...entry,
-    timeMs: Math.min(entry.timeMs, entry.idleAt ?? Infinity),
-  }));
+  const entries = alignTimes(ride.log, ride.createdAt, ride.lockClockLagMs).map(
+    entry => ({
+      ...entry,
+      timeMs: Math.min(entry.timeMs, entry.idleAt ?? Infinity),
+    }),
+  );
   const hasOpened = entries.some(
     ({action, sequenceNumber}) => action !== 'cancel' || sequenceNumber > 1,
   );
@@ -86,7 +88,11 @@ export function hasRiderActedAfterUnlock({log}: Ride): boolean {
 
 /** The time that an entry with `lockTime` would get if it followed the ride's log. */
 export function convertLockTime(ride: Ride, lockTime: LockTime): number {
-  const entries = alignTimes([...ride.log, lockTime], ride.createdAt, ride.lockClockLagMs);
+  const entries = alignTimes(
+    [...ride.log, lockTime],
+    ride.createdAt,
+    ride.lockClockLagMs,
+  );
   return entries.at(-1)?.timeMs ?? lockTime.receivedAt;
 }
 
@@ -124,7 +130,10 @@ function alignTimes<Entry extends LockTime>(
     );
   });
   const run = stepIndex === -1 ? entries : entries.slice(0, stepIndex);
-  const shiftMs = Math.max(minShiftMs, Math.min(lagMs ?? 0, ...run.map(getMaxShiftMs)));
+  const shiftMs = Math.max(
+    minShiftMs,
+    Math.min(lagMs ?? 0, ...run.map(getMaxShiftMs)),
+  );
   const alignedRun = run.map(entry => ({
     ...entry,
     timeMs: entry.lockTimeMs + shiftMs,

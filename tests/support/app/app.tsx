@@ -25,6 +25,10 @@ export const UNKNOWN_OUTCOME_TEXT =
 export const NOT_SENT_TEXT =
   'You’re offline, so nothing was sent. Reconnect and try again.';
 
+/** Printing a warning is slow. react-native-modal causes the first, and `closeApp` the second. */
+const EXPECTED_WARNING_PATTERN =
+  /InteractionManager has been deprecated|Functions instance was deleted/;
+
 const backHandlers = new Set<() => unknown>();
 const unwrappedFetch = globalThis.fetch;
 let runningClient: FirebaseClient | null = null;
@@ -33,6 +37,12 @@ let latestStore: ReturnType<typeof createAppStore>['store'];
 configure({asyncUtilTimeout: 20_000});
 
 beforeAll(() => {
+  const printWarning = console.warn;
+  console.warn = (...values) => {
+    if (!EXPECTED_WARNING_PATTERN.test(values.join())) {
+      printWarning(...values);
+    }
+  };
   // Listeners update the app at times that no act() scope can anticipate.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   // Jest loads the iOS BackHandler, which ignores its listeners.

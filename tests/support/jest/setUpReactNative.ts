@@ -5,6 +5,18 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// Icons are most of the rendered tree, and no test reads their native props.
+jest.mock('react-native-svg', () => ({
+  __esModule: true,
+  default: 'Svg',
+  ...Object.fromEntries(
+    [
+      ...['Circle', 'Defs', 'Ellipse', 'G', 'Line', 'LinearGradient'],
+      ...['Path', 'Polygon', 'Polyline', 'Rect', 'Stop', 'Svg'],
+    ].map(name => [name, name]),
+  ),
+}));
+
 // Tests run as iOS, where Modal calls onDismiss after it is hidden. The preset's mock does not.
 jest.mock('react-native/Libraries/Modal/Modal', () => {
   const PresetModal = jest.requireActual(
