@@ -12,7 +12,7 @@ export const account: Catalogue['account'] = {
     tagline: 'Ein Konto.',
     privacy: 'Datenschutz',
     emailLabel: 'E-Mail',
-    emailHint: 'Ob neu oder schon dabei: Wir mailen dir einen Code.',
+    emailHint: 'Ob neu oder nicht: Wir mailen dir einen Code.',
     emailPlaceholder: 'name@example.com',
     sendCode: 'Code senden',
     enterExistingCode: 'Ich habe schon einen Code',
@@ -32,7 +32,7 @@ export const account: Catalogue['account'] = {
     confirm: 'Bestätigen',
   },
   onboarding: {
-    step: 'Schritt {{stepNumber}}/{{stepCount}}',
+    step: '{{stepNumber}} von {{stepCount}}',
     progressLabel: 'Kontoeinrichtung',
   },
   contactInfo: {
@@ -46,7 +46,7 @@ export const account: Catalogue['account'] = {
     title: 'Mietvertrag',
     description: 'Version {{version}}. Lies ihn und unterschreibe am Ende.',
     updated:
-      'Wir haben den Vertrag aktualisiert. Unterschreibe die neue Version, um weiter fahren zu können.',
+      'Wir haben den Vertrag aktualisiert. Unterschreibe die neue Version, um weiterhin zu fahren.',
     summary: {
       price:
         'Du zahlst den angezeigten Preis vom Entsperren bis zum Abschließen. Pausen sind kostenlos.',
@@ -86,7 +86,7 @@ export const account: Catalogue['account'] = {
       trafficRules: {
         title: 'Beachte die Verkehrsregeln',
         message:
-          'Fahr in Fahrtrichtung, halte bei Rot und lass Menschen zu Fuß den Vortritt. E-Bikes ziehen schnell an, also starte sanft.',
+          'Fahr mit dem Verkehr, halte bei Rot und lass Menschen zu Fuß vor. Starte sanft, denn E-Bikes ziehen schnell an.',
       },
       parking: {
         title: 'Parke mit Rücksicht',
@@ -135,7 +135,7 @@ export const account: Catalogue['account'] = {
   billingDetails: {
     title: 'Rechnungsdaten',
     introduction:
-      'Sie stehen auf all deinen Belegen und Monatsübersichten, auch auf früheren. Leere alle Felder, um sie zu entfernen.',
+      'Diese Daten stehen auf all deinen Belegen und Monatsübersichten, auch auf früheren. Leere alle Felder, um sie zu entfernen.',
     nameLabel: 'Name oder Firma',
     addressLabel: 'Adresse (optional)',
     taxIdLabel: 'Steuer-Nr. oder USt-ID (optional)',
@@ -223,7 +223,7 @@ export const account: Catalogue['account'] = {
         description: 'Angebote und Gutscheine',
       },
       support: {
-        label: 'Kundenservice',
+        label: 'Service',
         description: 'Antworten, Meldungen und Ausweisprüfung',
       },
     },

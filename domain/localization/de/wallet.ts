@@ -31,7 +31,7 @@ export const wallet: Catalogue['wallet'] = {
     paymentDeclined:
       'Die Zahlung wurde abgelehnt. {{declineReason}} Bezahle, um wieder zu fahren.',
     creditHint: 'Dein Guthaben wird zuerst genutzt.',
-    methodLabel: 'Bezahlen mit',
+    methodLabel: 'Karte',
     pay: '{{amount}} bezahlen',
     changeCard: 'Andere Karte verwenden',
     addCard: 'Karte hinzufügen',
@@ -62,7 +62,7 @@ export const wallet: Catalogue['wallet'] = {
     introduction:
       'Mit deiner Standardmethode bezahlst du Fahrten und Buchungen bei allen Anbietern.',
     add: 'Zahlungsmethode hinzufügen',
-    expires: 'Gültig bis {{monthAndYear}}',
+    expires: 'Gültig bis {{monthAndYear}}',
     expired: 'Abgelaufen {{monthAndYear}}',
     defaultWithExpiry: 'Standard · {{expiry}}',
     removeLabel: '{{paymentMethod}} entfernen',
@@ -85,6 +85,7 @@ export const wallet: Catalogue['wallet'] = {
         'Füge zuerst eine andere Zahlungsmethode hinzu oder entferne diese, wenn deine Fahrt beendet und übertragen ist.',
       confirm: 'OK',
     },
+    link: 'Deine Karten',
   },
   addMethod: {
     title: 'Zahlungsmethode',
@@ -124,7 +125,7 @@ export const wallet: Catalogue['wallet'] = {
     discount: '−{{discount}}',
     singleOperator: 'Nur bei {{operatorName}}',
     anyOperator: 'Alle Anbieter',
-    minimumSpend: 'Ab {{amount}} Umsatz',
+    minimumSpend: 'Mindestbetrag {{amount}}',
     validUntil: 'Gültig bis {{date}}',
     used: 'Eingelöst · Zum Beleg',
     expired: 'Abgelaufen am {{date}}',

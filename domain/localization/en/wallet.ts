@@ -83,6 +83,7 @@ export const wallet = {
         'Add another payment method first, or remove this one after your ride has ended and synced.',
       confirm: 'OK',
     },
+    link: 'Payment methods',
   },
   addMethod: {
     title: 'Add a way to pay',

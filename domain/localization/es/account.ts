@@ -32,7 +32,7 @@ export const account: Catalogue['account'] = {
     confirm: 'Confirmar',
   },
   onboarding: {
-    step: 'Paso {{stepNumber}}/{{stepCount}}',
+    step: '{{stepNumber}} de {{stepCount}}',
     progressLabel: 'Configuración de la cuenta',
   },
   contactInfo: {
@@ -67,7 +67,7 @@ export const account: Catalogue['account'] = {
       'El texto de abajo es una versión más reciente. Te pediremos que la firmes después del viaje.',
   },
   safety: {
-    title: 'Circula con seguridad',
+    title: 'Tu seguridad',
     tipsTitle: 'Consejos de seguridad',
     next: 'Siguiente',
     finish: 'Empezar a pedalear',
@@ -85,7 +85,7 @@ export const account: Catalogue['account'] = {
       trafficRules: {
         title: 'Respeta las normas de tráfico',
         message:
-          'Circula en el sentido del tráfico, para en rojo y cede el paso a los peatones. Las bicis eléctricas aceleran rápido: arranca con suavidad.',
+          'Sigue el sentido del tráfico, para en rojo y cede ante los peatones. En bici eléctrica, arranca con suavidad.',
       },
       parking: {
         title: 'Aparca con cuidado',

@@ -84,6 +84,7 @@ export const wallet: Catalogue['wallet'] = {
         'Añade antes otro método de pago, o quita este cuando el viaje haya finalizado y se haya sincronizado.',
       confirm: 'Aceptar',
     },
+    link: 'Métodos de pago',
   },
   addMethod: {
     title: 'Método de pago',

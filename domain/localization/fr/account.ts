@@ -10,7 +10,7 @@ export const account: Catalogue['account'] = {
   signIn: {
     headline: 'Des vélos partout.',
     tagline: 'Un seul compte.',
-    privacy: 'Confidentialité',
+    privacy: 'Vie privée',
     emailLabel: 'E-mail',
     emailHint: 'Avec ou sans compte, vous recevrez un code.',
     emailPlaceholder: 'nom@example.com',
@@ -32,7 +32,7 @@ export const account: Catalogue['account'] = {
     confirm: 'Confirmer',
   },
   onboarding: {
-    step: 'Étape {{stepNumber}}/{{stepCount}}',
+    step: '{{stepNumber}} sur {{stepCount}}',
     progressLabel: 'Création du compte',
   },
   contactInfo: {
@@ -85,7 +85,7 @@ export const account: Catalogue['account'] = {
       trafficRules: {
         title: 'Respectez le code de la route',
         message:
-          'Roulez dans le bon sens, arrêtez-vous au feu rouge et laissez passer les piétons. Un vélo électrique accélère vite : démarrez en douceur.',
+          'Respectez sens de circulation, feux et piétons. Un vélo électrique part vite : démarrez en douceur.',
       },
       parking: {
         title: 'Garez-vous avec soin',
@@ -95,7 +95,7 @@ export const account: Catalogue['account'] = {
     },
   },
   signOut: {
-    action: 'Se déconnecter',
+    action: 'Déconnexion',
     title: 'Se déconnecter ?',
     message:
       'Votre compte reste tel quel. Reconnectez-vous à tout moment avec un code reçu par e-mail.',

@@ -84,6 +84,7 @@ export const wallet: Catalogue['wallet'] = {
         'Ajoutez d’abord un autre moyen de paiement, ou retirez celui-ci une fois votre trajet terminé et synchronisé.',
       confirm: 'OK',
     },
+    link: 'Moyens de paiement',
   },
   addMethod: {
     title: 'Moyen de paiement',

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {colors, sizes, spacing} from '../../constants/theme';
 import {Badge, type BadgeProps} from '../feedback/Badge';
 import {IconDisc} from '../illustrations/IconDisc';
-import {Text} from '../layout/Text';
+import {Text, useIsLargeText} from '../layout/Text';
 import type {IconComponent} from '../types';
 import {Touchable} from './Touchable';
 
@@ -22,16 +22,24 @@ export function MenuRow({
   isDestructive = false,
   onPress,
 }: MenuRowProps) {
+  const isLargeText = useIsLargeText();
+
   return (
     <Touchable onPress={onPress} style={styles.row}>
-      <IconDisc
-        icon={icon}
-        size={40}
-        color={isDestructive ? 'error' : 'panelText'}
-        backgroundColor={isDestructive ? 'errorSurface' : 'panel'}
-      />
+      {!isLargeText && (
+        <IconDisc
+          icon={icon}
+          size={40}
+          color={isDestructive ? 'error' : 'panelText'}
+          backgroundColor={isDestructive ? 'errorSurface' : 'panel'}
+        />
+      )}
       <View style={styles.labelLine}>
-        <Text variant="rowTitle" color={isDestructive ? 'error' : 'text'}>
+        <Text
+          variant="rowTitle"
+          color={isDestructive ? 'error' : 'text'}
+          maxFontSizeMultiplier={1.75}
+          style={styles.label}>
           {label}
         </Text>
         {badge && <Badge {...badge} />}
@@ -45,7 +53,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
+    gap: spacing.md,
     paddingVertical: spacing.sm,
   },
   labelLine: {
@@ -55,6 +63,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
-    marginLeft: spacing.sm,
   },
+  label: {flexShrink: 1},
 });

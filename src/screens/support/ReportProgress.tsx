@@ -44,28 +44,22 @@ export function ReportProgress({report}: ReportProgressProps) {
           color={isDone ? 'onPrimary' : 'textSecondary'}
           backgroundColor={isDone ? 'success' : 'surfaceRaised'}
         />
-        <Text
-          variant="bodyStrong"
-          color={isDone ? 'text' : 'textSecondary'}
-          style={styles.label}>
-          {label}
-        </Text>
-        {reachedAt !== null && (
-          <Text variant="caption" color="textSecondary">
-            {formatInstant(locale, reachedAt, 'dayTime')}
+        <View style={styles.text}>
+          <Text variant="bodyStrong" color={isDone ? 'text' : 'textSecondary'}>
+            {label}
           </Text>
-        )}
+          {reachedAt !== null && (
+            <Text variant="caption" color="textSecondary">
+              {formatInstant(locale, reachedAt, 'dayTime')}
+            </Text>
+          )}
+        </View>
       </View>
     );
   });
 }
 
 const styles = StyleSheet.create({
-  step: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-  },
-  label: {flexGrow: 1},
+  step: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  text: {flex: 1},
 });

@@ -7,6 +7,7 @@ import {
 import type {Locale} from '../../../domain/localization/locale';
 import type {UserCoupon} from '../../../domain/schemas/coupon';
 import {ListRow} from '../../components/controls/ListRow';
+import {useHasRoomForIcon} from '../../components/layout/Text';
 import {useLocale} from '../../components/useLocale';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useMoneyFormat} from '../../hooks/useUser';
@@ -20,6 +21,7 @@ export function CouponRow({coupon}: CouponRowProps) {
   const locale = useLocale();
   const {t} = locale;
   const navigation = useAppNavigation();
+  const hasRoomForIcon = useHasRoomForIcon();
   const formatCents = useMoneyFormat();
   const {amountOffCents, minSpendCents, operatorName, receiptId} = coupon;
   const color = coupon.state === 'saved' ? 'primary' : 'textSecondary';
@@ -38,7 +40,7 @@ export function CouponRow({coupon}: CouponRowProps) {
 
   return (
     <ListRow
-      icon={TicketPercent}
+      icon={hasRoomForIcon ? TicketPercent : undefined}
       iconColor={color}
       title={coupon.code}
       subtitle={terms.join('\n')}

@@ -8,6 +8,7 @@ import {formatInstant} from '../../../domain/localization/format';
 import type {Locale} from '../../../domain/localization/locale';
 import type {LedgerEntry} from '../../../domain/schemas/payment';
 import {ListRow} from '../../components/controls/ListRow';
+import {useHasRoomForIcon} from '../../components/layout/Text';
 import {useLocale} from '../../components/useLocale';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useMoneyFormat} from '../../hooks/useUser';
@@ -22,6 +23,7 @@ export function LedgerEntryRow({entry}: LedgerEntryRowProps) {
   const locale = useLocale();
   const {t} = locale;
   const navigation = useAppNavigation();
+  const hasRoomForIcon = useHasRoomForIcon();
   const formatCents = useMoneyFormat();
   const {type, amountCents, receiptId, description, sourceLabel} = entry;
   // An entry of release 1.0.0 has no `trip`.
@@ -30,6 +32,7 @@ export function LedgerEntryRow({entry}: LedgerEntryRowProps) {
     ...entry,
     trip: receipt?.trip ?? entry.trip,
   });
+  const {icon, title} = getIconAndTitle(locale, entry);
   const isCredit = amountCents > 0;
   const amount = formatCents(amountCents);
   // A coupon is not a payment, so its amount is omitted from the amount column.
@@ -42,7 +45,8 @@ export function LedgerEntryRow({entry}: LedgerEntryRowProps) {
 
   return (
     <ListRow
-      {...getIconAndTitle(locale, entry)}
+      icon={hasRoomForIcon ? icon : undefined}
+      title={title}
       subtitle={`${description}\n${date} · ${sourceText}`}
       value={isCoupon ? undefined : `${isCredit ? '+' : ''}${amount}`}
       valueColor={isCredit ? 'success' : 'text'}

@@ -6,6 +6,7 @@ import {formatInstant, formatMoney} from '../../../domain/localization/format';
 import type {Locale} from '../../../domain/localization/locale';
 import type {Receipt} from '../../../domain/schemas/receipt';
 import {ListRow} from '../../components/controls/ListRow';
+import {useHasRoomForIcon} from '../../components/layout/Text';
 import {useLocale} from '../../components/useLocale';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {ScreenName} from '../../routes/screenName';
@@ -20,6 +21,7 @@ export function OpenReceiptRow({receipt}: OpenReceiptRowProps) {
   const locale = useLocale();
   const {t} = locale;
   const navigation = useAppNavigation();
+  const hasRoomForIcon = useHasRoomForIcon();
   const {id: receiptId, trip, paymentMethodLabel} = receipt;
   const {icon, title, status, amountCents, instantMs} = getOpenAmount(
     locale,
@@ -29,7 +31,7 @@ export function OpenReceiptRow({receipt}: OpenReceiptRowProps) {
 
   return (
     <ListRow
-      icon={icon}
+      icon={hasRoomForIcon ? icon : undefined}
       title={title}
       subtitle={`${trip.fleetName}\n${date} · ${paymentMethodLabel ?? t('wallet.activity.noCard')}`}
       value={formatMoney(locale, amountCents, receipt.currency)}

@@ -20,7 +20,7 @@ export function PaymentMethodsLink() {
   return (
     <ListRow
       icon={CreditCard}
-      title={t('wallet.paymentMethods.title')}
+      title={t('wallet.paymentMethods.link')}
       subtitle={defaultMethod && formatPaymentMethod(defaultMethod)}
       onPress={() => navigation.navigate(ScreenName.PaymentMethods)}
     />

@@ -39,6 +39,19 @@ it('saves normalized contact info', async () => {
   );
 });
 
+it('parses a phone number without a country code in the region of the phone locale', async () => {
+  const device = await openEditProfile();
+  await act(async () => device.locale.setLanguageTag('en-GB'));
+
+  await fillField('Phone (optional)', '020 7946 0958');
+  await pressButton('Save');
+
+  await screen.findByText('Profile saved.');
+  expect((await loadUser(backend.firestore, 'rider')).phone).toBe(
+    '+442079460958',
+  );
+});
+
 it('keeps a phone number that another phone saved during an edit of the name', async () => {
   await openEditProfile();
   await fillField('Full name', 'Renamed Rider');
@@ -137,3 +150,23 @@ describe('language', () => {
     expect(await screen.findByRole('tab', {name: 'Viajes'})).toBeOnTheScreen();
   });
 });
+
+it.each([
+  ['Français', 'fr'],
+  ['English', null],
+])(
+  'shows %s on the signed agreement when agreementLanguage is %s',
+  async (expectedName, agreementLanguage) => {
+    await seedUser(backend, {
+      id: 'rider',
+      languageChoice: 'de',
+      agreementLanguage,
+    });
+    await launchApp(backend, {userId: 'rider'});
+
+    await pressTab('Profil');
+    await pressButton('Mietvertrag');
+
+    expect(await screen.findByText(expectedName)).toBeOnTheScreen();
+  },
+);
