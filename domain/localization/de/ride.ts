@@ -151,7 +151,7 @@ export const ride: Catalogue['ride'] = {
       uncertainFee: 'Hier zu beenden kann {{fee}} Abstellgebühr kosten.',
       uncertainFeePlusTax:
         'Hier zu beenden kann {{fee}} Abstellgebühr zzgl. Steuern kosten.',
-      organizerPays: 'Diese Gebühr zahlt die buchende Person.',
+      organizerPays: 'Die Gebühr zahlt die buchende Person.',
       acceptFee: '{{fee}} akzeptieren',
       feeAccepted: 'Du hast {{fee}} Abstellgebühr akzeptiert.',
       noFee:
@@ -165,8 +165,8 @@ export const ride: Catalogue['ride'] = {
     confirm: 'Abschließen und beenden',
     locking: {
       pendingTitle: 'Rad wird abgeschlossen',
-      failureTitle: 'Fahrt noch nicht beendet',
-      message: 'Bleib am Rad, bis sich das Schloss meldet.',
+      failureTitle: 'Noch nicht beendet',
+      message: 'Bleib bis zur Bestätigung am Rad.',
     },
   },
   fault: {
@@ -181,7 +181,7 @@ export const ride: Catalogue['ride'] = {
     message:
       'Schließe das Rad jetzt hier ab und du zahlst nichts. Wir geben {{operator}} Bescheid.',
     categoryHeading: 'Was ist defekt?',
-    confirm: 'Abschließen und kostenlos beenden',
+    confirm: 'Kostenlos beenden',
     expired: {
       title: 'Deine Fahrt ist nicht beendet',
       message:
@@ -335,7 +335,7 @@ export const ride: Catalogue['ride'] = {
   help: {
     title: 'Hilfe zur Fahrt',
     openLabel: 'Hilfe zu dieser Fahrt',
-    writeToSupport: 'Kundenservice anschreiben',
+    writeToSupport: 'Anfrage schreiben',
     callOperator: 'Anbieter anrufen',
     noPhoneNumber: '{{operator}} gibt keine Nummer an.',
     callFailed:
@@ -390,7 +390,7 @@ export const ride: Catalogue['ride'] = {
     },
     refund: {
       title: 'Für ein defektes Rad bezahlt?',
-      text: 'Fordere über „Hilfe“ auf dem Beleg eine Erstattung an.',
+      text: 'Fordere über „Hilfe zu dieser Fahrt“ auf dem Beleg eine Erstattung an.',
     },
     injury: {
       title: 'Ist jemand verletzt?',

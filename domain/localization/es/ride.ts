@@ -163,7 +163,7 @@ export const ride: Catalogue['ride'] = {
     confirm: 'Bloquear y finalizar',
     locking: {
       pendingTitle: 'Bloqueando la bici',
-      failureTitle: 'El viaje aún no ha finalizado',
+      failureTitle: 'Aún sin finalizar',
       message: 'Quédate junto a la bici hasta que el candado lo confirme.',
     },
   },
@@ -331,7 +331,7 @@ export const ride: Catalogue['ride'] = {
   },
   help: {
     title: 'Ayuda con el viaje',
-    openLabel: 'Pedir ayuda con este viaje',
+    openLabel: 'Obtener ayuda con este viaje',
     writeToSupport: 'Escribir a soporte',
     callOperator: 'Llamar al operador',
     noPhoneNumber: '{{operator}} no indica ningún teléfono.',
@@ -387,7 +387,7 @@ export const ride: Catalogue['ride'] = {
     },
     refund: {
       title: '¿Has pagado por una bici averiada?',
-      text: 'Pide un reembolso con el botón de ayuda del recibo.',
+      text: 'Pide un reembolso con «Obtener ayuda» en el recibo.',
     },
     injury: {
       title: '¿Hay alguien herido?',

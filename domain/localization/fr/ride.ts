@@ -40,7 +40,7 @@ export const ride: Catalogue['ride'] = {
   unlocking: {
     pendingTitle: 'Déverrouillage du vélo',
     cancellingTitle: 'Annulation du trajet',
-    failureTitle: 'Pas encore déverrouillé',
+    failureTitle: 'Toujours verrouillé',
     message:
       'Restez à côté du vélo. Vous ne payez rien avant l’ouverture du cadenas.',
     bookedMessage:
@@ -166,7 +166,7 @@ export const ride: Catalogue['ride'] = {
     confirm: 'Verrouiller et terminer',
     locking: {
       pendingTitle: 'Verrouillage du vélo',
-      failureTitle: 'Trajet pas encore terminé',
+      failureTitle: 'Pas encore terminé',
       message: 'Restez près du vélo jusqu’à la confirmation du cadenas.',
     },
   },
@@ -182,7 +182,7 @@ export const ride: Catalogue['ride'] = {
     message:
       'Verrouillez le vélo ici maintenant et vous ne paierez rien. Nous préviendrons {{operator}}.',
     categoryHeading: 'Quel est le problème ?',
-    confirm: 'Verrouiller et terminer sans frais',
+    confirm: 'Terminer sans frais',
     expired: {
       title: 'Votre trajet n’est pas terminé',
       message:
@@ -392,7 +392,7 @@ export const ride: Catalogue['ride'] = {
     },
     refund: {
       title: 'Vélo défectueux facturé ?',
-      text: 'Demandez un remboursement avec le bouton d’aide du reçu.',
+      text: 'Demandez un remboursement avec « Obtenir de l’aide » sur le reçu.',
     },
     injury: {
       title: 'Y a-t-il des blessés ?',

@@ -5,6 +5,7 @@ import {useState} from 'react';
 import {Button, type ButtonAction} from '../../components/controls/Button';
 import {ButtonRow} from '../../components/controls/ButtonRow';
 import {Dialog} from '../../components/feedback/Dialog';
+import {useHasRoomForIcon} from '../../components/layout/Text';
 import {useLocale} from '../../components/useLocale';
 import type {LockAttemptControls} from '../../hooks/ride/useLockAttempt';
 import {useOpenRide} from '../../hooks/ride/useRide';
@@ -22,6 +23,7 @@ export function LockAttemptButtons({
   exitAction,
 }: LockAttemptButtonsProps) {
   const {t} = useLocale();
+  const hasRoomForIcon = useHasRoomForIcon();
   const {attempt, retryAction} = lock;
   if (!attempt) {
     return null;
@@ -42,7 +44,7 @@ export function LockAttemptButtons({
     }
     return isBluetoothOffered
       ? {
-          icon: Bluetooth,
+          icon: hasRoomForIcon ? Bluetooth : undefined,
           label: t(`ride.lock.viaBluetooth.${request.action}`),
           onPress: () => retryAction('ble'),
         }

@@ -2,6 +2,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import Lock from 'lucide-react-native/icons/lock';
 import {Button} from '../../../components/controls/Button';
 import type {PhotoCapture} from '../../../components/forms/PhotoField';
+import {useHasRoomForIcon} from '../../../components/layout/Text';
 import {useLocale} from '../../../components/useLocale';
 
 interface EndRideButtonsProps {
@@ -18,8 +19,9 @@ export function EndRideButtons({
   onEnd,
 }: EndRideButtonsProps) {
   const {t} = useLocale();
+  const lockIcon = useHasRoomForIcon() ? Lock : undefined;
   if (!requiresPhoto || capture.photo) {
-    return <Button icon={Lock} label={label} onPress={onEnd} />;
+    return <Button icon={lockIcon} label={label} onPress={onEnd} />;
   }
   return (
     <>
