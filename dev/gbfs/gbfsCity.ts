@@ -3,11 +3,7 @@ import {parseArgs} from 'node:util';
 import {z} from 'zod';
 import {formatRate} from '../../domain/billing/tariff';
 import {getOpeningStatus} from '../../domain/fleet/fleetHours';
-import {
-  formatBikeType,
-  formatInstant,
-  formatMoney,
-} from '../../domain/localization/format';
+import {formatBikeType, formatInstant, formatMoney, formatTaxLabel} from '../../domain/localization/format';
 import {DEFAULT_LOCALE} from '../../domain/localization/locale';
 import {percentSchema} from '../../domain/schemas/common';
 import {TEST_CARDS} from '../cardProcessor/testCards';
@@ -111,7 +107,7 @@ function formatSummary(system: GbfsSystem): string {
     ],
     Skipped: formatSkips(report),
     'Defaults and assumptions': [
-      `${operator.taxLabel} of ${operator.taxRatePct}% is ${taxTreatment} the price (--tax-rate, --tax-label).`,
+      `${formatTaxLabel(DEFAULT_LOCALE, operator)} of ${operator.taxRatePct}% is ${taxTreatment} the price (--tax-rate, --tax-label).`,
       `Ending outside a parking area costs ${formatMoney(DEFAULT_LOCALE, fleet.outOfAreaFeeCents, currency)} (--out-of-area-fee).`,
       `GBFS has no sticker codes. Bike codes here are like ${system.startBikeCode}.`,
       ...report.notes,

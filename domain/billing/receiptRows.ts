@@ -1,4 +1,4 @@
-import {formatPercent} from '../localization/format';
+import {formatPercent, formatTaxLabel} from '../localization/format';
 import type {Locale} from '../localization/locale';
 import type {Checkout, Receipt} from '../schemas/receipt';
 import {sumCents} from './money';
@@ -32,7 +32,8 @@ export function getCheckoutRows(
   checkout: ItemizedCheckout,
 ): ReceiptRows {
   const {t} = locale;
-  const {taxLabel, taxRatePct, taxCents, isTaxIncluded} = checkout;
+  const {taxRatePct, taxCents, isTaxIncluded} = checkout;
+  const taxLabel = formatTaxLabel(locale, checkout);
   const taxRate = formatPercent(locale, taxRatePct);
   const lineRows = checkout.lines.map(line => ({
     ...formatReceiptLine(locale, line, checkout.currency),

@@ -3,7 +3,7 @@
 import type {Moment} from 'moment';
 import {getCentsPerUnit, getDecimalCount} from '../billing/money';
 import {moment} from '../moment';
-import type {BikeType} from '../schemas/fleet';
+import type {BikeType, Operator, ParkingArea} from '../schemas/fleet';
 import type {ProblemCategory} from '../schemas/support';
 import {MINUTE_MS} from '../time';
 import type {Locale} from './locale';
@@ -196,6 +196,18 @@ export function formatBikeName(
   bikeCode: string,
 ): string {
   return `${formatBikeType(locale, bikeType)} ${bikeCode}`;
+}
+
+export function formatOperatorName({t}: Locale, {name}: Pick<Operator, 'name'>): string {
+  return name ?? t('common.fallbackName.operator');
+}
+
+export function formatParkingAreaName({t}: Locale, {name}: Pick<ParkingArea, 'name'>): string {
+  return name ?? t('common.fallbackName.parkingArea');
+}
+
+export function formatTaxLabel({t}: Locale, {taxLabel}: Pick<Operator, 'taxLabel'>): string {
+  return taxLabel ?? t('common.fallbackName.tax');
 }
 
 export function formatProblemCategory(

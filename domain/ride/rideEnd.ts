@@ -47,7 +47,7 @@ export type EndBlocker = (typeof END_BLOCKERS)[number];
 
 export type BikeLocation = EndLocation & {
   position: Position;
-  parkingAreaName?: string;
+  parkingAreaName?: string | null;
 };
 
 /** An `end` command that has not been sent yet. */

@@ -54,7 +54,7 @@ describe('fleetSchema', () => {
     ['private', 'false', true],
     ['private', undefined, true],
     ['requiresId', 0, true],
-    ['name', null, 'Bike share'],
+    ['name', null, 'Anyspoke'],
     ['timezone', 'europe/vienna', 'Europe/Vienna'],
     [
       'hours',

@@ -40,8 +40,8 @@ const displayTextSchema = z
 /** `operators/{operatorId}` */
 export const operatorSchema = z.object({
   id: externalIdSchema,
-  name: displayTextSchema.catch('Bike operator'),
-  taxLabel: displayTextSchema.catch('Tax'),
+  name: catchToNull(displayTextSchema),
+  taxLabel: catchToNull(displayTextSchema),
   taxRatePct: percentSchema,
   pricesIncludeTax: z
     .boolean()
@@ -106,7 +106,8 @@ const timezoneSchema = z
 export const fleetSchema = z.object({
   id: externalIdSchema,
   operatorId: externalIdSchema,
-  name: displayTextSchema.catch('Bike share'),
+  /** Rides, bookings and search copy it, so its fallback needs no translation. */
+  name: displayTextSchema.catch('Anyspoke'),
   private: z.boolean().catch(true),
   boundary: geofenceSchema,
   /** No entries means always open. */
@@ -125,7 +126,7 @@ export type Fleet = z.infer<typeof fleetSchema>;
 export const parkingAreaSchema = z.object({
   id: externalIdSchema,
   fleetId: externalIdSchema,
-  name: displayTextSchema.catch('Parking area'),
+  name: catchToNull(displayTextSchema),
   polygon: geofenceSchema,
   /** Derived by `getParkingAreaCells(polygon)`. */
   cells: z.array(z.string().catch('')).catch([]),
@@ -134,7 +135,6 @@ export type ParkingArea = z.infer<typeof parkingAreaSchema>;
 
 /** `fleets/{fleetId}/zones/{zoneId}` */
 export const zoneSchema = parkingAreaSchema.extend({
-  name: catchToNull(displayTextSchema),
   kind: z.enum(['no_parking', 'no_riding', 'slow']),
   /** The limit of a `slow` zone; null when it is unknown. */
   speedLimitKph: catchToNull(z.number().positive().max(MAX_SPEED_KPH)),

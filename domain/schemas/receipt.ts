@@ -90,7 +90,7 @@ const storedReceiptSchema = checkoutSchema.extend({
   lines: z.array(receiptLineSchema),
   /** Another user whose name is in `lines`. Their account deletion removes it. */
   mentionedUserId: defaultToNull(idSchema),
-  taxLabel: z.string(),
+  taxLabel: defaultToNull(z.string()),
   taxRatePct: percentSchema,
   currency: z.string(),
   /** The state of the payment, or `paid` when `cardCents` is 0. */

@@ -1,4 +1,5 @@
 import {MAX_SAVED_COUPON_COUNT} from '../../domain/billing/coupon';
+import {formatDeclineReason} from '../../domain/billing/declineReason';
 import {MAX_PAYMENT_METHOD_COUNT} from '../../domain/billing/paymentMethod';
 import type {RefusalValues} from '../../domain/callables/refusals';
 import {
@@ -32,7 +33,7 @@ export function getFailureMessage(locale: Locale, error: unknown): string {
     case 'card_declined':
     case 'organizer_payment_failed':
       return declineReason
-        ? t(`refusals.${reason}`, {declineReason})
+        ? t(`refusals.${reason}`, {declineReason: formatDeclineReason(locale, declineReason)})
         : t(`refusals.${reason}_unexplained`);
     case 'invitee_without_access':
       return email

@@ -116,4 +116,9 @@ export const common: Catalogue['common'] = {
     promotions: 'Aktionen',
     support: 'Kundenservice',
   },
+  fallbackName: {
+    operator: 'Radverleih',
+    parkingArea: 'Parkzone',
+    tax: 'Steuer',
+  },
 };

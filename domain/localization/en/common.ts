@@ -113,4 +113,10 @@ export const common = {
     promotions: 'Promotions',
     support: 'Support',
   },
+  fallbackName: {
+    // For a name that an operator's document omits.
+    operator: 'Bike operator',
+    parkingArea: 'Parking area',
+    tax: 'Tax',
+  },
 } as const;

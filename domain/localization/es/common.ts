@@ -115,4 +115,9 @@ export const common: Catalogue['common'] = {
     promotions: 'Promociones',
     support: 'Soporte',
   },
+  fallbackName: {
+    operator: 'Operador de bicis',
+    parkingArea: 'Zona de aparcamiento',
+    tax: 'Impuesto',
+  },
 };

@@ -117,4 +117,9 @@ export const common: Catalogue['common'] = {
     promotions: 'Promotions',
     support: 'Assistance',
   },
+  fallbackName: {
+    operator: 'Loueur de vélos',
+    parkingArea: 'Zone de stationnement',
+    tax: 'Taxe',
+  },
 };

@@ -1,7 +1,7 @@
 import {HttpsError} from 'firebase-functions/https';
 import {calculateRideQuote} from '../../../domain/billing/rideQuote';
 import {formatAppUrl} from '../../../domain/links';
-import {formatBikeName, formatMoney} from '../../../domain/localization/format';
+import {formatBikeName, formatMoney, formatOperatorName} from '../../../domain/localization/format';
 import type {Locale} from '../../../domain/localization/locale';
 import type {Bike, Fleet} from '../../../domain/schemas/fleet';
 import type {Dependencies} from '../core/dependencies';
@@ -96,7 +96,7 @@ async function loadOffer(
   });
   return {
     bikeName: formatBikeName(locale, bike.type, bike.qrCode),
-    operatorName: operator.name,
+    operatorName: formatOperatorName(locale, operator),
     price: formatMoney(locale, totalCents, dependencies.configuration.CURRENCY),
   };
 }

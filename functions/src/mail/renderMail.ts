@@ -14,6 +14,9 @@ export interface PageContent extends MailContent {
   storeLinks?: Link[];
 }
 
+/** A longer word in a table's value would widen the page beyond a 320 px screen. */
+const MAX_UNBROKEN_WORD_LENGTH = 16;
+
 // Mail clients drop style sheets, so every style is inline.
 const STYLES = {
   body: 'margin:0;padding:20px;background:#081041;font:16px/1.5 Helvetica,Arial,sans-serif',
@@ -124,8 +127,11 @@ function renderParagraph(text: string): string {
   return `<p style="${STYLES.paragraph}">${escapeHtml(text).replace(/\r?\n/g, '<br>')}</p>`;
 }
 
-/** Without `nowrap`, a line can break between the sign and the digits of an amount. */
 function getValueStyle(value: string): string {
+  if (value.split(' ').some(word => word.length > MAX_UNBROKEN_WORD_LENGTH)) {
+    return 'overflow-wrap:anywhere;hyphens:auto';
+  }
+  // Without `nowrap`, a line can break between the sign and the digits of an amount.
   return value.includes(' ') ? '' : 'white-space:nowrap';
 }
 

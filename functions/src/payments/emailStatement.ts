@@ -9,11 +9,7 @@ import {
   sumStatementAmounts,
 } from '../../../domain/billing/statement';
 import type {CallableInput} from '../../../domain/callables';
-import {
-  formatMoney,
-  formatMonth,
-  formatPercent,
-} from '../../../domain/localization/format';
+import {formatMoney, formatMonth, formatPercent, formatTaxLabel} from '../../../domain/localization/format';
 import {getUserLocale, type Locale} from '../../../domain/localization/locale';
 import type {MailBlock, MailMessage} from '../../../domain/schemas/mail';
 import type {Receipt} from '../../../domain/schemas/receipt';
@@ -106,10 +102,10 @@ function createStatementMessage(
     month: formatMonth(locale, month),
   });
   const taxSections = sumByTaxRate(receipts).map(
-    ({taxLabel, taxRatePct, ...amounts}) => ({
-      heading: `${taxLabel} (${formatPercent(locale, taxRatePct)})`,
+    taxTotal => ({
+      heading: `${formatTaxLabel(locale, taxTotal)} (${formatPercent(locale, taxTotal.taxRatePct)})`,
       paragraphs: [],
-      rows: createAmountRows(locale, amounts, currency),
+      rows: createAmountRows(locale, taxTotal, currency),
     }),
   );
   return {

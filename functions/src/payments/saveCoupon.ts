@@ -5,6 +5,7 @@ import {
 } from '../../../domain/billing/coupon';
 import type {CallableInput} from '../../../domain/callables';
 import type {PaymentRefusalReason} from '../../../domain/callables/payments';
+import {formatOperatorName} from '../../../domain/localization/format';
 import type {Dependencies} from '../core/dependencies';
 import {loadRequiredDocument} from '../core/firestore';
 import {assertWithinRateLimit, consumeRateLimit} from '../core/rateLimit';
@@ -16,7 +17,7 @@ import {
   getUsableCouponsQuery,
   getUserCouponsRef,
 } from '../data/payments';
-import {loadUser} from '../data/users';
+import {loadUser, loadUserLocale} from '../data/users';
 
 export async function saveCoupon(
   dependencies: Dependencies,
@@ -94,7 +95,7 @@ async function copyCoupon(
     code,
     userId,
     requestId,
-    operatorName: await loadOperatorName(firestore, coupon.operatorId),
+    operatorName: await loadOperatorName(firestore, userId, coupon.operatorId),
     state: 'saved',
     savedAt: nowMs,
     receiptId: null,
@@ -104,10 +105,12 @@ async function copyCoupon(
 
 async function loadOperatorName(
   firestore: Firestore,
+  userId: string,
   operatorId: string | null,
 ): Promise<string | null> {
-  return operatorId === null
-    ? null
-    : (await loadRequiredDocument(getLenientOperatorRef(firestore, operatorId)))
-        .name;
+  if (operatorId === null) {
+    return null;
+  }
+  const [locale, operator] = await Promise.all([loadUserLocale(firestore, userId), loadRequiredDocument(getLenientOperatorRef(firestore, operatorId))]);
+  return formatOperatorName(locale, operator);
 }

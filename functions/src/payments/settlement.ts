@@ -5,6 +5,8 @@ import {
 } from '../../../domain/billing/checkout';
 import {sumCents} from '../../../domain/billing/money';
 import {getWalletDebitCents} from '../../../domain/billing/receipt';
+import {formatOperatorName} from '../../../domain/localization/format';
+import {getUserLocale} from '../../../domain/localization/locale';
 import type {Operator} from '../../../domain/schemas/fleet';
 import type {Payment} from '../../../domain/schemas/payment';
 import {
@@ -87,7 +89,7 @@ export async function writeSettlement(
     rideId: request.rideId,
     bookingId: request.bookingId,
     operatorId: operator.id,
-    operatorName: operator.name,
+    operatorName: formatOperatorName(getUserLocale(user), operator),
     seller: pick(operator, ['legalName', 'address', 'taxId']),
     trip: request.trip,
     lines,

@@ -9,6 +9,7 @@ import {
 import {getSeller} from '../../../domain/billing/receiptFacts';
 import {formatReceiptLine} from '../../../domain/billing/receiptLines';
 import {getStatementAmounts} from '../../../domain/billing/statement';
+import {formatTaxLabel} from '../../../domain/localization/format';
 import type {Locale} from '../../../domain/localization/locale';
 import {moment} from '../../../domain/moment';
 import type {Receipt} from '../../../domain/schemas/receipt';
@@ -76,7 +77,7 @@ function createRecord(
     timezone: escapeText(trip.timezone),
     status: formatReceiptStatus(locale, getReceiptStatus(receipt)),
     currency,
-    taxLabel: escapeText(receipt.taxLabel),
+    taxLabel: escapeText(formatTaxLabel(locale, receipt)),
     taxRate: locale
       .getNumberFormat({maximumSignificantDigits: 15})
       .format(receipt.taxRatePct),

@@ -45,7 +45,7 @@ export function createMapAreas(
       kind: 'boundary',
       geofence: boundary,
     })),
-    ...[...parkingAreas, ...zones].map((area): MapArea => ({
+    ...[...parkingAreas, ...zones].map((area: ParkingArea | Zone): MapArea => ({
       id: getAreaId(area),
       kind: 'kind' in area ? area.kind : 'parking',
       geofence: area.polygon,

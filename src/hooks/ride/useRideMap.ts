@@ -2,6 +2,7 @@ import {compact, sortBy, unionBy} from 'es-toolkit';
 import {getDistance} from 'geolib';
 import {useMemo, useState} from 'react';
 import type {EndPosition} from '../../../domain/geo/fleetGeometry';
+import {formatParkingAreaName} from '../../../domain/localization/format';
 import type {Locale} from '../../../domain/localization/locale';
 import type {Bounds, Position} from '../../../domain/schemas/common';
 import type {ParkingArea, Zone} from '../../../domain/schemas/fleet';
@@ -119,14 +120,17 @@ function useRideOutlines(
 }
 
 function createDestinationMarker(
-  {t}: Locale,
+  locale: Locale,
   {position, parkingArea}: EndPosition,
 ): MapMarker {
+  const {t} = locale;
   return {
     id: 'destination',
     position,
     accessibilityLabel: parkingArea
-      ? t('ride.map.nearestParkingLabel', {name: parkingArea.name})
+      ? t('ride.map.nearestParkingLabel', {
+          name: formatParkingAreaName(locale, parkingArea),
+        })
       : t('ride.map.nearestSpotLabel'),
     appearance: {kind: 'destination', isParkingArea: parkingArea !== null},
   };

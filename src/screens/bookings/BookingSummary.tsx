@@ -5,6 +5,7 @@ import {
   formatBookingLength,
   formatBookingWindow,
 } from '../../../domain/booking/bookingFormat';
+import {formatOperatorName} from '../../../domain/localization/format';
 import {moment} from '../../../domain/moment';
 import type {BookingTerms} from '../../../domain/schemas/booking';
 import {Badge, type BadgeProps} from '../../components/feedback/Badge';
@@ -65,7 +66,7 @@ export function BookingSummary({
       <DetailRow label={t('booking.summary.fleet')} value={terms.fleetName} />
       <DetailRow
         label={t('booking.summary.operator')}
-        value={terms.operator.name}
+        value={formatOperatorName(locale, terms.operator)}
       />
       {organizerName ? (
         <DetailRow

@@ -1,4 +1,5 @@
 import Mail from 'lucide-react-native/icons/mail';
+import {formatDeclineReason} from '../../../domain/billing/declineReason';
 import {getReceiptStatus} from '../../../domain/billing/receipt';
 import {formatInstant} from '../../../domain/localization/format';
 import type {Receipt} from '../../../domain/schemas/receipt';
@@ -40,7 +41,7 @@ export function ReceiptDetails({receipt}: ReceiptDetailsProps) {
         <Banner
           tone="error"
           message={t('history.receipt.cardDeclined', {
-            declineReason: receipt.declineReason ?? '',
+            declineReason: formatDeclineReason(locale, receipt.declineReason),
           })}
         />
       )}

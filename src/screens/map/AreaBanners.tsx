@@ -2,6 +2,7 @@ import CircleParkingOff from 'lucide-react-native/icons/circle-parking-off';
 import Ban from 'lucide-react-native/icons/ban';
 import Gauge from 'lucide-react-native/icons/gauge';
 import SquareParking from 'lucide-react-native/icons/square-parking';
+import {formatParkingAreaName} from '../../../domain/localization/format';
 import type {Locale} from '../../../domain/localization/locale';
 import type {ParkingArea, Zone} from '../../../domain/schemas/fleet';
 import type {FleetSummary} from '../../../domain/schemas/fleetSummary';
@@ -54,7 +55,7 @@ function describeArea(
     return {
       tone: 'success',
       icon: SquareParking,
-      title: area.name,
+      title: formatParkingAreaName(locale, area),
       message: t('map.area.parking', {fleet: fleetName}),
     } as const;
   }

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {formatRate} from '../../../domain/billing/tariff';
 import {formatDeadline} from '../../../domain/booking/bookingFormat';
-import {formatMoney, formatPercent} from '../../../domain/localization/format';
+import {formatMoney, formatOperatorName, formatPercent, formatTaxLabel} from '../../../domain/localization/format';
 import type {Locale} from '../../../domain/localization/locale';
 import type {Booking} from '../../../domain/schemas/booking';
 import type {Operator, Pricing} from '../../../domain/schemas/fleet';
@@ -153,9 +153,12 @@ function formatTariffTerms(
 
 function formatTaxTerms(
   locale: Locale,
-  {name, taxLabel, taxRatePct, pricesIncludeTax}: Operator,
+  operator: Operator,
 ): string {
   const {t} = locale;
+  const {taxRatePct, pricesIncludeTax} = operator;
+  const name = formatOperatorName(locale, operator);
+  const taxLabel = formatTaxLabel(locale, operator);
   if (taxRatePct === 0) {
     return t('map.rate.tax.none', {operator: name});
   }

@@ -1,4 +1,5 @@
 import {StyleSheet} from 'react-native';
+import {formatDeclineReason} from '../../../domain/billing/declineReason';
 import {formatPaymentMethod} from '../../../domain/billing/paymentMethod';
 import type {Locale} from '../../../domain/localization/locale';
 import type {Receipt} from '../../../domain/schemas/receipt';
@@ -115,12 +116,13 @@ function PayControls({
   );
 }
 
-function formatDecline({t}: Locale, receipt: Receipt | undefined): string {
+function formatDecline(locale: Locale, receipt: Receipt | undefined): string {
+  const {t} = locale;
   if (!receipt) {
     return t('wallet.outstandingBalance.instruction');
   }
   const {paymentMethodLabel} = receipt;
-  const declineReason = receipt.declineReason ?? '';
+  const declineReason = formatDeclineReason(locale, receipt.declineReason);
   return paymentMethodLabel
     ? t('wallet.outstandingBalance.methodDeclined', {
         paymentMethod: paymentMethodLabel,

@@ -117,7 +117,7 @@ describe('a German rider', () => {
   it('gets a German receipt mail from an operator without a taxLabel', async () => {
     await seedCard(server, 'rider');
     await settleAndChargeOrder(server, {
-      operator: buildOperator({taxLabel: 'Steuer', taxRatePct: 5.5}),
+      operator: buildOperator({taxLabel: null, taxRatePct: 5.5}),
     });
 
     await emailReceipt(server.dependencies, 'rider', {

@@ -1,3 +1,4 @@
+import {formatDeclineReason} from '../../../../domain/billing/declineReason';
 import {formatPaymentMethod} from '../../../../domain/billing/paymentMethod';
 import {getUnlockBlocker} from '../../../../domain/booking/booking';
 import {formatDeadline} from '../../../../domain/booking/bookingFormat';
@@ -41,7 +42,7 @@ export function BookingStatusBanner({
           tone="error"
           title={t('booking.statusBanner.cardDeclinedTitle')}
           message={t('booking.statusBanner.declinedAtBooking', {
-            declineReason: booking.declineReason,
+            declineReason: formatDeclineReason(locale, booking.declineReason),
           })}
         />
       );
@@ -79,7 +80,7 @@ export function BookingStatusBanner({
           tone="error"
           title={t('booking.statusBanner.cardDeclinedTitle')}
           message={t('booking.statusBanner.declinedAtUnlock', {
-            declineReason: receipt.declineReason ?? '',
+            declineReason: formatDeclineReason(locale, receipt.declineReason),
           })}
           action={{
             label: t('booking.statusBanner.changeCard'),

@@ -1,5 +1,6 @@
 import Wrench from 'lucide-react-native/icons/wrench';
 import {useState} from 'react';
+import {formatOperatorName} from '../../../../domain/localization/format';
 import {Button} from '../../../components/controls/Button';
 import {ListRow} from '../../../components/controls/ListRow';
 import {Banner} from '../../../components/feedback/Banner';
@@ -44,7 +45,8 @@ export function FaultStep({
   endRideWithFault,
   declineWaiver,
 }: EndRideFlow) {
-  const {t} = useLocale();
+  const locale = useLocale();
+  const {t} = locale;
   const [category, setCategory] = useState(ride.faultCategory);
 
   return (
@@ -61,7 +63,9 @@ export function FaultStep({
       onBack={declineWaiver}>
       <Banner
         tone="success"
-        message={t('ride.fault.message', {operator: ride.operator.name})}
+        message={t('ride.fault.message', {
+          operator: formatOperatorName(locale, ride.operator),
+        })}
       />
       <Text role="heading" variant="heading">
         {t('ride.fault.categoryHeading')}

@@ -7,6 +7,7 @@ import Siren from 'lucide-react-native/icons/siren';
 import Wrench from 'lucide-react-native/icons/wrench';
 import {StyleSheet} from 'react-native';
 import {parseSupportPhone} from '../../../../domain/fleet/phoneNumbers';
+import {formatOperatorName} from '../../../../domain/localization/format';
 import type {Operator} from '../../../../domain/schemas/fleet';
 import {IconButton} from '../../../components/controls/IconButton';
 import {ListRow} from '../../../components/controls/ListRow';
@@ -74,11 +75,12 @@ interface CallOperatorRowProps {
 }
 
 /** A `supportPhone` that is not a plain number is shown, but not dialled. */
-function CallOperatorRow({
-  operator: {name, supportPhone},
-}: CallOperatorRowProps) {
-  const {t} = useLocale();
+function CallOperatorRow({operator}: CallOperatorRowProps) {
+  const locale = useLocale();
+  const {t} = locale;
   const startCall = usePhoneCall();
+  const name = formatOperatorName(locale, operator);
+  const {supportPhone} = operator;
   const phoneNumber = supportPhone && parseSupportPhone(supportPhone);
 
   return (

@@ -1,5 +1,6 @@
 // Each answer states a rule of docs/rides.md, from the stored ride alone.
 import {getEmergencyNumber} from '../../../../domain/fleet/phoneNumbers';
+import {formatOperatorName} from '../../../../domain/localization/format';
 import type {Locale} from '../../../../domain/localization/locale';
 import {getWaiverOfferDeadline} from '../../../../domain/ride/faultWaiver';
 import {getRideMeter} from '../../../../domain/ride/rideMeter';
@@ -101,14 +102,17 @@ function getLockSection(
 }
 
 function getWaiverSections(
-  {t}: Locale,
+  locale: Locale,
   ride: Ride,
   nowMs: number,
 ): HelpSection[] {
+  const {t} = locale;
   return [
     {
       title: t('ride.help.faultWaiver.title'),
-      text: t('ride.help.faultWaiver.text', {operator: ride.operator.name}),
+      text: t('ride.help.faultWaiver.text', {
+        operator: formatOperatorName(locale, ride.operator),
+      }),
     },
     {
       title: t('ride.help.waiverDeadline.title', {
@@ -119,7 +123,8 @@ function getWaiverSections(
   ];
 }
 
-function getProblemSections({t}: Locale, {operator}: Ride): HelpSection[] {
+function getProblemSections(locale: Locale, {operator}: Ride): HelpSection[] {
+  const {t} = locale;
   return [
     {
       title: t('ride.help.unsafeBike.title'),
@@ -127,7 +132,9 @@ function getProblemSections({t}: Locale, {operator}: Ride): HelpSection[] {
     },
     {
       title: t('ride.help.reportFault.title'),
-      text: t('ride.help.reportFault.text', {operator: operator.name}),
+      text: t('ride.help.reportFault.text', {
+        operator: formatOperatorName(locale, operator),
+      }),
     },
     {
       title: t('ride.help.refund.title'),
@@ -155,7 +162,9 @@ function getCrashSections(
     },
     {
       title: t('ride.help.afterCrash.title'),
-      text: t('ride.help.afterCrash.text', {operator: ride.operator.name}),
+      text: t('ride.help.afterCrash.text', {
+        operator: formatOperatorName(locale, ride.operator),
+      }),
     },
   ];
 }
