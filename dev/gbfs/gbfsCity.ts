@@ -3,7 +3,12 @@ import {parseArgs} from 'node:util';
 import {z} from 'zod';
 import {formatRate} from '../../domain/billing/tariff';
 import {getOpeningStatus} from '../../domain/fleet/fleetHours';
-import {formatBikeType, formatInstant, formatMoney, formatTaxLabel} from '../../domain/localization/format';
+import {
+  formatBikeType,
+  formatInstant,
+  formatMoney,
+  formatTaxLabel,
+} from '../../domain/localization/format';
 import {DEFAULT_LOCALE} from '../../domain/localization/locale';
 import {percentSchema} from '../../domain/schemas/common';
 import {TEST_CARDS} from '../cardProcessor/testCards';

@@ -198,15 +198,24 @@ export function formatBikeName(
   return `${formatBikeType(locale, bikeType)} ${bikeCode}`;
 }
 
-export function formatOperatorName({t}: Locale, {name}: Pick<Operator, 'name'>): string {
+export function formatOperatorName(
+  {t}: Locale,
+  {name}: Pick<Operator, 'name'>,
+): string {
   return name ?? t('common.fallbackName.operator');
 }
 
-export function formatParkingAreaName({t}: Locale, {name}: Pick<ParkingArea, 'name'>): string {
+export function formatParkingAreaName(
+  {t}: Locale,
+  {name}: Pick<ParkingArea, 'name'>,
+): string {
   return name ?? t('common.fallbackName.parkingArea');
 }
 
-export function formatTaxLabel({t}: Locale, {taxLabel}: Pick<Operator, 'taxLabel'>): string {
+export function formatTaxLabel(
+  {t}: Locale,
+  {taxLabel}: Pick<Operator, 'taxLabel'>,
+): string {
   return taxLabel ?? t('common.fallbackName.tax');
 }
 

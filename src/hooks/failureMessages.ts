@@ -33,7 +33,9 @@ export function getFailureMessage(locale: Locale, error: unknown): string {
     case 'card_declined':
     case 'organizer_payment_failed':
       return declineReason
-        ? t(`refusals.${reason}`, {declineReason: formatDeclineReason(locale, declineReason)})
+        ? t(`refusals.${reason}`, {
+            declineReason: formatDeclineReason(locale, declineReason),
+          })
         : t(`refusals.${reason}_unexplained`);
     case 'invitee_without_access':
       return email

@@ -1,8 +1,11 @@
 import type {Browser, Page} from 'playwright-core';
+import {DEFAULT_LOCALE, type Locale} from '../../domain/localization/locale';
 import {MINUTE_MS} from '../../domain/time';
 import {launchBrowser, openPhonePage} from '../support/browser/browser';
 import {signUpInBrowser} from '../support/browser/onboarding';
+import {buildLocale} from '../support/builders/locale';
 import {setUpEmulatorBackend} from '../support/server/emulatorBackend';
+import {waitForMail} from '../support/server/inbox';
 import {readProcessorState, TEST_CARDS} from '../support/server/payments';
 import {seedRideScenario} from '../support/server/rideScenario';
 import {seedFleet} from '../support/server/seed';
@@ -32,9 +35,14 @@ function waitForText(page: Page, text: string) {
   return page.getByText(text, {exact: true}).waitFor();
 }
 
-async function addCard(page: Page) {
-  await page.getByRole('tab', {name: 'Wallet'}).click();
-  await clickButtons(page, 'Add payment method', /Credit or debit card/);
+async function addCard({t}: Locale, page: Page) {
+  await page.getByRole('tab', {name: t('common.tab.wallet')}).click();
+  await clickButtons(
+    page,
+    t('wallet.paymentMethods.add'),
+    new RegExp(t('wallet.addMethod.cardTitle')),
+  );
+  // The processor's page is English in every locale.
   const cardPage = page.getByTitle('Card details').contentFrame();
   await cardPage.getByLabel('Card number').fill(TEST_CARDS.visa);
   await cardPage.getByRole('button', {name: 'Save card'}).click();
@@ -69,8 +77,13 @@ it(
     const pageErrors: Error[] = [];
     page.on('pageerror', error => pageErrors.push(error));
 
-    await signUpInBrowser(page, backend, 'new.rider@example.com');
-    await addCard(page);
+    await signUpInBrowser(
+      DEFAULT_LOCALE,
+      page,
+      backend,
+      'new.rider@example.com',
+    );
+    await addCard(DEFAULT_LOCALE, page);
     await unlockBike(page);
     await advanceMinutes(page, 10);
     await clickButtons(page, 'Pause');
@@ -88,6 +101,52 @@ it(
       {amountCents: 436},
     ]);
     expect(pageErrors).toEqual([]);
+  },
+  TEST_TIMEOUT_MS,
+);
+
+it(
+  'takes a rider on a French phone from sign-up to a French emailed receipt',
+  async () => {
+    const locale = buildLocale('fr-FR');
+    const email = 'french.rider@example.com';
+    await seedFleet(backend, {operator: {taxLabel: null, taxRatePct: 5.5}});
+    const page = await openPhonePage(browser, backend);
+    await page.getByLabel('Email', {exact: true}).waitFor();
+    await page.evaluate("window.fakeDevice.locale.setLanguageTag('fr-FR')");
+
+    await signUpInBrowser(locale, page, backend, email);
+    await addCard(locale, page);
+    await page.getByRole('tab', {name: 'Carte'}).click();
+    await clickButtons(
+      page,
+      /^Vélo électrique 04217/,
+      'Démarrer',
+      'Déverrouiller le vélo',
+    );
+    await waitForText(page, 'En route');
+    await advanceMinutes(page, 10);
+    await clickButtons(page, 'Terminer', 'Verrouiller et terminer');
+    await page.getByRole('radio', {name: '5 étoiles'}).click();
+    await clickButtons(page, 'Envoyer l’avis');
+    await waitForText(page, 'Payé');
+    await clickButtons(page, 'Recevoir par e-mail');
+
+    const codeMail = await waitForMail(backend, email, /^\d{6} /);
+    const receiptMail = await waitForMail(backend, email, /Test Operator/);
+    const totalRow = page.getByText('Total', {exact: true}).locator('..');
+    expect(codeMail.subject).toContain('est votre code Anyspoke');
+    expect(await totalRow.textContent()).toBe('Total4,22\u00A0$US');
+    expect(receiptMail.subject).toBe('Votre reçu Test Operator du 10 mai 2027');
+    expect(receiptMail.text.replaceAll('\u00A0', ' ')).toContain(
+      [
+        'Frais de déverrouillage : 1,00 $US',
+        'Durée du trajet · 10 min × 0,30 $US : 3,00 $US',
+        'Montant HT : 4,00 $US',
+        'Taxe (5,5 %) : 0,22 $US',
+        'Total : 4,22 $US',
+      ].join('\n'),
+    );
   },
   TEST_TIMEOUT_MS,
 );

@@ -1,7 +1,11 @@
 import {HttpsError} from 'firebase-functions/https';
 import {calculateRideQuote} from '../../../domain/billing/rideQuote';
 import {formatAppUrl} from '../../../domain/links';
-import {formatBikeName, formatMoney, formatOperatorName} from '../../../domain/localization/format';
+import {
+  formatBikeName,
+  formatMoney,
+  formatOperatorName,
+} from '../../../domain/localization/format';
 import type {Locale} from '../../../domain/localization/locale';
 import type {Bike, Fleet} from '../../../domain/schemas/fleet';
 import type {Dependencies} from '../core/dependencies';

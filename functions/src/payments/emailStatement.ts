@@ -9,7 +9,12 @@ import {
   sumStatementAmounts,
 } from '../../../domain/billing/statement';
 import type {CallableInput} from '../../../domain/callables';
-import {formatMoney, formatMonth, formatPercent, formatTaxLabel} from '../../../domain/localization/format';
+import {
+  formatMoney,
+  formatMonth,
+  formatPercent,
+  formatTaxLabel,
+} from '../../../domain/localization/format';
 import {getUserLocale, type Locale} from '../../../domain/localization/locale';
 import type {MailBlock, MailMessage} from '../../../domain/schemas/mail';
 import type {Receipt} from '../../../domain/schemas/receipt';
@@ -101,13 +106,11 @@ function createStatementMessage(
   const heading = t('messages.statement.title', {
     month: formatMonth(locale, month),
   });
-  const taxSections = sumByTaxRate(receipts).map(
-    taxTotal => ({
-      heading: `${formatTaxLabel(locale, taxTotal)} (${formatPercent(locale, taxTotal.taxRatePct)})`,
-      paragraphs: [],
-      rows: createAmountRows(locale, taxTotal, currency),
-    }),
-  );
+  const taxSections = sumByTaxRate(receipts).map(taxTotal => ({
+    heading: `${formatTaxLabel(locale, taxTotal)} (${formatPercent(locale, taxTotal.taxRatePct)})`,
+    paragraphs: [],
+    rows: createAmountRows(locale, taxTotal, currency),
+  }));
   return {
     to: email,
     language: locale.language,

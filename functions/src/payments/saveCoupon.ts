@@ -111,6 +111,9 @@ async function loadOperatorName(
   if (operatorId === null) {
     return null;
   }
-  const [locale, operator] = await Promise.all([loadUserLocale(firestore, userId), loadRequiredDocument(getLenientOperatorRef(firestore, operatorId))]);
+  const [locale, operator] = await Promise.all([
+    loadUserLocale(firestore, userId),
+    loadRequiredDocument(getLenientOperatorRef(firestore, operatorId)),
+  ]);
   return formatOperatorName(locale, operator);
 }

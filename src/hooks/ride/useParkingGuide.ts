@@ -142,7 +142,9 @@ function useParkingOwners(ride: Ride, position: Position | null) {
     return null;
   }
   // A bay shows its operator's brand, which does not distinguish two fleets of one operator.
-  return operator?.name && ride.operator.name && operator.id !== ride.operator.id
+  return operator?.name &&
+    ride.operator.name &&
+    operator.id !== ride.operator.id
     ? {ownName: ride.operator.name, otherName: operator.name}
     : {ownName: ride.fleetName, otherName: fleet.name};
 }

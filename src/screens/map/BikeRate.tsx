@@ -1,7 +1,12 @@
 import {StyleSheet, View} from 'react-native';
 import {formatRate} from '../../../domain/billing/tariff';
 import {formatDeadline} from '../../../domain/booking/bookingFormat';
-import {formatMoney, formatOperatorName, formatPercent, formatTaxLabel} from '../../../domain/localization/format';
+import {
+  formatMoney,
+  formatOperatorName,
+  formatPercent,
+  formatTaxLabel,
+} from '../../../domain/localization/format';
 import type {Locale} from '../../../domain/localization/locale';
 import type {Booking} from '../../../domain/schemas/booking';
 import type {Operator, Pricing} from '../../../domain/schemas/fleet';
@@ -151,10 +156,7 @@ function formatTariffTerms(
   return `${unlockTerms} · ${t('map.rate.terms.dailyCap', {cap})}`;
 }
 
-function formatTaxTerms(
-  locale: Locale,
-  operator: Operator,
-): string {
+function formatTaxTerms(locale: Locale, operator: Operator): string {
   const {t} = locale;
   const {taxRatePct, pricesIncludeTax} = operator;
   const name = formatOperatorName(locale, operator);

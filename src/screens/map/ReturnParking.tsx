@@ -1,7 +1,10 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import SquareParking from 'lucide-react-native/icons/square-parking';
 import {GEOFENCE_TOLERANCE_METERS} from '../../../domain/geo/geofence';
-import {formatDistance, formatParkingAreaName} from '../../../domain/localization/format';
+import {
+  formatDistance,
+  formatParkingAreaName,
+} from '../../../domain/localization/format';
 import type {Locale} from '../../../domain/localization/locale';
 import {useLocale} from '../../components/useLocale';
 import type {NearestParking} from '../../hooks/map/useBikeSheet';
@@ -51,7 +54,9 @@ export function formatBikeLocation(
 ): string {
   const {t} = locale;
   return distanceMeters <= GEOFENCE_TOLERANCE_METERS
-    ? t('map.parking.atArea', {name: formatParkingAreaName(locale, parkingArea)})
+    ? t('map.parking.atArea', {
+        name: formatParkingAreaName(locale, parkingArea),
+      })
     : t('map.parking.nearArea', {
         distance: formatDistance(locale, distanceMeters),
         name: formatParkingAreaName(locale, parkingArea),

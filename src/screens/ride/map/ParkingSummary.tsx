@@ -5,7 +5,10 @@ import SquareParking from 'lucide-react-native/icons/square-parking';
 import SquareParkingOff from 'lucide-react-native/icons/square-parking-off';
 import {StyleSheet, View} from 'react-native';
 import type {EndPosition} from '../../../../domain/geo/fleetGeometry';
-import {formatDistance, formatParkingAreaName} from '../../../../domain/localization/format';
+import {
+  formatDistance,
+  formatParkingAreaName,
+} from '../../../../domain/localization/format';
 import type {Locale} from '../../../../domain/localization/locale';
 import type {Position} from '../../../../domain/schemas/common';
 import {IconDisc} from '../../../components/illustrations/IconDisc';
@@ -96,9 +99,9 @@ function describeParking(
       return {
         color: 'success',
         title: t('ride.parking.inParkingArea'),
-        subtitle: geometry?.parkingAreas.find(
-          ({id}) => id === location.parkingAreaId,
-        )?.name ?? undefined,
+        subtitle:
+          geometry?.parkingAreas.find(({id}) => id === location.parkingAreaId)
+            ?.name ?? undefined,
       };
     case 'fee_exempt':
       return {
@@ -136,7 +139,9 @@ function describeNearestParking(
   }
   const distance =
     destination && formatDistance(locale, destination.distanceMeters);
-  const subtitle = destination?.parkingArea ? formatParkingAreaName(locale, destination.parkingArea) : t('ride.parking.feeHint');
+  const subtitle = destination?.parkingArea
+    ? formatParkingAreaName(locale, destination.parkingArea)
+    : t('ride.parking.feeHint');
   if (parkingOwners) {
     const {ownName, otherName} = parkingOwners;
     return {
@@ -168,7 +173,10 @@ function describeAllowedSpot(
   const direction = DIRECTIONS[Math.round(bearing / 45)] ?? 'north';
   const offset = t(`ride.parking.offset.${direction}`, {distance});
   return spot.parkingArea
-    ? t('ride.parking.nearestNamedSpot', {name: formatParkingAreaName(locale, spot.parkingArea), offset})
+    ? t('ride.parking.nearestNamedSpot', {
+        name: formatParkingAreaName(locale, spot.parkingArea),
+        offset,
+      })
     : t('ride.parking.nearestSpot', {offset});
 }
 
