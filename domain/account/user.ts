@@ -1,10 +1,18 @@
 import type {User} from '../schemas/user';
 
-/** Changing this value asks every rider to sign the agreement again. */
-export const CURRENT_AGREEMENT_VERSION = '2027-01';
+/** The version of the text in the `legal` catalogues. */
+export const CURRENT_AGREEMENT_VERSION = '2027-01-08';
 
-export function hasSignedCurrentAgreement(user: User): boolean {
-  return user.agreementVersion === CURRENT_AGREEMENT_VERSION;
+/** Removing a version asks the riders who signed it to sign again. */
+export const ACCEPTED_AGREEMENT_VERSIONS = [
+  '2027-01',
+  CURRENT_AGREEMENT_VERSION,
+];
+
+export function hasAcceptedSignature({agreementVersion}: User): boolean {
+  return ACCEPTED_AGREEMENT_VERSIONS.some(
+    version => version === agreementVersion,
+  );
 }
 
 /** The user document as it stands after the first sign-in. */
@@ -39,7 +47,7 @@ export function getOnboardingStep(user: User): OnboardingStep | null {
   if (user.name === '') {
     return 'contact_info';
   }
-  if (!hasSignedCurrentAgreement(user)) {
+  if (!hasAcceptedSignature(user)) {
     return 'agreement';
   }
   return user.safetyCompletedAt === null ? 'safety' : null;

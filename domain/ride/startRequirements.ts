@@ -1,4 +1,4 @@
-import {hasSignedCurrentAgreement} from '../account/user';
+import {hasAcceptedSignature} from '../account/user';
 import {getBikeStatus} from '../fleet/bikeStatus';
 import {getOpeningStatus} from '../fleet/fleetHours';
 import type {Bike, Fleet} from '../schemas/fleet';
@@ -39,7 +39,7 @@ export function getStartBlocker({
   if (!getOpeningStatus(fleet, nowMs).isOpen) {
     return 'fleet_closed';
   }
-  if (!hasSignedCurrentAgreement(user)) {
+  if (!hasAcceptedSignature(user)) {
     return 'agreement_required';
   }
   if (fleet.requiresId && user.idStatus !== 'verified') {

@@ -10,19 +10,19 @@ export const legal = {
     },
     costs: {
       heading: '2. What a ride costs',
-      body: 'You pay the prices shown before you start: an unlock fee, plus a rate for each started minute from when the lock opens until it closes. Where the operator has a daily cap, you pay no more than that for each 24 hours. The operator’s tax is added.\nPaused time is free, and the bike stays yours. A ride that stays paused for 24 hours is ended after a warning. If the lock doesn’t open, you pay nothing.',
+      body: 'You pay the prices shown before you start: an unlock fee, plus the operator’s rate for each started minute or block of time, from when the lock opens until it closes. Where the operator has a daily cap, you pay no more than that for each 24 hours. The app says whether the operator’s tax is included or added.\nPaused time is free, and the bike stays yours. A ride that stays paused for 24 hours is ended after a warning. If the lock doesn’t open, you pay nothing.',
     },
     returning: {
       heading: '3. Returning the bike',
-      body: 'End your ride in a parking area shown on the map. Elsewhere inside the fleet’s boundary the operator may charge an out-of-area fee, on top of any daily cap. You see that fee and confirm it first. A ride can’t end outside the boundary.\nIf the lock won’t close, report it from the ride screen. The meter stops, and the operator may review the ride before you are charged.',
+      body: 'End your ride in a parking area shown on the map. Elsewhere inside the fleet’s boundary the operator may charge an out-of-area fee, on top of any daily cap. You see that fee and confirm it first. A ride can’t end outside the boundary, or in a no-parking or no-riding zone.\nIf the lock won’t close, report it from the ride screen. The meter stops if the lock confirms the fault, and twice in 30 days on your word alone. Otherwise it runs until the lock closes.',
     },
     bookings: {
       heading: '4. Bookings',
-      body: 'A booking covers all rides inside its time window. You pay when you book or at the first unlock, as you choose. A pay-at-unlock booking that nobody uses costs nothing.\nCancel before the window starts for a full refund to the way you paid. You also get a full refund after that if no ride has begun and no bike is available or an unlock has failed.\nTime after the window ends costs the per-minute rate, up to any daily cap. If you organize a group, you pay for everyone’s bikes, late time and out-of-area fees. Each rider needs their own account.',
+      body: 'A booking covers all rides inside its time window. You pay when you book or at the first unlock, as you choose. A pay-at-unlock booking that nobody unlocks within 24 hours of its start is cancelled at no cost.\nCancel before the window starts, or within 10 minutes of booking if no ride has begun, for a full refund to the way you paid. You also get a full refund after that if no ride has begun and no bike is available or an unlock has failed.\nTime after the window ends costs the usual rate, up to any daily cap. If you organize a group, you pay for everyone’s bikes, late time and out-of-area fees. Each rider needs their own account.',
     },
     paying: {
       heading: '5. Paying',
-      body: 'Eligible coupons apply first, then your wallet balance. You allow us to charge the rest to your saved payment method on the operator’s behalf. Every charge has an itemized receipt.\nIf a payment is declined, you still owe it and can’t start another ride until it is paid. Coupons and wallet credit can’t be transferred or exchanged for cash. If a charge looks wrong, open its receipt and ask for help.',
+      body: 'Eligible coupons apply first, then your wallet balance. You allow us to charge the rest to your saved payment method on the operator’s behalf. An amount below the minimum card charge is waived four times in 30 days; after that we charge the minimum and add the difference to your wallet. Every charge has an itemized receipt.\nIf a payment is declined, you still owe it and can’t start another ride until it is paid. Coupons and wallet credit can’t be transferred or exchanged for cash. If a charge looks wrong, open its receipt and ask for help.',
     },
     care: {
       heading: '6. Riding and care of the bike',

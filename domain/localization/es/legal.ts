@@ -11,19 +11,19 @@ export const legal: Catalogue['legal'] = {
     },
     costs: {
       heading: '2. Cuánto cuesta un viaje',
-      body: 'Pagas los precios que se muestran antes de empezar: una tarifa de desbloqueo más un precio por cada minuto iniciado desde que el candado se abre hasta que se cierra. Si el operador tiene un tope diario, no pagas más que ese importe por cada 24 horas. Se añade el impuesto del operador.\nEl tiempo en pausa es gratis y la bici sigue reservada para ti. Un viaje que pasa 24 horas en pausa finaliza tras un aviso. Si el candado no se abre, no pagas nada.',
+      body: 'Pagas los precios que se muestran antes de empezar: una tarifa de desbloqueo más la tarifa del operador por cada minuto o tramo iniciado desde que el candado se abre hasta que se cierra. Si el operador tiene un tope diario, no pagas más que ese importe por cada 24 horas. La app indica si el impuesto del operador está incluido o se añade.\nEl tiempo en pausa es gratis y la bici sigue reservada para ti. Un viaje que pasa 24 horas en pausa finaliza tras un aviso. Si el candado no se abre, no pagas nada.',
     },
     returning: {
       heading: '3. Devolución de la bici',
-      body: 'Finaliza el viaje en una zona de aparcamiento del mapa. En otros lugares del área de servicio, el operador puede cobrar un recargo fuera de zona, aparte del tope diario. Antes verás ese recargo y lo confirmarás. Un viaje no puede finalizar fuera del área de servicio.\nSi el candado no se cierra, notifícalo desde la pantalla del viaje. El contador se para y el operador puede revisar el viaje antes de cobrarte.',
+      body: 'Finaliza el viaje en una zona de aparcamiento del mapa. En otros lugares del área de servicio, el operador puede cobrar un recargo fuera de zona, aparte del tope diario. Antes verás ese recargo y lo confirmarás. Un viaje no puede finalizar fuera del área de servicio ni donde esté prohibido aparcar o circular.\nSi el candado no se cierra, notifícalo desde la pantalla del viaje. El contador se para si el candado confirma la avería y, dos veces cada 30 días, solo con tu aviso. Si no, sigue hasta que el candado se cierre.',
     },
     bookings: {
       heading: '4. Alquileres anticipados',
-      body: 'Un alquiler cubre todos los viajes dentro de su periodo. Pagas al contratarlo o en el primer desbloqueo, como prefieras. Un alquiler con pago al desbloquear que nadie usa no cuesta nada.\nSi cancelas antes de que empiece el periodo, te reembolsamos todo por el mismo medio de pago. Después también, si no ha empezado ningún viaje y no hay bicis disponibles o ha fallado un desbloqueo.\nEl tiempo posterior al periodo se cobra al precio por minuto, hasta el tope diario si lo hay. Si organizas un grupo, pagas las bicis, el tiempo extra y los recargos fuera de zona de todos. Cada participante necesita su propia cuenta.',
+      body: 'Un alquiler cubre todos los viajes dentro de su periodo. Pagas al contratarlo o en el primer desbloqueo, como prefieras. Un alquiler con pago al desbloquear que nadie usa en las 24 horas siguientes a su inicio se cancela sin coste.\nSi cancelas antes de que empiece el periodo, o en los 10 minutos siguientes a contratarlo si no ha empezado ningún viaje, te reembolsamos todo por el mismo medio de pago. Después también, si no ha empezado ningún viaje y no hay bicis disponibles o ha fallado un desbloqueo.\nEl tiempo posterior al periodo se cobra a la tarifa habitual, hasta el tope diario si lo hay. Si organizas un grupo, pagas las bicis, el tiempo extra y los recargos fuera de zona de todos. Cada participante necesita su propia cuenta.',
     },
     paying: {
       heading: '5. Pago',
-      body: 'Primero se aplican los cupones válidos y después el saldo de tu cartera. Nos autorizas a cobrar el resto en tu método de pago guardado, en nombre del operador. Cada cobro tiene un recibo detallado.\nSi se rechaza un pago, sigues debiéndolo y no puedes iniciar otro viaje hasta pagarlo. Los cupones y el saldo no se pueden transferir ni canjear por dinero. Si un cobro te parece incorrecto, abre su recibo y pide ayuda.',
+      body: 'Primero se aplican los cupones válidos y después el saldo de tu cartera. Nos autorizas a cobrar el resto en tu método de pago guardado, en nombre del operador. Un importe inferior al cobro mínimo con tarjeta no se cobra, hasta cuatro veces cada 30 días. Después cobramos el mínimo y añadimos la diferencia a tu cartera. Cada cobro tiene un recibo detallado.\nSi se rechaza un pago, sigues debiéndolo y no puedes iniciar otro viaje hasta pagarlo. Los cupones y el saldo no se pueden transferir ni canjear por dinero. Si un cobro te parece incorrecto, abre su recibo y pide ayuda.',
     },
     care: {
       heading: '6. Conducción y cuidado de la bici',

@@ -1,6 +1,6 @@
 import {
+  ACCEPTED_AGREEMENT_VERSIONS,
   CURRENT_AGREEMENT_VERSION,
-  hasSignedCurrentAgreement,
 } from '../../../domain/account/user';
 import type {CallableInput} from '../../../domain/callables';
 import type {Dependencies} from '../core/dependencies';
@@ -15,7 +15,7 @@ export async function signAgreement(
 ): Promise<void> {
   const {version, signedName} = input;
   const language = input.language ?? 'en';
-  if (version !== CURRENT_AGREEMENT_VERSION) {
+  if (!ACCEPTED_AGREEMENT_VERSIONS.includes(version)) {
     throw createRequestError(
       'agreement_outdated',
       `Expected version ${CURRENT_AGREEMENT_VERSION}, received ${version}`,
@@ -23,7 +23,7 @@ export async function signAgreement(
   }
   await runTransaction(firestore, async transaction => {
     const user = await loadUser(firestore, userId, transaction);
-    if (hasSignedCurrentAgreement(user)) {
+    if (user.agreementVersion === version) {
       return;
     }
     const signedAt = getCurrentTimeMs();

@@ -1,5 +1,5 @@
 import {getLegalDocument} from '../../../domain/account/legalDocuments';
-import {hasSignedCurrentAgreement} from '../../../domain/account/user';
+import {CURRENT_AGREEMENT_VERSION} from '../../../domain/account/user';
 import {formatInstant} from '../../../domain/localization/format';
 import {getLanguageName} from '../../../domain/localization/locale';
 import {Banner} from '../../components/feedback/Banner';
@@ -40,7 +40,7 @@ export function SignedAgreementScreen() {
             />
           </Card>
         )}
-      {!hasSignedCurrentAgreement(user) && (
+      {agreementVersion !== CURRENT_AGREEMENT_VERSION && (
         <Banner message={t('account.agreement.newerVersion')} />
       )}
       <LegalSections {...getLegalDocument(locale, 'agreement')} />
