@@ -5,7 +5,7 @@ const ES_MODULE_PACKAGES = [
   '@react-native[^/]*',
   '@react-navigation',
   '@rnw-community',
-  '@firebase(?!/firestore)',
+  '@firebase(?!/firestore/)',
   '@google',
   '@hookform',
   '@reduxjs',

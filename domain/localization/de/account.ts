@@ -64,8 +64,7 @@ export const account: Catalogue['account'] = {
     signedOn: 'Datum',
     signedLanguage: 'Sprache',
     version: 'Version',
-    newerVersion:
-      'Der Text unten ist eine neuere Version. Nach deiner Fahrt bitten wir dich, sie zu unterschreiben.',
+    newerVersion: 'Der Text unten ist eine neuere Version.',
   },
   safety: {
     title: 'Sicher unterwegs',

@@ -61,8 +61,7 @@ export const account = {
     signedOn: 'Signed on',
     signedLanguage: 'Signed in',
     version: 'Version',
-    newerVersion:
-      'The text below is a newer version. We’ll ask you to sign it after your ride.',
+    newerVersion: 'The text below is a newer version.',
   },
   safety: {
     title: 'Ride safely',

@@ -63,8 +63,7 @@ export const account: Catalogue['account'] = {
     signedOn: 'Fecha',
     signedLanguage: 'Idioma',
     version: 'Versión',
-    newerVersion:
-      'El texto de abajo es una versión más reciente. Te pediremos que la firmes después del viaje.',
+    newerVersion: 'El texto de abajo es una versión más reciente.',
   },
   safety: {
     title: 'Tu seguridad',

@@ -63,8 +63,7 @@ export const account: Catalogue['account'] = {
     signedOn: 'Signé le',
     signedLanguage: 'Langue',
     version: 'Version',
-    newerVersion:
-      'Le texte ci-dessous est une version plus récente. Nous vous demanderons de la signer après votre trajet.',
+    newerVersion: 'Le texte ci-dessous est une version plus récente.',
   },
   safety: {
     title: 'Roulez en sécurité',

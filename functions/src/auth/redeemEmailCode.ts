@@ -1,9 +1,9 @@
 import {MAX_CODE_ATTEMPT_COUNT} from '../../../domain/account/emailCode';
 import type {CodeSubmission} from '../../../domain/callables/auth';
 import type {Refusal} from '../../../domain/callables/refusals';
+import {runContendedTransaction} from '../core/contention';
 import type {Dependencies} from '../core/dependencies';
 import {createRequestError} from '../core/requestError';
-import {runTransaction} from '../core/transaction';
 import {type CodeScope, getCodeRecordRef} from '../data/users';
 import {hashCode} from './sendEmailCode';
 
@@ -12,16 +12,18 @@ import {hashCode} from './sendEmailCode';
  * code can redeem it again, which lets the app retry after a lost reply.
  */
 export async function redeemEmailCode(
-  {configuration, firestore, getCurrentTimeMs}: Dependencies,
+  dependencies: Dependencies,
   scope: CodeScope,
   {code, requestId}: CodeSubmission,
 ): Promise<void> {
+  const {configuration, firestore, getCurrentTimeMs} = dependencies;
   const recordRef = getCodeRecordRef(firestore, scope);
   const submittedHash = hashCode(configuration, scope, code);
 
   // The refusal is returned because a throw would roll back failedAttemptCount.
-  const refusal = await runTransaction<Refusal | null>(
-    firestore,
+  const refusal = await runContendedTransaction<Refusal | null>(
+    dependencies,
+    recordRef.path,
     async transaction => {
       const record = (await transaction.get(recordRef)).data();
       const unexpiredCodes = record?.codes.filter(

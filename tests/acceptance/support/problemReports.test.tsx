@@ -1,6 +1,6 @@
-import {withFunctionTriggersDisabled} from '@firebase/rules-unit-testing';
 import {screen} from '@testing-library/react-native';
-import {forwardPendingReports} from '../../../functions/src/support/forwardProblemReport';
+import {HOUR_MS} from '../../../domain/time';
+import {retryPendingMail} from '../../../functions/src/mail/outbox';
 import {
   fillField,
   launchApp,
@@ -33,15 +33,15 @@ async function fillReportForm() {
 }
 
 it('shows a report from the Bike Sheet as sent, then as forwarded', async () => {
-  const {host, ports} = backend.addresses;
   await fillReportForm();
+  backend.smtp.setFault('unavailable');
 
-  // The trigger could forward the report before its first state is rendered.
-  await withFunctionTriggersDisabled({host, port: ports.hub}, async () => {
-    await pressButton('Send report');
-    expect(await screen.findByText('Report sent')).toBeOnTheScreen();
-  });
-  await forwardPendingReports(backend.dependencies);
+  await pressButton('Send report');
+  expect(await screen.findByText('Report sent')).toBeOnTheScreen();
+  await backend.functions.waitUntilIdle();
+  backend.smtp.setFault(null);
+  backend.clock.advanceTime(HOUR_MS);
+  await retryPendingMail(backend.dependencies);
 
   expect(await screen.findByText('Report forwarded')).toBeOnTheScreen();
 });

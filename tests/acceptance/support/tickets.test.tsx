@@ -46,6 +46,8 @@ async function fillTicketForm() {
 }
 
 async function openThread(ticketId: string) {
+  // Later messages need a later createdAt than the first.
+  backend.clock.advanceTime(1000);
   const device = await launchApp(backend, {userId: 'rider'});
   device.links.openUrl(`anyspoke://ticket/${ticketId}`);
   await screen.findByLabelText('Message');
@@ -130,6 +132,7 @@ it.each([pressHardwareBack, swipeBack])(
   async goBack => {
     const {network} = await launchAppInRide(backend);
     await pressButton(/help/i);
+    await pressButton(/Write to support/);
     await fillField('How can we help?', 'The lock is stiff.');
     network.setMode('holding_replies');
     await pressButton('Send ticket');

@@ -86,14 +86,19 @@ it('replaces the code and its attempts on a resend', async () => {
   });
 });
 
-it('evaluates at most five of 30 parallel guesses', async () => {
+it('evaluates at most five of 30 parallel guesses on two instances', async () => {
   const code = await requestCode(server);
+  const otherInstance = {
+    ...server,
+    dependencies: {...server.dependencies, transactionQueues: new Map()},
+  };
 
   const reasons = await Promise.all(
     Array.from({length: 30}, (_, index) =>
-      submitCode(server, getIncorrectCode(code, index + 1)).catch(
-        error => error.details?.reason,
-      ),
+      submitCode(
+        index % 2 === 0 ? server : otherInstance,
+        getIncorrectCode(code, index + 1),
+      ).catch(error => error.details?.reason),
     ),
   );
 

@@ -114,8 +114,11 @@ describe('a client-made id that another user has used', () => {
       buildValidRequests(ids)[name],
     );
     const documents = await dumpDatabase(server);
+    // The settings backup belongs to the operator, and only the first start writes it.
     return Object.keys({...previousDocuments, ...documents}).filter(
-      path => documents[path] !== previousDocuments[path],
+      path =>
+        documents[path] !== previousDocuments[path] &&
+        !path.includes('/operatorSettingsBackups/'),
     );
   }
 
