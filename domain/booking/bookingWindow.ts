@@ -20,7 +20,7 @@ export function addDays(date: string, dayCount: number): string {
   return moment.utc(date).add(dayCount, 'days').format(DATE_PATTERN);
 }
 
-export function getLocalDate(instantMs: number, timezone: string): string {
+function getLocalDate(instantMs: number, timezone: string): string {
   return moment.tz(instantMs, timezone).format(DATE_PATTERN);
 }
 

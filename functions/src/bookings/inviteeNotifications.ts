@@ -13,7 +13,7 @@ import {
 } from './bookingNotifications';
 
 /** `user` is null while no account has the rider's address. */
-export interface Invitee {
+interface Invitee {
   rider: BookingRider;
   user: User | null;
   /** The organizer's when `user` is null. */
