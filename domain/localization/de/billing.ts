@@ -60,7 +60,7 @@ export const billing: Catalogue['billing'] = {
   },
   row: {
     coupon: 'Gutschein {{code}}',
-    couponReturned: 'Wieder in deinen Aktionen',
+    couponReturned: 'Wieder unter „Aktionen“ verfügbar',
     includedTax: 'Inkl. {{taxLabel}} ({{taxRate}})',
     net: 'Nettobetrag',
     total: 'Gesamt',
@@ -76,7 +76,7 @@ export const billing: Catalogue['billing'] = {
     walletRefund: 'Erstattung als Guthaben',
     cardRefund: 'Erstattung auf {{paymentMethod}}',
     cardRefundPending: 'Unterwegs',
-    cardRefundFailed: 'Auf {{paymentMethod}} war sie nicht möglich',
+    cardRefundFailed: 'Auf {{paymentMethod}} nicht möglich',
   },
   rate: {
     free: 'Keine Zeitgebühr',

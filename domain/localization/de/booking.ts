@@ -176,9 +176,9 @@ export const booking: Catalogue['booking'] = {
     },
     groupTitle: 'Wer fährt mit?',
     includingYours: 'Deins mitgezählt',
-    remainingCount_one: 'Noch {{count}} frei',
-    remainingCount_other: 'Noch {{count}} frei',
-    remainingAtLeast: 'Noch {{minCount}}+ frei',
+    remainingCount_one: '{{count}} frei',
+    remainingCount_other: '{{count}} frei',
+    remainingAtLeast: '{{minCount}}+ frei',
     priceBeforeTax: '{{price}} zzgl. Steuern',
     review: 'Buchung prüfen',
     missingRiders: {
@@ -190,7 +190,7 @@ export const booking: Catalogue['booking'] = {
   },
   confirm: {
     title: 'Buchung bestätigen',
-    bookAndPay: 'Für {{amount}} buchen',
+    bookAndPay: 'Buchen und {{amount}} zahlen',
     useAnotherCard: 'Andere Karte verwenden',
     quoteFailed: 'Buchung noch nicht möglich',
     pickupHint:
@@ -232,7 +232,7 @@ export const booking: Catalogue['booking'] = {
       'Die Buchung ist vorbei und ein Rad ist noch unterwegs. Für die überzogene Zeit gilt der normale Tarif.',
     paymentPendingTitle: 'Deine Räder sind vorgemerkt',
     paymentPendingMessage:
-      'Wir warten auf den Zahlungsdienstleister. Du musst nicht erneut buchen.',
+      'Wir warten auf die Bestätigung der Zahlung. Du musst nicht erneut buchen.',
     notStarted: '„Entsperren“ erscheint hier, sobald die Buchung beginnt.',
     enableReminder: 'Erinnerung aktivieren',
     active: 'Fahre bis {{deadline}}, so oft du willst.',
@@ -248,7 +248,7 @@ export const booking: Catalogue['booking'] = {
     keep: 'Buchung behalten',
     toPaymentMethod: 'Auf {{paymentMethod}}',
     toWallet: 'Als Guthaben',
-    toPromotions: 'In deine Aktionen',
+    toPromotions: 'Zurück zu „Aktionen“',
   },
   invite: {
     title: 'Einladung',

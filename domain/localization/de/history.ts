@@ -47,7 +47,7 @@ export const history: Catalogue['history'] = {
         'Der Zähler ist gestoppt. Du kannst diese Seite verlassen: Den Beleg findest du dann im Verlauf.',
     },
     awaiting_sync: {
-      title: 'Wartet auf Verbindung',
+      title: 'Senden steht aus',
       message:
         'Der Zähler ist gestoppt. Dein Beleg folgt, sobald dein Handy uns erreicht. Das Warten kostet nichts.',
     },

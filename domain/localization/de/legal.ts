@@ -60,7 +60,7 @@ export const legal: Catalogue['legal'] = {
     },
     recipients: {
       heading: 'Wer deine Daten noch sieht',
-      body: 'Der Anbieter eines Rads sieht, was er für deine Miete braucht, auch deine Fotos des Rads, Bewertungen und Problemmeldungen. Meldungen gehen ohne deinen Namen und deine Kontaktdaten per E-Mail an den Anbieter.\nWen du zu einer Buchung einlädst, sieht deinen Namen. Nimmst du an einer Buchung teil, sieht die buchende Person deine E-Mail-Adresse und erhält die Belege deiner zugehörigen Fahrten, ohne deine Fotos und deinen Abstellort.\nGoogle hostet unseren Dienst und stellt die Karte bereit. Unser Zahlungsdienstleister wickelt Zahlungen ab, und unser E-Mail-Dienstleister stellt E-Mails zu.',
+      body: 'Der Anbieter eines Rads sieht, was er für deine Miete braucht, auch deine Fotos des Rads, Bewertungen und Problemmeldungen. Meldungen gehen ohne deinen Namen und deine Kontaktdaten per E-Mail an den Anbieter.\nPersonen, die du zu einer Buchung einlädst, sehen deinen Namen. Nimmst du an einer Buchung teil, sieht die buchende Person deine E-Mail-Adresse und erhält die Belege deiner zugehörigen Fahrten, ohne deine Fotos und deinen Abstellort.\nGoogle hostet unseren Dienst und stellt die Karte bereit. Unser Zahlungsdienstleister wickelt Zahlungen ab, und unser E-Mail-Dienstleister stellt E-Mails zu.',
     },
     choices: {
       heading: 'Deine Möglichkeiten',

@@ -97,12 +97,12 @@ export const map: Catalogue['map'] = {
     lockState: {
       locked: 'Schloss zu',
       unlocked: 'Schloss offen',
-      unknown: 'Schlossstatus unbekannt',
+      unknown: 'Schloss-Status unbekannt',
     },
   },
   parking: {
     atArea: 'Standort: {{name}}',
-    nearArea: 'Steht {{distance}} von {{name}}',
+    nearArea: 'Steht {{distance}} von {{name}} entfernt',
     anywhere: 'Überall im Geschäftsgebiet parken',
     outOfAreaFee:
       'Parkzonen dieser Flotte: gratis.\nÜbriges Geschäftsgebiet: {{fee}}.',
@@ -112,7 +112,7 @@ export const map: Catalogue['map'] = {
     perMinute: 'Pro Minute',
     dailyCap: 'Max. pro Tag',
     noUnlockFee: 'Gratis',
-    noDailyCap: 'Ohne',
+    noDailyCap: 'Keins',
     terms: {
       freeUnlock: 'Entsperren gratis',
       unlockFee: 'Entsperren {{fee}}',
@@ -132,8 +132,8 @@ export const map: Catalogue['map'] = {
     apply: 'Deine Buchung nutzen',
   },
   offer: {
-    reservationDuration: 'Reserviere {{minutes}} min lang kostenlos.',
-    reservationDeadline: 'Reserviere kostenlos bis {{time}}.',
+    reservationDuration: '{{minutes}} min kostenlos reservierbar.',
+    reservationDeadline: 'Bis {{time}} kostenlos reservierbar.',
     faultWaiverMinutes:
       'Gibst du ein defektes Rad innerhalb von {{minutes}} min zurück, zahlst du nichts (bis zu {{limit}}-mal am Tag).',
     faultWaiverSeconds:

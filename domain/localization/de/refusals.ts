@@ -24,7 +24,7 @@ export const refusals: Catalogue['refusals'] = {
   agreement_outdated:
     'Es gibt einen neueren Vertrag. Aktualisiere die App, um ihn zu lesen und zu unterschreiben.',
   id_check_pending: 'Wir prüfen deinen Ausweis bereits.',
-  id_already_verified: 'Dein Ausweis ist bereits geprüft.',
+  id_already_verified: 'Dein Ausweis ist bereits bestätigt.',
   deletion_booking_open:
     'Du hast eine bevorstehende Buchung. Storniere sie unter „Fahrten“ oder warte, bis sie endet.',
   deletion_balance_unpaid:

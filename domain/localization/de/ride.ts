@@ -273,9 +273,9 @@ export const ride: Catalogue['ride'] = {
     noneNearby: 'Keine Parkzone in der Nähe',
     feeHint: 'Mögliche Gebühren siehst du vor dem Beenden.',
     otherOwner:
-      'Hier parkt {{otherName}}. Bis zur Parkzone von {{ownName}} sind es {{distance}}.',
+      'Diese Parkzone gehört {{otherName}}. Die von {{ownName}} ist {{distance}} entfernt.',
     otherOwnerNoneNearby:
-      'Hier parkt {{otherName}}. {{ownName}} hat keine Parkzone in der Nähe.',
+      'Diese Parkzone gehört {{otherName}}. {{ownName}} hat keine in der Nähe.',
     moveBike: 'Bring das Rad zum Beenden woandershin.',
     nearestSpot: 'Nächster erlaubter Ort: {{offset}}',
     nearestNamedSpot: 'Nächster erlaubter Ort: {{name}}, {{offset}}',
@@ -325,7 +325,7 @@ export const ride: Catalogue['ride'] = {
   reminder: {
     running: {
       title: 'Noch unterwegs?',
-      body: 'Deine Fahrt läuft seit einer Stunde. Wenn du fertig bist, öffne Anyspoke und beende sie.',
+      body: 'Deine Fahrt läuft seit einer Stunde. Wenn du fertig bist, beende sie in der App.',
     },
     paused: {
       title: 'Deine Fahrt ist noch pausiert',

@@ -19,9 +19,9 @@ export const validation: Catalogue['validation'] = {
   startTimeRequired: 'Wähle eine Startzeit.',
   inviteeRequired: 'Gib die E-Mail-Adresse einer anderen Person ein.',
   tooFewBikes_one:
-    'Du und {{count}} weitere Person braucht {{bikeCount}} Räder. Füge Räder hinzu oder entferne Personen.',
+    'Für dich und {{count}} weitere Person sind {{bikeCount}} Räder nötig. Füge Räder hinzu oder entferne Personen.',
   tooFewBikes_other:
-    'Du und {{count}} weitere Personen braucht {{bikeCount}} Räder. Füge Räder hinzu oder entferne Personen.',
+    'Für dich und {{count}} weitere Personen sind {{bikeCount}} Räder nötig. Füge Räder hinzu oder entferne Personen.',
   tooManyInvitees_one: 'Es ist noch Platz für {{count}} Person.',
   tooManyInvitees_other: 'Es ist noch Platz für {{count}} Personen.',
   starsRequired: 'Vergib 1 bis 5 Sterne.',

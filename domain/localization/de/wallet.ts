@@ -49,7 +49,7 @@ export const wallet: Catalogue['wallet'] = {
     couponUsed: 'Gutschein eingelöst',
     couponUsedDetail: '{{amount}} Rabatt mit {{code}}',
     couponReturned: 'Gutschein zurück',
-    couponReturnedDetail: '{{code}} ist wieder in deinen Aktionen',
+    couponReturnedDetail: '{{code}} ist wieder unter „Aktionen“ verfügbar',
     noCard: 'Keine Karte',
     empty: {
       title: 'Noch keine Umsätze',

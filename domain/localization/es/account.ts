@@ -37,7 +37,7 @@ export const account: Catalogue['account'] = {
   },
   contactInfo: {
     title: 'Tus datos',
-    description: 'Dínoslos una vez y valdrán para todos los operadores.',
+    description: 'Indícalos una vez y valdrán para todos los operadores.',
     nameLabel: 'Nombre completo',
     phoneLabel: 'Teléfono (opcional)',
     phoneHint: 'Solo para contactarte por un viaje.',

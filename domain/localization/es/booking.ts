@@ -176,7 +176,7 @@ export const booking: Catalogue['booking'] = {
     remainingCount_one: 'Queda {{count}}',
     remainingCount_other: 'Quedan {{count}}',
     remainingAtLeast: 'Quedan {{minCount}}+',
-    priceBeforeTax: '{{price}} sin impuestos',
+    priceBeforeTax: '{{price}} + impuestos',
     review: 'Revisar alquiler',
     missingRiders: {
       title: '¿Quién usará las otras bicis?',
@@ -190,7 +190,8 @@ export const booking: Catalogue['booking'] = {
     bookAndPay: 'Alquilar y pagar {{amount}}',
     useAnotherCard: 'Usar otra tarjeta',
     quoteFailed: 'Aún no se puede alquilar',
-    pickupHint: 'El mapa muestra dónde están cuando empieza tu alquiler.',
+    pickupHint:
+      'Cuando empiece tu alquiler, el mapa mostrará dónde están las bicis.',
     cancellationTitle: 'Cancelación',
     cancellationTerms: {
       at_unlock:

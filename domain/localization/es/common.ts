@@ -110,7 +110,7 @@ export const common: Catalogue['common'] = {
   },
   notificationChannel: {
     'ongoing-ride': 'Viaje en curso',
-    ride: 'Avisos de viajes',
+    ride: 'Novedades de viajes',
     booking: 'Alquileres',
     promotions: 'Promociones',
     support: 'Soporte',

@@ -47,7 +47,7 @@ export const history: Catalogue['history'] = {
         'El contador se ha parado. Puedes salir de esta pantalla: el recibo estará en Historial.',
     },
     awaiting_sync: {
-      title: 'Pendiente de envío',
+      title: 'Envío pendiente',
       message:
         'El contador se ha parado. El recibo llegará cuando tu teléfono se conecte con nosotros, y la espera no cuesta nada.',
     },

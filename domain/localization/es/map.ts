@@ -103,7 +103,7 @@ export const map: Catalogue['map'] = {
   parking: {
     atArea: 'Aparcada en {{name}}',
     nearArea: 'Aparcada a {{distance}} de {{name}}',
-    anywhere: 'Aparca en toda el área de servicio',
+    anywhere: 'Aparca donde quieras dentro del área',
     outOfAreaFee:
       'Déjala gratis en los aparcamientos de esta flota, o por {{fee}} en el resto del área de servicio.',
   },
@@ -135,9 +135,9 @@ export const map: Catalogue['map'] = {
     reservationDuration: 'Reserva gratis durante {{minutes}} min.',
     reservationDeadline: 'Resérvala hasta las {{time}} sin coste.',
     faultWaiverMinutes:
-      'Si devuelves una bici averiada en {{minutes}} min, no pagas nada, hasta {{limit}} veces al día.',
+      'Si devuelves una bici averiada en los primeros {{minutes}} min, no pagas nada, hasta {{limit}} veces al día.',
     faultWaiverSeconds:
-      'Si devuelves una bici averiada en {{seconds}} s, no pagas nada, hasta {{limit}} veces al día.',
+      'Si devuelves una bici averiada en los primeros {{seconds}} s, no pagas nada, hasta {{limit}} veces al día.',
   },
   action: {
     reserve: 'Reservar',

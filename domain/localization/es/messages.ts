@@ -71,7 +71,7 @@ export const messages: Catalogue['messages'] = {
     window: 'Cuándo',
     fleet: 'Flota',
     bikes: 'Bicis',
-    pickup: '{{instruction}}. El mapa de la app muestra dónde están.',
+    pickup: '{{instruction}}. El mapa de la app muestra dónde están las bicis.',
     link: 'Abrir el alquiler',
     confirmed: {
       title: 'Tu alquiler está confirmado',

@@ -202,14 +202,14 @@ export const ride: Catalogue['ride'] = {
     priceRise: 'Sube a {{cost}} en {{minuteCount}} min',
     priceRiseUnderMinute: 'Sube a {{cost}} en menos de un minuto',
     rateIncludingTax: '{{rate}} · impuestos incluidos',
-    rateBeforeTax: '{{rate}} · sin impuestos',
+    rateBeforeTax: '{{rate}} · impuestos aparte',
     bookedUntil: 'Alquilada hasta {{deadline}}; después, {{rate}}',
     lockUnconfirmed: 'El contador corre si se ha abierto el candado',
     freePause: 'La pausa es gratis',
     dailyCapApplied: 'Tope diario aplicado',
     rideTime: 'Duración',
-    beforeFees: 'Sin recargos',
-    beforeFeesAndTax: 'Sin recargos ni impuestos',
+    beforeFees: 'Cargos aparte',
+    beforeFeesAndTax: 'Cargos e impuestos aparte',
   },
   card: {
     unlocking: 'Desbloqueo pendiente',
@@ -243,7 +243,7 @@ export const ride: Catalogue['ride'] = {
   },
   parking: {
     notLoaded: {
-      title: 'Zonas de aquí sin cargar',
+      title: 'Zonas cercanas sin cargar',
       subtitle:
         'Busca una zona de aparcamiento señalizada. Allí no hay recargo.',
     },
@@ -321,8 +321,8 @@ export const ride: Catalogue['ride'] = {
   },
   reminder: {
     running: {
-      title: '¿Sigues en marcha?',
-      body: 'Tu viaje lleva una hora en curso. Si has terminado, abre Anyspoke y finalízalo.',
+      title: '¿Sigues en ruta?',
+      body: 'Tu viaje lleva una hora en curso. Si has terminado, finalízalo en la app.',
     },
     paused: {
       title: 'Tu viaje sigue en pausa',

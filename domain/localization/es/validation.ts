@@ -12,7 +12,7 @@ export const validation: Catalogue['validation'] = {
   consentRequired: 'Marca la casilla para aceptar.',
   bikeCodeInvalid:
     'Escribe las letras y los números que hay bajo el código QR.',
-  couponCodeRequired: 'Escribe un código promocional.',
+  couponCodeRequired: 'Escribe el código del cupón.',
   couponCodeInvalid: 'Un código tiene hasta 32 letras y números.',
   dayRequired: 'Elige un día.',
   firstDayRequired: 'Elige el primer día.',

@@ -52,7 +52,7 @@ export const booking: Catalogue['booking'] = {
       'Annulée sans frais si personne ne déverrouille avant {{deadline}}.',
     refundDeadline: 'Non remboursable après {{deadline}}.',
     notRefundable:
-      'Non remboursable, sauf si aucun vélo n’est disponible ou si l’un d’eux ne se déverrouille pas.',
+      'Non remboursable, sauf si aucun vélo n’est disponible ou si un déverrouillage échoue.',
     idRequired:
       'Chaque participant doit avoir une identité vérifiée pour déverrouiller.',
     idPending: 'Vous pourrez déverrouiller une fois votre identité vérifiée.',
@@ -193,12 +193,13 @@ export const booking: Catalogue['booking'] = {
     bookAndPay: 'Louer et payer {{amount}}',
     useAnotherCard: 'Utiliser une autre carte',
     quoteFailed: 'Location impossible pour l’instant',
-    pickupHint: 'La carte indique où ils sont au début de votre location.',
+    pickupHint:
+      'Au début de votre location, la carte indique où sont les vélos.',
     cancellationTitle: 'Annulation',
     cancellationTerms: {
       at_unlock: 'Annulation gratuite jusqu’au premier déverrouillage.',
       prepaid:
-        'Annulez avant le début, ou dans les 10 minutes suivant la confirmation, pour un remboursement intégral. Ensuite, seulement si aucun vélo n’est disponible ou si l’un d’eux ne se déverrouille pas. Après un trajet, la location ne peut plus être annulée.',
+        'Annulez avant le début, ou dans les 10 minutes suivant la confirmation, pour un remboursement intégral. Ensuite, seulement si aucun vélo n’est disponible ou si un déverrouillage échoue. Après un trajet, la location ne peut plus être annulée.',
     },
     extraChargesTitle: 'Suppléments',
     lateRate: 'Après {{deadline}}, ce tarif s’applique : {{rate}}.',

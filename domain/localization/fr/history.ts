@@ -47,7 +47,7 @@ export const history: Catalogue['history'] = {
         'Le compteur est arrêté. Vous pouvez quitter cet écran : le reçu sera dans l’historique.',
     },
     awaiting_sync: {
-      title: 'En attente d’envoi',
+      title: 'Envoi en attente',
       message:
         'Le compteur est arrêté. Votre reçu suivra dès que votre téléphone pourra nous joindre, et l’attente ne coûte rien.',
     },

@@ -35,7 +35,7 @@ export const map: Catalogue['map'] = {
     },
   },
   button: {
-    nearbyBikes: 'Moins chers autour',
+    nearbyBikes: 'Meilleurs prix ici',
     locate: 'Afficher ma position',
   },
   feed: {
@@ -104,7 +104,7 @@ export const map: Catalogue['map'] = {
   parking: {
     atArea: 'Stationné : {{name}}',
     nearArea: 'Stationné à {{distance}} de {{name}}',
-    anywhere: 'Stationnez partout dans la zone',
+    anywhere: 'Stationnement libre dans la zone',
     outOfAreaFee:
       'Retour gratuit aux stationnements de cette flotte, {{fee}} ailleurs dans la zone de service.',
   },

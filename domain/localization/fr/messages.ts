@@ -57,7 +57,7 @@ export const messages: Catalogue['messages'] = {
     title: 'Votre reçu est prêt',
     body: '{{fleetName}}, vélo {{bikeCode}} : {{total}}.',
     inviteeBody:
-      '{{name}} a payé les frais supplémentaires de votre trajet avec le vélo {{fleetName}} {{bikeCode}}.',
+      '{{name}} a payé les suppléments de votre trajet avec le vélo {{fleetName}} {{bikeCode}}.',
     organizerTitle: 'Supplément sur votre location',
     organizerBody:
       'Le trajet effectué par {{name}} avec le vélo {{fleetName}} {{bikeCode}} a coûté {{total}} de plus.',
@@ -71,7 +71,7 @@ export const messages: Catalogue['messages'] = {
     window: 'Quand',
     fleet: 'Flotte',
     bikes: 'Vélos',
-    pickup: '{{instruction}}. La carte de l’appli indique où les trouver.',
+    pickup: '{{instruction}}. La carte de l’appli indique où sont les vélos.',
     link: 'Ouvrir la location',
     confirmed: {
       title: 'Votre location est confirmée',

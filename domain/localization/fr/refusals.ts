@@ -4,7 +4,7 @@ export const refusals: Catalogue['refusals'] = {
   no_connection: 'Vous êtes hors ligne. Vérifiez votre connexion et réessayez.',
   no_reply: 'Impossible de joindre Anyspoke. Réessayez.',
   not_sent:
-    'Vous êtes hors ligne : rien n’a été envoyé. Reconnectez-vous et réessayez.',
+    'Vous êtes hors ligne : rien n’a été envoyé. Réessayez une fois en ligne.',
   outcome_unknown:
     'Pas encore de réponse : votre demande a peut-être abouti. Vous pouvez réessayer sans risque.',
   unexpected: 'Une erreur est survenue. Réessayez.',
@@ -58,7 +58,7 @@ export const refusals: Catalogue['refusals'] = {
   booking_ended: 'Cette location est terminée.',
   booking_in_past: 'Ce créneau est passé. Choisissez-en un plus tard.',
   booking_not_cancellable:
-    'Cette location a commencé. Elle n’est annulable que si personne n’a roulé et qu’aucun vélo n’est disponible ou que l’un d’eux ne s’est pas déverrouillé.',
+    'Cette location a commencé. Elle n’est annulable que si personne n’a roulé et qu’aucun vélo n’est disponible ou qu’un déverrouillage a échoué.',
   booking_not_found: 'Vous n’avez pas accès à cette location.',
   booking_not_started: 'Votre location n’a pas encore commencé.',
   booking_outside_hours:
@@ -158,7 +158,7 @@ export const refusals: Catalogue['refusals'] = {
     'Le cadenas n’a pas répondu. Restez à côté du vélo et réessayez.',
   lock_unreachable: 'Impossible de joindre le cadenas par le réseau.',
   lock_tokens_missing:
-    'Ce téléphone doit se connecter une fois avant d’utiliser le Bluetooth pour ce trajet.',
+    'Ce téléphone doit se connecter une fois à Internet avant d’utiliser le Bluetooth pour ce trajet.',
   lock_did_not_open:
     'Le cadenas ne s’est pas ouvert. Bougez un peu la roue et réessayez.',
   lock_did_not_close:

@@ -40,7 +40,7 @@ export const ride: Catalogue['ride'] = {
   unlocking: {
     pendingTitle: 'Déverrouillage du vélo',
     cancellingTitle: 'Annulation du trajet',
-    failureTitle: 'Toujours verrouillé',
+    failureTitle: 'Pas encore déverrouillé',
     message:
       'Restez à côté du vélo. Vous ne payez rien avant l’ouverture du cadenas.',
     bookedMessage:
@@ -247,7 +247,7 @@ export const ride: Catalogue['ride'] = {
   },
   parking: {
     notLoaded: {
-      title: 'Zones d’ici non chargées',
+      title: 'Zones proches non chargées',
       subtitle:
         'Cherchez une zone de stationnement signalée. Y terminer est sans frais.',
     },

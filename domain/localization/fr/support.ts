@@ -23,7 +23,7 @@ export const support: Catalogue['support'] = {
     tagsLabel: 'Un problème avec le vélo ?',
     tagsHint: 'Nous préviendrons l’opérateur pour qu’il le répare.',
     noteLabel: 'Commentaire (facultatif)',
-    notePlaceholder: 'Dites-nous en plus',
+    notePlaceholder: 'Dites-nous-en plus',
     noteHint: 'Nous le transmettons à l’opérateur, sans votre nom.',
     submit: 'Envoyer l’avis',
   },

@@ -10,7 +10,7 @@ export const validation: Catalogue['validation'] = {
   billingNameRequired: 'Saisissez le nom ou la société à facturer.',
   signatureRequired: 'Saisissez votre nom complet pour signer.',
   consentRequired: 'Cochez la case pour accepter.',
-  bikeCodeInvalid: 'Saisissez les lettres et les chiffres sous le code QR.',
+  bikeCodeInvalid: 'Saisissez les lettres et les chiffres sous le QR code.',
   couponCodeRequired: 'Saisissez un code promo.',
   couponCodeInvalid: 'Un code compte jusqu’à 32 lettres et chiffres.',
   dayRequired: 'Choisissez un jour.',
