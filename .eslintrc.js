@@ -57,14 +57,9 @@ const TEST_FILES = ['tests/**', '**/*.test.ts', '**/*.test.tsx'];
 
 /** Where rider text must come from the catalogues. */
 const TRANSLATED_PATHS = [
-  'src/{hooks/ride,redux,screens/ride}/**',
-  'functions/src/{account,auth,bookings,links,notifications,payments,rides,support}/**',
+  'src/**',
   'domain/{account,billing,booking,callables,fleet,ride}/**',
-  'src/{components,navigators,services}/**',
-  'src/{hooks,screens}/{bookings,history,trips}/**',
-  'src/{screens,hooks}/{auth,notifications,profile,support,wallet}/**',
-  'src/hooks/*.ts',
-  'src/{hooks,screens}/{map,reservations}/**',
+  'functions/src/{account,auth,bookings,links,notifications,payments,rides,support}/**',
 ];
 // A capitalized word, two lower-case words, or a word beside a `${…}`.
 const SENTENCE =
@@ -73,13 +68,16 @@ const WORD = '/[A-Za-z]{2}/';
 const BRAND_NAME = '/^\\s*(Anyspoke|Apple Pay|Google Pay)\\s*$/';
 const TEXT_PROPERTY =
   '/(label|title|heading|message|description|hint|text|body|subject)$/i';
-/** Their text is for operators and logs, and stays English. */
-const OPERATOR_TEXT_FILES =
-  'functions/src/*/{applyOperatorCommand,forwardProblemReport,operatorMail,recordChargeResult,sendCardRefund}.ts';
+/** Their text is for operators, developers and logs. */
+const ENGLISH_ONLY_FILES = [
+  'src/config/appSettings.ts',
+  'functions/src/*/{applyOperatorCommand,forwardProblemReport,operatorMail,recordChargeResult,sendCardRefund}.ts',
+];
 const TECHNICAL_CONTEXTS = [
   'ImportDeclaration',
   'TSLiteralType',
   'Property[key.name="type"]',
+  'VariableDeclarator[id.name="shadows"]',
   'MemberExpression > TemplateLiteral',
   'NewExpression[callee.name=/Error$/]',
   'CallExpression[callee.name=/^(assert|createRequestError)$/]',
@@ -211,7 +209,7 @@ module.exports = {
     },
     {
       files: TRANSLATED_PATHS,
-      excludedFiles: [...TEST_FILES, OPERATOR_TEXT_FILES],
+      excludedFiles: [...TEST_FILES, ...ENGLISH_ONLY_FILES],
       rules: {'no-restricted-syntax': ['error', LITERAL_RIDER_TEXT]},
     },
     {
