@@ -262,3 +262,12 @@ describe('with several plans', () => {
     );
   });
 });
+
+it('recognizes a pass by the English entry of its localized name', () => {
+  const name = [
+    {language: 'fi', text: 'Kuukausi'},
+    {language: 'en-GB', text: 'Monthly'},
+  ];
+
+  expect(() => loadPlan({name})).toThrow('"Monthly", is named like a pass');
+});

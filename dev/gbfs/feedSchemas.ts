@@ -22,19 +22,20 @@ const stringSchema = z.union([
   z.number().transform(String),
 ]);
 
-/** A string, or the English or first entry of a GBFS 3 localized string. */
-const textSchema = catchToNull(
-  z.union([
-    stringSchema,
-    z
-      .array(z.object({text: z.string(), language: z.string().catch('')}))
-      .transform(
-        texts =>
-          (texts.find(({language}) => language.startsWith('en')) ?? texts[0])
-            ?.text || null,
-      ),
-  ]),
-);
+/** A string, or one entry of a GBFS 3 localized string: that in `preferredLanguage`, else the first. */
+function createTextSchema(preferredLanguage?: string) {
+  const localizedSchema = z
+    .array(z.object({text: z.string(), language: z.string().catch('')}))
+    .transform(entries => {
+      const preferredEntry = entries.find(
+        ({language}) => language.split('-')[0] === preferredLanguage,
+      );
+      return (preferredEntry ?? entries[0])?.text || null;
+    });
+  return catchToNull(z.union([stringSchema, localizedSchema]));
+}
+
+const textSchema = createTextSchema();
 
 /** POSIX seconds in GBFS 2, RFC 3339 in GBFS 3. Parses to epoch milliseconds. */
 const timestampSchema = z
@@ -153,7 +154,8 @@ const segmentsSchema = createListSchema(
 export const planSchema = z
   .object({
     plan_id: stringSchema,
-    name: textSchema,
+    /** `assignPlans` recognizes a pass by its name, and its patterns cover few other languages. */
+    name: createTextSchema('en'),
     description: textSchema,
     currency: z
       .string()

@@ -36,7 +36,7 @@ it("creates one public fleet in the feed's currency and time zone", () => {
   });
 });
 
-it('reads the files and localized strings of GBFS 3', () => {
+it('reads a GBFS 3 feed in its first language', () => {
   const name = [
     {language: 'de', text: 'Stadtrad'},
     {language: 'en', text: 'City Bike'},
@@ -51,7 +51,7 @@ it('reads the files and localized strings of GBFS 3', () => {
   });
 
   expect(documents).toMatchObject({
-    fleet: {name: 'City Bike'},
+    fleet: {name: 'Stadtrad'},
     bikes: [{id: 'ABC:Vehicle:1'}],
   });
 });
