@@ -16,6 +16,14 @@ iframe {
   border-radius: 30px;
 }
 
+/* From this width the panel is beside the phone. */
+@media (min-width: 1060px) {
+  iframe {
+    position: sticky;
+    top: 15px;
+  }
+}
+
 aside {
   flex: 0 1 530px;
 }

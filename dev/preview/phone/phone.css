@@ -5,6 +5,13 @@
   scrollbar-width: none;
 }
 
+/* On a phone, a Text shrinks only with flexShrink, and then also below its longest word. */
+:where([dir='auto']:not(input, textarea)) {
+  flex-shrink: 0;
+  min-width: 0;
+  max-width: 100%;
+}
+
 #root {
   position: fixed;
   inset: 0;
