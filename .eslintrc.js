@@ -75,6 +75,7 @@ const ENGLISH_ONLY_FILES = [
 ];
 const TECHNICAL_CONTEXTS = [
   'ImportDeclaration',
+  'TSEnumDeclaration',
   'TSLiteralType',
   'Property[key.name="type"]',
   'VariableDeclarator[id.name="shadows"]',
