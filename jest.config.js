@@ -21,18 +21,27 @@ const ES_MODULE_PACKAGES = [
   'yocto-queue',
 ];
 
-const SWC_OPTIONS = {
-  jsc: {target: 'es2022', transform: {react: {runtime: 'automatic'}}},
-};
+function createSwcTransform(parser) {
+  const transform = {react: {runtime: 'automatic'}};
+  return [
+    '@swc/jest',
+    {
+      jsc: {target: 'es2022', parser, transform},
+      // Each test file loads its modules anew, so a library loads on first use.
+      module: {type: 'commonjs', lazy: true},
+    },
+  ];
+}
 
 const nodeProject = {
   testEnvironment: 'node',
   modulePathIgnorePatterns: ['<rootDir>/build/'],
   transform: {
-    // React Native's libraries use Flow, which SWC does not parse.
-    'node_modules/@?(react-native|rnw)[^/]*/.*\\.(js|tsx?)$': 'babel-jest',
-    '^.+\\.(js|ts|tsx)$': ['@swc/jest', SWC_OPTIONS],
-    '\\.mjs$': ['@swc/jest', SWC_OPTIONS],
+    // These libraries use Flow, which SWC does not parse.
+    'node_modules/@?react-native(-ble-plx)?/.*\\.js$': 'babel-jest',
+    '\\.m?js$': createSwcTransform({syntax: 'ecmascript', jsx: true}),
+    '\\.ts$': createSwcTransform({syntax: 'typescript'}),
+    '\\.tsx$': createSwcTransform({syntax: 'typescript', tsx: true}),
   },
   transformIgnorePatterns: [
     `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,
@@ -96,8 +105,6 @@ module.exports = {
     {
       ...nodeProject,
       ...backendProject,
-      // These suites share the one project that the Functions emulator serves.
-      runner: '<rootDir>/tests/support/jest/SerialRunner.js',
       displayName: 'e2e',
       testMatch: ['<rootDir>/tests/{callables,e2e}/**/*.test.ts'],
     },

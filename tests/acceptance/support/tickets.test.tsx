@@ -141,6 +141,8 @@ it.each([pressHardwareBack, swipeBack])(
     await screen.findByText('Ride on bike 04217');
 
     goBack();
+    await screen.findByText('Write to support');
+    goBack();
 
     expect(await screen.findByRole('button', {name: 'End ride'})).toBeEnabled();
   },

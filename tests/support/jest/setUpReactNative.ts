@@ -1,3 +1,5 @@
+// Registers Jest hooks, so it must load before the first test.
+import '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock(

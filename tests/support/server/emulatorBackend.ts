@@ -1,8 +1,15 @@
+import {once} from 'node:events';
+import {createServer} from 'node:net';
 import {createLocalDependencies} from '../../../dev/backend/localDependencies';
 import {createClockClient, SYSTEM_TIME} from '../../../dev/clock/clockClient';
+import {MINUTE_MS} from '../../../domain/time';
+import {waitUntil} from '../waitUntil';
 import type {TestBackend} from './backend';
 import {clearFirestore, INITIAL_TIME_MS} from './server';
 import {testAddresses} from './testAddresses';
+
+const MUTEX_PORT = testAddresses.basePort + 15;
+const MUTEX_TIMEOUT_MS = 10 * MINUTE_MS;
 
 interface InboxMessage {
   to: {address: string}[];
@@ -48,6 +55,7 @@ export async function resetBackend({addresses}: TestBackend): Promise<void> {
 /** Resets the emulator's backend before each test, and freezes its clock at `INITIAL_TIME_MS`. */
 export function setUpEmulatorBackend(): EmulatorBackend {
   const backend = connectEmulatorBackend();
+  setUpMutex();
   beforeEach(async () => {
     await resetBackend(backend);
     await backend.clock.saveSetting({
@@ -57,4 +65,15 @@ export function setUpEmulatorBackend(): EmulatorBackend {
   });
   afterAll(() => backend.firestore.terminate());
   return backend;
+}
+
+/** Only one process can listen on `MUTEX_PORT`, so the test files that call this run one at a time. */
+function setUpMutex(): void {
+  const server = createServer();
+  function tryListen() {
+    server.listen(MUTEX_PORT, testAddresses.host);
+    return once(server, 'listening').catch(() => null);
+  }
+  beforeAll(() => waitUntil(tryListen, MUTEX_TIMEOUT_MS), MUTEX_TIMEOUT_MS);
+  afterAll(() => once(server.close(), 'close'));
 }
