@@ -99,6 +99,7 @@ module.exports = {
       setupFilesAfterEnv: [
         ...reactNativeProject.setupFilesAfterEnv,
         silenceServerWarnings,
+        '<rootDir>/tests/support/jest/retryAfterStreamFaults.ts',
       ],
       testMatch: ['<rootDir>/tests/acceptance/**/*.test.{ts,tsx}'],
     },

@@ -44,7 +44,7 @@ function startNewRide(
   dependencies: Dependencies,
   request: StartRequest,
 ): Promise<RideSession> {
-  // One use covers all attempts. It is committed before the card verification, so a decline counts.
+  // One use covers all attempts. It is committed before the card verification and the response, so a refusal counts.
   const rateLimitUse = commitRateLimitUse(
     dependencies,
     'startAndReserveRequests',
@@ -56,7 +56,7 @@ function startNewRide(
       rateLimitUse,
     ]);
     return createRide(dependencies, start);
-  });
+  }).finally(() => rateLimitUse);
 }
 
 /** Throws `ride_in_progress` when the open ride is on another bike. */

@@ -1,4 +1,7 @@
-import {consumeRateLimit} from '../../../functions/src/core/rateLimit';
+import {
+  consumeRateLimit,
+  countRemainingUses,
+} from '../../../functions/src/core/rateLimit';
 import {runTransaction} from '../../../functions/src/core/transaction';
 import {getPhotoRef} from '../../../functions/src/data/photos';
 import {getRidesRef} from '../../../functions/src/data/rides';
@@ -110,6 +113,20 @@ it('refuses the 31st start in an hour, counting declined ones', async () => {
   await expectRefusal(requestRide(server), 'rate_limited', {
     retryAfterSeconds: 3600,
   });
+});
+
+it('counts a start that is refused with fleet_not_found', async () => {
+  await seedRideScenario(server, {fleet: {private: true}});
+
+  await expectRefusal(requestRide(server), 'fleet_not_found');
+
+  expect(
+    await countRemainingUses(
+      server.dependencies,
+      'startAndReserveRequests',
+      'rider',
+    ),
+  ).toBe(29);
 });
 
 it('creates no ride when the card verification times out', async () => {

@@ -6,7 +6,7 @@ import {createOperatorApp} from '../../../dev/operator/operatorApp';
 import type {Dependencies} from '../../../functions/src/core/dependencies';
 import {startFunctionsHost} from './functionsHost';
 import type {ReceivedMail} from './inbox';
-import {startHttpListener, startServer} from './server';
+import {setUpPerTest, startHttpListener, startServer} from './server';
 
 /** The interface that test helpers require of any backend. */
 export interface TestBackend {
@@ -25,12 +25,7 @@ export type AppBackend = Awaited<ReturnType<typeof startAppBackend>>;
  * triggers and the operator page in this process. No schedule fires.
  */
 export function setUpBackend(): AppBackend {
-  const backend = {} as AppBackend;
-  beforeEach(async () => {
-    Object.assign(backend, await startAppBackend());
-  });
-  afterEach(() => backend.stop());
-  return backend;
+  return setUpPerTest(startAppBackend);
 }
 
 export async function startAppBackend() {

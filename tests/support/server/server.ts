@@ -1,4 +1,5 @@
 import type {Express} from 'express';
+import type {Firestore} from 'firebase-admin/firestore';
 import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import type {AddressInfo} from 'node:net';
@@ -21,11 +22,22 @@ export type TestServer = Awaited<ReturnType<typeof startServer>>;
  * No trigger or schedule fires: a test calls those handlers too.
  */
 export function setUpServer(): TestServer {
-  const server = {} as TestServer;
+  return setUpPerTest(startServer);
+}
+
+/** Returns an object that holds the current test's server. */
+export function setUpPerTest<Server extends TestServer>(
+  createServer: () => Promise<Server>,
+): Server {
+  const server = {} as Server;
+  const clients: Firestore[] = [];
   beforeEach(async () => {
-    Object.assign(server, await startServer());
+    Object.assign(server, await createServer());
+    clients.push(server.firestore);
   });
   afterEach(() => server.stop());
+  // Not after each test, because a refused handler can leave a parallel read in flight.
+  afterAll(() => Promise.all(clients.map(client => client.terminate())));
   return server;
 }
 
@@ -65,8 +77,6 @@ export async function startServer(
       processorListener.stop();
       gatewayListener.stop();
       await Promise.all([smtp.stop(), clearFirestore(addresses)]);
-      // Last, because a refused handler can leave a parallel read in flight.
-      await firestore.terminate();
     },
   };
 }

@@ -38,7 +38,7 @@ export async function reserveBike(
   );
   const reservation = await retryOnConflict(() =>
     findOrCreateReservation(dependencies, userId, input, rateLimitUse),
-  );
+  ).finally(() => rateLimitUse);
   return {reservation, serverTimeMs: dependencies.getCurrentTimeMs()};
 }
 

@@ -1,0 +1,3 @@
+// The Firestore emulator occasionally corrupts a gRPC Listen stream, after which the SDK
+// backs off for a minute: https://github.com/firebase/firebase-tools/issues/8654
+jest.retryTimes(1, {logErrorsBeforeRetry: true});
