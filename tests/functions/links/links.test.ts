@@ -14,6 +14,7 @@ import {
   readInvite,
   seedBookingFixture,
 } from '../../support/server/bookings';
+import {waitForMail} from '../../support/server/inbox';
 import {seedFleet} from '../../support/server/seed';
 import {setUpServer, startHttpListener} from '../../support/server/server';
 
@@ -208,8 +209,9 @@ describe('an invite', () => {
   it("escapes the organizer's name in its email", async () => {
     await retryPendingMail(server.dependencies);
 
-    expect(server.smtp.messages[0]?.html).toContain(ESCAPED_MARKUP);
-    expect(server.smtp.messages[0]?.html).not.toContain(MARKUP);
+    const {html} = await waitForMail(server, 'invitee@example.com');
+    expect(html).toContain(ESCAPED_MARKUP);
+    expect(html).not.toContain(MARKUP);
   });
 
   it('has a page that states a cancellation', async () => {
