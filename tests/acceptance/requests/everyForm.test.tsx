@@ -140,7 +140,8 @@ async function expectResult({
     const messages = await backend.readMail();
     expect(messages.filter(({to}) => to === recipient)).toHaveLength(count);
   }
-  await expectEffect?.(backend);
+  // A switch has no result text of its own, so its write can still be in flight.
+  await waitFor(async () => expectEffect?.(backend));
   if (chargedCents) {
     expect(await collectChargedCents(backend)).toEqual(chargedCents);
   }
