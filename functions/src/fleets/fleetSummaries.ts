@@ -4,13 +4,14 @@ import type {Dependencies} from '../core/dependencies';
 import {writeEachDocument} from '../core/firestore';
 import {processEachDocument} from '../core/jobs';
 import {runTransaction} from '../core/transaction';
-import {getFleetsRef} from '../data/fleets';
+import {getFleetsRef, getParkingAreasRef} from '../data/fleets';
 import {
   getFleetSummaryRef,
   getPendingFleetsRef,
   getSummaryBackfillRef,
 } from '../data/fleetSummaries';
 import {reportInvalidDocument} from './invalidDocuments';
+import {repairParkingAreaCells} from './repairAreaCells';
 
 /** Deletes the summary of a missing or invalid fleet, which removes the fleet from the map. */
 export async function updateFleetSummary(
@@ -40,7 +41,7 @@ export async function updateFleetSummary(
   }
 }
 
-/** Summarizes, once, the fleets that were stored before `updateFleetSummary` was deployed. */
+/** Runs `updateFleetSummary` and `repairParkingAreaCells` once for the fleets stored before those triggers were deployed. */
 export async function backfillFleetSummaries(
   dependencies: Dependencies,
 ): Promise<void> {
@@ -53,13 +54,17 @@ export async function backfillFleetSummaries(
     );
     await backfillRef.set({queuedAt: getCurrentTimeMs()});
   }
-  await processEachDocument(dependencies, pendingFleets, summarizePendingFleet);
+  await processEachDocument(dependencies, pendingFleets, backfillFleet);
 }
 
-async function summarizePendingFleet(
+async function backfillFleet(
   dependencies: Dependencies,
   fleetId: string,
 ): Promise<void> {
   await updateFleetSummary(dependencies, fleetId);
+  await writeEachDocument(
+    getParkingAreasRef(dependencies.firestore, fleetId).select(),
+    ({id}) => repairParkingAreaCells(dependencies, id, {fleetId}),
+  );
   await getPendingFleetsRef(dependencies.firestore).doc(fleetId).delete();
 }

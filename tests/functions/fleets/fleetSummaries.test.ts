@@ -1,3 +1,5 @@
+import {DEMO_CITY_CENTER} from '../../../dev/seed/demoCityCenter';
+import {encodeCell} from '../../../domain/geo/cells';
 import {MINUTE_MS} from '../../../domain/time';
 import {
   backfillFleetSummaries,
@@ -122,4 +124,15 @@ describe('backfillFleetSummaries', () => {
 
     expect(await runBackfill()).toEqual([]);
   });
+});
+
+it('repairs the cells of a stored parking area during the backfill', async () => {
+  await seedFleet(server);
+  const areaRef = server.firestore.doc('fleets/fleet-1/parkingAreas/area-1');
+  await areaRef.update({cells: ['u09tvw']});
+
+  await backfillFleetSummaries(server.dependencies);
+
+  const snapshot = await areaRef.get();
+  expect(snapshot.get('cells')).toContain(encodeCell(DEMO_CITY_CENTER));
 });
