@@ -2,7 +2,6 @@ import {useEffect} from 'react';
 import {parseLink} from '../../domain/links';
 import {watchAuthState, watchConnectivity} from '../redux/api/connection';
 import {linkReceived} from '../redux/features/linkSlice';
-import {removePhotosOnUserDataCleared} from '../redux/features/photos/photoQueue';
 import {useServices} from './useServices';
 import {useAppDispatch} from './useStore';
 
@@ -12,7 +11,6 @@ export function useDeviceEvents(): void {
   const dispatch = useAppDispatch();
 
   useEffect(() => dispatch(watchConnectivity()), [dispatch]);
-  useEffect(() => dispatch(removePhotosOnUserDataCleared()), [dispatch]);
   useEffect(() => dispatch(watchAuthState()), [dispatch]);
   useEffect(
     () =>

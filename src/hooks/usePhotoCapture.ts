@@ -12,12 +12,15 @@ import {usePermission} from './usePermission';
 import {useServices} from './useServices';
 
 /** A retake that fails or is cancelled keeps the earlier photo. */
-export function usePhotoCapture(lens: CameraLens): PhotoCapture {
+export function usePhotoCapture(
+  lens: CameraLens,
+  initialPhoto: CapturedPhoto | null = null,
+): PhotoCapture {
   const locale = useLocale();
   const {t} = locale;
   const {camera, permissions} = useServices();
   const {status, requestPermission} = usePermission('camera');
-  const [photo, setPhoto] = useState<CapturedPhoto | null>(null);
+  const [photo, setPhoto] = useState(initialPhoto);
   const [error, setError] = useState<string | null>(null);
 
   async function takePhoto() {

@@ -21,7 +21,11 @@ import {mapFeedSlice} from './features/map/mapFeedSlice';
 import {mapViewSlice} from './features/map/mapViewSlice';
 import {paymentAuthenticationSlice} from './features/paymentAuthenticationSlice';
 import {migrateMapCacheToVersion2} from './features/map/migrateMapCache';
-import {photoQueueSlice} from './features/photos/photoQueueSlice';
+import {
+  photoDequeued,
+  photoQueueSlice,
+} from './features/photos/photoQueueSlice';
+import {removeUnreferencedPhotos} from './features/photos/photoStorage';
 import {reservationSlice} from './features/reservations/reservationSlice';
 import {currentZonesSlice} from './features/ride/currentZonesSlice';
 import {rideAttemptSlice} from './features/ride/rideAttemptSlice';
@@ -32,7 +36,10 @@ import {
 import {rideMigrations, rideSlice} from './features/ride/rideSlice';
 import {sentCodeSlice} from './features/sentCodeSlice';
 import {sessionSlice} from './features/sessionSlice';
-import {storedRequestsSlice} from './features/storedRequestsSlice';
+import {
+  requestResolved,
+  storedRequestsSlice,
+} from './features/storedRequestsSlice';
 import {messageDraftsSlice} from './features/support/messageDraftsSlice';
 import {pendingFeedbackSlice} from './features/support/pendingFeedbackSlice';
 import {
@@ -89,7 +96,7 @@ export function createAppStore(services: Services) {
     runRideSync: pLimit(1),
     flushStorage: (): Promise<void> => persistence.flushStorage(persistor),
   };
-  const listeners = createListenerMiddleware({extra: extraArgument});
+  const listeners = createListenerMiddleware<RootState, AppDispatch>();
   listeners.startListening({
     actionCreator: userDataCleared,
     effect: persistence.removeUnreadItems,
@@ -101,6 +108,11 @@ export function createAppStore(services: Services) {
   listeners.startListening({
     actionCreator: listenerRetryRequested,
     effect: () => cellListeners.restartFailedListeners(),
+  });
+  listeners.startListening({
+    matcher: isAnyOf(photoDequeued, requestResolved, userDataCleared),
+    effect: (_action, {dispatch, getOriginalState}) =>
+      dispatch(removeUnreferencedPhotos(getOriginalState())),
   });
   const store = configureStore({
     reducer: createRootReducer(persistence.persistSlice),

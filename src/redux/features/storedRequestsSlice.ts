@@ -1,5 +1,5 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import {omitBy} from 'es-toolkit';
+import {compact, omitBy} from 'es-toolkit';
 
 /** A submitted request that has no definite response. */
 export interface OpenRequest<Draft = unknown> {
@@ -20,8 +20,13 @@ export const storedRequestsSlice = createSlice({
       state.byKey = omitBy(state.byKey, request => request?.requestId === id);
     },
   },
-  selectors: {selectStoredRequest: (state, key = '') => state.byKey[key]},
+  selectors: {
+    selectStoredRequest: (state, key = '') => state.byKey[key],
+    selectStoredRequestIds: state =>
+      compact(Object.values(state.byKey)).map(({requestId}) => requestId),
+  },
 });
 
 export const {requestStored, requestResolved} = storedRequestsSlice.actions;
-export const {selectStoredRequest} = storedRequestsSlice.selectors;
+export const {selectStoredRequest, selectStoredRequestIds} =
+  storedRequestsSlice.selectors;

@@ -1,7 +1,9 @@
-import {useRef} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useController} from 'react-hook-form';
 import type {ScrollView} from 'react-native';
 import {problemFormSchema} from '../../../domain/callables/support';
+import type {BikeKey} from '../../../domain/schemas/fleet';
+import type {CapturedPhoto} from '../../../domain/schemas/photo';
 import {FieldError} from '../../components/forms/FieldError';
 import {FormTextField} from '../../components/forms/FormTextField';
 import {PhotoField} from '../../components/forms/PhotoField';
@@ -13,22 +15,67 @@ import {useLocale} from '../../components/useLocale';
 import {useBike} from '../../hooks/map/useBike';
 import {useAppNavigation, useRouteParams} from '../../hooks/useAppNavigation';
 import {usePhotoCapture} from '../../hooks/usePhotoCapture';
+import {useAppDispatch} from '../../hooks/useStore';
+import {useStoredRequest} from '../../hooks/useSubmit';
 import {useSubmitForm} from '../../hooks/useSubmitForm';
+import {
+  loadRequestPhoto,
+  storeRequestPhoto,
+} from '../../redux/features/photos/photoStorage';
 import {ScreenName} from '../../routes/screenName';
 
+interface ReportFormProps {
+  bikeKey: BikeKey;
+  storageKey: string;
+  storedPhoto: CapturedPhoto | null;
+}
+
 export function ReportProblemScreen() {
-  const {t} = useLocale();
   const bikeKey = useRouteParams<ScreenName.ReportProblem>();
+  const storageKey = `reportProblem/${bikeKey.fleetId}/${bikeKey.bikeId}`;
+  const storedPhoto = useStoredPhoto(storageKey);
+
+  // <ReportForm> resends a stored request when it mounts, which needs `storedPhoto`.
+  return storedPhoto === undefined ? null : (
+    <ReportForm
+      bikeKey={bikeKey}
+      storageKey={storageKey}
+      storedPhoto={storedPhoto}
+    />
+  );
+}
+
+/** The photo of the request that was stored when the screen opened. Undefined while it loads. */
+function useStoredPhoto(storageKey: string) {
+  const dispatch = useAppDispatch();
+  const [requestId] = useState(useStoredRequest(storageKey)?.requestId);
+  const [photo, setPhoto] = useState<CapturedPhoto | null>();
+
+  useEffect(() => {
+    if (requestId) {
+      dispatch(loadRequestPhoto(requestId)).then(setPhoto, () =>
+        setPhoto(null),
+      );
+    }
+  }, [dispatch, requestId]);
+
+  return requestId ? photo : null;
+}
+
+function ReportForm({bikeKey, storageKey, storedPhoto}: ReportFormProps) {
+  const {t} = useLocale();
+  const dispatch = useAppDispatch();
   const {value: bike} = useBike(bikeKey);
   const navigation = useAppNavigation();
   const scrollRef = useRef<ScrollView>(null);
-  const capture = usePhotoCapture('back');
+  const capture = usePhotoCapture('back', storedPhoto);
   const {control, footerProps} = useSubmitForm(problemFormSchema, {
     defaultValues: {text: ''},
-    storageKey: `reportProblem/${bikeKey.fleetId}/${bikeKey.bikeId}`,
+    storageKey,
     guardedFields: ['text'],
     hasUnsavedInput: capture.photo !== null,
-    async sendRequest(draft, callServer) {
+    async sendRequest(draft, callServer, requestId) {
+      await dispatch(storeRequestPhoto(requestId, capture.photo));
       if (capture.photo) {
         await callServer('uploadPhoto', {...capture.photo, kind: 'problem'});
       }

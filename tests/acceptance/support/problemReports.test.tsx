@@ -1,4 +1,6 @@
 import {screen} from '@testing-library/react-native';
+import {createFakeDevice} from '../../../dev/fakes/fakeDevice';
+import {createMemoryStorage} from '../../../dev/fakes/memoryStorage';
 import {HOUR_MS} from '../../../domain/time';
 import {retryPendingMail} from '../../../functions/src/mail/outbox';
 import {
@@ -6,6 +8,7 @@ import {
   launchApp,
   pressButton,
   pressTab,
+  restartApp,
   swipeBack,
   UNKNOWN_OUTCOME_TEXT,
 } from '../../support/app/app';
@@ -18,13 +21,14 @@ import {
   readReports,
   sendReport,
 } from '../../support/server/supportRequests';
+import {waitUntil} from '../../support/waitUntil';
 
 const backend = setUpBackend();
 
 beforeEach(() => Promise.all([seedUser(backend), seedFleet(backend)]));
 
-async function fillReportForm() {
-  const device = await launchApp(backend, {userId: 'rider'});
+async function fillReportForm(device = createFakeDevice(backend)) {
+  await launchApp(backend, {userId: 'rider', device});
   await pressButton(/^E-bike 04217/);
   await pressButton('Report problem');
   await pressButton('Brakes');
@@ -97,6 +101,43 @@ it('files one report with the text that was edited after a lost reply', async ()
 
   expect(await screen.findByText('Both brakes slip.')).toBeOnTheScreen();
   expect(await readReports(backend)).toHaveLength(1);
+});
+
+describe('a report with a photo that is resent after a restart', () => {
+  let storage: ReturnType<typeof createMemoryStorage>;
+
+  function getStoredPhotoKeys() {
+    return Object.keys(storage.getItems()).filter(key =>
+      key.startsWith('requestPhoto:'),
+    );
+  }
+
+  beforeEach(async () => {
+    storage = createMemoryStorage();
+    const device = createFakeDevice({...backend, storage});
+    await fillReportForm(device);
+    await pressButton('Take photo: Photo');
+    await screen.findByRole('img', {name: 'Photo'});
+    device.network.setMode('unresponsive');
+    await pressButton('Send report');
+    await waitUntil(() => getStoredPhotoKeys().length === 1);
+    device.network.setMode('offline');
+    await restartApp(backend, device);
+    device.network.setMode('online');
+    await pressButton(/^E-bike 04217/);
+    await pressButton('Report problem');
+    await screen.findByText('Report forwarded');
+  });
+
+  it('delivers the photo to the operator', async () => {
+    expect(await waitForMail(backend, OPERATOR_EMAIL)).toMatchObject({
+      attachments: [{contentType: 'image/jpeg'}],
+    });
+  });
+
+  it('removes the photo from storage', () => {
+    expect(getStoredPhotoKeys()).toEqual([]);
+  });
 });
 
 it('opens a resolved report from its notification', async () => {

@@ -1,18 +1,12 @@
-import {addListener} from '@reduxjs/toolkit';
 import type {CapturedPhoto, PhotoKind} from '../../../../domain/schemas/photo';
 import {
   convertToRequestFailure,
   isTransientFailure,
 } from '../../api/requestFailure';
 import {callFunction} from '../../api/requests';
-import {userDataCleared} from '../../persistence';
-import type {AppThunk, RootState} from '../../store';
-import {
-  photoDequeued,
-  photoQueued,
-  type QueuedPhoto,
-  selectQueuedPhotos,
-} from './photoQueueSlice';
+import type {AppThunk} from '../../store';
+import {photoDequeued, photoQueued, type QueuedPhoto} from './photoQueueSlice';
+import {getQueuedPhotoKey} from './photoStorage';
 
 /** Never rejects: a full disk must not stop a ride from starting or ending. */
 export function queuePhoto(
@@ -21,7 +15,7 @@ export function queuePhoto(
 ): AppThunk<Promise<void>> {
   return async (dispatch, _getState, {storage, flushStorage}) => {
     try {
-      await storage.setItem(getStorageKey(photoId), jpegBase64);
+      await storage.setItem(getQueuedPhotoKey(photoId), jpegBase64);
       dispatch(photoQueued({photoId, kind}));
       await flushStorage();
     } catch (error) {
@@ -33,9 +27,10 @@ export function queuePhoto(
 /** The photo stays queued until the server has stored it or refused it permanently. */
 export function uploadQueuedPhoto(photo: QueuedPhoto): AppThunk<Promise<void>> {
   return async (dispatch, _getState, {firebase, storage}) => {
-    const storageKey = getStorageKey(photo.photoId);
     try {
-      const jpegBase64 = await storage.getItem(storageKey);
+      const jpegBase64 = await storage.getItem(
+        getQueuedPhotoKey(photo.photoId),
+      );
       if (jpegBase64 !== null) {
         await callFunction(firebase, 'uploadPhoto', {...photo, jpegBase64});
       }
@@ -45,29 +40,6 @@ export function uploadQueuedPhoto(photo: QueuedPhoto): AppThunk<Promise<void>> {
         return;
       }
     }
-    await storage.removeItem(storageKey);
     dispatch(photoDequeued(photo.photoId));
   };
-}
-
-/** `userDataCleared` resets the queue; this removes the JPEGs that the queue named. */
-export function removePhotosOnUserDataCleared(): AppThunk {
-  return (dispatch, _getState, {storage}) => {
-    dispatch(
-      addListener.withTypes<RootState>()({
-        actionCreator: userDataCleared,
-        async effect(_action, {getOriginalState}) {
-          await Promise.all(
-            selectQueuedPhotos(getOriginalState()).map(({photoId}) =>
-              storage.removeItem(getStorageKey(photoId)),
-            ),
-          );
-        },
-      }),
-    );
-  };
-}
-
-function getStorageKey(photoId: string): string {
-  return `photo:${photoId}`;
 }

@@ -1,7 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {PhotoKind} from '../../../../domain/schemas/photo';
 
-/** The JPEG has its own storage row, because Android cannot read back a row above 2 MB. */
+/** The JPEG is stored under `getQueuedPhotoKey(photoId)`. */
 export interface QueuedPhoto {
   photoId: string;
   kind: PhotoKind;
