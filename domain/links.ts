@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {bikeCodeSchema} from './fleet/bikeCode';
+import {getInviteBookingId} from './schemas/booking';
 import {idSchema} from './schemas/common';
 
 /** What a link, a notification or a reminder opens. */
@@ -12,6 +13,13 @@ export const linkTargetSchema = z.union([
   z.object({kind: z.enum(['map', 'ride', 'wallet', 'promotions', 'id-check'])}),
 ]);
 export type LinkTarget = z.infer<typeof linkTargetSchema>;
+
+/** Release 1.0.0 gave notifications the kind `invite`, whose screen accepts the invite. */
+export function migrateNotificationTarget(target: LinkTarget): LinkTarget {
+  return target.kind === 'invite'
+    ? {kind: 'booking', id: getInviteBookingId(target.id)}
+    : target;
+}
 
 export function formatLinkPath(target: LinkTarget): string {
   return 'id' in target

@@ -1,4 +1,4 @@
-import {getInviteBookingId} from '../../../domain/schemas/booking';
+import {migrateNotificationTarget} from '../../../domain/links';
 import type {UserNotification} from '../../../domain/schemas/notification';
 import {useLocale} from '../../components/useLocale';
 import {
@@ -27,14 +27,7 @@ export function useNotifications() {
       if (readAt === null) {
         dispatch(markNotificationsRead(userId, [id])).catch(console.warn);
       }
-      // Release 1.0.0 stored the kind `invite`, whose screen accepts the invite.
-      dispatch(
-        linkReceived(
-          target.kind === 'invite'
-            ? {kind: 'booking', id: getInviteBookingId(target.id)}
-            : target,
-        ),
-      );
+      dispatch(linkReceived(migrateNotificationTarget(target)));
     },
     markAllRead: useSubmit(() => dispatch(markAllRead(userId)), {
       onFailure: failure => showFailureToast(locale, failure),

@@ -62,6 +62,17 @@ it('delivers the URL of the notification that launched the app', async () => {
   expect(listener.mock.calls).toEqual([['anyspoke://wallet']]);
 });
 
+it("delivers the booking's URL for an invite notification of release 1.0.0", async () => {
+  jest.mocked(notifee.getInitialNotification).mockResolvedValue({
+    ...PRESS_DETAIL,
+    notification: {id: 'invite', data: {url: 'anyspoke://invite/booking-1_ab'}},
+  });
+
+  await watchLinks();
+
+  expect(listener.mock.calls).toEqual([['anyspoke://booking/booking-1']]);
+});
+
 it.each(['onForegroundEvent', 'onBackgroundEvent'] as const)(
   'delivers a press reported by %s',
   async handlerName => {

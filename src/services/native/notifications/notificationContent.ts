@@ -3,7 +3,12 @@ import notifee, {
   AndroidImportance,
   type Notification,
 } from 'react-native-notify-kit';
-import {formatAppUrl, type LinkTarget} from '../../../../domain/links';
+import {
+  formatAppUrl,
+  type LinkTarget,
+  migrateNotificationTarget,
+  parseLink,
+} from '../../../../domain/links';
 import type {Locale} from '../../../../domain/localization/locale';
 import type {NotificationCategory} from '../../../../domain/schemas/user';
 import {colors} from '../../../constants/theme';
@@ -49,7 +54,8 @@ export async function prepareNotification(
 }
 
 export function getNotificationUrl({data}: Notification): string | null {
-  return typeof data?.url === 'string' ? data.url : null;
+  const target = typeof data?.url === 'string' ? parseLink(data.url) : null;
+  return target && formatAppUrl(migrateNotificationTarget(target));
 }
 
 /** On Android the library parses the title and the body as HTML. */
