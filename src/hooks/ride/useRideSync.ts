@@ -4,7 +4,7 @@ import {encodeCell} from '../../../domain/geo/cells';
 import {SECOND_MS} from '../../../domain/time';
 import {useWatchLatestRideQuery} from '../../redux/api/ridesApi';
 import {selectIsOnline} from '../../redux/features/deviceSlice';
-import {readLock} from '../../redux/features/ride/lockTransports';
+import {pollLock} from '../../redux/features/ride/lockTransports';
 import {
   recoverRideSession,
   updateRideGeometry,
@@ -19,8 +19,6 @@ import {useAppDispatch, useAppSelector} from '../useStore';
 import {useUser} from '../useUser';
 import {useOpenRide, useRideGeometry} from './useRide';
 
-const MIN_LOCK_CHECK_DELAY_MS = SECOND_MS;
-const MAX_LOCK_CHECK_DELAY_MS = 30 * SECOND_MS;
 const RECOVERY_INTERVAL_MS = 3 * SECOND_MS;
 
 /** Synchronizes the stored ride with the server's, on every screen. */
@@ -43,7 +41,7 @@ function useRideListener() {
   }, [dispatch, ride]);
 }
 
-/** Reads the lock's log, with backoff, while the outcome of a command is unknown. */
+/** Polls the lock while the outcome of a command is unknown. */
 function useLockCheck(isOnline: boolean) {
   const dispatch = useAppDispatch();
   const isUnknown = useAppSelector(selectIsLockStateUnknown);
@@ -55,20 +53,9 @@ function useLockCheck(isOnline: boolean) {
     if (!isUnknown) {
       return;
     }
-    let isStopped = false;
-    let timer: ReturnType<typeof setTimeout>;
-    async function checkLock(delayMs: number) {
-      await dispatch(readLock());
-      if (!isStopped) {
-        const nextDelayMs = Math.min(2 * delayMs, MAX_LOCK_CHECK_DELAY_MS);
-        timer = setTimeout(() => checkLock(nextDelayMs), delayMs);
-      }
-    }
-    checkLock(MIN_LOCK_CHECK_DELAY_MS);
-    return () => {
-      isStopped = true;
-      clearTimeout(timer);
-    };
+    const controller = new AbortController();
+    dispatch(pollLock(controller.signal));
+    return () => controller.abort();
   }, [dispatch, foregroundCount, isOnline, isUnknown]);
 }
 

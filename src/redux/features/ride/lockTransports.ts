@@ -1,3 +1,4 @@
+import {delay} from 'es-toolkit';
 import {
   COMMAND_LIFETIME_MS,
   createLockRequest,
@@ -15,7 +16,7 @@ import type {
   Ride,
   RideCommand,
 } from '../../../../domain/schemas/ride';
-import {DAY_MS} from '../../../../domain/time';
+import {DAY_MS, SECOND_MS} from '../../../../domain/time';
 import {convertToRequestFailure} from '../../api/requestFailure';
 import type {AppThunk} from '../../store';
 import {selectServerClockOffsetMs} from '../reservations/reservationSlice';
@@ -34,6 +35,9 @@ import {
   selectOpenRide,
   selectRideGeometry,
 } from './selectors';
+
+const MIN_POLL_DELAY_MS = SECOND_MS;
+const MAX_POLL_DELAY_MS = 30 * SECOND_MS;
 
 /** After these failures the lock may have performed the command. */
 const UNKNOWN_OUTCOME_REASONS: RideActionFailure['reason'][] = [
@@ -112,6 +116,18 @@ export function readLock(): AppThunk<Promise<LockResult>> {
       dispatch(unconfirmedRideChanged(null));
     }
     return result;
+  };
+}
+
+/** Calls `readLock` with backoff until `signal` is aborted. */
+export function pollLock(signal: AbortSignal): AppThunk<Promise<void>> {
+  return async dispatch => {
+    let delayMs = MIN_POLL_DELAY_MS;
+    while (!signal.aborted) {
+      await dispatch(readLock());
+      await delay(delayMs);
+      delayMs = Math.min(2 * delayMs, MAX_POLL_DELAY_MS);
+    }
   };
 }
 
