@@ -41,7 +41,12 @@ export function createLocale(
     {getCacheKey: options => JSON.stringify(options)},
   );
 
-  function translateKey(key: string, parameters: object = {}): string {
+  const getPlainText = memoize((key: string) => i18next.t(key));
+
+  function translateKey(key: string, parameters?: object): string {
+    if (!parameters) {
+      return getPlainText(key);
+    }
     const values: Record<string, unknown> = {...parameters};
     return i18next.t(key, {
       count: typeof values.count === 'number' ? values.count : undefined,

@@ -1,7 +1,14 @@
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Calendar, type CalendarProps} from 'react-native-calendars';
-import {isChoosingEndDate} from '../../../../domain/booking/bookingForms';
+import {
+  Calendar,
+  type CalendarProps,
+  type DateData,
+} from 'react-native-calendars';
+import {
+  isChoosingEndDate,
+  selectPeriodDate,
+} from '../../../../domain/booking/bookingForms';
 import {addDays, getDayCount} from '../../../../domain/booking/bookingWindow';
 import {MAX_BOOKING_DAY_COUNT} from '../../../../domain/limits';
 import {formatMonth} from '../../../../domain/localization/format';
@@ -20,13 +27,13 @@ const THEME: CalendarProps['theme'] = {
 interface BookingCalendarProps {
   period: BookingPeriod;
   startDateRange: {minDate: string; maxDate: string};
-  onSelectDate(date: string): void;
+  onChange(period: BookingPeriod): void;
 }
 
 export function BookingCalendar({
   period,
   startDateRange,
-  onSelectDate,
+  onChange,
 }: BookingCalendarProps) {
   const locale = useLocale();
   const {minDate} = startDateRange;
@@ -36,6 +43,11 @@ export function BookingCalendar({
   const [chosenMonth, setChosenMonth] = useState<string | null>(null);
   const month = chosenMonth ?? getMonth(minDate);
   useAnnouncement(chosenMonth && formatMonth(locale, chosenMonth));
+  // A new `onDayPress` re-renders every day of the month.
+  const handleDayPress = useCallback(
+    ({dateString}: DateData) => onChange(selectPeriodDate(period, dateString)),
+    [onChange, period],
+  );
 
   // The library's header and its announcement of a month change read a global locale.
   // `customHeader` removes the header, and `key` replaces a month change with a remount.
@@ -58,7 +70,7 @@ export function BookingCalendar({
         customHeader={EmptyHeader}
         dayComponent={CalendarDay}
         theme={THEME}
-        onDayPress={({dateString}) => onSelectDate(dateString)}
+        onDayPress={handleDayPress}
       />
     </View>
   );

@@ -1,8 +1,5 @@
 import {useController} from 'react-hook-form';
-import {
-  changePeriodKind,
-  selectPeriodDate,
-} from '../../../../domain/booking/bookingForms';
+import {changePeriodKind} from '../../../../domain/booking/bookingForms';
 import {
   getStartDateRange,
   HALF_DAY_HOURS,
@@ -66,7 +63,7 @@ export function PeriodFields({
       <BookingCalendar
         period={period}
         startDateRange={getStartDateRange(fleet.timezone, nowMs)}
-        onSelectDate={date => onChange(selectPeriodDate(period, date))}
+        onChange={onChange}
       />
       {period.kind === 'half_day' && period.startDate !== '' && (
         <StartTimePicker
