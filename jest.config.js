@@ -22,7 +22,10 @@ const ES_MODULE_PACKAGES = [
 ];
 
 function createSwcTransform(parser) {
-  const transform = {react: {runtime: 'automatic'}};
+  const transform = {
+    react: {runtime: 'automatic'},
+    useDefineForClassFields: false,
+  };
   return [
     '@swc/jest',
     {
@@ -34,11 +37,18 @@ function createSwcTransform(parser) {
 }
 
 const nodeProject = {
-  testEnvironment: 'node',
+  testEnvironment: '<rootDir>/tests/support/jest/TestEnvironment.js',
+  setupFiles: ['<rootDir>/tests/support/jest/shareLibraries.ts'],
+  sandboxInjectedGlobals: ['Array', 'Error', 'JSON', 'Math', 'Object'],
   modulePathIgnorePatterns: ['<rootDir>/build/'],
   transform: {
-    // These libraries use Flow, which SWC does not parse.
-    'node_modules/@?react-native(-ble-plx)?/.*\\.js$': 'babel-jest',
+    'node_modules/@?react-native(-ble-plx)?/.*\\.js$': createSwcTransform({
+      syntax: 'flow',
+      jsx: true,
+      all: true,
+      components: true,
+      enums: true,
+    }),
     '\\.m?js$': createSwcTransform({syntax: 'ecmascript', jsx: true}),
     '\\.ts$': createSwcTransform({syntax: 'typescript'}),
     '\\.tsx$': createSwcTransform({syntax: 'typescript', tsx: true}),
@@ -51,7 +61,10 @@ const nodeProject = {
 const reactNativeProject = {
   ...nodeProject,
   preset: '@react-native/jest-preset',
-  testEnvironment: '<rootDir>/tests/support/jest/AppEnvironment.js',
+  testEnvironmentOptions: {customExportConditions: ['require', 'react-native']},
+  moduleNameMapper: {
+    '^lucide-react-native/icons/': '<rootDir>/tests/support/jest/iconMock.js',
+  },
   resolver: '<rootDir>/tests/support/jest/resolver.js',
   setupFilesAfterEnv: ['<rootDir>/tests/support/jest/setUpReactNative.ts'],
 };
@@ -59,10 +72,11 @@ const reactNativeProject = {
 const backendProject = {
   globalSetup: '<rootDir>/tests/support/jest/globalSetup.ts',
   globalTeardown: '<rootDir>/tests/support/jest/globalTeardown.ts',
+  setupFilesAfterEnv: [
+    '<rootDir>/tests/support/jest/waitForBackend.ts',
+    '<rootDir>/tests/support/jest/silenceServerWarnings.ts',
+  ],
 };
-
-const silenceServerWarnings =
-  '<rootDir>/tests/support/jest/silenceServerWarnings.ts';
 
 module.exports = {
   testTimeout: 90_000,
@@ -70,6 +84,7 @@ module.exports = {
   maxWorkers: Math.min(8, Math.ceil(1.5 * availableParallelism())),
   // A worker retains about 250 MB for each acceptance file until it is restarted.
   workerIdleMemoryLimit: '1500MB',
+  testSequencer: '<rootDir>/tests/support/jest/Sequencer.js',
   projects: [
     {
       ...nodeProject,
@@ -87,7 +102,6 @@ module.exports = {
       ...nodeProject,
       ...backendProject,
       displayName: 'server',
-      setupFilesAfterEnv: [silenceServerWarnings],
       testMatch: [
         '<rootDir>/tests/{contracts,functions,rules,soak,store}/**/*.test.ts',
       ],
@@ -98,7 +112,7 @@ module.exports = {
       displayName: 'acceptance',
       setupFilesAfterEnv: [
         ...reactNativeProject.setupFilesAfterEnv,
-        silenceServerWarnings,
+        ...backendProject.setupFilesAfterEnv,
         '<rootDir>/tests/support/jest/retryAfterStreamFaults.ts',
       ],
       testMatch: ['<rootDir>/tests/acceptance/**/*.test.{ts,tsx}'],

@@ -10,6 +10,9 @@ import {RootNavigator} from './navigators/RootNavigator';
 import {rideReceived} from './redux/features/ride/rideSlice';
 import {registerApp} from './registerApp';
 
+jest.mock('react-native/Libraries/ReactNative/AppRegistry', () => ({
+  AppRegistry: {registerComponent: jest.fn()},
+}));
 jest.mock('./navigators/RootNavigator', () => ({RootNavigator: jest.fn()}));
 
 function RideStatus() {
@@ -26,7 +29,7 @@ async function renderRootWithRide() {
   const {services} = await createOfflineStore();
   jest.spyOn(services.storage, 'setItem').mockResolvedValue();
   jest.mocked(RootNavigator).mockImplementation(RideStatus);
-  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+  const registerComponent = jest.mocked(AppRegistry.registerComponent);
   registerApp(services);
   const Root = registerComponent.mock.lastCall![1]();
   render(<Root />);

@@ -1,4 +1,4 @@
-import {initializeApp} from 'firebase-admin/app';
+import {getApps, initializeApp} from 'firebase-admin/app';
 import {parseConfiguration} from '../../functions/src/core/configuration';
 import {
   createDependencies,
@@ -26,8 +26,10 @@ export function createLocalDependencies(
   }: LocalOptions = {},
 ): Dependencies {
   Object.assign(process.env, getEmulatorEnvironment(addresses));
+  const {projectId} = addresses;
   return createDependencies(
-    initializeApp({projectId: addresses.projectId}, addresses.projectId),
+    getApps().find(({name}) => name === projectId) ??
+      initializeApp({projectId}, projectId),
     parseConfiguration({
       ...getServerEnvironment(addresses, currency),
       ...DEVELOPMENT_SECRETS,

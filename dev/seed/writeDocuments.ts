@@ -1,5 +1,9 @@
 import {chunk, kebabCase} from 'es-toolkit';
-import type {CollectionReference, Firestore} from 'firebase-admin/firestore';
+import type {
+  CollectionReference,
+  DocumentReference,
+  Firestore,
+} from 'firebase-admin/firestore';
 import type {
   Bike,
   Fleet,
@@ -49,34 +53,38 @@ export async function writeOperator(
 
 const BATCH_SIZE = 500;
 
+interface SeedDocument {
+  reference: DocumentReference;
+  data: object;
+}
+
 export async function writeFleet(
   firestore: Firestore,
   {fleet, pricing, parkingAreas, zones = [], bikes}: FleetDocuments,
 ): Promise<void> {
-  const batch = firestore.batch();
-  batch.set(getFleetsRef(firestore).doc(fleet.id), fleet);
-  for (const entry of pricing) {
-    batch.set(getPricingRef(firestore, fleet.id, entry.bikeType), entry);
-  }
-  await batch.commit();
-  await Promise.all([
-    writeCollection(getParkingAreasRef(firestore, fleet.id), parkingAreas),
-    writeCollection(getZonesRef(firestore, fleet.id), zones),
-    writeCollection(getBikesRef(firestore, fleet.id), bikes),
-  ]);
-}
-
-async function writeCollection<Model extends {id: string}>(
-  collection: CollectionReference<Model>,
-  models: Model[],
-): Promise<void> {
-  for (const batchModels of chunk(models, BATCH_SIZE)) {
-    const batch = collection.firestore.batch();
-    for (const model of batchModels) {
-      batch.set(collection.doc(model.id), model);
-    }
+  const {id} = fleet;
+  const documents: SeedDocument[] = [
+    {reference: getFleetsRef(firestore).doc(id), data: fleet},
+    ...pricing.map(data => ({
+      reference: getPricingRef(firestore, id, data.bikeType),
+      data,
+    })),
+    ...getDocuments(getParkingAreasRef(firestore, id), parkingAreas),
+    ...getDocuments(getZonesRef(firestore, id), zones),
+    ...getDocuments(getBikesRef(firestore, id), bikes),
+  ];
+  for (const batchDocuments of chunk(documents, BATCH_SIZE)) {
+    const batch = firestore.batch();
+    batchDocuments.forEach(({reference, data}) => batch.set(reference, data));
     await batch.commit();
   }
+}
+
+function getDocuments<Model extends {id: string}>(
+  collection: CollectionReference<Model>,
+  models: Model[],
+): SeedDocument[] {
+  return models.map(data => ({reference: collection.doc(data.id), data}));
 }
 
 export async function writeUser(

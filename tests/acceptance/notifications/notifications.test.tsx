@@ -82,8 +82,11 @@ it('marks all notifications as read, beyond the first page too', async () => {
   await pressButton('Mark all as read');
 
   await waitUntil(() => screen.queryAllByText('New').length === 0);
-  const notifications = await readNotifications(backend);
-  expect(notifications.filter(({readAt}) => readAt === null)).toEqual([]);
+  // The list shows a pending write before the server has committed it.
+  await waitFor(async () => {
+    const notifications = await readNotifications(backend);
+    expect(notifications.filter(({readAt}) => readAt === null)).toEqual([]);
+  });
 });
 
 it('registers the signed-in user with the push service', async () => {

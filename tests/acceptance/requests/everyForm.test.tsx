@@ -4,7 +4,10 @@ import {runTransaction, WriteBatch} from 'firebase/firestore';
 import Modal from 'react-native-modal';
 import {createFakeDevice, type FakeDevice} from '../../../dev/fakes/fakeDevice';
 import type {NetworkMode} from '../../../dev/fakes/fakeNetwork';
+import {loadUser} from '../../../functions/src/data/users';
+import {selectUser} from '../../../src/redux/features/sessionSlice';
 import {
+  getAppStore,
   NOT_SENT_TEXT,
   pressHardwareBack,
   swipeBack,
@@ -112,12 +115,24 @@ function expectBackToBeIgnored() {
   expect(readOpenViews()).toEqual(openViews);
 }
 
-async function expectUnknownOutcome() {
+async function expectUnknownOutcome({request}: FormCase) {
   await screen.findByText(UNKNOWN_OUTCOME_TEXT);
   // A dialog's other button must not promise to keep what the request may have removed.
   expect(screen.queryByText(/^Keep /)).not.toBeOnTheScreen();
   // Ends the retry window, so that no automatic retry races with the next submit.
   backend.clock.advanceTime(61_000);
+  if (request === 'commit') {
+    await waitForUserSnapshot();
+  }
+}
+
+/** react-hook-form drops a submit in the tick in which a snapshot changes the form's `values`. */
+function waitForUserSnapshot() {
+  return waitFor(async () =>
+    expect(selectUser(getAppStore().getState())).toEqual(
+      await loadUser(backend.firestore, 'rider'),
+    ),
+  );
 }
 
 async function expectResult({
@@ -153,7 +168,7 @@ describe('after an offline submit, a lost reply, and Back during a slow retry', 
     await expectNothingSentOffline(form);
 
     await submitForm(form, 'losing_replies');
-    await expectUnknownOutcome();
+    await expectUnknownOutcome(form);
 
     await submitForm(form, 'holding_replies');
     expectBackToBeIgnored();
@@ -172,7 +187,7 @@ describe('after an offline submit, Back during a slow request, and a retry whose
     await submitForm(form, 'unresponsive');
     expectBackToBeIgnored();
     device.network.setMode('losing_replies');
-    await expectUnknownOutcome();
+    await expectUnknownOutcome(form);
 
     await submitForm(form, 'losing_replies');
 

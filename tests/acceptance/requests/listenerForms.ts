@@ -1,12 +1,12 @@
 import {screen} from '@testing-library/react-native';
 import {loadUser} from '../../../functions/src/data/users';
-import {fillField} from '../../support/app/app';
-import {launchRiderApp} from '../../support/app/rideScreens';
+import {fillField, launchApp} from '../../support/app/app';
 import {seedCard, TEST_CARDS} from '../../support/server/payments';
 import {
   requestReservation,
   RESERVABLE_FLEET,
 } from '../../support/server/reservations';
+import {seedRideScenario} from '../../support/server/rideScenario';
 import {seedUser} from '../../support/server/seed';
 import {
   readNotifications,
@@ -152,8 +152,9 @@ export const LISTENER_FORMS: FormCase[] = [
     resultText: 'Trips',
     documentCounts: {reservations: 0},
     async openForm(backend, device) {
-      await launchRiderApp(backend, RESERVABLE_FLEET, device);
+      await seedRideScenario(backend, RESERVABLE_FLEET);
       await requestReservation(backend);
+      await launchApp(backend, {userId: 'rider', device});
     },
   },
   {

@@ -1,9 +1,10 @@
 import type {RunningProcess} from '../../../dev/backend/processes';
 
 declare global {
-  var testBackend: RunningProcess | null;
+  var testBackend: Promise<RunningProcess | null>;
 }
 
 export default async function stopTestBackend(): Promise<void> {
-  await globalThis.testBackend?.stop();
+  const backend = await globalThis.testBackend;
+  await backend?.stop();
 }

@@ -7,7 +7,26 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-// Icons are most of the rendered tree, and no test reads their native props.
+// Each export of react-native is a getter that calls `require`, which is slow in Jest.
+jest.mock('react-native', () => {
+  const reactNative = jest.requireActual('react-native');
+  const getExport = require('es-toolkit').memoize(
+    (name: string) => reactNative[name],
+  );
+  return new Proxy(reactNative, {get: (_target, name) => getExport(name)});
+});
+
+// The preset wraps these in class components, which doubles the number of elements.
+jest.mock('react-native/Libraries/Components/View/View', () => ({
+  __esModule: true,
+  default: 'View',
+}));
+jest.mock('react-native/Libraries/Text/Text', () => ({
+  __esModule: true,
+  default: 'Text',
+}));
+
+// No test reads the native props of an illustration.
 jest.mock('react-native-svg', () => ({
   __esModule: true,
   default: 'Svg',
@@ -40,3 +59,6 @@ Error.stackTraceLimit = 10;
 // The preset's frames take 0 ms, which makes each animation a busy loop.
 globalThis.requestAnimationFrame = onFrame =>
   setTimeout(() => onFrame(jest.now()), 16);
+
+// The preset's `performance.now` is a mock function, which records each of React's calls.
+performance.now = Date.now;

@@ -5,7 +5,7 @@ import {createClockClient, SYSTEM_TIME} from '../../../dev/clock/clockClient';
 import {MINUTE_MS} from '../../../domain/time';
 import {waitUntil} from '../waitUntil';
 import type {TestBackend} from './backend';
-import {clearFirestore, INITIAL_TIME_MS} from './server';
+import {clearFirestore, closeAdminApp, INITIAL_TIME_MS} from './server';
 import {testAddresses} from './testAddresses';
 
 const MUTEX_PORT = testAddresses.basePort + 15;
@@ -63,7 +63,7 @@ export function setUpEmulatorBackend(): EmulatorBackend {
       offsetMs: 0,
     });
   });
-  afterAll(() => backend.firestore.terminate());
+  afterAll(() => closeAdminApp(backend.dependencies));
   return backend;
 }
 

@@ -4,9 +4,8 @@ import {
   type RulesTestEnvironment,
 } from '@firebase/rules-unit-testing';
 import {setLogLevel} from 'firebase/firestore';
-import {randomUUID} from 'node:crypto';
 import {readFileSync} from 'node:fs';
-import {testAddresses} from './testAddresses';
+import {createProjectId, testAddresses} from './testAddresses';
 
 /** Gives each test an empty database that enforces firestore.rules. */
 export function setUpRules() {
@@ -16,7 +15,7 @@ export function setUpRules() {
     // The SDK logs every denied write.
     setLogLevel('silent');
     environment = await initializeTestEnvironment({
-      projectId: `demo-${randomUUID().slice(0, 8)}`,
+      projectId: createProjectId(),
       firestore: {
         host: testAddresses.host,
         port: testAddresses.ports.firestore,

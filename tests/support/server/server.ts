@@ -1,6 +1,5 @@
 import type {Express} from 'express';
-import type {Firestore} from 'firebase-admin/firestore';
-import {randomUUID} from 'node:crypto';
+import {deleteApp} from 'firebase-admin/app';
 import {once} from 'node:events';
 import type {AddressInfo} from 'node:net';
 import type {BackendAddresses} from '../../../dev/backend/addresses';
@@ -8,11 +7,17 @@ import {createLocalDependencies} from '../../../dev/backend/localDependencies';
 import {createCardProcessorSimulator} from '../../../dev/cardProcessor/simulator';
 import {createFakeClock} from '../../../dev/fakes/fakeClock';
 import {createLockGatewaySimulator} from '../../../dev/lockGateway/simulator';
+import type {Dependencies} from '../../../functions/src/core/dependencies';
 import {startSmtpServer} from './smtpServer';
-import {testAddresses} from './testAddresses';
+import {createProjectId, testAddresses} from './testAddresses';
 
 /** A Monday. */
 export const INITIAL_TIME_MS = Date.parse('2027-05-10T08:00:00Z');
+
+export interface ServerOptions {
+  projectId?: string;
+  firestorePort?: number;
+}
 
 export type TestServer = Awaited<ReturnType<typeof startServer>>;
 
@@ -27,23 +32,30 @@ export function setUpServer(): TestServer {
 
 /** Returns an object that holds the current test's server. */
 export function setUpPerTest<Server extends TestServer>(
-  createServer: () => Promise<Server>,
+  createServer: (options: ServerOptions) => Promise<Server>,
 ): Server {
   const server = {} as Server;
-  const clients: Firestore[] = [];
+  // One for the file, because the emulator compiles firestore.rules for each new project.
+  const projectId = createProjectId();
   beforeEach(async () => {
-    Object.assign(server, await createServer());
-    clients.push(server.firestore);
+    Object.assign(server, await createServer({projectId}));
   });
   afterEach(() => server.stop());
   // Not after each test, because a refused handler can leave a parallel read in flight.
-  afterAll(() => Promise.all(clients.map(client => client.terminate())));
+  afterAll(() => closeAdminApp(server.dependencies));
   return server;
 }
 
-export async function startServer(
+/** firebase-admin outlives a test file, and retains each app until it is deleted. */
+export async function closeAdminApp({auth, firestore}: Dependencies) {
+  await firestore.terminate();
+  await deleteApp(auth.app);
+}
+
+export async function startServer({
+  projectId = createProjectId(),
   firestorePort = testAddresses.ports.firestore,
-) {
+}: ServerOptions = {}) {
   const clock = createFakeClock({getCurrentTimeMs: () => INITIAL_TIME_MS});
   const cardProcessor = createCardProcessorSimulator(clock.getCurrentTimeMs);
   const lockGateway = createLockGatewaySimulator(clock);
@@ -54,7 +66,7 @@ export async function startServer(
   ]);
   const addresses = {
     ...testAddresses,
-    projectId: `demo-${randomUUID().slice(0, 8)}`,
+    projectId,
     ports: {...testAddresses.ports, firestore: firestorePort, smtp: smtp.port},
     cardProcessorUrl: processorListener.url,
     lockGatewayUrl: gatewayListener.url,

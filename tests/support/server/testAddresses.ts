@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {getBackendAddresses} from '../../../dev/backend/addresses';
 
 const DEFAULT_TEST_BASE_PORT = 9500;
@@ -6,3 +7,7 @@ const DEFAULT_TEST_BASE_PORT = 9500;
 export const testAddresses = getBackendAddresses(
   Number(process.env.TEST_BACKEND_PORT ?? DEFAULT_TEST_BASE_PORT),
 );
+
+export function createProjectId(): string {
+  return `demo-${randomUUID().slice(0, 8)}`;
+}

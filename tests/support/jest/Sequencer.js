@@ -1,0 +1,14 @@
+const {default: DefaultSequencer} = require('@jest/test-sequencer');
+const {sortBy} = require('es-toolkit');
+
+const LONG_FILE_PATTERN = /tests\/(acceptance|e2e|soak|store)\/|concurrent/;
+
+/** First the files that run while the backend starts, then the long ones, so that no worker finishes late. */
+module.exports = class Sequencer extends DefaultSequencer {
+  sort(tests) {
+    return sortBy(super.sort(tests), [
+      ({context}) => (context.config.globalSetup ? 1 : 0),
+      ({path}) => (LONG_FILE_PATTERN.test(path) ? 0 : 1),
+    ]);
+  }
+};
