@@ -12,7 +12,6 @@ const ES_MODULE_PACKAGES = [
   'firebase',
   'immer',
   'kdbush',
-  'lucide-react-native',
   'p-(limit|map|timeout)',
   'react-redux',
   'standard-navigation',
@@ -24,6 +23,7 @@ const ES_MODULE_PACKAGES = [
 function createSwcTransform(parser) {
   const transform = {
     react: {runtime: 'automatic'},
+    // React Native's classes declare fields, such as `state`, only for their types.
     useDefineForClassFields: false,
   };
   return [
@@ -39,6 +39,7 @@ function createSwcTransform(parser) {
 const nodeProject = {
   testEnvironment: '<rootDir>/tests/support/jest/TestEnvironment.js',
   setupFiles: ['<rootDir>/tests/support/jest/shareLibraries.ts'],
+  // A global lookup is slow in a test file's context.
   sandboxInjectedGlobals: ['Array', 'Error', 'JSON', 'Math', 'Object'],
   modulePathIgnorePatterns: ['<rootDir>/build/'],
   transform: {
@@ -81,8 +82,8 @@ const backendProject = {
 module.exports = {
   testTimeout: 90_000,
   // Workers spend part of their time waiting for the emulator.
-  maxWorkers: Math.min(8, Math.ceil(1.5 * availableParallelism())),
-  // A worker retains about 250 MB for each acceptance file until it is restarted.
+  maxWorkers: Math.min(8, 2 * availableParallelism()),
+  // A worker retains memory from each acceptance file until it is restarted.
   workerIdleMemoryLimit: '1500MB',
   testSequencer: '<rootDir>/tests/support/jest/Sequencer.js',
   projects: [
