@@ -5,7 +5,7 @@ import {
   getCentsPerUnit,
   MILLICENTS_PER_CENT,
 } from '../../domain/billing/money';
-import {type Pricing, pricingSchema} from '../../domain/schemas/fleet';
+import {type Pricing, pricingSchema} from '../../domain/schemas/pricing';
 import {assignPlans, type PricedBicycle} from './assignPlans';
 import type {Bicycle} from './convertBicycles';
 import type {Plan} from './feedSchemas';

@@ -4,9 +4,9 @@ import type {
   Fleet,
   HoursEntry,
   Operator,
-  Pricing,
   Zone,
 } from '../../domain/schemas/fleet';
+import type {Pricing} from '../../domain/schemas/pricing';
 import {createGeofence} from './createGeofence';
 import {DEMO_CITY_CENTER, DEMO_CITY_TIMEZONE} from './demoCityCenter';
 

@@ -9,9 +9,9 @@ import type {
   Fleet,
   Operator,
   ParkingArea,
-  Pricing,
   Zone,
 } from '../../domain/schemas/fleet';
+import type {Pricing} from '../../domain/schemas/pricing';
 import type {User} from '../../domain/schemas/user';
 import {
   getBikesRef,

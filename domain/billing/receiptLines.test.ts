@@ -1,6 +1,6 @@
 import {buildPricing, buildTariff} from '../../tests/support/builders/fleet';
 import {DEFAULT_LOCALE} from '../localization/locale';
-import type {Pricing} from '../schemas/fleet';
+import type {Pricing} from '../schemas/pricing';
 import {type ReceiptLine, receiptLineSchema} from '../schemas/receiptLine';
 import {MINUTE_MS} from '../time';
 import {formatReceiptLine, getRideCostLines} from './receiptLines';

@@ -1,6 +1,6 @@
 import {formatBikeType, formatMoney} from '../localization/format';
 import type {Locale} from '../localization/locale';
-import type {Pricing} from '../schemas/fleet';
+import type {Pricing} from '../schemas/pricing';
 import type {ReceiptLine} from '../schemas/receiptLine';
 import type {RideCost} from './rideCost';
 import {formatRate} from './tariff';

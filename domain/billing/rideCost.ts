@@ -1,4 +1,4 @@
-import type {Pricing} from '../schemas/fleet';
+import type {Pricing} from '../schemas/pricing';
 import {DAY_MS, MINUTE_MS} from '../time';
 import {calculateTimeCents, getNextBlockMinute, type TimeRate} from './tariff';
 

@@ -1,4 +1,4 @@
-import type {Pricing} from '../schemas/fleet';
+import type {Pricing} from '../schemas/pricing';
 import type {Checkout} from '../schemas/receipt';
 import {MINUTE_MS} from '../time';
 import {calculateCheckout, type CheckoutInput} from './checkout';

@@ -5,7 +5,7 @@ import {
   buildTariff,
 } from '../../tests/support/builders/fleet';
 import {DEFAULT_LOCALE} from '../localization/locale';
-import type {Pricing} from '../schemas/fleet';
+import type {Pricing} from '../schemas/pricing';
 import {MINUTE_MS} from '../time';
 import {calculateRideCost, getNextPriceRise} from './rideCost';
 import {calculateRideQuote} from './rideQuote';

@@ -1,7 +1,7 @@
 import {minBy, sortBy, sumBy, uniq} from 'es-toolkit';
 import {formatMoney} from '../localization/format';
 import type {Locale} from '../localization/locale';
-import type {Tariff, TariffSegment} from '../schemas/fleet';
+import type {Tariff, TariffSegment} from '../schemas/pricing';
 import {DAY_MS, MINUTE_MS} from '../time';
 import {MILLICENTS_PER_CENT} from './money';
 

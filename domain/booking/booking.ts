@@ -5,7 +5,7 @@ import type {
   BookingTerms,
   BookingWindow,
 } from '../schemas/booking';
-import type {BookingPrices} from '../schemas/fleet';
+import type {BookingPrices} from '../schemas/pricing';
 import type {User} from '../schemas/user';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '../time';
 

@@ -14,7 +14,8 @@ import {
   externalIdSchema,
   idSchema,
 } from '../schemas/common';
-import {bikeTypeSchema, pricingSchema} from '../schemas/fleet';
+import {bikeTypeSchema} from '../schemas/fleet';
+import {pricingSchema} from '../schemas/pricing';
 import {checkoutSchema} from '../schemas/receipt';
 
 /** What the rider chooses, before any price is known. */

@@ -1,5 +1,6 @@
 import {getClosingTime} from '../fleet/fleetHours';
-import type {Bike, BikeKey, Fleet, Pricing} from '../schemas/fleet';
+import type {Bike, BikeKey, Fleet} from '../schemas/fleet';
+import type {Pricing} from '../schemas/pricing';
 import type {Reservation} from '../schemas/reservation';
 import {MINUTE_MS} from '../time';
 

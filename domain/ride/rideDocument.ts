@@ -1,5 +1,6 @@
 import {UNLOCK_TOKEN_LIFETIME_MS} from '../lock/lockProtocol';
-import type {Bike, Fleet, Operator, Pricing} from '../schemas/fleet';
+import type {Bike, Fleet, Operator} from '../schemas/fleet';
+import type {Pricing} from '../schemas/pricing';
 import type {Ride} from '../schemas/ride';
 
 interface RideOrigin extends Pick<Ride, 'id' | 'userId' | 'startPhotoUrl'> {

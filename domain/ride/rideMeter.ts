@@ -8,7 +8,7 @@ import {
   type RideTimeline,
 } from '../billing/rideCost';
 import {getRideCoverage} from '../booking/coverage';
-import type {Pricing} from '../schemas/fleet';
+import type {Pricing} from '../schemas/pricing';
 import type {Ride} from '../schemas/ride';
 import {getLastActionTime} from './rideState';
 

@@ -7,13 +7,8 @@ import {
   buildTariff,
 } from '../../tests/support/builders/fleet';
 import {externalIdSchema} from './common';
-import {
-  bikeSchema,
-  fleetSchema,
-  isBookable,
-  operatorSchema,
-  pricingSchema,
-} from './fleet';
+import {bikeSchema, fleetSchema, operatorSchema} from './fleet';
+import {isBookable, pricingSchema} from './pricing';
 
 describe('externalIdSchema', () => {
   it.each(['ABC:Station:452', 'Gare du Nord, 100%', '駅🚲', '_a', 'a.b'])(

@@ -1,7 +1,8 @@
 import {z} from 'zod';
 import {bookingTermsSchema} from './booking';
 import {centsSchema, defaultToNull, idSchema} from './common';
-import {bikeTypeSchema, tariffSchema} from './fleet';
+import {bikeTypeSchema} from './fleet';
+import {tariffSchema} from './pricing';
 
 const countSchema = z.number().int().nonnegative();
 

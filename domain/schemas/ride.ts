@@ -7,7 +7,7 @@ import {
   instantSchema,
   positionSchema,
 } from './common';
-import {bikeTypeSchema, operatorSchema, pricingSchema} from './fleet';
+import {bikeTypeSchema, operatorSchema} from './fleet';
 import {
   lockAcknowledgementSchema,
   lockCommandSchema,
@@ -15,6 +15,7 @@ import {
   lockTransportSchema,
   sequenceNumberSchema,
 } from './lock';
+import {pricingSchema} from './pricing';
 import {upgradeVersion1Ride} from './rideVersion1';
 import {problemCategorySchema} from './support';
 

@@ -1,6 +1,7 @@
 // Imports no pricing or checkout function, so that a defect in one cannot cancel out.
 import {range, sumBy} from 'es-toolkit';
-import type {Operator, Pricing} from '../../domain/schemas/fleet';
+import type {Operator} from '../../domain/schemas/fleet';
+import type {Pricing} from '../../domain/schemas/pricing';
 import type {Receipt} from '../../domain/schemas/receipt';
 import {DAY_MS, MINUTE_MS} from '../../domain/time';
 import {COUPONS, PRICING} from './seedSoakData';

@@ -1,5 +1,6 @@
 import type {BookingDraft} from '../../domain/callables/bookings';
-import type {Bike, Operator, Pricing} from '../../domain/schemas/fleet';
+import type {Bike, Operator} from '../../domain/schemas/fleet';
+import type {Pricing} from '../../domain/schemas/pricing';
 import type {TestServer} from '../support/server/server';
 
 export interface SoakOptions {

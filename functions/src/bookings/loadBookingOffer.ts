@@ -9,7 +9,7 @@ import {
 } from '../../../domain/booking/bookingWindow';
 import type {BookingDraft} from '../../../domain/callables/bookings';
 import type {BookingTerms} from '../../../domain/schemas/booking';
-import {isBookable} from '../../../domain/schemas/fleet';
+import {isBookable} from '../../../domain/schemas/pricing';
 import type {Dependencies} from '../core/dependencies';
 import {createRequestError} from '../core/requestError';
 import {loadUser} from '../data/users';

@@ -19,9 +19,9 @@ import {
   operatorSchema,
   operatorSettingsSchema,
   parkingAreaSchema,
-  pricingSchema,
   zoneSchema,
 } from '../../../domain/schemas/fleet';
+import {pricingSchema} from '../../../domain/schemas/pricing';
 import {getFleetAccessRef} from './users';
 
 const lenientFleetSchema = fleetSchema

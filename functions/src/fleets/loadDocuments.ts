@@ -7,8 +7,8 @@ import type {
   Fleet,
   Operator,
   OperatorSettings,
-  Pricing,
 } from '../../../domain/schemas/fleet';
+import type {Pricing} from '../../../domain/schemas/pricing';
 import type {Dependencies} from '../core/dependencies';
 import {createRequestError} from '../core/requestError';
 import {

@@ -13,11 +13,8 @@ import {
   type BookingPeriod,
   bookingPeriodSchema,
 } from '../../../domain/schemas/booking';
-import {
-  type Fleet,
-  isBookable,
-  type Pricing,
-} from '../../../domain/schemas/fleet';
+import type {Fleet} from '../../../domain/schemas/fleet';
+import {isBookable, type Pricing} from '../../../domain/schemas/pricing';
 import {useLocale} from '../../components/useLocale';
 import {useGetBookingQuoteQuery} from '../../redux/api/bookingsApi';
 import {

@@ -3,7 +3,7 @@ import {useEffect, useState} from 'react';
 import {getFleetDistanceMeters} from '../../../domain/fleet/fleetListing';
 import {getBoundsCenter} from '../../../domain/geo/bounds';
 import type {PositionFix} from '../../../domain/schemas/common';
-import {isBookable} from '../../../domain/schemas/fleet';
+import {isBookable} from '../../../domain/schemas/pricing';
 import {
   selectLastChosenFleetId,
   selectViewBounds,

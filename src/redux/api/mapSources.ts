@@ -17,10 +17,10 @@ import {
   fleetSchema,
   operatorSchema,
   parkingAreaSchema,
-  pricingSchema,
   zoneSchema,
 } from '../../../domain/schemas/fleet';
 import {fleetSummarySchema} from '../../../domain/schemas/fleetSummary';
+import {pricingSchema} from '../../../domain/schemas/pricing';
 import type {Unsubscribe} from '../../services/device';
 import type {SourceModels, SourceName} from '../features/map/mapFeedSlice';
 import {type SnapshotObserver, watchDocument, watchQuery} from './snapshots';

@@ -4,7 +4,7 @@ import {
   formatDistance,
 } from '../../../domain/localization/format';
 import type {Locale} from '../../../domain/localization/locale';
-import {isBookable} from '../../../domain/schemas/fleet';
+import {isBookable} from '../../../domain/schemas/pricing';
 import {Button} from '../../components/controls/Button';
 import {Banner} from '../../components/feedback/Banner';
 import {useLocale} from '../../components/useLocale';

@@ -9,7 +9,8 @@ import {
 } from '../../../domain/localization/format';
 import type {Locale} from '../../../domain/localization/locale';
 import type {Booking} from '../../../domain/schemas/booking';
-import type {Operator, Pricing} from '../../../domain/schemas/fleet';
+import type {Operator} from '../../../domain/schemas/fleet';
+import type {Pricing} from '../../../domain/schemas/pricing';
 import {Card} from '../../components/layout/Card';
 import {Divider} from '../../components/layout/Divider';
 import {Text} from '../../components/layout/Text';

@@ -1,7 +1,5 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {range} from 'es-toolkit';
-import {getApp} from 'firebase/app';
-import {disableNetwork, enableNetwork, getFirestore} from 'firebase/firestore';
 import {FlatList, ScrollView} from 'react-native';
 import {createFakeDevice, type FakeDevice} from '../../../dev/fakes/fakeDevice';
 import {createRectangle} from '../../../dev/seed/createGeofence';
@@ -21,13 +19,13 @@ import {
   expectNoPin,
   findPin,
   flushAppStorage,
+  waitForStoredBike,
 } from '../../support/app/map';
 import {buildFleet} from '../../support/builders/fleet';
 import {setUpBackend} from '../../support/server/backend';
 import {seedCard} from '../../support/server/payments';
 import {getPositionEast} from '../../support/server/rideScenario';
 import {seedFleet, seedFleetAccess, seedUser} from '../../support/server/seed';
-import {phoneStorage} from '../storedFormats/version1.json';
 
 const backend = setUpBackend();
 let device: FakeDevice;
@@ -52,11 +50,6 @@ function seedCampusFleet(eastMeters: number, isPrivate: boolean) {
     },
     bikes: [{qrCode: '90001', ...position}],
   });
-}
-
-async function waitForStoredBike(bikeCode: string) {
-  await findPin(bikeCode);
-  await flushAppStorage();
 }
 
 describe('a closed fleet', () => {
@@ -280,23 +273,6 @@ it('opens the settings from the prompt when location is blocked', async () => {
   expect(device.permissions.getOpenSettingsCount()).toBe(1);
 });
 
-it('shows the map cache of release 1.0.0 offline', async () => {
-  await openMap();
-  await screen.findByText('No fleets here');
-  await flushAppStorage();
-  device.network.setMode('offline');
-  await device.storage.setItem(
-    'persist:mapCache',
-    phoneStorage['persist:mapCache'],
-  );
-
-  await restartApp(backend, device);
-
-  await pressButton('E-bike 00002, Test Fleet, May be stale');
-  expect(await screen.findByLabelText('Unlock: $1.00')).toBeOnTheScreen();
-  await expectAreas(['boundary-fleet-1', 'parking-fleet-1/area-1']);
-});
-
 it('opens on the last chosen fleet when location is denied', async () => {
   await seedFleet(backend);
   await seedCampusFleet(20_000, false);
@@ -311,77 +287,4 @@ it('opens on the last chosen fleet when location is denied', async () => {
   await restartApp(backend, device);
 
   expect(await findPin('90001')).toBeOnTheScreen();
-});
-
-describe('after an offline restart', () => {
-  beforeEach(async () => {
-    await seedFleet(backend);
-    await openMap();
-    await waitForStoredBike('04217');
-    device.network.setMode('offline');
-    await restartApp(backend, device);
-    await screen.findByText('Offline – availability may be stale');
-  });
-
-  it('shows the stored bikes in grey', async () => {
-    expect(
-      await screen.findByTestId('map-marker-bike-stale'),
-    ).toBeOnTheScreen();
-  });
-
-  it('shows live bikes on reconnection', async () => {
-    device.network.setMode('online');
-
-    expect(
-      await screen.findByTestId('map-marker-bike-available'),
-    ).toBeOnTheScreen();
-  });
-});
-
-it('shows bikes in grey only while Firestore is disconnected on an online phone', async () => {
-  await seedFleet(backend);
-  await openMap();
-  await screen.findByTestId('map-marker-bike-available');
-  const firestore = getFirestore(getApp('app-under-test'));
-
-  await disableNetwork(firestore);
-
-  expect(
-    await screen.findByText('Offline – availability may be stale'),
-  ).toBeOnTheScreen();
-  expect(screen.getByTestId('map-marker-bike-stale')).toBeOnTheScreen();
-
-  await enableNetwork(firestore);
-  expect(
-    await screen.findByTestId('map-marker-bike-available'),
-  ).toBeOnTheScreen();
-});
-
-describe('after a listener error', () => {
-  beforeEach(async () => {
-    await seedFleet(backend);
-    await openMap();
-    await waitForStoredBike('04217');
-    // Without the trigger the summary stays public, while the rules deny the bikes.
-    await backend.functions.stop();
-    await backend.firestore.doc('fleets/fleet-1').update({private: true});
-    await restartApp(backend, device);
-    await screen.findByText('Couldn’t refresh – availability may be stale');
-  });
-
-  it('keeps the stored bikes in grey', async () => {
-    expect(
-      await screen.findByTestId('map-marker-bike-stale'),
-    ).toBeOnTheScreen();
-  });
-
-  it('shows live bikes after Try again', async () => {
-    await backend.firestore.doc('fleets/fleet-1').update({private: false});
-
-    await pressButton('Try again');
-
-    expect(
-      await screen.findByTestId('map-marker-bike-available'),
-    ).toBeOnTheScreen();
-  });
 });

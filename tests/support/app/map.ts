@@ -12,6 +12,11 @@ export function findPin(bikeCode: string) {
   return screen.findByRole('button', {name: getPinPattern(bikeCode)});
 }
 
+export async function waitForStoredBike(bikeCode: string) {
+  await findPin(bikeCode);
+  await flushAppStorage();
+}
+
 export function expectNoPin(bikeCode: string): Promise<void> {
   return waitFor(() =>
     expect(

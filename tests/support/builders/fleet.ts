@@ -6,10 +6,9 @@ import type {
   Fleet,
   Operator,
   ParkingArea,
-  Pricing,
-  Tariff,
   Zone,
 } from '../../../domain/schemas/fleet';
+import type {Pricing, Tariff} from '../../../domain/schemas/pricing';
 
 /** Charges no tax. */
 export function buildOperator(overrides: Partial<Operator> = {}): Operator {

@@ -8,9 +8,9 @@ import type {
   Fleet,
   Operator,
   ParkingArea,
-  Pricing,
   Zone,
 } from '../../../domain/schemas/fleet';
+import type {Pricing} from '../../../domain/schemas/pricing';
 import type {User} from '../../../domain/schemas/user';
 import {getFleetAccessRef} from '../../../functions/src/data/users';
 import {

@@ -4,10 +4,10 @@ import type {
   Fleet,
   Operator,
   ParkingArea,
-  Pricing,
   Zone,
 } from '../../../../domain/schemas/fleet';
 import type {FleetSummary} from '../../../../domain/schemas/fleetSummary';
+import type {Pricing} from '../../../../domain/schemas/pricing';
 
 /** The documents of each source that `CellListeners` reads. */
 export interface SourceModels {

@@ -8,8 +8,8 @@ import {
   fleetSchema,
   operatorSchema,
   parkingAreaSchema,
-  pricingSchema,
 } from '../../../../domain/schemas/fleet';
+import {pricingSchema} from '../../../../domain/schemas/pricing';
 import {createStoredSnapshot} from './cacheLimits';
 import type {Snapshot, SourceName} from './mapFeedSlice';
 

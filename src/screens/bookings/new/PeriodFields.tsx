@@ -4,7 +4,8 @@ import {
   getStartDateRange,
   HALF_DAY_HOURS,
 } from '../../../../domain/booking/bookingWindow';
-import type {BookingPrices, Fleet} from '../../../../domain/schemas/fleet';
+import type {Fleet} from '../../../../domain/schemas/fleet';
+import type {BookingPrices} from '../../../../domain/schemas/pricing';
 import {OptionCard} from '../../../components/controls/OptionCard';
 import {SectionTitle} from '../../../components/layout/SectionTitle';
 import {useLocale} from '../../../components/useLocale';
