@@ -1,3 +1,4 @@
+import {partition, union} from 'es-toolkit';
 import * as logger from 'firebase-functions/logger';
 import {sumCents} from '../../../domain/billing/money';
 import type {CardRefund} from '../../../domain/schemas/payment';
@@ -96,12 +97,36 @@ async function findRefund(
   const {refunds} = await loadRequiredDocument(
     getReceiptRef(firestore, refund.receiptId),
   );
-  const dueCents = sumCents(
-    refunds.filter(entry => !entry.hasFailed).map(entry => entry.cardCents),
+  const [pendingRefunds, approvedRefunds] = partition(
+    refunds.filter(entry => !entry.hasFailed),
+    entry => entry.isPending,
   );
-  return dueCents - result.refundedCents < refund.amountCents
-    ? {status: 'approved' as const}
-    : result;
+  // The newest is resolved first, because it can have a `reference` or be in flight.
+  if (pendingRefunds.at(-1)?.id !== refund.id) {
+    return {status: 'unknown' as const};
+  }
+  const unrecordedCents =
+    result.refundedCents -
+    sumCents(approvedRefunds.map(entry => entry.cardCents));
+  const olderAmounts = pendingRefunds
+    .slice(0, -1)
+    .map(entry => entry.cardCents);
+  const isApplied =
+    unrecordedCents >= refund.amountCents &&
+    !getSubsetSums(olderAmounts).includes(unrecordedCents);
+  return isApplied ? {status: 'approved' as const} : result;
+}
+
+/** [30, 60] → [0, 30, 60, 90]. */
+function getSubsetSums(amounts: number[]): number[] {
+  return amounts.reduce(
+    (sums, amount) =>
+      union(
+        sums,
+        sums.map(sum => sum + amount),
+      ),
+    [0],
+  );
 }
 
 /** Null when `status` is final. */

@@ -91,48 +91,84 @@ describe('a partial refund', () => {
   );
 
   describe('that release 1.0.0 left pending', () => {
-    let refund: CardRefund;
+    const UNINDEXED_KEY = 'key-that-the-processor-did-not-index';
 
-    beforeEach(async () => {
-      await refundAmount(100);
+    async function seedVersion1Refund(amountCents: number, requestId?: string) {
+      await refundAmount(amountCents, requestId);
       const {refunds} = await readReceipt(server);
       const refundRef = getCardRefundsRef(server.firestore).doc(
-        refunds[0]?.id ?? '',
+        refunds.at(-1)?.id ?? '',
       );
       await refundRef.update({
         reference: FieldValue.delete(),
         attemptStartedAt: FieldValue.delete(),
       });
-      refund = await loadRequiredDocument(refundRef);
-    });
+      return loadRequiredDocument(refundRef);
+    }
 
-    function sendVersion1Request(idempotencyKey: string) {
+    function sendVersion1Request(
+      {chargeId, amountCents}: CardRefund,
+      idempotencyKey: string,
+    ) {
       return server.dependencies.cardProcessor.createRefund(idempotencyKey, {
-        chargeId: refund.chargeId,
-        amountCents: 100,
+        chargeId,
+        amountCents,
       });
     }
 
-    async function expectOneRefundAfterThreeDays() {
-      await reconcilePaymentsAfter(server, 3 * DAY_MS);
-      await reconcilePaymentsAfter(server, HOUR_MS);
+    async function expectRefundsAfterThreeDays(expectedAmounts: number[]) {
+      for (const durationMs of [3 * DAY_MS, HOUR_MS, HOUR_MS, HOUR_MS]) {
+        await reconcilePaymentsAfter(server, durationMs);
+      }
 
-      expect(getRefundedAmounts(server)).toEqual([100]);
+      expect(getRefundedAmounts(server)).toEqual(expectedAmounts);
       await expectMoneyInvariants(server);
     }
 
-    it('is sent if it never arrived', () => expectOneRefundAfterThreeDays());
+    it('is sent if it never arrived', async () => {
+      await seedVersion1Refund(100);
+
+      await expectRefundsAfterThreeDays([100]);
+    });
 
     it('is not sent again when the look-up finds it', async () => {
-      await sendVersion1Request(`${refund.id}:1`);
+      const refund = await seedVersion1Refund(100);
+      await sendVersion1Request(refund, `${refund.id}:1`);
 
-      await expectOneRefundAfterThreeDays();
+      await expectRefundsAfterThreeDays([100]);
     });
 
     it('is not sent again when the look-up misses it', async () => {
-      await sendVersion1Request('key-that-the-processor-did-not-index');
+      await sendVersion1Request(await seedVersion1Refund(100), UNINDEXED_KEY);
 
-      await expectOneRefundAfterThreeDays();
+      await expectRefundsAfterThreeDays([100]);
+    });
+
+    it.each([
+      [30, 60, 0, [30, 60]],
+      [30, 60, 1, [60, 30]],
+      [60, 30, 0, [60, 30]],
+      [60, 30, 1, [30, 60]],
+      [50, 50, 0, [50, 50]],
+      [50, 50, 1, [50, 50]],
+    ])(
+      'pays %i and %i once each when the look-up misses the one at index %i',
+      async (firstCents, secondCents, sentIndex, expectedAmounts) => {
+        const refunds = [
+          await seedVersion1Refund(firstCents),
+          await seedVersion1Refund(secondCents, 'request-2'),
+        ];
+        await sendVersion1Request(refunds[sentIndex], UNINDEXED_KEY);
+
+        await expectRefundsAfterThreeDays(expectedAmounts);
+      },
+    );
+
+    it('is not sent again beside an unsent refund of the same amount', async () => {
+      await sendVersion1Request(await seedVersion1Refund(50), UNINDEXED_KEY);
+      await refundAmount(50, 'request-2');
+
+      await expectRefundsAfterThreeDays([50, 50]);
     });
   });
 
