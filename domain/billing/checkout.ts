@@ -1,9 +1,9 @@
-import {sortBy} from 'es-toolkit';
+import {sortBy, sumBy} from 'es-toolkit';
 import type {CouponTerms} from '../schemas/coupon';
 import type {Operator} from '../schemas/fleet';
 import type {Checkout} from '../schemas/receipt';
 import {isCouponExpired} from './coupon';
-import {calculateIncludedTax, calculatePercentage, sumCents} from './money';
+import {calculateIncludedTax, calculatePercentage} from './money';
 
 export const DEFAULT_MINIMUM_CHARGE_CENTS = 50;
 
@@ -38,9 +38,7 @@ interface ValuedCoupon {
 export function calculateCheckout(input: CheckoutInput): Checkout {
   const {taxRatePct, pricesIncludeTax: isTaxIncluded = false} = input.operator;
   const appliedCoupons = selectCoupons(input);
-  const discountCents = sumCents(
-    appliedCoupons.map(coupon => coupon.discountCents),
-  );
+  const discountCents = sumBy(appliedCoupons, coupon => coupon.discountCents);
   const discountedCents = input.subtotalCents - discountCents;
   const taxCents = isTaxIncluded
     ? calculateIncludedTax(discountedCents, taxRatePct)
@@ -100,8 +98,8 @@ function selectCoupons(input: CheckoutInput): Checkout['appliedCoupons'] {
     applyCoupons(coupons.slice(0, index + 1), input),
   );
   const [bestSelection = []] = sortBy(selections, [
-    selection => -sumCents(selection.map(coupon => coupon.discountCents)),
-    selection => sumCents(selection.map(coupon => coupon.valueCents)),
+    selection => -sumBy(selection, coupon => coupon.discountCents),
+    selection => sumBy(selection, coupon => coupon.valueCents),
   ]);
   return bestSelection.map(({code, discountCents}) => ({code, discountCents}));
 }

@@ -1,8 +1,8 @@
+import {sumBy} from 'es-toolkit';
 import {isStartOfDay} from '../booking/bookingFormat';
 import {formatBikeType, formatInstant} from '../localization/format';
 import type {Locale} from '../localization/locale';
 import type {Receipt} from '../schemas/receipt';
-import {sumCents} from './money';
 
 /** Bounds a query for a user's receipts that are unpaid or await the processor. */
 export const MAX_OPEN_RECEIPT_COUNT = 50;
@@ -34,11 +34,10 @@ export function getWalletDebitCents({
 export function getRefundableAmounts(receipt: Receipt) {
   const {paymentState, refunds} = receipt;
   const walletCents =
-    getWalletDebitCents(receipt) -
-    sumCents(refunds.map(refund => refund.walletCents));
+    getWalletDebitCents(receipt) - sumBy(refunds, refund => refund.walletCents);
   const cardCents =
     (paymentState === 'paid' ? receipt.cardCents : 0) -
-    sumCents(refunds.map(refund => refund.cardCents));
+    sumBy(refunds, refund => refund.cardCents);
   // A negative walletCents is a card amount that was already credited to the wallet as topUpCents.
   return {
     walletCents: Math.max(0, walletCents),

@@ -1,7 +1,7 @@
+import {sumBy} from 'es-toolkit';
 import {formatPercent, formatTaxLabel} from '../localization/format';
 import type {Locale} from '../localization/locale';
 import type {Checkout, Receipt} from '../schemas/receipt';
-import {sumCents} from './money';
 import {formatReceiptLine, type ReceiptText} from './receiptLines';
 
 export interface ReceiptRow extends ReceiptText {
@@ -99,7 +99,7 @@ function getSourceRows(
 ): ReceiptRow[] {
   const {t} = locale;
   const {refunds = [], walletCents, topUpCents, waivedCents} = checkout;
-  const cancelledCents = sumCents(refunds.map(refund => refund.debtCents));
+  const cancelledCents = sumBy(refunds, refund => refund.debtCents);
   return [
     {label: t('billing.row.walletCredit'), cents: walletCents + topUpCents},
     {

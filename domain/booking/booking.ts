@@ -1,3 +1,4 @@
+import {sortBy} from 'es-toolkit';
 import {calculatePercentage} from '../billing/money';
 import type {
   Booking,
@@ -50,14 +51,11 @@ export function getPeakBookedQuantity(
     .flatMap(booking => [
       {instant: booking.windowStart, delta: booking.quantity},
       {instant: booking.windowEnd, delta: -booking.quantity},
-    ])
-    // At one instant, ends sort before starts, so adjacent windows do not overlap.
-    .sort(
-      (left, right) => left.instant - right.instant || left.delta - right.delta,
-    );
+    ]);
   let bookedQuantity = 0;
   let peakQuantity = 0;
-  for (const {delta} of changes) {
+  // At one instant, ends sort before starts, so adjacent windows do not overlap.
+  for (const {delta} of sortBy(changes, ['instant', 'delta'])) {
     bookedQuantity += delta;
     peakQuantity = Math.max(peakQuantity, bookedQuantity);
   }

@@ -1,3 +1,4 @@
+import {range} from 'es-toolkit';
 import {getOpeningStatus} from '../fleet/fleetHours';
 import {MAX_BOOKING_ADVANCE_DAYS, MAX_BOOKING_DAY_COUNT} from '../limits';
 import {moment} from '../moment';
@@ -9,9 +10,9 @@ export const HALF_DAY_HOURS = 4;
 
 const DATE_PATTERN = 'YYYY-MM-DD';
 
-const HALF_HOUR_TIMES = Array.from({length: 24}, (_, hour) =>
-  String(hour).padStart(2, '0'),
-).flatMap(hour => [`${hour}:00`, `${hour}:30`]);
+const HALF_HOUR_TIMES = range(24)
+  .map(hour => String(hour).padStart(2, '0'))
+  .flatMap(hour => [`${hour}:00`, `${hour}:30`]);
 
 type FleetSchedule = Pick<Fleet, 'hours' | 'timezone'>;
 

@@ -1,5 +1,7 @@
 // Messages are ASCII JSON. A frame is a binary string: one character for each byte.
 
+import {chunk, clamp} from 'es-toolkit';
+
 const LENGTH_PREFIX_BYTES = 2;
 const ATT_HEADER_BYTES = 3;
 const MIN_FRAME_BYTES = 20;
@@ -7,19 +9,17 @@ const MAX_FRAME_BYTES = 512;
 
 /** Prefixes `message` with its big-endian 16-bit length and splits it to fit `mtu`. */
 export function encodeFrames(message: string, mtu: number): string[] {
-  const frameBytes = Math.min(
+  const frameBytes = clamp(
+    mtu - ATT_HEADER_BYTES,
+    MIN_FRAME_BYTES,
     MAX_FRAME_BYTES,
-    Math.max(MIN_FRAME_BYTES, mtu - ATT_HEADER_BYTES),
   );
   const bytes =
     String.fromCharCode(
       Math.floor(message.length / 256),
       message.length % 256,
     ) + message;
-  return Array.from(
-    {length: Math.ceil(bytes.length / frameBytes)},
-    (_, index) => bytes.slice(index * frameBytes, (index + 1) * frameBytes),
-  );
+  return chunk(bytes.split(''), frameBytes).map(frame => frame.join(''));
 }
 
 /** The message that `frames` carry, or null while frames are missing. */

@@ -1,4 +1,4 @@
-import {sumCents} from '../billing/money';
+import {sumBy} from 'es-toolkit';
 import {getRideCostLines} from '../billing/receiptLines';
 import type {ReceiptLine} from '../schemas/receiptLine';
 import type {FinishedRide} from '../schemas/ride';
@@ -92,6 +92,6 @@ function getFeeLines({chargedFeeCents}: FinishedRide): ReceiptLine[] {
 function createWaiverLine(chargeLines: ReceiptLine[]): ReceiptLine {
   return {
     kind: 'fault_waiver',
-    cents: sumCents(chargeLines.map(line => -line.cents)),
+    cents: sumBy(chargeLines, line => -line.cents),
   };
 }

@@ -1,4 +1,4 @@
-import {delay, random} from 'es-toolkit';
+import {delay, Mutex, random} from 'es-toolkit';
 import {GrpcStatus} from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import {z} from 'zod';
@@ -51,21 +51,22 @@ export async function retryOnConflict<Result>(
  * For a transaction on a document that several users write. An instance runs the
  * transactions of one `queueKey` in sequence, so they conflict only with other instances.
  */
-export async function runContendedTransaction<Result>(
+export function runContendedTransaction<Result>(
   {firestore, transactionQueues}: Dependencies,
   queueKey: string,
   runBody: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  const previousTail = transactionQueues.get(queueKey);
-  const result = retryOnConflict(async () => {
-    await previousTail;
+  const mutex = transactionQueues.get(queueKey) ?? new Mutex();
+  transactionQueues.set(queueKey, mutex);
+  const acquisition = mutex.acquire();
+  return retryOnConflict(async () => {
+    // Awaited here, so that the wait counts towards RETRY_TIMEOUT_MS.
+    await acquisition;
     return runTransaction(firestore, runBody);
+  }).finally(() => {
+    mutex.release();
+    if (!mutex.isLocked) {
+      transactionQueues.delete(queueKey);
+    }
   });
-  const tail = Promise.allSettled([result]);
-  transactionQueues.set(queueKey, tail);
-  await tail;
-  if (transactionQueues.get(queueKey) === tail) {
-    transactionQueues.delete(queueKey);
-  }
-  return result;
 }

@@ -1,3 +1,4 @@
+import type {Mutex} from 'es-toolkit';
 import type {App} from 'firebase-admin/app';
 import {type Auth, getAuth} from 'firebase-admin/auth';
 import {type Firestore, getFirestore} from 'firebase-admin/firestore';
@@ -17,8 +18,8 @@ export interface Dependencies {
   cardProcessor: CardProcessor;
   lockGateway: LockGateway;
   mailer: Mailer;
-  /** The tail of each queue of `runContendedTransaction`. */
-  transactionQueues: Map<string, Promise<unknown>>;
+  /** By the `queueKey` of `runContendedTransaction`. */
+  transactionQueues: Map<string, Mutex>;
   getCurrentTimeMs: () => number;
 }
 

@@ -1,3 +1,4 @@
+import {clamp} from 'es-toolkit';
 import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../../domain/time';
 import type {UnknownOutcome} from '../clients/cardProcessor';
 
@@ -63,9 +64,9 @@ export function getReconciliationTime(
   nowMs: number,
   startedAt = nowMs,
 ): number {
-  const delayMs = Math.max(
-    MIN_RECONCILIATION_DELAY_MS,
-    Math.round((nowMs - startedAt) / 4),
+  const delayMs = Math.round((nowMs - startedAt) / 4);
+  return (
+    nowMs +
+    clamp(delayMs, MIN_RECONCILIATION_DELAY_MS, MAX_RECONCILIATION_DELAY_MS)
   );
-  return nowMs + Math.min(delayMs, MAX_RECONCILIATION_DELAY_MS);
 }

@@ -1,9 +1,8 @@
-import {pick} from 'es-toolkit';
+import {pick, sumBy} from 'es-toolkit';
 import {
   calculateCheckout,
   type CheckoutInput,
 } from '../../../domain/billing/checkout';
-import {sumCents} from '../../../domain/billing/money';
 import {getWalletDebitCents} from '../../../domain/billing/receipt';
 import {formatOperatorName} from '../../../domain/localization/format';
 import {getUserLocale} from '../../../domain/localization/locale';
@@ -63,7 +62,7 @@ export async function writeSettlement(
   const {firestore, getCurrentTimeMs} = dependencies;
   const {receiptId, userId, operator, lines, isPayerPresent} = request;
   const receiptRef = getReceiptRef(firestore, receiptId);
-  const subtotalCents = sumCents(lines.map(line => line.cents));
+  const subtotalCents = sumBy(lines, line => line.cents);
   const order = {subtotalCents, operator, nowMs: request.couponTimeMs};
   const [storedReceipt, {user, checkout}, methods] = await Promise.all([
     transaction.get(receiptRef),

@@ -1,7 +1,6 @@
-import {compact} from 'es-toolkit';
+import {compact, sumBy} from 'es-toolkit';
 import {FieldValue} from 'firebase-admin/firestore';
 import {calculateCheckout} from '../../../domain/billing/checkout';
-import {sumCents} from '../../../domain/billing/money';
 import {
   getLateFeeBill,
   getOrganizerReceiptId,
@@ -148,8 +147,7 @@ async function refundExcess(
   });
   // `writeRefund` adds each `debtCents` to `waivedCents`.
   const waivedCents =
-    receipt.waivedCents -
-    sumCents(receipt.refunds.map(refund => refund.debtCents));
+    receipt.waivedCents - sumBy(receipt.refunds, refund => refund.debtCents);
   const amountCents =
     receipt.totalCents - waivedCents - ride.correctedCents - totalCents;
   if (amountCents <= 0) {

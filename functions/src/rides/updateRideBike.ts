@@ -1,10 +1,10 @@
+import {isEqual} from 'es-toolkit';
 import type {
   DocumentData,
   DocumentSnapshot,
   Firestore,
 } from 'firebase-admin/firestore';
 import assert from 'node:assert';
-import {isDeepStrictEqual} from 'node:util';
 import {getRideBikeState} from '../../../domain/ride/rideBikeState';
 import {isHoldingBike} from '../../../domain/ride/rideState';
 import type {Bike} from '../../../domain/schemas/fleet';
@@ -53,7 +53,7 @@ export function updateRideBike(
   nextRide: Ride,
 ): void {
   const bikeState = getRideBikeState(nextRide);
-  if (!bike || isDeepStrictEqual(bikeState, getRideBikeState(previousRide))) {
+  if (!bike || isEqual(bikeState, getRideBikeState(previousRide))) {
     return;
   }
   const bikeRef = getLenientBikeRef(firestore, nextRide);

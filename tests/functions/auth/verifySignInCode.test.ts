@@ -1,3 +1,4 @@
+import {range} from 'es-toolkit';
 import {MINUTE_MS, SECOND_MS} from '../../../domain/time';
 import {getCodeRecordRef, loadUser} from '../../../functions/src/data/users';
 import {buildPhoneLocale} from '../../support/builders/locale';
@@ -94,7 +95,7 @@ it('evaluates at most five of 30 parallel guesses on two instances', async () =>
   };
 
   const reasons = await Promise.all(
-    Array.from({length: 30}, (_, index) =>
+    range(30).map(index =>
       submitCode(
         index % 2 === 0 ? server : otherInstance,
         getIncorrectCode(code, index + 1),

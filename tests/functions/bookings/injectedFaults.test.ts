@@ -1,5 +1,5 @@
+import {range, sum} from 'es-toolkit';
 import {createRandom} from '../../../dev/seed/createRandom';
-import {sumCents} from '../../../domain/billing/money';
 import type {RefusalReason} from '../../../domain/callables/refusals';
 import {
   completeFinishedBookings,
@@ -25,7 +25,7 @@ import {endRide, startActiveRide} from '../../support/server/rides';
 import {seedRiderWithCard, setMinute} from '../../support/server/rideScenario';
 import {setUpServer} from '../../support/server/server';
 
-const USER_IDS = Array.from({length: 8}, (_, index) => `user-${index}`);
+const USER_IDS = range(8).map(index => `user-${index}`);
 const FAULT_KINDS = ['decline', 'server_error', 'lost_reply'] as const;
 const START_REFUSAL_REASONS = {
   prepaid: ['booking_payment_pending', 'booking_not_found'],
@@ -121,7 +121,7 @@ it.each([1, 2])(
       );
     expect(chargeableBookings).not.toEqual([]);
     const {charges, refunds} = await readMoneyState(server);
-    expect(sumCents(charges) - sumCents(refunds)).toBe(
+    expect(sum(charges) - sum(refunds)).toBe(
       chargeableBookings.length * CARD_CENTS,
     );
   },

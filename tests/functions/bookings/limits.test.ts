@@ -1,3 +1,4 @@
+import {range} from 'es-toolkit';
 import {cancelBooking} from '../../../functions/src/bookings/cancelBooking';
 import {
   bookBikes,
@@ -57,10 +58,7 @@ it('keeps one bike for the organizer', () =>
 it('refuses the booking whose invites would exceed 60 emails an hour', async () => {
   const draft = {
     quantity: 20,
-    riderEmails: Array.from(
-      {length: 19},
-      (_, index) => `rider${index}@example.com`,
-    ),
+    riderEmails: range(19).map(index => `rider${index}@example.com`),
   };
   for (let index = 0; index < 3; index += 1) {
     await bookBikes(server, draft);

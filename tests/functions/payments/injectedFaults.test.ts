@@ -1,3 +1,4 @@
+import {range} from 'es-toolkit';
 import {faultKindSchema} from '../../../dev/cardProcessor/faults';
 import {createRandom} from '../../../dev/seed/createRandom';
 import {createCardProcessor} from '../../../functions/src/clients/cardProcessor';
@@ -92,17 +93,14 @@ async function runCheckout(
 }
 
 async function runConcurrentCheckouts(server: TestServer, seed: number) {
-  const userIds = Array.from(
-    {length: USER_COUNT},
-    (_, index) => `rider-${index}`,
-  );
+  const userIds = range(USER_COUNT).map(index => `rider-${index}`);
   for (const userId of userIds) {
     await seedPayer(server, userId);
   }
   injectFaults(server, seed);
   await Promise.all(
     userIds.flatMap(userId =>
-      Array.from({length: CHECKOUTS_PER_USER}, (_, index) =>
+      range(CHECKOUTS_PER_USER).map(index =>
         retryOnContention(() =>
           runCheckout(server, seed, userId, `${userId}-order-${index}`),
         ),

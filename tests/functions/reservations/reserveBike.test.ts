@@ -1,3 +1,4 @@
+import {range} from 'es-toolkit';
 import {getBikeRef} from '../../../functions/src/data/fleets';
 import {getFleetAccessRef} from '../../../functions/src/data/users';
 import {cancelReservation} from '../../../functions/src/rides/reservations/cancelReservation';
@@ -183,7 +184,7 @@ describe('repeats', () => {
 
 describe('races', () => {
   it('leaves exactly one holder when 10 reservations race 10 starts', async () => {
-    const userIds = Array.from({length: 20}, (_, index) => `rider-${index}`);
+    const userIds = range(20).map(index => `rider-${index}`);
     for (const userId of userIds) {
       await seedRiderWithCard(server, userId);
     }

@@ -1,3 +1,4 @@
+import {range} from 'es-toolkit';
 import {DEMO_CITY_CENTER} from '../../../dev/seed/demoCityCenter';
 import {offsetPosition} from '../../../domain/geo/bounds';
 import {convertGeoJsonToGeofence} from '../../../domain/geo/geofence';
@@ -14,7 +15,7 @@ import {setUpServer} from '../../support/server/server';
 const server = setUpServer();
 
 function createRing(positionCount: number, radiusMeters: number) {
-  return Array.from({length: positionCount}, (_, index) => {
+  return range(positionCount).map(index => {
     const angle =
       (2 * Math.PI * (index % (positionCount - 1))) / (positionCount - 1);
     const {lat, lng} = offsetPosition(DEMO_CITY_CENTER, {
