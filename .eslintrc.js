@@ -45,13 +45,14 @@ const FULL_TIME_ZONE_DATA = {
   message: 'Import domain/moment; the full data set adds 680 KB.',
 };
 
-// In both lists, a directory imports only from the directories before it.
+// In both lists, an entry imports only from the entries before it.
 const APP_LAYERS = ['services', 'redux', 'hooks', 'screens', 'navigators'];
 const SERVER_LAYERS = [
   ...['clients', 'core', 'data'],
   ...['mail', 'notifications', 'photos'],
   ...['auth', 'payments', 'fleets', 'support'],
   ...['bookings', 'rides', 'account', 'links'],
+  ...['handlers.ts', 'cloudFunctions.ts', 'index.ts'],
 ];
 const TEST_FILES = ['tests/**', '**/*.test.ts', '**/*.test.tsx'];
 
@@ -142,6 +143,15 @@ module.exports = {
             zones: [
               ...createLayerZones('src', APP_LAYERS),
               ...createLayerZones('functions/src', SERVER_LAYERS),
+              {
+                target: './functions/src/rides/*.ts',
+                from: './functions/src/rides/reservations',
+              },
+              {
+                target: './functions/src/rides/locationShares',
+                from: './functions/src/rides',
+                except: ['./locationShares'],
+              },
               {
                 target: './src/components',
                 from: APP_LAYERS.map(name => `./src/${name}`),

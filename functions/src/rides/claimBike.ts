@@ -11,7 +11,7 @@ import {createRequestError} from '../core/requestError';
 import type {Transaction} from '../core/transaction';
 import {getReservationRef} from '../data/rides';
 import {getUserRef} from '../data/users';
-import {releaseReservation} from './reservations/reservations';
+import {releaseReservation} from './bikeClaims';
 import {assertCanStart, type StartContext} from './startEligibility';
 
 interface BikeClaim {

@@ -20,10 +20,9 @@ import {getPhotoRef} from '../data/photos';
 import {getOpenRideRef, getRideRef} from '../data/rides';
 import {verifyPaymentMethod} from '../payments/paymentMethods';
 import {loadAllowances} from './allowances';
-import {recordLatestRide} from './bikeClaims';
+import {isReservationActive, recordLatestRide} from './bikeClaims';
 import {claimBike} from './claimBike';
 import {loadRideSession} from './getRideSession';
-import {isReservationActive} from './reservations/reservations';
 import {
   assertCanStart,
   loadStartContext,

@@ -3,7 +3,7 @@ import type {Dependencies} from '../../core/dependencies';
 import {createRequestError} from '../../core/requestError';
 import {runTransaction} from '../../core/transaction';
 import {getReservationRef} from '../../data/rides';
-import {releaseReservation} from './reservations';
+import {releaseReservation} from '../bikeClaims';
 
 /** `reservationId` keeps a delayed repeat from cancelling a newer reservation. */
 export function cancelReservation(

@@ -15,6 +15,7 @@ import {createRequestError} from '../../core/requestError';
 import {runTransaction} from '../../core/transaction';
 import {assertNoRideInProgress, getReservationRef} from '../../data/rides';
 import {verifyPaymentMethod} from '../../payments/paymentMethods';
+import {isReservationActive} from '../bikeClaims';
 import {claimBike} from '../claimBike';
 import {
   assertCanStart,
@@ -22,7 +23,6 @@ import {
   loadStartTerms,
   type StartContext,
 } from '../startEligibility';
-import {isReservationActive} from './reservations';
 
 /** A repeat, or a new request for the bike that the user holds, returns the first reservation. */
 export async function reserveBike(
