@@ -4,9 +4,12 @@ import {act, renderHook} from '@testing-library/react-native';
 import type {PropsWithChildren} from 'react';
 import {Provider} from 'react-redux';
 import {createOfflineStore} from '../../tests/support/app/offlineStore';
+import {callFunction} from '../redux/api/requests';
 import {connectivityChanged} from '../redux/features/deviceSlice';
 import {ServicesContext} from './useServices';
 import {type SubmitOptions, useSubmit} from './useSubmit';
+
+jest.mock('../redux/api/requests');
 
 const Stack = createNativeStackNavigator();
 const sendRequest = jest.fn();
@@ -113,6 +116,21 @@ it('does not retry after an unmount', async () => {
   await advanceTime(600_000);
 
   expect(sendRequest).toHaveBeenCalledTimes(1);
+});
+
+it('skips the remaining calls of a submit that a later one supersedes', async () => {
+  sendRequest.mockImplementationOnce(async (_draft, callServer) => {
+    await replyAfter15Seconds();
+    return callServer('reportProblem', {});
+  });
+  const form = await openForm();
+  await form.submitDraft();
+  await advanceTime(10_000);
+
+  await form.submitDraft();
+  await advanceTime(5_000);
+
+  expect(callFunction).not.toHaveBeenCalled();
 });
 
 describe.each([

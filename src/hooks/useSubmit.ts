@@ -152,7 +152,10 @@ export function useSubmit<Draft = void, Result = unknown>(
     }
     const callServer: CallServer = (name, input) => {
       const data = {requestId, ...input} as CallableRequest<typeof name>;
-      return callFunction(firebase, name, data);
+      // After a slow upload, a superseded submit would overwrite the edited draft on the server.
+      return abortController.current?.signal === signal
+        ? callFunction(firebase, name, data)
+        : Promise.reject(NOT_SENT.failure);
     };
     isSubmitBlocked.current = true;
     setOutcome(undefined);
