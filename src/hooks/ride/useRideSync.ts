@@ -25,7 +25,7 @@ const RECOVERY_INTERVAL_MS = 3 * SECOND_MS;
 export function useRideSync(): void {
   const isOnline = useAppSelector(selectIsOnline);
   useRideListener();
-  useLockCheck(isOnline);
+  useLockPolling(isOnline);
   useSessionRecovery(isOnline);
   useGeometryUpdates(isOnline);
 }
@@ -42,7 +42,7 @@ function useRideListener() {
 }
 
 /** Polls the lock while the outcome of a command is unknown. */
-function useLockCheck(isOnline: boolean) {
+function useLockPolling(isOnline: boolean) {
   const dispatch = useAppDispatch();
   const isUnknown = useAppSelector(selectIsLockStateUnknown);
   const [foregroundCount, countForeground] = useReducer(count => count + 1, 0);

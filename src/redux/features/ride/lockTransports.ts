@@ -1,4 +1,4 @@
-import {delay} from 'es-toolkit';
+import {delay, noop} from 'es-toolkit';
 import {
   COMMAND_LIFETIME_MS,
   createLockRequest,
@@ -125,7 +125,7 @@ export function pollLock(signal: AbortSignal): AppThunk<Promise<void>> {
     let delayMs = MIN_POLL_DELAY_MS;
     while (!signal.aborted) {
       await dispatch(readLock());
-      await delay(delayMs);
+      await delay(delayMs, {signal}).catch(noop);
       delayMs = Math.min(2 * delayMs, MAX_POLL_DELAY_MS);
     }
   };
@@ -168,7 +168,7 @@ function assertCanEnd(
   };
 }
 
-/** Queues the signed facts of the reply. */
+/** Queues the reply's signed acknowledgements and refusal as ride events. */
 function exchangeBluetoothMessage(
   ride: Ride,
   command: RideCommand | null,
