@@ -11,7 +11,7 @@ function renderCalendar(languageTag: string) {
       <BookingCalendar
         period={{kind: 'full_day', startDate: ''}}
         startDateRange={{minDate: '2027-05-10', maxDate: '2027-06-20'}}
-        onSelectDate={noop}
+        onChange={noop}
       />
     </LocaleContext>,
   );
