@@ -3,7 +3,7 @@ import type {User} from '../schemas/user';
 /** The version of the text in the `legal` catalogues. */
 export const CURRENT_AGREEMENT_VERSION = '2027-01-08';
 
-/** Removing a version asks the riders who signed it to sign again. */
+/** A user whose `agreementVersion` is not listed must sign again. */
 export const ACCEPTED_AGREEMENT_VERSIONS = [
   '2027-01',
   CURRENT_AGREEMENT_VERSION,
@@ -15,7 +15,7 @@ export function hasAcceptedSignature({agreementVersion}: User): boolean {
   );
 }
 
-/** The user document as it stands after the first sign-in. */
+/** The initial user document, written at the first sign-in. */
 export function createUserDocument(
   fields: Pick<User, 'id' | 'email' | 'currency' | 'phoneLocale' | 'createdAt'>,
 ): User {

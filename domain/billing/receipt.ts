@@ -21,7 +21,7 @@ export function formatReceiptStatus(
   return t(`billing.status.${status}`);
 }
 
-/** What the receipt has taken from the wallet, before refunds. */
+/** The receipt's wallet debit, before refunds. */
 export function getWalletDebitCents({
   paymentState,
   walletCents,
@@ -30,7 +30,7 @@ export function getWalletDebitCents({
   return paymentState === 'paid' ? walletCents : walletCents + topUpCents;
 }
 
-/** What the wallet and the card have paid, less their refunds, pending ones included. */
+/** The wallet and card debits, less their refunds, pending ones included. */
 export function getRefundableAmounts(receipt: Receipt) {
   const {paymentState, refunds} = receipt;
   const walletCents =

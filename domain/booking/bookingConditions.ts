@@ -63,7 +63,7 @@ export function formatUnlockHours(
       });
 }
 
-/** What remains of a first day that has begun, which costs as much as a whole one; else null. */
+/** The remaining time of a first day that has begun, which has the full price; else null. */
 export function formatFirstDayRemainder(
   {t}: Locale,
   {kind, windowStart, timezone}: BookingTerms,

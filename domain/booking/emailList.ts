@@ -12,7 +12,7 @@ interface EmailList {
   invalidEntries: string[];
 }
 
-/** Reads addresses as people type them or paste them from a mail client. */
+/** Parses a typed address list, or one pasted from a mail client. */
 function parseEmailList(text: string): EmailList {
   const entries = text
     .replace(QUOTED_NAME_PATTERN, '')

@@ -18,7 +18,7 @@ import {bikeTypeSchema} from '../schemas/fleet';
 import {pricingSchema} from '../schemas/pricing';
 import {checkoutSchema} from '../schemas/receipt';
 
-/** What the rider chooses, before any price is known. */
+/** The input of a booking, without prices. */
 export const bookingDraftSchema = z.object({
   fleetId: externalIdSchema,
   bikeType: bikeTypeSchema,

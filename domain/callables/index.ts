@@ -31,12 +31,12 @@ type Callables = typeof callables;
 
 export type CallableName = keyof Callables;
 
-/** What the app sends. */
+/** The request before validation. */
 export type CallableRequest<Name extends CallableName> = z.input<
   Callables[Name]['input']
 >;
 
-/** What the handler receives: the request after validation. */
+/** The request after validation, which the handler receives. */
 export type CallableInput<Name extends CallableName> = z.output<
   Callables[Name]['input']
 >;

@@ -7,7 +7,7 @@ export const photoCallables = {
     input: z.object({
       photoId: idSchema,
       kind: photoKindSchema,
-      // Above the photo limit, so that the handler can answer `photo_too_large`.
+      // Above the photo limit, so that the handler can throw `photo_too_large`.
       jpegBase64: z.string().max(2 * MAX_PHOTO_BASE64_LENGTH),
     }),
     output: z.void(),

@@ -33,14 +33,14 @@ export function getCodeSpellings(input: string): string[] {
   if (firstCode === undefined) {
     return [];
   }
-  const readings = getZeroReadings(firstCode.toUpperCase());
-  const separatedCodes = readings.flatMap(getSeparatorSpellings);
+  const variants = getZeroVariants(firstCode.toUpperCase());
+  const separatedCodes = variants.flatMap(getSeparatorSpellings);
   return uniq([
     ...codes.flatMap(code => [code, code.toUpperCase()]),
     ...separatedCodes,
     ...separatedCodes.map(code => code.toLowerCase()),
-    ...readings.flatMap(getPaddedSpellings),
-    ...readings.flatMap(getHyphenatedSpellings),
+    ...variants.flatMap(getPaddedSpellings),
+    ...variants.flatMap(getHyphenatedSpellings),
   ]).slice(0, MAX_SPELLING_COUNT);
 }
 
@@ -66,7 +66,7 @@ function extractCodes(input: string): string[] {
   if (input.length > MAX_INPUT_LENGTH) {
     return [];
   }
-  const text = cleanText(input);
+  const text = normalizeInput(input);
   const codes = (getUrlValues(text) ?? [text])
     .map(value => value.replace(/^#/, '').trim())
     .filter(code => BIKE_CODE_PATTERN.test(code));
@@ -77,7 +77,7 @@ function extractCodes(input: string): string[] {
 }
 
 /** Normalizes full-width characters, invisible characters, dashes and white space. */
-function cleanText(input: string): string {
+function normalizeInput(input: string): string {
   return input
     .normalize('NFKC')
     .replace(/[\u200B-\u200F\u202A-\u202E\u2060]/g, '')
@@ -114,7 +114,7 @@ function compactCode(code: string): string {
 }
 
 /** "1OO2" → "1002", "1OO2". An O before the first digit can be a letter or a zero. */
-function getZeroReadings(code: string): string[] {
+function getZeroVariants(code: string): string[] {
   const replaceLetters = (text: string) => text.replaceAll('O', '0');
   return uniq([
     code.replace(/O*\d[\dO]*/g, replaceLetters),

@@ -4,7 +4,7 @@ import {type Bounds, type Position, positionSchema} from '../schemas/common';
 import type {Geofence, ParkingArea, Zone} from '../schemas/fleet';
 import {getOffset} from './bounds';
 
-/** GPS error exceeds the size of a typical bay, so near counts as inside. */
+/** A position within this distance counts as inside, because GPS error exceeds a parking area's size. */
 export const GEOFENCE_TOLERANCE_METERS = 20;
 
 type ParkingGeometry = Pick<ParkingArea, 'id' | 'polygon'>;

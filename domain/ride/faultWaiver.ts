@@ -2,7 +2,7 @@ import {COMMAND_LIFETIME_MS} from '../lock/lockProtocol';
 import type {Ride} from '../schemas/ride';
 import {MINUTE_MS, SECOND_MS} from '../time';
 
-/** Lets a rider who accepts the offer in its last second name the fault and close the lock. */
+/** The time after `getWaiverOfferDeadline` in which to report the fault and close the lock. */
 const GRACE_PERIOD_MS = 2 * MINUTE_MS;
 
 /** The end of the pricing's offer, whether or not the rider has a waiver left. */

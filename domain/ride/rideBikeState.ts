@@ -8,7 +8,7 @@ const MAX_FAULT_AGE_MS = 7 * DAY_MS;
 
 type BikeState = Pick<Bike, 'status' | 'lockState' | 'lat' | 'lng' | 'geohash'>;
 
-/** What other riders may see of the bike of `ride`: no position while it is with its rider. */
+/** The public fields of the bike of `ride`. The position is null from the unlock until the release. */
 export function getRideBikeState(ride: Ride): BikeState {
   const {state, startPosition, endPosition} = ride;
   if (ride.endReason === 'stuck_lock') {

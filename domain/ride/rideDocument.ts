@@ -11,7 +11,7 @@ interface RideOrigin extends Pick<Ride, 'id' | 'userId' | 'startPhotoUrl'> {
   nowMs: number;
 }
 
-/** An on-demand ride as it stands before its lock opens. */
+/** An on-demand ride in its initial state, `unlocking`. */
 export function createRideDocument({
   fleet,
   bike,

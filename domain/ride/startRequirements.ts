@@ -54,10 +54,10 @@ export function getStartBlocker({
   return null;
 }
 
-/** Beyond this distance the rider cannot see the bike. */
+/** A larger `distanceMeters` is beyond visual range, and needs the step `confirm_far`. */
 const MAX_START_DISTANCE_METERS = 100;
 
-/** What the main button does: unlock, open the photo step, or ask for confirmation before that step. */
+/** The main button's action: unlock, open the photo step, or ask for confirmation before that step. */
 type StartStep = 'unlock' | 'photo' | 'confirm_far' | 'confirm_unknown';
 
 interface StartStepInput {

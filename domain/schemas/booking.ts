@@ -60,7 +60,7 @@ export const OPEN_BOOKING_STATES = [
 
 export const CLOSED_BOOKING_STATES = ['completed', 'cancelled'] as const;
 
-/** What is booked and at what price, as a quote states it. */
+/** The fields that a quote and its booking share. */
 export const bookingTermsSchema = bookingWindowSchema.extend({
   fleetId: externalIdSchema,
   fleetName: z.string(),
@@ -99,7 +99,7 @@ export const bookingSchema = bookingTermsSchema.extend({
   riderUserIds: z.array(idSchema),
   /** The subset of `riderUserIds` that has not answered the invite. */
   pendingUserIds: z.array(idSchema),
-  /** These can read the booking, so that they can answer again. */
+  /** Invitees who declined. They keep read access, so that they can call `respondToInvite` again. */
   declinedUserIds: z.array(idSchema).optional(),
   /** When each invitee last accepted. A member without an entry joined at `createdAt`. */
   acceptedAtByUserId: z.record(idSchema, instantSchema).optional(),

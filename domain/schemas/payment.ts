@@ -14,7 +14,7 @@ export const paymentMethodKindSchema = z.enum([
 ]);
 export type PaymentMethodKind = z.infer<typeof paymentMethodKindSchema>;
 
-/** What the card processor discloses about a saved card. */
+/** The fields of a saved card that the card processor returns. */
 export const cardSummarySchema = z.object({
   /** The processor accepts it only with our key and this user's id. */
   token: z.string(),

@@ -86,7 +86,7 @@ const currentRideSchema = z.object({
   bleId: z.string(),
   bookingId: defaultToNull(idSchema),
   bookingWindowEnd: defaultToNull(instantSchema),
-  /** These four are copies taken at the start. */
+  /** `operator`, `pricing`, `outOfAreaFeeCents` and `requiresPhotos` are copied at the start. */
   operator: operatorSchema,
   pricing: pricingSchema,
   outOfAreaFeeCents: centsSchema,
@@ -97,7 +97,7 @@ const currentRideSchema = z.object({
   revision: z.number().int().nonnegative(),
   /** In sequence order. `deriveTimeline` computes the state and the times from it. */
   log: z.array(logEntrySchema).default([]),
-  /** That of the last entry of `log`. */
+  /** The `sequenceNumber` of the last entry of `log`. */
   sequenceNumber: sequenceNumberSchema,
   /** True once the lock has acknowledged `end` or `cancel`, or the operator has released the bike. */
   isLockReleased: z.boolean(),
@@ -117,7 +117,7 @@ const currentRideSchema = z.object({
   lockReadAt: defaultToNull(instantSchema),
   /** How far the lock's clock was behind the server's when it was first read open; 0 within network latency. */
   lockClockLagMs: defaultToNull(z.number().int()),
-  /** Since when, and where, the open lock has not moved. */
+  /** The start time and the position of the open lock's stationary interval. */
   standstill: defaultToNull(
     z.object({
       startedAt: instantSchema,
@@ -154,7 +154,7 @@ const currentRideSchema = z.object({
     .enum(['available', 'used'])
     .nullable()
     .default('available'),
-  /** What the rider reported as wrong with the bike. */
+  /** The `category` of the first `fault_report` event. */
   faultCategory: defaultToNull(problemCategorySchema),
   /** Null until the phone has reported the end. */
   confirmedFeeCents: defaultToNull(centsSchema),

@@ -66,7 +66,7 @@ import {notifyStaffReply} from './support/notifyStaffReply';
 import {reportProblem} from './support/reportProblem';
 import {submitFeedback} from './support/submitFeedback';
 
-/** These need no sign-in. Their handlers receive the caller's IP address instead of a user id. */
+/** Unauthenticated. Their handlers receive the caller's IP address instead of a user id. */
 export const PUBLIC_CALLABLE_NAMES: CallableName[] = [
   'requestSignInCode',
   'verifySignInCode',

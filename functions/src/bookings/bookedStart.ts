@@ -26,7 +26,7 @@ import {settleBooking} from './bookingSettlement';
 import {adjustBookedCapacity} from './capacity';
 import {countCoveredOpenRides} from './coverage';
 
-/** A booking that allowed a start in its version of `updateTime`. */
+/** `updateTime` is the version of `booking` that authorized the start. */
 interface StartBooking {
   booking: Booking;
   updateTime: Timestamp | undefined;
@@ -38,7 +38,7 @@ interface StartRequest {
   bike: Pick<Bike, 'fleetId' | 'type'>;
 }
 
-/** The booking that the rider chose, else a paid one, else null. Throws when the chosen one allows no start. */
+/** The booking of `bookingId`, else a paid one, else null. Throws when `bookingId` has a start blocker. */
 export async function findStartBooking(
   dependencies: Dependencies,
   userId: string,
@@ -148,7 +148,7 @@ async function authorizeStart(
   }
   const blocker = await findStartBlocker(dependencies, booking);
   if (blocker) {
-    throw createRequestError(blocker, `Booking ${id} allows no start`);
+    throw createRequestError(blocker, `Booking ${id} has blocker ${blocker}`);
   }
   return {booking, updateTime: snapshot.updateTime};
 }
@@ -185,7 +185,7 @@ function settleOpenBooking(
   });
 }
 
-/** Once for each payment method, however many riders try to unlock. */
+/** Idempotent by `booking.id` and the organizer's `defaultPaymentMethodId`. */
 async function notifyOrganizer(
   dependencies: Dependencies,
   booking: Booking,

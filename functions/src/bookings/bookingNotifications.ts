@@ -31,7 +31,7 @@ interface BookingNotification {
   user: User | null;
   title: string;
   body: string;
-  /** These two appear only in the mail. */
+  /** `extraParagraphs` and `link` appear only in the mail. */
   extraParagraphs?: string[];
   link?: MailMessage['link'];
 }

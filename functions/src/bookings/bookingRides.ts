@@ -57,10 +57,7 @@ export async function recordLateUnlock(
   return true;
 }
 
-/**
- * Call when the lock of `ride` gave no reply. Before the unlock, that counts as a failed
- * one: the rider can then only cancel the ride, which alone does not allow a refund.
- */
+/** Sets `hasFailedUnlock` before the unlock, because the ride's cancellation alone allows no refund. */
 export async function recordUnreachableLock(
   {firestore}: Dependencies,
   {bookingId, sequenceNumber}: Ride,

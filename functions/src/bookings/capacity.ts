@@ -53,7 +53,7 @@ export function adjustBookedCapacity(
   }
 }
 
-/** How many bikes can still be booked for the rest of the window, up to `MAX_BOOKING_QUANTITY`. */
+/** The remaining capacity for the rest of `poolWindow`, up to `MAX_BOOKING_QUANTITY`. */
 export async function countBookableBikes(
   dependencies: Dependencies,
   poolWindow: PoolWindow,
@@ -74,7 +74,7 @@ export async function reserveCapacity(
   if (booking.quantity > remainingCount) {
     throw createRequestError(
       'booking_capacity_exceeded',
-      `Quantity ${booking.quantity} exceeds the ${remainingCount} bikes that remain`,
+      `Quantity ${booking.quantity} exceeds remainingCount ${remainingCount}`,
       {remainingCount},
     );
   }

@@ -25,7 +25,7 @@ import {loadBookingOffer} from './loadBookingOffer';
 type BookingRequest = CallableInput<'createBooking'>;
 
 /**
- * One transaction takes the capacity and, for a prepaid booking, the coupons and the
+ * One transaction reserves the capacity and, for a prepaid booking, the coupons and the
  * wallet. Returns the stored booking if `bookingId` exists.
  */
 export async function insertBooking(
@@ -59,7 +59,7 @@ export async function insertBooking(
       return {booking: storedBooking, payment: null};
     }
     const [{payment, ...checkout}] = await Promise.all([
-      checkOutBooking(transaction, dependencies, booking),
+      settleOrQuoteBooking(transaction, dependencies, booking),
       applyUserLimits(transaction, dependencies, booking, riders.length),
       reserveCapacity(transaction, dependencies, booking),
     ]);
@@ -77,7 +77,7 @@ export async function insertBooking(
 }
 
 /** Settles a prepaid booking, and only quotes an at-unlock one. */
-async function checkOutBooking(
+async function settleOrQuoteBooking(
   transaction: Transaction,
   dependencies: Dependencies,
   booking: Booking,

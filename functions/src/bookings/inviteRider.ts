@@ -19,7 +19,7 @@ import {
 import {loadInvitee, queueInvite} from './inviteeNotifications';
 import {assertAcceptsRiders, saveRider} from './roster';
 
-/** Also sends the invite again to a rider who declined or has not answered. */
+/** Also resends an invite whose `inviteState` is `declined` or `sent`. */
 export function inviteRider(
   dependencies: Dependencies,
   userId: string,

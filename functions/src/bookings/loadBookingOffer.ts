@@ -16,7 +16,7 @@ import {loadUser} from '../data/users';
 import {loadFleet, loadOperator, loadPricing} from '../fleets/loadDocuments';
 import {assertCanBeInvited, findInvitee} from './findInvitee';
 
-/** Checks and prices `draft`. Capacity and payment are left to the caller. */
+/** Validates and prices `draft`. The caller checks capacity and payment. */
 export async function loadBookingOffer(
   dependencies: Dependencies,
   userId: string,

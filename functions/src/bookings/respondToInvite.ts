@@ -11,7 +11,7 @@ import {loadUser} from '../data/users';
 import {queueNotification} from '../notifications/queueNotification';
 import {assertAcceptsRiders, saveRider} from './roster';
 
-/** A rider who declined can accept again while the riders number fewer than `quantity`. */
+/** A `declined` invite can be accepted while the roster is below `getMaxInviteCount`. */
 export async function respondToInvite(
   dependencies: Dependencies,
   userId: string,

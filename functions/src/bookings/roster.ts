@@ -15,7 +15,7 @@ type RiderIdFields = Pick<Booking, 'riderUserIds' | 'pendingUserIds'>;
 export function assertAcceptsRiders(booking: Booking, nowMs: number): void {
   const blocker = getInviteBlocker(booking, nowMs);
   if (blocker) {
-    throw createRequestError(blocker, `Booking ${booking.id} takes no riders`);
+    throw createRequestError(blocker, `Booking ${booking.id}: ${blocker}`);
   }
 }
 

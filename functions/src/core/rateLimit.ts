@@ -15,7 +15,7 @@ const rateLimitSchema = z.object({
   deleteAt: z.custom<Timestamp>(),
 });
 
-/** Throws `rate_limited` unless `useCount` more uses fit. Returns the uses in the window. */
+/** Throws `rate_limited` if `useCount` more uses exceed `maxCount`. Returns the uses in the window. */
 export async function assertWithinRateLimit(
   transaction: Transaction,
   dependencies: Dependencies,

@@ -46,7 +46,7 @@ export async function getLinkResponse(
     : createNotFoundResponse(locale);
 }
 
-/** Only a sticker and an invite reach people without the app, so only they have store links. */
+/** Only the kinds `bike` and `invite` are opened without the app, so only they have `storeLinks`. */
 async function getTargetResponse(
   locale: Locale,
   dependencies: Dependencies,

@@ -22,7 +22,7 @@ interface BikeOffer {
   price: string;
 }
 
-/** What a browser shows for a bike's sticker. It has no position and no status. */
+/** The public page of `/bike/{code}`. It omits the bike's position and `status`. */
 export async function loadBikePage(
   locale: Locale,
   dependencies: Dependencies,

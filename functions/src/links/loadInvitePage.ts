@@ -14,7 +14,7 @@ import {getBookingRef, getRiderRef} from '../data/bookings';
 import {getFleetsRef} from '../data/fleets';
 import type {PageContent} from '../mail/renderMail';
 
-/** What a browser shows when the app did not take the link. Null for an unknown invite. */
+/** The public page of `/invite/{inviteId}`. Null for an unknown `inviteId`. */
 export async function loadInvitePage(
   locale: Locale,
   {firestore, getCurrentTimeMs}: Dependencies,

@@ -30,7 +30,7 @@ interface MailOptions {
   extraParagraphs?: string[];
 }
 
-/** A notification does not reach a closed app. The mail does, and ignores `notifPrefs`. */
+/** Only a running app receives a notification, so this also queues a mail, which ignores `notifPrefs`. */
 export function queueNotificationWithMail(
   writer: Writer,
   dependencies: Dependencies,

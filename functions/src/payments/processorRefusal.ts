@@ -39,7 +39,7 @@ export function createProcessorRefusal(failure: ProcessorFailure): HttpsError {
     case 'invalid_token':
       return createRequestError(
         'card_token_invalid',
-        'The card processor issued no such token to this user',
+        'The card processor returned status "invalid_token"',
       );
     case 'unknown':
       return createRequestError(

@@ -43,7 +43,7 @@ interface Settlement extends Checkout {
   payment: Payment | null;
 }
 
-/** What a settlement of `subtotalCents` would charge now. Writes nothing. */
+/** The checkout of `order` at the current time. Writes nothing. */
 export async function quoteCheckout(
   dependencies: Dependencies,
   userId: string,

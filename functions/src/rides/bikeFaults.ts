@@ -11,7 +11,7 @@ import {getRideRef} from '../data/rides';
 import {loadUserLocale} from '../data/users';
 import {queueRideProblemReport} from '../support/problemReports';
 
-/** Reports a new fault of the ride's bike to its operator, and marks the bike for the next rider. */
+/** Reports a new fault of the ride's bike to its operator, and sets the bike's `lastFault`. */
 export async function recordBikeFault(
   transaction: Transaction,
   dependencies: Dependencies,
@@ -32,7 +32,7 @@ export async function recordBikeFault(
     });
   }
   if (isReturnedAsFaulty(ride) && !isReturnedAsFaulty(previousRide)) {
-    await markBike(transaction, dependencies, ride, fault.category);
+    await writeLastFault(transaction, dependencies, ride, fault.category);
   }
 }
 
@@ -55,8 +55,8 @@ function isReturnedAsFaulty({failureReason, faultWaiver}: Ride): boolean {
   return failureReason === 'lock_did_not_open' || faultWaiver === 'granted';
 }
 
-/** One rider cannot take a bike out of service; a second rider's report does. */
-async function markBike(
+/** Sets `status` to `maintenance` only when the earlier fault has another `userId`. */
+async function writeLastFault(
   transaction: Transaction,
   {firestore, getCurrentTimeMs}: Dependencies,
   ride: Ride,

@@ -49,7 +49,7 @@ export async function authorizeStart(
     loadAllowances(dependencies, userId),
   ]);
   if (rideSnapshot.exists) {
-    throw new Error(`Ride ${rideId} exists already`);
+    throw new Error(`Ride ${rideId} already exists`);
   }
   const {user, fleet, bike} = context;
   const [terms, settingsBackup, startBooking, [capacityCheck]] =

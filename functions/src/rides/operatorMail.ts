@@ -11,7 +11,7 @@ import type {Transaction} from '../core/transaction';
 import {loadOperatorEmail} from '../data/fleets';
 import {queueMail} from '../mail/outbox';
 
-/** A shorter outage of a lock needs no mail. */
+/** The time without a lock reply after which `lock_unreachable` is mailed. */
 const MIN_OUTAGE_MS = 10 * MINUTE_MS;
 
 const ISSUE_TEXTS = {

@@ -207,14 +207,14 @@ async function recordReport(
   }
 
   const nextRide = await updateRide(dependencies, ride, (storedRide, nowMs) => {
-    const answeredRide = applyLockReply(
+    const loggedRide = applyLockReply(
       applyLockReply(storedRide, status, nowMs),
       reply,
       nowMs,
     );
     return isReportDisproved(report, reply, nowMs)
-      ? answeredRide
-      : applyEventWithPhoto(dependencies, answeredRide, report, nowMs);
+      ? loggedRide
+      : applyEventWithPhoto(dependencies, loggedRide, report, nowMs);
   });
   return {ride: nextRide, reply};
 }
