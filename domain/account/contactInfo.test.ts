@@ -48,7 +48,7 @@ it.each([
   ['\u202ETest\u200B Rider\u0000', 'Test Rider'],
   ['李', '李'],
   ['علی\u200Cرضا', 'علی\u200Cرضا'],
-])('keeps only the spelling of name case %#', (name, expected) => {
+])('strips invisible characters except joiners, case %#', (name, expected) => {
   expect(parseContactInfo({name}).data?.name).toBe(expected);
 });
 

@@ -91,7 +91,7 @@ describe('without stacking', () => {
 });
 
 describe('with stacking', () => {
-  it('takes each coupon on the original subtotal, largest first', () => {
+  it('calculates each coupon on the original subtotal, largest first', () => {
     const checkout = calculateTestCheckout({
       operator: stackingOperator,
       coupons: [tenPercent, fiveDollars],
@@ -176,7 +176,7 @@ describe('with pricesIncludeTax', () => {
     [1200, 20, 200],
     [400, 0, 0],
   ])(
-    'finds in %i at %d percent a tax of %i',
+    'calculates the tax in %i at %d percent as %i',
     (subtotalCents, taxRatePct, expectedCents) => {
       const operator = buildOperator({taxRatePct, pricesIncludeTax: true});
 

@@ -46,7 +46,7 @@ it('applies no cap when dailyCapCents is null', () => {
   expect(cost.costCents).toBe(2800);
 });
 
-it('rounds up once over the ride, not for each stretch between pauses', () => {
+it('rounds up once over the ride, not for each interval between pauses', () => {
   const cost = calculateRideCost(pricing, buildTimeline(5.25, [[0.25, 5]]));
 
   expect(cost.billableMinutes).toBe(1);

@@ -146,7 +146,7 @@ describe('isBookingImminent', () => {
 
 describe('getCancellationRule', () => {
   it.each<Case>([
-    ['allows it before windowStart', {}, windowStart - 1, 'allowed'],
+    ['is allowed before windowStart', {}, windowStart - 1, 'allowed'],
     [
       'depends on the bikes from windowStart',
       {},
@@ -154,36 +154,36 @@ describe('getCancellationRule', () => {
       'if_no_bike_available',
     ],
     [
-      'allows it in the window while unpaid',
+      'is allowed in the window while unpaid',
       {payMode: 'at_unlock', isPaid: false},
       windowStart,
       'allowed',
     ],
     [
-      'allows it after a failed unlock',
+      'is allowed after a failed unlock',
       {hasFailedUnlock: true},
       windowStart,
       'allowed',
     ],
     [
-      'allows it after the window when the unlock failed',
+      'is allowed after the window when the unlock failed',
       {hasFailedUnlock: true},
       windowEnd,
       'allowed',
     ],
     [
-      'refuses it after a ride',
+      'is refused after a ride',
       {hasFailedUnlock: true, endedRideCount: 1},
       windowStart,
       'refused',
     ],
     [
-      'refuses it during a ride',
+      'is refused during a ride',
       {openRideIds: ['ride-1']},
       windowStart,
       'refused',
     ],
-    ['refuses it after an unused window', {}, windowEnd, 'refused'],
+    ['is refused after an unused window', {}, windowEnd, 'refused'],
   ])('%s', (_title, overrides, nowMs, expected) => {
     expect(getCancellationRule(buildBooking(overrides), nowMs)).toBe(expected);
   });

@@ -32,7 +32,7 @@ it('reminds of a full day on the evening before and on its own evening', () => {
   ]);
 });
 
-it('has no reminder for an unanswered invite', () => {
+it('has no reminder for a user in pendingUserIds', () => {
   const booking = buildBooking({
     riderUserIds: ['organizer', 'invitee'],
     pendingUserIds: ['invitee'],

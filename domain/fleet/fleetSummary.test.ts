@@ -80,7 +80,7 @@ describe('districts', () => {
     ).toEqual([true]);
   });
 
-  it('number at most 32 for a boundary of 300 polygons', () => {
+  it('are limited to 32 for a boundary of 300 polygons', () => {
     const polygons = range(300).flatMap(
       index => createSquareEast(2000 * index).polygons,
     );

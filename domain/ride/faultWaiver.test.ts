@@ -38,9 +38,12 @@ it.each([
   [900, {jammedAt: getInstant(301)}, 'offered'],
   [60, {faultCategory: null}, 'offered'],
   [60, {faultWaiver: null}, null],
-])('leaves an end at second %i with %j %s', (second, overrides, expected) => {
-  expect(decideEnd(second, overrides).faultWaiver).toBe(expected);
-});
+])(
+  'sets faultWaiver at second %i with %j to %s',
+  (second, overrides, expected) => {
+    expect(decideEnd(second, overrides).faultWaiver).toBe(expected);
+  },
+);
 
 it('bills the organizer nothing for the late time and fee of a waived ride', () => {
   const ride = decideEnd(60, {

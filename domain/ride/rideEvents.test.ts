@@ -165,7 +165,7 @@ describe('a ride that is booked until minute 240', () => {
     [239, null],
     [245, getInstant(240)],
   ])(
-    'and has stood still until minute %i is idle from %s',
+    'with a standstill until minute %i has the idle time %s',
     (minute, expected) => {
       const ride = buildRide({
         ...booking,

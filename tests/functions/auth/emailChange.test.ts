@@ -30,7 +30,7 @@ function confirmChange(code: string) {
   });
 }
 
-it('moves the account to the new address and frees the old one', async () => {
+it('replaces the user email and its userEmails mapping', async () => {
   await confirmChange(await requestChange());
 
   expect((await loadUser(server.firestore, 'rider')).email).toBe(NEW_EMAIL);
@@ -40,7 +40,7 @@ it('moves the account to the new address and frees the old one', async () => {
   ).toBeNull();
 });
 
-it('sends the code to the new address and one notification to the old address', async () => {
+it('sends the code to the new address and one mail to the old address', async () => {
   const code = await requestChange();
   await confirmChange(code);
   await retryPendingMail(server.dependencies);
@@ -57,7 +57,7 @@ it('sends the code to the new address and one notification to the old address', 
   ]);
 });
 
-it('keeps markup and line breaks in the name as text in the notification', async () => {
+it('escapes markup and line breaks of the name in the mail', async () => {
   await getUserRef(server.firestore, 'rider').update({
     name: '<b>Rider</b>\r\nBcc: other@example.com',
   });
@@ -65,11 +65,11 @@ it('keeps markup and line breaks in the name as text in the notification', async
 
   await retryPendingMail(server.dependencies);
 
-  const notification = server.smtp.messages[1];
-  expect(notification.html).toContain(
+  const mail = server.smtp.messages[1];
+  expect(mail.html).toContain(
     '&lt;b&gt;Rider&lt;/b&gt;<br>Bcc: other@example.com',
   );
-  expect(notification.headers.has('bcc')).toBe(false);
+  expect(mail.headers.has('bcc')).toBe(false);
 });
 
 it('keeps the old address after an incorrect code', async () => {

@@ -40,7 +40,7 @@ it('creates an account for a new address', async () => {
   });
 });
 
-it('accepts a code until just before its tenth minute ends', async () => {
+it('accepts a code 1 ms before it expires', async () => {
   const code = await requestCode(server);
   server.clock.advanceTime(10 * MINUTE_MS - 1);
 

@@ -44,7 +44,7 @@ it('withholds the last bike from 60 minutes before the window', async () => {
   );
 });
 
-it('releases the last bike once the booking has its own', async () => {
+it('releases the last bike once the booking has an open ride', async () => {
   setMinute(server, 120);
   await requestRide(server, 'organizer', buildStart(1, bookingId));
 

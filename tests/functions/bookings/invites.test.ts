@@ -147,7 +147,7 @@ describe('respondToInvite', () => {
     });
   });
 
-  it('refuses a rider who declined once another has their bike', async () => {
+  it('refuses to accept a declined invite when the roster is full', async () => {
     await answerInvite(server, bookingId, 'declined');
     await sendInvite('other@example.com');
 
@@ -200,7 +200,7 @@ describe('respondToInvite', () => {
 });
 
 describe('inviteRider', () => {
-  it('invites a rider who declined again', async () => {
+  it('resets a declined invite to sent', async () => {
     await answerInvite(server, bookingId, 'declined');
 
     await sendInvite('invitee@example.com');

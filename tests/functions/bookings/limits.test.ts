@@ -49,7 +49,7 @@ it('refuses a bike type without pricing', () =>
     'booking_type_not_offered',
   ));
 
-it('keeps one bike for the organizer', () =>
+it('counts the organizer towards quantity', () =>
   expectRefusal(
     bookBikes(server, {quantity: 1, riderEmails: ['one@example.com']}),
     'invite_limit_reached',
@@ -67,7 +67,7 @@ it('refuses the booking whose invites would exceed 60 emails an hour', async () 
   await expectRefusal(bookBikes(server, draft), 'rate_limited');
 });
 
-it('refuses a third booking while two prepayments are unanswered', async () => {
+it('refuses a third booking while two prepayments are pending', async () => {
   await setProcessorFault(server, {operation: 'charge', kind: 'server_error'});
   await bookBikes(server);
   await bookBikes(server);

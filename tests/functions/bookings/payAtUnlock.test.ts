@@ -51,7 +51,7 @@ async function completeBooking() {
   await finishPendingPayments(server);
 }
 
-it('charges once when two riders unlock together', async () => {
+it('charges once when two riders unlock concurrently', async () => {
   await Promise.all([
     requestBookedRide('organizer', 1),
     requestBookedRide('invitee', 2),

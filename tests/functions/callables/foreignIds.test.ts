@@ -82,19 +82,22 @@ describe("the id of another user's document", () => {
     expect(await dumpDatabase(server)).toEqual(documents);
   });
 
-  it('is refused by submitRideEvent in an acknowledgement', async () => {
-    const documents = await dumpDatabase(server);
-    const acknowledgement = buildAcknowledgement({rideId: ownerIds.openRideId});
+  it.each(['acknowledgement', 'refusal'])(
+    'is refused by submitRideEvent in the event kind %s',
+    async kind => {
+      const documents = await dumpDatabase(server);
+      const record = buildAcknowledgement({rideId: ownerIds.openRideId});
 
-    await expectRefusal(
-      runCallable(server.dependencies, 'submitRideEvent', 'caller', {
-        rideId: callerIds.openRideId,
-        event: {kind: 'acknowledgement', acknowledgement},
-      }),
-      'ride_event_invalid',
-    );
-    expect(await dumpDatabase(server)).toEqual(documents);
-  });
+      await expectRefusal(
+        runCallable(server.dependencies, 'submitRideEvent', 'caller', {
+          rideId: callerIds.openRideId,
+          event: {kind, [kind]: {...record, error: 'mechanism_fault'}},
+        }),
+        'ride_event_invalid',
+      );
+      expect(await dumpDatabase(server)).toEqual(documents);
+    },
+  );
 });
 
 describe('a client-made id that another user has used', () => {

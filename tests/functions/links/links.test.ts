@@ -49,7 +49,7 @@ function getTexts(html: string) {
   return html.slice(html.indexOf('<h1')).match(/(?<=>)[^<\n]+/g);
 }
 
-describe('the page of a sticker', () => {
+describe('the page /bike/{code}', () => {
   const PATH = '/bike/04217';
 
   it('shows only the type, the operator and the price of 15 minutes with tax', async () => {
@@ -153,14 +153,14 @@ describe('the page of a sticker', () => {
       await requestPath('/bike/99999');
     });
 
-    it('answers that address with 429 and no bike', async () => {
+    it('returns 429 without the bike to that address', async () => {
       expect(await requestPath(PATH)).toMatchObject({
         status: 429,
         body: expect.not.stringContaining('Test Operator'),
       });
     });
 
-    it('answers another address with 200', async () => {
+    it('returns 200 to another address', async () => {
       expect(
         await requestPath(PATH, {clientAddress: '192.0.2.2'}),
       ).toMatchObject({status: 200});
@@ -268,7 +268,7 @@ it.each([
 });
 
 it.each(['/', '/invite', '/invite/unknown', '/invite/%3Cb%3E'])(
-  'answers %s with 404',
+  'returns 404 for %s',
   async path => {
     expect(await requestPath(path)).toMatchObject({status: 404});
   },

@@ -139,7 +139,7 @@ it('escapes markup in the HTML part', async () => {
   );
 });
 
-it('keeps a line break in the subject from starting a header', async () => {
+it('replaces a line break in the subject with a space', async () => {
   await queueAndDeliverMail({subject: 'Hello\r\nBcc: other@example.com'});
 
   expect(server.smtp.messages[0].subject).toBe('Hello Bcc: other@example.com');

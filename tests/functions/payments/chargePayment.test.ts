@@ -150,7 +150,7 @@ it('charges the current default method when the first attempt was never applied'
   expect(getCharges()).toMatchObject([{last4: '4444'}]);
 });
 
-it('repeats a charge that was answered with status 401', async () => {
+it('retries a charge after status 401', async () => {
   await settleOrder(server);
   const cardProcessor = createCardProcessor({
     ...server.dependencies.configuration,

@@ -123,7 +123,7 @@ describe('erasePayments', () => {
     expect(getProcessorCards(server)).toEqual([]);
   });
 
-  it('leaves a failed deletion at the processor to the job', async () => {
+  it('leaves a failed token deletion to reconcilePayments', async () => {
     server.cardProcessor.setFault({
       operation: 'delete',
       kind: 'server_error',

@@ -171,7 +171,7 @@ describe('verifyDefaultPaymentMethod', () => {
     });
   });
 
-  it('reports a processor that gives no valid answer', async () => {
+  it('refuses with processor_timeout after a server error', async () => {
     await seedCard(server, 'rider');
     server.cardProcessor.setFault({operation: 'verify', kind: 'server_error'});
 

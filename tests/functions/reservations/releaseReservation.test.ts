@@ -134,7 +134,7 @@ describe('maintenance', () => {
     ).toMatchObject(SECOND_BIKE);
   });
 
-  it('outlasts a cancellation', async () => {
+  it('remains the status after a cancellation', async () => {
     await requestCancellation();
 
     expect(await loadDefaultBike(server)).toMatchObject({

@@ -91,7 +91,7 @@ it('ends inside the boundary of a fleet that has no parking areas', async () => 
   expect(endedRide).toMatchObject({state: 'ended', totalCents: 900});
 });
 
-it('asks for no confirmation when the fee is 0', async () => {
+it('requires no confirmation when the fee is 0', async () => {
   const ride = await startTenMinuteRide({fleet: {outOfAreaFeeCents: 0}});
 
   const endedRide = await endRide(server, ride, {position: OUT_OF_AREA});
@@ -187,7 +187,7 @@ it.each([
   });
 });
 
-it("asks for the fee at the lock's position when the phone is over 200 m from it", async () => {
+it("requires the fee for the lock's position when the phone is over 200 m from it", async () => {
   const ride = await startTenMinuteRide();
   getDefaultLock(server).configure({position: getPositionEast(210)});
 
@@ -205,7 +205,7 @@ describe('a paused ride whose lock has no position', () => {
     );
   }
 
-  it('ends where it was paused, without a fee, when the rider has walked 260 m', async () => {
+  it('ends where it was paused, without a fee, when the phone is 260 m away', async () => {
     const ride = await endRide(server, await pauseRideAt(5), {
       position: getPositionEast(265),
     });

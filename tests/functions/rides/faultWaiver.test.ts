@@ -48,7 +48,7 @@ async function endRideWithWaiver(
   return endRide(server, ride, {expectsFaultWaiver: true, ...endDetails});
 }
 
-async function takeWaivedRide(minute: number) {
+async function completeWaivedRide(minute: number) {
   setMinute(server, minute);
   return endRideWithWaiver(await startActiveRide(server));
 }
@@ -78,7 +78,7 @@ it('waives the whole bill outside parking, without using a coupon or credit', as
 });
 
 it('files one problem report, also when the event is repeated', async () => {
-  const ride = await takeWaivedRide(0);
+  const ride = await completeWaivedRide(0);
 
   await reportFault(ride);
 
@@ -126,10 +126,10 @@ it.each([
   ['rider', 'available'],
   ['other', 'maintenance'],
 ])(
-  'leaves a bike that %s returns for its brakes a second time %s',
+  'after a second waiver by %s, sets the bike status to %s',
   async (userId, status) => {
     await seedRiderWithCard(server, 'other');
-    await takeWaivedRide(0);
+    await completeWaivedRide(0);
     setMinute(server, 1);
 
     await endRideWithWaiver(await startActiveRide(server, userId));
@@ -165,7 +165,7 @@ it('bills an ordinary short ride in the request that ends it', async () => {
 it('needs faultWaiverSeconds in the pricing', async () => {
   await seedFleet(server);
 
-  await expectRefusal(takeWaivedRide(0), 'fault_waiver_unavailable');
+  await expectRefusal(completeWaivedRide(0), 'fault_waiver_unavailable');
 });
 
 describe('daily limit', () => {
@@ -175,8 +175,8 @@ describe('daily limit', () => {
   ])(
     'after two waivers, a ride at minute %i has faultWaiver %s',
     async (minute, expected) => {
-      await takeWaivedRide(0);
-      await takeWaivedRide(1);
+      await completeWaivedRide(0);
+      await completeWaivedRide(1);
       setMinute(server, minute);
 
       expect((await startActiveRide(server)).faultWaiver).toBe(expected);
@@ -185,8 +185,8 @@ describe('daily limit', () => {
 
   it('grants no third waiver to an earlier ride that the phone ended as usual', async () => {
     const paidRide = await endRide(server, await startActiveRide(server));
-    await takeWaivedRide(1);
-    await takeWaivedRide(2);
+    await completeWaivedRide(1);
+    await completeWaivedRide(2);
 
     expect((await reportFault(paidRide)).ride).toMatchObject({
       faultWaiver: null,

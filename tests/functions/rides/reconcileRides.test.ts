@@ -149,7 +149,7 @@ describe('a ride whose phone sends nothing after minute 10', () => {
     expect((await reconcileRideAtMinute(minute, rideId)).state).toBe(expected);
   });
 
-  it('with a stationary lock costs 40 minutes, ends a day later and mails the rider', async () => {
+  it('with a stationary lock ends a day later at the cost of 40 minutes', async () => {
     const rideId = await abandonRide('parked');
     await reconcileAtMinute(server, 44);
 
@@ -159,6 +159,14 @@ describe('a ride whose phone sends nothing after minute 10', () => {
       endedAt: Date.parse('2027-05-11T08:40:00Z'),
       totalCents: 1300,
     });
+  });
+
+  it('with a stationary lock mails the rider at the pause and the end', async () => {
+    await abandonRide('parked');
+
+    await reconcileAtMinute(server, 44);
+    await reconcileAtMinute(server, 30 * 1440);
+
     expect(await loadMailSubjects(server)).toEqual([
       'We paused your ride',
       'Your ride has ended',
@@ -181,7 +189,7 @@ describe('a ride whose phone sends nothing after minute 10', () => {
     expect((await reconcileRideAtMinute(40, rideId)).state).toBe('active');
   });
 
-  it('with only an unchanged position stops the meter, leaves the lock open and mails the operator', async () => {
+  it('with only an unchanged position stops the meter without closing the lock', async () => {
     const ride = await reconcileRideAtMinute(
       40,
       await abandonRide('no_sensor'),
@@ -189,6 +197,11 @@ describe('a ride whose phone sends nothing after minute 10', () => {
 
     expect(ride).toMatchObject({endReason: 'idle', totalCents: 1300});
     expect(getDefaultLock(server).getState()).toBe('open');
+  });
+
+  it('with only an unchanged position mails the operator', async () => {
+    await reconcileRideAtMinute(40, await abandonRide('no_sensor'));
+
     expect(await loadMailSubjects(server)).toContain(
       'Bike 04217: Lock left open',
     );
@@ -222,7 +235,7 @@ describe('a ride whose phone sends nothing after minute 10', () => {
     expect((await reconcileRideAtMinute(1440, rideId)).totalCents).toBe(400);
   });
 
-  it('is paused when the lock is closed by hand', async () => {
+  it('is billed until the lock is closed by hand', async () => {
     const rideId = await abandonRide('ridden');
     getDefaultLock(server).closeByHand();
 

@@ -129,7 +129,7 @@ it('counts a start that is refused with fleet_not_found', async () => {
   ).toBe(29);
 });
 
-it('creates no ride when the card verification times out', async () => {
+it('creates no ride when the card verification has an unknown outcome', async () => {
   await seedRideScenario(server);
   await setProcessorFault(server, {operation: 'verify', kind: 'server_error'});
 

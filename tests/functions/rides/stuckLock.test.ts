@@ -114,7 +114,7 @@ it.each([70, 2100])(
   },
 );
 
-it('opens no ticket when the lock closed after all', async () => {
+it('opens no ticket when the log shows the end', async () => {
   getDefaultLock(server).configure({fault: 'lost_reply'});
   await expectRefusal(endRide(server, ride), 'lock_unreachable');
   getDefaultLock(server).configure({fault: null});

@@ -107,7 +107,7 @@ it('leaves the ticket closed when staff closed it with the reply', async () => {
   expect(await readTickets(server)).toMatchObject([{state: 'closed'}]);
 });
 
-it('keeps markup and line breaks in the name and the subject as text', async () => {
+it('escapes markup and line breaks in the name and the subject', async () => {
   await seedUser(server, {name: '<b>Rider</b>\r\nBcc: a@example.com'});
 
   await runTrigger(

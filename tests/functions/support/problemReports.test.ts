@@ -192,7 +192,7 @@ describe('forwarding', () => {
     expect(await readReports(server)).toMatchObject([{state: 'resolved'}]);
   });
 
-  it('keeps markup and line breaks in the text as text', async () => {
+  it('escapes markup and line breaks in the text', async () => {
     const text = '<img src=x>\r\nBcc: other@example.com';
 
     await runForwarding(await sendReport(server, {text}));
