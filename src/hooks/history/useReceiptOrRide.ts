@@ -1,7 +1,4 @@
 import {skipToken} from '@reduxjs/toolkit/query';
-import {getOwnRide} from '../../../domain/billing/receiptFacts';
-import type {Receipt} from '../../../domain/schemas/receipt';
-import type {FinishedRide} from '../../../domain/schemas/ride';
 import {useWatchRideQuery} from '../../redux/api/historyApi';
 import {useLatestRide} from '../ride/useRide';
 import {useListener} from '../useListener';
@@ -30,10 +27,4 @@ export function useReceiptOrRide(receiptId: string) {
       : receipt.status,
     retry: receipt.retry,
   };
-}
-
-/** Null while it loads, for a booking, and for an invited rider's ride, which the rules deny. */
-export function useReceiptRide(receipt: Receipt): FinishedRide | null {
-  const ride = useListener(useWatchRideQuery(receipt.rideId ?? skipToken));
-  return getOwnRide(receipt, ride.value);
 }

@@ -1,6 +1,8 @@
+import {skipToken} from '@reduxjs/toolkit/query';
 import Mail from 'lucide-react-native/icons/mail';
 import {formatDeclineReason} from '../../../domain/billing/declineReason';
 import {getReceiptStatus} from '../../../domain/billing/receipt';
+import {getOwnRide} from '../../../domain/billing/receiptFacts';
 import {formatInstant} from '../../../domain/localization/format';
 import type {Receipt} from '../../../domain/schemas/receipt';
 import {Button} from '../../components/controls/Button';
@@ -8,9 +10,10 @@ import {Banner} from '../../components/feedback/Banner';
 import {Text} from '../../components/layout/Text';
 import {useLocale} from '../../components/useLocale';
 import {showFailureToast} from '../../hooks/failureMessages';
-import {useReceiptRide} from '../../hooks/history/useReceiptOrRide';
+import {useListener} from '../../hooks/useListener';
 import {useCallableSubmit} from '../../hooks/useSubmit';
 import {useUser} from '../../hooks/useUser';
+import {useWatchRideQuery} from '../../redux/api/historyApi';
 import {OutstandingBalanceCard} from '../wallet/OutstandingBalanceCard';
 import {GetHelpButton} from './GetHelpButton';
 import {ReceiptCard} from './ReceiptCard';
@@ -30,7 +33,8 @@ export function ReceiptDetails({receipt}: ReceiptDetailsProps) {
     successMessage: t('history.receipt.sent', {email}),
     onFailure: failure => showFailureToast(locale, failure),
   });
-  const ride = useReceiptRide(receipt);
+  const serverRide = useListener(useWatchRideQuery(rideId ?? skipToken));
+  const ride = getOwnRide(receipt, serverRide.value);
   // A receipt whose `id` differs from `rideId` can be an organizer's, for another user's ride.
   const ownRideId = rideId === id || ride ? rideId : null;
 

@@ -20,7 +20,10 @@ import {ReportProgress} from './ReportProgress';
 export function ProblemReportScreen() {
   const locale = useLocale();
   const {t} = locale;
-  const {value: report, status, retry} = useProblemReport();
+  const {reportId} = useRouteParams<ScreenName.ProblemReport>();
+  useMarkNotificationsRead({kind: 'report', id: reportId});
+  const reportQuery = useWatchProblemReportQuery(reportId);
+  const {value: report, status, retry} = useListener(reportQuery);
   const navigation = useAppNavigation();
 
   return (
@@ -71,10 +74,4 @@ export function formatReportTitle(
         category: formatProblemCategory(locale, category),
         bikeCode,
       });
-}
-
-function useProblemReport() {
-  const {reportId} = useRouteParams<ScreenName.ProblemReport>();
-  useMarkNotificationsRead({kind: 'report', id: reportId});
-  return useListener(useWatchProblemReportQuery(reportId));
 }

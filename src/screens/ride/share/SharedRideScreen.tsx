@@ -14,7 +14,10 @@ import {SharedPosition} from './SharedPosition';
 export function SharedRideScreen() {
   const {t} = useLocale();
   const openTab = useTabNavigation();
-  const {value: share, status, retry} = useSharedRide();
+  const {shareId} = useRouteParams<ScreenName.SharedRide>();
+  const shareQuery = useWatchLocationShareQuery(shareId);
+  // `share` is null once it has ended, because the rules then deny the viewer's read.
+  const {value: share, status, retry} = useListener(shareQuery);
 
   return (
     <Screen
@@ -41,10 +44,4 @@ export function SharedRideScreen() {
       </AsyncContent>
     </Screen>
   );
-}
-
-/** The value is null once the share has ended, because the viewer may no longer read it. */
-function useSharedRide() {
-  const {shareId} = useRouteParams<ScreenName.SharedRide>();
-  return useListener(useWatchLocationShareQuery(shareId));
 }
