@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 import {useBookingReminders} from '../hooks/bookings/useBookingReminders';
 import {useBookingSync} from '../hooks/bookings/useOpenBookings';
-import {usePushMessages} from '../hooks/notifications/usePushMessages';
+import {usePushNotifications} from '../hooks/notifications/usePushNotifications';
 import {useReservationSync} from '../hooks/reservations/useReservation';
 import {useLockHaptics} from '../hooks/ride/useLockHaptics';
 import {useRideNotification} from '../hooks/ride/useRideNotification';
@@ -28,7 +28,7 @@ export function BackgroundTasks() {
   useServerClockSync();
   useBookingSync();
   useBookingReminders();
-  usePushMessages();
+  usePushNotifications();
   usePhoneLocaleSync();
   return null;
 }

@@ -5,9 +5,9 @@ import type {NotificationPreferences} from '../../domain/schemas/user';
 import type {Unsubscribe} from './device';
 
 export interface PushService {
-  /** Delivers the messages of `userId` to this phone until unsubscribed. */
+  /** Delivers the notifications of `userId` to this phone until unsubscribed. */
   registerToken(userId: string): Unsubscribe;
-  onMessage(listener: (message: UserNotification) => void): Unsubscribe;
+  onMessage(listener: (notification: UserNotification) => void): Unsubscribe;
   /** `locale` names the categories in the system settings. */
   setCategoryPreferences(
     locale: Locale,

@@ -21,7 +21,7 @@ const watchNewNotifications = jest.fn(
 let push: PushService;
 let unregisterToken: Unsubscribe;
 
-async function emitMessage(overrides: Partial<UserNotification> = {}) {
+async function emitNotification(overrides: Partial<UserNotification> = {}) {
   watchNewNotifications.mock.lastCall?.[1]({
     id: 'notification-1',
     category: 'support',
@@ -54,8 +54,8 @@ it('watches the notifications of the user until unregistered', () => {
   expect(stopWatching).toHaveBeenCalledTimes(1);
 });
 
-it('posts a message in the channel of its category, with its link', async () => {
-  await emitMessage();
+it('posts a notification in the channel of its category, with its link', async () => {
+  await emitNotification();
 
   expect(
     jest.mocked(notifee.displayNotification).mock.lastCall?.[0],
@@ -69,16 +69,16 @@ it('posts a message in the channel of its category, with its link', async () => 
 });
 
 it('posts nothing for a disabled category', async () => {
-  await emitMessage({category: 'promotions'});
+  await emitNotification({category: 'promotions'});
 
   expect(notifee.displayNotification).not.toHaveBeenCalled();
 });
 
-it('passes a message to onMessage listeners', async () => {
+it('passes a notification to onMessage listeners', async () => {
   const listener = jest.fn();
   push.onMessage(listener);
 
-  await emitMessage();
+  await emitNotification();
 
   expect(listener.mock.calls).toMatchObject([[{id: 'notification-1'}]]);
 });
@@ -89,7 +89,7 @@ it.each([
 ] as const)('keeps markup as text on %s', async (os, expectedBody) => {
   setPlatform(os);
 
-  await emitMessage({body: 'B&B <b>'});
+  await emitNotification({body: 'B&B <b>'});
 
   expect(jest.mocked(notifee.displayNotification).mock.lastCall?.[0].body).toBe(
     expectedBody,

@@ -6,30 +6,33 @@ import type {Unsubscribe} from '../../device';
 import type {PushService} from '../../notifications';
 import {prepareNotification} from './notificationContent';
 
-type MessageListener = (message: UserNotification) => void;
+type NotificationListener = (notification: UserNotification) => void;
 
-/** Posts each new message as a local notification, so it cannot reach a closed app. */
+/** Displays each new `UserNotification` locally, so it cannot reach a closed app. */
 export function createNativePush(
   watchNewNotifications: (
     userId: string,
-    listener: MessageListener,
+    listener: NotificationListener,
   ) => Unsubscribe,
 ): PushService {
-  const listeners = new Set<MessageListener>();
+  const listeners = new Set<NotificationListener>();
   let settings: {locale: Locale; preferences: NotificationPreferences} | null =
     null;
 
-  function handleMessage(message: UserNotification): void {
-    listeners.forEach(listener => listener(message));
-    if (settings?.preferences[message.category]) {
-      displayMessage(settings.locale, message).catch(error =>
-        console.warn(`Notification ${message.id} was not displayed`, error),
+  function handleNotification(notification: UserNotification): void {
+    listeners.forEach(listener => listener(notification));
+    if (settings?.preferences[notification.category]) {
+      displayNotification(settings.locale, notification).catch(error =>
+        console.warn(
+          `Notification ${notification.id} was not displayed`,
+          error,
+        ),
       );
     }
   }
 
   return {
-    registerToken: userId => watchNewNotifications(userId, handleMessage),
+    registerToken: userId => watchNewNotifications(userId, handleNotification),
     onMessage(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
@@ -40,11 +43,11 @@ export function createNativePush(
   };
 }
 
-async function displayMessage(
+async function displayNotification(
   locale: Locale,
-  message: UserNotification,
+  notification: UserNotification,
 ): Promise<void> {
   await notifee.displayNotification(
-    await prepareNotification(locale, message.category, message),
+    await prepareNotification(locale, notification.category, notification),
   );
 }

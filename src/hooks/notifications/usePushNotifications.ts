@@ -6,7 +6,7 @@ import {useAppDispatch} from '../useStore';
 import {useUser} from '../useUser';
 
 /** Registers this phone for the signed-in user's notifications. The service displays them. */
-export function usePushMessages(): void {
+export function usePushNotifications(): void {
   const locale = useLocale();
   const {push} = useServices();
   const {id: userId, notifPrefs} = useUser();
