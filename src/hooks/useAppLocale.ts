@@ -12,7 +12,7 @@ import {useServices} from './useServices';
 import {useAppSelector} from './useStore';
 import {useUser} from './useUser';
 
-/** The phone's settings, whatever language the rider chose in Profile. */
+/** The phone's settings, regardless of `languageChoice`. */
 export function usePhoneLocale(): LocaleSettings {
   const {watchSettings, getSettings} = useServices().locale;
   return useSyncExternalStore(watchSettings, getSettings);

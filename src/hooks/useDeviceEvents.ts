@@ -5,7 +5,7 @@ import {linkReceived} from '../redux/features/linkSlice';
 import {useServices} from './useServices';
 import {useAppDispatch} from './useStore';
 
-/** Feeds connectivity, the Auth state and incoming links into the store. */
+/** Dispatches connectivity changes, Auth state changes and incoming links. */
 export function useDeviceEvents(): void {
   const {links} = useServices();
   const dispatch = useAppDispatch();

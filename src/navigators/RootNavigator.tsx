@@ -59,7 +59,7 @@ function SignedInNavigator({userId}: SignedInNavigatorProps) {
   );
 }
 
-/** Keeps the stored user document equal to the server's. */
+/** Synchronizes the stored user document with the server's. */
 function useUserSync(userId: string) {
   const dispatch = useAppDispatch();
   const listener = useListener(useWatchUserQuery(userId));

@@ -19,10 +19,10 @@ export function resetOnUserDataCleared<State>(
 }
 
 interface SliceFormat {
-  /** Raising it needs an entry in `migrations` and a test. */
+  /** Incrementing it requires an entry in `migrations` and a test. */
   version: number;
   migrations?: MigrationManifest;
-  /** The least time between two writes, for a slice that changes often. */
+  /** The minimum interval between two writes, for a slice that changes often. */
   throttleMs?: number;
 }
 
@@ -30,7 +30,7 @@ export function createPersistence(deviceStorage: StorageService) {
   const {removeUnreadItems, ...storage} = createGuardedStorage(deviceStorage);
   const writeErrorsByKey = new Map<string, Error>();
 
-  /** Each slice has its own storage row, so a row that cannot be read loses no other. */
+  /** Each slice has its own storage row, so a read failure affects only that slice. */
   function persistSlice<State>(
     {name, reducer}: {name: string; reducer: Reducer<State>},
     {version, migrations = {}, throttleMs}: SliceFormat,

@@ -17,7 +17,7 @@ import {
 import type {AppStore, AppThunk, RootState} from './store';
 
 interface OfflineQueue<Item> {
-  /** Undefined while the queue is empty or has to wait. */
+  /** Undefined while the queue is empty or blocked. */
   selectNextItem(state: RootState): Item | undefined;
   /** Dequeues `item` after a definite response. */
   sendItem(item: Item): AppThunk<Promise<unknown>>;

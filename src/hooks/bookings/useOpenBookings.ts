@@ -24,7 +24,7 @@ export function useBookingTime(): number {
 
 /**
  * The bookings that the user organizes, has joined or is invited to, earliest first.
- * The value is the stored copy until the server answers.
+ * The value is the stored copy until the server responds.
  */
 export function useOpenBookings(): Listener<Booking[]> {
   const listener = useListener(useWatchOpenBookingsQuery(useUser().id));
@@ -32,7 +32,7 @@ export function useOpenBookings(): Listener<Booking[]> {
   return {...listener, value: listener.value ?? storedBookings};
 }
 
-/** The booking that would cover such a bike after a short wait or an accepted invite. */
+/** The booking that covers `fleetId` and `bikeType` once its imminent window opens or its invite is accepted. */
 export function useImminentBooking(
   {fleetId, bikeType}: Pick<Booking, 'fleetId' | 'bikeType'>,
   nowMs: number,

@@ -5,7 +5,7 @@ import {useAppSelector} from '../useStore';
 import {useUser} from '../useUser';
 import {useBookingTime, useOpenBookings} from './useOpenBookings';
 
-/** The booking under which the user would start such a bike now, or null. */
+/** The booking that a start with `fleetId` and `bikeType` would use now, or null. */
 export function useUnlockableBooking({
   fleetId,
   bikeType,

@@ -1,6 +1,6 @@
 import {buildFleet, buildZone} from '../../../tests/support/builders/fleet';
 import {buildLocale} from '../../../tests/support/builders/locale';
-import {formatClosure, formatZoneRule} from './bikeLabels';
+import {formatClosedStatus, formatZoneRule} from './bikeLabels';
 
 const MONDAY_MS = Date.parse('2027-05-10T08:00:00Z');
 
@@ -14,7 +14,7 @@ it.each([
     hours: [{weekday: 2, open: '13:00', close: '20:00'}],
   });
 
-  expect(formatClosure(locale, fleet, MONDAY_MS)).toBe(expectedText);
+  expect(formatClosedStatus(locale, fleet, MONDAY_MS)).toBe(expectedText);
 });
 
 it.each([

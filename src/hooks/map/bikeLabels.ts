@@ -13,7 +13,7 @@ export function formatFleetName(
 }
 
 /** "Closed · next open Tue 07:00" in fleet time; null while `fleet` is open. */
-export function formatClosure(
+export function formatClosedStatus(
   locale: Locale,
   fleet: Pick<Fleet, 'hours' | 'timezone'>,
   nowMs: number,

@@ -90,7 +90,7 @@ export function createZoneSigns(
 
 /**
  * The nearest parking areas within `toleranceMeters`, of which there are several
- * where fleets share a bay; without one, the zones that contain `position`.
+ * where those of two fleets overlap; without one, the zones that contain `position`.
  */
 export function findAreasAt(
   position: Position,

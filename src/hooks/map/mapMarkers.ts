@@ -173,17 +173,19 @@ function findLabelPosition(
 ): Position {
   const labelWidth = (east - west) * LABEL_WIDTH_RATIO;
   const labelHeight = (north - south) * LABEL_HEIGHT_RATIO;
-  const isFree = (lat: number) =>
+  const hasNoOverlap = (lat: number) =>
     markers.every(
       ({position}) =>
         Math.abs(position.lng - center.lng) >= labelWidth ||
         Math.abs(position.lat - lat) >= labelHeight,
     );
-  const freeLat = LABEL_OFFSETS.map(offset => center.lat + offset * labelHeight)
+  const labelLat = LABEL_OFFSETS.map(
+    offset => center.lat + offset * labelHeight,
+  )
     .filter(
       lat =>
         lat > south && lat < north - (north - south) * CONTROLS_HEIGHT_RATIO,
     )
-    .find(isFree);
-  return {lat: freeLat ?? center.lat, lng: center.lng};
+    .find(hasNoOverlap);
+  return {lat: labelLat ?? center.lat, lng: center.lng};
 }

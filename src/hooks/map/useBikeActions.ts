@@ -19,7 +19,7 @@ import {
 import {useStartBlockerActions, useStartRefusal} from '../ride/useStartRefusal';
 import {useAppNavigation} from '../useAppNavigation';
 import {useUser} from '../useUser';
-import {formatClosure} from './bikeLabels';
+import {formatClosedStatus} from './bikeLabels';
 import {getBikeKey} from './mapBikes';
 import type {BikeDistance} from './useBikeDistance';
 import type {BikeOffer} from './useBikeSheet';
@@ -89,7 +89,7 @@ export function useBikeActions({
   const unavailableKey = UNAVAILABLE_KEYS[getBikeStatus(bike, nowMs)];
   const blockerMessages: Partial<Record<AppStartBlocker, string | null>> = {
     bike_unavailable: unavailableKey && t(unavailableKey),
-    fleet_closed: formatClosure(locale, fleet, nowMs),
+    fleet_closed: formatClosedStatus(locale, fleet, nowMs),
     id_required: idStatus === 'pending' ? t('map.blocker.idPending') : null,
     no_connection: t('map.blocker.offline'),
   };

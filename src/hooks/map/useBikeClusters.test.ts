@@ -50,7 +50,7 @@ const laterBikes = [
   buildBikeAt('D', 180),
 ];
 
-it('keeps the other clusters when the first bike of a cluster leaves', () => {
+it('keeps the other clusters when the first bike of a cluster is removed', () => {
   const {setBikes, getClusterCodes} = renderClusters(
     [bikeA, ...laterBikes],
     STREET_VIEW,
@@ -61,7 +61,7 @@ it('keeps the other clusters when the first bike of a cluster leaves', () => {
   expect(getClusterCodes()).toEqual(['B', 'CD']);
 });
 
-it('keeps the other clusters when a bike arrives', () => {
+it('keeps the other clusters when a bike is added', () => {
   const {setBikes, getClusterCodes} = renderClusters(laterBikes, STREET_VIEW);
 
   setBikes([bikeA, ...laterBikes]);

@@ -5,8 +5,8 @@ import type {MapBike} from './mapBikes';
 
 /**
  * Supercluster groups points greedily in input order, so inserting or removing
- * one can regroup its neighbours. Here a bike that arrives is appended, and one
- * that leaves keeps its point until the view changes: each affects one cluster.
+ * one can regroup its neighbours. Here an added bike is appended, and a removed
+ * one keeps its point until `viewBounds` changes: each affects one cluster.
  */
 export function useBikeClusters(
   bikes: MapBike[],
@@ -22,15 +22,15 @@ export function useBikeClusters(
   const [previousBounds, setPreviousBounds] = useState(viewBounds);
 
   const isSameView = viewBounds === previousBounds;
-  const arrivals = [...bikesByKey].filter(([key]) => !positionsByKey.has(key));
-  if (!isSameView || arrivals.length > 0) {
+  const newBikes = [...bikesByKey].filter(([key]) => !positionsByKey.has(key));
+  if (!isSameView || newBikes.length > 0) {
     setPreviousBounds(viewBounds);
     setPositionsByKey(
       new Map([
         ...[...positionsByKey].filter(
           ([key]) => isSameView || bikesByKey.has(key),
         ),
-        ...arrivals.map(([key, {position}]) => [key, position] as const),
+        ...newBikes.map(([key, {position}]) => [key, position] as const),
       ]),
     );
   }

@@ -26,7 +26,7 @@ import {useAppNavigation, useRouteParams} from '../useAppNavigation';
 import {useCurrentTime} from '../useCurrentTime';
 import {useAppDispatch, useAppSelector} from '../useStore';
 import type {BikeCluster} from './bikeClusters';
-import {formatClosure} from './bikeLabels';
+import {formatClosedStatus} from './bikeLabels';
 import {findAreasAt} from './mapAreas';
 import {AVAILABILITY_INTERVAL_MS, NO_FILTER} from './mapBikes';
 import {useMapCamera} from './useMapCamera';
@@ -167,7 +167,7 @@ function getClosedFleetBanner(
     fleetsInView
       .filter(({id}) => closedFleetIds.includes(id))
       .find(entry => areAllClosed || isCenterInFleet(viewBounds, entry));
-  const message = fleet && formatClosure(locale, fleet, nowMs);
+  const message = fleet && formatClosedStatus(locale, fleet, nowMs);
   return message
     ? {title: selectedFleet ? undefined : fleet.name, message}
     : null;

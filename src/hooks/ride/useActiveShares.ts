@@ -6,7 +6,7 @@ import {useListener} from '../useListener';
 import {useAppSelector} from '../useStore';
 import {useOpenRide} from './useRide';
 
-/** The shares of the ride that is underway, less those that the rider has stopped. Undefined without a ride. */
+/** The shares of the ride that is underway, excluding `stoppedShares`. Undefined without a ride. */
 export function useActiveShares() {
   const ride = useOpenRide();
   const stoppedShares = useAppSelector(selectStoppedShares);

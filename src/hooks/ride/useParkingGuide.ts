@@ -42,16 +42,16 @@ export interface ParkingGuide {
   bikePosition: Position | null;
   /** Null when the bike's position is unknown. */
   location: BikeLocation | null;
-  /** The nearest allowed spot from a forbidden location; otherwise the nearest parking area. */
+  /** The nearest valid end position from a forbidden location; otherwise the nearest parking area. */
   destination: EndPosition | null;
   /** False where `geometry` may lack a parking area. */
   isCovered: boolean;
   isFreeFloating: boolean;
-  /** Set when the bike stands only in another fleet's parking area. */
+  /** Set when the bike's position is only in another fleet's parking area. */
   parkingOwners: {ownName: string; otherName: string} | null;
 }
 
-/** Where the bike is and where it may be left. `endLocation` is the one that End decided on, with the lock's position. */
+/** The bike's location and the nearest valid end position. `endLocation` comes from `useEndRide`, which reads the lock. */
 export function useParkingGuide(
   ride: Ride,
   endLocation: BikeLocation | null = null,
@@ -103,7 +103,7 @@ function findDestination(
   if (isForbiddenLocation(kind)) {
     return findNearestEndPosition(position, geometry);
   }
-  // The nearest cached area can be kilometres from a bike that stands in an uncached one.
+  // The nearest cached area can be kilometres from a `position` inside an uncached one.
   return kind === 'out_of_area' && coversPosition(geometry, position)
     ? findNearestParkingPosition(position, geometry.parkingAreas)
     : null;
@@ -141,7 +141,7 @@ function useParkingOwners(ride: Ride, position: Position | null) {
   if (!fleet) {
     return null;
   }
-  // A bay shows its operator's brand, which does not distinguish two fleets of one operator.
+  // Parking signs show `operator.name`, which does not distinguish two fleets of one operator.
   return operator?.name &&
     ride.operator.name &&
     operator.id !== ride.operator.id

@@ -16,7 +16,7 @@ import {useOpenRide} from './useRide';
 
 const SAMPLE_INTERVAL_MS = 2 * SECOND_MS;
 
-/** Keeps the ongoing system notification equal to the meter. No preference turns it off. */
+/** Synchronizes the ongoing system notification with the meter, regardless of `notifPrefs`. */
 export function useRideNotification(): void {
   const locale = useLocale();
   const {clock, rideNotification} = useServices();

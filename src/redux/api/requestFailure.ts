@@ -3,7 +3,7 @@ import {FunctionsError} from 'firebase/functions';
 import {TimeoutError} from 'p-timeout';
 import type {Refusal, RefusalValues} from '../../../domain/callables/refusals';
 
-/** Failures that the app detects without an answer from the server. */
+/** Failures that the app detects without a response from the server. */
 export type TransportFailureReason =
   'no_connection' | 'no_reply' | 'unexpected';
 

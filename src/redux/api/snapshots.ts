@@ -15,7 +15,7 @@ export interface SnapshotObserver<Value> {
   onError(): void;
 }
 
-/** Omits a document that `schema` rejects, so that one bad document hides no others. */
+/** Omits a document that `schema` rejects, so that one invalid document does not fail the query. */
 export function parseDocuments<Model>(
   documents: QueryDocumentSnapshot[],
   schema: z.ZodType<Model>,

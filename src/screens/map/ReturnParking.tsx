@@ -16,7 +16,7 @@ interface ReturnParkingProps {
   outOfAreaFeeCents: number;
 }
 
-/** Where the bike stands, and where a ride can end. */
+/** Shows the bike's location and the valid end locations of a ride. */
 export function ReturnParking({
   nearestParking,
   outOfAreaFeeCents,

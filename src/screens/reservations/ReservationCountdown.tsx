@@ -10,7 +10,7 @@ interface ReservationCountdownProps {
   variant: TextVariant;
 }
 
-/** A leaf, so that each second re-renders only the digits. */
+/** A leaf component, so that each tick re-renders only the digits. */
 export function ReservationCountdown({
   expiresAt,
   variant,

@@ -96,7 +96,7 @@ describe('getCurrentFix', () => {
     expect(await location.getCurrentFix()).toMatchObject({accuracyMeters: 8});
   });
 
-  it('waits past a coarse fix for an accurate one', async () => {
+  it('skips a coarse fix and returns the next accurate one', async () => {
     const fixPromise = location.getCurrentFix();
 
     emitPosition(900);

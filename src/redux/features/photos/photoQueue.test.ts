@@ -55,7 +55,7 @@ it.each(['no_reply', 'rate_limited'])(
   },
 );
 
-it('removes a photo that the server finds invalid', async () => {
+it('removes a photo after photo_invalid', async () => {
   const {dispatch, readQueue} = await createStoreWithPhoto();
   jest.mocked(callFunction).mockRejectedValueOnce({reason: 'photo_invalid'});
 
@@ -64,7 +64,7 @@ it('removes a photo that the server finds invalid', async () => {
   expect(await readQueue()).toEqual({photos: [], storedJpeg: null});
 });
 
-it("removes every photo with the user's data", async () => {
+it('removes every photo on userDataCleared', async () => {
   const {dispatch, readQueue} = await createStoreWithPhoto();
 
   dispatch(userDataCleared());

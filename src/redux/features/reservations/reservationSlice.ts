@@ -10,7 +10,7 @@ interface ReservationState {
   dismissedReservationId: string | null;
   /** Stored, because the bike and the fleet access that show a revocation cannot be read offline. */
   revokedReservationId: string | null;
-  /** The server's time less the phone's; see `useCurrentTime`. */
+  /** The server's time minus the phone's; see `useCurrentTime`. */
   serverClockOffsetMs: number;
 }
 

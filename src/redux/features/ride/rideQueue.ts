@@ -27,7 +27,7 @@ import {selectQueuedEvents} from './selectors';
 
 export type LockResult = CallableOutput<'submitRideEvent'>['lockResult'];
 
-/** Calls the server now and stores its answer. Rejects with a `RequestFailure`. */
+/** Sends `request` without queueing and stores the returned ride. Rejects with a `RequestFailure`. */
 export function submitRideEvent(
   request: CallableRequest<'submitRideEvent'>,
 ): AppThunk<Promise<LockResult>> {

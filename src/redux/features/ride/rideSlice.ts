@@ -34,7 +34,7 @@ interface RideState {
   /** Oldest first. */
   queuedEvents: QueuedRideEvent[];
   rejectedEvents: RejectedRideEvent[];
-  /** The lock's time less the phone's, measured at the last reply. */
+  /** The lock's time minus the phone's, measured at the last reply. */
   lockClockOffsetMs: number;
   /** The ride as it was before a command that the lock may have performed. */
   unconfirmedRide: Pick<Ride, 'id' | 'sequenceNumber'> | null;

@@ -103,7 +103,7 @@ export function BookingStatusBanner({
   }
 }
 
-/** `isMissing` is true when the user wants booking reminders and the system would not show them. */
+/** `isMissing` is true when `notifPrefs.booking` is set and the permission is not granted. */
 function useReminderPermission() {
   const {notifPrefs} = useUser();
   const {status, enablePermission} = usePermission('notifications');

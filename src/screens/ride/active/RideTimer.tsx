@@ -11,7 +11,7 @@ interface RideTimerProps {
   color?: ColorName;
 }
 
-/** A leaf, so that each second re-renders only this text. */
+/** A leaf component, so that each tick re-renders only this text. */
 export function RideTimer({ride, ...textProps}: RideTimerProps) {
   return (
     <TimerText

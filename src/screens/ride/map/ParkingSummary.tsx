@@ -93,7 +93,7 @@ function describeParking(
         icon: MapPinOff,
         color: 'error',
         title: t(`ride.parking.forbiddenTitle.${location.kind}`),
-        subtitle: describeAllowedSpot(locale, location.position, destination),
+        subtitle: describeDestination(locale, location.position, destination),
       };
     case 'parking_area':
       return {
@@ -158,23 +158,23 @@ function describeNearestParking(
     : {color: 'textSecondary', title: t('ride.parking.noneNearby'), subtitle};
 }
 
-function describeAllowedSpot(
+function describeDestination(
   locale: Locale,
   origin: Position,
-  spot: EndPosition | null,
+  destination: EndPosition | null,
 ): string {
   const {t} = locale;
-  if (!spot) {
+  if (!destination) {
     return t('ride.parking.moveBike');
   }
-  const distance = formatDistance(locale, spot.distanceMeters);
-  const bearing = getRhumbLineBearing(origin, spot.position);
+  const distance = formatDistance(locale, destination.distanceMeters);
+  const bearing = getRhumbLineBearing(origin, destination.position);
   // A `bearing` from 337.5 degrees rounds past the last index, which is north again.
   const direction = DIRECTIONS[Math.round(bearing / 45)] ?? 'north';
   const offset = t(`ride.parking.offset.${direction}`, {distance});
-  return spot.parkingArea
+  return destination.parkingArea
     ? t('ride.parking.nearestNamedSpot', {
-        name: formatParkingAreaName(locale, spot.parkingArea),
+        name: formatParkingAreaName(locale, destination.parkingArea),
         offset,
       })
     : t('ride.parking.nearestSpot', {offset});

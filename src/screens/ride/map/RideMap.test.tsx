@@ -63,14 +63,14 @@ function renderWithZones(...overrides: Partial<Zone>[]) {
 describe('camera', () => {
   it.each([
     ['the nearest parking area', 700, 10],
-    ['the nearest allowed spot from outside the boundary', 5000, 1995],
-  ])('frames the rider with %s', async (_title, riderMeters, spotMeters) => {
+    ['the nearest valid end position from outside the boundary', 5000, 1995],
+  ])('frames the rider with %s', async (_title, riderMeters, targetMeters) => {
     const device = await renderOfflineRide();
 
     moveRider(device, riderMeters);
 
     expect(isInView(device, riderMeters)).toBe(true);
-    expect(isInView(device, spotMeters)).toBe(true);
+    expect(isInView(device, targetMeters)).toBe(true);
   });
 
   it('does not move for a fix 3 m from the previous one', async () => {
