@@ -103,6 +103,8 @@ module.exports = {
       ...nodeProject,
       ...backendProject,
       displayName: 'server',
+      // The tests of a file share `firestore` and `auth`, and so any spy on them.
+      restoreMocks: true,
       testMatch: [
         '<rootDir>/tests/{contracts,functions,rules,soak,store}/**/*.test.ts',
       ],

@@ -1,3 +1,4 @@
+import {HttpsError} from 'firebase-functions/https';
 import {deleteApp} from 'firebase/app';
 import {createFakeDevice} from '../../../dev/fakes/fakeDevice';
 import type {CallableName} from '../../../domain/callables';
@@ -36,6 +37,7 @@ export async function createRidePhone(server: TestServer) {
   const device = createFakeDevice(server);
   const firebase = await connectFirebaseClient(server);
   const sentRequests: SentRequest[] = [];
+  const deliveries: Promise<Response>[] = [];
   const baseFetch = globalThis.fetch;
   let launchCount = 0;
 
@@ -46,7 +48,11 @@ export async function createRidePhone(server: TestServer) {
     const name = `${url}`.replace(/.*\//, '');
     const request = {name, data: JSON.parse(`${init?.body}`).data};
     sentRequests.push(request);
-    return device.network.wrapFetch(() => deliverRequest(server, request))(url);
+    return device.network.wrapFetch(() => {
+      const delivery = deliverRequest(server, request);
+      deliveries.push(delivery);
+      return delivery;
+    })(url);
   };
 
   async function launchStore() {
@@ -90,6 +96,8 @@ export async function createRidePhone(server: TestServer) {
     async closeApp() {
       globalThis.fetch = baseFetch;
       await deleteApp(firebase.auth.app);
+      // A handler that is still running would write to the next test's database.
+      await Promise.allSettled(deliveries);
     },
   };
 }
@@ -109,7 +117,7 @@ export async function deliverRequest(
       ),
     });
   } catch (error) {
-    if (!(error instanceof Error && 'details' in error)) {
+    if (!(error instanceof HttpsError)) {
       throw error;
     }
     return Response.json({error}, {status: 400});

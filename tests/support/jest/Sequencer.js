@@ -3,7 +3,7 @@ const {sortBy} = require('es-toolkit');
 
 const LONG_FILE_PATTERN = /tests\/(acceptance|e2e|soak|store)\/|concurrent/;
 
-/** First the files that run while the backend starts, then the long ones, so that no worker finishes late. */
+/** Sorts files without `globalSetup` first, to run while the backend starts, and then long files, to balance the workers. */
 module.exports = class Sequencer extends DefaultSequencer {
   sort(tests) {
     return sortBy(super.sort(tests), [

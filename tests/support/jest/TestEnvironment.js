@@ -1,9 +1,16 @@
 const {TestEnvironment: NodeEnvironment} = require('jest-environment-node');
 const {isPromise} = require('node:util/types');
 
+/** Below `asyncUtilTimeout` and the timeout of `waitUntil`. */
+const MIN_RETRIED_DURATION_MS = 15_000;
+
 // Each test file has its own `Promise` class, and `runTransaction` checks `instanceof Promise`.
 Object.defineProperty(Promise, Symbol.hasInstance, {value: isPromise});
 
+/**
+ * This module runs in the worker's context, and `this.global` is the test file's context.
+ * `requireInWorker` lets shareLibraries.ts load a library in the worker's.
+ */
 module.exports = class TestEnvironment extends NodeEnvironment {
   timers = [];
 
@@ -22,12 +29,17 @@ module.exports = class TestEnvironment extends NodeEnvironment {
     }
   }
 
-  handleTestEvent({name}) {
+  handleTestEvent({name, test}) {
     // Firestore and gRPC read `Error().stack` for each request, and Jest's formatter is slow.
     // Errors of the test's own context keep their source-mapped stacks.
     if (name === 'run_start') {
       Error.prepareStackTrace = undefined;
       Error.stackTraceLimit = 10;
+    }
+    // A stream fault (retryAfterStreamFaults.ts) fails a test only by a timeout. Retrying a faster
+    // failure would hide a race, so its errors are restored, which makes Jest skip the attempt.
+    if (name === 'test_retry' && test.duration < MIN_RETRIED_DURATION_MS) {
+      test.errors = test.retryReasons.splice(0);
     }
   }
 

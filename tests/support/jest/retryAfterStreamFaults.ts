@@ -1,3 +1,4 @@
 // The Firestore emulator occasionally corrupts a gRPC Listen stream, after which the SDK
 // backs off for a minute: https://github.com/firebase/firebase-tools/issues/8654
+// TestEnvironment.js limits the retry to tests that timed out.
 jest.retryTimes(1, {logErrorsBeforeRetry: true});

@@ -8,6 +8,7 @@ import {createCardProcessorSimulator} from '../../../dev/cardProcessor/simulator
 import {createFakeClock} from '../../../dev/fakes/fakeClock';
 import {createLockGatewaySimulator} from '../../../dev/lockGateway/simulator';
 import type {Dependencies} from '../../../functions/src/core/dependencies';
+import {waitUntil} from '../waitUntil';
 import {startSmtpServer} from './smtpServer';
 import {createProjectId, testAddresses} from './testAddresses';
 
@@ -93,14 +94,13 @@ export async function startServer({
   };
 }
 
+/** Repeats a request that the emulator rejects, because the next test uses the same project. */
 export async function clearFirestore({
   firestoreUrl,
   projectId,
 }: BackendAddresses): Promise<void> {
-  await fetch(
-    `${firestoreUrl}/emulator/v1/projects/${projectId}/databases/(default)/documents`,
-    {method: 'DELETE'},
-  );
+  const url = `${firestoreUrl}/emulator/v1/projects/${projectId}/databases/(default)/documents`;
+  await waitUntil(async () => (await fetch(url, {method: 'DELETE'})).ok);
 }
 
 export async function startHttpListener(app: Express) {
