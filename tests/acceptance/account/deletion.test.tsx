@@ -9,7 +9,7 @@ import {seedUser} from '../../support/server/seed';
 import {waitUntil} from '../../support/waitUntil';
 
 const backend = setUpBackend();
-// Not "rider": a late trigger would delete the Auth user of another test.
+// Not "rider", which `findDocumentPaths` would also match in unrelated paths and fields.
 const userId = 'departing';
 
 async function confirmDeletion(mode: NetworkMode = 'online') {

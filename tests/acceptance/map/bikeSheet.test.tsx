@@ -100,7 +100,7 @@ it('hides Book for a type without booking prices', async () => {
 it.each([
   ['bikes/bike-04217', {bleId: null}],
   ['pricing/ebike', {unlockFeeCents: -1}],
-])('says "Bike unavailable." when %s changes to %j', async (path, fields) => {
+])('shows "Bike unavailable." when %s changes to %j', async (path, fields) => {
   await seedFleet(backend);
   await openBikeSheet();
 

@@ -82,6 +82,15 @@ it.each([
   },
 );
 
+it('shows no bikes of a fleet whose operator does not exist', async () => {
+  await seedSummarizedFleet({});
+  await backend.firestore.doc('operators/operator-1').delete();
+
+  const {markers} = await feed.showView(createView(DEMO_CITY_CENTER, 1000));
+
+  expect(markers).toEqual([]);
+});
+
 it('reads only the new cell after a pan', async () => {
   const nextCellCenter = offsetPosition(CELL_CENTER, {eastMeters: 860});
   await seedSummarizedFleet({

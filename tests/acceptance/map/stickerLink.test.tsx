@@ -53,7 +53,7 @@ it('opens the chosen bike when two fleets use the code', async () => {
   ).toBeOnTheScreen();
 });
 
-it('states that a code is unknown', async () => {
+it('shows an error for an unknown code', async () => {
   const device = await launchAppAsRider();
 
   act(() => device.links.openUrl('anyspoke://bike/99999'));

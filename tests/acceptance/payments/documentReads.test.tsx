@@ -66,11 +66,11 @@ beforeEach(async () => {
   await seedEntries(100);
 });
 
-it('reads one page of 100 receipts for History', async () => {
+it('reads only the first page for History when there are 100 receipts', async () => {
   expect(await countDocumentReads('Trips', 'History')).toBe(21);
 });
 
-it('reads one page of 100 ledger entries for Wallet', async () => {
+it('reads only the first page for Wallet when there are 100 ledger entries', async () => {
   expect(await countDocumentReads('Wallet')).toBe(20);
 });
 

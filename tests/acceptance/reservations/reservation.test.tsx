@@ -6,6 +6,7 @@ import {
 } from '@testing-library/react-native';
 import {createFakeDevice, type FakeDevice} from '../../../dev/fakes/fakeDevice';
 import {HOUR_MS, MINUTE_MS} from '../../../domain/time';
+import {getBikeRef} from '../../../functions/src/data/fleets';
 import {getFleetAccessRef, getUserRef} from '../../../functions/src/data/users';
 import {BikeSheet} from '../../../src/screens/map/BikeSheet';
 import {
@@ -22,6 +23,7 @@ import {
   requestReservation,
   RESERVABLE_FLEET,
 } from '../../support/server/reservations';
+import {DEFAULT_BIKE_KEY} from '../../support/server/rides';
 import {
   getPositionEast,
   seedRiderWithCard,
@@ -212,6 +214,10 @@ it("schedules a reminder 2 minutes before expiry by the phone's clock", async ()
 it.each([
   ['Cancel', () => pressButton('Cancel reservation')],
   ['a revocation', () => flagDefaultBikeForMaintenance(backend)],
+  [
+    "the bike's deletion",
+    () => getBikeRef(backend.firestore, DEFAULT_BIKE_KEY).delete(),
+  ],
 ])('removes the reminder after %s', async (_cause, endReservation) => {
   const {reminders} = await launchWithReservation();
   await waitUntil(() => reminders.getReminders('ride').length === 1);
@@ -240,8 +246,9 @@ it('keeps the countdown after an offline restart', async () => {
   expect(await findCountdown()).toBeOnTheScreen();
 });
 
-it('shows a dismissible banner after the expiry', async () => {
-  await launchWithReservation();
+it('shows a dismissible banner after an offline expiry', async () => {
+  const {network} = await launchWithReservation();
+  network.setMode('offline');
 
   backend.clock.advanceTime(10 * MINUTE_MS);
   await screen.findByText('Reservation expired');
@@ -290,10 +297,11 @@ describe("another rider's reservation", () => {
     expect(screen.getByRole('button', {name: 'Start ride'})).toBeDisabled();
   });
 
-  it('shows as available from expiresAt', async () => {
-    backend.clock.advanceTime(10 * MINUTE_MS);
-
+  it('becomes available at expiresAt on an open map', async () => {
     await launchApp(backend, {userId: 'rider'});
+    await screen.findByRole('button', {name: RESERVED_PIN});
+
+    backend.clock.advanceTime(10 * MINUTE_MS);
 
     expect(
       await screen.findByRole('button', {name: AVAILABLE_PIN}),

@@ -48,6 +48,7 @@ it('offers Bluetooth only after the network has not replied for 10 s', async () 
   await startRideAndLoseNetwork('unresponsive', () => {
     lostAt = Date.now();
   });
+  await screen.findByText('Unlocking your bike');
 
   await screen.findByText('Unlock via Bluetooth');
 

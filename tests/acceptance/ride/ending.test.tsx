@@ -59,7 +59,7 @@ it('blocks ending outside the boundary until the rider is back inside', async ()
   expect(await screen.findByText('Lock and end ride')).toBeOnTheScreen();
 });
 
-it('submits no position and charges no fee without a GPS fix', async () => {
+it('ends without a fee when neither the phone nor the lock has a position', async () => {
   const device = await launchAppInRide(backend, {parkingAreas: []});
   await configureLock(backend, DEFAULT_BLE_ID, {position: null});
   device.location.setPosition(null);

@@ -38,6 +38,7 @@ it('ends for free 150 m from the start', async () => {
   await endRideWithFault();
 
   await screen.findByText('You reported a problem, so this ride is free');
+  expect(screen.getByText('Faulty bike')).toBeOnTheScreen();
   expect(screen.getByText('No charge')).toBeOnTheScreen();
 });
 

@@ -55,7 +55,7 @@ it('blocks the unlock when a photo is required and the camera permission is bloc
   expect(screen.queryByText('Unlock bike')).not.toBeOnTheScreen();
 });
 
-it('keeps an end photo across a restart and uploads it after reconnecting', async () => {
+it('uploads an end photo that was queued offline before a restart', async () => {
   const device = await launchAppInRide(backend);
   device.network.setMode('offline');
   await pressButton('End ride');

@@ -31,7 +31,13 @@ async function startSharedRide() {
 }
 
 describe('the rider', () => {
-  it('writes a position at most every 10 s, with background updates on', async () => {
+  it('enables background location updates', async () => {
+    const {location} = await startSharedRide();
+
+    expect(location.areBackgroundUpdatesEnabled()).toBe(true);
+  });
+
+  it('writes a position at most every 10 s', async () => {
     const {clock, location} = await startSharedRide();
     const writtenLatitudes: unknown[] = [];
     const unsubscribe = getLocationSharesRef(backend.firestore).onSnapshot(
@@ -48,7 +54,6 @@ describe('the rider', () => {
     unsubscribe();
 
     expect(writtenLatitudes).not.toContain(1);
-    expect(location.areBackgroundUpdatesEnabled()).toBe(true);
   });
 
   it('stops sharing with a viewer', async () => {

@@ -60,7 +60,7 @@ it('ends a paused ride over Bluetooth after the app was reinstalled', async () =
   expect(await waitForChargedCents(backend)).toEqual([100]);
 });
 
-it('warns offline that a fee may apply in an uncached parking area, and charges none', async () => {
+it('does not charge a fee that was accepted offline in an uncached parking area', async () => {
   await seedRideScenario(backend, {
     fleet: {boundary: createRectangle(getPositionEast(0), 12_000)},
     parkingAreas: [{}, ...createDistantAreas(60)],

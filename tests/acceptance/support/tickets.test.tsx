@@ -88,7 +88,7 @@ describe('after a lost reply to Send ticket', () => {
     expect(await readTickets(backend)).toHaveLength(1);
   });
 
-  it('says on Back that the ticket may have been sent', async () => {
+  it('warns on Back that the ticket may have been sent', async () => {
     await loseReply();
 
     await pressButton('Back');
