@@ -1,4 +1,6 @@
 import type {Firestore} from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
+import {z} from 'zod';
 import {
   isCouponExpired,
   MAX_SAVED_COUPON_COUNT,
@@ -6,8 +8,8 @@ import {
 import type {CallableInput} from '../../../domain/callables';
 import type {PaymentRefusalReason} from '../../../domain/callables/payments';
 import {formatOperatorName} from '../../../domain/localization/format';
+import {type Coupon, couponSchema} from '../../../domain/schemas/coupon';
 import type {Dependencies} from '../core/dependencies';
-import {loadRequiredDocument} from '../core/firestore';
 import {assertWithinRateLimit, consumeRateLimit} from '../core/rateLimit';
 import {createRequestError} from '../core/requestError';
 import {runTransaction, type Transaction} from '../core/transaction';
@@ -65,7 +67,7 @@ async function copyCoupon(
   await loadUser(firestore, userId, transaction);
   const userCouponRef = getUserCouponsRef(firestore, userId).doc(code);
   const userCoupon = (await transaction.get(userCouponRef)).data();
-  const coupon = (await transaction.get(getCouponRef(firestore, code))).data();
+  const coupon = await loadValidCoupon(transaction, firestore, code);
 
   if (userCoupon?.requestId === requestId) {
     return null;
@@ -103,6 +105,24 @@ async function copyCoupon(
   return null;
 }
 
+/** Operator tools write coupons, so an invalid one reads as missing. */
+async function loadValidCoupon(
+  transaction: Transaction,
+  firestore: Firestore,
+  code: string,
+): Promise<Coupon | undefined> {
+  const snapshot = await transaction.get(
+    getCouponRef(firestore, code).withConverter(null),
+  );
+  const {data: coupon, error} = couponSchema
+    .optional()
+    .safeParse(snapshot.data());
+  if (error) {
+    logger.error(`Invalid document coupons/${code}: ${z.prettifyError(error)}`);
+  }
+  return coupon;
+}
+
 async function loadOperatorName(
   firestore: Firestore,
   userId: string,
@@ -111,9 +131,9 @@ async function loadOperatorName(
   if (operatorId === null) {
     return null;
   }
-  const [locale, operator] = await Promise.all([
+  const [locale, snapshot] = await Promise.all([
     loadUserLocale(firestore, userId),
-    loadRequiredDocument(getLenientOperatorRef(firestore, operatorId)),
+    getLenientOperatorRef(firestore, operatorId).get(),
   ]);
-  return formatOperatorName(locale, operator);
+  return formatOperatorName(locale, snapshot.data() ?? {name: null});
 }

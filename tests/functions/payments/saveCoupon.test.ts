@@ -3,6 +3,7 @@ import {HOUR_MS} from '../../../domain/time';
 import {parseCallableInput} from '../../../functions/src/core/callable';
 import {getUserCouponsRef} from '../../../functions/src/data/payments';
 import {saveCoupon} from '../../../functions/src/payments/saveCoupon';
+import {captureLoggedErrors} from '../../support/server/loggedErrors';
 import {publishCoupon, seedCoupon} from '../../support/server/payments';
 import {expectRefusal} from '../../support/server/refusals';
 import {seedUser} from '../../support/server/seed';
@@ -34,6 +35,28 @@ it('saves " spring10 " and then refuses "SPRING10" as a duplicate', async () => 
 
   await expectRefusal(saveCode('SPRING10'), 'coupon_already_saved');
   expect(await readSavedCodes()).toEqual(['SPRING10']);
+});
+
+describe('an invalid coupon document', () => {
+  const loggedErrors = captureLoggedErrors();
+
+  it('is refused with coupon_not_found, and logged with its field', async () => {
+    await server.firestore.doc('coupons/SPRING10').update({percentOff: '10%'});
+
+    await expectRefusal(saveCode('SPRING10'), 'coupon_not_found');
+
+    expect(loggedErrors).toEqual([
+      expect.stringMatching(/coupons\/SPRING10.*percentOff/s),
+    ]);
+  });
+});
+
+it('saves a coupon whose operator document is missing', async () => {
+  await publishCoupon(server, {code: 'EARLY', operatorId: 'missing'});
+
+  await saveCode('EARLY');
+
+  expect(await readSavedCodes()).toEqual(['EARLY']);
 });
 
 it('applies a coupon whose code field is spelled unlike its document id', async () => {
