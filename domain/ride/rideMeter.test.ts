@@ -71,6 +71,12 @@ it.each([
   expect(getRideMeter(ride, getInstant(minute)).costCents).toBe(expectedCents);
 });
 
+it('rounds 1 ms of late time up to a minute', () => {
+  const ride = buildRide({coverage: buildCoverage([0, 240])});
+
+  expect(getRideMeter(ride, getInstant(240) + 1).costCents).toBe(30);
+});
+
 it('excludes a pause that spans the end of the coverage once', () => {
   const ride = buildRide({
     coverage: buildCoverage([0, 240]),
