@@ -1,5 +1,5 @@
+import {sum} from 'es-toolkit';
 import {z} from 'zod';
-import {sumCents} from '../../domain/billing/money';
 import type {ProcessorResponse} from '../../functions/src/clients/cardProcessor';
 import {
   type ApiRequest,
@@ -144,7 +144,7 @@ function getRefundedCents(
   chargeId: string,
   nowMs: number,
 ): number {
-  return sumCents(
+  return sum(
     refundRecords
       .filter(record => record.refund.chargeId === chargeId)
       .filter(record => getRefundStatus(record, nowMs) !== 'failed')

@@ -47,7 +47,3 @@ export function calculateIncludedTax(
 function divideHalfUp(dividend: number, divisor: number): number {
   return Math.floor((dividend + divisor / 2) / divisor);
 }
-
-export function sumCents(amounts: number[]): number {
-  return amounts.reduce((sum, cents) => sum + cents, 0);
-}

@@ -1,6 +1,5 @@
-import {partition, union} from 'es-toolkit';
+import {partition, sumBy, union} from 'es-toolkit';
 import * as logger from 'firebase-functions/logger';
-import {sumCents} from '../../../domain/billing/money';
 import type {CardRefund} from '../../../domain/schemas/payment';
 import type {ProcessorResponse} from '../clients/cardProcessor';
 import type {Dependencies} from '../core/dependencies';
@@ -106,8 +105,7 @@ async function findRefund(
     return {status: 'unknown' as const};
   }
   const unrecordedCents =
-    result.refundedCents -
-    sumCents(approvedRefunds.map(entry => entry.cardCents));
+    result.refundedCents - sumBy(approvedRefunds, entry => entry.cardCents);
   const olderAmounts = pendingRefunds
     .slice(0, -1)
     .map(entry => entry.cardCents);

@@ -1,4 +1,4 @@
-import {sumCents} from '../../../domain/billing/money';
+import {sumBy} from 'es-toolkit';
 import {formatReceiptLine} from '../../../domain/billing/receiptLines';
 import {
   formatBikeType,
@@ -22,7 +22,7 @@ export function UnsettledRideCard({ride}: UnsettledRideCardProps) {
   const {currency} = useUser();
   const {startedAt, endedAt, timezone} = ride;
   const {lines} = getRideBills(ride).riderBill;
-  const subtotalCents = sumCents(lines.map(line => line.cents));
+  const subtotalCents = sumBy(lines, line => line.cents);
   const feeLine = lines.find(line => line.kind === 'out_of_area_fee');
 
   return (

@@ -1,7 +1,7 @@
+import {sumBy} from 'es-toolkit';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import {sumCents} from '../../../domain/billing/money';
 import {formatInstant, formatMoney} from '../../../domain/localization/format';
 import type {Locale} from '../../../domain/localization/locale';
 import type {Receipt} from '../../../domain/schemas/receipt';
@@ -50,7 +50,7 @@ function getOpenAmount({t}: Locale, receipt: Receipt) {
       icon: Undo2,
       title: t('wallet.activity.refund'),
       status: 'refund_pending' as const,
-      amountCents: sumCents(pendingRefunds.map(refund => refund.cardCents)),
+      amountCents: sumBy(pendingRefunds, refund => refund.cardCents),
       instantMs: pendingRefunds[0].createdAt,
     };
   }

@@ -1,9 +1,9 @@
+import {sum, sumBy} from 'es-toolkit';
 import type {Firestore} from 'firebase-admin/firestore';
 import assert from 'node:assert/strict';
 import type {ProcessorReport} from '../../../dev/cardProcessor/simulator';
 import {createSimulatorClient} from '../../../dev/cardProcessor/simulatorClient';
 import {DEFAULT_MINIMUM_CHARGE_CENTS} from '../../../domain/billing/checkout';
-import {sumCents} from '../../../domain/billing/money';
 import type {LedgerEntry} from '../../../domain/schemas/payment';
 import type {Receipt, ReceiptRefund} from '../../../domain/schemas/receipt';
 import type {User} from '../../../domain/schemas/user';
@@ -48,7 +48,7 @@ async function assertUserInvariants(
   const entries = ledger.docs.map(entry => entry.data());
   const receipts = receiptSnapshot.docs.map(receipt => receipt.data());
   const sumUserAmounts = (items: {customerId: string; amountCents: number}[]) =>
-    sumCents(
+    sum(
       items
         .filter(item => item.customerId === user.id)
         .map(item => item.amountCents),
@@ -65,7 +65,7 @@ async function assertUserInvariants(
     ],
     'outstandingBalanceCents equals the declined rides': [
       user.outstandingBalanceCents,
-      sumCents(
+      sum(
         receipts
           .filter(
             ({rideId, paymentState}) => rideId && paymentState === 'declined',
@@ -104,7 +104,7 @@ function assertReceiptInvariants(
   const walletEntryCents = sumEntries(entries, 'wallet');
   const cardEntryCents = sumEntries(entries, 'card');
   const sumRefunds = (getCents: (refund: ReceiptRefund) => number) =>
-    sumCents(receipt.refunds.map(getCents));
+    sumBy(receipt.refunds, getCents);
   const failedCents = sumRefunds(refund =>
     refund.hasFailed ? refund.cardCents : 0,
   );
@@ -116,7 +116,7 @@ function assertReceiptInvariants(
       false,
     ],
     'lines less discount plus added tax equal totalCents': [
-      sumCents(receipt.lines.map(line => line.cents)) -
+      sumBy(receipt.lines, line => line.cents) -
         discountCents +
         (receipt.isTaxIncluded ? 0 : receipt.taxCents),
       totalCents,
@@ -160,7 +160,7 @@ function sumEntries(
   entries: LedgerEntry[],
   source: LedgerEntry['source'],
 ): number {
-  return sumCents(
+  return sum(
     entries
       .filter(entry => entry.source === source)
       .map(entry => entry.amountCents),
