@@ -11,6 +11,7 @@ import {locationShareSchema} from '../../../domain/schemas/locationShare';
 import {userNotificationSchema} from '../../../domain/schemas/notification';
 import * as payment from '../../../domain/schemas/payment';
 import {photoSchema} from '../../../domain/schemas/photo';
+import {pricingSchema} from '../../../domain/schemas/pricing';
 import {receiptSchema} from '../../../domain/schemas/receipt';
 import {reservationSchema} from '../../../domain/schemas/reservation';
 import {rideSchema} from '../../../domain/schemas/ride';
@@ -34,7 +35,7 @@ const SCHEMAS_BY_COLLECTION_IDS: Record<string, z.ZodType> = {
   fleets: fleet.fleetSchema,
   'fleets/bikes': fleet.bikeSchema,
   'fleets/parkingAreas': fleet.parkingAreaSchema,
-  'fleets/pricing': fleet.pricingSchema,
+  'fleets/pricing': pricingSchema,
   idChecks: idCheckSchema,
   locationShares: locationShareSchema,
   operators: fleet.operatorSchema,

@@ -1,7 +1,10 @@
+import {delay, random} from 'es-toolkit';
 import {GrpcStatus} from 'firebase-admin/firestore';
 import {z} from 'zod';
 
 const MAX_ATTEMPT_COUNT = 5;
+/** Exceeds the emulator's lock timeout of 2 s, so that deadlocked calls do not restart together. */
+const MAX_RETRY_DELAY_MS = 6000;
 
 const contentionErrorSchema = z.union([
   z.object({code: z.literal(GrpcStatus.ABORTED)}),
@@ -23,6 +26,7 @@ export async function retryOnContention<Result>(
         throw error;
       }
       onRetry?.();
+      await delay(random(MAX_RETRY_DELAY_MS));
     }
   }
 }
