@@ -3,7 +3,7 @@ import {getBikeRef} from '../../../functions/src/data/fleets';
 import {getFleetAccessRef} from '../../../functions/src/data/users';
 import {cancelReservation} from '../../../functions/src/rides/reservations/cancelReservation';
 import {seedCard, TEST_CARDS} from '../../support/server/payments';
-import {expectRefusal} from '../../support/server/refusals';
+import {expectRefusal, getRefusalReason} from '../../support/server/refusals';
 import {
   loadRiderReservation,
   requestReservation,
@@ -27,7 +27,7 @@ beforeEach(() => seedRideScenario(server, RESERVABLE_FLEET));
 
 async function collectRefusalReasons(requests: Promise<unknown>[]) {
   return (await Promise.allSettled(requests)).flatMap(result =>
-    result.status === 'rejected' ? [result.reason.details?.reason] : [],
+    result.status === 'rejected' ? [getRefusalReason(result.reason)] : [],
   );
 }
 

@@ -7,14 +7,16 @@ import {
   screen,
   userEvent,
 } from '@testing-library/react-native';
-import {deleteApp} from 'firebase/app';
+import {deleteApp, onLog} from 'firebase/app';
 import {getReactNativePersistence} from 'firebase/auth';
+import {disableNetwork, enableNetwork} from 'firebase/firestore';
 import {BackHandler, Modal} from 'react-native';
 import {ScreenStackItem} from 'react-native-screens';
 import {createFakeComponents} from '../../../dev/fakes/fakeComponents';
 import {createFakeDevice, type FakeDevice} from '../../../dev/fakes/fakeDevice';
 import {App} from '../../../src/App';
 import type {FirebaseClient} from '../../../src/config/firebase';
+import {selectIsOnline} from '../../../src/redux/features/deviceSlice';
 import {createAppStore} from '../../../src/redux/store';
 import type {StorageService} from '../../../src/services/device';
 import type {TestBackend} from '../server/backend';
@@ -90,8 +92,21 @@ export async function launchApp(
   };
   const {store, persistor} = createAppStore(services);
   latestStore = store;
+  onLog(reconnectAfterStreamFault, {level: 'warn'});
   render(<App services={services} store={store} persistor={persistor} />);
   return device;
+}
+
+/** Skips the SDK's backoff after the fault that retryAfterStreamFaults.ts describes. */
+function reconnectAfterStreamFault({message}: {message: string}) {
+  if (
+    runningClient &&
+    selectIsOnline(latestStore.getState()) &&
+    message.includes('Received message larger than max')
+  ) {
+    disableNetwork(runningClient.firestore);
+    enableNetwork(runningClient.firestore);
+  }
 }
 
 export function getAppStore() {

@@ -9,6 +9,7 @@ import {createFakeClock} from '../../../dev/fakes/fakeClock';
 import {createLockGatewaySimulator} from '../../../dev/lockGateway/simulator';
 import type {Dependencies} from '../../../functions/src/core/dependencies';
 import {waitUntil} from '../waitUntil';
+import {retryClosedTransactions} from './retryOnContention';
 import {startSmtpServer} from './smtpServer';
 import {createProjectId, testAddresses} from './testAddresses';
 
@@ -76,6 +77,7 @@ export async function startServer({
     getCurrentTimeMs: clock.getCurrentTimeMs,
   });
   const {firestore} = dependencies;
+  retryClosedTransactions(firestore);
 
   return {
     addresses,
