@@ -7,6 +7,9 @@ const MIN_RETRIED_DURATION_MS = 15_000;
 // Each test file has its own `Promise` class, and `runTransaction` checks `instanceof Promise`.
 Object.defineProperty(Promise, Symbol.hasInstance, {value: isPromise});
 
+// Jest's main process exits when the backend fails to load, while workers are in waitForBackend.ts.
+process.once('disconnect', () => process.exit(1));
+
 /**
  * This module runs in the worker's context, and `this.global` is the test file's context.
  * `requireInWorker` lets shareLibraries.ts load a library in the worker's.
