@@ -48,10 +48,13 @@ export function applyStuckLockReport(
   receivedAt: number,
 ): Ride {
   const {state, jammedAt, lockReadAt} = ride;
+  // A concurrent read can settle the `end` that was sent for this report. That `end` has no `EndDetails`.
+  const isSettledByRider =
+    state === 'ended' && hasRiderEnded(ride) && ride.confirmedFeeCents !== null;
   if (
     ride.startedAt === null ||
     ride.failureReason !== null ||
-    (state === 'ended' && hasRiderEnded(ride))
+    isSettledByRider
   ) {
     return ride;
   }

@@ -3,6 +3,7 @@ import {MINUTE_MS} from '../../../domain/time';
 import {getBikeRef} from '../../../functions/src/data/fleets';
 import {getRideRef} from '../../../functions/src/data/rides';
 import {getTicketsRef} from '../../../functions/src/data/support';
+import {reconcileRide} from '../../../functions/src/rides/reconcileRides';
 import {buildEndDetails} from '../../support/builders/ride';
 import {seedCoupon, seedWalletCredit} from '../../support/server/payments';
 import {readDocuments} from '../../support/server/readDocuments';
@@ -122,6 +123,36 @@ it('opens no ticket when the log shows the end', async () => {
   expect(await reportStuckLock()).toMatchObject({
     endReason: 'locked',
     ticketId: null,
+  });
+});
+
+it("refunds the time after a report when a concurrent read settles the report's end command", async () => {
+  const {dependencies, firestore} = server;
+  const {exchangeMessage} = dependencies.lockGateway;
+  jest
+    .spyOn(dependencies.lockGateway, 'exchangeMessage')
+    .mockImplementationOnce(exchangeMessage)
+    .mockImplementationOnce(async (...endCommand) => {
+      const reply = await exchangeMessage(...endCommand);
+      await reconcileRide(dependencies, ride.id);
+      return reply;
+    });
+  setMinute(server, 20);
+
+  await reportStuckLock();
+
+  expect(await readDocuments(firestore.collection('adjustments'))).toEqual([
+    {type: 'partial_refund', receiptId: ride.id, amountCents: 300},
+  ]);
+});
+
+it("ignores a report that follows the rider's own end", async () => {
+  setMinute(server, 20);
+  await endRide(server, ride);
+
+  expect(await reportStuckLock()).toMatchObject({
+    totalCents: 700,
+    reportAllowance: 'available',
   });
 });
 
