@@ -130,14 +130,9 @@ function alignTimes<Entry extends LockTime>(
     );
   });
   const run = stepIndex === -1 ? entries : entries.slice(0, stepIndex);
-  // A backward step causes a lag of its own, so `lagMs` may not apply to `run`.
-  const isBackwardStep =
-    (entries[stepIndex]?.lockTimeMs ?? Infinity) <
-    (run.at(-1)?.lockTimeMs ?? 0);
-  const runLagMs = isBackwardStep ? 0 : (lagMs ?? 0);
   const shiftMs = Math.max(
     minShiftMs,
-    Math.min(runLagMs, ...run.map(getMaxShiftMs)),
+    Math.min(lagMs ?? 0, ...run.map(getMaxShiftMs)),
   );
   const alignedRun = run.map(entry => ({
     ...entry,
