@@ -23,6 +23,8 @@ export function upgradeVersion1Ride(ride: StoredRide): Ride {
             reason: endReason ?? 'locked',
           },
     hasTimeoutWarning: ride.hasPauseWarning === true,
+    // With a null `confirmedFeeCents`, `applyStuckLockReport` would change a settled ride.
+    ...(ride.state === 'ended' && {confirmedFeeCents: ride.chargedFeeCents}),
     ...(isCancelled && {failureReason: 'cancelled', reportAllowance: 'used'}),
     // A held ride has no `reconcileAt`; `reconcileRides` finds it by `isSettlementHeld`.
     ...(isSettlementHeld === true && {isSettlementHeld: false, reconcileAt: 0}),
