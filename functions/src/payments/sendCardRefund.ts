@@ -1,4 +1,4 @@
-import {partition, sumBy, union} from 'es-toolkit';
+import {isEqual, partition, sumBy, union} from 'es-toolkit';
 import * as logger from 'firebase-functions/logger';
 import type {CardRefund} from '../../../domain/schemas/payment';
 import type {ProcessorResponse} from '../clients/cardProcessor';
@@ -85,6 +85,8 @@ async function findRefund(
   {firestore, cardProcessor}: Dependencies,
   refund: CardRefund,
 ) {
+  const receiptRef = getReceiptRef(firestore, refund.receiptId);
+  const {refunds} = await loadRequiredDocument(receiptRef);
   const result = await cardProcessor.findRefund({
     chargeId: refund.chargeId,
     reference: getAttemptKey(refund),
@@ -93,15 +95,15 @@ async function findRefund(
     return result;
   }
   // Release 1.0.0 sent no reference, so the look-up can miss a refund that `refundedCents` includes.
-  const {refunds} = await loadRequiredDocument(
-    getReceiptRef(firestore, refund.receiptId),
-  );
   const [pendingRefunds, approvedRefunds] = partition(
     refunds.filter(entry => !entry.hasFailed),
     entry => entry.isPending,
   );
-  // The newest is resolved first, because it can have a `reference` or be in flight.
-  if (pendingRefunds.at(-1)?.id !== refund.id) {
+  // `refundedCents` may or may not include a newer refund that is pending, or that changed during the look-up.
+  if (
+    pendingRefunds.at(-1)?.id !== refund.id ||
+    !isEqual(refunds, (await loadRequiredDocument(receiptRef)).refunds)
+  ) {
     return {status: 'unknown' as const};
   }
   const unrecordedCents =

@@ -8,6 +8,7 @@ import {
   refundReceiptInFull,
   refundReceiptInPart,
 } from '../../../functions/src/payments/refundReceipt';
+import {sendCardRefund} from '../../../functions/src/payments/sendCardRefund';
 import {captureLoggedErrors} from '../../support/server/loggedErrors';
 import {
   expectMoneyInvariants,
@@ -167,6 +168,23 @@ describe('a partial refund', () => {
     it('is not sent again beside an unsent refund of the same amount', async () => {
       await sendVersion1Request(await seedVersion1Refund(50), UNINDEXED_KEY);
       await refundAmount(50, 'request-2');
+
+      await expectRefundsAfterThreeDays([50, 50]);
+    });
+
+    it('is not sent again when a newer refund is approved during its look-up', async () => {
+      const {dependencies} = server;
+      const {findRefund} = dependencies.cardProcessor;
+      await sendVersion1Request(await seedVersion1Refund(50), UNINDEXED_KEY);
+      jest
+        .spyOn(dependencies.cardProcessor, 'findRefund')
+        .mockImplementationOnce(async request => {
+          const result = await findRefund(request);
+          await refundAmount(50, 'request-2');
+          const {refunds} = await readReceipt(server);
+          await sendCardRefund(dependencies, refunds[1].id);
+          return result;
+        });
 
       await expectRefundsAfterThreeDays([50, 50]);
     });
