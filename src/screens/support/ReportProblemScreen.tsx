@@ -24,10 +24,15 @@ import {
 } from '../../redux/features/photos/photoStorage';
 import {ScreenName} from '../../routes/screenName';
 
+interface StoredPhoto {
+  photo: CapturedPhoto | null;
+  hasFailed: boolean;
+}
+
 interface ReportFormProps {
   bikeKey: BikeKey;
   storageKey: string;
-  storedPhoto: CapturedPhoto | null;
+  storedPhoto: StoredPhoto;
 }
 
 export function ReportProblemScreen() {
@@ -46,20 +51,21 @@ export function ReportProblemScreen() {
 }
 
 /** The photo of the request that was stored when the screen opened. Undefined while it loads. */
-function useStoredPhoto(storageKey: string) {
+function useStoredPhoto(storageKey: string): StoredPhoto | undefined {
   const dispatch = useAppDispatch();
   const [requestId] = useState(useStoredRequest(storageKey)?.requestId);
-  const [photo, setPhoto] = useState<CapturedPhoto | null>();
+  const [storedPhoto, setStoredPhoto] = useState<StoredPhoto>();
 
   useEffect(() => {
     if (requestId) {
-      dispatch(loadRequestPhoto(requestId)).then(setPhoto, () =>
-        setPhoto(null),
+      dispatch(loadRequestPhoto(requestId)).then(
+        photo => setStoredPhoto({photo, hasFailed: false}),
+        () => setStoredPhoto({photo: null, hasFailed: true}),
       );
     }
   }, [dispatch, requestId]);
 
-  return requestId ? photo : null;
+  return requestId ? storedPhoto : {photo: null, hasFailed: false};
 }
 
 function ReportForm({bikeKey, storageKey, storedPhoto}: ReportFormProps) {
@@ -68,10 +74,12 @@ function ReportForm({bikeKey, storageKey, storedPhoto}: ReportFormProps) {
   const {value: bike} = useBike(bikeKey);
   const navigation = useAppNavigation();
   const scrollRef = useRef<ScrollView>(null);
-  const capture = usePhotoCapture('back', storedPhoto);
+  const capture = usePhotoCapture('back', storedPhoto.photo);
   const {control, footerProps} = useSubmitForm(problemFormSchema, {
     defaultValues: {text: ''},
     storageKey,
+    // After a failed read, an automatic resend could omit the report's photo.
+    canResend: !storedPhoto.hasFailed,
     guardedFields: ['text'],
     hasUnsavedInput: capture.photo !== null,
     async sendRequest(draft, callServer, requestId) {

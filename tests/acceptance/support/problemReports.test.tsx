@@ -140,6 +140,32 @@ describe('a report with a photo that is resent after a restart', () => {
   });
 });
 
+it('accepts a new photo for a stored report whose photo row is missing', async () => {
+  const storage = createMemoryStorage();
+  const device = await fillReportForm(createFakeDevice({...backend, storage}));
+  device.network.setMode('unresponsive');
+  await pressButton('Send report');
+  const photoKey = await waitUntil(() =>
+    Object.keys(storage.getItems()).find(key =>
+      key.startsWith('requestPhoto:'),
+    ),
+  );
+  device.network.setMode('offline');
+  await restartApp(backend, device);
+  await storage.removeItem(photoKey);
+  device.network.setMode('online');
+  await pressButton(/^E-bike 04217/);
+  await pressButton('Report problem');
+
+  await pressButton('Take photo: Photo');
+  await screen.findByRole('img', {name: 'Photo'});
+  await pressButton('Send report');
+
+  expect(await waitForMail(backend, OPERATOR_EMAIL)).toMatchObject({
+    attachments: [{contentType: 'image/jpeg'}],
+  });
+});
+
 it('opens a resolved report from its notification', async () => {
   const reportId = await sendReport(backend);
   await launchApp(backend, {userId: 'rider'});

@@ -28,13 +28,17 @@ export function storeRequestPhoto(
       );
 }
 
+/** Null when the request has no photo. Rejects when its row is missing or unreadable. */
 export function loadRequestPhoto(
   requestId: string,
 ): AppThunk<Promise<CapturedPhoto | null>> {
-  return async (_dispatch, _getState, {storage}) =>
-    JSON.parse(
-      (await storage.getItem(getRequestPhotoKey(requestId))) ?? 'null',
-    );
+  return async (_dispatch, _getState, {storage}) => {
+    const json = await storage.getItem(getRequestPhotoKey(requestId));
+    if (json === null) {
+      throw new Error(`No photo row for requestId ${requestId}`);
+    }
+    return JSON.parse(json);
+  };
 }
 
 /** Removes the rows that `previousState` referenced and the current state does not. */
